@@ -1,0 +1,16 @@
+order: 14
+title: Files
+summary: Save data and read it back as text, CSV and JSON.
+level: advanced
+icon: file-text
+lessons:
+  - id: writing-and-reading-files
+    introduces: [open()]
+  - id: with-and-file-modes
+    introduces: [with]
+  - id: paths-with-pathlib
+    introduces: [module:pathlib]
+  - id: csv-files
+    introduces: [module:csv]
+  - id: json-files
+    introduces: [module:json]

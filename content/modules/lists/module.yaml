@@ -1,0 +1,16 @@
+order: 7
+title: Lists
+summary: Keep many values in order, and change them as you go.
+level: intermediate
+icon: list-ordered
+lessons:
+  - id: creating-lists
+    introduces: [list, list()]
+  - id: changing-a-list
+    introduces: [del, .append(), .insert(), .remove(), .pop(), .extend()]
+  - id: aliases-and-copies
+    introduces: [identity, .copy()]
+  - id: looping-over-lists
+    introduces: [loop-unpacking, enumerate(), zip(), reversed()]
+  - id: sort-split-and-join
+    introduces: [sorted(), .sort(), .split(), .join()]

@@ -1,0 +1,12 @@
+order: 11
+title: Recursion
+summary: Solve a problem by solving a smaller copy of it.
+level: intermediate
+icon: shell
+lessons:
+  - id: thinking-recursively
+  - id: call-stack
+  - id: recursion-on-nested-data
+    introduces: [isinstance()]
+  - id: memoisation
+    introduces: [module:functools]

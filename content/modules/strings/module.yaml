@@ -1,0 +1,18 @@
+order: 4
+title: Strings
+summary: Take text apart, search it and format it neatly.
+level: beginner
+icon: quote
+lessons:
+  - id: creating-strings
+    introduces: [len()]
+  - id: string-indexing
+    introduces: [index]
+  - id: slicing
+    introduces: [slice]
+  - id: string-methods
+    introduces: [.upper(), .lower(), .strip(), .title(), .isdigit()]
+  - id: searching-and-replacing
+    introduces: [membership, .find(), .count(), .replace(), .startswith(), .endswith()]
+  - id: f-strings
+    introduces: [f-string]

@@ -1,0 +1,208 @@
+/** Types of the generated content bundle. `docs/content.md` describes the source format. */
+
+export type Difficulty = 'beginner' | 'intermediate' | 'advanced' | 'expert';
+
+export interface Module {
+  id: string;
+  order: number;
+  title: string;
+  summary: string;
+  level: Difficulty;
+  /** Kebab-case Lucide icon name. */
+  icon: string;
+}
+
+export type CalloutType = 'why' | 'mistake' | 'recap';
+
+export interface TextBlock {
+  type: 'text';
+  /** Markdown of one heading, paragraph, list or table. */
+  text: string;
+  /** Consecutive blocks with the same calloutType form one callout. */
+  calloutType?: CalloutType;
+}
+
+export interface CodeBlock {
+  type: 'code';
+  code: string;
+  /** Only `python` blocks are runnable. */
+  language: 'python' | 'shell' | 'text';
+  stdin?: string;
+  expectedOutput?: string;
+  /** Present when the example fails on purpose. */
+  expectedTraceback?: string;
+  /** True when expectedOutput is one sample of output that differs between runs. */
+  isOutputVariable?: boolean;
+  calloutType?: CalloutType;
+}
+
+export interface ImageBlock {
+  type: 'image';
+  /** Key into the generated diagram map. */
+  imageAsset: string;
+  altText: string;
+  caption: string;
+  /** Width divided by height. */
+  aspectRatio: number;
+}
+
+export interface CheckBlock {
+  type: 'check';
+  checkId: string;
+}
+
+export type ContentBlock = TextBlock | CodeBlock | ImageBlock | CheckBlock;
+
+export interface Lesson {
+  id: string;
+  moduleId: string;
+  /** 1-based position within the module. */
+  order: number;
+  title: string;
+  blocks: ContentBlock[];
+  estMinutes: number;
+}
+
+export type QuestionCategory = 'syntax' | 'output' | 'logic' | 'concept' | 'problem-solving';
+
+export interface Question {
+  id: string;
+  /** Inline Markdown. */
+  stem: string;
+  /** May contain the blank `____`, which the options fill. */
+  code?: string;
+  /** The complete program, present when `code` has a blank. */
+  completedCode?: string;
+  stdin?: string;
+  /** `code` options are literal monospace text; `text` options are inline Markdown. */
+  optionFormat: 'code' | 'text';
+  options: string[];
+  correctIndex: number;
+  /** Inline Markdown. */
+  explanation: string;
+  difficulty: Difficulty;
+  pool: 'test' | 'daily' | 'check';
+  category: QuestionCategory;
+  lessonId: string;
+}
+
+export interface Test {
+  id: string;
+  order: number;
+  title: string;
+  difficulty: Difficulty;
+  moduleIds: string[];
+  questionIds: string[];
+}
+
+export interface ProjectStepDetail {
+  title: string;
+  lessonIds: string[];
+}
+
+export interface Project {
+  id: string;
+  order: number;
+  title: string;
+  level: Difficulty;
+  /** Kebab-case Lucide icon name. */
+  icon: string;
+  summary: string;
+  /** One line of expectedOutput, shown on the project's card. */
+  outputPreview: string;
+  /** Markdown. */
+  overview: string;
+  /** Lessons that the project builds on. */
+  lessonIds: string[];
+  /** Markdown of each guidance step. */
+  steps: string[];
+  /** Title and lessons of the entry of `steps` at the same index. */
+  stepDetails: ProjectStepDetail[];
+  starterCode: string;
+  solutionCode: string;
+  /** Markdown. */
+  explanation: string;
+  expectedOutput: string;
+  isOutputVariable?: boolean;
+  runnable: boolean;
+  sampleStdin?: string;
+}
+
+export interface PlaygroundExample {
+  id: string;
+  title: string;
+  topic: string;
+  /** One line that suggests what to change. */
+  summary: string;
+  code: string;
+  stdin?: string;
+}
+
+export interface ErrorHint {
+  id: string;
+  /** A Python exception class name, or `TimeLimit` for a run that reached the time limit. */
+  exceptionType: string;
+  /** Regular expression over the exception's message. A hint without one is its type's fallback. */
+  messagePattern?: string;
+  /** Inline Markdown in which `$1`, `$2`, … are the capture groups of messagePattern. */
+  hintTemplate: string;
+  lessonId: string;
+}
+
+export interface ExerciseCase {
+  stdin?: string;
+  /** Text files, by name, that exist in the working directory before the program runs. */
+  files?: Record<string, string>;
+  /** Statements that run after the program, in its namespace. */
+  testCode?: string;
+  /** What testCode prints or, without testCode, what the program prints. */
+  expectedOutput?: string;
+  /** Python literal that equals the last expression of testCode. */
+  expectedValue?: string;
+  /** Name of the exception class that testCode raises. */
+  expectedError?: string;
+}
+
+export interface Exercise {
+  id: string;
+  lessonId: string;
+  title: string;
+  /** Markdown. */
+  task: string;
+  estMinutes: number;
+  starterCode: string;
+  solutionCode: string;
+  /** Incorrect lines, with their indentation, that line ordering mixes into the solution's. */
+  distractorLines: string[];
+  /** Inline Markdown, from the gentlest to the most explicit. */
+  hints: string[];
+  cases: ExerciseCase[];
+}
+
+export interface GlossaryEntry {
+  id: string;
+  term: string;
+  /** Other search terms: symbols, spellings and other languages' words. */
+  aliases: string[];
+  /** Inline Markdown. */
+  definition: string;
+  code?: string;
+  expectedOutput?: string;
+  lessonId: string;
+}
+
+export interface ContentBundle {
+  /** Hash of the content source. */
+  version: string;
+  modules: Module[];
+  /** In course order. */
+  lessons: Lesson[];
+  /** The questions of the `daily` pool are in rotation order. */
+  questions: Question[];
+  tests: Test[];
+  projects: Project[];
+  playgroundExamples: PlaygroundExample[];
+  errorHints: ErrorHint[];
+  exercises: Exercise[];
+  glossary: GlossaryEntry[];
+}
