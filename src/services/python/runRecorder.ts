@@ -1,0 +1,56 @@
+import type { CaseResult, OutputChunk, PythonError, RunRequest, RunResult } from './types';
+
+/** Progress of a run. It is reported at once, so it survives the end of the interpreter. */
+export type RunEvent =
+  | { type: 'output'; chunk: OutputChunk }
+  | { type: 'truncated' }
+  | { type: 'caseResult'; caseResult: CaseResult };
+
+export type RunOutcome = Pick<RunResult, 'status' | 'error'>;
+
+export interface RunRecorder {
+  recordEvent: (event: RunEvent) => void;
+  createResult: (outcome: RunOutcome) => RunResult;
+}
+
+/** `TimeLimit` is the exceptionType of the error hint for a timeout. */
+const TIME_LIMIT_ERROR: PythonError = { type: 'TimeLimit', message: '', lineNumber: null };
+
+/** Collects the events of a run of `request` into its result. */
+export function createRunRecorder(request: RunRequest): RunRecorder {
+  const output = { stdout: '', stderr: '', isTruncated: false };
+  const finishedCases: CaseResult[] = [];
+
+  function recordEvent(event: RunEvent): void {
+    switch (event.type) {
+      case 'output':
+        output[event.chunk.stream] += event.chunk.text;
+        break;
+      case 'truncated':
+        output.isTruncated = true;
+        break;
+      case 'caseResult':
+        finishedCases.push(event.caseResult);
+        break;
+    }
+  }
+
+  /** An unfinished case fails. The one that was running also gets the cause. */
+  function getCaseResult(caseIndex: number, outcome: RunOutcome): CaseResult {
+    const error = outcome.status === 'timeout' ? TIME_LIMIT_ERROR : outcome.error;
+    if (error && caseIndex === finishedCases.length) {
+      return { passed: false, actualOutput: '', error };
+    }
+    return finishedCases[caseIndex] ?? { passed: false, actualOutput: '' };
+  }
+
+  function createResult(outcome: RunOutcome): RunResult {
+    const result: RunResult = { ...outcome, ...output };
+    if (request.cases) {
+      result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
+    }
+    return result;
+  }
+
+  return { recordEvent, createResult };
+}

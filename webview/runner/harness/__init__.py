@@ -1,0 +1,1 @@
+"""Runs and grades programs inside Pyodide. Installed as `_snakelet`."""

@@ -1,0 +1,34 @@
+"""The interface that `interpreter.ts` calls. Values cross it as JSON."""
+
+import json
+from collections.abc import Callable
+
+from .execution import run_program
+from .grading import grade_case
+from .isolation import InterpreterSnapshot
+from .protocol import RunOutcome, RunRequest
+from .runtime import configure_runtime
+from .streams import open_terminal_streams, redirect_crash_dump
+
+
+def create_request_handler(
+    crash_dump_path: str, report_case_result: Callable[[str], None]
+) -> Callable[[str], str]:
+    """Configure the interpreter and return the function that runs requests."""
+    configure_runtime()
+    stdout_descriptor = redirect_crash_dump(crash_dump_path)
+    snapshot = InterpreterSnapshot()
+
+    def handle_request(request_json: str) -> str:
+        request: RunRequest = json.loads(request_json)
+        code = request["code"]
+        if "cases" in request:
+            for case in request["cases"]:
+                case_result = grade_case(snapshot, code, case)
+                report_case_result(json.dumps(case_result))
+            return json.dumps(RunOutcome(status="ok"))
+
+        streams = open_terminal_streams(request["stdin"], stdout_descriptor)
+        return json.dumps(run_program(snapshot, code, streams))
+
+    return handle_request

@@ -1,0 +1,55 @@
+"""Runs a program as `python main.py` does."""
+
+import builtins
+import sys
+from importlib.machinery import SourceFileLoader
+from types import ModuleType
+
+from .isolation import InterpreterSnapshot, call_isolated
+from .protocol import RunOutcome
+from .recursion import offset_recursion_limit
+from .streams import StandardStreams
+from .tracebacks import describe_exception
+from .workspace import MAIN_FILENAME
+
+
+def execute_main(code: str) -> None:
+    """Execute `code` in a new `__main__` module. Its exceptions propagate."""
+    module = ModuleType("__main__")
+    module.__file__ = MAIN_FILENAME
+    module.__loader__ = SourceFileLoader("__main__", MAIN_FILENAME)
+    vars(module).update(__builtins__=builtins, __cached__=None)
+    sys.modules["__main__"] = module
+    offset_recursion_limit()
+    exec(compile(code, MAIN_FILENAME, "exec"), vars(module))
+
+
+def run_main(code: str, streams: StandardStreams) -> RunOutcome:
+    """Execute `code`, and print an uncaught exception to `streams.stderr`."""
+    try:
+        execute_main(code)
+    except SystemExit as exit_request:
+        return _handle_exit(exit_request.code, streams)
+    except BaseException as exception:
+        error, traceback_text = describe_exception(exception)
+        streams.stderr.write(traceback_text)
+        return {"status": "error", "error": error}
+    return {"status": "ok"}
+
+
+def run_program(
+    snapshot: InterpreterSnapshot, code: str, streams: StandardStreams
+) -> RunOutcome:
+    """Call `run_main` in isolation from earlier and later programs."""
+    files = {MAIN_FILENAME: code}
+    return call_isolated(
+        snapshot, files, streams, lambda: run_main(code, streams)
+    )
+
+
+def _handle_exit(exit_code: object, streams: StandardStreams) -> RunOutcome:
+    if exit_code is None or exit_code == 0:
+        return {"status": "ok"}
+    if not isinstance(exit_code, int):
+        print(exit_code, file=streams.stderr)
+    return {"status": "error"}

@@ -1,0 +1,37 @@
+"""JSON records that mirror the types in `src/services/python/`."""
+
+from typing import Literal, NotRequired, TypedDict
+
+
+class ExerciseCase(TypedDict, total=False):
+    stdin: str
+    files: dict[str, str]
+    testCode: str
+    expectedOutput: str
+    expectedValue: str
+    expectedError: str
+
+
+class RunRequest(TypedDict):
+    code: str
+    stdin: str
+    cases: NotRequired[list[ExerciseCase]]
+
+
+class PythonError(TypedDict):
+    type: str
+    message: str
+    lineNumber: int | None
+
+
+class RunOutcome(TypedDict):
+    status: Literal["ok", "error"]
+    error: NotRequired[PythonError]
+
+
+class CaseResult(TypedDict):
+    passed: bool
+    actualOutput: str
+    actualValue: NotRequired[str]
+    error: NotRequired[PythonError]
+    traceback: NotRequired[str]

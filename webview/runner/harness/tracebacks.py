@@ -1,0 +1,84 @@
+"""Formats an exception as CPython does, with only the learner's frames."""
+
+from traceback import FrameSummary, StackSummary, TracebackException
+
+from .protocol import PythonError
+from .recursion import reset_recursion_limit
+from .workspace import MAIN_FILENAME, WORKING_DIRECTORY
+
+_WORKSPACE_PREFIX = f"{WORKING_DIRECTORY}/"
+
+
+class _MemoizedStack(StackSummary):
+    """Formats each source position once.
+
+    StackSummary parses the source of every frame, including the repeats that
+    it omits, which takes seconds for a RecursionError.
+    """
+
+    def __init__(self, frames: list[FrameSummary]) -> None:
+        super().__init__(frames)
+        self._texts: dict[tuple[object, ...], str] = {}
+
+    def format_frame_summary(
+        self, frame_summary: FrameSummary, **_options: object
+    ) -> str:
+        frame = frame_summary
+        span = (frame.lineno, frame.colno, frame.end_lineno, frame.end_colno)
+        key = (frame.filename, frame.name, span)
+        if key not in self._texts:
+            self._texts[key] = super().format_frame_summary(frame)
+        return self._texts[key]
+
+
+def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
+    """Return the summary of `exception` and the text of its traceback."""
+    # The program may have set a limit too low for the traceback module.
+    reset_recursion_limit()
+    report = TracebackException.from_exception(exception, compact=True)
+    _keep_learner_frames(report)
+    traceback_text = "".join(report.format())
+    error: PythonError = {
+        "type": type(exception).__name__,
+        "message": _get_message(report),
+        "lineNumber": _get_line_number(exception, report),
+    }
+    return error, traceback_text.replace(
+        f'File "{_WORKSPACE_PREFIX}', 'File "'
+    )
+
+
+def _keep_learner_frames(root_report: TracebackException) -> None:
+    # Iterative, because a chain can be longer than the recursion limit.
+    pending_reports = [root_report]
+    while pending_reports:
+        report = pending_reports.pop()
+        frames = [frame for frame in report.stack if _is_learner_frame(frame)]
+        report.stack = _MemoizedStack(frames)
+        for linked_report in (report.__cause__, report.__context__):
+            if linked_report is not None:
+                pending_reports.append(linked_report)
+        pending_reports.extend(report.exceptions or [])
+
+
+def _is_learner_frame(frame: FrameSummary) -> bool:
+    filename = frame.filename
+    return filename == MAIN_FILENAME or filename.startswith(_WORKSPACE_PREFIX)
+
+
+def _get_message(report: TracebackException) -> str:
+    # The indented entries are the location and source of a SyntaxError.
+    entries = report.format_exception_only()
+    summary = next(entry for entry in entries if not entry.startswith(" "))
+    return summary.partition(": ")[2].removesuffix("\n")
+
+
+def _get_line_number(
+    exception: BaseException, report: TracebackException
+) -> int | None:
+    for frame in reversed(report.stack):
+        if frame.filename == MAIN_FILENAME:
+            return frame.lineno
+    if isinstance(exception, SyntaxError) and report.filename == MAIN_FILENAME:
+        return int(report.lineno) if report.lineno else None
+    return None

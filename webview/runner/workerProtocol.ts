@@ -1,0 +1,7 @@
+import type { RunEvent, RunOutcome } from '@/src/services/python/runRecorder';
+
+/** What a worker posts during a run. After `finished` with `hasCrashed`, it cannot run again. */
+export type RunMessage = RunEvent | { type: 'finished'; outcome: RunOutcome; hasCrashed: boolean };
+
+/** The first message that a worker posts. */
+export type StartupMessage = { type: 'ready' } | { type: 'startFailed'; message: string };
