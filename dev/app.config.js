@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: `${expo.slug}-dev`,
+  version: expo.version,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+};

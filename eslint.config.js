@@ -1,0 +1,68 @@
+const { readdirSync } = require('node:fs');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const SHIPPED_PATHS = ['./index.ts', './app', './components', './src', './webview'];
+
+const IMPORT_BOUNDARIES = [
+  { target: './src', from: ['./app', './components'] },
+  { target: './components', from: './app' },
+  { target: './components/!(features)/**', from: './components/features' },
+  { target: SHIPPED_PATHS, from: ['./dev', './test', './scripts'] },
+  ...readdirSync('components/features').map((feature) => ({
+    target: `./components/features/${feature}`,
+    from: './components/features',
+    except: [`./${feature}`],
+  })),
+];
+
+const RESTRICTED_IMPORTS = [
+  { name: 'react-native', importNames: ['Text'], message: 'Use components/ui/Text.' },
+  { name: 'zod', message: 'zod is a build dependency.' },
+  ...['lucide-react-native', '@expo-google-fonts/be-vietnam-pro', '@expo-google-fonts/roboto-mono', 'date-fns'].map(
+    (name) => ({
+      name,
+      allowTypeImports: true,
+      message: 'Metro bundles the whole barrel; import each member by its own path.',
+    }),
+  ),
+];
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'assets/generated', 'build', 'dev/dist', '**/.expo']),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_BOUNDARIES }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommended],
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+    },
+  },
+  {
+    files: ['{app,components,src}/**/*.{ts,tsx}'],
+    ignores: ['components/ui/Text.tsx'],
+    rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
+  },
+]);

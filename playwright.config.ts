@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/findChromium';
+
+export default defineConfig({
+  outputDir: 'build/playwright',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { launchOptions: { executablePath: findChromium() }, screenshot: 'only-on-failure' },
+  projects: [
+    // The WebView pages alone, loaded from file:// as a phone loads them.
+    { name: 'pages', testDir: 'test/pages' },
+    // The whole app, in its browser preview.
+    { name: 'e2e', testDir: 'test/e2e', use: { viewport: { width: 390, height: 844 } } },
+  ],
+});

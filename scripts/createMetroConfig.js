@@ -1,0 +1,21 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const ROOT_DIRECTORY = path.dirname(require.resolve('../package.json'));
+
+/**
+ * Returns the Metro configuration that the release project and the dev project share.
+ * @param {string} projectDirectory
+ */
+function createMetroConfig(projectDirectory) {
+  return withNativeWind(getDefaultConfig(projectDirectory), {
+    input: path.join(ROOT_DIRECTORY, 'global.css'),
+    configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.js'),
+    // The default of 14 makes every rem-based class smaller on a phone than in a browser.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
