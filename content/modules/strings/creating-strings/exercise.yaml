@@ -1,0 +1,46 @@
+id: frame-a-name-badge
+title: Frame a name badge
+estMinutes: 3
+task: |
+  The program reads a name. Make it print the name in a frame of stars, on three lines.
+
+  The middle line is a star, a space, the name, a space and a star. The lines above and below are all stars, and exactly as long as the middle line.
+
+  For `Jo`, the three lines are `******`, `* Jo *` and `******`.
+starterCode: |
+  name = input("Name: ")
+  print(name)
+solutionCode: |
+  name = input("Name: ")
+  middle = "* " + name + " *"
+  border = "*" * len(middle)
+  print(border)
+  print(middle)
+  print(border)
+wrongAnswerCode: |
+  name = input("Name: ")
+  border = "*" * len(name)
+  print(border)
+  print("* " + name + " *")
+  print(border)
+distractorLines:
+  - border = "*" * len(name)
+hints:
+  - Build the middle line first, by joining three strings with `+`. Remember the spaces.
+  - '`len` tells you how long the middle line is. Repeat `"*"` that many times.'
+cases:
+  - stdin: "Jo\n"
+    expectedOutput: |
+      ******
+      * Jo *
+      ******
+  - stdin: "Mary Ann\n"
+    expectedOutput: |
+      ************
+      * Mary Ann *
+      ************
+  - stdin: "O'Neill\n"
+    expectedOutput: |
+      ***********
+      * O'Neill *
+      ***********

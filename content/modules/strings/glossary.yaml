@@ -1,0 +1,107 @@
+- id: escape-sequence
+  term: Escape sequence
+  definition: A backslash and a short code inside a string, which together stand for one character. `\n` is a newline and `\t` is a tab.
+  lessonId: creating-strings
+  aliases: ['\n', '\t', '\', backslash, newline, line break, tab]
+  code: |
+    print("Milk\nBread")
+  expectedOutput: |
+    Milk
+    Bread
+- id: length
+  term: Length
+  definition: The number of characters in a string, including spaces and newlines. The function `len` gives it.
+  lessonId: creating-strings
+  aliases: [len, len(), size, strlen]
+  code: |
+    print(len("ice cream"))
+  expectedOutput: |
+    9
+- id: concatenation
+  term: Concatenation
+  definition: Joining strings end to end with `+` to make a new string. No space is added.
+  lessonId: creating-strings
+  aliases: [+, concat, concatenate, combine strings]
+  code: |
+    print("tea" + "pot")
+  expectedOutput: |
+    teapot
+- id: index
+  term: Index
+  definition: The numbered position of a character in a string. The first is 0, and negative indexes count back from the end.
+  lessonId: string-indexing
+  aliases: ["[]", "[-1]", indices, subscript, position, charAt]
+  code: |
+    city = "Derby"
+    print(city[0], city[-1])
+  expectedOutput: |
+    D y
+- id: slice
+  term: Slice
+  definition: A part of a string, written `[start:stop]` or `[start:stop:step]`. It includes the start index and ends just before the stop index.
+  lessonId: slicing
+  aliases: ["[:]", "[::-1]", substr, reverse a string]
+  code: |
+    print("planet"[1:5])
+  expectedOutput: |
+    lane
+- id: method
+  term: Method
+  definition: A function that belongs to an object. You call it by writing the object, a dot, the method's name and round brackets.
+  lessonId: string-methods
+  aliases: [dot notation, member function, upper, lower, toUpperCase, toLowerCase]
+  code: |
+    print("stop".upper())
+  expectedOutput: |
+    STOP
+- id: immutable
+  term: Immutable
+  definition: Impossible to change once made. Strings are immutable, so their methods return new strings and leave the original as it was.
+  lessonId: string-methods
+  aliases: [immutability, read-only, unchangeable]
+  code: |
+    word = "hey"
+    word.upper()
+    print(word)
+  expectedOutput: |
+    hey
+- id: whitespace
+  term: Whitespace
+  definition: Characters that show as empty space, such as spaces, tabs and newlines. `strip` returns a string with none at either end.
+  lessonId: string-methods
+  aliases: [white space, strip, trim, blanks]
+  code: |
+    print(len("  hi ".strip()))
+  expectedOutput: |
+    2
+- id: substring
+  term: Substring
+  definition: A run of characters inside a string. `in` says whether it is there, `find` says where, and `replace` swaps it for other text.
+  lessonId: searching-and-replacing
+  aliases: [in, not in, find, replace, contains, includes, indexOf]
+  code: |
+    print("nut" in "walnuts")
+    print("walnuts".find("nut"))
+  expectedOutput: |
+    True
+    3
+- id: f-string
+  term: f-string
+  definition: A string with `f` before its opening quotation mark. Each expression in curly brackets is replaced by its value.
+  lessonId: f-strings
+  aliases: ['f""', "{}", formatted string, interpolation, template literal]
+  code: |
+    eggs = 6
+    print(f"Buy {eggs * 2} eggs")
+  expectedOutput: |
+    Buy 12 eggs
+- id: format-spec
+  term: Format spec
+  definition: The code after a colon in an f-string's curly brackets. It sets how the value looks, such as its alignment, width and decimal places.
+  lessonId: f-strings
+  aliases: [":.2f", format specifier, decimal places, padding, toFixed, sprintf]
+  code: |
+    price = 4.5
+    print(f"£{price:.2f}")
+  expectedOutput: |
+    £4.50

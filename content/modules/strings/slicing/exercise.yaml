@@ -1,0 +1,31 @@
+id: mask-a-phone-number
+title: Hide a phone number
+estMinutes: 3
+task: |
+  A sign-in screen shows just enough of your phone number for you to recognise it.
+
+  The program reads a number of at least six digits. Print its **first two** digits, then one `*` for each hidden digit, then its **last three** digits.
+
+  For `07700900461`, print `07******461`.
+starterCode: |
+  phone = input("Phone number: ")
+  print(phone)
+solutionCode: |
+  phone = input("Phone number: ")
+  prefix = phone[:2]
+  suffix = phone[-3:]
+  stars = "*" * (len(phone) - 5)
+  print(prefix + stars + suffix)
+wrongAnswerCode: |
+  phone = input("Phone number: ")
+  print(phone[:2] + "******" + phone[8:])
+distractorLines:
+  - prefix = phone[:1]
+  - suffix = phone[:-3]
+hints:
+  - The numbers differ in length, so count back from the end to slice off the last three digits.
+  - Five digits stay visible, so you need `len(phone) - 5` stars between `phone[:2]` and `phone[-3:]`.
+cases:
+  - { stdin: "07700900461\n", expectedOutput: "07******461" }
+  - { stdin: "4960823\n", expectedOutput: "49**823" }
+  - { stdin: "960157\n", expectedOutput: "96*157" }

@@ -1,0 +1,29 @@
+id: make-a-locker-code
+title: Make a locker code
+estMinutes: 2
+task: |
+  A swimming club labels each locker with three characters from the member's name: the **first**, the **third** and the **last**.
+
+  The program reads a name of at least three letters. Print its code with no spaces, keeping capital and small letters as they are. For `Harriet`, print `Hrt`.
+starterCode: |
+  name = input("Name: ")
+  print(name)
+solutionCode: |
+  name = input("Name: ")
+  first = name[0]
+  third = name[2]
+  last = name[-1]
+  print(first + third + last)
+wrongAnswerCode: |
+  name = input("Name: ")
+  print(name[1] + name[3] + name[-1])
+distractorLines:
+  - third = name[3]
+  - last = name[len(name)]
+hints:
+  - Indexes start at 0, so the third character is at index 2.
+  - Index `-1` is the last character of a name of any length. Join the three characters with `+`.
+cases:
+  - { stdin: "Harriet\n", expectedOutput: Hrt }
+  - { stdin: "Kofi\n", expectedOutput: Kfi }
+  - { stdin: "Ben\n", expectedOutput: Bnn }

@@ -1,0 +1,34 @@
+id: tidy-a-parcel-label
+title: Tidy a parcel label
+estMinutes: 3
+task: |
+  The program reads a name and then a postcode. Both were typed in a hurry, with muddled capitals and perhaps spaces at either end.
+
+  Remove those spaces. Then print one line: the name with only the first letter of each word a capital, a comma and a space, and the postcode all in capitals.
+
+  For `pRIYA shah` and `ls1 4dy`, print `Priya Shah, LS1 4DY`.
+starterCode: |
+  name = input("Name: ")
+  postcode = input("Postcode: ")
+  print(name + ", " + postcode)
+solutionCode: |
+  name = input("Name: ")
+  postcode = input("Postcode: ")
+  name = name.strip().title()
+  postcode = postcode.strip().upper()
+  print(name + ", " + postcode)
+wrongAnswerCode: |
+  name = input("Name: ")
+  postcode = input("Postcode: ")
+  name.strip().title()
+  postcode.strip().upper()
+  print(name + ", " + postcode)
+distractorLines:
+  - name.strip().title()
+hints:
+  - Both strings need `strip`. The name also needs `title`, and the postcode needs `upper`.
+  - A method returns a new string, so keep it, as in `name = name.strip()`.
+cases:
+  - { stdin: "pRIYA shah\nls1 4dy\n", expectedOutput: "Priya Shah, LS1 4DY" }
+  - { stdin: "  tom reed  \n  cf10 1ep\n", expectedOutput: "Tom Reed, CF10 1EP" }
+  - { stdin: "MEI LIN WU \nEh1 2nG\n", expectedOutput: "Mei Lin Wu, EH1 2NG" }
