@@ -1,0 +1,42 @@
+id: who-can-use-the-pool
+title: Who can use the pool?
+estMinutes: 4
+task: |
+  A visitor may use the deep pool if they **can swim**, and they are also **at least 12** or **with an adult** (or both). Someone who cannot swim is never allowed in it.
+
+  The program reads an age, whether the visitor can swim, and whether they are with an adult. The last two answers are `yes` or `no`.
+
+  Print `Deep pool` if they are allowed in, and `Shallow pool` if not.
+starterCode: |
+  age = int(input("Age: "))
+  can_swim = input("Swims? ") == "yes"
+  has_adult = input("Adult? ") == "yes"
+solutionCode: |
+  age = int(input("Age: "))
+  can_swim = input("Swims? ") == "yes"
+  has_adult = input("Adult? ") == "yes"
+  is_eligible = age >= 12 or has_adult
+  if can_swim and is_eligible:
+      print("Deep pool")
+  else:
+      print("Shallow pool")
+wrongAnswerCode: |
+  age = int(input("Age: "))
+  can_swim = input("Swims? ") == "yes"
+  has_adult = input("Adult? ") == "yes"
+  if can_swim and age >= 12 or has_adult:
+      print("Deep pool")
+  else:
+      print("Shallow pool")
+distractorLines:
+  - "if can_swim or is_eligible:"
+hints:
+  - "`can_swim` and `has_adult` are already booleans, so you can join them with `and` and `or` as they are."
+  - "`and` is worked out before `or`. Put `age >= 12 or has_adult` in brackets, or give it a name of its own."
+cases:
+  - { stdin: "12\nyes\nno\n", expectedOutput: Deep pool }
+  - { stdin: "11\nyes\nno\n", expectedOutput: Shallow pool }
+  - { stdin: "8\nyes\nyes\n", expectedOutput: Deep pool }
+  - { stdin: "8\nno\nyes\n", expectedOutput: Shallow pool }
+  - { stdin: "30\nno\nno\n", expectedOutput: Shallow pool }
+  - { stdin: "15\nyes\nyes\n", expectedOutput: Deep pool }

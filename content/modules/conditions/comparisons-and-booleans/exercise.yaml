@@ -1,0 +1,35 @@
+id: check-the-fridge
+title: Check the fridge
+estMinutes: 3
+task: |
+  The program reads a fridge's temperature in degrees. Print three lines, each `True` or `False`, that answer these questions in order.
+
+  Is it **below 0**? Is it **from 1 to 5**, including both 1 and 5? Is it **exactly 4**?
+
+  For `4`, the lines are `False`, `True` and `True`.
+starterCode: |
+  degrees = float(input("Degrees: "))
+  print(degrees)
+solutionCode: |
+  degrees = float(input("Degrees: "))
+  print(degrees < 0)
+  print(1 <= degrees <= 5)
+  print(degrees == 4)
+wrongAnswerCode: |
+  degrees = float(input("Degrees: "))
+  print(degrees < 0)
+  print(1 < degrees < 5)
+  print(degrees == 4)
+distractorLines:
+  - print(1 < degrees < 5)
+  - print(degrees <= 0)
+hints:
+  - A comparison already gives `True` or `False`, so you can put it straight inside `print`.
+  - For the second line, chain two `<=` comparisons with `degrees` in the middle. For the third, use `==`.
+cases:
+  - { stdin: "4\n", expectedOutput: "False\nTrue\nTrue\n" }
+  - { stdin: "-2.5\n", expectedOutput: "True\nFalse\nFalse\n" }
+  - { stdin: "0\n", expectedOutput: "False\nFalse\nFalse\n" }
+  - { stdin: "1\n", expectedOutput: "False\nTrue\nFalse\n" }
+  - { stdin: "5\n", expectedOutput: "False\nTrue\nFalse\n" }
+  - { stdin: "5.5\n", expectedOutput: "False\nFalse\nFalse\n" }

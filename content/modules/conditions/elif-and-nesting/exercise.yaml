@@ -1,0 +1,43 @@
+id: sort-the-post
+title: Sort the post
+estMinutes: 4
+task: |
+  The program reads an item's weight in grams. Print the one label that fits it.
+
+  Up to and including 100 g, print `Letter`. Above that, up to and including 750 g, print `Packet`. Above that, up to and including 2000 g, print `Parcel`. For anything more, print `Too heavy`.
+starterCode: |
+  grams = int(input("Grams: "))
+  if grams <= 100:
+      print("Letter")
+solutionCode: |
+  grams = int(input("Grams: "))
+  if grams <= 100:
+      print("Letter")
+  elif grams <= 750:
+      print("Packet")
+  elif grams <= 2000:
+      print("Parcel")
+  else:
+      print("Too heavy")
+wrongAnswerCode: |
+  grams = int(input("Grams: "))
+  if grams <= 100:
+      print("Letter")
+  if grams <= 750:
+      print("Packet")
+  if grams <= 2000:
+      print("Parcel")
+  else:
+      print("Too heavy")
+distractorLines:
+  - "if grams <= 750:"
+hints:
+  - Only one label may be printed, so continue the chain with `elif` instead of starting a new `if`.
+  - Work upwards from the lightest limit with `<=`, and let `else` take whatever is left.
+cases:
+  - { stdin: "100\n", expectedOutput: Letter }
+  - { stdin: "101\n", expectedOutput: Packet }
+  - { stdin: "750\n", expectedOutput: Packet }
+  - { stdin: "751\n", expectedOutput: Parcel }
+  - { stdin: "2000\n", expectedOutput: Parcel }
+  - { stdin: "2001\n", expectedOutput: Too heavy }

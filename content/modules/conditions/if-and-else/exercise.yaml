@@ -1,0 +1,37 @@
+id: tap-a-travel-card
+title: Tap a travel card
+estMinutes: 3
+task: |
+  A tram ride costs 3 credits. The program reads how many credits are on a travel card.
+
+  If there are enough, take 3 off and print `Welcome aboard`. Otherwise, take nothing and print `Please top up`.
+
+  Either way, finish with a line that shows what is on the card now, such as `Balance: 7`.
+starterCode: |
+  balance = int(input("Credits: "))
+  print(f"Balance: {balance}")
+solutionCode: |
+  balance = int(input("Credits: "))
+  if balance >= 3:
+      balance -= 3
+      print("Welcome aboard")
+  else:
+      print("Please top up")
+  print(f"Balance: {balance}")
+wrongAnswerCode: |
+  balance = int(input("Credits: "))
+  if balance > 3:
+      balance -= 3
+      print("Welcome aboard")
+  else:
+      print("Please top up")
+  print(f"Balance: {balance}")
+distractorLines:
+  - "if balance > 3:"
+hints:
+  - Exactly 3 credits is enough, so choose a comparison that includes the boundary.
+  - Subtract inside the `if` block. Leave the last `print` unindented, so that it runs after either branch.
+cases:
+  - { stdin: "10\n", expectedOutput: "Welcome aboard\nBalance: 7\n" }
+  - { stdin: "2\n", expectedOutput: "Please top up\nBalance: 2\n" }
+  - { stdin: "3\n", expectedOutput: "Welcome aboard\nBalance: 0\n" }

@@ -1,0 +1,47 @@
+id: choose-the-right-bin
+title: Choose the right bin
+estMinutes: 4
+task: |
+  The program reads a piece of rubbish, in small letters. Finish the `match` so that it prints which bin to use.
+
+  For `paper` or `card`, print `Blue bin`. For `bottle`, `jar` or `tin`, print `Green bin`. For `peel`, print `Compost`. For anything else, print `Black bin`.
+starterCode: |
+  item = input("Item: ")
+  match item:
+      case "paper":
+          print("Blue bin")
+solutionCode: |
+  item = input("Item: ")
+  match item:
+      case "paper" | "card":
+          print("Blue bin")
+      case "bottle" | "jar" | "tin":
+          print("Green bin")
+      case "peel":
+          print("Compost")
+      case _:
+          print("Black bin")
+wrongAnswerCode: |
+  item = input("Item: ")
+  match item:
+      case "paper" | "card":
+          print("Blue bin")
+      case "bottle" | "jar" | "tin":
+          print("Green bin")
+      case "peel":
+          print("Compost")
+      case "_":
+          print("Black bin")
+distractorLines:
+  - '    case "paper" or "card":'
+hints:
+  - One case can accept several values, with `|` between them.
+  - End with `case _:` for everything else. The underscore has no quotation marks.
+cases:
+  - { stdin: "card\n", expectedOutput: Blue bin }
+  - { stdin: "paper\n", expectedOutput: Blue bin }
+  - { stdin: "bottle\n", expectedOutput: Green bin }
+  - { stdin: "jar\n", expectedOutput: Green bin }
+  - { stdin: "tin\n", expectedOutput: Green bin }
+  - { stdin: "peel\n", expectedOutput: Compost }
+  - { stdin: "sandpaper\n", expectedOutput: Black bin }
