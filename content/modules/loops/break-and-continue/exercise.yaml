@@ -1,0 +1,36 @@
+id: call-the-register
+title: Call the register
+estMinutes: 4
+task: |
+  Keep reading names, one at a time, and greet each person on a line such as `Hello, Asha`.
+
+  A single dash, `-`, marks an empty seat: print nothing for it, and carry on. The word `end` is not a name: when you read it, stop reading and print `Register closed`.
+starterCode: |
+  name = input("Name: ")
+  print(f"Hello, {name}")
+  print("Register closed")
+solutionCode: |
+  while True:
+      name = input("Name: ")
+      if name == "end":
+          break
+      if name == "-":
+          continue
+      print(f"Hello, {name}")
+  print("Register closed")
+wrongAnswerCode: |
+  while True:
+      name = input("Name: ")
+      if name == "end" or name == "-":
+          break
+      print(f"Hello, {name}")
+  print("Register closed")
+distractorLines:
+  - "        pass"
+hints:
+  - You do not know how many names there are, so put the `input` inside a `while True` loop.
+  - Before the greeting, use `break` if the name is `end`, and `continue` if it is `-`.
+cases:
+  - { stdin: "Asha\nBen\nend\n", expectedOutput: "Hello, Asha\nHello, Ben\nRegister closed\n" }
+  - { stdin: "Brenda\n-\n-\nJean-Luc\nend\n", expectedOutput: "Hello, Brenda\nHello, Jean-Luc\nRegister closed\n" }
+  - { stdin: "end\n", expectedOutput: "Register closed\n" }

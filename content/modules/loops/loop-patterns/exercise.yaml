@@ -1,0 +1,46 @@
+id: summarise-the-rainfall
+title: Summarise the rainfall
+estMinutes: 5
+task: |
+  The program reads a number of days, and then each day's rainfall in whole millimetres.
+
+  After the last day, print two lines: the total rainfall, and the most that fell in one day.
+
+  For three days of `4`, `7` and `2`, print `Total: 13` and `Most: 7`.
+starterCode: |
+  day_count = int(input("Days: "))
+  for day in range(day_count):
+      rain = int(input("Rain: "))
+solutionCode: |
+  day_count = int(input("Days: "))
+  total = 0
+  maximum = 0
+  for day in range(day_count):
+      rain = int(input("Rain: "))
+      total += rain
+      if rain > maximum:
+          maximum = rain
+  print("Total:", total)
+  print("Most:", maximum)
+wrongAnswerCode: |
+  day_count = int(input("Days: "))
+  for day in range(day_count):
+      total = 0
+      maximum = 0
+      rain = int(input("Rain: "))
+      total += rain
+      if rain > maximum:
+          maximum = rain
+  print("Total:", total)
+  print("Most:", maximum)
+distractorLines:
+  - "    total = rain"
+  - "        maximum += rain"
+hints:
+  - You need two accumulators. Rainfall is never negative, so both can start at 0, above the loop.
+  - Add every reading to the total. Replace the largest so far only when a reading beats it.
+cases:
+  - { stdin: "3\n4\n7\n2\n", expectedOutput: "Total: 13\nMost: 7\n" }
+  - { stdin: "5\n12\n0\n3\n9\n1\n", expectedOutput: "Total: 25\nMost: 12\n" }
+  - { stdin: "2\n5\n6\n", expectedOutput: "Total: 11\nMost: 6\n" }
+  - { stdin: "1\n0\n", expectedOutput: "Total: 0\nMost: 0\n" }

@@ -1,0 +1,38 @@
+id: build-a-times-table-grid
+title: Build a times-table grid
+estMinutes: 4
+task: |
+  The program reads a number of rows and then a number of columns. Print a grid in which each entry is its row number times its column number, counting both from 1.
+
+  Put each row on its own line, with one space between entries.
+
+  For `2` and `3`, the lines are `1 2 3` and `2 4 6`.
+starterCode: |
+  height = int(input("Rows: "))
+  width = int(input("Columns: "))
+  for column in range(1, width + 1):
+      print(column, end=" ")
+solutionCode: |
+  height = int(input("Rows: "))
+  width = int(input("Columns: "))
+  for row in range(1, height + 1):
+      for column in range(1, width + 1):
+          print(row * column, end=" ")
+      print()
+wrongAnswerCode: |
+  height = int(input("Rows: "))
+  width = int(input("Columns: "))
+  for row in range(1, height + 1):
+      for column in range(1, width + 1):
+          print(row * column, end=" ")
+  print()
+distractorLines:
+  - "        print()"
+  - "for row in range(height):"
+hints:
+  - The starter prints the first row. Put its loop inside another that counts the rows from 1.
+  - Print `row * column` in the inner loop. End each row with an empty `print()`, lined up with the inner `for`.
+cases:
+  - { stdin: "2\n3\n", expectedOutput: "1 2 3\n2 4 6\n" }
+  - { stdin: "4\n2\n", expectedOutput: "1 2\n2 4\n3 6\n4 8\n" }
+  - { stdin: "3\n5\n", expectedOutput: "1 2 3 4 5\n2 4 6 8 10\n3 6 9 12 15\n" }

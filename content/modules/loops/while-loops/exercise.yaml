@@ -1,0 +1,41 @@
+id: cover-the-pond
+title: Cover the pond
+estMinutes: 3
+task: |
+  A patch of duckweed doubles in area every day. The program reads the area of the patch and then the area of the pond, both whole numbers of at least 1.
+
+  Print the number of days until the patch is **at least** as big as the pond, and nothing else. If it is that big already, print `0`.
+
+  A patch of `3` in a pond of `20` grows to 6, 12 and 24, so print `3`.
+starterCode: |
+  patch_area = int(input("Patch: "))
+  pond_area = int(input("Pond: "))
+  days = 0
+  print(days)
+solutionCode: |
+  patch_area = int(input("Patch: "))
+  pond_area = int(input("Pond: "))
+  days = 0
+  while patch_area < pond_area:
+      patch_area *= 2
+      days += 1
+  print(days)
+wrongAnswerCode: |
+  patch_area = int(input("Patch: "))
+  pond_area = int(input("Pond: "))
+  days = 0
+  while patch_area <= pond_area:
+      patch_area *= 2
+      days += 1
+  print(days)
+distractorLines:
+  - "if patch_area < pond_area:"
+  - "while patch_area <= pond_area:"
+hints:
+  - Keep going while the patch is smaller than the pond.
+  - In the body, double `patch_area` and add 1 to `days`. Print once, after the loop.
+cases:
+  - { stdin: "3\n20\n", expectedOutput: "3" }
+  - { stdin: "1\n16\n", expectedOutput: "4" }
+  - { stdin: "5\n5000\n", expectedOutput: "10" }
+  - { stdin: "9\n9\n", expectedOutput: "0" }
