@@ -12,18 +12,26 @@ export const DIAGRAM_WIDTH = 320;
 const PREVIEW_WIDTH = DIAGRAM_WIDTH * 2;
 const PREVIEW_PADDING = 32;
 
-const FONT_FILES = [
-  '@expo-google-fonts/be-vietnam-pro/500Medium/BeVietnamPro_500Medium.ttf',
-  '@expo-google-fonts/be-vietnam-pro/700Bold/BeVietnamPro_700Bold.ttf',
-  '@expo-google-fonts/roboto-mono/500Medium/RobotoMono_500Medium.ttf',
-  '@expo-google-fonts/roboto-mono/700Bold/RobotoMono_700Bold.ttf',
-].map((specifier) => require.resolve(specifier));
+export const FONT_FILES = {
+  text: [
+    require.resolve('@expo-google-fonts/be-vietnam-pro/500Medium/BeVietnamPro_500Medium.ttf'),
+    require.resolve('@expo-google-fonts/be-vietnam-pro/700Bold/BeVietnamPro_700Bold.ttf'),
+  ],
+  code: [
+    require.resolve('@expo-google-fonts/roboto-mono/500Medium/RobotoMono_500Medium.ttf'),
+    require.resolve('@expo-google-fonts/roboto-mono/700Bold/RobotoMono_700Bold.ttf'),
+  ],
+};
 
 /** Returns a renderer of `svg`, `pixelWidth` wide, that has only the app's fonts. */
-export function createRenderer(svg: string, pixelWidth: number): Resvg {
+export function createRenderer(
+  svg: string,
+  pixelWidth: number,
+  fontFiles: string[] = [...FONT_FILES.text, ...FONT_FILES.code],
+): Resvg {
   return new Resvg(svg, {
     fitTo: { mode: 'width', value: pixelWidth },
-    font: { loadSystemFonts: false, fontFiles: FONT_FILES, defaultFontFamily: TEXT_FONT_FAMILY },
+    font: { loadSystemFonts: false, fontFiles, defaultFontFamily: TEXT_FONT_FAMILY },
     logLevel: 'off',
   });
 }

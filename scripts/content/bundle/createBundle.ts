@@ -1,0 +1,117 @@
+/** Converts source records to the bundle's, leaving out locations and verification fields. */
+import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
+import { hashText } from '@/scripts/content/bundle/hashText';
+import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
+import { getCompletedCode } from '@/scripts/content/source/questions';
+import type {
+  ContentSource,
+  SourceBlock,
+  SourceDiagram,
+  SourceLesson,
+  SourceProject,
+  SourceQuestion,
+} from '@/scripts/content/source/types';
+import type { ContentBlock, ContentBundle, Lesson, Project, Question } from '@/src/content/types';
+
+function omitFields<Entry extends object, Field extends keyof Entry>(
+  record: Entry,
+  fields: Field[],
+): Omit<Entry, Field> {
+  const copy = { ...record };
+  for (const field of fields) Reflect.deleteProperty(copy, field);
+  return copy;
+}
+
+function sortByOrder<Entry extends { order: number }>(records: Entry[]): Entry[] {
+  return records.toSorted((first, second) => first.order - second.order);
+}
+
+function convertBlock(block: SourceBlock, diagram: SourceDiagram): ContentBlock {
+  switch (block.type) {
+    case 'code':
+      return {
+        ...omitFields(block, ['location', 'outputPattern']),
+        isOutputVariable: block.outputPattern ? true : undefined,
+      };
+    case 'image':
+      return {
+        ...block,
+        imageAsset: diagram.lessonId,
+        aspectRatio: DIAGRAM_WIDTH / diagram.height,
+      };
+    default:
+      return block;
+  }
+}
+
+function convertLesson(
+  { id, title, estMinutes, blocks }: SourceLesson,
+  source: ContentSource,
+): Lesson {
+  const module = source.modules.find(({ lessons }) => lessons.some((lesson) => lesson.id === id));
+  const diagram = source.diagrams.find(({ lessonId }) => lessonId === id);
+  if (!module || !diagram) throw new Error(`Lesson ${id} has no module or no diagram`);
+  return {
+    id,
+    moduleId: module.id,
+    order: module.lessons.findIndex((lesson) => lesson.id === id) + 1,
+    title,
+    estMinutes,
+    blocks: blocks.map((block) => convertBlock(block, diagram)),
+  };
+}
+
+function convertQuestions(
+  questions: (SourceQuestion & { topic?: string })[],
+  pool: Question['pool'],
+): Question[] {
+  return questions.map((question) => ({
+    ...omitFields(question, ['location', 'proof', 'topic']),
+    completedCode: getCompletedCode(question),
+    pool,
+  }));
+}
+
+function convertProject(project: SourceProject): Project {
+  return {
+    ...omitFields(project, ['location', 'outputPattern', 'invalidInputCases']),
+    steps: project.steps.map(({ text }) => text),
+    stepDetails: project.steps.map(({ title, lessonIds }) => ({ title, lessonIds })),
+    isOutputVariable: project.outputPattern ? true : undefined,
+  };
+}
+
+export function createBundle(source: ContentSource): ContentBundle {
+  const tests = sortByOrder(source.tests);
+  const quickChecks = source.lessons.flatMap((lesson) => lesson.checks);
+  const testQuestions = tests.flatMap((test) => test.questions);
+  return {
+    version: hashText(JSON.stringify(source)),
+    modules: source.modules.map((module) => omitFields(module, ['location', 'lessons'])),
+    lessons: source.lessons.map((lesson) => convertLesson(lesson, source)),
+    questions: [
+      ...convertQuestions(quickChecks, 'check'),
+      ...convertQuestions(testQuestions, 'test'),
+      ...convertQuestions(orderDailyQuestions(source.dailyQuestions, source.modules), 'daily'),
+    ],
+    tests: tests.map((test) => ({
+      ...omitFields(test, ['location', 'questions']),
+      questionIds: test.questions.map(({ id }) => id),
+    })),
+    projects: sortByOrder(source.projects).map(convertProject),
+    playgroundExamples: source.playgroundExamples
+      .toSorted((first, second) => first.topicOrder - second.topicOrder)
+      .map((example) =>
+        omitFields(example, ['location', 'topicOrder', 'expectedOutput', 'outputPattern']),
+      ),
+    errorHints: source.errorHints.map((hint) =>
+      omitFields(hint, ['location', 'sampleCode', 'sampleStdin']),
+    ),
+    exercises: source.exercises.map((exercise) =>
+      omitFields(exercise, ['location', 'wrongAnswerCode']),
+    ),
+    glossary: source.glossary
+      .map((entry) => omitFields(entry, ['location']))
+      .sort((first, second) => first.term.localeCompare(second.term, 'en')),
+  };
+}

@@ -1,0 +1,102 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createBundle } from '@/scripts/content/bundle/createBundle';
+import { hashText } from '@/scripts/content/bundle/hashText';
+import { renderDiagram } from '@/scripts/content/diagrams/renderDiagram';
+import { applyTheme, THEME_NAMES, type ThemeName } from '@/scripts/content/diagrams/stylesheet';
+import { getErrorMessage } from '@/scripts/content/problems';
+import type { ContentSource, SourceDiagram } from '@/scripts/content/source/types';
+
+const IMAGE_WIDTH = 960;
+const CACHE_FILE_NAME = 'cache-keys.txt';
+const GENERATED_HEADER = '// Generated from content/ by `npm run build:assets`. Do not edit.';
+
+async function readOptionalFile(file: string): Promise<string> {
+  return existsSync(file) ? readFile(file, 'utf8') : '';
+}
+
+/** Leaves an unchanged file untouched, so that Metro does not reload it. */
+async function writeLines(file: string, lines: string[]): Promise<void> {
+  const text = `${lines.join('\n')}\n`;
+  if ((await readOptionalFile(file)) !== text) await writeFile(file, text);
+}
+
+function getImageName({ lessonId }: SourceDiagram, themeName: ThemeName): string {
+  return `${lessonId}-${themeName}.png`;
+}
+
+function renderImage({ svg, location }: SourceDiagram, themeName: ThemeName): Buffer {
+  try {
+    return renderDiagram(svg, themeName, IMAGE_WIDTH).asPng();
+  } catch (error) {
+    throw new Error(`${location.file}: ${getErrorMessage(error)}`, { cause: error });
+  }
+}
+
+/** Renders each image whose themed SVG changed, and deletes the images of removed diagrams. */
+async function writeDiagramImages(diagrams: SourceDiagram[], directory: string): Promise<void> {
+  await mkdir(directory, { recursive: true });
+  const cacheFile = path.join(directory, CACHE_FILE_NAME);
+  const previousKeys = (await readOptionalFile(cacheFile)).split('\n');
+  const staleNames = new Set((await readdir(directory)).filter((name) => name.endsWith('.png')));
+  const keys: string[] = [];
+  for (const diagram of diagrams) {
+    for (const themeName of THEME_NAMES) {
+      const name = getImageName(diagram, themeName);
+      const file = path.join(directory, name);
+      const key = `${name} ${IMAGE_WIDTH} ${hashText(applyTheme(diagram.svg, themeName))}`;
+      const isCurrent = previousKeys.includes(key) && existsSync(file);
+      if (!isCurrent) await writeFile(file, renderImage(diagram, themeName));
+      keys.push(key);
+      staleNames.delete(name);
+    }
+  }
+  for (const name of staleNames) await rm(path.join(directory, name));
+  await writeLines(cacheFile, keys);
+}
+
+function generateDiagramModule(diagrams: SourceDiagram[]): string[] {
+  const entries = diagrams.map((diagram) => {
+    const fields = THEME_NAMES.map(
+      (name) => `${name}: require('./diagrams/${getImageName(diagram, name)}')`,
+    );
+    return `  '${diagram.lessonId}': { ${fields.join(', ')} },`;
+  });
+  return [
+    GENERATED_HEADER,
+    'export const DIAGRAM_IMAGES: Record<string, { light: number; dark: number }> = {',
+    ...entries,
+    '};',
+  ];
+}
+
+/** Each icon is imported by its own path, because Metro would bundle all of the package's index. */
+function generateIconModule({ modules, projects }: ContentSource): string[] {
+  const icons = [...new Set([...modules, ...projects].map(({ icon }) => icon))].sort();
+  const getIdentifier = (icon: string): string =>
+    `${icon}-icon`.replace(/(?:^|-)(\w)/g, (_, initial: string) => initial.toUpperCase());
+  return [
+    GENERATED_HEADER,
+    "import type { LucideIcon } from 'lucide-react-native';",
+    ...icons.map(
+      (icon) => `import ${getIdentifier(icon)} from 'lucide-react-native/icons/${icon}';`,
+    ),
+    '',
+    'export const CONTENT_ICONS: Record<string, LucideIcon> = {',
+    ...icons.map((icon) => `  '${icon}': ${getIdentifier(icon)},`),
+    '};',
+  ];
+}
+
+export async function writeBundle(source: ContentSource, outputDirectory: string): Promise<void> {
+  const bundleJson = JSON.stringify(createBundle(source));
+  await writeDiagramImages(source.diagrams, path.join(outputDirectory, 'diagrams'));
+  await writeLines(
+    path.join(outputDirectory, 'diagrams.ts'),
+    generateDiagramModule(source.diagrams),
+  );
+  await writeLines(path.join(outputDirectory, 'contentIcons.ts'), generateIconModule(source));
+  await writeLines(path.join(outputDirectory, 'content.json'), [bundleJson]);
+}

@@ -1,0 +1,80 @@
+import { SaxesParser, type SaxesTagPlain } from 'saxes';
+
+import {
+  findOverflowingEdges,
+  hasGlyph,
+  type FontName,
+} from '@/scripts/content/diagrams/measureDiagram';
+import { CODE_CLASSES, DIAGRAM_CLASSES } from '@/scripts/content/diagrams/stylesheet';
+import { checkRange, checkThat, getErrorMessage, type Violation } from '@/scripts/content/problems';
+import type { SourceDiagram } from '@/scripts/content/source/types';
+
+const MAX_HEIGHT = 420;
+const MIN_FONT_SIZE = 12;
+const ELEMENT_PATTERN =
+  /^(svg|g|defs|use|clipPath|title|desc|rect|circle|ellipse|line|path|polygon|polyline|text|tspan)$/;
+const THEME_ATTRIBUTE_PATTERN =
+  /^(style|fill|stroke|color|font|font-family|font-weight|font-style)$/;
+
+function listClasses({ attributes }: SaxesTagPlain): string[] {
+  return attributes.class?.split(/\s+/).filter(Boolean) ?? [];
+}
+
+function checkElement(tag: SaxesTagPlain, field: string): Violation[] {
+  const fontSize = tag.attributes['font-size'];
+  return [
+    ...checkThat(ELEMENT_PATTERN.test(tag.name), field, `Unsupported element <${tag.name}>`),
+    ...listClasses(tag).flatMap((name) =>
+      checkThat(DIAGRAM_CLASSES.has(name), field, `Unknown class "${name}"`),
+    ),
+    ...Object.entries(tag.attributes)
+      .filter(([name, value]) => THEME_ATTRIBUTE_PATTERN.test(name) && value !== 'none')
+      .map(([name]) => ({ field, message: `Attribute "${name}" is not allowed; use a class` })),
+    ...checkThat(
+      fontSize === undefined || Number(fontSize) >= MIN_FONT_SIZE,
+      field,
+      `font-size must be a number of at least ${MIN_FONT_SIZE}, found "${fontSize}"`,
+    ),
+  ];
+}
+
+function checkGlyphs(text: string, ancestors: SaxesTagPlain[], field: string): Violation[] {
+  const isCode = ancestors.flatMap(listClasses).some((name) => CODE_CLASSES.includes(name));
+  const fontName: FontName = isCode ? 'code' : 'text';
+  const nonAsciiCharacters = new Set(text.match(/[^\s!-~]/gu));
+  return [...nonAsciiCharacters].flatMap((character) =>
+    checkThat(hasGlyph(fontName, character), field, `The ${fontName} font lacks "${character}"`),
+  );
+}
+
+/** Throws when `svg` is not well-formed XML. */
+function checkMarkup(svg: string): Violation[] {
+  const violations: Violation[] = [];
+  const ancestors: SaxesTagPlain[] = [];
+  const parser = new SaxesParser({ xmlns: false });
+  parser.on('opentag', (tag) => {
+    ancestors.push(tag);
+    violations.push(...checkElement(tag, `line ${parser.line}`));
+  });
+  parser.on('closetag', () => ancestors.pop());
+  parser.on('text', (text) =>
+    violations.push(...checkGlyphs(text, ancestors, `line ${parser.line}`)),
+  );
+  parser.write(svg).close();
+  return violations;
+}
+
+export function checkDiagram({ svg, height }: SourceDiagram): Violation[] {
+  try {
+    return [
+      ...checkRange(height, [1, MAX_HEIGHT], 'viewBox', 'units of height'),
+      ...checkMarkup(svg),
+      ...findOverflowingEdges(svg, height).map((edge) => ({
+        field: 'viewBox',
+        message: `The drawing crosses the ${edge} edge`,
+      })),
+    ];
+  } catch (error) {
+    return [{ field: '', message: `Invalid SVG: ${getErrorMessage(error)}` }];
+  }
+}

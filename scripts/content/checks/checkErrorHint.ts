@@ -1,0 +1,44 @@
+import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
+import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
+import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import type { SourceErrorHint } from '@/scripts/content/source/types';
+import { PLACEHOLDER_PATTERN, selectErrorHint, TIME_LIMIT_ERROR } from '@/src/domain/errorHints';
+
+function checkPlaceholders(
+  { hintTemplate, messagePattern = '' }: SourceErrorHint,
+  message: string,
+): Violation[] {
+  const [, ...groups] = new RegExp(messagePattern).exec(message) ?? [];
+  return [...hintTemplate.matchAll(PLACEHOLDER_PATTERN)].flatMap(([placeholder, groupNumber]) =>
+    checkThat(
+      Number(groupNumber) >= 1 && Number(groupNumber) <= groups.length,
+      'hintTemplate',
+      `messagePattern has no group for ${placeholder}`,
+    ),
+  );
+}
+
+/** Checks that the hint's sample selects it from all the loaded hints. */
+export async function checkErrorHint(
+  hint: SourceErrorHint,
+  { interpreter, source }: CheckContext,
+): Promise<Violation[]> {
+  const result = await interpreter.runCode({
+    code: hint.sampleCode,
+    stdin: hint.sampleStdin ?? '',
+  });
+  const error = result.status === 'timeout' ? TIME_LIMIT_ERROR : result.error;
+  if (!error) return [{ field: 'sampleCode', message: 'The sample raises no exception' }];
+
+  const selectedHint = selectErrorHint(source.errorHints, error);
+  if (selectedHint !== hint) {
+    const expected = `${hint.exceptionType}: ${hint.messagePattern ?? '(fallback)'}`;
+    const comparison = formatComparison(expected, `${error.type}: ${error.message}`);
+    const message = `The sample selects ${selectedHint?.id ?? 'no hint'}${comparison}`;
+    return [{ field: 'sampleCode', message }];
+  }
+  return [
+    ...checkPlaceholders(hint, error.message),
+    ...checkProseStyle(hint.hintTemplate, 'hintTemplate'),
+  ];
+}

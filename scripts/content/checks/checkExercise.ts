@@ -1,0 +1,110 @@
+import { describeFailure } from '@/scripts/content/checks/checkProgram';
+import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
+import {
+  checkTeachingOrder,
+  listLessonIds,
+  type CheckContext,
+} from '@/scripts/content/checks/teachingOrder';
+import {
+  checkRange,
+  checkThat,
+  formatComparison,
+  type Violation,
+} from '@/scripts/content/problems';
+import type { CodeRunner } from '@/scripts/content/python/interpreter';
+import type { SourceExercise, SourceModule } from '@/scripts/content/source/types';
+import type { ExerciseCase } from '@/src/content/types';
+import type { CaseResult } from '@/src/services/python/types';
+
+function formatExpected({ expectedOutput, expectedValue, expectedError }: ExerciseCase): string {
+  return [expectedOutput, expectedValue, expectedError].filter(Boolean).join('\n');
+}
+
+function formatActual({ actualOutput, actualValue, traceback }: CaseResult): string {
+  return [actualOutput.trimEnd(), actualValue, traceback].filter(Boolean).join('\n');
+}
+
+function checkLineOrdering({ solutionCode, distractorLines }: SourceExercise): Violation[] {
+  const lines = solutionCode.split('\n').filter((line) => line.trim());
+  return [
+    ...checkRange(lines.length, [3, 12], 'solutionCode', 'non-blank lines'),
+    ...checkRange(distractorLines.length, [1, 2], 'distractorLines', 'lines'),
+    ...distractorLines.flatMap((line, index) =>
+      checkThat(
+        !lines.includes(line) && !line.includes('\n'),
+        `distractorLines[${index}]`,
+        'A distractor must be one line that is not in the solution',
+      ),
+    ),
+  ];
+}
+
+/** Once `input()` is taught, printing the answer of one case must not pass. */
+function checkCaseVariety(
+  { cases, lessonId }: SourceExercise,
+  modules: SourceModule[],
+): Violation[] {
+  const isInputTaught = modules
+    .flatMap((module) => module.lessons)
+    .slice(0, listLessonIds(modules).indexOf(lessonId) + 1)
+    .some(({ introduces }) => introduces.includes('input()'));
+  if (!isInputTaught) return [];
+  const resultCount = new Set(cases.map(formatExpected)).size;
+  return checkRange(resultCount, [2, Infinity], 'cases', 'different results');
+}
+
+async function checkSolution(
+  { solutionCode, cases }: SourceExercise,
+  runner: CodeRunner,
+): Promise<Violation[]> {
+  const result = await runner.runCode({ code: solutionCode, stdin: '', cases });
+  return cases.flatMap((exerciseCase, index) => {
+    const caseResult = result.caseResults?.[index];
+    const actual = caseResult ? formatActual(caseResult) : describeFailure(result);
+    const message = `solutionCode fails${formatComparison(formatExpected(exerciseCase), actual)}`;
+    return checkThat(caseResult?.passed === true, `cases[${index}]`, message);
+  });
+}
+
+async function checkRejection(
+  exercise: SourceExercise,
+  field: 'starterCode' | 'wrongAnswerCode',
+  runner: CodeRunner,
+): Promise<Violation[]> {
+  const { cases } = exercise;
+  const { caseResults } = await runner.runCode({ code: exercise[field], stdin: '', cases });
+  const hasFailedCase = cases.some((_, index) => !caseResults?.[index]?.passed);
+  return checkThat(hasFailedCase, field, 'Passes every case, but must fail at least one');
+}
+
+export async function checkExercise(
+  exercise: SourceExercise,
+  context: CheckContext,
+): Promise<Violation[]> {
+  const violations = [
+    ...checkRange(exercise.estMinutes, [2, 5], 'estMinutes', 'minutes'),
+    ...checkProseStyle(exercise.task, 'task'),
+    ...checkProseStyle(exercise.hints.join('\n'), 'hints'),
+    ...checkCodeStyle(exercise.starterCode, 'starterCode'),
+    ...checkCodeStyle(exercise.solutionCode, 'solutionCode'),
+    ...checkCodeStyle(exercise.distractorLines.join('\n'), 'distractorLines'),
+    ...checkLineOrdering(exercise),
+    ...checkCaseVariety(exercise, context.source.modules),
+    ...(await checkSolution(exercise, context.interpreter)),
+    ...(await checkRejection(exercise, 'starterCode', context.interpreter)),
+    ...(await checkRejection(exercise, 'wrongAnswerCode', context.interpreter)),
+  ];
+  const visibleCode = [
+    { field: 'starterCode', code: exercise.starterCode },
+    { field: 'solutionCode', code: exercise.solutionCode },
+    ...exercise.cases.map(({ testCode }, index) => ({
+      field: `cases[${index}].testCode`,
+      code: testCode,
+    })),
+  ];
+  for (const { field, code } of visibleCode) {
+    if (!code) continue;
+    violations.push(...(await checkTeachingOrder(code, field, exercise.lessonId, context)));
+  }
+  return violations;
+}

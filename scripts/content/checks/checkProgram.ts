@@ -1,0 +1,94 @@
+import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import type { Interpreter } from '@/scripts/content/python/interpreter';
+import type { RunRequest, RunResult } from '@/src/services/python/types';
+
+const ADDRESS_PATTERN = / at 0x[0-9a-f]+/;
+const CLOCK_FEATURES = ['.now()', '.today()'];
+const SET_FEATURES = ['set', 'set()', 'set-comprehension', 'bitwise-operator'];
+const VARIABLE_FEATURES = ['module:random', 'module:secrets', 'module:time', 'module:uuid'];
+const REPEAT_COUNT = 5;
+
+export interface Program {
+  code: string;
+  stdin?: string;
+  expectedOutput?: string;
+  expectedTraceback?: string;
+  outputPattern?: string;
+}
+
+/** Removes the white space that a reader cannot see: at the end of each line and of the text. */
+export function normalizeOutput(output: string): string {
+  return output.replace(/[ \t]+$/gm, '').trimEnd();
+}
+
+export function describeFailure({ status, stderr }: RunResult): string {
+  return `The run ended with status "${status}"\n${stderr}`.trimEnd();
+}
+
+async function findVariationCause(
+  request: RunRequest,
+  stdout: string,
+  interpreter: Interpreter,
+): Promise<string | undefined> {
+  const features = await interpreter.listFeatures(request.code);
+  const usesAny = (names: string[]): boolean => names.some((name) => features.includes(name));
+
+  if (ADDRESS_PATTERN.test(stdout)) return 'a memory address';
+  if (usesAny(['id()', 'hash()']) && /\d{6}/.test(stdout)) return 'a memory address or a hash';
+  if (usesAny(CLOCK_FEATURES)) return 'the clock';
+  if (usesAny(SET_FEATURES) && (await interpreter.dependsOnSetOrder(request))) return 'set order';
+  if (!usesAny(VARIABLE_FEATURES)) return undefined;
+  for (let runIndex = 0; runIndex < REPEAT_COUNT; runIndex += 1) {
+    if ((await interpreter.runCode(request)).stdout !== stdout) return 'random values or timing';
+  }
+  return undefined;
+}
+
+/** Checks that `request`, which printed `stdout` once, prints the same on every run. */
+export async function checkDeterminism(
+  request: RunRequest,
+  stdout: string,
+  interpreter: Interpreter,
+): Promise<Violation[]> {
+  const cause = await findVariationCause(request, stdout, interpreter);
+  return cause ? [{ field: 'output', message: `Output depends on ${cause}` }] : [];
+}
+
+function compareText(expected: string, actual: string, field: string): Violation[] {
+  const isEqual = normalizeOutput(expected) === normalizeOutput(actual);
+  return checkThat(isEqual, field, `Mismatch${formatComparison(expected, actual)}`);
+}
+
+function comparePattern(pattern: string, output: string, subject: string): Violation[] {
+  // The optional final newline lets a pattern end with or without one.
+  const isMatch = new RegExp(`^(?:${pattern})\\n?$`).test(`${normalizeOutput(output)}\n`);
+  const message = `${subject} does not match the pattern${formatComparison(pattern, output)}`;
+  return checkThat(isMatch, 'outputPattern', message);
+}
+
+/** Runs `program` and compares the result with its stated output and traceback. */
+export async function checkProgram(
+  program: Program,
+  interpreter: Interpreter,
+): Promise<Violation[]> {
+  const { code, stdin = '', expectedOutput, expectedTraceback, outputPattern } = program;
+  const result = await interpreter.runCode({ code, stdin });
+  if (expectedTraceback === undefined && result.status !== 'ok') {
+    return [{ field: 'code', message: describeFailure(result) }];
+  }
+
+  const violations = [
+    ...checkThat(!result.isTruncated, 'output', 'Output exceeds the limit and is truncated'),
+    ...compareText(expectedTraceback ?? '', result.stderr, 'traceback'),
+  ];
+  if (outputPattern === undefined) {
+    violations.push(...compareText(expectedOutput ?? '', result.stdout, 'output'));
+    violations.push(...(await checkDeterminism({ code, stdin }, result.stdout, interpreter)));
+    return violations;
+  }
+  violations.push(...comparePattern(outputPattern, result.stdout, 'The actual output'));
+  if (expectedOutput !== undefined) {
+    violations.push(...comparePattern(outputPattern, expectedOutput, 'The stated output'));
+  }
+  return violations;
+}

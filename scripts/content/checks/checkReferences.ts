@@ -1,0 +1,87 @@
+import {
+  checkThat,
+  locateViolations,
+  type Location,
+  type Problem,
+} from '@/scripts/content/problems';
+import { listQuestions } from '@/scripts/content/source/questions';
+import { SLUG_PATTERN } from '@/scripts/content/source/schemas';
+import type { ContentSource } from '@/scripts/content/source/types';
+
+/** Reports each record whose key an earlier record has. */
+export function checkUniqueKeys<Entry extends { location: Location }>(
+  records: Entry[],
+  getKey: (record: Entry) => string | number,
+  describeDuplicate: (record: Entry) => string,
+): Problem[] {
+  const locationsByKey = new Map<string | number, Location>();
+  return records.flatMap((record) => {
+    const key = getKey(record);
+    const earlier = locationsByKey.get(key);
+    locationsByKey.set(key, earlier ?? record.location);
+    if (!earlier) return [];
+    const message = `${describeDuplicate(record)}; see ${earlier.file} ${earlier.field}`.trim();
+    return [{ ...record.location, message }];
+  });
+}
+
+function checkIds(records: { id: string; location: Location }[]): Problem[] {
+  return [
+    ...checkUniqueKeys(
+      records,
+      ({ id }) => id,
+      ({ id }) => `Duplicate id "${id}"`,
+    ),
+    ...records
+      .filter(({ id }) => !SLUG_PATTERN.test(id))
+      .map(({ id, location }) => ({ ...location, message: `Id "${id}" is not a kebab-case slug` })),
+  ];
+}
+
+function checkOrders(records: { order: number; location: Location }[]): Problem[] {
+  return checkUniqueKeys(
+    records,
+    ({ order }) => order,
+    ({ order }) => `Duplicate order ${order}`,
+  );
+}
+
+function checkTargets(
+  location: Location,
+  field: string,
+  ids: string[],
+  targets: { id: string }[],
+): Problem[] {
+  const violations = ids.flatMap((id) =>
+    checkThat(
+      targets.some((target) => target.id === id),
+      field,
+      `Unknown id "${id}"`,
+    ),
+  );
+  return locateViolations(location, violations);
+}
+
+/** Checks that ids and orders are unique, and that each referenced lesson and module exists. */
+export function checkReferences(source: ContentSource): Problem[] {
+  const { modules, tests, projects, exercises, glossary, playgroundExamples, errorHints } = source;
+  const questions = listQuestions(source);
+  const lessons = modules.flatMap((module) =>
+    module.lessons.map(({ id }) => ({ id, location: module.location })),
+  );
+  return [
+    ...[modules, lessons, questions, tests, projects].flatMap(checkIds),
+    ...[exercises, glossary, playgroundExamples, errorHints].flatMap(checkIds),
+    ...[modules, tests, projects].flatMap(checkOrders),
+    ...[...questions, ...glossary, ...errorHints].flatMap(({ location, lessonId }) =>
+      checkTargets(location, 'lessonId', [lessonId], lessons),
+    ),
+    ...tests.flatMap((test) => checkTargets(test.location, 'moduleIds', test.moduleIds, modules)),
+    ...projects.flatMap(({ location, lessonIds, steps }) => [
+      ...checkTargets(location, 'lessonIds', lessonIds, lessons),
+      ...steps.flatMap((step, index) =>
+        checkTargets(location, `steps[${index}].lessonIds`, step.lessonIds, lessons),
+      ),
+    ]),
+  ];
+}

@@ -1,0 +1,36 @@
+import { checkThat, type Violation } from '@/scripts/content/problems';
+import type { Interpreter } from '@/scripts/content/python/interpreter';
+import type { ContentSource, SourceModule } from '@/scripts/content/source/types';
+
+export interface CheckContext {
+  interpreter: Interpreter;
+  source: ContentSource;
+}
+
+export function listLessonIds(modules: SourceModule[]): string[] {
+  return modules.flatMap((module) => module.lessons.map(({ id }) => id));
+}
+
+/** Reports each feature of `code` that no lesson up to `lastLessonId` introduces or previews. */
+export async function checkTeachingOrder(
+  code: string,
+  field: string,
+  lastLessonId: string,
+  { interpreter, source }: CheckContext,
+): Promise<Violation[]> {
+  const lessons = source.modules.flatMap((module) => module.lessons);
+  const availableFeatures = lessons
+    .slice(0, lessons.findIndex(({ id }) => id === lastLessonId) + 1)
+    .flatMap(({ id, introduces }) => [...introduces, ...(source.previews[id] ?? [])]);
+
+  return (await interpreter.listFeatures(code)).flatMap((feature) => {
+    const lesson = lessons.find(({ introduces }) => introduces.includes(feature));
+    const isUnlistedMethod = feature.startsWith('.') && !lesson;
+    const reason = lesson ? `lesson "${lesson.id}" introduces later` : 'no lesson introduces';
+    return checkThat(
+      isUnlistedMethod || availableFeatures.includes(feature),
+      field,
+      `Uses "${feature}", which ${reason}, without a preview`,
+    );
+  });
+}

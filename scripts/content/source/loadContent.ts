@@ -1,0 +1,95 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { listFiles } from '@/scripts/content/paths';
+import { getErrorMessage, type Problem } from '@/scripts/content/problems';
+import { getFileLoader, readText } from '@/scripts/content/source/fileLoaders';
+import { parseFrontMatter } from '@/scripts/content/source/parseLesson';
+import type { ContentSource } from '@/scripts/content/source/types';
+
+const LESSON_FILE_NAMES = ['lesson.md', 'diagram.svg', 'exercise.yaml'];
+const SOURCE_EXTENSION_PATTERN = /\.(ya?ml|md|svg|py)$/;
+
+export interface LoadedContent {
+  source: ContentSource;
+  problems: Problem[];
+}
+
+export function createEmptySource(): ContentSource {
+  return {
+    modules: [],
+    previews: {},
+    lessons: [],
+    diagrams: [],
+    exercises: [],
+    glossary: [],
+    tests: [],
+    dailyQuestions: [],
+    projects: [],
+    playgroundExamples: [],
+    errorHints: [],
+  };
+}
+
+function loadFile(absolutePath: string, contentDirectory: string, content: LoadedContent): void {
+  const location = { file: path.relative(path.dirname(contentDirectory), absolutePath), field: '' };
+  const loader = getFileLoader(path.relative(contentDirectory, absolutePath));
+  try {
+    loader({ absolutePath, location, ...content });
+  } catch (error) {
+    const message = existsSync(absolutePath) ? getErrorMessage(error) : 'File is missing';
+    content.problems.push({ ...location, message });
+  }
+}
+
+function listModuleFiles(modulesDirectory: string): string[] {
+  return readdirSync(modulesDirectory, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => path.join(modulesDirectory, name, 'module.yaml'));
+}
+
+/** A missing or invalid lesson has no previews. Its errors are reported when it is loaded. */
+function readPreviews(lessonFile: string): string[] {
+  try {
+    return Object.keys(parseFrontMatter(readText(lessonFile), lessonFile, [])?.previews ?? {});
+  } catch {
+    return [];
+  }
+}
+
+function isUnderPaths(file: string, paths: string[]): boolean {
+  return paths.some((parent) => !path.relative(parent, file).startsWith('..'));
+}
+
+/** Loads the files under `paths`, plus every module.yaml and every lesson's previews. */
+export function loadContent(
+  contentDirectory: string,
+  paths: string[] = [contentDirectory],
+): LoadedContent {
+  const source = createEmptySource();
+  const content: LoadedContent = { source, problems: [] };
+  const modulesDirectory = path.join(contentDirectory, 'modules');
+
+  const moduleFiles = listModuleFiles(modulesDirectory);
+  for (const file of moduleFiles) loadFile(file, contentDirectory, content);
+  source.modules.sort((first, second) => first.order - second.order);
+
+  const lessonDirectories = source.modules.flatMap((module) =>
+    module.lessons.map((lesson) => path.join(modulesDirectory, module.id, lesson.id)),
+  );
+  for (const directory of lessonDirectories) {
+    source.previews[path.basename(directory)] = readPreviews(path.join(directory, 'lesson.md'));
+  }
+
+  // These load first, which puts lessons and exercises in course order.
+  const requiredFiles = lessonDirectories
+    .flatMap((directory) => LESSON_FILE_NAMES.map((name) => path.join(directory, name)))
+    .filter((file) => isUnderPaths(file, paths));
+  const existingFiles = listFiles(paths)
+    .filter((file) => SOURCE_EXTENSION_PATTERN.test(file) && !moduleFiles.includes(file))
+    .map((file) => file.replace(/\b(starter|solution)\.py$/, 'project.yaml'));
+  for (const file of new Set([...requiredFiles, ...existingFiles])) {
+    loadFile(file, contentDirectory, content);
+  }
+  return content;
+}

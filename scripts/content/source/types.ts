@@ -1,0 +1,63 @@
+/** Loaded source records. Unlike the bundle's, they have a location and verification fields. */
+import type { z } from 'zod';
+
+import type { Location } from '@/scripts/content/problems';
+import type * as schemas from '@/scripts/content/source/schemas';
+import type { CheckBlock, CodeBlock, Difficulty, ImageBlock, TextBlock } from '@/src/content/types';
+
+type Located<Fields> = Fields & { location: Location };
+type SourceRecord<Schema, DerivedFields = unknown> = Located<z.output<Schema> & DerivedFields>;
+
+export type SourceModule = SourceRecord<typeof schemas.moduleSchema, { id: string }>;
+export type SourceQuestion = SourceRecord<
+  typeof schemas.questionSchema,
+  { difficulty: Difficulty }
+>;
+export type SourceDailyQuestion = SourceQuestion & { topic: string };
+export type SourceExercise = SourceRecord<typeof schemas.exerciseSchema, { lessonId: string }>;
+export type SourceGlossaryEntry = SourceRecord<typeof schemas.glossaryEntrySchema>;
+export type SourceErrorHint = SourceRecord<typeof schemas.errorHintSchema>;
+
+export type SourceCodeBlock = Located<CodeBlock & { outputPattern?: string }>;
+export type SourceImageBlock = Pick<ImageBlock, 'type' | 'altText' | 'caption'>;
+export type SourceBlock = TextBlock | SourceCodeBlock | SourceImageBlock | CheckBlock;
+
+export type SourceLesson = SourceRecord<
+  typeof schemas.frontMatterSchema,
+  { id: string; blocks: SourceBlock[]; checks: SourceQuestion[] }
+>;
+
+export type SourceDiagram = Located<{ lessonId: string; svg: string; height: number }>;
+
+export type SourceTest = Located<
+  Omit<z.output<typeof schemas.testSchema>, 'questions'> & {
+    id: string;
+    questions: SourceQuestion[];
+  }
+>;
+
+export type SourceProject = SourceRecord<
+  typeof schemas.projectSchema,
+  { id: string; starterCode: string; solutionCode: string }
+>;
+
+export type SourcePlaygroundExample = SourceRecord<
+  typeof schemas.playgroundExampleSchema,
+  { topic: string; topicOrder: number }
+>;
+
+export interface ContentSource {
+  /** Every module in course order, whichever paths were loaded. */
+  modules: SourceModule[];
+  /** Previewed features by lesson id, whichever paths were loaded. */
+  previews: Record<string, string[]>;
+  lessons: SourceLesson[];
+  diagrams: SourceDiagram[];
+  exercises: SourceExercise[];
+  glossary: SourceGlossaryEntry[];
+  tests: SourceTest[];
+  dailyQuestions: SourceDailyQuestion[];
+  projects: SourceProject[];
+  playgroundExamples: SourcePlaygroundExample[];
+  errorHints: SourceErrorHint[];
+}

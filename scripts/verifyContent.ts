@@ -1,0 +1,58 @@
+/** Usage: npm run content:verify -- [PATH…] */
+import { checkCourse } from '@/scripts/content/checks/checkCourse';
+import { checkDuplicateQuestions, measureBalance } from '@/scripts/content/checks/checkPools';
+import { checkReferences } from '@/scripts/content/checks/checkReferences';
+import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
+import { formatProblem, getErrorMessage, type Problem } from '@/scripts/content/problems';
+import { createInterpreter } from '@/scripts/content/python/interpreter';
+import { loadContent } from '@/scripts/content/source/loadContent';
+import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
+import type { ContentSource } from '@/scripts/content/source/types';
+import { verifyRecords } from '@/scripts/content/verifyRecords';
+import { createNodeRunner } from '@/scripts/python/nodeRunner';
+
+const FULL_RUN_RUNNER_COUNT = 2;
+
+async function runRecordChecks(source: ContentSource, runnerCount: number): Promise<Problem[][]> {
+  const runners = await Promise.all(Array.from({ length: runnerCount }, () => createNodeRunner()));
+  try {
+    return await verifyRecords(source, runners.map(createInterpreter));
+  } finally {
+    await Promise.all(runners.map((runner) => runner.close()));
+  }
+}
+
+function printBalance(source: ContentSource): void {
+  for (const [pool, questions] of Object.entries(getQuestionPools(source))) {
+    if (questions.length === 0) continue;
+    const { indexPercents, longestPercent, proofPercent } = measureBalance(questions);
+    console.log(
+      `${pool} pool, ${questions.length} questions: correctIndex 0 to 3 ` +
+        `${indexPercents.join('% / ')}%, longest option correct ${longestPercent}%, ` +
+        `with a proof ${proofPercent}%`,
+    );
+  }
+}
+
+async function verifyContent(paths: string[]): Promise<void> {
+  const isFullRun = paths.length === 0;
+  const { source, problems } = loadContent(CONTENT_DIRECTORY, isFullRun ? undefined : paths);
+  const results = [
+    ...problems.map((problem) => [problem]),
+    checkReferences(source),
+    checkDuplicateQuestions(listQuestions(source)),
+    ...(await runRecordChecks(source, isFullRun ? FULL_RUN_RUNNER_COUNT : 1)),
+    ...(isFullRun ? [checkCourse(source)] : []),
+  ];
+
+  for (const problem of results.flat()) console.log(formatProblem(problem));
+  printBalance(source);
+  const failedCount = results.filter((result) => result.length > 0).length;
+  console.log(`${results.length - failedCount} passed, ${failedCount} failed`);
+  if (failedCount > 0) process.exitCode = 1;
+}
+
+verifyContent(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(getErrorMessage(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,61 @@
+import type { ErrorHint } from '@/src/content/types';
+
+export interface HintQuery {
+  type: string;
+  message: string;
+}
+
+/** Selects the hint for a run that reached the time limit, which raises no exception. */
+export const TIME_LIMIT_ERROR: HintQuery = { type: 'TimeLimit', message: '' };
+
+export const PLACEHOLDER_PATTERN = /\$(\d)/g;
+const CODE_SPAN_OR_TEXT_PATTERN = /`([^`]+)`|[^`]+/g;
+const MARKDOWN_SYNTAX_PATTERN = /[\\`*_~[\]<>&#|!+-]/g;
+
+/** Returns the first hint of the type whose pattern matches `message`, else the type's fallback. */
+export function selectErrorHint<Hint extends ErrorHint>(
+  hints: readonly Hint[],
+  { type, message }: HintQuery,
+): Hint | undefined {
+  const candidates = hints.filter((hint) => hint.exceptionType === type);
+  return (
+    candidates.find(
+      ({ messagePattern }) => messagePattern && new RegExp(messagePattern).test(message),
+    ) ?? candidates.find(({ messagePattern }) => !messagePattern)
+  );
+}
+
+function fillPlaceholders(template: string, values: string[]): string {
+  return template.replace(
+    PLACEHOLDER_PATTERN,
+    (_, groupNumber: string) => values[Number(groupNumber)] ?? '',
+  );
+}
+
+/** A code span has no escapes, so its delimiter must be longer than any backtick run in `code`. */
+function formatCodeSpan(code: string): string {
+  const runLengths = (code.match(/`+/g) ?? []).map((run) => run.length);
+  if (runLengths.length === 0) return code && `\`${code}\``;
+  const delimiter = '`'.repeat(Math.max(...runLengths) + 1);
+  return `${delimiter} ${code} ${delimiter}`;
+}
+
+/**
+ * Returns the hint as inline Markdown, with `$1`, `$2`, … replaced by the groups captured from
+ * `message`. The groups are the learner's text, so they are escaped and never act as Markdown.
+ */
+export function fillHintTemplate(
+  { hintTemplate, messagePattern }: ErrorHint,
+  message: string,
+): string {
+  const match = messagePattern ? new RegExp(messagePattern).exec(message) : null;
+  const groups = Array.from(match ?? [], (group: string | undefined) =>
+    (group ?? '').replace(/\n/g, ' '),
+  );
+  const escapedGroups = groups.map((group) => group.replace(MARKDOWN_SYNTAX_PATTERN, '\\$&'));
+  return hintTemplate.replace(CODE_SPAN_OR_TEXT_PATTERN, (text, code: string | undefined) =>
+    code === undefined
+      ? fillPlaceholders(text, escapedGroups)
+      : formatCodeSpan(fillPlaceholders(code, groups)),
+  );
+}
