@@ -1,0 +1,44 @@
+id: keep-the-original-safe
+title: Keep the original safe
+estMinutes: 2
+task: |
+  You are trying out a variation on a family recipe. This program reads an ingredient to use instead of the butter, then an extra one to add at the end. Unfortunately, it changes the family recipe too.
+
+  Fix it so that `trial` gets both changes and `recipe` stays as it was.
+starterCode: |
+  recipe = ["oats", "butter", "syrup"]
+  trial = recipe
+  trial[1] = input("Swap in: ")
+  trial.append(input("Extra: "))
+  print(recipe)
+  print(trial)
+solutionCode: |
+  recipe = ["oats", "butter", "syrup"]
+  trial = recipe.copy()
+  trial[1] = input("Swap in: ")
+  trial.append(input("Extra: "))
+  print(recipe)
+  print(trial)
+wrongAnswerCode: |
+  recipe = ["oats", "butter", "syrup"]
+  trial = recipe
+  trial.copy()
+  trial[1] = input("Swap in: ")
+  trial.append(input("Extra: "))
+  print(recipe)
+  print(trial)
+distractorLines:
+  - trial = recipe
+hints:
+  - Count the lists. After line 2 there are two names, but how many objects?
+  - Make `trial` refer to a copy of `recipe` before anything is changed.
+cases:
+  - stdin: "oil\nfigs"
+    testCode: recipe
+    expectedValue: "['oats', 'butter', 'syrup']"
+  - stdin: "oil\nfigs"
+    testCode: trial
+    expectedValue: "['oats', 'oil', 'syrup', 'figs']"
+  - stdin: "banana\nginger"
+    testCode: trial
+    expectedValue: "['oats', 'banana', 'syrup', 'ginger']"

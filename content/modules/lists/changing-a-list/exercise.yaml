@@ -1,0 +1,45 @@
+id: run-the-waiting-room
+title: Run the waiting room
+estMinutes: 3
+task: |
+  Two pets are waiting for the vet. The program reads the names of two more: a routine visit, then an emergency. Change the list `waiting` in this order:
+
+  - Take the first pet out of the list, and keep its name in `seen`.
+  - Add `routine` at the back.
+  - Put `urgent` at the front.
+
+  You do not need to print anything.
+starterCode: |
+  waiting = ["Rex", "Tibbs"]
+  routine = input("Routine: ")
+  urgent = input("Emergency: ")
+solutionCode: |
+  waiting = ["Rex", "Tibbs"]
+  routine = input("Routine: ")
+  urgent = input("Emergency: ")
+  seen = waiting.pop(0)
+  waiting.append(routine)
+  waiting.insert(0, urgent)
+wrongAnswerCode: |
+  waiting = ["Rex", "Tibbs"]
+  routine = input("Routine: ")
+  urgent = input("Emergency: ")
+  seen = waiting.pop(0)
+  waiting.append(routine)
+  waiting[0] = urgent
+distractorLines:
+  - seen = waiting.pop()
+  - waiting = waiting.append(routine)
+hints:
+  - One method both takes an item out and returns it. Tell it which index you want.
+  - Use `pop(0)`, then `append`, then `insert` with index 0. Assigning to `waiting[0]` at the end would overwrite Tibbs.
+cases:
+  - stdin: "Pip\nLuna"
+    testCode: waiting
+    expectedValue: "['Luna', 'Tibbs', 'Pip']"
+  - stdin: "Mango\nOtto"
+    testCode: waiting
+    expectedValue: "['Otto', 'Tibbs', 'Mango']"
+  - stdin: "Pip\nLuna"
+    testCode: seen
+    expectedValue: "'Rex'"

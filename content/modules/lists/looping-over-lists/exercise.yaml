@@ -1,0 +1,48 @@
+id: mark-the-quiz
+title: Mark the quiz
+estMinutes: 4
+task: |
+  The list `correct` holds the answers to a quiz on capital cities. The program reads a player's three answers into `given`.
+
+  Mark them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`.
+starterCode: |
+  correct = ["Oslo", "Lima", "Cairo"]
+  given = [input(), input(), input()]
+solutionCode: |
+  correct = ["Oslo", "Lima", "Cairo"]
+  given = [input(), input(), input()]
+  for city, said in zip(correct, given):
+      if said == city:
+          print("Right")
+      else:
+          print("No, it is", city)
+wrongAnswerCode: |
+  correct = ["Oslo", "Lima", "Cairo"]
+  given = [input(), input(), input()]
+  for city in correct:
+      if city in given:
+          print("Right")
+      else:
+          print("No, it is", city)
+distractorLines:
+  - 'for city, said in enumerate(given):'
+  - '    if said in correct:'
+hints:
+  - Each answer must be compared with the correct answer at the same index.
+  - Loop over `zip(correct, given)` with two loop variables, and compare them with `==`.
+cases:
+  - stdin: "Oslo\nQuito\nCairo"
+    expectedOutput: |
+      Right
+      No, it is Lima
+      Right
+  - stdin: "Cairo\nLima\nOslo"
+    expectedOutput: |
+      No, it is Oslo
+      Right
+      No, it is Cairo
+  - stdin: "Oslo\nLima\nCairo"
+    expectedOutput: |
+      Right
+      Right
+      Right

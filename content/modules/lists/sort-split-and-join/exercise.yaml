@@ -1,0 +1,34 @@
+id: order-the-festival-poster
+title: Order the festival poster
+estMinutes: 3
+task: |
+  To avoid arguments, a festival lists its bands alphabetically. The program reads one line of band names, separated by commas with no spaces around them. A name may have more than one word.
+
+  Print the names on one line in alphabetical order, with a space, a `*` and another space between them.
+
+  For `Moth,Blue Fox,Echo`, print `Blue Fox * Echo * Moth`.
+starterCode: |
+  line = input("Bands: ")
+solutionCode: |
+  line = input("Bands: ")
+  bands = line.split(",")
+  bands.sort()
+  print(" * ".join(bands))
+wrongAnswerCode: |
+  line = input("Bands: ")
+  bands = line.split(",")
+  sorted(bands)
+  print(" * ".join(bands))
+distractorLines:
+  - bands = bands.sort()
+  - bands = line.split()
+hints:
+  - Split at the commas, so that a name such as Blue Fox stays in one piece.
+  - Sort the list, then call `join` on the separator `" * "`.
+cases:
+  - stdin: Moth,Blue Fox,Echo
+    expectedOutput: Blue Fox * Echo * Moth
+  - stdin: Velvet,Tin Owl,Amber,Low Tide
+    expectedOutput: Amber * Low Tide * Tin Owl * Velvet
+  - stdin: Paper Kite
+    expectedOutput: Paper Kite
