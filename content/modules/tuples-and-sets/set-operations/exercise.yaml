@@ -1,0 +1,50 @@
+id: write-the-shopping-list
+title: Write the shopping list
+estMinutes: 3
+task: |
+  The program reads two lines of words: the ingredients that a recipe needs, then what is in your cupboard.
+
+  Make three sets:
+
+  - `ready`: what the recipe needs and you already have
+  - `to_buy`: what the recipe needs and you lack
+  - `spare`: what you have and the recipe does not need
+
+  You do not need to print anything.
+starterCode: |
+  recipe = set(input().split())
+  cupboard = set(input().split())
+solutionCode: |
+  recipe = set(input().split())
+  cupboard = set(input().split())
+  ready = recipe & cupboard
+  to_buy = recipe - cupboard
+  spare = cupboard - recipe
+wrongAnswerCode: |
+  recipe = set(input().split())
+  cupboard = set(input().split())
+  ready = recipe and cupboard
+  to_buy = recipe - cupboard
+  spare = cupboard - recipe
+distractorLines:
+  - ready = recipe and cupboard
+  - to_buy = recipe ^ cupboard
+hints:
+  - Picture two overlapping circles. Each of the three sets is one region of that picture.
+  - The overlap is `&`. The other two are differences, with the sets in opposite orders.
+cases:
+  - stdin: "egg flour milk\nmilk tea egg"
+    testCode: sorted(ready)
+    expectedValue: "['egg', 'milk']"
+  - stdin: "egg flour milk\nmilk tea egg"
+    testCode: sorted(to_buy)
+    expectedValue: "['flour']"
+  - stdin: "egg flour milk\nmilk tea egg"
+    testCode: sorted(spare)
+    expectedValue: "['tea']"
+  - stdin: "rice peas\njam"
+    testCode: sorted(ready)
+    expectedValue: '[]'
+  - stdin: "rice peas\njam"
+    testCode: sorted(to_buy), sorted(spare)
+    expectedValue: "(['peas', 'rice'], ['jam'])"

@@ -1,0 +1,50 @@
+id: check-the-use-by-date
+title: Check the use-by date
+estMinutes: 3
+task: |
+  A jar's use-by date is stored in `use_by` as a tuple of year, month and day. The program reads today's day, month and year.
+
+  Make a tuple called `today` with its parts in the same order as `use_by`. Print `Out of date` if today is later than the use-by date, and `Still good` otherwise.
+starterCode: |
+  use_by = (2030, 6, 15)
+  day = int(input("Day: "))
+  month = int(input("Month: "))
+  year = int(input("Year: "))
+solutionCode: |
+  use_by = (2030, 6, 15)
+  day = int(input("Day: "))
+  month = int(input("Month: "))
+  year = int(input("Year: "))
+  today = (year, month, day)
+  if today > use_by:
+      print("Out of date")
+  else:
+      print("Still good")
+wrongAnswerCode: |
+  use_by = (2030, 6, 15)
+  day = int(input("Day: "))
+  month = int(input("Month: "))
+  year = int(input("Year: "))
+  today = (day, month, year)
+  if today > use_by:
+      print("Out of date")
+  else:
+      print("Still good")
+distractorLines:
+  - today = (day, month, year)
+  - today = [year, month, day]
+hints:
+  - Tuples compare from the left, so the year must come first and the day last.
+  - One comparison, `today > use_by`, deals with the year, the month and the day.
+cases:
+  - stdin: "2\n7\n2030"
+    expectedOutput: Out of date
+  - stdin: "31\n12\n2029"
+    expectedOutput: Still good
+  - stdin: "15\n6\n2030"
+    expectedOutput: Still good
+  - stdin: "16\n6\n2030"
+    expectedOutput: Out of date
+  - stdin: "9\n1\n2031"
+    testCode: today
+    expectedValue: (2031, 1, 9)
