@@ -1,0 +1,49 @@
+id: expand-the-text-message
+title: Expand the text message
+estMinutes: 4
+task: |
+  Your uncle's messages are hard to read. Fill the dictionary `meanings` so that the key `u` gives `you`, `r` gives `are` and `gr8` gives `great`.
+
+  The program reads a message. Print it on one line with each of those short words replaced by its meaning. Leave all other words as they are.
+
+  For `u r late`, print `you are late`.
+starterCode: |
+  meanings = {}
+  words = []
+  for word in input().split():
+      words.append(word)
+  print(" ".join(words))
+solutionCode: |
+  meanings = {
+      "u": "you",
+      "r": "are",
+      "gr8": "great",
+  }
+  words = []
+  for word in input().split():
+      meaning = meanings.get(word, word)
+      words.append(meaning)
+  print(" ".join(words))
+wrongAnswerCode: |
+  meanings = {
+      "u": "you",
+      "r": "are",
+      "gr8": "great",
+  }
+  words = []
+  for word in input().split():
+      words.append(meanings[word])
+  print(" ".join(words))
+distractorLines:
+  - '    meaning = meanings[word]'
+hints:
+  - Look each word up before you append it. Most words will not be keys, so plan for that.
+  - The default that you give to `get` can be the word itself.
+cases:
+  - stdin: u r late
+    expectedOutput: you are late
+  - stdin: your curry was gr8
+    expectedOutput: your curry was great
+  - stdin: hello
+    testCode: meanings["r"]
+    expectedValue: "'are'"

@@ -1,0 +1,54 @@
+id: find-a-day-out
+title: Find a day out
+estMinutes: 4
+task: |
+  The dictionary `trips` holds the price of each day out, and the program reads your budget.
+
+  For every trip that costs no more than the budget, print its name, a colon, a space and its price, as in `pool: 6`. Keep the dictionary's order.
+
+  If you cannot afford any, print `Stay at home`.
+starterCode: |
+  trips = {
+      "zoo": 24, "pool": 6, "castle": 15
+  }
+  budget = int(input("Budget: "))
+solutionCode: |
+  trips = {
+      "zoo": 24, "pool": 6, "castle": 15
+  }
+  budget = int(input("Budget: "))
+  for name, price in trips.items():
+      if price <= budget:
+          print(f"{name}: {price}")
+  if budget < min(trips.values()):
+      print("Stay at home")
+wrongAnswerCode: |
+  trips = {
+      "zoo": 24, "pool": 6, "castle": 15
+  }
+  budget = int(input("Budget: "))
+  for name, price in trips.items():
+      if price <= budget:
+          print(f"{name}: {price}")
+      else:
+          print("Stay at home")
+distractorLines:
+  - 'for name, price in trips:'
+  - 'if budget < min(trips):'
+hints:
+  - You need each name together with its price, so loop over `trips.items()`.
+  - Decide about `Stay at home` once, outside the loop. Is the budget less than the smallest of the values?
+cases:
+  - stdin: '15'
+    expectedOutput: |
+      pool: 6
+      castle: 15
+  - stdin: '30'
+    expectedOutput: |
+      zoo: 24
+      pool: 6
+      castle: 15
+  - stdin: '6'
+    expectedOutput: 'pool: 6'
+  - stdin: '5'
+    expectedOutput: Stay at home

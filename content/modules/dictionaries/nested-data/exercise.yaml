@@ -1,0 +1,46 @@
+id: total-a-diners-bill
+title: Total a diner's bill
+estMinutes: 4
+task: |
+  The dictionary `orders` holds a list of records for each diner. In each record, `"dish"` is a number on the menu and `"cost"` is the price.
+
+  The program reads the name of one of the diners. Print the total cost of their dishes, as a number on its own. A diner who has ordered nothing owes `0`.
+starterCode: |
+  orders = {
+      "Jo": [{"dish": 4, "cost": 8},
+             {"dish": 17, "cost": 3}],
+      "Al": [{"dish": 12, "cost": 9}],
+      "Vi": [],
+  }
+  diner = input("Diner: ")
+solutionCode: |
+  orders = {
+      "Jo": [{"dish": 4, "cost": 8},
+             {"dish": 17, "cost": 3}],
+      "Al": [{"dish": 12, "cost": 9}],
+      "Vi": [],
+  }
+  diner = input("Diner: ")
+  total = 0
+  for item in orders[diner]:
+      total += item["cost"]
+  print(total)
+wrongAnswerCode: |
+  orders = {
+      "Jo": [{"dish": 4, "cost": 8},
+             {"dish": 17, "cost": 3}],
+      "Al": [{"dish": 12, "cost": 9}],
+      "Vi": [],
+  }
+  diner = input("Diner: ")
+  print(orders[diner][0]["cost"])
+distractorLines:
+  - 'for item in orders:'
+  - '    total += item[1]'
+hints:
+  - Take one step at a time. `orders[diner]` is a list, and each of its items is a dictionary.
+  - Start a total at 0, loop over `orders[diner]`, and add each item's `"cost"`.
+cases:
+  - { stdin: Jo, expectedOutput: '11' }
+  - { stdin: Al, expectedOutput: '9' }
+  - { stdin: Vi, expectedOutput: '0' }
