@@ -1,0 +1,75 @@
+- id: program
+  term: Program
+  definition: A list of instructions for a computer. The text of those instructions is the program's source code.
+  lessonId: first-program
+  aliases: [source code, code, script]
+- id: interpreter
+  term: Interpreter
+  definition: The program that reads your Python code and carries it out, one statement after another.
+  lessonId: first-program
+  aliases: [run, execute, runtime, compiler]
+- id: statement
+  term: Statement
+  definition: One complete instruction, usually on a line of its own. Statements run from top to bottom.
+  lessonId: first-program
+  aliases: [instruction, command, line of code]
+- id: print
+  term: print()
+  definition: The function that shows values as output. It puts `sep` between them and `end` after the last; these are normally a space and a newline.
+  lessonId: printing-output
+  aliases: [output, sep, end, console.log, echo, println, printf, stdout]
+  code: |
+    print("Kick-off", end=" ")
+    print(19, 45, sep=":")
+  expectedOutput: |
+    Kick-off 19:45
+- id: call
+  term: Call
+  definition: To make a function do its job, by writing its name followed by round brackets.
+  lessonId: printing-output
+  aliases: ['()', function call, invoke]
+- id: argument
+  term: Argument
+  definition: A value that you hand to a function, between the brackets of a call. Commas separate one argument from the next.
+  lessonId: printing-output
+  aliases: [arg, comma]
+  code: |
+    print("Gate", 12)
+  expectedOutput: |
+    Gate 12
+- id: comment
+  term: Comment
+  definition: A note for people that Python skips. It runs from a `#` outside a string to the end of the line.
+  lessonId: comments
+  aliases: ['#', hash, comment out, '/* */', remark]
+  code: |
+    # print("Coffee")
+    print("Tea")  # no sugar
+  expectedOutput: |
+    Tea
+- id: syntax
+  term: Syntax
+  definition: The rules for how code must be written. A program that breaks them gives a `SyntaxError`, and none of it runs.
+  lessonId: syntax-and-indentation
+  aliases: [grammar, SyntaxError, invalid syntax, parse error]
+- id: indentation
+  term: Indentation
+  definition: The spaces at the start of a line, which tell Python which block the line belongs to. The standard step is four spaces.
+  lessonId: syntax-and-indentation
+  aliases: [indent, whitespace, tab, IndentationError]
+- id: block
+  term: Block
+  definition: A group of statements indented under a line that ends with a colon. It ends at the first statement that moves back to the left.
+  lessonId: syntax-and-indentation
+  aliases: [':', colon, suite, body, curly braces]
+  code: |
+    if False:
+        print("Inside the block")
+    print("After the block")
+  expectedOutput: |
+    After the block
+- id: traceback
+  term: Traceback
+  definition: The report that Python gives when an error stops a program. Its last line says what went wrong, and the lines above say where.
+  lessonId: reading-error-messages
+  aliases: [error message, stack trace, backtrace, crash, NameError]

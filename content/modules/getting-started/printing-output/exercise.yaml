@@ -1,0 +1,30 @@
+id: tidy-the-ticket
+title: Tidy the ticket
+estMinutes: 3
+task: |
+  This concert ticket has the right values in the wrong layout. Add `sep` and `end` settings so that it prints exactly two lines.
+
+  The first line is `Date: 21/11/2030` and the second is `Doors: 19:30`.
+starterCode: |
+  print("Date:")
+  print(21, 11, 2030)
+  print("Doors:")
+  print(19, 30)
+solutionCode: |
+  print("Date:", end=" ")
+  print(21, 11, 2030, sep="/")
+  print("Doors:", end=" ")
+  print(19, 30, sep=":")
+wrongAnswerCode: |
+  print("Date:", 21, 11, 2030, sep="/")
+  print("Doors:", 19, 30, sep=":")
+distractorLines:
+  - print("Date:", sep=" ")
+  - print(19, 30, end=":")
+hints:
+  - '`sep` chooses what goes between the numbers. The date needs `sep="/"`, with a comma before it.'
+  - Each label should finish with a space in place of a newline. Add `end=" "` to those two calls.
+cases:
+  - expectedOutput: |
+      Date: 21/11/2030
+      Doors: 19:30

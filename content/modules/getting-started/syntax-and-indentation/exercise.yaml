@@ -1,0 +1,35 @@
+id: dress-for-a-dry-day
+title: Dress for a dry day
+estMinutes: 3
+task: |
+  The indentation of this morning routine has gone wrong. The boots and the umbrella belong in the `if` block, which is skipped today. The other two steps happen every day.
+
+  Fix the spaces so that the program prints only `Eat breakfast` and then `Catch the bus`.
+starterCode: |
+  print("Eat breakfast")
+  if False:  # it is not raining
+  print("Put on boots")
+  print("Take an umbrella")
+      print("Catch the bus")
+solutionCode: |
+  print("Eat breakfast")
+  if False:  # it is not raining
+      print("Put on boots")
+      print("Take an umbrella")
+  print("Catch the bus")
+wrongAnswerCode: |
+  print("Eat breakfast")
+  if False:  # it is not raining
+      print("Put on boots")
+      print("Take an umbrella")
+      print("Catch the bus")
+distractorLines:
+  - '    print("Catch the bus")'
+  - print("Take an umbrella")
+hints:
+  - Put four spaces before each of the two lines that belong in the block.
+  - The last line must start at the left edge, or it is skipped with the block.
+cases:
+  - expectedOutput: |
+      Eat breakfast
+      Catch the bus
