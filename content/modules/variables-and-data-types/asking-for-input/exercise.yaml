@@ -1,0 +1,29 @@
+id: count-the-candles
+title: Count the candles
+estMinutes: 3
+task: |
+  Ask for a person's name, and then for their age as a whole number. Print how many candles they need on their **next** birthday.
+
+  For the answers `Maya` and `29`, print `Maya needs 30 candles`. Ask each question in the prompt of an `input` call, worded however you like.
+starterCode: |
+  name = input("Name? ")
+solutionCode: |
+  name = input("Name? ")
+  age = int(input("Age? "))
+  count = age + 1
+  print(name, "needs", count, "candles")
+wrongAnswerCode: |
+  name = input("Name? ")
+  age = input("Age? ")
+  count = age + "1"
+  print(name, "needs", count, "candles")
+distractorLines:
+  - age = input("Age? ")
+  - count = age + "1"
+hints:
+  - The age arrives as a string. Convert it with `int` before you add 1.
+  - 'Give `print` four arguments: the name, `"needs"`, the new age and `"candles"`.'
+cases:
+  - { stdin: "Maya\n29\n", expectedOutput: Maya needs 30 candles }
+  - { stdin: "Leo\n6\n", expectedOutput: Leo needs 7 candles }
+  - { stdin: "Aunt Flo\n99\n", expectedOutput: Aunt Flo needs 100 candles }

@@ -1,0 +1,41 @@
+id: correct-the-pet-record
+title: Correct the pet record
+estMinutes: 3
+task: |
+  Someone at the vet's has written every value as a string. Keep the four names, and rewrite the values so that each has the right type:
+
+  - `name` is the string `Biscuit`
+  - `age` is the integer 4
+  - `weight` is the float 12.0
+  - `is_vaccinated` is the boolean that means yes
+starterCode: |
+  name = "Biscuit"
+  age = "4"
+  weight = "12"
+  is_vaccinated = "yes"
+solutionCode: |
+  name = "Biscuit"
+  age = 4
+  weight = 12.0
+  is_vaccinated = True
+wrongAnswerCode: |
+  name = "Biscuit"
+  age = 4
+  weight = 12
+  is_vaccinated = "True"
+distractorLines:
+  - weight = 12
+  - is_vaccinated = "True"
+hints:
+  - Only a string has quotation marks, and a float needs a decimal point.
+  - The two booleans are `True` and `False`, with a capital letter and no quotation marks.
+cases:
+  - { testCode: 'print(name, type(name))', expectedOutput: "Biscuit <class 'str'>" }
+  - { testCode: 'print(age, type(age))', expectedOutput: "4 <class 'int'>" }
+  - { testCode: 'print(weight, type(weight))', expectedOutput: "12.0 <class 'float'>" }
+  - testCode: |
+      print(is_vaccinated)
+      print(type(is_vaccinated))
+    expectedOutput: |
+      True
+      <class 'bool'>
