@@ -1,0 +1,31 @@
+id: count-down-to-the-holiday
+title: Count down to the holiday
+estMinutes: 3
+task: |
+  The program asks how many days there are until your holiday. Split that into full weeks and the days left over, and print both as integers.
+
+  For `45`, print `Weeks: 6` and, on the next line, `Days: 3`.
+starterCode: |
+  total_days = int(input("Days? "))
+solutionCode: |
+  total_days = int(input("Days? "))
+  weeks = total_days // 7
+  days = total_days % 7
+  print("Weeks:", weeks)
+  print("Days:", days)
+wrongAnswerCode: |
+  total_days = int(input("Days? "))
+  weeks = total_days / 7
+  days = total_days % 7
+  print("Weeks:", weeks)
+  print("Days:", days)
+distractorLines:
+  - weeks = total_days / 7
+  - days = 7 % total_days
+hints:
+  - A week is a group of 7 days. Which operator counts full groups, and which gives what is left?
+  - The weeks are `total_days // 7`. Use `%` in the same way for the days.
+cases:
+  - { stdin: "45\n", expectedOutput: "Weeks: 6\nDays: 3" }
+  - { stdin: "28\n", expectedOutput: "Weeks: 4\nDays: 0" }
+  - { stdin: "6\n", expectedOutput: "Weeks: 0\nDays: 6" }

@@ -1,0 +1,31 @@
+id: guess-the-weight-of-the-cake
+title: Guess the weight of the cake
+estMinutes: 3
+task: |
+  The cake at the village fair weighs 2.4 kg. The program asks for a guess. Print how far out the guess is, rounded to two decimal places. The answer is never negative, whether the guess is too high or too low.
+
+  For `2.15`, print `Out by 0.25 kg`.
+starterCode: |
+  weight = 2.4
+  guess = float(input("Your guess? "))
+solutionCode: |
+  weight = 2.4
+  guess = float(input("Your guess? "))
+  difference = abs(guess - weight)
+  rounded = round(difference, 2)
+  print("Out by", rounded, "kg")
+wrongAnswerCode: |
+  weight = 2.4
+  guess = float(input("Your guess? "))
+  difference = abs(guess - weight)
+  print("Out by", difference, "kg")
+distractorLines:
+  - difference = guess - weight
+  - rounded = round(difference)
+hints:
+  - Subtract one weight from the other, and use `abs` to remove any minus sign.
+  - '`round(difference, 2)` returns the rounded number. Give it a name, or put the call inside `print`.'
+cases:
+  - { stdin: "2.15\n", expectedOutput: Out by 0.25 kg }
+  - { stdin: "3.11\n", expectedOutput: Out by 0.71 kg }
+  - { stdin: "1.234\n", expectedOutput: Out by 1.17 kg }

@@ -1,0 +1,36 @@
+id: sow-a-round-lawn
+title: Sow a round lawn
+estMinutes: 4
+task: |
+  The program asks for the radius of a round lawn: the distance in metres from its centre to its edge. The lawn's area is pi multiplied by the square of the radius.
+
+  One box of grass seed covers 10 square metres, and the shop sells only whole boxes. Use the `math` module to work out how many you need to cover all of the lawn.
+
+  For `2`, print `Boxes: 2`.
+starterCode: |
+  radius = float(input("Radius? "))
+solutionCode: |
+  import math
+
+  radius = float(input("Radius? "))
+  area = math.pi * radius ** 2
+  boxes = math.ceil(area / 10)
+  print("Boxes:", boxes)
+wrongAnswerCode: |
+  import math
+
+  radius = float(input("Radius? "))
+  area = math.pi * radius ** 2
+  boxes = round(area / 10)
+  print("Boxes:", boxes)
+distractorLines:
+  - boxes = round(area / 10)
+  - area = pi * radius ** 2
+hints:
+  - Put `import math` at the top. The area is then `math.pi * radius ** 2`.
+  - Divide the area by 10. Even a small patch left over needs another box, so round up with `math.ceil`.
+cases:
+  - { stdin: "2\n", expectedOutput: 'Boxes: 2' }
+  - { stdin: "0.5\n", expectedOutput: 'Boxes: 1' }
+  - { stdin: "6\n", expectedOutput: 'Boxes: 12' }
+  - { stdin: "10\n", expectedOutput: 'Boxes: 32' }

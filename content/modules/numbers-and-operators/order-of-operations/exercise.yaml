@@ -1,0 +1,27 @@
+id: convert-the-oven-temperature
+title: Convert the oven temperature
+estMinutes: 3
+task: |
+  An American recipe gives its temperatures in Fahrenheit. To get Celsius, subtract 32, then multiply the result by 5, then divide by 9. Try to write that as one expression, with the steps in that order.
+
+  Print the answer as a float. For `356`, print `Celsius: 180.0`.
+starterCode: |
+  fahrenheit = int(input("Degrees F? "))
+solutionCode: |
+  fahrenheit = int(input("Degrees F? "))
+  celsius = (fahrenheit - 32) * 5 / 9
+  print("Celsius:", celsius)
+wrongAnswerCode: |
+  fahrenheit = int(input("Degrees F? "))
+  celsius = fahrenheit - 32 * 5 / 9
+  print("Celsius:", celsius)
+distractorLines:
+  - celsius = fahrenheit - 32 * 5 / 9
+  - celsius = (fahrenheit - 32 * 5) / 9
+hints:
+  - Left to itself, Python multiplies and divides before it subtracts.
+  - Put `fahrenheit - 32` in brackets, and follow it with `* 5 / 9`.
+cases:
+  - { stdin: "356\n", expectedOutput: 'Celsius: 180.0' }
+  - { stdin: "212\n", expectedOutput: 'Celsius: 100.0' }
+  - { stdin: "32\n", expectedOutput: 'Celsius: 0.0' }
