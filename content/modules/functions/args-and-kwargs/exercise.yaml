@@ -1,0 +1,32 @@
+id: total-the-takeaway
+title: Total the takeaway
+estMinutes: 4
+task: |
+  A takeaway order has any number of dishes, and any number of named fees.
+
+  Change `total_order` so that it takes the prices of the dishes as positional arguments and the fees as keyword arguments with any names, and returns the sum of them all.
+
+  For example, `total_order(8, 5, delivery=3)` returns `16`. With no arguments, it returns `0`.
+starterCode: |
+  def total_order(first, second):
+      return first + second
+solutionCode: |
+  def total_order(*prices, **fees):
+      total = sum(prices)
+      for fee in fees.values():
+          total += fee
+      return total
+wrongAnswerCode: |
+  def total_order(*prices, delivery=0):
+      return sum(prices) + delivery
+distractorLines:
+  - 'def total_order(**fees, *prices):'
+  - '    for fee in fees:'
+hints:
+  - You need two parameters, one with a single star for the prices and one with two stars for the fees.
+  - The prices arrive as a tuple and the fees as a dictionary. The amounts of the fees are its `.values()`.
+cases:
+  - { testCode: 'total_order(8, 5, delivery=3)', expectedValue: '16' }
+  - { testCode: 'total_order(4, 6, 7, 2)', expectedValue: '19' }
+  - { testCode: 'total_order(9, tip=2, bag=1)', expectedValue: '12' }
+  - { testCode: 'total_order()', expectedValue: '0' }

@@ -1,0 +1,39 @@
+id: hire-a-bike
+title: Hire a bike
+estMinutes: 3
+task: |
+  A bike costs `rate` pounds a day to hire. A helmet adds £4 to the whole hire, however long it lasts.
+
+  Change `get_price` so that it returns the total, and has these parameters in this order:
+
+  - `rate`, which is required
+  - `days`, which is `1` unless given
+  - `helmet`, which is `False` unless given
+starterCode: |
+  def get_price(rate, days):
+      return rate * days
+solutionCode: |
+  def get_price(
+      rate, days=1, helmet=False
+  ):
+      price = rate * days
+      if helmet:
+          price += 4
+      return price
+wrongAnswerCode: |
+  def get_price(rate, days, helmet):
+      price = rate * days
+      if helmet:
+          price += 4
+      return price
+distractorLines:
+  - '    days=1, helmet=False, rate'
+hints:
+  - A default value goes in the definition, as in `days=1`.
+  - Add `helmet=False` as the third parameter. In the body, add 4 to the price only `if helmet`.
+cases:
+  - { testCode: 'get_price(10)', expectedValue: '10' }
+  - { testCode: 'get_price(10, 3)', expectedValue: '30' }
+  - { testCode: 'get_price(8, helmet=True)', expectedValue: '12' }
+  - { testCode: 'get_price(days=2, rate=7)', expectedValue: '14' }
+  - { testCode: 'get_price(9, 2, True)', expectedValue: '22' }

@@ -1,0 +1,51 @@
+id: sing-the-chorus
+title: Sing the chorus
+estMinutes: 3
+task: |
+  This rowing song has two verses and no chorus yet. Define a function `sing_chorus` that prints `Heave ho!` and then, on the next line, `Away we go!`.
+
+  Call it after each of the two verse lines, so that the program prints six lines in all.
+starterCode: |
+  # Define sing_chorus here.
+
+
+  print("The tide is high")
+  print("The shore is near")
+solutionCode: |
+  def sing_chorus():
+      print("Heave ho!")
+      print("Away we go!")
+
+
+  print("The tide is high")
+  sing_chorus()
+  print("The shore is near")
+  sing_chorus()
+wrongAnswerCode: |
+  def sing_chorus():
+      print("Heave ho!")
+      print("Away we go!")
+
+
+  print("The tide is high")
+  sing_chorus
+  print("The shore is near")
+  sing_chorus
+distractorLines:
+  - 'def sing_chorus:'
+  - sing_chorus
+hints:
+  - Start with `def sing_chorus():` and indent the two `print` statements under it.
+  - Defining the function does not run it. Write `sing_chorus()`, with its brackets, under each verse line.
+cases:
+  - testCode: sing_chorus()
+    expectedOutput: |
+      Heave ho!
+      Away we go!
+  - expectedOutput: |
+      The tide is high
+      Heave ho!
+      Away we go!
+      The shore is near
+      Heave ho!
+      Away we go!

@@ -1,0 +1,30 @@
+id: pay-for-parking
+title: Pay for parking
+estMinutes: 3
+task: |
+  A car park charges by the hour, but never more than £12 for a stay.
+
+  Define `get_charge` with two parameters: the number of `hours`, then the hourly `rate`. It must **return** the charge as a number. For example, `get_charge(3, 2)` returns `6` and `get_charge(9, 2)` returns `12`.
+starterCode: |
+  def get_charge():
+      pass
+solutionCode: |
+  def get_charge(hours, rate):
+      charge = hours * rate
+      if charge > 12:
+          return 12
+      return charge
+wrongAnswerCode: |
+  def get_charge(hours, rate):
+      print(min(hours * rate, 12))
+distractorLines:
+  - '    print(charge)'
+  - 'def get_charge():'
+hints:
+  - Put `hours, rate` between the brackets of the definition, and multiply them in the body.
+  - If the result is more than 12, `return 12`. Otherwise return the result itself. Printing it is not enough.
+cases:
+  - { testCode: 'get_charge(3, 2)', expectedValue: '6' }
+  - { testCode: 'get_charge(9, 2)', expectedValue: '12' }
+  - { testCode: 'get_charge(5, 1.5)', expectedValue: '7.5' }
+  - { testCode: 'get_charge(0, 4)', expectedValue: '0' }

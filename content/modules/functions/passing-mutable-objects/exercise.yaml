@@ -1,0 +1,48 @@
+id: restock-the-shelf
+title: Restock the shelf
+estMinutes: 4
+task: |
+  A shop keeps its stock in a dictionary, such as `{"jam": 1, "tea": 8}`. The function `refill_stock` should raise every count that is below `minimum` up to `minimum`. It runs without an error, but the shop's dictionary never changes.
+
+  Fix it so that it changes **the caller's own dictionary**. It does not need to return anything.
+starterCode: |
+  def refill_stock(stock, minimum):
+      filled = {}
+      for item, count in stock.items():
+          count = max(count, minimum)
+          filled[item] = count
+      stock = filled
+solutionCode: |
+  def refill_stock(stock, minimum):
+      for item, count in stock.items():
+          if count < minimum:
+              stock[item] = minimum
+wrongAnswerCode: |
+  def refill_stock(stock, minimum):
+      filled = {}
+      for item, count in stock.items():
+          count = max(count, minimum)
+          filled[item] = count
+      return filled
+distractorLines:
+  - '            count = minimum'
+  - '    stock = stock.copy()'
+hints:
+  - '`stock = filled` moves only the local name. The caller still has the old dictionary.'
+  - You do not need a second dictionary. Assigning to `stock[item]` mutates the one that the caller passed in.
+cases:
+  - testCode: |
+      shelf = {"jam": 1, "tea": 8}
+      refill_stock(shelf, 5)
+      shelf
+    expectedValue: '{"jam": 5, "tea": 8}'
+  - testCode: |
+      fridge = {"milk": 0, "eggs": 2}
+      refill_stock(fridge, 3)
+      fridge
+    expectedValue: '{"milk": 3, "eggs": 3}'
+  - testCode: |
+      shelf = {"rice": 9}
+      refill_stock(shelf, 4)
+      shelf
+    expectedValue: '{"rice": 9}'

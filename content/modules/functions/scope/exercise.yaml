@@ -1,0 +1,56 @@
+id: mend-the-step-counter
+title: Mend the step counter
+estMinutes: 3
+task: |
+  `log_walk` should add `steps` to the global variable `total_steps`, and add 1 to the global variable `walk_count`. At the moment, calling it causes an `UnboundLocalError`.
+
+  Fix the function so that both global variables keep count from one call to the next. Leave them both starting at `0`, and leave no calls of your own in the program.
+starterCode: |
+  total_steps = 0
+  walk_count = 0
+
+
+  def log_walk(steps):
+      total_steps += steps
+      walk_count += 1
+solutionCode: |
+  total_steps = 0
+  walk_count = 0
+
+
+  def log_walk(steps):
+      global total_steps
+      global walk_count
+      total_steps += steps
+      walk_count += 1
+wrongAnswerCode: |
+  total_steps = 0
+  walk_count = 0
+
+
+  def log_walk(steps):
+      total_steps = 0
+      walk_count = 0
+      total_steps += steps
+      walk_count += 1
+distractorLines:
+  - '    global steps'
+  - '    total_steps = steps'
+hints:
+  - '`+=` is an assignment, so Python treats both names as local to the function.'
+  - At the top of the body, write a `global` statement for each of the two names.
+cases:
+  - testCode: |
+      log_walk(800)
+      total_steps
+    expectedValue: '800'
+  - testCode: |
+      log_walk(1200)
+      log_walk(300)
+      total_steps
+    expectedValue: '1500'
+  - testCode: |
+      log_walk(500)
+      log_walk(40)
+      walk_count
+    expectedValue: '2'
