@@ -1,0 +1,52 @@
+id: find-the-kettle
+title: Find the kettle
+estMinutes: 5
+task: |
+  The move is over, and you need the kettle. A box is a list that holds strings and other boxes, to any depth.
+
+  At the moment, `has_item` looks only at the top level. Change it so that it returns `True` if a string equal to `target` is anywhere in `box`, and `False` if not.
+starterCode: |
+  def has_item(box, target):
+      for item in box:
+          if item == target:
+              return True
+      return False
+solutionCode: |
+  def has_item(box, target):
+      for item in box:
+          if isinstance(item, list):
+              if has_item(item, target):
+                  return True
+          elif item == target:
+              return True
+      return False
+wrongAnswerCode: |
+  def has_item(box, target):
+      for item in box:
+          if isinstance(item, list):
+              return has_item(item, target)
+          if item == target:
+              return True
+      return False
+distractorLines:
+  - '            if target in item:'
+hints:
+  - When `isinstance(item, list)` is true, ask `has_item` to search that inner box.
+  - Return `True` if the inner search succeeds. If it fails, do not return yet, because the target may be in a later item.
+cases:
+  - testCode: |
+      box = ["rug", ["pan", [["kettle"]]]]
+      has_item(box, "kettle")
+    expectedValue: 'True'
+  - testCode: |
+      box = [["lamp"], [], ["pan", "mug"]]
+      has_item(box, "mug")
+    expectedValue: 'True'
+  - testCode: |
+      box = ["rug", ["teapot", ["fork"]]]
+      has_item(box, "tea")
+    expectedValue: 'False'
+  - testCode: has_item([["pan"], "rug"], "rug")
+    expectedValue: 'True'
+  - testCode: has_item([], "kettle")
+    expectedValue: 'False'

@@ -1,0 +1,37 @@
+id: stack-the-oranges
+title: Stack the oranges
+estMinutes: 3
+task: |
+  Oranges are stacked in a square pyramid. The top layer has 1 × 1 oranges, the next has 2 × 2, the next 3 × 3, and so on.
+
+  Finish `count_fruit` so that it returns the number of oranges in a pyramid of `layers` layers. Have it call itself instead of using a loop. Three layers hold `14` oranges, and no layers hold `0`.
+starterCode: |
+  def count_fruit(layers):
+      # Base case: no layers.
+
+      # Recursive case: the bottom
+      # layer plus a smaller pyramid.
+      pass
+solutionCode: |
+  def count_fruit(layers):
+      if layers == 0:
+          return 0
+      above = count_fruit(layers - 1)
+      return layers * layers + above
+wrongAnswerCode: |
+  def count_fruit(layers):
+      if layers == 0:
+          return 0
+      count_fruit(layers - 1)
+      return layers * layers
+distractorLines:
+  - '    above = count_fruit(layers)'
+  - '        return 1'
+hints:
+  - Start with the base case. If `layers` is 0, return 0.
+  - The bottom layer has `layers * layers` oranges. Add `count_fruit(layers - 1)` for the pyramid on top of it, and return the sum.
+cases:
+  - { testCode: 'count_fruit(0)', expectedValue: '0' }
+  - { testCode: 'count_fruit(1)', expectedValue: '1' }
+  - { testCode: 'count_fruit(3)', expectedValue: '14' }
+  - { testCode: 'count_fruit(10)', expectedValue: '385' }
