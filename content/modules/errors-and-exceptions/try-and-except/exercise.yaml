@@ -1,0 +1,41 @@
+id: skip-unreadable-temperatures
+title: Skip the bad readings
+estMinutes: 4
+task: |
+  A garden thermometer sends its readings as strings, and some arrive garbled.
+
+  Change `parse_readings(texts)` so that it returns a list of the readings that `float()` can convert, as floats and in their original order. It should skip the others.
+starterCode: |
+  def parse_readings(texts):
+      values = []
+      for text in texts:
+          values.append(float(text))
+      return values
+solutionCode: |
+  def parse_readings(texts):
+      values = []
+      for text in texts:
+          try:
+              values.append(float(text))
+          except ValueError:
+              continue
+      return values
+wrongAnswerCode: |
+  def parse_readings(texts):
+      values = []
+      try:
+          for text in texts:
+              values.append(float(text))
+      except ValueError:
+          pass
+      return values
+distractorLines:
+  - '        except TypeError:'
+  - '            break'
+hints:
+  - '`float("err")` raises a `ValueError`, which you can catch.'
+  - Put the `try` inside the loop, so that the loop carries on after a bad reading.
+cases:
+  - { testCode: 'parse_readings(["4.5", "err", "7"])', expectedValue: '[4.5, 7.0]' }
+  - { testCode: 'parse_readings(["", "1.2.3", "-2.5"])', expectedValue: '[-2.5]' }
+  - { testCode: 'parse_readings(["??"])', expectedValue: '[]' }
