@@ -5,7 +5,7 @@ level: advanced
 icon: file-text
 lessons:
   - id: writing-and-reading-files
-    introduces: [open()]
+    introduces: [open(), .readline(), .seek()]
   - id: with-and-file-modes
     introduces: [with]
   - id: paths-with-pathlib

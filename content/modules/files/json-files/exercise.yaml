@@ -1,0 +1,54 @@
+id: keep-the-high-scores
+title: Keep the high scores
+estMinutes: 5
+task: |
+  A JSON file holds each player's best score, such as `{"Mina": 40}`.
+
+  Finish `save_score(path, name, score)`. It should update the file at `path` when the player is new or has beaten their best, and keep every other score as it was. The file always exists, and scores are never negative.
+starterCode: |
+  import json
+
+  def save_score(path, name, score):
+      # Load, change, write back.
+      pass
+solutionCode: |
+  import json
+
+  def save_score(path, name, score):
+      with open(path) as file:
+          scores = json.load(file)
+      best = scores.get(name, 0)
+      scores[name] = max(best, score)
+      with open(path, "w") as file:
+          json.dump(scores, file)
+wrongAnswerCode: |
+  import json
+
+  def save_score(path, name, score):
+      with open(path, "w") as file:
+          json.dump({name: score}, file)
+distractorLines:
+  - '    with open(path, "a") as file:'
+  - '        scores = json.loads(file)'
+hints:
+  - Read the dictionary with `json.load()` before you open the file with `"w"`, which empties it.
+  - '`scores.get(name, 0)` gives the best so far, even for a new player. Store the larger score, then dump the whole dictionary.'
+cases:
+  - files: { top.json: '{"Mina": 40}' }
+    testCode: |
+      import json
+      save_score("top.json", "Mina", 55)
+      json.load(open("top.json"))
+    expectedValue: '{"Mina": 55}'
+  - files: { top.json: '{"Mina": 40}' }
+    testCode: |
+      import json
+      save_score("top.json", "Joe", 12)
+      json.load(open("top.json"))
+    expectedValue: '{"Mina": 40, "Joe": 12}'
+  - files: { quiz.json: '{"Mina": 40, "Joe": 12}' }
+    testCode: |
+      import json
+      save_score("quiz.json", "Mina", 9)
+      json.load(open("quiz.json"))
+    expectedValue: '{"Mina": 40, "Joe": 12}'

@@ -1,0 +1,47 @@
+id: build-the-backup-path
+title: Name the backup
+estMinutes: 4
+task: |
+  Finish `get_backup_path(path)`. It receives a `Path` and returns the path for a backup copy: inside a directory called `backup` beside the original, with `-old` added before the suffix.
+
+  So `trips/plan.txt` gives `trips/backup/plan-old.txt`. You do not need to create any files.
+starterCode: |
+  from pathlib import Path
+
+  def get_backup_path(path):
+      return path
+solutionCode: |
+  from pathlib import Path
+
+  def get_backup_path(path):
+      directory = path.parent / "backup"
+      stem = path.stem + "-old"
+      name = stem + path.suffix
+      return directory / name
+wrongAnswerCode: |
+  from pathlib import Path
+
+  def get_backup_path(path):
+      name = path.name + "-old"
+      return Path("backup") / name
+distractorLines:
+  - '    stem = path.name + "-old"'
+  - '    return directory + name'
+hints:
+  - You need three parts of the original, its `parent`, `stem` and `suffix`.
+  - Build the new file name as a string. Then join the parent, `"backup"` and that name with `/`.
+cases:
+  - testCode: |
+      from pathlib import Path
+      path = Path("trips/plan.txt")
+      print(get_backup_path(path))
+    expectedOutput: trips/backup/plan-old.txt
+  - testCode: |
+      from pathlib import Path
+      path = Path("art/2026/cat.v2.jpeg")
+      print(get_backup_path(path))
+    expectedOutput: art/2026/backup/cat.v2-old.jpeg
+  - testCode: |
+      from pathlib import Path
+      print(get_backup_path(Path("notes")))
+    expectedOutput: backup/notes-old

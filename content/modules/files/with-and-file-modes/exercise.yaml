@@ -1,0 +1,43 @@
+id: sign-the-guest-book
+title: Sign the guest book
+estMinutes: 4
+task: |
+  Finish `sign_book(name)`. It should add `name` and a newline to the end of `book.txt`, keeping any earlier names, and return how many names the file now holds.
+
+  The file has one name on each line. It may not exist yet.
+starterCode: |
+  def sign_book(name):
+      # Add the name, then count lines.
+      return 0
+solutionCode: |
+  def sign_book(name):
+      path = "book.txt"
+      with open(path, "a") as file:
+          file.write(f"{name}\n")
+      with open(path) as file:
+          text = file.read()
+      return len(text.splitlines())
+wrongAnswerCode: |
+  def sign_book(name):
+      path = "book.txt"
+      with open(path, "w") as file:
+          file.write(f"{name}\n")
+      with open(path) as file:
+          text = file.read()
+      return len(text.splitlines())
+distractorLines:
+  - '    with open(path, "w") as file:'
+hints:
+  - Which mode keeps what is in a file, and also creates a missing one?
+  - Use two `with` blocks, one after the other. Write in mode `"a"`, then open the file again to count its lines.
+cases:
+  - { testCode: 'sign_book("Ana")', expectedValue: '1' }
+  - files: { book.txt: "Ana Silva\nBen\n" }
+    testCode: sign_book("Cleo")
+    expectedValue: '3'
+  - files: { book.txt: "Ana\n" }
+    testCode: |
+      sign_book("Dev")
+      sign_book("Eli")
+      open("book.txt").read()
+    expectedValue: '"Ana\nDev\nEli\n"'
