@@ -1,0 +1,36 @@
+id: print-the-use-by-date
+title: Work out the use-by date
+estMinutes: 4
+task: |
+  A dairy needs labels. Finish `get_use_by(packed, days)`, where `packed` is a date in ISO format and `days` is how long the food keeps.
+
+  Return the date that many days later, as a string with a two-digit day, a two-digit month and the year. `get_use_by("2027-01-28", 7)` should return `"04/02/2027"`.
+starterCode: |
+  from datetime import date, timedelta
+
+  def get_use_by(packed, days):
+      return packed
+solutionCode: |
+  from datetime import date, timedelta
+
+  def get_use_by(packed, days):
+      start = date.fromisoformat(packed)
+      end = start + timedelta(days=days)
+      return end.strftime("%d/%m/%Y")
+wrongAnswerCode: |
+  from datetime import date, timedelta
+
+  def get_use_by(packed, days):
+      start = date.fromisoformat(packed)
+      end = start + timedelta(days=days)
+      return end.strftime("%d/%M/%Y")
+distractorLines:
+  - '    end = start + days'
+  - '    return end.strftime("%d/%M/%Y")'
+hints:
+  - There are three steps. Parse the text, add a duration, and format the result.
+  - Use `date.fromisoformat()`, then `timedelta(days=days)`, then `strftime()` with `%d`, `%m` and `%Y`.
+cases:
+  - { testCode: 'get_use_by("2027-01-28", 7)', expectedValue: '"04/02/2027"' }
+  - { testCode: 'get_use_by("2027-12-20", 30)', expectedValue: '"19/01/2028"' }
+  - { testCode: 'get_use_by("2028-02-27", 2)', expectedValue: '"29/02/2028"' }

@@ -1,0 +1,34 @@
+id: find-the-order-numbers
+title: Find the order numbers
+estMinutes: 3
+task: |
+  A shop's order numbers are two capital letters from A to Z, a hyphen, and one or more digits, such as `UK-204`.
+
+  Finish `find_orders(text)` so that it returns a list of all the order numbers in a customer's message, in the order in which they appear.
+starterCode: |
+  import re
+
+  def find_orders(text):
+      return []
+solutionCode: |
+  import re
+
+  def find_orders(text):
+      pattern = r"[A-Z]{2}-\d+"
+      return re.findall(pattern, text)
+wrongAnswerCode: |
+  import re
+
+  def find_orders(text):
+      pattern = r"\w+-\d+"
+      return re.findall(pattern, text)
+distractorLines:
+  - '    pattern = r"[A-Z]{2}-\d"'
+  - '    return re.search(pattern, text)'
+hints:
+  - Build the pattern from three pieces, for the letters, the hyphen and the digits. A hyphen stands for itself.
+  - '`[A-Z]{2}` matches two capitals, and `\d+` a run of digits. `re.findall()` returns the list that you need.'
+cases:
+  - { testCode: 'find_orders("Where is UK-204?")', expectedValue: '["UK-204"]' }
+  - { testCode: 'find_orders("Cancel FR-7,DE-31850.")', expectedValue: '["FR-7", "DE-31850"]' }
+  - { testCode: 'find_orders("UK-made, 10-12, B-4, no-1")', expectedValue: '[]' }
