@@ -1,0 +1,52 @@
+id: number-the-raffle-tickets
+title: Number the raffle tickets
+estMinutes: 3
+task: |
+  Raffle tickets are numbered 1, 2, 3 and so on, in the order in which they are sold.
+
+  Give `Ticket` a class attribute `sold` that starts at `0` and counts the tickets created. Give each new ticket an attribute `number` that keeps its own number.
+starterCode: |
+  class Ticket:
+      def __init__(self, buyer):
+          self.buyer = buyer
+solutionCode: |
+  class Ticket:
+      sold = 0
+
+      def __init__(self, buyer):
+          self.buyer = buyer
+          Ticket.sold += 1
+          self.number = Ticket.sold
+wrongAnswerCode: |
+  class Ticket:
+      sold = 0
+
+      def __init__(self, buyer):
+          self.buyer = buyer
+          self.sold += 1
+          self.number = self.sold
+distractorLines:
+  - '        self.sold += 1'
+hints:
+  - Put `sold = 0` in the class's block, outside `__init__`.
+  - In `__init__`, add 1 to `Ticket.sold`. Assigning to `self.sold` would leave the shared count at 0.
+  - After you have raised the count, store it in `self.number`.
+cases:
+  - testCode: |
+      before = Ticket.sold
+      Ticket("Ana")
+      Ticket("Ben")
+      Ticket("Cleo")
+      Ticket.sold - before
+    expectedValue: '3'
+  - testCode: |
+      Ticket.sold = 0
+      ana = Ticket("Ana")
+      ben = Ticket("Ben")
+      (ana.number, ben.number)
+    expectedValue: (1, 2)
+  - testCode: |
+      Ticket.sold = 99
+      dev = Ticket("Dev")
+      (dev.buyer, dev.number)
+    expectedValue: '("Dev", 100)'

@@ -1,0 +1,51 @@
+id: create-a-parcel
+title: Create a parcel
+estMinutes: 3
+task: |
+  A post office needs a type for its parcels. Define a class called `Parcel`. Then finish `create_parcel` so that each call returns a new instance, with the two arguments stored in attributes called `town` and `grams`.
+starterCode: |
+  # Define the Parcel class here.
+
+
+  def create_parcel(town, grams):
+      pass
+solutionCode: |
+  class Parcel:
+      pass
+
+
+  def create_parcel(town, grams):
+      parcel = Parcel()
+      parcel.town = town
+      parcel.grams = grams
+      return parcel
+wrongAnswerCode: |
+  class Parcel:
+      pass
+
+
+  def create_parcel(town, grams):
+      parcel = Parcel
+      parcel.town = town
+      parcel.grams = grams
+      return parcel
+distractorLines:
+  - '    parcel = Parcel'
+hints:
+  - The class needs only `pass` in its block. The function does the rest.
+  - Inside the function, call `Parcel()` and give the new instance a name, such as `parcel`.
+  - Assign to `parcel.town` and `parcel.grams`, then return `parcel`.
+cases:
+  - testCode: |
+      box = create_parcel("Hull", 750)
+      (box.town, box.grams)
+    expectedValue: '("Hull", 750)'
+  - testCode: |
+      box = create_parcel("Bath", 90)
+      isinstance(box, Parcel)
+    expectedValue: 'True'
+  - testCode: |
+      box = create_parcel("Ayr", 200)
+      tube = create_parcel("Ely", 45)
+      (box.grams, tube.grams)
+    expectedValue: (200, 45)

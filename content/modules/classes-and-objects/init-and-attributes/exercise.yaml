@@ -1,0 +1,41 @@
+id: register-a-runner
+title: Register a runner
+estMinutes: 3
+task: |
+  Give `Runner` an initialiser that takes a `name` and a `distance`, and stores them in attributes with the same names. If no distance is given, it is `5`.
+
+  Every runner also starts with an empty list of their own, in an attribute called `laps`.
+starterCode: |
+  class Runner:
+      pass
+solutionCode: |
+  class Runner:
+      def __init__(self, name, distance=5):
+          self.name = name
+          self.distance = distance
+          self.laps = []
+wrongAnswerCode: |
+  class Runner:
+      def __init__(self, name, distance=5):
+          self.name = name
+          self.distance = distance
+          laps = []
+distractorLines:
+  - '        laps = []'
+  - '        return self'
+hints:
+  - Define `__init__` inside the class. Its parameters are `self`, `name` and `distance`, which needs a default.
+  - Write three assignments that start with `self.`. The list needs no parameter, because it always starts as `[]`.
+cases:
+  - testCode: |
+      runner = Runner("Mo", 10)
+      (runner.name, runner.distance)
+    expectedValue: '("Mo", 10)'
+  - testCode: Runner("Tess").distance
+    expectedValue: '5'
+  - testCode: |
+      mo = Runner("Mo")
+      tess = Runner("Tess")
+      mo.laps.append(92)
+      (mo.laps, tess.laps)
+    expectedValue: ([92], [])

@@ -1,0 +1,55 @@
+id: guard-the-star-rating
+title: Guard the star rating
+estMinutes: 5
+task: |
+  A review has from 1 to 5 stars. Turn `stars` into a property that raises `ValueError` for a number outside that range, both when a review is created and when it is changed later. A refused change must leave the old rating as it was.
+starterCode: |
+  class Review:
+      def __init__(self, stars):
+          self.stars = stars
+solutionCode: |
+  class Review:
+      def __init__(self, stars):
+          self.stars = stars
+
+      @property
+      def stars(self):
+          return self._stars
+
+      @stars.setter
+      def stars(self, value):
+          if not 1 <= value <= 5:
+              raise ValueError("1 to 5")
+          self._stars = value
+wrongAnswerCode: |
+  class Review:
+      def __init__(self, stars):
+          if not 1 <= stars <= 5:
+              raise ValueError("1 to 5")
+          self.stars = stars
+distractorLines:
+  - '    @property.setter'
+hints:
+  - Leave `__init__` as it is. Its assignment will go through your setter.
+  - Write a getter under `@property` that returns `self._stars`.
+  - Under `@stars.setter`, check the value first and store it in `self._stars` afterwards.
+cases:
+  - testCode: |
+      review = Review(1)
+      review.stars = 5
+      review.stars
+    expectedValue: '5'
+  - testCode: Review(0)
+    expectedError: ValueError
+  - testCode: |
+      review = Review(4)
+      review.stars = 6
+    expectedError: ValueError
+  - testCode: |
+      review = Review(3)
+      try:
+          review.stars = 9
+      except ValueError:
+          pass
+      review.stars
+    expectedValue: '3'
