@@ -5,7 +5,7 @@ level: advanced
 icon: network
 lessons:
   - id: inheritance
-    introduces: [inheritance]
+    introduces: [inheritance, object()]
   - id: overriding-and-super
     introduces: [super()]
   - id: special-methods

@@ -1,0 +1,59 @@
+id: pack-a-hamper
+title: Pack a hamper
+estMinutes: 4
+task: |
+  A gift hamper has things in it. Write a class `Hamper` that is created from a list of items, each of which has a `get_price()` method.
+
+  Give the hamper a `get_price()` method too. It returns the total price of the items, plus `5` for the basket. Since a hamper has the same interface as its items, one hamper can go inside another.
+starterCode: |
+  class Jam:
+      def get_price(self):
+          return 3
+solutionCode: |
+  class Jam:
+      def get_price(self):
+          return 3
+
+
+  class Hamper:
+      def __init__(self, items):
+          self.items = items
+
+      def get_price(self):
+          total = 5
+          for item in self.items:
+              total += item.get_price()
+          return total
+wrongAnswerCode: |
+  class Jam:
+      def get_price(self):
+          return 3
+
+
+  class Hamper:
+      def __init__(self, items):
+          self.items = items
+
+      def get_price(self):
+          return 5 + 3 * len(self.items)
+distractorLines:
+  - '            total += item.price'
+hints:
+  - A hamper is not a kind of jam, so it needs no base class. Store the list in `__init__`.
+  - Start a total at 5, and ask each item for its price with `item.get_price()`. You never need to know the item's type.
+cases:
+  - testCode: Hamper([Jam(), Jam()]).get_price()
+    expectedValue: '11'
+  - testCode: Hamper([]).get_price()
+    expectedValue: '5'
+  - testCode: |
+      class Cheese:
+          def get_price(self):
+              return 7
+
+      Hamper([Cheese()]).get_price()
+    expectedValue: '12'
+  - testCode: |
+      small = Hamper([Jam()])
+      Hamper([small, Jam()]).get_price()
+    expectedValue: '16'

@@ -1,0 +1,56 @@
+id: model-a-to-do-list
+title: Model a to-do list
+estMinutes: 4
+task: |
+  Define an enum `Priority` with the members `LOW` and `HIGH`, whose values are `1` and `2`.
+
+  Then define a dataclass `Task` with two fields, in this order: `title`, a string, and `priority`, which is `Priority.LOW` unless another is given.
+starterCode: |
+  from dataclasses import dataclass
+  from enum import Enum
+solutionCode: |
+  from dataclasses import dataclass
+  from enum import Enum
+
+
+  class Priority(Enum):
+      LOW = 1
+      HIGH = 2
+
+
+  @dataclass
+  class Task:
+      title: str
+      priority: Priority = Priority.LOW
+wrongAnswerCode: |
+  from dataclasses import dataclass
+  from enum import Enum
+
+
+  class Priority(Enum):
+      LOW = 1
+      HIGH = 2
+
+
+  @dataclass
+  class Task:
+      title: str
+      priority = Priority.LOW
+distractorLines:
+  - '    priority = Priority.LOW'
+hints:
+  - '`Priority` inherits from `Enum`. Define it first, because `Task` uses it.'
+  - 'Every field needs an annotation, and your own class can be the type: `priority: Priority`. The default follows it, after `=`.'
+cases:
+  - testCode: (Priority(1).name, Priority(2).name)
+    expectedValue: '("LOW", "HIGH")'
+  - testCode: |
+      task = Task("Dust")
+      (task.title, task.priority.name)
+    expectedValue: '("Dust", "LOW")'
+  - testCode: |
+      task = Task("Vote", Priority.HIGH)
+      task.priority.value
+    expectedValue: '2'
+  - testCode: Task("Shop") == Task("Shop")
+    expectedValue: 'True'

@@ -1,0 +1,65 @@
+id: extend-the-wallet
+title: A wallet that can pay
+estMinutes: 4
+task: |
+  Define an exception called `FundsError` that is a subclass of `ValueError`.
+
+  Then define `PhoneWallet`, a subclass of `Wallet`, with a method `pay_bill(amount)` that takes the amount off `balance`. If the amount is more than the balance, it raises `FundsError` instead.
+starterCode: |
+  class Wallet:
+      def __init__(self, balance):
+          self.balance = balance
+solutionCode: |
+  class Wallet:
+      def __init__(self, balance):
+          self.balance = balance
+
+
+  class FundsError(ValueError):
+      pass
+
+
+  class PhoneWallet(Wallet):
+      def pay_bill(self, amount):
+          if amount > self.balance:
+              raise FundsError("top up")
+          self.balance -= amount
+wrongAnswerCode: |
+  class Wallet:
+      def __init__(self, balance):
+          self.balance = balance
+
+
+  class FundsError:
+      pass
+
+
+  class PhoneWallet(Wallet):
+      def pay_bill(self, amount):
+          if amount > self.balance:
+              raise FundsError()
+          self.balance -= amount
+distractorLines:
+  - 'class FundsError:'
+  - 'class Wallet(PhoneWallet):'
+hints:
+  - The base class goes in brackets after the new name. `FundsError` needs only `pass` in its block.
+  - '`PhoneWallet` inherits `__init__`, so `pay_bill` can use `self.balance` straight away.'
+cases:
+  - testCode: |
+      wallet = PhoneWallet(20)
+      wallet.pay_bill(8)
+      wallet.balance
+    expectedValue: '12'
+  - testCode: |
+      wallet = PhoneWallet(5)
+      wallet.pay_bill(5)
+      try:
+          wallet.pay_bill(1)
+      except FundsError:
+          print("Left:", wallet.balance)
+    expectedOutput: 'Left: 0'
+  - testCode: issubclass(PhoneWallet, Wallet)
+    expectedValue: 'True'
+  - testCode: issubclass(FundsError, ValueError)
+    expectedValue: 'True'

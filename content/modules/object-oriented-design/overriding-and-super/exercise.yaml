@@ -1,0 +1,67 @@
+id: add-a-delivery-fee
+title: Add a delivery fee
+estMinutes: 4
+task: |
+  A takeaway charges extra to deliver. Finish the subclass so that `Delivery(prices, fee)` creates an order with a delivery fee.
+
+  Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` do the work that it already knows how to do.
+starterCode: |
+  class Order:
+      def __init__(self, prices):
+          self.prices = prices
+
+      def get_total(self):
+          return sum(self.prices)
+
+
+  class Delivery(Order):
+      pass
+solutionCode: |
+  class Order:
+      def __init__(self, prices):
+          self.prices = prices
+
+      def get_total(self):
+          return sum(self.prices)
+
+
+  class Delivery(Order):
+      def __init__(self, prices, fee):
+          super().__init__(prices)
+          self.fee = fee
+
+      def get_total(self):
+          total = super().get_total()
+          return total + self.fee
+wrongAnswerCode: |
+  class Order:
+      def __init__(self, prices):
+          self.prices = prices
+
+      def get_total(self):
+          return sum(self.prices)
+
+
+  class Delivery(Order):
+      def __init__(self, prices, fee):
+          self.fee = fee
+
+      def get_total(self):
+          total = super().get_total()
+          return total + self.fee
+distractorLines:
+  - '        super().__init__(self, prices)'
+hints:
+  - Override `__init__`. Pass `prices` to `super().__init__`, and store the fee yourself.
+  - Override `get_total` too, and add the fee to the result of `super().get_total()`.
+cases:
+  - testCode: Delivery([8, 4], 3).get_total()
+    expectedValue: '15'
+  - testCode: |
+      order = Delivery([20], 2)
+      (order.get_total(), order.prices)
+    expectedValue: (22, [20])
+  - testCode: Order([8, 4]).get_total()
+    expectedValue: '12'
+  - testCode: issubclass(Delivery, Order)
+    expectedValue: 'True'
