@@ -1,0 +1,78 @@
+id: cook-everything-at-once
+title: Cook everything at once
+estMinutes: 5
+task: |
+  `cook_meal` receives a dictionary that maps each dish to its cooking time. At present it finishes one dish before it starts the next.
+
+  Change it to cook all the dishes concurrently, so that the quickest is announced first. It must still return the list of results in the dictionary's order. Leave `cook_dish` as it is.
+starterCode: |
+  import asyncio
+
+
+  async def cook_dish(name, seconds):
+      await asyncio.sleep(seconds)
+      print(name, "ready")
+      return f"hot {name}"
+
+
+  async def cook_meal(dishes):
+      results = []
+      for name, seconds in dishes.items():
+          dish = await cook_dish(name, seconds)
+          results.append(dish)
+      return results
+solutionCode: |
+  import asyncio
+
+
+  async def cook_dish(name, seconds):
+      await asyncio.sleep(seconds)
+      print(name, "ready")
+      return f"hot {name}"
+
+
+  async def cook_meal(dishes):
+      jobs = []
+      for name, seconds in dishes.items():
+          jobs.append(cook_dish(name, seconds))
+      return await asyncio.gather(*jobs)
+wrongAnswerCode: |
+  import asyncio
+
+
+  async def cook_dish(name, seconds):
+      await asyncio.sleep(seconds)
+      print(name, "ready")
+      return f"hot {name}"
+
+
+  async def cook_meal(dishes):
+      jobs = []
+      for name, seconds in dishes.items():
+          jobs.append(cook_dish(name, seconds))
+      await asyncio.gather(*jobs)
+distractorLines:
+  - '    return await asyncio.gather(jobs)'
+hints:
+  - An `await` inside the loop makes each dish wait for the one before. Collect the coroutines in a list without awaiting them.
+  - After the loop, unpack the list into `asyncio.gather` with `*`. Await that, and return the result.
+cases:
+  - testCode: |
+      menu = {"pie": 0.3, "peas": 0.05}
+      print(asyncio.run(cook_meal(menu)))
+    expectedOutput: |
+      peas ready
+      pie ready
+      ['hot pie', 'hot peas']
+  - testCode: |
+      menu = {
+          "rice": 0.2,
+          "dal": 0.4,
+          "naan": 0,
+      }
+      print(asyncio.run(cook_meal(menu)))
+    expectedOutput: |
+      naan ready
+      rice ready
+      dal ready
+      ['hot rice', 'hot dal', 'hot naan']

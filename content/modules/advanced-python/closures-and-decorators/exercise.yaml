@@ -1,0 +1,56 @@
+id: never-below-zero
+title: Never below zero
+estMinutes: 5
+task: |
+  A generous voucher should never leave a shop owing money. Finish the decorator `prevent_negative`. A function decorated with it returns its usual result, or `0` if that result is below zero.
+
+  It must work whatever positional and keyword arguments the function takes.
+starterCode: |
+  def prevent_negative(function):
+      return function
+
+
+  @prevent_negative
+  def apply_voucher(price, voucher):
+      return price - voucher
+solutionCode: |
+  def prevent_negative(function):
+      def wrap_call(*args, **kwargs):
+          result = function(*args, **kwargs)
+          return max(result, 0)
+
+      return wrap_call
+
+
+  @prevent_negative
+  def apply_voucher(price, voucher):
+      return price - voucher
+wrongAnswerCode: |
+  def prevent_negative(function):
+      def wrap_call(*args, **kwargs):
+          if function(*args, **kwargs) < 0:
+              return 0
+
+      return wrap_call
+
+
+  @prevent_negative
+  def apply_voucher(price, voucher):
+      return price - voucher
+distractorLines:
+  - '    return wrap_call()'
+hints:
+  - Define a wrapper inside `prevent_negative`, with the parameters `*args, **kwargs`, and return it without calling it.
+  - In the wrapper, call `function(*args, **kwargs)`. Return the larger of that result and 0.
+cases:
+  - testCode: apply_voucher(20, 5)
+    expectedValue: '15'
+  - testCode: apply_voucher(3, voucher=10)
+    expectedValue: '0'
+  - testCode: |
+      @prevent_negative
+      def count_seats(sold):
+          return 50 - sold
+
+      (count_seats(42), count_seats(60))
+    expectedValue: (8, 0)

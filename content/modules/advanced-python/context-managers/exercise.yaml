@@ -1,0 +1,57 @@
+id: borrow-a-tool
+title: Borrow a tool
+estMinutes: 5
+task: |
+  Make a context manager for a shared shed, to be used as `with borrow_tool(shed, "saw") as tool:`.
+
+  On the way in, it removes the tool from the set `shed` and gives it to the name after `as`. On the way out, it puts the tool back, even if the block raises an exception. It must not stop that exception.
+starterCode: |
+  from contextlib import contextmanager
+
+
+  def borrow_tool(shed, tool):
+      shed.remove(tool)
+solutionCode: |
+  from contextlib import contextmanager
+
+
+  @contextmanager
+  def borrow_tool(shed, tool):
+      shed.remove(tool)
+      try:
+          yield tool
+      finally:
+          shed.add(tool)
+wrongAnswerCode: |
+  from contextlib import contextmanager
+
+
+  @contextmanager
+  def borrow_tool(shed, tool):
+      shed.remove(tool)
+      yield tool
+      shed.add(tool)
+distractorLines:
+  - '        return tool'
+  - '    except ValueError:'
+hints:
+  - Decorate the function with `@contextmanager`, and yield the tool after removing it.
+  - Put the `yield` in a `try` block, and add the tool back under `finally`.
+cases:
+  - testCode: |
+      shed = {"saw", "axe"}
+      with borrow_tool(shed, "saw") as tool:
+          print(tool, sorted(shed))
+      print(sorted(shed))
+    expectedOutput: |
+      saw ['axe']
+      ['axe', 'saw']
+  - testCode: |
+      shed = {"hoe"}
+      try:
+          with borrow_tool(shed, "hoe"):
+              raise ValueError("rain")
+      except ValueError as error:
+          print(error, sorted(shed))
+    expectedOutput: |
+      rain ['hoe']

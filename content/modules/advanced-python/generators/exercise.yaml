@@ -1,0 +1,38 @@
+id: keep-a-running-total
+title: Keep a running total
+estMinutes: 3
+task: |
+  A till shows the total so far each time an item is scanned. Write `generate_totals` as a generator function that yields the running total after each price.
+
+  The prices 2, 5 and 1 give 2, 7 and 8. It should take each price only when the next total is asked for.
+starterCode: |
+  def generate_totals(prices):
+      pass
+solutionCode: |
+  def generate_totals(prices):
+      total = 0
+      for price in prices:
+          total += price
+          yield total
+wrongAnswerCode: |
+  def generate_totals(prices):
+      total = 0
+      for price in prices:
+          total += price
+      yield total
+distractorLines:
+  - '        return total'
+  - '    yield total'
+hints:
+  - Start a total at 0 before the loop. The generator remembers it between pauses.
+  - Put `yield` inside the loop, straight after you add each price.
+cases:
+  - testCode: list(generate_totals([2, 5, 1]))
+    expectedValue: '[2, 7, 8]'
+  - testCode: list(generate_totals([]))
+    expectedValue: '[]'
+  - testCode: |
+      belt = iter([4, 6, 9])
+      till = generate_totals(belt)
+      (next(till), next(till), list(belt))
+    expectedValue: (4, 10, [9])

@@ -1,0 +1,39 @@
+id: catch-the-faulty-gate
+title: Catch the faulty gate
+estMinutes: 4
+task: |
+  This time, you write the test. A fairground ride admits people from 120 cm to 190 cm tall, including both limits.
+
+  `test_gate` receives a function, `can_ride(height: int) -> bool`. Add `assert` statements so that a correct function passes, and one that has either limit wrong, even by 1 cm, raises `AssertionError`.
+starterCode: |
+  def test_gate(can_ride) -> None:
+      assert can_ride(150)
+solutionCode: |
+  def test_gate(can_ride) -> None:
+      assert not can_ride(119)
+      assert can_ride(120)
+      assert can_ride(190)
+      assert not can_ride(191)
+wrongAnswerCode: |
+  def test_gate(can_ride) -> None:
+      assert not can_ride(100)
+      assert can_ride(150)
+      assert not can_ride(200)
+distractorLines:
+  - '    assert not can_ride(190)'
+hints:
+  - There are two boundaries, and each has two sides, so you need four heights.
+  - To check that someone is turned away, write `assert not can_ride(119)`.
+cases:
+  - testCode: |
+      test_gate(lambda cm: 120 <= cm <= 190)
+      "no error"
+    expectedValue: '"no error"'
+  - testCode: 'test_gate(lambda cm: 120 < cm <= 190)'
+    expectedError: AssertionError
+  - testCode: 'test_gate(lambda cm: 119 <= cm <= 190)'
+    expectedError: AssertionError
+  - testCode: 'test_gate(lambda cm: 120 <= cm < 190)'
+    expectedError: AssertionError
+  - testCode: 'test_gate(lambda cm: 120 <= cm <= 191)'
+    expectedError: AssertionError
