@@ -1,0 +1,434 @@
+order: 5
+title: Dictionaries and functions
+difficulty: intermediate
+moduleIds:
+  - dictionaries
+  - functions
+questions:
+  - id: write-a-dictionary
+    lessonId: keys-and-values
+    category: syntax
+    stem: What goes in the gap so that this program prints `44`?
+    code: |
+      codes = ____
+      print(codes["UK"])
+    optionFormat: code
+    options:
+      - '["UK" = 44]'
+      - '["UK": 44]'
+      - '{"UK" = 44}'
+      - '{"UK": 44}'
+    correctIndex: 3
+    explanation: A dictionary is written in curly brackets, with a colon between each key and its value. Square brackets look a key up, but cannot create the pairs.
+    proof:
+      kind: completion
+      expectedOutput: '44'
+
+  - id: what-def-does
+    lessonId: defining-functions
+    category: concept
+    stem: What happens when the interpreter reaches a `def` statement?
+    optionFormat: text
+    options:
+      - It runs the body once, and again at every later call
+      - It runs the body once and stores the result under a name
+      - It stores the body under a name, to run when called
+      - It skips it, having stored every function at the start
+    correctIndex: 2
+    explanation: '`def` creates a function object and makes the name refer to it. The body does not run, even once, until something calls the function.'
+
+  - id: overwrite-and-add-a-seat
+    lessonId: updating-a-dictionary
+    category: output
+    stem: What does this program print?
+    code: |
+      seats = {"Ida": 4}
+      seats["Max"] = 4
+      seats["Ida"] = 9
+      print(seats)
+    optionFormat: code
+    options:
+      - "{'Ida': 4, 'Max': 4}"
+      - "{'Max': 4, 'Ida': 9}"
+      - "{'Ida': 9, 'Max': 4}"
+      - "{'Ida': 4, 'Max': 4, 'Ida': 9}"
+    correctIndex: 2
+    explanation: Assigning to a new key adds a pair at the end, and assigning to an existing key replaces its value. Overwriting does not move the key, so `Ida` stays ahead of `Max`.
+    proof:
+      kind: output
+
+  - id: header-with-a-default
+    lessonId: default-and-keyword-arguments
+    category: syntax
+    stem: Which first line makes this program print `Eva 1`?
+    code: |
+      ____
+          print(name, days)
+
+
+      hire_bike("Eva")
+    optionFormat: code
+    options:
+      - 'def hire_bike(name, days=1):'
+      - 'def hire_bike(name, days==1):'
+      - 'def hire_bike(days==1, name):'
+      - 'def hire_bike(days=1, name):'
+    correctIndex: 0
+    explanation: A default is written with a single `=`, and optional parameters follow the required ones. Putting `days=1` before `name` is a syntax error.
+    proof:
+      kind: completion
+      expectedOutput: Eva 1
+
+  - id: mention-without-a-call
+    lessonId: defining-functions
+    category: output
+    stem: What does this program print?
+    code: |
+      def ring_bell():
+          print("Ding", end=" ")
+
+
+      ring_bell
+      print("Doors", end=" ")
+      ring_bell()
+    optionFormat: code
+    options:
+      - Ding Doors Ding
+      - Ding Doors
+      - Doors Ding
+      - Ding Ding Doors Ding
+    correctIndex: 2
+    explanation: Only the last line calls the function. Without brackets, `ring_bell` merely mentions it, so there is no `Ding` before `Doors`.
+    proof:
+      kind: output
+
+  - id: look-up-by-value
+    lessonId: keys-and-values
+    category: concept
+    stem: What does this program print, or which error does it give?
+    code: |
+      capitals = {"Peru": "Lima"}
+      print(capitals["Lima"])
+    optionFormat: code
+    options:
+      - None
+      - Lima
+      - KeyError
+      - Peru
+    correctIndex: 2
+    explanation: Look-ups go one way, from key to value. `"Lima"` is a value and not a key, so Python cannot use it to find `Peru`.
+    proof:
+      kind: output
+
+  - id: total-distance-in-a-dictionary
+    lessonId: looping-over-dictionaries
+    category: problem-solving
+    stem: The keys are days of the month, and the values are kilometres walked. What goes in the gap to print the total distance?
+    code: |
+      walks = {1: 5, 2: 8, 4: 4}
+      print(____)
+    optionFormat: code
+    options:
+      - sum(walks)
+      - sum(walks.values())
+      - sum(walks).values()
+      - sum(walks.items())
+    correctIndex: 1
+    explanation: '`values()` gives the distances, which add up to 17. `sum(walks)` goes through the keys, and so adds up the days instead.'
+    proof:
+      kind: completion
+      expectedOutput: '17'
+
+  - id: printed-but-not-returned
+    lessonId: parameters-and-return
+    category: output
+    stem: What does this program print?
+    code: |
+      def double_recipe(eggs):
+          print(eggs * 2)
+
+
+      needed = double_recipe(3)
+      print(needed)
+    optionFormat: code
+    options:
+      - |-
+        6
+        None
+      - |-
+        6
+        6
+      - |-
+        6
+        3
+      - |-
+        None
+        6
+    correctIndex: 0
+    explanation: The call prints 6, but the function has no `return`, so `needed` is `None`. Printing a value does not hand it to the caller, so 6 does not appear twice.
+    proof:
+      kind: output
+
+  - id: path-to-second-track
+    lessonId: nested-data
+    category: problem-solving
+    stem: What goes in the gap to print `Tide`?
+    code: |
+      albums = [
+          {"songs": ["Dawn", "Tide"]},
+          {"songs": ["Moss", "Fern"]},
+      ]
+      print(____)
+    optionFormat: code
+    options:
+      - albums["songs"][0][1]
+      - albums[1]["songs"][0]
+      - albums[0]["songs"][1]
+      - albums[0][1]["songs"]
+    correctIndex: 2
+    explanation: 'Work from the outside in: an index for the list, a key for the record and an index for its songs. `albums["songs"]` fails, because the outer object is a list.'
+    proof:
+      kind: completion
+      expectedOutput: Tide
+
+  - id: keyword-skips-a-default
+    lessonId: default-and-keyword-arguments
+    category: output
+    stem: What does this program print, or which error does it give?
+    code: |
+      def get_bill(food, tip=2, voucher=0):
+          return food + tip - voucher
+
+
+      print(get_bill(20, voucher=5))
+    optionFormat: code
+    options:
+      - '15'
+      - '17'
+      - '25'
+      - TypeError
+    correctIndex: 1
+    explanation: The 5 goes to `voucher` by name and `tip` keeps its default, so the bill is 20 + 2 - 5. It would be 25 if the 5 were matched by position.
+    proof:
+      kind: output
+
+  - id: spread-a-dictionary-in-a-call
+    lessonId: args-and-kwargs
+    category: syntax
+    stem: What goes in the gap to print `Ava 3`?
+    code: |
+      def print_badge(name, desk):
+          print(name, desk)
+
+
+      visitor = {"desk": 3, "name": "Ava"}
+      print_badge(____)
+    optionFormat: code
+    options:
+      - '**visitor'
+      - '*visitor'
+      - visitor.items()
+      - '*visitor.values()'
+    correctIndex: 0
+    explanation: Two stars turn each pair into a keyword argument, so the order of the keys does not matter. One star spreads only the keys, and prints `desk name`.
+    proof:
+      kind: completion
+      expectedOutput: Ava 3
+
+  - id: local-volume-shadows-global
+    lessonId: scope
+    category: logic
+    stem: What does this program print?
+    code: |
+      def turn_up(volume):
+          volume += 3
+          return volume
+
+
+      volume = 4
+      turn_up(volume)
+      print(turn_up(volume), volume)
+    optionFormat: code
+    options:
+      - 7 4
+      - 7 7
+      - 10 10
+      - 10 7
+    correctIndex: 0
+    explanation: The parameter is a local variable, so each call starts from 4 and the global `volume` never changes. The first result is thrown away, so nothing builds up to 10.
+    proof:
+      kind: output
+
+  - id: count-packed-arguments
+    lessonId: args-and-kwargs
+    category: output
+    stem: What does this program print?
+    code: |
+      def order_wrap(size, *args, **kwargs):
+          print(len(args), len(kwargs))
+
+
+      order_wrap("big", "feta", hot=True)
+    optionFormat: code
+    options:
+      - 4 1
+      - 1 1
+      - 2 1
+      - 2 0
+    correctIndex: 1
+    explanation: '`size` takes `"big"` first, which leaves one item for the tuple `args` rather than two. The keyword argument makes one pair in `kwargs`.'
+    proof:
+      kind: output
+
+  - id: tally-with-wrong-default
+    lessonId: counting-and-grouping
+    category: logic
+    stem: This tally has a bug. What does it print?
+    code: |
+      sold = {}
+      for cake in ["bun", "tart", "bun"]:
+          sold[cake] = sold.get(cake, 1) + 1
+      print(sold["bun"], sold["tart"])
+    optionFormat: code
+    options:
+      - 4 2
+      - 2 2
+      - 2 1
+      - 3 2
+    correctIndex: 3
+    explanation: A new key starts from the default of 1, so each count is one too high. The default is ignored once the key exists, so `bun` reaches 3 and not 4.
+    proof:
+      kind: output
+
+  - id: max-of-a-dictionary
+    lessonId: looping-over-dictionaries
+    category: logic
+    stem: What does this program print?
+    code: |
+      goals = {"Ali": 9, "Zoe": 2, "Kim": 5}
+      print(max(goals))
+    optionFormat: code
+    options:
+      - Ali
+      - '2'
+      - '9'
+      - Zoe
+    correctIndex: 3
+    explanation: Going through a dictionary gives its keys, so `max` compares the names and picks the last in the alphabet. It never sees the values, so it cannot know that `Ali` scored most.
+    proof:
+      kind: output
+
+  - id: return-in-both-branches
+    lessonId: parameters-and-return
+    category: logic
+    stem: What does this program print?
+    code: |
+      def find_bargain(prices):
+          for price in prices:
+              if price < 10:
+                  return price
+              return 0
+
+
+      print(find_bargain([12, 8, 5]))
+    optionFormat: code
+    options:
+      - '8'
+      - '0'
+      - '5'
+      - None
+    correctIndex: 1
+    explanation: '`return 0` is inside the loop, so it ends the call as soon as 12 fails the test. The function would reach 8 only if that line came after the loop.'
+    proof:
+      kind: output
+
+  - id: group-pupils-by-year
+    lessonId: counting-and-grouping
+    category: problem-solving
+    stem: "Which line makes this program print `{7: ['Jo', 'Al']}`?"
+    code: |
+      pupils = [("Jo", 7), ("Al", 7)]
+      groups = {}
+      for name, age in pupils:
+          ____
+          group.append(name)
+      print(groups)
+    optionFormat: code
+    options:
+      - group = groups.get(age, [])
+      - group = groups.setdefault(age, [name])
+      - group = groups.get(age, [name])
+      - group = groups.setdefault(age, [])
+    correctIndex: 3
+    explanation: '`setdefault` stores an empty list for a new key and returns the stored list, ready for the `append`. `get` returns its default without storing it, so `groups` would stay empty.'
+    proof:
+      kind: completion
+      expectedOutput: "{7: ['Jo', 'Al']}"
+
+  - id: two-keys-share-one-list
+    lessonId: nested-data
+    category: logic
+    stem: What does this program print?
+    code: |
+      kit = ["map"]
+      bags = {"Una": kit, "Rex": kit}
+      bags["Una"].append("rope")
+      print(len(bags["Rex"]), len(kit))
+    optionFormat: code
+    options:
+      - 2 2
+      - 1 1
+      - 1 2
+      - 2 1
+    correctIndex: 0
+    explanation: Both keys and the name `kit` refer to one list, so all of them see the rope. Putting a list in a dictionary does not copy it, as `1 1` would require.
+    proof:
+      kind: output
+
+  - id: read-before-local-assignment
+    lessonId: scope
+    category: concept
+    stem: What does this program print, or which error does it give?
+    code: |
+      def reset_timer():
+          previous = minutes
+          minutes = 0
+          return previous
+
+
+      minutes = 25
+      print(reset_timer())
+    optionFormat: code
+    options:
+      - '25'
+      - UnboundLocalError
+      - '0'
+      - None
+    correctIndex: 1
+    explanation: Assigning to `minutes` anywhere in the body makes it local throughout, so the first line reads a local that has no value yet. Without that assignment, it would read the global 25.
+    proof:
+      kind: output
+
+  - id: default-list-between-calls
+    lessonId: passing-mutable-objects
+    category: logic
+    stem: What does this program print?
+    code: |
+      def add_stop(stop, route=[]):
+          route.append(stop)
+          return route
+
+
+      add_stop("Ely")
+      add_stop("Rye", [])
+      print(add_stop("Ayr"))
+    optionFormat: code
+    options:
+      - "['Ely', 'Rye', 'Ayr']"
+      - "['Rye', 'Ayr']"
+      - "['Ayr']"
+      - "['Ely', 'Ayr']"
+    correctIndex: 3
+    explanation: The default list is made once, and the first and third calls share it; the second brings its own. You would get `['Ayr']` only if the default were new on each call.
+    proof:
+      kind: output
