@@ -88,54 +88,6 @@
   correctIndex: 3
   explanation: A class is a type, and an instance is one value of that type, as `"hello"` is one string. An instance is not a part kept inside its class, in the way that `sqrt` is kept in `math`.
 
-- id: daily-initialiser-with-single-underscores
-  lessonId: init-and-attributes
-  category: syntax
-  stem: Which line makes this program print `Emma`?
-  code: |
-    class Book:
-        ____
-            self.title = title
-
-
-    print(Book("Emma").title)
-  optionFormat: code
-  options:
-    - 'def __init__(title, self):'
-    - 'def _init_(self, title):'
-    - 'def __init__(self, title):'
-    - 'def _init_(title, self):'
-  correctIndex: 2
-  explanation: Python calls the method with two underscores on each side, and passes the new instance first. With single underscores it is an ordinary method that nobody calls, so the class accepts no arguments.
-  proof:
-    kind: completion
-    expectedOutput: Emma
-
-- id: daily-initialiser-keeps-callers-list
-  lessonId: init-and-attributes
-  category: logic
-  stem: Two teams are made from one list. What does this print?
-  code: |
-    class Team:
-        def __init__(self, names):
-            self.names = names
-
-
-    squad = ["Mia"]
-    quiz = Team(squad)
-    darts = Team(squad)
-    quiz.names.append("Raj")
-    print(len(darts.names), len(squad))
-  optionFormat: code
-  options:
-    - 1 2
-    - 2 1
-    - 2 2
-    - 1 1
-  correctIndex: 2
-  explanation: '`self.names = names` is an assignment, and assignment never copies, so all three names lead to one list. Writing `self.names = list(names)` would give each team its own, and print `1 1`.'
-  proof: { kind: output }
-
 - id: daily-parameter-changed-after-storing
   lessonId: init-and-attributes
   category: output
@@ -153,10 +105,10 @@
   optionFormat: code
   options:
     - z zara
-    - Z zara
     - Z ZARA
+    - Z zara
     - z ZARA
-  correctIndex: 1
+  correctIndex: 2
   explanation: '`name` and `self.name` are separate names. Moving the local one to a string of capitals affects the initial, but the attribute was stored already and does not become `ZARA`.'
   proof: { kind: output }
 
@@ -182,9 +134,9 @@
   options:
     - '[]'
     - AttributeError
-    - '[30, 12]'
     - '[12]'
-  correctIndex: 3
+    - '[30, 12]'
+  correctIndex: 2
   explanation: When `__init__` raises, the call hands nothing back and `append` never runs. The heavy bag did have its 30 stored, but the rest of the program never gets hold of it.
   proof:
     kind: value
@@ -208,38 +160,13 @@
     print(lamp.state)
   optionFormat: code
   options:
-    - 'off'
     - TypeError
+    - 'off'
     - 'on'
     - 'None'
-  correctIndex: 0
+  correctIndex: 1
   explanation: Without brackets, `lamp.switch_on` finds the method and then does nothing with it. That is perfectly legal, so there is no error, but the lamp comes on only with `lamp.switch_on()`.
   proof: { kind: output }
-
-- id: daily-method-call-in-long-form
-  lessonId: methods-and-self
-  category: concept
-  stem: Which line means the same as `radio.set_dial(90)`?
-  code: |
-    class Radio:
-        def set_dial(self, value):
-            self.dial = value
-
-
-    radio = Radio()
-    ____
-    print(radio.dial)
-  optionFormat: code
-  options:
-    - Radio.set_dial(self, 90)
-    - Radio.set_dial(radio, 90)
-    - radio.set_dial(radio, 90)
-    - radio.set_dial(self, 90)
-  correctIndex: 1
-  explanation: The object before the dot becomes the first argument of the function in the class. `self` is only the parameter's name inside the method, so out here you pass `radio`.
-  proof:
-    kind: completion
-    expectedOutput: '90'
 
 - id: daily-chain-calls-by-returning-self
   lessonId: methods-and-self
@@ -260,11 +187,11 @@
     print(pizza.price)
   optionFormat: code
   options:
-    - return self
     - return Pizza
     - return Pizza()
     - return self.price
-  correctIndex: 0
+    - return self
+  correctIndex: 3
   explanation: The second call is made on whatever the first returns, so that must be the same pizza. `return Pizza()` runs without complaint, but puts the second extra on a brand new one.
   proof:
     kind: completion
@@ -289,11 +216,11 @@
     cup.move_water(jug)
   optionFormat: code
   options:
+    - (600, 0)
     - (0, 100)
     - (0, 600)
     - (500, 0)
-    - (600, 0)
-  correctIndex: 3
+  correctIndex: 0
   explanation: "`self` is the cup, because it stands before the dot, and `other` is the jug. A parameter refers to the caller's own object and not to a copy, so the jug does not stay at 500."
   proof:
     kind: value
@@ -318,65 +245,13 @@
     Bus().show_sign()
   optionFormat: code
   options:
-    - Hull
     - York
+    - Hull
     - Leeds
     - NameError
-  correctIndex: 0
+  correctIndex: 1
   explanation: 'A bare name in a method is looked up as in any function: local, then global. Python searches neither the instance nor the class, so York would need `self.town`.'
   proof: { kind: output }
-
-- id: daily-shadowed-price-misses-rise
-  lessonId: class-attributes
-  category: logic
-  stem: One tenant signs for a fixed rent, and then the rent goes up. What does this print?
-  code: |
-    class Flat:
-        rent = 700
-
-
-    attic = Flat()
-    garden = Flat()
-    attic.rent = 700
-    Flat.rent = 750
-    print(attic.rent, garden.rent)
-  optionFormat: code
-  options:
-    - 700 700
-    - 700 750
-    - 750 750
-    - 750 700
-  correctIndex: 1
-  explanation: Assigning through `attic` gives it a `rent` of its own, even though the value matched the class's. That shadows the rise, so only `garden`, which still reads the class attribute, pays 750.
-  proof: { kind: output }
-
-- id: daily-number-each-new-instance
-  lessonId: class-attributes
-  category: problem-solving
-  stem: Which line gives each raffle ticket the next number, so that this prints `1 2`?
-  code: |
-    class Ticket:
-        sold = 0
-
-        def __init__(self):
-            ____
-            self.number = self.sold
-
-
-    first = Ticket()
-    second = Ticket()
-    print(first.number, second.number)
-  optionFormat: code
-  options:
-    - Ticket().sold += 1
-    - sold += 1
-    - Ticket.sold += 1
-    - self.sold += 1
-  correctIndex: 2
-  explanation: The running count must live on the class, where every ticket can see it. `self.sold += 1` would store a separate count on each instance, and everyone would hold ticket 1.
-  proof:
-    kind: completion
-    expectedOutput: 1 2
 
 - id: daily-class-block-runs-once
   lessonId: class-attributes
@@ -398,11 +273,11 @@
     safes = [Safe(), Safe(), Safe()]
   optionFormat: code
   options:
+    - '1'
     - '0'
     - '3'
-    - '1'
     - '4'
-  correctIndex: 2
+  correctIndex: 0
   explanation: A class's block runs once, when the class is defined, so all three safes share one code. For three calls and a code each, the line belongs in `__init__`.
   proof:
     kind: value
@@ -426,10 +301,10 @@
   optionFormat: code
   options:
     - return self(hours * 60)
-    - return cls(hours * 60)
     - cls.minutes = hours * 60
     - self.minutes = hours * 60
-  correctIndex: 1
+    - return cls(hours * 60)
+  correctIndex: 3
   explanation: '`cls` is the class, so calling it makes a film, which the method must return. Unlike `__init__`, a class method is handed no instance to fill in, so there is no `self.minutes` to set.'
   proof:
     kind: completion
@@ -462,67 +337,6 @@
   explanation: A property handles every assignment to its name, and with no setter it refuses. An ordinary class attribute could be shadowed by the 5, but a property takes priority over the instance.
   proof: { kind: output }
 
-- id: daily-augmented-assignment-uses-setter
-  lessonId: properties
-  category: logic
-  stem: This building has floors 0 to 9. What is the value of `lift.floor` at the end?
-  code: |
-    class Lift:
-        @property
-        def floor(self):
-            return self._floor
-
-        @floor.setter
-        def floor(self, value):
-            self._floor = min(value, 9)
-
-
-    lift = Lift()
-    lift.floor = 7
-    lift.floor += 5
-    lift.floor -= 1
-  optionFormat: code
-  options:
-    - '11'
-    - AttributeError
-    - '8'
-    - '9'
-  correctIndex: 2
-  explanation: '`+=` reads through the getter and assigns through the setter, so 12 is stored as 9, and one down is 8. The limit applies at each assignment, not just once at the end, which would leave 9.'
-  proof:
-    kind: value
-    expression: lift.floor
-
-- id: daily-mark-a-property-setter
-  lessonId: properties
-  category: syntax
-  stem: Which decorator makes this program print `LS1`?
-  code: |
-    class Address:
-        @property
-        def code(self):
-            return self._code
-
-        ____
-        def code(self, text):
-            self._code = text.upper()
-
-
-    home = Address()
-    home.code = "ls1"
-    print(home.code)
-  optionFormat: code
-  options:
-    - '@code.setter'
-    - '@property.setter'
-    - '@setter'
-    - '@_code.setter'
-  correctIndex: 0
-  explanation: A setter is attached to one particular property, so its decorator starts with that property's name. `@property.setter` does not say which property you mean.
-  proof:
-    kind: completion
-    expectedOutput: LS1
-
 - id: daily-underscore-is-only-a-request
   lessonId: properties
   category: concept
@@ -530,8 +344,193 @@
   optionFormat: text
   options:
     - It fails, as the name is private
+    - It stores -5, and the setter never runs
     - It runs the setter, which refuses
     - It is ignored without any error
-    - It stores -5 without any check
-  correctIndex: 3
+  correctIndex: 1
   explanation: The property guards only the name `balance`. A leading underscore asks other programmers to leave an attribute alone, but Python does not make it private.
+
+- id: daily-attribute-and-parameter-names-differ
+  lessonId: init-and-attributes
+  category: syntax
+  stem: Which expression makes this program print `4`?
+  code: |
+    class Tent:
+        def __init__(self, people):
+            self.berths = people
+
+
+    print(____)
+  optionFormat: code
+  options:
+    - Tent(berths=4).berths
+    - Tent(berths=4).people
+    - Tent(people=4).berths
+    - Tent(people=4).people
+  correctIndex: 2
+  explanation: A keyword argument names a parameter of `__init__`, while the dot reads an attribute. The two often share a spelling, but here the call knows nothing of `berths`.
+  proof:
+    kind: completion
+    expectedOutput: '4'
+
+- id: daily-initialiser-reads-too-early
+  lessonId: init-and-attributes
+  category: logic
+  stem: What is the result of running this program?
+  code: |
+    class Pool:
+        def __init__(self, metres):
+            self.lap = self.get_lap()
+            self.metres = metres
+
+        def get_lap(self):
+            return self.metres * 2
+
+
+    print(Pool(25).lap)
+  optionFormat: code
+  options:
+    - '50'
+    - 'None'
+    - AttributeError
+    - '0'
+  correctIndex: 2
+  explanation: An instance starts empty and gains its attributes one line at a time. `get_lap` asks for `self.metres` before it has been stored. Swap the two assignments and you get 50.
+  proof: { kind: output }
+
+- id: daily-stored-method-remembers-instance
+  lessonId: methods-and-self
+  category: concept
+  stem: The method is stored now and called later. What is the result?
+  code: |
+    class Bell:
+        def __init__(self, sound):
+            self.sound = sound
+
+        def play_sound(self):
+            print(self.sound)
+
+
+    bell = Bell("ding")
+    press_button = bell.play_sound
+    bell = Bell("buzz")
+    press_button()
+  optionFormat: code
+  options:
+    - TypeError
+    - ding
+    - 'None'
+    - buzz
+  correctIndex: 1
+  explanation: '`self` is the object that stood before the dot, and the stored method keeps hold of it. Moving the name `bell` to another object afterwards does not make the button buzz.'
+  proof: { kind: output }
+
+- id: daily-class-method-called-on-instance
+  lessonId: class-attributes
+  category: logic
+  stem: The class method is called through one clock. What does this print?
+  code: |
+    class Clock:
+        zone = "GMT"
+
+        @classmethod
+        def set_zone(cls, zone):
+            cls.zone = zone
+
+
+    hall = Clock()
+    oven = Clock()
+    hall.set_zone("BST")
+    print(hall.zone, oven.zone)
+  optionFormat: code
+  options:
+    - BST BST
+    - BST GMT
+    - TypeError
+    - GMT GMT
+  correctIndex: 0
+  explanation: A class method receives the class, even when an instance stands before the dot. So the shared attribute changes, and the oven does not stay on GMT.
+  proof: { kind: output }
+
+- id: daily-getter-reads-the-stored-name
+  lessonId: properties
+  category: syntax
+  stem: Which expression makes this program print `2.5`?
+  code: |
+    class Parcel:
+        def __init__(self, grams):
+            self.grams = grams
+
+        @property
+        def kilos(self):
+            return self.grams / 1000
+
+
+    print(____)
+  optionFormat: code
+  options:
+    - Parcel(2500).kilos()
+    - Parcel.kilos(2500)
+    - Parcel(2500).kilos
+    - Parcel().kilos(2500)
+  correctIndex: 2
+  explanation: Reading a property on an instance is enough to run its getter. Brackets after `kilos` would try to call the result, and 2.5 is not a function.
+  proof:
+    kind: completion
+    expectedOutput: '2.5'
+
+- id: daily-class-keeps-list-of-instances
+  lessonId: class-attributes
+  category: problem-solving
+  stem: The class should keep a register of every hen. Which line makes this print `Dot`?
+  code: |
+    class Hen:
+        flock = []
+
+        def __init__(self, name):
+            self.name = name
+            ____
+
+
+    Hen("Dot")
+    Hen("Peg")
+    print(Hen.flock[0].name)
+  optionFormat: code
+  options:
+    - Hen.flock.append(self)
+    - self.flock = [self]
+    - Hen.flock.append(name)
+    - self.flock = [name]
+  correctIndex: 0
+  explanation: Here one shared list is just what you want, and `self` is the hen to put in it. Appending `name` would store only a string, which has no `name` attribute.
+  proof:
+    kind: completion
+    expectedOutput: Dot
+
+- id: daily-property-builds-a-fresh-list
+  lessonId: properties
+  category: logic
+  stem: You try to add a tag. What is the value of `post.tags` afterwards?
+  code: |
+    class Post:
+        def __init__(self, text):
+            self.text = text
+
+        @property
+        def tags(self):
+            return self.text.split()
+
+
+    post = Post("sea")
+    post.tags.append("sun")
+  optionFormat: code
+  options:
+    - AttributeError
+    - "['sea', 'sun']"
+    - "['sun']"
+    - "['sea']"
+  correctIndex: 3
+  explanation: The getter builds a new list on every read, so `sun` goes into one that is then thrown away. There is no error, because nothing is assigned to the property.
+  proof:
+    kind: value
+    expression: post.tags

@@ -109,29 +109,6 @@
     kind: value
     expression: ages
 
-- id: daily-one-handler-for-two-types
-  lessonId: try-and-except
-  category: syntax
-  stem: Which line handles both mistakes, so that `Bad order` is printed twice?
-  code: |
-    menu = {1: "soup", 2: "pie"}
-    for text in ["9", "one"]:
-        try:
-            print(menu[int(text)])
-        ____
-            print("Bad order")
-  optionFormat: code
-  options:
-    - 'except KeyError and ValueError:'
-    - 'except KeyError or ValueError:'
-    - 'except [KeyError, ValueError]:'
-    - 'except (KeyError, ValueError):'
-  correctIndex: 3
-  explanation: A handler takes one type or a tuple of types. `KeyError or ValueError` reads well, but it is an ordinary `or` that evaluates to `KeyError` alone, so the `ValueError` escapes.
-  proof:
-    kind: completion
-    expectedOutput: "Bad order\nBad order"
-
 - id: daily-nearest-handler-catches
   lessonId: try-and-except
   category: output
@@ -150,10 +127,10 @@
   optionFormat: code
   options:
     - no ticket
-    - standby
     - "standby\nno ticket"
     - KeyError
-  correctIndex: 1
+    - standby
+  correctIndex: 3
   explanation: The handler nearest to the failure catches it, and a caught exception travels no further. The caller sees an ordinary return value, so it has no reason to print `no ticket`.
   proof: { kind: output }
 
@@ -194,32 +171,11 @@
   optionFormat: code
   options:
     - Out of KeyError
+    - Out of 'mace'
     - Out of error
     - Out of None
-    - Out of 'mace'
-  correctIndex: 3
-  explanation: Printing an exception shows its message, and the message of a `KeyError` is the missing key, quotation marks included. The word `KeyError` is its type, which a traceback adds in front.
-  proof: { kind: output }
-
-- id: daily-else-is-outside-the-handlers
-  lessonId: else-and-finally
-  category: logic
-  stem: Nobody came to share the sweets. What is the result?
-  code: |
-    try:
-        children = int("0")
-    except Exception:
-        print("Try again")
-    else:
-        print(12 // children)
-  optionFormat: code
-  options:
-    - '0'
-    - ZeroDivisionError
-    - Try again
-    - (no output)
   correctIndex: 1
-  explanation: '`int("0")` succeeds, so `else` runs and divides by zero. Even `except Exception` covers only the `try` block, so there is no `Try again` for a failure in `else`.'
+  explanation: Printing an exception shows its message, and the message of a `KeyError` is the missing key, quotation marks included. The word `KeyError` is its type, which a traceback adds in front.
   proof: { kind: output }
 
 - id: daily-finally-runs-on-continue
@@ -238,39 +194,15 @@
             scanned += 1
   optionFormat: code
   options:
-    - (9, 3)
     - (4, 2)
     - (4, 3)
     - (9, 2)
-  correctIndex: 0
+    - (9, 3)
+  correctIndex: 3
   explanation: '`finally` runs on every way out of the statement, and `continue` is one of them. All three labels are counted. An ordinary line in its place would be skipped once, giving `(9, 2)`.'
   proof:
     kind: value
     expression: (total, scanned)
-
-- id: daily-return-value-waits-for-finally
-  lessonId: else-and-finally
-  category: output
-  stem: The till is emptied at closing time. What does this print?
-  code: |
-    till = {"cash": 80}
-
-    def close_till():
-        try:
-            return till["cash"]
-        finally:
-            till["cash"] = 0
-
-    print(close_till(), till["cash"])
-  optionFormat: code
-  options:
-    - 80 80
-    - 0 80
-    - 80 0
-    - 0 0
-  correctIndex: 2
-  explanation: Python works out the return value, 80, and holds on to it while `finally` empties the till. The expression is not evaluated again afterwards, so the caller does not get 0.
-  proof: { kind: output }
 
 - id: daily-success-only-block
   lessonId: else-and-finally
@@ -287,10 +219,10 @@
   optionFormat: code
   options:
     - 'except:'
-    - 'then:'
     - 'else:'
+    - 'then:'
     - 'finally:'
-  correctIndex: 2
+  correctIndex: 1
   explanation: '`else` runs only when the `try` block raised nothing. `finally` would run after `"five"` as well, with the old `amount`, and the customer would pay twice.'
   proof:
     kind: completion
@@ -350,11 +282,11 @@
             print("Not found")
   optionFormat: code
   options:
-    - LookupError
     - AttributeError
     - IndexError
+    - LookupError
     - KeyError
-  correctIndex: 0
+  correctIndex: 2
   explanation: The missing wing raises `KeyError` and the missing room raises `IndexError`. Both are subclasses of `LookupError`. Neither is a kind of the other, so `KeyError` would catch only the first.
   proof:
     kind: completion
@@ -377,11 +309,11 @@
         pass
   optionFormat: code
   options:
+    - '-3'
     - '0'
     - '2'
-    - '-3'
     - '5'
-  correctIndex: 2
+  correctIndex: 0
   explanation: '`raise` stops what comes next, but undoes nothing, and the fare had already been taken. To leave the credit at 2, validate first and change the card afterwards.'
   proof:
     kind: value
@@ -398,9 +330,9 @@
   options:
     - 'assert stock >= 0: "oversold"'
     - assert stock < 0, "oversold"
-    - 'assert stock < 0: "oversold"'
     - assert stock >= 0, "oversold"
-  correctIndex: 3
+    - 'assert stock < 0: "oversold"'
+  correctIndex: 2
   explanation: An assertion states what should be true, and its message follows a comma. `assert stock < 0` describes the fault instead, as an `if` would, so it passes just when things are wrong.
   proof:
     kind: completion
@@ -412,11 +344,11 @@
   stem: By halving the search, you find the faulty step among 64 with six checks. How many checks would 256 steps need?
   optionFormat: text
   options:
-    - 12 checks
     - 8 checks
+    - 12 checks
     - 16 checks
     - 24 checks
-  correctIndex: 1
+  correctIndex: 0
   explanation: One check cuts 256 suspects to 128, and another to 64, which you know takes six. Four times the program costs two extra checks, not four times as many.
 
 - id: daily-input-that-exposes-zero-start
@@ -463,3 +395,76 @@
   proof:
     kind: completion
     expectedOutput: "'12' 12"
+
+- id: daily-handler-names-the-exception
+  lessonId: try-and-except
+  category: syntax
+  stem: 'Which line makes this program print `Sorry: pool closed`?'
+  code: |
+    try:
+        raise ValueError("pool closed")
+    ____
+        print("Sorry:", reason)
+  optionFormat: code
+  options:
+    - 'except reason as ValueError:'
+    - 'except ValueError as reason:'
+    - 'except ValueError(reason):'
+    - 'except reason in ValueError:'
+  correctIndex: 1
+  explanation: The type comes first, and `as` gives the caught object a name. `ValueError(reason)` mirrors the `raise` line, but it is a call, which needs `reason` to exist already.
+  proof:
+    kind: completion
+    expectedOutput: 'Sorry: pool closed'
+
+- id: daily-return-in-try-skips-else
+  lessonId: else-and-finally
+  category: logic
+  stem: Nothing goes wrong with this order. What is the value of `log`?
+  code: |
+    log = []
+
+    def read_order(text):
+        try:
+            return int(text)
+        except ValueError:
+            log.append("sorry")
+        else:
+            log.append("thanks")
+        log.append("next")
+
+    read_order("2")
+  optionFormat: code
+  options:
+    - "['thanks']"
+    - "['next']"
+    - '[]'
+    - "['thanks', 'next']"
+  correctIndex: 2
+  explanation: '`else` runs only when the `try` block reaches its end, and this one leaves early by `return`. Success alone does not earn the `thanks`. Only a `finally` block would still run.'
+  proof:
+    kind: value
+    expression: log
+
+- id: daily-inner-finally-before-outer-handler
+  lessonId: else-and-finally
+  category: output
+  stem: The bath overflows. What does this program print?
+  code: |
+    try:
+        try:
+            raise ValueError("too full")
+        finally:
+            print("tap off")
+        print("soak")
+    except ValueError:
+        print("mop up")
+  optionFormat: code
+  options:
+    - "tap off\nsoak"
+    - "mop up\ntap off"
+    - "tap off\nsoak\nmop up"
+    - "tap off\nmop up"
+  correctIndex: 3
+  explanation: The exception passes through `finally` on its way out to the handler, so the tap goes off before the mopping. `finally` is the last part of its own statement, not of the whole program.
+  proof: { kind: output }

@@ -338,30 +338,6 @@
     kind: value
     expression: rows[0]
 
-- id: daily-csv-reader-outlives-file
-  lessonId: csv-files
-  category: logic
-  stem: What is the result of running this program?
-  code: |
-    import csv
-
-    path = "rain.csv"
-    with open(path, "w") as file:
-        file.write("May,40\nJune,25\n")
-
-    with open(path, newline="") as file:
-        rows = csv.reader(file)
-    print(len(list(rows)))
-  optionFormat: code
-  options:
-    - '2'
-    - '0'
-    - '4'
-    - ValueError
-  correctIndex: 3
-  explanation: A reader fetches lines only when you ask for rows, and by then this file is closed. To get 2, call `list()` inside the `with` block.
-  proof: { kind: output }
-
 - id: daily-json-spells-none-and-false
   lessonId: json-files
   category: output
@@ -374,9 +350,9 @@
   options:
     - '[False, None]'
     - TypeError
-    - '[false, null]'
     - '[false, none]'
-  correctIndex: 2
+    - '[false, null]'
+  correctIndex: 3
   explanation: 'JSON has its own spellings: `false` for `False` and `null` for `None`. It is not only a matter of small letters, since `none` means nothing in JSON.'
   proof: { kind: output }
 
@@ -391,11 +367,11 @@
     print(json.____(reply)["wind"])
   optionFormat: code
   options:
-    - loads
     - dump
     - load
+    - loads
     - dumps
-  correctIndex: 0
+  correctIndex: 2
   explanation: '`loads()` parses a string; think of the `s` as "string". `load()` does the same job for an open file, and fails here because a string has no `read()` method.'
   proof:
     kind: completion
@@ -414,11 +390,11 @@
     saved[0].append(2)
   optionFormat: code
   options:
-    - "[['1', 2], ['1', 2]]"
     - '[[1, 2], [1]]'
+    - "[['1', 2], ['1', 2]]"
     - '[[1, 2], [1, 2]]'
     - '[[1], [1], 2]'
-  correctIndex: 1
+  correctIndex: 0
   explanation: The text is `[[1], [1]]`, and nothing in it says that the two lists were one object. Loading builds a new list for each, so the 2 no longer shows up in both.
   proof:
     kind: value
@@ -435,11 +411,31 @@
   optionFormat: code
   options:
     - '{1959: "jazz"}'
-    - ("jazz", "folk")
     - '{"jazz", "folk"}'
+    - ("jazz", "folk")
     - '[["jazz"], [None]]'
-  correctIndex: 2
+  correctIndex: 1
   explanation: JSON has nothing like a set, so convert one with `sorted()` or `list()` first. JSON has no tuples either, but a tuple is quietly written as an array, just as a number used as a key is written as a string.
   proof:
     kind: completion
     expectedError: TypeError
+
+- id: daily-csv-header-keeps-its-space
+  lessonId: csv-files
+  category: logic
+  stem: This table was typed by hand, with a space after each comma. What is the result?
+  code: |
+    import csv
+
+    lines = ["bird, seen", "wren, 4"]
+    for row in csv.DictReader(lines):
+        print(int(row["seen"]))
+  optionFormat: code
+  options:
+    - '0'
+    - 'None'
+    - KeyError
+    - '4'
+  correctIndex: 2
+  explanation: In CSV, a space is part of the field, so the second column is called `" seen"`. `int()` would happily turn `" 4"` into 4, but the look-up fails first.
+  proof: { kind: output }

@@ -43,37 +43,17 @@
   explanation: '`from` gives the main program a name of its own, and the assignment moves only that one. `get_fee` reads `FEE` in the namespace of `shop`, where it never became 5.'
   proof: { kind: output }
 
-- id: daily-name-inside-imported-module
-  lessonId: imports-and-modules
-  category: concept
-  stem: You run this program as `main.py`. What does it print?
-  code: |
-    with open("tides.py", "w") as file:
-        file.write("print(__name__)")
-
-    import tides
-    print(__name__)
-  optionFormat: code
-  options:
-    - "tides\nmain"
-    - "tides\n__main__"
-    - "tides.py\nmain.py"
-    - "__main__\n__main__"
-  correctIndex: 1
-  explanation: An imported module's `__name__` is its file name without `.py`. The file that you run is always `"__main__"`, whatever it is called, so even `main.py` does not print `main`.
-  proof: { kind: output }
-
 - id: daily-own-file-hides-library-module
   lessonId: imports-and-modules
   category: problem-solving
   stem: On a computer, your dice game says that `random` has no attribute `randint`. It worked until you saved some experiments beside it as `random.py`. What fixes it?
   optionFormat: text
   options:
-    - Rename your file of experiments
     - Install `random` again with pip
+    - Give your own file a different name
     - Use `from random import randint`
     - Use `import random as chance`
-  correctIndex: 0
+  correctIndex: 1
   explanation: Python searches your program's own directory first, so it finds your `random.py` instead of the library's. Every form of `import` makes that same search, so switching to `from` finds the wrong file too.
 
 - id: daily-nights-between-two-dates
@@ -88,34 +68,13 @@
     print((leave - arrive).days)
   optionFormat: code
   options:
-    - '2'
     - '3'
+    - '2'
     - '4'
     - TypeError
-  correctIndex: 1
+  correctIndex: 0
   explanation: 'Subtraction measures the distance between the dates: to the 31st, the 1st and the 2nd makes three nights. You would count 4 only by including both the first day and the last.'
   proof: { kind: output }
-
-- id: daily-add-a-fortnight
-  lessonId: dates-and-times
-  category: syntax
-  stem: The jam is ready a fortnight after it was made. Which expression prints `2027-07-04`?
-  code: |
-    from datetime import date, timedelta
-
-    made = date(2027, 6, 20)
-    print(____)
-  optionFormat: code
-  options:
-    - made + date(0, 0, 14)
-    - made + timedelta(days=14)
-    - made + 14
-    - date(2027, 6, made.day + 14)
-  correctIndex: 1
-  explanation: Adding a `timedelta` carries over the end of the month for you. Adding 14 to the day number asks for 34 June, which `date()` refuses with a `ValueError`.
-  proof:
-    kind: completion
-    expectedOutput: '2027-07-04'
 
 - id: daily-parse-day-before-month
   lessonId: dates-and-times
@@ -157,11 +116,11 @@
     print(names == sorted(names))
   optionFormat: code
   options:
-    - '%Y-%m-%d'
     - '%d-%m-%Y'
+    - '%Y-%m-%d'
     - '%m-%d-%Y'
     - '%Y-%d-%m'
-  correctIndex: 0
+  correctIndex: 1
   explanation: 'Text is compared from the left, so the largest unit must come first: year, month, day, as in the ISO format. With the day first, 14 February would come before the previous Christmas.'
   proof:
     kind: completion
@@ -179,11 +138,11 @@
     print(____)
   optionFormat: code
   options:
-    - top[0][0]
     - top[0]
+    - top[0][0]
     - top[0][1]
     - top[1]
-  correctIndex: 0
+  correctIndex: 1
   explanation: "Even when you ask for one result, you get a list of tuples: `[('tea', 2)]`. `top[0]` is the whole pair, so a second `[0]` is needed to pick out the drink."
   proof:
     kind: completion
@@ -203,34 +162,13 @@
     print(list(plans))
   optionFormat: code
   options:
+    - "['Sat', 'Sun']"
     - "['Sat']"
     - KeyError
-    - "['Sat', 'Sun']"
     - "['hike']"
-  correctIndex: 2
+  correctIndex: 0
   explanation: A `defaultdict` creates and stores a value whenever square brackets ask for a missing key, even just to read it. To look and still have only `['Sat']`, use `in` or `get()`.
   proof: { kind: output }
-
-- id: daily-full-deque-appendleft
-  lessonId: collections
-  category: logic
-  stem: Ticket 9 jumps a queue that is already full. What is the value of `list(tickets)`?
-  code: |
-    from collections import deque
-
-    tickets = deque([1, 2, 3], maxlen=3)
-    tickets.appendleft(9)
-  optionFormat: code
-  options:
-    - '[9, 2, 3]'
-    - '[1, 2, 3]'
-    - '[9, 1, 2]'
-    - IndexError
-  correctIndex: 2
-  explanation: Adding at one end of a full deque pushes an item out of the opposite end, so 3 goes. A deque does not know which item is oldest, and has no reason to drop the 1.
-  proof:
-    kind: value
-    expression: list(tickets)
 
 - id: daily-counter-detects-anagrams
   lessonId: collections
@@ -246,11 +184,11 @@
     print(is_anagram("loose", "soles"))
   optionFormat: code
   options:
+    - Counter
     - len
     - deque
     - set
-    - Counter
-  correctIndex: 3
+  correctIndex: 0
   explanation: Two counters are equal when they hold the same letters the same number of times, in any order. A set forgets how many there were, so it would call `loose` and `soles` a match.
   proof:
     kind: completion
@@ -264,9 +202,9 @@
   options:
     - A deque keeps all of its items sorted
     - A deque stores each distinct item once
+    - A list shifts all the remaining items along
     - A list searches for the value 0 first
-    - A list shifts every other item along
-  correctIndex: 3
+  correctIndex: 2
   explanation: 'A list keeps its items in one unbroken row, so removing the first moves all the rest, while a deque only moves its marker. No searching is involved: the 0 in `pop(0)` is an index.'
 
 - id: daily-regex-optional-letter
@@ -282,9 +220,9 @@
   options:
     - colo?ur
     - colou+r
-    - colo.r
     - colou?r
-  correctIndex: 3
+    - colo.r
+  correctIndex: 2
   explanation: '`?` makes the piece just before it optional, so it must follow the `u`. A dot stands for exactly one character, never for none, so `colo.r` misses `color`.'
   proof:
     kind: completion
@@ -322,34 +260,12 @@
   optionFormat: code
   options:
     - "'two'"
-    - AttributeError
     - "''"
     - 'None'
-  correctIndex: 1
+    - AttributeError
+  correctIndex: 3
   explanation: With no match, `search()` returns `None`, which has no `group` method. The program fails before it can print `None`, so test the result with `if found:` first.
   proof: { kind: output }
-
-- id: daily-regex-groups-start-at-one
-  lessonId: regular-expressions
-  category: output
-  stem: What is the value of `found.group(1)`?
-  code: |
-    import re
-
-    hours = "Open 09:30 to 17:45"
-    pattern = r"(\d+):(\d+)"
-    found = re.search(pattern, hours)
-  optionFormat: code
-  options:
-    - "'17:45'"
-    - "'09:30'"
-    - "'09'"
-    - "'30'"
-  correctIndex: 2
-  explanation: "`search()` stops at the first match, and group 1 is its first pair of brackets. Group 0 is the whole match, so counting from zero, as in a list, wrongly leads you to `'30'`."
-  proof:
-    kind: value
-    expression: found.group(1)
 
 - id: daily-import-from-package-module
   lessonId: packages-and-environments
@@ -357,11 +273,11 @@
   stem: The package `farm` holds `hens.py`, which defines `EGGS`. Which line lets you write `print(EGGS)`?
   optionFormat: code
   options:
-    - from farm.hens import EGGS
     - from farm/hens import EGGS
     - import farm.hens.EGGS
     - import farm/hens.EGGS
-  correctIndex: 0
+    - from farm.hens import EGGS
+  correctIndex: 3
   explanation: A dot leads from a package to a module, and `from` fetches a name out of that module. A plain `import` must end at a module, so it cannot reach all the way to `EGGS`.
   proof:
     kind: completion
@@ -373,30 +289,17 @@
       ____
       print(EGGS)
 
-- id: daily-share-requirements-not-environment
-  lessonId: packages-and-environments
-  category: problem-solving
-  stem: A friend wants to run your project with the same package versions. What should you send along with your code?
-  optionFormat: text
-  options:
-    - Your whole `.venv` directory
-    - Your `activate` script
-    - The output of `pip freeze`
-    - The value of `sys.path`
-  correctIndex: 2
-  explanation: '`pip freeze` lists each installed package with its version, and pip can rebuild an environment from that list. The `.venv` directory itself works only where it was made.'
-
 - id: daily-new-environment-contents
   lessonId: packages-and-environments
   category: concept
   stem: You installed Pillow in one project's environment. Now you create and activate a new one. Which of `import json` and `import PIL` work there?
   optionFormat: text
   options:
-    - Only `import json`
     - Neither import works
     - Only `import PIL`
     - Both imports work
-  correctIndex: 0
+    - Only `import json`
+  correctIndex: 3
   explanation: Every environment shares the standard library, so `json` is there from the start. Pillow went into the other environment's package directory, which this one never searches.
 
 - id: daily-module-state-survives-second-import
@@ -416,9 +319,109 @@
   optionFormat: code
   options:
     - "['figs']"
-    - '[]'
     - "['figs', 'rice']"
+    - '[]'
     - "['rice']"
-  correctIndex: 2
+  correctIndex: 1
   explanation: A module is loaded once, and every later import gets the same object, whatever name you give it. `trolley` is an alias and not a fresh copy, so `basket` does not stay at `['figs']`.
   proof: { kind: output }
+
+- id: daily-star-import-replaces-a-name
+  lessonId: imports-and-modules
+  category: concept
+  stem: These variables count your steps north and east. What does the program print?
+  code: |
+    n = 10
+    e = 40
+
+    from math import *
+
+    print(floor(n + e))
+  optionFormat: code
+  options:
+    - NameError
+    - '10'
+    - '12'
+    - '50'
+  correctIndex: 2
+  explanation: '`import *` brings in every public name, and `math` has an `e` of its own, about 2.718. It silently replaces your 40, so the total is not 50. Import only the names that you need.'
+  proof: { kind: output }
+
+- id: daily-dates-are-never-changed
+  lessonId: dates-and-times
+  category: syntax
+  stem: The picnic is put back to the 21st. Which line makes this print `2027-05-21`?
+  code: |
+    from datetime import date
+
+    picnic = date(2027, 5, 14)
+    ____
+    print(picnic)
+  optionFormat: code
+  options:
+    - picnic = date(2027, 5, 21)
+    - picnic = date(21, 5, 2027)
+    - picnic = picnic.day + 7
+    - picnic.day = picnic.day + 7
+  correctIndex: 0
+  explanation: Like a string, a date never changes, so assigning to `picnic.day` raises `AttributeError`. Move the name to a new date instead, with the year first.
+  proof:
+    kind: completion
+    expectedOutput: '2027-05-21'
+
+- id: daily-deque-takes-turns
+  lessonId: collections
+  category: logic
+  stem: Players A, B and C take turns. What is the value of `"".join(turns)` after two turns?
+  code: |
+    from collections import deque
+
+    turns = deque(["A", "B", "C"])
+    for _ in range(2):
+        turns.append(turns.popleft())
+  optionFormat: code
+  options:
+    - "'ABC'"
+    - "'ABCAA'"
+    - "'CAB'"
+    - "'BCA'"
+  correctIndex: 2
+  explanation: "`popleft()` removes the player at the front, who then joins the back. A goes and then B, leaving C to play. If it only looked at the front without removing it, you would get `'ABCAA'`."
+  proof:
+    kind: value
+    expression: '"".join(turns)'
+
+- id: daily-regex-star-accepts-nothing
+  lessonId: regular-expressions
+  category: output
+  stem: A form checks three entries for a door code. What does this print?
+  code: |
+    import re
+
+    print([
+        code
+        for code in ["42", "", "4b"]
+        if re.fullmatch(r"\d*", code)
+    ])
+  optionFormat: code
+  options:
+    - "['42', '']"
+    - "['42']"
+    - "['42', '4b']"
+    - "['42', '', '4b']"
+  correctIndex: 0
+  explanation: '`*` means zero or more, so an empty entry fits the pattern perfectly. To accept only `''42''`, ask for at least one digit with `\d+`.'
+  proof: { kind: output }
+
+- id: daily-new-terminal-needs-activation
+  lessonId: packages-and-environments
+  category: problem-solving
+  stem: Yesterday you installed Pillow in your project's `.venv`, and all was well. In a new terminal today, `import PIL` fails. What should you do?
+  optionFormat: text
+  options:
+    - Create the environment once more
+    - Add an `__init__.py` to the project
+    - Activate the environment once more
+    - Add Pillow to `requirements.txt`
+  correctIndex: 2
+  explanation: Activation lasts only as long as its terminal, so today's Python is not looking in `.venv`. The environment and its packages are still there, and there is no need to create it again.

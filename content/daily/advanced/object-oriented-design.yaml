@@ -57,35 +57,6 @@
   explanation: Inheriting copies nothing. Each read searches upwards at that moment and finds the one `limit`, on `Road`. Neither `Lane` nor its instance ever held a 30 of its own.
   proof: { kind: output }
 
-- id: daily-subclass-handler-misses-base
-  lessonId: inheritance
-  category: logic
-  stem: The printer has a problem. What does this program print?
-  code: |
-    class PrinterError(Exception):
-        pass
-
-
-    class InkError(PrinterError):
-        pass
-
-
-    try:
-        raise PrinterError("No paper")
-    except InkError:
-        print("Add ink")
-    except Exception:
-        print("Get help")
-  optionFormat: code
-  options:
-    - Get help
-    - Add ink
-    - "Add ink\nGet help"
-    - PrinterError
-  correctIndex: 0
-  explanation: A handler catches its own class and the classes below it, never those above. Every ink error is a printer error, but this printer error is not an ink error, so `Add ink` is skipped.
-  proof: { kind: output }
-
 - id: daily-inherited-initialiser-needs-argument
   lessonId: inheritance
   category: output
@@ -131,11 +102,11 @@
             return super().get_price() - 5
   optionFormat: code
   options:
-    - '45'
     - '95'
+    - '45'
     - '50'
     - '90'
-  correctIndex: 1
+  correctIndex: 0
   explanation: 'Each `super()` goes one step up, and the answers come back down: 50, doubled to 100, less 5. It would be 45 only if `super()` jumped straight to the top class.'
   proof:
     kind: value
@@ -161,10 +132,10 @@
   optionFormat: code
   options:
     - TypeError
-    - '3'
     - '2'
+    - '3'
     - '5'
-  correctIndex: 2
+  correctIndex: 1
   explanation: Both initialisers work on the same object, and the later assignment wins. A subclass's 3 has no special priority, which is why you usually call `super().__init__()` first.
   proof: { kind: output }
 
@@ -187,11 +158,11 @@
     print(Card().get_text())
   optionFormat: code
   options:
-    - super().get_text()
     - self.get_text()
     - Note.get_text()
+    - super().get_text()
     - super().get_text(self)
-  correctIndex: 0
+  correctIndex: 2
   explanation: '`super()` finds the inherited method and passes the instance for you. `self.get_text()` starts the search at `Card` again, so the method would call itself until a `RecursionError`.'
   proof:
     kind: completion
@@ -203,11 +174,11 @@
   stem: A loop calls `get_cost()` on every parcel. You add a subclass, `Fragile`, that overrides the method. What must change for the loop to use the new version?
   optionFormat: text
   options:
+    - Nothing needs to change anywhere
     - The loop needs an `isinstance` test
     - The base class must list `Fragile`
     - The override must call `super()`
-    - Nothing needs to change anywhere
-  correctIndex: 3
+  correctIndex: 0
   explanation: Every call starts its search at the object's own class, so a fragile parcel answers in its own way. That is polymorphism, and it is what saves the loop from needing `isinstance`.
 
 - id: daily-str-must-return-text
@@ -225,40 +196,13 @@
   options:
     - print(2-1)
     - return 2-1
-    - return "2-1"
     - print("2-1")
-  correctIndex: 2
+    - return "2-1"
+  correctIndex: 3
   explanation: '`__str__` must return a string, and the caller does the printing. If it prints the text itself, it returns `None`, and Python raises `TypeError`.'
   proof:
     kind: completion
     expectedOutput: '2-1'
-
-- id: daily-sorting-needs-less-than
-  lessonId: special-methods
-  category: problem-solving
-  stem: Which method lets `sorted()` put the hills in order, so that this prints `978`?
-  code: |
-    class Hill:
-        def __init__(self, top):
-            self.top = top
-
-        def ____(self, other):
-            return self.top < other.top
-
-
-    hills = [Hill(1085), Hill(978)]
-    print(sorted(hills)[0].top)
-  optionFormat: code
-  options:
-    - __sort__
-    - __key__
-    - __lt__
-    - __eq__
-  correctIndex: 2
-  explanation: 'Sorting only ever asks whether one item is less than another, and `<` calls `__lt__`. There is no `__sort__`: the items compare themselves, and `sorted()` does the rest.'
-  proof:
-    kind: completion
-    expectedOutput: '978'
 
 - id: daily-membership-without-eq
   lessonId: special-methods
@@ -276,10 +220,10 @@
   optionFormat: code
   options:
     - TypeError
-    - True False
     - True True
+    - True False
     - False False
-  correctIndex: 1
+  correctIndex: 2
   explanation: '`in` compares with `==`, and without `__eq__` an instance equals only itself. `rare` is the very object in the list, but the second `Stamp(5)` is a new one, however alike they look.'
   proof: { kind: output }
 
@@ -341,19 +285,6 @@
     kind: completion
     expectedError: AttributeError
 
-- id: daily-abstract-check-happens-at-creation
-  lessonId: composition-and-interfaces
-  category: concept
-  stem: '`Shape` is an `ABC` with an abstract `get_area`. Its subclass `Circle` forgets to define that method. When does Python complain?'
-  optionFormat: text
-  options:
-    - When `Shape` is imported
-    - When `get_area()` is called
-    - When `Circle` is defined
-    - When `Circle()` is called
-  correctIndex: 3
-  explanation: Python refuses to create an instance while any abstract method is missing. Defining the class is allowed, because a further subclass might still supply the method.
-
 - id: daily-swap-a-part-not-a-parent
   lessonId: composition-and-interfaces
   category: problem-solving
@@ -361,10 +292,10 @@
   optionFormat: text
   options:
     - Both of the weapons inherit from `Knight`
-    - '`Knight` keeps its weapon in an attribute'
     - '`Knight` inherits from both of the weapons'
+    - '`Knight` keeps its weapon in an attribute'
     - '`Knight` has a subclass for each weapon'
-  correctIndex: 1
+  correctIndex: 2
   explanation: A knight has a weapon, so this is composition, and a swap is one assignment. With a subclass for each weapon, changing weapons would mean replacing the whole knight.
 
 - id: daily-unannotated-name-is-no-field
@@ -391,34 +322,6 @@
   correctIndex: 1
   explanation: Only annotated names become fields. `sugars` has no annotation, so it is an ordinary class attribute, and the generated `__init__` and `__repr__` both leave it out.
   proof: { kind: output }
-
-- id: daily-frozen-dataclass-in-a-set
-  lessonId: dataclasses-and-enums
-  category: problem-solving
-  stem: You track the map squares that you have visited. Which line makes this print `1`?
-  code: |
-    from dataclasses import dataclass
-
-
-    ____
-    class Square:
-        x: int
-        y: int
-
-
-    seen = {Square(2, 3), Square(2, 3)}
-    print(len(seen))
-  optionFormat: code
-  options:
-    - '@dataclass'
-    - '@dataclass(unique=True)'
-    - '@dataclass(frozen=True)'
-    - '@dataclass(frozen=False)'
-  correctIndex: 2
-  explanation: A frozen instance cannot change, so it may go in a set, where equal squares merge. A plain `@dataclass` makes them equal too, but its instances can change, and a set refuses them with `TypeError`.
-  proof:
-    kind: completion
-    expectedOutput: '1'
 
 - id: daily-enum-call-takes-the-value
   lessonId: dataclasses-and-enums
@@ -466,10 +369,10 @@
   optionFormat: code
   options:
     - (5.0, 30)
+    - (30, 5)
     - (30.0, 5)
     - (5, 30)
-    - (30, 5)
-  correctIndex: 3
+  correctIndex: 1
   explanation: 'Fields become parameters in the order listed, so the 5 goes to `minutes`, and nothing converts the 30 to a float. The names of your variables play no part: for `(5, 30)`, write `Run(km=5, minutes=30)`.'
   proof:
     kind: value
@@ -491,10 +394,98 @@
     print(Heights()[-1])
   optionFormat: code
   options:
-    - '-3'
     - '15'
+    - '-3'
     - IndexError
     - '12'
-  correctIndex: 0
+  correctIndex: 1
   explanation: Square brackets pass whatever is inside them straight to `__getitem__`, so -1 is the basement. Counting from the end, which would give 12, is something that lists do in their own `__getitem__`.
   proof: { kind: output }
+
+- id: daily-one-method-for-all-text
+  lessonId: special-methods
+  category: problem-solving
+  stem: You want to write only one method. Which name makes this print `C# [C#]`?
+  code: |
+    class Note:
+        def ____(self):
+            return "C#"
+
+
+    print(Note(), [Note()])
+  optionFormat: code
+  options:
+    - __str__
+    - __print__
+    - __repr__
+    - __text__
+  correctIndex: 2
+  explanation: 'A list shows its items with `__repr__`, and `print` falls back on it when there is no `__str__`. It does not work the other way round: with only `__str__`, the list would show a memory address.'
+  proof:
+    kind: completion
+    expectedOutput: C# [C#]
+
+- id: daily-custom-error-carries-data
+  lessonId: inheritance
+  category: logic
+  stem: This exception has an attribute of its own. What is the result?
+  code: |
+    class FareError(Exception):
+        def __init__(self, paid, fare):
+            self.short = fare - paid
+
+
+    try:
+        raise FareError(2, 5)
+    except Exception as error:
+        print(error.short)
+  optionFormat: code
+  options:
+    - '-3'
+    - AttributeError
+    - (2, 5)
+    - '3'
+  correctIndex: 3
+  explanation: An exception is an ordinary instance, and can carry data to its handler. Catching it as `Exception` does not turn it into a plain one, so its `short` is still there.
+  proof: { kind: output }
+
+- id: daily-abstract-methods-filled-in-stages
+  lessonId: composition-and-interfaces
+  category: concept
+  stem: The `ABC` called `Vehicle` has two abstract methods. Its subclass `Van` defines one of them, and `Camper(Van)` defines only the other. Which can you create?
+  optionFormat: text
+  options:
+    - Both a `Van` and a `Camper`
+    - Neither a `Van` nor a `Camper`
+    - A `Van`, but not a `Camper`
+    - A `Camper`, but not a `Van`
+  correctIndex: 3
+  explanation: '`Van` still lacks a method, so it stays abstract. `Camper` may look just as unfinished, but it inherits the one that `Van` wrote, and inherited methods count.'
+
+- id: daily-default-factory-takes-a-function
+  lessonId: dataclasses-and-enums
+  category: problem-solving
+  stem: Every hiker should start with a map in a bag of their own. What makes this print `['map']`?
+  code: |
+    import dataclasses
+
+
+    @dataclasses.dataclass
+    class Hiker:
+        bag: list = dataclasses.field(
+            default_factory=____
+        )
+
+
+    print(Hiker().bag)
+  optionFormat: code
+  options:
+    - 'lambda: ["map"]'
+    - '["map"]'
+    - list(["map"])
+    - 'lambda bag: ["map"]'
+  correctIndex: 0
+  explanation: '`default_factory` needs a function that it can call, with no arguments, for each new hiker. `list(["map"])` has been called already, and the list that it gives cannot be called again.'
+  proof:
+    kind: completion
+    expectedOutput: "['map']"

@@ -61,42 +61,6 @@
   explanation: 'The event loop can switch only at an `await`, and this one comes after the whole loop. Indent it into the loop, and the singers take turns: `do mi do mi`.'
   proof: { kind: output }
 
-- id: daily-stale-value-across-await
-  lessonId: async-and-await
-  category: logic
-  stem: Two donations arrive together. What is the value of `fund["total"]` at the end?
-  code: |
-    import asyncio
-
-    fund = {"total": 0}
-
-
-    async def add_gift(pounds, delay):
-        before = fund["total"]
-        await asyncio.sleep(delay)
-        fund["total"] = before + pounds
-
-
-    async def collect_gifts():
-        await asyncio.gather(
-            add_gift(5, 0.4),
-            add_gift(20, 0),
-        )
-
-
-    asyncio.run(collect_gifts())
-  optionFormat: code
-  options:
-    - '20'
-    - '0'
-    - '5'
-    - '25'
-  correctIndex: 2
-  explanation: Both coroutines read 0 before they pause. The quick one stores 20, and the slow one overwrites that with 0 + 5. To reach 25, read and update the total with no `await` in between.
-  proof:
-    kind: value
-    expression: fund["total"]
-
 - id: daily-gather-a-list-of-coroutines
   lessonId: async-and-await
   category: syntax
@@ -120,28 +84,15 @@
     asyncio.run(run_jobs())
   optionFormat: code
   options:
-    - await asyncio.gather(*jobs)
     - await asyncio.run(jobs)
     - await asyncio.gather(jobs)
+    - await asyncio.gather(*jobs)
     - await asyncio.run(*jobs)
-  correctIndex: 0
+  correctIndex: 2
   explanation: '`gather` takes each coroutine as a separate argument, so a list must be unpacked with `*`. `asyncio.run()` is for starting one coroutine from ordinary code, not from inside another.'
   proof:
     kind: completion
     expectedOutput: '[4, 3]'
-
-- id: daily-which-work-async-speeds-up
-  lessonId: async-and-await
-  category: concept
-  stem: Which job would `asyncio.gather()` speed up the most?
-  optionFormat: text
-  options:
-    - Solving 50 hard sudoku puzzles
-    - Asking 50 websites for their prices
-    - Sorting 50 long lists of surnames
-    - Finding the factors of 50 huge numbers
-  correctIndex: 1
-  explanation: Coroutines overlap their waiting, and fetching from a website is nearly all waiting. Calculations such as sorting keep Python busy, and only one coroutine runs at any moment.
 
 - id: daily-overlap-only-independent-steps
   lessonId: async-and-await
@@ -149,9 +100,53 @@
   stem: Boiling water takes 5 minutes, and then the pasta needs 10. The sauce simmers for 12. All three are only waiting. With the best use of `await` and `gather`, when is dinner ready?
   optionFormat: text
   options:
+    - After 15 minutes
     - After 17 minutes
     - After 12 minutes
-    - After 15 minutes
     - After 27 minutes
-  correctIndex: 2
+  correctIndex: 0
   explanation: 'Await the water and then the pasta in one coroutine, and gather that with the sauce: the longer branch takes 15. Gathering all three would take 12, but would put the pasta into cold water.'
+
+- id: daily-exception-crosses-an-await
+  lessonId: async-and-await
+  category: logic
+  stem: The call is outside the `try` block. What is the result?
+  code: |
+    import asyncio
+
+
+    async def fetch_price(fruit):
+        return {"plum": 2}[fruit]
+
+
+    async def show_price():
+        job = fetch_price("yuzu")
+        try:
+            print(await job)
+        except KeyError:
+            print("Not sold")
+
+
+    asyncio.run(show_price())
+  optionFormat: code
+  options:
+    - KeyError
+    - Not sold
+    - 'None'
+    - "None\nNot sold"
+  correctIndex: 1
+  explanation: The call above `try` only creates a coroutine, so it cannot raise the `KeyError`. The body runs at the `await`, and its exception comes out there, where the handler is ready.
+  proof: { kind: output }
+
+- id: daily-blocking-wait-holds-up-the-loop
+  lessonId: async-and-await
+  category: concept
+  stem: You gather two coroutines. The first awaits a 1-second sleep and then rings a bell. The second calculates for 5 seconds with no `await`. When does the bell ring?
+  optionFormat: text
+  options:
+    - After about 3 seconds
+    - After about 6 seconds
+    - After about 5 seconds
+    - After about 1 second
+  correctIndex: 2
+  explanation: The sleep is over after 1 second, but the event loop cannot interrupt a coroutine that never awaits. The bell rings as soon as the calculation ends, with no further second to wait.

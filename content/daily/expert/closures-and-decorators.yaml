@@ -26,99 +26,6 @@
   explanation: A closure keeps the variable itself, and reads it when it is called. It takes no snapshot of `Monday` at the `def`. The global `day` is a different variable altogether.
   proof: { kind: output }
 
-- id: daily-decorator-runs-at-definition
-  lessonId: closures-and-decorators
-  category: concept
-  stem: What is the value of `menu` at the end?
-  code: |
-    menu = []
-
-
-    def add_to_menu(function):
-        menu.append("listed")
-        return function
-
-
-    @add_to_menu
-    def make_soup():
-        menu.append("hot")
-
-
-    make_soup()
-    make_soup()
-  optionFormat: code
-  options:
-    - "['listed', 'listed']"
-    - "['listed', 'hot', 'hot']"
-    - "['hot', 'listed', 'hot', 'listed']"
-    - "['listed', 'hot', 'listed', 'hot']"
-  correctIndex: 1
-  explanation: A decorator runs once, straight after the `def`. Only a wrapper would run on every call and repeat `listed`, and this decorator returns the original function instead.
-  proof:
-    kind: value
-    expression: menu
-
-- id: daily-stacked-decorators-inside-out
-  lessonId: closures-and-decorators
-  category: output
-  stem: Each `@` line wraps whatever is below it. What does this print?
-  code: |
-    def double_bill(function):
-        return lambda: function() * 2
-
-
-    def add_tip(function):
-        return lambda: function() + 3
-
-
-    @double_bill
-    @add_tip
-    def get_bill():
-        return 10
-
-
-    print(get_bill())
-  optionFormat: code
-  options:
-    - '23'
-    - '26'
-    - '13'
-    - '20'
-  correctIndex: 1
-  explanation: The two lines mean `double_bill(add_tip(get_bill))`. The result passes through the nearest wrapper first, so 10 becomes 13 and then 26. Working from the top down would give 23.
-  proof: { kind: output }
-
-- id: daily-closure-keeps-high-score
-  lessonId: closures-and-decorators
-  category: syntax
-  stem: Which line lets the closure remember the high score, so that this prints `9`?
-  code: |
-    def make_tracker():
-        best = 0
-
-        def add_score(score):
-            ____
-            best = max(best, score)
-            return best
-
-        return add_score
-
-
-    add_score = make_tracker()
-    add_score(9)
-    print(add_score(4))
-  optionFormat: code
-  options:
-    - best = best or 0
-    - nonlocal score
-    - nonlocal best
-    - global best
-  correctIndex: 2
-  explanation: "`nonlocal` makes the assignment go to the enclosing function's `best`. `global` would skip that function and look at the top level of the program, where there is no such name."
-  proof:
-    kind: completion
-    expectedOutput: '9'
-
 - id: daily-closure-mutates-without-nonlocal
   lessonId: closures-and-decorators
   category: logic
@@ -140,10 +47,10 @@
   optionFormat: code
   options:
     - UnboundLocalError
+    - '6.0'
     - '8.0'
     - '4.0'
-    - '6.0'
-  correctIndex: 3
+  correctIndex: 1
   explanation: '`append` changes the list without assigning to its name, so both marks land in the one list that the closure keeps. Only an assignment, such as `marks += [mark]`, would need `nonlocal`.'
   proof: { kind: output }
 
@@ -167,11 +74,11 @@
     print(get_cost(3.9, count=3))
   optionFormat: code
   options:
+    - '*args, kwargs'
     - '*args, **kwargs'
-    - '*args, *kwargs'
-    - '**args, **kwargs'
+    - args, **kwargs
     - args, kwargs
-  correctIndex: 0
+  correctIndex: 1
   explanation: The stars in the `def` pack the arguments, and the same stars in a call unpack them again. Plain `args, kwargs` would pass a tuple as the price and a dictionary as the count.
   proof:
     kind: completion
@@ -184,8 +91,94 @@
   optionFormat: text
   options:
     - Put `@wraps(wrap_call)` above the original
+    - Put `@wraps(wrap_call)` above the wrapper
     - Put `@wraps(function)` above the wrapper
-    - Return `wrap_call()` from the decorator
-    - Declare `nonlocal function` in the wrapper
-  correctIndex: 1
+    - Put `@wraps(function)` above the original
+  correctIndex: 2
   explanation: The decorated name refers to the wrapper, so it is the wrapper that must take on the original's name. The original function never lost its own, so putting `@wraps` there repairs nothing.
+
+- id: daily-decorator-may-return-anything
+  lessonId: closures-and-decorators
+  category: concept
+  stem: This decorator has no wrapper. What is the result?
+  code: |
+    def run_now(function):
+        return function()
+
+
+    @run_now
+    def get_motto():
+        return "Be kind"
+
+
+    print(get_motto())
+  optionFormat: code
+  options:
+    - Be kind
+    - 'None'
+    - "Be kind\nBe kind"
+    - TypeError
+  correctIndex: 3
+  explanation: A decorated name refers to whatever the decorator returns, and this one returns the function's result. `get_motto` is now a string, which cannot be called. Without the brackets, it would print `Be kind`.
+  proof: { kind: output }
+
+- id: daily-decorator-with-an-argument
+  lessonId: closures-and-decorators
+  category: syntax
+  stem: '`repeat_text` builds a decorator. Which line makes this print `hohoho`?'
+  code: |
+    def repeat_text(times):
+        def wrap_function(get):
+            return lambda: get() * times
+
+        return wrap_function
+
+
+    ____
+    def get_laugh():
+        return "ho"
+
+
+    print(get_laugh())
+  optionFormat: code
+  options:
+    - '@repeat_text(3)'
+    - '@repeat_text(get_laugh, 3)'
+    - '@wrap_function(3)'
+    - '@wrap_function(get_laugh, 3)'
+  correctIndex: 0
+  explanation: The call `repeat_text(3)` runs first and returns a closure that remembers the 3. Python then passes the function to that closure, so you never name `get_laugh` yourself.
+  proof:
+    kind: completion
+    expectedOutput: hohoho
+
+- id: daily-recursion-goes-through-wrapper
+  lessonId: closures-and-decorators
+  category: output
+  stem: A recursive function is decorated. What does this print?
+  code: |
+    def log_calls(function):
+        def wrap_call(rows):
+            print(rows, end=" ")
+            return function(rows)
+
+        return wrap_call
+
+
+    @log_calls
+    def count_tins(rows):
+        if rows == 1:
+            return 1
+        return rows + count_tins(rows - 1)
+
+
+    count_tins(3)
+  optionFormat: code
+  options:
+    - 1 2 3
+    - 3 2 1
+    - RecursionError
+    - '3'
+  correctIndex: 1
+  explanation: The name `count_tins` now refers to the wrapper, even inside the original body. So every recursive call is logged on its way in, and not only the first 3.
+  proof: { kind: output }

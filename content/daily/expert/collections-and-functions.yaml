@@ -18,53 +18,6 @@
   explanation: '`cut` is not local to the lambdas, so each looks it up when it is called, and by then it is 10. To get `[19, 15, 10]`, store each value as a default: `lambda p, cut=cut: p - cut`.'
   proof: { kind: output }
 
-- id: daily-augmented-assignment-list-and-tuple
-  lessonId: passing-mutable-objects
-  category: output
-  stem: The same function is given a list and a tuple. What is the result?
-  code: |
-    def add_bonus(points):
-        points += (5,)
-
-
-    home = [1, 2]
-    away = (1, 2)
-    add_bonus(home)
-    add_bonus(away)
-    print(sum(home), sum(away))
-  optionFormat: code
-  options:
-    - 8 3
-    - TypeError
-    - 3 3
-    - 8 8
-  correctIndex: 0
-  explanation: "On a list, `+=` works like `extend` and changes the caller's object. A tuple cannot change, but that is no error: `+=` builds a new tuple and moves only the local name to it."
-  proof: { kind: output }
-
-- id: daily-default-list-survives-other-calls
-  lessonId: passing-mutable-objects
-  category: logic
-  stem: The middle call brings its own tray. What does this print?
-  code: |
-    def add_cups(count, tray=[]):
-        tray.append(count)
-        return sum(tray)
-
-
-    add_cups(1)
-    add_cups(2, [])
-    print(add_cups(4))
-  optionFormat: code
-  options:
-    - '5'
-    - '4'
-    - '6'
-    - '7'
-  correctIndex: 0
-  explanation: The first and last calls share the one default list, which ends up holding 1 and 4. Passing a list bypasses the default for that call alone. It does not reset it, so the result is not 4.
-  proof: { kind: output }
-
 - id: daily-swap-targets-assigned-in-order
   lessonId: unpacking
   category: logic
@@ -74,40 +27,15 @@
     queue[0], queue[queue.index(2)] = 2, 7
   optionFormat: code
   options:
+    - '[7, 9, 2]'
     - '[7, 9, 7]'
     - '[2, 9, 7]'
     - '[2, 9, 2]'
-    - '[7, 9, 2]'
-  correctIndex: 3
+  correctIndex: 0
   explanation: The targets are assigned from left to right. `queue[0]` becomes 2 first, so `index(2)` now finds slot 0 and puts the 7 straight back. Work out the index beforehand to get `[2, 9, 7]`.
   proof:
     kind: value
     expression: queue
-
-- id: daily-cache-returns-the-same-list
-  lessonId: memoisation
-  category: output
-  stem: One customer adds an extra. What does the next customer get?
-  code: |
-    from functools import cache
-
-
-    @cache
-    def get_fillings(main):
-        return [main]
-
-
-    get_fillings("egg").append("cress")
-    print(get_fillings("egg"))
-  optionFormat: code
-  options:
-    - TypeError
-    - "['egg', 'cress']"
-    - "['egg', 'cress', 'egg']"
-    - "['egg']"
-  correctIndex: 1
-  explanation: The cache stores the very list that it returned, so a change to that list changes every later answer. The body does not run again to make a fresh `['egg']`. Returning a tuple would be safer.
-  proof: { kind: output }
 
 - id: daily-invert-keeps-first-position
   lessonId: dict-and-set-comprehensions
@@ -121,11 +49,11 @@
     }
   optionFormat: code
   options:
+    - "['Cy', 'Bo']"
     - "['Bo', 'Cy']"
     - "['Ana', 'Bo']"
-    - "['Cy', 'Bo']"
     - "['Ana', 'Bo', 'Cy']"
-  correctIndex: 2
+  correctIndex: 0
   explanation: The key 1 is added first, for Ana. Cy then replaces its value, but a key keeps its position when it is overwritten, so Cy does not move to the end.
   proof:
     kind: value
@@ -137,58 +65,12 @@
   stem: You want pupils ordered by year, and by name within each year. Which sequence of calls to `.sort()` does that?
   optionFormat: text
   options:
-    - Sort by year, then by year again
-    - Sort by name, then sort by year
+    - Sort by year, then by `(name, year)`
     - Sort once, by `(name, year)`
     - Sort by year, then sort by name
-  correctIndex: 1
+    - Sort by name, then sort by year
+  correctIndex: 3
   explanation: The last sort sets the main order. Sorting is stable, so pupils in the same year keep their order by name. Sorting by name last would mix the years up again.
-
-- id: daily-all-and-any-of-nothing
-  lessonId: map-filter-any-all
-  category: concept
-  stem: Nobody in this class scored under 40. What does the program print?
-  code: |
-    marks = [55, 72, 90]
-    resits = [m for m in marks if m < 40]
-    print(
-        all(m > 100 for m in resits),
-        any(m < 100 for m in resits),
-    )
-  optionFormat: code
-  options:
-    - True False
-    - False True
-    - True True
-    - False False
-  correctIndex: 0
-  explanation: '`resits` is empty. `all` looks for an item that breaks the rule and finds none, however absurd the rule is, so it is not `False`. `any` looks for one that keeps it, and finds none either.'
-  proof: { kind: output }
-
-- id: daily-later-assignment-makes-name-local
-  lessonId: scope
-  category: output
-  stem: The `if` block never runs. What is the result?
-  code: |
-    fare = 3
-
-
-    def get_fare(age):
-        if age < 5:
-            fare = 0
-        return fare
-
-
-    print(get_fare(30))
-  optionFormat: code
-  options:
-    - '0'
-    - '3'
-    - UnboundLocalError
-    - 'None'
-  correctIndex: 2
-  explanation: An assignment anywhere in a function makes the name local throughout, whether or not that line runs. The local `fare` has no value, and Python does not fall back on the global 3.
-  proof: { kind: output }
 
 - id: daily-copy-each-inner-list
   lessonId: aliases-and-copies
@@ -202,10 +84,10 @@
   optionFormat: code
   options:
     - list(row for row in board)
+    - '[row[:] for row in board]'
     - '[row for row in board][:]'
     - '[row for row in board[:]]'
-    - '[row[:] for row in board]'
-  correctIndex: 3
+  correctIndex: 1
   explanation: The move changes an inner list, so it is the rows that must be copied. Slicing `board`, before or after the comprehension, makes only a new outer list round the same rows.
   proof:
     kind: completion
@@ -220,10 +102,10 @@
     print([sum(goals) for goals in ____])
   optionFormat: code
   options:
-    - zip(**games)
+    - list(games)
     - zip(games)
     - zip(*games)
-    - zip([*games])
+    - list(*games)
   correctIndex: 2
   explanation: The star passes the three matches as separate arguments, so `zip` groups their first items and then their second ones. `zip(games)` has only one sequence, and nothing to pair it with.
   proof:
@@ -248,11 +130,125 @@
   optionFormat: code
   options:
     - '[1, 2, 2, 1]'
+    - '[1, 1]'
     - '[1, 2, 2, 2]'
     - '[1, 2, 1, 2]'
-    - '[1, 1]'
-  correctIndex: 3
+  correctIndex: 1
   explanation: The slice gives the inner call a copy, so its two entries never reach the original. The outer frame still has its own `depth` of 1. Passing `trail` itself would give `[1, 2, 2, 1]`.
   proof:
     kind: value
     expression: trail
+
+- id: daily-double-star-makes-shallow-copy
+  lessonId: args-and-kwargs
+  category: output
+  stem: A booking is unpacked into a function that changes it. What does this print?
+  code: |
+    def add_guest(**details):
+        details["beds"] += 1
+        details["names"].append("Bo")
+
+
+    hut = {"beds": 1, "names": ["Al"]}
+    add_guest(**hut)
+    print(hut["beds"], len(hut["names"]))
+  optionFormat: code
+  options:
+    - 1 2
+    - 1 1
+    - 2 1
+    - 2 2
+  correctIndex: 0
+  explanation: "`**details` packs the arguments into a new dictionary, so the caller's `beds` does not become 2. The values are not copied, though, and both dictionaries refer to one list of names."
+  proof: { kind: output }
+
+- id: daily-recursive-default-set-remembers
+  lessonId: passing-mutable-objects
+  category: logic
+  stem: This counts the stops on a circular bus route, and is asked twice. What does it print?
+  code: |
+    route = {"A": "B", "B": "C", "C": "A"}
+
+
+    def count_stops(stop, seen=set()):
+        if stop in seen:
+            return 0
+        seen.add(stop)
+        after = route[stop]
+        return 1 + count_stops(after)
+
+
+    first = count_stops("A")
+    print(first, count_stops("B"))
+  optionFormat: code
+  options:
+    - RecursionError
+    - 3 2
+    - 3 0
+    - 3 3
+  correctIndex: 2
+  explanation: Every call shares the one default set. That stops the first trip going round for ever, but the set is still full when the second begins, so that trip counts nothing instead of 3.
+  proof: { kind: output }
+
+- id: daily-tuple-with-list-is-no-key
+  lessonId: memoisation
+  category: logic
+  stem: The guest lists are packed in a tuple for the cache. What is the result?
+  code: |
+    from functools import cache
+
+
+    @cache
+    def count_guests(tables):
+        return sum(map(len, tables))
+
+
+    plan = (["Al", "Bo"], ["Cy"])
+    print(count_guests(plan))
+  optionFormat: code
+  options:
+    - '3'
+    - '6'
+    - '2'
+    - TypeError
+  correctIndex: 3
+  explanation: The cache uses the argument as a dictionary key, and a tuple can be a key only if everything in it can. These inner lists could still change. Make them tuples too, and you get 3.
+  proof: { kind: output }
+
+- id: daily-comprehension-variable-stays-inside
+  lessonId: list-comprehensions
+  category: concept
+  stem: The name `size` is used three times. What does this program print?
+  code: |
+    size = 1
+    for size in [2, 3]:
+        pass
+    pairs = [size * 2 for size in [4, 5]]
+    print(size)
+  optionFormat: code
+  options:
+    - '5'
+    - '1'
+    - '3'
+    - '10'
+  correctIndex: 2
+  explanation: A `for` statement assigns to an ordinary variable, and leaves it at 3. A comprehension's variable is local to the comprehension, so its last value, 5, never reaches the outer `size`.
+  proof: { kind: output }
+
+- id: daily-boolean-in-a-sort-key
+  lessonId: lambda-and-sort-keys
+  category: output
+  stem: A time of 0 means that a runner did not finish. What does this print?
+  code: |
+    times = [31, 0, 24]
+    times.sort(key=lambda t: (t == 0, t))
+    print(times)
+  optionFormat: code
+  options:
+    - '[31, 24, 0]'
+    - '[0, 31, 24]'
+    - '[0, 24, 31]'
+    - '[24, 31, 0]'
+  correctIndex: 3
+  explanation: '`False` sorts before `True`, so the finishers come first, and their times break the tie. Passing the test does not bring the 0 to the front: it sends it to the back.'
+  proof: { kind: output }

@@ -1,30 +1,3 @@
-- id: daily-enter-without-return
-  lessonId: context-managers
-  category: output
-  stem: What is the result of running this program?
-  code: |
-    class Sauna:
-        degrees = 80
-
-        def __enter__(self):
-            self.degrees += 5
-
-        def __exit__(self, *details):
-            self.degrees = 20
-
-
-    with Sauna() as sauna:
-        print(sauna.degrees)
-  optionFormat: code
-  options:
-    - '80'
-    - '85'
-    - '20'
-    - AttributeError
-  correctIndex: 3
-  explanation: The name after `as` receives what `__enter__` returns, and this one returns `None`, which has no `degrees`. End the method with `return self` and you get 85.
-  proof: { kind: output }
-
 - id: daily-nested-managers-exit-in-reverse
   lessonId: context-managers
   category: logic
@@ -45,44 +18,13 @@
             pass
   optionFormat: code
   options:
-    - SOCK BOOT boot sock
     - SOCK sock BOOT boot
     - SOCK BOOT sock boot
     - BOOT SOCK sock boot
-  correctIndex: 0
+    - SOCK BOOT boot sock
+  correctIndex: 3
   explanation: The inner block ends before the outer one does, so the last thing put on is the first taken off. The sock cannot come off first, in Python or in life.
   proof: { kind: output }
-
-- id: daily-exit-suppresses-exception
-  lessonId: context-managers
-  category: logic
-  stem: This `__exit__` returns `True`. What is the value of `steps` at the end?
-  code: |
-    class SafetyNet:
-        def __enter__(self):
-            pass
-
-        def __exit__(self, *details):
-            return True
-
-
-    steps = []
-    with SafetyNet():
-        steps.append("leap")
-        int("slip")
-        steps.append("land")
-    steps.append("bow")
-  optionFormat: code
-  options:
-    - "['leap']"
-    - "['leap', 'bow']"
-    - "['leap', 'land', 'bow']"
-    - "['leap', 'land']"
-  correctIndex: 1
-  explanation: Returning `True` stops the exception, and the program continues after the `with` statement. By then the block has been abandoned, so Python never goes back for `land`.
-  proof:
-    kind: value
-    expression: steps
 
 - id: daily-failed-enter-skips-exit
   lessonId: context-managers
@@ -90,11 +32,11 @@
   stem: In `with Vault():`, the `__enter__` method raises an exception because the key is wrong. Which of the block and `__exit__` run?
   optionFormat: text
   options:
-    - Only `__exit__` runs
     - Neither of them runs
+    - Only `__exit__` runs
     - Both of them still run
     - Only the block runs
-  correctIndex: 1
+  correctIndex: 0
   explanation: The promise to call `__exit__` starts only once `__enter__` has succeeded. A vault that never opened does not need closing, so the exception goes straight to the caller.
 
 - id: daily-exit-saves-only-on-success
@@ -118,10 +60,10 @@
   optionFormat: code
   options:
     - error_type is not None
-    - error_type != Exception
-    - error_type is False
     - error_type is None
-  correctIndex: 3
+    - error_type != Exception
+    - error_type is not Exception
+  correctIndex: 1
   explanation: After a block that succeeds, all three arguments are `None`. `error_type != Exception` is true then too, but it is also true for a `ValueError`, so it would save a failed edit.
   proof:
     kind: completion
@@ -160,10 +102,10 @@
   optionFormat: code
   options:
     - Served
-    - KeyError
     - Sold out
+    - KeyError
     - "Served\nSold out"
-  correctIndex: 2
+  correctIndex: 1
   explanation: An exception in the block is raised again inside the generator, at the `yield`. That line is inside `try`, so the handler catches it, and no `KeyError` reaches the main program.
   proof: { kind: output }
 
@@ -186,10 +128,76 @@
   options:
     - 'for number in book_court():'
     - 'with book_court as number:'
-    - 'with book_court() as number:'
     - 'for number in book_court:'
-  correctIndex: 2
+    - 'with book_court() as number:'
+  correctIndex: 3
   explanation: Calling the decorated function makes a context manager, and `as` receives the value that it yields. The decorator has wrapped the generator, so a `for` loop can no longer read it.
   proof:
     kind: completion
     expectedOutput: Court 3
+
+- id: daily-nested-managers-restore-in-turn
+  lessonId: context-managers
+  category: output
+  stem: The lights are dimmed twice. What does this program print?
+  code: |
+    from contextlib import contextmanager
+
+    lamp = {"level": 9}
+
+
+    @contextmanager
+    def dim_lamp(level):
+        previous = lamp["level"]
+        lamp["level"] = level
+        yield
+        lamp["level"] = previous
+
+
+    with dim_lamp(5):
+        with dim_lamp(1):
+            pass
+        interval = lamp["level"]
+    print(interval, lamp["level"])
+  optionFormat: code
+  options:
+    - 1 5
+    - 5 5
+    - 5 9
+    - 9 9
+  correctIndex: 2
+  explanation: Each call has a paused frame of its own, with its own `previous`. The inner one restores 5 and the outer one restores 9. They would both restore 5 only if they shared that variable.
+  proof: { kind: output }
+
+- id: daily-with-reuses-one-manager
+  lessonId: context-managers
+  category: logic
+  stem: One turnstile is used in two `with` statements. What is the value of `gate.count`?
+  code: |
+    class Turnstile:
+        def __init__(self):
+            self.count = 0
+
+        def __enter__(self):
+            self.count += 1
+
+        def __exit__(self, *details):
+            pass
+
+
+    gate = Turnstile()
+    with gate:
+        pass
+    with gate:
+        pass
+  optionFormat: code
+  options:
+    - '3'
+    - '1'
+    - '2'
+    - ValueError
+  correctIndex: 2
+  explanation: Creating the object runs only `__init__`, and each `with` then calls `__enter__`. A file fails the second time because its `__exit__` closes it, but `with` itself does not use an object up.
+  proof:
+    kind: value
+    expression: gate.count

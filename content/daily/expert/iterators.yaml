@@ -37,26 +37,6 @@
   explanation: '`in` can search an iterator only by taking items from it, and it stops once it has taken the 2. Asking a list the same question costs nothing, but an iterator cannot give those items back.'
   proof: { kind: output }
 
-- id: daily-first-match-or-default
-  lessonId: iterators
-  category: syntax
-  stem: There are no buses left after 23:00. Which expression prints `Walk`?
-  code: |
-    hours = [18, 20, 22]
-    later = (h for h in hours if h >= 23)
-    print(____)
-  optionFormat: code
-  options:
-    - later or "Walk"
-    - next(later) or "Walk"
-    - later.get(0, "Walk")
-    - next(later, "Walk")
-  correctIndex: 3
-  explanation: The second argument of `next()` is returned when nothing is left. Without it, `next()` raises `StopIteration` rather than returning `None`, so an `or` never gets its turn.
-  proof:
-    kind: completion
-    expectedOutput: Walk
-
 - id: daily-iter-of-iterator-is-itself
   lessonId: iterators
   category: concept
@@ -71,9 +51,9 @@
   options:
     - TypeError
     - 11 11
-    - 11 12
     - 10 11
-  correctIndex: 2
+    - 11 12
+  correctIndex: 3
   explanation: "An iterator's `__iter__` returns itself, so `yours` and `mine` share one position. `iter()` neither copies nor rewinds it: starting again at 10 would need `iter(pages)`."
   proof: { kind: output }
 
@@ -89,11 +69,11 @@
     songs = ["Glow", "Tide"]
   optionFormat: code
   options:
-    - "['Rain']"
     - RuntimeError
     - "['Tide']"
+    - "['Rain']"
     - "['Echo']"
-  correctIndex: 0
+  correctIndex: 2
   explanation: An iterator keeps a position in the original list, not a snapshot, so it finds `Rain` where `Echo` used to be. The last line only moves the name `songs`, which the iterator never uses.
   proof:
     kind: value
@@ -117,11 +97,11 @@
     print(sum(basket), sum(basket))
   optionFormat: code
   options:
+    - return iter(self.prices)
     - return iter(self.cursor)
     - return self.cursor
-    - return iter(self.prices)
     - return self.prices
-  correctIndex: 2
+  correctIndex: 0
   explanation: Each loop calls `__iter__`, so making a fresh iterator there gives each a fresh start. The stored `cursor` is exhausted after one `sum`, and the list itself will not do, because it has no `__next__`.
   proof:
     kind: completion
@@ -141,8 +121,39 @@
   options:
     - "{'red': '2', '2': 'blue'}"
     - "{'red': '2', 'blue': None}"
-    - "{'red': '2'}"
     - StopIteration
-  correctIndex: 3
+    - "{'red': '2'}"
+  correctIndex: 2
   explanation: '`blue` has nothing after it, so the `next()` in the body raises `StopIteration`. A `for` loop ends quietly only when its own request finds nothing. It does not catch an exception from its body.'
   proof: { kind: output }
+
+- id: daily-iterator-signals-its-end
+  lessonId: iterators
+  category: syntax
+  stem: Which line tells the loop that the pile is finished, so that this prints `['lid', 'cup']`?
+  code: |
+    class Pile:
+        def __init__(self, items):
+            self.items = items
+
+        def __iter__(self):
+            return self
+
+        def __next__(self):
+            if not self.items:
+                ____
+            return self.items.pop()
+
+
+    print(list(Pile(["cup", "lid"])))
+  optionFormat: code
+  options:
+    - break
+    - StopIteration()
+    - raise IndexError
+    - raise StopIteration
+  correctIndex: 3
+  explanation: A loop keeps calling `__next__` until it raises `StopIteration`, and any other exception is treated as a real failure. `break` cannot help, because the loop is in the caller and not in this method.
+  proof:
+    kind: completion
+    expectedOutput: "['lid', 'cup']"

@@ -7,7 +7,7 @@
     - list[dict[str, int]]
     - dict[str, int]
     - dict[str, list[int]]
-    - dict[list[int], str]
+    - list[str, int]
   correctIndex: 2
   explanation: A dictionary's hint gives the type of its keys and then of its values, and each value here is a list of integers. `dict[str, int]` would promise one number for each name.
 
@@ -23,7 +23,7 @@
     print(find_pet(7).upper())
   optionFormat: text
   options:
-    - The result might have no `upper` method
+    - The result might not have an `upper` method
     - A function may have only one return type
     - The dictionary has no hint of its own
     - The argument should have been a string
@@ -61,9 +61,9 @@
 
 
     class TipTest(unittest.TestCase):
-        def test_rounding(self):
-            self.assertEqual(round(2.4), 2)
-            self.assertEqual(round(2.6), 3)
+        def test_maximum(self):
+            self.assertEqual(min(2, 5), 2)
+            self.assertEqual(min(9, 5), 5)
 
         def check_minimum(self):
             self.assertEqual(max(0, 1), 1)
