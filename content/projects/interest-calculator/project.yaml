@@ -53,7 +53,7 @@ explanation: |
 
   **The range check says what is allowed.** `float` accepts `nan`, short for "not a number", which is neither smaller nor larger than anything. A test for "too small or too large" would let it through. `minimum <= number <= maximum` does not.
 
-  **A loop suits this better than a formula.** `deposit * (1 + rate / 100) ** year_count` jumps to the end. The loop shows every year and rounds each one, so the two can differ slightly. Floats are fine for a forecast; the expense tracker shows how to count money exactly.
+  **A loop suits this better than a formula.** `deposit * (1 + rate / 100) ** year_count` jumps to the end. The loop shows every year and rounds each one, so the two can differ slightly. With floats, half a penny may round either way, which is fine for a forecast. The expense tracker shows how to count money exactly.
 
   **The program starts and ends tidily.** The last two lines call `main` when you run the file, but not when another program imports it. If the input runs out, `input` raises `EOFError`, and one handler covers all three questions.
 

@@ -81,9 +81,9 @@ expectedOutput: |
   Digits? [Y/n]: YES
   Symbols? [Y/n]: y
 
-  ZT%ywgHsM5M19AHy
-  4SVwdK0N#jsMqHtl
-  J!R1Ol-%Uu+%vcgJ
+  U?I3PkMvkwZ9#S@U
+  2ab?rw9Pev5_V@wU
+  DUqFI5*QN53inorU
 
   Strength: strong, ~99 bits
 outputPattern: |

@@ -54,7 +54,7 @@ steps:
       Round only for display. In the format `z.2f`, the `z` stops a tiny negative value from appearing as `-0.00`.
     lessonIds: [for-and-range, f-strings]
 explanation: |
-  **A common form keeps the program small.** Converting directly between five scales would take 20 formulas. Going through Celsius takes eight. Calendar apps do the same when they store every time in UTC.
+  **A common form keeps the program small.** Converting directly between five scales would take 20 formulas. Going through Celsius takes eight. Messaging apps do the same when they store times in one time zone and show them in yours.
 
   **Functions raise, and `main` reports.** The function that finds a problem knows best how to describe it, but not what should happen next. It raises `ValueError`, and one handler prints the message and asks again.
 
