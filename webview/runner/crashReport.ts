@@ -1,4 +1,4 @@
-import type { RunOutcome } from '@/src/services/python/runRecorder';
+import { CRASH_ERROR, type RunOutcome } from '@/src/services/python/runRecorder';
 import type { PythonError } from '@/src/services/python/types';
 
 /** A crash dump lists the innermost frame first. */
@@ -17,7 +17,7 @@ function translateError(cause: unknown): Omit<PythonError, 'lineNumber'> {
   }
   // The heap was too full for the harness to format the exception.
   if (String(cause).includes('MemoryError')) return { type: 'MemoryError', message: '' };
-  return { type: 'SystemError', message: 'Python stopped unexpectedly' };
+  return CRASH_ERROR;
 }
 
 /** Describes `cause`, which ended the interpreter, as the exception that CPython would raise. */

@@ -5,3 +5,10 @@ export type RunMessage = RunEvent | { type: 'finished'; outcome: RunOutcome; has
 
 /** The first message that a worker posts. */
 export type StartupMessage = { type: 'ready' } | { type: 'startFailed'; message: string };
+
+/** The first message that a browser worker receives. The second is its one RunRequest. */
+export interface WorkerOptions {
+  gzippedWasm: Uint8Array<ArrayBuffer>;
+  libraryArchive: Uint8Array<ArrayBuffer>;
+  maxTouchPoints: number;
+}

@@ -16,6 +16,13 @@ export interface RunRecorder {
 /** `TimeLimit` is the exceptionType of the error hint for a timeout. */
 const TIME_LIMIT_ERROR: PythonError = { type: 'TimeLimit', message: '', lineNumber: null };
 
+/** Reported when the interpreter or its process ends for an unknown reason. */
+export const CRASH_ERROR: PythonError = {
+  type: 'SystemError',
+  message: 'Python stopped unexpectedly',
+  lineNumber: null,
+};
+
 /** Collects the events of a run of `request` into its result. */
 export function createRunRecorder(request: RunRequest): RunRecorder {
   const output = { stdout: '', stderr: '', isTruncated: false };

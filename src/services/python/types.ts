@@ -41,6 +41,7 @@ export interface RunResult {
   /** True when output past the limit was dropped. */
   isTruncated: boolean;
   error?: PythonError;
+  /** One entry for each case of the request, including those that a timeout or crash cut short. */
   caseResults?: CaseResult[];
 }
 

@@ -3,7 +3,7 @@
 import builtins
 import sys
 from importlib.machinery import SourceFileLoader
-from types import ModuleType
+from types import CodeType, ModuleType
 
 from .isolation import InterpreterSnapshot, call_isolated
 from .protocol import RunOutcome
@@ -11,6 +11,9 @@ from .recursion import offset_recursion_limit
 from .streams import StandardStreams
 from .tracebacks import describe_exception
 from .workspace import MAIN_FILENAME
+
+_RESERVED_BYTE_COUNT = 1024 * 1024
+_MISSING_BLOCK_MESSAGES = ("expected an indented block", "expected 'except'")
 
 
 def execute_main(code: str) -> None:
@@ -21,7 +24,12 @@ def execute_main(code: str) -> None:
     vars(module).update(__builtins__=builtins, __cached__=None)
     sys.modules["__main__"] = module
     offset_recursion_limit()
-    exec(compile(code, MAIN_FILENAME, "exec"), vars(module))
+    # Freed when the program ends, so that a full heap can still be reported.
+    reserved_memory = bytes(_RESERVED_BYTE_COUNT)
+    try:
+        exec(_compile_main(code), vars(module))
+    finally:
+        del reserved_memory
 
 
 def run_main(code: str, streams: StandardStreams) -> RunOutcome:
@@ -45,6 +53,18 @@ def run_program(
     return call_isolated(
         snapshot, files, streams, lambda: run_main(code, streams)
     )
+
+
+def _compile_main(code: str) -> CodeType:
+    try:
+        return compile(code, MAIN_FILENAME, "exec")
+    except SyntaxError as error:
+        # For a block that the end of the source cuts short, CPython draws a
+        # caret after the last line of a string, but none for a file.
+        is_at_line_end = error.offset == len(error.text or "")
+        if is_at_line_end and error.msg.startswith(_MISSING_BLOCK_MESSAGES):
+            error.offset = 0
+        raise
 
 
 def _handle_exit(exit_code: object, streams: StandardStreams) -> RunOutcome:

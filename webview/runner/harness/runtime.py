@@ -28,8 +28,18 @@ def configure_runtime() -> None:
     gc.freeze()
 
 
+class _BridgeBlocker:
+    def find_spec(
+        self, fullname: str, path: object, target: object = None
+    ) -> None:
+        if fullname in _BRIDGE_PACKAGES:
+            message = f"No module named {fullname!r}"
+            raise ModuleNotFoundError(message, name=fullname)
+
+
 def _hide_javascript_bridge() -> None:
     sys.meta_path[:] = [BuiltinImporter, FrozenImporter, PathFinder]
+    sys.meta_path.insert(0, _BridgeBlocker())
     _unload_packages(_BRIDGE_PACKAGES)
 
 
