@@ -31,5 +31,6 @@ cases:
   - { stdin: "-2.5\n", expectedOutput: "True\nFalse\nFalse\n" }
   - { stdin: "0\n", expectedOutput: "False\nFalse\nFalse\n" }
   - { stdin: "1\n", expectedOutput: "False\nTrue\nFalse\n" }
+  - { stdin: "4.5\n", expectedOutput: "False\nTrue\nFalse\n" }
   - { stdin: "5\n", expectedOutput: "False\nTrue\nFalse\n" }
   - { stdin: "5.5\n", expectedOutput: "False\nFalse\nFalse\n" }

@@ -22,7 +22,7 @@ wrongAnswerCode: |
   print("Apple tart")  # best seller
 distractorLines:
   - 'print("# Pea soup")'
-  - '# print("Leek pie")'
+  - 'print("Pea soup")  # sold out'
 hints:
   - A `#` at the very start of a line switches the whole line off.
   - On the pie's line, remove both the `#` and the space after it, so that `print` starts at the left edge.

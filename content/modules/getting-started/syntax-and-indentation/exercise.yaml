@@ -24,7 +24,7 @@ wrongAnswerCode: |
       print("Take an umbrella")
       print("Catch the bus")
 distractorLines:
-  - '    print("Catch the bus")'
+  - 'if False  # it is not raining'
   - print("Take an umbrella")
 hints:
   - Put four spaces before each of the two lines that belong in the block.

@@ -32,7 +32,7 @@ distractorLines:
   - print(planets[index:])
 hints:
   - People count from 1, but indexes start at 0. Which index holds planet number 3?
-  - Subtract 1 from the position to get the index. A slice that ends at that index holds everything before it.
+  - Subtract 1 from the position to get the index. A slice that stops at that index holds everything before it.
 cases:
   - stdin: '3'
     expectedOutput: |

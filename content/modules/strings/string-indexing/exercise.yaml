@@ -4,7 +4,7 @@ estMinutes: 2
 task: |
   A swimming club labels each locker with three characters from the member's name: the **first**, the **third** and the **last**.
 
-  The program reads a name of at least three letters. Print its code with no spaces, keeping capital and small letters as they are. For `Harriet`, print `Hrt`.
+  The program reads a name of at least three letters. Print its code with no spaces, keeping capital and small letters as they are. For `Matilda`, print `Mta`.
 starterCode: |
   name = input("Name: ")
   print(name)
@@ -24,6 +24,6 @@ hints:
   - Indexes start at 0, so the third character is at index 2.
   - Index `-1` is the last character of a name of any length. Join the three characters with `+`.
 cases:
-  - { stdin: "Harriet\n", expectedOutput: Hrt }
+  - { stdin: "Matilda\n", expectedOutput: Mta }
   - { stdin: "Kofi\n", expectedOutput: Kfi }
   - { stdin: "Ben\n", expectedOutput: Bnn }

@@ -34,14 +34,14 @@ hints:
   - The overlap is `&`. The other two are differences, with the sets in opposite orders.
 cases:
   - stdin: "egg flour milk\nmilk tea egg"
-    testCode: sorted(ready)
-    expectedValue: "['egg', 'milk']"
+    testCode: ready
+    expectedValue: "{'egg', 'milk'}"
   - stdin: "egg flour milk\nmilk tea egg"
-    testCode: sorted(to_buy)
-    expectedValue: "['flour']"
+    testCode: to_buy
+    expectedValue: "{'flour'}"
   - stdin: "egg flour milk\nmilk tea egg"
-    testCode: sorted(spare)
-    expectedValue: "['tea']"
+    testCode: spare
+    expectedValue: "{'tea'}"
   - stdin: "rice peas\njam"
     testCode: sorted(ready)
     expectedValue: '[]'

@@ -41,6 +41,10 @@ cases:
     expectedOutput: Out of date
   - stdin: "31\n12\n2029"
     expectedOutput: Still good
+  - stdin: "20\n5\n2030"
+    expectedOutput: Still good
+  - stdin: "1\n2\n2032"
+    expectedOutput: Out of date
   - stdin: "15\n6\n2030"
     expectedOutput: Still good
   - stdin: "16\n6\n2030"
