@@ -82,7 +82,7 @@
     False
 - id: truthy-and-falsy
   term: Truthy and falsy
-  definition: A value is truthy if it counts as true in a condition, and falsy if it counts as false. Zero, the empty string and `None` are falsy.
+  definition: A value is truthy if it counts as true in a condition, and falsy if it counts as false. Zero, `None`, the empty string and empty collections are falsy.
   lessonId: and-or-not
   aliases: [truthiness, falsey, truth value]
   code: |
@@ -95,7 +95,7 @@
   term: match statement
   definition: A statement that tries one value against the pattern of each `case` in turn, and runs the block of the first that fits.
   lessonId: match
-  aliases: [switch, case, when, pattern matching, guard, "|"]
+  aliases: [switch, case, when, pattern matching, "|"]
   code: |
     match "Sun":
         case "Sat" | "Sun":
@@ -115,3 +115,13 @@
             print("Unknown command")
   expectedOutput: |
     Unknown command
+- id: capture-pattern
+  term: Capture pattern
+  definition: A plain name after `case`. It matches any value and assigns that value to the name.
+  lessonId: match
+  aliases: [capture, case variable]
+- id: guard
+  term: Guard
+  definition: An `if` and a condition after the pattern of a `case`. The case is chosen only if the pattern fits and the condition is true.
+  lessonId: match
+  aliases: [case if, pattern guard]

@@ -72,4 +72,42 @@
   term: Traceback
   definition: The report that Python gives when an error stops a program. Its last line says what went wrong, and the lines above say where.
   lessonId: reading-error-messages
-  aliases: [error message, stack trace, backtrace, crash, NameError]
+  aliases: [error message, stack trace, backtrace, crash]
+- id: string
+  term: String
+  definition: A piece of text, written between double or single quotation marks. Its type is `str`. The empty string, `""`, has no characters.
+  lessonId: first-program
+  aliases: [str, text, quotes, quotation marks, string literal, empty string]
+  code: |
+    print("Mind the step")
+  expectedOutput: |
+    Mind the step
+- id: function
+  term: Function
+  definition: A job with a name, such as `print`. It does that job each time that you call it.
+  lessonId: printing-output
+  aliases: [procedure, subroutine]
+- id: character
+  term: Character
+  definition: One letter, digit, space or symbol in a piece of text. The newline, which starts a new line, is a character too.
+  lessonId: printing-output
+  aliases: [char, letter]
+- id: bug
+  term: Bug
+  definition: A mistake in a program, which makes it stop with an error or do the wrong thing.
+  lessonId: reading-error-messages
+  aliases: [mistake, fault, defect]
+- id: name-error
+  term: NameError
+  definition: The error caused by a name that Python does not know. The name may be misspelt or not yet assigned, or it may be text that needs quotation marks.
+  lessonId: reading-error-messages
+  aliases: [not defined, undefined variable, ReferenceError]
+- id: keyword-argument
+  term: Keyword argument
+  definition: An argument with a name and `=` in front, such as `sep=":"`. The name tells the function what the value is for.
+  lessonId: printing-output
+  aliases: [named argument, named parameter]
+  code: |
+    print(7, 15, sep=":")
+  expectedOutput: |
+    7:15

@@ -98,3 +98,34 @@
     words = "tea jam".split()
     print(", ".join(words))
   expectedOutput: tea, jam
+- id: collection
+  term: Collection
+  definition: An object that holds items, such as a list, a tuple, a set or a dictionary.
+  lessonId: creating-lists
+  aliases: [container, data structure]
+- id: sequence
+  term: Sequence
+  definition: A value whose items stand in a numbered order, so that it can be indexed and sliced. Strings, lists and tuples are sequences.
+  lessonId: creating-lists
+  aliases: [ordered collection]
+- id: removing-items
+  term: pop, remove and del
+  definition: Three ways to take an item out of a list. `pop` takes an index and returns the item, `remove` takes out the first item equal to a value, and `del` deletes the item at an index.
+  lessonId: changing-a-list
+  aliases: [pop, remove, del, delete, shift]
+  code: |
+    jobs = ["wash", "dry"]
+    print(jobs.pop(0))
+    print(jobs)
+  expectedOutput: |
+    wash
+    ['dry']
+- id: sorting
+  term: Sorting
+  definition: Putting items in order, normally smallest first. `sorted` returns a new list, while the method `sort` changes a list in place and returns `None`.
+  lessonId: sort-split-and-join
+  aliases: [sort, sorted, alphabetical order, ascending, descending, order by]
+  code: |
+    print(sorted([8, 2, 5]))
+  expectedOutput: |
+    [2, 5, 8]

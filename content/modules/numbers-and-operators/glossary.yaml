@@ -97,3 +97,22 @@
   definition: The starting point from which the `random` module calculates its numbers. The same seed gives the same numbers on every run.
   lessonId: maths-and-random-numbers
   aliases: [seed, random, randint, pseudorandom, rand, RNG, dice]
+- id: zero-division-error
+  term: ZeroDivisionError
+  definition: The error caused by dividing by zero with `/`, `//` or `%`.
+  lessonId: division-and-remainders
+  aliases: [division by zero, divide by zero]
+- id: binary
+  term: Binary
+  definition: The way that a computer writes numbers, with only the digits 0 and 1. A tenth goes on for ever in binary, so the float `0.1` is very slightly off.
+  lessonId: floats-and-rounding
+  aliases: [base 2, rounding error, floating-point error]
+  code: |
+    print(0.1 + 0.2)
+  expectedOutput: |
+    0.30000000000000004
+- id: standard-library
+  term: Standard library
+  definition: The modules that come with Python, such as `math` and `random`. They need an `import`, but no download.
+  lessonId: maths-and-random-numbers
+  aliases: [stdlib, built-in modules]

@@ -10,7 +10,7 @@
     Bread
 - id: length
   term: Length
-  definition: The number of characters in a string, including spaces and newlines. The function `len` gives it.
+  definition: The number of characters in a string, including spaces and newlines, or of items in a collection. The function `len` gives it.
   lessonId: creating-strings
   aliases: [len, len(), size, strlen]
   code: |
@@ -28,7 +28,7 @@
     teapot
 - id: index
   term: Index
-  definition: The numbered position of a character in a string. The first is 0, and negative indexes count back from the end.
+  definition: The numbered position of a character in a string, or of an item in a list or tuple. The first is 0, and negative indexes count back from the end.
   lessonId: string-indexing
   aliases: ["[]", "[-1]", indices, subscript, position, charAt]
   code: |
@@ -38,7 +38,7 @@
     D y
 - id: slice
   term: Slice
-  definition: A part of a string, written `[start:stop]` or `[start:stop:step]`. It includes the start index and ends just before the stop index.
+  definition: A part of a string, list or tuple, written `[start:stop]` or `[start:stop:step]`. It includes the start index and ends just before the stop index.
   lessonId: slicing
   aliases: ["[:]", "[::-1]", substr, reverse a string]
   code: |
@@ -105,3 +105,17 @@
     print(f"£{price:.2f}")
   expectedOutput: |
     £4.50
+- id: index-error
+  term: IndexError
+  definition: The error caused by an index at which there is nothing. The last index is always one less than the length.
+  lessonId: string-indexing
+  aliases: [index out of range, out of bounds]
+- id: method-chaining
+  term: Method chaining
+  definition: Calling a method straight on another method's result. The calls run from left to right.
+  lessonId: string-methods
+  aliases: [chaining, chained calls]
+  code: |
+    print("  hull ".strip().title())
+  expectedOutput: |
+    Hull

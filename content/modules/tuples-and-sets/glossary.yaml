@@ -35,7 +35,7 @@
   expectedOutput: '2'
 - id: hashable
   term: Hashable
-  definition: Having a hash, a number calculated from the value that never changes and tells Python where to store it. Numbers, strings and tuples of them are hashable, and lists are not. A set accepts only hashable members.
+  definition: Having a hash that never changes. A hash is a number, calculated from a value, that tells Python where to store it. Numbers, strings and tuples of them are hashable, and lists are not. A set accepts only hashable members.
   lessonId: sets
   aliases: [hash, unhashable, hashCode]
 - id: set-union

@@ -2,7 +2,7 @@
   term: Variable
   definition: A name that refers to a value. It is made of letters, digits and underscores, and cannot start with a digit.
   lessonId: variables
-  aliases: [name, identifier, var, let, snake case]
+  aliases: [name, identifier, var, let]
   code: |
     ticket_price = 8
     print(ticket_price * 2)
@@ -33,7 +33,7 @@
   term: Type
   definition: The kind of a value, such as text or whole number, which decides what you can do with it. `type()` tells you the type of any value.
   lessonId: basic-types
-  aliases: [type(), data type, typeof, TypeError]
+  aliases: [type(), data type, typeof]
   code: |
     print(type("7"))
   expectedOutput: |
@@ -67,7 +67,7 @@
   term: Type conversion
   definition: Making a value of one type from a value of another, with `int()`, `float()`, `str()` or `bool()`. The original is unchanged.
   lessonId: converting-types
-  aliases: [cast, casting, convert, int(), float(), str(), bool(), parseInt, toString, ValueError]
+  aliases: [cast, casting, convert, int(), float(), str(), bool(), parseInt, toString]
   code: |
     print(int("12") + 1)
     print(str(12) + "th")
@@ -79,3 +79,23 @@
   definition: The function that shows a prompt and returns one typed line, always as a string. In this app, it reads the next line of the Input field.
   lessonId: asking-for-input
   aliases: [prompt, stdin, keyboard, user input, readline, scanf, EOFError]
+- id: keyword
+  term: Keyword
+  definition: A word that Python keeps for itself, such as `if`, `for` or `class`. It cannot be used as a name.
+  lessonId: naming-and-reassigning
+  aliases: [reserved word]
+- id: snake-case
+  term: Snake case
+  definition: Python's usual style for variable names, with small letters and an underscore between words, as in `home_goals`.
+  lessonId: naming-and-reassigning
+  aliases: [snake_case, camelCase, naming convention, underscore]
+- id: type-error
+  term: TypeError
+  definition: The error caused by a value of the wrong type for the job, such as a number joined to a string with `+`.
+  lessonId: basic-types
+  aliases: [wrong type, can only concatenate, unsupported operand]
+- id: value-error
+  term: ValueError
+  definition: The error caused by a value that has an acceptable type but still cannot be used, as in `int("twelve")`.
+  lessonId: converting-types
+  aliases: [invalid literal, could not convert]
