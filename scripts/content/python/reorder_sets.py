@@ -16,6 +16,16 @@ class SortedSet(set[object]):
             return iter(items)
         return iter(sorted(items, key=repr, reverse=self.is_descending))
 
+    def __repr__(self) -> str:
+        return repr(list(iter(self)))
+
+    def pop(self) -> object:
+        if not self:
+            return super().pop()
+        item = next(iter(self))
+        self.remove(item)
+        return item
+
 
 def wrap_set(value: object) -> object:
     return SortedSet(value) if type(value) is set else value

@@ -1,3 +1,4 @@
+/// <reference types="./markdown-it-container.d.ts" />
 import MarkdownIt, { type Token } from 'markdown-it';
 import containerPlugin from 'markdown-it-container';
 

@@ -1,0 +1,115 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildContent } from '@/scripts/content/buildContent';
+import { loadContent } from '@/scripts/content/source/loadContent';
+import type { ContentBundle } from '@/src/content/types';
+import {
+  createContentDirectory,
+  LESSON_PATH,
+  writeContentFile,
+} from '@/test/unit/content/fixtures';
+
+const GLOSSARY_PATH = 'modules/getting-started/glossary.yaml';
+const IMAGE_PATH = 'diagrams/first-program-dark.png';
+const PNG_WIDTH_OFFSET = 16;
+const EMPTY_DIAGRAM = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 160"></svg>';
+
+let contentDirectory: string;
+let outputDirectory: string;
+
+function readOutput(file: string): Buffer {
+  return readFileSync(path.join(outputDirectory, file));
+}
+
+async function buildBundle(): Promise<ContentBundle> {
+  await buildContent(outputDirectory, contentDirectory);
+  return JSON.parse(readOutput('content.json').toString()) as ContentBundle;
+}
+
+beforeEach(() => {
+  contentDirectory = createContentDirectory();
+  outputDirectory = path.join(contentDirectory, '../generated');
+});
+
+afterEach(() => {
+  rmSync(path.dirname(contentDirectory), { recursive: true });
+});
+
+describe('buildContent', () => {
+  it("gives a quick check its lesson and its module's level", async () => {
+    const { questions } = await buildBundle();
+    expect(questions[0]).toMatchObject({
+      pool: 'check',
+      lessonId: 'first-program',
+      difficulty: 'expert',
+    });
+  });
+
+  it('leaves verification fields out of the bundle', async () => {
+    expect(JSON.stringify(await buildBundle())).not.toMatch(/"(proof|location|wrongAnswerCode)":/);
+  });
+
+  it('imports each icon by its own path', async () => {
+    await buildBundle();
+    expect(readOutput('contentIcons.ts').toString()).toContain(
+      "import GitForkIcon from 'lucide-react-native/icons/git-fork';",
+    );
+  });
+
+  it('changes the version when a diagram changes', async () => {
+    const { version } = await buildBundle();
+    writeContentFile(contentDirectory, `${LESSON_PATH}/diagram.svg`, EMPTY_DIAGRAM);
+    expect((await buildBundle()).version).not.toBe(version);
+  });
+
+  it('does not render an unchanged diagram again', async () => {
+    await buildBundle();
+    writeFileSync(path.join(outputDirectory, IMAGE_PATH), 'cached');
+    await buildBundle();
+    expect(readOutput(IMAGE_PATH).toString()).toBe('cached');
+  });
+
+  it('renders a changed diagram 960 pixels wide', async () => {
+    await buildBundle();
+    writeFileSync(path.join(outputDirectory, IMAGE_PATH), 'cached');
+    writeContentFile(contentDirectory, `${LESSON_PATH}/diagram.svg`, EMPTY_DIAGRAM);
+    await buildBundle();
+    expect(readOutput(IMAGE_PATH).readUInt32BE(PNG_WIDTH_OFFSET)).toBe(960);
+  });
+
+  it.each([
+    [
+      '[0].term: Invalid input',
+      '- { id: bug, term: 7, definition: A fault., lessonId: first-program }',
+    ],
+    [
+      'bug.lessonId: Unknown id "absent"',
+      '- { id: bug, term: bug, definition: A fault., lessonId: absent }',
+    ],
+    [
+      'bug: Duplicate id "bug"',
+      '- { id: bug, term: bug, definition: A fault., lessonId: first-program }\n'.repeat(2),
+    ],
+    ['Map keys must be unique', '- { id: bug, id: fault }'],
+  ])('rejects with the file and "%s"', async (expected, glossary) => {
+    writeContentFile(contentDirectory, GLOSSARY_PATH, glossary);
+    await expect(buildBundle()).rejects.toThrow(`content/${GLOSSARY_PATH}: ${expected}`);
+  });
+
+  it('rejects a lesson without an exercise', async () => {
+    rmSync(path.join(contentDirectory, LESSON_PATH, 'exercise.yaml'));
+    await expect(buildBundle()).rejects.toThrow('exercise.yaml: File is missing');
+  });
+});
+
+describe('loadContent', () => {
+  it('ignores an invalid file outside the given paths', () => {
+    writeContentFile(contentDirectory, GLOSSARY_PATH, '- { id:');
+    const { source, problems } = loadContent(contentDirectory, [
+      path.join(contentDirectory, LESSON_PATH),
+    ]);
+    expect(problems).toEqual([]);
+    expect(source.lessons).toHaveLength(1);
+  });
+});

@@ -1,0 +1,49 @@
+import { checkExercise } from '@/scripts/content/checks/checkExercise';
+import type { SourceExercise } from '@/scripts/content/source/types';
+import {
+  createContext,
+  createFakeInterpreter,
+  formatViolations,
+  LOCATION,
+} from '@/test/unit/content/fixtures';
+
+const SOLUTION = 'print(1)\nprint(2)\nprint(3)';
+const EXERCISE: SourceExercise = {
+  id: 'count',
+  lessonId: 'printing',
+  title: 'Count',
+  estMinutes: 2,
+  task: 'Count to three.',
+  starterCode: 'print(1)',
+  solutionCode: SOLUTION,
+  wrongAnswerCode: 'print(123)',
+  distractorLines: ['print(4)'],
+  hints: ['Use three statements.'],
+  cases: [{ expectedOutput: '1\n2\n3' }],
+  location: LOCATION,
+};
+
+describe('checkExercise', () => {
+  const context = createContext(
+    createFakeInterpreter(({ code }) => ({
+      caseResults: [{ passed: code === SOLUTION, actualOutput: '' }],
+    })),
+  );
+
+  it('accepts an exercise that only its solution passes', async () => {
+    expect(await checkExercise(EXERCISE, context)).toEqual([]);
+  });
+
+  it.each<[string, Partial<SourceExercise>]>([
+    ['cases[0]: solutionCode fails', { solutionCode: 'print(0)' }],
+    ['solutionCode: Expected 3 to 12 non-blank lines', { solutionCode: 'print(0)' }],
+    ['starterCode: Passes every case', { starterCode: SOLUTION }],
+    ['wrongAnswerCode: Passes every case', { wrongAnswerCode: SOLUTION }],
+    ['distractorLines[0]: A distractor must be', { distractorLines: ['print(2)'] }],
+    ['cases: Expected at least 2 different results', { lessonId: 'input' }],
+  ])('reports "%s"', async (expected, overrides) => {
+    expect(formatViolations(await checkExercise({ ...EXERCISE, ...overrides }, context))).toContain(
+      expected,
+    );
+  });
+});

@@ -1,0 +1,46 @@
+import { createInterpreter, type Interpreter } from '@/scripts/content/python/interpreter';
+import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
+
+let runner: NodeRunner;
+let interpreter: Interpreter;
+
+beforeAll(async () => {
+  // Pyodide loads in the runner's worker thread, outside Jest's module system.
+  runner = await createNodeRunner();
+  interpreter = createInterpreter(runner);
+});
+
+afterAll(() => runner.close());
+
+describe('listFeatures', () => {
+  it.each([
+    ['print(-1)', 'print()'],
+    ['"a" * 2 ** 3  # note', 'arithmetic comment power'],
+    ['print("#", end="")', 'keyword-argument print()'],
+    ['for key, value in pairs: pass', 'for loop-unpacking pass'],
+    ['if a: b\nelif c: d', 'elif if'],
+    ['if a: b\nelse:\n    if c: d', 'if'],
+    ['def greet(name="Ada"): name', 'def default-parameter parameter'],
+    ['greet(**options)', 'star-argument'],
+    ['sum = 1\nsum', 'assignment'],
+    ['word[1:].upper()', '.upper() slice'],
+    ['import math, shapes', 'import module:math'],
+    ['raise ValueError(count := 1)', 'raise walrus'],
+    ['print("unclosed', ''],
+  ])('finds in %j: %s', async (code, expected) => {
+    expect((await interpreter.listFeatures(code)).join(' ')).toBe(expected);
+  });
+});
+
+describe('dependsOnSetOrder', () => {
+  it.each([
+    ['print({"a", "b"})', true],
+    ['print(list({"a"} | set("b")))', true],
+    ['for item in {"a", "b"}: print(item)', true],
+    ['print({"a", "b"}.pop())', true],
+    ['print(sorted({"a", "b"}))', false],
+    ['print({1, 2})', false],
+  ])('returns for %j: %s', async (code, expected) => {
+    expect(await interpreter.dependsOnSetOrder({ code, stdin: '' })).toBe(expected);
+  });
+});

@@ -1,0 +1,67 @@
+import { checkProof } from '@/scripts/content/checks/checkProof';
+import { checkQuestion } from '@/scripts/content/checks/checkQuestion';
+import { fillBlank } from '@/scripts/content/source/questions';
+import type { SourceQuestion } from '@/scripts/content/source/types';
+import {
+  createContext,
+  createErrorResult,
+  createFakeInterpreter,
+  createQuestion,
+  formatViolations,
+} from '@/test/unit/content/fixtures';
+
+describe('checkQuestion', () => {
+  const context = createContext(createFakeInterpreter(() => ({ stdout: '1\n' })));
+
+  it('accepts a question whose correct option is the output', async () => {
+    expect(await checkQuestion(createQuestion(), ['printing'], context)).toEqual([]);
+  });
+
+  it.each<[string, Partial<SourceQuestion>]>([
+    ['options[1]: The correct option does not hold', { correctIndex: 1 }],
+    ['options: Options are not distinct', { options: ['1', '2', '2 ', '3'] }],
+    [
+      'options: An option refers to the other options',
+      { options: ['1', '2', '3', 'All of the above'] },
+    ],
+    ['explanation: Names an option', { explanation: 'Option B adds one.' }],
+    ['explanation: Names an option', { explanation: 'The last option fails.' }],
+    ['code: Line has 61 characters', { code: 'x'.repeat(61) }],
+    ['lessonId: Lesson "input" is outside', { lessonId: 'input' }],
+    ['proof: A completion proof needs ____', { proof: { kind: 'completion' } }],
+  ])('reports "%s"', async (expected, overrides) => {
+    const violations = await checkQuestion(createQuestion(overrides), ['printing'], context);
+    expect(formatViolations(violations)).toContain(expected);
+  });
+});
+
+describe('checkProof', () => {
+  it('takes "(no output)" as the answer of a silent program', async () => {
+    expect(await checkProof(createQuestion({ correctIndex: 2 }), createFakeInterpreter())).toEqual(
+      [],
+    );
+  });
+
+  it("takes the exception's name as the answer of a failing program", async () => {
+    const interpreter = createFakeInterpreter(() => createErrorResult('NameError'));
+    expect(await checkProof(createQuestion({ correctIndex: 3 }), interpreter)).toEqual([]);
+  });
+
+  it('reports a second option that completes the program', async () => {
+    const question = createQuestion({ code: 'print(____)', proof: { kind: 'completion' } });
+    const interpreter = createFakeInterpreter(({ code }) =>
+      /\d/.test(code) ? {} : createErrorResult('SyntaxError'),
+    );
+    expect(formatViolations(await checkProof(question, interpreter))).toBe(
+      'options[1]: An incorrect option holds',
+    );
+  });
+});
+
+describe('fillBlank', () => {
+  it("indents an option's later lines like the blank's line", () => {
+    expect(fillBlank('if ready:\n    ____', 'start()\nstop()')).toBe(
+      'if ready:\n    start()\n    stop()',
+    );
+  });
+});
