@@ -5,28 +5,28 @@ moduleIds:
   - classes-and-objects
   - object-oriented-design
 questions:
-  - id: header-of-an-initialiser
+  - id: store-argument-as-attribute
     lessonId: init-and-attributes
     category: syntax
-    stem: Which line makes this program print `Emma`?
+    stem: Which line makes this program print `Leeds`?
     code: |
-      class Book:
-          ____
-              self.title = title
+      class Train:
+          def __init__(self, town):
+              ____
 
 
-      print(Book("Emma").title)
+      print(Train("Leeds").terminus)
     optionFormat: code
     options:
-      - 'def __init__(self, title):'
-      - 'def init(title):'
-      - 'def init(self, title):'
-      - 'def __init__(title):'
+      - self.terminus = town
+      - town = self.terminus
+      - terminus = self.town
+      - self.town = terminus
     correctIndex: 0
-    explanation: Python calls `__init__`, with two underscores on each side, and passes the new instance before your argument. Without `self`, there is one parameter for those two values.
+    explanation: The attribute goes on the left, after `self.`, and the parameter goes on the right; their names need not match. `terminus = self.town` reads an attribute that was never created.
     proof:
       kind: completion
-      expectedOutput: Emma
+      expectedOutput: Leeds
 
   - id: alias-of-an-instance
     lessonId: classes-and-instances

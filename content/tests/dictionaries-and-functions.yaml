@@ -102,21 +102,22 @@ questions:
     proof:
       kind: output
 
-  - id: look-up-by-value
+  - id: get-does-not-store-its-default
     lessonId: keys-and-values
     category: concept
     stem: What does this program print, or which error does it give?
     code: |
-      capitals = {"Peru": "Lima"}
-      print(capitals["Lima"])
+      points = {"Ana": 12}
+      bonus = points.get("Leo", 0) + 5
+      print(points["Leo"])
     optionFormat: code
     options:
+      - '5'
       - None
-      - Lima
       - KeyError
-      - Peru
+      - '0'
     correctIndex: 2
-    explanation: Look-ups go one way, from key to value. `"Lima"` is a value and not a key, so Python cannot use it to find `Peru`.
+    explanation: '`get` only reads, so `"Leo"` is still missing when the square brackets ask for it. The default, 0, was returned for the sum but never stored in the dictionary.'
     proof:
       kind: output
 

@@ -142,27 +142,27 @@ questions:
     proof:
       kind: output
 
-  - id: recursive-digit-total
+  - id: recursive-weekly-distance
     lessonId: thinking-recursively
     category: output
     stem: What does this program print?
     code: |
-      def add_digits(number):
-          if number < 10:
-              return number
-          rest = add_digits(number // 10)
-          return rest + number % 10
+      def get_distance(week):
+          if week == 1:
+              return 3
+          last = get_distance(week - 1)
+          return last * 2 - 1
 
 
-      print(add_digits(472))
+      print(get_distance(3))
     optionFormat: code
     options:
+      - '5'
+      - '17'
+      - '3'
       - '9'
-      - '11'
-      - '4'
-      - '13'
     correctIndex: 3
-    explanation: The base case returns 4, the call with 47 adds 7, and the first call adds 2. A `return` ends only its own call, so the 4 is not the final answer.
+    explanation: The base case returns 3, the call for week 2 makes that 5, and the call for week 3 makes it 9. A `return` ends only its own call, so the 3 is not the final answer.
     proof:
       kind: output
 
