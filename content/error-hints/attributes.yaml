@@ -202,6 +202,22 @@
 
     print(Account().__balance)
 
+- id: membership-method
+  exceptionType: AttributeError
+  messagePattern: ^'(str|list|tuple|set)' object has no attribute '(contains|includes|has)'
+  hintTemplate: A `$1` has no `$2` method. To ask whether it holds something, use the word `in`, as in `"tea" in order`.
+  lessonId: searching-and-replacing
+  sampleCode: |
+    print("teapot".contains("tea"))
+
+- id: list-find-method
+  exceptionType: AttributeError
+  messagePattern: ^'(list|tuple)' object has no attribute '(find|indexOf)'
+  hintTemplate: A $1 has no `$2` method. Use `in` to ask whether an item is there, and the `index` method to get its position.
+  lessonId: creating-lists
+  sampleCode: |
+    print(["Mon", "Tue"].find("Tue"))
+
 - id: misspelt-builtin-method
   exceptionType: AttributeError
   messagePattern: "^'(str|list|tuple|set)' object has no attribute '([^']+)'\\. Did you mean: '([^']+)'"
@@ -227,6 +243,15 @@
     prices = {"tea": 2, "cake": 3}
     prices.keys().sort()
 
+- id: unknown-file-method
+  exceptionType: AttributeError
+  messagePattern: ^'_io\.TextIOWrapper' object has no attribute '([^']+)'
+  hintTemplate: This value is an open file, which has nothing called `$1`. Its main methods are `read`, `readline`, `readlines`, `write` and `close`. To work on its text, get that with `read()` first.
+  lessonId: writing-and-reading-files
+  sampleCode: |
+    with open("notes.txt", "w") as file:
+        file.append("Milk")
+
 - id: misspelt-attribute
   exceptionType: AttributeError
   messagePattern: "^'([^']+)' object has no attribute '([^']+)'\\. Did you mean: '([^']+)'"
@@ -242,7 +267,7 @@
 - id: unknown-attribute
   exceptionType: AttributeError
   messagePattern: ^'([^']+)' object has no attribute '([^']+)'
-  hintTemplate: This `$1` object has nothing called `$2`. In a class of your own, a method must be indented inside the class, and an attribute must be assigned first, as `self.$2`. If `__init__` should do that, check its spelling, and that a subclass calls `super().__init__`.
+  hintTemplate: This `$1` object has nothing called `$2`, so check that it is the object you meant. In a class of your own, a method must be indented inside the class, and an attribute must be assigned first, as `self.$2`. If `__init__` should do that, check its spelling, and that a subclass calls `super().__init__`.
   lessonId: init-and-attributes
   sampleCode: |
     class Dog:

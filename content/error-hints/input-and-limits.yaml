@@ -42,7 +42,7 @@
   hintTemplate: Calls or data were nested more deeply than Python can follow. Look for a function that calls itself without reaching a base case.
   lessonId: call-stack
   sampleCode: |
-    raise RecursionError("nested too deep")
+    raise RecursionError("too deep")
 
 - id: memory-error
   exceptionType: MemoryError

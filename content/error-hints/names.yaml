@@ -93,7 +93,7 @@
 - id: misspelt-name
   exceptionType: NameError
   messagePattern: "^name '([^']+)' is not defined\\. Did you mean: '([^']+)'"
-  hintTemplate: Python does not know `$1` here, but it does know `$2`, so check the spelling and the capital letters. If you did mean `$1`, define it before this line, and not inside another function. If it is text, put quotation marks around it.
+  hintTemplate: Python does not know `$1` here, but it does know `$2`, so check the spelling and the capital letters. If you did mean `$1`, define or import it before this line, and not inside another function. If it is text, put quotation marks around it.
   lessonId: reading-error-messages
   sampleCode: |
     total = 12
@@ -102,7 +102,7 @@
 - id: undefined-name
   exceptionType: NameError
   messagePattern: ^name '([^']+)' is not defined
-  hintTemplate: Python does not know the name `$1` here. If it is text, put quotation marks around it; otherwise check its spelling and define it before this line runs. A name created inside a function exists only in that function.
+  hintTemplate: Python does not know the name `$1` here. If it is text, put quotation marks around it; otherwise check its spelling, and define or import it before this line runs. A name created inside a function exists only in that function.
   lessonId: variables
   sampleCode: |
     print(Hello)

@@ -37,6 +37,14 @@
   sampleCode: |
     print(int(float("inf")))
 
+- id: decimal-division-by-zero
+  exceptionType: DivisionByZero
+  hintTemplate: The program divided a `Decimal` by zero. Print the value on the right of the operator, and use an `if` to deal with zero before you divide.
+  lessonId: division-and-remainders
+  sampleCode: |
+    from decimal import Decimal
+    print(Decimal("30") / 0)
+
 - id: invalid-decimal-text
   exceptionType: InvalidOperation
   messagePattern: ConversionSyntax

@@ -54,7 +54,7 @@
   hintTemplate: The program reached a state in which it could not carry on. Read the message for the reason, then follow the traceback upwards to see which calls led there.
   lessonId: how-exceptions-travel
   sampleCode: |
-    raise RuntimeError("oven is not ready")
+    raise RuntimeError("oven is cold")
 
 - id: assertion-error
   exceptionType: AssertionError
@@ -72,6 +72,14 @@
     days = iter(["Mon"])
     next(days)
     next(days)
+
+- id: tls-unavailable
+  exceptionType: RuntimeError
+  messagePattern: ^TLS not supported
+  hintTemplate: This code needs a secure network connection, but programs in this app run offline. Put some sample data in your program, or run it on a computer.
+  lessonId: packages-and-environments
+  sampleCode: |
+    raise RuntimeError("TLS not supported")
 
 - id: not-implemented-error
   exceptionType: NotImplementedError

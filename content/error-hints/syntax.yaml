@@ -127,7 +127,7 @@
 - id: assignment-in-condition
   exceptionType: SyntaxError
   messagePattern: Maybe you meant '==' or ':=' instead of '='
-  hintTemplate: A single `=` gives a name a value, and that is not allowed here. To ask whether two values are equal, write `==`. Inside a dictionary, put `:` between a key and its value.
+  hintTemplate: A single `=` gives a name a value, and that is not allowed here. To ask whether two values are equal, write `==`, and inside a dictionary, write `:`. If you did mean to assign, give each assignment a line of its own.
   lessonId: comparisons-and-booleans
   sampleCode: |
     score = 10
@@ -451,7 +451,7 @@
 - id: invalid-syntax
   exceptionType: SyntaxError
   messagePattern: ^invalid syntax$
-  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for text without quotation marks, a missing or stray word or symbol, or a name that contains a space or is a keyword, such as `class`. If the mark is on `else` or `elif`, line it up with its `if`, with only indented lines in between.
+  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for text without quotation marks, a missing or stray word, colon or other symbol, or a name that contains a space or is a keyword, such as `class`. If the mark is on `else` or `elif`, line it up with its `if`, with only indented lines in between.
   lessonId: syntax-and-indentation
   sampleCode: |
     my name = "Ada"

@@ -22,6 +22,17 @@
 
     print(get_price + 1)
 
+- id: coroutine-not-awaited
+  exceptionType: TypeError
+  messagePattern: ^(?:unsupported operand type|can only concatenate|'[<>]=?' not supported between).*['"]coroutine['"]|^'coroutine' object is not (?:subscriptable|iterable)
+  hintTemplate: Calling an `async def` function gives a coroutine, not its result. Put `await` before the call, or pass it to `asyncio.run` if you are outside an `async def` function.
+  lessonId: async-and-await
+  sampleCode: |
+    async def get_price():
+        return 4
+
+    print(get_price() + 1)
+
 - id: string-plus-number
   exceptionType: TypeError
   messagePattern: ^can only concatenate str \(not "(int|float)"\)
@@ -88,7 +99,7 @@
 - id: arithmetic-on-string
   exceptionType: TypeError
   messagePattern: "^unsupported operand type\\(s\\) for (-|//?|%|\\*\\*)(?:=| or pow\\(\\))?: (?:'str' and '(?:str|int|float)'|'(?:int|float)' and 'str')"
-  hintTemplate: '`$1` needs numbers here, but at least one of the values is a string. Digits in quotation marks, and anything that `input` returns, are still text. Convert the string with `int` or `float` first.'
+  hintTemplate: '`$1` needs numbers here, but at least one of the values is a string. Digits in quotation marks, and anything that `input` returns, are still text. If the string holds a number, convert it with `int` or `float` first.'
   lessonId: converting-types
   sampleCode: |
     year = input("Born in? ")
@@ -125,7 +136,7 @@
 - id: sequence-times-non-integer
   exceptionType: TypeError
   messagePattern: ^can't multiply sequence by non-int of type '([^']+)'
-  hintTemplate: One side of `*` is a string, list or tuple, which can be repeated only by a whole number, and the other has the type `$1`. For arithmetic, convert any text with `int` or `float` first. Remember that `input` always returns a string.
+  hintTemplate: One side of `*` is a string, list or tuple, which can be repeated only by a whole number, and the other has the type `$1`. For arithmetic, convert any text, such as an answer from `input`, with `int` or `float` first. To repeat it, make the count an `int`.
   lessonId: converting-types
   sampleCode: |
     price = input("Price? ")
@@ -175,7 +186,7 @@
 
 - id: number-function-on-string
   exceptionType: TypeError
-  messagePattern: "^(?:must be real number, not str$|type str doesn't define __round__|bad operand type for abs\\(\\): 'str'|%\\w format: a real number is required, not str$)"
+  messagePattern: "^(?:must be real number, not str$|'str' object cannot be interpreted as an integer or float|type str doesn't define __round__|bad operand type for abs\\(\\): 'str'|%\\w format: a real number is required, not str$)"
   hintTemplate: A number is needed here, but the value is a string, even if it looks like a number. Convert it with `float` or `int` first.
   lessonId: converting-types
   sampleCode: |
@@ -190,6 +201,15 @@
     prices = {"tea": 2}
     for name, price in prices.items:
         print(name, price)
+
+- id: type-as-collection
+  exceptionType: TypeError
+  messagePattern: ^'type' object (?:is not iterable|does not support item)|^object of type 'type' has no len
+  hintTemplate: A type, such as `list` or a class, is used here where a value is needed. Use the name of your own variable. To make a new value, call the type with round brackets, as in `basket = list()`.
+  lessonId: creating-lists
+  sampleCode: |
+    basket = list
+    print(len(basket))
 
 - id: none-as-collection
   exceptionType: TypeError
@@ -277,7 +297,7 @@
 - id: set-not-subscriptable
   exceptionType: TypeError
   messagePattern: ^'set' object (?:is not subscriptable|does not support item assignment)
-  hintTemplate: 'A set has no positions or keys, so square brackets do not work on it. Loop over it, test it with `in`, or make a list from it with `sorted`. If you meant a dictionary, it needs colons, as in `{"tea": 2}`.'
+  hintTemplate: 'A set has no positions or keys, so square brackets and `random.choice` do not work on it. Loop over it, test it with `in`, or make a list from it with `sorted`. If you meant a dictionary, it needs colons, as in `{"tea": 2}`.'
   lessonId: sets
   sampleCode: |
     guests = {"Ada", "Sam"}
@@ -329,6 +349,15 @@
   sampleCode: |
     point = (3, 4)
     point[0] = 5
+
+- id: unsupported-item-assignment
+  exceptionType: TypeError
+  messagePattern: ^'([^']+)' object does not support item assignment
+  hintTemplate: A value of the type `$1` cannot be changed with square brackets. If it is a series of items, make a list from it with `list(...)` first. To set an attribute of an object, use a dot.
+  lessonId: changing-a-list
+  sampleCode: |
+    seats = range(5)
+    seats[0] = 9
 
 - id: float-index
   exceptionType: TypeError
@@ -396,7 +425,7 @@
 
 - id: string-as-integer
   exceptionType: TypeError
-  messagePattern: ^'str' object cannot be interpreted as an integer
+  messagePattern: ^'str' object cannot be interpreted as an integer$
   hintTemplate: "A whole number, such as a count or a position, is needed here, but the value is a string. If it holds digits, perhaps from `input`, convert it with `int`. Otherwise check what the call expects: `range` and a list's `pop`, for example, take numbers."
   lessonId: converting-types
   sampleCode: |
@@ -472,7 +501,7 @@
 - id: value-without-length
   exceptionType: TypeError
   messagePattern: ^object of type '([^']+)' has no len
-  hintTemplate: '`len` counts the items of a string or a collection, and a value of the type `$1` has no length. Check what is between its brackets. To count the digits of a number, convert it with `str` first.'
+  hintTemplate: This line needs the length of a string or a collection, but a value of the type `$1` has none. Check what you pass between the round brackets. To count the digits of a number, convert it with `str` first.
   lessonId: creating-strings
   sampleCode: |
     print(len(2024))
@@ -521,11 +550,46 @@
 
 - id: non-string-argument
   exceptionType: TypeError
-  messagePattern: '^(\w+)(?:\(\) argument(?: \S+)?| first arg) must be str(?: or a tuple of str)?, not (\S+)'
+  messagePattern: '^(?!str\()(\w+)(?:\(\) argument(?: \S+)?| first arg) must be str(?: or a tuple of str)?, not (\S+)'
   hintTemplate: '`$1` needs a string here, but was given a value of the type `$2`. Put quotation marks around fixed text, or convert a number with `str`.'
   lessonId: searching-and-replacing
   sampleCode: |
     print("Room 7".replace(7, 8))
+
+- id: str-of-several-values
+  exceptionType: TypeError
+  messagePattern: "^str\\(\\) argument '\\w+' must be str|^decoding (?:str is not supported|to str: need a bytes-like)"
+  hintTemplate: '`str` converts one value at a time, but was given more. Close its bracket straight after the first value, or combine them all in an f-string.'
+  lessonId: converting-types
+  sampleCode: |
+    label = str(12, "kg")
+
+- id: regex-on-non-string
+  exceptionType: TypeError
+  messagePattern: ^expected string or bytes-like object, got '([^']+)'
+  hintTemplate: A regular expression searches text, but was given a value of the type `$1`. Convert a number with `str`, search a list one item at a time, or `read` a file first.
+  lessonId: regular-expressions
+  sampleCode: |
+    import re
+    print(re.findall(r"\d", 2024))
+
+- id: unsupported-format-spec
+  exceptionType: TypeError
+  messagePattern: ^unsupported format string passed to (\S+)\.__format__
+  hintTemplate: A value of the type `$1` cannot take the format after the colon. If you expected a number, print the value and check where it came from. To pad it as text, convert it with `str` first.
+  lessonId: f-strings
+  sampleCode: |
+    prices = [2.5, 3]
+    print(f"{prices:.2f}")
+
+- id: csv-writer-without-file
+  exceptionType: TypeError
+  messagePattern: ^argument 1 must have a "write" method
+  hintTemplate: A CSV writer needs an open file, not the name of one. Open the file with the mode `"w"`, and pass the object that `open` returns.
+  lessonId: csv-files
+  sampleCode: |
+    import csv
+    writer = csv.writer("scores.csv")
 
 - id: unhashable-dictionary-key
   exceptionType: TypeError
@@ -588,7 +652,7 @@
 - id: method-without-self
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?[^\s.<>]+\.([^\s.<>(]+)\(\) takes 0 positional arguments but
-  hintTemplate: Python passes the object itself as the first argument of a method, but `$1` has no parameter to receive it. Put `self` first between the brackets of its `def` line.
+  hintTemplate: '`$1` has no parameters, but was given at least one argument. When you call a method on an object, Python passes that object too, so its `def` line needs `self` first. Follow that with a parameter for each value that you pass.'
   lessonId: methods-and-self
   sampleCode: |
     class Dog:

@@ -247,6 +247,31 @@
     class Basket:
         items: list = []
 
+- id: unknown-csv-field
+  exceptionType: ValueError
+  messagePattern: '^dict contains fields not in fieldnames: (.{1,200})'
+  hintTemplate: The CSV writer has no column for $1. Every key in a row must be listed in `fieldnames`, with the same spelling and capital letters.
+  lessonId: csv-files
+  sampleCode: |
+    from csv import DictWriter
+
+    file = open("pets.csv", "w")
+    writer = DictWriter(file, ["name"])
+    writer.writerow({"age": 3})
+
+- id: invalid-enum-value
+  exceptionType: ValueError
+  messagePattern: ^(-?\d+|'[^']*') is not a valid ([A-Z][a-z]\w*)$
+  hintTemplate: '`$2` does not accept the value `$1`. Calling an enum looks up a member by its value, which must match exactly. To look one up by its name, use square brackets.'
+  lessonId: dataclasses-and-enums
+  sampleCode: |
+    from enum import Enum
+
+    class Size(Enum):
+        SMALL = 1
+
+    print(Size("SMALL"))
+
 - id: too-many-digits
   exceptionType: ValueError
   messagePattern: ^Exceeds the limit \((\d+) digits\)
