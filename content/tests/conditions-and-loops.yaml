@@ -316,25 +316,25 @@ questions:
       kind: completion
       expectedOutput: '24'
 
-  - id: knockout-rounds
+  - id: bus-rides-on-a-card
     lessonId: while-loops
     category: logic
     stem: What does this program print?
     code: |
-      teams = 20
-      rounds = 0
-      while teams > 2:
-          teams //= 2
-          rounds += 1
-      print(rounds, teams)
+      credit = 12
+      rides = 0
+      while credit > 3:
+          credit -= 3
+          rides += 1
+      print(rides, credit)
     optionFormat: code
     options:
-      - 2 5
-      - 4 2
-      - 4 1
-      - 3 2
+      - 2 6
+      - 4 3
+      - 4 0
+      - 3 3
     correctIndex: 3
-    explanation: '`teams` goes 10, 5, 2 in three iterations. Then `2 > 2` is false, so there is no fourth iteration to bring it down to 1.'
+    explanation: '`credit` goes 9, 6, 3 in three iterations. Then `3 > 3` is false, so there is no fourth iteration to bring it down to 0.'
     proof:
       kind: output
 

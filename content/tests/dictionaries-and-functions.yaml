@@ -5,24 +5,25 @@ moduleIds:
   - dictionaries
   - functions
 questions:
-  - id: write-a-dictionary
-    lessonId: keys-and-values
+  - id: add-a-pair-by-assignment
+    lessonId: updating-a-dictionary
     category: syntax
-    stem: What goes in the gap so that this program prints `44`?
+    stem: "Which line makes this program print `{'Nia': 14}`?"
     code: |
-      codes = ____
-      print(codes["UK"])
+      lockers = {}
+      ____
+      print(lockers)
     optionFormat: code
     options:
-      - '["UK" = 44]'
-      - '["UK": 44]'
-      - '{"UK" = 44}'
-      - '{"UK": 44}'
+      - lockers.add("Nia", 14)
+      - lockers.append("Nia", 14)
+      - lockers{"Nia"} = 14
+      - lockers["Nia"] = 14
     correctIndex: 3
-    explanation: A dictionary is written in curly brackets, with a colon between each key and its value. Square brackets look a key up, but cannot create the pairs.
+    explanation: Assigning to a new key, in square brackets, adds the pair. Curly brackets only create a dictionary, and it has no `append` or `add` method.
     proof:
       kind: completion
-      expectedOutput: '44'
+      expectedOutput: "{'Nia': 14}"
 
   - id: what-def-does
     lessonId: defining-functions

@@ -172,23 +172,24 @@ questions:
       kind: completion
       expectedOutput: '{}'
 
-  - id: repeated-row-is-shared
-    lessonId: aliases-and-copies
+  - id: loop-variable-aliases-inner-list
+    lessonId: looping-over-lists
     category: logic
     stem: What does this program print?
     code: |
-      row = [0] * 2
-      grid = [row] * 2
-      grid[0][1] = 7
-      print(grid)
+      teams = [[5], [8]]
+      for scores in teams:
+          scores.append(1)
+          scores = sorted(scores)
+      print(teams)
     optionFormat: code
     options:
-      - '[[0, 7], [0, 7]]'
-      - '[[7, 7], [7, 7]]'
-      - '[[7, 7], [0, 0]]'
-      - '[[0, 7], [0, 0]]'
+      - '[[5, 1], [8, 1]]'
+      - '[[5, 1], [1, 8]]'
+      - '[[5], [8]]'
+      - '[[1, 5], [1, 8]]'
     correctIndex: 0
-    explanation: Both slots of `grid` refer to the one `row`, so a change to its slot 1 shows twice. `[[0, 7], [0, 0]]` would need each row to be a separate list.
+    explanation: '`scores` is an alias of each inner list, so the `append` shows in `teams`. `sorted` builds a new list and moves only the loop variable, so the inner lists do not become `[1, 5]` and `[1, 8]`.'
     proof:
       kind: output
 

@@ -53,20 +53,25 @@ questions:
     proof:
       kind: output
 
-  - id: hash-inside-and-outside-string
+  - id: comment-ends-with-its-line
     lessonId: comments
     category: output
     stem: What does this program print?
     code: |
-      print("Flat #2")  # upstairs
+      # print("Toast")
+      print("Eggs")
+      # print("Beans")
+      print("Tea")  # no sugar
     optionFormat: code
     options:
-      - 'Flat #2'
-      - Flat 2 upstairs
-      - Flat 2
-      - Flat
+      - |-
+        Eggs
+        Tea
+      - (no output)
+      - Eggs
+      - Tea
     correctIndex: 0
-    explanation: A `#` between quotation marks is an ordinary character, so the string does not stop at `Flat`. Only the second `#`, outside the string, starts a comment.
+    explanation: Each comment runs from its `#` to the end of that line, and code before a `#` still runs. Two hash signs do not form a pair, so the line between them prints `Eggs`.
     proof:
       kind: output
 

@@ -363,30 +363,37 @@ questions:
       kind: completion
       expectedOutput: "['Bo', 'Al', 'Cy']"
 
-  - id: depth-of-nested-boxes
+  - id: search-nested-bags
     lessonId: recursion-on-nested-data
     category: problem-solving
-    stem: Which line makes this print how deeply the lists are nested, `3`?
+    stem: What goes in the gap so that the function says whether `"key"` is anywhere in a bag, however deeply the lists are nested?
     code: |
-      def get_depth(box):
-          if not isinstance(box, list):
-              return 0
-          depths = map(get_depth, box)
-          ____
-
-
-      print(get_depth([[1], [[2], 3], [4]]))
+      def has_key(bag):
+          if not isinstance(bag, list):
+              return bag == "key"
+          return ____
     optionFormat: code
     options:
-      - return max(depths)
-      - return 1 + sum(depths)
-      - return 1 + max(depths)
-      - return sum(depths)
+      - any(b == "key" for b in bag)
+      - all(has_key(b) for b in bag)
+      - any(has_key(b) for b in bag)
+      - all(b == "key" for b in bag)
     correctIndex: 2
-    explanation: A list is one level deeper than its deepest child. `1 + sum(depths)` adds up all the branches, and so counts the five lists instead.
+    explanation: Each child is searched by a recursive call, and one success is enough. Comparing each child with `"key"` looks only one level down, and never opens an inner list.
     proof:
       kind: completion
-      expectedOutput: '3'
+      template: |
+        def has_key(bag):
+            if not isinstance(bag, list):
+                return bag == "key"
+            return ____
+
+
+        print(has_key(["pen", [["key"]]]))
+        print(has_key(["pen", ["map"]]))
+      expectedOutput: |-
+        True
+        False
 
   - id: body-runs-with-a-cache
     lessonId: memoisation
