@@ -18,7 +18,7 @@
     - blue
     - AttributeError
   correctIndex: 1
-  explanation: Assigning to an attribute that does not exist creates it, so the door now has both `colour` and `color`. Only reading a missing name raises `AttributeError`, which makes this slip a quiet one.
+  explanation: Assigning to an attribute that does not exist creates it, so `blue` goes into a new `color` and leaves `colour` alone. Only reading a missing name raises `AttributeError`, which makes this slip a quiet one.
   proof: { kind: output }
 
 - id: daily-repeated-list-shares-instance

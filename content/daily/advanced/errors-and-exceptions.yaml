@@ -65,25 +65,27 @@
   correctIndex: 3
   explanation: '`get_price` prints 12 but returns `None`, and that is what reaches `add_tip`. The last line of a traceback is only where the trouble was noticed: `int(price)` would fail too, because the 12 never arrived.'
 
-- id: daily-faulty-line-never-reached
-  lessonId: how-exceptions-travel
+- id: daily-argument-fails-before-the-call
+  lessonId: try-and-except
   category: output
-  stem: One line has a misspelt name. What is the result of running this program?
+  stem: What is the result of running this program?
   code: |
-    def get_postage(grams):
-        if grams > 100:
-            return gramz // 50
-        return 1
+    def show_next_age(age):
+        try:
+            print(age + 1)
+        except ValueError:
+            print("Use digits")
 
-    print(get_postage(40))
+
+    show_next_age(int("ten"))
   optionFormat: code
   options:
-    - 'None'
-    - '0'
-    - NameError
-    - '1'
+    - Use digits
+    - TypeError
+    - '11'
+    - ValueError
   correctIndex: 3
-  explanation: An exception is raised only when a failing operation actually runs. This letter is too light to reach `gramz`, so there is no `NameError` today. It is waiting for the first heavy parcel.
+  explanation: '`int("ten")` fails while the argument is being worked out, before the function has started. Its `try` block is never entered, so the handler cannot print `Use digits`.'
   proof: { kind: output }
 
 - id: daily-try-outside-loop-stops-early

@@ -326,25 +326,24 @@
   explanation: A module is loaded once, and every later import gets the same object, whatever name you give it. `trolley` is an alias and not a fresh copy, so `basket` does not stay at `['figs']`.
   proof: { kind: output }
 
-- id: daily-star-import-replaces-a-name
+- id: daily-star-import-replaces-variable
   lessonId: imports-and-modules
   category: concept
-  stem: These variables count your steps north and east. What does the program print?
+  stem: A lift is about to go up one floor. What is the result?
   code: |
-    n = 10
-    e = 40
+    floor = 3
 
     from math import *
 
-    print(floor(n + e))
+    print(floor + 1)
   optionFormat: code
   options:
+    - '4'
     - NameError
-    - '10'
-    - '12'
-    - '50'
+    - TypeError
+    - '4.0'
   correctIndex: 2
-  explanation: '`import *` brings in every public name, and `math` has an `e` of its own, about 2.718. It silently replaces your 40, so the total is not 50. Import only the names that you need.'
+  explanation: '`import *` brings in every public name, including the function `math.floor`. That silently replaces your 3, so instead of printing 4, the last line tries to add 1 to a function.'
   proof: { kind: output }
 
 - id: daily-dates-are-never-changed
@@ -369,27 +368,25 @@
     kind: completion
     expectedOutput: '2027-05-21'
 
-- id: daily-deque-takes-turns
+- id: daily-urgent-job-joins-the-front
   lessonId: collections
-  category: logic
-  stem: Players A, B and C take turns. What is the value of `"".join(turns)` after two turns?
+  category: problem-solving
+  stem: A plumber gets an emergency call. Which line puts it first in the queue, so that this prints `flood`?
   code: |
     from collections import deque
 
-    turns = deque(["A", "B", "C"])
-    for _ in range(2):
-        turns.append(turns.popleft())
+    jobs = deque(["tap", "drain"])
+    ____
+    print(jobs.popleft())
   optionFormat: code
   options:
-    - "'ABC'"
-    - "'ABCAA'"
-    - "'CAB'"
-    - "'BCA'"
+    - jobs.append("flood")
+    - jobs.append(0, "flood")
+    - jobs.appendleft("flood")
+    - jobs = jobs.appendleft("flood")
   correctIndex: 2
-  explanation: "`popleft()` removes the player at the front, who then joins the back. A goes and then B, leaving C to play. If it only looked at the front without removing it, you would get `'ABCAA'`."
-  proof:
-    kind: value
-    expression: '"".join(turns)'
+  explanation: Jobs leave from the left, so an urgent one must join at that end, and `appendleft()` changes the deque in place. Plain `append()` would make the flood wait behind the tap and the drain.
+  proof: { kind: completion, expectedOutput: flood }
 
 - id: daily-regex-star-accepts-nothing
   lessonId: regular-expressions

@@ -349,34 +349,30 @@
     kind: completion
     expectedOutput: Light.AMBER
 
-- id: daily-dataclass-field-order
+- id: daily-default-field-before-required
   lessonId: dataclasses-and-enums
   category: logic
-  stem: You ran 5 km in 30 minutes. What is the value of `(run.km, run.minutes)`?
+  stem: Most of your runs are 5 km, so you make that the default. What is the result?
   code: |
     from dataclasses import dataclass
 
 
     @dataclass
     class Run:
+        km: int = 5
         minutes: int
-        km: float = 1.0
 
 
-    km = 5
-    minutes = 30
-    run = Run(km, minutes)
+    print(Run(minutes=30).km)
   optionFormat: code
   options:
-    - (5.0, 30)
-    - (30, 5)
-    - (30.0, 5)
-    - (5, 30)
+    - '5'
+    - TypeError
+    - '30'
+    - AttributeError
   correctIndex: 1
-  explanation: 'Fields become parameters in the order listed, so the 5 goes to `minutes`, and nothing converts the 30 to a float. The names of your variables play no part: for `(5, 30)`, write `Run(km=5, minutes=30)`.'
-  proof:
-    kind: value
-    expression: (run.km, run.minutes)
+  explanation: Fields become parameters in the order listed, and a required one cannot follow one with a default. The class is refused as it is defined, so naming `minutes` in the call is no help. Swap the fields to get 5.
+  proof: { kind: output }
 
 - id: daily-getitem-receives-index-as-written
   lessonId: special-methods

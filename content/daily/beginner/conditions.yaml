@@ -53,41 +53,42 @@
     kind: completion
     expectedOutput: 'True'
 
-- id: daily-chain-with-boundary
+- id: daily-equality-across-types
   lessonId: comparisons-and-booleans
   category: output
-  stem: A fridge should be from 1 to 5 degrees. What does this print?
+  stem: What does this program print?
   code: |
-    degrees = 5
-    print(1 <= degrees < 5, degrees != 1)
+    size = 7
+    print(size == 7.0, size == "7")
   optionFormat: code
   options:
-    - False True
-    - False False
     - True False
+    - False False
+    - False True
     - True True
   correctIndex: 0
-  explanation: A chain is true only if both parts are. `1 <= degrees` holds, but that is not enough, because 5 is not less than 5. The second test is true, since 5 differs from 1.
+  explanation: An integer and a float are both numbers, so they are equal when they are the same amount. `"7"` prints just like 7, but it is a string, and a string never equals a number.
   proof: { kind: output }
 
-- id: daily-name-assigned-in-skipped-branch
+- id: daily-condition-for-odd-number
   lessonId: if-and-else
-  category: logic
-  stem: What does this program give, as output or as an error?
+  category: problem-solving
+  stem: Houses with odd numbers are on the left of the street. Which condition makes this print `Left`?
   code: |
-    spend = 30
-    if spend > 50:
-        discount = 5
-    print(spend - discount)
+    house = 17
+    if ____:
+        print("Left")
+    else:
+        print("Right")
   optionFormat: code
   options:
-    - (no output)
-    - '30'
-    - NameError
-    - '25'
+    - house // 2 == 1
+    - house % 2 = 1
+    - house % 2 == 1
+    - house / 2 == 1
   correctIndex: 2
-  explanation: The block is skipped, so `discount` is never created. Python does not treat a missing name as 0 and print 30. An `else` that sets `discount = 0` would fix it.
-  proof: { kind: output }
+  explanation: An odd number leaves a remainder of 1 when it is divided by 2, and `==` asks whether it does. `house % 2 = 1` reads the same aloud, but a single `=` assigns and cannot be a condition.
+  proof: { kind: completion, expectedOutput: Left }
 
 - id: daily-fill-an-empty-branch
   lessonId: if-and-else
@@ -173,27 +174,27 @@
   explanation: There are two separate statements here, and the `else` belongs only to the second. 85 is not 100, so `Retry` is printed too. To get `Merit` alone, the second `if` must be an `elif`.
   proof: { kind: output }
 
-- id: daily-elif-spelling
+- id: daily-elif-after-else
   lessonId: elif-and-nesting
   category: syntax
-  stem: Which line completes this program so that it prints `Wait`?
+  stem: A branch for amber has been added at the bottom. What does this give, as output or as an error?
   code: |
     light = "amber"
     if light == "green":
         print("Go")
-    ____
+    else:
+        print("Stop")
+    elif light == "amber":
         print("Wait")
   optionFormat: code
   options:
-    - 'elif light == "amber":'
-    - 'else if light == "amber":'
-    - 'elseif light == "amber":'
-    - 'else light == "amber":'
+    - SyntaxError
+    - Stop
+    - Wait
+    - "Stop\nWait"
   correctIndex: 0
-  explanation: Python shortens "else if" to the one keyword `elif`. Many other languages write `else if`, but here `else` must be followed at once by its colon.
-  proof:
-    kind: completion
-    expectedOutput: Wait
+  explanation: '`else` takes everything that is left, so it must be the last branch, and Python refuses an `elif` after it. To get `Wait`, move the new branch above the `else`.'
+  proof: { kind: output }
 
 - id: daily-unreachable-branch
   lessonId: elif-and-nesting
@@ -239,24 +240,22 @@
   explanation: The library is shut, so Python skips the whole outer block. The `else` lines up with the inner `if` and is skipped along with it, so not even `Browse` is printed.
   proof: { kind: output }
 
-- id: daily-or-replaces-zero
+- id: daily-or-with-bare-string
   lessonId: and-or-not
   category: output
-  stem: A diner chooses to leave no tip. What is the value of `tip`?
+  stem: This is meant to ask whether a shirt is small or large. What is the value of `fits`?
   code: |
-    chosen = 0
-    tip = chosen or 10
+    size = "M"
+    fits = size == "S" or "L"
   optionFormat: code
   options:
-    - '0'
     - 'False'
     - 'True'
-    - '10'
+    - "'M'"
+    - "'L'"
   correctIndex: 3
-  explanation: Zero is falsy, so `or` moves on and gives back its right side. It cannot tell a deliberate 0 from a missing value, so take care with this kind of fallback when 0 is a real answer.
-  proof:
-    kind: value
-    expression: tip
+  explanation: 'The two sides are `size == "S"` and plain `"L"`. The first is false, so `or` gives back the second, just as it is. To get `False`, write a whole comparison there too: `size == "L"`.'
+  proof: { kind: value, expression: fits }
 
 - id: daily-and-before-or
   lessonId: and-or-not
@@ -297,46 +296,45 @@
           print(bool(____))
     expectedOutput: "True\nFalse\nFalse"
 
-- id: daily-guard-empty-name
+- id: daily-not-on-strings
   lessonId: and-or-not
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: One guest left the form blank, and another wrote `no`. What does this print?
   code: |
-    name = ""
-    if name != "" and name[0] == "A":
-        print("Front row")
-    else:
-        print("Back row")
+    first = ""
+    second = "no"
+    print(not first, not second)
   optionFormat: code
   options:
-    - Front row
-    - Back row
-    - (no output)
-    - IndexError
+    - True True
+    - True False
+    - False True
+    - False False
   correctIndex: 1
-  explanation: The left side is false, so `and` stops there and the `else` runs. `name[0]` would be an `IndexError` on an empty string, but it is never worked out.
+  explanation: The empty string is falsy, so `not` turns it into `True`. Any other string is truthy, whatever it says, so `not "no"` is `False` even though it sounds like a yes.
   proof: { kind: output }
 
-- id: daily-match-alternatives-bar
+- id: daily-capture-pattern-overwrites-name
   lessonId: match
-  category: syntax
-  stem: Which pattern completes this program so that it prints `Autumn`?
+  category: logic
+  stem: You need a 6 to start the game. What does this program print?
   code: |
-    month = 10
-    match month:
-        case ____:
-            print("Autumn")
+    needed = 6
+    roll = 2
+    match roll:
+        case 1:
+            print("Miss a turn")
+        case needed:
+            print("Start on", needed)
   optionFormat: code
   options:
-    - '9, 10, 11'
-    - '9 or 10 or 11'
-    - '9 | 10 | 11'
-    - '9 <= month <= 11'
+    - (no output)
+    - Start on 6
+    - Start on 2
+    - Miss a turn
   correctIndex: 2
-  explanation: A pattern lists its alternatives with `|`. You read the bar as "or", but the word `or` belongs in conditions and is a syntax error in a pattern.
-  proof:
-    kind: completion
-    expectedOutput: Autumn
+  explanation: A plain name in a pattern matches anything and is assigned the value, so `needed` becomes 2. The roll is never compared with 6. For no output, you would need a test such as `roll == needed`.
+  proof: { kind: output }
 
 - id: daily-match-without-fitting-case
   lessonId: match

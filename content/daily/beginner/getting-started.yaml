@@ -1,32 +1,33 @@
-- id: daily-print-in-small-letters
+- id: daily-typo-inside-or-outside-string
   lessonId: first-program
   category: syntax
-  stem: Which line prints `Doors open`?
+  stem: Each of these lines has a typing slip. Which one stops the program with an error?
   optionFormat: code
   options:
-    - Print("Doors open")
-    - Print(Doors open)
-    - print(Doors open)
-    - print("Doors open")
+    - print("Helo")
+    - print("hELLO")
+    - print("Hel lo")
+    - pirnt("Hello")
   correctIndex: 3
-  explanation: Python knows `print` only in small letters, and text needs quotation marks around it. `Print` looks like the proper way to start a sentence, but to Python it is a different, unknown word.
-  proof:
-    kind: completion
-    template: ____
-    expectedOutput: Doors open
+  explanation: Python has to recognise the word before the brackets, and it does not know `pirnt`. It never checks the spelling inside a string, so `"Helo"` is printed just as it was typed.
+  proof: { kind: completion, template: ____, expectedError: NameError }
 
-- id: daily-interpreter-job
+- id: daily-string-is-not-an-instruction
   lessonId: first-program
   category: concept
-  stem: You write three statements and tap **Run**. What does the interpreter do with them?
-  optionFormat: text
+  stem: What does this program print?
+  code: |
+    print("Skip line 2")
+    print("Surprise!")
+  optionFormat: code
   options:
-    - Carries them all out at the same time
-    - Puts them in a sensible order first
-    - Corrects them, then carries them out
-    - Carries them out from top to bottom
+    - Skip line 2
+    - Surprise!
+    - (no output)
+    - "Skip line 2\nSurprise!"
   correctIndex: 3
-  explanation: The interpreter finishes each statement before it starts the next, in the order that you wrote them. It may suggest a fix when it meets an error, but it never corrects your code for you.
+  explanation: The interpreter carries out both statements, in order. It shows a string without looking at what the words mean, so the first message cannot make it leave out `Surprise!`.
+  proof: { kind: output }
 
 - id: daily-separator-with-one-value
   lessonId: printing-output
@@ -44,56 +45,52 @@
   explanation: '`sep` goes between arguments, and this call has only one value to show. The spaces are part of that string, so they stay. `fish-and-chips` would need three separate strings.'
   proof: { kind: output }
 
-- id: daily-end-lasts-one-call
+- id: daily-empty-print-ends-open-line
   lessonId: printing-output
   category: logic
-  stem: How are the three words laid out?
+  stem: How are the two words laid out?
   code: |
-    print("Ready", end=" ")
-    print("steady")
-    print("go")
+    print("Tea", end="")
+    print()
+    print("Cake")
   optionFormat: code
   options:
-    - "Ready\nsteady\ngo"
-    - Ready steady go
-    - "Ready steady\ngo"
-    - "Ready\nsteady go"
+    - "Tea\n\nCake"
+    - TeaCake
+    - "Tea\nCake"
+    - Tea Cake
   correctIndex: 2
-  explanation: The first call ends with a space, so `steady` joins its line. The setting lasts for that call only. The second call ends with the usual newline, so the three words do not all share a line.
+  explanation: The first call leaves its line unfinished, and `print()` writes the one newline that ends it. You would get a blank line only if the line with `Tea` had ended already.
   proof: { kind: output }
 
-- id: daily-web-address-dots
+- id: daily-price-touches-pound-sign
   lessonId: printing-output
   category: problem-solving
-  stem: What goes in the gap to print `example.org`?
-  code: |
-    print("example", "org", ____)
+  stem: A sandwich is £4 and a drink is £3. Which line prints exactly `£7`, with no space?
   optionFormat: code
   options:
-    - sep="."
-    - end="."
-    - '"sep=."'
-    - '"end=."'
+    - print("£", 4 + 3, sep="")
+    - print("£", 4 + 3, end="")
+    - print("£", "4 + 3", sep="")
+    - print("£", "4 + 3", end="")
   correctIndex: 0
-  explanation: '`sep` replaces the space between the values, which is where the dot belongs. `end="."` would keep that space and put the dot after `org`.'
-  proof:
-    kind: completion
-    expectedOutput: example.org
+  explanation: Without quotation marks the sum is worked out, and an empty `sep` makes the two values touch. `end=""` only removes the newline after them, so you would still see `£ 7`.
+  proof: { kind: completion, template: ____, expectedOutput: £7 }
 
-- id: daily-hash-inside-and-outside
+- id: daily-comment-hides-closing-bracket
   lessonId: comments
-  category: output
+  category: syntax
   stem: What does this program give, as output or as an error?
   code: |
-    print("Flat #2")  # ring twice
+    print("Soup"  # no cream)
   optionFormat: code
   options:
-    - 'Flat #2 ring twice'
-    - 'Flat #2'
-    - Flat
+    - Soup
     - SyntaxError
+    - Soup no cream
+    - 'Soup  # no cream'
   correctIndex: 1
-  explanation: The first `#` is inside a string, so it is an ordinary character and does not cut the text down to `Flat`. The second is outside the quotation marks, so it starts a comment.
+  explanation: A comment runs to the very end of its line, so the closing bracket is part of the note and the call is never closed. To print `Soup`, put the bracket before the `#`.
   proof: { kind: output }
 
 - id: daily-comment-cuts-sum
@@ -113,24 +110,23 @@
   explanation: Only `20 + 3` is code. Python does not act on anything after a `#`, so the note about delivery does not raise the bill to 28, and the pudding is never added either.
   proof: { kind: output }
 
-- id: daily-colon-announces-block
+- id: daily-block-lines-must-align
   lessonId: syntax-and-indentation
   category: syntax
-  stem: Which line completes this program so that it prints `Lights on`?
+  stem: Line 2 starts with four spaces, and line 3 with two. What does this give, as output or as an error?
   code: |
-    ____
+    if True:
         print("Lights on")
+      print("Radio on")
   optionFormat: code
   options:
-    - If True;
-    - if True
-    - 'If True:'
-    - 'if True:'
+    - "Lights on\nRadio on"
+    - Lights on
+    - Radio on
+    - IndentationError
   correctIndex: 3
-  explanation: 'A colon announces the indented block, and `if` is written in small letters. Indentation alone is not enough: `if True` with no colon is a syntax error.'
-  proof:
-    kind: completion
-    expectedOutput: Lights on
+  explanation: Line 3 lines up with neither the block nor the `if`, so Python refuses the program before any of it runs. Being indented a little is not enough to join the block and print both messages.
+  proof: { kind: output }
 
 - id: daily-two-separate-blocks
   lessonId: syntax-and-indentation

@@ -1,23 +1,27 @@
-- id: daily-knockout-rounds
+- id: daily-loop-until-zero-is-typed
   lessonId: while-loops
   category: logic
-  stem: Half the teams go out in each round of a cup. What does this print?
+  stem: The **Input** field holds `4`, `3`, `0` and `9`, one on each line. What is `total` at the end?
   code: |
-    teams = 16
-    rounds = 0
-    while teams > 1:
-        teams //= 2
-        rounds += 1
-    print(rounds)
+    total = 0
+    coins = int(input())
+    while coins != 0:
+        total += coins
+        coins = int(input())
+  stdin: |
+    4
+    3
+    0
+    9
   optionFormat: code
   options:
+    - '7'
+    - '16'
     - '4'
-    - '5'
-    - '1'
     - '3'
   correctIndex: 0
-  explanation: '`teams` goes to 8, 4, 2 and 1, which takes four iterations. With one team left the condition is false, so there is no fifth round.'
-  proof: { kind: output }
+  explanation: 'The loop adds 4 and 3, then reads the 0, which makes its condition false. The 9 is never read, so the total is not 16: a loop does not carry on just because there is input left.'
+  proof: { kind: value, expression: total }
 
 - id: daily-while-false-from-start
   lessonId: while-loops
@@ -191,25 +195,26 @@
     kind: completion
     expectedOutput: txt
 
-- id: daily-break-on-last-item
+- id: daily-loop-else-with-no-items
   lessonId: break-and-continue
   category: concept
-  stem: What does this program print?
+  stem: The username has been left empty. What does this program print?
   code: |
-    for locker in range(1, 4):
-        if locker == 3:
-            print("Found")
+    username = ""
+    for character in username:
+        if character == " ":
+            print("Refused")
             break
     else:
-        print("Lost")
+        print("Accepted")
   optionFormat: code
   options:
-    - "Found\nLost"
-    - Lost
-    - Found
-    - "Lost\nLost\nFound"
+    - (no output)
+    - Refused
+    - Accepted
+    - "Refused\nAccepted"
   correctIndex: 2
-  explanation: The `else` belongs to the loop, and any `break` cancels it. That holds even on the very last item, so `Lost` does not follow `Found`.
+  explanation: A loop's `else` runs when the items run out without a `break`, and here they run out at once. The body never runs, but the `else` is not part of the body, so there is still some output.
   proof: { kind: output }
 
 - id: daily-add-before-break
@@ -251,26 +256,25 @@
   explanation: The inner loop goes through both suits while the rank stays at `K`, and only then does the rank move on. `Kh Qh` would come first only if the suits were in the outer loop.
   proof: { kind: output }
 
-- id: daily-gifts-grow-each-day
+- id: daily-inner-counter-never-reset
   lessonId: nested-loops
   category: logic
-  stem: On day 1 you get one gift, on day 2 two, and so on. What is `gifts` at the end?
+  stem: This is meant to label two rows of seats. What does it print?
   code: |
-    gifts = 0
-    for day in range(1, 5):
-        for gift in range(day):
-            gifts += 1
+    seat = 0
+    for row in "AB":
+        while seat < 2:
+            seat += 1
+            print(f"{row}{seat}", end=" ")
   optionFormat: code
   options:
-    - '15'
-    - '10'
-    - '16'
-    - '6'
+    - A1 A2 B1 B2
+    - A1 A2
+    - A1 A2 B3 B4
+    - A1 B2
   correctIndex: 1
-  explanation: The inner loop runs `day` times, so the total is 1 + 2 + 3 + 4. The outer range stops before 5, so there is no fifth day to bring it to 15.
-  proof:
-    kind: value
-    expression: gifts
+  explanation: "`seat` is still 2 when row B begins, so the inner loop's condition is false straight away. To get `B1 B2` as well, move `seat = 0` inside the outer loop."
+  proof: { kind: output }
 
 - id: daily-side-by-side-loops
   lessonId: nested-loops
@@ -290,26 +294,25 @@
   correctIndex: 3
   explanation: The second loop is not indented, so it runs once, after the first has finished. The counts would multiply to 6 only if it were inside the first loop's body.
 
-- id: daily-product-starting-value
+- id: daily-keep-first-of-each-letter
   lessonId: loop-patterns
   category: problem-solving
-  stem: Four runners can finish in 4 × 3 × 2 × 1 orders. Which starting value makes this print `24`?
+  stem: Which condition keeps only one of each letter, so that this prints `cofe`?
   code: |
-    orders = ____
-    for runner in range(1, 5):
-        orders *= runner
-    print(orders)
+    kept = ""
+    for letter in "coffee":
+        if ____:
+            kept += letter
+    print(kept)
   optionFormat: code
   options:
-    - '""'
-    - '1'
-    - '4'
-    - '0'
+    - letter != kept
+    - letter not in kept
+    - kept not in letter
+    - letter in kept
   correctIndex: 1
-  explanation: Start with the value that makes no difference, which for multiplying is 1. The usual 0 suits adding, but 0 times anything stays 0.
-  proof:
-    kind: completion
-    expectedOutput: '24'
+  explanation: '`kept` holds the letters so far, so a letter is new if it is not in there. `letter != kept` compares one letter with the whole string, and lets the second `f` and `e` through.'
+  proof: { kind: completion, expectedOutput: cofe }
 
 - id: daily-overwrite-instead-of-add
   lessonId: loop-patterns
@@ -330,24 +333,24 @@
   explanation: Plain `=` replaces the total on every iteration, so only the last digit is left. To build up to 10, the line needs `+=`.
   proof: { kind: output }
 
-- id: daily-streak-resets
+- id: daily-count-changes-from-previous
   lessonId: loop-patterns
   category: output
-  stem: '`W` is a win and `L` is a loss. What does this print?'
+  stem: '`S` is a sunny day and `R` is a rainy one. What does this print?'
   code: |
-    streak = 0
-    for result in "WWWLWW":
-        if result == "W":
-            streak += 1
-        else:
-            streak = 0
-    print(streak)
+    count = 0
+    previous = "S"
+    for today in "SRRRS":
+        if today != previous:
+            count += 1
+        previous = today
+    print(count)
   optionFormat: code
   options:
     - '2'
-    - '0'
-    - '5'
     - '3'
+    - '1'
+    - '4'
   correctIndex: 0
-  explanation: The loss sends the counter back to 0, and two wins follow it. The best run was 3, but remembering that would take a second variable for the best so far.
+  explanation: 'Each day is compared with the one before, so the loop counts changes: once to rain and once back to sun. You would get 3, the number of rainy days, only if `previous` stayed at `"S"`.'
   proof: { kind: output }

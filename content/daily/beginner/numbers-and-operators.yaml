@@ -18,23 +18,24 @@
     kind: value
     expression: eggs
 
-- id: daily-padlock-combinations
+- id: daily-add-variable-to-itself
   lessonId: arithmetic
-  category: problem-solving
-  stem: A padlock has 3 dials with 10 digits on each. What goes in the gap to print its `1000` combinations?
+  category: logic
+  stem: Gran matches your savings, and then so does Grandad. What does this print?
   code: |
-    print(____)
+    savings = 5
+    savings += savings
+    savings += savings
+    print(savings)
   optionFormat: code
   options:
-    - '3 ** 10'
-    - '10 ^ 3'
-    - '3 ^ 10'
-    - '10 ** 3'
+    - '15'
+    - '10'
+    - '25'
+    - '20'
   correctIndex: 3
-  explanation: Two stars make a power, so `10 ** 3` is 10 × 10 × 10. A calculator would use `^`, but in Python that does an unrelated job, and `10 ^ 3` quietly gives 9.
-  proof:
-    kind: completion
-    expectedOutput: '1000'
+  explanation: Each line uses the value that `savings` has at that moment, so 5 becomes 10 and 10 becomes 20. The total would be 15 only if the original 5 were added both times.
+  proof: { kind: output }
 
 - id: daily-update-before-assignment
   lessonId: arithmetic
@@ -74,21 +75,18 @@
     kind: completion
     expectedOutput: '70'
 
-- id: daily-remainder-of-smaller-number
+- id: daily-remainder-stays-below-divisor
   lessonId: division-and-remainders
-  category: output
-  stem: Three players turn up for a game that needs teams of five. What does this print?
-  code: |
-    print(3 // 5, 3 % 5)
+  category: concept
+  stem: Four children share a bag of sweets. However many sweets there are, which value can `sweets % 4` never have?
   optionFormat: code
   options:
-    - '1 2'
-    - ZeroDivisionError
-    - '0 2'
-    - '0 3'
+    - '0'
+    - '1'
+    - '3'
+    - '4'
   correctIndex: 3
-  explanation: No full team can be made, so all 3 players are left over. The remainder is what you still have, and not the 2 that you are short by.
-  proof: { kind: output }
+  explanation: 'Four spare sweets would make another full round, so the remainder is always less than 4. A remainder of 0 is possible: it means that the sweets were shared out exactly.'
 
 - id: daily-whose-turn-next
   lessonId: division-and-remainders
@@ -109,24 +107,22 @@
     kind: completion
     expectedOutput: '2'
 
-- id: daily-floor-division-below-zero
+- id: daily-round-down-to-whole-notes
   lessonId: division-and-remainders
-  category: logic
-  stem: Two flatmates split an overdraft. What is the value of `share`?
+  category: problem-solving
+  stem: A cash machine has only £20 notes. What goes in the gap to print the most that you can take out, `120`?
   code: |
-    balance = -7
-    share = balance // 2
+    balance = 135
+    print(____)
   optionFormat: code
   options:
-    - '3'
-    - '-3.5'
-    - '-4'
-    - '-3'
+    - balance / 20 * 20
+    - balance % 20 * 20
+    - balance // 20 * 20
+    - balance // 20 + 20
   correctIndex: 2
-  explanation: '`//` always rounds down, and down from -3.5 is -4. You would get -3 by cutting off the decimal part, which is what `int` does.'
-  proof:
-    kind: value
-    expression: share
+  explanation: Floor division counts the 6 whole notes, and multiplying turns them back into pounds. A single `/` keeps the fraction of a note, so it leads straight back to `135.0`.
+  proof: { kind: completion, expectedOutput: '120' }
 
 - id: daily-hour-from-clock-number
   lessonId: division-and-remainders

@@ -15,22 +15,22 @@
   explanation: Between a string and a whole number, `*` repeats the string, with nothing in between. The quotation marks make this 9 a character, so it is not multiplied to give 27.
   proof: { kind: output }
 
-- id: daily-apostrophe-in-string
+- id: daily-quotation-mark-as-character
   lessonId: creating-strings
   category: syntax
-  stem: Which line prints `It's late`?
+  stem: What does this program give, as output or as an error?
+  code: |
+    mark = '"'
+    print(mark + "Wow" + mark)
   optionFormat: code
   options:
-    - print('It's late')
-    - print('It''s late')
-    - print('It/'s late')
-    - print('It\'s late')
+    - Wow
+    - '''"''Wow''"'''
+    - SyntaxError
+    - '"Wow"'
   correctIndex: 3
-  explanation: A backslash before the apostrophe makes it part of the text. Without one, as in `'It's late'`, the apostrophe closes the string after `It`.
-  proof:
-    kind: completion
-    template: ____
-    expectedOutput: It's late
+  explanation: The single marks enclose a string of one character, a double mark, which is joined to each end. Python drops only the marks that enclose a string, so the result is not a bare `Wow`.
+  proof: { kind: output }
 
 - id: daily-backslash-in-path
   lessonId: creating-strings
@@ -87,24 +87,23 @@
     kind: completion
     expectedOutput: B
 
-- id: daily-second-from-last
+- id: daily-indexing-removes-nothing
   lessonId: string-indexing
   category: output
-  stem: What is the value of `letter`?
+  stem: What does this program print?
   code: |
-    month = "March"
-    letter = month[-2]
+    word = "plate"
+    letter = word[0]
+    print(letter, word)
   optionFormat: code
   options:
-    - '''r'''
-    - IndexError
-    - '''a'''
-    - '''c'''
+    - p late
+    - e plat
+    - e plate
+    - p plate
   correctIndex: 3
-  explanation: Counting back starts at -1, which is `h`, so -2 is `c`. You would land on `r` only if the last character were number 0, but index 0 is already taken by the first.
-  proof:
-    kind: value
-    expression: letter
+  explanation: Index 0 is the first character, and indexing only reads it. The `p` is not taken out of the string, so `word` does not shrink to `late`.
+  proof: { kind: output }
 
 - id: daily-slice-past-the-end
   lessonId: slicing

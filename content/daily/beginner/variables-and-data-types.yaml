@@ -1,22 +1,19 @@
-- id: daily-name-goes-on-the-left
-  lessonId: variables
-  category: syntax
-  stem: Which line completes this program so that it prints `14`?
+- id: daily-variable-named-print
+  lessonId: naming-and-reassigning
+  category: concept
+  stem: A photo shop stores the size of a print. What does this give, as output or as an error?
   code: |
-    weeks = 2
-    ____
-    print(days)
+    print = "A4"
+    print("Ready")
   optionFormat: code
   options:
-    - '"days" = weeks * 7'
-    - days = weeks * 7
-    - weeks * 7 = "days"
-    - weeks * 7 = days
+    - Ready
+    - TypeError
+    - "A4\nReady"
+    - A4
   correctIndex: 1
-  explanation: An assignment has a bare name on the left and the value on the right. In maths `weeks * 7 = days` would say the same thing, but Python cannot assign to a sum.
-  proof:
-    kind: completion
-    expectedOutput: '14'
+  explanation: Line 1 points the name `print` at a string, so line 2 tries to call that string and fails. Python does not protect the names of its functions. Call the variable `print_size`, and you get `Ready`.
+  proof: { kind: output }
 
 - id: daily-assignment-is-silent
   lessonId: variables
@@ -267,25 +264,23 @@
     kind: completion
     expectedOutput: 'False'
 
-- id: daily-build-seat-label
+- id: daily-conversion-loses-decimals
   lessonId: converting-types
-  category: problem-solving
-  stem: What goes in the gap to print the seat `14C`?
+  category: logic
+  stem: A price is converted, and then converted back. What does this print?
   code: |
-    row = 14
-    seat = "C"
-    print(____)
+    price = 4.75
+    pounds = int(price)
+    print(float(pounds))
   optionFormat: code
   options:
-    - str(row + seat)
-    - str(row) + seat
-    - row + int(seat)
-    - row + str(seat)
+    - '4.75'
+    - '4.0'
+    - '5.0'
+    - '4'
   correctIndex: 1
-  explanation: '`+` joins two strings, so the number has to be converted first. `str(row + seat)` is too late: the sum inside the brackets fails before `str` is called.'
-  proof:
-    kind: completion
-    expectedOutput: '14C'
+  explanation: '`int` cuts off everything after the point, and `float` turns that 4 into 4.0. The integer keeps no record of where it came from, so converting back cannot recover 4.75.'
+  proof: { kind: output }
 
 - id: daily-inputs-follow-call-order
   lessonId: asking-for-input

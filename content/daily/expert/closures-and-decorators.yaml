@@ -26,32 +26,36 @@
   explanation: A closure keeps the variable itself, and reads it when it is called. It takes no snapshot of `Monday` at the `def`. The global `day` is a different variable altogether.
   proof: { kind: output }
 
-- id: daily-closure-mutates-without-nonlocal
+- id: daily-two-closures-share-a-variable
   lessonId: closures-and-decorators
   category: logic
-  stem: There is no `nonlocal` in this running average. What is the result?
+  stem: One call makes two inner functions. What is the result?
   code: |
-    def make_averager():
-        marks = []
+    def make_meter():
+        units = 0
 
-        def add_mark(mark):
-            marks.append(mark)
-            return sum(marks) / len(marks)
+        def add_units(extra):
+            nonlocal units
+            units += extra
 
-        return add_mark
+        def get_units():
+            return units
+
+        return add_units, get_units
 
 
-    add_mark = make_averager()
-    add_mark(4)
-    print(add_mark(8))
+    add_units, get_units = make_meter()
+    add_units(4)
+    add_units(3)
+    print(get_units())
   optionFormat: code
   options:
-    - UnboundLocalError
-    - '6.0'
-    - '8.0'
-    - '4.0'
+    - '0'
+    - '7'
+    - '3'
+    - NameError
   correctIndex: 1
-  explanation: '`append` changes the list without assigning to its name, so both marks land in the one list that the closure keeps. Only an assignment, such as `marks += [mark]`, would need `nonlocal`.'
+  explanation: Both functions were made by the same call, so they keep the same `units`, and each sees what the other does to it. `get_units` would still give 0 only if it came from a separate call to `make_meter`.
   proof: { kind: output }
 
 - id: daily-wrapper-forwards-every-argument

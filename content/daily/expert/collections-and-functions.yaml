@@ -18,46 +18,48 @@
   explanation: '`cut` is not local to the lambdas, so each looks it up when it is called, and by then it is 10. To get `[19, 15, 10]`, store each value as a default: `lambda p, cut=cut: p - cut`.'
   proof: { kind: output }
 
-- id: daily-swap-targets-assigned-in-order
+- id: daily-unpack-keys-by-mistake
   lessonId: unpacking
   category: logic
-  stem: This tries to swap the first ticket with the smallest. What is the value of `queue`?
+  stem: This loop is meant to show each player's score. What is the result?
   code: |
-    queue = [7, 9, 2]
-    queue[0], queue[queue.index(2)] = 2, 7
+    scores = {"Al": 7, "Bo": 9}
+    for name, score in scores:
+        print(name, score)
   optionFormat: code
   options:
-    - '[7, 9, 2]'
-    - '[7, 9, 7]'
-    - '[2, 9, 7]'
-    - '[2, 9, 2]'
+    - "A l\nB o"
+    - "Al 7\nBo 9"
+    - ValueError
+    - Al Bo
   correctIndex: 0
-  explanation: The targets are assigned from left to right. `queue[0]` becomes 2 first, so `index(2)` now finds slot 0 and puts the 7 straight back. Work out the index beforehand to get `[2, 9, 7]`.
-  proof:
-    kind: value
-    expression: queue
+  explanation: Without `.items()`, the loop gets only the keys. Each happens to be a string of two characters, which unpacks into the two names. It would take a key such as `"Cal"` to cause a `ValueError`.
+  proof: { kind: output }
 
-- id: daily-invert-keeps-first-position
-  lessonId: dict-and-set-comprehensions
-  category: logic
-  stem: Two people have chosen day 1. What is the value of `list(rota.values())`?
+- id: daily-unordered-pairs-as-set-members
+  lessonId: sets
+  category: problem-solving
+  stem: A return match is the same pairing. What goes in the gap to count the different pairings, `2`?
   code: |
-    days = {"Ana": 1, "Bo": 2, "Cy": 1}
-    rota = {
-        day: name
-        for name, day in days.items()
+    games = [
+        ["Al", "Bo"],
+        ["Bo", "Al"],
+        ["Al", "Cy"],
+    ]
+    pairings = {
+        ____
+        for game in games
     }
+    print(len(pairings))
   optionFormat: code
   options:
-    - "['Cy', 'Bo']"
-    - "['Bo', 'Cy']"
-    - "['Ana', 'Bo']"
-    - "['Ana', 'Bo', 'Cy']"
+    - tuple(sorted(game))
+    - sorted(tuple(game))
+    - set(sorted(game))
+    - tuple(reversed(game))
   correctIndex: 0
-  explanation: The key 1 is added first, for Ana. Cy then replaces its value, but a key keeps its position when it is overwritten, so Cy does not move to the end.
-  proof:
-    kind: value
-    expression: list(rota.values())
+  explanation: Sorting makes both orders of a pair equal, and a tuple of strings is hashable. A set would ignore the order too, but sets and lists are mutable, so neither can be a member of another set.
+  proof: { kind: completion, expectedOutput: '2' }
 
 - id: daily-two-stable-sorts
   lessonId: lambda-and-sort-keys
@@ -215,40 +217,47 @@
   explanation: The cache uses the argument as a dictionary key, and a tuple can be a key only if everything in it can. These inner lists could still change. Make them tuples too, and you get 3.
   proof: { kind: output }
 
-- id: daily-comprehension-variable-stays-inside
+- id: daily-comprehension-reads-the-old-list
   lessonId: list-comprehensions
   category: concept
-  stem: The name `size` is used three times. What does this program print?
+  stem: This tries to add only the ticket numbers that are not there yet. What is the value of `sold`?
   code: |
-    size = 1
-    for size in [2, 3]:
-        pass
-    pairs = [size * 2 for size in [4, 5]]
-    print(size)
+    sold = [1]
+    sold += [
+        n for n in [1, 3, 3, 5]
+        if n not in sold
+    ]
   optionFormat: code
   options:
-    - '5'
-    - '1'
-    - '3'
-    - '10'
+    - '[1, 3, 5]'
+    - '[1, 1, 3, 3, 5]'
+    - '[1, 3, 3, 5]'
+    - '[3, 3, 5]'
   correctIndex: 2
-  explanation: A `for` statement assigns to an ordinary variable, and leaves it at 3. A comprehension's variable is local to the comprehension, so its last value, 5, never reaches the outer `size`.
-  proof: { kind: output }
+  explanation: The comprehension builds a whole new list before `+=` adds anything, so every test sees `sold` as `[1]` and both 3s pass. To get `[1, 3, 5]`, use a loop that appends as it goes.
+  proof: { kind: value, expression: sold }
 
-- id: daily-boolean-in-a-sort-key
+- id: daily-reverse-applies-to-whole-key
   lessonId: lambda-and-sort-keys
   category: output
-  stem: A time of 0 means that a runner did not finish. What does this print?
+  stem: Each tuple holds a quiz team's name, points and seconds taken. In which order are the names printed?
   code: |
-    times = [31, 0, 24]
-    times.sort(key=lambda t: (t == 0, t))
-    print(times)
+    teams = [
+        ("A", 8, 50),
+        ("B", 9, 70),
+        ("C", 8, 60),
+    ]
+    teams.sort(
+        key=lambda team: team[1:],
+        reverse=True,
+    )
+    print(*[team[0] for team in teams])
   optionFormat: code
   options:
-    - '[31, 24, 0]'
-    - '[0, 31, 24]'
-    - '[0, 24, 31]'
-    - '[24, 31, 0]'
+    - B A C
+    - C B A
+    - A C B
+    - B C A
   correctIndex: 3
-  explanation: '`False` sorts before `True`, so the finishers come first, and their times break the tie. Passing the test does not bring the 0 to the front: it sends it to the back.'
+  explanation: The key is `(points, seconds)`, and `reverse=True` reverses both rules, so the slower team wins the tie. For `B A C`, leave out `reverse` and use the key `(-team[1], team[2])`.
   proof: { kind: output }

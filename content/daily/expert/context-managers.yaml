@@ -109,32 +109,32 @@
   explanation: An exception in the block is raised again inside the generator, at the `yield`. That line is inside `try`, so the handler catches it, and no `KeyError` reaches the main program.
   proof: { kind: output }
 
-- id: daily-contextmanager-function-needs-call
+- id: daily-context-manager-called-without-with
   lessonId: context-managers
-  category: syntax
-  stem: Which line makes this program print `Court 3`?
+  category: logic
+  stem: This context manager is called like an ordinary function. What does the program print?
   code: |
     from contextlib import contextmanager
 
 
     @contextmanager
     def book_court():
-        yield 3
+        print("Unlock")
+        yield
+        print("Lock")
 
 
-    ____
-        print("Court", number)
+    book_court()
+    print("Play")
   optionFormat: code
   options:
-    - 'for number in book_court():'
-    - 'with book_court as number:'
-    - 'for number in book_court:'
-    - 'with book_court() as number:'
+    - "Unlock\nPlay"
+    - "Unlock\nLock\nPlay"
+    - "Unlock\nPlay\nLock"
+    - Play
   correctIndex: 3
-  explanation: Calling the decorated function makes a context manager, and `as` receives the value that it yields. The decorator has wrapped the generator, so a `for` loop can no longer read it.
-  proof:
-    kind: completion
-    expectedOutput: Court 3
+  explanation: The call only creates a context manager, whose generator has not started. It takes a `with` statement to run the body as far as the `yield`, so not even `Unlock` is printed.
+  proof: { kind: output }
 
 - id: daily-nested-managers-restore-in-turn
   lessonId: context-managers

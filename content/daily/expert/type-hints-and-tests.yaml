@@ -82,25 +82,28 @@
     kind: value
     expression: unittest.defaultTestLoader.loadTestsFromTestCase(TipTest).countTestCases()
 
-- id: daily-assert-raises-with-no-exception
+- id: daily-assert-raises-stops-at-first-error
   lessonId: type-hints-and-tests
   category: output
-  stem: This check expects spaces round a number to be refused. What is the result?
+  stem: This test is meant to prove that all three entries are refused. What is the result?
   code: |
     import unittest
 
     case = unittest.TestCase()
+    tried = 0
     with case.assertRaises(ValueError):
-        age = int(" 42 ")
-    print(age)
+        for text in ["ten", "12", "?"]:
+            tried += 1
+            int(text)
+    print(tried)
   optionFormat: code
   options:
+    - '1'
     - AssertionError
-    - 'None'
-    - '42'
+    - '3'
     - ValueError
   correctIndex: 0
-  explanation: '`int()` ignores spaces round a number, so the block raises nothing, and to `assertRaises` that is a failure. It raises `AssertionError` as the block ends, before 42 can be printed.'
+  explanation: '`"ten"` raises `ValueError`, which ends the whole block and satisfies `assertRaises`. The valid `"12"` is never tried, so there is no `AssertionError`. To test every entry, put the `with` inside the loop.'
   proof: { kind: output }
 
 - id: daily-variable-hint-does-not-convert

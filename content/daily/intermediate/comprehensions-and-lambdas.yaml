@@ -118,23 +118,26 @@
     kind: completion
     expectedOutput: '{''Bo'': 0, ''Di'': 0}'
 
-- id: daily-distinct-decades
+- id: daily-set-comprehension-over-items
   lessonId: dict-and-set-comprehensions
   category: output
-  stem: What does this program print?
+  stem: What is the value of `sold_out`?
   code: |
-    years = [1984, 1999, 1981, 1990]
-    decades = {y // 10 for y in years}
-    print(len(decades))
+    stock = {"fig": 0, "yam": 4}
+    sold_out = {
+        name
+        for name, count in stock.items()
+        if count == 0
+    }
   optionFormat: code
   options:
-    - '10'
-    - '4'
-    - '2'
-    - '3'
+    - "{'fig': 0}"
+    - "['fig']"
+    - "{'fig'}"
+    - "{('fig', 0)}"
   correctIndex: 2
-  explanation: The results are 198, 199, 198 and 199, and the set keeps one of each. All 4 years differ, but it is the results that are merged, not the items that went in.
-  proof: { kind: output }
+  explanation: "Curly brackets with a single expression build a set, whatever you loop over. To get the dictionary `{'fig': 0}`, you would write `name: count` before the `for`."
+  proof: { kind: value, expression: sold_out }
 
 - id: daily-alias-outlives-reassignment
   lessonId: functions-as-values
@@ -232,27 +235,22 @@
   explanation: '`sage` and `dill` both have the key 4, and items with equal keys keep their original order. Python does not fall back on the alphabet to put `dill` first.'
   proof: { kind: output }
 
-- id: daily-lambda-shape
+- id: daily-pass-key-without-calling
   lessonId: lambda-and-sort-keys
   category: syntax
-  stem: Which key finds the cheapest item, `('bun', 2)`?
+  stem: What goes in the gap to print the longest name, `Harriet`?
   code: |
-    menu = [("bap", 4), ("bun", 2)]
-    print(min(
-        menu,
-        key=____,
-    ))
+    names = ["Zoe", "Harriet", "Omar"]
+    print(max(names, ____))
   optionFormat: code
   options:
-    - 'lambda: return item[1]'
-    - 'lambda item: return item[1]'
-    - 'lambda: item[1]'
-    - 'lambda item: item[1]'
+    - key=len()
+    - key=len(names)
+    - key="len"
+    - key=len
   correctIndex: 3
-  explanation: A lambda names its parameter before the colon and has one expression after it. That value is returned automatically, and writing `return` is a syntax error.
-  proof:
-    kind: completion
-    expectedOutput: ('bun', 2)
+  explanation: '`key` takes the function itself, and `max` calls it on each name. `key=len(names)` calls it too soon and passes the number 3, which cannot be called.'
+  proof: { kind: completion, expectedOutput: Harriet }
 
 - id: daily-all-of-nothing
   lessonId: map-filter-any-all
@@ -272,22 +270,24 @@
   explanation: '`all` looks for a failure and `any` looks for a success, and in an empty list neither finds one. So `all` is `True`, odd as it seems when nobody has passed.'
   proof: { kind: output }
 
-- id: daily-generator-expression-summed-twice
+- id: daily-map-with-a-test-function
   lessonId: map-filter-any-all
   category: logic
-  stem: What does this program print?
+  stem: This is meant to pick out the adults. What does it print?
   code: |
-    gifts = [5, 20, 30]
-    large = (g for g in gifts if g > 10)
-    print(sum(large), sum(large))
+    def is_adult(age):
+        return age >= 18
+
+
+    print(list(map(is_adult, [12, 30])))
   optionFormat: code
   options:
-    - '20 30'
-    - '50 0'
-    - '50 None'
-    - '50 50'
+    - '[30]'
+    - '[False, True]'
+    - '[True]'
+    - '[False, 30]'
   correctIndex: 1
-  explanation: A generator expression can be read only once. The first `sum` takes every item, so the second adds up nothing. With square brackets you would have a list, and get `50 50`.
+  explanation: "`map` gives you the function's result for every item, and these results are booleans. To use them as a test and keep only `[30]`, call `filter` instead."
   proof: { kind: output }
 
 - id: daily-add-typed-numbers

@@ -15,24 +15,23 @@
   explanation: Look-ups go one way, from key to value, and `"Lima"` is not a key. Python does not search the values to work back to `Peru`.
   proof: { kind: output }
 
-- id: daily-dictionary-literal
+- id: daily-key-in-variable-or-quotes
   lessonId: keys-and-values
   category: syntax
-  stem: What goes in the gap so that the program prints `44`?
+  stem: A kitchen shop looks up two prices. What does this print?
   code: |
-    codes = ____
-    print(codes["UK"])
+    prices = {"dish": 4, "pan": 9}
+    dish = "pan"
+    print(prices[dish], prices["dish"])
   optionFormat: code
   options:
-    - '{"UK": 44}'
-    - '["UK": 44]'
-    - '["UK" = 44]'
-    - '{"UK" = 44}'
+    - 9 4
+    - 4 4
+    - 9 9
+    - pan 4
   correctIndex: 0
-  explanation: A dictionary is written in curly brackets, with a colon between each key and its value. Square brackets are for looking a key up, and `=` has no place inside the pair.
-  proof:
-    kind: completion
-    expectedOutput: '44'
+  explanation: Without quotation marks, `dish` is a variable, so the first key is its value, `"pan"`. Only the quoted `"dish"` means the key with that spelling, which is why the two prices are not both 4.
+  proof: { kind: output }
 
 - id: daily-get-stored-zero
   lessonId: keys-and-values
@@ -72,25 +71,23 @@
     kind: completion
     expectedOutput: see you soon
 
-- id: daily-overwrite-keeps-position
+- id: daily-remove-key-not-value
   lessonId: updating-a-dictionary
-  category: output
-  stem: What is `list(orders)` at the end?
+  category: syntax
+  stem: The shop has stopped selling figs. Which line makes this print `False`?
   code: |
-    orders = {"Zoe": "tea", "Al": "cola"}
-    orders["Mo"] = "milk"
-    orders["Zoe"] = "juice"
+    stock = {"fig": 3, "yam": 8}
+    ____
+    print("fig" in stock)
   optionFormat: code
   options:
-    - '[''Al'', ''Mo'', ''Zoe'']'
-    - '[''Zoe'', ''Al'', ''Mo'']'
-    - '[''Zoe'', ''Mo'', ''Al'']'
-    - '[''Zoe'', ''Al'', ''Mo'', ''Zoe'']'
+    - stock["fig"] = None
+    - del stock["fig"]
+    - stock["fig"] = 0
+    - stock.remove("fig")
   correctIndex: 1
-  explanation: Keys stay in the order in which they were first added. Changing Zoe's drink overwrites her value, and does not send her to the back of the queue.
-  proof:
-    kind: value
-    expression: list(orders)
+  explanation: '`del` takes out the whole pair. Storing `0` or `None` changes only the value, and `in` looks at the keys, so it would still find `"fig"`.'
+  proof: { kind: completion, expectedOutput: 'False' }
 
 - id: daily-pop-twice-with-default
   lessonId: updating-a-dictionary
@@ -132,42 +129,43 @@
     kind: completion
     expectedOutput: '18 dark'
 
-- id: daily-add-a-new-pair
+- id: daily-move-value-to-new-key
   lessonId: updating-a-dictionary
-  category: syntax
-  stem: 'Which line makes this program print `{''Ivy'': 7}`?'
+  category: problem-solving
+  stem: "Jo passes her booking to Al. Which line makes this print `{'Al': 4}`?"
   code: |
-    ages = {}
+    seats = {"Jo": 4}
     ____
-    print(ages)
+    print(seats)
   optionFormat: code
   options:
-    - ages.append("Ivy", 7)
-    - ages.add("Ivy", 7)
-    - ages["Ivy"] = 7
-    - ages.get("Ivy", 7)
+    - seats["Al"] = seats.get("Jo")
+    - seats["Jo"] = seats.pop("Al")
+    - seats["Al"] = seats.pop("Jo")
+    - 'seats.update({"Jo": "Al"})'
   correctIndex: 2
-  explanation: Assigning to a key that is not there creates the pair. Dictionaries have no `add` or `append`, and `get` would return the 7 without storing it.
-  proof:
-    kind: completion
-    expectedOutput: '{''Ivy'': 7}'
+  explanation: "`pop` removes Jo's pair and returns the 4, which is then stored under the new key. `get` also returns the 4, but only reads it, so both people would have a booking."
+  proof: { kind: completion, expectedOutput: "{'Al': 4}" }
 
-- id: daily-max-compares-keys
+- id: daily-delete-keys-during-loop
   lessonId: looping-over-dictionaries
-  category: output
-  stem: What does this program give, as output or as an error?
+  category: problem-solving
+  stem: "What goes in the gap to drop the spent gift card, and print `{'toys': 5}`?"
   code: |
-    votes = {"Amy": 9, "Tom": 4}
-    print(max(votes))
+    cards = {"books": 0, "toys": 5}
+    for shop in ____:
+        if cards[shop] == 0:
+            del cards[shop]
+    print(cards)
   optionFormat: code
   options:
-    - Tom
-    - ('Amy', 9)
-    - Amy
-    - TypeError
+    - list(cards)
+    - cards.keys()
+    - cards.items()
+    - cards
   correctIndex: 0
-  explanation: Going through a dictionary gives its keys, so `max` compares the names, and `Tom` is later in the alphabet. Amy has more votes, but the values are never looked at.
-  proof: { kind: output }
+  explanation: '`list(cards)` is a separate list of the keys, which stays the same while the dictionary shrinks. `cards.keys()` is only a view of the dictionary, so deleting during that loop causes a `RuntimeError`.'
+  proof: { kind: completion, expectedOutput: "{'toys': 5}" }
 
 - id: daily-items-with-one-variable
   lessonId: looping-over-dictionaries
@@ -226,25 +224,25 @@
     kind: value
     expression: fares["bus"]
 
-- id: daily-tally-wrong-default
+- id: daily-tally-words-not-characters
   lessonId: counting-and-grouping
   category: logic
-  stem: This tally has a bug. What is `seen` at the end?
+  stem: What goes in the gap to count the words of this chant, and print `2`?
   code: |
+    chant = "go team go"
     seen = {}
-    for bird in ["owl", "jay", "owl"]:
-        seen[bird] = seen.get(bird, 1) + 1
+    for word in ____:
+        seen[word] = seen.get(word, 0) + 1
+    print(seen.get("go", 0))
   optionFormat: code
   options:
-    - '{''owl'': 2, ''jay'': 1}'
-    - '{''owl'': 4, ''jay'': 2}'
-    - '{''owl'': 3, ''jay'': 2}'
-    - '{''owl'': 2, ''jay'': 2}'
+    - list(chant)
+    - chant.split(",")
+    - chant.split()
+    - chant.strip()
   correctIndex: 2
-  explanation: A new bird starts from the default, 1, and has 1 added at once, so every count is one too high. With a default of 0, you would get the true counts, 2 and 1.
-  proof:
-    kind: value
-    expression: seen
+  explanation: The keys of a tally are whatever the loop visits, and `split()` cuts the chant into words. `list(chant)` gives single characters, even to a loop variable called `word`, so `"go"` would never be a key.
+  proof: { kind: completion, expectedOutput: '2' }
 
 - id: daily-setdefault-keeps-first
   lessonId: counting-and-grouping
@@ -286,27 +284,25 @@
   explanation: Both three-letter words are appended to one list, in the order that they arrive. `setdefault` leaves an existing list alone, so `oak` is not wiped out when `elm` comes along.
   proof: { kind: output }
 
-- id: daily-path-through-records
+- id: daily-total-of-one-column
   lessonId: nested-data
-  category: problem-solving
-  stem: Which expression prints `1815`?
+  category: output
+  stem: Each row holds one day's sales of tea and of cake. What does this print?
   code: |
-    books = [
-        {"title": "Kim", "year": 1901},
-        {"title": "Emma", "year": 1815},
-    ]
-    print(____)
+    sales = [[1, 2], [3, 4], [5, 6]]
+    total = 0
+    for day in sales:
+        total += day[1]
+    print(total)
   optionFormat: code
   options:
-    - books[1]["year"]
-    - books[1][1]
-    - books["Emma"]["year"]
-    - books["year"][1]
+    - '12'
+    - '7'
+    - '9'
+    - '21'
   correctIndex: 0
-  explanation: The outer object is a list, so the first step is an index, and the record inside takes a key. `books["Emma"]` fails, because a list cannot look a record up by its title.
-  proof:
-    kind: completion
-    expectedOutput: '1815'
+  explanation: '`day` is one inner list at a time, so `day[1]` picks 2, then 4, then 6. It is `sales[1]` that means the whole middle row, which adds up to 7.'
+  proof: { kind: output }
 
 - id: daily-length-of-nested-data
   lessonId: nested-data

@@ -1,22 +1,28 @@
-- id: daily-mention-without-call
+- id: daily-second-definition-replaces-first
   lessonId: defining-functions
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: Two definitions use the same name. What does this program print?
   code: |
-    def boil_kettle():
-        print("Click")
+    def show_special():
+        print("Soup")
 
 
-    boil_kettle
-    print("Tea?")
+    show_special()
+
+
+    def show_special():
+        print("Pie")
+
+
+    show_special()
   optionFormat: code
   options:
-    - SyntaxError
-    - Tea?
-    - "Click\nTea?"
-    - "Tea?\nClick"
+    - "Pie\nPie"
+    - "Soup\nPie"
+    - "Soup\nSoup"
+    - "Soup\nSoup\nPie"
   correctIndex: 1
-  explanation: 'Without brackets, `boil_kettle` only mentions the function, which is allowed and does nothing. To hear the `Click`, call it: `boil_kettle()`.'
+  explanation: Each `def` runs in its turn and points the name at a new function. Python does not read ahead, so the first call still finds the soup, and `Pie` is not printed twice.
   proof: { kind: output }
 
 - id: daily-definition-first-line
@@ -65,24 +71,29 @@
   explanation: A body looks its names up when it runs, and by the last line both definitions have run. There would be a `NameError` only if `start_day()` were called above the second `def`.
   proof: { kind: output }
 
-- id: daily-print-inside-print
+- id: daily-argument-call-runs-first
   lessonId: parameters-and-return
   category: output
   stem: What does this program print?
   code: |
-    def show_change(paid, cost):
-        print(paid - cost)
+    def count_guests():
+        print("Counting")
+        return 4
 
 
-    print(show_change(10, 7))
+    def lay_table(plates):
+        print("Laying", plates)
+
+
+    lay_table(count_guests())
   optionFormat: code
   options:
-    - "3\nNone"
-    - "3\n3"
-    - '3'
-    - "None\n3"
+    - "Counting\nLaying 4"
+    - "Laying 4\nCounting"
+    - Laying 4
+    - "Counting\nLaying None"
   correctIndex: 0
-  explanation: The call runs first and prints 3. It has no `return`, so it hands `None` to the outer `print`. Printing a value does not send it back, so there is no second 3.
+  explanation: An argument is worked out before the call that receives it, so `count_guests` runs to its end and hands over 4. `lay_table` is written first on the line, but it cannot start until it has that value.
   proof: { kind: output }
 
 - id: daily-arguments-by-position
@@ -236,28 +247,25 @@
   explanation: '`size=8` matches an ordinary parameter by name, wherever it comes in the call. Two stars collect only the keyword arguments that are left over, so `size` is not in the dictionary.'
   proof: { kind: output }
 
-- id: daily-spread-a-record
+- id: daily-one-star-refuses-keywords
   lessonId: args-and-kwargs
-  category: syntax
-  stem: What goes in the gap to print `Hull to Ely`?
+  category: logic
+  stem: What does this program give, as output or as an error?
   code: |
-    def show_trip(start, end):
-        print(start, "to", end)
+    def add_costs(*costs):
+        return sum(costs)
 
 
-    trip = {"end": "Ely", "start": "Hull"}
-    show_trip(____)
+    print(add_costs(8, 4, tip=2))
   optionFormat: code
   options:
-    - '*trip'
-    - '**trip'
-    - trip
-    - '*trip.values()'
+    - '14'
+    - TypeError
+    - '12'
+    - SyntaxError
   correctIndex: 1
-  explanation: Two stars turn each pair into a keyword argument, so the order of the keys does not matter. One star would spread the keys themselves, and print `end to start`.
-  proof:
-    kind: completion
-    expectedOutput: Hull to Ely
+  explanation: One star collects only positional arguments, so `tip=2` has no parameter to go to and the call fails. It is not added in to make 14. Leftover keyword arguments need a parameter with two stars.
+  proof: { kind: output }
 
 - id: daily-local-gone-after-return
   lessonId: scope
@@ -306,74 +314,76 @@
   explanation: The body looks up the global `rate` afresh on each call, so the second call finds 3. A function does not keep the value from when it was defined, which would give `20 20`.
   proof: { kind: output }
 
-- id: daily-assignment-makes-name-local
+- id: daily-global-statement-allows-assignment
   lessonId: scope
-  category: logic
-  stem: What does this program give, as output or as an error?
+  category: syntax
+  stem: Which line lets the function change the variable outside it, so that this prints `off`?
   code: |
-    def change_channel():
-        print(channel)
-        channel = 4
+    def stop_alarm():
+        ____
+        alarm = "off"
 
 
-    channel = 1
-    change_channel()
+    alarm = "on"
+    stop_alarm()
+    print(alarm)
   optionFormat: code
   options:
-    - '1'
-    - 'None'
-    - UnboundLocalError
-    - '4'
+    - return alarm
+    - global "alarm"
+    - global alarm
+    - alarm = global
   correctIndex: 2
-  explanation: An assignment anywhere in the body makes `channel` local throughout it, even on the line above. So `print` does not fall back on the global 1, and the local has no value yet.
-  proof: { kind: output }
+  explanation: "`global alarm` makes the assignment below it move the global name, instead of creating a local one. `return` cannot do that job: it hands back a value and never changes the caller's variables."
+  proof: { kind: completion, expectedOutput: 'off' }
 
-- id: daily-number-and-list-arguments
+- id: daily-returned-list-is-the-argument
   lessonId: passing-mutable-objects
   category: output
-  stem: What does this program print?
+  stem: This tries to find how much the tip added to the bill. What does it print?
   code: |
-    def record_goal(count, scorers):
-        count += 1
-        scorers.append("Kerr")
+    def add_tip(costs):
+        costs.append(2)
+        return costs
 
 
-    count = 0
-    scorers = []
-    record_goal(count, scorers)
-    print(count, len(scorers))
+    before = [10, 5]
+    after = add_tip(before)
+    print(sum(after) - sum(before))
   optionFormat: code
   options:
-    - '1 0'
-    - '0 0'
-    - '1 1'
-    - '0 1'
+    - '2'
+    - '17'
+    - '-2'
+    - '0'
   correctIndex: 3
-  explanation: '`append` mutates the list that both frames share. A number cannot be mutated, so `count += 1` only moves the local name, and the caller''s `count` does not become 1.'
+  explanation: The function mutates the caller's list and returns that same list, so `before` and `after` both add up to 17. Returning makes no copy. To see a difference of 2, append to `costs.copy()` and return that.
   proof: { kind: output }
 
-- id: daily-shared-default-skips-own-list
+- id: daily-none-default-keeps-empty-list
   lessonId: passing-mutable-objects
-  category: logic
-  stem: What does this program print?
+  category: problem-solving
+  stem: Which condition makes a new table only when the caller gives none, so that this prints `['Al']`?
   code: |
-    def add_guest(name, table=[]):
+    def add_guest(name, table=None):
+        if ____:
+            table = []
         table.append(name)
-        print(len(table), end=" ")
+        return table
 
 
-    add_guest("Al")
-    add_guest("Bo", [])
-    add_guest("Cy")
+    window = []
+    add_guest("Al", window)
+    print(window)
   optionFormat: code
   options:
-    - '1 1 1'
-    - '1 1 2'
-    - '1 2 3'
-    - '1 1 3'
+    - not table
+    - table is None
+    - len(table) == 0
+    - table is not None
   correctIndex: 1
-  explanation: The default list is made once, so Al and Cy share it, while Bo's call brings a list of its own. You would see `1 1 1` only if the default were new on each call.
-  proof: { kind: output }
+  explanation: "`table is None` is false here, so Al joins the caller's own list. `not table` is true for an empty list as well as for `None`, so it would move the local name to a new list and leave `window` empty."
+  proof: { kind: completion, expectedOutput: "['Al']" }
 
 - id: daily-undo-in-callers-basket
   lessonId: passing-mutable-objects

@@ -32,24 +32,24 @@
   explanation: An index gives an item, but a slice always gives a list. This one stops before index 2, so it holds a single item, and is still `[7]` rather than a bare 7.
   proof: { kind: output }
 
-- id: daily-three-latest-readings
+- id: daily-list-items-evaluated-once
   lessonId: creating-lists
-  category: problem-solving
-  stem: The newest night's sleep is at the end. Which expression gives the three latest, `[8, 6, 7]`?
+  category: logic
+  stem: The price goes up after the list is made. What does this print?
   code: |
-    hours = [5, 9, 8, 6, 7]
-    print(____)
+    single = 3
+    fares = [single, single * 2]
+    single = 5
+    print(fares)
   optionFormat: code
   options:
-    - hours[:-3]
-    - hours[-3:-1]
-    - hours[-1:-3]
-    - hours[-3:]
+    - '[5, 10]'
+    - '[5, 6]'
+    - '[3, 10]'
+    - '[3, 6]'
   correctIndex: 3
-  explanation: Start three from the end and leave the stop open. `hours[-3:-1]` stops just before the last item, so it misses the newest night.
-  proof:
-    kind: completion
-    expectedOutput: '[8, 6, 7]'
+  explanation: Both values are worked out when the list is built, and its slots refer to 3 and 6. A slot has no link to the name `single`, so moving that name does not turn the list into `[5, 10]`.
+  proof: { kind: output }
 
 - id: daily-append-whole-list
   lessonId: changing-a-list
@@ -167,23 +167,24 @@
     kind: completion
     expectedOutput: '[3, 8]'
 
-- id: daily-repeated-inner-list
+- id: daily-new-list-leaves-alias-behind
   lessonId: aliases-and-copies
   category: output
-  stem: What does this program print?
+  stem: You start a fresh list of jobs. What does this program print?
   code: |
-    row = [0, 0]
-    board = [row, row]
-    board[0][0] = 1
-    print(board)
+    today = ["mop"]
+    saved = today
+    today = []
+    today.append("dust")
+    print(saved)
   optionFormat: code
   options:
-    - '[[1, 0], [1, 0]]'
-    - '[[1, 1], [0, 0]]'
-    - '[[0, 0], [0, 0]]'
-    - '[[1, 0], [0, 0]]'
+    - "['mop']"
+    - "['dust']"
+    - "['mop', 'dust']"
+    - '[]'
   correctIndex: 0
-  explanation: Both slots of `board` refer to the one list named `row`, so the change shows twice. For only the top row to change, the second slot would need `row.copy()`.
+  explanation: '`today = []` moves one name to a new list, and `saved` stays with the old one. It does not empty the list that they shared, so `saved` neither loses `mop` nor gains `dust`.'
   proof: { kind: output }
 
 - id: daily-meaning-of-is
@@ -237,25 +238,24 @@
     kind: completion
     expectedOutput: "0 Chop\n1 Fry"
 
-- id: daily-remove-while-looping
+- id: daily-update-slots-with-enumerate
   lessonId: looping-over-lists
-  category: logic
-  stem: This loop tries to tick off every job. What is `jobs` afterwards?
+  category: problem-solving
+  stem: Which line doubles the recipe, so that this prints `[100, 160]`?
   code: |
-    jobs = ["mop", "dust", "iron", "cook"]
-    for job in jobs:
-        jobs.remove(job)
+    grams = [50, 80]
+    for index, amount in enumerate(grams):
+        ____
+    print(grams)
   optionFormat: code
   options:
-    - '[]'
-    - '[''dust'', ''cook'']'
-    - IndexError
-    - '[''mop'', ''iron'']'
+    - amount = grams[index] * 2
+    - grams[index] = amount * 2
+    - grams[amount] = index * 2
+    - grams[index] = index * 2
   correctIndex: 1
-  explanation: Each removal shifts the next job into a slot that the loop has just visited, so every second job is skipped. That is why the list does not end up empty.
-  proof:
-    kind: value
-    expression: jobs
+  explanation: To change the list, assign to one of its slots, and `index` says which. `amount = grams[index] * 2` works out the right number, but moves only the loop variable to it.
+  proof: { kind: completion, expectedOutput: '[100, 160]' }
 
 - id: daily-reversed-keeps-original
   lessonId: looping-over-lists

@@ -45,18 +45,28 @@
     kind: completion
     expectedOutput: '27'
 
-- id: daily-base-case-purpose
+- id: daily-recursive-case-for-handshakes
   lessonId: thinking-recursively
-  category: concept
-  stem: What makes a case the base case of a recursive function?
-  optionFormat: text
+  category: problem-solving
+  stem: Each person who arrives shakes hands with everyone already there. What goes in the gap to print the `6` handshakes of four people?
+  code: |
+    def count_shakes(people):
+        if people == 1:
+            return 0
+        earlier = count_shakes(people - 1)
+        return ____
+
+
+    print(count_shakes(4))
+  optionFormat: code
   options:
-    - It answers without calling again
-    - It ends every waiting call at once
-    - It is the first call to be made
-    - It makes the problem one step smaller
+    - earlier + (people - 1)
+    - earlier + people
+    - earlier * (people - 1)
+    - earlier + 1
   correctIndex: 0
-  explanation: 'The base case is small enough to answer outright, which stops the chain of calls from growing. It does not end the waiting calls: each still receives an answer and finishes its own work.'
+  explanation: Trust the smaller call to count the earlier handshakes, and add one for each of the others that the newcomer meets. `earlier + people` would have the newcomer shake their own hand too, and gives 9.
+  proof: { kind: completion, expectedOutput: '6' }
 
 - id: daily-palindrome-smaller-problem
   lessonId: thinking-recursively
@@ -108,28 +118,18 @@
     kind: completion
     expectedOutput: '7'
 
-- id: daily-print-on-both-sides
+- id: daily-correct-recursion-exceeds-limit
   lessonId: call-stack
-  category: output
-  stem: What does this program print?
-  code: |
-    def wrap_gift(layers):
-        if layers:
-            print(layers[0], end="")
-            wrap_gift(layers[1:])
-            print(layers[0], end="")
-
-
-    wrap_gift("AB")
-  optionFormat: code
+  category: concept
+  stem: A recursive function adds up a list, with one call for each item. It works for 50 prices, but raises `RecursionError` for 5,000. Why?
+  optionFormat: text
   options:
-    - AABB
-    - ABAB
-    - ABBB
-    - ABBA
+    - A function can be called only 1,000 times
+    - The total is too big for an integer
+    - The function does not have a base case
+    - Too many calls are unfinished at once
   correctIndex: 3
-  explanation: The call for `B` starts and finishes between the two prints of the call for `A`. The last call to start is the first to finish, so the way back is `BA`, not `AB` again.
-  proof: { kind: output }
+  explanation: 'Each call waits for the next, so their frames pile up past the recursion limit. That limit is on the height of the stack, not on the number of calls: a loop could call a function 5,000 times.'
 
 - id: daily-base-case-too-late
   lessonId: call-stack
@@ -239,29 +239,29 @@
     kind: completion
     expectedOutput: Open it
 
-- id: daily-deepest-nesting
+- id: daily-nested-search-returns-too-soon
   lessonId: recursion-on-nested-data
   category: logic
-  stem: What does this program print?
+  stem: You are searching a box, and the boxes inside it, for a key. What does this give, as output or as an error?
   code: |
-    def get_depth(item):
-        if not isinstance(item, list):
-            return 0
-        depths = [0]
-        for part in item:
-            depths.append(get_depth(part))
-        return 1 + max(depths)
+    def has_key(box):
+        for item in box:
+            if isinstance(item, list):
+                return has_key(item)
+            if item == "key":
+                return True
+        return False
 
 
-    print(get_depth([[1], [[2]], [3]]))
+    print(has_key([["pen"], "key"]))
   optionFormat: code
   options:
-    - '3'
-    - '2'
-    - '1'
-    - '5'
+    - 'False'
+    - 'True'
+    - None
+    - RecursionError
   correctIndex: 0
-  explanation: Each list adds 1 to its deepest child, and the 2 lies inside three lists. There are 5 lists in all, but `max` follows only the deepest branch instead of adding them up.
+  explanation: The inner box has no key, and the outer call returns that answer at once, without looking at its next item. To get `True`, return early only when the inner search succeeds.
   proof: { kind: output }
 
 - id: daily-count-replies

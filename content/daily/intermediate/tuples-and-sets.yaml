@@ -114,24 +114,23 @@
           print(first, last)
     expectedOutput: "Ada King\nMary Evans"
 
-- id: daily-star-takes-leftovers
+- id: daily-underscore-takes-one-item
   lessonId: unpacking
   category: syntax
-  stem: What goes in the gap to print `Ness ['Bo', 'Cy']`?
+  stem: You need only the town. What goes in the gap to print `Hull`?
   code: |
-    ____ = ("Ness", "Bo", "Cy")
-    print(cox, crew)
+    train = ("09:15", "Hull", 4)
+    ____ = train
+    print(town)
   optionFormat: code
   options:
-    - cox, [crew]
-    - cox, *crew
-    - '*cox, crew'
-    - '*cox, *crew'
+    - _, town
+    - _, town, _
+    - town, _, _
+    - _, _, town
   correctIndex: 1
-  explanation: The star goes before the one name that collects the leftovers in a list. `*cox, crew` is valid too, but gives the first two people to `cox` and only `Cy` to `crew`.
-  proof:
-    kind: completion
-    expectedOutput: Ness ['Bo', 'Cy']
+  explanation: Three items need three names, and the town is in the middle. `_` is an ordinary name that takes one item, so `_, town` leaves the 4 with nowhere to go and causes a `ValueError`.
+  proof: { kind: completion, expectedOutput: Hull }
 
 - id: daily-rotate-three-names
   lessonId: unpacking
