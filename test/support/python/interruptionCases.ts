@@ -1,0 +1,47 @@
+import { failWith, joinLines, type ProgramCase } from './programCases';
+
+const RECURSION_MESSAGE = 'maximum recursion depth exceeded';
+
+export const INTERRUPTION_PREFIX = 'print("before", end="")\n';
+
+/** Programs that exhaust a resource. Line numbers count INTERRUPTION_PREFIX, which runs first. */
+export const INTERRUPTION_CASES: ProgramCase[] = [
+  { name: 'an endless loop', code: 'while True: pass', expected: { status: 'timeout' } },
+  { name: 'a long call of C code', code: 'sum(range(10**15))', expected: { status: 'timeout' } },
+  {
+    name: 'a stack overflow in __repr__',
+    code: joinLines(
+      'class Node:',
+      '    def __repr__(self):',
+      '        return repr(self)',
+      'print(Node())',
+    ),
+    expected: failWith('RecursionError', RECURSION_MESSAGE, 4),
+  },
+  {
+    name: 'a stack overflow in functools.cache',
+    code: joinLines(
+      'import functools',
+      '@functools.cache',
+      'def f(n):',
+      '    return f(n + 1)',
+      'f(0)',
+    ),
+    expected: failWith('RecursionError', RECURSION_MESSAGE, 5),
+  },
+  {
+    name: 'an allocation above 256 MiB',
+    code: 'bytearray(300 * 1024**2)',
+    expected: failWith('MemoryError', '', 2),
+  },
+  {
+    name: 'a list that fills the heap',
+    code: 'rows = []\nwhile True: rows.append([0] * 1000)',
+    expected: failWith('MemoryError', '', 3),
+  },
+  {
+    name: 'an exit of the interpreter',
+    code: 'import os\nos._exit(1)',
+    expected: failWith('SystemError', 'Python stopped unexpectedly', null),
+  },
+];

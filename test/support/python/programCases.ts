@@ -1,0 +1,26 @@
+import type { RunResult } from '@/src/services/python/types';
+
+export interface ProgramCase {
+  name: string;
+  /** A program that runs first, in a run of its own. */
+  setupCode?: string;
+  code: string;
+  stdin?: string;
+  expected: Partial<RunResult>;
+}
+
+export function joinLines(...lines: string[]): string {
+  return lines.map((line) => `${line}\n`).join('');
+}
+
+export function succeedWith(stdout: string): Partial<RunResult> {
+  return { status: 'ok', stdout, stderr: '' };
+}
+
+export function failWith(
+  type: string,
+  message: string,
+  lineNumber: number | null,
+): Partial<RunResult> {
+  return { status: 'error', error: { type, message, lineNumber } };
+}

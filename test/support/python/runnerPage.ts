@@ -1,0 +1,55 @@
+import { expect } from '@playwright/test';
+
+import type { PageMessage } from '@/src/services/python/pageProtocol';
+import type { RunRequest, RunResult } from '@/src/services/python/types';
+import { createCallScript } from '@/src/services/webView';
+
+import type { BrowserSession } from './browserSession';
+
+type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
+type RunOptions = Partial<Omit<RunRequest, 'code'>>;
+
+/** Stands in for the object that react-native-webview defines. */
+export const BRIDGE_SCRIPT = `
+  window.messages = [];
+  window.ReactNativeWebView = { postMessage: (json) => messages.push(JSON.parse(json)) };`;
+
+/** Drives a loaded runner page through the protocol that the app uses. */
+export class RunnerPage {
+  private runCount = 0;
+
+  constructor(readonly session: BrowserSession) {}
+
+  getMessages<Type extends PageMessage['type']>(
+    type: Type,
+    runId?: number,
+  ): Promise<MessageOfType<Type>[]> {
+    return this.session.evaluate(
+      `messages.filter(({ type, runId }) => type === '${type}' && runId === ${runId})`,
+    );
+  }
+
+  async waitForMessage<Type extends PageMessage['type']>(
+    type: Type,
+    runId?: number,
+  ): Promise<MessageOfType<Type>> {
+    await expect.poll(() => this.getMessages(type, runId), { intervals: [50] }).not.toEqual([]);
+    const [message] = await this.getMessages(type, runId);
+    return message as MessageOfType<Type>;
+  }
+
+  /** Returns the runId. */
+  async startRun(code: string, { stdin = '', ...options }: RunOptions = {}): Promise<number> {
+    const runId = ++this.runCount;
+    await this.session.evaluate(createCallScript('runPython', { runId, code, stdin, ...options }));
+    return runId;
+  }
+
+  async stopRun(): Promise<void> {
+    await this.session.evaluate(createCallScript('stopPython'));
+  }
+
+  async runCode(code: string, options?: RunOptions): Promise<RunResult> {
+    return this.waitForMessage('result', await this.startRun(code, options));
+  }
+}

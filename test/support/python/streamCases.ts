@@ -1,0 +1,79 @@
+import { failWith, type ProgramCase, succeedWith } from './programCases';
+
+export const STREAM_CASES: ProgramCase[] = [
+  {
+    name: 'prints the value of an expression',
+    code: 'print(sum(range(5)))',
+    expected: succeedWith('10\n'),
+  },
+  { name: 'keeps an unfinished line', code: 'print("a", end="")', expected: succeedWith('a') },
+  {
+    name: 'passes HTML, template syntax and emoji through',
+    code: "print('</script> ${x} `é` 日本 🐍')",
+    expected: succeedWith('</script> ${x} `é` 日本 🐍\n'),
+  },
+  {
+    name: 'decodes a character that is written byte by byte',
+    code: 'import sys\nfor byte in "🐍".encode():\n    sys.stdout.buffer.write(bytes([byte]))',
+    expected: succeedWith('🐍'),
+  },
+  {
+    name: 'separates stderr from stdout',
+    code: 'import sys\nprint("a")\nprint("b", file=sys.stderr)',
+    expected: { status: 'ok', stdout: 'a\n', stderr: 'b\n' },
+  },
+  {
+    name: 'shows an answer after its prompt',
+    code: 'print("Hi", input("Name? "))',
+    stdin: 'Ada\n',
+    expected: succeedWith('Name? Ada\nHi Ada\n'),
+  },
+  {
+    name: 'reads CRLF as one newline',
+    code: 'print([input(), input()])',
+    stdin: 'a\r\n\r\n',
+    expected: succeedWith("a\n\n['a', '']\n"),
+  },
+  {
+    name: 'reads a last answer that has no newline',
+    code: 'print(len(input()))',
+    stdin: 'é🐍',
+    expected: succeedWith('é🐍\n2\n'),
+  },
+  {
+    name: 'raises EOFError after the last answer',
+    code: 'input("a: ")\ninput("b: ")',
+    stdin: '1\n',
+    expected: { ...failWith('EOFError', 'EOF when reading a line', 2), stdout: 'a: 1\nb: ' },
+  },
+  {
+    name: 'gives sys.stdin what input left unread',
+    code: 'import sys\ninput()\nprint(sys.stdin.read().split())',
+    stdin: 'a\nb\nc\n',
+    expected: succeedWith("a\n['b', 'c']\n"),
+  },
+  {
+    name: 'prints input itself as a built-in function',
+    code: 'print(input)',
+    expected: succeedWith('<built-in function input>\n'),
+  },
+  {
+    name: 'keeps exactly 10,000 characters whole',
+    code: 'print("x" * 9999)',
+    expected: { stdout: `${'x'.repeat(9999)}\n`, isTruncated: false },
+  },
+  {
+    name: 'truncates after 10,000 code points',
+    code: 'print("a" + "🐍" * 10000)',
+    expected: { status: 'ok', stdout: `a${'🐍'.repeat(9999)}`, isTruncated: true },
+  },
+  {
+    name: 'reports an error that follows truncated output',
+    code: 'print("x" * 20000)\n1 / 0',
+    expected: {
+      ...failWith('ZeroDivisionError', 'division by zero', 2),
+      stderr: '',
+      isTruncated: true,
+    },
+  },
+];

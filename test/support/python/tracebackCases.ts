@@ -1,0 +1,100 @@
+import { failWith, joinLines, type ProgramCase } from './programCases';
+
+const HEADER = 'Traceback (most recent call last):';
+
+export const TRACEBACK_CASES: ProgramCase[] = [
+  {
+    name: 'suggests a similar name',
+    code: 'Print("a")',
+    expected: {
+      ...failWith('NameError', "name 'Print' is not defined. Did you mean: 'print'?", 1),
+      stderr: joinLines(
+        HEADER,
+        '  File "main.py", line 1, in <module>',
+        '    Print("a")',
+        '    ^^^^^',
+        "NameError: name 'Print' is not defined. Did you mean: 'print'?",
+      ),
+    },
+  },
+  {
+    name: 'reports a syntax error before any line runs',
+    code: 'print(1)\nprint("a"',
+    expected: {
+      ...failWith('SyntaxError', "'(' was never closed", 2),
+      stdout: '',
+      stderr: joinLines(
+        '  File "main.py", line 2',
+        '    print("a"',
+        '         ^',
+        "SyntaxError: '(' was never closed",
+      ),
+    },
+  },
+  {
+    name: 'draws no caret for a block that is missing at the end',
+    code: 'if True:\n',
+    expected: {
+      stderr: joinLines(
+        '  File "main.py", line 1',
+        '    if True:',
+        "IndentationError: expected an indented block after 'if' statement on line 1",
+      ),
+    },
+  },
+  {
+    name: 'omits the frames of the standard library',
+    code: 'import random\nrandom.choice([])',
+    expected: {
+      stderr: joinLines(
+        HEADER,
+        '  File "main.py", line 2, in <module>',
+        '    random.choice([])',
+        '    ~~~~~~~~~~~~~^^^^',
+        'IndexError: Cannot choose from an empty sequence',
+      ),
+    },
+  },
+  {
+    name: "shows the frames of the learner's own module",
+    code: 'with open("shop.py", "w") as file:\n    file.write("raise KeyError")\nimport shop',
+    expected: {
+      ...failWith('KeyError', '', 3),
+      stderr: joinLines(
+        HEADER,
+        '  File "main.py", line 3, in <module>',
+        '    import shop',
+        '  File "shop.py", line 1, in <module>',
+        '    raise KeyError',
+        'KeyError',
+      ),
+    },
+  },
+  {
+    name: 'shows the cause of an exception',
+    code: 'raise ValueError("a: b") from KeyError(1)',
+    expected: {
+      ...failWith('ValueError', 'a: b', 1),
+      stderr: joinLines(
+        'KeyError: 1',
+        '',
+        'The above exception was the direct cause of the following exception:',
+        '',
+        HEADER,
+        '  File "main.py", line 1, in <module>',
+        '    raise ValueError("a: b") from KeyError(1)',
+        'ValueError: a: b',
+      ),
+    },
+  },
+  {
+    name: 'marks the innermost line',
+    code: 'def f():\n    return f()\nf()',
+    expected: failWith('RecursionError', 'maximum recursion depth exceeded', 2),
+  },
+  ...['numpy', 'tkinter', 'js', 'pyodide', 'pyodide_js'].map((moduleName) => ({
+    name: `cannot import ${moduleName}`,
+    code: `import ${moduleName}`,
+    expected: failWith('ModuleNotFoundError', `No module named '${moduleName}'`, 1),
+  })),
+];
