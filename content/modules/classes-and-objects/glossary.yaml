@@ -89,3 +89,8 @@
   definition: Letting an object guard its own data through methods and properties. A leading underscore marks a name as being for the class's own use.
   lessonId: properties
   aliases: [private, protected, information hiding, leading underscore]
+- id: attribute-error
+  term: AttributeError
+  definition: The exception raised when an object has no attribute or method with the name after the dot. Check the spelling, and that `__init__` stored it on `self`.
+  lessonId: init-and-attributes
+  aliases: [object has no attribute]

@@ -64,7 +64,7 @@
   expectedOutput: '[18, 25]'
 - id: filter-function
   term: filter()
-  definition: A built-in function that hands out, one at a time, the items for which a function returns a true value.
+  definition: A built-in function that hands out, one at a time, the items for which a function returns a truthy value.
   lessonId: map-filter-any-all
   aliases: [where, predicate]
   code: |
@@ -72,7 +72,7 @@
   expectedOutput: "['hi']"
 - id: any-and-all
   term: any() and all()
-  definition: '`any` returns `True` if at least one item is true, and `all` returns `True` if none is false. Each stops as soon as it knows the answer.'
+  definition: '`any` returns `True` if at least one item is truthy, and `all` returns `True` if none is falsy. Each stops as soon as it knows the answer.'
   lessonId: map-filter-any-all
   aliases: [some, every, exists, for all]
   code: |
@@ -90,3 +90,12 @@
   code: |
     print(sum(b * 2 for b in [18, 25]))
   expectedOutput: '86'
+- id: dispatch-table
+  term: Dispatch table
+  definition: A dictionary whose values are functions. Looking up a key chooses which one to call, in place of a chain of `if` and `elif`.
+  lessonId: functions-as-values
+  aliases: [dictionary of functions, jump table]
+  code: |
+    commands = {"best": max}
+    print(commands["best"]([7, 12]))
+  expectedOutput: '12'

@@ -84,3 +84,8 @@
     assert sum([12, 10]) == 22
     print("Check passed")
   expectedOutput: Check passed
+- id: validation
+  term: Validation
+  definition: Checking that a value is acceptable before you use it, and usually raising an exception if it is not.
+  lessonId: raising-exceptions
+  aliases: [validate, input checking]

@@ -78,3 +78,8 @@
   definition: Turning objects into a form that can be stored or sent, such as JSON text. Parsing that text builds new objects from it.
   lessonId: json-files
   aliases: [serialization, serialize, deserialize, marshal, parsing]
+- id: file-not-found-error
+  term: FileNotFoundError
+  definition: The exception raised when you read a file that does not exist, or write to a file in a directory that does not exist.
+  lessonId: with-and-file-modes
+  aliases: [No such file or directory, missing file]

@@ -112,3 +112,22 @@
     add_milk(basket)
     print(basket)
   expectedOutput: "['tea', 'milk']"
+- id: namespace
+  term: Namespace
+  definition: A table that links names to objects. Each call has a local one, each module has a global one, and the built-in one holds names such as `print`.
+  lessonId: scope
+  aliases: [symbol table, name lookup, globals, locals]
+- id: constant
+  term: Constant
+  definition: A variable that you set once and never reassign. Its name is in capitals by convention, but Python does not stop you from changing it.
+  lessonId: scope
+  aliases: [const, final, UPPER_CASE]
+  code: |
+    FEE = 2
+    print(10 + FEE)
+  expectedOutput: '12'
+- id: caller
+  term: Caller
+  definition: The code that makes a call. It supplies the arguments, waits while the body runs, and receives the return value.
+  lessonId: parameters-and-return
+  aliases: [calling code, call site]

@@ -80,3 +80,47 @@
   definition: A package that a project needs in order to run. Dependencies are often listed, with their versions, in `requirements.txt`.
   lessonId: packages-and-environments
   aliases: [requirements.txt, requirement, pip freeze]
+- id: import-statement
+  term: import statement
+  definition: The statement that loads a module. `import math` gives you a name for the module, `from math import ceil` gives you one name from it, and `as` chooses a different name.
+  lessonId: imports-and-modules
+  aliases: [from import, import as]
+  code: |
+    from math import ceil
+
+    print(ceil(2.1))
+  expectedOutput: '3'
+- id: defaultdict
+  term: defaultdict
+  definition: A kind of dictionary, from the `collections` module, that calls a function to make the value for a missing key.
+  lessonId: collections
+  aliases: [default dictionary, collections.defaultdict]
+  code: |
+    from collections import defaultdict
+
+    fans = defaultdict(list)
+    print(fans["jazz"])
+  expectedOutput: '[]'
+- id: raw-string
+  term: Raw string
+  definition: A string written with `r` before its opening quotation mark, in which Python leaves backslashes alone. Use one for every regular expression.
+  lessonId: regular-expressions
+  aliases: [r-string, r prefix, verbatim string]
+  code: |
+    print(len("\n"), len(r"\n"))
+  expectedOutput: '1 2'
+- id: match-object
+  term: Match object
+  definition: What `re.search()` and `re.fullmatch()` return when the pattern fits. Its `group()` method gives the whole match, or a part marked with round brackets.
+  lessonId: regular-expressions
+  aliases: [group(), capture group, re.search, re.fullmatch]
+- id: terminal
+  term: Terminal
+  definition: A window on a computer in which you type commands, such as the one that runs a Python file.
+  lessonId: packages-and-environments
+  aliases: [command line, shell, Command Prompt]
+- id: module-not-found-error
+  term: ModuleNotFoundError
+  definition: The exception raised when an import cannot find its module. The name may be misspelt, or the package may not be installed in the active environment.
+  lessonId: packages-and-environments
+  aliases: [No module named, ImportError]

@@ -17,9 +17,9 @@ starterCode: |
 
   async def cook_meal(dishes):
       results = []
-      for name, seconds in dishes.items():
-          dish = await cook_dish(name, seconds)
-          results.append(dish)
+      for name, time in dishes.items():
+          job = cook_dish(name, time)
+          results.append(await job)
       return results
 solutionCode: |
   import asyncio
@@ -33,8 +33,9 @@ solutionCode: |
 
   async def cook_meal(dishes):
       jobs = []
-      for name, seconds in dishes.items():
-          jobs.append(cook_dish(name, seconds))
+      for name, time in dishes.items():
+          job = cook_dish(name, time)
+          jobs.append(job)
       return await asyncio.gather(*jobs)
 wrongAnswerCode: |
   import asyncio
@@ -48,8 +49,9 @@ wrongAnswerCode: |
 
   async def cook_meal(dishes):
       jobs = []
-      for name, seconds in dishes.items():
-          jobs.append(cook_dish(name, seconds))
+      for name, time in dishes.items():
+          job = cook_dish(name, time)
+          jobs.append(job)
       await asyncio.gather(*jobs)
 distractorLines:
   - '    return await asyncio.gather(jobs)'

@@ -6,17 +6,17 @@ task: |
 
   It must work whatever positional and keyword arguments the function takes.
 starterCode: |
-  def prevent_negative(function):
-      return function
+  def prevent_negative(func):
+      return func
 
 
   @prevent_negative
   def apply_voucher(price, voucher):
       return price - voucher
 solutionCode: |
-  def prevent_negative(function):
+  def prevent_negative(func):
       def wrap_call(*args, **kwargs):
-          result = function(*args, **kwargs)
+          result = func(*args, **kwargs)
           return max(result, 0)
 
       return wrap_call
@@ -26,9 +26,9 @@ solutionCode: |
   def apply_voucher(price, voucher):
       return price - voucher
 wrongAnswerCode: |
-  def prevent_negative(function):
+  def prevent_negative(func):
       def wrap_call(*args, **kwargs):
-          if function(*args, **kwargs) < 0:
+          if func(*args, **kwargs) < 0:
               return 0
 
       return wrap_call
@@ -41,7 +41,7 @@ distractorLines:
   - '    return wrap_call()'
 hints:
   - Define a wrapper inside `prevent_negative`, with the parameters `*args, **kwargs`, and return it without calling it.
-  - In the wrapper, call `function(*args, **kwargs)`. Return the larger of that result and 0.
+  - In the wrapper, call `func(*args, **kwargs)`. Return the larger of that result and 0.
 cases:
   - testCode: apply_voucher(20, 5)
     expectedValue: '15'

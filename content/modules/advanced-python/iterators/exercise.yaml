@@ -1,42 +1,42 @@
-id: measure-the-changes
-title: Measure the changes
+id: fill-the-lift
+title: Fill the lift
 estMinutes: 5
 task: |
-  An electricity meter sends its readings as an iterable, which may be a list or an iterator. There is always at least one reading.
+  People are waiting for a lift. `queue` is an iterable of their names, which may be a list or an iterator.
 
-  Finish `list_changes` so that it returns a list of the increases from each reading to the next. The readings 10, 14 and 15 give `[4, 1]`. Try taking the first reading with `next()`.
+  Finish `fill_lift` so that it returns a list of the first `spaces` names, or all of them if there are fewer. Take no more names than you need, so that an iterator still has the rest for the next trip.
 starterCode: |
-  def list_changes(readings):
-      changes = []
-      return changes
+  def fill_lift(queue, spaces):
+      names = []
+      return names
 solutionCode: |
-  def list_changes(readings):
-      changes = []
-      iterator = iter(readings)
-      previous = next(iterator)
-      for reading in iterator:
-          changes.append(reading - previous)
-          previous = reading
-      return changes
+  def fill_lift(queue, spaces):
+      names = []
+      iterator = iter(queue)
+      while len(names) < spaces:
+          try:
+              name = next(iterator)
+          except StopIteration:
+              break
+          names.append(name)
+      return names
 wrongAnswerCode: |
-  def list_changes(readings):
-      changes = []
-      previous = next(iter(readings))
-      for reading in readings:
-          changes.append(reading - previous)
-          previous = reading
-      return changes
+  def fill_lift(queue, spaces):
+      return list(queue)[:spaces]
 distractorLines:
-  - '    previous = readings[0]'
-  - '    for reading in readings:'
+  - '            name = next(iter(queue))'
+  - '        except IndexError:'
 hints:
-  - An iterator has no indexes. Call `iter(readings)` once and give the result a name; that works for lists and iterators alike.
-  - After `next()` has taken the first reading, a `for` loop over the same iterator starts at the second.
-  - On each pass, append the difference, then remember this reading as the previous one.
+  - An iterator cannot be sliced. Call `iter(queue)` once and give the result a name; that works for lists and iterators alike.
+  - While there is space, take one name with `next()` and append it.
+  - If the queue runs out first, `next()` raises `StopIteration`. Catch it and leave the loop.
 cases:
-  - testCode: list_changes([10, 14, 15])
-    expectedValue: '[4, 1]'
-  - testCode: list_changes(iter([2, 5, 5, 12]))
-    expectedValue: '[3, 0, 7]'
-  - testCode: list_changes(iter([40]))
-    expectedValue: '[]'
+  - testCode: fill_lift(["Al", "Bo", "Cy"], 2)
+    expectedValue: '["Al", "Bo"]'
+  - testCode: fill_lift(iter(["Di"]), 4)
+    expectedValue: '["Di"]'
+  - testCode: |
+      queue = iter(["Al", "Bo", "Cy"])
+      first = fill_lift(queue, 1)
+      (first, list(queue))
+    expectedValue: '(["Al"], ["Bo", "Cy"])'

@@ -8,8 +8,10 @@ task: |
 starterCode: |
   fares = {1: 3, 2: 5, 3: 8}
 
+
   def get_fare(zone):
       return fares[zone]
+
 
   def price_ticket(code):
       zone, count = code.split("x")
@@ -18,8 +20,10 @@ starterCode: |
 solutionCode: |
   fares = {1: 3, 2: 5, 3: 8}
 
+
   def get_fare(zone):
       return fares[zone]
+
 
   def price_ticket(code):
       zone, count = code.split("x")
@@ -28,8 +32,10 @@ solutionCode: |
 wrongAnswerCode: |
   fares = {1: 3, 2: 5, 3: 8}
 
+
   def get_fare(zone):
       return fares.get(zone, 0)
+
 
   def price_ticket(code):
       zone, count = code.split("x")

@@ -11,7 +11,7 @@ starterCode: |
 solutionCode: |
   def charge_card(balance, amount):
       if not 0 < amount <= balance:
-          message = f"bad amount: {amount}"
+          message = f"refused {amount}"
           raise ValueError(message)
       return balance - amount
 wrongAnswerCode: |

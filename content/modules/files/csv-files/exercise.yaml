@@ -8,6 +8,7 @@ task: |
 starterCode: |
   import csv
 
+
   def sum_spending(path):
       total = 0
       # Add the amount from each row.
@@ -15,10 +16,12 @@ starterCode: |
 solutionCode: |
   import csv
 
+
   def sum_spending(path):
       total = 0
       with open(path, newline="") as file:
-          rows = list(csv.DictReader(file))
+          reader = csv.DictReader(file)
+          rows = list(reader)
       for row in rows:
           total += float(row["amount"])
       return total
@@ -33,7 +36,7 @@ wrongAnswerCode: |
       return total
 distractorLines:
   - '        total += row["amount"]'
-  - '        rows = list(csv.reader(file))'
+  - '        reader = csv.reader(file)'
 hints:
   - '`csv.DictReader` deals with the header and lets you pick a column by its name.'
   - '`row["amount"]` is a string. Convert it with `float()` before you add it.'

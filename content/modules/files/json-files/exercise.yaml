@@ -8,11 +8,13 @@ task: |
 starterCode: |
   import json
 
+
   def save_score(path, name, score):
       # Load, change, write back.
       pass
 solutionCode: |
   import json
+
 
   def save_score(path, name, score):
       with open(path) as file:
@@ -23,6 +25,7 @@ solutionCode: |
           json.dump(scores, file)
 wrongAnswerCode: |
   import json
+
 
   def save_score(path, name, score):
       with open(path, "w") as file:

@@ -8,10 +8,12 @@ task: |
 starterCode: |
   from pathlib import Path
 
+
   def get_backup_path(path):
       return path
 solutionCode: |
   from pathlib import Path
+
 
   def get_backup_path(path):
       directory = path.parent / "backup"
@@ -20,6 +22,7 @@ solutionCode: |
       return directory / name
 wrongAnswerCode: |
   from pathlib import Path
+
 
   def get_backup_path(path):
       name = path.name + "-old"

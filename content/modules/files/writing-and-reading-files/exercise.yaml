@@ -28,7 +28,7 @@ wrongAnswerCode: |
   target.close()
 distractorLines:
   - target.write(total)
-  - target = open("total.txt")
+  - '    total += line'
 hints:
   - Open `steps.txt` and loop over it. `int()` ignores the newline at the end of a line.
   - Open `total.txt` with `"w"`, write the total as a string, then call `close()`.

@@ -8,10 +8,12 @@ task: |
 starterCode: |
   from collections import Counter, deque
 
+
   def find_trend(orders, size):
       return (orders[-1], 1)
 solutionCode: |
   from collections import Counter, deque
+
 
   def find_trend(orders, size):
       last = deque(orders, maxlen=size)
@@ -19,6 +21,7 @@ solutionCode: |
       return counts.most_common(1)[0]
 wrongAnswerCode: |
   from collections import Counter
+
 
   def find_trend(orders, size):
       counts = Counter(orders)

@@ -8,10 +8,12 @@ task: |
 starterCode: |
   from datetime import date, timedelta
 
+
   def get_use_by(packed, days):
       return packed
 solutionCode: |
   from datetime import date, timedelta
+
 
   def get_use_by(packed, days):
       start = date.fromisoformat(packed)
@@ -19,6 +21,7 @@ solutionCode: |
       return end.strftime("%d/%m/%Y")
 wrongAnswerCode: |
   from datetime import date, timedelta
+
 
   def get_use_by(packed, days):
       start = date.fromisoformat(packed)

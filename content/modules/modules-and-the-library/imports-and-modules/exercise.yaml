@@ -8,11 +8,13 @@ task: |
 starterCode: |
   # Import the two modules here.
 
+
   def find_best_price(kilos):
       return 0
 solutionCode: |
   import bike
   import van
+
 
   def find_best_price(kilos):
       bike_price = bike.get_price(kilos)
@@ -21,6 +23,7 @@ solutionCode: |
 wrongAnswerCode: |
   from bike import get_price
   from van import get_price
+
 
   def find_best_price(kilos):
       bike_price = get_price(kilos)

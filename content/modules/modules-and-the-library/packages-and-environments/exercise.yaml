@@ -2,50 +2,67 @@ id: check-the-requirements
 title: Check the requirements
 estMinutes: 5
 task: |
-  Do a little of pip's job. Each line of the file `requirements.txt` looks like `pillow==12.0.0`. The dictionary `installed` maps the names of the packages in an environment to their versions, as strings.
+  Do a little of pip's job. A package called `album` is saved beside your program. Its module `installed` has a dictionary, `VERSIONS`, that maps the name of each installed package to its version, as a string.
 
-  Finish `list_needed(installed)`. It should return the names of the required packages that are missing or have a different version, as a list in the file's order.
+  Import it, and finish `list_needed(path)`. Each line of the file at `path` looks like `pillow==12.0.0`. Return the names that are missing or have a different version, as a list in the file's order.
 starterCode: |
-  def list_needed(installed):
+  # Import VERSIONS here.
+
+
+  def list_needed(path):
       needed = []
       # Check each required version.
       return needed
 solutionCode: |
-  from pathlib import Path
+  from album.installed import VERSIONS
 
-  def list_needed(installed):
+
+  def list_needed(path):
       needed = []
-      path = Path("requirements.txt")
-      text = path.read_text()
+      with open(path) as file:
+          text = file.read()
       for line in text.splitlines():
           name, version = line.split("==")
-          if installed.get(name) != version:
+          current = VERSIONS.get(name)
+          if current != version:
               needed.append(name)
       return needed
 wrongAnswerCode: |
-  from pathlib import Path
+  from album.installed import VERSIONS
 
-  def list_needed(installed):
+
+  def list_needed(path):
       needed = []
-      path = Path("requirements.txt")
-      text = path.read_text()
+      with open(path) as file:
+          text = file.read()
       for line in text.splitlines():
           name = line.split("==")[0]
-          if name not in installed:
+          if name not in VERSIONS:
               needed.append(name)
       return needed
 distractorLines:
-  - '        if installed[name] != version:'
+  - from installed import VERSIONS
+  - '        current = VERSIONS[name]'
 hints:
+  - A dot leads from a package to a module inside it, so import from `album.installed`.
   - Remove the newline from each line, then split it at `"=="` into a name and a version.
-  - '`installed.get(name)` gives `None` for a missing package, so one comparison with `!=` covers both problems.'
+  - '`VERSIONS.get(name)` gives `None` for a missing package, so one comparison with `!=` covers both problems.'
 cases:
-  - files: { requirements.txt: "pillow==12.0.0\nqrcode==8.2\n" }
-    testCode: 'list_needed({"pillow": "12.0.0"})'
+  - files:
+      requirements.txt: "pillow==12.0.0\nqrcode==8.2\n"
+      album/__init__.py: ''
+      album/installed.py: 'VERSIONS = {"pillow": "12.0.0"}'
+    testCode: list_needed("requirements.txt")
     expectedValue: '["qrcode"]'
-  - files: { requirements.txt: "rich==14.0.0\npillow==12.0.0\n" }
-    testCode: 'list_needed({"pillow": "11.3.0"})'
+  - files:
+      requirements.txt: "rich==14.0.0\npillow==12.0.0\n"
+      album/__init__.py: ''
+      album/installed.py: 'VERSIONS = {"pillow": "11.3.0"}'
+    testCode: list_needed("requirements.txt")
     expectedValue: '["rich", "pillow"]'
-  - files: { requirements.txt: "qrcode==8.2\n" }
-    testCode: 'list_needed({"qrcode": "8.2", "pip": "25.2"})'
+  - files:
+      requirements.txt: "qrcode==8.2\n"
+      album/__init__.py: ''
+      album/installed.py: 'VERSIONS = {"qrcode": "8.2", "pip": "25.2"}'
+    testCode: list_needed("requirements.txt")
     expectedValue: '[]'

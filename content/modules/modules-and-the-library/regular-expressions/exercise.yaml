@@ -8,16 +8,19 @@ task: |
 starterCode: |
   import re
 
+
   def find_orders(text):
       return []
 solutionCode: |
   import re
+
 
   def find_orders(text):
       pattern = r"[A-Z]{2}-\d+"
       return re.findall(pattern, text)
 wrongAnswerCode: |
   import re
+
 
   def find_orders(text):
       pattern = r"\w+-\d+"

@@ -4,7 +4,7 @@ estMinutes: 4
 task: |
   A takeaway charges extra to deliver. Finish the subclass so that `Delivery(prices, fee)` creates an order with a delivery fee.
 
-  Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` do the work that it already knows how to do.
+  Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` do the adding up, so that a delivery stays right if `Order` later changes its rule.
 starterCode: |
   class Order:
       def __init__(self, prices):
@@ -63,5 +63,10 @@ cases:
     expectedValue: (22, [20])
   - testCode: Order([8, 4]).get_total()
     expectedValue: '12'
+  - testCode: |
+      # Replace the inherited method.
+      Order.get_total = lambda self: 50
+      Delivery([8, 4], 3).get_total()
+    expectedValue: '53'
   - testCode: issubclass(Delivery, Order)
     expectedValue: 'True'

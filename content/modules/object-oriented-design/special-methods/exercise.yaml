@@ -22,7 +22,8 @@ solutionCode: |
           return f"{minutes}:{seconds:02}"
 
       def __add__(self, other):
-          total = self.seconds + other.seconds
+          total = self.seconds
+          total += other.seconds
           return Duration(total)
 wrongAnswerCode: |
   class Duration:

@@ -1,58 +1,36 @@
-id: open-the-nesting-dolls
-title: Open the nesting dolls
+id: mark-the-ruler
+title: Mark the ruler
 estMinutes: 4
 task: |
-  Each wooden doll holds another that is one size smaller. The doll of size 1 is solid and does not open.
+  A ruler has its longest mark in the middle, and a smaller copy of the same pattern on each side of it.
 
-  Finish `open_doll` so that it opens each doll in turn, reaches the solid one, and then closes them again. `open_doll(3)` prints these five lines:
-
-  - `Open 3`
-  - `Open 2`
-  - `Solid`
-  - `Close 2`
-  - `Close 3`
-
-  `open_doll(1)` prints only `Solid`.
+  Finish `draw_ruler` so that it prints the ruler for `size - 1`, then a line of `size` hyphens, then the smaller ruler again. A ruler of size 0 prints nothing, so `draw_ruler(2)` prints three lines: `-`, `--` and `-`.
 starterCode: |
-  def open_doll(size):
-      print("Open", size)
+  def draw_ruler(size):
+      print("-" * size)
 solutionCode: |
-  def open_doll(size):
-      if size == 1:
-          print("Solid")
+  def draw_ruler(size):
+      if size == 0:
           return
-      print("Open", size)
-      open_doll(size - 1)
-      print("Close", size)
+      draw_ruler(size - 1)
+      print("-" * size)
+      draw_ruler(size - 1)
 wrongAnswerCode: |
-  def open_doll(size):
-      if size == 1:
-          print("Solid")
+  def draw_ruler(size):
+      if size == 0:
           return
-      print("Open", size)
-      print("Close", size)
-      open_doll(size - 1)
+      print("-" * size)
+      draw_ruler(size - 1)
+      draw_ruler(size - 1)
 distractorLines:
-  - '    return open_doll(size - 1)'
+  - '    draw_ruler(size)'
 hints:
-  - The base case is size 1. Print `Solid` and return.
-  - Put the call `open_doll(size - 1)` between two `print` statements. The second one runs on the way back, when this frame still has its own `size`.
+  - The base case is size 0. Return without printing anything.
+  - Put the `print` between two calls to `draw_ruler(size - 1)`. When the first call returns, this frame still has its own `size`.
 cases:
-  - testCode: open_doll(3)
-    expectedOutput: |
-      Open 3
-      Open 2
-      Solid
-      Close 2
-      Close 3
-  - testCode: open_doll(1)
-    expectedOutput: Solid
-  - testCode: open_doll(4)
-    expectedOutput: |
-      Open 4
-      Open 3
-      Open 2
-      Solid
-      Close 2
-      Close 3
-      Close 4
+  - testCode: draw_ruler(1)
+    expectedOutput: '-'
+  - testCode: draw_ruler(2)
+    expectedOutput: "-\n--\n-"
+  - testCode: draw_ruler(3)
+    expectedOutput: "-\n--\n-\n---\n-\n--\n-"
