@@ -21,11 +21,11 @@ steps:
       Decimal("0.1") + Decimal("0.2")
       ```
 
-      That is exactly 0.3. But `Decimal` also accepts `nan`, `1e9` and `0.001`, none of which is a price. Listing every bad input is hopeless, so describe the good ones. Require all of the text to match `AMOUNT_PATTERN`, then drop the commas, convert, and check the range.
+      That is exactly 0.3. But `Decimal` also accepts `nan`, `1e9` and `0.001`, none of which is a price. Listing every bad input is hopeless, so describe the good ones. `re.compile` has made `AMOUNT_PATTERN` into an object with its own `fullmatch` method. Require a match, then drop the commas, convert, and check the range.
     lessonIds: [floats-and-rounding, regular-expressions]
   - title: Turn a line into a record
     text: |
-      The first word is the amount, and the rest is the category, so that `eating out` works. Think ahead to the report: `Food` and `food` must land in the same row, so lower the case now.
+      The first word is the amount, and the rest is the category, so that `eating out` works. Think ahead to the report: `Food` and `food` must land in the same row, so lower the case now. Drop a leading `£` and a final full stop before you split.
 
       Then look for slips that would still parse. `1 200 rent` would be £1 spent on "200 rent". Requiring a letter at the start of the category turns that wrong answer into a message.
     lessonIds: [sort-split-and-join, tuples, raising-exceptions]
@@ -80,7 +80,7 @@ expectedOutput: |
   Commands: undo, done
   > £32.40 food
   > 12,5 travel
-  Use an amount like 12.50 or 1,200.
+  Start with an amount, like 12.50.
   > 12.50 travel
   > 7.60 Food
   > 275 eating out
@@ -96,15 +96,17 @@ expectedOutput: |
   You spent £80.00 in all.
 invalidInputCases:
   - { stdin: "\n", expectedMessage: 'Type an amount, then a category.' }
-  - { stdin: "ten food\n", expectedMessage: Use an amount like }
-  - { stdin: "nan food\n", expectedMessage: Use an amount like }
-  - { stdin: "inf food\n", expectedMessage: Use an amount like }
-  - { stdin: "-5 food\n", expectedMessage: Use an amount like }
-  - { stdin: "12,5 food\n", expectedMessage: Use an amount like }
-  - { stdin: "1.200 rent\n", expectedMessage: Use an amount like }
+  - { stdin: "ten food\n", expectedMessage: Start with an amount }
+  - { stdin: "nan food\n", expectedMessage: Start with an amount }
+  - { stdin: "inf food\n", expectedMessage: Start with an amount }
+  - { stdin: "-5 food\n", expectedMessage: Start with an amount }
+  - { stdin: "12,5 food\n", expectedMessage: Start with an amount }
+  - { stdin: "1.200 rent\n", expectedMessage: Start with an amount }
   - { stdin: "1 200 rent\n", expectedMessage: Start the category with a letter. }
   - { stdin: "0 food\n", expectedMessage: Amounts go from 0.01 }
   - { stdin: "999999999999999999999999999999 food\n", expectedMessage: Amounts go from 0.01 }
   - { stdin: "5 birthday present for Sam\n", expectedMessage: Keep categories to 16 characters. }
   - { stdin: "  £1,200   RENT \n0.10 rent\n", expectedMessage: '£1,200.10 100%' }
   - { stdin: "UNDO\n", expectedMessage: There is nothing to undo. }
+  - { stdin: "£ 4.50 food.\n3 Food\n", expectedMessage: '£7.50 100%' }
+  - { stdin: "food 4.50\n", expectedMessage: 'Start with an amount' }

@@ -23,9 +23,8 @@ class Expense(NamedTuple):
 def parse_amount(text: str) -> Decimal:
     """Convert text to pounds, or raise ValueError."""
     # Step 1: validate, then convert.
-    text = text.removeprefix("£")
     if not AMOUNT_PATTERN.fullmatch(text):
-        raise ValueError("Use an amount like 12.50 or 1,200.")
+        raise ValueError("Start with an amount, like 12.50.")
     amount = Decimal(text.replace(",", ""))
     if not 0 < amount <= MAX_AMOUNT:
         raise ValueError(f"Amounts go from 0.01 to {MAX_AMOUNT:,}.")
@@ -35,7 +34,7 @@ def parse_amount(text: str) -> Decimal:
 def parse_expense(line: str) -> Expense:
     """Convert line to an Expense, or raise ValueError."""
     # Step 2: build a valid record.
-    parts = line.lower().split()
+    parts = line.lower().removeprefix("£").rstrip(".").split()
     if len(parts) < 2:
         raise ValueError("Type an amount, then a category.")
     amount = parse_amount(parts[0])

@@ -9,7 +9,7 @@ overview: |
 
   The design idea is to **keep input, calculation and output apart**. Each job gets a function: a named piece of code, made with `def`, that you can understand and try by itself. Start reading at `main`, which calls the others in order.
 
-  In `def parse_number(text: str) -> float`, the `: str` and `-> float` are **type annotations**, notes that tell a reader what goes in and what comes out without changing how the code runs.
+  In `def parse_number(text: str) -> float`, the `: str` and `-> float` are **type hints**, or annotations: notes that tell a reader what goes in and what comes out without changing how the code runs.
 
   If functions or `try` are new to you, each step links to the lessons that it needs.
 lessonIds: [asking-for-input, arithmetic, f-strings, for-and-range, defining-functions]
@@ -26,13 +26,13 @@ steps:
     lessonIds: [arithmetic, floats-and-rounding, parameters-and-return]
   - title: Repeat it for each year
     text: |
-      Before writing a loop, ask what has to survive from one pass to the next. Here it is the balance. Set it **before** the loop and replace it **inside**.
+      Before writing a loop, ask what has to survive from one iteration to the next. Here it is the balance. Set it **before** the loop and replace it **inside**.
 
       People count years from 1, and `range` stops one short of its end, so check the first and last lines that you print. The format `:,.2f` adds commas and two decimal places. The total interest needs no running sum: it is whatever the deposit has gained.
     lessonIds: [for-and-range, loop-patterns, f-strings]
   - title: Read numbers as people write them
     text: |
-      People type `£1,200` and `5%`, and `float` refuses both. Stripping the symbols is safe. Deleting every comma is not: someone who types `12,5` means twelve and a half, and would get 125.
+      People type `£1,200` and `5%`, and `float` refuses both. Given an argument, `strip` removes those characters from both ends, which is safe. Deleting every comma is not: someone who types `12,5` means twelve and a half, and would get 125.
 
       `text.partition(".")` gives the part before the point, the point, and the rest. Take the commas out of the first part, then let the `:,` format put them back. If that differs from what was typed, raise `ValueError`.
     lessonIds: [converting-types, searching-and-replacing, raising-exceptions]

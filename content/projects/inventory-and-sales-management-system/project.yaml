@@ -9,7 +9,7 @@ overview: |
 
   Suppose that an order is for tea and jam, and there is no jam. By the time you find out, the tea has been recorded as sold. The design idea is a **transaction**: a group of changes that either all happen or leave no trace.
 
-  This solution is longer than the playground's 5,000 characters. To run it, copy it into `shop.py` on a computer and type `python shop.py`.
+  This solution is longer than the playground's 5,000 characters. To run it, copy it into `shop.py` on a computer and type `python3 shop.py`, or `py shop.py` on Windows.
 lessonIds: [dataclasses-and-enums, properties, composition-and-interfaces, context-managers]
 steps:
   - title: Price one line of a receipt
@@ -22,7 +22,7 @@ steps:
     text: |
       The shop stores no stock levels. Think of a bank statement: the balance is whatever the entries add up to.
 
-      Start every product at zero, so that one which has never been delivered still appears. Then add each movement's `stock_change`. That property supplies the sign, so this loop does not need to know what kinds of movement exist.
+      `dict.fromkeys` starts every product at zero, so that one which has never been delivered still appears. Then add each movement's `stock_change`. That property supplies the sign, so this loop does not need to know what kinds of movement exist. Only their names matter, so the enum lets `auto()` choose the values.
     lessonIds: [counting-and-grouping, properties]
   - title: Make changes reversible
     text: |
@@ -44,7 +44,7 @@ steps:
     lessonIds: [methods-and-self, how-exceptions-travel]
   - title: Parse an order
     text: |
-      In `2 tea 1 mug`, quantities are at the even indexes and products at the odd ones. Two slices and `zip` pair them up. Check the length first, since `zip` would silently drop a spare word.
+      In `2 tea 1 mug`, quantities are at the even indexes and products at the odd ones. Drop any `x` or `and` that was typed between them, and two slices and `zip` pair them up. Check the length first, since `zip` would silently drop a spare word.
 
       A product may appear twice. Add the quantities with a `Counter`, so that `3 tea 2 tea` earns the discount. Validate each one before adding, or a negative could hide inside a sensible total.
     lessonIds: [slicing, looping-over-lists, collections]
@@ -137,3 +137,4 @@ invalidInputCases:
   - { stdin: "receive 5 tea 1 cake\nstock\n", expectedMessage: 'tea: 0 in stock' }
   - { stdin: "receive 5 tea\nsell 2 tea 1 jam\nsales\n", expectedMessage: No sales yet. }
   - { stdin: "  RECEIVE  9  Tea \nsell 3 tea, 2 TEA\n", expectedMessage: '14.63' }
+  - { stdin: "receive 2 x tea and 4 mug\nstock\n", expectedMessage: 'mug: 4 in stock' }

@@ -148,6 +148,7 @@ def validate_quantity(quantity: int) -> None:
 def parse_order(words: list[str]) -> dict[str, int]:
     """Parse words as alternating quantities and products."""
     # Step 6: pair words and merge repeats.
+    words = [word for word in words if word not in ("x", "and")]
     if not words or len(words) % 2 != 0:
         raise ShopError("Give pairs, like: 2 tea 1 mug")
     order: Counter[str] = Counter()

@@ -22,7 +22,7 @@ steps:
     lessonIds: [dates-and-times, dataclasses-and-enums]
   - title: Find a book
     text: |
-      People type `the hobbit`, but should read `The Hobbit`. `_titles` maps the form that you compare to the form that you show.
+      People type `the hobbit`, but should read `The Hobbit`. `_titles` maps the form that you compare to the form that you show. Its keys are made with `casefold`, a more thorough `lower`.
 
       Decide what a failed search does. If it returned `None`, every caller would have to remember to check. Raise `LibraryError`, and the line after a call can assume that the book exists.
     lessonIds: [keys-and-values, raising-exceptions, inheritance]
@@ -106,8 +106,8 @@ expectedOutput: |
 invalidInputCases:
   - { stdin: "\nlist\n", expectedMessage: 'Dune: available' }
   - { stdin: "lend Dune\n", expectedMessage: "lend Dune\nCommands:" }
-  - { stdin: "lend Ada Dracula\n", expectedMessage: No such book. }
-  - { stdin: "return -1\n", expectedMessage: No such book. }
+  - { stdin: "lend Ada Dracula\n", expectedMessage: 'No such book: dracula' }
+  - { stdin: "return -1\n", expectedMessage: No such book }
   - { stdin: "return Emma\n", expectedMessage: Emma is not on loan. }
   - { stdin: "lend ada dune\nlend ADA emma\nlend Ada the hobbit\n", expectedMessage: Ada already has 2 books. }
   - { stdin: "  LEND  ada  THE   HOBBIT \nlist\n", expectedMessage: 'The Hobbit: with Ada' }
@@ -117,3 +117,4 @@ invalidInputCases:
   - { stdin: "date 2027-02-30\n", expectedMessage: Use a real date }
   - { stdin: "date 2020-01-01\n", expectedMessage: Go forwards }
   - { stdin: "date 9999-12-31\nlend Ada Dune\n", expectedMessage: by a year at most }
+  - { stdin: "lend Ada Lovelace Dune\n", expectedMessage: 'No such book: lovelace dune' }

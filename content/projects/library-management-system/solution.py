@@ -45,7 +45,7 @@ class Library:
         try:
             return self._titles[query.casefold()]
         except KeyError:
-            raise LibraryError("No such book. Try list.") from None
+            raise LibraryError(f"No such book: {query}\nTry list.") from None
 
     def count_loans(self, member: str) -> int:
         """Return the number of active loans of member."""

@@ -34,7 +34,7 @@ steps:
     text: |
       Looping over the counter would show only the hours that had requests. An hour with none may be the most important thing in the log, because the server could have been down.
 
-      Loop from the earliest hour to the latest instead, and let the `Counter` give 0 for the gaps. Scale the bars against the busiest hour, as in the word counter.
+      Loop from the earliest hour to the latest instead, and let the `Counter` give 0 for the gaps. Scale the bars against the busiest hour, as in the word counter, and give any hour with a request at least one mark.
     lessonIds: [for-and-range, collections, f-strings]
   - title: Generate the report
     text: |
@@ -58,7 +58,7 @@ explanation: |
   print(list(parse_log(lines)))
   ```
 
-  There is no `EOFError` to catch, because a `for` loop ends when its input does. On a computer, run `python main.py < server.log`.
+  There is no `EOFError` to catch, because a `for` loop ends when its input does. On a computer, run `python3 main.py < server.log`.
 
   **An average can mislead.** In the sample, one request of 1,200 ms lifts the average above all seven others, which is why the slowest is shown beside it. A median would be fairer, but a sum and a count cannot give you one.
 

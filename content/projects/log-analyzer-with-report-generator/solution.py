@@ -87,7 +87,7 @@ def generate_chart(hour_counts: Counter[int]) -> Iterator[str]:
     scale = min(1, MAX_BAR_WIDTH / max(hour_counts.values()))
     for hour in range(min(hour_counts), max(hour_counts) + 1):
         count = hour_counts[hour]
-        bar = "#" * round(count * scale)
+        bar = "#" * max(1, round(count * scale)) if count else ""
         yield f"{hour:02}:00 {count:>3} {bar}".rstrip()
 
 

@@ -14,7 +14,7 @@ lessonIds: [maths-and-random-numbers, if-and-else, while-loops, for-and-range]
 steps:
   - title: Pick a secret that you can pick again
     text: |
-      The numbers from `random` are calculated from a starting value, the seed. `random.Random(seed)` makes a generator of your own, with the same methods as the module.
+      The numbers from `random` are calculated from a starting value, the seed. `random.Random(seed)` makes a random number generator of your own, whose methods match the module's functions.
 
       ```python
       generator = random.Random(7)

@@ -38,11 +38,11 @@ steps:
       set("cat7") & set("0123456789")
       ```
 
-      This gives `{'7'}`. With nothing in common it gives an empty set, which counts as false.
+      This gives `{'7'}`. With nothing in common it gives an empty set, which is falsy.
     lessonIds: [set-operations, map-filter-any-all]
   - title: Generate until one passes
     text: |
-      Join the groups into one alphabet, and pick each character with `secrets.choice(alphabet)`. By chance, the result may have no digit.
+      Join the groups into one alphabet, and pick each character with `secrets.choice(alphabet)`. A loop variable that you never use is named `_` by convention. By chance, the result may have no digit.
 
       Resist repairing it. Always putting a digit at the end is a pattern, and patterns help people who guess. Throw the candidate away and make another. Whenever you write such a loop, ask whether it can succeed: that is why the length is checked above it.
     lessonIds: [sort-split-and-join, while-loops]

@@ -22,13 +22,13 @@ steps:
     lessonIds: [parameters-and-return, string-methods, raising-exceptions]
   - title: Compare numbers by value
     text: |
-      `3.5` and `3.50` are different strings but the same answer, so convert both sides before you compare them.
+      `3.5` and `3.50` are different strings but the same answer, so convert both sides before you compare them. `Decimal`, from the expense tracker, does that exactly.
 
       Find out how a tool fails before you rely on it. `Decimal("three")` raises `InvalidOperation`, which is not a `ValueError`. Translate it, so that this grader keeps the promise. Refuse `nan` and `inf` too, using `.is_finite()`.
     lessonIds: [converting-types, try-and-except]
   - title: Accept a letter or the option
     text: |
-      Shown `b) tuple`, some people type `b` and others type `tuple`. Both know the answer.
+      Shown `b) tuple`, people type `b`, `b)`, `tuple` or the whole line. All of them know the answer.
 
       Split the job into two questions: which option did they mean, and is it the right one? `label_options` pairs letters with options. If you get through all of them without a match, the response was not an option, so raise an error that lists the letters.
     lessonIds: [looping-over-dictionaries, loop-patterns]
@@ -41,7 +41,7 @@ steps:
       grade_response(QUESTIONS[2], "def")
       ```
 
-      The alias `Grader` describes what fits in the table: something callable with a question and a string, which returns a boolean.
+      The type alias `Grader` describes what fits in the table: something callable with a question and a string, which returns a boolean.
     lessonIds: [functions-as-values, keys-and-values]
   - title: Ask any kind of question
     text: |
@@ -120,3 +120,5 @@ invalidInputCases:
   - { stdin: "b\n-3.5\n", expectedMessage: The answer is 3.5. }
   - { stdin: "b\n1e999\n", expectedMessage: The answer is 3.5. }
   - { stdin: "b\n3.5\n   \n", expectedMessage: 'Type an answer, even a guess.' }
+  - { stdin: "B)\n", expectedMessage: 'Score: 1/1 (100%)' }
+  - { stdin: "b) tuple\n", expectedMessage: 'Score: 1/1 (100%)' }

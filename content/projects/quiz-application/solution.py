@@ -57,8 +57,11 @@ def grade_choice(question: Question, response: str) -> bool:
     """Grade response as an option's letter or its text."""
     # Step 3: find the selected option.
     options = label_options(question)
+    choice = response.casefold()
     for letter, option in options.items():
-        if response.casefold() in (letter, option.casefold()):
+        text = option.casefold()
+        is_letter = choice.strip("().") == letter
+        if is_letter or choice in (text, f"{letter}) {text}"):
             return option == question.answer
     letters = ", ".join(options)
     raise ValueError(f"Choose one of {letters}.")

@@ -39,7 +39,7 @@ steps:
     text: |
       Write down some real inputs first: `20 C`, `20c`, `-4°F`. Splitting at a space fails on two of them. What they share is that the unit is the letters at the end.
 
-      Lower the case and remove the degree sign. Then `rstrip(ascii_lowercase)` removes those letters and leaves the number, whose length tells you where to slice for the unit. Refuse commas, which mean different things in different countries.
+      Lower the case, and remove a final full stop and each way of writing "degrees". `ascii_lowercase` holds the letters a to z, so `rstrip(ascii_lowercase)` strips the unit from the right and leaves the number, whose length tells you where to slice for the unit. Refuse commas, which mean different things in different countries.
     lessonIds: [string-methods, slicing, try-and-except]
   - title: Refuse the impossible
     text: |
@@ -98,3 +98,5 @@ invalidInputCases:
   - { stdin: "-300 C\n", expectedMessage: That is below absolute zero. }
   - { stdin: "-459.67 F\n", expectedMessage: '-459.67 °F is 0.00 K' }
   - { stdin: "  -40   CELSIUS \n", expectedMessage: '-40.00 °C is -40.00 °F' }
+  - { stdin: "20 Degrees C.\n", expectedMessage: '20.00 °C is 68.00 °F' }
+  - { stdin: "−5ºC\n", expectedMessage: '-5.00 °C is 23.00 °F' }

@@ -44,7 +44,10 @@ def parse_unit(name: str) -> str:
 def parse_temperature(text: str) -> tuple[float, str]:
     """Split text into value and unit, or raise ValueError."""
     # Step 4: separate number and unit.
-    text = text.lower().replace("°", "").strip()
+    text = text.lower().replace("−", "-")
+    for degree_marker in ("°", "º", "degrees", "degree", "deg"):
+        text = text.replace(degree_marker, "")
+    text = text.rstrip(". ")
     number_text = text.rstrip(ascii_lowercase)
     unit_name = text[len(number_text) :]
     if "," in number_text:

@@ -32,7 +32,7 @@ steps:
     text: |
       Both `done` and `remove` need this, so it deserves a function. The tempting version is `list(tasks)[int(number_text) - 1]`. Try it with 0: index -1 is valid, and the **last** task would be removed.
 
-      Number the tasks exactly as the display does, and look for a label that equals what was typed. Zero, negatives and words then all fail in the same safe way.
+      Number the tasks exactly as the display does, and look for a label that equals what was typed, allowing for `1.` and `#1`. Zero, negatives and words then all fail in the same safe way.
     lessonIds: [looping-over-lists, raising-exceptions]
   - title: Understand a command
     text: |
@@ -109,3 +109,4 @@ invalidInputCases:
   - { stdin: "done 99999999999999999999\n", expectedMessage: No task has that number. }
   - { stdin: "done\n", expectedMessage: "done\nCommands:" }
   - { stdin: "  ADD  Pay   £1,200 \nDone 1\n", expectedMessage: '1. [x] Pay £1,200' }
+  - { stdin: "add Tea\nDone 1.\n", expectedMessage: '1. [x] Tea' }

@@ -35,7 +35,7 @@ def find_title(tasks: Tasks, number_text: str) -> str:
     """Return the title at number_text, or raise ValueError."""
     # Step 3: map the number to a title.
     for number, title in enumerate(tasks, start=1):
-        if str(number) == number_text:
+        if str(number) == number_text.strip("#."):
             return title
     raise ValueError("No task has that number. Try list.")
 

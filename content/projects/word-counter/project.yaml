@@ -37,7 +37,7 @@ steps:
     lessonIds: [keys-and-values, counting-and-grouping]
   - title: Rank the words
     text: |
-      Say the order aloud first: highest count first, and alphabetical for a tie. Then describe it to `sorted` with a **key**, a small function that gives the value to sort by.
+      Say the order aloud first: highest count first, and alphabetical for a tie. Then describe it to `sorted` with a **key function**, which gives the value to sort by.
 
       ```python
       lambda word: (-counts[word], word)
@@ -99,3 +99,4 @@ invalidInputCases:
   - { stdin: "  TEA   tea,\n\n“Tea!”\n", expectedMessage: 'tea  ### 3' }
   - { stdin: "don’t Don't\n", expectedMessage: "don't  ## 2" }
   - { stdin: "£1,200 12,5 nan inf\n", expectedMessage: 'Words: 4' }
+  - { stdin: "tea--tea\n", expectedMessage: 'tea  ## 2' }

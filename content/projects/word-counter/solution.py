@@ -27,7 +27,7 @@ def split_words(text: str) -> list[str]:
     """Return the words of text, normalised to lower case."""
     # Step 2: normalise and split.
     text = text.lower().replace("’", "'")
-    for separator in ("—", "…", "..."):
+    for separator in ("—", "--", "…", "..."):
         text = text.replace(separator, " ")
     words = []
     for token in text.split():
