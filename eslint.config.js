@@ -21,13 +21,16 @@ const IMPORT_BOUNDARIES = [
 const RESTRICTED_IMPORTS = [
   { name: 'react-native', importNames: ['Text'], message: 'Use components/ui/Text.' },
   { name: 'zod', message: 'zod is a build dependency.' },
-  ...['lucide-react-native', '@expo-google-fonts/be-vietnam-pro', '@expo-google-fonts/roboto-mono', 'date-fns'].map(
-    (name) => ({
-      name,
-      allowTypeImports: true,
-      message: 'Metro bundles the whole barrel; import each member by its own path.',
-    }),
-  ),
+  ...[
+    'lucide-react-native',
+    '@expo-google-fonts/be-vietnam-pro',
+    '@expo-google-fonts/roboto-mono',
+    'date-fns',
+  ].map((name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Metro bundles the whole barrel; import each member by its own path.',
+  })),
 ];
 
 module.exports = defineConfig([
@@ -57,7 +60,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
     },
   },
   {

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { PREVIEW_SERVER, PREVIEW_URL } from './dev/playwright/previewServer';
 import { findChromium } from './scripts/findChromium';
 
 export default defineConfig({
@@ -10,11 +11,20 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { launchOptions: { executablePath: findChromium() }, screenshot: 'only-on-failure' },
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+  webServer: PREVIEW_SERVER,
   projects: [
     // The WebView pages alone, loaded from file:// as a phone loads them.
     { name: 'pages', testDir: 'test/pages' },
     // The whole app, in its browser preview.
-    { name: 'e2e', testDir: 'test/e2e', use: { viewport: { width: 390, height: 844 } } },
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      use: { baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 } },
+    },
   ],
 });

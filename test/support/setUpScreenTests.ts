@@ -1,7 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
 // NativeWind skips this registration of `className` when NODE_ENV is "test".
 import 'react-native-css-interop/dist/runtime/components';
 import 'react-native-gesture-handler/jestSetup';
+import initSqlJs from 'sql.js';
+
+import { dismissToast } from '@/src/stores/toastStore';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,4 +15,23 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 15_000 });
+let consoleMessages: string[];
+
+// Compiling SQLite takes real time. Everything after it runs on promises and fake timers.
+beforeAll(() => initSqlJs());
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  dismissToast();
+  consoleMessages = [];
+  for (const method of ['warn', 'error'] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});

@@ -1,0 +1,50 @@
+import '@/global.css';
+
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { UnexpectedErrorScreen } from '@/components/layout/UnexpectedErrorScreen';
+import { i18n } from '@/src/i18n/i18n';
+import type { Services } from '@/src/services/services';
+import { ServicesContext } from '@/src/services/ServicesContext';
+import { FONT_ASSETS } from '@/src/theme/fonts';
+
+import { AppShell } from './AppShell';
+import { StorageProvider } from './providers/StorageProvider';
+import { ThemeProvider } from './providers/ThemeProvider';
+
+// ThemeProvider hides the splash screen once there is a themed screen to show.
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ServicesContext value={services}>
+              <ErrorBoundary
+                renderFallback={(retry) => (
+                  <ThemeProvider preference="system">
+                    <UnexpectedErrorScreen onRetry={retry} />
+                  </ThemeProvider>
+                )}
+              >
+                <StorageProvider>
+                  {(areFontsLoaded || fontError !== null) && <AppShell />}
+                </StorageProvider>
+              </ErrorBoundary>
+            </ServicesContext>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

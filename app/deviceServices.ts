@@ -1,0 +1,17 @@
+import { LocalWebView } from '@/components/webview/LocalWebView';
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
+import { systemClock } from '@/src/services/clock';
+import { expoDatabaseDriver } from '@/src/services/expoDatabaseDriver';
+import type { Services } from '@/src/services/services';
+
+import { createPythonServices } from './pythonServices';
+
+export function createDeviceServices(): Services {
+  return {
+    catalog: createCatalog(contentBundle),
+    clock: systemClock,
+    databaseDriver: expoDatabaseDriver,
+    ...createPythonServices(LocalWebView),
+  };
+}

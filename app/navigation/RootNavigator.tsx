@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+
+import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
+import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
+import { navigationRef } from '@/src/navigation/navigationRef';
+import type { RootStackParamList } from '@/src/navigation/routes';
+import { COLORS, type ColorScheme } from '@/src/theme/colors';
+import { useThemeScheme } from '@/src/theme/ThemeContext';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme(scheme: ColorScheme): Theme {
+  const { primary, background, surface, text, border, danger } = COLORS[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary, background, card: surface, text, border, notification: danger },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const scheme = useThemeScheme();
+  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Modules" component={ModulesScreen} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui/Callout';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+
+import { InlineMarkdown } from './InlineMarkdown';
+
+interface AnswerFeedbackProps {
+  isCorrect: boolean;
+  explanation: string;
+  children?: ReactNode;
+}
+
+/** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
+export function AnswerFeedback({
+  isCorrect,
+  explanation,
+  children,
+}: AnswerFeedbackProps): ReactNode {
+  const { t } = useTranslation();
+  const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
+  useAnnouncement(`${verdict}. ${stripInlineMarkdown(explanation)}`);
+  return (
+    <Callout
+      title={verdict}
+      icon={isCorrect ? CircleCheck : CircleX}
+      tone={isCorrect ? 'primary' : 'danger'}
+    >
+      <InlineMarkdown source={explanation} variant="bodySmall" />
+      {children}
+    </Callout>
+  );
+}

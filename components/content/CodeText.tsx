@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
+import type { CodeSpan } from '@/src/content/highlightPython';
+import { useSettings } from '@/src/queries/settings';
+import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
+
+/** Monospace text at the code font size of the settings. */
+export function CodeText({
+  color = 'codeText',
+  style,
+  ...props
+}: Omit<TextProps, 'variant'>): ReactNode {
+  const { codeFontSize } = useSettings();
+  const lineHeight = Math.round(codeFontSize * CODE_LINE_HEIGHT_RATIO);
+  return (
+    <Text
+      font="mono"
+      color={color}
+      style={[{ fontSize: codeFontSize, lineHeight }, style]}
+      {...props}
+    />
+  );
+}
+
+/** One line of `highlightPython`, for use inside a `CodeText`. */
+export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
+  return spans.map(({ text, token }, index) =>
+    token ? (
+      <TextSpan key={index} color={token}>
+        {text}
+      </TextSpan>
+    ) : (
+      text
+    ),
+  );
+}

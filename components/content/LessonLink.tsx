@@ -1,0 +1,29 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '@/components/ui/TextButton';
+import { useCatalog } from '@/src/content/useCatalog';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import type { ColorToken } from '@/src/theme/colors';
+
+export function LessonLink({
+  lessonId,
+  color,
+}: {
+  lessonId: string;
+  color?: ColorToken;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { title } = useCatalog().getLesson(lessonId);
+  return (
+    <TextButton
+      role="link"
+      icon={BookOpen}
+      color={color}
+      label={t('content.lessonLink', { title })}
+      onPress={() => navigation.navigate('Lesson', { lessonId })}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '@/components/ui/TextButton';
+import type { ProgramParams } from '@/src/navigation/routes';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+
+import { CodeActionBar } from './CodeBlock';
+import { CopyButton } from './CopyButton';
+
+/** The action bar of a complete, runnable program. */
+export function ProgramActions({ code, stdin }: ProgramParams): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <CodeActionBar>
+      <TextButton
+        icon={Play}
+        label={t('content.code.tryInPlayground')}
+        onPress={() => navigation.navigate('Playground', { code, stdin })}
+      />
+      <CopyButton code={code} />
+    </CodeActionBar>
+  );
+}

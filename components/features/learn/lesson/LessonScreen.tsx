@@ -1,0 +1,84 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Text } from '@/components/ui/Text';
+import { groupBlocksIntoSections } from '@/src/content/lessonSections';
+import { useCatalog } from '@/src/content/useCatalog';
+import { usePythonWarmUp } from '@/src/hooks/usePythonWarmUp';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useRecordLessonOpened } from '@/src/queries/lessonProgress';
+
+import { CompletionBanner } from './CompletionBanner';
+import { ContentsSheet } from './ContentsSheet';
+import { LessonFooter } from './LessonFooter';
+import { LessonHeader } from './LessonHeader';
+import { LessonSectionView } from './LessonSectionView';
+import { useLessonScroll } from './useLessonScroll';
+
+interface LessonPageProps {
+  lessonId: string;
+  blockIndex?: number;
+  onOpenLesson: (lessonId: string) => void;
+}
+
+function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): ReactNode {
+  const lesson = useCatalog().getLesson(lessonId);
+  const sections = useMemo(() => groupBlocksIntoSections(lesson.blocks), [lesson]);
+  const initialSection = sections.findLast(
+    ({ startIndex }) => blockIndex !== undefined && startIndex <= blockIndex,
+  );
+  const { scrollViewRef, handleScroll, handleSectionLayout, scrollToSection } = useLessonScroll(
+    lessonId,
+    initialSection?.startIndex,
+  );
+  const [isContentsVisible, setIsContentsVisible] = useState(false);
+  const { mutate: recordLessonOpened } = useRecordLessonOpened();
+
+  useFocusEffect(useCallback(() => recordLessonOpened(lessonId), [recordLessonOpened, lessonId]));
+  usePythonWarmUp();
+
+  return (
+    <Screen>
+      <LessonHeader lesson={lesson} onOpenContents={() => setIsContentsVisible(true)} />
+      <ScreenScrollView ref={scrollViewRef} onScroll={handleScroll}>
+        <Text role="heading" variant="display">
+          {lesson.title}
+        </Text>
+        {sections.map((section) => (
+          <View
+            key={section.startIndex}
+            onLayout={(event) =>
+              handleSectionLayout(section.startIndex, event.nativeEvent.layout.y)
+            }
+          >
+            <LessonSectionView section={section} />
+          </View>
+        ))}
+        <CompletionBanner lesson={lesson} onOpenLesson={onOpenLesson} />
+      </ScreenScrollView>
+      <LessonFooter lesson={lesson} onOpenLesson={onOpenLesson} />
+      {isContentsVisible && (
+        <ContentsSheet
+          lesson={lesson}
+          onSelectBlock={scrollToSection}
+          onOpenLesson={onOpenLesson}
+          onDismiss={() => setIsContentsVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Moving between lessons replaces the params, so Back always leaves the lesson screen. */
+export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactNode {
+  return (
+    <LessonPage
+      key={route.params.lessonId}
+      {...route.params}
+      onOpenLesson={(lessonId) => navigation.replaceParams({ lessonId })}
+    />
+  );
+}

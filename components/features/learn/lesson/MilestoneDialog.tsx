@@ -1,0 +1,60 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useCatalog } from '@/src/content/useCatalog';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+
+interface MilestoneDialogProps {
+  /** The module that has just been completed. */
+  moduleId: string;
+  onOpenLesson: (lessonId: string) => void;
+  onDismiss: () => void;
+}
+
+/** Celebrates a completed module or, when no lesson remains, the completed course. */
+export function MilestoneDialog({
+  moduleId,
+  onOpenLesson,
+  onDismiss,
+}: MilestoneDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const nextLesson = useCourseProgress().remainingLessons[0];
+  const stayButton = (
+    <Button variant="ghost" label={t('learn.milestone.stay')} onPress={onDismiss} />
+  );
+
+  if (!nextLesson) {
+    return (
+      <Dialog
+        isCelebration
+        title={t('learn.milestone.courseTitle')}
+        message={t('learn.milestone.courseMessage', { count: catalog.lessons.length })}
+        onDismiss={onDismiss}
+      >
+        {stayButton}
+      </Dialog>
+    );
+  }
+
+  const { order, title } = catalog.getModule(moduleId);
+  const nextModule = catalog.getModule(nextLesson.moduleId);
+  return (
+    <Dialog
+      isCelebration
+      title={t('learn.milestone.moduleTitle', { order })}
+      message={t('learn.milestone.moduleMessage', { title, nextTitle: nextModule.title })}
+      onDismiss={onDismiss}
+    >
+      <Button
+        label={t('learn.milestone.continueModule', { order: nextModule.order })}
+        trailingIcon={ArrowRight}
+        onPress={() => onOpenLesson(nextLesson.id)}
+      />
+      {stayButton}
+    </Dialog>
+  );
+}

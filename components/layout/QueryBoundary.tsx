@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useColors } from '@/src/theme/ThemeContext';
+
+import { ScreenScrollView } from './ScreenScrollView';
+
+interface QueryBoundaryProps<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => Promise<unknown> };
+  children: (data: Data) => ReactNode;
+}
+
+/** Fills a screen under its header with the loading state, the error state or `children`. */
+export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (query.isError) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          pose="error"
+          title={t('common.loadFailed.title')}
+          message={t('common.loadFailed.message')}
+        >
+          <Button label={t('common.tryAgain')} onPress={() => void query.refetch()} />
+        </EmptyState>
+      </ScreenScrollView>
+    );
+  }
+  if (query.data === undefined) {
+    return (
+      <View className="flex-1 items-center justify-center">
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.primaryGraphic}
+        />
+      </View>
+    );
+  }
+  return children(query.data);
+}

@@ -1,0 +1,37 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import { Column } from './Column';
+
+interface StackHeaderProps {
+  /** Without a title, `children` fill the header. */
+  title?: string;
+  children?: ReactNode;
+}
+
+export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Column className="flex-row items-center gap-3 py-2">
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}

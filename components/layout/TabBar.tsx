@@ -1,0 +1,107 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Blocks from 'lucide-react-native/icons/blocks';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Flame from 'lucide-react-native/icons/flame';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { GradientFill } from '@/components/ui/GradientFill';
+import { Icon } from '@/components/ui/Icon';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import type { TabParamList } from '@/src/navigation/routes';
+import { SCREEN_GAP, SPRING_CONFIG } from '@/src/theme/metrics';
+import { useShadow } from '@/src/theme/shadows';
+import { useThemeScheme } from '@/src/theme/ThemeContext';
+
+const TAB_ICONS = {
+  LearnTab: BookOpen,
+  TestsTab: ClipboardCheck,
+  DailyTab: Flame,
+  ProjectsTab: Blocks,
+  PlaygroundTab: SquareTerminal,
+};
+
+function SelectionPill({ layout: { x, width } }: { layout: LayoutRectangle }): ReactNode {
+  const positionStyle = useAnimatedStyle(() => ({
+    left: withSpring(x, SPRING_CONFIG),
+    width: withSpring(width, SPRING_CONFIG),
+  }));
+  return (
+    <Animated.View style={[{ position: 'absolute', top: 0, bottom: 0 }, positionStyle]}>
+      <View className="flex-1 overflow-hidden rounded-full">
+        <GradientFill />
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The floating capsule. It reports its height so that screens can scroll clear of it. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const scheme = useThemeScheme();
+  const shadow = useShadow('floating');
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const selectedLayout = tabLayouts[state.index];
+
+  return (
+    <PassThroughView
+      className="absolute inset-x-0 bottom-0 items-center px-3.5"
+      style={{ paddingBottom: Math.max(insets.bottom, SCREEN_GAP) }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View className="w-full max-w-[480px] rounded-full" style={shadow}>
+        <View className="overflow-hidden rounded-full border border-border p-1.5">
+          <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />
+          {/* BlurView does not blur on Android, so the fill is nearly opaque. */}
+          <View className="absolute inset-0 bg-surface/95" />
+          <View role="tablist" className="flex-row">
+            {selectedLayout && <SelectionPill layout={selectedLayout} />}
+            {state.routes.map((route, index) => {
+              const routeName = route.name as keyof TabParamList;
+              const label = t(`common.tabs.${routeName}`);
+              const isSelected = index === state.index;
+              const color = isSelected ? 'onPrimary' : 'textMuted';
+              return (
+                <PressableScale
+                  key={route.key}
+                  role="tab"
+                  aria-label={label}
+                  aria-selected={isSelected}
+                  className="min-w-11 grow"
+                  onLayout={({ nativeEvent: { layout } }) =>
+                    setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
+                  }
+                  onPress={() => navigation.navigate(route.name)}
+                >
+                  <View className="h-14 items-center justify-center gap-0.5">
+                    <Icon icon={TAB_ICONS[routeName]} color={color} size={22} />
+                    <Text
+                      variant="badge"
+                      font="semibold"
+                      color={color}
+                      maxFontSizeMultiplier={1.1}
+                      style={{ fontSize: 11 }}
+                    >
+                      {label}
+                    </Text>
+                  </View>
+                </PressableScale>
+              );
+            })}
+          </View>
+        </View>
+      </View>
+    </PassThroughView>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import { Column } from './Column';
+import { useIsCompactWidth } from './useIsCompactWidth';
+
+interface TabHeaderProps {
+  title: string;
+  /** The line above the title. */
+  caption: string;
+  /** The screen's own actions. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNode {
+  const isCompact = useIsCompactWidth();
+  return (
+    <Column className="flex-row items-center gap-2 py-2">
+      <View className="flex-1">
+        <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {caption}
+        </Text>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          font="extrabold"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Column>
+  );
+}

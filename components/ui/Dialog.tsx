@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
+
+import { Confetti } from './Confetti';
+import { Mascot } from './Mascot';
+import { Overlay } from './Overlay';
+import { PassThroughView } from './PassThroughView';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Adds the mascot and confetti. */
+  isCelebration?: boolean;
+  onDismiss: () => void;
+  /** The buttons, most important first. One of them must dismiss the dialog. */
+  children: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  isCelebration = false,
+  onDismiss,
+  children,
+}: DialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const textClassName = mergeClasses(isCelebration && 'text-center');
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <PassThroughView
+        className="flex-1 items-center justify-center px-6"
+        style={{
+          paddingTop: insets.top + SCREEN_GUTTER,
+          paddingBottom: insets.bottom + SCREEN_GUTTER,
+        }}
+      >
+        <View
+          className="w-full max-w-[400px] shrink overflow-hidden rounded-hero border border-border bg-surface"
+          onAccessibilityEscape={onDismiss}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
+            {isCelebration && (
+              <View className="items-center">
+                <Mascot pose="success" size={140} />
+              </View>
+            )}
+            <Text role="heading" variant="title" className={textClassName}>
+              {title}
+            </Text>
+            <Text className={textClassName}>{message}</Text>
+            <View className="mt-2 gap-2.5">{children}</View>
+          </ScrollView>
+        </View>
+      </PassThroughView>
+      {isCelebration && <Confetti />}
+    </Overlay>
+  );
+}

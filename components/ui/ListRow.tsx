@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '@/src/theme/colors';
+
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ColorToken;
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A title and its detail line between a leading tile and a trailing control. */
+export function ListRow({ title, titleColor, detail, leading, trailing }: ListRowProps): ReactNode {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      {leading}
+      <View className="flex-1">
+        <Text variant="label" color={titleColor}>
+          {title}
+        </Text>
+        {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+/** A row of a `ListCard` that opens something. */
+export function LinkRow({
+  onPress,
+  ...rowProps
+}: ListRowProps & { onPress: () => void }): ReactNode {
+  return (
+    <PressableScale
+      aria-label={[rowProps.title, rowProps.detail].filter(Boolean).join(', ')}
+      // The negative margin extends the touch target over the padding that ListCard gives a row.
+      className="-mx-[18px] -my-3 px-[18px] py-3"
+      pressedScale={0.98}
+      onPress={onPress}
+    >
+      <ListRow trailing={<Icon icon={ChevronRight} color="textMuted" />} {...rowProps} />
+    </PressableScale>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ThemeVariables } from './ThemeVariables';
+import { ToastHost } from './ToastHost';
+
+interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  /** Called on a tap outside `children`, and on Android's Back. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer over a scrim. It is visible for as long as it is mounted. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      {/* A modal is a separate view root: it needs its own variables, and covers the app's toast. */}
+      <ThemeVariables>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0 bg-scrim/60"
+          onPress={onDismiss}
+        />
+        {children}
+        <ToastHost />
+      </ThemeVariables>
+    </Modal>
+  );
+}

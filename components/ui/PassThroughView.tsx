@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+
+/** A layout view whose children receive touches while it lets the rest through. */
+export function PassThroughView({ style, ...props }: ViewProps): ReactNode {
+  return <View style={[styles.container, style]} {...props} />;
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { TIMING_CONFIG } from '@/src/theme/metrics';
+
+interface ProgressBarProps {
+  value: number;
+  maxValue: number;
+  /** The accessible name. */
+  label: string;
+  className?: string;
+}
+
+export function ProgressBar({ value, maxValue, label, className }: ProgressBarProps): ReactNode {
+  const fillStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${(100 * value) / maxValue}%` as const, TIMING_CONFIG),
+  }));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={maxValue}
+      aria-valuenow={value}
+      className={mergeClasses('h-2 overflow-hidden rounded-full bg-border', className)}
+    >
+      <Animated.View style={[{ height: '100%' }, fillStyle]}>
+        <View className="flex-1 rounded-full bg-primary-graphic" />
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '@/src/theme/colors';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+
+import { Icon } from './Icon';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { Text } from './Text';
+
+interface TextButtonProps extends Omit<PressableScaleProps, 'children'> {
+  label: string;
+  icon: LucideIcon;
+  color?: ColorToken;
+}
+
+/** A borderless action inside a card or panel. */
+export function TextButton({
+  label,
+  icon,
+  color = 'primary',
+  className,
+  ...props
+}: TextButtonProps): ReactNode {
+  return (
+    <PressableScale
+      aria-label={label}
+      className={mergeClasses('max-w-full self-start', className)}
+      {...props}
+    >
+      <View
+        className={mergeClasses(
+          'min-h-11 min-w-11 flex-row items-center gap-1.5',
+          props.disabled && 'opacity-40',
+        )}
+      >
+        <Icon icon={icon} color={color} size={16} />
+        <Text variant="caption" font="bold" color={color} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}

@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissToast, useToastStore } from '@/src/stores/toastStore';
+import { useShadow } from '@/src/theme/shadows';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TOAST_KINDS = {
+  success: { icon: CircleCheck, color: 'primary', durationMs: 2000 },
+  error: { icon: CircleAlert, color: 'danger', durationMs: 6000 },
+} as const;
+
+/** Shows the current toast at the top of its parent. Touches pass through it. */
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+  const shadow = useShadow('floating');
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(dismissToast, TOAST_KINDS[toast.kind].durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { icon, color } = TOAST_KINDS[toast.kind];
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-5 items-center"
+      style={{ top: insets.top + 8 }}
+    >
+      <Animated.View entering={FadeInUp.duration(180)} style={{ maxWidth: '100%' }}>
+        <View
+          accessible
+          role="alert"
+          className="min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border border-border bg-surface px-4 py-2.5"
+          style={shadow}
+        >
+          <Icon icon={icon} color={color} />
+          <Text variant="labelSmall" font="semibold" className="shrink">
+            {toast.message}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

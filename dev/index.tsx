@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { createDeviceServices } from '@/app/deviceServices';
+
+import { createPreviewServices } from './previewServices';
+
+const services = Platform.OS === 'web' ? createPreviewServices() : createDeviceServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,12 @@
+import { CommonActions } from '@react-navigation/native';
+
+import { navigationRef } from '@/src/navigation/navigationRef';
+import type { RootStackParamList } from '@/src/navigation/routes';
+
+export type AppRoute = {
+  [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
+}[keyof RootStackParamList];
+
+export function navigateToRoute({ name, params }: AppRoute): void {
+  navigationRef.dispatch(CommonActions.navigate(name, params));
+}

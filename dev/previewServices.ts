@@ -1,0 +1,23 @@
+import { createDeviceServices } from '@/app/deviceServices';
+import { createPythonServices } from '@/app/pythonServices';
+import { navigationRef } from '@/src/navigation/navigationRef';
+import type { Services } from '@/src/services/services';
+
+import { navigateToRoute } from './navigateToRoute';
+import { parsePreviewQuery } from './previewUrl';
+import { applyScenario } from './scenarios/applyScenario';
+import { IframeWebView } from './standIns/IframeWebView';
+
+/** Returns the device services with the browser's stand-ins, and applies the URL's options. */
+export function createPreviewServices(): Services {
+  const { scenario, route } = parsePreviewQuery(location.search);
+  // Without the query, a reload is an ordinary restart that keeps the data.
+  history.replaceState(null, '', location.pathname);
+  if (route) navigationRef.addListener('ready', () => navigateToRoute(route));
+
+  const services: Services = {
+    ...createDeviceServices(),
+    ...createPythonServices(IframeWebView),
+  };
+  return scenario ? applyScenario(scenario, services) : services;
+}

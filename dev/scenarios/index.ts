@@ -1,0 +1,2 @@
+export { courseComplete, lastLessonOfCourse, lastLessonOfModule } from './learn';
+export { learner } from './learner';

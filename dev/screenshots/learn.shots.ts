@@ -1,0 +1,70 @@
+import type { Locator } from '@playwright/test';
+
+import { defineScreenshot } from './defineScreenshot';
+
+const ALIASES_LESSON = {
+  scenario: 'learner',
+  route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } },
+} as const;
+
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.first().evaluate((element) => element.scrollIntoView());
+}
+
+defineScreenshot('home-first-start');
+defineScreenshot('home', { scenario: 'learner' });
+defineScreenshot('home-course-complete', { scenario: 'courseComplete' });
+defineScreenshot('home-lesson-complete', {
+  ...ALIASES_LESSON,
+  async prepareScreen(page) {
+    await page.getByRole('button', { name: 'Mark complete' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
+  },
+});
+defineScreenshot('modules', { scenario: 'learner', route: { name: 'Modules' } });
+defineScreenshot('lesson', ALIASES_LESSON);
+defineScreenshot('lesson-diagram', {
+  ...ALIASES_LESSON,
+  prepareScreen: (page) => scrollToTop(page.getByRole('button', { name: 'Enlarge diagram' })),
+});
+defineScreenshot('lesson-diagram-enlarged', {
+  ...ALIASES_LESSON,
+  prepareScreen: (page) => page.getByRole('button', { name: 'Enlarge diagram' }).click(),
+});
+defineScreenshot('lesson-common-mistake', {
+  ...ALIASES_LESSON,
+  prepareScreen: (page) => scrollToTop(page.getByText('Common mistake')),
+});
+defineScreenshot('lesson-quick-check', {
+  route: { name: 'Lesson', params: { lessonId: 'first-program' } },
+  async prepareScreen(page) {
+    await page.getByRole('radio').first().click();
+    await scrollToTop(page.getByText('Quick check'));
+  },
+});
+defineScreenshot('lesson-contents', {
+  ...ALIASES_LESSON,
+  prepareScreen: (page) => page.getByRole('button', { name: 'Contents' }).click(),
+});
+defineScreenshot('lesson-complete', {
+  ...ALIASES_LESSON,
+  async prepareScreen(page) {
+    await page.getByRole('button', { name: 'Mark complete' }).click();
+    await scrollToTop(page.getByRole('button', { name: 'Lesson complete' }));
+  },
+});
+
+for (const [name, scenario] of [
+  ['module-complete', 'lastLessonOfModule'],
+  ['course-complete', 'lastLessonOfCourse'],
+] as const) {
+  defineScreenshot(name, {
+    scenario,
+    async prepareScreen(page) {
+      await page.getByRole('button', { name: 'Continue:' }).click();
+      await page.getByRole('button', { name: 'Mark complete' }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  });
+}

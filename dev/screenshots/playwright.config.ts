@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from '../../scripts/findChromium';
+import { PREVIEW_SERVER, PREVIEW_URL } from '../playwright/previewServer';
+
+const DEVICES = [
+  { name: 'phone', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { name: 'small', width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { name: 'large', width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  { name: 'tablet', width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+];
+
+export default defineConfig({
+  testMatch: '*.shots.ts',
+  outputDir: '../../build/playwright-screenshots',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  reporter: 'list',
+  webServer: PREVIEW_SERVER,
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 30_000,
+    deviceScaleFactor: 2,
+    timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: DEVICES.map(({ name, width, height, insets }) => ({
+    name,
+    metadata: { insets },
+    use: { viewport: { width, height } },
+  })),
+});

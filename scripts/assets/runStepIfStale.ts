@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+export interface BuildStep {
+  name: string;
+  /** Directories whose files determine the step's output, together with the lock file. */
+  inputPaths: string[];
+  build: (outputDirectory: string) => Promise<void>;
+}
+
+function hashInputs(inputPaths: string[]): string {
+  const filePaths = inputPaths
+    .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+  const hash = createHash('sha256');
+  for (const filePath of ['package-lock.json', ...filePaths.sort()]) {
+    hash.update(filePath).update(readFileSync(filePath));
+  }
+  return hash.digest('hex');
+}
+
+/** Runs `step` unless its inputs are unchanged since it last succeeded. */
+export async function runStepIfStale(step: BuildStep, outputDirectory: string): Promise<void> {
+  const hashPath = path.join(outputDirectory, `.${step.name}.sha256`);
+  const inputHash = hashInputs(step.inputPaths);
+  if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === inputHash) return;
+
+  console.log(`Building ${step.name}`);
+  rmSync(hashPath, { force: true });
+  await step.build(outputDirectory);
+  writeFileSync(hashPath, inputHash);
+}

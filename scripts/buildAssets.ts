@@ -1,0 +1,46 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { buildBrandImages } from './assets/buildBrandImages';
+import { buildMigrations } from './assets/buildMigrations';
+import { runStepIfStale, type BuildStep } from './assets/runStepIfStale';
+import { buildContent } from './content/buildContent';
+import { buildRunnerPage } from './runner/buildRunnerPage';
+
+const OUTPUT_DIRECTORY = path.resolve('assets/generated');
+
+const STEPS: BuildStep[] = [
+  {
+    name: 'brand',
+    inputPaths: ['assets/mascot', 'scripts/assets', 'src/theme'],
+    build: buildBrandImages,
+  },
+  {
+    name: 'migrations',
+    inputPaths: ['src/database/migrations', 'scripts/assets'],
+    build: buildMigrations,
+  },
+  {
+    name: 'python-runner',
+    inputPaths: [
+      'webview',
+      'scripts/python',
+      'scripts/runner',
+      'scripts/webview',
+      'src/services/python',
+    ],
+    build: buildRunnerPage,
+  },
+  {
+    name: 'content',
+    inputPaths: ['content', 'scripts/content', 'src/theme'],
+    build: buildContent,
+  },
+];
+
+async function main(): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const step of STEPS) await runStepIfStale(step, OUTPUT_DIRECTORY);
+}
+
+void main();

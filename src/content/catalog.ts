@@ -1,0 +1,55 @@
+import type { ContentBundle, Exercise, Lesson, Module, Project, Question, Test } from './types';
+
+/**
+ * A content bundle with its look-ups. A `find` function returns `undefined` for an unknown id and
+ * is for stored ids, which a newer bundle may lack. A `get` function throws and is for ids that
+ * come from the bundle itself.
+ */
+export interface Catalog extends ContentBundle {
+  findLesson: (lessonId: string) => Lesson | undefined;
+  findQuestion: (questionId: string) => Question | undefined;
+  findTest: (testId: string) => Test | undefined;
+  getModule: (moduleId: string) => Module;
+  getLesson: (lessonId: string) => Lesson;
+  getQuestion: (questionId: string) => Question;
+  getTest: (testId: string) => Test;
+  getProject: (projectId: string) => Project;
+  getExercise: (exerciseId: string) => Exercise;
+  getModuleLessons: (moduleId: string) => Lesson[];
+}
+
+interface RecordIndex<Item> {
+  findItem: (id: string) => Item | undefined;
+  getItem: (id: string) => Item;
+}
+
+function indexById<Item extends { id: string }>(kind: string, items: Item[]): RecordIndex<Item> {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return {
+    findItem: (id) => itemsById.get(id),
+    getItem: (id) => {
+      const item = itemsById.get(id);
+      if (!item) throw new Error(`The content bundle has no ${kind} with id "${id}"`);
+      return item;
+    },
+  };
+}
+
+export function createCatalog(bundle: ContentBundle): Catalog {
+  const lessons = indexById('lesson', bundle.lessons);
+  const questions = indexById('question', bundle.questions);
+  const tests = indexById('test', bundle.tests);
+  return {
+    ...bundle,
+    findLesson: lessons.findItem,
+    findQuestion: questions.findItem,
+    findTest: tests.findItem,
+    getModule: indexById('module', bundle.modules).getItem,
+    getLesson: lessons.getItem,
+    getQuestion: questions.getItem,
+    getTest: tests.getItem,
+    getProject: indexById('project', bundle.projects).getItem,
+    getExercise: indexById('exercise', bundle.exercises).getItem,
+    getModuleLessons: (moduleId) => bundle.lessons.filter((lesson) => lesson.moduleId === moduleId),
+  };
+}

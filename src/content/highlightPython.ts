@@ -1,0 +1,28 @@
+import { highlightCode, tagHighlighter } from '@lezer/highlight';
+import { parser } from '@lezer/python';
+
+import { SYNTAX_STYLES, type SyntaxToken } from '@/src/theme/syntax';
+
+export interface CodeSpan {
+  text: string;
+  /** Absent for plain text. */
+  token?: SyntaxToken;
+}
+
+const highlighter = tagHighlighter(SYNTAX_STYLES);
+
+/** Returns the coloured spans of each line of `code`. */
+export function highlightPython(code: string): CodeSpan[][] {
+  const lines: CodeSpan[][] = [[]];
+  highlightCode(
+    code,
+    parser.parse(code),
+    highlighter,
+    (text, className) => {
+      const token = SYNTAX_STYLES.find((style) => style.class === className)?.class;
+      lines.at(-1)?.push({ text, token });
+    },
+    () => lines.push([]),
+  );
+  return lines;
+}

@@ -1,0 +1,61 @@
+import { eq, max } from 'drizzle-orm';
+
+import type { LessonProgress } from '@/src/domain/progress';
+
+import type { Reader, Transaction } from '../database';
+import { lessonProgress } from '../schema/lessonProgress';
+
+export async function listLessonProgress(reader: Reader): Promise<LessonProgress[]> {
+  return reader.select().from(lessonProgress);
+}
+
+/** Makes `lessonId` the last opened lesson, even when the clock has been set back. */
+export async function recordLessonOpened(
+  transaction: Transaction,
+  lessonId: string,
+  now: Date,
+): Promise<void> {
+  const latest = await transaction
+    .select({ openedAt: max(lessonProgress.lastOpenedAt) })
+    .from(lessonProgress)
+    .get();
+  const lastOpenedAt = new Date(Math.max(now.getTime(), (latest?.openedAt?.getTime() ?? 0) + 1));
+  await transaction
+    .insert(lessonProgress)
+    .values({ lessonId, lastOpenedAt })
+    .onConflictDoUpdate({ target: lessonProgress.lessonId, set: { lastOpenedAt } });
+}
+
+export interface LessonCompletion {
+  lessonId: string;
+  completed: boolean;
+}
+
+export async function setLessonCompletion(
+  transaction: Transaction,
+  { lessonId, completed }: LessonCompletion,
+  now: Date,
+): Promise<void> {
+  const completion = { completed, completedAt: completed ? now : null };
+  await transaction
+    .insert(lessonProgress)
+    .values({ lessonId, lastOpenedAt: now, ...completion })
+    .onConflictDoUpdate({ target: lessonProgress.lessonId, set: completion });
+}
+
+export interface ScrollPosition {
+  lessonId: string;
+  scrollOffset: number;
+}
+
+/** Updates only: a lesson screen that closes after Reset progress must not recreate its row. */
+export async function saveScrollPosition(
+  transaction: Transaction,
+  { lessonId, scrollOffset }: ScrollPosition,
+): Promise<void> {
+  await transaction
+    .update(lessonProgress)
+    // scrollOffset is negative during an iOS overscroll.
+    .set({ scrollOffset: Math.max(0, scrollOffset) })
+    .where(eq(lessonProgress.lessonId, lessonId));
+}

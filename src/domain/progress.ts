@@ -1,0 +1,44 @@
+import type { Lesson } from '@/src/content/types';
+
+export interface LessonProgress {
+  lessonId: string;
+  completed: boolean;
+  completedAt: Date | null;
+  scrollOffset: number;
+  lastOpenedAt: Date;
+}
+
+export interface CourseProgress {
+  completedLessonIds: ReadonlySet<string>;
+  lastOpenedLesson: Lesson | undefined;
+  /** Incomplete lessons in course order from lastOpenedLesson on, then those before it. */
+  remainingLessons: Lesson[];
+}
+
+/** Records whose lessonId is not in `lessons` are ignored. */
+export function getCourseProgress(lessons: Lesson[], records: LessonProgress[]): CourseProgress {
+  const lessonIds = new Set(lessons.map((lesson) => lesson.id));
+  const newestFirst = records
+    .filter((record) => lessonIds.has(record.lessonId))
+    .sort((left, right) => right.lastOpenedAt.getTime() - left.lastOpenedAt.getTime());
+  const completedLessonIds = new Set(
+    newestFirst.filter((record) => record.completed).map((record) => record.lessonId),
+  );
+  const lastOpenedLesson = lessons.find((lesson) => lesson.id === newestFirst[0]?.lessonId);
+  const startIndex = lastOpenedLesson ? lessons.indexOf(lastOpenedLesson) : 0;
+  const remainingLessons = [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)].filter(
+    (lesson) => !completedLessonIds.has(lesson.id),
+  );
+  return { completedLessonIds, lastOpenedLesson, remainingLessons };
+}
+
+export function countCompletedLessons(lessons: Lesson[], progress: CourseProgress): number {
+  return lessons.filter((lesson) => progress.completedLessonIds.has(lesson.id)).length;
+}
+
+/** True when completing `lesson` completes its module. */
+export function isLastRemainingInModule(lesson: Lesson, progress: CourseProgress): boolean {
+  return progress.remainingLessons.every(
+    ({ id, moduleId }) => id === lesson.id || moduleId !== lesson.moduleId,
+  );
+}

@@ -1,0 +1,8 @@
+import { useContext, type Context } from 'react';
+
+/** Returns the value of `context`, and throws when no provider is above the caller. */
+export function useRequiredContext<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${context.displayName} has no provider`);
+  return value;
+}

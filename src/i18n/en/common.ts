@@ -1,0 +1,31 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  loading: 'Loading',
+  search: 'Search',
+  settings: 'Settings',
+  tryAgain: 'Try again',
+  saveFailed: 'That was not saved. Check that your phone has free space, then try again.',
+  loadFailed: {
+    title: 'This could not be loaded',
+    message: 'Snakelet could not read its data on this phone. Nothing has been deleted.',
+  },
+  unexpectedError: {
+    title: 'Something went wrong',
+    message: 'Snakelet hit an unexpected problem. Your saved progress is safe.',
+  },
+  tabs: {
+    LearnTab: 'Learn',
+    TestsTab: 'Tests',
+    DailyTab: 'Daily',
+    ProjectsTab: 'Projects',
+    PlaygroundTab: 'Playground',
+  },
+  difficulty: {
+    beginner: 'Beginner',
+    intermediate: 'Intermediate',
+    advanced: 'Advanced',
+    expert: 'Expert',
+  },
+} as const;

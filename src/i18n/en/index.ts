@@ -1,0 +1,3 @@
+export { common } from './common';
+export { content } from './content';
+export { learn } from './learn';

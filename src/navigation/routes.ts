@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  LearnTab: undefined;
+  TestsTab: undefined;
+  DailyTab: undefined;
+  ProjectsTab: undefined;
+  PlaygroundTab: undefined;
+};
+
+export interface ProgramParams {
+  code: string;
+  stdin?: string;
+}
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Modules: undefined;
+  /** Opens at `blockIndex` when it is given, and otherwise at the saved scroll position. */
+  Lesson: { lessonId: string; blockIndex?: number };
+  Playground: ProgramParams;
+  Trace: ProgramParams;
+  Exercise: { exerciseId: string };
+  /** Resumes the test's attempt in progress, or starts one. */
+  TestRunner: { testId: string };
+  TestResult: { attemptId: string };
+  TestHistory: undefined;
+  DailyHistory: undefined;
+  ProjectDetail: { projectId: string };
+  Practice: undefined;
+  Search: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

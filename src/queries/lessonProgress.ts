@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import { useCatalog } from '@/src/content/useCatalog';
+import {
+  listLessonProgress,
+  recordLessonOpened,
+  saveScrollPosition,
+  setLessonCompletion,
+  type LessonCompletion,
+  type ScrollPosition,
+} from '@/src/database/repositories/lessonProgress';
+import { getCourseProgress, type CourseProgress, type LessonProgress } from '@/src/domain/progress';
+
+import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import { useStartupQuery, type DatabaseQuery } from './databaseQuery';
+
+export const lessonProgressQuery: DatabaseQuery<LessonProgress[]> = {
+  key: ['lessonProgress'],
+  read: listLessonProgress,
+};
+
+export function useCourseProgress(): CourseProgress {
+  const { lessons } = useCatalog();
+  const records = useStartupQuery(lessonProgressQuery);
+  return useMemo(() => getCourseProgress(lessons, records), [lessons, records]);
+}
+
+export function useSavedScrollOffset(lessonId: string): number {
+  const records = useStartupQuery(lessonProgressQuery);
+  return records.find((record) => record.lessonId === lessonId)?.scrollOffset ?? 0;
+}
+
+export function useRecordLessonOpened(): DatabaseMutation<string> {
+  return useDatabaseMutation(recordLessonOpened, ['lessonProgress']);
+}
+
+export function useSetLessonCompletion(): DatabaseMutation<LessonCompletion> {
+  return useDatabaseMutation(setLessonCompletion, ['lessonProgress']);
+}
+
+export function useSaveScrollPosition(): DatabaseMutation<ScrollPosition> {
+  return useDatabaseMutation(saveScrollPosition, ['lessonProgress']);
+}

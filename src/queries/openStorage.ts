@@ -1,0 +1,39 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Database } from '@/src/database/database';
+import { openDatabase } from '@/src/database/openDatabase';
+import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import type { DatabaseDriver } from '@/src/services/databaseDriver';
+
+import { createQueryOptions } from './databaseQuery';
+import { createQueryClient } from './queryClient';
+import { STARTUP_QUERIES } from './startupQueries';
+
+export interface AppStorage {
+  database: Database;
+  queryClient: QueryClient;
+}
+
+/** Opens the database, records `contentVersion` and loads STARTUP_QUERIES into a new cache. */
+export async function openStorage(
+  driver: DatabaseDriver,
+  contentVersion: string,
+): Promise<AppStorage> {
+  const database = await openDatabase(driver);
+  try {
+    await database.runTransaction(async (transaction) => {
+      const settings = await getSettings(transaction);
+      if (settings.contentVersion !== contentVersion) {
+        await updateSettings(transaction, { contentVersion });
+      }
+    });
+    const queryClient = createQueryClient();
+    await Promise.all(
+      STARTUP_QUERIES.map((query) => queryClient.fetchQuery(createQueryOptions(database, query))),
+    );
+    return { database, queryClient };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

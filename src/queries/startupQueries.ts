@@ -1,0 +1,6 @@
+import type { DatabaseQuery } from './databaseQuery';
+import { lessonProgressQuery } from './lessonProgress';
+import { settingsQuery } from './settings';
+
+/** Loaded behind the splash screen. The cost of each must not grow with years of use. */
+export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [settingsQuery, lessonProgressQuery];

@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow: () => Date;
+}
+
+export const systemClock: Clock = { getNow: () => new Date() };

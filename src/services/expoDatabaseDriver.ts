@@ -1,0 +1,24 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { DatabaseDriver, SqlValue } from './databaseDriver';
+
+const DATABASE_NAME = 'snakelet.db';
+
+export const expoDatabaseDriver: DatabaseDriver = {
+  async openConnection() {
+    const database = await openDatabaseAsync(DATABASE_NAME);
+    return {
+      async executeStatement(sql, parameters = []) {
+        const statement = await database.prepareAsync(sql);
+        try {
+          const result =
+            await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+          return await result.getAllAsync();
+        } finally {
+          await statement.finalizeAsync();
+        }
+      },
+      close: () => database.closeAsync(),
+    };
+  },
+};

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { Catalog } from '@/src/content/catalog';
+
+import type { Clock } from './clock';
+import type { DatabaseDriver } from './databaseDriver';
+import type { PythonRunner } from './python/types';
+import type { LocalWebViewProps } from './webView';
+
+/** Everything that differs between a phone, the browser preview and a test. */
+export interface Services {
+  catalog: Catalog;
+  clock: Clock;
+  databaseDriver: DatabaseDriver;
+  pythonRunner: PythonRunner;
+  /** Renders the hidden view in which pythonRunner runs code. */
+  PythonHost: ComponentType;
+  WebView: ComponentType<LocalWebViewProps>;
+}

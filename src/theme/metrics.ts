@@ -1,0 +1,15 @@
+/** Horizontal padding of a screen. */
+export const SCREEN_GUTTER = 20;
+
+/** Vertical gap between the cards of a screen. */
+export const SCREEN_GAP = 12;
+
+/** Width of the centred column on a tablet. */
+export const MAX_CONTENT_WIDTH = 640;
+
+/** Line height of code as a multiple of its font size. */
+export const CODE_LINE_HEIGHT_RATIO = 1.6;
+
+/** Reanimated skips these animations when Reduce Motion is on. */
+export const SPRING_CONFIG = { damping: 26, stiffness: 320, mass: 0.8 };
+export const TIMING_CONFIG = { duration: 450 };

@@ -1,0 +1,39 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from '@/dev/playwright/openApp';
+
+const route = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
+
+test('acceptance check 2: lesson completion', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Start Module 1' }).click();
+
+  await page.getByRole('button', { name: 'Mark complete' }).click();
+  await page.getByRole('button', { name: 'Next', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Printing output' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: /^1\/91 lessons/ }).click();
+  await expect(page.getByRole('button', { name: 'Getting started' })).toContainText('1/5');
+});
+
+test('restores the scroll position of a lesson after a restart', async ({ page }) => {
+  await openApp(page, { route });
+  await page.getByRole('button', { name: 'Contents' }).click();
+  await page.getByRole('button', { name: 'Recap' }).click();
+  await expect(page.getByRole('heading', { name: 'Recap' })).toBeInViewport();
+  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  // Writes are serialised, so the position is stored once this later write shows.
+  await page.getByRole('button', { name: 'Mark complete' }).click();
+  await page.getByRole('button', { name: 'Completed', exact: true }).waitFor();
+
+  await openApp(page, { route });
+
+  await expect(page.getByRole('heading', { name: 'Recap' })).toBeInViewport();
+});
+
+test('opens Modules at the current module', async ({ page }) => {
+  await openApp(page, { scenario: 'learner', route: { name: 'Modules' } });
+
+  await expect(page.getByRole('button', { name: /^Aliases and copies/ })).toBeInViewport();
+});

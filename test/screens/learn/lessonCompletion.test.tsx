@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/test/support/interactions';
+import { renderApp, restartApp } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const route = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
+
+describe('lesson completion', () => {
+  it('survives a restart', async () => {
+    const services = await renderApp({ route });
+
+    await pressButton('Mark complete');
+    await restartApp(services);
+
+    expect(screen.getByText('1/91 lessons')).toBeVisible();
+  });
+
+  it('can be undone', async () => {
+    await renderApp({ route });
+
+    await pressButton('Mark complete');
+    await pressButton('Completed');
+    await pressButton('Back');
+
+    expect(screen.getByText('0/91 lessons')).toBeVisible();
+  });
+
+  it('reports a failed write and leaves the lesson incomplete', async () => {
+    const { databaseDriver } = await renderApp({ route });
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressButton('Mark complete');
+
+    expect(await screen.findByRole('alert', { name: /^That was not saved/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Mark complete' })).toBeVisible();
+  });
+
+  it('offers the next module after the last lesson of a module', async () => {
+    await renderApp({ scenario: 'lastLessonOfModule' });
+    await pressButton(/^Continue:/);
+
+    await pressButton('Mark complete');
+    await pressButton('Go to Module 2');
+
+    expect(screen.getByRole('heading', { name: 'Variables' })).toBeVisible();
+  });
+
+  it('shows the course dialog after the last remaining lesson', async () => {
+    await renderApp({ scenario: 'lastLessonOfCourse' });
+    await pressButton(/^Continue:/);
+
+    await pressButton('Mark complete');
+
+    expect(await screen.findByRole('heading', { name: 'Course complete!' })).toBeVisible();
+  });
+});

@@ -1,0 +1,37 @@
+import initSqlJs from 'sql.js';
+
+import type { DatabaseDriver, SqlValue } from '@/src/services/databaseDriver';
+
+export interface SqlJsDriver extends DatabaseDriver {
+  /** The database file, as the last closed connection left it. */
+  fileBytes: Uint8Array | null;
+  /** A statement for which this returns true fails as it would on a full disk. */
+  shouldFail: (sql: string) => boolean;
+}
+
+/** Real SQLite over a file in memory, which outlives its connections. */
+export function createSqlJsDriver(): SqlJsDriver {
+  const driver: SqlJsDriver = {
+    fileBytes: null,
+    shouldFail: () => false,
+    async openConnection() {
+      const { Database } = await initSqlJs();
+      const database = new Database(driver.fileBytes);
+      return {
+        async executeStatement(sql, parameters) {
+          if (driver.shouldFail(sql)) throw new Error('database or disk is full');
+          return (database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
+        },
+        async close() {
+          driver.fileBytes = database.export();
+          database.close();
+        },
+      };
+    },
+  };
+  return driver;
+}
+
+export function isWriteStatement(sql: string) {
+  return /^(insert|update|delete)/i.test(sql);
+}

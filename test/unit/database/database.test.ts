@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+
+import { createDatabase } from '@/src/database/database';
+import { migrateDatabase } from '@/src/database/migrateDatabase';
+import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+
+const CREATE_TABLE = ['CREATE TABLE items (name TEXT)'];
+
+async function createItemsDatabase() {
+  const database = createDatabase(await createSqlJsDriver().openConnection());
+  await migrateDatabase(database, [CREATE_TABLE]);
+  return database;
+}
+
+function listItems(database) {
+  return database.runQuery((reader) => reader.values(sql`SELECT name FROM items`));
+}
+
+function insertItem(transaction, name) {
+  return transaction.run(sql`INSERT INTO items VALUES (${name})`);
+}
+
+async function insertItemAndFail(transaction) {
+  await insertItem(transaction, 'uncommitted');
+  throw new Error('write failed');
+}
+
+describe('createDatabase', () => {
+  it('commits a transaction that overlaps a failing one', async () => {
+    const database = await createItemsDatabase();
+
+    await Promise.allSettled([
+      database.runTransaction(insertItemAndFail),
+      database.runTransaction((transaction) => insertItem(transaction, 'committed')),
+    ]);
+
+    expect(await listItems(database)).toEqual([['committed']]);
+  });
+
+  it('hides uncommitted rows from a concurrent query', async () => {
+    const database = await createItemsDatabase();
+
+    const [, query] = await Promise.allSettled([
+      database.runTransaction(insertItemAndFail),
+      listItems(database),
+    ]);
+
+    expect(query).toEqual({ status: 'fulfilled', value: [] });
+  });
+});
+
+describe('migrateDatabase', () => {
+  it('applies each migration once', async () => {
+    const database = await createItemsDatabase();
+    const migrations = [CREATE_TABLE, ["INSERT INTO items VALUES ('migrated')"]];
+
+    await migrateDatabase(database, migrations);
+    await migrateDatabase(database, migrations);
+
+    expect(await listItems(database)).toEqual([['migrated']]);
+  });
+
+  it('rolls back a migration that fails', async () => {
+    const database = await createItemsDatabase();
+    await database.runTransaction((transaction) => insertItem(transaction, 'existing'));
+
+    const migration = migrateDatabase(database, [CREATE_TABLE, ['DELETE FROM items', 'INVALID']]);
+
+    await expect(migration).rejects.toThrow();
+    expect(await listItems(database)).toEqual([['existing']]);
+  });
+
+  it('rejects a schema from a newer app version', async () => {
+    const database = await createItemsDatabase();
+
+    await expect(migrateDatabase(database, [])).rejects.toThrow(
+      'Schema version 1 is newer than the supported version 0',
+    );
+  });
+});

@@ -1,0 +1,33 @@
+import { getCourseProgress } from '@/src/domain/progress';
+
+const LESSONS = [{ id: 'a' }, { id: 'b' }, { id: 'c' }, { id: 'd' }];
+
+function createRecord(lessonId, completed, openedAtMs) {
+  return { lessonId, completed, lastOpenedAt: new Date(openedAtMs) };
+}
+
+describe('getCourseProgress', () => {
+  it('orders remainingLessons from the last opened lesson, wrapping to skipped ones', () => {
+    const progress = getCourseProgress(LESSONS, [
+      createRecord('b', true, 1),
+      createRecord('c', false, 2),
+    ]);
+
+    expect(progress.remainingLessons).toEqual([{ id: 'c' }, { id: 'd' }, { id: 'a' }]);
+  });
+
+  it('does not count a completed lesson that the bundle lacks', () => {
+    const progress = getCourseProgress(LESSONS, [createRecord('removed', true, 1)]);
+
+    expect(progress.completedLessonIds.size).toBe(0);
+  });
+
+  it('skips a last opened lesson that the bundle lacks', () => {
+    const progress = getCourseProgress(LESSONS, [
+      createRecord('b', false, 1),
+      createRecord('removed', false, 2),
+    ]);
+
+    expect(progress.lastOpenedLesson).toEqual({ id: 'b' });
+  });
+});
