@@ -5,10 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
 export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) {
