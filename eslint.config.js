@@ -71,4 +71,18 @@ module.exports = defineConfig([
     ignores: ['components/ui/Text.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
   },
+  {
+    files: ['test/e2e/**'],
+    ignores: ['test/e2e/fixtures.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@playwright/test',
+          importNames: ['default', 'test'],
+          message: 'Import it from ./fixtures, which checks for external requests and page errors.',
+        },
+      ],
+    },
+  },
 ]);

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
-
 import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
 
 const route = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
 
