@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import { GradientFill } from './GradientFill';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface ChipRowProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  chips: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/**
+ * A single choice that scrolls sideways and centres the selected chip. It has the screen's
+ * gutters built in, so it goes directly inside a `Screen`, under the header.
+ */
+export function ChipRow<Value extends string>({
+  label,
+  chips,
+  value,
+  onChange,
+}: ChipRowProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[value];
+
+  useEffect(() => {
+    if (selectedCenter === undefined || viewportWidth === 0) return;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedCenter - viewportWidth / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedCenter, viewportWidth, isMotionReduced]);
+
+  function handleChipLayout(chipValue: Value, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [chipValue]: x + width / 2 }));
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="w-full self-center"
+      style={{ maxWidth: MAX_CONTENT_WIDTH }}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingVertical: 6 }}
+      >
+        {chips.map((chip) => {
+          const isSelected = chip.value === value;
+          return (
+            <PressableScale
+              key={chip.value}
+              role="radio"
+              aria-label={chip.label}
+              aria-checked={isSelected}
+              onLayout={(event) => handleChipLayout(chip.value, event.nativeEvent.layout)}
+              onPress={() => onChange(chip.value)}
+            >
+              <View
+                className={mergeClasses(
+                  'min-h-11 justify-center overflow-hidden rounded-full bg-surface',
+                  isSelected ? 'px-[17px]' : 'border border-border px-4',
+                )}
+              >
+                {isSelected && <GradientFill />}
+                <Text
+                  variant="labelSmall"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                >
+                  {chip.label}
+                </Text>
+              </View>
+            </PressableScale>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
