@@ -3,7 +3,7 @@
 - id: attribute-of-none
   exceptionType: AttributeError
   messagePattern: ^'NoneType' object has no attribute '([^']+)'
-  hintTemplate: The value before `.$1` is `None`, so look at where it came from. Methods such as `sort` and `append` change a list and return `None`, so do not assign their result. A function without `return` gives `None` too, as does a search such as `re.search` that finds nothing.
+  hintTemplate: The value before `.$1` is `None`, so look at where it came from. `print` returns `None`, as do methods that change a list, such as `sort` and `append`, so do not assign their result or put a dot after it. A function without `return` gives `None` too, as does a search such as `re.search` that finds nothing.
   lessonId: parameters-and-return
   sampleCode: |
     names = ["Ada"]
@@ -20,8 +20,8 @@
 
 - id: builtin-used-as-method
   exceptionType: AttributeError
-  messagePattern: ^'(list|tuple|set)' object has no attribute '(sum|max|min|sorted)'
-  hintTemplate: '`$2` is a function, not a method of a $1. Put the $1 between its brackets, as in `$2(values)`.'
+  messagePattern: ^'(list|tuple|set|range|dict_keys|dict_values)' object has no attribute '(sum|max|min|sorted)'
+  hintTemplate: "`$2` is a function, not a method of a `$1`. Put the collection between its brackets, as in `$2(values)`."
   lessonId: loop-patterns
   sampleCode: |
     print([3, 5, 8].sum())
@@ -115,6 +115,15 @@
     filename = "notes.txt"
     print(filename.read())
 
+- id: conversion-used-as-method
+  exceptionType: AttributeError
+  messagePattern: ^'(?:int|float|str)' object has no attribute '(round|abs|int|float|str)'
+  hintTemplate: "`$1` is not a method, so it does not go after a dot. Put the value between its brackets, as in `$1(value)`."
+  lessonId: converting-types
+  sampleCode: |
+    price = 3.456
+    print(price.round(2))
+
 - id: attribute-of-number
   exceptionType: AttributeError
   messagePattern: ^'(int|float|bool)' object has no attribute '([^']+)'
@@ -132,6 +141,24 @@
   sampleCode: |
     name = " Ada "
     print(name.strip.upper())
+
+- id: date-method-through-datetime-class
+  exceptionType: AttributeError
+  messagePattern: ^'method_descriptor' object has no attribute '(today|fromisoformat)'
+  hintTemplate: After `from datetime import datetime`, the name `datetime` means the class, not the module. To work with dates, add `from datetime import date` and write `date.$1`.
+  lessonId: dates-and-times
+  sampleCode: |
+    from datetime import datetime
+    print(datetime.date.today())
+
+- id: now-on-date-class
+  exceptionType: AttributeError
+  messagePattern: ^type object 'datetime\.(date|time)' has no attribute 'now'
+  hintTemplate: The class `$1` has no `now` method. Use `date.today()` for the date, or `datetime.now()` for the date and time, and import that class from the `datetime` module.
+  lessonId: dates-and-times
+  sampleCode: |
+    from datetime import date
+    print(date.now())
 
 - id: nested-datetime-name
   exceptionType: AttributeError
@@ -180,6 +207,15 @@
             self.name = "Rex"
 
     print(Dog.name)
+
+- id: dictionary-remove-method
+  exceptionType: AttributeError
+  messagePattern: ^'dict' object has no attribute '(remove|delete|discard)'
+  hintTemplate: This value is a dictionary, which has no `$1` method. Take an entry out by its key, with `del prices["tea"]` or `prices.pop("tea")`.
+  lessonId: updating-a-dictionary
+  sampleCode: |
+    prices = {"tea": 2}
+    prices.remove("tea")
 
 - id: unknown-dictionary-attribute
   exceptionType: AttributeError
@@ -252,6 +288,15 @@
     with open("notes.txt", "w") as file:
         file.append("Milk")
 
+- id: unknown-path-attribute
+  exceptionType: AttributeError
+  messagePattern: ^'PosixPath' object has no attribute '([^']+)'
+  hintTemplate: This value is a `Path`, which has nothing called `$1`, so check the spelling. To use the file, call `read_text` or `write_text`, or pass the path to `open`. For a string method, convert the path with `str` first.
+  lessonId: paths-with-pathlib
+  sampleCode: |
+    from pathlib import Path
+    Path("notes.txt").write("Buy milk")
+
 - id: misspelt-attribute
   exceptionType: AttributeError
   messagePattern: "^'([^']+)' object has no attribute '([^']+)'\\. Did you mean: '([^']+)'"
@@ -263,6 +308,24 @@
             self.colour = "brown"
 
     print(Dog().color)
+
+- id: unknown-match-attribute
+  exceptionType: AttributeError
+  messagePattern: ^'re\.Match' object has no attribute '([^']+)'
+  hintTemplate: This value is a match object, which has nothing called `$1`. Call its `group()` method to get the text that matched.
+  lessonId: regular-expressions
+  sampleCode: |
+    import re
+    print(re.search(r"[a-z]+", "7 teas").upper())
+
+- id: unknown-library-attribute
+  exceptionType: AttributeError
+  messagePattern: ^'(?:\w+\.)+(\w+)' object has no attribute '([^']+)'
+  hintTemplate: This `$1` object has nothing called `$2`. Check the spelling, and that it is the object you meant. `print(dir(value))`, with your own variable, lists what it does have.
+  lessonId: imports-and-modules
+  sampleCode: |
+    from datetime import timedelta
+    print(timedelta(days=2).hours)
 
 - id: unknown-attribute
   exceptionType: AttributeError

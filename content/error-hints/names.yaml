@@ -36,7 +36,7 @@
 - id: missing-self-prefix
   exceptionType: NameError
   messagePattern: "^name '([^']+)' is not defined\\. Did you mean: 'self\\."
-  hintTemplate: Python found no variable called `$1`, but this object has an attribute or method with that name. Inside a method, reach it as `self.$1`.
+  hintTemplate: Python found no variable called `$1`, but this object has an attribute or method with that name. Inside a method, reach it as `self.$1`. If you meant a value that the caller passes in, add `$1` to the method's parameters.
   lessonId: methods-and-self
   sampleCode: |
     class Dog:

@@ -451,7 +451,7 @@
 - id: invalid-syntax
   exceptionType: SyntaxError
   messagePattern: ^invalid syntax$
-  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for text without quotation marks, a missing or stray word, colon or other symbol, or a name that contains a space or is a keyword, such as `class`. If the mark is on `else` or `elif`, line it up with its `if`, with only indented lines in between.
+  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for text without quotation marks, a missing or stray value, word or symbol, an operator that Python lacks, such as `++`, `&&` or `=>`, or a name that contains a space or is a keyword. If the line starts with `else` or `elif`, line it up with its `if`, with only indented lines in between.
   lessonId: syntax-and-indentation
   sampleCode: |
     my name = "Ada"

@@ -3,7 +3,7 @@
 - id: operator-on-none
   exceptionType: TypeError
   messagePattern: ^(?:unsupported operand type|can only concatenate|can't multiply sequence|'[<>]=?' not supported between).*['"]NoneType['"]
-  hintTemplate: One of the values in this calculation or comparison is `None`. That often comes from a function that prints its answer, or ends, without reaching a `return`. Print each value to find which it is, then look at where it came from.
+  hintTemplate: One of the values in this calculation or comparison is `None`, so print each to find which. It often comes from a function that prints its answer, or ends, without reaching a `return`. If the operator follows `print(...)`, move the whole calculation inside the brackets.
   lessonId: parameters-and-return
   sampleCode: |
     def double(number):
@@ -124,14 +124,22 @@
     scores = [3, 5, 8]
     print(scores / 3)
 
+- id: date-plus-number
+  exceptionType: TypeError
+  messagePattern: "^unsupported operand type\\(s\\) for [+-]=?: 'datetime\\.(date|datetime|timedelta)' and '(?:int|float)'"
+  hintTemplate: A plain number has no unit, so it cannot be added to or taken from a `$1`. Import `timedelta` from `datetime` and name the unit, as in `timedelta(days=7)`. To calculate with one part, use an attribute, such as a date's `year` or a duration's `days`.
+  lessonId: dates-and-times
+  sampleCode: |
+    from datetime import date
+    print(date(2027, 3, 1) + 7)
+
 - id: unsupported-operands
   exceptionType: TypeError
   messagePattern: "^unsupported operand type\\(s\\) for ([^: ]+)[^:]*: '([^']+)' and '([^']+)'"
-  hintTemplate: '`$1` does not work between the types `$2` and `$3`. Print both values, then convert one or pick out the part that you need. A class of your own supports an operator only if it defines the special method for it.'
+  hintTemplate: "`$1` does not work between the types `$2` and `$3`. Print both values, then convert one or pick out the part that you need. A class of your own supports an operator only if it defines the special method for it."
   lessonId: basic-types
   sampleCode: |
-    from datetime import date
-    print(date(2024, 3, 9) + 7)
+    print(["tea", "jam"] - ["tea"])
 
 - id: sequence-times-non-integer
   exceptionType: TypeError
@@ -167,7 +175,7 @@
 - id: unary-operator-on-string
   exceptionType: TypeError
   messagePattern: "^bad operand type for unary ([+-]): '([^']+)'"
-  hintTemplate: A `$1` has nothing on its left, so Python reads it as the sign of a number, but what follows has the type `$2`. Look for a stray comma or operator before it, or for `=$1` where you meant `$1=`.
+  hintTemplate: A `$1` has nothing on its left, so Python reads it as the sign of a number, but what follows has the type `$2`. Look for a stray comma or operator before it, or for `=$1` where you meant `$1=`. If you did mean a sign, it needs a number, so convert any digits with `int` or `float`.
   lessonId: printing-output
   sampleCode: |
     name = "Ada"
@@ -231,7 +239,7 @@
 - id: string-not-callable
   exceptionType: TypeError
   messagePattern: ^'str' object is not callable
-  hintTemplate: Python was asked to call a string as if it were a function. Check whether a variable or attribute has taken the name of a function, as in `print = "Hi"`. Otherwise look for spare round brackets, or a missing comma or `+` before them.
+  hintTemplate: Python was asked to call a string as if it were a function. Check whether a variable or attribute has taken the name of a function, as in `print = "Hi"`. Otherwise look for spare round brackets, a missing comma or `+` before them, or a string where a function belongs, such as after `key=`.
   lessonId: naming-and-reassigning
   sampleCode: |
     print = "Hello"
@@ -305,12 +313,23 @@
 
 - id: iterator-as-list
   exceptionType: TypeError
-  messagePattern: ^(?:object of type )?'(dict_keys|dict_values|dict_items|map|filter|zip|enumerate|generator|reversed|list_reverseiterator|_csv\.reader)' (?:object is not subscriptable|has no len)
+  messagePattern: ^(?:object of type )?'(dict_keys|dict_values|dict_items|map|filter|zip|enumerate|generator|reversed|list_iterator|list_reverseiterator|_csv\.reader|DictReader)' (?:object is not subscriptable|has no len)
   hintTemplate: This `$1` object supplies its items one at a time, and is not a list. Loop over it, or turn it into a list first with `list(...)`.
   lessonId: map-filter-any-all
   sampleCode: |
     prices = {"tea": 2, "cake": 3}
     print(prices.keys()[0])
+
+- id: file-as-list
+  exceptionType: TypeError
+  messagePattern: ^(?:object of type )?'_io\.TextIOWrapper' (?:object is not subscriptable|has no len)
+  hintTemplate: This value is an open file, which has no indexes and no length. Get its text with `read()`, or a list of its lines with `readlines()`, and use that.
+  lessonId: writing-and-reading-files
+  sampleCode: |
+    with open("notes.txt", "w") as file:
+        file.write("Buy milk")
+    with open("notes.txt") as file:
+        print(file[0])
 
 - id: type-not-subscriptable
   exceptionType: TypeError
@@ -388,7 +407,7 @@
 - id: string-index-into-string
   exceptionType: TypeError
   messagePattern: ^string indices must be integers, not 'str'
-  hintTemplate: The value before the square brackets is a string, so its index must be a whole number, not more text. If you expected a dictionary, print the value to check. A loop over a dictionary gives its keys, and a loop over a string gives characters, not positions.
+  hintTemplate: The value before the square brackets is a string, so its index must be a whole number, not more text. If the index came from `input`, convert it with `int`, and if you expected a dictionary, print the value to check. A loop over a dictionary gives its keys, and a loop over a string gives characters, not positions.
   lessonId: string-indexing
   sampleCode: |
     person = {"name": "Ada"}
@@ -591,10 +610,24 @@
     import csv
     writer = csv.writer("scores.csv")
 
+- id: unhashable-instance
+  exceptionType: TypeError
+  messagePattern: "^cannot use '[^']+' as a (?:dict key|set element) \\(unhashable type: '(?!Counter')([A-Z]\\w*)'"
+  hintTemplate: A `$1` object cannot go in a set or be a dictionary key, because it has no hash. For a dataclass, write `@dataclass(frozen=True)`. Any other class that defines `__eq__` needs `__hash__` too.
+  lessonId: dataclasses-and-enums
+  sampleCode: |
+    from dataclasses import dataclass
+
+    @dataclass
+    class Seat:
+        number: int
+
+    booked = {Seat(4)}
+
 - id: unhashable-dictionary-key
   exceptionType: TypeError
   messagePattern: "^cannot use '[^']+' as a dict key \\(unhashable type: '([^']+)'"
-  hintTemplate: A dictionary key cannot be, or contain, a value of the type `$1`, because such a value can change. Use a string, a number or a tuple of them. If you meant to look up several keys, do it one at a time in a loop.
+  hintTemplate: A dictionary key cannot be, or contain, a value of the type `$1`, because such a value can change. Use a string, a number or a tuple of them, and look up several keys one at a time. If this line calls `asyncio.gather`, unpack the collection with a star, as in `gather(*jobs)`.
   lessonId: keys-and-values
   sampleCode: |
     seats = {[1, 2]: "Ada"}
@@ -664,7 +697,7 @@
 - id: too-many-method-arguments
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?([^\s.<>]+\.[^\s.<>(]+)\(\) takes ((?:from \d+ to )?\d+) positional arguments? but (\d+)
-  hintTemplate: '`$1` received $3 arguments, but takes $2. In a method call, the object itself counts as the first one. Check that the `def` line starts with `self` and then has a parameter for each value that you pass.'
+  hintTemplate: "`$1` received $3 arguments, but takes $2. Python passes the object itself as the first one, so do not pass `self` again, even after `super()`. If the method is yours, check that its `def` line starts with `self` and then has a parameter for each value that you pass."
   lessonId: methods-and-self
   sampleCode: |
     class Dog:
@@ -723,8 +756,8 @@
 
 - id: missing-argument
   exceptionType: TypeError
-  messagePattern: '^(?:\S+\.)?([^\s.(]+)\(\) missing \d+ required positional arguments?: (.+)'
-  hintTemplate: '`$1` was called with no value for $2. Pass one argument for each parameter, separated by commas, or give the parameter a default where the function is defined.'
+  messagePattern: "^(?:\\S+\\.)?([^\\s.(]+)\\(\\) missing \\d+ required positional arguments?: (.+)"
+  hintTemplate: "`$1` was called with no value for $2. Pass one argument for each parameter, separated by commas, or give the parameter a default where the function is defined. To hand over the function itself, such as after `key=`, leave out its round brackets."
   lessonId: parameters-and-return
   sampleCode: |
     def greet(name):
@@ -832,6 +865,14 @@
   sampleCode: |
     print("tea".upper(0))
 
+- id: builtin-called-without-argument
+  exceptionType: TypeError
+  messagePattern: ^(?:\S+\.)?(\w+)\(\) takes exactly one argument \(0 given
+  hintTemplate: "`$1` needs one value between its round brackets, but was given none. Add the value. If you meant to hand over the function itself, such as after `key=`, leave out the brackets."
+  lessonId: parameters-and-return
+  sampleCode: |
+    print(sorted(["pear", "fig"], key=len()))
+
 - id: builtin-takes-one-argument
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?(\w+)\(\) takes exactly one argument \((\d+) given
@@ -866,6 +907,15 @@
   sampleCode: |
     from datetime import date
     print(date(2024, 3))
+
+- id: date-constructor-through-datetime-class
+  exceptionType: TypeError
+  messagePattern: ^descriptor '(date|time)' for 'datetime\.datetime' objects doesn't apply to a 'int'
+  hintTemplate: Here `datetime` is the class, not the module of the same name. Import what you need with `from datetime import $1`, and write `$1` in place of `datetime.$1`.
+  lessonId: dates-and-times
+  sampleCode: |
+    from datetime import datetime
+    print(datetime.date(2027, 3, 1))
 
 - id: method-called-on-builtin-type
   exceptionType: TypeError
@@ -993,6 +1043,16 @@
   sampleCode: |
     import json
     json.loads({"tea": 2})
+
+- id: json-dump-of-file
+  exceptionType: TypeError
+  messagePattern: ^Object of type TextIOWrapper is not JSON serializable
+  hintTemplate: An open file was given where the data to save belongs. Put the data first and the file second, as in `json.dump(data, file)`. To read JSON from a file, use `json.load(file)`.
+  lessonId: json-files
+  sampleCode: |
+    import json
+    with open("game.json", "w") as file:
+        json.dump(file, {"level": 3})
 
 - id: json-unsupported-type
   exceptionType: TypeError

@@ -78,8 +78,8 @@
 
 - id: item-not-in-list
   exceptionType: ValueError
-  messagePattern: '^list\.(remove|index)\(x\): x not in list'
-  hintTemplate: '`$1` looked for a value that is not in the list. It takes the item itself, not a position, and `"3"` is not the same as `3`. Test with `in` first if the item may be missing.'
+  messagePattern: "^(list|tuple)\\.(remove|index)\\(x\\): x not in"
+  hintTemplate: '`$2` looked for a value that is not in the $1. It takes the item itself, not a position, and `"3"` is not the same as `3`. Test with `in` first if the item may be missing.'
   lessonId: changing-a-list
   sampleCode: |
     basket = ["milk", "eggs"]
