@@ -47,10 +47,10 @@ questions:
     proof:
       kind: output
 
-  - id: await-a-result
+  - id: coroutine-used-as-a-number
     lessonId: async-and-await
-    category: syntax
-    stem: What goes in the gap to print `18`?
+    category: output
+    stem: What does this program print, or which error does it raise?
     code: |
       import asyncio
 
@@ -59,29 +59,22 @@ questions:
           return 18
 
 
-      ____
+      async def show_weather():
+          degrees = fetch_degrees()
+          print(degrees + 1)
 
 
       asyncio.run(show_weather())
     optionFormat: code
     options:
-      - |-
-        def show_weather():
-            print(fetch_degrees())
-      - |-
-        async def show_weather():
-            print(fetch_degrees())
-      - |-
-        def show_weather():
-            print(await fetch_degrees())
-      - |-
-        async def show_weather():
-            print(await fetch_degrees())
+      - "19"
+      - (no output)
+      - SyntaxError
+      - TypeError
     correctIndex: 3
-    explanation: '`await` runs the coroutine and gives its return value, and is allowed only inside `async def`. Without `await`, you print the coroutine object and its body never runs.'
+    explanation: Calling `fetch_degrees()` gives a coroutine, and 1 cannot be added to that. To run it and get 19, put `await` before the call.
     proof:
-      kind: completion
-      expectedOutput: '18'
+      kind: output
 
   - id: why-a-generator-saves-memory
     lessonId: generators
@@ -122,27 +115,38 @@ questions:
     proof:
       kind: output
 
-  - id: test-at-the-upper-boundary
+  - id: test-that-expects-an-exception
     lessonId: type-hints-and-tests
     category: problem-solving
-    stem: A password is meant to be valid when it has 8 to 12 characters, including both limits. Which test exposes the bug?
+    stem: This test should pass because `int` refuses letters. What goes in the gap?
     code: |
-      def is_valid(text: str) -> bool:
-          return len(text) in range(8, 12)
+      import unittest
 
 
-      ____
+      class PinTest(unittest.TestCase):
+          def test_letters(self):
+              ____
+
+
+      PinTest().test_letters()
     optionFormat: code
     options:
-      - assert is_valid("x" * 8)
-      - assert not is_valid("x" * 7)
-      - assert is_valid("x" * 12)
-      - assert not is_valid("x" * 13)
+      - |-
+        pin = int("abc")
+        self.assertRaises(ValueError)
+      - |-
+        pin = int("abc")
+        self.assertEqual(pin, ValueError)
+      - |-
+        with self.assertRaises(ValueError):
+            pin = int("abc")
+      - |-
+        with self.assertRaises("ValueError"):
+            pin = int("abc")
     correctIndex: 2
-    explanation: The range leaves out 12, so the test at that boundary fails and reveals the bug. The test with 13 characters passes, because the function is right to refuse that length.
+    explanation: "`assertRaises` takes the exception class, and passes when its block raises it. If the conversion comes first, the exception ends the test before any check is reached."
     proof:
       kind: completion
-      expectedError: AssertionError
 
   - id: meaning-of-decorator-line
     lessonId: closures-and-decorators

@@ -5,28 +5,29 @@ moduleIds:
   - classes-and-objects
   - object-oriented-design
 questions:
-  - id: store-argument-as-attribute
+  - id: initialiser-with-a-default
     lessonId: init-and-attributes
-    category: syntax
-    stem: Which line makes this program print `Leeds`?
+    category: output
+    stem: What does this program print, or which error does it raise?
     code: |
       class Train:
-          def __init__(self, town):
-              ____
+          def __init__(self, coaches=2):
+              self.seats = coaches * 50
 
 
-      print(Train("Leeds").terminus)
+      local = Train()
+      express = Train(3)
+      print(local.seats, express.seats)
     optionFormat: code
     options:
-      - self.terminus = town
-      - town = self.terminus
-      - terminus = self.town
-      - self.town = terminus
+      - 100 150
+      - 150 150
+      - 100 100
+      - TypeError
     correctIndex: 0
-    explanation: The attribute goes on the left, after `self.`, and the parameter goes on the right; their names need not match. `terminus = self.town` reads an attribute that was never created.
+    explanation: Python fills in `self`, so the 3 goes to `coaches`, while the first call uses the default. Each instance keeps its own `seats`, so the second call does not make both 150.
     proof:
-      kind: completion
-      expectedOutput: Leeds
+      kind: output
 
   - id: alias-of-an-instance
     lessonId: classes-and-instances
@@ -55,31 +56,32 @@ questions:
     proof:
       kind: output
 
-  - id: header-of-a-subclass
+  - id: ask-whether-a-canoe-is-a-boat
     lessonId: inheritance
     category: syntax
-    stem: Which line makes every `Canoe` a kind of `Boat`, so that this prints `True`?
+    stem: Which expression asks whether `hired` is a kind of boat, and prints `True`?
     code: |
       class Boat:
           pass
 
 
-      ____
+      class Canoe(Boat):
           pass
 
 
-      print(isinstance(Canoe(), Boat))
+      hired = Canoe()
+      print(____)
     optionFormat: code
     options:
-      - 'class Boat is Canoe:'
-      - 'class Canoe is Boat:'
-      - 'class Boat(Canoe):'
-      - 'class Canoe(Boat):'
+      - issubclass(hired, Boat)
+      - isinstance(Boat, hired)
+      - issubclass(Boat, hired)
+      - isinstance(hired, Boat)
     correctIndex: 3
-    explanation: The new class's name comes first, with its base class in brackets. `class Boat(Canoe):` is the wrong way round, and names a base that does not exist yet.
+    explanation: "`isinstance` takes the object and then a class, and a base class counts. `issubclass` compares two classes, so it refuses the instance `hired`."
     proof:
       kind: completion
-      expectedOutput: 'True'
+      expectedOutput: "True"
 
   - id: long-form-of-a-method-call
     lessonId: methods-and-self
@@ -197,35 +199,36 @@ questions:
     proof:
       kind: output
 
-  - id: mark-a-setter
-    lessonId: properties
+  - id: header-of-a-class-method
+    lessonId: class-attributes
     category: syntax
-    stem: Which line makes this program print `LS1`?
+    stem: What goes in the gap to print `9`?
     code: |
-      class Address:
-          @property
-          def code(self):
-              return self._code
+      class Shop:
+          opens = 9
 
           ____
-          def code(self, value):
-              self._code = value.upper()
+              return cls.opens
 
 
-      home = Address()
-      home.code = "ls1"
-      print(home.code)
+      print(Shop.get_hour())
     optionFormat: code
     options:
-      - '@code.setter'
-      - '@setter.property'
-      - '@setter.code'
-      - '@property.setter'
+      - |-
+        @classmethod
+        def get_hour(cls):
+      - |-
+        @classmethod
+        def get_hour():
+      - |-
+        @property
+        def get_hour(cls):
+      - "def get_hour(cls):"
     correctIndex: 0
-    explanation: A setter's decorator is the name of the property followed by `.setter`. `@property.setter` does not say which property the method belongs to.
+    explanation: "`@classmethod` makes Python pass the class, and the method needs a first parameter to receive it. Naming a parameter `cls` is not enough: without the decorator, this call passes nothing."
     proof:
       kind: completion
-      expectedOutput: LS1
+      expectedOutput: "9"
 
   - id: special-method-for-sorting
     lessonId: special-methods
@@ -309,35 +312,35 @@ questions:
       kind: completion
       expectedOutput: 'True'
 
-  - id: base-error-misses-subclass-handler
+  - id: caught-exception-keeps-its-class
     lessonId: inheritance
     category: logic
     stem: What does this program print, or which error does it raise?
     code: |
       class ShopError(Exception):
-          pass
+          advice = "Ask"
 
 
       class StockError(ShopError):
+          advice = "Wait"
+
+
+      class SizeError(StockError):
           pass
 
 
       try:
-          raise ShopError("closed")
-      except StockError:
-          print("Stock")
-      except Exception:
-          print("Other")
+          raise SizeError("no large")
+      except ShopError as error:
+          print(error.advice)
     optionFormat: code
     options:
-      - |-
-        Stock
-        Other
-      - Other
-      - ShopError
-      - Stock
+      - Ask
+      - Wait
+      - SizeError
+      - AttributeError
     correctIndex: 1
-    explanation: A handler catches its class and that class's subclasses. A plain `ShopError` is not a `StockError`, so `Stock` is not printed, but it is an `Exception`.
+    explanation: The handler catches every subclass of `ShopError`, but the object is still a `SizeError`. The search for `advice` starts there and stops at `StockError`, so it never reaches `Ask`.
     proof:
       kind: output
 

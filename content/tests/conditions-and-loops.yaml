@@ -23,25 +23,24 @@ questions:
     proof:
       kind: output
 
-  - id: header-that-tests-a-floor
-    lessonId: if-and-else
+  - id: floor-between-two-limits
+    lessonId: comparisons-and-booleans
     category: syntax
-    stem: Which line makes this program print `Roof garden`?
+    stem: A lift serves floors 2 to 9. What goes in the gap to test for that and print `True`?
     code: |
-      floor = 9
-      ____
-          print("Roof garden")
+      floor = 5
+      print(____)
     optionFormat: code
     options:
-      - if floor == 9 then
-      - 'if floor = 9:'
-      - 'if floor == 9:'
-      - if floor = 9 then
+      - floor >= 2 and <= 9
+      - 2 =< floor =< 9
+      - 2 <= floor <= 9
+      - floor => 2 and =< 9
     correctIndex: 2
-    explanation: A condition compares with `==` and is followed by a colon. A single `=` assigns, so `if floor = 9:` is a syntax error.
+    explanation: Comparisons can be chained with the value in the middle, and the `=` comes second in `<=`. `floor >= 2 and <= 9` reads well aloud, but its `<=` has nothing on the left to compare.
     proof:
       kind: completion
-      expectedOutput: Roof garden
+      expectedOutput: "True"
 
   - id: range-with-one-argument
     lessonId: for-and-range
@@ -61,24 +60,22 @@ questions:
     proof:
       kind: output
 
-  - id: second-branch-keyword
-    lessonId: elif-and-nesting
+  - id: choose-a-label-on-one-line
+    lessonId: if-and-else
     category: syntax
-    stem: Which line makes this program print `Low`?
+    stem: What goes in the gap to print `Low`?
     code: |
-      battery = 15
-      if battery < 5:
-          print("Critical")
-      ____
-          print("Low")
+      charge = 15
+      label = ____
+      print(label)
     optionFormat: code
     options:
-      - 'elif battery < 20:'
-      - 'else battery < 20:'
-      - 'elseif battery < 20:'
-      - 'else if battery < 20:'
+      - '"Low" if charge < 20 else "OK"'
+      - if charge < 20 "Low" else "OK"
+      - '"Low" if charge < 20: else: "OK"'
+      - 'if charge < 20: "Low" else: "OK"'
     correctIndex: 0
-    explanation: A further branch with its own condition starts with `elif`. It is short for "else if", but Python does not accept the two words, and `else` never takes a condition.
+    explanation: A conditional expression starts with the value for a true condition, and has no colons. Starting with `if` and using colons makes a statement, which cannot follow `=`.
     proof:
       kind: completion
       expectedOutput: Low
@@ -96,26 +93,28 @@ questions:
     correctIndex: 3
     explanation: '`while` suits a job whose number of iterations you cannot know beforehand. Asking for six scores also uses `input`, but the count is known, so `for` fits.'
 
-  - id: pattern-with-two-answers
+  - id: case-for-every-other-reply
     lessonId: match
     category: syntax
-    stem: Which line accepts either `"y"` or `"yes"`, so that this prints `Booked`?
+    stem: Which line makes this program print `Pardon?` for any reply other than `"yes"`?
     code: |
-      reply = "yes"
+      reply = "maybe"
       match reply:
-          ____
+          case "yes":
               print("Booked")
+          ____
+              print("Pardon?")
     optionFormat: code
     options:
-      - 'case == "y" | "yes":'
-      - 'case == "y" or "yes":'
-      - 'case "y" or "yes":'
-      - 'case "y" | "yes":'
+      - "case else:"
+      - 'case "":'
+      - "case *:"
+      - "case _:"
     correctIndex: 3
-    explanation: In a pattern, a vertical bar separates the alternatives, and no `==` is needed. The word `or` joins conditions, and is a syntax error in a pattern.
+    explanation: An underscore is the wildcard, a pattern that matches anything. It does the job of `else`, but that word is not a pattern, so `case else:` is a syntax error.
     proof:
       kind: completion
-      expectedOutput: Booked
+      expectedOutput: Pardon?
 
   - id: two-discounts-both-apply
     lessonId: elif-and-nesting
@@ -385,25 +384,24 @@ questions:
     proof:
       kind: output
 
-  - id: break-leaves-inner-loop-only
+  - id: total-reset-by-the-outer-loop
     lessonId: nested-loops
     category: output
     stem: What does this program print?
     code: |
-      for row in "AB":
-          for seat in "123":
-              print(seat, end="")
-              if seat == "2":
-                  break
-          print(row, end="")
+      for week in range(2):
+          laps = 0
+          for day in range(1, 4):
+              laps += week + day
+      print(laps)
     optionFormat: code
     options:
-      - '12'
-      - 12A12B
-      - 1A1B
-      - 12A3B
+      - "4"
+      - "9"
+      - "6"
+      - "15"
     correctIndex: 1
-    explanation: Each inner loop starts afresh, prints 1 and 2 and breaks; the outer body then prints its row. The output does not stop at `12`, because `break` leaves only the innermost loop.
+    explanation: "`laps = 0` is inside the outer loop, so only the last week counts: 2 + 3 + 4. With that line above both loops, the first week would add 6 to make 15."
     proof:
       kind: output
 

@@ -5,25 +5,25 @@ moduleIds:
   - dictionaries
   - functions
 questions:
-  - id: add-a-pair-by-assignment
+  - id: remove-a-pair-and-keep-its-value
     lessonId: updating-a-dictionary
     category: syntax
-    stem: "Which line makes this program print `{'Nia': 14}`?"
+    stem: Nia gives up her locker. What goes in the gap to print `14 {}`?
     code: |
-      lockers = {}
-      ____
-      print(lockers)
+      lockers = {"Nia": 14}
+      free = ____
+      print(free, lockers)
     optionFormat: code
     options:
-      - lockers.add("Nia", 14)
-      - lockers.append("Nia", 14)
-      - lockers{"Nia"} = 14
-      - lockers["Nia"] = 14
+      - del lockers["Nia"]
+      - lockers.remove("Nia")
+      - lockers.pop(14)
+      - lockers.pop("Nia")
     correctIndex: 3
-    explanation: Assigning to a new key, in square brackets, adds the pair. Curly brackets only create a dictionary, and it has no `append` or `add` method.
+    explanation: "`pop` takes a key, removes its pair and returns the value. `del` removes a pair too, but it is a statement, so it has no value to assign."
     proof:
       kind: completion
-      expectedOutput: "{'Nia': 14}"
+      expectedOutput: 14 {}
 
   - id: what-def-does
     lessonId: defining-functions
@@ -38,47 +38,51 @@ questions:
     correctIndex: 2
     explanation: '`def` creates a function object and makes the name refer to it. The body does not run, even once, until something calls the function.'
 
-  - id: overwrite-and-add-a-seat
+  - id: zero-value-keeps-its-key
     lessonId: updating-a-dictionary
     category: output
     stem: What does this program print?
     code: |
-      seats = {"Ida": 4}
-      seats["Max"] = 4
-      seats["Ida"] = 9
-      print(seats)
+      seats = {"stalls": 4, "circle": 2}
+      seats["circle"] -= 2
+      print(len(seats), "circle" in seats)
     optionFormat: code
     options:
-      - "{'Ida': 4, 'Max': 4}"
-      - "{'Max': 4, 'Ida': 9}"
-      - "{'Ida': 9, 'Max': 4}"
-      - "{'Ida': 4, 'Max': 4, 'Ida': 9}"
+      - 1 False
+      - 2 False
+      - 2 True
+      - 1 True
     correctIndex: 2
-    explanation: Assigning to a new key adds a pair at the end, and assigning to an existing key replaces its value. Overwriting does not move the key, so `Ida` stays ahead of `Max`.
+    explanation: The value drops to 0, but the pair stays, and `in` looks only at the keys. To get `1 False`, you would have to remove the pair itself.
     proof:
       kind: output
 
-  - id: header-with-a-default
-    lessonId: default-and-keyword-arguments
+  - id: return-two-results
+    lessonId: parameters-and-return
     category: syntax
-    stem: Which first line makes this program print `Eva 1`?
+    stem: What goes in the gap to print `3 9`?
     code: |
-      ____
-          print(name, days)
+      def find_limits(marks):
+          low = min(marks)
+          high = max(marks)
+          ____
 
 
-      hire_bike("Eva")
+      worst, best = find_limits([7, 3, 9])
+      print(worst, best)
     optionFormat: code
     options:
-      - 'def hire_bike(name, days=1):'
-      - 'def hire_bike(name, days==1):'
-      - 'def hire_bike(days==1, name):'
-      - 'def hire_bike(days=1, name):'
+      - return low, high
+      - return low and high
+      - |-
+        return low
+        return high
+      - return (low high)
     correctIndex: 0
-    explanation: A default is written with a single `=`, and optional parameters follow the required ones. Putting `days=1` before `name` is a syntax error.
+    explanation: The comma makes one tuple, which the caller unpacks. Two `return` statements do not work, because the first ends the call.
     proof:
       kind: completion
-      expectedOutput: Eva 1
+      expectedOutput: 3 9
 
   - id: mention-without-a-call
     lessonId: defining-functions
@@ -237,27 +241,32 @@ questions:
       kind: completion
       expectedOutput: Ava 3
 
-  - id: local-volume-shadows-global
+  - id: global-applies-to-one-function
     lessonId: scope
     category: logic
     stem: What does this program print?
     code: |
-      def turn_up(volume):
+      def raise_volume():
+          global volume
           volume += 3
-          return volume
+
+
+      def mute_sound():
+          volume = 0
 
 
       volume = 4
-      turn_up(volume)
-      print(turn_up(volume), volume)
+      raise_volume()
+      mute_sound()
+      print(volume)
     optionFormat: code
     options:
-      - 7 4
-      - 7 7
-      - 10 10
-      - 10 7
+      - "7"
+      - "0"
+      - "4"
+      - "3"
     correctIndex: 0
-    explanation: The parameter is a local variable, so each call starts from 4 and the global `volume` never changes. The first result is thrown away, so nothing builds up to 10.
+    explanation: "`global` lets `raise_volume` take the outer `volume` from 4 to 7. It applies to that function alone, so the 0 in `mute_sound` goes to a local variable."
     proof:
       kind: output
 

@@ -186,24 +186,24 @@ questions:
     correctIndex: 2
     explanation: The last entry is where the exception was raised, and those above are the unfinished calls that led there. A function that had already returned would not be in the traceback.
 
-  - id: json-round-trip-of-a-key
+  - id: index-into-dumped-json
     lessonId: json-files
     category: logic
     stem: What does this program print, or which error does it raise?
     code: |
       import json
 
-      rooms = {101: "Asha"}
-      saved = json.loads(json.dumps(rooms))
-      print(saved.get(101))
+      saved = json.dumps([35, 70])
+      loaded = json.loads(saved)
+      print(saved[1], loaded[1])
     optionFormat: code
     options:
-      - KeyError
-      - None
+      - 70 70
+      - 3 70
       - TypeError
-      - Asha
+      - 70 3
     correctIndex: 1
-    explanation: JSON keys are always strings, so the loaded dictionary has `"101"` and `Asha` cannot be found under the number. For a missing key, `get` returns `None` rather than raising.
+    explanation: '`dumps` returns the string `"[35, 70]"`, so index 1 is the character `3` and not the item 70. Only `loads` turns that text back into a list.'
     proof:
       kind: output
 
@@ -324,29 +324,32 @@ questions:
     proof:
       kind: output
 
-  - id: first-matching-base-class
+  - id: validate-three-ages
     lessonId: raising-exceptions
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What does this program print?
     code: |
-      try:
-          raise IndexError("no seat 9")
-      except KeyError:
-          print("key")
-      except LookupError:
-          print("lookup")
-      except Exception:
-          print("other")
+      def check_age(age):
+          if age < 0:
+              raise ValueError("negative")
+          print("ok", end=" ")
+
+
+      for age in [-1, "7", 7]:
+          try:
+              check_age(age)
+          except ValueError:
+              print("value", end=" ")
+          except Exception:
+              print("other", end=" ")
     optionFormat: code
     options:
-      - other
-      - |-
-        lookup
-        other
-      - IndexError
-      - lookup
+      - value ok other ok
+      - value value ok
+      - value ok ok
+      - value other ok
     correctIndex: 3
-    explanation: '`IndexError` is a subclass of `LookupError`, but not of its sibling `KeyError`. `Exception` would match too, but only the first matching handler runs, so `other` does not follow.'
+    explanation: '`raise` ends the first call before it prints `ok`. Comparing `"7"` with 0 raises `TypeError`, which is a kind of `Exception` but not of `ValueError`, so `value` does not appear twice.'
     proof:
       kind: output
 
@@ -439,7 +442,7 @@ questions:
   - id: else-is-not-covered
     lessonId: else-and-finally
     category: logic
-    stem: What is the value of `steps` at the end, or which error ends the program?
+    stem: What does this program print, or which error does it raise?
     code: |
       steps = []
       try:
@@ -451,6 +454,7 @@ questions:
           steps.append("book")
       finally:
           steps.append("end")
+      print(steps)
     optionFormat: code
     options:
       - "['end']"
@@ -460,5 +464,5 @@ questions:
     correctIndex: 1
     explanation: The handlers cover only the `try` block, so `'ask'` is not added for a failure in `else`. The `finally` block runs, but it only delays the `ValueError`, which then ends the program.
     proof:
-      kind: value
-      expression: steps
+      kind: output
+

@@ -53,7 +53,7 @@ questions:
       - 0 21
       - 0 -3
     correctIndex: 1
-    explanation: '`//` rounds down, so -3 // 24 is -1, and the remainder must be 21 for the two to add up to -3. `0 -3` would come from rounding towards zero.'
+    explanation: "`//` rounds down, so -3 // 24 is -1. One day back is -24 hours, and it takes a remainder of 21 to reach -3. `0 -3` would come from rounding towards zero."
     proof:
       kind: output
 
@@ -265,7 +265,7 @@ questions:
       expectedOutput: "[('tea', 3)]"
 
   - id: augmented-assignment-on-arguments
-    lessonId: passing-mutable-objects
+    lessonId: aliases-and-copies
     category: output
     stem: What does this program print?
     code: |

@@ -5,22 +5,28 @@ moduleIds:
   - getting-started
   - variables-and-data-types
 questions:
-  - id: greet-the-street
-    lessonId: first-program
+  - id: blank-line-in-a-letter
+    lessonId: printing-output
     category: syntax
-    stem: Which line prints `Good morning`?
+    stem: What goes in the gap to leave one blank line between the two messages?
+    code: |
+      print("Dear Sam,")
+      ____
+      print("Thank you!")
     optionFormat: code
     options:
-      - Print "Good morning"
-      - print "Good morning"
-      - Print("Good morning")
-      - print("Good morning")
+      - print
+      - print(blank)
+      - Print("")
+      - print()
     correctIndex: 3
-    explanation: '`print` needs a small `p`, and round brackets around the string. Capitals matter, so `Print` is a different word that Python does not know.'
+    explanation: With nothing between its brackets, `print()` writes only a newline. Without the brackets, `print` is never called, so no blank line appears.
     proof:
       kind: completion
-      template: ____
-      expectedOutput: Good morning
+      expectedOutput: |-
+        Dear Sam,
+
+        Thank you!
 
   - id: job-of-the-interpreter
     lessonId: first-program
@@ -35,21 +41,30 @@ questions:
     correctIndex: 3
     explanation: The interpreter runs your statements from top to bottom. It may suggest a fix when it reports an error, but it never corrects the code for you.
 
-  - id: locker-name-without-quotes
+  - id: using-a-variable-leaves-it-unchanged
     lessonId: variables
     category: output
     stem: What does this program print?
     code: |
       locker = 27
-      print("Locker", locker)
+      print(locker + 1)
+      print(locker)
     optionFormat: code
     options:
-      - Locker, 27
-      - Locker locker
-      - Locker 27
-      - Locker, locker
+      - |-
+        28
+        28
+      - |-
+        locker + 1
+        locker
+      - |-
+        28
+        27
+      - |-
+        27 + 1
+        27
     correctIndex: 2
-    explanation: The bare name `locker` gives its value, 27, and `print` puts a space between the two values. The comma only separates the arguments, so it is not printed.
+    explanation: Python looks up `locker` and works out the sum, 28. Only an assignment gives a name a new value, so the last line shows 27 and not 28.
     proof:
       kind: output
 
@@ -75,24 +90,24 @@ questions:
     proof:
       kind: output
 
-  - id: assign-a-bus-number
-    lessonId: variables
+  - id: write-the-value-for-nothing
+    lessonId: basic-types
     category: syntax
-    stem: Which line makes this program print `42`?
-    code: |
-      ____
-      print(bus)
+    stem: The race has no winner yet. Which line gives `winner` Python's special value for "nothing here"?
     optionFormat: code
     options:
-      - 42 = "bus"
-      - '"bus" = 42'
-      - 42 = bus
-      - bus = 42
+      - winner = "None"
+      - winner = none
+      - winner = "none"
+      - winner = None
     correctIndex: 3
-    explanation: 'An assignment has a bare name on the left and the value on the right. Unlike an equation in maths, it cannot be turned round: `42 = bus` is a syntax error.'
+    explanation: '`None` takes a capital letter and no quotation marks. With the marks, `"None"` is an ordinary string of four letters.'
     proof:
       kind: completion
-      expectedOutput: '42'
+      template: |
+        ____
+        print(winner is None)
+      expectedOutput: "True"
 
   - id: type-of-a-whole-float
     lessonId: basic-types
@@ -183,30 +198,26 @@ questions:
     proof:
       kind: output
 
-  - id: block-needs-colon-and-indent
+  - id: commented-out-block-is-empty
     lessonId: syntax-and-indentation
     category: syntax
-    stem: Which program runs and prints `Open`?
+    stem: What does this program print, or which error does it give?
+    code: |
+      if True:
+          # print("Open")
+      print("Bye")
     optionFormat: code
     options:
+      - IndentationError
+      - Bye
       - |-
-        if True:
-            print("Open")
-      - |-
-        if True
-            print("Open")
-      - |-
-        if True:
-        print("Open")
-      - |-
-        if True
-        print("Open")
+        Open
+        Bye
+      - (no output)
     correctIndex: 0
-    explanation: A block needs both a colon to announce it and indentation to show what is in it. With the colon alone, Python reports that it expected an indented block.
+    explanation: Python drops the comment, which leaves the block empty, and a block must hold a statement. That is found before anything runs, so not even `Bye` is printed.
     proof:
-      kind: completion
-      template: ____
-      expectedOutput: Open
+      kind: output
 
   - id: typed-digits-are-joined
     lessonId: asking-for-input

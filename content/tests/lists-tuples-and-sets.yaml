@@ -23,25 +23,25 @@ questions:
     proof:
       kind: output
 
-  - id: add-a-guest-at-the-end
+  - id: add-a-guest-at-the-front
     lessonId: changing-a-list
     category: syntax
-    stem: Which line makes this program print `['Ola', 'Kit']`?
+    stem: Which line makes this program print `['Kit', 'Ola']`?
     code: |
       guests = ["Ola"]
       ____
       print(guests)
     optionFormat: code
     options:
-      - guests[-1] = "Kit"
-      - guests.append("Kit")
-      - guests[1] = "Kit"
-      - guests.append["Kit"]
+      - guests.insert("Kit", 0)
+      - guests.insert(0, "Kit")
+      - guests[0] = "Kit"
+      - guests[0].insert("Kit")
     correctIndex: 1
-    explanation: '`append` is a method, called with round brackets, that adds an item at the end. Assigning to `guests[1]` fails, because assignment can only replace a slot that exists.'
+    explanation: "`insert` takes the index first and then the item, and moves the others along. Assigning to `guests[0]` would replace Ola instead of making room."
     proof:
       kind: completion
-      expectedOutput: "['Ola', 'Kit']"
+      expectedOutput: "['Kit', 'Ola']"
 
   - id: write-a-one-item-tuple
     lessonId: tuples

@@ -5,23 +5,22 @@ moduleIds:
   - numbers-and-operators
   - strings
 questions:
-  - id: exact-division-gives-float
+  - id: calculation-that-gives-an-integer
     lessonId: arithmetic
-    category: output
-    stem: What does this program print?
-    code: |
-      slices = 12
-      print(slices / 3, slices * 2)
+    category: concept
+    stem: Each of these comes to six. Which one gives an `int` rather than a `float`?
     optionFormat: code
     options:
-      - 4 24
-      - 4.0 24.0
-      - 4.0 24
-      - 4 24.0
+      - 12 / 2
+      - 1.5 * 4
+      - 2 * 3
+      - 7.0 - 1
     correctIndex: 2
-    explanation: '`/` always gives a float, so the result is `4.0` and not `4`, even though it divides exactly. Multiplying two integers gives an integer.'
+    explanation: Multiplying two integers gives an integer. `12 / 2` also has two integers and divides exactly, but `/` always gives a float.
     proof:
-      kind: output
+      kind: completion
+      template: print(type(____))
+      expectedOutput: <class 'int'>
 
   - id: volume-of-a-cube
     lessonId: arithmetic
@@ -209,20 +208,22 @@ questions:
     correctIndex: 1
     explanation: A seed is the starting point of the calculation, so the whole series repeats on each run. Within a run, each call still moves on and picks afresh.
 
-  - id: round-versus-int
+  - id: round-to-one-place-then-truncate
     lessonId: floats-and-rounding
     category: output
     stem: What does this program print?
     code: |
-      print(round(8.5), int(3.9))
+      miles = 7.96
+      shown = round(miles, 1)
+      print(shown, int(miles))
     optionFormat: code
     options:
-      - 8 4
-      - 8 3
-      - 9 4
-      - 9 3
+      - 8.0 8
+      - 8.0 7
+      - 7.9 8
+      - 7.9 7
     correctIndex: 1
-    explanation: '`round` sends an exact half to the nearest even number, so 8.5 becomes 8 and not 9. `int` does not round at all: it cuts off the decimal part.'
+    explanation: To one decimal place, 7.96 is nearest to 8.0. `round` leaves `miles` as it was, and `int` cuts off the decimal part, so it gives 7 and not 8.
     proof:
       kind: output
 

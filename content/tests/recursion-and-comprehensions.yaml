@@ -75,21 +75,21 @@ questions:
       kind: completion
       expectedOutput: '[4, 7]'
 
-  - id: sort-key-is-not-kept
+  - id: sort-digit-strings-by-size
     lessonId: lambda-and-sort-keys
     category: output
     stem: What does this program print?
     code: |
-      changes = [-8, 3, -1]
-      print(sorted(changes, key=abs))
+      buses = ["9", "10", "2"]
+      print(sorted(buses, key=int))
     optionFormat: code
     options:
-      - '[-1, 3, -8]'
-      - '[8, 1, 3]'
-      - '[1, 3, 8]'
-      - '[-8, -1, 3]'
+      - "['2', '9', '10']"
+      - "['10', '2', '9']"
+      - "[2, 9, 10]"
+      - "[10, 2, 9]"
     correctIndex: 0
-    explanation: The items are put in order of their keys, 1, 3 and 8. The keys are then thrown away, so you get the original numbers and not `[1, 3, 8]`.
+    explanation: The items are put in order of their keys, the numbers 2, 9 and 10. The keys are then thrown away, so you get the original strings and not `[2, 9, 10]`.
     proof:
       kind: output
 
@@ -320,7 +320,7 @@ questions:
 
   - id: deepest-stack-in-a-tree-walk
     lessonId: recursion-on-nested-data
-    category: concept
+    category: logic
     stem: At most, how many frames of `show_box` are on the call stack at the same time?
     code: |
       def show_box(box):
@@ -334,10 +334,10 @@ questions:
       show_box([[1, 2], [3, [4, 5]], [6]])
     optionFormat: text
     options:
-      - '6'
-      - '3'
-      - '5'
-      - '4'
+      - "6"
+      - "3"
+      - "5"
+      - "4"
     correctIndex: 1
     explanation: The stack is tallest inside `[4, 5]`, with a frame for that list and for each of the two around it. There are five calls in all, but each frame is popped when its list is finished.
 
@@ -347,10 +347,13 @@ questions:
     stem: Which key puts the most points first, and players who are level in alphabetical order?
     code: |
       points = {"Cy": 5, "Bo": 8, "Al": 5}
-      table = sorted(
-          points, key=lambda n: ____
-      )
-      print(table)
+
+
+      def get_rank(n):
+          return ____
+
+
+      print(sorted(points, key=get_rank))
     optionFormat: code
     options:
       - (n, points[n])
