@@ -2,8 +2,10 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
+import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
 import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
+import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
@@ -31,6 +33,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
+        <Stack.Screen name="Practice" component={PracticeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,20 +1,29 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { DailyHomeCard } from '@/components/features/daily/DailyHomeCard';
+import { DailyScreen } from '@/components/features/daily/DailyScreen';
 import { HomeScreen } from '@/components/features/learn/home/HomeScreen';
+import { PracticeHomeCard } from '@/components/features/practice/PracticeHomeCard';
 import { TabBar } from '@/components/layout/TabBar';
 import type { TabParamList } from '@/src/navigation/routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function LearnTab(): ReactNode {
-  return <HomeScreen />;
+  return (
+    <HomeScreen>
+      <DailyHomeCard />
+      <PracticeHomeCard />
+    </HomeScreen>
+  );
 }
 
 export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="LearnTab" component={LearnTab} />
+      <Tab.Screen name="DailyTab" component={DailyScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,9 +1,13 @@
+import { seedLearnerDailyHistory } from './daily';
 import { seedLessonProgress } from './learn';
+import { seedMistakes } from './practice';
 import type { Scenario } from './scenario';
 
 /** A learner in the middle of module 7, who has used every feature. */
 export const learner: Scenario = {
   async seedDatabase(transaction, services) {
     await seedLessonProgress(transaction, services, 33);
+    await seedLearnerDailyHistory(transaction, services);
+    await seedMistakes(transaction, services, 5);
   },
 };

@@ -6,6 +6,8 @@ import type { ContentBundle, Exercise, Lesson, Module, Project, Question, Test }
  * come from the bundle itself.
  */
 export interface Catalog extends ContentBundle {
+  /** The daily questions in rotation order. */
+  dailyPool: Question[];
   findLesson: (lessonId: string) => Lesson | undefined;
   findQuestion: (questionId: string) => Question | undefined;
   findTest: (testId: string) => Test | undefined;
@@ -41,6 +43,7 @@ export function createCatalog(bundle: ContentBundle): Catalog {
   const tests = indexById('test', bundle.tests);
   return {
     ...bundle,
+    dailyPool: bundle.questions.filter((question) => question.pool === 'daily'),
     findLesson: lessons.findItem,
     findQuestion: questions.findItem,
     findTest: tests.findItem,

@@ -1,6 +1,13 @@
+import { dailyOverviewQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
 import { lessonProgressQuery } from './lessonProgress';
+import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
 
 /** Loaded behind the splash screen. The cost of each must not grow with years of use. */
-export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [settingsQuery, lessonProgressQuery];
+export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
+  settingsQuery,
+  lessonProgressQuery,
+  dailyOverviewQuery,
+  practiceCardsQuery,
+];

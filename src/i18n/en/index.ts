@@ -1,3 +1,5 @@
 export { common } from './common';
 export { content } from './content';
+export { daily } from './daily';
 export { learn } from './learn';
+export { practice } from './practice';

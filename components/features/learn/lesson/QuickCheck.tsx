@@ -6,16 +6,20 @@ import { AnswerFeedback } from '@/components/content/AnswerFeedback';
 import { QuestionCard } from '@/components/content/QuestionCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCatalog } from '@/src/content/useCatalog';
+import { useRecordMistakes } from '@/src/queries/practiceCards';
 import { playResultHaptic } from '@/src/services/haptics';
 
 export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
   const { t } = useTranslation();
   const question = useCatalog().getQuestion(questionId);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const { mutate: recordMistakes } = useRecordMistakes();
 
   function chooseOption(index: number): void {
+    const isCorrect = index === question.correctIndex;
     setChosenIndex(index);
-    playResultHaptic(index === question.correctIndex);
+    playResultHaptic(isCorrect);
+    if (!isCorrect) recordMistakes([questionId]);
   }
 
   return (

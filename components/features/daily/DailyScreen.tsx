@@ -1,0 +1,61 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { isStreakMilestone } from '@/src/domain/streak';
+import { formatLocalDate } from '@/src/i18n/localDates';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useDailyStatus } from '@/src/queries/daily';
+
+import { DailyPage } from './DailyPage';
+
+function HistoryButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isCompact = useIsCompactWidth();
+  const props = {
+    icon: CalendarDays,
+    label: t('daily.openHistory'),
+    onPress: () => navigation.navigate('DailyHistory'),
+  };
+  return isCompact ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="outline" size="small" {...props} />
+  );
+}
+
+export function DailyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const status = useDailyStatus();
+  const [milestone, setMilestone] = useState<number | null>(null);
+  return (
+    <Screen hasHeaderGradient>
+      <TabHeader title={t('daily.title')} caption={formatLocalDate(status.today)}>
+        <HistoryButton />
+      </TabHeader>
+      {/* The key discards an unconfirmed selection when the date changes. */}
+      <DailyPage
+        key={status.today}
+        status={status}
+        onAnswered={(streak) => setMilestone(isStreakMilestone(streak) ? streak : null)}
+      />
+      {milestone !== null && (
+        <Dialog
+          isCelebration
+          title={t('daily.milestone.title', { count: milestone })}
+          message={t('daily.milestone.message', { nextCount: milestone + 1 })}
+          onDismiss={() => setMilestone(null)}
+        >
+          <Button label={t('daily.milestone.dismiss')} onPress={() => setMilestone(null)} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

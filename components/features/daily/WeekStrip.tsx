@@ -1,0 +1,60 @@
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { getWeekRange } from '@/src/domain/calendar';
+import { listDates, type LocalDate } from '@/src/domain/localDate';
+import { formatWeekday, formatWeekdayInitial } from '@/src/i18n/localDates';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+interface WeekStripProps {
+  today: LocalDate;
+  answeredDates: ReadonlySet<LocalDate>;
+}
+
+export function WeekStrip({ today, answeredDates }: WeekStripProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = listDates(getWeekRange(today));
+  const weekdays = dates
+    .filter((date) => answeredDates.has(date))
+    .map(formatWeekday)
+    .join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={weekdays ? t('daily.streak.week', { weekdays }) : t('daily.streak.emptyWeek')}
+      className="flex-row justify-between gap-1.5"
+    >
+      {dates.map((date) => {
+        const isAnswered = answeredDates.has(date);
+        return (
+          <View key={date} className="max-w-[38px] flex-1 items-center gap-1.5">
+            <Text
+              variant="badge"
+              color={date === today ? 'streak' : 'textMuted'}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
+              {formatWeekdayInitial(date)}
+            </Text>
+            <View
+              className={mergeClasses(
+                'aspect-square w-full items-center justify-center rounded-[14px]',
+                isAnswered ? 'bg-streak-soft' : 'bg-surface-muted',
+                date === today &&
+                  !isAnswered &&
+                  'border-2 border-dashed border-streak-graphic bg-surface',
+              )}
+            >
+              {isAnswered && <Icon icon={Flame} color="streakGraphic" size={18} isFilled />}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text, TextSpan } from '@/components/ui/Text';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { useCatalog } from '@/src/content/useCatalog';
+import type { HistoryDay } from '@/src/domain/dailyHistory';
+import { addLocalDays, type LocalDate } from '@/src/domain/localDate';
+import { formatLocalDate } from '@/src/i18n/localDates';
+
+import { RESULT_APPEARANCES } from './resultAppearances';
+
+function formatRelativeDate(date: LocalDate, today: LocalDate, t: TFunction): string {
+  if (date === today) return t('daily.history.today');
+  return date === addLocalDays(today, -1) ? t('daily.history.yesterday') : formatLocalDate(date);
+}
+
+function formatChosenOption({ question, chosenIndex }: HistoryDay): string | undefined {
+  const option = chosenIndex === null ? undefined : question.options[chosenIndex];
+  if (option === undefined) return undefined;
+  if (question.optionFormat === 'text') return stripInlineMarkdown(option);
+  const code = option.trimEnd();
+  // Code of several lines starts on its own line, so that its lines stay aligned.
+  return code.includes('\n') ? `\n${code}` : code;
+}
+
+interface HistoryDayCardProps {
+  day: HistoryDay;
+  today: LocalDate;
+  onOpenDay: (day: HistoryDay) => void;
+}
+
+export function HistoryDayCard({ day, today, onOpenDay }: HistoryDayCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { question } = day;
+  const lesson = useCatalog().getLesson(question.lessonId);
+  const dateLabel = formatRelativeDate(day.date, today, t);
+  const resultLabel = t(`daily.history.results.${day.result}`);
+  const chosenOption = formatChosenOption(day);
+  const answerLabel = chosenOption && `${t('daily.history.yourAnswer')} ${chosenOption}`;
+  return (
+    <PressableScale
+      aria-label={[dateLabel, resultLabel, stripInlineMarkdown(question.stem), answerLabel]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint={t('daily.history.openHint')}
+      pressedScale={0.98}
+      onPress={() => onOpenDay(day)}
+    >
+      <Card className="gap-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="caption">{dateLabel}</Text>
+          <Badge label={resultLabel} {...RESULT_APPEARANCES[day.result]} />
+        </View>
+        <InlineMarkdown source={question.stem} variant="label" numberOfLines={3} />
+        {chosenOption === undefined ? (
+          <Text variant="caption">{t('content.lessonLink', { title: lesson.title })}</Text>
+        ) : (
+          <Text variant="caption" numberOfLines={4}>
+            {t('daily.history.yourAnswer')}{' '}
+            <TextSpan color="text" font={question.optionFormat === 'code' ? 'mono' : 'medium'}>
+              {chosenOption}
+            </TextSpan>
+          </Text>
+        )}
+      </Card>
+    </PressableScale>
+  );
+}

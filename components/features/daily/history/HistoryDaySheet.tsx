@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AnswerFeedback } from '@/components/content/AnswerFeedback';
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { LessonLink } from '@/components/content/LessonLink';
+import { QuestionCard } from '@/components/content/QuestionCard';
+import { Callout } from '@/components/ui/Callout';
+import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import type { HistoryDay } from '@/src/domain/dailyHistory';
+import { formatLocalDate } from '@/src/i18n/localDates';
+
+import { RESULT_APPEARANCES } from './resultAppearances';
+
+interface HistoryDaySheetProps {
+  day: HistoryDay;
+  onDismiss: () => void;
+}
+
+export function HistoryDaySheet({ day, onDismiss }: HistoryDaySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  // A modal would cover the lesson or the playground that its links open.
+  if (!isFocused) return null;
+
+  const { date, question, chosenIndex, result } = day;
+  const lessonLink = (
+    <LessonLink
+      lessonId={question.lessonId}
+      color={result === 'incorrect' ? 'danger' : 'primary'}
+    />
+  );
+  return (
+    <Sheet title={formatLocalDate(date)} onDismiss={onDismiss}>
+      <SheetScrollView>
+        <QuestionCard question={question} chosenIndex={chosenIndex} isRevealed isCondensed />
+        {result === 'missed' ? (
+          <Callout title={t('daily.history.results.missed')} {...RESULT_APPEARANCES.missed}>
+            <InlineMarkdown source={question.explanation} variant="bodySmall" />
+            {lessonLink}
+          </Callout>
+        ) : (
+          <AnswerFeedback isCorrect={result === 'correct'} explanation={question.explanation}>
+            {lessonLink}
+          </AnswerFeedback>
+        )}
+      </SheetScrollView>
+    </Sheet>
+  );
+}

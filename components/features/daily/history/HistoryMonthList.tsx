@@ -1,0 +1,82 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { addLocalMonths, type LocalMonth } from '@/src/domain/calendar';
+import type { HistoryDay, MonthBounds } from '@/src/domain/dailyHistory';
+import type { LocalDate } from '@/src/domain/localDate';
+import { formatLocalMonth } from '@/src/i18n/localDates';
+
+import { HistoryDayCard } from './HistoryDayCard';
+import { HistoryDaySheet } from './HistoryDaySheet';
+import { MonthCalendar } from './MonthCalendar';
+import { MonthStepper } from './MonthStepper';
+
+const INITIAL_ROW_COUNT = 6;
+
+interface HistoryMonthListProps {
+  month: LocalMonth;
+  bounds: MonthBounds;
+  days: HistoryDay[];
+  today: LocalDate;
+  onChangeMonth: (month: LocalMonth) => void;
+}
+
+export function HistoryMonthList({
+  month,
+  bounds,
+  days,
+  today,
+  onChangeMonth,
+}: HistoryMonthListProps): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const listRef = useRef<FlatList<HistoryDay>>(null);
+  const [openedDay, setOpenedDay] = useState<HistoryDay | null>(null);
+  const previousMonth = addLocalMonths(month, -1);
+
+  function showPreviousMonth(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onChangeMonth(previousMonth);
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        data={days}
+        keyExtractor={(day) => day.date}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        contentContainerStyle={contentStyle}
+        renderItem={({ item }) => (
+          <HistoryDayCard day={item} today={today} onOpenDay={setOpenedDay} />
+        )}
+        ListHeaderComponent={
+          <MonthCalendar
+            month={month}
+            days={days}
+            today={today}
+            header={<MonthStepper month={month} bounds={bounds} onChange={onChangeMonth} />}
+            onOpenDay={setOpenedDay}
+          />
+        }
+        ListEmptyComponent={
+          <Text className="py-4 text-center">{t('daily.history.emptyMonth')}</Text>
+        }
+        ListFooterComponent={
+          month > bounds.firstMonth ? (
+            <Button
+              variant="outline"
+              label={t('daily.history.showMonth', { month: formatLocalMonth(previousMonth) })}
+              onPress={showPreviousMonth}
+            />
+          ) : null
+        }
+      />
+      {openedDay && <HistoryDaySheet day={openedDay} onDismiss={() => setOpenedDay(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { addLocalMonths, type LocalMonth } from '@/src/domain/calendar';
+import { clampMonth, type MonthBounds } from '@/src/domain/dailyHistory';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { formatLocalMonth } from '@/src/i18n/localDates';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+const MONTHS_PER_YEAR = 12;
+
+const STEPS = {
+  previousYear: { icon: ChevronsLeft, monthCount: -MONTHS_PER_YEAR },
+  previousMonth: { icon: ChevronLeft, monthCount: -1 },
+  nextMonth: { icon: ChevronRight, monthCount: 1 },
+  nextYear: { icon: ChevronsRight, monthCount: MONTHS_PER_YEAR },
+};
+
+interface MonthStepperProps {
+  month: LocalMonth;
+  bounds: MonthBounds;
+  onChange: (month: LocalMonth) => void;
+}
+
+export function MonthStepper({ month, bounds, onChange }: MonthStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const title = formatLocalMonth(month);
+  const hasYearSteps = addLocalMonths(bounds.firstMonth, MONTHS_PER_YEAR) <= bounds.lastMonth;
+  useAnnouncement(title);
+
+  function renderStep(name: keyof typeof STEPS): ReactNode {
+    const targetMonth = clampMonth(addLocalMonths(month, STEPS[name].monthCount), bounds);
+    return (
+      <IconButton
+        variant="plain"
+        icon={STEPS[name].icon}
+        label={t(`daily.history.${name}`)}
+        disabled={targetMonth === month}
+        onPress={() => onChange(targetMonth)}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-row items-center">
+      {hasYearSteps && renderStep('previousYear')}
+      {renderStep('previousMonth')}
+      <Text
+        role="heading"
+        variant="label"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="flex-1 text-center"
+      >
+        {title}
+      </Text>
+      {renderStep('nextMonth')}
+      {hasYearSteps && renderStep('nextYear')}
+    </View>
+  );
+}

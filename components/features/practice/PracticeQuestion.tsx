@@ -1,0 +1,93 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AnswerFeedback } from '@/components/content/AnswerFeedback';
+import { DifficultyBadge } from '@/components/content/DifficultyBadge';
+import { LessonLink } from '@/components/content/LessonLink';
+import { QuestionCard } from '@/components/content/QuestionCard';
+import { ScreenFooter } from '@/components/layout/ScreenFooter';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Button } from '@/components/ui/Button';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { Question } from '@/src/content/types';
+import type { PracticeAnswer } from '@/src/domain/practice';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useQuestionScroll } from '@/src/hooks/useQuestionScroll';
+import { useRecordPracticeAnswer } from '@/src/queries/practiceCards';
+import { playResultHaptic } from '@/src/services/haptics';
+
+interface PracticeQuestionProps {
+  question: Question;
+  /** Undefined until the answer has been stored. */
+  answer: PracticeAnswer | undefined;
+  isLast: boolean;
+  onAnswered: (answer: PracticeAnswer) => void;
+  onNext: () => void;
+}
+
+export function PracticeQuestion({
+  question,
+  answer,
+  isLast,
+  onAnswered,
+  onNext,
+}: PracticeQuestionProps): ReactNode {
+  const { t } = useTranslation();
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const { mutate: recordAnswer } = useRecordPracticeAnswer();
+  const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
+  useAnnouncement(stripInlineMarkdown(question.stem));
+
+  function chooseOption(index: number): void {
+    if (chosenIndex !== null) return;
+    const newAnswer = { questionId: question.id, isCorrect: index === question.correctIndex };
+    setChosenIndex(index);
+    recordAnswer(newAnswer, {
+      onSuccess: () => {
+        requestFeedbackScroll();
+        playResultHaptic(newAnswer.isCorrect);
+        onAnswered(newAnswer);
+      },
+      onError: () => setChosenIndex(null),
+    });
+  }
+
+  return (
+    <>
+      <ScreenScrollView ref={scrollViewRef}>
+        <SectionLabel
+          label={t(`practice.round.pools.${question.pool}`)}
+          trailing={<DifficultyBadge difficulty={question.difficulty} />}
+        />
+        <QuestionCard
+          question={question}
+          chosenIndex={chosenIndex}
+          isRevealed={answer !== undefined}
+          onChoose={chooseOption}
+        />
+        {answer && (
+          <View onLayout={handleFeedbackLayout}>
+            <AnswerFeedback isCorrect={answer.isCorrect} explanation={question.explanation}>
+              <LessonLink
+                lessonId={question.lessonId}
+                color={answer.isCorrect ? 'primary' : 'danger'}
+              />
+            </AnswerFeedback>
+          </View>
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          className="flex-1"
+          label={t(isLast ? 'practice.round.finish' : 'practice.round.next')}
+          trailingIcon={ArrowRight}
+          disabled={!answer}
+          onPress={onNext}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

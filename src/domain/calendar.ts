@@ -1,0 +1,41 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import { addLocalDays, listDates, toLocalDate, type DateRange, type LocalDate } from './localDate';
+
+export const DAYS_PER_WEEK = 7;
+
+/** YYYY-MM. String order is date order. */
+export type LocalMonth = string;
+
+export function toLocalMonth(date: LocalDate): LocalMonth {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function addLocalMonths(month: LocalMonth, monthCount: number): LocalMonth {
+  return toLocalMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
+}
+
+export function getMonthRange(month: LocalMonth): DateRange {
+  return { startDate: `${month}-01`, endDate: toLocalDate(endOfMonth(parseISO(month))) };
+}
+
+/** Returns Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const startDate = toLocalDate(startOfISOWeek(parseISO(date)));
+  return { startDate, endDate: addLocalDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns the whole weeks that cover `month`, including their dates in the adjacent months. */
+export function listMonthWeeks(month: LocalMonth): LocalDate[][] {
+  const { startDate, endDate } = getMonthRange(month);
+  const dates = listDates({
+    startDate: getWeekRange(startDate).startDate,
+    endDate: getWeekRange(endDate).endDate,
+  });
+  return Array.from({ length: dates.length / DAYS_PER_WEEK }, (_, index) =>
+    dates.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import { useCatalog } from '@/src/content/useCatalog';
+import {
+  listPracticeCards,
+  recordMistakes,
+  recordPracticeAnswer,
+} from '@/src/database/repositories/practiceCards';
+import {
+  getPracticeQueue,
+  type PracticeAnswer,
+  type PracticeCard,
+  type PracticeQueue,
+} from '@/src/domain/practice';
+import { useToday } from '@/src/hooks/useToday';
+
+import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import { useStartupQuery, type DatabaseQuery } from './databaseQuery';
+import { useCourseProgress } from './lessonProgress';
+
+export const practiceCardsQuery: DatabaseQuery<PracticeCard[]> = {
+  key: ['practiceCards'],
+  read: listPracticeCards,
+};
+
+export function usePracticeQueue(): PracticeQueue {
+  const catalog = useCatalog();
+  const today = useToday();
+  const { completedLessonIds } = useCourseProgress();
+  const cards = useStartupQuery(practiceCardsQuery);
+  return useMemo(
+    () => getPracticeQueue(cards, { catalog, completedLessonIds, today }),
+    [cards, catalog, completedLessonIds, today],
+  );
+}
+
+export function useRecordMistakes(): DatabaseMutation<string[]> {
+  return useDatabaseMutation(recordMistakes, ['practiceCards']);
+}
+
+export function useRecordPracticeAnswer(): DatabaseMutation<PracticeAnswer> {
+  return useDatabaseMutation(recordPracticeAnswer, ['practiceCards']);
+}
