@@ -6,6 +6,8 @@ import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHis
 import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
+import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
+import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
@@ -35,6 +37,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Lesson" component={LessonScreen} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ProjectSection } from '@/src/content/projectSections';
+
 export type TabParamList = {
   LearnTab: undefined;
   TestsTab: undefined;
@@ -27,7 +29,8 @@ export type RootStackParamList = {
   TestResult: { attemptId: string };
   TestHistory: undefined;
   DailyHistory: undefined;
-  ProjectDetail: { projectId: string };
+  /** Opens at `section`, and within the guidance section at `stepIndex`. */
+  ProjectDetail: { projectId: string; section?: ProjectSection; stepIndex?: number };
   Practice: undefined;
   Search: undefined;
   Settings: undefined;

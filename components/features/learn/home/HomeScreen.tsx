@@ -15,6 +15,7 @@ import { formatWeekdayDate, getDayPeriod } from '@/src/i18n/dates';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
+import { SearchButton } from '../SearchButton';
 import { ContinueCard } from './ContinueCard';
 import { CourseProgressCard } from './CourseProgressCard';
 
@@ -50,7 +51,9 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
         title={
           lastOpenedLesson ? t(`learn.home.greeting.${dayPeriod}`) : t('learn.home.firstTitle')
         }
-      />
+      >
+        <SearchButton />
+      </TabHeader>
       <ScreenScrollView>
         <ContinueCard />
         <CourseProgressCard />

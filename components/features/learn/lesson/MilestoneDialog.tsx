@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useCatalog } from '@/src/content/useCatalog';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
 interface MilestoneDialogProps {
@@ -21,6 +22,7 @@ export function MilestoneDialog({
   onDismiss,
 }: MilestoneDialogProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const catalog = useCatalog();
   const nextLesson = useCourseProgress().remainingLessons[0];
   const stayButton = (
@@ -35,6 +37,14 @@ export function MilestoneDialog({
         message={t('learn.milestone.courseMessage', { count: catalog.lessons.length })}
         onDismiss={onDismiss}
       >
+        <Button
+          label={t('learn.milestone.openProjects')}
+          trailingIcon={ArrowRight}
+          onPress={() => {
+            onDismiss();
+            navigation.popTo('Tabs', { screen: 'ProjectsTab' });
+          }}
+        />
         {stayButton}
       </Dialog>
     );

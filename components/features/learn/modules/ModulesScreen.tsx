@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCatalog } from '@/src/content/useCatalog';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
+import { SearchButton } from '../SearchButton';
 import { ModuleCard } from './ModuleCard';
 
 /** Opens with the learner's current module expanded and scrolled into view. */
@@ -27,7 +28,9 @@ export function ModulesScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title={t('learn.modules.title')} />
+      <StackHeader title={t('learn.modules.title')}>
+        <SearchButton />
+      </StackHeader>
       <ScreenScrollView ref={scrollViewRef}>
         {modules.map((module, index) => (
           <View

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { LessonLink } from '@/components/content/LessonLink';
+import { MarkdownText } from '@/components/content/MarkdownText';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { ProjectStepDetail } from '@/src/content/types';
+
+interface GuidanceStepProps extends ProjectStepDetail, Pick<ViewProps, 'onLayout'> {
+  stepNumber: number;
+  /** Markdown. */
+  text: string;
+}
+
+export function GuidanceStep({
+  stepNumber,
+  title,
+  text,
+  lessonIds,
+  onLayout,
+}: GuidanceStepProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-2.5" onLayout={onLayout}>
+      <View className="flex-row items-center gap-3">
+        <View
+          aria-hidden
+          className="min-h-8 min-w-8 items-center justify-center rounded-full bg-primary-soft px-2"
+        >
+          <Text variant="labelSmall" color="primary">
+            {stepNumber}
+          </Text>
+        </View>
+        <InlineMarkdown
+          role="heading"
+          aria-label={t('projects.step', { number: stepNumber, title: stripInlineMarkdown(title) })}
+          variant="label"
+          className="flex-1"
+          source={title}
+        />
+      </View>
+      <MarkdownText source={text} />
+      <View className="-mb-2">
+        {lessonIds.map((lessonId) => (
+          <LessonLink key={lessonId} lessonId={lessonId} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ContentIconTile } from '@/components/content/ContentIconTile';
+import { LessonLink } from '@/components/content/LessonLink';
+import { MarkdownText } from '@/components/content/MarkdownText';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { Project } from '@/src/content/types';
+
+import { ProjectBadges } from './ProjectBadges';
+
+export function ProjectOverview({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3 pb-2">
+      <View className="flex-row items-center gap-3">
+        <ContentIconTile item={project} />
+        <ProjectBadges project={project} />
+      </View>
+      <MarkdownText source={project.overview} />
+      <View className="border-t border-border pt-3">
+        <Text variant="overline">{t('projects.prerequisites')}</Text>
+        {project.lessonIds.map((lessonId) => (
+          <LessonLink key={lessonId} lessonId={lessonId} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MarkdownText } from '@/components/content/MarkdownText';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { PROJECT_SECTIONS, type ProjectSection } from '@/src/content/projectSections';
+import type { Project } from '@/src/content/types';
+
+import { ExpectedOutput } from './ExpectedOutput';
+import { GuidanceStep } from './GuidanceStep';
+import { ProjectCode } from './ProjectCode';
+import { ProjectOverview } from './ProjectOverview';
+import { ProjectSolution } from './ProjectSolution';
+
+interface ProjectSectionsProps {
+  project: Project;
+  onSectionLayout: (section: ProjectSection, height: number) => void;
+  onStepLayout: (stepIndex: number, y: number) => void;
+}
+
+/** Memoised, because the screen renders again whenever a scroll changes the active chip. */
+export const ProjectSections = memo(function ProjectSections({
+  project,
+  onSectionLayout,
+  onStepLayout,
+}: ProjectSectionsProps): ReactNode {
+  const { t } = useTranslation();
+  const contentBySection: Record<ProjectSection, ReactNode> = {
+    overview: <ProjectOverview project={project} />,
+    guidance: project.stepDetails.map((detail, index) => (
+      <GuidanceStep
+        key={index}
+        {...detail}
+        stepNumber={index + 1}
+        text={project.steps[index] ?? ''}
+        onLayout={(event) => onStepLayout(index, event.nativeEvent.layout.y)}
+      />
+    )),
+    starterCode: <ProjectCode code={project.starterCode} />,
+    solution: <ProjectSolution project={project} />,
+    explanation: <MarkdownText source={project.explanation} />,
+    expectedOutput: <ExpectedOutput project={project} />,
+  };
+
+  // There is no gap between sections, so a section's offset is the sum of the preceding heights.
+  return (
+    <View>
+      {PROJECT_SECTIONS.map((section) => (
+        <View
+          key={section}
+          className="gap-3 pb-4"
+          onLayout={(event) => onSectionLayout(section, event.nativeEvent.layout.height)}
+        >
+          <SectionLabel label={t(`projects.sections.${section}`)} />
+          {contentBySection[section]}
+        </View>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,91 @@
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+
+import { PROJECT_SECTIONS, type ProjectSection } from '@/src/content/projectSections';
+
+/** A section is active once its top is within this fraction of the viewport's height. */
+const ACTIVATION_RATIO = 0.25;
+
+type SectionHeights = Map<ProjectSection, number>;
+
+function getSectionOffset(heights: SectionHeights, section: ProjectSection): number {
+  return PROJECT_SECTIONS.slice(0, PROJECT_SECTIONS.indexOf(section)).reduce(
+    (offset, precedingSection) => offset + (heights.get(precedingSection) ?? 0),
+    0,
+  );
+}
+
+function findActiveSection(heights: SectionHeights, event: NativeScrollEvent): ProjectSection {
+  const { contentOffset, contentSize, layoutMeasurement } = event;
+  if (contentOffset.y + layoutMeasurement.height >= contentSize.height - 1) return 'expectedOutput';
+  const threshold = contentOffset.y + layoutMeasurement.height * ACTIVATION_RATIO;
+  return (
+    PROJECT_SECTIONS.findLast((section) => getSectionOffset(heights, section) <= threshold) ??
+    'overview'
+  );
+}
+
+interface SectionScroll {
+  scrollViewRef: RefObject<ScrollView | null>;
+  activeSection: ProjectSection;
+  selectSection: (section: ProjectSection) => void;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleSectionLayout: (section: ProjectSection, height: number) => void;
+  /** `y` is relative to the guidance section. */
+  handleStepLayout: (stepIndex: number, y: number) => void;
+}
+
+/** Keeps the active section and the scroll offset in step, starting at the given section and step. */
+export function useSectionScroll(
+  initialSection: ProjectSection = 'overview',
+  initialStepIndex?: number,
+): SectionScroll {
+  const [activeSection, setActiveSection] = useState(initialSection);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const heightsRef = useRef<SectionHeights>(new Map());
+  const stepOffsetRef = useRef(initialStepIndex === undefined ? 0 : null);
+  const isInitialScrollPendingRef = useRef(initialSection !== 'overview');
+  const shouldSkipScrollEventRef = useRef(false);
+
+  const scrollToSection = useCallback((section: ProjectSection, innerOffset = 0) => {
+    // The jump may be clamped at the end of the content, which would activate the last section.
+    shouldSkipScrollEventRef.current = true;
+    const y = getSectionOffset(heightsRef.current, section) + innerOffset;
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, []);
+
+  // Layout events arrive in no fixed order, so each one checks whether it is the last.
+  const applyInitialScroll = useCallback(() => {
+    const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
+    if (!isInitialScrollPendingRef.current || !isMeasured || stepOffsetRef.current === null) return;
+    isInitialScrollPendingRef.current = false;
+    scrollToSection(initialSection, stepOffsetRef.current);
+  }, [initialSection, scrollToSection]);
+
+  return {
+    scrollViewRef,
+    activeSection,
+    selectSection: (section) => {
+      setActiveSection(section);
+      scrollToSection(section);
+    },
+    handleScroll: ({ nativeEvent }) => {
+      if (shouldSkipScrollEventRef.current) shouldSkipScrollEventRef.current = false;
+      else setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
+    },
+    handleSectionLayout: useCallback(
+      (section, height) => {
+        heightsRef.current.set(section, height);
+        applyInitialScroll();
+      },
+      [applyInitialScroll],
+    ),
+    handleStepLayout: useCallback(
+      (stepIndex, y) => {
+        if (stepIndex === initialStepIndex) stepOffsetRef.current = y;
+        applyInitialScroll();
+      },
+      [applyInitialScroll, initialStepIndex],
+    ),
+  };
+}

@@ -1,0 +1,62 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import type { GlossaryEntry } from '@/src/content/types';
+import { useCatalog } from '@/src/content/useCatalog';
+
+import { GlossaryCard } from './GlossaryCard';
+import { SearchList } from './SearchList';
+
+const ALL_INITIALS = 'all';
+
+/** Files `*args` under A. */
+function getSortKey({ term }: GlossaryEntry): string {
+  return term.replace(/^\W+/, '').toUpperCase();
+}
+
+export const GlossaryBrowser = memo(function GlossaryBrowser(): ReactNode {
+  const { t } = useTranslation();
+  const { glossary } = useCatalog();
+  const [initial, setInitial] = useState(ALL_INITIALS);
+  const rows = glossary
+    .map((entry) => ({ entry, key: getSortKey(entry) }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+  const initials = [...new Set(rows.map(({ key }) => key.charAt(0)))];
+  const visibleRows = rows.filter(({ key }) => initial === ALL_INITIALS || key.startsWith(initial));
+
+  return (
+    <>
+      <ChipRow
+        label={t('search.initials')}
+        chips={[
+          { value: ALL_INITIALS, label: t('search.allTerms') },
+          ...initials.map((value) => ({ value, label: value })),
+        ]}
+        value={initial}
+        onChange={setInitial}
+      />
+      <SearchList
+        key={initial}
+        data={visibleRows}
+        ListHeaderComponent={
+          <SectionLabel
+            label={t('search.glossary')}
+            trailing={
+              <Text variant="caption">{t('search.termCount', { count: visibleRows.length })}</Text>
+            }
+          />
+        }
+        renderItem={({ item: { entry } }) => (
+          <GlossaryCard entry={entry}>
+            <Text variant="label">{entry.term}</Text>
+            <InlineMarkdown variant="bodySmall" source={entry.definition} />
+          </GlossaryCard>
+        )}
+      />
+    </>
+  );
+});

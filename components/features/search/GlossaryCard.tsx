@@ -1,0 +1,64 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { CodeBlock } from '@/components/content/CodeBlock';
+import { CodeOutput } from '@/components/content/CodeOutput';
+import { LessonLink } from '@/components/content/LessonLink';
+import { ProgramActions } from '@/components/content/ProgramActions';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { GlossaryEntry } from '@/src/content/types';
+
+interface GlossaryCardProps {
+  entry: GlossaryEntry;
+  /** The term and its definition. */
+  children: ReactNode;
+}
+
+/** Expands to the entry's example and lesson link. */
+export function GlossaryCard({ entry, children }: GlossaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  function toggleExpanded(): void {
+    Keyboard.dismiss();
+    setIsExpanded(!isExpanded);
+  }
+
+  return (
+    <Card className="px-0 py-0">
+      <PressableScale
+        aria-label={`${entry.term}: ${stripInlineMarkdown(entry.definition)}`}
+        aria-expanded={isExpanded}
+        className="px-[18px] py-4"
+        pressedScale={0.98}
+        onPress={toggleExpanded}
+      >
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 gap-1">{children}</View>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" />
+        </View>
+      </PressableScale>
+      {isExpanded && (
+        <View className="gap-1 px-2.5 pb-2">
+          {entry.code !== undefined && (
+            <CodeBlock code={entry.code}>
+              {Boolean(entry.expectedOutput) && (
+                <CodeOutput label={t('content.code.output')} text={entry.expectedOutput} />
+              )}
+              <ProgramActions code={entry.code} />
+            </CodeBlock>
+          )}
+          <View className="px-2">
+            <LessonLink lessonId={entry.lessonId} />
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}

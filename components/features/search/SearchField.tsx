@@ -1,0 +1,72 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { FONT_FAMILIES } from '@/src/theme/fonts';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
+import { BAR_MAX_FONT_SCALE, TEXT_VARIANTS } from '@/src/theme/typography';
+
+interface SearchFieldProps {
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const scheme = useThemeScheme();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function clearField(): void {
+    onChange('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View
+      className={mergeClasses(
+        'min-h-12 flex-1 flex-row items-center rounded-full border bg-surface pl-3.5',
+        isFocused ? 'border-primary-graphic' : 'border-border',
+      )}
+    >
+      <Icon icon={Search} color="textMuted" size={18} />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={t('common.search')}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="search"
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        placeholder={t('search.placeholder')}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        className="min-h-11 min-w-0 flex-1 px-2 py-0"
+        style={{
+          color: colors.text,
+          fontFamily: FONT_FAMILIES.medium,
+          fontSize: TEXT_VARIANTS.body.fontSize,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        }}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {value !== '' && (
+        <IconButton variant="plain" icon={X} label={t('search.clear')} onPress={clearField} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
+
+/** A list under the search field. Its end can be scrolled clear of the keyboard. */
+export function SearchList<Item>(props: FlatListProps<Item>): ReactNode {
+  const contentStyle = useScrollContentStyle();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  return (
+    <FlatList
+      contentContainerStyle={[
+        contentStyle,
+        keyboardHeight > 0 && { paddingBottom: keyboardHeight + SCREEN_GUTTER },
+      ]}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { LessonLink } from '@/components/content/LessonLink';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCatalog } from '@/src/content/useCatalog';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { explainError } from '@/src/search/explainError';
+import { searchContent } from '@/src/search/searchContent';
+import type { SearchIndex } from '@/src/search/searchIndex';
+
+import { ResultCard } from './ResultCard';
+import { SearchList } from './SearchList';
+
+interface SearchResultsProps {
+  index: SearchIndex;
+  normalizedQuery: string;
+  onClear: () => void;
+}
+
+export const SearchResults = memo(function SearchResults({
+  index,
+  normalizedQuery,
+  onClear,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const results = searchContent(index, normalizedQuery);
+  const explanation = explainError(useCatalog().errorHints, normalizedQuery);
+  const countLabel = t('search.resultCount', { count: results.length });
+  useAnnouncement(countLabel);
+
+  return (
+    <SearchList
+      // A new query starts at the top, and renders only the first rows.
+      key={normalizedQuery}
+      data={results}
+      keyExtractor={({ source }) => `${source.kind}:${source.item.id}`}
+      renderItem={({ item }) => <ResultCard result={item} />}
+      ListHeaderComponent={
+        <View className="gap-3">
+          {explanation && (
+            <Callout icon={Lightbulb} tone="warning" title={explanation.exceptionType}>
+              <InlineMarkdown variant="bodySmall" source={explanation.text} />
+              <View className="-my-2">
+                <LessonLink lessonId={explanation.lessonId} color="warning" />
+              </View>
+            </Callout>
+          )}
+          {results.length > 0 && <SectionLabel label={countLabel} />}
+        </View>
+      }
+      ListEmptyComponent={
+        explanation ? null : (
+          <EmptyState
+            pose="empty"
+            title={t('search.noResults.title')}
+            message={t('search.noResults.message')}
+          >
+            <Button variant="soft" label={t('search.noResults.action')} onPress={onClear} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,39 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { QueryBoundary } from '@/components/layout/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { useSearchIndex } from '@/src/queries/searchIndex';
+import { normalizeQuery } from '@/src/search/normalizeQuery';
+
+import { GlossaryBrowser } from './GlossaryBrowser';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+
+export function SearchScreen(): ReactNode {
+  const indexQuery = useSearchIndex();
+  const [text, setText] = useState('');
+  // The lists are memoised and render at low priority, so a keystroke never waits for them.
+  const normalizedQuery = useDeferredValue(normalizeQuery(text));
+  const clearText = useCallback(() => setText(''), []);
+  useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
+
+  return (
+    <Screen>
+      <StackHeader>
+        <SearchField value={text} onChange={setText} />
+      </StackHeader>
+      {normalizedQuery === '' ? (
+        <GlossaryBrowser />
+      ) : (
+        <QueryBoundary query={indexQuery}>
+          {(index) => (
+            <SearchResults index={index} normalizedQuery={normalizedQuery} onClear={clearText} />
+          )}
+        </QueryBoundary>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ErrorHint } from '@/src/content/types';
+import { fillHintTemplate, selectErrorHint } from '@/src/domain/errorHints';
+
+export interface ErrorExplanation {
+  exceptionType: string;
+  /** Inline Markdown. */
+  text: string;
+  lessonId: string;
+}
+
+/** Returns the hint for `normalizedQuery` when it is an exception's type and message. */
+export function explainError(
+  hints: ErrorHint[],
+  normalizedQuery: string,
+): ErrorExplanation | undefined {
+  const [, type, message] = /^(\w+): (.+)/.exec(normalizedQuery) ?? [];
+  if (!type || !message) return undefined;
+  const hint = selectErrorHint(hints, { type, message });
+  return (
+    hint && { exceptionType: type, text: fillHintTemplate(hint, message), lessonId: hint.lessonId }
+  );
+}
