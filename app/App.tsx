@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { StorageFailureScreen } from '@/components/features/settings/StorageFailureScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { UnexpectedErrorScreen } from '@/components/layout/UnexpectedErrorScreen';
 import { i18n } from '@/src/i18n/i18n';
@@ -24,6 +25,7 @@ void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const areFontsSettled = areFontsLoaded || fontError !== null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -37,8 +39,16 @@ export function App({ services }: { services: Services }): ReactNode {
                   </ThemeProvider>
                 )}
               >
-                <StorageProvider>
-                  {(areFontsLoaded || fontError !== null) && <AppShell />}
+                <StorageProvider
+                  renderFallback={(failure) =>
+                    areFontsSettled && (
+                      <ThemeProvider preference="system">
+                        <StorageFailureScreen {...failure} />
+                      </ThemeProvider>
+                    )
+                  }
+                >
+                  {areFontsSettled && <AppShell />}
                 </StorageProvider>
               </ErrorBoundary>
             </ServicesContext>

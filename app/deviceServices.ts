@@ -1,8 +1,10 @@
+import { NativeTimePicker } from '@/components/features/settings/reminder/NativeTimePicker';
 import { LocalWebView } from '@/components/webview/LocalWebView';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { systemClock } from '@/src/services/clock';
 import { expoDatabaseDriver } from '@/src/services/expoDatabaseDriver';
+import { createExpoReminderScheduler } from '@/src/services/expoReminderScheduler';
 import type { Services } from '@/src/services/services';
 
 import { createPythonServices } from './pythonServices';
@@ -12,6 +14,8 @@ export function createDeviceServices(): Services {
     catalog: createCatalog(contentBundle),
     clock: systemClock,
     databaseDriver: expoDatabaseDriver,
+    reminderScheduler: createExpoReminderScheduler(),
+    TimePicker: NativeTimePicker,
     ...createPythonServices(LocalWebView),
   };
 }

@@ -3,9 +3,11 @@ import { createPythonServices } from '@/app/pythonServices';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { Services } from '@/src/services/services';
 
+import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { navigateToRoute } from './navigateToRoute';
 import { parsePreviewQuery } from './previewUrl';
 import { applyScenario } from './scenarios/applyScenario';
+import { BrowserTimePicker } from './standIns/BrowserTimePicker';
 import { IframeWebView } from './standIns/IframeWebView';
 
 /** Returns the device services with the browser's stand-ins, and applies the URL's options. */
@@ -18,6 +20,8 @@ export function createPreviewServices(): Services {
   const services: Services = {
     ...createDeviceServices(),
     ...createPythonServices(IframeWebView),
+    reminderScheduler: createFakeReminderScheduler(),
+    TimePicker: BrowserTimePicker,
   };
   return scenario ? applyScenario(scenario, services) : services;
 }

@@ -5,6 +5,7 @@ import { buildBrandImages } from './assets/buildBrandImages';
 import { buildMigrations } from './assets/buildMigrations';
 import { runStepIfStale, type BuildStep } from './assets/runStepIfStale';
 import { buildContent } from './content/buildContent';
+import { buildLicenses } from './licenses/buildLicenses';
 import { buildRunnerPage } from './runner/buildRunnerPage';
 
 const OUTPUT_DIRECTORY = path.resolve('assets/generated');
@@ -14,6 +15,11 @@ const STEPS: BuildStep[] = [
     name: 'brand',
     inputPaths: ['assets/mascot', 'scripts/assets', 'src/theme'],
     build: buildBrandImages,
+  },
+  {
+    name: 'licenses',
+    inputPaths: ['assets/licenses', 'scripts/licenses'],
+    build: buildLicenses,
   },
   {
     name: 'migrations',

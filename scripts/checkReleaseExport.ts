@@ -2,6 +2,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import licenseBundle from '@/assets/generated/licenses.json';
+
 const EXPORT_DIRECTORY = 'build/release';
 const MAX_BYTECODE_MEGABYTES = 8;
 const MAX_ASSET_MEGABYTES = 25;
@@ -25,6 +27,16 @@ function checkTotalSize(label: string, relativePaths: string[], maxMegabytes: nu
   console.log(summary);
 }
 
+function checkLicenseNotices(sources: string[]): void {
+  const packageNames = new Set(
+    sources.flatMap((source) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []),
+  );
+  for (const { name } of licenseBundle.notices) packageNames.delete(name);
+  if (packageNames.size > 0) {
+    throw new Error(`Bundled packages have no licence notice: ${[...packageNames].join(', ')}`);
+  }
+}
+
 function checkSources(bundlePath: string): void {
   const { sources } = readExportedJson(`${bundlePath}.map`) as { sources: string[] };
   if (!sources.includes('/index.ts')) {
@@ -34,6 +46,7 @@ function checkSources(bundlePath: string): void {
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} contains development code: ${developmentSources.join(', ')}`);
   }
+  checkLicenseNotices(sources);
 }
 
 const { fileMetadata } = readExportedJson('metadata.json') as ExportMetadata;

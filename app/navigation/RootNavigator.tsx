@@ -8,6 +8,8 @@ import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { SearchScreen } from '@/components/features/search/SearchScreen';
+import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
+import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
@@ -39,6 +41,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,17 +1,29 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { UnexpectedErrorScreen } from '@/components/layout/UnexpectedErrorScreen';
 import { DatabaseContext } from '@/src/database/DatabaseContext';
+import {
+  getStorageFailureReason,
+  type StorageFailure,
+  type StorageFailureReason,
+} from '@/src/database/storageFailure';
+import { i18n } from '@/src/i18n/i18n';
 import { openStorage, type AppStorage } from '@/src/queries/openStorage';
 import { useServices } from '@/src/services/ServicesContext';
+import { dismissToast, showToast } from '@/src/stores/toastStore';
 
-import { ThemeProvider } from './ThemeProvider';
+type StorageState =
+  | { status: 'opening' }
+  | { status: 'failed' | 'retrying'; reason: StorageFailureReason }
+  | { status: 'open'; storage: AppStorage };
 
-type StorageState = { status: 'opening' | 'failed' } | { status: 'open'; storage: AppStorage };
+interface StorageProviderProps {
+  renderFallback: (failure: StorageFailure) => ReactNode;
+  children: ReactNode;
+}
 
 /** Renders `children` once the storage is open. Until then the splash screen stays visible. */
-export function StorageProvider({ children }: { children: ReactNode }): ReactNode {
+export function StorageProvider({ renderFallback, children }: StorageProviderProps): ReactNode {
   const { databaseDriver, catalog } = useServices();
   const [state, setState] = useState<StorageState>({ status: 'opening' });
   const [retryCount, setRetryCount] = useState(0);
@@ -19,7 +31,10 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
   useEffect(() => {
     const nextState = openStorage(databaseDriver, catalog.version).then(
       (storage): StorageState => ({ status: 'open', storage }),
-      (): StorageState => ({ status: 'failed' }),
+      (error: unknown): StorageState => {
+        if (retryCount > 0) showToast(i18n.t('settings.storageFailure.retryFailed'), 'error');
+        return { status: 'failed', reason: getStorageFailureReason(error) };
+      },
     );
     void nextState.then(setState);
     return () => {
@@ -33,11 +48,16 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
     case 'opening':
       return null;
     case 'failed':
-      return (
-        <ThemeProvider preference="system">
-          <UnexpectedErrorScreen onRetry={() => setRetryCount(retryCount + 1)} />
-        </ThemeProvider>
-      );
+    case 'retrying':
+      return renderFallback({
+        reason: state.reason,
+        isRetrying: state.status === 'retrying',
+        onRetry() {
+          dismissToast();
+          setState({ ...state, status: 'retrying' });
+          setRetryCount(retryCount + 1);
+        },
+      });
     case 'open':
       return (
         <DatabaseContext value={state.storage.database}>

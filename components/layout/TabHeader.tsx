@@ -1,7 +1,11 @@
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { Column } from './Column';
@@ -11,11 +15,13 @@ interface TabHeaderProps {
   title: string;
   /** The line above the title. */
   caption: string;
-  /** The screen's own actions. */
+  /** The screen's own actions, shown before Settings. */
   children?: ReactNode;
 }
 
 export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const isCompact = useIsCompactWidth();
   return (
     <Column className="flex-row items-center gap-2 py-2">
@@ -33,6 +39,11 @@ export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNo
         </Text>
       </View>
       {children}
+      <IconButton
+        icon={Settings}
+        label={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ColorToken } from '@/src/theme/colors';
 
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -32,20 +32,29 @@ export function ListRow({ title, titleColor, detail, leading, trailing }: ListRo
   );
 }
 
+/** Makes a whole row of a `ListCard` pressable. */
+export function PressableRow(props: PressableScaleProps): ReactNode {
+  return (
+    <PressableScale
+      // The negative margin extends the touch target over the padding that ListCard gives a row.
+      className="-mx-[18px] -my-3 px-[18px] py-3"
+      pressedScale={0.98}
+      {...props}
+    />
+  );
+}
+
 /** A row of a `ListCard` that opens something. */
 export function LinkRow({
   onPress,
   ...rowProps
 }: ListRowProps & { onPress: () => void }): ReactNode {
   return (
-    <PressableScale
+    <PressableRow
       aria-label={[rowProps.title, rowProps.detail].filter(Boolean).join(', ')}
-      // The negative margin extends the touch target over the padding that ListCard gives a row.
-      className="-mx-[18px] -my-3 px-[18px] py-3"
-      pressedScale={0.98}
       onPress={onPress}
     >
       <ListRow trailing={<Icon icon={ChevronRight} color="textMuted" />} {...rowProps} />
-    </PressableScale>
+    </PressableRow>
   );
 }

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
-
 import { openDatabase } from '@/src/database/openDatabase';
+import { resetProgress } from '@/src/database/resetProgress';
+import { settings } from '@/src/database/schema/settings';
 import type { Services } from '@/src/services/services';
 
 import * as scenarios from './index';
@@ -11,12 +11,8 @@ export type ScenarioName = keyof typeof scenarios;
 async function replaceStoredData(scenario: Scenario, services: Services): Promise<void> {
   const database = await openDatabase(services.databaseDriver);
   await database.runTransaction(async (transaction) => {
-    const tables = await transaction.values<[string]>(
-      sql`SELECT name FROM sqlite_schema WHERE type = 'table'`,
-    );
-    for (const [tableName] of tables) {
-      await transaction.run(sql`DELETE FROM ${sql.identifier(tableName)}`);
-    }
+    await resetProgress(transaction);
+    await transaction.delete(settings);
     await scenario.seedDatabase?.(transaction, services);
   });
   await database.close();

@@ -8,3 +8,10 @@ export {
 export { courseComplete, lastLessonOfCourse, lastLessonOfModule } from './learn';
 export { learner } from './learner';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
+export {
+  corruptStorage,
+  fullDisk,
+  notificationsDenied,
+  reminderOnAndroid14,
+  unreadableStorage,
+} from './settings';

@@ -1,11 +1,14 @@
 /** The first element of every query key. A mutation invalidates whole resources. */
-export type Resource =
-  | 'settings'
-  | 'lessonProgress'
-  | 'testAttempts'
-  | 'daily'
-  | 'drafts'
-  | 'exerciseProgress'
-  | 'practiceCards';
+export const RESOURCES = [
+  'settings',
+  'lessonProgress',
+  'testAttempts',
+  'daily',
+  'drafts',
+  'exerciseProgress',
+  'practiceCards',
+] as const;
+
+export type Resource = (typeof RESOURCES)[number];
 
 export type DatabaseQueryKey = readonly [Resource, ...unknown[]];

@@ -8,4 +8,6 @@ export interface DatabaseConnection {
 
 export interface DatabaseDriver {
   openConnection: () => Promise<DatabaseConnection>;
+  /** Deletes the database file. Every connection must be closed. */
+  deleteDatabase: () => Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseDriver, SqlValue } from './databaseDriver';
 
@@ -21,4 +21,6 @@ export const expoDatabaseDriver: DatabaseDriver = {
       close: () => database.closeAsync(),
     };
   },
+  // Journal files remain, and SQLite discards them when it finds the new database empty.
+  deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
 };

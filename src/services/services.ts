@@ -5,6 +5,8 @@ import type { Catalog } from '@/src/content/catalog';
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './databaseDriver';
 import type { PythonRunner } from './python/types';
+import type { ReminderScheduler } from './reminderScheduler';
+import type { TimePickerProps } from './timePicker';
 import type { LocalWebViewProps } from './webView';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -15,5 +17,7 @@ export interface Services {
   pythonRunner: PythonRunner;
   /** Renders the hidden view in which pythonRunner runs code. */
   PythonHost: ComponentType;
+  reminderScheduler: ReminderScheduler;
+  TimePicker: ComponentType<TimePickerProps>;
   WebView: ComponentType<LocalWebViewProps>;
 }

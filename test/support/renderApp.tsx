@@ -2,7 +2,9 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState, View, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app/App';
+import { NativeTimePicker } from '@/components/features/settings/reminder/NativeTimePicker';
 import { createFakePythonRunner } from '@/dev/fakes/fakePythonRunner';
+import { createFakeReminderScheduler } from '@/dev/fakes/fakeReminderScheduler';
 import { navigateToRoute, type AppRoute } from '@/dev/navigateToRoute';
 import { applyScenario, type ScenarioName } from '@/dev/scenarios/applyScenario';
 import type { Scenario } from '@/dev/scenarios/scenario';
@@ -29,6 +31,8 @@ export function createTestServices() {
     databaseDriver: createSqlJsDriver(),
     pythonRunner: createFakePythonRunner(),
     PythonHost: () => null,
+    reminderScheduler: createFakeReminderScheduler(),
+    TimePicker: NativeTimePicker,
     WebView: () => <View />,
   } satisfies Services;
 }

@@ -28,6 +28,9 @@ export function createSqlJsDriver(): SqlJsDriver {
         },
       };
     },
+    async deleteDatabase() {
+      driver.fileBytes = null;
+    },
   };
   return driver;
 }

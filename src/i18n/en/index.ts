@@ -5,3 +5,4 @@ export { learn } from './learn';
 export { practice } from './practice';
 export { projects } from './projects';
 export { search } from './search';
+export { settings } from './settings';

@@ -1,0 +1,88 @@
+import { useRoute } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconTile } from '@/components/ui/IconTile';
+import { LinkRow } from '@/components/ui/ListRow';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useResetProgress } from '@/src/queries/resetProgress';
+import { showToast } from '@/src/stores/toastStore';
+
+/** Longer than a double tap, which would otherwise confirm both steps. */
+const SECOND_CONFIRMATION_DELAY_MS = 700;
+
+type ResetStep = 'firstConfirmation' | 'delay' | 'secondConfirmation' | 'deleting';
+
+/** Both steps share one modal, because iOS cannot present a modal while another is closing. */
+function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { key } = useRoute();
+  const resetProgress = useResetProgress();
+  const [step, setStep] = useState<ResetStep>('firstConfirmation');
+  const isFirstStep = step === 'firstConfirmation';
+  const texts = t(`settings.reset.${isFirstStep ? 'first' : 'second'}`, { returnObjects: true });
+  useAnnouncement(isFirstStep ? undefined : texts.title);
+
+  const deleteProgress = useEffectEvent(() =>
+    resetProgress.mutate(undefined, {
+      onSuccess: () => showToast(t('settings.reset.done'), 'success'),
+      onSettled: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    if (step !== 'delay') return;
+    const timeoutId = setTimeout(() => setStep('secondConfirmation'), SECOND_CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [step]);
+
+  // An effect runs after the old tabs have unmounted, so what they save on exit is deleted too.
+  useEffect(() => {
+    if (step === 'deleting') deleteProgress();
+  }, [step]);
+
+  function startReset(): void {
+    // A route without a key mounts afresh, which drops the state of every tab.
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
+    setStep('deleting');
+  }
+
+  return (
+    <Dialog title={texts.title} message={texts.message} onDismiss={onClose}>
+      <Button
+        variant="danger"
+        label={texts.confirm}
+        disabled={step === 'delay' || step === 'deleting'}
+        isBusy={step === 'deleting'}
+        onPress={isFirstStep ? () => setStep('delay') : startReset}
+      />
+      <Button
+        variant="ghost"
+        label={t('common.cancel')}
+        disabled={step === 'deleting'}
+        onPress={onClose}
+      />
+    </Dialog>
+  );
+}
+
+export function ResetProgressRow(): ReactNode {
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        title={t('settings.reset.action')}
+        titleColor="danger"
+        leading={<IconTile icon={Trash} tone="danger" />}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && <ResetProgressDialog onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}

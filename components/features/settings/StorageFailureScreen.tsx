@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { StorageFailure } from '@/src/database/storageFailure';
+import { useServices } from '@/src/services/ServicesContext';
+import { showToast } from '@/src/stores/toastStore';
+
+export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFailure): ReactNode {
+  const { t } = useTranslation();
+  const { databaseDriver } = useServices();
+  const [resetStatus, setResetStatus] = useState<'idle' | 'confirming' | 'deleting'>('idle');
+  const isBusy = isRetrying || resetStatus === 'deleting';
+
+  async function resetLocalData(): Promise<void> {
+    setResetStatus('deleting');
+    try {
+      await databaseDriver.deleteDatabase();
+      onRetry();
+    } catch {
+      showToast(t('settings.storageFailure.resetFailed'), 'error');
+    }
+    setResetStatus('idle');
+  }
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <EmptyState
+          pose="error"
+          title={t(`settings.storageFailure.${reason}.title`)}
+          message={t(`settings.storageFailure.${reason}.message`)}
+        >
+          <Button
+            label={t('common.tryAgain')}
+            isBusy={isBusy}
+            disabled={isBusy}
+            onPress={onRetry}
+          />
+          {reason !== 'diskFull' && (
+            <Button
+              variant={reason === 'corrupt' ? 'danger' : 'ghost'}
+              label={t('settings.storageFailure.reset')}
+              disabled={isBusy}
+              onPress={() => setResetStatus('confirming')}
+            />
+          )}
+        </EmptyState>
+      </ScreenScrollView>
+      {resetStatus === 'confirming' && (
+        <Dialog
+          title={t('settings.storageFailure.confirmTitle')}
+          message={t('settings.storageFailure.confirmMessage')}
+          onDismiss={() => setResetStatus('idle')}
+        >
+          <Button
+            variant="danger"
+            label={t('settings.storageFailure.confirm')}
+            onPress={() => void resetLocalData()}
+          />
+          <Button
+            variant="ghost"
+            label={t('common.cancel')}
+            onPress={() => setResetStatus('idle')}
+          />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

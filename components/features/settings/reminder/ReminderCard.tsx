@@ -1,0 +1,73 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { LinkRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSettings, useUpdateSettings } from '@/src/queries/settings';
+import { useServices } from '@/src/services/ServicesContext';
+import { showToast } from '@/src/stores/toastStore';
+
+import { ReminderTimeRow } from './ReminderTimeRow';
+
+export function ReminderCard(): ReactNode {
+  const { t } = useTranslation();
+  const { requestPermission, openPermissionSettings, openExactAlarmSettings } =
+    useServices().reminderScheduler;
+  const { reminderEnabled } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [requestStatus, setRequestStatus] = useState<'idle' | 'pending' | 'denied'>('idle');
+
+  /** useReminderSync schedules the reminder once the setting is stored. */
+  async function enableReminder(): Promise<void> {
+    setRequestStatus('pending');
+    const isGranted = await requestPermission().catch(() => false);
+    if (isGranted) {
+      updateSettings.mutate(
+        { reminderEnabled: true },
+        { onSettled: () => setRequestStatus('idle') },
+      );
+    } else {
+      setRequestStatus('denied');
+      showToast(t('settings.reminder.permissionDenied'), 'error');
+    }
+  }
+
+  function handleSwitchChange(isChecked: boolean): void {
+    if (requestStatus === 'pending') return;
+    if (isChecked) void enableReminder();
+    else updateSettings.mutate({ reminderEnabled: false });
+  }
+
+  return (
+    <ListCard>
+      <SwitchRow
+        title={t('settings.reminder.dailyReminder')}
+        leading={<IconTile icon={Bell} tone="primary" />}
+        isChecked={reminderEnabled || requestStatus === 'pending'}
+        onChange={handleSwitchChange}
+      />
+      <ReminderTimeRow />
+      {requestStatus === 'denied' && (
+        <LinkRow
+          title={t('settings.reminder.openSystemSettings')}
+          detail={t('settings.reminder.openSystemSettingsDetail')}
+          leading={<IconTile icon={BellOff} tone="warning" />}
+          onPress={() => void openPermissionSettings()}
+        />
+      )}
+      {reminderEnabled && openExactAlarmSettings && (
+        <LinkRow
+          title={t('settings.reminder.exactAlarms')}
+          detail={t('settings.reminder.exactAlarmsDetail')}
+          leading={<IconTile icon={AlarmClock} tone="info" />}
+          onPress={() => void openExactAlarmSettings()}
+        />
+      )}
+    </ListCard>
+  );
+}

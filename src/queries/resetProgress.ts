@@ -1,0 +1,8 @@
+import { resetProgress } from '@/src/database/resetProgress';
+
+import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import { RESOURCES } from './queryKeys';
+
+export function useResetProgress(): DatabaseMutation<void> {
+  return useDatabaseMutation(resetProgress, [...RESOURCES]);
+}

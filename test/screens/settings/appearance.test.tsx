@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp, restartApp } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const route = { name: 'Settings' } as const;
+const CODE_SAMPLE = 'print("Hello, world!")';
+
+describe('Settings', () => {
+  it('opens from the header of a tab', async () => {
+    await renderApp();
+
+    await pressButton('Settings');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+});
+
+describe('theme', () => {
+  it('applies at once', async () => {
+    await renderApp({ route });
+
+    await pressByRole('radio', 'Dark');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FAFAFA' });
+  });
+
+  it('persists after a restart', async () => {
+    const services = await renderApp({ route });
+    await pressByRole('radio', 'Dark');
+
+    await restartApp(services, route);
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  it('stays unchanged when the write fails', async () => {
+    const { databaseDriver } = await renderApp({ route });
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressByRole('radio', 'Dark');
+
+    expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+    expect(screen.getByRole('alert')).toHaveTextContent(/That was not saved/);
+  });
+});
+
+describe('code font size', () => {
+  it.each([
+    { name: 'Increase code font size', pressCount: 6, fontSize: 20 },
+    { name: 'Decrease code font size', pressCount: 2, fontSize: 12 },
+  ])('resizes the sample up to the limit of $fontSize', async ({ name, pressCount, fontSize }) => {
+    await renderApp({ route });
+
+    for (let index = 0; index < pressCount; index++) await pressButton(name);
+
+    expect(screen.getByText(CODE_SAMPLE)).toHaveStyle({ fontSize });
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
