@@ -10,6 +10,9 @@ import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetai
 import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
 import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
+import { TestHistoryScreen } from '@/components/features/tests/history/TestHistoryScreen';
+import { TestResultScreen } from '@/components/features/tests/result/TestResultScreen';
+import { TestRunnerScreen } from '@/components/features/tests/runner/TestRunnerScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
@@ -43,6 +46,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="TestRunner" component={TestRunnerScreen} />
+        <Stack.Screen name="TestResult" component={TestResultScreen} />
+        <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

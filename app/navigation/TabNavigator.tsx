@@ -6,6 +6,7 @@ import { DailyScreen } from '@/components/features/daily/DailyScreen';
 import { HomeScreen } from '@/components/features/learn/home/HomeScreen';
 import { PracticeHomeCard } from '@/components/features/practice/PracticeHomeCard';
 import { ProjectsScreen } from '@/components/features/projects/ProjectsScreen';
+import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
 import { TabBar } from '@/components/layout/TabBar';
 import type { TabParamList } from '@/src/navigation/routes';
 
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="LearnTab" component={LearnTab} />
+      <Tab.Screen name="TestsTab" component={TestsScreen} />
       <Tab.Screen name="DailyTab" component={DailyScreen} />
       <Tab.Screen name="ProjectsTab" component={ProjectsScreen} />
     </Tab.Navigator>

@@ -9,7 +9,7 @@ import { useColors } from '@/src/theme/ThemeContext';
 import { ScreenScrollView } from './ScreenScrollView';
 
 interface QueryBoundaryProps<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => Promise<unknown> };
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }
 

@@ -15,3 +15,12 @@ export {
   reminderOnAndroid14,
   unreadableStorage,
 } from './settings';
+export {
+  failingAnswers,
+  longTestHistory,
+  oneAttempt,
+  passingAnswers,
+  perfectAttempt,
+  removedQuestion,
+  skippedQuestions,
+} from './tests';

@@ -2,6 +2,7 @@ import { seedLearnerDailyHistory } from './daily';
 import { seedLessonProgress } from './learn';
 import { seedMistakes } from './practice';
 import type { Scenario } from './scenario';
+import { seedLearnerAttempts } from './tests';
 
 /** A learner in the middle of module 7, who has used every feature. */
 export const learner: Scenario = {
@@ -9,5 +10,6 @@ export const learner: Scenario = {
     await seedLessonProgress(transaction, services, 33);
     await seedLearnerDailyHistory(transaction, services);
     await seedMistakes(transaction, services, 5);
+    await seedLearnerAttempts(transaction, services);
   },
 };

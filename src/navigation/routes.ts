@@ -26,7 +26,8 @@ export type RootStackParamList = {
   Exercise: { exerciseId: string };
   /** Resumes the test's attempt in progress, or starts one. */
   TestRunner: { testId: string };
-  TestResult: { attemptId: string };
+  /** `isNewResult` is set directly after Submit, and animates and announces the score. */
+  TestResult: { attemptId: string; isNewResult?: boolean };
   TestHistory: undefined;
   DailyHistory: undefined;
   /** Opens at `section`, and within the guidance section at `stepIndex`. */

@@ -3,6 +3,7 @@ import type { DatabaseQuery } from './databaseQuery';
 import { lessonProgressQuery } from './lessonProgress';
 import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
+import { testsOverviewQuery } from './testAttempts';
 
 /** Loaded behind the splash screen. The cost of each must not grow with years of use. */
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
@@ -10,4 +11,5 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   lessonProgressQuery,
   dailyOverviewQuery,
   practiceCardsQuery,
+  testsOverviewQuery,
 ];

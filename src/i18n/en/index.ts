@@ -6,3 +6,4 @@ export { practice } from './practice';
 export { projects } from './projects';
 export { search } from './search';
 export { settings } from './settings';
+export { tests } from './tests';

@@ -56,7 +56,6 @@ export const learn = {
     courseTitle: 'Course complete!',
     courseMessage: 'You finished all {{count}} lessons. See how they combine in whole programs.',
     openProjects: 'Explore the projects',
-    takeTest: 'Take Test {{order}}',
     stay: 'Stay here',
   },
 } as const;

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useCatalog } from '@/src/content/useCatalog';
+import { findModuleTest } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
+
+import { TestOffer } from '../TestOffer';
 
 interface MilestoneDialogProps {
   /** The module that has just been completed. */
@@ -30,6 +33,7 @@ export function MilestoneDialog({
   );
 
   if (!nextLesson) {
+    const finalTest = catalog.tests.at(-1);
     return (
       <Dialog
         isCelebration
@@ -45,6 +49,7 @@ export function MilestoneDialog({
             navigation.popTo('Tabs', { screen: 'ProjectsTab' });
           }}
         />
+        {finalTest && <TestOffer test={finalTest} onOpen={onDismiss} />}
         {stayButton}
       </Dialog>
     );
@@ -52,6 +57,7 @@ export function MilestoneDialog({
 
   const { order, title } = catalog.getModule(moduleId);
   const nextModule = catalog.getModule(nextLesson.moduleId);
+  const moduleTest = findModuleTest(catalog.tests, moduleId);
   return (
     <Dialog
       isCelebration
@@ -64,6 +70,7 @@ export function MilestoneDialog({
         trailingIcon={ArrowRight}
         onPress={() => onOpenLesson(nextLesson.id)}
       />
+      {moduleTest && <TestOffer test={moduleTest} onOpen={onDismiss} />}
       {stayButton}
     </Dialog>
   );

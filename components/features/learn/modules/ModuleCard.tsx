@@ -14,10 +14,12 @@ import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
 import { useCatalog } from '@/src/content/useCatalog';
 import { countCompletedLessons, type CourseProgress } from '@/src/domain/progress';
+import { findModuleTest } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { SPRING_CONFIG } from '@/src/theme/metrics';
 
 import { LessonRow } from '../LessonRow';
+import { TestOffer } from '../TestOffer';
 
 interface ModuleCardProps {
   module: Module;
@@ -27,7 +29,9 @@ interface ModuleCardProps {
 export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const lessons = useCatalog().getModuleLessons(module.id);
+  const catalog = useCatalog();
+  const lessons = catalog.getModuleLessons(module.id);
+  const moduleTest = findModuleTest(catalog.tests, module.id);
   const currentLesson = progress.remainingLessons[0];
   const [isExpanded, setIsExpanded] = useState(module.id === currentLesson?.moduleId);
   const completed = countCompletedLessons(lessons, progress);
@@ -82,6 +86,11 @@ export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
                 onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
               />
             ))}
+            {moduleTest && completed === lessons.length && (
+              <View className="mb-1 mt-2">
+                <TestOffer test={moduleTest} />
+              </View>
+            )}
           </View>
         </Animated.View>
       )}

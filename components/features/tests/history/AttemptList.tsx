@@ -1,0 +1,55 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { AttemptScore } from '@/src/domain/testAttempts';
+import { useClockValue } from '@/src/hooks/useClockValue';
+import type { AttemptHistory } from '@/src/queries/testAttempts';
+
+import { AttemptRow } from './AttemptRow';
+import { DeleteAttemptDialog } from './DeleteAttemptDialog';
+import { ScoreChartCard } from './ScoreChartCard';
+
+interface AttemptListProps {
+  history: AttemptHistory;
+  onEndReached: () => void;
+}
+
+export function AttemptList({ history, onEndReached }: AttemptListProps): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const todayTimestamp = useClockValue((now) => startOfDay(now).getTime());
+  const [attemptToDelete, setAttemptToDelete] = useState<AttemptScore | null>(null);
+  return (
+    <>
+      <FlatList
+        data={history.attempts}
+        contentContainerStyle={{ ...contentStyle, gap: 0 }}
+        windowSize={7}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <ScoreChartCard history={history} />
+            <SectionLabel label={t('tests.history.attempts')} />
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <AttemptRow
+            attempt={item}
+            todayTimestamp={todayTimestamp}
+            isFirst={index === 0}
+            isLast={index === history.attempts.length - 1}
+            onDelete={setAttemptToDelete}
+          />
+        )}
+        onEndReachedThreshold={2}
+        onEndReached={onEndReached}
+      />
+      {attemptToDelete && (
+        <DeleteAttemptDialog attempt={attemptToDelete} onDismiss={() => setAttemptToDelete(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { TintedView } from '@/components/ui/TintedView';
+import { useCatalog } from '@/src/content/useCatalog';
+import { isPassingScore, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { TONES } from '@/src/theme/tones';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import { formatAttemptDate, formatFraction } from '../formatters';
+
+function ScoreTile({ score }: { score: number }): ReactNode {
+  const { t } = useTranslation();
+  const isPassed = isPassingScore(score);
+  const tone = isPassed ? 'primary' : 'neutral';
+  const color = TONES[tone].foreground;
+  return (
+    <TintedView
+      tone={tone}
+      className="min-h-11 min-w-[60px] items-center justify-center rounded-tile px-1.5 py-1"
+    >
+      {isPassed && <Icon icon={Trophy} color={color} size={12} strokeWidth={2.4} />}
+      <Text variant="labelSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {formatFraction(t, score)}
+      </Text>
+    </TintedView>
+  );
+}
+
+interface AttemptRowProps {
+  attempt: AttemptScore;
+  todayTimestamp: number;
+  isFirst: boolean;
+  isLast: boolean;
+  onDelete: (attempt: AttemptScore) => void;
+}
+
+/** Draws its own slice of the list's card, because a virtualised list has no view around its rows. */
+export const AttemptRow = memo(function AttemptRow({
+  attempt,
+  todayTimestamp,
+  isFirst,
+  isLast,
+  onDelete,
+}: AttemptRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { score } = attempt;
+  const { title } = useCatalog().getTest(attempt.testId);
+  const date = formatAttemptDate(t, attempt.submittedAt, todayTimestamp);
+  const label = t('tests.history.attemptLabel', { title, score, total: QUESTION_COUNT, date });
+  return (
+    <View
+      className={mergeClasses(
+        'border-x border-border bg-surface px-[18px]',
+        isFirst && 'rounded-t-card border-t pt-1',
+        isLast && 'rounded-b-card border-b pb-1',
+      )}
+    >
+      <View className={mergeClasses('flex-row items-center border-border', !isFirst && 'border-t')}>
+        <PressableScale
+          aria-label={isPassingScore(score) ? `${label}, ${t('tests.passed')}` : label}
+          className="flex-1 py-3"
+          pressedScale={0.98}
+          onPress={() => navigation.navigate('TestResult', { attemptId: attempt.id })}
+        >
+          <ListRow leading={<ScoreTile score={score} />} title={title} detail={date} />
+        </PressableScale>
+        <IconButton
+          variant="plain"
+          icon={Trash2}
+          label={t('tests.history.deleteLabel', { attempt: label })}
+          className="-mr-2.5"
+          onPress={() => onDelete(attempt)}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useCatalog } from '@/src/content/useCatalog';
+import { QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { useDeleteAttempt } from '@/src/queries/testAttempts';
+import { showToast } from '@/src/stores/toastStore';
+
+interface DeleteAttemptDialogProps {
+  attempt: AttemptScore;
+  onDismiss: () => void;
+}
+
+export function DeleteAttemptDialog({ attempt, onDismiss }: DeleteAttemptDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, testId, score } = attempt;
+  const { title } = useCatalog().getTest(testId);
+  const { mutate: deleteAttempt } = useDeleteAttempt();
+
+  function handleDeleted(): void {
+    onDismiss();
+    showToast(t('tests.history.deleted'), 'success');
+  }
+
+  return (
+    <Dialog
+      title={t('tests.history.deleteTitle')}
+      message={t('tests.history.deleteMessage', { title, score, total: QUESTION_COUNT })}
+      onDismiss={onDismiss}
+    >
+      <Button
+        variant="danger"
+        label={t('tests.history.delete')}
+        onPress={() => deleteAttempt(id, { onSuccess: handleDeleted })}
+      />
+      <Button variant="ghost" label={t('common.cancel')} onPress={onDismiss} />
+    </Dialog>
+  );
+}

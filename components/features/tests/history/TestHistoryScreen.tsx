@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '@/components/layout/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Test } from '@/src/content/types';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useAttemptHistory, useTestStatuses } from '@/src/queries/testAttempts';
+
+import { AttemptList } from './AttemptList';
+import { MAX_CHART_ATTEMPT_COUNT } from './ScoreChartCard';
+
+/** Not a valid slug, so it cannot equal a test id. */
+const ALL_TESTS_VALUE = '*';
+
+function FilteredHistory({ attemptedTests }: { attemptedTests: Test[] }): ReactNode {
+  const { t } = useTranslation();
+  const [chipValue, setChipValue] = useState(ALL_TESTS_VALUE);
+  const [limit, setLimit] = useState(MAX_CHART_ATTEMPT_COUNT);
+  // Deleting the last attempt of the selected test removes its chip, which selects all tests.
+  const testId = attemptedTests.find(({ id }) => id === chipValue)?.id ?? null;
+  const query = useAttemptHistory(testId, limit);
+  return (
+    <>
+      <ChipRow
+        label={t('tests.history.filter')}
+        chips={[
+          { value: ALL_TESTS_VALUE, label: t('tests.history.allTests') },
+          ...attemptedTests.map(({ id, order }) => ({
+            value: id,
+            label: t('tests.name', { order }),
+          })),
+        ]}
+        value={testId ?? ALL_TESTS_VALUE}
+        onChange={(value) => {
+          setChipValue(value);
+          setLimit(MAX_CHART_ATTEMPT_COUNT);
+        }}
+      />
+      <QueryBoundary query={query}>
+        {(history) => (
+          <AttemptList
+            key={history.testId}
+            history={history}
+            onEndReached={() => {
+              if (history.attempts.length === limit) setLimit(2 * limit);
+            }}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+export function TestHistoryScreen({ navigation }: RootScreenProps<'TestHistory'>): ReactNode {
+  const { t } = useTranslation();
+  const attemptedTests = useTestStatuses()
+    .filter(({ summary }) => summary)
+    .map(({ test }) => test);
+  return (
+    <Screen>
+      <StackHeader title={t('tests.history.title')} />
+      {attemptedTests.length > 0 ? (
+        <FilteredHistory attemptedTests={attemptedTests} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            pose="empty"
+            title={t('tests.history.emptyTitle')}
+            message={t('tests.history.emptyMessage')}
+          >
+            <Button
+              label={t('tests.history.chooseTest')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'TestsTab' })}
+            />
+          </EmptyState>
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

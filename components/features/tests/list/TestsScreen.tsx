@@ -1,0 +1,42 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { Button } from '@/components/ui/Button';
+import { findSuggestedTest } from '@/src/domain/testAttempts';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useTestStatuses } from '@/src/queries/testAttempts';
+
+import { TestCard } from './TestCard';
+
+export function TestsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const statuses = useTestStatuses();
+  const suggestedTest = findSuggestedTest(statuses);
+  const passed = statuses.filter(({ isPassed }) => isPassed).length;
+  return (
+    <Screen hasHeaderGradient>
+      <TabHeader
+        title={t('common.tabs.TestsTab')}
+        caption={t('tests.passedCount', { passed, total: statuses.length })}
+      >
+        <Button
+          variant="outline"
+          size="small"
+          icon={ChartLine}
+          label={t('tests.history.title')}
+          onPress={() => navigation.navigate('TestHistory')}
+        />
+      </TabHeader>
+      <ScreenScrollView>
+        {statuses.map((status) => (
+          <TestCard key={status.test.id} {...status} isSuggested={status.test === suggestedTest} />
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { LessonLink } from '@/components/content/LessonLink';
+import { QuestionCard } from '@/components/content/QuestionCard';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { GradedAnswer } from '@/src/domain/testAttempts';
+
+export const ReviewCard = memo(function ReviewCard({
+  index,
+  question,
+  chosenIndex,
+  isCorrect,
+}: GradedAnswer): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3 pb-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="overline">{t('tests.result.question', { number: index + 1 })}</Text>
+        {isCorrect ? (
+          <Badge icon={Check} tone="primary" label={t('tests.result.correct')} />
+        ) : (
+          <Badge icon={X} tone="danger" label={t('tests.result.incorrect')} />
+        )}
+      </View>
+      <QuestionCard
+        isRevealed
+        isCondensed
+        question={question}
+        chosenIndex={chosenIndex}
+        stemVariant="label"
+      />
+      <View>
+        <InlineMarkdown source={question.explanation} variant="bodySmall" />
+        <LessonLink lessonId={question.lessonId} />
+      </View>
+    </Card>
+  );
+});

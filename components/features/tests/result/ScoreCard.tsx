@@ -1,0 +1,83 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
+import { Card } from '@/components/ui/Card';
+import { Mascot } from '@/components/ui/Mascot';
+import { Text } from '@/components/ui/Text';
+import { useCatalog } from '@/src/content/useCatalog';
+import {
+  getScorePercent,
+  isPassingScore,
+  PASS_SCORE,
+  QUESTION_COUNT,
+  type SubmittedAttempt,
+} from '@/src/domain/testAttempts';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useTestStatus } from '@/src/queries/testAttempts';
+import { playResultHaptic } from '@/src/services/haptics';
+
+import { PassedBadge } from '../PassedBadge';
+import { ScoreRing } from './ScoreRing';
+
+const NEAR_PASS_SCORE = PASS_SCORE - 2;
+
+export interface ScoreCardProps {
+  attempt: SubmittedAttempt;
+  /** True directly after Submit, and false for an attempt opened from History. */
+  isNewResult: boolean;
+}
+
+function getOutcome(score: number): 'perfect' | 'passed' | 'nearPass' | 'failed' {
+  if (score === QUESTION_COUNT) return 'perfect';
+  if (isPassingScore(score)) return 'passed';
+  return score >= NEAR_PASS_SCORE ? 'nearPass' : 'failed';
+}
+
+export function ScoreCard({ attempt: { testId, score }, isNewResult }: ScoreCardProps): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
+  const { test, summary } = useTestStatus(useCatalog().getTest(testId));
+  const isPassed = isPassingScore(score);
+  const isBest = summary !== undefined && summary.attemptCount > 1 && score === summary.bestScore;
+  const headline = t(`tests.result.headline.${getOutcome(score)}`);
+  const scoreLabel = t('tests.result.scoreLabel', {
+    score,
+    total: QUESTION_COUNT,
+    percent: getScorePercent(score),
+  });
+  const verdict = isPassed
+    ? t('tests.passed')
+    : t('tests.result.toPass', { count: PASS_SCORE - score });
+
+  useAnnouncement(isNewResult ? `${scoreLabel}. ${verdict}` : undefined);
+  useEffect(() => {
+    if (isNewResult) playResultHaptic(isPassed);
+  }, [isNewResult, isPassed]);
+
+  return (
+    <Card className="mt-1 items-center gap-1 py-5">
+      <View className="mb-2 w-full max-w-[360px] flex-row items-center justify-evenly">
+        <View accessible role="img" aria-label={scoreLabel}>
+          <ScoreRing score={score} isAnimated={isNewResult} />
+        </View>
+        <Mascot pose={isPassed ? 'success' : 'default'} size={isCompact ? 96 : 132} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1">
+        <Text role="heading" variant="title">
+          {headline}
+        </Text>
+        {isPassed && <PassedBadge />}
+      </View>
+      <Text variant="caption" className="text-center">
+        {isBest ? t('tests.result.bestSoFar', { title: test.title }) : test.title}
+      </Text>
+      {!isPassed && (
+        <Text variant="bodySmall" className="mt-1 text-center">
+          {verdict}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/layout/Column';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+
+import { formatFraction } from '../formatters';
+
+interface RunnerHeaderProps {
+  attempt: AttemptProgress;
+  onOpenGrid: () => void;
+}
+
+export function RunnerHeader({ attempt, onOpenGrid }: RunnerHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const answered = countAnswered(attempt);
+  const number = attempt.currentIndex + 1;
+  return (
+    <Column className="flex-row items-center gap-3 py-2">
+      <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
+      <ProgressBar
+        value={answered}
+        maxValue={QUESTION_COUNT}
+        label={t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
+        className="h-3 flex-1"
+      />
+      <Button
+        variant="outline"
+        size="small"
+        icon={LayoutGrid}
+        label={formatFraction(t, number)}
+        aria-label={t('tests.runner.openGrid', { number, total: QUESTION_COUNT })}
+        onPress={onOpenGrid}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreenshot } from './defineScreenshot';
+
+const TESTS_TAB = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
+const FIRST_TEST = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
+const THIRD_TEST = { name: 'TestRunner', params: { testId: 'conditions-and-loops' } } as const;
+const REVIEW = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
+const HISTORY = { name: 'TestHistory' } as const;
+
+/** Returns a `prepareScreen` that clicks the first control that matches each of `names`. */
+function clickControls(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) {
+      await page
+        .getByRole('button', { name })
+        .or(page.getByRole('radio', { name }))
+        .first()
+        .click();
+    }
+  };
+}
+
+defineScreenshot('tests-first-use', { route: TESTS_TAB });
+defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB });
+defineScreenshot('tests-runner', { scenario: 'learner', route: THIRD_TEST });
+defineScreenshot('tests-runner-grid', {
+  scenario: 'learner',
+  route: THIRD_TEST,
+  prepareScreen: clickControls('show all questions'),
+});
+defineScreenshot('tests-runner-leave', {
+  scenario: 'learner',
+  route: THIRD_TEST,
+  prepareScreen: clickControls('Close'),
+});
+defineScreenshot('tests-runner-skipped', { scenario: 'skippedQuestions', route: FIRST_TEST });
+defineScreenshot('tests-runner-all-answered', {
+  scenario: 'passingAnswers',
+  route: FIRST_TEST,
+  prepareScreen: clickControls(/^Back$/),
+});
+defineScreenshot('tests-result-passed', {
+  scenario: 'passingAnswers',
+  route: FIRST_TEST,
+  prepareScreen: clickControls('Submit', 'All 20'),
+});
+defineScreenshot('tests-result-failed', {
+  scenario: 'failingAnswers',
+  route: FIRST_TEST,
+  prepareScreen: clickControls('Submit'),
+});
+defineScreenshot('tests-review-perfect', { scenario: 'perfectAttempt', route: REVIEW });
+defineScreenshot('tests-review-removed-question', { scenario: 'removedQuestion', route: REVIEW });
+defineScreenshot('tests-history-empty', { route: HISTORY });
+defineScreenshot('tests-history', {
+  scenario: 'learner',
+  route: HISTORY,
+  prepareScreen: clickControls('Test 2'),
+});
+defineScreenshot('tests-history-one-attempt', { scenario: 'oneAttempt', route: HISTORY });
+defineScreenshot('tests-history-two-attempts', {
+  scenario: 'learner',
+  route: HISTORY,
+  prepareScreen: clickControls('Test 1'),
+});
+defineScreenshot('tests-history-200-attempts', {
+  scenario: 'longTestHistory',
+  route: HISTORY,
+  prepareScreen: clickControls('Test 6'),
+});
+defineScreenshot('tests-history-delete', {
+  scenario: 'learner',
+  route: HISTORY,
+  prepareScreen: clickControls('Delete attempt'),
+});
+defineScreenshot('tests-offer-dialog', {
+  scenario: 'lastLessonOfModule',
+  prepareScreen: clickControls('Continue:', 'Mark complete'),
+});
+defineScreenshot('tests-offer-modules', {
+  scenario: 'learner',
+  route: { name: 'Modules' },
+  async prepareScreen(page) {
+    await page.getByRole('button', { name: 'Loops, Module 6' }).click();
+    await page.getByRole('button', { name: 'Take Test 3' }).scrollIntoViewIfNeeded();
+  },
+});

@@ -1,0 +1,145 @@
+import type { Question, Test } from '@/src/content/types';
+
+export const QUESTION_COUNT = 20;
+
+/** 70% of QUESTION_COUNT. */
+export const PASS_SCORE = 14;
+
+export interface AttemptAnswers {
+  questionIds: string[];
+  /** The chosen option of the entry of `questionIds` at the same index, or null if unanswered. */
+  answers: (number | null)[];
+}
+
+export interface AttemptProgress extends AttemptAnswers {
+  currentIndex: number;
+}
+
+export interface AttemptInProgress extends AttemptProgress {
+  id: string;
+  testId: string;
+}
+
+export interface AttemptScore {
+  id: string;
+  testId: string;
+  submittedAt: Date;
+  score: number;
+}
+
+export type SubmittedAttempt = AttemptScore & AttemptAnswers;
+
+/** Exists for each test that has a submitted attempt. */
+export interface TestSummary {
+  testId: string;
+  attemptCount: number;
+  bestScore: number;
+}
+
+export interface GradedAnswer {
+  /** The index of the question in its attempt. */
+  index: number;
+  question: Question;
+  chosenIndex: number | null;
+  isCorrect: boolean;
+}
+
+export type QuestionLookup = (questionId: string) => Question | undefined;
+
+export function getScorePercent(score: number): number {
+  return (100 * score) / QUESTION_COUNT;
+}
+
+export function isPassingScore(score: number): boolean {
+  return score >= PASS_SCORE;
+}
+
+export function countUnanswered({ answers }: AttemptAnswers): number {
+  return answers.filter((answer) => answer === null).length;
+}
+
+export function countAnswered(attempt: AttemptAnswers): number {
+  return attempt.answers.length - countUnanswered(attempt);
+}
+
+export function getCurrentQuestionId({ questionIds, currentIndex }: AttemptProgress): string {
+  const questionId = questionIds[currentIndex];
+  if (questionId === undefined) {
+    throw new RangeError(`currentIndex ${currentIndex} is outside [0, ${questionIds.length})`);
+  }
+  return questionId;
+}
+
+/** Omits the questions that `findQuestion` does not know, which a newer bundle has removed. */
+export function gradeAnswers(
+  { questionIds, answers }: AttemptAnswers,
+  findQuestion: QuestionLookup,
+): GradedAnswer[] {
+  return questionIds.flatMap((questionId, index) => {
+    const question = findQuestion(questionId);
+    if (!question) return [];
+    const chosenIndex = answers[index] ?? null;
+    return { index, question, chosenIndex, isCorrect: chosenIndex === question.correctIndex };
+  });
+}
+
+/** Maps `progress` onto `questionIds`. Each answer, and currentIndex, follows its question id. */
+export function alignProgress(progress: AttemptProgress, questionIds: string[]): AttemptProgress {
+  const currentIndex = questionIds.indexOf(getCurrentQuestionId(progress));
+  return {
+    questionIds,
+    answers: questionIds.map((id) => progress.answers[progress.questionIds.indexOf(id)] ?? null),
+    currentIndex: currentIndex === -1 ? progress.currentIndex : currentIndex,
+  };
+}
+
+export interface LessonMistakes {
+  lessonId: string;
+  mistakeCount: number;
+}
+
+/** Returns the lessons of the incorrect answers, in descending order of mistakeCount. */
+export function countMistakesByLesson(gradedAnswers: GradedAnswer[]): LessonMistakes[] {
+  const counts = new Map<string, number>();
+  for (const { question, isCorrect } of gradedAnswers) {
+    if (!isCorrect) counts.set(question.lessonId, (counts.get(question.lessonId) ?? 0) + 1);
+  }
+  return [...counts]
+    .map(([lessonId, mistakeCount]) => ({ lessonId, mistakeCount }))
+    .sort((first, second) => second.mistakeCount - first.mistakeCount);
+}
+
+export interface TestStatus {
+  test: Test;
+  summary?: TestSummary;
+  attemptInProgress?: AttemptInProgress;
+  isPassed: boolean;
+}
+
+export interface TestsOverview {
+  summaries: TestSummary[];
+  attemptsInProgress: AttemptInProgress[];
+}
+
+export function getTestStatus(test: Test, overview: TestsOverview): TestStatus {
+  const summary = overview.summaries.find(({ testId }) => testId === test.id);
+  return {
+    test,
+    summary,
+    attemptInProgress: overview.attemptsInProgress.find(({ testId }) => testId === test.id),
+    isPassed: summary !== undefined && isPassingScore(summary.bestScore),
+  };
+}
+
+/** Returns the first test in progress, or else the first that has not been passed. */
+export function findSuggestedTest(statuses: TestStatus[]): Test | undefined {
+  const status =
+    statuses.find(({ attemptInProgress }) => attemptInProgress) ??
+    statuses.find(({ isPassed }) => !isPassed);
+  return status?.test;
+}
+
+/** Returns the first of `tests` that covers `moduleId`. */
+export function findModuleTest(tests: Test[], moduleId: string): Test | undefined {
+  return tests.find(({ moduleIds }) => moduleIds.includes(moduleId));
+}

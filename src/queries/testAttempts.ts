@@ -1,0 +1,106 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import type { Test } from '@/src/content/types';
+import { useCatalog } from '@/src/content/useCatalog';
+import { useDatabase } from '@/src/database/DatabaseContext';
+import {
+  deleteAttempt,
+  getTestsOverview,
+  openAttempt,
+  saveAnswer,
+  saveCurrentIndex,
+  submitAttempt,
+  type AttemptAnswer,
+  type AttemptPosition,
+} from '@/src/database/repositories/testAttempts';
+import { getSubmittedAttempt, listAttemptScores } from '@/src/database/repositories/testHistory';
+import {
+  getTestStatus,
+  type AttemptScore,
+  type SubmittedAttempt,
+  type TestsOverview,
+  type TestStatus,
+} from '@/src/domain/testAttempts';
+
+import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import {
+  createQueryOptions,
+  useDatabaseQuery,
+  useStartupQuery,
+  type DatabaseQuery,
+} from './databaseQuery';
+
+export const testsOverviewQuery: DatabaseQuery<TestsOverview> = {
+  key: ['testAttempts', 'overview'],
+  read: getTestsOverview,
+};
+
+export function useTestStatus(test: Test): TestStatus {
+  return getTestStatus(test, useStartupQuery(testsOverviewQuery));
+}
+
+/** Returns the status of each test of the bundle, in order. */
+export function useTestStatuses(): TestStatus[] {
+  const overview = useStartupQuery(testsOverviewQuery);
+  return useCatalog().tests.map((test) => getTestStatus(test, overview));
+}
+
+export function useSubmittedAttempt(attemptId: string): UseQueryResult<SubmittedAttempt> {
+  return useDatabaseQuery({
+    key: ['testAttempts', 'submitted', attemptId],
+    read: (reader) => getSubmittedAttempt(reader, attemptId),
+  });
+}
+
+export interface AttemptHistory {
+  /** The test that `attempts` belong to, or null for every test of the bundle. */
+  testId: string | null;
+  /** Newest first. */
+  attempts: AttemptScore[];
+}
+
+/** Keeps the previous result while a new `testId` or `limit` loads, so the list stays mounted. */
+export function useAttemptHistory(
+  testId: string | null,
+  limit: number,
+): UseQueryResult<AttemptHistory> {
+  const { tests } = useCatalog();
+  const testIds = testId === null ? tests.map(({ id }) => id) : [testId];
+  const query: DatabaseQuery<AttemptHistory> = {
+    key: ['testAttempts', 'history', testId, limit],
+    read: async (reader) => ({ testId, attempts: await listAttemptScores(reader, testIds, limit) }),
+  };
+  return useQuery({
+    ...createQueryOptions(useDatabase(), query),
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useOpenAttempt(): DatabaseMutation<Test> {
+  return useDatabaseMutation(
+    (transaction, test, now) => openAttempt(transaction, { test, newAttemptId: randomUUID() }, now),
+    ['testAttempts'],
+  );
+}
+
+export function useSaveAnswer(): DatabaseMutation<AttemptAnswer> {
+  return useDatabaseMutation(saveAnswer, ['testAttempts']);
+}
+
+export function useSaveCurrentIndex(): DatabaseMutation<AttemptPosition> {
+  return useDatabaseMutation(saveCurrentIndex, ['testAttempts']);
+}
+
+export function useSubmitAttempt(): DatabaseMutation<string> {
+  const { findQuestion } = useCatalog();
+  return useDatabaseMutation(
+    (transaction, attemptId, now) => submitAttempt(transaction, { attemptId, findQuestion }, now),
+    ['testAttempts', 'practiceCards'],
+  );
+}
+
+export function useDeleteAttempt(): DatabaseMutation<string> {
+  return useDatabaseMutation(deleteAttempt, ['testAttempts']);
+}

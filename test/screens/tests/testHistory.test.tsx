@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScoresScenario } from '@/dev/scenarios/tests';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const route = { name: 'TestHistory' } as const;
+const twoAttempts = createScoresScenario([15, 12]);
+
+function getListedScores() {
+  return screen.getAllByText(/^\d+\/20$/).map((element) => element.props.children);
+}
+
+describe('History', () => {
+  it('leads from its empty state to the tests', async () => {
+    await renderApp({ route });
+    expect(screen.getByRole('heading', { name: 'No tests taken yet' })).toBeVisible();
+
+    await pressButton('Choose a test');
+
+    expect(screen.getByText('0 of 10 passed')).toBeVisible();
+  });
+
+  it('lists attempts newest first', async () => {
+    await renderApp({ scenario: twoAttempts, route });
+
+    expect(getListedScores()).toEqual(['12/20', '15/20']);
+  });
+
+  it('charts the scores of the chosen test', async () => {
+    await renderApp({ scenario: 'learner', route });
+
+    await pressByRole('radio', 'Test 2');
+
+    expect(screen.getByRole('img', { name: /^Scores/ })).toHaveAccessibleName(
+      'Scores out of 20, oldest first: 9, 12, 11, 14, 15. The pass mark is 14.',
+    );
+  });
+
+  it('opens the Review of an attempt', async () => {
+    await renderApp({ scenario: twoAttempts, route });
+
+    await pressButton('First steps, 12/20, Today, 09:12');
+
+    expect(screen.getByRole('img', { name: 'Score 12/20, 60%' })).toBeVisible();
+  });
+
+  it('renders 10 rows of 2,000 attempts at first', async () => {
+    await renderApp({ scenario: 'longTestHistory', route });
+
+    expect(getListedScores()).toHaveLength(10);
+  });
+});
+
+describe('deleting an attempt', () => {
+  async function openDeleteDialog(scenario = twoAttempts) {
+    const services = await renderApp({ scenario, route });
+    await pressByRole('radio', 'Test 1');
+    await pressButton(/^Delete attempt: First steps, 15\/20/);
+    return services;
+  }
+
+  it('lowers the best score', async () => {
+    await openDeleteDialog();
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('Best 12/20 · 1 attempt')).toBeVisible();
+  });
+
+  it('keeps the attempt on Cancel', async () => {
+    await openDeleteDialog();
+
+    await pressButton('Cancel');
+
+    expect(getListedScores()).toEqual(['12/20', '15/20']);
+  });
+
+  it('keeps the attempt when the write fails', async () => {
+    const { databaseDriver } = await openDeleteDialog();
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressButton('Delete');
+    await pressButton('Cancel');
+
+    expect(getListedScores()).toEqual(['12/20', '15/20']);
+  });
+
+  it('shows the empty state after the last one', async () => {
+    await openDeleteDialog(createScoresScenario([15]));
+
+    await pressButton('Delete');
+
+    expect(screen.getByRole('heading', { name: 'No tests taken yet' })).toBeVisible();
+  });
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { createCatalog } from '@/src/content/catalog';
+import { pressButton } from '@/test/support/interactions';
+import { renderApp, restartApp } from '@/test/support/renderApp';
+
+const route = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
+
+describe('Tests tab', () => {
+  it('offers to start 10 tests on first use', async () => {
+    await renderApp({ route });
+
+    expect(screen.getAllByRole('button', { name: /^Start Test/ })).toHaveLength(10);
+  });
+
+  it('shows the best score and the attempt count', async () => {
+    await renderApp({ scenario: 'learner', route });
+
+    expect(screen.getByText('Best 18/20 · 2 attempts')).toBeVisible();
+    expect(screen.getByText('2 of 10 passed')).toBeVisible();
+  });
+
+  it('shows the position of an attempt in progress', async () => {
+    await renderApp({ scenario: 'learner', route });
+
+    expect(screen.getByText('In progress · question 8 of 20')).toBeVisible();
+  });
+
+  it('does not count a test that a newer bundle lacks', async () => {
+    const services = await renderApp({ scenario: 'learner' });
+    const catalog = createCatalog({ ...services.catalog, tests: services.catalog.tests.slice(1) });
+
+    await restartApp({ ...services, catalog }, route);
+
+    expect(screen.getByText('1 of 9 passed')).toBeVisible();
+  });
+});
+
+describe('test offer', () => {
+  it('opens the test from the dialog of a completed module', async () => {
+    await renderApp({ scenario: 'lastLessonOfModule' });
+    await pressButton(/^Continue:/);
+    await pressButton('Mark complete');
+
+    await pressButton('Take Test 1, Covers Modules 1–2');
+
+    expect(screen.getByText('1/20')).toBeVisible();
+  });
+
+  it('appears in Modules only under a completed module', async () => {
+    await renderApp({ scenario: 'learner', route: { name: 'Modules' } });
+
+    await pressButton(/^Loops, Module 6/);
+
+    expect(screen.getByRole('button', { name: /^Take Test/ })).toHaveAccessibleName(
+      'Take Test 3, Covers Modules 5–6',
+    );
+  });
+});

@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createLastQuestionScenario, createScoresScenario } from '@/dev/scenarios/tests';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates, renderApp } from '@/test/support/renderApp';
+
+const route = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
+
+async function submitWithScore(score: number) {
+  await renderApp({
+    scenario: createLastQuestionScenario(score),
+    route: { name: 'TestRunner', params: { testId: 'first-steps' } },
+  });
+  await pressButton('Submit');
+}
+
+describe('Result', () => {
+  it('fails 13/20', async () => {
+    await submitWithScore(13);
+
+    expect(screen.getByRole('img', { name: 'Score 13/20, 65%' })).toBeVisible();
+    expect(screen.queryByText('Passed')).toBeNull();
+  });
+
+  it('passes 14/20', async () => {
+    await submitWithScore(14);
+
+    expect(screen.getByRole('img', { name: 'Score 14/20, 70%' })).toBeVisible();
+    expect(screen.getByText('Passed')).toBeVisible();
+  });
+
+  it('names the lessons to reread under 70%', async () => {
+    await renderApp({ scenario: createScoresScenario([6]), route });
+
+    expect(screen.getByText(/^8 more right answers and you pass/)).toBeVisible();
+    expect(screen.getAllByText(/questions? missed$/)).toHaveLength(4);
+  });
+
+  it('starts a new attempt on Retake', async () => {
+    await submitWithScore(14);
+
+    await pressButton('Retake');
+
+    expect(screen.getByRole('progressbar', { name: '0 of 20 answered' })).toBeVisible();
+  });
+});
+
+describe('Review', () => {
+  it('links each of the 20 questions to its lesson', async () => {
+    await renderApp({ scenario: 'oneAttempt', route });
+    const lessonLinks = screen.getAllByRole('link', { name: /^Lesson:/ });
+
+    fireEvent.press(lessonLinks[0]);
+    await flushUpdates();
+
+    expect(lessonLinks).toHaveLength(20);
+    expect(screen.getByRole('button', { name: 'Mark complete' })).toBeVisible();
+  });
+
+  it('can show only the incorrect answers', async () => {
+    await renderApp({ scenario: 'oneAttempt', route });
+
+    await pressByRole('radio', 'Incorrect 5');
+
+    expect(screen.getAllByText(/^Question \d+$/)).toHaveLength(5);
+  });
+
+  it('keeps the score and hides a question that a newer bundle lacks', async () => {
+    await renderApp({ scenario: 'removedQuestion', route });
+
+    expect(screen.getByText('15/20')).toBeVisible();
+    expect(screen.getByText(/^One question from this attempt is no longer/)).toBeVisible();
+    expect(screen.getAllByText(/^Question \d+$/)).toHaveLength(19);
+  });
+});
