@@ -6,6 +6,7 @@ import { systemClock } from '@/src/services/clock';
 import { expoDatabaseDriver } from '@/src/services/expoDatabaseDriver';
 import { createExpoReminderScheduler } from '@/src/services/expoReminderScheduler';
 import type { Services } from '@/src/services/services';
+import { systemKeyboard } from '@/src/services/systemKeyboard';
 
 import { createPythonServices } from './pythonServices';
 
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     databaseDriver: expoDatabaseDriver,
     reminderScheduler: createExpoReminderScheduler(),
     TimePicker: NativeTimePicker,
+    keyboard: systemKeyboard,
     ...createPythonServices(LocalWebView),
   };
 }

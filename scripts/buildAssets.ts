@@ -6,6 +6,7 @@ import { buildMigrations } from './assets/buildMigrations';
 import { runStepIfStale, type BuildStep } from './assets/runStepIfStale';
 import { buildContent } from './content/buildContent';
 import { buildLicenses } from './licenses/buildLicenses';
+import { buildEditorPage } from './editor/buildEditorPage';
 import { buildRunnerPage } from './runner/buildRunnerPage';
 
 const OUTPUT_DIRECTORY = path.resolve('assets/generated');
@@ -36,6 +37,18 @@ const STEPS: BuildStep[] = [
       'src/services/python',
     ],
     build: buildRunnerPage,
+  },
+  {
+    name: 'code-editor',
+    inputPaths: [
+      'webview',
+      'scripts/editor',
+      'scripts/webview',
+      'src/domain',
+      'src/services',
+      'src/theme',
+    ],
+    build: buildEditorPage,
   },
   {
     name: 'content',

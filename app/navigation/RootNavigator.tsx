@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
 import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
+import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { SearchScreen } from '@/components/features/search/SearchScreen';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="Playground" component={PlaygroundScreen} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

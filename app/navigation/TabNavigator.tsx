@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { DailyHomeCard } from '@/components/features/daily/DailyHomeCard';
 import { DailyScreen } from '@/components/features/daily/DailyScreen';
 import { HomeScreen } from '@/components/features/learn/home/HomeScreen';
+import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeHomeCard } from '@/components/features/practice/PracticeHomeCard';
 import { ProjectsScreen } from '@/components/features/projects/ProjectsScreen';
 import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="TestsTab" component={TestsScreen} />
       <Tab.Screen name="DailyTab" component={DailyScreen} />
       <Tab.Screen name="ProjectsTab" component={ProjectsScreen} />
+      <Tab.Screen name="PlaygroundTab" component={PlaygroundTabScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { seedLearnerDailyHistory } from './daily';
 import { seedLessonProgress } from './learn';
+import { seedDrafts } from './playground';
 import { seedMistakes } from './practice';
 import type { Scenario } from './scenario';
 import { seedLearnerAttempts } from './tests';
@@ -8,6 +9,7 @@ import { seedLearnerAttempts } from './tests';
 export const learner: Scenario = {
   async seedDatabase(transaction, services) {
     await seedLessonProgress(transaction, services, 33);
+    await seedDrafts(transaction, services);
     await seedLearnerDailyHistory(transaction, services);
     await seedMistakes(transaction, services, 5);
     await seedLearnerAttempts(transaction, services);

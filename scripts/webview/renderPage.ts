@@ -9,6 +9,7 @@ export interface PageSource {
   extraScriptSources?: string[];
   /** Directives that relax `default-src 'none'`, such as `font-src data:`. */
   extraDirectives?: string[];
+  extraViewportOptions?: string[];
 }
 
 /** Returns a self-contained page whose Content Security Policy blocks every request. */
@@ -18,6 +19,7 @@ export function renderPage({
   bodyHtml,
   extraScriptSources = [],
   extraDirectives = [],
+  extraViewportOptions = [],
 }: PageSource): string {
   const scriptHash = createHash('sha256').update(script).digest('base64');
   const policy = [
@@ -27,13 +29,14 @@ export function renderPage({
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
+  const viewport = ['width=device-width', 'initial-scale=1', ...extraViewportOptions].join(', ');
 
   return `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="${viewport}">
 <title>${title}</title>
 </head>
 <body>${bodyHtml}<script>${script}</script></body>

@@ -1,5 +1,6 @@
 import { dailyOverviewQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
+import { tabDraftQuery } from './drafts';
 import { lessonProgressQuery } from './lessonProgress';
 import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
@@ -9,6 +10,7 @@ import { testsOverviewQuery } from './testAttempts';
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,
+  tabDraftQuery,
   dailyOverviewQuery,
   practiceCardsQuery,
   testsOverviewQuery,

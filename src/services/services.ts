@@ -4,6 +4,7 @@ import type { Catalog } from '@/src/content/catalog';
 
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './databaseDriver';
+import type { SoftKeyboard } from './keyboard';
 import type { PythonRunner } from './python/types';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { TimePickerProps } from './timePicker';
@@ -14,6 +15,7 @@ export interface Services {
   catalog: Catalog;
   clock: Clock;
   databaseDriver: DatabaseDriver;
+  keyboard: SoftKeyboard;
   pythonRunner: PythonRunner;
   /** Renders the hidden view in which pythonRunner runs code. */
   PythonHost: ComponentType;

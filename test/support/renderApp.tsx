@@ -1,8 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, View, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app/App';
 import { NativeTimePicker } from '@/components/features/settings/reminder/NativeTimePicker';
+import { createFakeKeyboard } from '@/dev/fakes/fakeKeyboard';
 import { createFakePythonRunner } from '@/dev/fakes/fakePythonRunner';
 import { createFakeReminderScheduler } from '@/dev/fakes/fakeReminderScheduler';
 import { navigateToRoute, type AppRoute } from '@/dev/navigateToRoute';
@@ -12,6 +13,7 @@ import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import type { Services } from '@/src/services/services';
 
+import { FakeEditorWebView } from './FakeEditorWebView';
 import { createSqlJsDriver } from './sqlJsDriver';
 
 function createFakeClock() {
@@ -29,11 +31,13 @@ export function createTestServices() {
     catalog: createCatalog(contentBundle),
     clock: createFakeClock(),
     databaseDriver: createSqlJsDriver(),
+    keyboard: createFakeKeyboard(),
     pythonRunner: createFakePythonRunner(),
     PythonHost: () => null,
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: NativeTimePicker,
     WebView: () => <View />,
+    WebView: FakeEditorWebView,
   } satisfies Services;
 }
 

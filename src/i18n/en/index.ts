@@ -1,9 +1,12 @@
 export { common } from './common';
 export { content } from './content';
 export { daily } from './daily';
+export { editor } from './editor';
 export { learn } from './learn';
+export { playground } from './playground';
 export { practice } from './practice';
 export { projects } from './projects';
 export { search } from './search';
 export { settings } from './settings';
 export { tests } from './tests';
+export { run } from './run';

@@ -1,0 +1,95 @@
+import { useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Text, TextSpan } from '@/components/ui/Text';
+import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/domain/outputBlocks';
+import type { OutputChunk, PythonError } from '@/src/services/python/types';
+
+import { CodePanel } from './CodeBlock';
+import { CodeScrollView } from './CodeScrollView';
+import { CodeText } from './CodeText';
+
+/** Share of the window's height at which the output stops growing and scrolls. */
+const MAX_HEIGHT_RATIO = 0.45;
+
+interface OutputPanelProps {
+  label?: string;
+  chunks: OutputChunk[];
+  /** The exception whose traceback ends `chunks`. Its message wraps, while other lines scroll. */
+  error?: PythonError;
+  isTruncated?: boolean;
+  badge?: ReactNode;
+  /** A note under the output. */
+  children?: ReactNode;
+}
+
+function renderBlocks(chunks: OutputChunk[]): ReactNode[] {
+  return groupOutputIntoBlocks(chunks).map((block, blockIndex) => (
+    <CodeText key={blockIndex} selectable>
+      {block.map(({ stream, text }, index) =>
+        stream === 'stdout' ? (
+          text
+        ) : (
+          <TextSpan key={index} color="danger">
+            {text}
+          </TextSpan>
+        ),
+      )}
+    </CodeText>
+  ));
+}
+
+/** Shows stdout and stderr in their order, and follows the end of the output as a terminal does. */
+export function OutputPanel({
+  label,
+  chunks,
+  error,
+  isTruncated = false,
+  badge,
+  children,
+}: OutputPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const output = useMemo(() => splitErrorSummary(chunks, error), [chunks, error]);
+  const blocks = useMemo(() => renderBlocks(output.chunks), [output]);
+
+  return (
+    <CodePanel>
+      <View className="mb-2 min-h-6 flex-row flex-wrap items-center justify-between gap-2 px-3.5">
+        <Text role="heading" variant="overline">
+          {label ?? t('content.code.output')}
+        </Text>
+        {badge}
+      </View>
+      <View testID="program-output">
+        {blocks.length > 0 && (
+          <ScrollView
+            ref={scrollViewRef}
+            nestedScrollEnabled
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+            onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+          >
+            <CodeScrollView>
+              <View className="items-start">{blocks}</View>
+            </CodeScrollView>
+          </ScrollView>
+        )}
+        {output.errorSummary !== undefined && (
+          <CodeText selectable color="danger" className="-mt-2 px-3.5 pb-3.5">
+            {output.errorSummary}
+          </CodeText>
+        )}
+        {isTruncated && (
+          <CodeText color="textMuted" className="px-3.5 pb-3.5">
+            {t('run.truncated')}
+          </CodeText>
+        )}
+      </View>
+      {children ? <View className="px-3.5 pb-3.5">{children}</View> : null}
+    </CodePanel>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackHeader } from '@/components/layout/StackHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
+import type { AutosaveStatus } from '@/src/hooks/useAutosave';
+import { useRunnerState } from '@/src/hooks/usePythonRun';
+
+interface PlaygroundHeaderProps {
+  isTab: boolean;
+  saveStatus: AutosaveStatus;
+}
+
+export function PlaygroundHeader({ isTab, saveStatus }: PlaygroundHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const runnerState = t(`playground.runnerState.${useRunnerState()}`);
+  const title = t('playground.title');
+  if (!isTab) return <StackHeader title={title} />;
+  return (
+    <TabHeader title={title} caption={t(`playground.saveStatus.${saveStatus}`, { runnerState })} />
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/src/queries/settings';
+import { FONT_FAMILIES } from '@/src/theme/fonts';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
+import { useColors } from '@/src/theme/ThemeContext';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+const VERTICAL_PADDING = 10;
+
+interface StdinFieldProps {
+  value: string;
+  maxVisibleLineCount: number;
+  isActive: boolean;
+  onFocus: () => void;
+  onChange: (stdin: string) => void;
+}
+
+export function StdinField({
+  value,
+  maxVisibleLineCount,
+  isActive,
+  onFocus,
+  onChange,
+}: StdinFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { codeFontSize } = useSettings();
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = Math.round(codeFontSize * CODE_LINE_HEIGHT_RATIO);
+  const lineCount = Math.min(value.split('\n').length, maxVisibleLineCount);
+
+  return (
+    <View
+      className={mergeClasses(
+        'overflow-hidden rounded-panel border bg-surface pt-3',
+        isActive ? 'border-primary' : 'border-border',
+      )}
+    >
+      <Text variant="overline" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="px-3.5">
+        {t('playground.stdin.heading')}
+      </Text>
+      <TextInput
+        multiline
+        aria-label={t('playground.stdin.label')}
+        placeholder={t('playground.stdin.placeholder')}
+        placeholderTextColor={colors.codeComment}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        smartInsertDelete={false}
+        // TextInput has no switch for smart punctuation, which this iOS keyboard lacks.
+        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+        textAlignVertical="top"
+        className="min-h-11 px-3.5"
+        style={{
+          height: lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING,
+          paddingVertical: VERTICAL_PADDING,
+          color: colors.codeText,
+          fontFamily: FONT_FAMILIES.mono,
+          fontSize: codeFontSize,
+          lineHeight,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        }}
+        value={value}
+        onFocus={onFocus}
+        onChangeText={onChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Returns the text field of the editor on the top screen. */
+export function getEditor(page: Page): Locator {
+  return page
+    .getByTestId('code-editor')
+    .filter({ visible: true })
+    .contentFrame()
+    .getByRole('textbox', { name: 'Python code' });
+}
+
+/** Replaces the text of `editor` through a paste event. */
+export async function pasteCode(editor: Locator, code: string): Promise<void> {
+  await editor.press('ControlOrMeta+a');
+  await editor.evaluate((element, text) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/plain', text);
+    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
+  }, code);
+}
+
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function runInPlayground(page: Page, code: string): Promise<void> {
+  await pasteCode(getEditor(page), code);
+  await clickButton(page, 'Run');
+}

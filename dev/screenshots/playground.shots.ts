@@ -1,0 +1,63 @@
+import { clickButton, getEditor, pasteCode, runInPlayground } from '../playwright/editor';
+import { defineScreenshot } from './defineScreenshot';
+
+const route = { name: 'Tabs', params: { screen: 'PlaygroundTab' } } as const;
+const INPUT_ROUTE = {
+  name: 'Playground',
+  params: {
+    code: 'name = input("Your name: ")\nfor letter in name:\n    print(letter.upper())\n',
+    stdin: 'Ada',
+  },
+} as const;
+
+function defineRunScreenshot(name: string, code: string, expectedText: string): void {
+  defineScreenshot(name, {
+    route,
+    async prepareScreen(page) {
+      await runInPlayground(page, code);
+      await page.getByText(expectedText).first().waitFor();
+    },
+  });
+}
+
+defineScreenshot('playground-first-use', {
+  route,
+  prepareScreen: (page) => page.getByText('Python is ready').waitFor(),
+});
+defineScreenshot('playground-preparing', {
+  route,
+  scenario: 'pythonStartHangs',
+  prepareScreen: (page) => runInPlayground(page, 'print("Hello")'),
+});
+defineScreenshot('playground-start-failed', { route, scenario: 'pythonStartFails' });
+defineRunScreenshot(
+  'playground-error',
+  'scores = [7, 9, 10]\ntotal = sum(scores)\nprint("Total: " + total)\n',
+  'What went wrong',
+);
+defineRunScreenshot('playground-curly-quotes', 'print(“Hello”)', 'What went wrong');
+defineRunScreenshot('playground-time-limit', 'while True:\n    print("Again")', 'time limit');
+defineScreenshot('playground-too-long', {
+  route,
+  prepareScreen: (page) => pasteCode(getEditor(page), 'print("Hello, world")\n'.repeat(230)),
+});
+defineScreenshot('playground-input', {
+  route: INPUT_ROUTE,
+  async prepareScreen(page) {
+    await clickButton(page, 'Run');
+    await page.getByText('Finished').waitFor();
+  },
+});
+defineScreenshot('playground-typing', {
+  route: INPUT_ROUTE,
+  scenario: 'keyboardOpen',
+  prepareScreen: (page) => getEditor(page).getByText('upper').click(),
+});
+defineScreenshot('playground-examples', {
+  route,
+  scenario: 'fourDrafts',
+  async prepareScreen(page) {
+    await clickButton(page, 'Examples');
+    await clickButton(page, /^Delete name/);
+  },
+});

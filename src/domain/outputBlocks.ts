@@ -1,0 +1,49 @@
+import type { OutputChunk, PythonError } from '@/src/services/python/types';
+
+/** A phone draws each text view into one bitmap, and leaves it blank when that is too large. */
+const MAX_BLOCK_LINE_COUNT = 40;
+const MAX_LINE_LENGTH = 160;
+
+/** Splits output into blocks of lines, and breaks very long lines as a terminal does. */
+export function groupOutputIntoBlocks(chunks: OutputChunk[]): OutputChunk[][] {
+  const blocks: OutputChunk[][] = [];
+  let lineIndex = 0;
+  let columnIndex = 0;
+
+  function appendCharacter(stream: OutputChunk['stream'], character: string): void {
+    const block = (blocks[Math.floor(lineIndex / MAX_BLOCK_LINE_COUNT)] ??= []);
+    const lastChunk = block.at(-1);
+    if (lastChunk?.stream === stream) lastChunk.text += character;
+    else block.push({ stream, text: character });
+    columnIndex = character === '\n' ? 0 : columnIndex + 1;
+    if (character === '\n') lineIndex++;
+  }
+
+  for (const { stream, text } of chunks) {
+    for (const character of text) {
+      if (columnIndex === MAX_LINE_LENGTH && character !== '\n') appendCharacter(stream, '\n');
+      appendCharacter(stream, character);
+    }
+  }
+  // A final line break would render as an extra empty line.
+  return blocks.map((block) =>
+    block.map((chunk) =>
+      chunk === block.at(-1) ? { ...chunk, text: chunk.text.replace(/\n$/, '') } : chunk,
+    ),
+  );
+}
+
+/** Separates the final `Type: message` of the traceback of `error` from the output before it. */
+export function splitErrorSummary(
+  chunks: OutputChunk[],
+  error: PythonError | undefined,
+): { chunks: OutputChunk[]; errorSummary?: string } {
+  const lastChunk = chunks.at(-1);
+  if (!error || lastChunk?.stream !== 'stderr') return { chunks };
+  const summaryIndex = `\n${lastChunk.text}`.lastIndexOf(`\n${error.type}`);
+  if (summaryIndex === -1) return { chunks };
+  return {
+    chunks: [...chunks.slice(0, -1), { ...lastChunk, text: lastChunk.text.slice(0, summaryIndex) }],
+    errorSummary: lastChunk.text.slice(summaryIndex).trimEnd(),
+  };
+}

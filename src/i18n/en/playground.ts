@@ -1,0 +1,40 @@
+export const playground = {
+  title: 'Playground',
+  runnerState: {
+    idle: 'Warming up',
+    preparing: 'Warming up',
+    ready: 'Python is ready',
+    running: 'Python is busy',
+    failed: 'Python is not ready',
+  },
+  saveStatus: {
+    unchanged: '{{runnerState}}',
+    pending: '{{runnerState}} · saving…',
+    saved: '{{runnerState}} · draft saved',
+    failed: '{{runnerState}} · draft not saved',
+  },
+  clear: 'Clear',
+  cleared: 'Cleared. Your code is kept under Recent in Examples.',
+  stepThrough: 'Step through',
+  stdin: {
+    label: 'Input',
+    heading: 'Input · one answer on each line',
+    placeholder: 'Answers for input()',
+  },
+  output: {
+    idle: 'Tap Run, and what your program prints appears here.',
+    empty: 'The program printed nothing. Use `print()` to see a value.',
+    interrupted: 'Nothing was printed.',
+    waiting: 'Nothing printed yet',
+  },
+  examples: {
+    title: 'Examples',
+    recent: 'Recent',
+    showOlder: 'Show older',
+    draftDetail_one: '1 line · {{date}}',
+    draftDetail_other: '{{count}} lines · {{date}}',
+    deleteDraft: 'Delete {{title}}',
+    deletePrompt: 'Delete this code for good?',
+    delete: 'Delete',
+  },
+} as const;

@@ -1,0 +1,73 @@
+import { closeBrackets, closeBracketsKeymap, insertBracket } from '@codemirror/autocomplete';
+import {
+  cursorCharLeft,
+  cursorCharRight,
+  defaultKeymap,
+  history,
+  historyKeymap,
+  indentLess,
+  indentMore,
+  indentWithTab,
+  redo,
+  undo,
+} from '@codemirror/commands';
+import { pythonLanguage } from '@codemirror/lang-python';
+import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language';
+import { EditorState, type Extension, type Transaction } from '@codemirror/state';
+import { keymap, type Command, type EditorView } from '@codemirror/view';
+
+import { INDENT_WIDTH, listPasteEdits } from '@/src/domain/pasteCleanup';
+import { maskLiterals } from '@/src/domain/pythonLiterals';
+import type { EditorCommand } from '@/src/services/editorProtocol';
+
+export const COMMANDS: Record<EditorCommand, Command> = {
+  indent: indentMore,
+  outdent: indentLess,
+  cursorLeft: cursorCharLeft,
+  cursorRight: cursorCharRight,
+  undo,
+  redo,
+};
+
+/** Inserts `text` as if it were typed, so brackets pair and `else:` outdents. */
+export function insertText(view: EditorView, text: string): void {
+  const { state } = view;
+  view.dispatch(
+    insertBracket(state, text) ??
+      state.update(state.replaceSelection(text), { userEvent: 'input.type', scrollIntoView: true }),
+  );
+}
+
+/** An Android keyboard's clipboard sends no paste event: it types all its lines at once. */
+function isPaste(transaction: Transaction): boolean {
+  let insertedText = '';
+  transaction.changes.iterChanges((_fromA, _toA, _fromB, _toB, text) => {
+    insertedText += text.toString();
+  });
+  return (
+    transaction.isUserEvent('input.paste') ||
+    (transaction.isUserEvent('input') && insertedText.trim().includes('\n'))
+  );
+}
+
+const pasteCleanup = EditorState.transactionFilter.of((transaction) =>
+  isPaste(transaction)
+    ? [transaction, { changes: listPasteEdits(transaction.newDoc.toString()), sequential: true }]
+    : transaction,
+);
+
+/** A valid program keeps its tabs when it is pasted, so new lines must use tabs too. */
+const detectedIndentUnit = indentUnit.compute(['doc'], ({ doc }) =>
+  /^\t+[^\s#]/m.test(maskLiterals(doc.toString())) ? '\t' : ' '.repeat(INDENT_WIDTH),
+);
+
+export const pythonEditing: Extension = [
+  pythonLanguage,
+  detectedIndentUnit,
+  pasteCleanup,
+  history(),
+  indentOnInput(),
+  closeBrackets(),
+  bracketMatching(),
+  keymap.of([...closeBracketsKeymap, ...defaultKeymap, ...historyKeymap, indentWithTab]),
+];

@@ -1,0 +1,38 @@
+import { RangeSet, StateEffect, StateField } from '@codemirror/state';
+import { Decoration, EditorView, gutterLineClass, GutterMarker } from '@codemirror/view';
+
+class ErrorGutterMarker extends GutterMarker {
+  override elementClass = 'cm-errorLineGutter';
+}
+
+const LINE_DECORATION = Decoration.line({ class: 'cm-errorLine' });
+const GUTTER_MARKER = new ErrorGutterMarker();
+
+const setErrorOffset = StateEffect.define<number | null>();
+
+/** The start offset of the failing line. An edit clears it. */
+export const errorLineField = StateField.define<number | null>({
+  create: () => null,
+  update: (offset, transaction) => {
+    for (const effect of transaction.effects) if (effect.is(setErrorOffset)) return effect.value;
+    return transaction.docChanged ? null : offset;
+  },
+  provide: (field) => [
+    EditorView.decorations.from(field, (offset) =>
+      Decoration.set(offset === null ? [] : LINE_DECORATION.range(offset)),
+    ),
+    gutterLineClass.from(field, (offset) =>
+      RangeSet.of(offset === null ? [] : GUTTER_MARKER.range(offset)),
+    ),
+  ],
+});
+
+export function markErrorLine(view: EditorView, lineNumber: number | null): void {
+  if (lineNumber === null) return view.dispatch({ effects: setErrorOffset.of(null) });
+  const { doc } = view.state;
+  // Python can report line 0, or the line after the last one.
+  const { from } = doc.line(Math.min(Math.max(lineNumber, 1), doc.lines));
+  view.dispatch({
+    effects: [setErrorOffset.of(from), EditorView.scrollIntoView(from, { yMargin: 32 })],
+  });
+}
