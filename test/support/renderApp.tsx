@@ -36,7 +36,6 @@ export function createTestServices() {
     PythonHost: () => null,
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: NativeTimePicker,
-    WebView: () => <View />,
     WebView: FakeEditorWebView,
   } satisfies Services;
 }
