@@ -1,0 +1,53 @@
+import { answerDailyQuestion } from '../playwright/answerDailyQuestion';
+import { defineScreenshot } from './defineScreenshot';
+
+const DAILY_ROUTE = { name: 'Tabs', params: { screen: 'DailyTab' } } as const;
+const HISTORY_ROUTE = { name: 'DailyHistory' } as const;
+
+defineScreenshot('daily-first-use', { route: DAILY_ROUTE });
+defineScreenshot('daily', { scenario: 'activeStreak', route: DAILY_ROUTE });
+defineScreenshot('daily-selected', {
+  scenario: 'brokenStreak',
+  route: DAILY_ROUTE,
+  prepareScreen: (page) => page.getByRole('radio').nth(1).click(),
+});
+defineScreenshot('daily-answered', {
+  scenario: 'activeStreak',
+  route: DAILY_ROUTE,
+  prepareScreen: answerDailyQuestion,
+});
+defineScreenshot('daily-milestone', {
+  scenario: 'dayBeforeMilestone',
+  route: DAILY_ROUTE,
+  prepareScreen: answerDailyQuestion,
+});
+defineScreenshot('daily-removed-question', {
+  scenario: 'removedDailyQuestion',
+  route: DAILY_ROUTE,
+});
+defineScreenshot('daily-history-empty', { route: HISTORY_ROUTE });
+defineScreenshot('daily-history', {
+  scenario: 'activeStreak',
+  route: DAILY_ROUTE,
+  async prepareScreen(page) {
+    await answerDailyQuestion(page, 1);
+    await page.getByRole('button', { name: 'History' }).click();
+    await page.getByText('January 2027').waitFor();
+  },
+});
+defineScreenshot('daily-history-ten-years', { scenario: 'tenYearStreak', route: HISTORY_ROUTE });
+
+for (const [name, result] of [
+  ['daily-history-answer', 'Incorrect'],
+  ['daily-history-missed', 'Not answered'],
+] as const) {
+  defineScreenshot(name, {
+    scenario: 'activeStreak',
+    route: HISTORY_ROUTE,
+    prepareScreen: (page) =>
+      page
+        .getByRole('button', { name: `January: ${result}` })
+        .first()
+        .click(),
+  });
+}

@@ -1,0 +1,32 @@
+import { defineScreenshot } from './defineScreenshot';
+
+const route = { name: 'Practice' } as const;
+
+defineScreenshot('practice-home-card', {
+  scenario: 'learner',
+  prepareScreen: (page) =>
+    page
+      .getByText('Practise your mistakes')
+      .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+});
+defineScreenshot('practice-empty', { route });
+defineScreenshot('practice-caught-up', { scenario: 'mistakeDueTomorrow', route });
+defineScreenshot('practice-question', { scenario: 'twelveMistakes', route });
+defineScreenshot('practice-feedback', {
+  scenario: 'twelveMistakes',
+  route,
+  async prepareScreen(page) {
+    await page.getByRole('radio').first().click();
+    await page.getByRole('link').waitFor();
+  },
+});
+defineScreenshot('practice-summary', {
+  scenario: 'twoMistakes',
+  route,
+  async prepareScreen(page) {
+    for (const name of ['Next', 'See summary']) {
+      await page.getByRole('radio').first().click();
+      await page.getByRole('button', { name, exact: true }).click();
+    }
+  },
+});

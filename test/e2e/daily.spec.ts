@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+
+import { answerDailyQuestion } from '@/dev/playwright/answerDailyQuestion';
+import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
+
+const route = { name: 'Tabs', params: { screen: 'DailyTab' } } as const;
+
+/** Home stays mounted under the Daily tab with the same text, earlier in the document. */
+async function expectStreak(page: Page, current: number, best: number) {
+  await expect(page.getByText(`Best ${best}`, { exact: true })).toBeVisible();
+  await expect(page.getByText(/^\d+-day streak$/).last()).toHaveText(`${current}-day streak`);
+}
+
+async function expectLockedQuestion(page: Page) {
+  await expect(page.getByRole('radio', { disabled: true })).toHaveCount(4);
+  await expect(page.getByRole('heading', { name: /^(Correct|Not quite)$/ })).toBeVisible();
+}
+
+/** Sets the clock of the running app, and waits until Daily shows `dateLabel`. */
+async function changeClock(page: Page, timestamp: string, dateLabel: string) {
+  await page.clock.setSystemTime(timestamp);
+  await page.getByText(dateLabel).waitFor();
+}
+
+test('acceptance check 1: fresh start', async ({ page, context }) => {
+  await openApp(page);
+  // The preview's bundle comes from a server, so the network can go down only after it has loaded.
+  await context.setOffline(true);
+
+  await expect(page.getByText('0-day streak')).toBeVisible();
+  await page.getByRole('button', { name: /^0\/91 lessons/ }).click();
+
+  await expect(page.getByText(/^Module \d+ · \d+ lessons/)).toHaveCount(18);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('acceptance check 6: daily lock', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-08T12:00');
+  await openApp(page);
+  await page.getByRole('button', { name: /^Daily question/ }).click();
+
+  await answerDailyQuestion(page, 2);
+
+  await expectLockedQuestion(page);
+  await expect(page.getByRole('link', { name: /^Lesson: / })).toBeInViewport();
+  await expectStreak(page, 1, 1);
+  const optionTexts = await page.getByRole('radio').allTextContents();
+
+  await openApp(page, { route });
+
+  await expectLockedQuestion(page);
+  await expect(page.getByRole('radio')).toHaveText(optionTexts);
+  await expect(page.getByRole('radio').nth(2)).toBeChecked();
+});
+
+test('acceptance check 7: streak break', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-08T12:00');
+  await openApp(page, { scenario: 'brokenStreak', route });
+  await expectStreak(page, 0, 5);
+
+  await answerDailyQuestion(page);
+
+  await expectStreak(page, 1, 5);
+});
+
+test.describe('in Europe/Berlin', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test('rolls over at local midnight across the start of summer time', async ({ page }) => {
+    await page.clock.setSystemTime('2027-03-27T23:30+01:00');
+    await openApp(page, { route });
+    await answerDailyQuestion(page);
+    await changeClock(page, '2027-03-27T23:59:59+01:00', 'Sunday, 28 March');
+    await answerDailyQuestion(page);
+    await changeClock(page, '2027-03-28T23:59:59+02:00', 'Monday, 29 March');
+    await answerDailyQuestion(page);
+
+    await page.getByRole('button', { name: 'See my result' }).click();
+
+    await expectStreak(page, 3, 3);
+  });
+});
+
+test('keeps the lock and the streak after a move west across the date line', async ({
+  page,
+  context,
+}) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Auckland' });
+  await page.clock.setSystemTime('2027-01-09T09:00+13:00');
+  await openApp(page, { route });
+  await answerDailyQuestion(page);
+  await changeClock(page, '2027-01-10T09:00+13:00', 'Sunday, 10 January');
+  await answerDailyQuestion(page);
+
+  await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Honolulu' });
+
+  await page.getByText('Saturday, 9 January').waitFor();
+  await expectLockedQuestion(page);
+  await expectStreak(page, 2, 2);
+
+  await changeClock(page, '2027-01-11T09:00-10:00', 'Monday, 11 January');
+  await answerDailyQuestion(page);
+
+  await expectStreak(page, 3, 3);
+});

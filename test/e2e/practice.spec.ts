@@ -1,0 +1,31 @@
+import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
+
+test('brings wrong quick checks back in a round, and again the next day', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-08T12:00');
+  await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'first-program' } } });
+  await page.getByRole('radio', { name: 'D: (Mind the gap)' }).click();
+  await page.getByRole('radio', { name: 'B: 1. Boil' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Practise your mistakes, 2 questions are due' }).click();
+  await page.getByRole('radio', { name: 'C: Mind the gap' }).click();
+  await page.getByRole('link', { name: 'Lesson: Your first program' }).click();
+  await page.getByRole('heading', { name: 'Your first program' }).waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await page.getByRole('radio', { name: 'B: 1. Boil' }).click();
+  await expect(page.getByRole('heading', { name: 'Not quite' })).toBeInViewport();
+  await page.getByRole('button', { name: 'See summary' }).click();
+
+  await expect(page.getByText('1 of 2 correct.')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText('All caught up · more tomorrow')).toBeVisible();
+  await expect(page.getByText('0-day streak')).toBeVisible();
+
+  await page.clock.setSystemTime('2027-01-09T08:00');
+  await page.reload();
+
+  await expect(page.getByText('2 questions are due')).toBeVisible();
+});

@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates, renderApp, restartApp } from '@/test/support/renderApp';
+import { answerDaily, DAILY_ROUTE, renderDaily } from '@/test/support/renderDaily';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { createWeekdayCatalog } from '@/test/support/weekdayCatalog';
+
+describe('Daily', () => {
+  it('disables Check answer until an option is selected', async () => {
+    await renderDaily();
+
+    expect(screen.getByRole('button', { name: 'Check answer' })).toBeDisabled();
+  });
+
+  it('lets the selection change until it is confirmed', async () => {
+    await renderDaily();
+    await pressByRole('radio', 'B: Wrong');
+
+    await answerDaily('A: Right');
+
+    expect(screen.getByRole('heading', { name: 'Correct' })).toBeVisible();
+  });
+
+  it('shows the result, the explanation, the lesson link and the new streak', async () => {
+    await renderDaily('activeStreak');
+
+    await answerDaily('B: Wrong');
+
+    expect(screen.getByRole('heading', { name: 'Not quite' })).toBeVisible();
+    expect(screen.getByText('Friday explanation')).toBeVisible();
+    expect(screen.getByRole('link', { name: 'Lesson: Comments' })).toBeVisible();
+    expect(screen.getByText('Your streak is now 5 days')).toBeVisible();
+  });
+
+  it('counts a double tap on Check answer once', async () => {
+    await renderDaily('activeStreak');
+    await pressByRole('radio', 'A: Right');
+    const button = screen.getByRole('button', { name: 'Check answer' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+
+    expect(screen.getByText('5-day streak')).toBeVisible();
+  });
+
+  it('keeps the selection unlocked when the write fails', async () => {
+    const { databaseDriver } = await renderDaily();
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await answerDaily('A: Right');
+
+    expect(screen.getByText(/^That was not saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'A: Right', checked: true })).toBeEnabled();
+    expect(screen.getByText('0-day streak')).toBeVisible();
+  });
+
+  it('celebrates a milestone with confetti', async () => {
+    await renderDaily('dayBeforeMilestone');
+
+    await answerDaily('A: Right');
+
+    expect(screen.getByRole('heading', { name: '7 days in a row!' })).toBeVisible();
+    expect(screen.UNSAFE_queryAllByType(ConfettiCannon)).toHaveLength(1);
+  });
+
+  it('does not celebrate the milestone again after a restart', async () => {
+    const services = await renderDaily('dayBeforeMilestone');
+    await answerDaily('A: Right');
+
+    await restartApp(services, DAILY_ROUTE);
+
+    expect(screen.queryByText('7 days in a row!')).toBeNull();
+  });
+
+  it('stays locked when a new bundle lacks the answered question', async () => {
+    const services = await renderDaily();
+    await answerDaily('A: Right');
+
+    await restartApp({ ...services, catalog: createWeekdayCatalog('new-') }, DAILY_ROUTE);
+
+    expect(screen.getByText('You have answered today')).toBeVisible();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+});
+
+describe('the daily card on Home', () => {
+  it('opens Daily', async () => {
+    await renderApp({ scenario: 'activeStreak' });
+
+    await pressButton('Daily question: 4-day streak, Not answered today');
+
+    expect(screen.getByText('Best 12')).toBeVisible();
+  });
+
+  it('shows the answer of today', async () => {
+    await renderDaily();
+    await answerDaily('A: Right');
+
+    await pressByRole('tab', 'Learn');
+
+    expect(
+      screen.getByRole('button', { name: 'Daily question: 1-day streak, Answered today' }),
+    ).toBeVisible();
+  });
+});

@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { emitAppState, restartApp } from '@/test/support/renderApp';
+import { answerDaily, changeClock, DAILY_ROUTE, renderDaily } from '@/test/support/renderDaily';
+
+const SATURDAY_MIDNIGHT = new Date(2027, 0, 9);
+
+describe('Daily when the date changes', () => {
+  it('shows the next question at midnight, without the previous selection', async () => {
+    const services = await renderDaily();
+    await pressByRole('radio', 'B: Wrong');
+
+    await changeClock(services, SATURDAY_MIDNIGHT);
+
+    expect(screen.getByText('Saturday question')).toBeVisible();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  it('unlocks the next question on return from the background', async () => {
+    const { clock } = await renderDaily();
+    await answerDaily('A: Right');
+    await emitAppState('background');
+
+    clock.setNow(SATURDAY_MIDNIGHT);
+    await emitAppState('active');
+
+    expect(screen.getByText('Saturday question')).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'A: Right' })).toBeEnabled();
+  });
+
+  it('stores an answer against the date and the question on screen', async () => {
+    const { clock } = await renderDaily();
+    await pressByRole('radio', 'A: Right');
+
+    clock.setNow(SATURDAY_MIDNIGHT);
+    await pressButton('Check answer');
+    await pressButton('History');
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Yesterday, Correct, Friday question, You answered Right',
+      }),
+    ).toBeVisible();
+  });
+
+  it('keeps an answered date locked when the clock is set back', async () => {
+    const services = await renderDaily('activeStreak');
+
+    await changeClock(services, new Date(2027, 0, 6, 12));
+
+    expect(screen.getByText('Wednesday explanation')).toBeVisible();
+    expect(screen.getByRole('radio', { checked: true })).toBeDisabled();
+  });
+
+  it('keeps an answered date locked when the app starts with the clock set back by weeks', async () => {
+    const services = await renderDaily('activeStreak');
+
+    services.clock.setNow(new Date(2026, 11, 22, 12));
+    await restartApp(services, DAILY_ROUTE);
+
+    expect(screen.getByRole('radio', { checked: true })).toBeDisabled();
+  });
+
+  it('shows a question for a date before 2024', async () => {
+    const services = await renderDaily();
+
+    await changeClock(services, new Date(2023, 11, 31, 12));
+
+    expect(screen.getByText('Sunday question')).toBeVisible();
+  });
+});

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ScenarioName } from '@/dev/scenarios/applyScenario';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { restartApp } from '@/test/support/renderApp';
+import { answerDaily, changeClock, renderDaily } from '@/test/support/renderDaily';
+import { createWeekdayCatalog } from '@/test/support/weekdayCatalog';
+
+const HISTORY_ROUTE = { name: 'DailyHistory' } as const;
+
+async function renderHistory(scenario?: ScenarioName) {
+  const services = await renderDaily(scenario);
+  await pressButton('History');
+  return services;
+}
+
+function listCalendarLabels() {
+  return screen.queryAllByLabelText(/January: /).map((cell) => cell.props.accessibilityLabel);
+}
+
+describe('Daily History', () => {
+  it('leads from its empty state to the question', async () => {
+    await renderHistory();
+    expect(screen.getByText("Answer today's question to start")).toBeVisible();
+
+    await pressButton('Go to today’s question');
+
+    expect(screen.getByText('Friday question')).toBeVisible();
+  });
+
+  it('starts at the first answer and does not mark today as missed', async () => {
+    const services = await renderDaily();
+    await answerDaily('B: Wrong');
+    await changeClock(services, new Date(2027, 0, 10, 12));
+
+    await pressButton('History');
+
+    expect(listCalendarLabels()).toEqual([
+      'Friday, 8 January: Incorrect',
+      'Saturday, 9 January: Not answered',
+    ]);
+    expect(screen.getByText('Not answered')).toBeVisible();
+  });
+
+  it.each([
+    ['Yesterday, Incorrect, Thursday question, You answered Wrong', 'Thursday explanation'],
+    ['Sunday, 3 January: Not answered', 'Sunday explanation'],
+  ])('shows the explanation after a tap on "%s"', async (name, explanation) => {
+    await renderHistory('activeStreak');
+
+    await pressButton(name);
+
+    expect(screen.getByText(explanation)).toBeVisible();
+  });
+
+  it('hides the explanation while its lesson is open', async () => {
+    await renderHistory('activeStreak');
+    await pressButton(/^Yesterday/);
+
+    await pressByRole('link', 'Lesson: Comments');
+
+    expect(screen.queryByText('Thursday explanation', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('steps only between the month of the first answer and the current month', async () => {
+    await renderHistory('activeStreak');
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+
+    await pressButton('Show December 2026');
+
+    expect(screen.getByRole('button', { name: 'Tuesday, 22 December: Correct' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+  });
+
+  it('steps by a year through a long history', async () => {
+    await renderHistory('tenYearStreak');
+
+    await pressButton('Previous year');
+
+    expect(screen.getByRole('heading', { name: 'January 2026' })).toBeVisible();
+    expect(listCalendarLabels()).toHaveLength(31);
+  });
+
+  it('hides an answer whose question is missing until the id returns', async () => {
+    const services = await renderDaily();
+    await answerDaily('A: Right');
+
+    await restartApp({ ...services, catalog: createWeekdayCatalog('new-') }, HISTORY_ROUTE);
+    expect(listCalendarLabels()).toEqual([]);
+
+    await restartApp(services, HISTORY_ROUTE);
+    expect(listCalendarLabels()).toEqual(['Friday, 8 January: Correct']);
+  });
+
+  it('retries a failed read', async () => {
+    const { databaseDriver } = await renderDaily('activeStreak');
+    databaseDriver.shouldFail = () => true;
+    await pressButton('History');
+
+    databaseDriver.shouldFail = () => false;
+    await pressButton('Try again');
+
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeVisible();
+  });
+});

@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+
+import type { Transaction } from '@/src/database/database';
+import { openDatabase } from '@/src/database/openDatabase';
+import {
+  listPracticeCards,
+  recordMistakes,
+  recordPracticeAnswer,
+} from '@/src/database/repositories/practiceCards';
+import { addLocalDays } from '@/src/domain/localDate';
+import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+
+type AnswerEvent = [kind: 'mistake' | 'correct' | 'incorrect', date: string];
+
+function recordEvent(transaction: Transaction, [kind, date]: AnswerEvent) {
+  const now = new Date(`${date}T12:00`);
+  return kind === 'mistake'
+    ? recordMistakes(transaction, ['question'], now)
+    : recordPracticeAnswer(
+        transaction,
+        { questionId: 'question', isCorrect: kind === 'correct' },
+        now,
+      );
+}
+
+/** Returns the card's dueDate after each of `events`. */
+async function listDueDates(events: AnswerEvent[]) {
+  const database = await openDatabase(createSqlJsDriver());
+  const dueDates: string[] = [];
+  for (const event of events) {
+    await database.runTransaction((transaction) => recordEvent(transaction, event));
+    dueDates.push(...(await database.runQuery(listPracticeCards)).map((card) => card.dueDate));
+  }
+  await database.close();
+  return dueDates;
+}
+
+const LEARNED_CARD_EVENTS: AnswerEvent[] = [
+  ['mistake', '2027-01-01'],
+  ['correct', '2027-01-02'],
+  ['correct', '2027-01-04'],
+  ['correct', '2027-01-10'],
+];
+
+describe('practice card repository', () => {
+  it('makes a mistake due at once, and lengthens the interval with each correct answer', async () => {
+    expect(await listDueDates(LEARNED_CARD_EVENTS)).toEqual([
+      '2027-01-01',
+      '2027-01-04',
+      '2027-01-10',
+      '2027-01-27',
+    ]);
+  });
+
+  it('schedules a new card for tomorrow after an incorrect practice answer', async () => {
+    const dueDates = await listDueDates([
+      ['mistake', '2027-01-01'],
+      ['incorrect', '2027-01-01'],
+    ]);
+
+    expect(dueDates.at(-1)).toBe('2027-01-02');
+  });
+
+  it('makes a learned card due at once when the mistake is repeated', async () => {
+    const dueDates = await listDueDates([...LEARNED_CARD_EVENTS, ['mistake', '2027-01-12']]);
+
+    expect(dueDates.at(-1)).toBe('2027-01-12');
+  });
+
+  it('schedules a practised card after its answer date, for dates in any order', async () => {
+    const dates = fc
+      .integer({ min: -2000, max: 2000 })
+      .map((offset) => addLocalDays('2027-01-01', offset));
+    const events = fc.array(fc.tuple(fc.constantFrom('correct', 'incorrect'), dates));
+    await fc.assert(
+      fc.asyncProperty(events, async (answerEvents) => {
+        const dueDates = await listDueDates(answerEvents);
+        return answerEvents.every(([, date], index) => (dueDates[index] ?? '') > date);
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+});
