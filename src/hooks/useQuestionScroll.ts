@@ -5,9 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 /** Keeps the last option in view above the feedback. */
 const FEEDBACK_TOP_MARGIN = 80;
 
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 interface QuestionScroll {
   scrollViewRef: RefObject<ScrollView | null>;
-  scrollToEnd: () => void;
+  /** Delayed, so that the second tap of a double tap cannot hit a button that scrolled under it. */
+  scheduleScrollToEnd: () => void;
   /** Makes the next call of handleFeedbackLayout scroll. Other layout changes do not. */
   requestFeedbackScroll: () => void;
   /** The `onLayout` of the feedback, which must be a direct child of the scroll view. */
@@ -18,10 +21,12 @@ interface QuestionScroll {
 export function useQuestionScroll(): QuestionScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrollRequested = useRef(false);
-  const isMotionReduced = useReducedMotion();
+  const animated = !useReducedMotion();
   return {
     scrollViewRef,
-    scrollToEnd: () => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    scheduleScrollToEnd: () => {
+      setTimeout(() => scrollViewRef.current?.scrollToEnd({ animated }), DOUBLE_TAP_TIMEOUT_MS);
+    },
     requestFeedbackScroll: () => {
       isScrollRequested.current = true;
     },
@@ -30,7 +35,7 @@ export function useQuestionScroll(): QuestionScroll {
       isScrollRequested.current = false;
       scrollViewRef.current?.scrollTo({
         y: layout.y - FEEDBACK_TOP_MARGIN,
-        animated: !isMotionReduced,
+        animated,
       });
     },
   };

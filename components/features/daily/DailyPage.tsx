@@ -52,13 +52,13 @@ function QuestionPage({
   const { today, todayEntry, currentStreak } = status;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
-  const { scrollViewRef, scrollToEnd, requestFeedbackScroll, handleFeedbackLayout } =
+  const { scrollViewRef, scheduleScrollToEnd, requestFeedbackScroll, handleFeedbackLayout } =
     useQuestionScroll();
 
   function selectOption(index: number): void {
     setSelectedIndex(index);
     // The confirmation button is below the viewport for most questions that have code.
-    scrollToEnd();
+    scheduleScrollToEnd();
   }
 
   function confirmAnswer(): void {

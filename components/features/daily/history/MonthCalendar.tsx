@@ -1,17 +1,33 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { listMonthWeeks, toLocalMonth, type LocalMonth } from '@/src/domain/calendar';
+import {
+  DAYS_PER_WEEK,
+  listMonthWeeks,
+  toLocalMonth,
+  type LocalMonth,
+} from '@/src/domain/calendar';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
 import type { LocalDate } from '@/src/domain/localDate';
 import { formatWeekdayInitial } from '@/src/i18n/localDates';
-import { mergeClasses } from '@/src/theme/mergeClasses';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { CalendarCell } from './CalendarCell';
+
+/** Seven touch targets of 44 and the card's border. */
+const MIN_CARD_WIDTH = DAYS_PER_WEEK * 44 + 2;
+const MAX_CARD_PADDING = 12;
+
+/** On a narrow phone the card loses its padding first, and then extends into the gutters. */
+function getHorizontalSpacing(windowWidth: number): ViewStyle {
+  const inset = Math.max(0, windowWidth - MIN_CARD_WIDTH) / 2 - SCREEN_GUTTER;
+  const padding = Math.min(Math.max(0, inset), MAX_CARD_PADDING);
+  // Card's class sets paddingLeft and paddingRight, which take precedence over paddingHorizontal.
+  return { marginHorizontal: Math.min(0, inset), paddingLeft: padding, paddingRight: padding };
+}
 
 interface MonthCalendarProps {
   month: LocalMonth;
@@ -28,11 +44,10 @@ export function MonthCalendar({
   header,
   onOpenDay,
 }: MonthCalendarProps): ReactNode {
-  const isCompact = useIsCompactWidth();
+  const { width } = useWindowDimensions();
   const weeks = listMonthWeeks(month);
   return (
-    // At a width of 320, seven targets of 44 fit only when the card extends into the gutters.
-    <Card className={mergeClasses('pb-3 pt-2', isCompact ? '-mx-4 px-px' : 'px-[5px]')}>
+    <Card className="pb-3 pt-2" style={getHorizontalSpacing(width)}>
       {header}
       <View aria-hidden className="mb-1 flex-row">
         {weeks[0]?.map((date) => (
