@@ -16,6 +16,12 @@ jest.mock(
 );
 // jest-expo's mock of the native module returns undefined from randomUUID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// The library's Android files require native modules as they load.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
 let consoleMessages: string[];
 
