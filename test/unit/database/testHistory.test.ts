@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+
+import { seedAttemptInProgress, seedSubmittedAttempts } from '@/dev/scenarios/tests';
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
+import type { Transaction } from '@/src/database/database';
+import { openDatabase } from '@/src/database/openDatabase';
+import {
+  deleteAttempt,
+  getTestsOverview,
+  submitAttempt,
+} from '@/src/database/repositories/testAttempts';
+import { listAttemptScores } from '@/src/database/repositories/testHistory';
+import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+
+const catalog = createCatalog(contentBundle);
+const now = new Date(2027, 0, 8);
+const services = { catalog, clock: { getNow: () => now } };
+const testId = 'first-steps';
+
+async function runOnEmptyDatabase<Result>(
+  operation: (transaction: Transaction) => Promise<Result>,
+  driver = createSqlJsDriver(),
+) {
+  const database = await openDatabase(driver);
+  const result = await database.runTransaction(operation);
+  await database.close();
+  return result;
+}
+
+/** Returns the query plan of each SELECT that `operation` runs. */
+async function getQueryPlans(operation: (transaction: Transaction) => Promise<unknown>) {
+  const driver = createSqlJsDriver();
+  const statementSpy = jest.spyOn(driver, 'shouldFail');
+  await runOnEmptyDatabase(operation, driver);
+  const queries = statementSpy.mock.calls.flat().filter((sql) => sql.startsWith('select'));
+  const connection = await driver.openConnection();
+  const plans = await Promise.all(
+    queries.map((sql) => connection.executeStatement(`EXPLAIN QUERY PLAN ${sql}`)),
+  );
+  return plans.flat().map((row) => row.at(-1));
+}
+
+describe('getTestsOverview', () => {
+  it('has the count and best score of the attempts left after any deletions', async () => {
+    const score = fc.integer({ min: 0, max: 20 });
+    const attempt = fc.record({ testId: fc.constant(testId), score, isDeleted: fc.boolean() });
+    await fc.assert(
+      fc.asyncProperty(fc.array(attempt), attempt, async (earlierAttempts, lastAttempt) => {
+        const attemptId = `in-progress-${testId}`;
+        const attempts = [
+          ...earlierAttempts.map((earlier, index) => ({ ...earlier, id: `attempt-${index}` })),
+          { ...lastAttempt, id: attemptId },
+        ];
+        const scores = attempts.filter(({ isDeleted }) => !isDeleted).map((kept) => kept.score);
+
+        const { summaries } = await runOnEmptyDatabase(async (transaction) => {
+          const progress = { ...lastAttempt, answeredCount: 20, currentIndex: 19 };
+          await seedSubmittedAttempts(transaction, services, earlierAttempts);
+          await seedAttemptInProgress(transaction, services, progress);
+          await submitAttempt(transaction, { attemptId, findQuestion: catalog.findQuestion }, now);
+          for (const { id, isDeleted } of attempts) {
+            if (isDeleted) await deleteAttempt(transaction, id);
+          }
+          return getTestsOverview(transaction);
+        });
+
+        const summary = { testId, attemptCount: scores.length, bestScore: Math.max(...scores) };
+        expect(summaries).toEqual(scores.length > 0 ? [summary] : []);
+      }),
+      { seed: 1, numRuns: 50 },
+    );
+  });
+
+  it('reads no submitted attempt', async () => {
+    expect(await getQueryPlans(getTestsOverview)).toEqual([
+      'SCAN test_summaries',
+      'SCAN test_attempts USING INDEX test_attempts_in_progress',
+    ]);
+  });
+});
+
+describe('listAttemptScores', () => {
+  it('returns the newest submitted attempts of testIds, up to the limit', async () => {
+    const attempts = await runOnEmptyDatabase(async (transaction) => {
+      await seedSubmittedAttempts(transaction, services, [
+        ...[5, 6, 7].map((score) => ({ testId, score })),
+        { testId: 'numbers-and-strings', score: 8 },
+      ]);
+      return listAttemptScores(transaction, [testId, 'final-challenge'], 2);
+    });
+
+    expect(attempts).toMatchObject([{ score: 7 }, { score: 6 }]);
+  });
+
+  it.each([
+    { testIds: [testId], indexName: 'test_attempts_by_test_and_date' },
+    { testIds: catalog.tests.map(({ id }) => id), indexName: 'test_attempts_by_date' },
+  ])('reads $indexName in order, with no sort step', async ({ testIds, indexName }) => {
+    const plans = await getQueryPlans((reader) => listAttemptScores(reader, testIds, 30));
+
+    expect(plans).toEqual([expect.stringContaining(`USING INDEX ${indexName}`)]);
+  });
+});
