@@ -26,6 +26,7 @@ export function defineScreenshot(
     await page.clock.setSystemTime(SCREENSHOT_TIME);
     await openApp(page, options);
     await prepareScreen?.(page);
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REPAINT_DELAY_MS);

@@ -2,12 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { IconButton } from '@/components/ui/IconButton';
 import { isStreakMilestone } from '@/src/domain/streak';
 import { formatLocalDate } from '@/src/i18n/localDates';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -15,30 +14,19 @@ import { useDailyStatus } from '@/src/queries/daily';
 
 import { DailyPage } from './DailyPage';
 
-function HistoryButton(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const isCompact = useIsCompactWidth();
-  const props = {
-    icon: CalendarDays,
-    label: t('daily.openHistory'),
-    onPress: () => navigation.navigate('DailyHistory'),
-  };
-  return isCompact ? (
-    <IconButton {...props} />
-  ) : (
-    <Button variant="outline" size="small" {...props} />
-  );
-}
-
 export function DailyScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const status = useDailyStatus();
   const [milestone, setMilestone] = useState<number | null>(null);
   return (
     <Screen hasHeaderGradient>
       <TabHeader title={t('daily.title')} caption={formatLocalDate(status.today)}>
-        <HistoryButton />
+        <HeaderButton
+          icon={CalendarDays}
+          label={t('daily.openHistory')}
+          onPress={() => navigation.navigate('DailyHistory')}
+        />
       </TabHeader>
       {/* The key discards an unconfirmed selection when the date changes. */}
       <DailyPage

@@ -1,8 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
+import { countDaysBetween, toLocalDate, type LocalDate } from '@/src/domain/localDate';
 import { QUESTION_COUNT, type TestSummary } from '@/src/domain/testAttempts';
 
 /** Returns, for example, "15/20". */
@@ -16,10 +17,10 @@ export function formatTestSummary(t: TFunction, { bestScore, attemptCount }: Tes
 }
 
 /** Returns, for example, "Today, 09:12", "5 January, 18:03" or "5 Jan 2025, 18:03". */
-export function formatAttemptDate(t: TFunction, date: Date, today: Date | number): string {
+export function formatAttemptDate(t: TFunction, date: Date, today: LocalDate): string {
   const time = format(date, 'HH:mm');
-  const dayCount = differenceInCalendarDays(today, date);
+  const dayCount = countDaysBetween(toLocalDate(date), today);
   if (dayCount === 0) return t('tests.history.today', { time });
   if (dayCount === 1) return t('tests.history.yesterday', { time });
-  return format(date, isSameYear(date, today) ? 'd MMMM, HH:mm' : 'd MMM yyyy, HH:mm');
+  return format(date, isSameYear(date, parseISO(today)) ? 'd MMMM, HH:mm' : 'd MMM yyyy, HH:mm');
 }

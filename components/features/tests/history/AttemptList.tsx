@@ -1,4 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -6,7 +5,7 @@ import { FlatList, View } from 'react-native';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { AttemptScore } from '@/src/domain/testAttempts';
-import { useClockValue } from '@/src/hooks/useClockValue';
+import { useToday } from '@/src/hooks/useToday';
 import type { AttemptHistory } from '@/src/queries/testAttempts';
 
 import { AttemptRow } from './AttemptRow';
@@ -21,7 +20,7 @@ interface AttemptListProps {
 export function AttemptList({ history, onEndReached }: AttemptListProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
-  const todayTimestamp = useClockValue((now) => startOfDay(now).getTime());
+  const today = useToday();
   const [attemptToDelete, setAttemptToDelete] = useState<AttemptScore | null>(null);
   return (
     <>
@@ -38,7 +37,7 @@ export function AttemptList({ history, onEndReached }: AttemptListProps): ReactN
         renderItem={({ item, index }) => (
           <AttemptRow
             attempt={item}
-            todayTimestamp={todayTimestamp}
+            today={today}
             isFirst={index === 0}
             isLast={index === history.attempts.length - 1}
             onDelete={setAttemptToDelete}

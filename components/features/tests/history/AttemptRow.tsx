@@ -11,6 +11,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { useCatalog } from '@/src/content/useCatalog';
+import type { LocalDate } from '@/src/domain/localDate';
 import { isPassingScore, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -39,7 +40,7 @@ function ScoreTile({ score }: { score: number }): ReactNode {
 
 interface AttemptRowProps {
   attempt: AttemptScore;
-  todayTimestamp: number;
+  today: LocalDate;
   isFirst: boolean;
   isLast: boolean;
   onDelete: (attempt: AttemptScore) => void;
@@ -48,7 +49,7 @@ interface AttemptRowProps {
 /** Draws its own slice of the list's card, because a virtualised list has no view around its rows. */
 export const AttemptRow = memo(function AttemptRow({
   attempt,
-  todayTimestamp,
+  today,
   isFirst,
   isLast,
   onDelete,
@@ -57,7 +58,7 @@ export const AttemptRow = memo(function AttemptRow({
   const navigation = useRootNavigation();
   const { score } = attempt;
   const { title } = useCatalog().getTest(attempt.testId);
-  const date = formatAttemptDate(t, attempt.submittedAt, todayTimestamp);
+  const date = formatAttemptDate(t, attempt.submittedAt, today);
   const label = t('tests.history.attemptLabel', { title, score, total: QUESTION_COUNT, date });
   return (
     <View

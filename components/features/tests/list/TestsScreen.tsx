@@ -2,10 +2,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { Button } from '@/components/ui/Button';
 import { findSuggestedTest } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useTestStatuses } from '@/src/queries/testAttempts';
@@ -24,9 +24,7 @@ export function TestsScreen(): ReactNode {
         title={t('common.tabs.TestsTab')}
         caption={t('tests.passedCount', { passed, total: statuses.length })}
       >
-        <Button
-          variant="outline"
-          size="small"
+        <HeaderButton
           icon={ChartLine}
           label={t('tests.history.title')}
           onPress={() => navigation.navigate('TestHistory')}

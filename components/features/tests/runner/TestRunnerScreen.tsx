@@ -14,7 +14,8 @@ export function TestRunnerScreen({ route }: RootScreenProps<'TestRunner'>): Reac
   const { t } = useTranslation();
   const test = useCatalog().getTest(route.params.testId);
   const { attemptInProgress } = useTestStatus(test);
-  const { mutate: openAttempt, isSuccess: isOpen, isError } = useOpenAttempt();
+  const { mutate: openAttempt, isSuccess, isError, variables: openedTest } = useOpenAttempt();
+  const isOpen = isSuccess && openedTest === test;
 
   // Submit and Discard end the attempt. Its last state stays visible while the screen closes.
   const [attempt, setAttempt] = useState(attemptInProgress);
@@ -24,7 +25,7 @@ export function TestRunnerScreen({ route }: RootScreenProps<'TestRunner'>): Reac
 
   return (
     <Screen>
-      {!isOpen && <StackHeader title={t('tests.name', { order: test.order })} />}
+      {isError && <StackHeader title={t('tests.name', { order: test.order })} />}
       <QueryBoundary
         query={{ data: isOpen ? attempt : undefined, isError, refetch: () => openAttempt(test) }}
       >
