@@ -1,0 +1,118 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  getEditor,
+  PLAYGROUND_TAB_ROUTE as route,
+  typeCode,
+  waitForAutosave,
+} from '@/test/support/editor';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { emitAppState, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+function listRecentTitles() {
+  return screen
+    .queryAllByRole('button', { name: /^Delete ./ })
+    .map((button) => button.props.accessibilityLabel.replace('Delete ', ''));
+}
+
+describe('Playground drafts', () => {
+  it('saves at once when the app leaves the foreground', async () => {
+    await renderApp({ route });
+    await typeCode('x = 1');
+    await emitAppState('background');
+
+    expect(screen.getByText('Python is ready · draft saved')).toBeVisible();
+  });
+
+  it('keeps one Recent entry for each edited program, and none for an example', async () => {
+    await renderApp({ route });
+    await typeCode('x');
+    await waitForAutosave();
+    await typeCode('x = 1');
+    await pressButton('Clear');
+    await typeCode('y = 2');
+    await pressButton('Examples');
+    await pressButton(/^Snail race/);
+    await waitForAutosave();
+    await pressButton('Examples');
+
+    expect(listRecentTitles()).toEqual(['y = 2', 'x = 1']);
+  });
+
+  it('pre-fills stdin with the last input used', async () => {
+    await renderApp({ route });
+    await typeCode('input()');
+    fireEvent.changeText(screen.getByLabelText('Input'), 'Ada');
+    await pressButton('Clear');
+    expect(screen.queryByLabelText('Input')).toBeNull();
+
+    await typeCode('name = input()');
+
+    expect(screen.getByLabelText('Input')).toHaveDisplayValue('Ada');
+  });
+
+  it("keeps both versions when a pushed screen edits the tab's entry", async () => {
+    const services = await renderApp({ route });
+    await typeCode('tab = 1');
+    await openRoute({ name: 'Playground', params: { code: 'example = 1' } });
+    await pressButton('Examples');
+    await pressButton(/^tab = 1/);
+    await typeCode('pushed = 1');
+    await pressButton('Back');
+
+    await restartApp(services, route);
+    expect(getEditor()).toHaveDisplayValue('tab = 1');
+    await pressButton('Examples');
+    expect(listRecentTitles()).toEqual(['pushed = 1', 'tab = 1']);
+  });
+
+  it('does not clear code that could not be saved', async () => {
+    const { databaseDriver } = await renderApp({ route });
+    databaseDriver.shouldFail = isWriteStatement;
+    await typeCode('x = 1');
+    await pressButton('Clear');
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+    expect(screen.getByText('Python is ready · draft not saved')).toBeVisible();
+  });
+
+  it('lists older entries on request', async () => {
+    await renderApp({ route, scenario: 'fourDrafts' });
+    await pressButton('Examples');
+    expect(listRecentTitles()).toHaveLength(3);
+
+    await pressButton('Show older');
+
+    expect(listRecentTitles()).toHaveLength(4);
+  });
+
+  it('deletes an entry after a confirmation', async () => {
+    await renderApp({ route });
+    await typeCode('x = 1');
+    await pressButton('Clear');
+    await pressButton('Examples');
+    await pressButton('Delete x = 1');
+    await pressButton('Delete');
+
+    expect(listRecentTitles()).toEqual([]);
+  });
+
+  it('brings back no draft after Reset progress', async () => {
+    await renderApp({ route, scenario: 'fourDrafts' });
+    await typeCode('x = 1');
+    await pressButton('Settings');
+    await pressButton('Reset progress');
+    await pressButton('Continue');
+    await advanceTime(1000);
+    await pressButton('Delete all progress');
+    await pressButton('Back');
+    await pressByRole('tab', 'Playground');
+    await waitForAutosave();
+
+    expect(getEditor()).toHaveDisplayValue(/^name = "friend"/);
+    await pressButton('Examples');
+    expect(listRecentTitles()).toEqual([]);
+  });
+});

@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { getEditor, PLAYGROUND_TAB_ROUTE as route, typeCode } from '@/test/support/editor';
+import { FakeEditorWebView } from '@/test/support/FakeEditorWebView';
+import { pressButton } from '@/test/support/interactions';
+import { flushUpdates, renderApp } from '@/test/support/renderApp';
+
+async function renderWithKeyboard() {
+  const services = await renderApp({ route });
+  fireEvent(getEditor(), 'focus');
+  act(() => services.keyboard.setHeight(300));
+  await flushUpdates();
+  return services;
+}
+
+async function emitWebViewEvent(propName: string, ...args: unknown[]) {
+  act(() => screen.UNSAFE_getByType(FakeEditorWebView).props[propName](...args));
+  await flushUpdates();
+}
+
+describe('the code editor', () => {
+  it('inserts the text of a key', async () => {
+    await renderWithKeyboard();
+    await typeCode('else');
+    await pressButton('Colon');
+
+    expect(getEditor()).toHaveDisplayValue('else:');
+  });
+
+  it('offers Run above the keyboard, and then shows the output', async () => {
+    await renderWithKeyboard();
+    await typeCode('print(sum(range(5)))');
+    expect(screen.queryByRole('heading', { name: 'Output' })).toBeNull();
+
+    await pressButton('Run');
+
+    expect(screen.getByText('10')).toBeVisible();
+  });
+
+  it('hides the key row when the system closes the keyboard', async () => {
+    const { keyboard } = await renderWithKeyboard();
+    act(() => keyboard.setHeight(0));
+
+    expect(screen.queryByRole('button', { name: 'Colon' })).toBeNull();
+  });
+
+  it('restores the code after its WebView process ends', async () => {
+    await renderApp({ route });
+    await typeCode('x = 1');
+    await emitWebViewEvent('onProcessGone');
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+
+  it('restores the code on a retry after a load error', async () => {
+    await renderApp({ route });
+    await typeCode('x = 1');
+    await emitWebViewEvent('onLoadError', new Error('Cannot load'));
+    await pressButton('Try again');
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+
+  it('ignores a late change of the previous document', async () => {
+    await renderApp({ route });
+    await pressButton('Clear');
+    await emitWebViewEvent('onMessage', '{"type":"change","code":"late","revision":0}');
+
+    expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled();
+  });
+});

@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  getEditor,
+  PLAYGROUND_TAB_ROUTE as route,
+  typeCode,
+} from '@/test/support/editor';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+
+async function runCode(code: string) {
+  await typeCode(code);
+  await pressButton('Run');
+}
+
+function renderWithStartBehavior(behavior: 'fail' | 'hang') {
+  const services = createTestServices();
+  services.pythonRunner.setStartBehavior(behavior);
+  return renderApp({ services, route });
+}
+
+describe('running in the Playground', () => {
+  it('shows the traceback, the failing line and the hint', async () => {
+    await renderApp({ route });
+    await runCode('print(1 / 0)');
+
+    expect(screen.getByText('ZeroDivisionError: division by zero')).toBeVisible();
+    expect(getEditor()).toHaveProp('accessibilityHint', 'errorLine=1');
+    expect(screen.getByRole('heading', { name: 'What went wrong' })).toBeVisible();
+  });
+
+  it('keeps truncated output after the time limit', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    pythonRunner.setResult('loop()', { stdout: 'tick', isTruncated: true, neverReturns: true });
+    await runCode('loop()');
+    await advanceTime(5000);
+
+    expect(screen.getByText('Stopped: time limit')).toBeVisible();
+    expect(screen.getByTestId('program-output')).toHaveTextContent('tick…truncated');
+  });
+
+  it('ignores Run during a run', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    await runCode('while True: pass');
+    await pressButton('Run');
+
+    expect(pythonRunner.requests).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Run' })).toBeBusy();
+  });
+
+  it('stops the run when the screen is left', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    await runCode('while True: pass');
+    await pressByRole('tab', 'Learn');
+
+    expect(pythonRunner.getState()).toBe('ready');
+  });
+
+  it('does not count preparation toward the time limit', async () => {
+    const { pythonRunner } = await renderWithStartBehavior('hang');
+    await runCode('print(sum(range(5)))');
+    await advanceTime(6000);
+    expect(screen.getByText('Preparing Python…')).toBeVisible();
+
+    act(() => pythonRunner.setStartBehavior('succeed'));
+    await flushUpdates();
+
+    expect(screen.getByText('10')).toBeVisible();
+  });
+
+  it('runs the code on Retry after a failed start', async () => {
+    const { pythonRunner } = await renderWithStartBehavior('fail');
+    await runCode('print(sum(range(5)))');
+    pythonRunner.setStartBehavior('succeed');
+    await pressButton('Retry');
+
+    expect(screen.getByText('10')).toBeVisible();
+  });
+
+  it('runs 5,000 code points, and shows the counter', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    await runCode(`#${'🐍'.repeat(4999)}`);
+
+    expect(screen.getByText('5,000 / 5,000 characters')).toBeVisible();
+    expect(pythonRunner.requests).toHaveLength(1);
+  });
+
+  it('refuses longer code without cutting it', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    await runCode('#'.repeat(5002));
+
+    expect(
+      screen.getByRole('alert', { name: /up to 5,000 characters. Remove 2/ }),
+    ).toBeOnTheScreen();
+    expect(getEditor()).toHaveDisplayValue('#'.repeat(5002));
+    expect(pythonRunner.requests).toEqual([]);
+  });
+});

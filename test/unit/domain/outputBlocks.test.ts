@@ -1,0 +1,38 @@
+import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/domain/outputBlocks';
+
+function listBlockTexts(text: string) {
+  return groupOutputIntoBlocks([{ stream: 'stdout', text }]).map(([chunk]) => chunk?.text);
+}
+
+describe('groupOutputIntoBlocks', () => {
+  it('starts a new block after 40 lines', () => {
+    expect(listBlockTexts(`${'a\n'.repeat(40)}b\n`)).toEqual([`${'a\n'.repeat(39)}a`, 'b']);
+  });
+
+  it('breaks a line after 160 code points', () => {
+    expect(listBlockTexts('🐍'.repeat(161))).toEqual([`${'🐍'.repeat(160)}\n🐍`]);
+  });
+
+  it('keeps the order of the two streams', () => {
+    const chunks = [
+      { stream: 'stdout', text: 'a\n' },
+      { stream: 'stderr', text: 'b\n' },
+      { stream: 'stdout', text: 'c' },
+    ] as const;
+
+    expect(groupOutputIntoBlocks([...chunks])).toEqual([chunks]);
+  });
+});
+
+describe('splitErrorSummary', () => {
+  it('takes the last exception of a chained traceback', () => {
+    const error = { type: 'KeyError', message: '2', lineNumber: 1 };
+
+    expect(
+      splitErrorSummary([{ stream: 'stderr', text: 'KeyError: 1\nKeyError: 2\n' }], error),
+    ).toEqual({
+      chunks: [{ stream: 'stderr', text: 'KeyError: 1\n' }],
+      errorSummary: 'KeyError: 2',
+    });
+  });
+});
