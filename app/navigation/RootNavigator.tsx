@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
 import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
+import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
         <Stack.Screen name="Playground" component={PlaygroundScreen} />
+        <Stack.Screen name="Exercise" component={ExerciseScreen} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

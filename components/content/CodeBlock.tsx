@@ -6,7 +6,8 @@ import { highlightPython } from '@/src/content/highlightPython';
 import { CodeScrollView } from './CodeScrollView';
 import { CodeSpans, CodeText } from './CodeText';
 
-function HighlightedCode({ code }: { code: string }): ReactNode {
+/** The coloured lines of `code`, for use inside a `CodeText`. */
+export function HighlightedCode({ code }: { code: string }): ReactNode {
   const lines = useMemo(() => highlightPython(code), [code]);
   return lines.map((spans, index) => (
     <Fragment key={index}>

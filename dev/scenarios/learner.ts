@@ -1,4 +1,5 @@
 import { seedLearnerDailyHistory } from './daily';
+import { seedSolvedExercises } from './exercises';
 import { seedLessonProgress } from './learn';
 import { seedDrafts } from './playground';
 import { seedMistakes } from './practice';
@@ -9,6 +10,7 @@ import { seedLearnerAttempts } from './tests';
 export const learner: Scenario = {
   async seedDatabase(transaction, services) {
     await seedLessonProgress(transaction, services, 33);
+    await seedSolvedExercises(transaction, services, 32);
     await seedDrafts(transaction, services);
     await seedLearnerDailyHistory(transaction, services);
     await seedMistakes(transaction, services, 5);

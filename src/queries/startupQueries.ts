@@ -1,6 +1,7 @@
 import { dailyOverviewQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
 import { tabDraftQuery } from './drafts';
+import { solvedExerciseIdsQuery } from './exerciseProgress';
 import { lessonProgressQuery } from './lessonProgress';
 import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
@@ -11,6 +12,7 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,
   tabDraftQuery,
+  solvedExerciseIdsQuery,
   dailyOverviewQuery,
   practiceCardsQuery,
   testsOverviewQuery,

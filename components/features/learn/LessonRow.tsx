@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CodeXml from 'lucide-react-native/icons/code-xml';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
+import { useLessonExercise } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -22,9 +24,10 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
   const isCompleted = useCourseProgress().completedLessonIds.has(lesson.id);
   const duration = t('learn.minutes', { count: lesson.estMinutes });
   const status = t(isCompleted ? 'learn.modules.completed' : 'learn.modules.notCompleted');
+  const solvedMark = useLessonExercise(lesson.id).isSolved ? t('exercises.solvedMark') : undefined;
   return (
     <PressableScale
-      aria-label={`${lesson.title}, ${duration}, ${status}`}
+      aria-label={[lesson.title, duration, status, solvedMark].filter(Boolean).join(', ')}
       pressedScale={0.98}
       onPress={onPress}
     >
@@ -43,14 +46,23 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
           {isCompleted && <Icon icon={Check} color="onPrimary" size={16} strokeWidth={2.6} />}
           {isCurrent && !isCompleted && <Icon icon={Play} color="onPrimary" size={11} isFilled />}
         </View>
-        <Text
-          variant="label"
-          font={isCurrent ? 'bold' : 'medium'}
-          color={isCurrent ? 'primary' : 'text'}
-          className="flex-1"
-        >
-          {lesson.title}
-        </Text>
+        <View className="flex-1">
+          <Text
+            variant="label"
+            font={isCurrent ? 'bold' : 'medium'}
+            color={isCurrent ? 'primary' : 'text'}
+          >
+            {lesson.title}
+          </Text>
+          {solvedMark !== undefined && (
+            <View className="flex-row items-center gap-1">
+              <Icon icon={CodeXml} color="accent" size={13} strokeWidth={2.4} />
+              <Text variant="badge" font="medium" color="accent" className="shrink">
+                {solvedMark}
+              </Text>
+            </View>
+          )}
+        </View>
         <Text variant="caption">{duration}</Text>
       </View>
     </PressableScale>

@@ -2,6 +2,7 @@ export { common } from './common';
 export { content } from './content';
 export { daily } from './daily';
 export { editor } from './editor';
+export { exercises } from './exercises';
 export { learn } from './learn';
 export { playground } from './playground';
 export { practice } from './practice';

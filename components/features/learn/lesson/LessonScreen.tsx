@@ -13,6 +13,7 @@ import { useRecordLessonOpened } from '@/src/queries/lessonProgress';
 
 import { CompletionBanner } from './CompletionBanner';
 import { ContentsSheet } from './ContentsSheet';
+import { ExerciseCard } from './ExerciseCard';
 import { LessonFooter } from './LessonFooter';
 import { LessonHeader } from './LessonHeader';
 import { LessonSectionView } from './LessonSectionView';
@@ -57,6 +58,7 @@ function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): Re
             <LessonSectionView section={section} />
           </View>
         ))}
+        <ExerciseCard lessonId={lessonId} />
         <CompletionBanner lesson={lesson} onOpenLesson={onOpenLesson} />
       </ScreenScrollView>
       <LessonFooter lesson={lesson} onOpenLesson={onOpenLesson} />

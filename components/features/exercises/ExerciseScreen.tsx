@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '@/components/layout/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { useCatalog } from '@/src/content/useCatalog';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useSavedExerciseState } from '@/src/queries/exerciseProgress';
+
+import { ExerciseWorkspace } from './ExerciseWorkspace';
+
+export function ExerciseScreen({ route }: RootScreenProps<'Exercise'>): ReactNode {
+  const { t } = useTranslation();
+  const exercise = useCatalog().getExercise(route.params.exerciseId);
+  const query = useSavedExerciseState(exercise.id);
+  return (
+    <Screen>
+      {!query.isSuccess && <StackHeader title={t('exercises.title')} />}
+      <QueryBoundary query={query}>
+        {(savedState) => (
+          <ExerciseWorkspace key={exercise.id} exercise={exercise} savedState={savedState} />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

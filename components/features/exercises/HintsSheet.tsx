@@ -1,0 +1,79 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeActionBar, CodeBlock } from '@/components/content/CodeBlock';
+import { CopyButton } from '@/components/content/CopyButton';
+import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import type { Exercise } from '@/src/content/types';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+
+interface HintsSheetProps {
+  exercise: Exercise;
+  revealedCount: number;
+  onReveal: () => void;
+  onDismiss: () => void;
+}
+
+export function HintsSheet({
+  exercise: { hints, solutionCode },
+  revealedCount,
+  onReveal,
+  onDismiss,
+}: HintsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const hasMoreHints = revealedCount < hints.length;
+  useAnnouncement(hints[revealedCount - 1] ?? t('exercises.hints.solution'));
+
+  return (
+    <Sheet title={t('exercises.hints.title')} onDismiss={onDismiss}>
+      <SheetScrollView>
+        {hints.slice(0, revealedCount).map((hint, index) => (
+          <Callout
+            key={index}
+            title={t('exercises.hints.name', { number: index + 1, total: hints.length })}
+            icon={Lightbulb}
+            tone="warning"
+          >
+            <InlineMarkdown variant="bodySmall" source={hint} />
+          </Callout>
+        ))}
+        {revealedCount > hints.length ? (
+          <>
+            <SectionLabel label={t('exercises.hints.solution')} />
+            <CodeBlock code={solutionCode}>
+              <CodeActionBar>
+                <CopyButton code={solutionCode} />
+              </CodeActionBar>
+            </CodeBlock>
+          </>
+        ) : (
+          // Separate buttons, so that a double tap for the last hint cannot reveal the solution.
+          <View className="flex-row gap-2">
+            <Button
+              variant="soft"
+              size="small"
+              label={t('exercises.hints.next')}
+              disabled={!hasMoreHints}
+              className="flex-1"
+              onPress={onReveal}
+            />
+            <Button
+              variant="soft"
+              size="small"
+              label={t('exercises.hints.showSolution')}
+              disabled={hasMoreHints}
+              className="flex-1"
+              onPress={onReveal}
+            />
+          </View>
+        )}
+      </SheetScrollView>
+    </Sheet>
+  );
+}

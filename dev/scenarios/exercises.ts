@@ -1,0 +1,16 @@
+import type { Transaction } from '@/src/database/database';
+import { markExerciseSolved } from '@/src/database/repositories/exerciseProgress';
+import { restoreWork } from '@/src/domain/exercises';
+import type { Services } from '@/src/services/services';
+
+/** Solves the exercises of the first `solvedCount` lessons. */
+export async function seedSolvedExercises(
+  transaction: Transaction,
+  { catalog, clock }: Services,
+  solvedCount: number,
+): Promise<void> {
+  for (const exercise of catalog.exercises.slice(0, solvedCount)) {
+    const work = restoreWork(exercise, { work: undefined, lastMode: 'editor' });
+    await markExerciseSolved(transaction, { ...work, code: exercise.solutionCode }, clock.getNow());
+  }
+}

@@ -1,0 +1,56 @@
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+
+import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+
+import type { Reader, Transaction } from '../database';
+import { exerciseProgress } from '../schema/exerciseProgress';
+
+const { exerciseId, mode, code, orderedLines, revealedHintCount, solvedAt } = exerciseProgress;
+
+export async function listSolvedExerciseIds(reader: Reader): Promise<string[]> {
+  const rows = await reader
+    .select({ exerciseId })
+    .from(exerciseProgress)
+    .where(isNotNull(solvedAt));
+  return rows.map((row) => row.exerciseId);
+}
+
+export async function getSavedExerciseState(
+  reader: Reader,
+  id: string,
+): Promise<SavedExerciseState> {
+  const [work] = await reader
+    .select({ exerciseId, mode, code, orderedLines, revealedHintCount })
+    .from(exerciseProgress)
+    .where(eq(exerciseId, id));
+  const [lastStarted] = await reader
+    .select({ mode })
+    .from(exerciseProgress)
+    .orderBy(desc(sql`rowid`))
+    .limit(1);
+  return { work, lastMode: lastStarted?.mode };
+}
+
+/** Leaves solvedAt alone, so a solved exercise stays solved through later edits. */
+export async function saveExerciseWork(
+  transaction: Transaction,
+  work: ExerciseWork,
+): Promise<void> {
+  await transaction
+    .insert(exerciseProgress)
+    .values(work)
+    .onConflictDoUpdate({ target: exerciseId, set: work });
+}
+
+export async function markExerciseSolved(
+  transaction: Transaction,
+  work: ExerciseWork,
+  now: Date,
+): Promise<void> {
+  // An existing row can be newer than `work`, because editing continues during grading.
+  await transaction.insert(exerciseProgress).values(work).onConflictDoNothing();
+  await transaction
+    .update(exerciseProgress)
+    .set({ solvedAt: now })
+    .where(and(eq(exerciseId, work.exerciseId), isNull(solvedAt)));
+}

@@ -1,0 +1,53 @@
+import type { Exercise } from '@/src/content/types';
+import type { RunResult } from '@/src/services/python/types';
+
+import { listRemainingLines, shuffleLines } from './lineOrdering';
+
+export type ExerciseMode = 'lineOrdering' | 'editor';
+
+/** The learner's answer in both modes. Switching the mode changes neither. */
+export interface ExerciseWork {
+  exerciseId: string;
+  mode: ExerciseMode;
+  code: string;
+  orderedLines: string[];
+  /** The model solution counts as the hint after the last. */
+  revealedHintCount: number;
+}
+
+export interface SavedExerciseState {
+  work: ExerciseWork | undefined;
+  /** The mode of the exercise that was started last. */
+  lastMode: ExerciseMode | undefined;
+}
+
+/** Ends with an empty line, so that a tap under the starter code is ready for typing. */
+export function getInitialCode({ starterCode }: Exercise): string {
+  return `${starterCode}\n`;
+}
+
+export function restoreWork(
+  exercise: Exercise,
+  { work, lastMode = 'lineOrdering' }: SavedExerciseState,
+): ExerciseWork {
+  if (!work) {
+    return {
+      exerciseId: exercise.id,
+      mode: lastMode,
+      code: getInitialCode(exercise),
+      orderedLines: [],
+      revealedHintCount: 0,
+    };
+  }
+  // A new bundle may no longer offer some of the saved lines.
+  const removedLines = listRemainingLines(work.orderedLines, shuffleLines(exercise));
+  return { ...work, orderedLines: listRemainingLines(work.orderedLines, removedLines) };
+}
+
+export function getSubmittedCode({ mode, code, orderedLines }: ExerciseWork): string {
+  return mode === 'editor' ? code : orderedLines.join('\n');
+}
+
+export function hasPassedAllCases(result: RunResult | undefined): boolean {
+  return result?.caseResults?.every(({ passed }) => passed) ?? false;
+}

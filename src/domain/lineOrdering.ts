@@ -1,0 +1,46 @@
+import type { Exercise } from '@/src/content/types';
+
+import { INDENT_WIDTH } from './pasteCleanup';
+
+/** 32-bit FNV-1a. */
+function hashString(text: string): number {
+  return Array.from(text).reduce(
+    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
+}
+
+/** Removes one occurrence from `lines` for each entry of `usedLines`. */
+export function listRemainingLines(lines: string[], usedLines: string[]): string[] {
+  return usedLines.reduce(
+    (remainingLines, line) => removeLine(remainingLines, remainingLines.indexOf(line)),
+    lines,
+  );
+}
+
+/** Mixes the solution's lines with the distractors, alike on every call and never in solved order. */
+export function shuffleLines({ id, solutionCode, distractorLines }: Exercise): string[] {
+  const solutionLines = solutionCode.split('\n').filter((line) => line.trim());
+  const lines = [...solutionLines, ...distractorLines]
+    .map((line, index) => ({ line, sortKey: hashString(`${index}${line}${id}`) }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ line }) => line);
+  const isSolved = listRemainingLines(lines, distractorLines).every(
+    (line, index) => line === solutionLines[index],
+  );
+  return isSolved ? lines.reverse() : lines;
+}
+
+export function removeLine(lines: string[], lineIndex: number): string[] {
+  return lines.filter((_, index) => index !== lineIndex);
+}
+
+export function moveLine(lines: string[], fromIndex: number, toIndex: number): string[] {
+  const movedLines = [...lines];
+  movedLines.splice(toIndex, 0, ...movedLines.splice(fromIndex, 1));
+  return movedLines;
+}
+
+export function getIndentLevel(line: string): number {
+  return Math.ceil(line.search(/\S/) / INDENT_WIDTH);
+}

@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Exercise } from '@/src/content/types';
+import { useCatalog } from '@/src/content/useCatalog';
+import {
+  getSavedExerciseState,
+  listSolvedExerciseIds,
+  markExerciseSolved,
+  saveExerciseWork,
+} from '@/src/database/repositories/exerciseProgress';
+import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+
+import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import { useDatabaseQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';
+
+export const solvedExerciseIdsQuery: DatabaseQuery<string[]> = {
+  key: ['exerciseProgress', 'solvedIds'],
+  read: listSolvedExerciseIds,
+};
+
+export function useLessonExercise(lessonId: string): { exercise?: Exercise; isSolved: boolean } {
+  const solvedIds = useStartupQuery(solvedExerciseIdsQuery);
+  const exercise = useCatalog().exercises.find((item) => item.lessonId === lessonId);
+  return { exercise, isSolved: exercise !== undefined && solvedIds.includes(exercise.id) };
+}
+
+export function useSavedExerciseState(exerciseId: string): UseQueryResult<SavedExerciseState> {
+  return useDatabaseQuery({
+    key: ['exerciseProgress', 'work', exerciseId],
+    read: (reader) => getSavedExerciseState(reader, exerciseId),
+  });
+}
+
+export function useSaveExerciseWork(): DatabaseMutation<ExerciseWork> {
+  // The saved work is read only when its screen opens, and is not cached after that screen closes.
+  return useDatabaseMutation(saveExerciseWork, []);
+}
+
+export function useMarkExerciseSolved(): DatabaseMutation<ExerciseWork> {
+  return useDatabaseMutation(markExerciseSolved, ['exerciseProgress']);
+}

@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+
+import { clickButton, getEditor, pasteCode } from '@/dev/playwright/editor';
+import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
+
+async function submitCode(page: Page, exerciseId: string, code: string) {
+  await openApp(page, { route: { name: 'Exercise', params: { exerciseId } } });
+  await page.getByRole('radio', { name: 'Type it' }).click();
+  await pasteCode(getEditor(page), code);
+  await clickButton(page, 'Check my code');
+}
+
+test('solves an exercise by ordering lines, and Modules marks it after a restart', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Start Module 1' }).click();
+  await clickButton(page, /^Start the race/);
+  for (const word of ['Ready', 'Steady', 'Go!']) await clickButton(page, `Add print("${word}")`);
+  await clickButton(page, 'Check my code');
+  await expect(page.getByText('Solved', { exact: true })).toBeVisible();
+
+  await openApp(page, { route: { name: 'Modules' } });
+
+  await expect(page.getByRole('button', { name: /Exercise solved$/ })).toHaveCount(1);
+});
+
+test('accepts typed code with its own prompt and structure', async ({ page }) => {
+  await submitCode(
+    page,
+    'tap-a-travel-card',
+    'n = int(input("?"))\nprint("Please top up" if n < 3 else "Welcome aboard")\nprint("Balance:", n if n < 3 else n - 3)',
+  );
+
+  await expect(page.getByRole('heading', { name: 'All checks passed' })).toBeInViewport();
+});
+
+test('shows the input, expected output and actual output of a failing case', async ({ page }) => {
+  await submitCode(page, 'tap-a-travel-card', 'print("Welcome aboard\\nBalance: 7")');
+
+  await expect(page.getByText('1 of 3 checks passed')).toBeInViewport();
+  await expect(page.getByRole('group', { name: 'Check 2' })).toHaveText(
+    'Check 2 Failed Input 2 Must print Please top up Balance: 2 Yours printed Welcome aboard Balance: 7',
+    { useInnerText: true },
+  );
+});
+
+test('explains an error in the submitted code', async ({ page }) => {
+  await submitCode(page, 'compare-two-couriers', 'def find_best_price(kilos):\n    return kilo');
+
+  await expect(page.getByText('Error on line 2')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'What went wrong' })).toBeVisible();
+});
+
+test('stops an endless loop at the time limit', async ({ page }) => {
+  await submitCode(page, 'tap-a-travel-card', 'while True: pass');
+
+  await expect(page.getByRole('group', { name: 'Check 1' })).toContainText('Stopped: time limit');
+});

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp, restartApp, type TestServices } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+function createRoute(exerciseId: string) {
+  return { name: 'Exercise', params: { exerciseId } } as const;
+}
+
+const route = createRoute('start-the-race');
+
+async function submitCode(code: string) {
+  await pressByRole('radio', 'Type it');
+  await typeCode(code);
+  await pressButton('Check my code');
+}
+
+function submitPassingCode({ pythonRunner }: TestServices) {
+  pythonRunner.setResult('solve()', { caseResults: [{ passed: true, actualOutput: '' }] });
+  return submitCode('solve()');
+}
+
+describe('an exercise', () => {
+  it('grades the lines in the order that adding, moving and removing leave', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    await pressButton('Add Print("Steady")');
+    await pressButton('Add print("Go!")');
+    await pressButton('Add print("Ready")');
+    await pressButton('Remove line 1');
+    await pressButton('Line 2: print("Ready")');
+    await pressButton('Move up');
+    await pressButton('Check my code');
+
+    expect(pythonRunner.requests).toEqual([
+      {
+        code: 'print("Ready")\nprint("Go!")',
+        stdin: '',
+        cases: [{ expectedOutput: 'Ready\nSteady\nGo!' }],
+      },
+    ]);
+  });
+
+  it('keeps the work of both modes after a restart', async () => {
+    const services = await renderApp({ route });
+    await pressButton('Add print("Go!")');
+    await pressByRole('radio', 'Type it');
+    await typeCode('x = 1');
+    await waitForAutosave();
+
+    await restartApp(services, route);
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+    await pressByRole('radio', 'Arrange lines');
+    expect(screen.getByRole('button', { name: 'Line 1: print("Go!")' })).toBeVisible();
+  });
+
+  it('opens in the mode of the previous exercise', async () => {
+    const services = await renderApp({ route });
+    await pressByRole('radio', 'Type it');
+    await pressButton('Back');
+
+    await restartApp(services, createRoute('rank-the-hotels'));
+
+    expect(screen.getByRole('radio', { name: 'Type it' })).toBeChecked();
+  });
+
+  it('stays solved after a later edit', async () => {
+    const services = await renderApp({ route });
+    await submitPassingCode(services);
+    await typeCode('x = 1');
+    await waitForAutosave();
+
+    await restartApp(services, route);
+
+    expect(screen.getByText('Solved')).toBeVisible();
+  });
+
+  it('is not marked solved when the write fails', async () => {
+    const services = await renderApp({ route });
+    services.databaseDriver.shouldFail = isWriteStatement;
+    await submitPassingCode(services);
+
+    expect(screen.getByRole('alert', { name: /^That was not saved/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Solved')).toBeNull();
+  });
+
+  it('reports no result for the cases after a timeout', async () => {
+    await renderApp({ route: createRoute('tap-a-travel-card') });
+    await submitCode('while True: pass');
+    await advanceTime(5000);
+
+    expect(screen.getByText('Stopped: time limit')).toBeVisible();
+    expect(screen.queryByText('Failed')).toBeNull();
+  });
+
+  it('reveals the hints one at a time, and then the solution', async () => {
+    await renderApp({ route });
+    await pressButton('Hints');
+    expect(screen.getAllByRole('heading', { name: /^Hint \d/ })).toHaveLength(1);
+
+    await pressButton('Next hint');
+    expect(screen.queryByText('One way to solve it')).toBeNull();
+
+    await pressButton('Show solution');
+    expect(screen.getByText('One way to solve it')).toBeVisible();
+  });
+
+  it('restores the starter code after a confirmation', async () => {
+    await renderApp({ route });
+    await pressByRole('radio', 'Type it');
+    await typeCode('x = 1');
+    await pressButton('Start over');
+    await pressButton('Replace my code');
+
+    expect(getEditor()).toHaveDisplayValue('print("Ready")');
+  });
+});

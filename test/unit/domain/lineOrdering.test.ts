@@ -1,0 +1,37 @@
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
+import { restoreWork } from '@/src/domain/exercises';
+import { listRemainingLines, moveLine, shuffleLines } from '@/src/domain/lineOrdering';
+
+describe('line ordering', () => {
+  it('offers no bundled solution in its own order', () => {
+    const solvedExercises = contentBundle.exercises.filter(
+      (exercise) =>
+        listRemainingLines(shuffleLines(exercise), exercise.distractorLines).join('\n') ===
+        exercise.solutionCode.replace(/\n+/g, '\n'),
+    );
+
+    expect(solvedExercises).toEqual([]);
+  });
+
+  it('uses up equal lines one at a time', () => {
+    expect(listRemainingLines(['a', 'b', 'a'], ['a'])).toEqual(['b', 'a']);
+  });
+
+  it('moves a line to toIndex', () => {
+    expect(moveLine(['a', 'b', 'c'], 0, 1)).toEqual(['b', 'a', 'c']);
+  });
+
+  it('drops saved lines that the exercise no longer offers', () => {
+    const exercise = createCatalog(contentBundle).getExercise('start-the-race');
+    const work = {
+      ...restoreWork(exercise, { work: undefined, lastMode: undefined }),
+      orderedLines: ['print("Go!")', 'print("Set")', 'print("Ready")'],
+    };
+
+    expect(restoreWork(exercise, { work, lastMode: undefined }).orderedLines).toEqual([
+      'print("Go!")',
+      'print("Ready")',
+    ]);
+  });
+});
