@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -49,7 +56,8 @@ export function EditorPage({
   const placeholder = t('editor.placeholder');
 
   // Until the page is attached, callPage does nothing; so each effect below also runs on isReady.
-  useEffect(() => {
+  // A layout effect detaches the page before the cleanup of an unmounting screen can call it.
+  useLayoutEffect(() => {
     attachPage(isReady ? webViewRef.current : null);
     return () => attachPage(null);
   }, [attachPage, isReady]);
