@@ -23,5 +23,8 @@ export function createPreviewServices(): Services {
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: BrowserTimePicker,
   };
-  return scenario ? applyScenario(scenario, services) : services;
+  const previewServices = scenario ? applyScenario(scenario, services) : services;
+  // Lets the browser console and end-to-end tests inspect the fakes.
+  Object.assign(window, { previewServices });
+  return previewServices;
 }

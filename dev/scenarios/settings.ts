@@ -1,6 +1,7 @@
 import { updateSettings } from '@/src/database/repositories/settings';
 
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
+import { seedLessonProgress } from './learn';
 import type { Scenario } from './scenario';
 
 /** The first request is denied. Opening the system settings grants the permission. */
@@ -30,6 +31,7 @@ export const reminderOnAndroid14: Scenario = {
 /** Returns a scenario whose database fails to open with `errorMessage` until it is deleted. */
 function createStorageFailureScenario(errorMessage: string): Scenario {
   return {
+    seedDatabase: (transaction, services) => seedLessonProgress(transaction, services, 3),
     overrideServices({ databaseDriver }) {
       let isDeleted = false;
       return {

@@ -17,13 +17,17 @@ export function createSqlJsDriver(): SqlJsDriver {
     async openConnection() {
       const { Database } = await initSqlJs();
       const database = new Database(driver.fileBytes);
+      let isFileReadable = false;
       return {
         async executeStatement(sql, parameters) {
           if (driver.shouldFail(sql)) throw new Error('database or disk is full');
-          return (database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
+          const rows = database.exec(sql, parameters)[0]?.values ?? [];
+          isFileReadable = true;
+          return rows as SqlValue[][];
         },
         async close() {
-          driver.fileBytes = database.export();
+          // `export` throws for a file with a corrupt header.
+          if (isFileReadable) driver.fileBytes = database.export();
           database.close();
         },
       };

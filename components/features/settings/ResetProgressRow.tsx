@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -15,7 +15,7 @@ import { showToast } from '@/src/stores/toastStore';
 /** Longer than a double tap, which would otherwise confirm both steps. */
 const SECOND_CONFIRMATION_DELAY_MS = 700;
 
-type ResetStep = 'firstConfirmation' | 'delay' | 'secondConfirmation' | 'deleting';
+type ResetStep = 'firstConfirmation' | 'delay' | 'secondConfirmation';
 
 /** Both steps share one modal, because iOS cannot present a modal while another is closing. */
 function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -28,43 +28,41 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
   const texts = t(`settings.reset.${isFirstStep ? 'first' : 'second'}`, { returnObjects: true });
   useAnnouncement(isFirstStep ? undefined : texts.title);
 
-  const deleteProgress = useEffectEvent(() =>
-    resetProgress.mutate(undefined, {
-      onSuccess: () => showToast(t('settings.reset.done'), 'success'),
-      onSettled: onClose,
-    }),
-  );
-
   useEffect(() => {
     if (step !== 'delay') return;
     const timeoutId = setTimeout(() => setStep('secondConfirmation'), SECOND_CONFIRMATION_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [step]);
 
-  // An effect runs after the old tabs have unmounted, so what they save on exit is deleted too.
-  useEffect(() => {
-    if (step === 'deleting') deleteProgress();
-  }, [step]);
+  function deleteProgress(): void {
+    resetProgress.mutate(undefined, {
+      onSuccess() {
+        // A route without a key mounts afresh, which drops the state of every tab.
+        navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
+        showToast(t('settings.reset.done'), 'success');
+      },
+      onSettled: onClose,
+    });
+  }
 
-  function startReset(): void {
-    // A route without a key mounts afresh, which drops the state of every tab.
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
-    setStep('deleting');
+  function dismissDialog(): void {
+    // The callbacks of `mutate` do not run after an unmount.
+    if (!resetProgress.isPending) onClose();
   }
 
   return (
-    <Dialog title={texts.title} message={texts.message} onDismiss={onClose}>
+    <Dialog title={texts.title} message={texts.message} onDismiss={dismissDialog}>
       <Button
         variant="danger"
         label={texts.confirm}
-        disabled={step === 'delay' || step === 'deleting'}
-        isBusy={step === 'deleting'}
-        onPress={isFirstStep ? () => setStep('delay') : startReset}
+        disabled={step === 'delay' || resetProgress.isPending}
+        isBusy={resetProgress.isPending}
+        onPress={isFirstStep ? () => setStep('delay') : deleteProgress}
       />
       <Button
         variant="ghost"
         label={t('common.cancel')}
-        disabled={step === 'deleting'}
+        disabled={resetProgress.isPending}
         onPress={onClose}
       />
     </Dialog>

@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+
+describe('About', () => {
+  it('shows the content and Python versions', async () => {
+    const { catalog } = await renderApp({ route: { name: 'Settings' } });
+
+    await pressButton('About/licences');
+
+    expect(screen.getByText(catalog.version)).toBeVisible();
+    expect(screen.getByText('3.14.2')).toBeVisible();
+  });
+
+  it('opens the text of a licence', async () => {
+    await renderApp({ route: { name: 'About' } });
+
+    await pressButton('Emscripten, MIT');
+
+    expect(screen.getByText(/^Permission is hereby granted/)).toBeVisible();
+  });
+});

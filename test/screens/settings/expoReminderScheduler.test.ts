@@ -1,0 +1,122 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createExpoReminderScheduler } from '@/src/services/expoReminderScheduler';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const library = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
+
+describe('permission', () => {
+  it('is read without a prompt', async () => {
+    expect(await createExpoReminderScheduler().hasPermission()).toBe(true);
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('follows `status` where `granted` disagrees', async () => {
+    library.requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: true });
+
+    expect(await createExpoReminderScheduler().requestPermission()).toBe(false);
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('channel', () => {
+    it('is created before the permission request', async () => {
+      await createExpoReminderScheduler().requestPermission();
+
+      expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+        library.requestPermissionsAsync.mock.invocationCallOrder[0]!,
+      );
+    });
+
+    it('may fail to be created', async () => {
+      library.setNotificationChannelAsync.mockRejectedValueOnce(new Error('No channel provider'));
+
+      expect(await createExpoReminderScheduler().requestPermission()).toBe(true);
+    });
+
+    it('counts as a denied permission when the user has blocked it', async () => {
+      library.setNotificationChannelAsync.mockResolvedValueOnce({
+        importance: Notifications.AndroidImportance.NONE,
+      });
+
+      expect(await createExpoReminderScheduler().hasPermission()).toBe(false);
+    });
+  });
+}
+
+describe('schedule', () => {
+  it('uses a daily trigger', async () => {
+    await createExpoReminderScheduler().scheduleDaily('07:05', 'Keep your streak going');
+
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'daily-reminder',
+      content: { title: 'Your daily Python question', body: 'Keep your streak going', sound: true },
+      trigger: { type: 'daily', channelId: 'daily-reminder', hour: 7, minute: 5 },
+    });
+  });
+
+  it('holds one request after three restarts and a change of time', async () => {
+    for (const time of ['19:00', '19:00', '19:00', '19:00', '20:00']) {
+      await createExpoReminderScheduler().scheduleDaily(time, 'Keep your streak going');
+    }
+
+    const hoursByIdentifier = Object.fromEntries(
+      library.scheduleNotificationAsync.mock.calls.map(([request]) => [
+        request.identifier,
+        request.trigger.hour,
+      ]),
+    );
+    expect(hoursByIdentifier).toEqual({ 'daily-reminder': 20 });
+  });
+
+  it('is cancelled by its identifier', async () => {
+    await createExpoReminderScheduler().cancel();
+
+    expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily-reminder');
+  });
+});
+
+describe('notification', () => {
+  it('shows in the foreground', async () => {
+    createExpoReminderScheduler();
+
+    const [handler] = library.setNotificationHandler.mock.lastCall;
+    expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  });
+
+  it('reports and clears the tap that started the app', () => {
+    const onTap = jest.fn();
+    library.getLastNotificationResponse.mockReturnValueOnce({});
+
+    createExpoReminderScheduler().subscribeToTaps(onTap);
+
+    expect(onTap).toHaveBeenCalledTimes(1);
+    expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports each later tap', () => {
+    const onTap = jest.fn();
+    createExpoReminderScheduler().subscribeToTaps(onTap);
+    const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall;
+
+    emitResponse({});
+    emitResponse({});
+
+    expect(onTap).toHaveBeenCalledTimes(2);
+  });
+});

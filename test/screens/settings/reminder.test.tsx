@@ -1,0 +1,158 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import {
+  createTestServices,
+  emitAppState,
+  flushUpdates,
+  renderApp,
+  restartApp,
+} from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const route = { name: 'Settings' } as const;
+const PERMISSION_MESSAGE = 'Allow notifications in system settings';
+
+const openAndroidPicker = jest.mocked(DateTimePickerAndroid.open);
+
+function getSwitch() {
+  return screen.getByRole('switch', { name: 'Daily reminder' });
+}
+
+function toggleReminder() {
+  return pressByRole('switch', 'Daily reminder');
+}
+
+async function renderWithReminder() {
+  const services = await renderApp({ route });
+  await toggleReminder();
+  return services;
+}
+
+async function pickTime(hour: number, minute: number) {
+  const date = new Date(2027, 0, 15, hour, minute);
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  await pressButton(/^Reminder time/);
+  if (Platform.OS === 'android') {
+    await act(async () => openAndroidPicker.mock.lastCall?.[0].onValueChange?.(event, date));
+    await flushUpdates();
+  } else {
+    fireEvent(screen.getByTestId('time-picker'), 'valueChange', event, date);
+    await pressButton('Save');
+  }
+}
+
+describe('reminder', () => {
+  it('asks for no permission at start', async () => {
+    const { reminderScheduler } = await renderApp();
+
+    expect(reminderScheduler.calls).toEqual(['cancel']);
+  });
+
+  it('is scheduled at 19:00 when turned on', async () => {
+    const { reminderScheduler } = await renderWithReminder();
+
+    expect(getSwitch()).toBeChecked();
+    expect(reminderScheduler.scheduledReminder).toEqual({
+      time: '19:00',
+      body: 'Keep your streak going',
+    });
+  });
+
+  it('moves to 20:00 after three restarts', async () => {
+    const services = await renderWithReminder();
+    for (let index = 0; index < 3; index++) await restartApp(services, route);
+
+    await pickTime(20, 0);
+
+    expect(screen.getByRole('button', { name: 'Reminder time, 20:00' })).toBeVisible();
+    expect(services.reminderScheduler.scheduledReminder?.time).toBe('20:00');
+  });
+
+  it('stays off when only the time changes', async () => {
+    const { reminderScheduler } = await renderApp({ route });
+
+    await pickTime(0, 5);
+
+    expect(screen.getByRole('button', { name: 'Reminder time, 00:05' })).toBeVisible();
+    expect(reminderScheduler.scheduledReminder).toBeNull();
+  });
+
+  it('is cancelled when turned off', async () => {
+    const { reminderScheduler } = await renderWithReminder();
+
+    await toggleReminder();
+
+    expect(reminderScheduler.scheduledReminder).toBeNull();
+  });
+
+  it.each([
+    { cause: 'permission is denied', overrides: { isPermissionGranted: false } },
+    { cause: 'scheduling throws', overrides: { shouldFailScheduling: true } },
+  ])('turns back off with a toast when $cause', async ({ overrides }) => {
+    const { reminderScheduler } = await renderApp({ route });
+    Object.assign(reminderScheduler, overrides);
+
+    await toggleReminder();
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(screen.getByRole('alert')).toHaveTextContent(PERMISSION_MESSAGE);
+  });
+
+  it('is not scheduled when the setting cannot be stored', async () => {
+    const { databaseDriver, reminderScheduler } = await renderApp({ route });
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await toggleReminder();
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(reminderScheduler.scheduledReminder).toBeNull();
+  });
+
+  it('turns off when permission was revoked in the background', async () => {
+    const { reminderScheduler } = await renderWithReminder();
+    reminderScheduler.isPermissionGranted = false;
+
+    await emitAppState('active');
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(reminderScheduler.scheduledReminder).toBeNull();
+  });
+
+  it('is scheduled again on return to the foreground', async () => {
+    const { reminderScheduler } = await renderWithReminder();
+    reminderScheduler.calls = [];
+
+    await emitAppState('active');
+
+    expect(reminderScheduler.calls).toEqual(['hasPermission', 'scheduleDaily']);
+  });
+
+  it('offers Alarms & reminders where exact alarms are denied by default', async () => {
+    await renderApp({ scenario: 'reminderOnAndroid14', route });
+
+    expect(screen.getByRole('button', { name: /^Alarms & reminders/ })).toBeVisible();
+  });
+});
+
+describe('tap on the reminder', () => {
+  it('opens Daily from another screen', async () => {
+    const { reminderScheduler } = await renderApp({ route });
+
+    await act(async () => reminderScheduler.emitTap());
+    await flushUpdates();
+
+    expect(screen.getByRole('tab', { name: 'Daily' })).toBeSelected();
+  });
+
+  it('opens Daily from a cold start', async () => {
+    const services = createTestServices();
+    services.reminderScheduler.emitTap();
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('tab', { name: 'Daily' })).toBeSelected();
+  });
+});

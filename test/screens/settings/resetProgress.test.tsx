@@ -1,0 +1,125 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { learner } from '@/dev/scenarios';
+import type { Scenario } from '@/dev/scenarios/scenario';
+import { exerciseProgress } from '@/src/database/schema/exerciseProgress';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
+
+const route = { name: 'Settings' } as const;
+
+const scenario: Scenario = {
+  async seedDatabase(transaction, services) {
+    await learner.seedDatabase?.(transaction, services);
+    await transaction
+      .insert(exerciseProgress)
+      .values({
+        exerciseId: 'removed-exercise',
+        mode: 'editor',
+        code: 'pass',
+        orderedLines: [],
+        revealedHintCount: 1,
+      });
+  },
+};
+
+const ALL_TABLES = [
+  'daily_entries',
+  'draft_history',
+  'exercise_progress',
+  'lesson_progress',
+  'playground_draft',
+  'practice_cards',
+  'settings',
+  'streaks',
+  'test_attempts',
+  'test_summaries',
+];
+
+async function openSecondConfirmation() {
+  await pressButton('Reset progress');
+  await pressButton('Continue');
+  await act(() => jest.advanceTimersByTimeAsync(700));
+}
+
+async function confirmReset() {
+  await openSecondConfirmation();
+  await pressButton('Delete all progress');
+}
+
+/** Ends the app, and returns the names of the tables that have rows. */
+async function listNonEmptyTables({ databaseDriver }: TestServices) {
+  screen.unmount();
+  await flushUpdates();
+  const { executeStatement } = await databaseDriver.openConnection();
+  const tableNames = [];
+  for (const [name] of await executeStatement(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  )) {
+    if ((await executeStatement(`SELECT 1 FROM ${name}`)).length > 0) tableNames.push(name);
+  }
+  return tableNames.sort();
+}
+
+describe('Reset progress', () => {
+  it('clears lessons, tests, daily answers, drafts, exercises and practice', async () => {
+    const services = await renderApp({ scenario, route });
+
+    await confirmReset();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Progress reset');
+    expect(await listNonEmptyTables(services)).toEqual(['settings']);
+  });
+
+  it('deletes nothing when the second confirmation is cancelled', async () => {
+    const services = await renderApp({ scenario, route });
+
+    await openSecondConfirmation();
+    await pressButton('Cancel');
+
+    expect(await listNonEmptyTables(services)).toEqual(ALL_TABLES);
+  });
+
+  it('cannot be confirmed by a double tap', async () => {
+    await renderApp({ route });
+
+    await pressButton('Reset progress');
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Delete all progress' })).toBeDisabled();
+  });
+
+  it('rolls back when a later statement fails', async () => {
+    const services = await renderApp({ scenario, route });
+    let deleteCount = 0;
+    services.databaseDriver.shouldFail = (sql) => sql.startsWith('DELETE') && ++deleteCount === 5;
+
+    await confirmReset();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/That was not saved/);
+    expect(await listNonEmptyTables(services)).toEqual(ALL_TABLES);
+  });
+
+  it('keeps the reminder', async () => {
+    const { reminderScheduler } = await renderApp({ route });
+    await pressByRole('switch', 'Daily reminder');
+
+    await confirmReset();
+
+    expect(screen.getByRole('switch', { name: 'Daily reminder' })).toBeChecked();
+    expect(reminderScheduler.scheduledReminder?.time).toBe('19:00');
+  });
+
+  it('drops the code of a Playground tab that is mounted', async () => {
+    await renderApp();
+    await pressByRole('tab', 'Playground');
+    fireEvent.changeText(screen.getByLabelText('Python code'), 'old_code = 1');
+    await pressButton('Settings');
+
+    await confirmReset();
+    await pressButton('Back');
+    await pressByRole('tab', 'Playground');
+
+    expect(screen.getByLabelText('Python code')).not.toHaveDisplayValue('old_code = 1');
+  });
+});
