@@ -15,6 +15,7 @@ import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
 import { TestHistoryScreen } from '@/components/features/tests/history/TestHistoryScreen';
 import { TestResultScreen } from '@/components/features/tests/result/TestResultScreen';
 import { TestRunnerScreen } from '@/components/features/tests/runner/TestRunnerScreen';
+import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
@@ -53,6 +54,12 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="TestRunner" component={TestRunnerScreen} />
         <Stack.Screen name="TestResult" component={TestResultScreen} />
         <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would compete with the slider. */}
+        <Stack.Screen
+          name="Trace"
+          component={TraceScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
+import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,12 @@ export function ProgramActions({ code, stdin }: ProgramParams): ReactNode {
         icon={Play}
         label={t('content.code.tryInPlayground')}
         onPress={() => navigation.navigate('Playground', { code, stdin })}
+      />
+      <TextButton
+        icon={StepForward}
+        label={t('content.code.step')}
+        aria-label={t('content.code.stepThrough')}
+        onPress={() => navigation.navigate('Trace', { code, stdin })}
       />
       <CopyButton code={code} />
     </CodeActionBar>

@@ -45,9 +45,25 @@ const DEFAULT_RESULTS: [code: string, result: CannedResult][] = [
   ],
 ];
 
-function listEvents({ stdout, stderr, isTruncated, caseResults = [] }: CannedResult): RunEvent[] {
+function listEvents({
+  stdout = '',
+  stderr,
+  isTruncated,
+  caseResults = [],
+  steps = [],
+}: CannedResult): RunEvent[] {
   const events: RunEvent[] = caseResults.map((caseResult) => ({ type: 'caseResult', caseResult }));
-  if (stdout) events.push({ type: 'output', chunk: { stream: 'stdout', text: stdout } });
+  let printedLength = 0;
+  function printUpTo(outputLength: number): void {
+    const text = stdout.slice(printedLength, outputLength);
+    printedLength = outputLength;
+    if (text) events.push({ type: 'output', chunk: { stream: 'stdout', text } });
+  }
+  for (const step of steps) {
+    printUpTo(step.outputLength);
+    events.push({ type: 'step', step });
+  }
+  printUpTo(stdout.length);
   if (stderr) events.push({ type: 'output', chunk: { stream: 'stderr', text: stderr } });
   if (isTruncated) events.push({ type: 'truncated' });
   return events;

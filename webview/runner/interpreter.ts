@@ -1,6 +1,7 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
 import type { RunOutcome } from '@/src/services/python/runRecorder';
+import type { EncodedStep } from '@/src/services/python/traceTypes';
 import type { CaseResult, OutputChunk, RunRequest } from '@/src/services/python/types';
 
 import { createCrashReport } from './crashReport';
@@ -15,6 +16,7 @@ interface HarnessEntry {
   create_request_handler: (
     crashDumpPath: string,
     reportCaseResult: (caseResultJson: string) => void,
+    reportStep: (stepJson: string) => void,
   ) => (requestJson: string) => string;
 }
 
@@ -60,9 +62,13 @@ export async function startInterpreter(
   pyodide.setStdout(createStreamHandler('stdout'));
   pyodide.setStderr(createStreamHandler('stderr'));
   const harness = pyodide.pyimport('_snakelet.entry') as HarnessEntry;
-  const handleRequest = harness.create_request_handler(CRASH_DUMP_PATH, (caseResultJson) => {
-    postMessage({ type: 'caseResult', caseResult: parseLimitedJson<CaseResult>(caseResultJson) });
-  });
+  const handleRequest = harness.create_request_handler(
+    CRASH_DUMP_PATH,
+    (caseResultJson) => {
+      postMessage({ type: 'caseResult', caseResult: parseLimitedJson<CaseResult>(caseResultJson) });
+    },
+    (stepJson) => postMessage({ type: 'step', step: JSON.parse(stepJson) as EncodedStep }),
+  );
 
   function runRequest(request: RunRequest): void {
     writeOutput = createLimitedWriter(postMessage);

@@ -28,7 +28,8 @@ export function createRunReporter(request: PageRunRequest): RunReporter {
   }
 
   function reportEvent(event: RunEvent): void {
-    recorder.recordEvent(event);
+    // Steps reach the app only as events: the result would repeat megabytes of them.
+    if (event.type !== 'step') recorder.recordEvent(event);
     pendingEvents.push(event);
     if (!isThrottled) flushEvents();
   }

@@ -1,5 +1,6 @@
 import { checkProgram } from '@/scripts/content/checks/checkProgram';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
+import { checkTrace } from '@/scripts/content/checks/checkTrace';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkRange, checkThat, type Violation } from '@/scripts/content/problems';
 import { CALLOUT_TYPES } from '@/scripts/content/source/parseLesson';
@@ -93,6 +94,7 @@ export async function checkCodeBlock(
   return [
     ...styleViolations,
     ...(await checkProgram(block, context.interpreter)),
+    ...(await checkTrace(block, context.interpreter)),
     ...(await checkTeachingOrder(block.code, 'code', lessonId, context)),
   ];
 }

@@ -4,6 +4,8 @@ export const content = {
     copied: 'Copied',
     copyFailed: 'The code could not be copied.',
     tryInPlayground: 'Try in playground',
+    step: 'Step',
+    stepThrough: 'Step through',
     input: 'Input',
     output: 'Output',
     variableOutput: 'Output · differs each run',

@@ -11,3 +11,4 @@ export { search } from './search';
 export { settings } from './settings';
 export { tests } from './tests';
 export { run } from './run';
+export { trace } from './trace';

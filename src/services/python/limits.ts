@@ -7,6 +7,9 @@ export const MAX_OUTPUT_LENGTH = 10_000;
 /** Code points of a program. */
 export const MAX_CODE_LENGTH = 5_000;
 
+/** Steps of a traced run. */
+export const MAX_STEP_COUNT = 1_000;
+
 /** Returns the length of `text` as Python's `len` counts it. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;

@@ -1,10 +1,12 @@
+import type { EncodedStep, TraceStep } from './traceTypes';
 import type { CaseResult, OutputChunk, PythonError, RunRequest, RunResult } from './types';
 
 /** Progress of a run. It is reported at once, so it survives the end of the interpreter. */
 export type RunEvent =
   | { type: 'output'; chunk: OutputChunk }
   | { type: 'truncated' }
-  | { type: 'caseResult'; caseResult: CaseResult };
+  | { type: 'caseResult'; caseResult: CaseResult }
+  | { type: 'step'; step: EncodedStep };
 
 export type RunOutcome = Pick<RunResult, 'status' | 'error'>;
 
@@ -27,6 +29,16 @@ export const CRASH_ERROR: PythonError = {
 export function createRunRecorder(request: RunRequest): RunRecorder {
   const output = { stdout: '', stderr: '', isTruncated: false };
   const finishedCases: CaseResult[] = [];
+  const steps: TraceStep[] = [];
+
+  function decodeStep(step: EncodedStep): TraceStep {
+    const objects: TraceStep['objects'] = {};
+    for (const [id, object] of Object.entries(step.objects)) {
+      const currentObject = object ?? steps.at(-1)?.objects[id];
+      if (currentObject) objects[id] = currentObject;
+    }
+    return { ...step, objects, outputLength: output.stdout.length + output.stderr.length };
+  }
 
   function recordEvent(event: RunEvent): void {
     switch (event.type) {
@@ -38,6 +50,9 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
         break;
       case 'caseResult':
         finishedCases.push(event.caseResult);
+        break;
+      case 'step':
+        steps.push(decodeStep(event.step));
         break;
     }
   }
@@ -56,6 +71,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
     if (request.cases) {
       result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
     }
+    if (request.maxStepCount !== undefined) result.steps = steps;
     return result;
   }
 

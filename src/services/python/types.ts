@@ -1,5 +1,7 @@
 import type { ExerciseCase } from '@/src/content/types';
 
+import type { TraceStep } from './traceTypes';
+
 export type RunStatus = 'ok' | 'error' | 'timeout' | 'stopped';
 
 export interface RunRequest {
@@ -7,6 +9,8 @@ export interface RunRequest {
   stdin: string;
   /** When present, the run grades `code` against each case and the result has `caseResults`. */
   cases?: ExerciseCase[];
+  /** When present, the result has `steps`. A program with more steps ends with status `stopped`. */
+  maxStepCount?: number;
 }
 
 export interface OutputChunk {
@@ -43,6 +47,8 @@ export interface RunResult {
   error?: PythonError;
   /** One entry for each case of the request, including those that a timeout or crash cut short. */
   caseResults?: CaseResult[];
+  /** The steps of a traced run, up to its end, timeout or crash. Empty after a syntax error. */
+  steps?: TraceStep[];
 }
 
 export type RunnerState = 'idle' | 'preparing' | 'ready' | 'running' | 'failed';

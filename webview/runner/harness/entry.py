@@ -12,7 +12,9 @@ from .streams import open_terminal_streams, redirect_crash_dump
 
 
 def create_request_handler(
-    crash_dump_path: str, report_case_result: Callable[[str], None]
+    crash_dump_path: str,
+    report_case_result: Callable[[str], None],
+    report_step: Callable[[str], None],
 ) -> Callable[[str], str]:
     """Configure the interpreter and return the function that runs requests."""
     configure_runtime()
@@ -29,6 +31,13 @@ def create_request_handler(
             return json.dumps(RunOutcome(status="ok"))
 
         streams = open_terminal_streams(request["stdin"], stdout_descriptor)
-        return json.dumps(run_program(snapshot, code, streams))
+        if "maxStepCount" not in request:
+            return json.dumps(run_program(snapshot, code, streams))
+
+        # Imported here, so that the tracer adds nothing to the startup time.
+        from .tracer import Tracer
+
+        trace_main = Tracer(request["maxStepCount"], report_step).trace_main
+        return json.dumps(run_program(snapshot, code, streams, trace_main))
 
     return handle_request

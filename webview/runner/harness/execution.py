@@ -2,6 +2,7 @@
 
 import builtins
 import sys
+from collections.abc import Callable
 from importlib.machinery import SourceFileLoader
 from types import CodeType, ModuleType
 
@@ -46,12 +47,15 @@ def run_main(code: str, streams: StandardStreams) -> RunOutcome:
 
 
 def run_program(
-    snapshot: InterpreterSnapshot, code: str, streams: StandardStreams
+    snapshot: InterpreterSnapshot,
+    code: str,
+    streams: StandardStreams,
+    run_code: Callable[[str, StandardStreams], RunOutcome] = run_main,
 ) -> RunOutcome:
-    """Call `run_main` in isolation from earlier and later programs."""
+    """Call `run_code` in isolation from earlier and later programs."""
     files = {MAIN_FILENAME: code}
     return call_isolated(
-        snapshot, files, streams, lambda: run_main(code, streams)
+        snapshot, files, streams, lambda: run_code(code, streams)
     )
 
 

@@ -16,6 +16,7 @@ class RunRequest(TypedDict):
     code: str
     stdin: str
     cases: NotRequired[list[ExerciseCase]]
+    maxStepCount: NotRequired[int]
 
 
 class PythonError(TypedDict):
@@ -25,7 +26,7 @@ class PythonError(TypedDict):
 
 
 class RunOutcome(TypedDict):
-    status: Literal["ok", "error"]
+    status: Literal["ok", "error", "stopped"]
     error: NotRequired[PythonError]
 
 

@@ -7,9 +7,9 @@ from traceback import walk_stack
 _DEFAULT_RECURSION_LIMIT = getrecursionlimit()
 
 
-def offset_recursion_limit() -> None:
-    """Count recursion depth from the caller's frame, as depth 0."""
-    frame_count = sum(1 for _ in walk_stack(sys._getframe(1)))
+def offset_recursion_limit(headroom: int = 0) -> None:
+    """Count recursion depth from `headroom` frames past the caller's."""
+    frame_count = headroom + sum(1 for _ in walk_stack(sys._getframe(1)))
 
     def get_limit() -> int:
         return getrecursionlimit() - frame_count

@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { CodePanel } from '@/components/content/CodeBlock';
+import { CodeListing, type LineMark } from '@/components/content/CodeListing';
+import { Column } from '@/components/layout/Column';
+
+const MAX_HEIGHT_RATIO = 0.36;
+const MIN_HEIGHT_LIMIT = 96;
+
+/** The approximate height of the header, the controls and the safe areas. */
+const RESERVED_HEIGHT = 300;
+
+export interface MarkedLine {
+  lineNumber: number;
+  mark: LineMark;
+}
+
+/** The program, in a panel of limited height that keeps `markedLine` in view. */
+export function TraceCode({
+  code,
+  markedLine,
+}: {
+  code: string;
+  markedLine?: MarkedLine;
+}): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const lineHeight = contentHeight / code.trimEnd().split('\n').length;
+  const maxHeight = Math.max(
+    MIN_HEIGHT_LIMIT,
+    (useWindowDimensions().height - RESERVED_HEIGHT) * MAX_HEIGHT_RATIO,
+  );
+  const lineNumber = markedLine?.lineNumber;
+
+  useEffect(() => {
+    if (lineNumber === undefined) return;
+    const lineTop = (lineNumber - 1) * lineHeight;
+    const visibleTop = lineTop - scrollOffsetRef.current;
+    // Scrolling only near an edge keeps the code still during a short loop.
+    if (visibleTop >= lineHeight && visibleTop + 1.5 * lineHeight <= maxHeight) return;
+    const y = Math.max(
+      0,
+      Math.min(lineTop - (maxHeight - lineHeight) / 2, contentHeight - maxHeight),
+    );
+    scrollOffsetRef.current = y;
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }, [lineNumber, lineHeight, contentHeight, maxHeight]);
+
+  return (
+    <Column className="pb-2 pt-1">
+      <CodePanel>
+        <ScrollView
+          ref={scrollRef}
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          scrollEventThrottle={100}
+          style={{ maxHeight }}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onScroll={({ nativeEvent }) => {
+            scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          }}
+        >
+          <CodeListing
+            code={code}
+            marks={markedLine && new Map([[markedLine.lineNumber, markedLine.mark]])}
+          />
+        </ScrollView>
+      </CodePanel>
+    </Column>
+  );
+}

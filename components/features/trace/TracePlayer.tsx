@@ -1,0 +1,79 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorHintCard } from '@/components/content/ErrorHintCard';
+import { OutputPanel } from '@/components/content/OutputPanel';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { TIME_LIMIT_ERROR } from '@/src/domain/errorHints';
+import { getStepOutput, mergeChunks } from '@/src/domain/trace/stepOutput';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import type { OutputChunk, RunResult } from '@/src/services/python/types';
+
+import { getMarkedLine } from './getMarkedLine';
+import { MemoryCard } from './memory/MemoryCard';
+import { listNarrations } from './narration/listNarrations';
+import { NarrationCard } from './narration/NarrationCard';
+import { TraceCode } from './TraceCode';
+import { TraceControls } from './TraceControls';
+
+interface TracePlayerProps {
+  code: string;
+  result: RunResult;
+  /** The whole output of the run. */
+  chunks: OutputChunk[];
+}
+
+export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const [stepIndex, setStepIndex] = useState(0);
+  const mergedChunks = useMemo(() => mergeChunks(chunks), [chunks]);
+
+  const { steps = [], status } = result;
+  const step = steps[stepIndex];
+  const isLastStep = stepIndex >= steps.length - 1;
+  const error = status === 'timeout' ? TIME_LIMIT_ERROR : result.error;
+  const output = getStepOutput(result, mergedChunks, stepIndex);
+  const narrations = listNarrations(result, stepIndex, output.printedText, t);
+  useAnnouncement(
+    narrations.map(({ title, detail }) => `${title}. ${detail.replace(/`/g, '')}`).join(' '),
+  );
+
+  return (
+    <>
+      <TraceCode code={code} markedLine={getMarkedLine(step, result.error, t)} />
+      <ScreenScrollView>
+        {narrations.map((narration, index) => (
+          <NarrationCard key={index} {...narration} />
+        ))}
+        {step && (
+          <>
+            <SectionLabel label={t('trace.memory.title')} />
+            <MemoryCard step={step} previousStep={steps[stepIndex - 1]} />
+          </>
+        )}
+        <OutputPanel
+          label={t('trace.output.title')}
+          chunks={output.chunks}
+          error={isLastStep ? result.error : undefined}
+          isTruncated={output.isTruncated}
+        >
+          {output.chunks.length === 0 && (
+            <Text variant="bodySmall" color="textMuted">
+              {t('trace.output.empty')}
+            </Text>
+          )}
+        </OutputPanel>
+        {isLastStep && error && <ErrorHintCard error={error} />}
+      </ScreenScrollView>
+      {steps.length > 1 && (
+        <TraceControls
+          stepIndex={stepIndex}
+          stepCount={steps.length}
+          onStepIndexChange={setStepIndex}
+        />
+      )}
+    </>
+  );
+}

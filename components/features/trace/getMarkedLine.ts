@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+
+import type { TraceStep } from '@/src/services/python/traceTypes';
+import type { PythonError } from '@/src/services/python/types';
+
+import type { MarkedLine } from './TraceCode';
+
+const MARKS = {
+  next: { tone: 'primary', symbol: '›' },
+  enter: { tone: 'accent', symbol: '»' },
+  leave: { tone: 'accent', symbol: '«' },
+  error: { tone: 'danger', symbol: '!' },
+} as const;
+
+const MARK_NAMES: Record<TraceStep['event'], keyof typeof MARKS> = {
+  line: 'next',
+  call: 'enter',
+  resume: 'enter',
+  return: 'leave',
+  yield: 'leave',
+  await: 'leave',
+  exception: 'error',
+  end: 'error',
+};
+
+/** Marks the line of `step` or, when the program is not running, that of its uncaught `error`. */
+export function getMarkedLine(
+  step: TraceStep | undefined,
+  error: PythonError | undefined,
+  t: TFunction,
+): MarkedLine | undefined {
+  const event = step?.event ?? 'end';
+  const lineNumber = event === 'end' ? error?.lineNumber : step?.frames[0].lineNumber;
+  if (!lineNumber) return undefined;
+  const name = MARK_NAMES[event];
+  return { lineNumber, mark: { ...MARKS[name], label: t(`trace.lineMark.${name}`) } };
+}

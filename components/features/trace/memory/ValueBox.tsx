@@ -1,0 +1,143 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { EntryNode, ObjectNode, ValueNode } from '@/src/domain/trace/valueNodes';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+
+import { DiagramText } from './DiagramText';
+import { estimateTextWidth, formatEntryLabel } from './metrics';
+import { LinkLabel, TypeLabel } from './TypeLabel';
+
+/** A longer label does not widen the column of the others. */
+const MAX_ALIGNED_LABEL_WIDTH = 104;
+
+const CHANGED_CLASS = 'border-streak-graphic';
+
+interface ValueBoxProps {
+  node: ValueNode;
+  /** True for an item or attribute of another object. */
+  isNested?: boolean;
+  isChanged?: boolean;
+}
+
+export function ValueBox({ node, isNested = false, isChanged = false }: ValueBoxProps): ReactNode {
+  if (node.type === 'object') {
+    return (
+      <View
+        className={mergeClasses(
+          'max-w-full shrink gap-1 rounded-[14px] border-2 bg-primary-soft p-1.5',
+          isNested ? 'border-primary-graphic/30' : 'border-primary-soft',
+          (isChanged || node.isChanged) && CHANGED_CLASS,
+        )}
+      >
+        <ObjectContents node={node} />
+      </View>
+    );
+  }
+  return (
+    <View
+      className={mergeClasses(
+        'min-w-8 max-w-full shrink flex-row flex-wrap items-center gap-x-2 border-2 py-1',
+        isNested
+          ? 'justify-center rounded-[10px] border-surface bg-surface px-1.5'
+          : 'rounded-xl border-primary-soft bg-primary-soft px-2',
+        isChanged && CHANGED_CLASS,
+      )}
+    >
+      {node.type === 'link' && <LinkLabel {...node} />}
+      {node.type === 'scalar' && !isNested && node.typeName !== 'NoneType' && (
+        <TypeLabel typeName={node.typeName} />
+      )}
+      {node.type === 'scalar' && <DiagramText>{node.text}</DiagramText>}
+    </View>
+  );
+}
+
+function Item({ entry }: { entry: EntryNode }): ReactNode {
+  const isObject = entry.value.type === 'object';
+  return (
+    <View
+      className={mergeClasses(
+        'max-w-full items-center',
+        isObject ? 'flex-row gap-1' : 'flex-col-reverse',
+      )}
+    >
+      {entry.label !== undefined && (
+        <DiagramText color="textMuted" style={{ fontSize: 12, flexShrink: 0 }}>
+          {entry.label}
+        </DiagramText>
+      )}
+      <ValueBox node={entry.value} isNested isChanged={entry.isChanged} />
+    </View>
+  );
+}
+
+function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }): ReactNode {
+  const { key, value, isChanged } = entry;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pl-0.5">
+      {key && key.type !== 'scalar' && <ValueBox node={key} isNested />}
+      <DiagramText
+        font={key ? 'mono' : 'monoBold'}
+        color={key ? 'text' : 'info'}
+        style={{ minWidth: labelWidth }}
+      >
+        {formatEntryLabel(entry)}
+      </DiagramText>
+      <ValueBox node={value} isNested isChanged={isChanged} />
+    </View>
+  );
+}
+
+function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const hasItems = kind === 'sequence' || kind === 'set';
+  const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), fontScale));
+  const labelWidth = Math.max(
+    0,
+    ...labelWidths.filter((width) => width <= MAX_ALIGNED_LABEL_WIDTH),
+  );
+  return (
+    <View className={mergeClasses('gap-1', hasItems && 'flex-row flex-wrap items-start')}>
+      {entries.map((entry, index) => (
+        <Fragment key={index}>
+          {hasItems ? <Item entry={entry} /> : <Field entry={entry} labelWidth={labelWidth} />}
+          {index + 1 === omission?.index && (
+            <Text variant="caption" className="px-1 py-1.5">
+              {`… ${t('trace.memory.omittedEntries', { count: omission.count })}`}
+            </Text>
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function ObjectContents({ node }: { node: ObjectNode }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, text, state, lineNumber = 0, entries, methodNames } = node;
+  const isEmptyContainer = entries.length === 0 && kind !== 'record' && kind !== 'definition';
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-2 px-0.5">
+        <TypeLabel typeName={node.typeName} id={node.id} />
+        {text ? <DiagramText>{text}</DiagramText> : null}
+        {isEmptyContainer && <Text variant="caption">{t('trace.memory.empty')}</Text>}
+      </View>
+      {state && (
+        <Text variant="caption" className="px-0.5">
+          {t(`trace.memory.state.${state}`, { lineNumber })}
+        </Text>
+      )}
+      {entries.length > 0 && <Entries node={node} />}
+      {methodNames && (
+        <DiagramText color="textMuted" className="px-0.5">
+          {methodNames.join(' ')}
+        </DiagramText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { NameNode } from '@/src/domain/trace/memoryDiagram';
+import type { EntryNode, ValueNode } from '@/src/domain/trace/valueNodes';
+
+export const FONT_SIZE = 13;
+export const LINE_HEIGHT = 18;
+export const STROKE_WIDTH = 2;
+export const ARROW_LENGTH = 26;
+export const ARROWHEAD_LENGTH = 10;
+export const NAME_GAP = 6;
+
+/** The width of the margin for each connector. */
+export const CONNECTOR_SPACING = 10;
+
+const MIN_CELLS_PER_LINE = 5;
+
+/** Roboto Mono advances 0.6 em for each character. */
+const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
+
+/** The horizontal padding and border of a pill, cell or box, on both sides together. */
+const BOX_INSET = 20;
+
+export function getNameHeight(fontScale: number): number {
+  return Math.ceil((LINE_HEIGHT * fontScale) / 2) * 2 + 12;
+}
+
+export function estimateTextWidth(text: string, fontScale: number): number {
+  return Math.ceil(text.length * CHARACTER_WIDTH * fontScale);
+}
+
+export function estimateNamesWidth(names: NameNode[], fontScale: number): number {
+  return Math.max(24, ...names.map(({ text }) => estimateTextWidth(text, fontScale))) + BOX_INSET;
+}
+
+function estimateEntryWidth({ value }: EntryNode, fontScale: number): number {
+  return value.type === 'scalar'
+    ? estimateTextWidth(value.text.padEnd(2), fontScale) + BOX_INSET
+    : estimateValueWidth(value, fontScale);
+}
+
+/** Returns the text that precedes the value of a record's or mapping's entry. */
+export function formatEntryLabel({ label = '', key }: EntryNode): string {
+  return key ? `${key.type === 'scalar' ? key.text : ''}:` : label;
+}
+
+/** Returns the least width at which `node` reads well. Its box wraps to fit any width. */
+export function estimateValueWidth(node: ValueNode, fontScale: number): number {
+  if (node.type !== 'object') {
+    const text = node.type === 'scalar' ? node.text : 'same';
+    return estimateTextWidth(`${node.typeName} ${text}`, fontScale) + BOX_INSET;
+  }
+  const texts = [node.typeName, node.text ?? '', ...(node.methodNames ?? [])];
+  const widths = texts.map((text) => estimateTextWidth(text, fontScale));
+  const entryWidths = node.entries.map((entry) => estimateEntryWidth(entry, fontScale));
+  if (node.kind === 'sequence' || node.kind === 'set') {
+    const cellWidths = entryWidths.filter(
+      (_, index) => node.entries[index]?.value.type !== 'object',
+    );
+    widths.push(
+      ...entryWidths,
+      cellWidths.slice(0, MIN_CELLS_PER_LINE).reduce((sum, width) => sum + width, 0),
+    );
+  } else {
+    const labelWidths = node.entries.map((entry) =>
+      estimateTextWidth(`${formatEntryLabel(entry)} `, fontScale),
+    );
+    widths.push(Math.max(0, ...labelWidths) + Math.max(0, ...entryWidths));
+  }
+  return Math.max(...widths) + BOX_INSET;
+}

@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+
+import type { RunResult } from '@/src/services/python/types';
+
+import { narrateStep } from './narrateStep';
+import type { Narration } from './narration';
+
+function narrateStart(lineNumber: number, { status, steps }: RunResult, t: TFunction): Narration {
+  const sentences: string[] = [t('trace.narration.firstLine', { lineNumber })];
+  if (status === 'stopped')
+    sentences.push(t('trace.narration.partialTrace', { stepCount: steps?.length ?? 0 }));
+  return { kind: 'progress', title: t('trace.narration.start'), detail: sentences.join(' ') };
+}
+
+/** Describes why `result` has no further step. */
+function narrateEnding({ status, steps = [] }: RunResult, t: TFunction): Narration {
+  switch (status) {
+    case 'ok':
+      return { kind: 'finish', title: t('trace.ending.ok'), detail: '' };
+    case 'stopped':
+      return {
+        kind: 'limit',
+        title: t('trace.ending.stepLimit', { stepCount: steps.length }),
+        detail: t('trace.ending.stepLimitDetail'),
+      };
+    case 'timeout':
+      return {
+        kind: 'limit',
+        title: t('run.status.timeout'),
+        detail: t('trace.ending.timeoutDetail'),
+      };
+    case 'error': {
+      const key = steps.length === 0 ? 'syntaxError' : 'error';
+      return {
+        kind: 'error',
+        title: t(`trace.ending.${key}`),
+        detail: t(`trace.ending.${key}Detail`),
+      };
+    }
+  }
+}
+
+/** Describes the step of `result` at `stepIndex`, which printed `printedText`. */
+export function listNarrations(
+  result: RunResult,
+  stepIndex: number,
+  printedText: string,
+  t: TFunction,
+): Narration[] {
+  const { steps = [] } = result;
+  const step = steps[stepIndex];
+  const previousStep = steps[stepIndex - 1];
+  const endings = stepIndex >= steps.length - 1 ? [narrateEnding(result, t)] : [];
+  if (!step || (endings.length > 0 && (result.status !== 'ok' || !previousStep))) return endings;
+  if (!previousStep) return [narrateStart(step.frames[0].lineNumber, result, t)];
+  return [narrateStep(step, previousStep, printedText, t), ...endings];
+}

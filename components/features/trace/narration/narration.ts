@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import { formatCodeSpan } from '@/src/domain/errorHints';
+import type { Assignment } from '@/src/domain/trace/lineEffects';
+import type { TraceValue } from '@/src/services/python/traceTypes';
+
+/** The memory diagram shows the rest. */
+export const MAX_NARRATED_NAME_COUNT = 3;
+
+/** What a step did, in the learner's words. */
+export interface Narration {
+  kind:
+    'progress' | 'change' | 'output' | 'enter' | 'leave' | 'pause' | 'error' | 'limit' | 'finish';
+  title: string;
+  /** Inline Markdown. */
+  detail: string;
+}
+
+export function describeType(typeName: string, t: TFunction): string {
+  // "u" is left out, because names such as "User" take "a".
+  return t(/^[aeio]/i.test(typeName) ? 'trace.object_vowel' : 'trace.object', { typeName });
+}
+
+export function describeValue(value: TraceValue, t: TFunction): string {
+  return 'text' in value ? formatCodeSpan(value.text) : describeType(value.typeName, t);
+}
+
+export function describeAssignments(assignments: Assignment[], t: TFunction): string[] {
+  return assignments.slice(0, MAX_NARRATED_NAME_COUNT).map((assignment) => {
+    const { value, alias } = assignment;
+    const name = formatCodeSpan(assignment.name);
+    if (alias) {
+      return t('trace.narration.alias', {
+        name,
+        typeName: value.typeName,
+        alias: formatCodeSpan(alias),
+      });
+    }
+    const key = 'text' in value ? 'trace.narration.value' : 'trace.narration.reference';
+    return t(key, { name, value: describeValue(value, t) });
+  });
+}

@@ -1,0 +1,28 @@
+import type { Program } from '@/scripts/content/checks/checkProgram';
+import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import type { CodeRunner } from '@/scripts/content/python/interpreter';
+import { MAX_STEP_COUNT } from '@/src/services/python/limits';
+import type { RunResult } from '@/src/services/python/types';
+
+function formatResult({ status, stdout, stderr }: RunResult): string {
+  return `${stdout}${stderr}(status "${status}")`;
+}
+
+/** Checks that a traced run of a deterministic `program` has the result of a plain run. */
+export async function checkTrace(
+  { code, stdin = '', outputPattern }: Program,
+  runner: CodeRunner,
+): Promise<Violation[]> {
+  if (outputPattern !== undefined) return [];
+  const plain = await runner.runCode({ code, stdin });
+  const traced = await runner.runCode({ code, stdin, maxStepCount: MAX_STEP_COUNT });
+
+  // A trace that stops at the step limit has only the start of the output.
+  const tracedStdout = traced.stdout.slice(0, traced.steps?.at(-1)?.outputLength);
+  const [expected, actual] =
+    traced.status === 'stopped'
+      ? [plain.stdout.slice(0, tracedStdout.length), tracedStdout]
+      : [formatResult(plain), formatResult(traced)];
+  const message = `A traced run differs from a plain run${formatComparison(expected, actual)}`;
+  return checkThat(expected === actual, 'trace', message);
+}

@@ -1,0 +1,71 @@
+/** A number, string, bytes, range or None. `text` is its abbreviated `repr`. */
+export interface TraceScalar {
+  typeName: string;
+  text: string;
+}
+
+/** `id` is a key of the step's `objects`, unless the step has reached its object limit. */
+export interface TraceReference {
+  typeName: string;
+  id: number;
+}
+
+export type TraceValue = TraceScalar | TraceReference;
+
+/** An item of a set has neither `label` nor `key`. */
+export interface TraceEntry {
+  /** The name of a variable or attribute, or the index of an item. */
+  label?: string;
+  key?: TraceValue;
+  value: TraceValue;
+}
+
+/** `count` elements are left out of an array, before the element at `index`. */
+export interface Omission {
+  index: number;
+  count: number;
+}
+
+export interface TraceObject {
+  /** A `record` has named entries. So has a `definition`: a function, class or module. */
+  kind: 'sequence' | 'set' | 'mapping' | 'record' | 'definition';
+  typeName: string;
+  entries: TraceEntry[];
+  omission?: Omission;
+  /** A signature, a name or a printed value. */
+  text?: string;
+  /** The methods and properties of a class. */
+  methodNames?: string[];
+  /** The state of a generator, coroutine or iterator. */
+  state?: 'created' | 'running' | 'suspended' | 'closed';
+  /** The line at which a generator or coroutine is suspended. */
+  lineNumber?: number;
+}
+
+export interface TraceFrame {
+  /** The key of the record in the step's `objects` that holds the frame's variables. */
+  id: number;
+  kind: 'module' | 'class' | 'function';
+  name: string;
+  lineNumber: number;
+}
+
+export interface TraceStep {
+  /** A `line` step precedes its line. `end` follows the program, also after an exception. */
+  event: 'line' | 'call' | 'return' | 'yield' | 'await' | 'resume' | 'exception' | 'end';
+  /** The call stack, innermost frame first. */
+  frames: [TraceFrame, ...TraceFrame[]];
+  frameOmission?: Omission;
+  /** By id. An unchanged object is identical to that of the previous step. */
+  objects: Record<string, TraceObject>;
+  /** The value of a `return` or `yield` step. */
+  result?: TraceValue;
+  exception?: { type: string; message: string };
+  /** UTF-16 units of stdout and stderr together that precede this step. */
+  outputLength: number;
+}
+
+/** A step as the harness reports it: an object that has not changed is null. */
+export interface EncodedStep extends Omit<TraceStep, 'objects' | 'outputLength'> {
+  objects: Record<string, TraceObject | null>;
+}

@@ -1,0 +1,109 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { CannedResult } from '@/dev/fakes/fakePythonRunner';
+import type { TraceStep } from '@/src/services/python/traceTypes';
+import { pressButton } from '@/test/support/interactions';
+import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+
+const CODE = 'x = 1\nprint(x)';
+const route = { name: 'Trace', params: { code: CODE, stdin: 'Ada' } } as const;
+
+function createStep(event: TraceStep['event'], lineNumber: number, outputLength = 0): TraceStep {
+  const entries = lineNumber === 1 ? [] : [{ label: 'x', value: { typeName: 'int', text: '1' } }];
+  return {
+    event,
+    frames: [{ id: 1, kind: 'module', name: 'module', lineNumber }],
+    objects: { 1: { kind: 'record', typeName: 'frame', entries } },
+    outputLength,
+  };
+}
+
+const STEPS = [createStep('line', 1), createStep('line', 2), createStep('end', 2, 2)];
+
+function createServices(result: CannedResult = { stdout: '1\n', steps: STEPS }) {
+  const services = createTestServices();
+  services.pythonRunner.setResult(CODE, result);
+  return services;
+}
+
+function moveSlider(stepNumber: number) {
+  fireEvent(screen.getByLabelText('Step'), 'valueChange', stepNumber);
+}
+
+describe('Step through', () => {
+  it('records the program with its input', async () => {
+    const { pythonRunner } = await renderApp({ services: createServices(), route });
+
+    expect(pythonRunner.requests).toEqual([{ code: CODE, stdin: 'Ada', maxStepCount: 1000 }]);
+  });
+
+  it('opens before the first line', async () => {
+    await renderApp({ services: createServices(), route });
+
+    expect(screen.getByLabelText('Next line: x = 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back one step' })).toBeDisabled();
+  });
+
+  it('shows what the next step changed', async () => {
+    await renderApp({ services: createServices(), route });
+
+    await pressButton('Next step');
+
+    expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('x refers to int 1, changed')).toBeOnTheScreen();
+  });
+
+  it('moves to the end with the slider', async () => {
+    await renderApp({ services: createServices(), route });
+
+    moveSlider(3);
+
+    expect(within(screen.getByTestId('program-output')).getByText('1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next step' })).toBeDisabled();
+  });
+
+  it('removes later output on a step back', async () => {
+    await renderApp({ services: createServices(), route });
+    moveSlider(3);
+
+    await pressButton('Back one step');
+
+    expect(screen.getByText('Nothing printed yet')).toBeOnTheScreen();
+  });
+
+  it('offers the steps before a timeout', async () => {
+    await renderApp({
+      services: createServices({ steps: STEPS.slice(0, 2), neverReturns: true }),
+      route,
+    });
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    await pressButton('Next step');
+
+    expect(screen.getByText('Stopped: time limit')).toBeOnTheScreen();
+  });
+
+  it('stops recording when the screen closes', async () => {
+    const { pythonRunner } = await renderApp({
+      services: createServices({ neverReturns: true }),
+      route,
+    });
+    expect(screen.getByText('Recording your program…')).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expect(pythonRunner.getState()).toBe('ready');
+  });
+
+  it('records after a retry of a failed start', async () => {
+    const services = createServices();
+    services.pythonRunner.setStartBehavior('fail');
+    await renderApp({ services, route });
+    services.pythonRunner.setStartBehavior('succeed');
+
+    await pressButton('Retry');
+    await flushUpdates();
+
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+});

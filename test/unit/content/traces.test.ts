@@ -1,0 +1,32 @@
+import { checkTrace } from '@/scripts/content/checks/checkTrace';
+import type { CodeRunner } from '@/scripts/content/python/interpreter';
+
+function createRunner(tracedStdout: string): CodeRunner {
+  return {
+    runCode: ({ maxStepCount }) =>
+      Promise.resolve({
+        status: 'ok',
+        stdout: maxStepCount ? tracedStdout : '1\n',
+        stderr: '',
+        isTruncated: false,
+      }),
+  };
+}
+
+describe('checkTrace', () => {
+  it('accepts a traced run with the output of a plain run', async () => {
+    expect(await checkTrace({ code: 'print(1)' }, createRunner('1\n'))).toEqual([]);
+  });
+
+  it('reports a traced run with other output', async () => {
+    expect(await checkTrace({ code: 'print(1)' }, createRunner('2\n'))).toMatchObject([
+      { field: 'trace' },
+    ]);
+  });
+
+  it('skips a program whose output varies', async () => {
+    expect(
+      await checkTrace({ code: 'print(1)', outputPattern: '\\d' }, createRunner('2\n')),
+    ).toEqual([]);
+  });
+});
