@@ -92,6 +92,16 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     code: 'def f():\n    return f()\nf()',
     expected: failWith('RecursionError', 'maximum recursion depth exceeded', 2),
   },
+  {
+    name: 'reports a stack overflow inside print',
+    code: joinLines(
+      'class Box:',
+      '    def __setattr__(self, name, value):',
+      '        print(value); self.size = value',
+      'Box().size = 1',
+    ),
+    expected: failWith('RecursionError', 'maximum recursion depth exceeded', 3),
+  },
   ...['numpy', 'tkinter', 'js', 'pyodide', 'pyodide_js'].map((moduleName) => ({
     name: `cannot import ${moduleName}`,
     code: `import ${moduleName}`,
