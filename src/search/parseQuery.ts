@@ -13,7 +13,7 @@ const MIN_TWO_EDIT_LENGTH = 8;
 /** In a query of more terms than this, "for", "in" and "is" are read as English. */
 const MAX_KEYWORD_QUERY_TERM_COUNT = 2;
 
-const QUESTION_PATTERN = /\b(?:(?:what|why|how) is|difference between|in python)\b/gi;
+const QUESTION_PATTERN = /\b(?:(?:what|why|how) is|difference between|check if|in python)\b/gi;
 
 const WORD_OPTIONS: SearchOptions = {
   fields: Object.keys(WORD_FIELD_BOOSTS),

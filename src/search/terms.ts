@@ -12,7 +12,7 @@ const TOKEN_PATTERN =
 
 const STOP_WORDS = new Set(
   `a about an are at be been but by can can't cant could did do does doesn't doesnt don't dont
-  explain had has have how i i'm im into it it's its me mean means my need of on please python
+  explain had has have how i i'm im into it it's its make me mean means my need of on please python
   should so some than that the their them then there these they this those to use used using
   versus vs want was we were what what's whats when where which who why will won't work works
   would you your`.split(/\s+/),

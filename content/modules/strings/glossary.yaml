@@ -49,7 +49,7 @@
   term: Method
   definition: A function that belongs to an object. You call it by writing the object, a dot, the method's name and round brackets.
   lessonId: string-methods
-  aliases: [dot notation, member function, upper, lower, toUpperCase, toLowerCase]
+  aliases: [dot notation, member function, upper, lower, uppercase, lowercase, toUpperCase, toLowerCase]
   code: |
     print("stop".upper())
   expectedOutput: |

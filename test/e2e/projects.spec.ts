@@ -1,0 +1,35 @@
+import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
+
+const route = { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } } as const;
+
+test('acceptance check 10: project solution', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page.getByRole('button', { name: 'Temperature converter' }).click();
+
+  await page.getByRole('radio', { name: 'Expected output' }).click();
+  await expect(page.getByText('100.00 °C is 373.15 K')).toBeInViewport();
+  await expect(page.getByText('(value - 32)')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Show solution' }).click();
+  await expect(page.getByText('(value - 32)')).toBeVisible();
+});
+
+test('a chip jumps to its section after the solution has moved it', async ({ page }) => {
+  await openApp(page, { route });
+  await page.getByRole('button', { name: 'Show solution' }).click();
+
+  await page.getByRole('radio', { name: 'Explanation' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Explanation' })).toBeInViewport();
+});
+
+test('the chips follow the scroll', async ({ page }) => {
+  await openApp(page, { route });
+
+  await page.getByRole('heading', { name: 'Step 4' }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('radio', { name: 'Guidance steps' })).toBeChecked();
+});

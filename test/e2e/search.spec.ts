@@ -1,0 +1,27 @@
+import { openApp } from '@/dev/playwright/openApp';
+
+import { expect, test } from './fixtures';
+
+test('a lesson result opens at its passage, and Back keeps the query', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').pressSequentially('how do I revrese a string');
+
+  await page.getByRole('button', { name: /^Slicing, Lesson/ }).click();
+
+  await page.getByRole('button', { name: 'Mark complete' }).waitFor();
+  await expect(
+    page.getByText('the usual way to reverse a string').filter({ visible: true }),
+  ).toBeInViewport();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue('how do I revrese a string');
+});
+
+test('a project result opens at its guidance step', async ({ page }) => {
+  await openApp(page, { route: { name: 'Search' } });
+  await page.getByRole('searchbox').fill('refuse the impossible temperature');
+
+  await page.getByRole('button', { name: /^Temperature converter, Project/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Step 5' })).toBeInViewport();
+});

@@ -1,0 +1,145 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { ScrollView } from 'react-native';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+
+const params = { projectId: 'temperature-converter' };
+const route = { name: 'ProjectDetail', params } as const;
+const SOLUTION_LINE = /\(value - 32\)/;
+const SECTION_TITLES = [
+  'Overview',
+  'Guidance steps',
+  'Starter code',
+  'Solution',
+  'Explanation',
+  'Expected output',
+];
+
+function emitLayout(name: string | RegExp, layout: { y?: number; height?: number }) {
+  fireEvent(screen.getByRole('heading', { name }), 'layout', { nativeEvent: { layout } });
+}
+
+function emitSectionLayouts() {
+  SECTION_TITLES.forEach((title) => emitLayout(title, { height: 500 }));
+}
+
+function emitScroll(y: number) {
+  fireEvent.scroll(screen.getByRole('heading', { name: 'Overview' }), {
+    nativeEvent: {
+      contentOffset: { y },
+      contentSize: { height: 3000 },
+      layoutMeasurement: { height: 1200 },
+    },
+  });
+}
+
+describe('Projects', () => {
+  it('lists the 11 projects with their levels', async () => {
+    await renderApp();
+
+    await pressByRole('tab', 'Projects');
+
+    expect(
+      screen.getAllByRole('button', { name: /, (Beginner|Intermediate|Advanced|Expert), / }),
+    ).toHaveLength(11);
+  });
+
+  it('opens from the completed course', async () => {
+    await renderApp({ scenario: 'lastLessonOfCourse' });
+    await pressButton(/^Continue:/);
+    await pressButton('Mark complete');
+
+    await pressButton('Explore the projects');
+
+    expect(screen.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  });
+});
+
+describe('Project Detail', () => {
+  it('does not render the solution before it is requested', async () => {
+    await renderApp({ route });
+
+    expect(screen.queryByText(SOLUTION_LINE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('marks the lines that the solution adds', async () => {
+    await renderApp({ route });
+
+    await pressButton('Show solution');
+
+    expect(screen.getByText(SOLUTION_LINE)).toHaveAccessibleName(/^Added:/);
+  });
+
+  it('switches from the solution to the starter', async () => {
+    await renderApp({ route });
+    await pressButton('Show solution');
+
+    await pressByRole('radio', 'Starter');
+
+    expect(screen.queryByText(SOLUTION_LINE)).toBeNull();
+    expect(screen.getAllByText(/# Step 2: invert each formula/)).toHaveLength(2);
+  });
+
+  it('copies the code without line numbers', async () => {
+    await renderApp({ route });
+
+    await pressButton('Copy');
+
+    expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^"""Convert between/));
+  });
+
+  it('shows the sample input with its blank line', async () => {
+    await renderApp({ route });
+
+    expect(screen.getByText(/-5 kelvin\s+\(blank line\)$/)).toBeVisible();
+  });
+
+  it('links a step to its lesson', async () => {
+    await renderApp({ route });
+
+    await pressByRole('link', 'Lesson: Slicing');
+
+    expect(screen.getByRole('heading', { name: 'Slicing' })).toBeVisible();
+  });
+
+  it('has no Run example for a project that is not runnable', async () => {
+    await renderApp({
+      route: { ...route, params: { projectId: 'inventory-and-sales-management-system' } },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Overview' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Run example' })).toBeNull();
+  });
+
+  it('starts at the step of stepIndex', async () => {
+    await renderApp({
+      route: { ...route, params: { ...params, section: 'guidance', stepIndex: 1 } },
+    });
+
+    emitSectionLayouts();
+    emitLayout(/^Step 2/, { y: 120 });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 620, animated: false });
+  });
+
+  it('selects the last chip at the end of the content', async () => {
+    await renderApp({ route });
+    emitSectionLayouts();
+
+    emitScroll(1800);
+
+    expect(screen.getByRole('radio', { name: 'Expected output' })).toBeChecked();
+  });
+
+  it('keeps the pressed chip selected when its jump is clamped', async () => {
+    await renderApp({ route });
+    emitSectionLayouts();
+
+    await pressByRole('radio', 'Explanation');
+    emitScroll(1800);
+
+    expect(screen.getByRole('radio', { name: 'Explanation' })).toBeChecked();
+  });
+});

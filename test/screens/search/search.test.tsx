@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import MiniSearch from 'minisearch';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates, renderApp } from '@/test/support/renderApp';
+
+const route = { name: 'Search' } as const;
+
+async function enterQuery(text: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await flushUpdates();
+}
+
+describe('Search', () => {
+  it('indexes nothing before it opens', async () => {
+    const addDocument = jest.spyOn(MiniSearch.prototype, 'add');
+    await renderApp();
+    expect(addDocument).not.toHaveBeenCalled();
+
+    await pressButton('Search');
+
+    expect(addDocument).toHaveBeenCalled();
+    addDocument.mockRestore();
+  });
+
+  it('opens from Modules on the glossary', async () => {
+    await renderApp({ route: { name: 'Modules' } });
+
+    await pressButton('Search');
+
+    expect(screen.getByRole('heading', { name: 'Glossary' })).toBeVisible();
+  });
+
+  it('filters the glossary by initial', async () => {
+    await renderApp({ route });
+
+    await pressByRole('radio', 'Z');
+
+    expect(screen.getByRole('button', { name: /^zip:/ })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Absolute value:/ })).toBeNull();
+  });
+
+  it('expands a term to its example and lesson', async () => {
+    await renderApp({ route });
+
+    await pressButton(/^Absolute value:/);
+
+    expect(screen.getByText('print(abs(3 - 10))')).toBeVisible();
+    expect(screen.getByRole('link', { name: 'Lesson: Floats and rounding' })).toBeVisible();
+  });
+
+  it('names the alias that matched', async () => {
+    await renderApp({ route });
+
+    await enterQuery('hashmap');
+
+    expect(screen.getByRole('button', { name: /^Dictionary:/ })).toHaveTextContent(
+      /Related to hashmap/,
+    );
+  });
+
+  it('explains the exception of a pasted traceback', async () => {
+    await renderApp({ route });
+
+    await enterQuery('Traceback (most recent call last): ZeroDivisionError: division by zero');
+
+    expect(screen.getByRole('heading', { name: 'ZeroDivisionError' })).toBeVisible();
+  });
+
+  it('leads from no results back to the glossary', async () => {
+    await renderApp({ route });
+    await enterQuery('xylophone');
+
+    await pressButton('Browse the glossary');
+
+    expect(screen.getByRole('heading', { name: 'Glossary' })).toBeVisible();
+  });
+});
