@@ -1,21 +1,26 @@
+import { expect } from '@playwright/test';
+
+import type { ProjectSection } from '@/src/content/projectSections';
+
 import { defineScreenshot } from './defineScreenshot';
 
-const params = { projectId: 'temperature-converter' };
+const projectId = 'temperature-converter';
+
+function defineSectionScreenshot(name: string, section: ProjectSection, heading: string): void {
+  defineScreenshot(name, {
+    route: { name: 'ProjectDetail', params: { projectId, section } },
+    prepareScreen: (page) => expect(page.getByRole('heading', { name: heading })).toBeInViewport(),
+  });
+}
 
 defineScreenshot('projects', { route: { name: 'Tabs', params: { screen: 'ProjectsTab' } } });
-defineScreenshot('project-overview', { route: { name: 'ProjectDetail', params } });
-defineScreenshot('project-guidance', {
-  route: { name: 'ProjectDetail', params: { ...params, section: 'guidance', stepIndex: 1 } },
-});
-defineScreenshot('project-solution-hidden', {
-  route: { name: 'ProjectDetail', params: { ...params, section: 'solution' } },
-});
+defineSectionScreenshot('project-overview', 'overview', 'Overview');
+defineSectionScreenshot('project-guidance', 'guidance', 'Guidance steps');
+defineSectionScreenshot('project-solution-hidden', 'solution', 'Solution');
+defineSectionScreenshot('project-expected-output', 'expectedOutput', 'Expected output');
 defineScreenshot('project-solution-shown', {
-  route: { name: 'ProjectDetail', params: { ...params, section: 'solution' } },
+  route: { name: 'ProjectDetail', params: { projectId, section: 'solution' } },
   prepareScreen: (page) => page.getByRole('button', { name: 'Show solution' }).click(),
-});
-defineScreenshot('project-expected-output', {
-  route: { name: 'ProjectDetail', params: { ...params, section: 'expectedOutput' } },
 });
 defineScreenshot('project-not-runnable', {
   route: { name: 'ProjectDetail', params: { projectId: 'inventory-and-sales-management-system' } },

@@ -9,3 +9,8 @@ export const PROJECT_SECTIONS = [
 ] as const;
 
 export type ProjectSection = (typeof PROJECT_SECTIONS)[number];
+
+/** Splits a project's `explanation` into its topics, each of which starts with bold text. */
+export function splitExplanation(explanation: string): string[] {
+  return explanation.split(/\n\n(?=\*\*)/);
+}

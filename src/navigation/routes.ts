@@ -30,8 +30,8 @@ export type RootStackParamList = {
   TestResult: { attemptId: string; isNewResult?: boolean };
   TestHistory: undefined;
   DailyHistory: undefined;
-  /** Opens at `section`, and within the guidance section at `stepIndex`. */
-  ProjectDetail: { projectId: string; section?: ProjectSection; stepIndex?: number };
+  /** Opens at `section`, and within it at the guidance step or explanation topic `blockIndex`. */
+  ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
   Practice: undefined;
   Search: undefined;
   Settings: undefined;

@@ -1,3 +1,4 @@
+import { splitExplanation } from '@/src/content/projectSections';
 import type {
   ContentBundle,
   GlossaryEntry,
@@ -51,10 +52,12 @@ function splitLesson({ blocks }: Lesson): Passage[] {
 function splitProject(project: Project): Passage[] {
   return [
     ...splitMarkdown(`${project.summary}\n\n${project.overview}`),
-    ...project.stepDetails.flatMap(({ title }, stepIndex) =>
-      splitMarkdown(`${title}. ${project.steps[stepIndex]}`, { section: 'guidance', stepIndex }),
+    ...project.stepDetails.flatMap(({ title }, blockIndex) =>
+      splitMarkdown(`${title}. ${project.steps[blockIndex]}`, { section: 'guidance', blockIndex }),
     ),
-    ...splitMarkdown(project.explanation, { section: 'explanation' }),
+    ...splitExplanation(project.explanation).flatMap((topic, blockIndex) =>
+      splitMarkdown(topic, { section: 'explanation', blockIndex }),
+    ),
   ];
 }
 

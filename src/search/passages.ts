@@ -12,7 +12,6 @@ export interface TextSegment {
 export interface PassageAnchor {
   blockIndex?: number;
   section?: ProjectSection;
-  stepIndex?: number;
 }
 
 /** A heading, paragraph, list item, table row or line of code. */

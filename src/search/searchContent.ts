@@ -1,4 +1,4 @@
-import type { SearchDocument, SearchSource } from './documents';
+import type { Alias, SearchDocument, SearchSource } from './documents';
 import { findBestPassage, markMatches, type ExcerptSpan } from './excerpts';
 import { parseQuery } from './parseQuery';
 import type { PassageAnchor } from './passages';
@@ -48,15 +48,27 @@ export interface ResultPreview {
   alias: string | undefined;
 }
 
+/** Returns an alias that matched with a term that the document's own text lacks. */
+function findMatchedAlias(result: SearchResult): Alias | undefined {
+  const { title, aliases, passages, matchedTerms } = result;
+  const textTerms = new Set([...listTerms(title), ...passages.flatMap(({ terms }) => terms)]);
+  const absentAliases = aliases.filter(({ text }) =>
+    createPhrase(text)
+      .split(' ')
+      .some((term) => !textTerms.has(term)),
+  );
+  return (
+    absentAliases.find(({ text }) => matchedTerms.has(createPhrase(text))) ??
+    absentAliases.find(({ text }) =>
+      listTerms(text).some((term) => matchedTerms.has(term) && !textTerms.has(term)),
+    )
+  );
+}
+
 /** Selects and marks the passage of `result`. Only the rows on screen pay for it. */
 export function createPreview(result: SearchResult): ResultPreview {
-  const { title, aliases, passages, matchedTerms } = result;
-  const visibleTerms = new Set([...listTerms(title), ...passages.flatMap(({ terms }) => terms)]);
-  const alias = aliases.find(
-    ({ text }) =>
-      matchedTerms.has(createPhrase(text)) &&
-      listTerms(text).some((term) => !visibleTerms.has(term)),
-  );
+  const { title, passages, matchedTerms } = result;
+  const alias = findMatchedAlias(result);
   // No lesson says "null", so a search for it shows the passage about its glossary term, "None".
   const terms = new Set([...matchedTerms, ...listTerms(alias?.canonicalName ?? '')]);
   const passage = findBestPassage(passages, terms);

@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -32,4 +33,14 @@ test('the chips follow the scroll', async ({ page }) => {
   await page.getByRole('heading', { name: 'Step 4' }).scrollIntoViewIfNeeded();
 
   await expect(page.getByRole('radio', { name: 'Guidance steps' })).toBeChecked();
+});
+
+test('Run example runs the solution on its sample input', async ({ page }) => {
+  await openApp(page, { route });
+
+  await clickButton(page, 'Run example');
+  await clickButton(page, 'Run');
+
+  await expect(page.getByTestId('program-output')).toContainText('350.00 °F is 176.67 °C');
+  await expect(page.getByTestId('program-output')).toContainText('Goodbye!');
 });

@@ -1,3 +1,4 @@
+import { getEditor } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -24,4 +25,13 @@ test('a project result opens at its guidance step', async ({ page }) => {
   await page.getByRole('button', { name: /^Temperature converter, Project/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Step 5' })).toBeInViewport();
+});
+
+test('an example result opens in the playground', async ({ page }) => {
+  await openApp(page, { route: { name: 'Search' } });
+  await page.getByRole('searchbox').fill('say hello');
+
+  await page.getByRole('button', { name: /^Say hello, Playground example/ }).click();
+
+  await expect(getEditor(page)).toContainText('Welcome to Python!');
 });

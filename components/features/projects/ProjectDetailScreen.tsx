@@ -22,8 +22,8 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
     selectSection,
     handleScroll,
     handleSectionLayout,
-    handleStepLayout,
-  } = useSectionScroll(route.params.section, route.params.stepIndex);
+    handleBlockLayout,
+  } = useSectionScroll(route.params.section, route.params.blockIndex);
 
   return (
     <Screen>
@@ -38,7 +38,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
         <ProjectSections
           project={project}
           onSectionLayout={handleSectionLayout}
-          onStepLayout={handleStepLayout}
+          onBlockLayout={handleBlockLayout}
         />
       </ScreenScrollView>
       {project.runnable && <RunExampleFooter project={project} />}

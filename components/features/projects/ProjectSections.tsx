@@ -4,7 +4,11 @@ import { View } from 'react-native';
 
 import { MarkdownText } from '@/components/content/MarkdownText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { PROJECT_SECTIONS, type ProjectSection } from '@/src/content/projectSections';
+import {
+  PROJECT_SECTIONS,
+  splitExplanation,
+  type ProjectSection,
+} from '@/src/content/projectSections';
 import type { Project } from '@/src/content/types';
 
 import { ExpectedOutput } from './ExpectedOutput';
@@ -16,14 +20,14 @@ import { ProjectSolution } from './ProjectSolution';
 interface ProjectSectionsProps {
   project: Project;
   onSectionLayout: (section: ProjectSection, height: number) => void;
-  onStepLayout: (stepIndex: number, y: number) => void;
+  onBlockLayout: (section: ProjectSection, blockIndex: number, y: number) => void;
 }
 
 /** Memoised, because the screen renders again whenever a scroll changes the active chip. */
 export const ProjectSections = memo(function ProjectSections({
   project,
   onSectionLayout,
-  onStepLayout,
+  onBlockLayout,
 }: ProjectSectionsProps): ReactNode {
   const { t } = useTranslation();
   const contentBySection: Record<ProjectSection, ReactNode> = {
@@ -34,12 +38,19 @@ export const ProjectSections = memo(function ProjectSections({
         {...detail}
         stepNumber={index + 1}
         text={project.steps[index] ?? ''}
-        onLayout={(event) => onStepLayout(index, event.nativeEvent.layout.y)}
+        onLayout={(event) => onBlockLayout('guidance', index, event.nativeEvent.layout.y)}
       />
     )),
     starterCode: <ProjectCode code={project.starterCode} />,
     solution: <ProjectSolution project={project} />,
-    explanation: <MarkdownText source={project.explanation} />,
+    explanation: splitExplanation(project.explanation).map((topic, index) => (
+      <View
+        key={index}
+        onLayout={(event) => onBlockLayout('explanation', index, event.nativeEvent.layout.y)}
+      >
+        <MarkdownText source={topic} />
+      </View>
+    )),
     expectedOutput: <ExpectedOutput project={project} />,
   };
 

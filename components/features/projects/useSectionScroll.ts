@@ -31,19 +31,19 @@ interface SectionScroll {
   selectSection: (section: ProjectSection) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleSectionLayout: (section: ProjectSection, height: number) => void;
-  /** `y` is relative to the guidance section. */
-  handleStepLayout: (stepIndex: number, y: number) => void;
+  /** `y` is relative to `section`. */
+  handleBlockLayout: (section: ProjectSection, blockIndex: number, y: number) => void;
 }
 
-/** Keeps the active section and the scroll offset in step, starting at the given section and step. */
+/** Synchronises the active section with the scroll offset, from the given section and block. */
 export function useSectionScroll(
   initialSection: ProjectSection = 'overview',
-  initialStepIndex?: number,
+  initialBlockIndex?: number,
 ): SectionScroll {
   const [activeSection, setActiveSection] = useState(initialSection);
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef<SectionHeights>(new Map());
-  const stepOffsetRef = useRef(initialStepIndex === undefined ? 0 : null);
+  const blockOffsetRef = useRef(initialBlockIndex === undefined ? 0 : null);
   const isInitialScrollPendingRef = useRef(initialSection !== 'overview');
   const shouldSkipScrollEventRef = useRef(false);
 
@@ -57,9 +57,10 @@ export function useSectionScroll(
   // Layout events arrive in no fixed order, so each one checks whether it is the last.
   const applyInitialScroll = useCallback(() => {
     const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
-    if (!isInitialScrollPendingRef.current || !isMeasured || stepOffsetRef.current === null) return;
+    if (!isInitialScrollPendingRef.current || !isMeasured || blockOffsetRef.current === null)
+      return;
     isInitialScrollPendingRef.current = false;
-    scrollToSection(initialSection, stepOffsetRef.current);
+    scrollToSection(initialSection, blockOffsetRef.current);
   }, [initialSection, scrollToSection]);
 
   return {
@@ -80,12 +81,13 @@ export function useSectionScroll(
       },
       [applyInitialScroll],
     ),
-    handleStepLayout: useCallback(
-      (stepIndex, y) => {
-        if (stepIndex === initialStepIndex) stepOffsetRef.current = y;
+    handleBlockLayout: useCallback(
+      (section, blockIndex, y) => {
+        if (section !== initialSection || blockIndex !== initialBlockIndex) return;
+        blockOffsetRef.current = y;
         applyInitialScroll();
       },
-      [applyInitialScroll, initialStepIndex],
+      [applyInitialScroll, initialSection, initialBlockIndex],
     ),
   };
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
+import * as Clipboard from 'expo-clipboard';
 import { ScrollView } from 'react-native';
 
 import { pressButton, pressByRole } from '@/test/support/interactions';
@@ -83,11 +83,12 @@ describe('Project Detail', () => {
   });
 
   it('copies the code without line numbers', async () => {
+    const setString = jest.spyOn(Clipboard, 'setStringAsync');
     await renderApp({ route });
 
     await pressButton('Copy');
 
-    expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^"""Convert between/));
+    expect(setString).toHaveBeenLastCalledWith(expect.stringMatching(/^"""Convert between/));
   });
 
   it('shows the sample input with its blank line', async () => {
@@ -113,9 +114,9 @@ describe('Project Detail', () => {
     expect(screen.queryByRole('button', { name: 'Run example' })).toBeNull();
   });
 
-  it('starts at the step of stepIndex', async () => {
+  it('starts at the step of blockIndex', async () => {
     await renderApp({
-      route: { ...route, params: { ...params, section: 'guidance', stepIndex: 1 } },
+      route: { ...route, params: { ...params, section: 'guidance', blockIndex: 1 } },
     });
 
     emitSectionLayouts();
