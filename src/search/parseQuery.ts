@@ -1,7 +1,7 @@
 import type { Query, SearchOptions } from 'minisearch';
 
 import { PHRASE_FIELD_BOOSTS, WORD_FIELD_BOOSTS, type SearchIndex } from './searchIndex';
-import { AMBIGUOUS_KEYWORDS, createPhrase, listTerms, stemWord } from './terms';
+import { AMBIGUOUS_KEYWORDS, createPhrase, listTokens, stemWord, type Token } from './terms';
 
 /** These bound the cost of a pasted page of text. */
 const MAX_TERM_COUNT = 32;
@@ -27,44 +27,54 @@ const PHRASE_OPTIONS: SearchOptions = {
   bm25: { k: 1.2, b: 0, d: 0.5 },
 };
 
-function listTranspositions(term: string): string[] {
-  return Array.from({ length: term.length - 1 }, (_, index) =>
-    stemWord(
-      term.slice(0, index) + term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2),
-    ),
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
   );
 }
 
-/** Returns the readings of `term` from the most to the least literal. */
-function listCandidateQueries(term: string, isLastTerm: boolean): Query[] {
+/** Returns the readings of `token`, from the most to the least literal. */
+function listCandidateQueries(
+  { miniSearch }: SearchIndex,
+  { word, term }: Token,
+  isLastToken: boolean,
+): Query[] {
   const exactQuery = { ...WORD_OPTIONS, queries: [term] };
-  if (!/^[a-z_]/.test(term) || AMBIGUOUS_KEYWORDS.has(term)) return [exactQuery];
+  if (!/^[a-z_]./.test(term) || AMBIGUOUS_KEYWORDS.has(term)) return [exactQuery];
   const prefixQuery = { ...exactQuery, prefix: true, weights: { prefix: 0.25, fuzzy: 0 } };
-  const literalQueries = isLastTerm && term.length > 1 ? [prefixQuery] : [exactQuery, prefixQuery];
-  if (term.length < MIN_CORRECTED_LENGTH || term.length > MAX_CORRECTED_LENGTH) {
-    return literalQueries;
-  }
+  if (miniSearch.search(exactQuery).length > 0) return [isLastToken ? prefixQuery : exactQuery];
+  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH)
+    return [prefixQuery];
+
+  // Fuzzy matching misses these: swapped letters are two edits, and a broken "-ing" is not stemmed.
+  const spellings = [...listTranspositions(word), word.replace(/(?:i.?g?|in.|n+g)$/i, 'ing')];
+  const spellingQuery = {
+    ...WORD_OPTIONS,
+    queries: spellings.map((spelling) => stemWord(spelling.toLowerCase())),
+  };
   return [
-    ...literalQueries,
-    // A half-typed "-ing" is not a prefix of the stem.
-    { ...WORD_OPTIONS, queries: [stemWord(term.replace(/in?$/, 'ing'))] },
-    // MiniSearch counts two swapped letters as two edits.
-    { ...WORD_OPTIONS, queries: listTranspositions(term) },
+    { queries: [prefixQuery, spellingQuery] },
     { ...exactQuery, fuzzy: 1 },
-    ...(term.length >= MIN_TWO_EDIT_LENGTH ? [{ ...exactQuery, fuzzy: 2 }] : []),
+    ...(word.length >= MIN_TWO_EDIT_LENGTH ? [{ ...exactQuery, fuzzy: 2 }] : []),
   ];
 }
 
-/** Returns the query for `term`, and its spelling in the content. */
-function resolveTerm(
-  { miniSearch }: SearchIndex,
-  term: string,
-  isLastTerm: boolean,
+/** Returns the first query for `token` that has a match, and the term that it most likely means. */
+function resolveToken(
+  searchIndex: SearchIndex,
+  token: Token,
+  isLastToken: boolean,
 ): { term: string; query: Query } | undefined {
-  for (const query of listCandidateQueries(term, isLastTerm)) {
-    const matchedTerms = miniSearch.search(query).flatMap((hit) => hit.terms);
-    if (matchedTerms[0])
-      return { term: matchedTerms.includes(term) ? term : matchedTerms[0], query };
+  for (const query of listCandidateQueries(searchIndex, token, isLastToken)) {
+    const hitCounts = new Map<string, number>();
+    for (const term of searchIndex.miniSearch.search(query).flatMap((hit) => hit.terms)) {
+      hitCounts.set(term, (hitCounts.get(term) ?? 0) + 1);
+    }
+    if (hitCounts.has(token.term)) return { term: token.term, query };
+    const [mostFrequentEntry] = [...hitCounts].sort((first, second) => second[1] - first[1]);
+    if (mostFrequentEntry) return { term: mostFrequentEntry[0], query };
   }
   return undefined;
 }
@@ -78,9 +88,13 @@ function selectTerms(terms: string[]): string[] {
 /** Translates `text` into a MiniSearch query over words and phrases. */
 export function parseQuery(searchIndex: SearchIndex, text: string): Query {
   const subject = text.replace(QUESTION_PATTERN, ' ').trim() || text;
-  const terms = listTerms(subject).slice(0, MAX_TERM_COUNT);
+  const tokens = listTokens(subject, true).slice(0, MAX_TERM_COUNT);
+  const terms = tokens.map(({ term }) => term);
+  const selectedTerms = selectTerms(terms);
   const resolutions = new Map(
-    selectTerms(terms).map((term) => [term, resolveTerm(searchIndex, term, term === terms.at(-1))]),
+    tokens
+      .filter(({ term }) => selectedTerms.includes(term))
+      .map((token) => [token.term, resolveToken(searchIndex, token, token === tokens.at(-1))]),
   );
   const wordQueries = [...resolutions.values()].flatMap((resolution) => resolution?.query ?? []);
 

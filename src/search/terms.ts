@@ -1,6 +1,7 @@
 /** Turns text into index terms. Content and queries go through the same functions. */
 
 export interface Token {
+  word: string;
   term: string;
   startIndex: number;
   endIndex: number;
@@ -63,6 +64,7 @@ export function listTerms(text: string, isCode = true): string[] {
 /** Returns the terms of `listTerms` with their positions in `text`. */
 export function listTokens(text: string, isCode: boolean): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: word, index }) => ({
+    word,
     term: getTerm(word),
     startIndex: index,
     endIndex: index + word.length,
