@@ -28,13 +28,16 @@ export function ProjectCode({ code, baseCode }: ProjectCodeProps): ReactNode {
   return (
     <CodePanel>
       <View className="-mt-3.5 mb-3 flex-row flex-wrap items-center gap-x-2.5 border-b border-border bg-surface px-3.5">
-        <Text variant="caption">{t('projects.lineCount', { count: code.split('\n').length })}</Text>
-        {marks && (
+        {marks ? (
           <Badge
             icon={Plus}
             tone="primary"
             label={t('projects.solution.addedLineCount', { count: marks.size })}
           />
+        ) : (
+          <Text variant="caption">
+            {t('projects.lineCount', { count: code.split('\n').length })}
+          </Text>
         )}
         <CopyButton code={code} />
       </View>

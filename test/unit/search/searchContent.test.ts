@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { contentBundle } from '@/src/content/bundle';
 import { cropToFirstMatch, joinSpans } from '@/src/search/excerpts';
