@@ -4,6 +4,7 @@ import { seedLessonProgress } from './learn';
 import { seedDrafts } from './playground';
 import { seedMistakes } from './practice';
 import type { Scenario } from './scenario';
+import { seedReminder } from './settings';
 import { seedLearnerAttempts } from './tests';
 
 /** A learner in the middle of module 7, who has used every feature. */
@@ -15,5 +16,6 @@ export const learner: Scenario = {
     await seedLearnerDailyHistory(transaction, services);
     await seedMistakes(transaction, services, 5);
     await seedLearnerAttempts(transaction, services);
+    await seedReminder(transaction);
   },
 };

@@ -1,8 +1,13 @@
+import type { Transaction } from '@/src/database/database';
 import { updateSettings } from '@/src/database/repositories/settings';
 
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 import { seedLessonProgress } from './learn';
 import type { Scenario } from './scenario';
+
+export function seedReminder(transaction: Transaction): Promise<void> {
+  return updateSettings(transaction, { reminderEnabled: true });
+}
 
 /** The first request is denied. Opening the system settings grants the permission. */
 export const notificationsDenied: Scenario = {

@@ -55,13 +55,14 @@ async function scheduleDaily(time: string, body: string): Promise<void> {
 }
 
 function subscribeToTaps(onTap: () => void): () => void {
-  function handleResponse(): void {
+  function handleResponse(response: Notifications.NotificationResponse | null): void {
+    if (response?.notification.request.identifier !== NOTIFICATION_ID) return;
     // A response that is not cleared would be reported again to the next subscriber.
     Notifications.clearLastNotificationResponse();
     onTap();
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  if (Notifications.getLastNotificationResponse()) handleResponse();
+  handleResponse(Notifications.getLastNotificationResponse());
   return () => subscription.remove();
 }
 

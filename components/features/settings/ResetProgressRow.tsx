@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -12,10 +12,7 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useResetProgress } from '@/src/queries/resetProgress';
 import { showToast } from '@/src/stores/toastStore';
 
-/** Longer than a double tap, which would otherwise confirm both steps. */
-const SECOND_CONFIRMATION_DELAY_MS = 700;
-
-type ResetStep = 'firstConfirmation' | 'delay' | 'secondConfirmation';
+import { ConfirmDeletionButton } from './ConfirmDeletionButton';
 
 /** Both steps share one modal, because iOS cannot present a modal while another is closing. */
 function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -23,16 +20,9 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
   const navigation = useRootNavigation();
   const { key } = useRoute();
   const resetProgress = useResetProgress();
-  const [step, setStep] = useState<ResetStep>('firstConfirmation');
-  const isFirstStep = step === 'firstConfirmation';
+  const [isFirstStep, setIsFirstStep] = useState(true);
   const texts = t(`settings.reset.${isFirstStep ? 'first' : 'second'}`, { returnObjects: true });
   useAnnouncement(isFirstStep ? undefined : texts.title);
-
-  useEffect(() => {
-    if (step !== 'delay') return;
-    const timeoutId = setTimeout(() => setStep('secondConfirmation'), SECOND_CONFIRMATION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [step]);
 
   function deleteProgress(): void {
     resetProgress.mutate(undefined, {
@@ -52,13 +42,15 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <Dialog title={texts.title} message={texts.message} onDismiss={dismissDialog}>
-      <Button
-        variant="danger"
-        label={texts.confirm}
-        disabled={step === 'delay' || resetProgress.isPending}
-        isBusy={resetProgress.isPending}
-        onPress={isFirstStep ? () => setStep('delay') : deleteProgress}
-      />
+      {isFirstStep ? (
+        <Button variant="danger" label={texts.confirm} onPress={() => setIsFirstStep(false)} />
+      ) : (
+        <ConfirmDeletionButton
+          label={texts.confirm}
+          isBusy={resetProgress.isPending}
+          onPress={deleteProgress}
+        />
+      )}
       <Button
         variant="ghost"
         label={t('common.cancel')}

@@ -10,6 +10,8 @@ import type { StorageFailure } from '@/src/database/storageFailure';
 import { useServices } from '@/src/services/ServicesContext';
 import { showToast } from '@/src/stores/toastStore';
 
+import { ConfirmDeletionButton } from './ConfirmDeletionButton';
+
 export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFailure): ReactNode {
   const { t } = useTranslation();
   const { databaseDriver } = useServices();
@@ -57,8 +59,7 @@ export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFai
           message={t('settings.storageFailure.confirmMessage')}
           onDismiss={() => setResetStatus('idle')}
         >
-          <Button
-            variant="danger"
+          <ConfirmDeletionButton
             label={t('settings.storageFailure.confirm')}
             onPress={() => void resetLocalData()}
           />

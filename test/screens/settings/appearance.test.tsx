@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { StatusBar } from 'react-native';
 
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { renderApp, restartApp } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 
 const route = { name: 'Settings' } as const;
 const CODE_SAMPLE = 'print("Hello, world!")';
@@ -24,6 +28,7 @@ describe('theme', () => {
     await pressByRole('radio', 'Dark');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FAFAFA' });
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
   });
 
   it('persists after a restart', async () => {
@@ -33,6 +38,16 @@ describe('theme', () => {
     await restartApp(services, route);
 
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  it('is the only one that the root view gets at start', async () => {
+    const services = await renderApp({ route });
+    await pressByRole('radio', 'Dark');
+    jest.mocked(setBackgroundColorAsync).mockClear();
+
+    await restartApp(services);
+
+    expect(jest.mocked(setBackgroundColorAsync).mock.calls).toEqual([['#09090B']]);
   });
 
   it('stays unchanged when the write fails', async () => {

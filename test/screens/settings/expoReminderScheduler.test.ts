@@ -18,6 +18,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+const TAP_RESPONSE = { notification: { request: { identifier: 'daily-reminder' } } };
+
 const library = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 
 describe('permission', () => {
@@ -101,7 +103,7 @@ describe('notification', () => {
 
   it('reports and clears the tap that started the app', () => {
     const onTap = jest.fn();
-    library.getLastNotificationResponse.mockReturnValueOnce({});
+    library.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
 
     createExpoReminderScheduler().subscribeToTaps(onTap);
 
@@ -114,8 +116,8 @@ describe('notification', () => {
     createExpoReminderScheduler().subscribeToTaps(onTap);
     const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall;
 
-    emitResponse({});
-    emitResponse({});
+    emitResponse(TAP_RESPONSE);
+    emitResponse(TAP_RESPONSE);
 
     expect(onTap).toHaveBeenCalledTimes(2);
   });

@@ -1,27 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { learner } from '@/dev/scenarios';
-import type { Scenario } from '@/dev/scenarios/scenario';
-import { exerciseProgress } from '@/src/database/schema/exerciseProgress';
+import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
 
 const route = { name: 'Settings' } as const;
-
-const scenario: Scenario = {
-  async seedDatabase(transaction, services) {
-    await learner.seedDatabase?.(transaction, services);
-    await transaction
-      .insert(exerciseProgress)
-      .values({
-        exerciseId: 'removed-exercise',
-        mode: 'editor',
-        code: 'pass',
-        orderedLines: [],
-        revealedHintCount: 1,
-      });
-  },
-};
+const scenario = 'learner';
 
 const ALL_TABLES = [
   'daily_entries',
@@ -39,7 +23,7 @@ const ALL_TABLES = [
 async function openSecondConfirmation() {
   await pressButton('Reset progress');
   await pressButton('Continue');
-  await act(() => jest.advanceTimersByTimeAsync(700));
+  await act(() => jest.advanceTimersByTimeAsync(CONFIRMATION_DELAY_MS));
 }
 
 async function confirmReset() {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 
@@ -17,6 +18,12 @@ async function renderWithCorruptFile(byteOffset = 0) {
   return { databaseDriver: services.databaseDriver, intactBytes, corruptBytes };
 }
 
+async function resetLocalData() {
+  await pressButton('Reset local data');
+  await act(() => jest.advanceTimersByTimeAsync(CONFIRMATION_DELAY_MS));
+  await pressButton('Delete and start afresh');
+}
+
 describe('corrupt storage', () => {
   it.each([
     { region: 'header', byteOffset: 0 },
@@ -25,8 +32,7 @@ describe('corrupt storage', () => {
     await renderWithCorruptFile(byteOffset);
     expect(screen.getByRole('heading', { name: 'Your saved data is damaged' })).toBeVisible();
 
-    await pressButton('Reset local data');
-    await pressButton('Delete and start afresh');
+    await resetLocalData();
 
     expect(await screen.findByText('0/91 lessons')).toBeVisible();
   });
@@ -61,8 +67,7 @@ describe('corrupt storage', () => {
     const { databaseDriver } = await renderWithCorruptFile();
     databaseDriver.deleteDatabase = () => Promise.reject(new Error('disk I/O error'));
 
-    await pressButton('Reset local data');
-    await pressButton('Delete and start afresh');
+    await resetLocalData();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be reset/);
   });
