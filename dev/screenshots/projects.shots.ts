@@ -20,7 +20,11 @@ defineSectionScreenshot('project-solution-hidden', 'solution', 'Solution');
 defineSectionScreenshot('project-expected-output', 'expectedOutput', 'Expected output');
 defineScreenshot('project-solution-shown', {
   route: { name: 'ProjectDetail', params: { projectId, section: 'solution' } },
-  prepareScreen: (page) => page.getByRole('button', { name: 'Show solution' }).click(),
+  async prepareScreen(page) {
+    const button = page.getByRole('button', { name: 'Show solution' });
+    await expect(button).toBeInViewport();
+    await button.click();
+  },
 });
 defineScreenshot('project-not-runnable', {
   route: { name: 'ProjectDetail', params: { projectId: 'inventory-and-sales-management-system' } },

@@ -71,6 +71,7 @@ export function useSectionScroll(
       scrollToSection(section);
     },
     handleScroll: ({ nativeEvent }) => {
+      if (heightsRef.current.size < PROJECT_SECTIONS.length) return;
       if (shouldSkipScrollEventRef.current) shouldSkipScrollEventRef.current = false;
       else setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
     },

@@ -125,6 +125,14 @@ describe('Project Detail', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 620, animated: false });
   });
 
+  it('ignores a scroll before the sections are measured', async () => {
+    await renderApp({ route });
+
+    emitScroll(10);
+
+    expect(screen.getByRole('radio', { name: 'Overview' })).toBeChecked();
+  });
+
   it('selects the last chip at the end of the content', async () => {
     await renderApp({ route });
     emitSectionLayouts();
