@@ -1,10 +1,12 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { openApp } from '@/dev/playwright/openApp';
 import { createAnswers } from '@/dev/scenarios/tests';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+
+import { expect, test } from './fixtures';
 
 const catalog = createCatalog(contentBundle);
 const route = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
