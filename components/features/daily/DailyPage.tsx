@@ -68,7 +68,6 @@ function QuestionPage({
       { date: today, question, chosenIndex: selectedIndex },
       {
         onSuccess: (newStreak) => {
-          setSelectedIndex(null);
           playResultHaptic(selectedIndex === question.correctIndex);
           onAnswered(newStreak);
         },

@@ -1,6 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +10,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { DailyStatus } from '@/src/queries/daily';
 
 import { WeekStrip } from './WeekStrip';
+
+/** Scales with system text. When less is left, `trailing` wraps to its own line. */
+const MIN_TITLE_WIDTH = 100;
 
 interface StreakCardProps {
   status: DailyStatus;
@@ -26,18 +30,25 @@ export function getStreakState({
 
 export function StreakCard({ status, detail, trailing }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompactWidth();
   const { currentStreak, today, answeredDates } = status;
   return (
     <Card className="gap-3">
-      <ListRow
-        leading={
-          !isCompact && <IconTile icon={Flame} tone={currentStreak > 0 ? 'streak' : 'neutral'} />
-        }
-        title={t('daily.streak.title', { count: currentStreak })}
-        detail={detail}
-        trailing={trailing}
-      />
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="flex-1" style={{ minWidth: MIN_TITLE_WIDTH * fontScale }}>
+          <ListRow
+            leading={
+              !isCompact && (
+                <IconTile icon={Flame} tone={currentStreak > 0 ? 'streak' : 'neutral'} />
+              )
+            }
+            title={t('daily.streak.title', { count: currentStreak })}
+            detail={detail}
+          />
+        </View>
+        {trailing}
+      </View>
       <WeekStrip today={today} answeredDates={answeredDates} />
     </Card>
   );

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Database } from '@/src/database/database';
 import { openDatabase } from '@/src/database/openDatabase';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Transaction } from '@/src/database/database';
 import { openDatabase } from '@/src/database/openDatabase';

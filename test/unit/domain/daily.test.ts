@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listMonthWeeks } from '@/src/domain/calendar';
 import { getDailyQuestionIndex } from '@/src/domain/daily';
