@@ -34,7 +34,7 @@ interface EditorLayoutProps {
  */
 export function EditorLayout({
   session: { activeField, isExpanded, keyboardHeight, callPage, stopTyping },
-  resultScroll: { scrollViewRef, stopFollowing },
+  resultScroll: { scrollViewRef, setViewportHeight, stopFollowing },
   header,
   footer,
   title,
@@ -44,7 +44,8 @@ export function EditorLayout({
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight ?? insets.bottom;
   const hasKeyRow = activeField === 'code';
 
   const handleTypingChange = useEffectEvent(() => {
@@ -78,6 +79,9 @@ export function EditorLayout({
         // Otherwise a tap on the editor closes the keyboard that the stdin field opened.
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[contentStyle, isExpanded && EXPANDED_CONTENT_STYLE]}
+        onLayout={(event) =>
+          setViewportHeight(event.nativeEvent.layout.height - (tabBarHeight ?? 0))
+        }
         onScrollBeginDrag={stopFollowing}
       >
         {children}

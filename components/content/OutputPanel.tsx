@@ -11,7 +11,7 @@ import { CodeScrollView } from './CodeScrollView';
 import { CodeText } from './CodeText';
 
 /** Share of the window's height at which the output stops growing and scrolls. */
-const MAX_HEIGHT_RATIO = 0.45;
+const MAX_HEIGHT_RATIO = 0.36;
 
 interface OutputPanelProps {
   label?: string;

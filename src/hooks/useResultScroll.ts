@@ -4,8 +4,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
 
+/** Only this much of a tall result is scrolled into view, so that the code above it stays visible. */
+const MAX_REVEALED_HEIGHT = 400;
+
 export interface ResultScroll {
   scrollViewRef: RefObject<ScrollView | null>;
+  /** Records the height of the scroll view that the tab bar does not cover. */
+  setViewportHeight: (height: number) => void;
   /** The `onLayout` of the result section, which must be a direct child of the scroll view. */
   handleResultLayout: (event: LayoutChangeEvent) => void;
   /** Scrolls to the result section, and again on each of its layouts until `stopFollowing`. */
@@ -16,19 +21,26 @@ export interface ResultScroll {
 export function useResultScroll(): ResultScroll {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
-  const resultOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
+  const resultLayoutRef = useRef({ y: 0, height: 0 });
   const isFollowingRef = useRef(false);
 
   function followResult(): void {
     isFollowingRef.current = true;
-    scrollViewRef.current?.scrollTo({ y: resultOffsetRef.current, animated: !isMotionReduced });
+    const { y, height } = resultLayoutRef.current;
+    const revealedBottom = y + Math.min(height + SCREEN_GAP, MAX_REVEALED_HEIGHT);
+    const offset = Math.min(y - SCREEN_GAP, revealedBottom - viewportHeightRef.current);
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: !isMotionReduced });
   }
 
   return {
     scrollViewRef,
     followResult,
+    setViewportHeight: (height) => {
+      viewportHeightRef.current = height;
+    },
     handleResultLayout: (event) => {
-      resultOffsetRef.current = event.nativeEvent.layout.y - SCREEN_GAP;
+      resultLayoutRef.current = event.nativeEvent.layout;
       // The native scroll view clamps the offset, and has its new content size a frame later.
       requestAnimationFrame(() => {
         if (isFollowingRef.current) followResult();

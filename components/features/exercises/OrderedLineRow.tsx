@@ -51,7 +51,7 @@ export function OrderedLineRow({
         <PressableScale
           aria-label={t('exercises.lines.ordered', { lineNumber, name: formatLineName(t, line) })}
           aria-expanded={isSelected}
-          className="min-h-11 flex-1 justify-center py-1.5 pl-3"
+          className="-mr-2.5 min-h-11 flex-1 justify-center py-1.5 pl-2.5"
           pressedScale={0.98}
           onPress={onToggle}
         >
