@@ -6,7 +6,7 @@ export const editor = {
   hideKeyboard: 'Hide keyboard',
   empty: 'There is no code to run yet.',
   lengthNearLimit: '{{length, number}} / {{maxLength, number}} characters',
-  lengthOverLimit: 'Too long to run: {{length, number}} / {{maxLength, number}} characters',
+  lengthOverLimit: 'Too long to run: {{length, number}} / {{maxLength, number}}',
   tooLong_one: 'A program can have up to {{maxLength, number}} characters. Remove 1 to run it.',
   tooLong_other:
     'A program can have up to {{maxLength, number}} characters. Remove {{count, number}} to run it.',
