@@ -91,6 +91,6 @@ test('loads older attempts as History scrolls', async ({ page }) => {
   // The first query's 30 attempts reach back only to December.
   await expect(async () => {
     await page.mouse.wheel(0, 1200);
-    expect(await page.getByRole('button', { name: 'November' }).count()).toBeGreaterThan(0);
+    expect(await page.getByRole('button', { name: 'Nov 2026' }).count()).toBeGreaterThan(0);
   }).toPass();
 });

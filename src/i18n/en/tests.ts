@@ -10,7 +10,7 @@ export const tests = {
   list: {
     actionLabel: '{{action}} Test {{order}}: {{title}}',
     inProgress: 'In progress · question {{number}} of {{total}}',
-    noAttempts: '{{total}} questions · no attempts yet',
+    noAttempts: '{{total}} questions · no attempts',
   },
   offer: {
     take: 'Take Test {{order}}',
@@ -63,8 +63,8 @@ export const tests = {
     toPass_other:
       '{{count}} more right answers and you pass. Reread the lessons below, then try again.',
     lessonsToReread: 'Lessons to reread',
-    mistakeCount_one: 'Module {{order}} · {{count}} question missed',
-    mistakeCount_other: 'Module {{order}} · {{count}} questions missed',
+    mistakeCount_one: 'Module {{order}} · {{count}} mistake',
+    mistakeCount_other: 'Module {{order}} · {{count}} mistakes',
     filter: 'Answers to show',
     all: 'All {{count}}',
     incorrectOnly: 'Incorrect {{count}}',

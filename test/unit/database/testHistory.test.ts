@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { seedAttemptInProgress, seedSubmittedAttempts } from '@/dev/scenarios/tests';
 import { contentBundle } from '@/src/content/bundle';
