@@ -74,7 +74,6 @@ export const trace = {
   memory: {
     title: 'Memory',
     globalNames: 'Global names',
-    objects: 'Objects',
     functionFrame: '{{name}}()',
     classFrame: 'class {{name}}',
     running: 'Running',

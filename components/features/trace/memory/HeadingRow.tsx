@@ -9,26 +9,21 @@ import type { TraceFrame } from '@/src/services/python/traceTypes';
 
 import { DiagramText } from './DiagramText';
 
-const HEADING_CLASS = 'flex-row flex-wrap items-center justify-between gap-x-2';
-
 function FrameHeading({ frame, isRunning }: { frame: TraceFrame; isRunning: boolean }): ReactNode {
   const { t } = useTranslation();
   const { kind, name, lineNumber } = frame;
   if (kind === 'module' && isRunning) {
     return (
-      <View className={`${HEADING_CLASS} px-1`}>
-        <Text variant="caption">{t('trace.memory.globalNames')}</Text>
-        <Text aria-hidden variant="caption">
-          {t('trace.memory.objects')}
-        </Text>
-      </View>
+      <Text variant="caption" className="px-1">
+        {t('trace.memory.globalNames')}
+      </Text>
     );
   }
   return (
     <TintedView
       accessible
       tone={isRunning ? 'accent' : 'neutral'}
-      className={`${HEADING_CLASS} rounded-xl px-2.5 py-1.5`}
+      className="flex-row flex-wrap items-center justify-between gap-x-2 rounded-xl px-2.5 py-1.5"
     >
       {kind === 'module' ? (
         <Text variant="caption" font="bold" color="text">
