@@ -3,12 +3,15 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
+import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { showToast } from '@/src/stores/toastStore';
 
-/** Sits at the right end of a `CodeActionBar`. */
+/** Sits at the right end of a `CodeActionBar`. A narrow bar has room for only its icon. */
 export function CopyButton({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
+  const isCompactWidth = useIsCompactWidth();
 
   function copyCode(): void {
     setStringAsync(code).then(
@@ -17,6 +20,17 @@ export function CopyButton({ code }: { code: string }): ReactNode {
     );
   }
 
+  if (isCompactWidth) {
+    return (
+      <IconButton
+        variant="plain"
+        icon={Copy}
+        label={t('content.code.copy')}
+        className="-mr-3 ml-auto"
+        onPress={copyCode}
+      />
+    );
+  }
   return (
     <TextButton
       icon={Copy}
