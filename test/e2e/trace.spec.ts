@@ -19,6 +19,19 @@ test('steps through a lesson example', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'refer to the same list' })).toBeVisible();
 });
 
+test('steps through the code of an answered question', async ({ page }) => {
+  await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } });
+  const stepButtons = page.getByRole('button', { name: 'Step through' });
+  const firstOption = page.getByLabel(/^A: /).first();
+  await firstOption.waitFor();
+  const exampleCount = await stepButtons.count();
+  await firstOption.click();
+
+  await stepButtons.nth(exampleCount).click();
+
+  await expect(page.getByText('Ready to start')).toBeVisible({ timeout: 30_000 });
+});
+
 test('steps through a playground program with its input', async ({ page }) => {
   await openApp(page, {
     route: { name: 'Playground', params: { code: 'name = input()\nprint(name)', stdin: 'Ada' } },
