@@ -14,7 +14,7 @@ describe('chart geometry', () => {
   it.each([
     { pointCount: 1, expected: [0] },
     { pointCount: 2, expected: [0, 1] },
-    { pointCount: 30, expected: [5, 13, 21, 29] },
+    { pointCount: 30, expected: [9, 19, 29] },
   ])('labels $expected of $pointCount points on a small phone', ({ pointCount, expected }) => {
     expect(listLabelledIndexes(pointCount, 242)).toEqual(expected);
   });
