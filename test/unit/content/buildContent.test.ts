@@ -1,6 +1,8 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import sharp from 'sharp';
+
 import { buildContent } from '@/scripts/content/buildContent';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import type { ContentBundle } from '@/src/content/types';
@@ -11,8 +13,7 @@ import {
 } from '@/test/unit/content/fixtures';
 
 const GLOSSARY_PATH = 'modules/getting-started/glossary.yaml';
-const IMAGE_PATH = 'diagrams/first-program-dark.png';
-const PNG_WIDTH_OFFSET = 16;
+const IMAGE_PATH = 'diagrams/first-program-dark.webp';
 const EMPTY_DIAGRAM = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 160"></svg>';
 
 let contentDirectory: string;
@@ -75,7 +76,7 @@ describe('buildContent', () => {
     writeFileSync(path.join(outputDirectory, IMAGE_PATH), 'cached');
     writeContentFile(contentDirectory, `${LESSON_PATH}/diagram.svg`, EMPTY_DIAGRAM);
     await buildBundle();
-    expect(readOutput(IMAGE_PATH).readUInt32BE(PNG_WIDTH_OFFSET)).toBe(960);
+    expect(await sharp(readOutput(IMAGE_PATH)).metadata()).toMatchObject({ width: 960 });
   });
 
   it.each([
