@@ -7,6 +7,7 @@ export {
 } from './daily';
 export { courseComplete, lastLessonOfCourse, lastLessonOfModule } from './learn';
 export { learner } from './learner';
+export { oneYearOfUse, tenYearsOfUse } from './longUse';
 export { fourDrafts, keyboardOpen, pythonStartFails, pythonStartHangs } from './playground';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
 export {
