@@ -57,6 +57,8 @@ export function Button({
         <View
           className={mergeClasses(
             'flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-4 py-1.5',
+            // Android clips away every child of a view that loses its borderWidth.
+            'border-0',
             isSmall ? 'min-h-11 min-w-[72px]' : 'min-h-[54px] min-w-[88px]',
             className,
           )}

@@ -57,6 +57,8 @@ export function ChipRow<Value extends string>({
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        // Otherwise the first tap under a text field only closes the keyboard.
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingVertical: 6 }}
       >
@@ -74,7 +76,8 @@ export function ChipRow<Value extends string>({
               <View
                 className={mergeClasses(
                   'min-h-11 justify-center overflow-hidden rounded-full bg-surface',
-                  isSelected ? 'px-[17px]' : 'border border-border px-4',
+                  // Android clips away every child of a view that loses its borderWidth.
+                  isSelected ? 'border-0 px-[17px]' : 'border border-border px-4',
                 )}
               >
                 {isSelected && <GradientFill />}
