@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import { useSettings } from '@/src/queries/settings';
 import { EDITOR_VERTICAL_PADDING } from '@/src/services/editorProtocol';
 import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
@@ -25,7 +26,8 @@ interface CodeEditorProps extends EditorDocumentProps {
 export function CodeEditor({ children, ...documentProps }: CodeEditorProps): ReactNode {
   const { code, session } = documentProps;
   const { t } = useTranslation();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [pageKey, setPageKey] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
 

@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorToken } from '@/src/theme/colors';
 import { FONT_FAMILIES, type FontName } from '@/src/theme/fonts';
 import { useColors } from '@/src/theme/ThemeContext';
-import { TEXT_VARIANTS, type TextVariant, type TextVariantStyle } from '@/src/theme/typography';
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+  type TextVariantStyle,
+} from '@/src/theme/typography';
 
 interface TextSpanProps extends NativeTextProps {
   color?: ColorToken;
@@ -30,15 +41,35 @@ export function TextSpan({ color, font, style, ...props }: TextSpanProps): React
   );
 }
 
-export function Text({ variant = 'body', color, font, style, ...props }: TextProps): ReactNode {
+/** Android scales `lineHeight` past `fontScaleLimit`, so text at the limit uses the font's own. */
+function getLineStyle(lineHeight: number, fontScaleLimit: number): TextStyle {
+  const isLimited = Platform.OS === 'android' && PixelRatio.getFontScale() > fontScaleLimit;
+  return isLimited ? { includeFontPadding: false } : { lineHeight };
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  font,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const variantStyle: TextVariantStyle = TEXT_VARIANTS[variant];
-  const { color: variantColor, font: variantFont, maxFontScale, ...metrics } = variantStyle;
+  const {
+    color: variantColor,
+    font: variantFont,
+    maxFontScale,
+    lineHeight,
+    ...metrics
+  } = variantStyle;
+  const fontScaleLimit = maxFontSizeMultiplier ?? maxFontScale ?? MAX_FONT_SCALE;
   return (
     <TextSpan
       color={color ?? variantColor}
       font={font ?? variantFont}
-      maxFontSizeMultiplier={maxFontScale}
-      style={[metrics, style]}
+      maxFontSizeMultiplier={fontScaleLimit}
+      style={[metrics, getLineStyle(lineHeight, fontScaleLimit), style]}
       {...props}
     />
   );

@@ -6,6 +6,8 @@ import type { EditorPageApi } from '@/src/services/editorProtocol';
 import { useServices } from '@/src/services/ServicesContext';
 import { createCallScript, type LocalWebViewHandle } from '@/src/services/webView';
 
+import { useFontScale } from './useFontScale';
+
 /** Height above the keyboard from which a second panel fits beside a usable editor. */
 const MIN_SPLIT_HEIGHT = 440;
 
@@ -32,7 +34,8 @@ export interface EditorSession {
 
 export function useEditorSession(): EditorSession {
   const { keyboard } = useServices();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
   const pageRef = useRef<LocalWebViewHandle>(null);
   const [activeField, setActiveField] = useState<EditorField>();
   const keyboardHeight = useSyncExternalStore(keyboard.subscribe, () =>

@@ -12,6 +12,9 @@ export interface TextVariantStyle extends Pick<TextStyle, 'letterSpacing' | 'tex
   maxFontScale?: number;
 }
 
+/** Limit of system text scaling for all text. iOS offers over 3, which leaves a word a line. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limit of system text scaling in fixed bars, which would otherwise crowd out the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 

@@ -1,12 +1,13 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import type { DailyStatus } from '@/src/queries/daily';
 
 import { WeekStrip } from './WeekStrip';
@@ -30,7 +31,7 @@ export function getStreakState({
 
 export function StreakCard({ status, detail, trailing }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = useIsCompactWidth();
   const { currentStreak, today, answeredDates } = status;
   return (

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import { useSettings } from '@/src/queries/settings';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/src/theme/typography';
 
 const VERTICAL_PADDING = 10;
 
@@ -30,7 +31,7 @@ export function StdinField({
   const { t } = useTranslation();
   const colors = useColors();
   const { codeFontSize } = useSettings();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const lineHeight = Math.round(codeFontSize * CODE_LINE_HEIGHT_RATIO);
   const lineCount = Math.min(value.split('\n').length, maxVisibleLineCount);
 
@@ -56,6 +57,7 @@ export function StdinField({
         smartInsertDelete={false}
         // TextInput has no switch for smart punctuation, which this iOS keyboard lacks.
         keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical="top"
         className="min-h-11 px-3.5"
         style={{

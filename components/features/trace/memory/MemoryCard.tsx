@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { buildMemoryDiagram } from '@/src/domain/trace/memoryDiagram';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import type { TraceStep } from '@/src/services/python/traceTypes';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 
@@ -27,7 +28,8 @@ interface MemoryCardProps {
 
 export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const diagram = buildMemoryDiagram(step, previousStep);
   const { rows, connectors } = diagram;
 

@@ -1,9 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { EntryNode, ObjectNode, ValueNode } from '@/src/domain/trace/valueNodes';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { DiagramText } from './DiagramText';
@@ -93,7 +94,7 @@ function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }):
 
 function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasItems = kind === 'sequence' || kind === 'set';
   const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), fontScale));
   const labelWidth = Math.max(

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { Connector, NameNode, ValueRow } from '@/src/domain/trace/memoryDiagram';
+import { useFontScale } from '@/src/hooks/useFontScale';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { ConnectorRow, DownArrow, HorizontalLine, LeftArrowhead, MergingArrow } from './arrows';
@@ -53,7 +54,7 @@ export function ValueRowView({
   nameColumnWidth,
 }: ValueRowViewProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const nameHeight = getNameHeight(fontScale);
   const isSource = connectors.some(({ sourceRowIndexes }) => sourceRowIndexes.includes(rowIndex));
   const isTarget = connectors.some(({ targetRowIndex }) => targetRowIndex === rowIndex);
