@@ -46,6 +46,7 @@ export function useSectionScroll(
   const blockOffsetRef = useRef(initialBlockIndex === undefined ? 0 : null);
   const isInitialScrollPendingRef = useRef(initialSection !== 'overview');
   const shouldSkipScrollEventRef = useRef(false);
+  const lastOffsetRef = useRef<number>(undefined);
 
   const scrollToSection = useCallback((section: ProjectSection, innerOffset = 0) => {
     // The jump may be clamped at the end of the content, which would activate the last section.
@@ -72,8 +73,11 @@ export function useSectionScroll(
     },
     handleScroll: ({ nativeEvent }) => {
       if (heightsRef.current.size < PROJECT_SECTIONS.length) return;
+      // iOS reports the offset of a jump twice.
+      const hasMoved = nativeEvent.contentOffset.y !== lastOffsetRef.current;
+      lastOffsetRef.current = nativeEvent.contentOffset.y;
       if (shouldSkipScrollEventRef.current) shouldSkipScrollEventRef.current = false;
-      else setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
+      else if (hasMoved) setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
     },
     handleSectionLayout: useCallback(
       (section, height) => {
