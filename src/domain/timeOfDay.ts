@@ -1,11 +1,11 @@
-import { format } from 'date-fns/format';
+/** After a flight, Hermes and a native picker disagree on the local zone, but never on this one. */
+export const TIME_OF_DAY_ZONE = 'UTC';
 
-/** Returns the local `time` (`HH:mm`) on a fixed date that has no daylight saving transition. */
+/** Returns `time` (`HH:mm`) in TIME_OF_DAY_ZONE, on a fixed date. */
 export function parseTimeOfDay(time: string): Date {
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(2027, 0, 15, hour, minute);
+  return new Date(`2027-01-15T${time}:00Z`);
 }
 
 export function formatTimeOfDay(date: Date): string {
-  return format(date, 'HH:mm');
+  return date.toISOString().slice(11, 16);
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { toWallClock } from '@/src/domain/wallClock';
 import { useServices } from '@/src/services/ServicesContext';
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
@@ -15,10 +16,10 @@ function subscribeToClock(onTick: () => void): () => void {
   };
 }
 
-/** Returns `selectValue` of the current time, and re-renders only when that value changes. */
+/** Returns `selectValue` of the wall clock, and re-renders only when that value changes. */
 export function useClockValue<Value extends string | number>(
   selectValue: (now: Date) => Value,
 ): Value {
   const { clock } = useServices();
-  return useSyncExternalStore(subscribeToClock, () => selectValue(clock.getNow()));
+  return useSyncExternalStore(subscribeToClock, () => selectValue(toWallClock(clock.getNow())));
 }

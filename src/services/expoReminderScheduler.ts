@@ -48,8 +48,8 @@ async function scheduleDaily(time: string, body: string): Promise<void> {
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
       channelId: CHANNEL_ID,
-      hour: date.getHours(),
-      minute: date.getMinutes(),
+      hour: date.getUTCHours(),
+      minute: date.getUTCMinutes(),
     },
   });
 }

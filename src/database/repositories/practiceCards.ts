@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { toLocalDate } from '@/src/domain/localDate';
 import { scheduleCard, type PracticeAnswer, type PracticeCard } from '@/src/domain/practice';
+import { toWallClock } from '@/src/domain/wallClock';
 
 import type { Reader, Transaction } from '../database';
 import { practiceCards } from '../schema/practiceCards';
@@ -34,7 +35,7 @@ export async function recordMistakes(
   questionIds: string[],
   now: Date,
 ): Promise<void> {
-  const today = toLocalDate(now);
+  const today = toLocalDate(toWallClock(now));
   for (const questionId of questionIds) {
     const previousCard = await findCard(transaction, questionId);
     const card = scheduleCard(previousCard, { questionId, isCorrect: false }, today);
@@ -48,5 +49,5 @@ export async function recordPracticeAnswer(
   now: Date,
 ): Promise<void> {
   const previousCard = await findCard(transaction, answer.questionId);
-  await saveCard(transaction, scheduleCard(previousCard, answer, toLocalDate(now)));
+  await saveCard(transaction, scheduleCard(previousCard, answer, toLocalDate(toWallClock(now))));
 }

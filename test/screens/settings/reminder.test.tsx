@@ -32,7 +32,7 @@ async function renderWithReminder() {
 }
 
 async function pickTime(hour: number, minute: number) {
-  const date = new Date(2027, 0, 15, hour, minute);
+  const date = new Date(Date.UTC(2027, 0, 15, hour, minute));
   const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
   await pressButton(/^Reminder time/);
   if (Platform.OS === 'android') {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { formatTimeOfDay, parseTimeOfDay } from '@/src/domain/timeOfDay';
+import { formatTimeOfDay, parseTimeOfDay, TIME_OF_DAY_ZONE } from '@/src/domain/timeOfDay';
 import type { TimePickerProps } from '@/src/services/timePicker';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 
@@ -13,6 +13,7 @@ function AndroidTimePicker({ initialTime, onConfirm, onDismiss }: TimePickerProp
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
+      timeZoneName: TIME_OF_DAY_ZONE,
       value: parseTimeOfDay(initialTime),
       onValueChange: (_event, date) => onConfirm(formatTimeOfDay(date)),
       onDismiss,
@@ -39,6 +40,7 @@ function IosTimePicker(props: TimePickerProps): ReactNode {
           // iOS has no `is24Hour`; this locale gives the 24-hour clock that Settings shows.
           locale="en-GB"
           themeVariant={scheme}
+          timeZoneName={TIME_OF_DAY_ZONE}
           value={parseTimeOfDay(time)}
           onValueChange={(_event, date) => onChange(formatTimeOfDay(date))}
         />
