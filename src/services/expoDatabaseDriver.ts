@@ -6,7 +6,9 @@ const DATABASE_NAME = 'snakelet.db';
 
 export const expoDatabaseDriver: DatabaseDriver = {
   async openConnection() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    // Android remounts the app on a change of font size. A cached connection would be shared with
+    // the previous mount, and destroyed when that mount's object is garbage collected.
+    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
     return {
       async executeStatement(sql, parameters = []) {
         const statement = await database.prepareAsync(sql);
