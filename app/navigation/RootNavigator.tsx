@@ -25,6 +25,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with the slider and the editor. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 function createNavigationTheme(scheme: ColorScheme): Theme {
   const { primary, background, surface, text, border, danger } = COLORS[scheme];
   return {
@@ -43,8 +46,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
-        <Stack.Screen name="Playground" component={PlaygroundScreen} />
-        <Stack.Screen name="Exercise" component={ExerciseScreen} />
+        <Stack.Screen name="Playground" component={PlaygroundScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
@@ -54,12 +57,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="TestRunner" component={TestRunnerScreen} />
         <Stack.Screen name="TestResult" component={TestResultScreen} />
         <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
-        {/* From iOS 26 a swipe anywhere goes back, which would compete with the slider. */}
-        <Stack.Screen
-          name="Trace"
-          component={TraceScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Trace" component={TraceScreen} options={EDGE_SWIPE_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

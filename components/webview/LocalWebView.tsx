@@ -69,6 +69,8 @@ export function LocalWebView({
           contentMode="mobile"
           automaticallyAdjustContentInsets={false}
           allowsLinkPreview={false}
+          // iOS otherwise scrolls the whole page when the keyboard opens. Its elements still scroll.
+          scrollEnabled={false}
           bounces={false}
           overScrollMode="never"
           nestedScrollEnabled

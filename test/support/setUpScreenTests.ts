@@ -16,6 +16,8 @@ jest.mock(
 );
 // jest-expo's mock of the native module returns undefined from randomUUID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// jest-expo's mock of the native module lacks performHapticsAsync.
+jest.mock('expo-haptics');
 // The library's Android files require native modules as they load.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
