@@ -129,6 +129,14 @@ describe('leaving the Test Runner', () => {
     expect(screen.getByRole('heading', { name: 'Discard attempt?' })).toBeVisible();
   });
 
+  it('opens no dialog over the question grid', async () => {
+    await pressButton(/show all questions/);
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.queryByText('Discard attempt?')).toBeNull();
+  });
+
   it('stays on Cancel', async () => {
     await pressButton('Close');
     await pressButton('Cancel');

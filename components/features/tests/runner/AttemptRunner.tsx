@@ -79,7 +79,7 @@ export function AttemptRunner({ test, attempt }: AttemptRunnerProps): ReactNode 
           onDismiss={() => setIsGridVisible(false)}
         />
       )}
-      {!isSubmitted && <LeaveGuard attempt={attempt} />}
+      {!isSubmitted && <LeaveGuard attempt={attempt} isSheetOpen={isGridVisible} />}
     </>
   );
 }

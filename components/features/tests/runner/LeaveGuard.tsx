@@ -8,14 +8,22 @@ import { countAnswered, type AttemptInProgress } from '@/src/domain/testAttempts
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 
+interface LeaveGuardProps {
+  attempt: AttemptInProgress;
+  /** Blocks without the dialog. iOS would drop a second modal, and never present it afterwards. */
+  isSheetOpen: boolean;
+}
+
 /** While mounted, intercepts the close button, Android's Back and iOS's swipe with a dialog. */
-export function LeaveGuard({ attempt }: { attempt: AttemptInProgress }): ReactNode {
+export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { mutate: deleteAttempt } = useDeleteAttempt();
 
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(true, ({ data }) => {
+    if (!isSheetOpen) setBlockedAction(data.action);
+  });
 
   function closeDialog(): void {
     setBlockedAction(null);
