@@ -96,7 +96,8 @@ export function EditorPage({
       />
       {!isReady && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={colors.primaryGraphic}
           style={StyleSheet.absoluteFill}
         />

@@ -34,7 +34,8 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
     return (
       <View className="flex-1 items-center justify-center">
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={colors.primaryGraphic}
         />

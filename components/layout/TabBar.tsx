@@ -10,7 +10,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Platform, StyleSheet, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { GradientFill } from '@/components/ui/GradientFill';
@@ -30,6 +30,10 @@ const TAB_ICONS = {
   ProjectsTab: Blocks,
   PlaygroundTab: SquareTerminal,
 };
+
+/** iOS has no trait for `tab` or `tablist`. VoiceOver calls the children of a `tabbar` tabs. */
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 function SelectionPill({ layout: { x, width } }: { layout: LayoutRectangle }): ReactNode {
   const positionStyle = useAnimatedStyle(() => ({
@@ -65,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />
           {/* BlurView does not blur on Android, so the fill is nearly opaque. */}
           <View className="absolute inset-0 bg-surface/95" />
-          <View role="tablist" className="flex-row">
+          <View {...TAB_LIST_PROPS} collapsable={false} className="flex-row">
             {selectedLayout && <SelectionPill layout={selectedLayout} />}
             {state.routes.map((route, index) => {
               const routeName = route.name as keyof TabParamList;
