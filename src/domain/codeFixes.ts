@@ -22,14 +22,19 @@ const ASCII_SYMBOLS: Record<string, string> = {
 };
 const DOUBLE_QUOTE_PATTERN = /[“”„«»″]/g;
 const SINGLE_QUOTE_PATTERN = /[‘’‚´′]/g;
+/** The forms of ASCII characters that Chinese and Japanese keyboards type. */
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const TRIPLE_QUOTE_PATTERN = /^(?:["“”]{3}|['‘’]{3})/;
 
-/** Strings with a typographic delimiter. A single quote before a letter is an apostrophe. */
+/**
+ * Strings with a typographic delimiter. A single quote before a word is an apostrophe, unless the
+ * word is a keyword that can follow a string.
+ */
 const CURLY_STRING_PATTERNS = [
   /["“”]{3}[^]*?["“”]{3}/,
   /['‘’]{3}[^]*?['‘’]{3}/,
   /["“”„«»″][^\n]*?["“”„«»″]/,
-  /['‘’‚´′][^\n]*?['‘’‚´′](?![a-z])/,
+  /['‘’‚´′][^\n]*?['‘’‚´′](?! *(?!(?:and|as|else|for|if|in|is|not|or)\b)[a-z])/,
 ];
 
 /** Matches an optional f-string prefix, then a literal, a curly string or a non-ASCII character. */
@@ -44,6 +49,7 @@ function convertToAscii(text: string): string {
   return (ASCII_SYMBOLS[text] ?? text)
     .replace(DOUBLE_QUOTE_PATTERN, '"')
     .replace(SINGLE_QUOTE_PATTERN, "'")
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(UNICODE_SPACE_PATTERN, ' ')
     .replace(ZERO_WIDTH_PATTERN, '');
 }
@@ -57,20 +63,21 @@ function replaceInvalidCharacters(code: string): string {
     const delimiter = convertToAscii(token.slice(0, delimiterLength));
     const body = token.slice(delimiterLength, -delimiterLength);
     const fixedBody = prefix ? body.replace(/\{\{|\{[^{}]*\}/g, replaceInvalidCharacters) : body;
-    return prefix + delimiter + fixedBody + delimiter;
+    const escapedBody = delimiter === "'" ? fixedBody.replace(/\b'\b/g, "\\'") : fixedBody;
+    return prefix + delimiter + escapedBody + delimiter;
   });
 }
 
 function findCause(code: string, { type, message }: HintQuery): CodeFix['cause'] | undefined {
   if (type === 'TabError' || type === 'IndentationError') {
-    return cleanPastedCode(code) === code ? undefined : 'indentation';
+    return code.includes('\t') && cleanPastedCode(code) !== code ? 'indentation' : undefined;
   }
   if (type !== 'SyntaxError' || replaceInvalidCharacters(code) === code) return undefined;
   if (message.startsWith('invalid non-printable')) return 'invisibleCharacters';
   if (message.startsWith('unterminated')) return 'quotes';
   const character = /^invalid character '(.)'/.exec(message)?.[1];
   if (character === undefined || convertToAscii(character) === character) return undefined;
-  return character in ASCII_SYMBOLS ? 'symbols' : 'quotes';
+  return /["']/.test(convertToAscii(character)) ? 'quotes' : 'symbols';
 }
 
 /** Returns a fix when `error` comes from characters that a keyboard or a web page substituted. */

@@ -7,13 +7,23 @@ export const ZERO_WIDTH_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u206
 
 /** The tab widths that the source of pasted code may have used, most likely first. */
 const TAB_WIDTHS = [INDENT_WIDTH, 8, 2];
-const MARKDOWN_FENCE_PATTERN = /^\s*```\w*\s*$/;
+/** The start of a line that is neither a comment nor a fence. */
+const CODE_START_PATTERN = /^[^#`]/;
+const MARKDOWN_FENCE_PATTERN = /^\s*``` *\w*\s*$/;
 
 export interface TextEdit {
   from: number;
   to: number;
   insert: string;
 }
+
+interface IndentLevel {
+  /** With a tab width of 8. */
+  column: number;
+  length: number;
+}
+
+const TOP_LEVEL: IndentLevel = { column: 0, length: 0 };
 
 function measureIndentation(indentation: string, tabWidth: number): number {
   return Array.from(indentation).reduce(
@@ -39,34 +49,47 @@ function listLogicalLines(code: string): string[] {
 
 /** Applies the rule of Python's tokenizer: blocks must nest alike at tab widths of 8 and of 1. */
 function hasValidIndentation(code: string): boolean {
-  const outerLevels: { wide: number; narrow: number }[] = [];
-  let level = { wide: 0, narrow: 0 };
+  const outerLevels: IndentLevel[] = [];
+  let level = TOP_LEVEL;
   let isBlockExpected = false;
   for (const line of listLogicalLines(code)) {
     const indentation = line.slice(0, line.search(/\S/));
-    const wide = measureIndentation(indentation, 8);
-    const narrow = indentation.length;
+    const column = measureIndentation(indentation, 8);
+    const { length } = indentation;
     if (isBlockExpected) {
-      if (wide <= level.wide || narrow <= level.narrow) return false;
+      if (column <= level.column || length <= level.length) return false;
       outerLevels.push(level);
-      level = { wide, narrow };
+      level = { column, length };
     }
-    while (wide < level.wide) level = outerLevels.pop() ?? { wide: 0, narrow: 0 };
-    if (wide !== level.wide || narrow !== level.narrow) return false;
+    while (column < level.column) level = outerLevels.pop() ?? TOP_LEVEL;
+    if (column !== level.column || length !== level.length) return false;
     isBlockExpected = line.endsWith(':');
   }
   return true;
 }
 
-/** Without `tabWidth`, tabs stay and only what Python always rejects is edited. */
-function listLineEdits(code: string, tabWidth?: number): TextEdit[] {
-  return Array.from(maskLiterals(code).matchAll(/[^\n]+/g)).flatMap(({ 0: line, index: from }) => {
-    if (MARKDOWN_FENCE_PATTERN.test(line)) {
-      return [{ from, to: Math.min(from + line.length + 1, code.length), insert: '' }];
+/** Without `tabWidth`, tabs stay. */
+function normalizeIndentation(indentation: string, tabWidth: number | undefined): string {
+  const ascii = indentation.replace(ZERO_WIDTH_PATTERN, '').replace(UNICODE_SPACE_PATTERN, ' ');
+  return tabWidth ? ' '.repeat(measureIndentation(ascii, tabWidth)) : ascii;
+}
+
+/** Removes fences, normalizes each line's indentation, and removes the part that all code shares. */
+function listLineEdits(code: string, tabWidth: number | undefined): TextEdit[] {
+  const lines = Array.from(maskLiterals(code).matchAll(/[^\n]+/g), ({ 0: text, index: from }) => {
+    const original = text.slice(0, text.replace(ZERO_WIDTH_PATTERN, ' ').search(/\S|$/));
+    return { text, from, original, normalized: normalizeIndentation(original, tabWidth) };
+  });
+  const codeIndentLengths = lines
+    .filter(({ text, original }) => CODE_START_PATTERN.test(text.slice(original.length)))
+    .map(({ normalized }) => normalized.length);
+  const sharedLength = codeIndentLengths.length > 0 ? Math.min(...codeIndentLengths) : 0;
+
+  return lines.flatMap(({ text, from, original, normalized }) => {
+    if (MARKDOWN_FENCE_PATTERN.test(text)) {
+      return [{ from, to: Math.min(from + text.length + 1, code.length), insert: '' }];
     }
-    const original = line.slice(0, line.replace(ZERO_WIDTH_PATTERN, ' ').search(/\S|$/));
-    const ascii = original.replace(ZERO_WIDTH_PATTERN, '').replace(UNICODE_SPACE_PATTERN, ' ');
-    const insert = tabWidth ? ' '.repeat(measureIndentation(ascii, tabWidth)) : ascii;
+    const insert = normalized.slice(sharedLength);
     return insert === original ? [] : [{ from, to: from + original.length, insert }];
   });
 }
