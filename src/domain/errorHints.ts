@@ -1,9 +1,7 @@
 import type { ErrorHint } from '@/src/content/types';
+import type { PythonError } from '@/src/services/python/types';
 
-export interface HintQuery {
-  type: string;
-  message: string;
-}
+export type HintQuery = Omit<PythonError, 'lineNumber'>;
 
 /** Selects the hint for a run that reached the time limit, which raises no exception. */
 export const TIME_LIMIT_ERROR: HintQuery = { type: 'TimeLimit', message: '' };
@@ -12,12 +10,18 @@ export const PLACEHOLDER_PATTERN = /\$(\d)/g;
 const CODE_SPAN_OR_TEXT_PATTERN = /`([^`]+)`|[^`]+/g;
 const MARKDOWN_SYNTAX_PATTERN = /[\\`*_~[\]<>&#|!+-]/g;
 
-/** Returns the first hint of the type whose pattern matches `message`, else the type's fallback. */
+/**
+ * Returns the first hint of the type whose pattern matches `message`, else the type's fallback. A
+ * type without hints, such as the learner's own class, takes those of its nearest base class.
+ */
 export function selectErrorHint<Hint extends ErrorHint>(
   hints: readonly Hint[],
-  { type, message }: HintQuery,
+  { type, baseTypes = [], message }: HintQuery,
 ): Hint | undefined {
-  const candidates = hints.filter((hint) => hint.exceptionType === type);
+  const nearestType = [type, ...baseTypes].find((name) =>
+    hints.some((hint) => hint.exceptionType === name),
+  );
+  const candidates = hints.filter((hint) => hint.exceptionType === nearestType);
   return (
     candidates.find(
       ({ messagePattern }) => messagePattern && new RegExp(messagePattern).test(message),

@@ -4,6 +4,9 @@ import type { OutputChunk, PythonError } from '@/src/services/python/types';
 const MAX_BLOCK_LINE_COUNT = 40;
 const MAX_LINE_LENGTH = 160;
 
+/** Captures `JSONDecodeError` from a line that starts with `json.decoder.JSONDecodeError`. */
+const CLASS_NAME_PATTERN = /^(?:[^\s:]+\.)?([^\s:]+)/gm;
+
 /** Splits output into blocks of lines, and breaks very long lines as a terminal does. */
 export function groupOutputIntoBlocks(chunks: OutputChunk[]): OutputChunk[][] {
   const blocks: OutputChunk[][] = [];
@@ -40,8 +43,10 @@ export function splitErrorSummary(
 ): { chunks: OutputChunk[]; errorSummary?: string } {
   const lastChunk = chunks.at(-1);
   if (!error || lastChunk?.stream !== 'stderr') return { chunks };
-  const summaryIndex = `\n${lastChunk.text}`.lastIndexOf(`\n${error.type}`);
-  if (summaryIndex === -1) return { chunks };
+  const summaryIndex = Array.from(lastChunk.text.matchAll(CLASS_NAME_PATTERN))
+    .filter(([, className]) => className === error.type)
+    .at(-1)?.index;
+  if (summaryIndex === undefined) return { chunks };
   return {
     chunks: [...chunks.slice(0, -1), { ...lastChunk, text: lastChunk.text.slice(0, summaryIndex) }],
     errorSummary: lastChunk.text.slice(summaryIndex).trimEnd(),

@@ -17,6 +17,7 @@ interface HarnessEntry {
     crashDumpPath: string,
     reportCaseResult: (caseResultJson: string) => void,
     reportStep: (stepJson: string) => void,
+    printError: (text: string) => void,
   ) => (requestJson: string) => string;
 }
 
@@ -37,14 +38,14 @@ export async function startInterpreter(
   const pyodide = await loadPyodide({ ...config, jsglobals: {} });
   // Every property of `pyodide` throws after a fatal error.
   const fileSystem = pyodide.FS;
-  let writeOutput = createLimitedWriter(postMessage);
+  let writer = createLimitedWriter(postMessage);
 
   function createStreamHandler(stream: OutputChunk['stream']): {
     write: (bytes: Uint8Array) => number;
   } {
     return {
       write: (bytes) => {
-        writeOutput(stream, bytes);
+        writer.writeOutput(stream, bytes);
         return bytes.length;
       },
     };
@@ -68,17 +69,18 @@ export async function startInterpreter(
       postMessage({ type: 'caseResult', caseResult: parseLimitedJson<CaseResult>(caseResultJson) });
     },
     (stepJson) => postMessage({ type: 'step', step: JSON.parse(stepJson) as EncodedStep }),
+    (text) => writer.writeFinalError(text),
   );
 
   function runRequest(request: RunRequest): void {
-    writeOutput = createLimitedWriter(postMessage);
+    writer = createLimitedWriter(postMessage);
     try {
       const outcome = parseLimitedJson<RunOutcome>(handleRequest(JSON.stringify(request)));
       postMessage({ type: 'finished', outcome, hasCrashed: false });
     } catch (cause) {
       const crashDump = new TextDecoder().decode(fileSystem.readFile(CRASH_DUMP_PATH));
       const { outcome, traceback } = createCrashReport(cause, crashDump);
-      writeOutput('stderr', new TextEncoder().encode(traceback));
+      writer.writeFinalError(traceback);
       postMessage({ type: 'finished', outcome, hasCrashed: true });
     }
   }

@@ -2,11 +2,19 @@ import { countCodePoints, MAX_OUTPUT_LENGTH, truncateText } from '@/src/services
 import type { RunEvent } from '@/src/services/python/runRecorder';
 import type { OutputChunk } from '@/src/services/python/types';
 
-export type OutputWriter = (stream: OutputChunk['stream'], bytes: Uint8Array) => void;
+/** Separates truncated output, which can end within a line, from the traceback that follows it. */
+const ELISION_LINE = '\n…\n';
+
+interface OutputWriter {
+  /** Posts the first MAX_OUTPUT_LENGTH code points of both streams, and drops the rest. */
+  writeOutput: (stream: OutputChunk['stream'], bytes: Uint8Array) => void;
+  /** Posts the traceback or exit message to stderr. It has a MAX_OUTPUT_LENGTH of its own. */
+  writeFinalError: (text: string) => void;
+}
 
 /**
- * Returns the writer for one run, which posts the first MAX_OUTPUT_LENGTH code points and drops the
- * rest. Limiting inside the worker keeps an endless `print` loop from flooding the message queue.
+ * Returns the writer for one run. Limiting inside the worker keeps an endless `print` loop from
+ * filling the message queue.
  */
 export function createLimitedWriter(postEvent: (event: RunEvent) => void): OutputWriter {
   const decoders = {
@@ -16,14 +24,26 @@ export function createLimitedWriter(postEvent: (event: RunEvent) => void): Outpu
   let remainingLength = MAX_OUTPUT_LENGTH;
   let isTruncated = false;
 
-  return (stream, bytes) => {
-    if (isTruncated) return;
-    const fullText = decoders[stream].decode(bytes, { stream: true });
-    const text = truncateText(fullText, remainingLength);
-    remainingLength -= countCodePoints(text);
-    isTruncated = text !== fullText;
+  /** Returns the number of code points posted. */
+  function postText(stream: OutputChunk['stream'], fullText: string, maxLength: number): number {
+    const text = truncateText(fullText, maxLength);
     if (text) postEvent({ type: 'output', chunk: { stream, text } });
-    if (isTruncated) postEvent({ type: 'truncated' });
+    if (text !== fullText) {
+      isTruncated = true;
+      postEvent({ type: 'truncated' });
+    }
+    return countCodePoints(text);
+  }
+
+  return {
+    writeOutput: (stream, bytes) => {
+      if (isTruncated) return;
+      const text = decoders[stream].decode(bytes, { stream: true });
+      remainingLength -= postText(stream, text, remainingLength);
+    },
+    writeFinalError: (text) => {
+      postText('stderr', isTruncated ? ELISION_LINE + text : text, MAX_OUTPUT_LENGTH);
+    },
   };
 }
 

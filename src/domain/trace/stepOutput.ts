@@ -1,3 +1,4 @@
+import { countCodePoints, MAX_OUTPUT_LENGTH } from '@/src/services/python/limits';
 import type { OutputChunk, RunResult } from '@/src/services/python/types';
 
 /** Bounds the cost of drawing a step. The last step has the whole output. */
@@ -60,6 +61,6 @@ export function getStepOutput(
       ...sliceChunks(chunks, startOffset, endOffset),
     ],
     printedText: text.slice(steps[stepIndex - 1]?.outputLength ?? 0, stepOffset),
-    isTruncated: isTruncated && endOffset === text.length,
+    isTruncated: isTruncated && countCodePoints(text.slice(0, endOffset)) >= MAX_OUTPUT_LENGTH,
   };
 }

@@ -22,6 +22,8 @@ export interface OutputChunk {
 export interface PythonError {
   /** Name of the exception's class. */
   type: string;
+  /** Names of its base classes, in method resolution order. Absent after a crash or timeout. */
+  baseTypes?: string[];
   /** The traceback's text after `type: `, including a "Did you mean" suggestion. */
   message: string;
   /** 1-based line of the innermost frame in `main.py`. */

@@ -1,4 +1,11 @@
-import { failWith, type ProgramCase, succeedWith } from './programCases';
+import { failWith, joinLines, type ProgramCase, succeedWith } from './programCases';
+
+const KEY_ERROR_TRACEBACK = joinLines(
+  'Traceback (most recent call last):',
+  '  File "main.py", line 2, in <module>',
+  '    raise KeyError',
+  'KeyError',
+);
 
 export const STREAM_CASES: ProgramCase[] = [
   {
@@ -68,12 +75,23 @@ export const STREAM_CASES: ProgramCase[] = [
     expected: { status: 'ok', stdout: `a${'🐍'.repeat(9999)}`, isTruncated: true },
   },
   {
-    name: 'reports an error that follows truncated output',
-    code: 'print("x" * 20000)\n1 / 0',
+    name: 'prints the traceback after truncated output',
+    code: 'print("x" * 20000)\nraise KeyError',
     expected: {
-      ...failWith('ZeroDivisionError', 'division by zero', 2),
-      stderr: '',
+      ...failWith('KeyError', '', 2),
+      stdout: 'x'.repeat(10_000),
+      stderr: `\n…\n${KEY_ERROR_TRACEBACK}`,
       isTruncated: true,
     },
+  },
+  {
+    name: 'keeps a traceback whole when it crosses the output limit',
+    code: 'print("x" * 9990)\nraise KeyError',
+    expected: { stderr: KEY_ERROR_TRACEBACK, isTruncated: false },
+  },
+  {
+    name: 'truncates an exit message after 10,000 code points',
+    code: 'exit("x" * 20000)',
+    expected: { stderr: 'x'.repeat(10_000), isTruncated: true },
   },
 ];

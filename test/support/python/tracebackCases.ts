@@ -88,6 +88,23 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     },
   },
   {
+    name: "reports the base classes of the learner's own exception",
+    code: 'class StockError(ValueError): pass\nraise StockError("a")',
+    expected: {
+      error: {
+        type: 'StockError',
+        baseTypes: ['ValueError', 'Exception', 'BaseException'],
+        message: 'a',
+        lineNumber: 2,
+      },
+    },
+  },
+  {
+    name: 'reports an exception after stderr is closed',
+    code: 'import sys\nsys.stderr.close()\nraise KeyError',
+    expected: failWith('KeyError', '', 3),
+  },
+  {
     name: 'marks the innermost line',
     code: 'def f():\n    return f()\nf()',
     expected: failWith('RecursionError', 'maximum recursion depth exceeded', 2),

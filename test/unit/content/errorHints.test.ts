@@ -31,6 +31,17 @@ describe('selectErrorHint', () => {
     expect(selectErrorHint(HINTS, { type: 'KeyError', message: '1' })?.id).toBe('key-fallback');
   });
 
+  it('takes the hint of the nearest base class that has one', () => {
+    const hints = [{ ...FALLBACK_HINT, id: 'exception', exceptionType: 'Exception' }, ...HINTS];
+    const error = {
+      type: 'TeaError',
+      baseTypes: ['ShopError', 'KeyError', 'Exception'],
+      message: '1',
+    };
+
+    expect(selectErrorHint(hints, error)?.id).toBe('key-fallback');
+  });
+
   it('returns no hint of another exception type', () => {
     expect(selectErrorHint(HINTS, { type: 'ValueError', message: "'tea'" })).toBeUndefined();
   });

@@ -25,6 +25,16 @@ describe('groupOutputIntoBlocks', () => {
 });
 
 describe('splitErrorSummary', () => {
+  it.each([
+    ['a class that is qualified by its module', 'csv.Error: a.b'],
+    ['a message with a line that starts like the class name', 'Error: a\nErrors follow'],
+  ])('takes the whole summary of %s', (_, summary) => {
+    const error = { type: 'Error', message: '', lineNumber: 1 };
+    const text = `Traceback (most recent call last):\n${summary}\n`;
+
+    expect(splitErrorSummary([{ stream: 'stderr', text }], error).errorSummary).toBe(summary);
+  });
+
   it('takes the last exception of a chained traceback', () => {
     const error = { type: 'KeyError', message: '2', lineNumber: 1 };
 

@@ -3,18 +3,20 @@
 import json
 from collections.abc import Callable
 
-from .execution import run_program
+from .execution import ErrorPrinter, run_main
 from .grading import grade_case
-from .isolation import InterpreterSnapshot
+from .isolation import InterpreterSnapshot, call_isolated
 from .protocol import RunOutcome, RunRequest
 from .runtime import configure_runtime
 from .streams import open_terminal_streams, redirect_crash_dump
+from .workspace import MAIN_FILENAME
 
 
 def create_request_handler(
     crash_dump_path: str,
     report_case_result: Callable[[str], None],
     report_step: Callable[[str], None],
+    print_error: ErrorPrinter,
 ) -> Callable[[str], str]:
     """Configure the interpreter and return the function that runs requests."""
     configure_runtime()
@@ -30,14 +32,19 @@ def create_request_handler(
                 report_case_result(json.dumps(case_result))
             return json.dumps(RunOutcome(status="ok"))
 
-        streams = open_terminal_streams(request["stdin"], stdout_descriptor)
-        if "maxStepCount" not in request:
-            return json.dumps(run_program(snapshot, code, streams))
+        run_code = run_main
+        if "maxStepCount" in request:
+            # Imported here, so that the tracer adds nothing to the startup.
+            from .tracer import Tracer
 
-        # Imported here, so that the tracer adds nothing to the startup time.
-        from .tracer import Tracer
+            run_code = Tracer(request["maxStepCount"], report_step).trace_main
 
-        trace_main = Tracer(request["maxStepCount"], report_step).trace_main
-        return json.dumps(run_program(snapshot, code, streams, trace_main))
+        outcome = call_isolated(
+            snapshot,
+            {MAIN_FILENAME: code},
+            open_terminal_streams(request["stdin"], stdout_descriptor),
+            lambda: run_code(code, print_error),
+        )
+        return json.dumps(outcome)
 
     return handle_request

@@ -6,15 +6,15 @@ from collections.abc import Callable
 from importlib.machinery import SourceFileLoader
 from types import CodeType, ModuleType
 
-from .isolation import InterpreterSnapshot, call_isolated
 from .protocol import RunOutcome
 from .recursion import offset_recursion_limit
-from .streams import StandardStreams
 from .tracebacks import describe_exception
 from .workspace import MAIN_FILENAME
 
 _RESERVED_BYTE_COUNT = 1024 * 1024
 _MISSING_BLOCK_MESSAGES = ("expected an indented block", "expected 'except'")
+
+type ErrorPrinter = Callable[[str], None]
 
 
 def execute_main(code: str) -> None:
@@ -33,30 +33,17 @@ def execute_main(code: str) -> None:
         del reserved_memory
 
 
-def run_main(code: str, streams: StandardStreams) -> RunOutcome:
-    """Execute `code`, and print an uncaught exception to `streams.stderr`."""
+def run_main(code: str, print_error: ErrorPrinter) -> RunOutcome:
+    """Run `code`, and pass a traceback or exit message to `print_error`."""
     try:
         execute_main(code)
     except SystemExit as exit_request:
-        return _handle_exit(exit_request.code, streams)
+        return _handle_exit(exit_request.code, print_error)
     except BaseException as exception:
         error, traceback_text = describe_exception(exception)
-        streams.stderr.write(traceback_text)
+        print_error(traceback_text)
         return {"status": "error", "error": error}
     return {"status": "ok"}
-
-
-def run_program(
-    snapshot: InterpreterSnapshot,
-    code: str,
-    streams: StandardStreams,
-    run_code: Callable[[str, StandardStreams], RunOutcome] = run_main,
-) -> RunOutcome:
-    """Call `run_code` in isolation from earlier and later programs."""
-    files = {MAIN_FILENAME: code}
-    return call_isolated(
-        snapshot, files, streams, lambda: run_code(code, streams)
-    )
 
 
 def _compile_main(code: str) -> CodeType:
@@ -71,9 +58,9 @@ def _compile_main(code: str) -> CodeType:
         raise
 
 
-def _handle_exit(exit_code: object, streams: StandardStreams) -> RunOutcome:
+def _handle_exit(exit_code: object, print_error: ErrorPrinter) -> RunOutcome:
     if exit_code is None or exit_code == 0:
         return {"status": "ok"}
     if not isinstance(exit_code, int):
-        print(exit_code, file=streams.stderr)
+        print_error(f"{exit_code}\n")
     return {"status": "error"}

@@ -4,6 +4,7 @@ The records mirror `src/services/python/traceTypes.ts`.
 """
 
 from collections.abc import Sequence
+from types import BuiltinFunctionType
 from typing import NamedTuple
 
 from .introspection import format_scalar, get_class_name, is_scalar
@@ -64,7 +65,7 @@ def encode_value(value: object) -> JsonObject:
 
 def _get_type_name(value: object) -> str:
     cls = type(value)
-    if cls is type(len):
+    if cls is BuiltinFunctionType:
         return "function"
     return "class" if issubclass(cls, type) else get_class_name(cls)
 

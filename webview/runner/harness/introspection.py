@@ -17,7 +17,7 @@ _MAX_TEXT_LENGTH = 60
 # Below the lowest limit that `sys.set_int_max_str_digits` accepts.
 _MAX_FORMATTED_BIT_COUNT = 2000
 
-SCALAR_TYPE_IDS = frozenset(
+_SCALAR_TYPE_IDS = frozenset(
     map(id, (int, float, complex, bool, str, bytes, range, type(None)))
 )
 
@@ -29,7 +29,7 @@ get_class_namespace = vars(type)["__dict__"].__get__
 
 
 def is_scalar(value: object) -> bool:
-    return id(type(value)) in SCALAR_TYPE_IDS
+    return id(type(value)) in _SCALAR_TYPE_IDS
 
 
 def get_module_name(cls: type) -> str:

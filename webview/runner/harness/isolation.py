@@ -56,7 +56,7 @@ def call_isolated[Result](
 ) -> Result:
     """Call `function` with its own `files` and `streams`, then undo it."""
     create_workspace(files)
-    streams.install()
+    streams.install_globally()
     sys.argv = [MAIN_FILENAME]
     sys.path[0] = WORKING_DIRECTORY
     try:

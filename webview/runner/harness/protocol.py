@@ -21,6 +21,7 @@ class RunRequest(TypedDict):
 
 class PythonError(TypedDict):
     type: str
+    baseTypes: list[str]
     message: str
     lineNumber: int | None
 

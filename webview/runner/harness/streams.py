@@ -53,16 +53,16 @@ class StandardStreams:
         is_terminal: bool,
     ) -> None:
         stdin = io.BytesIO(stdin_text.encode(errors="replace"))
-        self.stdin = io.TextIOWrapper(stdin, "utf-8")
-        self.stdout = io.TextIOWrapper(stdout, "utf-8", write_through=True)
-        self.stderr = io.TextIOWrapper(
+        self._stdin = io.TextIOWrapper(stdin, "utf-8")
+        self._stdout = io.TextIOWrapper(stdout, "utf-8", write_through=True)
+        self._stderr = io.TextIOWrapper(
             stderr, "utf-8", "backslashreplace", write_through=True
         )
-        self._input = _Input(self.stdout if is_terminal else None)
+        self._input = _Input(self._stdout if is_terminal else None)
 
-    def install(self) -> None:
-        sys.stdin, sys.stdout = self.stdin, self.stdout
-        sys.stderr = self.stderr
+    def install_globally(self) -> None:
+        sys.stdin, sys.stdout = self._stdin, self._stdout
+        sys.stderr = self._stderr
         vars(sys).update(
             __stdin__=sys.stdin, __stdout__=sys.stdout, __stderr__=sys.stderr
         )

@@ -23,11 +23,11 @@ class _MemoizedStack(StackSummary):
     def format_frame_summary(
         self, frame_summary: FrameSummary, **_options: object
     ) -> str:
-        frame = frame_summary
-        span = (frame.lineno, frame.colno, frame.end_lineno, frame.end_colno)
-        key = (frame.filename, frame.name, span)
+        start = (frame_summary.lineno, frame_summary.colno)
+        end = (frame_summary.end_lineno, frame_summary.end_colno)
+        key = (frame_summary.filename, frame_summary.name, start, end)
         if key not in self._texts:
-            self._texts[key] = super().format_frame_summary(frame)
+            self._texts[key] = super().format_frame_summary(frame_summary)
         return self._texts[key]
 
 
@@ -40,6 +40,7 @@ def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
     traceback_text = "".join(report.format())
     error: PythonError = {
         "type": type(exception).__name__,
+        "baseTypes": [base.__name__ for base in type(exception).__mro__[1:-1]],
         "message": _get_message(report),
         "lineNumber": _get_line_number(exception, report),
     }

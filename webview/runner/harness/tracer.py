@@ -15,7 +15,7 @@ from sys import monitoring
 from types import CodeType, FrameType
 from typing import cast
 
-from .execution import run_main
+from .execution import ErrorPrinter, run_main
 from .frames import (
     encode_frame,
     get_stack_depth,
@@ -29,7 +29,6 @@ from .introspection import get_class_name
 from .object_readers import format_exception_message
 from .protocol import RunOutcome
 from .recursion import offset_recursion_limit
-from .streams import StandardStreams
 
 # Not one of the ids that debuggers, coverage tools and profilers use.
 _TOOL_ID = 4
@@ -72,7 +71,7 @@ class Tracer:
         self._module_code: CodeType | None = None
         self._harness_depth = 0
 
-    def trace_main(self, code: str, streams: StandardStreams) -> RunOutcome:
+    def trace_main(self, code: str, print_error: ErrorPrinter) -> RunOutcome:
         """Call `run_main`, and end the program after `max_step_count`."""
         monitoring.use_tool_id(_TOOL_ID, "tracer")
         for event, name in _EVENT_NAMES.items():
@@ -80,7 +79,7 @@ class Tracer:
             monitoring.register_callback(_TOOL_ID, event, callback)
         monitoring.set_events(_TOOL_ID, sum(_EVENT_NAMES))
         try:
-            outcome = run_main(code, streams)
+            outcome = run_main(code, print_error)
         finally:
             has_ended = monitoring.get_events(_TOOL_ID) == _EVENTS.NO_EVENTS
             monitoring.set_events(_TOOL_ID, _EVENTS.NO_EVENTS)
