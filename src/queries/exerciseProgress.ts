@@ -32,8 +32,7 @@ export function useSavedExerciseState(exerciseId: string): UseQueryResult<SavedE
 }
 
 export function useSaveExerciseWork(): DatabaseMutation<ExerciseWork> {
-  // The saved work is read only when its screen opens, and is not cached after that screen closes.
-  return useDatabaseMutation(saveExerciseWork, []);
+  return useDatabaseMutation(saveExerciseWork, ['exerciseProgress']);
 }
 
 export function useMarkExerciseSolved(): DatabaseMutation<ExerciseWork> {

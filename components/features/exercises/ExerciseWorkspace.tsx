@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EditorLayout } from '@/components/content/EditorLayout';
+import { UnsavedCodeGuard } from '@/components/content/UnsavedCodeGuard';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -138,6 +139,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
           </View>
         )}
       </EditorLayout>
+      <UnsavedCodeGuard saveStatus={attempt.saveStatus} onSave={attempt.flushSave} />
       {areHintsVisible && (
         <HintsSheet
           exercise={exercise}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Exercise } from '@/src/content/types';
@@ -9,7 +10,7 @@ import {
   type ExerciseWork,
   type SavedExerciseState,
 } from '@/src/domain/exercises';
-import { useAutosave } from '@/src/hooks/useAutosave';
+import { useAutosave, type AutosaveStatus } from '@/src/hooks/useAutosave';
 import { usePythonRun, type PythonRunController } from '@/src/hooks/usePythonRun';
 import { useMarkExerciseSolved, useSaveExerciseWork } from '@/src/queries/exerciseProgress';
 import { playResultHaptic } from '@/src/services/haptics';
@@ -24,6 +25,8 @@ export interface ExerciseAttempt extends Pick<
   /** These two describe the current answer, and reset when it is edited. */
   isPassed: boolean;
   errorLineNumber: number | null;
+  saveStatus: AutosaveStatus;
+  flushSave: () => Promise<boolean>;
   updateWork: (changes: Partial<ExerciseWork>) => void;
   replaceCode: (code: string) => void;
   selectMode: (mode: ExerciseMode) => void;
@@ -37,8 +40,24 @@ export function useExerciseAttempt(
   const [work, setWork] = useState(() => restoreWork(exercise, savedState));
   const [revision, setRevision] = useState(0);
   const { run, isRunning, startRun, stopRun, clearRun } = usePythonRun();
-  const { scheduleSave, flushSave } = useAutosave(useSaveExerciseWork().mutateAsync);
+  const {
+    status: saveStatus,
+    scheduleSave,
+    flushSave,
+  } = useAutosave(useSaveExerciseWork().mutateAsync);
   const { mutate: markSolved } = useMarkExerciseSolved();
+
+  // A screen further up the stack can edit the same exercise. A stale `work` would overwrite that.
+  const isFocused = useIsFocused();
+  const [lastSavedWork, setLastSavedWork] = useState(savedState.work);
+  if (savedState.work !== lastSavedWork) {
+    setLastSavedWork(savedState.work);
+    if (!isFocused) {
+      const restoredWork = restoreWork(exercise, savedState);
+      setWork(restoredWork);
+      if (restoredWork.code !== work.code) setRevision(revision + 1);
+    }
+  }
 
   const currentResult = run?.request.code === getSubmittedCode(work) ? run.result : undefined;
   const failedCase = currentResult?.caseResults?.find(({ passed, error }) => !passed && error);
@@ -67,6 +86,8 @@ export function useExerciseAttempt(
     run: hasPassedAllCases(run?.result) && !isPassed ? undefined : run,
     isRunning,
     isPassed,
+    saveStatus,
+    flushSave,
     errorLineNumber: failedCase?.error?.lineNumber ?? null,
     stopRun,
     updateWork,

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { CodeActionBar } from '@/components/content/CodeBlock';
 import { CodeEditor } from '@/components/content/CodeEditor';
 import { EditorLayout } from '@/components/content/EditorLayout';
+import { UnsavedCodeGuard } from '@/components/content/UnsavedCodeGuard';
 import { Screen } from '@/components/layout/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { readsStdin } from '@/src/domain/drafts';
@@ -32,7 +33,7 @@ function Playground({ pushedProgram }: { pushedProgram?: ProgramParams }): React
   const resultScroll = useResultScroll();
   const validateCode = useCodeValidation();
   const { run, isRunning, startRun, stopRun, clearRun } = usePythonRun();
-  const { draft, revision, isEdited, saveStatus, editDraft, replaceCode, loadProgram } =
+  const { draft, revision, isEdited, saveStatus, flushSave, editDraft, replaceCode, loadProgram } =
     useDraft(pushedProgram);
   const [isExamplesVisible, setIsExamplesVisible] = useState(false);
   const { code, stdin } = draft;
@@ -126,6 +127,7 @@ function Playground({ pushedProgram }: { pushedProgram?: ProgramParams }): React
           </View>
         )}
       </EditorLayout>
+      {pushedProgram && <UnsavedCodeGuard saveStatus={saveStatus} onSave={flushSave} />}
       {isExamplesVisible && (
         <ExamplesSheet
           onSelect={(program) => void openProgram(program)}

@@ -17,6 +17,7 @@ export interface DraftController {
   /** True once the learner has changed the loaded program. */
   isEdited: boolean;
   saveStatus: AutosaveStatus;
+  flushSave: () => Promise<boolean>;
   editDraft: (changes: Partial<Program>) => void;
   replaceCode: (code: string) => void;
   /** Resolves to false, and keeps the current program, when its edits cannot be saved. */
@@ -78,5 +79,14 @@ export function useDraft(pushedProgram: ProgramParams | undefined): DraftControl
     return true;
   }
 
-  return { draft, revision, isEdited, saveStatus: status, editDraft, replaceCode, loadProgram };
+  return {
+    draft,
+    revision,
+    isEdited,
+    saveStatus: status,
+    flushSave,
+    editDraft,
+    replaceCode,
+    loadProgram,
+  };
 }

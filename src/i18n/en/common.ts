@@ -7,6 +7,12 @@ export const common = {
   settings: 'Settings',
   tryAgain: 'Try again',
   saveFailed: 'That was not saved. Check that your phone has free space, then try again.',
+  unsavedCode: {
+    title: 'Leave without saving?',
+    message: 'Your latest changes could not be saved. To keep them, free up some space first.',
+    stay: 'Stay here',
+    leave: 'Leave anyway',
+  },
   loadFailed: {
     title: 'This could not be loaded',
     message: 'Snakelet could not read its data on this phone. Nothing has been deleted.',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { renderApp, restartApp, type TestServices } from '@/test/support/renderApp';
+import { openRoute, renderApp, restartApp, type TestServices } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 function createRoute(exerciseId: string) {
@@ -115,5 +115,28 @@ describe('an exercise', () => {
     await pressButton('Replace my code');
 
     expect(getEditor()).toHaveDisplayValue('print("Ready")');
+  });
+});
+
+describe('an exercise that is opened again from its lesson', () => {
+  beforeEach(async () => {
+    await renderApp({ route });
+    await pressByRole('radio', 'Type it');
+    await typeCode('x = 1');
+    await openRoute({ name: 'Lesson', params: { lessonId: 'first-program' } });
+    await openRoute(route);
+  });
+
+  it('shows the code from the first screen', () => {
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+
+  it('passes its edits back to the first screen', async () => {
+    await typeCode('x = 2');
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(getEditor()).toHaveDisplayValue('x = 2');
   });
 });

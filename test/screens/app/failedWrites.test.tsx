@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getEditor, PLAYGROUND_TAB_ROUTE, typeCode, waitForAutosave } from '@/test/support/editor';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const lessonRoute = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
+const runnerRoute = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
+const exerciseRoute = { name: 'Exercise', params: { exerciseId: 'start-the-race' } } as const;
+const playgroundRoute = { name: 'Playground', params: { code: 'example = 1' } } as const;
+
+async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}
+
+async function editCode() {
+  await typeCode('x = 1');
+  await waitForAutosave();
+}
+
+async function scrollAndLeaveLesson() {
+  fireEvent.scroll(screen.getByText(/^A ticket machine/), {
+    nativeEvent: { contentOffset: { y: 640 } },
+  });
+  await pressButton('Back');
+}
+
+// The features' own tests cover the three kinds of answer, completion, solving, theme and reset.
+describe('a failed write', () => {
+  it.each([
+    ['opening a lesson', {}, () => openRoute(lessonRoute)],
+    ['a scroll position', { route: lessonRoute }, scrollAndLeaveLesson],
+    [
+      'a wrong quick check',
+      { route: lessonRoute },
+      () => pressByRole('radio', 'D: (Mind the gap)'),
+    ],
+    ['starting a test', {}, () => openRoute(runnerRoute)],
+    ['moving to the next question', { route: runnerRoute }, () => pressButton('Next')],
+    [
+      'a submission',
+      { route: runnerRoute, scenario: 'passingAnswers' },
+      () => pressButton('Submit'),
+    ],
+    ['discarding an attempt', { route: runnerRoute }, () => pressButtons('Close', 'Discard')],
+    [
+      'deleting an attempt',
+      { route: { name: 'TestHistory' }, scenario: 'oneAttempt' },
+      () => pressButtons(/^Delete ./, 'Delete'),
+    ],
+    ['a draft', { route: PLAYGROUND_TAB_ROUTE }, editCode],
+    [
+      'deleting a draft',
+      { route: PLAYGROUND_TAB_ROUTE, scenario: 'fourDrafts' },
+      () => pressButtons('Examples', /^Delete scores/, 'Delete'),
+    ],
+    ['work on an exercise', { route: exerciseRoute, scenario: 'learner' }, editCode],
+    [
+      'the reminder',
+      { route: { name: 'Settings' } },
+      () => pressByRole('switch', 'Daily reminder'),
+    ],
+  ])('is reported for %s', async (_name, renderOptions, triggerWrite) => {
+    const { databaseDriver } = await renderApp(renderOptions);
+    databaseDriver.shouldFail = (sql) => sql === 'commit';
+
+    await triggerWrite();
+
+    expect(screen.queryAllByRole('alert', { name: /^That was not saved/ })).not.toHaveLength(0);
+  });
+});
+
+describe.each([
+  { route: exerciseRoute, savedCodeRoute: exerciseRoute, scenario: 'learner' },
+  { route: playgroundRoute, savedCodeRoute: PLAYGROUND_TAB_ROUTE },
+])('leaving $route.name after a failed autosave', ({ route, savedCodeRoute, scenario }) => {
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await renderApp({ route, scenario });
+    services.databaseDriver.shouldFail = isWriteStatement;
+    await editCode();
+  });
+
+  it('keeps the code when the learner stays', async () => {
+    await pressButtons('Back', 'Stay here');
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+
+  it('closes the screen after a confirmation', async () => {
+    await pressButtons('Back', 'Leave anyway');
+
+    expect(screen.queryByLabelText('Python code')).toBeNull();
+  });
+
+  it('saves the code once writes succeed again', async () => {
+    services.databaseDriver.shouldFail = () => false;
+
+    await pressButton('Back');
+    expect(screen.queryByLabelText('Python code')).toBeNull();
+    await openRoute(savedCodeRoute);
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+});
