@@ -1,6 +1,5 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabase } from '@/src/database/DatabaseContext';
 import {
   getFirstAnsweredDate,
   listDailyEntries,
@@ -22,8 +21,8 @@ import { useToday } from '@/src/hooks/useToday';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import {
-  createQueryOptions,
   useDatabaseQuery,
+  usePagedQuery,
   useStartupQuery,
   type DatabaseQuery,
 } from './databaseQuery';
@@ -90,16 +89,14 @@ export function useAnsweredRange(): DateRange | null {
   return { startDate: firstAnsweredDate, endDate: lastEntry.date };
 }
 
-/** Keeps the previous month's data until `month` has loaded. */
 export function useMonthEntries(month: LocalMonth): UseQueryResult<MonthEntries> {
-  const options = createQueryOptions<MonthEntries>(useDatabase(), {
+  return usePagedQuery({
     key: ['daily', 'month', month],
     read: async (reader) => ({
       month,
       entries: await listDailyEntries(reader, getMonthRange(month)),
     }),
   });
-  return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
 }
 
 export function useRecordDailyAnswer(): DatabaseMutation<DailyAnswer, number> {

@@ -1,4 +1,9 @@
-import { useQuery, useSuspenseQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useSuspenseQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Database, Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
@@ -23,6 +28,12 @@ export function createQueryOptions<Data>(
  */
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   return useQuery({ ...createQueryOptions(useDatabase(), query), gcTime: 0 });
+}
+
+/** Like useDatabaseQuery, but keeps the previous data while a new `query.key` loads. */
+export function usePagedQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  const options = createQueryOptions(useDatabase(), query);
+  return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
 }
 
 /** Returns the data of an entry of STARTUP_QUERIES, which is loaded before the first screen. */

@@ -1,6 +1,5 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabase } from '@/src/database/DatabaseContext';
 import {
   deleteDraftHistoryEntry,
   findTabDraft,
@@ -11,7 +10,7 @@ import {
 import type { Draft, DraftHistoryEntry } from '@/src/domain/drafts';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
-import { createQueryOptions, useStartupQuery, type DatabaseQuery } from './databaseQuery';
+import { usePagedQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';
 
 export const tabDraftQuery: DatabaseQuery<Draft | null> = {
   key: ['drafts', 'tab'],
@@ -23,11 +22,10 @@ export function useTabDraft(): Draft | null {
 }
 
 export function useDraftHistory(limit: number): UseQueryResult<DraftHistoryEntry[]> {
-  const options = createQueryOptions(useDatabase(), {
+  return usePagedQuery({
     key: ['drafts', 'history', limit],
     read: (reader) => listDraftHistory(reader, limit),
   });
-  return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
 }
 
 export function useSaveDraft(): DatabaseMutation<DraftUpdate> {

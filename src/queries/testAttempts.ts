@@ -1,9 +1,8 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { Test } from '@/src/content/types';
 import { useCatalog } from '@/src/content/useCatalog';
-import { useDatabase } from '@/src/database/DatabaseContext';
 import {
   deleteAttempt,
   getTestsOverview,
@@ -25,8 +24,8 @@ import {
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import {
-  createQueryOptions,
   useDatabaseQuery,
+  usePagedQuery,
   useStartupQuery,
   type DatabaseQuery,
 } from './databaseQuery';
@@ -60,21 +59,15 @@ export interface AttemptHistory {
   attempts: AttemptScore[];
 }
 
-/** Keeps the previous result while a new `testId` or `limit` loads, so the list stays mounted. */
 export function useAttemptHistory(
   testId: string | null,
   limit: number,
 ): UseQueryResult<AttemptHistory> {
   const { tests } = useCatalog();
   const testIds = testId === null ? tests.map(({ id }) => id) : [testId];
-  const query: DatabaseQuery<AttemptHistory> = {
+  return usePagedQuery({
     key: ['testAttempts', 'history', testId, limit],
     read: async (reader) => ({ testId, attempts: await listAttemptScores(reader, testIds, limit) }),
-  };
-  return useQuery({
-    ...createQueryOptions(useDatabase(), query),
-    gcTime: 0,
-    placeholderData: keepPreviousData,
   });
 }
 
