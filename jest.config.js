@@ -30,6 +30,8 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
+      // A global look-up is slow in Jest's sandbox, and Drizzle makes many for each statement.
+      sandboxInjectedGlobals: ['Object', 'Array', 'Math'],
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       transformIgnorePatterns,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -2,10 +2,11 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { DatabaseConnection, SqlValue } from '@/src/services/databaseDriver';
 
-/** Only `Database.runTransaction` provides one, so no write can run outside a transaction. */
-export type Transaction = Parameters<Parameters<SqliteRemoteDatabase['transaction']>[0]>[0];
-
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
+
+/** Only `Database.runTransaction` provides one, so no write can run outside a transaction. */
+export type Transaction = Reader &
+  Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'>;
 
 export interface Database {
   runQuery: <Result>(read: (reader: Reader) => PromiseLike<Result>) => Promise<Result>;
@@ -30,9 +31,38 @@ export function createDatabase(connection: DatabaseConnection): Database {
     { casing: 'snake_case' },
   );
   let queueTail: Promise<unknown> = Promise.resolve();
+  let isRollbackPending = false;
+
+  async function retryRollback(): Promise<void> {
+    // SQLite can roll back by itself on a full disk. SAVEPOINT makes ROLLBACK valid either way.
+    await connection.executeStatement('savepoint recovery');
+    await connection.executeStatement('rollback');
+    isRollbackPending = false;
+  }
+
+  /** Drizzle's own `transaction` replaces the error of `write` with that of a failed ROLLBACK. */
+  async function executeTransaction<Result>(
+    write: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      await connection.executeStatement('begin');
+      const result = await write(client);
+      await connection.executeStatement('commit');
+      return result;
+    } catch (error) {
+      // The next operation retries a failed ROLLBACK, and rejects if it fails again.
+      await connection.executeStatement('rollback').catch(() => {
+        isRollbackPending = true;
+      });
+      throw error;
+    }
+  }
 
   function enqueueOperation<Result>(operation: () => PromiseLike<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
+    const result = queueTail.then(async () => {
+      if (isRollbackPending) await retryRollback();
+      return operation();
+    });
     // The caller receives the rejection; the next operation must still run.
     queueTail = result.catch(() => undefined);
     return result;
@@ -40,7 +70,7 @@ export function createDatabase(connection: DatabaseConnection): Database {
 
   return {
     runQuery: (read) => enqueueOperation(() => read(client)),
-    runTransaction: (write) => enqueueOperation(() => client.transaction(write)),
+    runTransaction: (write) => enqueueOperation(() => executeTransaction(write)),
     close: () => enqueueOperation(connection.close),
   };
 }

@@ -8,12 +8,7 @@ export interface StorageFailure {
 }
 
 const CORRUPTION_PATTERN = /quick_check failed|malformed|not a database|unsupported file format/i;
-
-/**
- * SQLite can end a transaction itself on a full disk. Drizzle's ROLLBACK then fails with
- * "no transaction is active", which replaces the original error.
- */
-const DISK_FULL_PATTERN = /disk is full|no space left|no transaction is active/i;
+const DISK_FULL_PATTERN = /disk is full|no space left/i;
 
 /** Drizzle wraps the driver's error in `cause`. */
 function joinErrorMessages(error: unknown): string {

@@ -62,15 +62,17 @@ export function getPracticeQueue(
   { catalog, completedLessonIds, today }: PracticeContext,
 ): PracticeQueue {
   const dueQuestions: Question[] = [];
-  for (const { questionId, dueDate } of cards) {
+  const tomorrow = addLocalDays(today, 1);
+  let daysUntilNextDue: number | undefined;
+  for (const { questionId, reviewedDate, dueDate } of cards) {
     const question = catalog.findQuestion(questionId);
     if (!question) continue;
     if (question.pool === 'daily' && !completedLessonIds.has(question.lessonId)) continue;
-    if (dueDate > today)
-      return { dueQuestions, daysUntilNextDue: countDaysBetween(today, dueDate) };
-    dueQuestions.push(question);
+    // A reviewedDate after tomorrow comes from a wrong clock, so its dueDate can be years away.
+    if (dueDate <= today || reviewedDate > tomorrow) dueQuestions.push(question);
+    else daysUntilNextDue ??= countDaysBetween(today, dueDate);
   }
-  return { dueQuestions, daysUntilNextDue: undefined };
+  return { dueQuestions, daysUntilNextDue };
 }
 
 export function selectRoundQuestions(queue: PracticeQueue): Question[] {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
+import { openTestDatabase, readAllTables } from '@/test/support/testDatabase';
 
 const route = { name: 'Settings' } as const;
 const scenario = 'learner';
@@ -35,14 +36,9 @@ async function confirmReset() {
 async function listNonEmptyTables({ databaseDriver }: TestServices) {
   screen.unmount();
   await flushUpdates();
-  const { executeStatement } = await databaseDriver.openConnection();
-  const tableNames = [];
-  for (const [name] of await executeStatement(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
-  )) {
-    if ((await executeStatement(`SELECT 1 FROM ${name}`)).length > 0) tableNames.push(name);
-  }
-  return tableNames.sort();
+  const database = await openTestDatabase(databaseDriver);
+  const tables = await database.read(readAllTables);
+  return Object.keys(tables).filter((name) => tables[name].length > 0);
 }
 
 describe('Reset progress', () => {

@@ -6,8 +6,8 @@ import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
 
 const CREATE_TABLE = ['CREATE TABLE items (name TEXT)'];
 
-async function createItemsDatabase() {
-  const database = createDatabase(await createSqlJsDriver().openConnection());
+async function createItemsDatabase(driver = createSqlJsDriver()) {
+  const database = createDatabase(await driver.openConnection());
   await migrateDatabase(database, [CREATE_TABLE]);
   return database;
 }
@@ -35,6 +35,16 @@ describe('createDatabase', () => {
     ]);
 
     expect(await listItems(database)).toEqual([['committed']]);
+  });
+
+  it('rejects a query while a failed transaction cannot be rolled back', async () => {
+    const driver = createSqlJsDriver();
+    const database = await createItemsDatabase(driver);
+    driver.shouldFail = (statement) => statement === 'rollback';
+
+    await expect(database.runTransaction(insertItemAndFail)).rejects.toThrow('write failed');
+
+    await expect(listItems(database)).rejects.toThrow('disk is full');
   });
 
   it('hides uncommitted rows from a concurrent query', async () => {

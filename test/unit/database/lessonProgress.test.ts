@@ -1,16 +1,15 @@
-import { openDatabase } from '@/src/database/openDatabase';
 import {
   listLessonProgress,
   recordLessonOpened,
   saveScrollPosition,
 } from '@/src/database/repositories/lessonProgress';
 import { lessonProgress } from '@/src/database/schema/lessonProgress';
-import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
 async function listRowsAfter(write) {
-  const database = await openDatabase(createSqlJsDriver());
-  await database.runTransaction(write);
-  return database.runQuery(listLessonProgress);
+  const database = await openTestDatabase();
+  await database.write(write);
+  return database.read(listLessonProgress);
 }
 
 describe('lesson progress repository', () => {
@@ -47,9 +46,8 @@ describe('lesson progress repository', () => {
         .values({ lessonId: 'first', completed: true, lastOpenedAt: new Date(0) }),
     );
 
-    await expect(rows).rejects.toHaveProperty(
-      'cause.message',
-      'CHECK constraint failed: lesson_progress_completed',
+    await expect(rows).rejects.toMatchObject(
+      matchSqliteError('CHECK constraint failed: lesson_progress_completed'),
     );
   });
 });

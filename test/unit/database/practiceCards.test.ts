@@ -1,14 +1,13 @@
 import * as fc from 'fast-check';
 
 import type { Transaction } from '@/src/database/database';
-import { openDatabase } from '@/src/database/openDatabase';
 import {
   listPracticeCards,
   recordMistakes,
   recordPracticeAnswer,
 } from '@/src/database/repositories/practiceCards';
 import { addLocalDays } from '@/src/domain/localDate';
-import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { openTestDatabase } from '@/test/support/testDatabase';
 
 type AnswerEvent = [kind: 'mistake' | 'correct' | 'incorrect', date: string];
 
@@ -25,11 +24,11 @@ function recordEvent(transaction: Transaction, [kind, date]: AnswerEvent) {
 
 /** Returns the card's dueDate after each of `events`. */
 async function listDueDates(events: AnswerEvent[]) {
-  const database = await openDatabase(createSqlJsDriver());
+  const database = await openTestDatabase();
   const dueDates: string[] = [];
   for (const event of events) {
-    await database.runTransaction((transaction) => recordEvent(transaction, event));
-    dueDates.push(...(await database.runQuery(listPracticeCards)).map((card) => card.dueDate));
+    await database.write(recordEvent, event);
+    dueDates.push(...(await database.read(listPracticeCards)).map((card) => card.dueDate));
   }
   await database.close();
   return dueDates;

@@ -1,17 +1,14 @@
-import { openDatabase } from '@/src/database/openDatabase';
 import { getSettings, updateSettings } from '@/src/database/repositories/settings';
-import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
 describe('updateSettings', () => {
   it('keeps the fields that it is not given', async () => {
-    const database = await openDatabase(createSqlJsDriver());
+    const database = await openTestDatabase();
 
-    await database.runTransaction((transaction) => updateSettings(transaction, { theme: 'dark' }));
-    await database.runTransaction((transaction) =>
-      updateSettings(transaction, { codeFontSize: 18 }),
-    );
+    await database.write(updateSettings, { theme: 'dark' });
+    await database.write(updateSettings, { codeFontSize: 18 });
 
-    expect(await database.runQuery(getSettings)).toMatchObject({ theme: 'dark', codeFontSize: 18 });
+    expect(await database.read(getSettings)).toMatchObject({ theme: 'dark', codeFontSize: 18 });
   });
 
   it.each([
@@ -21,13 +18,10 @@ describe('updateSettings', () => {
     { reminderTime: '24:00' },
     { reminderTime: '7:00' },
   ])('rejects %j', async (changes) => {
-    const database = await openDatabase(createSqlJsDriver());
+    const database = await openTestDatabase();
 
-    const update = database.runTransaction((transaction) => updateSettings(transaction, changes));
+    const update = database.write(updateSettings, changes);
 
-    await expect(update).rejects.toHaveProperty(
-      'cause.message',
-      expect.stringContaining('CHECK constraint failed'),
-    );
+    await expect(update).rejects.toMatchObject(matchSqliteError('CHECK constraint failed'));
   });
 });

@@ -1,27 +1,28 @@
 import { createAnswers, seedAttemptInProgress } from '@/dev/scenarios/tests';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
-import type { Database } from '@/src/database/database';
-import { openDatabase } from '@/src/database/openDatabase';
-import { openAttempt, saveAnswer, submitAttempt } from '@/src/database/repositories/testAttempts';
+import {
+  deleteAttempt,
+  openAttempt,
+  saveAnswer,
+  submitAttempt,
+} from '@/src/database/repositories/testAttempts';
 import { practiceCards } from '@/src/database/schema/practiceCards';
 import { testAttempts } from '@/src/database/schema/testAttempts';
-import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { matchSqliteError, openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
 
 const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8);
 const attemptId = 'first';
-let database: Database;
+let database: TestDatabase;
 
 function openFirstTest(newAttemptId: string) {
   const test = catalog.getTest('first-steps');
-  return database.runTransaction((transaction) =>
-    openAttempt(transaction, { test, newAttemptId }, now),
-  );
+  return database.write(openAttempt, { test, newAttemptId }, now);
 }
 
 function submitAnswers(answers: number[]) {
-  return database.runTransaction(async (transaction) => {
+  return database.write(async (transaction) => {
     for (const [questionIndex, chosenIndex] of answers.entries()) {
       await saveAnswer(transaction, { attemptId, questionIndex, chosenIndex });
     }
@@ -34,16 +35,11 @@ function submitWithScore(score: number) {
 }
 
 function listAttempts() {
-  return database.runQuery((reader) => reader.select().from(testAttempts));
-}
-
-/** Drizzle wraps SQLite's error as the `cause` of its own. */
-function matchSqliteError(message: string) {
-  return { cause: { message: expect.stringContaining(message) } };
+  return database.read((reader) => reader.select().from(testAttempts));
 }
 
 beforeEach(async () => {
-  database = await openDatabase(createSqlJsDriver());
+  database = await openTestDatabase();
   await openFirstTest(attemptId);
 });
 
@@ -77,6 +73,12 @@ describe('submitAttempt', () => {
     await expect(submitAnswers([0, 1])).rejects.toThrow('18 answers are missing');
   });
 
+  it('rejects a discarded attempt', async () => {
+    await database.write(deleteAttempt, attemptId);
+
+    await expect(submitWithScore(15)).rejects.toThrow('it does not exist');
+  });
+
   it('ignores answers and a submission after the first submission', async () => {
     await submitWithScore(15);
 
@@ -88,7 +90,7 @@ describe('submitAttempt', () => {
   it('creates a practice card for each incorrect answer', async () => {
     await submitWithScore(19);
 
-    const cards = await database.runQuery((reader) => reader.select().from(practiceCards));
+    const cards = await database.read((reader) => reader.select().from(practiceCards));
 
     expect(cards).toMatchObject([{ questionId: 'blank-line-in-a-letter' }]);
   });
@@ -98,8 +100,10 @@ describe('test_attempts table', () => {
   it('rejects a second attempt in progress for one test', async () => {
     const progress = { testId: 'first-steps', score: 0, answeredCount: 0, currentIndex: 0 };
 
-    const insertion = database.runTransaction((transaction) =>
-      seedAttemptInProgress(transaction, { catalog, clock: { getNow: () => now } }, progress),
+    const insertion = database.write(
+      seedAttemptInProgress,
+      { catalog, clock: { getNow: () => now } },
+      progress,
     );
 
     await expect(insertion).rejects.toMatchObject(matchSqliteError('UNIQUE constraint failed'));
@@ -108,7 +112,7 @@ describe('test_attempts table', () => {
   it('rejects an update of a submitted attempt', async () => {
     await submitWithScore(15);
 
-    const update = database.runTransaction(async (transaction) =>
+    const update = database.write(async (transaction) =>
       transaction.update(testAttempts).set({ score: 20 }),
     );
 
@@ -116,7 +120,7 @@ describe('test_attempts table', () => {
   });
 
   it('rejects a submitted attempt with a null answer', async () => {
-    const update = database.runTransaction(async (transaction) =>
+    const update = database.write(async (transaction) =>
       transaction.update(testAttempts).set({ status: 'submitted', submittedAt: now, score: 0 }),
     );
 

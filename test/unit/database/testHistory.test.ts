@@ -4,7 +4,6 @@ import { seedAttemptInProgress, seedSubmittedAttempts } from '@/dev/scenarios/te
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import type { Transaction } from '@/src/database/database';
-import { openDatabase } from '@/src/database/openDatabase';
 import {
   deleteAttempt,
   getTestsOverview,
@@ -12,6 +11,7 @@ import {
 } from '@/src/database/repositories/testAttempts';
 import { listAttemptScores } from '@/src/database/repositories/testHistory';
 import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { openTestDatabase } from '@/test/support/testDatabase';
 
 const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8);
@@ -22,8 +22,8 @@ async function runOnEmptyDatabase<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
   driver = createSqlJsDriver(),
 ) {
-  const database = await openDatabase(driver);
-  const result = await database.runTransaction(operation);
+  const database = await openTestDatabase(driver);
+  const result = await database.write(operation);
   await database.close();
   return result;
 }

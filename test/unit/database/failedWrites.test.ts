@@ -1,0 +1,192 @@
+import { sql } from 'drizzle-orm';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { learner } from '@/dev/scenarios/learner';
+import { seedAttemptInProgress } from '@/dev/scenarios/tests';
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
+import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
+import { deleteDraftHistoryEntry, saveDraft } from '@/src/database/repositories/drafts';
+import { markExerciseSolved, saveExerciseWork } from '@/src/database/repositories/exerciseProgress';
+import {
+  recordLessonOpened,
+  saveScrollPosition,
+  setLessonCompletion,
+} from '@/src/database/repositories/lessonProgress';
+import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
+import { updateSettings } from '@/src/database/repositories/settings';
+import { advanceStreak } from '@/src/database/repositories/streaks';
+import {
+  deleteAttempt,
+  openAttempt,
+  saveAnswer,
+  saveCurrentIndex,
+  submitAttempt,
+} from '@/src/database/repositories/testAttempts';
+import { resetProgress } from '@/src/database/resetProgress';
+import { getStorageFailureReason } from '@/src/database/storageFailure';
+import { createSqlJsDriver, type SqlJsDriver } from '@/test/support/sqlJsDriver';
+import { openTestDatabase, readAllTables } from '@/test/support/testDatabase';
+
+const REPOSITORY_DIRECTORY = 'src/database/repositories';
+
+const catalog = createCatalog(contentBundle);
+const now = new Date(2027, 0, 8, 12);
+const attemptId = 'in-progress-first-steps';
+const lessonId = 'first-program';
+const question = { id: 'question', correctIndex: 0 };
+const draft = { historyId: 'draft-0', code: 'x = 1', stdin: '' };
+const work = {
+  exerciseId: 'new',
+  mode: 'editor',
+  code: '',
+  orderedLines: [],
+  revealedHintCount: 0,
+};
+
+/** Each repository function that writes, with arguments that change the seeded database. */
+const WRITES = [
+  [recordLessonOpened, lessonId, now],
+  [setLessonCompletion, { lessonId, completed: false }, now],
+  [saveScrollPosition, { lessonId, scrollOffset: 640 }],
+  [openAttempt, { test: catalog.getTest('numbers-and-strings'), newAttemptId: 'new' }, now],
+  [
+    openAttempt,
+    {
+      test: { ...catalog.getTest('numbers-and-strings'), id: 'first-steps' },
+      newAttemptId: 'unused',
+    },
+    now,
+  ],
+  [saveAnswer, { attemptId: 'in-progress-conditions-and-loops', questionIndex: 9, chosenIndex: 1 }],
+  [saveCurrentIndex, { attemptId, questionIndex: 3 }],
+  [submitAttempt, { attemptId, findQuestion: catalog.findQuestion }, now],
+  [deleteAttempt, attemptId],
+  [deleteAttempt, 'attempt-1'],
+  [recordDailyAnswer, { date: '2027-01-08', question, chosenIndex: 1 }, now],
+  [advanceStreak, '2027-02-01'],
+  [recordMistakes, ['first', 'second'], now],
+  [recordPracticeAnswer, { questionId: question.id, isCorrect: true }, now],
+  [saveDraft, { draft, isTabDraft: true, isEdited: true }, now],
+  [deleteDraftHistoryEntry, draft.historyId],
+  [saveExerciseWork, work],
+  [markExerciseSolved, work, now],
+  [updateSettings, { theme: 'dark' }],
+  [resetProgress],
+].map(([write, ...inputs]) => ({ name: write.name, write, inputs }));
+
+const FAILURE_MODES = [
+  { mode: 'the statement alone fails', failureCount: 1, hasAutomaticRollback: false },
+  { mode: 'SQLite rolls back by itself', failureCount: 1, hasAutomaticRollback: true },
+  { mode: 'the ROLLBACK fails too', failureCount: 2, hasAutomaticRollback: false },
+];
+
+let seededFileBytes: Uint8Array;
+
+function openSeededDatabase() {
+  const driver = createSqlJsDriver();
+  // sql.js writes into the array that it is given.
+  driver.fileBytes = seededFileBytes.slice();
+  return openTestDatabase(driver);
+}
+
+async function recordStatements(driver: SqlJsDriver, operation: () => Promise<unknown>) {
+  const statementSpy = jest.spyOn(driver, 'shouldFail');
+  await operation();
+  return statementSpy.mock.calls.flat();
+}
+
+beforeAll(async () => {
+  const services = { catalog, clock: { getNow: () => now } };
+  const progress = { testId: 'first-steps', score: 18, answeredCount: 20, currentIndex: 19 };
+  const database = await openTestDatabase();
+  await database.write(learner.seedDatabase, services);
+  await database.write(seedAttemptInProgress, services, progress);
+  await database.close();
+  seededFileBytes = database.driver.fileBytes;
+});
+
+it('has a case for each repository function that takes a transaction', () => {
+  const source = readdirSync(REPOSITORY_DIRECTORY)
+    .map((fileName) => readFileSync(`${REPOSITORY_DIRECTORY}/${fileName}`, 'utf8'))
+    .join('\n');
+  const matches = source.matchAll(/export (?:async )?function (\w+)\(\s*\w+: Transaction/g);
+
+  expect(new Set(WRITES.map(({ name }) => name))).toEqual(
+    new Set(['resetProgress', ...Array.from(matches, ([, name]) => name)]),
+  );
+});
+
+describe.each(FAILURE_MODES)('a failure at each statement, when $mode', (failureMode) => {
+  function injectFailure(driver: SqlJsDriver, failureIndex: number) {
+    let statementCount = 0;
+    driver.hasAutomaticRollback = failureMode.hasAutomaticRollback;
+    driver.shouldFail = () => {
+      const offset = statementCount++ - failureIndex;
+      return offset >= 0 && offset < failureMode.failureCount;
+    };
+  }
+
+  it.each(WRITES)('keeps the old state and allows a retry of $name', async ({ write, inputs }) => {
+    const reference = await openSeededDatabase();
+    const oldState = await reference.read(readAllTables);
+    const statements = await recordStatements(reference.driver, () =>
+      reference.write(write, ...inputs),
+    );
+    const newState = await reference.read(readAllTables);
+    await reference.close();
+    expect(newState).not.toEqual(oldState);
+    expect([statements[0], statements.at(-1)]).toEqual(['begin', 'commit']);
+
+    for (const failureIndex of statements.keys()) {
+      const database = await openSeededDatabase();
+      injectFailure(database.driver, failureIndex);
+
+      expect(await database.write(write, ...inputs).catch(getStorageFailureReason)).toBe(
+        'diskFull',
+      );
+      expect(await database.read(readAllTables)).toEqual(oldState);
+
+      await database.write(write, ...inputs);
+      await database.reopen();
+      expect(await database.read(readAllTables)).toEqual(newState);
+      await database.close();
+    }
+  });
+
+  it('allows a retry of the migrations', async () => {
+    const referenceDriver = createSqlJsDriver();
+    const statements = await recordStatements(referenceDriver, () =>
+      openTestDatabase(referenceDriver),
+    );
+    const emptyState = await (await openTestDatabase()).read(readAllTables);
+
+    for (let index = statements.indexOf('begin'); index < statements.length; index++) {
+      const driver = createSqlJsDriver();
+      injectFailure(driver, index);
+
+      expect(await openTestDatabase(driver).catch(getStorageFailureReason)).toBe('diskFull');
+
+      const database = await openTestDatabase(driver);
+      expect(await database.read(readAllTables)).toEqual(emptyState);
+      await database.close();
+    }
+  });
+});
+
+it('keeps the old draft when SQLite itself runs out of pages', async () => {
+  const database = await openSeededDatabase();
+  const oldState = await database.read(readAllTables);
+  // SQLite raises a max_page_count below the file's size to that size.
+  await database.read((reader) => reader.values(sql`PRAGMA max_page_count = 1`));
+  const update = {
+    draft: { ...draft, code: 'x'.repeat(50_000) },
+    isTabDraft: true,
+    isEdited: true,
+  };
+
+  const reason = await database.write(saveDraft, update, now).catch(getStorageFailureReason);
+
+  expect(reason).toBe('diskFull');
+  expect(await database.read(readAllTables)).toEqual(oldState);
+});

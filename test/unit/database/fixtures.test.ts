@@ -1,0 +1,109 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import initSqlJs from 'sql.js';
+
+import migrations from '@/assets/generated/migrations.json';
+import { createDatabase } from '@/src/database/database';
+import { listLatestDailyEntries } from '@/src/database/repositories/dailyEntries';
+import { findTabDraft, listDraftHistory } from '@/src/database/repositories/drafts';
+import { getSavedExerciseState } from '@/src/database/repositories/exerciseProgress';
+import { listLessonProgress } from '@/src/database/repositories/lessonProgress';
+import { listPracticeCards } from '@/src/database/repositories/practiceCards';
+import { getSettings } from '@/src/database/repositories/settings';
+import { getBestStreak } from '@/src/database/repositories/streaks';
+import { getTestsOverview } from '@/src/database/repositories/testAttempts';
+import { getSubmittedAttempt } from '@/src/database/repositories/testHistory';
+import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { openTestDatabase, readAllTables, type TestDatabase } from '@/test/support/testDatabase';
+
+const FIXTURE_DIRECTORY = 'test/unit/database/fixtures';
+const fileNames = readdirSync(FIXTURE_DIRECTORY);
+
+async function createFixtureDriver(fileName: string) {
+  const { Database } = await initSqlJs();
+  const driver = createSqlJsDriver();
+  const source = new Database();
+  source.exec(readFileSync(`${FIXTURE_DIRECTORY}/${fileName}`, 'utf8'));
+  driver.fileBytes = source.export();
+  source.close();
+  return driver;
+}
+
+it('has a fixture of the current schema version', () => {
+  expect(fileNames).toContain(`version-${migrations.length}.sql`);
+});
+
+describe.each(fileNames)('the fixture %s', (fileName) => {
+  /** The fixture's rows before any migration. */
+  let tables: Awaited<ReturnType<typeof readAllTables>>;
+  let database: TestDatabase;
+
+  beforeAll(async () => {
+    const driver = await createFixtureDriver(fileName);
+    const original = createDatabase(await driver.openConnection());
+    tables = await original.runQuery(readAllTables);
+    await original.close();
+    database = await openTestDatabase(driver);
+  });
+
+  it('has data in every table', () => {
+    expect(Object.keys(tables).filter((name) => tables[name].length === 0)).toEqual([]);
+  });
+
+  it('keeps every value through the migrations', async () => {
+    expect(await database.read(readAllTables)).toMatchObject(tables);
+  });
+
+  it.each([
+    ['lesson_progress', listLessonProgress],
+    ['daily_entries', (reader) => listLatestDailyEntries(reader, 1000)],
+    ['draft_history', (reader) => listDraftHistory(reader, 1000)],
+    ['practice_cards', listPracticeCards],
+  ])('lists every row of %s', async (tableName, listRows) => {
+    expect(await database.read(listRows)).toHaveLength(tables[tableName].length);
+  });
+
+  it('returns the settings', async () => {
+    expect(await database.read(getSettings)).toMatchObject({
+      reminderEnabled: true,
+      reminderTime: tables.settings[0].reminder_time,
+    });
+  });
+
+  it('returns the draft of the Playground tab', async () => {
+    const [{ code, stdin }] = tables.playground_draft;
+
+    expect(await database.read(findTabDraft)).toMatchObject({ code, stdin });
+  });
+
+  it('returns the best streak', async () => {
+    const dayCounts = tables.streaks.map((row) => row.day_count);
+
+    expect(await database.read(getBestStreak)).toBe(Math.max(...dayCounts));
+  });
+
+  it('returns the best score of each test', async () => {
+    const { summaries } = await database.read(getTestsOverview);
+
+    expect(summaries).toMatchObject(
+      tables.test_summaries.map((row) => ({ testId: row.test_id, bestScore: row.best_score })),
+    );
+  });
+
+  it('returns the answers and the score of each attempt', async () => {
+    const { attemptsInProgress } = await database.read(getTestsOverview);
+
+    for (const { id, score, answers } of tables.test_attempts) {
+      const attempt =
+        attemptsInProgress.find((candidate) => candidate.id === id) ??
+        (await database.read(getSubmittedAttempt, id));
+      expect(attempt).toMatchObject({ score, answers: JSON.parse(answers) });
+    }
+  });
+
+  it('returns the work on each exercise', async () => {
+    for (const row of tables.exercise_progress) {
+      const { work } = await database.read(getSavedExerciseState, row.exercise_id);
+      expect(work).toMatchObject({ code: row.code, orderedLines: JSON.parse(row.ordered_lines) });
+    }
+  });
+});

@@ -1,0 +1,45 @@
+import * as fc from 'fast-check';
+
+import {
+  getSavedExerciseState,
+  listSolvedExerciseIds,
+  markExerciseSolved,
+  saveExerciseWork,
+} from '@/src/database/repositories/exerciseProgress';
+
+import { defineAction, getNow, type FeatureModel } from './action';
+
+const EXERCISE_IDS = ['first', 'second'];
+
+const workInputs = fc.record({
+  exerciseId: fc.constantFrom(...EXERCISE_IDS),
+  mode: fc.constantFrom('lineOrdering', 'editor'),
+  code: fc.string(),
+  orderedLines: fc.array(fc.string(), { maxLength: 3 }),
+  revealedHintCount: fc.nat(3),
+});
+
+export const exerciseModel: FeatureModel = {
+  actions: [
+    defineAction('edit exercise', 3, workInputs, async ({ database, expected }, work) => {
+      await database.write(saveExerciseWork, work);
+      expected.exerciseWork.set(work.exerciseId, work);
+    }),
+    defineAction('solve exercise', 1, workInputs, async (context, work) => {
+      const { exerciseWork, solvedExerciseIds } = context.expected;
+      await context.database.write(markExerciseSolved, work, getNow(context));
+      if (!exerciseWork.has(work.exerciseId)) exerciseWork.set(work.exerciseId, work);
+      solvedExerciseIds.add(work.exerciseId);
+    }),
+  ],
+
+  async assertState({ database, expected }) {
+    expect(new Set(await database.read(listSolvedExerciseIds))).toEqual(expected.solvedExerciseIds);
+    for (const exerciseId of EXERCISE_IDS) {
+      expect(await database.read(getSavedExerciseState, exerciseId)).toEqual({
+        work: expected.exerciseWork.get(exerciseId),
+        lastMode: [...expected.exerciseWork.values()].at(-1)?.mode,
+      });
+    }
+  },
+};
