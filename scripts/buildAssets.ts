@@ -15,17 +15,17 @@ const STEPS: BuildStep[] = [
   {
     name: 'brand',
     inputPaths: ['assets/mascot', 'scripts/assets', 'src/theme'],
-    build: buildBrandImages,
+    buildOutput: buildBrandImages,
   },
   {
     name: 'licenses',
     inputPaths: ['assets/licenses', 'scripts/licenses'],
-    build: buildLicenses,
+    buildOutput: buildLicenses,
   },
   {
     name: 'migrations',
     inputPaths: ['src/database/migrations', 'scripts/assets'],
-    build: buildMigrations,
+    buildOutput: buildMigrations,
   },
   {
     name: 'python-runner',
@@ -36,7 +36,7 @@ const STEPS: BuildStep[] = [
       'scripts/webview',
       'src/services/python',
     ],
-    build: buildRunnerPage,
+    buildOutput: buildRunnerPage,
   },
   {
     name: 'code-editor',
@@ -48,18 +48,18 @@ const STEPS: BuildStep[] = [
       'src/services',
       'src/theme',
     ],
-    build: buildEditorPage,
+    buildOutput: buildEditorPage,
   },
   {
     name: 'content',
     inputPaths: ['content', 'scripts/content', 'src/theme'],
-    build: buildContent,
+    buildOutput: buildContent,
   },
 ];
 
-async function main(): Promise<void> {
+async function buildAssets(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const step of STEPS) await runStepIfStale(step, OUTPUT_DIRECTORY);
 }
 
-void main();
+void buildAssets();

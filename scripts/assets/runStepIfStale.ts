@@ -6,7 +6,7 @@ export interface BuildStep {
   name: string;
   /** Directories whose files determine the step's output, together with the lock file. */
   inputPaths: string[];
-  build: (outputDirectory: string) => Promise<void>;
+  buildOutput: (outputDirectory: string) => Promise<void>;
 }
 
 function hashInputs(inputPaths: string[]): string {
@@ -23,12 +23,13 @@ function hashInputs(inputPaths: string[]): string {
 
 /** Runs `step` unless its inputs are unchanged since it last succeeded. */
 export async function runStepIfStale(step: BuildStep, outputDirectory: string): Promise<void> {
-  const hashPath = path.join(outputDirectory, `.${step.name}.sha256`);
+  // Not a dotfile, so that `rm assets/generated/*` deletes it together with the step's output.
+  const hashPath = path.join(outputDirectory, `${step.name}.sha256`);
   const inputHash = hashInputs(step.inputPaths);
   if (existsSync(hashPath) && readFileSync(hashPath, 'utf8') === inputHash) return;
 
   console.log(`Building ${step.name}`);
   rmSync(hashPath, { force: true });
-  await step.build(outputDirectory);
+  await step.buildOutput(outputDirectory);
   writeFileSync(hashPath, inputHash);
 }

@@ -12,9 +12,9 @@ export interface Violation {
 
 export type Problem = Location & Violation;
 
-export type Range = readonly [minimum: number, maximum: number];
+type Range = readonly [minimum: number, maximum: number];
 
-export function checkThat(condition: boolean, field: string, message: string): Violation[] {
+export function checkCondition(condition: boolean, field: string, message: string): Violation[] {
   return condition ? [] : [{ field, message }];
 }
 
@@ -28,7 +28,7 @@ export function checkRange(
   if (maximum === minimum) expected = `${minimum}`;
   if (maximum === Infinity) expected = `at least ${minimum}`;
   const isInRange = count >= minimum && count <= maximum;
-  return checkThat(isInRange, field, `Expected ${expected} ${unit}, found ${count}`);
+  return checkCondition(isInRange, field, `Expected ${expected} ${unit}, found ${count}`);
 }
 
 export function locateViolations(location: Location, violations: Violation[]): Problem[] {

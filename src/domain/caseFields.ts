@@ -1,7 +1,6 @@
 import type { ExerciseCase } from '@/src/content/types';
+import { formatErrorSummary, TIME_LIMIT_ERROR } from '@/src/services/python/errors';
 import type { CaseResult } from '@/src/services/python/types';
-
-import { TIME_LIMIT_ERROR } from './errorHints';
 
 export interface CaseField {
   kind: 'input' | 'file' | `${'expected' | 'actual'}${'Output' | 'Value' | 'Error'}`;
@@ -29,8 +28,7 @@ function createField(kind: CaseField['kind'], text: string | undefined): CaseFie
 
 function listActualFields(exerciseCase: ExerciseCase, result: CaseResult): CaseField[] {
   if (result.error || exerciseCase.expectedError !== undefined) {
-    const summary = [result.error?.type, result.error?.message].filter(Boolean).join(': ');
-    return createField('actualError', summary);
+    return createField('actualError', result.error ? formatErrorSummary(result.error) : '');
   }
   const { expectedOutput, expectedValue } = exerciseCase;
   return [

@@ -1,10 +1,8 @@
+import { formatCodeSpan } from '@/src/content/formatCodeSpan';
 import type { ErrorHint } from '@/src/content/types';
 import type { PythonError } from '@/src/services/python/types';
 
 export type HintQuery = Omit<PythonError, 'lineNumber'>;
-
-/** Selects the hint for a run that reached the time limit, which raises no exception. */
-export const TIME_LIMIT_ERROR: HintQuery = { type: 'TimeLimit', message: '' };
 
 export const PLACEHOLDER_PATTERN = /\$(\d)/g;
 const CODE_SPAN_OR_TEXT_PATTERN = /`([^`]+)`|[^`]+/g;
@@ -34,14 +32,6 @@ function fillPlaceholders(template: string, values: string[]): string {
     PLACEHOLDER_PATTERN,
     (_, groupNumber: string) => values[Number(groupNumber)] ?? '',
   );
-}
-
-/** A code span has no escapes, so its delimiter must be longer than any backtick run in `code`. */
-export function formatCodeSpan(code: string): string {
-  const runLengths = (code.match(/`+/g) ?? []).map((run) => run.length);
-  if (runLengths.length === 0) return code && `\`${code}\``;
-  const delimiter = '`'.repeat(Math.max(...runLengths) + 1);
-  return `${delimiter} ${code} ${delimiter}`;
 }
 
 /**

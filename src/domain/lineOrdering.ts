@@ -2,11 +2,14 @@ import type { Exercise } from '@/src/content/types';
 
 import { INDENT_WIDTH } from './pasteCleanup';
 
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
 /** 32-bit FNV-1a. */
 function hashString(text: string): number {
   return Array.from(text).reduce(
-    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), 0x01000193),
-    0x811c9dc5,
+    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME),
+    FNV_OFFSET_BASIS,
   );
 }
 
@@ -18,7 +21,7 @@ export function listRemainingLines(lines: string[], usedLines: string[]): string
   );
 }
 
-/** Mixes the solution's lines with the distractors, alike on every call and never in solved order. */
+/** Shuffles the solution's lines and the distractors, deterministically and never into solved order. */
 export function shuffleLines({ id, solutionCode, distractorLines }: Exercise): string[] {
   const solutionLines = solutionCode.split('\n').filter((line) => line.trim());
   const lines = [...solutionLines, ...distractorLines]

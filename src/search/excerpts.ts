@@ -1,3 +1,5 @@
+import { sliceSpans } from '@/src/domain/sliceSpans';
+
 import type { Passage, TextSegment } from './passages';
 import { listTokens } from './terms';
 
@@ -36,15 +38,6 @@ export function markMatches(segments: TextSegment[], terms: ReadonlySet<string>)
         isMatch: index % 2 === 1,
       }))
       .filter((span) => span.text !== '');
-  });
-}
-
-function sliceSpans(spans: ExcerptSpan[], startIndex: number, endIndex: number): ExcerptSpan[] {
-  let offset = 0;
-  return spans.flatMap((span) => {
-    const text = span.text.substring(startIndex - offset, endIndex - offset);
-    offset += span.text.length;
-    return text ? [{ ...span, text }] : [];
   });
 }
 

@@ -35,7 +35,7 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-/** Returns the readings of `token`, from the most to the least literal. */
+/** Returns the queries for `token`, from the exact match to the fuzziest. */
 function listCandidateQueries(
   { miniSearch }: SearchIndex,
   { word, term }: Token,
@@ -45,8 +45,9 @@ function listCandidateQueries(
   if (!/^[a-z_]./.test(term) || AMBIGUOUS_KEYWORDS.has(term)) return [exactQuery];
   const prefixQuery = { ...exactQuery, prefix: true, weights: { prefix: 0.25, fuzzy: 0 } };
   if (miniSearch.search(exactQuery).length > 0) return [isLastToken ? prefixQuery : exactQuery];
-  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH)
+  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
     return [prefixQuery];
+  }
 
   // Fuzzy matching misses these: swapped letters are two edits, and a broken "-ing" is not stemmed.
   const spellings = [...listTranspositions(word), word.replace(/(?:i.?g?|in.|n+g)$/i, 'ing')];

@@ -7,7 +7,7 @@ import { createPhrase, listTerms } from './terms';
 
 const MAX_RESULT_COUNT = 30;
 
-/** A result that scores less than this fraction of the best one is noise. */
+/** A result that scores less than this fraction of the best one is dropped. */
 const MIN_RELATIVE_SCORE = 0.02;
 
 const KIND_BOOSTS: Record<SearchSource['kind'], number> = {
@@ -65,7 +65,7 @@ function findMatchedAlias(result: SearchResult): Alias | undefined {
   );
 }
 
-/** Selects and marks the passage of `result`. Only the rows on screen pay for it. */
+/** Selects and marks the passage of `result`. Called for each rendered row, not for each hit. */
 export function createPreview(result: SearchResult): ResultPreview {
   const { title, passages, matchedTerms } = result;
   const alias = findMatchedAlias(result);

@@ -1,4 +1,5 @@
-import { CRASH_ERROR, type RunOutcome } from '@/src/services/python/runRecorder';
+import { CRASH_ERROR, formatErrorSummary } from '@/src/services/python/errors';
+import type { RunOutcome } from '@/src/services/python/runRecorder';
 import type { PythonError } from '@/src/services/python/types';
 
 /** A crash dump lists the innermost frame first. */
@@ -22,14 +23,13 @@ function translateError(cause: unknown): Omit<PythonError, 'lineNumber'> {
 
 /** Describes `cause`, which ended the interpreter, as the exception that CPython would raise. */
 export function createCrashReport(cause: unknown, crashDump: string): CrashReport {
-  const { type, message } = translateError(cause);
   const frame = MAIN_FRAME_PATTERN.exec(crashDump);
-  const lineNumber = frame ? Number(frame[1]) : null;
+  const error = { ...translateError(cause), lineNumber: frame ? Number(frame[1]) : null };
   const location = frame
     ? `Traceback (most recent call last):\n  File "main.py", line ${frame[1]}, in ${frame[2]}\n`
     : '';
   return {
-    outcome: { status: 'error', error: { type, message, lineNumber } },
-    traceback: `${location}${message ? `${type}: ${message}` : type}\n`,
+    outcome: { status: 'error', error },
+    traceback: `${location}${formatErrorSummary(error)}\n`,
   };
 }

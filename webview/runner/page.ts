@@ -5,7 +5,8 @@ import type {
   PageRunRequest,
   RunnerPageApi,
 } from '@/src/services/python/pageProtocol';
-import { CRASH_ERROR, type RunOutcome } from '@/src/services/python/runRecorder';
+import { CRASH_ERROR } from '@/src/services/python/errors';
+import type { RunOutcome } from '@/src/services/python/runRecorder';
 import { postToApp } from '@/webview/postToApp';
 
 import { extractPayload } from './payloads';

@@ -8,7 +8,7 @@ import { InlineMarkdown } from '@/components/content/InlineMarkdown';
 import { OutputPanel } from '@/components/content/OutputPanel';
 import { PreparingNotice, StartFailureNotice } from '@/components/content/RunnerNotices';
 import { Badge } from '@/components/ui/Badge';
-import { TIME_LIMIT_ERROR } from '@/src/domain/errorHints';
+import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useRunnerState, type PythonRun } from '@/src/hooks/usePythonRun';
 import { truncateText } from '@/src/services/python/limits';

@@ -6,7 +6,7 @@ import { OutputPanel } from '@/components/content/OutputPanel';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { TIME_LIMIT_ERROR } from '@/src/domain/errorHints';
+import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
 import { getStepOutput, mergeChunks } from '@/src/domain/trace/stepOutput';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { OutputChunk, RunResult } from '@/src/services/python/types';

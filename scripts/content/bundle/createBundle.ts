@@ -2,7 +2,7 @@
 import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
 import { hashText } from '@/scripts/content/bundle/hashText';
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
-import { getCompletedCode } from '@/scripts/content/source/questions';
+import { getCompletedCode, getQuestionPools } from '@/scripts/content/source/questions';
 import type {
   ContentSource,
   SourceBlock,
@@ -83,15 +83,14 @@ function convertProject(project: SourceProject): Project {
 
 export function createBundle(source: ContentSource): ContentBundle {
   const tests = sortByOrder(source.tests);
-  const quickChecks = source.lessons.flatMap((lesson) => lesson.checks);
-  const testQuestions = tests.flatMap((test) => test.questions);
+  const pools = getQuestionPools({ ...source, tests });
   return {
     version: hashText(JSON.stringify(source)),
     modules: source.modules.map((module) => omitFields(module, ['location', 'lessons'])),
     lessons: source.lessons.map((lesson) => convertLesson(lesson, source)),
     questions: [
-      ...convertQuestions(quickChecks, 'check'),
-      ...convertQuestions(testQuestions, 'test'),
+      ...convertQuestions(pools.check, 'check'),
+      ...convertQuestions(pools.test, 'test'),
       ...convertQuestions(orderDailyQuestions(source.dailyQuestions, source.modules), 'daily'),
     ],
     tests: tests.map((test) => ({

@@ -6,7 +6,12 @@ import {
   type FontName,
 } from '@/scripts/content/diagrams/measureDiagram';
 import { CODE_CLASSES, DIAGRAM_CLASSES } from '@/scripts/content/diagrams/stylesheet';
-import { checkRange, checkThat, getErrorMessage, type Violation } from '@/scripts/content/problems';
+import {
+  checkRange,
+  checkCondition,
+  getErrorMessage,
+  type Violation,
+} from '@/scripts/content/problems';
 import type { SourceDiagram } from '@/scripts/content/source/types';
 
 const MAX_HEIGHT = 420;
@@ -23,14 +28,14 @@ function listClasses({ attributes }: SaxesTagPlain): string[] {
 function checkElement(tag: SaxesTagPlain, field: string): Violation[] {
   const fontSize = tag.attributes['font-size'];
   return [
-    ...checkThat(ELEMENT_PATTERN.test(tag.name), field, `Unsupported element <${tag.name}>`),
+    ...checkCondition(ELEMENT_PATTERN.test(tag.name), field, `Unsupported element <${tag.name}>`),
     ...listClasses(tag).flatMap((name) =>
-      checkThat(DIAGRAM_CLASSES.has(name), field, `Unknown class "${name}"`),
+      checkCondition(DIAGRAM_CLASSES.has(name), field, `Unknown class "${name}"`),
     ),
     ...Object.entries(tag.attributes)
       .filter(([name, value]) => THEME_ATTRIBUTE_PATTERN.test(name) && value !== 'none')
       .map(([name]) => ({ field, message: `Attribute "${name}" is not allowed; use a class` })),
-    ...checkThat(
+    ...checkCondition(
       fontSize === undefined || Number(fontSize) >= MIN_FONT_SIZE,
       field,
       `font-size must be a number of at least ${MIN_FONT_SIZE}, found "${fontSize}"`,
@@ -43,7 +48,11 @@ function checkGlyphs(text: string, ancestors: SaxesTagPlain[], field: string): V
   const fontName: FontName = isCode ? 'code' : 'text';
   const nonAsciiCharacters = new Set(text.match(/[^\s!-~]/gu));
   return [...nonAsciiCharacters].flatMap((character) =>
-    checkThat(hasGlyph(fontName, character), field, `The ${fontName} font lacks "${character}"`),
+    checkCondition(
+      hasGlyph(fontName, character),
+      field,
+      `The ${fontName} font lacks "${character}"`,
+    ),
   );
 }
 

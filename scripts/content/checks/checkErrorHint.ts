@@ -1,8 +1,9 @@
 import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { SourceErrorHint } from '@/scripts/content/source/types';
-import { PLACEHOLDER_PATTERN, selectErrorHint, TIME_LIMIT_ERROR } from '@/src/domain/errorHints';
+import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
+import { PLACEHOLDER_PATTERN, selectErrorHint } from '@/src/domain/errorHints';
 
 function checkPlaceholders(
   { hintTemplate, messagePattern = '' }: SourceErrorHint,
@@ -10,7 +11,7 @@ function checkPlaceholders(
 ): Violation[] {
   const [, ...groups] = new RegExp(messagePattern).exec(message) ?? [];
   return [...hintTemplate.matchAll(PLACEHOLDER_PATTERN)].flatMap(([placeholder, groupNumber]) =>
-    checkThat(
+    checkCondition(
       Number(groupNumber) >= 1 && Number(groupNumber) <= groups.length,
       'hintTemplate',
       `messagePattern has no group for ${placeholder}`,

@@ -7,7 +7,7 @@ import {
 } from '@/scripts/content/checks/teachingOrder';
 import {
   checkRange,
-  checkThat,
+  checkCondition,
   formatComparison,
   type Violation,
 } from '@/scripts/content/problems';
@@ -30,7 +30,7 @@ function checkLineOrdering({ solutionCode, distractorLines }: SourceExercise): V
     ...checkRange(lines.length, [3, 12], 'solutionCode', 'non-blank lines'),
     ...checkRange(distractorLines.length, [1, 2], 'distractorLines', 'lines'),
     ...distractorLines.flatMap((line, index) =>
-      checkThat(
+      checkCondition(
         !lines.includes(line) && !line.includes('\n'),
         `distractorLines[${index}]`,
         'A distractor must be one line that is not in the solution',
@@ -62,7 +62,7 @@ async function checkSolution(
     const caseResult = result.caseResults?.[index];
     const actual = caseResult ? formatActual(caseResult) : describeFailure(result);
     const message = `solutionCode fails${formatComparison(formatExpected(exerciseCase), actual)}`;
-    return checkThat(caseResult?.passed === true, `cases[${index}]`, message);
+    return checkCondition(caseResult?.passed === true, `cases[${index}]`, message);
   });
 }
 
@@ -74,7 +74,7 @@ async function checkRejection(
   const { cases } = exercise;
   const { caseResults } = await runner.runCode({ code: exercise[field], stdin: '', cases });
   const hasFailedCase = cases.some((_, index) => !caseResults?.[index]?.passed);
-  return checkThat(hasFailedCase, field, 'Passes every case, but must fail at least one');
+  return checkCondition(hasFailedCase, field, 'Passes every case, but must fail at least one');
 }
 
 export async function checkExercise(

@@ -2,7 +2,7 @@ import { checkProgram } from '@/scripts/content/checks/checkProgram';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { checkTrace } from '@/scripts/content/checks/checkTrace';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkRange, checkThat, type Violation } from '@/scripts/content/problems';
+import { checkRange, checkCondition, type Violation } from '@/scripts/content/problems';
 import { CALLOUT_TYPES } from '@/scripts/content/source/parseLesson';
 import type { SourceBlock, SourceCodeBlock, SourceLesson } from '@/scripts/content/source/types';
 import type { CalloutType } from '@/src/content/types';
@@ -41,8 +41,8 @@ function checkCallouts(blocks: SourceBlock[]): Violation[] {
     ...CALLOUT_TYPES.flatMap((type) =>
       checkRange(callouts.filter((callout) => callout === type).length, [1, 1], type, 'callout'),
     ),
-    ...checkThat(hasMistakeCode, 'mistake', 'The callout must show the mistake in code'),
-    ...checkThat(blockTypes.at(-1) === 'recap', 'recap', 'The recap must come last'),
+    ...checkCondition(hasMistakeCode, 'mistake', 'The callout must show the mistake in code'),
+    ...checkCondition(blockTypes.at(-1) === 'recap', 'recap', 'The recap must come last'),
     ...checkRange(recap.match(/^([-*+]|\d+\.) /gm)?.length ?? 0, [2, 4], 'recap', 'points'),
   ];
 }
@@ -50,7 +50,7 @@ function checkCallouts(blocks: SourceBlock[]): Violation[] {
 function checkPreviews(previews: SourceLesson['previews'], prose: string): Violation[] {
   const normalizeProse = (text: string): string => text.replaceAll('*', '').replace(/\s+/g, ' ');
   return Object.entries(previews).flatMap(([feature, sentence]) =>
-    checkThat(
+    checkCondition(
       normalizeProse(prose).includes(normalizeProse(sentence)),
       `previews.${feature}`,
       `The prose does not contain the sentence "${sentence}"`,
@@ -78,7 +78,7 @@ export function checkLessonStructure({
     ...checkRange(programs.length, [3, Infinity], 'examples', 'programs that succeed with output'),
     ...checkRange(images.length, [1, 1], 'diagram', 'image'),
     ...checkRange(checks.length, [2, Infinity], 'checks', 'quick checks'),
-    ...checkThat(hasPrediction, 'checks', 'No quick check has the category "output"'),
+    ...checkCondition(hasPrediction, 'checks', 'No quick check has the category "output"'),
     ...checkCallouts(blocks),
     ...checkPreviews(previews, prose),
   ];

@@ -1,7 +1,12 @@
 /** Rules over groups of questions. */
 import { repeatsPreviousTopic, WEEK_DIFFICULTIES } from '@/scripts/content/bundle/dailyOrder';
 import { checkUniqueKeys } from '@/scripts/content/checks/checkReferences';
-import { checkRange, checkThat, type Problem, type Violation } from '@/scripts/content/problems';
+import {
+  checkRange,
+  checkCondition,
+  type Problem,
+  type Violation,
+} from '@/scripts/content/problems';
 import { getCorrectOption } from '@/scripts/content/source/questions';
 import { CATEGORIES, OPTION_COUNT } from '@/scripts/content/source/schemas';
 import type {
@@ -103,13 +108,13 @@ export function checkDailyOrder(days: SourceDailyQuestion[], modules: SourceModu
     ({ difficulty }, index) => difficulty !== WEEK_DIFFICULTIES[index % WEEK_DIFFICULTIES.length],
   );
   return [
-    ...checkThat(
+    ...checkCondition(
       mismatchIndex < 0,
       'difficulty',
       `The week pattern breaks at day ${mismatchIndex}`,
     ),
     ...days.flatMap(({ id }, index) =>
-      checkThat(
+      checkCondition(
         !repeatsPreviousTopic(days, index, modules),
         id,
         `Day ${index} has the topic of the previous day`,

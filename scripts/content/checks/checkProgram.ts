@@ -1,4 +1,4 @@
-import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import type { RunRequest, RunResult } from '@/src/services/python/types';
 
@@ -31,13 +31,16 @@ async function findVariationCause(
   interpreter: Interpreter,
 ): Promise<string | undefined> {
   const features = await interpreter.listFeatures(request.code);
-  const usesAny = (names: string[]): boolean => names.some((name) => features.includes(name));
+  const usesAnyFeature = (names: string[]): boolean =>
+    names.some((name) => features.includes(name));
 
   if (ADDRESS_PATTERN.test(stdout)) return 'a memory address';
-  if (usesAny(['id()', 'hash()']) && /\d{6}/.test(stdout)) return 'a memory address or a hash';
-  if (usesAny(CLOCK_FEATURES)) return 'the clock';
-  if (usesAny(SET_FEATURES) && (await interpreter.dependsOnSetOrder(request))) return 'set order';
-  if (!usesAny(VARIABLE_FEATURES)) return undefined;
+  if (usesAnyFeature(['id()', 'hash()']) && /\d{6}/.test(stdout))
+    return 'a memory address or a hash';
+  if (usesAnyFeature(CLOCK_FEATURES)) return 'the clock';
+  if (usesAnyFeature(SET_FEATURES) && (await interpreter.dependsOnSetOrder(request)))
+    return 'set order';
+  if (!usesAnyFeature(VARIABLE_FEATURES)) return undefined;
   for (let runIndex = 0; runIndex < REPEAT_COUNT; runIndex += 1) {
     if ((await interpreter.runCode(request)).stdout !== stdout) return 'random values or timing';
   }
@@ -56,14 +59,14 @@ export async function checkDeterminism(
 
 function compareText(expected: string, actual: string, field: string): Violation[] {
   const isEqual = normalizeOutput(expected) === normalizeOutput(actual);
-  return checkThat(isEqual, field, `Mismatch${formatComparison(expected, actual)}`);
+  return checkCondition(isEqual, field, `Mismatch${formatComparison(expected, actual)}`);
 }
 
 function comparePattern(pattern: string, output: string, subject: string): Violation[] {
   // The optional final newline lets a pattern end with or without one.
   const isMatch = new RegExp(`^(?:${pattern})\\n?$`).test(`${normalizeOutput(output)}\n`);
   const message = `${subject} does not match the pattern${formatComparison(pattern, output)}`;
-  return checkThat(isMatch, 'outputPattern', message);
+  return checkCondition(isMatch, 'outputPattern', message);
 }
 
 /** Runs `program` and compares the result with its stated output and traceback. */
@@ -78,7 +81,7 @@ export async function checkProgram(
   }
 
   const violations = [
-    ...checkThat(!result.isTruncated, 'output', 'Output exceeds the limit and is truncated'),
+    ...checkCondition(!result.isTruncated, 'output', 'Output exceeds the limit and is truncated'),
     ...compareText(expectedTraceback ?? '', result.stderr, 'traceback'),
   ];
   if (outputPattern === undefined) {

@@ -7,7 +7,7 @@ import {
 import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
 import {
   checkRange,
-  checkThat,
+  checkCondition,
   formatComparison,
   type Violation,
 } from '@/scripts/content/problems';
@@ -27,10 +27,18 @@ function checkDescription(project: SourceProject): Violation[] {
   const expectedLevel = getExpectedLevel(order);
   const outputLines = project.expectedOutput.split('\n').map((line) => line.trim());
   return [
-    ...checkThat(level === expectedLevel, 'level', `Project ${order} must be ${expectedLevel}`),
-    ...checkThat(runnable || level === 'advanced', 'runnable', `Must be true at level ${level}`),
+    ...checkCondition(
+      level === expectedLevel,
+      'level',
+      `Project ${order} must be ${expectedLevel}`,
+    ),
+    ...checkCondition(
+      runnable || level === 'advanced',
+      'runnable',
+      `Must be true at level ${level}`,
+    ),
     ...checkRange(steps.length, [5, 8], 'steps', 'steps'),
-    ...checkThat(
+    ...checkCondition(
       outputLines.includes(outputPreview),
       'outputPreview',
       'Not a line of expectedOutput',
@@ -50,12 +58,12 @@ async function checkStarter(
   const result = await runner.runCode({ code: starterCode, stdin: sampleStdin });
   return [
     ...checkCodeStyle(starterCode, 'starter.py', MAX_LINE_LENGTH),
-    ...checkThat(
+    ...checkCondition(
       actual === expected,
       'starter.py',
       `Step comments do not match steps${formatComparison(expected, actual)}`,
     ),
-    ...checkThat(result.status === 'ok', 'starter.py', describeFailure(result)),
+    ...checkCondition(result.status === 'ok', 'starter.py', describeFailure(result)),
   ];
 }
 
@@ -63,7 +71,7 @@ async function checkInvalidInput(
   { solutionCode, invalidInputCases, sampleStdin }: SourceProject,
   runner: CodeRunner,
 ): Promise<Violation[]> {
-  const violations = checkThat(
+  const violations = checkCondition(
     !sampleStdin || invalidInputCases.length > 0,
     'invalidInputCases',
     'A project that reads input needs at least one case',
@@ -73,8 +81,8 @@ async function checkInvalidInput(
     const result = await runner.runCode({ code: solutionCode, stdin });
     const message = `Output lacks expectedMessage${formatComparison(expectedMessage, result.stdout)}`;
     violations.push(
-      ...checkThat(result.status === 'ok', field, describeFailure(result)),
-      ...checkThat(result.stdout.includes(expectedMessage), field, message),
+      ...checkCondition(result.status === 'ok', field, describeFailure(result)),
+      ...checkCondition(result.stdout.includes(expectedMessage), field, message),
     );
   }
   return violations;

@@ -3,7 +3,7 @@ import {
   describeFailure,
   normalizeOutput,
 } from '@/scripts/content/checks/checkProgram';
-import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import { BLANK, fillBlank } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
@@ -24,20 +24,20 @@ function getAnswer(result: RunResult, output: string): string {
 function checkOption(
   question: SourceQuestion,
   index: number,
-  isHolding: boolean,
+  isSatisfied: boolean,
   comparison: string,
 ): Violation[] {
   const field = `options[${index}]`;
   return index === question.correctIndex
-    ? checkThat(isHolding, field, `The correct option does not hold${comparison}`)
-    : checkThat(!isHolding, field, 'An incorrect option holds');
+    ? checkCondition(isSatisfied, field, `The correct option does not hold${comparison}`)
+    : checkCondition(!isSatisfied, field, 'An incorrect option holds');
 }
 
 function checkAnswer(question: SourceQuestion, answer: string): Violation[] {
   return question.options.flatMap((option, index) => {
     const text = question.optionFormat === 'text' ? option.replace(/^`(.*)`$/, '$1') : option;
-    const isHolding = normalizeOutput(text) === answer;
-    return checkOption(question, index, isHolding, formatComparison(text, answer));
+    const isSatisfied = normalizeOutput(text) === answer;
+    return checkOption(question, index, isSatisfied, formatComparison(text, answer));
   });
 }
 

@@ -2,7 +2,7 @@ import { normalizeOutput } from '@/scripts/content/checks/checkProgram';
 import { checkProof } from '@/scripts/content/checks/checkProof';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkThat, type Violation } from '@/scripts/content/problems';
+import { checkCondition, type Violation } from '@/scripts/content/problems';
 import { getCompletedCode, getCorrectOption } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
 
@@ -28,10 +28,10 @@ function checkWording({
     ...checkProseStyle(stem, 'stem'),
     ...checkCodeStyle(code, 'code'),
     ...(optionFormat === 'code' ? checkCodeStyle(options.join('\n'), 'options') : []),
-    ...checkThat(hasDistinctOptions, 'options', 'Options are not distinct'),
-    ...checkThat(!hasCatchAll, 'options', 'An option refers to the other options'),
+    ...checkCondition(hasDistinctOptions, 'options', 'Options are not distinct'),
+    ...checkCondition(!hasCatchAll, 'options', 'An option refers to the other options'),
     ...checkProseStyle(explanation, 'explanation'),
-    ...checkThat(!hasReference, 'explanation', 'Names an option by letter or position'),
+    ...checkCondition(!hasReference, 'explanation', 'Names an option by letter or position'),
   ];
 }
 
@@ -55,7 +55,7 @@ export async function checkQuestion(
   const { lessonId } = question;
   const violations = [
     ...checkWording(question),
-    ...checkThat(
+    ...checkCondition(
       lessonIds.includes(lessonId),
       'lessonId',
       `Lesson "${lessonId}" is outside the modules of this test or difficulty`,

@@ -1,5 +1,5 @@
 import {
-  checkThat,
+  checkCondition,
   locateViolations,
   type Location,
   type Problem,
@@ -17,10 +17,11 @@ export function checkUniqueKeys<Entry extends { location: Location }>(
   const locationsByKey = new Map<string | number, Location>();
   return records.flatMap((record) => {
     const key = getKey(record);
-    const earlier = locationsByKey.get(key);
-    locationsByKey.set(key, earlier ?? record.location);
-    if (!earlier) return [];
-    const message = `${describeDuplicate(record)}; see ${earlier.file} ${earlier.field}`.trim();
+    const firstLocation = locationsByKey.get(key);
+    locationsByKey.set(key, firstLocation ?? record.location);
+    if (!firstLocation) return [];
+    const message =
+      `${describeDuplicate(record)}; see ${firstLocation.file} ${firstLocation.field}`.trim();
     return [{ ...record.location, message }];
   });
 }
@@ -53,7 +54,7 @@ function checkTargets(
   targets: { id: string }[],
 ): Problem[] {
   const violations = ids.flatMap((id) =>
-    checkThat(
+    checkCondition(
       targets.some((target) => target.id === id),
       field,
       `Unknown id "${id}"`,

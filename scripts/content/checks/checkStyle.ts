@@ -1,4 +1,4 @@
-import { checkThat, type Violation } from '@/scripts/content/problems';
+import { checkCondition, type Violation } from '@/scripts/content/problems';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/services/python/limits';
 
 const MAX_LINE_LENGTH = 60;
@@ -13,16 +13,16 @@ export function checkCodeStyle(
     ...code.split('\n').flatMap((line) => {
       const length = countCodePoints(line);
       const message = `Line has ${length} characters, more than ${maxLineLength}: ${line}`;
-      return checkThat(length <= maxLineLength, field, message);
+      return checkCondition(length <= maxLineLength, field, message);
     }),
-    ...checkThat(!/\bfoo\b/.test(code), field, 'Code contains the placeholder name "foo"'),
+    ...checkCondition(!/\bfoo\b/.test(code), field, 'Code contains the placeholder name "foo"'),
   ];
 }
 
 export function checkPlaygroundLength(code: string, field: string): Violation[] {
   const length = countCodePoints(code);
   const message = `Code has ${length} characters; the playground takes ${MAX_CODE_LENGTH}`;
-  return checkThat(length <= MAX_CODE_LENGTH, field, message);
+  return checkCondition(length <= MAX_CODE_LENGTH, field, message);
 }
 
 export function checkProseStyle(prose: string, field: string): Violation[] {

@@ -1,5 +1,5 @@
 import type { Program } from '@/scripts/content/checks/checkProgram';
-import { checkThat, formatComparison, type Violation } from '@/scripts/content/problems';
+import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
 import { MAX_STEP_COUNT } from '@/src/services/python/limits';
 import type { RunResult } from '@/src/services/python/types';
@@ -24,5 +24,5 @@ export async function checkTrace(
       ? [plain.stdout.slice(0, tracedStdout.length), tracedStdout]
       : [formatResult(plain), formatResult(traced)];
   const message = `A traced run differs from a plain run${formatComparison(expected, actual)}`;
-  return checkThat(expected === actual, 'trace', message);
+  return checkCondition(expected === actual, 'trace', message);
 }

@@ -1,4 +1,4 @@
-import { checkThat, type Violation } from '@/scripts/content/problems';
+import { checkCondition, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import type { ContentSource, SourceModule } from '@/scripts/content/source/types';
 
@@ -27,7 +27,7 @@ export async function checkTeachingOrder(
     const lesson = lessons.find(({ introduces }) => introduces.includes(feature));
     const isUnlistedMethod = feature.startsWith('.') && !lesson;
     const reason = lesson ? `lesson "${lesson.id}" introduces later` : 'no lesson introduces';
-    return checkThat(
+    return checkCondition(
       isUnlistedMethod || availableFeatures.includes(feature),
       field,
       `Uses "${feature}", which ${reason}, without a preview`,

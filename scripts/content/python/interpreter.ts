@@ -16,7 +16,7 @@ export interface Interpreter extends CodeRunner {
 }
 
 /** Returns a program that defines everything in `fileName`, then calls `functionName`. */
-function createCall(fileName: string, functionName: string, values: string[]): string {
+function createCallProgram(fileName: string, functionName: string, values: string[]): string {
   // A JSON array of strings is also a Python list literal.
   const definitions = readFileSync(path.join(__dirname, fileName), 'utf8');
   return `${definitions}\n${functionName}(*${JSON.stringify(values)})\n`;
@@ -28,8 +28,8 @@ export function createInterpreter(runner: CodeRunner): Interpreter {
   async function listFeatures(code: string): Promise<string[]> {
     const cachedFeatures = featuresByCode.get(code);
     if (cachedFeatures) return cachedFeatures;
-    const call = createCall('list_features.py', 'print_features', [code]);
-    const { status, stdout, stderr } = await runner.runCode({ code: call, stdin: '' });
+    const program = createCallProgram('list_features.py', 'print_features', [code]);
+    const { status, stdout, stderr } = await runner.runCode({ code: program, stdin: '' });
     if (status !== 'ok') throw new Error(`list_features.py ended with ${status}: ${stderr}`);
     const features = stdout.split(/\s+/).filter(Boolean);
     featuresByCode.set(code, features);
@@ -37,8 +37,8 @@ export function createInterpreter(runner: CodeRunner): Interpreter {
   }
 
   async function runWithSetOrder({ code, stdin }: RunRequest, order: string): Promise<string> {
-    const call = createCall('reorder_sets.py', 'run_with_set_order', [code, order]);
-    return (await runner.runCode({ code: call, stdin })).stdout;
+    const program = createCallProgram('reorder_sets.py', 'run_with_set_order', [code, order]);
+    return (await runner.runCode({ code: program, stdin })).stdout;
   }
 
   async function dependsOnSetOrder(request: RunRequest): Promise<boolean> {

@@ -10,7 +10,7 @@ import { parseYaml } from '@/scripts/content/source/parseYaml';
 import * as schemas from '@/scripts/content/source/schemas';
 import type { ContentSource, SourceModule } from '@/scripts/content/source/types';
 
-export interface LoaderContext {
+interface LoaderContext {
   absolutePath: string;
   location: Location;
   source: ContentSource;
@@ -18,7 +18,7 @@ export interface LoaderContext {
 }
 
 /** Adds the file's records to `context.source`. An error that it throws becomes a problem. */
-export type FileLoader = (context: LoaderContext) => void;
+type FileLoader = (context: LoaderContext) => void;
 
 export function readText(absolutePath: string): string {
   return readFileSync(absolutePath, 'utf8').replaceAll('\r\n', '\n');
@@ -53,7 +53,7 @@ function resolveLesson({ absolutePath, source }: LoaderContext): {
   return { lessonId, module };
 }
 
-export function loadModule(context: LoaderContext): void {
+function loadModule(context: LoaderContext): void {
   const { absolutePath, location, source } = context;
   const module = readYaml(context, schemas.moduleSchema);
   if (module) source.modules.push({ ...module, id: getParentName(absolutePath), location });

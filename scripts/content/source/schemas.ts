@@ -6,7 +6,7 @@ export const CATEGORIES = ['syntax', 'output', 'logic', 'concept', 'problem-solv
 export const OPTION_COUNT = 4;
 export const SLUG_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
-function isSuccessful(action: () => unknown): boolean {
+function runsWithoutError(action: () => unknown): boolean {
   try {
     action();
     return true;
@@ -23,12 +23,12 @@ const code = literal.min(1);
 const positiveInteger = z.int().positive();
 const difficulty = z.enum(DIFFICULTIES);
 const icon = slug.refine(
-  (name) => isSuccessful(() => require.resolve(`lucide-react-native/icons/${name}`)),
+  (name) => runsWithoutError(() => require.resolve(`lucide-react-native/icons/${name}`)),
   'Unknown Lucide icon',
 );
 
 export const patternSchema = code.refine(
-  (source) => isSuccessful(() => new RegExp(source)),
+  (source) => runsWithoutError(() => new RegExp(source)),
   'Invalid regular expression',
 );
 

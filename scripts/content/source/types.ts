@@ -19,7 +19,7 @@ export type SourceGlossaryEntry = SourceRecord<typeof schemas.glossaryEntrySchem
 export type SourceErrorHint = SourceRecord<typeof schemas.errorHintSchema>;
 
 export type SourceCodeBlock = Located<CodeBlock & { outputPattern?: string }>;
-export type SourceImageBlock = Pick<ImageBlock, 'type' | 'altText' | 'caption'>;
+type SourceImageBlock = Pick<ImageBlock, 'type' | 'altText' | 'caption'>;
 export type SourceBlock = TextBlock | SourceCodeBlock | SourceImageBlock | CheckBlock;
 
 export type SourceLesson = SourceRecord<

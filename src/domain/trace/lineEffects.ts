@@ -50,8 +50,9 @@ function listMutations(step: TraceStep, previousStep: TraceStep): Mutation[] {
   return Object.entries(step.objects).flatMap(([key, object]) => {
     const previousObject = findPreviousObject(Number(key), step, previousStep);
     // The variables of a frame, closure or generator count as assignments.
-    const hasVariables = object?.state || ['frame', 'function'].includes(object?.typeName ?? '');
-    return object && previousObject && !hasVariables && hasObjectChanged(object, previousObject)
+    const hasVariables =
+      object.state !== undefined || ['frame', 'function'].includes(object.typeName);
+    return previousObject && !hasVariables && hasObjectChanged(object, previousObject)
       ? [{ typeName: object.typeName, names: listNames(step, Number(key)) }]
       : [];
   });

@@ -75,8 +75,11 @@ function listBindings(
     addName({ text: step.event, isChanged: true, isResult: true }, step.result);
   }
   // Definitions rarely change, so they follow the data.
-  const all = [...bindings.values()];
-  return [...all.filter((binding) => !isDefinition(binding)), ...all.filter(isDefinition)];
+  const allBindings = [...bindings.values()];
+  return [
+    ...allBindings.filter((binding) => !isDefinition(binding)),
+    ...allBindings.filter(isDefinition),
+  ];
 }
 
 /** Shortens the text "greet(name)" to "(name)" when the only name of a definition is "greet". */
@@ -153,8 +156,9 @@ function listConnectors(rows: DiagramRow[]): Connector[] {
       );
     } else if (sourceRowIndexes) {
       const connector = { sourceRowIndexes, targetRowIndex: rowIndex };
-      if (!connectors.some((inner) => crossesConnector(connector, inner)))
+      if (!connectors.some((inner) => crossesConnector(connector, inner))) {
         connectors.push(connector);
+      }
     }
   });
   return connectors.slice(0, MAX_CONNECTOR_COUNT);

@@ -1,3 +1,4 @@
+import { sliceSpans } from '@/src/domain/sliceSpans';
 import { countCodePoints, MAX_OUTPUT_LENGTH } from '@/src/services/python/limits';
 import type { OutputChunk, RunResult } from '@/src/services/python/types';
 
@@ -22,15 +23,6 @@ export function mergeChunks(chunks: OutputChunk[]): OutputChunk[] {
     else mergedChunks.push({ stream, text });
   }
   return mergedChunks;
-}
-
-function sliceChunks(chunks: OutputChunk[], startOffset: number, endOffset: number): OutputChunk[] {
-  let offset = 0;
-  return chunks.flatMap((chunk) => {
-    const text = chunk.text.substring(startOffset - offset, endOffset - offset);
-    offset += chunk.text.length;
-    return text ? [{ ...chunk, text }] : [];
-  });
 }
 
 /** Returns the offset of the last MAX_LINE_COUNT lines of `text` that precede `endOffset`. */
@@ -58,7 +50,7 @@ export function getStepOutput(
   return {
     chunks: [
       ...(startOffset > 0 ? [ELISION_CHUNK] : []),
-      ...sliceChunks(chunks, startOffset, endOffset),
+      ...sliceSpans(chunks, startOffset, endOffset),
     ],
     printedText: text.slice(steps[stepIndex - 1]?.outputLength ?? 0, stepOffset),
     isTruncated: isTruncated && countCodePoints(text.slice(0, endOffset)) >= MAX_OUTPUT_LENGTH,

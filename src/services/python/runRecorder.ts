@@ -1,5 +1,6 @@
+import { TIME_LIMIT_ERROR } from './errors';
 import type { EncodedStep, TraceStep } from './traceTypes';
-import type { CaseResult, OutputChunk, PythonError, RunRequest, RunResult } from './types';
+import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
 
 /** Progress of a run. It is reported at once, so it survives the end of the interpreter. */
 export type RunEvent =
@@ -14,16 +15,6 @@ export interface RunRecorder {
   recordEvent: (event: RunEvent) => void;
   createResult: (outcome: RunOutcome) => RunResult;
 }
-
-/** `TimeLimit` is the exceptionType of the error hint for a timeout. */
-const TIME_LIMIT_ERROR: PythonError = { type: 'TimeLimit', message: '', lineNumber: null };
-
-/** Reported when the interpreter or its process ends for an unknown reason. */
-export const CRASH_ERROR: PythonError = {
-  type: 'SystemError',
-  message: 'Python stopped unexpectedly',
-  lineNumber: null,
-};
 
 /** Collects the events of a run of `request` into its result. */
 export function createRunRecorder(request: RunRequest): RunRecorder {

@@ -9,7 +9,8 @@ import {
 import { TIME_LIMIT_MS } from './limits';
 import type { PageMessage, RunnerPageApi } from './pageProtocol';
 import { createPendingRun, type PendingRun } from './pendingRun';
-import { CRASH_ERROR, type RunOutcome } from './runRecorder';
+import { CRASH_ERROR, formatErrorSummary } from './errors';
+import type { RunOutcome } from './runRecorder';
 import type { PythonRunner, RunnerState, RunOptions, RunRequest, RunResult } from './types';
 
 const START_TIMEOUT_MS = 60_000;
@@ -133,7 +134,7 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     // Remounting a page that crashes as it loads would never end.
     if (state === 'preparing') return failStart('the WebView process ended');
     if (!activeRun?.hasStarted) return mountPage();
-    const text = `${CRASH_ERROR.type}: ${CRASH_ERROR.message}\n`;
+    const text = `${formatErrorSummary(CRASH_ERROR)}\n`;
     activeRun.recordEvents([{ type: 'output', chunk: { stream: 'stderr', text } }]);
     resolveRunAndRemount({ status: 'error', error: CRASH_ERROR });
   }

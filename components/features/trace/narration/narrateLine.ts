@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatCodeSpan } from '@/src/domain/errorHints';
+import { formatCodeSpan } from '@/src/content/formatCodeSpan';
 import type { LineEffects, Mutation } from '@/src/domain/trace/lineEffects';
 import { truncateText } from '@/src/services/python/limits';
 

@@ -1,0 +1,16 @@
+import type { PythonError } from './types';
+
+/** Stands for a timeout, which raises no exception. `type` is the exceptionType of its hint. */
+export const TIME_LIMIT_ERROR: PythonError = { type: 'TimeLimit', message: '', lineNumber: null };
+
+/** Reported when the interpreter or its process ends for an unknown reason. */
+export const CRASH_ERROR: PythonError = {
+  type: 'SystemError',
+  message: 'Python stopped unexpectedly',
+  lineNumber: null,
+};
+
+/** Returns the last line of a traceback: `type: message`, or `type` for an empty message. */
+export function formatErrorSummary({ type, message }: PythonError): string {
+  return message ? `${type}: ${message}` : type;
+}
