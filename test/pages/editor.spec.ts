@@ -8,6 +8,7 @@ import { EDITOR_PAGE_FILENAME } from '@/scripts/editor/buildEditorPage';
 import type { EditorPageApi } from '@/src/services/editorProtocol';
 import { createCallScript } from '@/src/services/webView';
 import { COLORS } from '@/src/theme/colors';
+import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';
 
 const OPTIONS = {
   colors: COLORS.light,
@@ -30,10 +31,7 @@ function getReportedCode(page: Page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.addInitScript(`
-    window.messages = [];
-    window.ReactNativeWebView = { postMessage: (json) => messages.push(JSON.parse(json)) };
-  `);
+  await page.addInitScript(BRIDGE_SCRIPT);
   await page.goto(pathToFileURL(path.resolve('assets/generated', EDITOR_PAGE_FILENAME)).href);
   await callPage(page, 'setOptions', OPTIONS);
 });

@@ -5,7 +5,7 @@ import type { EditorMessage, EditorOptions, EditorPageApi } from '@/src/services
 import type { LocalWebViewProps } from '@/src/services/webView';
 
 /**
- * Speaks the editor page's protocol through a plain text field whose cursor is always at the end.
+ * Implements the editor page's protocol with a plain text field whose cursor is always at the end.
  * The marked error line is the field's accessibilityHint.
  */
 export function FakeEditorWebView({ ref, onMessage }: LocalWebViewProps) {

@@ -1,18 +1,18 @@
-import { joinLines, type ProgramCase, succeedWith } from './programCases';
+import { joinLines, type ProgramCase, createSuccessResult } from './programCases';
 
 /** Behaviour of `python main.py` that Pyodide does not have by itself. */
 export const DESKTOP_CASES: ProgramCase[] = [
   {
     name: 'names the module __main__',
     code: 'import sys\nprint(__name__, sys.argv)',
-    expected: succeedWith("__main__ ['main.py']\n"),
+    expected: createSuccessResult("__main__ ['main.py']\n"),
   },
   {
     name: 'ends normally at sys.exit()',
     code: 'import sys\nprint("bye")\nsys.exit()\nprint("no")',
-    expected: succeedWith('bye\n'),
+    expected: createSuccessResult('bye\n'),
   },
-  { name: 'ends normally at exit(0)', code: 'exit(0)', expected: succeedWith('') },
+  { name: 'ends normally at exit(0)', code: 'exit(0)', expected: createSuccessResult('') },
   {
     name: 'fails silently at a non-zero exit code',
     code: 'exit(2)',
@@ -26,7 +26,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
   {
     name: 'sleeps',
     code: 'import time\ntime.sleep(0.01)\nprint("awake")',
-    expected: succeedWith('awake\n'),
+    expected: createSuccessResult('awake\n'),
   },
   {
     name: 'runs exit handlers, then finalizers',
@@ -38,7 +38,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
       'lamp = Lamp()',
       'atexit.register(print, "bye")',
     ),
-    expected: succeedWith('bye\noff\n'),
+    expected: createSuccessResult('bye\noff\n'),
   },
   {
     name: 'allows 999 nested calls',
@@ -51,12 +51,12 @@ export const DESKTOP_CASES: ProgramCase[] = [
       '        return depth',
       'print(count(1), sys.getrecursionlimit())',
     ),
-    expected: succeedWith('999 1000\n'),
+    expected: createSuccessResult('999 1000\n'),
   },
   {
     name: 'returns the result of asyncio.run',
     code: 'import asyncio\nprint(asyncio.run(asyncio.sleep(0, 7)))',
-    expected: succeedWith('7\n'),
+    expected: createSuccessResult('7\n'),
   },
   {
     name: 'wakes gathered tasks with equal delays in order',
@@ -69,7 +69,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
       '    await asyncio.gather(*map(show, range(10)))',
       'asyncio.run(main())',
     ),
-    expected: succeedWith('0123456789'),
+    expected: createSuccessResult('0123456789'),
   },
   {
     name: 'waits for a TaskGroup',
@@ -81,7 +81,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
       '    print(task.result())',
       'asyncio.run(main())',
     ),
-    expected: succeedWith('tea\n'),
+    expected: createSuccessResult('tea\n'),
   },
   {
     name: 'finds the tests of unittest.main()',
@@ -97,7 +97,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
   {
     name: 'finds the examples of doctest.testmod()',
     code: joinLines('"""', '>>> 1 + 1', '2', '"""', 'import doctest', 'print(doctest.testmod())'),
-    expected: succeedWith('TestResults(failed=0, attempted=1)\n'),
+    expected: createSuccessResult('TestResults(failed=0, attempted=1)\n'),
   },
   {
     name: 'pickles a dataclass',
@@ -108,7 +108,7 @@ export const DESKTOP_CASES: ProgramCase[] = [
       '    x: int',
       'print(pickle.loads(pickle.dumps(Point(1))))',
     ),
-    expected: succeedWith('Point(x=1)\n'),
+    expected: createSuccessResult('Point(x=1)\n'),
   },
   {
     name: 'imports each module as soon as it is written',
@@ -118,11 +118,11 @@ export const DESKTOP_CASES: ProgramCase[] = [
       '        file.write(f"value = {number}")',
       '    print(__import__(f"part{number}").value, end="")',
     ),
-    expected: succeedWith('0123456789'),
+    expected: createSuccessResult('0123456789'),
   },
   {
     name: 'queries SQLite',
     code: 'import sqlite3\nprint(sqlite3.connect("a.db").execute("select 1").fetchone())',
-    expected: succeedWith('(1,)\n'),
+    expected: createSuccessResult('(1,)\n'),
   },
 ];

@@ -3,7 +3,7 @@ import type { CaseResult } from '@/src/services/python/types';
 
 import { joinLines } from './programCases';
 
-export interface GradingCase {
+interface GradingCase {
   name: string;
   code: string;
   cases: ExerciseCase[];

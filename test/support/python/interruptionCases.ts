@@ -1,4 +1,4 @@
-import { failWith, joinLines, type ProgramCase } from './programCases';
+import { createErrorResult, joinLines, type ProgramCase } from './programCases';
 
 const RECURSION_MESSAGE = 'maximum recursion depth exceeded';
 
@@ -16,7 +16,7 @@ export const INTERRUPTION_CASES: ProgramCase[] = [
       '        return repr(self)',
       'print(Node())',
     ),
-    expected: failWith('RecursionError', RECURSION_MESSAGE, 4),
+    expected: createErrorResult('RecursionError', RECURSION_MESSAGE, 4),
   },
   {
     name: 'a stack overflow in functools.cache',
@@ -27,21 +27,21 @@ export const INTERRUPTION_CASES: ProgramCase[] = [
       '    return f(n + 1)',
       'f(0)',
     ),
-    expected: failWith('RecursionError', RECURSION_MESSAGE, 5),
+    expected: createErrorResult('RecursionError', RECURSION_MESSAGE, 5),
   },
   {
     name: 'an allocation above 256 MiB',
     code: 'bytearray(300 * 1024**2)',
-    expected: failWith('MemoryError', '', 2),
+    expected: createErrorResult('MemoryError', '', 2),
   },
   {
     name: 'a list that fills the heap',
     code: 'rows = []\nwhile True: rows.append([0] * 1000)',
-    expected: failWith('MemoryError', '', 3),
+    expected: createErrorResult('MemoryError', '', 3),
   },
   {
     name: 'an exit of the interpreter',
     code: 'import os\nos._exit(1)',
-    expected: failWith('SystemError', 'Python stopped unexpectedly', null),
+    expected: createErrorResult('SystemError', 'Python stopped unexpectedly', null),
   },
 ];

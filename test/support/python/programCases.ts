@@ -13,11 +13,11 @@ export function joinLines(...lines: string[]): string {
   return lines.map((line) => `${line}\n`).join('');
 }
 
-export function succeedWith(stdout: string): Partial<RunResult> {
+export function createSuccessResult(stdout: string): Partial<RunResult> {
   return { status: 'ok', stdout, stderr: '' };
 }
 
-export function failWith(
+export function createErrorResult(
   type: string,
   message: string,
   lineNumber: number | null,

@@ -8,7 +8,7 @@ import type { RunOptions, RunResult } from '@/src/services/python/types';
 import { createWebViewPythonRunner } from '@/src/services/python/webViewPythonRunner';
 import type { LocalWebViewProps } from '@/src/services/webView';
 
-/** Renders the real host and runner over a WebView whose page the test plays. */
+/** Renders the real host and runner over a fake WebView whose messages the test posts. */
 export function renderRunnerHost() {
   const runner = createWebViewPythonRunner();
   const pageApi = { runPython: jest.fn(), stopPython: jest.fn() } satisfies RunnerPageApi;

@@ -6,9 +6,10 @@ import { pathToFileURL } from 'node:url';
 import { test as baseTest } from '@playwright/test';
 
 import { buildRunnerPage, RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
+import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';
 
 import { type BrowserSession, startChromiumSession } from './browserSession';
-import { BRIDGE_SCRIPT, RunnerPage } from './runnerPage';
+import { RunnerPage } from './runnerPage';
 import { startWebKitSession } from './webKitSession';
 
 export interface EngineOptions {

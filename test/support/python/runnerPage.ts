@@ -9,11 +9,6 @@ import type { BrowserSession } from './browserSession';
 type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
 type RunOptions = Partial<Omit<RunRequest, 'code'>>;
 
-/** Stands in for the object that react-native-webview defines. */
-export const BRIDGE_SCRIPT = `
-  window.messages = [];
-  window.ReactNativeWebView = { postMessage: (json) => messages.push(JSON.parse(json)) };`;
-
 /** Drives a loaded runner page through the protocol that the app uses. */
 export class RunnerPage {
   private runCount = 0;

@@ -1,4 +1,9 @@
-import { failWith, joinLines, type ProgramCase, succeedWith } from './programCases';
+import {
+  createErrorResult,
+  joinLines,
+  type ProgramCase,
+  createSuccessResult,
+} from './programCases';
 
 const KEY_ERROR_TRACEBACK = joinLines(
   'Traceback (most recent call last):',
@@ -11,18 +16,22 @@ export const STREAM_CASES: ProgramCase[] = [
   {
     name: 'prints the value of an expression',
     code: 'print(sum(range(5)))',
-    expected: succeedWith('10\n'),
+    expected: createSuccessResult('10\n'),
   },
-  { name: 'keeps an unfinished line', code: 'print("a", end="")', expected: succeedWith('a') },
+  {
+    name: 'keeps an unfinished line',
+    code: 'print("a", end="")',
+    expected: createSuccessResult('a'),
+  },
   {
     name: 'passes HTML, template syntax and emoji through',
     code: "print('</script> ${x} `é` 日本 🐍')",
-    expected: succeedWith('</script> ${x} `é` 日本 🐍\n'),
+    expected: createSuccessResult('</script> ${x} `é` 日本 🐍\n'),
   },
   {
     name: 'decodes a character that is written byte by byte',
     code: 'import sys\nfor byte in "🐍".encode():\n    sys.stdout.buffer.write(bytes([byte]))',
-    expected: succeedWith('🐍'),
+    expected: createSuccessResult('🐍'),
   },
   {
     name: 'separates stderr from stdout',
@@ -33,36 +42,39 @@ export const STREAM_CASES: ProgramCase[] = [
     name: 'shows an answer after its prompt',
     code: 'print("Hi", input("Name? "))',
     stdin: 'Ada\n',
-    expected: succeedWith('Name? Ada\nHi Ada\n'),
+    expected: createSuccessResult('Name? Ada\nHi Ada\n'),
   },
   {
     name: 'reads CRLF as one newline',
     code: 'print([input(), input()])',
     stdin: 'a\r\n\r\n',
-    expected: succeedWith("a\n\n['a', '']\n"),
+    expected: createSuccessResult("a\n\n['a', '']\n"),
   },
   {
     name: 'reads a last answer that has no newline',
     code: 'print(len(input()))',
     stdin: 'é🐍',
-    expected: succeedWith('é🐍\n2\n'),
+    expected: createSuccessResult('é🐍\n2\n'),
   },
   {
     name: 'raises EOFError after the last answer',
     code: 'input("a: ")\ninput("b: ")',
     stdin: '1\n',
-    expected: { ...failWith('EOFError', 'EOF when reading a line', 2), stdout: 'a: 1\nb: ' },
+    expected: {
+      ...createErrorResult('EOFError', 'EOF when reading a line', 2),
+      stdout: 'a: 1\nb: ',
+    },
   },
   {
     name: 'gives sys.stdin what input left unread',
     code: 'import sys\ninput()\nprint(sys.stdin.read().split())',
     stdin: 'a\nb\nc\n',
-    expected: succeedWith("a\n['b', 'c']\n"),
+    expected: createSuccessResult("a\n['b', 'c']\n"),
   },
   {
     name: 'prints input itself as a built-in function',
     code: 'print(input)',
-    expected: succeedWith('<built-in function input>\n'),
+    expected: createSuccessResult('<built-in function input>\n'),
   },
   {
     name: 'keeps exactly 10,000 characters whole',
@@ -78,7 +90,7 @@ export const STREAM_CASES: ProgramCase[] = [
     name: 'prints the traceback after truncated output',
     code: 'print("x" * 20000)\nraise KeyError',
     expected: {
-      ...failWith('KeyError', '', 2),
+      ...createErrorResult('KeyError', '', 2),
       stdout: 'x'.repeat(10_000),
       stderr: `\n…\n${KEY_ERROR_TRACEBACK}`,
       isTruncated: true,

@@ -1,4 +1,4 @@
-import { failWith, joinLines, type ProgramCase } from './programCases';
+import { createErrorResult, joinLines, type ProgramCase } from './programCases';
 
 const HEADER = 'Traceback (most recent call last):';
 
@@ -7,7 +7,7 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     name: 'suggests a similar name',
     code: 'Print("a")',
     expected: {
-      ...failWith('NameError', "name 'Print' is not defined. Did you mean: 'print'?", 1),
+      ...createErrorResult('NameError', "name 'Print' is not defined. Did you mean: 'print'?", 1),
       stderr: joinLines(
         HEADER,
         '  File "main.py", line 1, in <module>',
@@ -21,7 +21,7 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     name: 'reports a syntax error before any line runs',
     code: 'print(1)\nprint("a"',
     expected: {
-      ...failWith('SyntaxError', "'(' was never closed", 2),
+      ...createErrorResult('SyntaxError', "'(' was never closed", 2),
       stdout: '',
       stderr: joinLines(
         '  File "main.py", line 2',
@@ -59,7 +59,7 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     name: "shows the frames of the learner's own module",
     code: 'with open("shop.py", "w") as file:\n    file.write("raise KeyError")\nimport shop',
     expected: {
-      ...failWith('KeyError', '', 3),
+      ...createErrorResult('KeyError', '', 3),
       stderr: joinLines(
         HEADER,
         '  File "main.py", line 3, in <module>',
@@ -74,7 +74,7 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     name: 'shows the cause of an exception',
     code: 'raise ValueError("a: b") from KeyError(1)',
     expected: {
-      ...failWith('ValueError', 'a: b', 1),
+      ...createErrorResult('ValueError', 'a: b', 1),
       stderr: joinLines(
         'KeyError: 1',
         '',
@@ -102,12 +102,12 @@ export const TRACEBACK_CASES: ProgramCase[] = [
   {
     name: 'reports an exception after stderr is closed',
     code: 'import sys\nsys.stderr.close()\nraise KeyError',
-    expected: failWith('KeyError', '', 3),
+    expected: createErrorResult('KeyError', '', 3),
   },
   {
     name: 'marks the innermost line',
     code: 'def f():\n    return f()\nf()',
-    expected: failWith('RecursionError', 'maximum recursion depth exceeded', 2),
+    expected: createErrorResult('RecursionError', 'maximum recursion depth exceeded', 2),
   },
   {
     name: 'reports a stack overflow inside print',
@@ -117,11 +117,11 @@ export const TRACEBACK_CASES: ProgramCase[] = [
       '        print(value); self.size = value',
       'Box().size = 1',
     ),
-    expected: failWith('RecursionError', 'maximum recursion depth exceeded', 3),
+    expected: createErrorResult('RecursionError', 'maximum recursion depth exceeded', 3),
   },
   ...['numpy', 'tkinter', 'js', 'pyodide', 'pyodide_js'].map((moduleName) => ({
     name: `cannot import ${moduleName}`,
     code: `import ${moduleName}`,
-    expected: failWith('ModuleNotFoundError', `No module named '${moduleName}'`, 1),
+    expected: createErrorResult('ModuleNotFoundError', `No module named '${moduleName}'`, 1),
   })),
 ];

@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { loadContent } from '@/scripts/content/source/loadContent';
-import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
 import { selectErrorHint } from '@/src/domain/errorHints';
 import type { PythonError } from '@/src/services/python/types';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
 const PROGRAM_COUNT = 50;
 const MIN_SPECIFIC_HINT_COUNT = 45;
@@ -18,18 +18,15 @@ const programs = z
   .length(PROGRAM_COUNT)
   .parse(parse(readFileSync(path.join(__dirname, 'faultyPrograms.yaml'), 'utf8')));
 
-let runner: NodeRunner;
+const { runCode } = setUpNodeRunner();
 const results: { id: string; error: PythonError | undefined }[] = [];
 
 beforeAll(async () => {
-  runner = await createNodeRunner();
   for (const { id, code, stdin } of programs) {
-    const { error } = await runner.runCode({ code, stdin });
+    const { error } = await runCode(code, stdin);
     results.push({ id, error });
   }
 });
-
-afterAll(() => runner.close());
 
 describe('faulty beginner programs', () => {
   it('each raise an exception', () => {

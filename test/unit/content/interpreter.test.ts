@@ -1,16 +1,7 @@
-import { createInterpreter, type Interpreter } from '@/scripts/content/python/interpreter';
-import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
+import { createInterpreter } from '@/scripts/content/python/interpreter';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-let runner: NodeRunner;
-let interpreter: Interpreter;
-
-beforeAll(async () => {
-  // Pyodide loads in the runner's worker thread, outside Jest's module system.
-  runner = await createNodeRunner();
-  interpreter = createInterpreter(runner);
-});
-
-afterAll(() => runner.close());
+const interpreter = createInterpreter({ runCode: setUpNodeRunner().runRequest });
 
 describe('listFeatures', () => {
   it.each([

@@ -1,16 +1,11 @@
 import { checkTrace } from '@/scripts/content/checks/checkTrace';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
+import { createFakeInterpreter } from '@/test/unit/content/fixtures';
 
 function createRunner(tracedStdout: string): CodeRunner {
-  return {
-    runCode: ({ maxStepCount }) =>
-      Promise.resolve({
-        status: 'ok',
-        stdout: maxStepCount ? tracedStdout : '1\n',
-        stderr: '',
-        isTruncated: false,
-      }),
-  };
+  return createFakeInterpreter(({ maxStepCount }) => ({
+    stdout: maxStepCount ? tracedStdout : '1\n',
+  }));
 }
 
 describe('checkTrace', () => {

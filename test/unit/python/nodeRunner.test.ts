@@ -1,20 +1,9 @@
-import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
-import type { RunResult } from '@/src/services/python/types';
 import { GRADING_CASES } from '@/test/support/python/gradingCases';
 import { INTERRUPTION_CASES, INTERRUPTION_PREFIX } from '@/test/support/python/interruptionCases';
 import { PROGRAM_SUITES } from '@/test/support/python/programSuites';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-let runner: NodeRunner;
-
-function runCode(code: string, stdin = ''): Promise<RunResult> {
-  return runner.runCode({ code, stdin });
-}
-
-beforeAll(async () => {
-  runner = await createNodeRunner();
-});
-
-afterAll(() => runner.close());
+const { runCode, runRequest } = setUpNodeRunner();
 
 describe.each(PROGRAM_SUITES)('$title', ({ programCases }) => {
   it.each(programCases)('$name', async ({ setupCode, code, stdin, expected }) => {
@@ -26,7 +15,7 @@ describe.each(PROGRAM_SUITES)('$title', ({ programCases }) => {
 
 describe('grading', () => {
   it.each(GRADING_CASES)('$name', async ({ code, cases, expected }) => {
-    expect(await runner.runCode({ code, stdin: '', cases })).toMatchObject({
+    expect(await runRequest({ code, stdin: '', cases })).toMatchObject({
       caseResults: expected,
     });
   });

@@ -2,9 +2,9 @@ import { describeRow } from '@/components/features/trace/memory/describeRow';
 import { buildMemoryDiagram } from '@/src/domain/trace/memoryDiagram';
 import { i18n } from '@/src/i18n/i18n';
 import type { TraceStep } from '@/src/services/python/traceTypes';
-import { setUpTracer } from '@/test/support/python/setUpTracer';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { traceCode } = setUpTracer();
+const { traceCode } = setUpNodeRunner();
 
 /** Builds the diagram of the first step of `code` that has the type `event`. */
 async function buildDiagram(code: string, event: TraceStep['event'] = 'end') {

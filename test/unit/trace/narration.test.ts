@@ -2,9 +2,9 @@ import { listNarrations } from '@/components/features/trace/narration/listNarrat
 import { getStepOutput } from '@/src/domain/trace/stepOutput';
 import { i18n } from '@/src/i18n/i18n';
 import type { RunResult } from '@/src/services/python/types';
-import { setUpTracer } from '@/test/support/python/setUpTracer';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { traceCode } = setUpTracer();
+const { traceCode } = setUpNodeRunner();
 
 function getOutput(result: RunResult, stepIndex: number) {
   return getStepOutput(result, [{ stream: 'stdout', text: result.stdout }], stepIndex);

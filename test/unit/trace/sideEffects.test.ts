@@ -1,6 +1,6 @@
-import { setUpTracer } from '@/test/support/python/setUpTracer';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { runCode, traceCode } = setUpTracer();
+const { runCode, traceCode } = setUpNodeRunner();
 
 /** Defines `hooks`, a class namespace whose special methods and properties all print. */
 const HOOKS = `

@@ -1,6 +1,6 @@
-import { setUpTracer } from '@/test/support/python/setUpTracer';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { runCode, traceCode } = setUpTracer();
+const { runCode, traceCode } = setUpNodeRunner();
 
 describe('events', () => {
   it.each([

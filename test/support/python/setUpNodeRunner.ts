@@ -1,8 +1,9 @@
 import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
 import { MAX_STEP_COUNT } from '@/src/services/python/limits';
+import type { RunRequest } from '@/src/services/python/types';
 
 /** Starts the real interpreter for the calling test file. */
-export function setUpTracer() {
+export function setUpNodeRunner() {
   let runner: NodeRunner;
   beforeAll(async () => {
     runner = await createNodeRunner();
@@ -10,7 +11,8 @@ export function setUpTracer() {
   afterAll(() => runner.close());
 
   return {
-    runCode: (code: string) => runner.runCode({ code, stdin: '' }),
+    runRequest: (request: RunRequest) => runner.runCode(request),
+    runCode: (code: string, stdin = '') => runner.runCode({ code, stdin }),
     traceCode: async (code: string, stdin = '') => {
       const result = await runner.runCode({ code, stdin, maxStepCount: MAX_STEP_COUNT });
       return { ...result, steps: result.steps ?? [] };
