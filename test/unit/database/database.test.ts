@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { createDatabase } from '@/src/database/database';
+import { createDatabase, type Database, type Transaction } from '@/src/database/database';
 import { migrateDatabase } from '@/src/database/migrateDatabase';
 import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
 
@@ -12,15 +12,15 @@ async function createItemsDatabase(driver = createSqlJsDriver()) {
   return database;
 }
 
-function listItems(database) {
+function listItems(database: Database) {
   return database.runQuery((reader) => reader.values(sql`SELECT name FROM items`));
 }
 
-function insertItem(transaction, name) {
+function insertItem(transaction: Transaction, name: string) {
   return transaction.run(sql`INSERT INTO items VALUES (${name})`);
 }
 
-async function insertItemAndFail(transaction) {
+async function insertItemAndFail(transaction: Transaction) {
   await insertItem(transaction, 'uncommitted');
   throw new Error('write failed');
 }

@@ -1,3 +1,4 @@
+import type { Transaction } from '@/src/database/database';
 import {
   listLessonProgress,
   recordLessonOpened,
@@ -6,9 +7,9 @@ import {
 import { lessonProgress } from '@/src/database/schema/lessonProgress';
 import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
-async function listRowsAfter(write) {
+async function listRowsAfter(operation: (transaction: Transaction) => Promise<unknown>) {
   const database = await openTestDatabase();
-  await database.write(write);
+  await database.write(operation);
   return database.read(listLessonProgress);
 }
 

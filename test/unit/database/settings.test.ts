@@ -1,4 +1,5 @@
 import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import type { Settings, ThemePreference } from '@/src/domain/settings';
 import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
 describe('updateSettings', () => {
@@ -11,10 +12,10 @@ describe('updateSettings', () => {
     expect(await database.read(getSettings)).toMatchObject({ theme: 'dark', codeFontSize: 18 });
   });
 
-  it.each([
+  it.each<Partial<Settings>>([
     { codeFontSize: 11 },
     { codeFontSize: 21 },
-    { theme: 'sepia' },
+    { theme: 'sepia' as ThemePreference },
     { reminderTime: '24:00' },
     { reminderTime: '7:00' },
   ])('rejects %j', async (changes) => {

@@ -1,9 +1,16 @@
-import { getCourseProgress } from '@/src/domain/progress';
+import type { Lesson } from '@/src/content/types';
+import { getCourseProgress, type LessonProgress } from '@/src/domain/progress';
 
-const LESSONS = [{ id: 'a' }, { id: 'b' }, { id: 'c' }, { id: 'd' }];
+const LESSONS = [{ id: 'a' }, { id: 'b' }, { id: 'c' }, { id: 'd' }] as Lesson[];
 
-function createRecord(lessonId, completed, openedAtMs) {
-  return { lessonId, completed, lastOpenedAt: new Date(openedAtMs) };
+function createRecord(lessonId: string, completed: boolean, openedAtMs: number): LessonProgress {
+  return {
+    lessonId,
+    completed,
+    completedAt: null,
+    scrollOffset: 0,
+    lastOpenedAt: new Date(openedAtMs),
+  };
 }
 
 describe('getCourseProgress', () => {

@@ -1,7 +1,7 @@
 import { listNarrations } from '@/components/features/trace/narration/listNarrations';
 import { getStepOutput } from '@/src/domain/trace/stepOutput';
 import { i18n } from '@/src/i18n/i18n';
-import type { RunResult } from '@/src/services/python/types';
+import type { OutputChunk, RunResult } from '@/src/services/python/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
 const { traceCode } = setUpNodeRunner();
@@ -45,6 +45,18 @@ describe('getStepOutput', () => {
     const { chunks } = getOutput(await traceCode(code), 1);
 
     expect(chunks.map(({ text }) => text)).toEqual(['…\n', 'b\n'.repeat(30)]);
+  });
+
+  it('reports truncation from the step that follows it, also before a traceback', async () => {
+    const result = await traceCode('print("x" * 20000)\n1 / 0');
+    const chunks: OutputChunk[] = [
+      { stream: 'stdout', text: result.stdout },
+      { stream: 'stderr', text: result.stderr },
+    ];
+
+    expect(
+      result.steps.map((_, index) => getStepOutput(result, chunks, index).isTruncated),
+    ).toEqual([false, true, true, true]);
   });
 
   it('keeps every line at the last step', async () => {
