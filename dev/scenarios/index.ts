@@ -5,8 +5,14 @@ export {
   removedDailyQuestion,
   tenYearStreak,
 } from './daily';
-export { courseComplete, lastLessonOfCourse, lastLessonOfModule } from './learn';
-export { learner } from './learner';
+export { renderFails, statementsFail, statementsHang } from './failures';
+export {
+  courseComplete,
+  lastLessonOfCourse,
+  lastLessonOfModule,
+  longestLessonTitle,
+} from './learn';
+export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
 export { fourDrafts, keyboardOpen, pythonStartFails, pythonStartHangs } from './playground';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';

@@ -36,3 +36,10 @@ export const courseComplete: Scenario = {
   seedDatabase: (transaction, services) =>
     seedLessonProgress(transaction, services, services.catalog.lessons.length),
 };
+
+export const longestLessonTitle: Scenario = {
+  seedDatabase(transaction, services) {
+    const lengths = services.catalog.lessons.map(({ title }) => title.length);
+    return seedLessonProgress(transaction, services, lengths.indexOf(Math.max(...lengths)));
+  },
+};

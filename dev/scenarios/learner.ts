@@ -1,3 +1,5 @@
+import { updateSettings } from '@/src/database/repositories/settings';
+
 import { seedLearnerDailyHistory } from './daily';
 import { seedSolvedExercises } from './exercises';
 import { seedLessonProgress } from './learn';
@@ -17,5 +19,13 @@ export const learner: Scenario = {
     await seedMistakes(transaction, services, 5);
     await seedLearnerAttempts(transaction, services);
     await seedReminder(transaction);
+  },
+};
+
+/** `learner` at the largest code font size. */
+export const largestCodeFont: Scenario = {
+  async seedDatabase(transaction, services) {
+    await learner.seedDatabase?.(transaction, services);
+    await updateSettings(transaction, { codeFontSize: 20 });
   },
 };

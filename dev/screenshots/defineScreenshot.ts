@@ -11,12 +11,14 @@ const REPAINT_DELAY_MS = 600;
 interface ScreenshotOptions extends PreviewOptions {
   /** Drives the app to the state to capture. */
   prepareScreen?: (page: Page) => Promise<void>;
+  /** Captures the loading indicator instead of waiting until it is hidden. */
+  isLoadingState?: boolean;
 }
 
 /** Captures one state in both themes, as build/screenshots/DEVICE/`name`-THEME.png. */
 export function defineScreenshot(
   name: string,
-  { prepareScreen, ...options }: ScreenshotOptions = {},
+  { prepareScreen, isLoadingState = false, ...options }: ScreenshotOptions = {},
 ): void {
   test(name, async ({ page, context }, { project }) => {
     const session = await context.newCDPSession(page);
@@ -26,7 +28,9 @@ export function defineScreenshot(
     await page.clock.setSystemTime(SCREENSHOT_TIME);
     await openApp(page, options);
     await prepareScreen?.(page);
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
+    await page
+      .getByRole('progressbar', { name: 'Loading' })
+      .waitFor({ state: isLoadingState ? 'visible' : 'hidden' });
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REPAINT_DELAY_MS);

@@ -43,7 +43,7 @@ defineScreenshot('exercise-typing', {
   scenario: 'keyboardOpen',
   async prepareScreen(page) {
     await selectEditorMode(page);
-    await getEditor(page).getByText('remove').click();
+    await getEditor(page).focus();
   },
 });
 defineScreenshot('exercise-hints', {

@@ -23,6 +23,18 @@ defineScreenshot('home-lesson-complete', {
   },
 });
 defineScreenshot('modules', { scenario: 'learner', route: { name: 'Modules' } });
+defineScreenshot('home-longest-title', { scenario: 'longestLessonTitle' });
+defineScreenshot('modules-longest-title', {
+  scenario: 'longestLessonTitle',
+  route: { name: 'Modules' },
+});
+defineScreenshot('lesson-longest-title', {
+  route: { name: 'Lesson', params: { lessonId: 'dict-and-set-comprehensions' } },
+});
+defineScreenshot('lesson-table', {
+  route: { name: 'Lesson', params: { lessonId: 'with-and-file-modes' } },
+  prepareScreen: (page) => scrollToTop(page.getByText('Mode', { exact: true })),
+});
 defineScreenshot('lesson', ALIASES_LESSON);
 defineScreenshot('lesson-diagram', {
   ...ALIASES_LESSON,

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { clickControls } from '../playwright/clickControls';
 import { defineScreenshot } from './defineScreenshot';
 
 const TESTS_TAB = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
@@ -7,19 +6,6 @@ const FIRST_TEST = { name: 'TestRunner', params: { testId: 'first-steps' } } as 
 const THIRD_TEST = { name: 'TestRunner', params: { testId: 'conditions-and-loops' } } as const;
 const REVIEW = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
 const HISTORY = { name: 'TestHistory' } as const;
-
-/** Returns a `prepareScreen` that clicks the first control that matches each of `names`. */
-function clickControls(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) {
-      await page
-        .getByRole('button', { name })
-        .or(page.getByRole('radio', { name }))
-        .first()
-        .click();
-    }
-  };
-}
 
 defineScreenshot('tests-first-use', { route: TESTS_TAB });
 defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB });
@@ -74,9 +60,11 @@ defineScreenshot('tests-history-delete', {
   route: HISTORY,
   prepareScreen: clickControls('Delete attempt'),
 });
-defineScreenshot('tests-offer-dialog', {
-  scenario: 'lastLessonOfModule',
-  prepareScreen: clickControls('Continue:', 'Mark complete'),
+defineScreenshot('tests-review-answer', {
+  scenario: 'oneAttempt',
+  route: REVIEW,
+  prepareScreen: (page) =>
+    page.getByRole('button', { name: 'Copy' }).first().scrollIntoViewIfNeeded(),
 });
 defineScreenshot('tests-offer-modules', {
   scenario: 'learner',

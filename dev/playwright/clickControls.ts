@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+/** Returns a `prepareScreen` that clicks the first button or radio that matches each of `names`. */
+export function clickControls(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) {
+      await page
+        .getByRole('button', { name })
+        .or(page.getByRole('radio', { name }))
+        .first()
+        .click();
+    }
+  };
+}

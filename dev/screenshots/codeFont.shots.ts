@@ -1,0 +1,40 @@
+import { clickControls } from '../playwright/clickControls';
+import { clickButton } from '../playwright/editor';
+import { stepForward } from '../playwright/trace';
+import { defineScreenshot } from './defineScreenshot';
+
+const scenario = 'largestCodeFont';
+
+defineScreenshot('code-20-lesson', {
+  scenario,
+  route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies', blockIndex: 1 } },
+});
+defineScreenshot('code-20-exercise', {
+  scenario,
+  route: { name: 'Exercise', params: { exerciseId: 'rank-the-hotels' } },
+  prepareScreen: clickControls('Arrange lines', /^Add /),
+});
+defineScreenshot('code-20-test', {
+  scenario,
+  route: { name: 'TestRunner', params: { testId: 'conditions-and-loops' } },
+});
+defineScreenshot('code-20-project', {
+  scenario,
+  route: {
+    name: 'ProjectDetail',
+    params: { projectId: 'expense-tracker', section: 'starterCode' },
+  },
+});
+defineScreenshot('code-20-playground', {
+  scenario,
+  route: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+  async prepareScreen(page) {
+    await clickButton(page, 'Run');
+    await page.getByText('What went wrong').waitFor();
+  },
+});
+defineScreenshot('code-20-trace', {
+  scenario,
+  route: { name: 'Trace', params: { code: 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)' } },
+  prepareScreen: (page) => stepForward(page, 3),
+});

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+import { clickControls } from '../playwright/clickControls';
+import { clickButton } from '../playwright/editor';
+import { defineScreenshot } from './defineScreenshot';
+
+for (const tabName of ['Tests', 'Daily']) {
+  const name = `${tabName.toLowerCase()}-history`;
+  const prepareScreen = async (page: Page): Promise<void> => {
+    await page.getByRole('tab', { name: tabName }).click();
+    await clickButton(page, 'History');
+  };
+  defineScreenshot(`${name}-loading`, {
+    scenario: 'statementsHang',
+    prepareScreen,
+    isLoadingState: true,
+  });
+  defineScreenshot(`${name}-load-failed`, { scenario: 'statementsFail', prepareScreen });
+}
+
+defineScreenshot('lesson-save-failed', {
+  scenario: 'statementsFail',
+  prepareScreen: clickControls('Continue:', 'Mark complete'),
+});
+defineScreenshot('daily-save-failed', {
+  scenario: 'statementsFail',
+  prepareScreen: clickControls('Daily question', /^A: /, 'Check answer'),
+});
+defineScreenshot('unexpected-error', { scenario: 'renderFails' });
