@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -12,8 +12,8 @@ import type { Question } from '@/src/content/types';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
-import { CodeText } from './CodeText';
 import { InlineMarkdown } from './InlineMarkdown';
+import { WrappedCode } from './WrappedCode';
 
 const OPTION_LETTERS = 'ABCD';
 
@@ -66,11 +66,18 @@ function getOptionState({
 export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const { question, index, isChosen, isRevealed, onPress } = props;
   const { t } = useTranslation();
+  const [textWidth, setTextWidth] = useState(Infinity);
   const state = getOptionState(props);
   const { card, marker, color, icon } = APPEARANCES[state];
   const letter = OPTION_LETTERS.charAt(index);
   const option = (question.options[index] ?? '').replace(/\n$/, '');
   const isCode = question.optionFormat === 'code';
+
+  function handleTextLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can report a width of 0, and wrapping to it would move the scroll position.
+    if (layout.width > 0) setTextWidth(layout.width);
+  }
+
   return (
     <PressableScale
       role="radio"
@@ -98,9 +105,12 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
             </Text>
           )}
         </View>
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View
+          className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3"
+          onLayout={isCode ? handleTextLayout : undefined}
+        >
           {isCode ? (
-            <CodeText className="shrink">{option}</CodeText>
+            <WrappedCode code={option} width={textWidth} />
           ) : (
             <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
           )}
