@@ -1,11 +1,13 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/services/python/limits';
-import { showToast } from '@/src/stores/toastStore';
+import { dismissToast, showToast, useToastStore } from '@/src/stores/toastStore';
 
-/** Returns a function that tells whether `code` may run, and shows the reason when it may not. */
+/** Returns a function that tells whether `code` may run, and shows the reason until it may. */
 export function useCodeValidation(): (code: string) => boolean {
   const { t } = useTranslation();
+  const lastRefusalRef = useRef<string>(undefined);
 
   function findRefusal(code: string): string | undefined {
     if (code.trim() === '') return t('editor.empty');
@@ -16,6 +18,8 @@ export function useCodeValidation(): (code: string) => boolean {
   return (code) => {
     const refusal = findRefusal(code);
     if (refusal) showToast(refusal, 'error');
+    else if (useToastStore.getState().toast?.message === lastRefusalRef.current) dismissToast();
+    lastRefusalRef.current = refusal;
     return refusal === undefined;
   };
 }
