@@ -1,14 +1,13 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
 import { useCatalog } from '@/src/content/useCatalog';
 import { fillHintTemplate, selectErrorHint, type HintQuery } from '@/src/domain/errorHints';
 
 import { InlineMarkdown } from './InlineMarkdown';
-import { LessonLink } from './LessonLink';
+import { CalloutLessonLink } from './LessonLink';
 
 /** Explains `error`, which is TIME_LIMIT_ERROR for a timeout. Renders nothing without a hint. */
 export function ErrorHintCard({ error }: { error: HintQuery }): ReactNode {
@@ -19,9 +18,7 @@ export function ErrorHintCard({ error }: { error: HintQuery }): ReactNode {
   return (
     <Callout title={t('run.hintTitle')} icon={Lightbulb} tone="warning">
       <InlineMarkdown variant="bodySmall" source={fillHintTemplate(hint, error.message)} />
-      <View className="-mb-3 -mt-2">
-        <LessonLink lessonId={hint.lessonId} color="warning" />
-      </View>
+      <CalloutLessonLink lessonId={hint.lessonId} color="warning" />
     </Callout>
   );
 }

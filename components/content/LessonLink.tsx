@@ -1,19 +1,19 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
 import { useCatalog } from '@/src/content/useCatalog';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { ColorToken } from '@/src/theme/colors';
 
-export function LessonLink({
-  lessonId,
-  color,
-}: {
+interface LessonLinkProps {
   lessonId: string;
   color?: ColorToken;
-}): ReactNode {
+}
+
+export function LessonLink({ lessonId, color }: LessonLinkProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { title } = useCatalog().getLesson(lessonId);
@@ -25,5 +25,14 @@ export function LessonLink({
       label={t('content.lessonLink', { title })}
       onPress={() => navigation.navigate('Lesson', { lessonId })}
     />
+  );
+}
+
+/** The last row of a `Callout`. Its touch target overlaps the callout's gap and padding. */
+export function CalloutLessonLink(props: LessonLinkProps): ReactNode {
+  return (
+    <View className="-mb-2.5 -mt-2">
+      <LessonLink {...props} />
+    </View>
   );
 }

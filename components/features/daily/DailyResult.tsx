@@ -1,15 +1,19 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { endOfDay } from 'date-fns/endOfDay';
+import Bell from 'lucide-react-native/icons/bell';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
-import { LessonLink } from '@/components/content/LessonLink';
+import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
 import { useClockValue } from '@/src/hooks/useClockValue';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useSettings } from '@/src/queries/settings';
 
 interface DailyResultProps {
   question: Question;
@@ -19,11 +23,13 @@ interface DailyResultProps {
 
 export function DailyResult({ question, isCorrect, currentStreak }: DailyResultProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { reminderEnabled } = useSettings();
   const hoursUntilMidnight = useClockValue((now) => differenceInHours(endOfDay(now), now));
   return (
     <>
       <AnswerFeedback isCorrect={isCorrect} explanation={question.explanation}>
-        <LessonLink lessonId={question.lessonId} color={isCorrect ? 'primary' : 'danger'} />
+        <CalloutLessonLink lessonId={question.lessonId} color={isCorrect ? 'primary' : 'danger'} />
       </AnswerFeedback>
       <Callout
         icon={Flame}
@@ -31,6 +37,15 @@ export function DailyResult({ question, isCorrect, currentStreak }: DailyResultP
         title={t('daily.streak.extended', { count: currentStreak })}
       >
         <Text variant="bodySmall">{t('daily.nextQuestion', { count: hoursUntilMidnight })}</Text>
+        {!reminderEnabled && (
+          <TextButton
+            icon={Bell}
+            color="streak"
+            label={t('daily.setReminder')}
+            className="-mb-2.5 -mt-2"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
       </Callout>
     </>
   );

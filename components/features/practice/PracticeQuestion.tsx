@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
 import { DifficultyBadge } from '@/components/content/DifficultyBadge';
-import { LessonLink } from '@/components/content/LessonLink';
+import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { QuestionCard } from '@/components/content/QuestionCard';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -71,7 +71,7 @@ export function PracticeQuestion({
         {answer && (
           <View onLayout={handleFeedbackLayout}>
             <AnswerFeedback isCorrect={answer.isCorrect} explanation={question.explanation}>
-              <LessonLink
+              <CalloutLessonLink
                 lessonId={question.lessonId}
                 color={answer.isCorrect ? 'primary' : 'danger'}
               />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
+import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -47,9 +47,7 @@ export const SearchResults = memo(function SearchResults({
           {explanation && (
             <Callout icon={Lightbulb} tone="warning" title={explanation.exceptionType}>
               <InlineMarkdown variant="bodySmall" source={explanation.text} />
-              <View className="-my-2">
-                <LessonLink lessonId={explanation.lessonId} color="warning" />
-              </View>
+              <CalloutLessonLink lessonId={explanation.lessonId} color="warning" />
             </Callout>
           )}
           {results.length > 0 && <SectionLabel label={countLabel} />}
@@ -62,7 +60,7 @@ export const SearchResults = memo(function SearchResults({
             title={t('search.noResults.title')}
             message={t('search.noResults.message')}
           >
-            <Button variant="soft" label={t('search.noResults.action')} onPress={onClear} />
+            <Button label={t('search.noResults.action')} onPress={onClear} />
           </EmptyState>
         )
       }

@@ -7,6 +7,7 @@ export const daily = {
   nextQuestion_zero: 'A new question arrives within the hour.',
   nextQuestion_one: 'A new question arrives in about an hour.',
   nextQuestion_other: 'A new question arrives in {{count}} hours.',
+  setReminder: 'Set a daily reminder',
   removedQuestion: {
     title: 'You have answered today',
     message: 'That question has since left the course. A new one arrives tomorrow.',

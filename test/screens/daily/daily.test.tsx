@@ -34,6 +34,15 @@ describe('Daily', () => {
     expect(screen.getByText('Your streak is now 5 days')).toBeVisible();
   });
 
+  it('leads from the result to the reminder setting', async () => {
+    await renderDaily();
+    await answerDaily('A: Right');
+
+    await pressButton('Set a daily reminder');
+
+    expect(screen.getByRole('switch', { name: 'Daily reminder' })).toBeVisible();
+  });
+
   it('counts a double tap on Check answer once', async () => {
     await renderDaily('activeStreak');
     await pressByRole('radio', 'A: Right');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
 import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
+import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { QuestionCard } from '@/components/content/QuestionCard';
 import { Callout } from '@/components/ui/Callout';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
@@ -26,7 +26,7 @@ export function HistoryDaySheet({ day, onDismiss }: HistoryDaySheetProps): React
 
   const { date, question, chosenIndex, result } = day;
   const lessonLink = (
-    <LessonLink
+    <CalloutLessonLink
       lessonId={question.lessonId}
       color={result === 'incorrect' ? 'danger' : 'primary'}
     />
