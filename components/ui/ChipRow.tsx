@@ -75,7 +75,7 @@ export function ChipRow<Value extends string>({
             >
               <View
                 className={mergeClasses(
-                  'min-h-11 justify-center overflow-hidden rounded-full bg-surface',
+                  'min-h-11 min-w-11 items-center justify-center overflow-hidden rounded-full bg-surface',
                   // Android clips away every child of a view that loses its borderWidth.
                   isSelected ? 'border-0 px-[17px]' : 'border border-border px-4',
                 )}

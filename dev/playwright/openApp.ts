@@ -5,5 +5,5 @@ import { formatPreviewUrl, type PreviewOptions } from '../previewUrl';
 /** Starts the preview and waits for its first screen. `page.reload()` then restarts the app. */
 export async function openApp(page: Page, options: PreviewOptions = {}): Promise<void> {
   await page.goto(formatPreviewUrl(options));
-  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('main').getByRole('heading').first().waitFor();
 }

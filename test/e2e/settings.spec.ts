@@ -50,7 +50,9 @@ test('acceptance check 11: theme', async ({ page }) => {
   await page.reload();
   for (const name of ['Playground', 'Projects', 'Daily', 'Tests', 'Learn']) {
     await page.getByRole('tab', { name }).click();
-    expect(await getBackgroundColor(page.getByRole('heading').first())).toBe('rgb(9, 9, 11)');
+    expect(await getBackgroundColor(page.getByRole('main').getByRole('heading').first())).toBe(
+      'rgb(9, 9, 11)',
+    );
   }
   await clickButton(page, /^Start Module 1/);
   const lessonCode = page

@@ -34,6 +34,9 @@ export function TraceControls({
             tapToSeek
             accessibilityLabel={t('trace.controls.slider')}
             accessibilityValue={{ text: position }}
+            aria-valuemin={1}
+            aria-valuemax={stepCount}
+            aria-valuenow={stepIndex + 1}
             minimumValue={1}
             maximumValue={stepCount}
             step={1}

@@ -43,7 +43,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   return (
     <>
       <TraceCode code={code} markedLine={getMarkedLine(step, result.error, t)} />
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         {narrations.map((narration, index) => (
           <NarrationCard key={index} {...narration} />
         ))}

@@ -22,7 +22,7 @@ function RecordingNotice(): ReactNode {
   return (
     <View className="grow items-center justify-center gap-3">
       <ActivityIndicator aria-hidden size="large" color={colors.primaryGraphic} />
-      <Text color="textMuted">
+      <Text color="textMuted" className="text-center">
         {t(runnerState === 'running' ? 'trace.recording' : 'run.preparing')}
       </Text>
     </View>

@@ -49,7 +49,7 @@ describe('Test Runner', () => {
     await renderApp({ scenario: 'skippedQuestions', route });
 
     await pressButton('20/20, show all questions');
-    await pressButton('Question 19, not answered');
+    await pressByRole('radio', 'Question 19, not answered');
 
     expect(screen.getByText('19/20')).toBeVisible();
   });

@@ -24,8 +24,9 @@ function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): Re
   const color = isAnswered ? 'primary' : 'textMuted';
   return (
     <PressableScale
+      role="radio"
       aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', { number })}
-      aria-selected={isCurrent}
+      aria-checked={isCurrent}
       // Yoga can round five widths of exactly 20% to more than the row, which wraps the fifth.
       className="w-[19%] grow p-1"
       onPress={onPress}
@@ -65,7 +66,11 @@ export function QuestionGridSheet({
         <Text variant="caption" className="pl-1">
           {t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
         </Text>
-        <View className="-m-1 flex-row flex-wrap">
+        <View
+          role="radiogroup"
+          aria-label={t('tests.grid.title')}
+          className="-m-1 flex-row flex-wrap"
+        >
           {attempt.answers.map((answer, index) => (
             <GridCell
               key={index}

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      header {
+        position: absolute;
+        clip-path: inset(50%);
+      }
+    </style>
+  </head>
+  <body>
+    <!-- A web page needs landmarks and a level-one heading. A native app has neither. -->
+    <header><h1>Browser build</h1></header>
+    <main id="root"></main>
+  </body>
+</html>

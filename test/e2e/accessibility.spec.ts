@@ -1,0 +1,66 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { openApp } from '@/dev/playwright/openApp';
+
+import { AUDITED_STATES } from './auditedStates';
+import { expect, test } from './fixtures';
+
+const MIN_TARGET_SIZE = 44;
+const CONTROL_ROLES = ['button', 'link', 'radio', 'slider', 'switch', 'tab'];
+const CONTROL_SELECTOR = [
+  'input',
+  'textarea',
+  ...CONTROL_ROLES.map((role) => `[role=${role}]`),
+].join();
+
+/** Runs all of axe's default rules. Legacy mode skips a helper page that only cross-origin frames need. */
+async function listViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  );
+}
+
+function listUndersizedControls(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      // Offset sizes ignore the transform of the press animation.
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`,
+          ),
+      MIN_TARGET_SIZE,
+    );
+}
+
+async function switchToDarkTheme(page: Page): Promise<void> {
+  const heading = page.getByRole('heading').last();
+  const lightColor = await heading.evaluate((element) => getComputedStyle(element).color);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(heading).not.toHaveCSS('color', lightColor);
+}
+
+// Controls are smallest on the smallest phone. A fade would change the measured contrast.
+test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
+
+for (const [name, { prepareScreen, ...options }] of Object.entries(AUDITED_STATES)) {
+  test(`${name} is accessible in both themes`, async ({ page }) => {
+    await openApp(page, options);
+    await prepareScreen?.(page);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+
+    expect.soft(await listUndersizedControls(page), 'undersized controls').toEqual([]);
+    expect.soft(await listViolations(page), 'violations in the light theme').toEqual([]);
+    await switchToDarkTheme(page);
+    expect.soft(await listViolations(page), 'violations in the dark theme').toEqual([]);
+  });
+}

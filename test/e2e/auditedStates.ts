@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+
+import { clickControls } from '@/dev/playwright/clickControls';
+import { getEditor } from '@/dev/playwright/editor';
+import { stepForward } from '@/dev/playwright/trace';
+import type { PreviewOptions } from '@/dev/previewUrl';
+
+interface AuditedState extends PreviewOptions {
+  prepareScreen?: (page: Page) => Promise<void>;
+}
+
+/** Returns the state that follows from clicking `controlNames`, once `expectedText` is visible. */
+function createState(
+  options: PreviewOptions,
+  controlNames: (string | RegExp)[],
+  expectedText: string,
+): AuditedState {
+  return {
+    ...options,
+    async prepareScreen(page) {
+      await clickControls(...controlNames)(page);
+      await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+    },
+  };
+}
+
+const scenario = 'learner';
+const LESSON: PreviewOptions = {
+  route: { name: 'Lesson', params: { lessonId: 'with-and-file-modes' } },
+};
+const EXERCISE: PreviewOptions = {
+  route: { name: 'Exercise', params: { exerciseId: 'tap-a-travel-card' } },
+};
+const RUNNER: PreviewOptions = {
+  scenario,
+  route: { name: 'TestRunner', params: { testId: 'conditions-and-loops' } },
+};
+const HISTORY: PreviewOptions = { scenario, route: { name: 'TestHistory' } };
+const DAILY: PreviewOptions = { route: { name: 'Tabs', params: { screen: 'DailyTab' } } };
+const DAILY_HISTORY: PreviewOptions = { scenario: 'activeStreak', route: { name: 'DailyHistory' } };
+const PLAYGROUND: PreviewOptions = {
+  scenario: 'fourDrafts',
+  route: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+};
+const SETTINGS: PreviewOptions = { route: { name: 'Settings' } };
+
+/** Every screen, dialog and sheet of the app. */
+export const AUDITED_STATES: Record<string, AuditedState> = {
+  Home: { scenario },
+  Modules: { scenario, route: { name: 'Modules' } },
+  Lesson: createState(LESSON, [/^A: /], 'Your answer'),
+  'the contents sheet': createState(LESSON, [/^Contents$/], 'In this lesson'),
+  'the diagram sheet': { ...LESSON, prepareScreen: clickControls('Enlarge diagram') },
+  'the module dialog': createState(
+    { scenario: 'lastLessonOfModule' },
+    ['Continue:', 'Mark complete'],
+    'Module 1 complete!',
+  ),
+  'Exercise with ordered lines': createState(EXERCISE, [/^Add balance = /, /^Line 1/], 'Move up'),
+  'Exercise with failed checks': createState(EXERCISE, ['Type it', 'Check my code'], 'Not yet'),
+  'the hints sheet': createState(EXERCISE, ['Hints'], 'Hint 1'),
+  Practice: createState(
+    { scenario: 'twoMistakes', route: { name: 'Practice' } },
+    [/^A: /],
+    'Your answer',
+  ),
+  'the practice summary': createState(
+    { scenario: 'twoMistakes', route: { name: 'Practice' } },
+    [/^A: /, /^Next$/, /^A: /, 'See summary'],
+    'of 2 correct',
+  ),
+  'the glossary': createState({ route: { name: 'Search' } }, [/^Absolute value/], 'Lesson:'),
+  Search: {
+    route: { name: 'Search' },
+    async prepareScreen(page) {
+      await page.getByRole('searchbox').fill('array');
+      await page.getByRole('heading', { name: 'results' }).waitFor();
+    },
+  },
+  Tests: { scenario, route: { name: 'Tabs', params: { screen: 'TestsTab' } } },
+  'Test Runner': RUNNER,
+  'the question grid': { ...RUNNER, prepareScreen: clickControls('show all questions') },
+  'the discard dialog': createState(RUNNER, ['Close'], 'Discard attempt?'),
+  Result: createState(
+    {
+      scenario: 'failingAnswers',
+      route: { name: 'TestRunner', params: { testId: 'first-steps' } },
+    },
+    ['Submit'],
+    'Lessons to reread',
+  ),
+  History: { ...HISTORY, prepareScreen: clickControls('Test 2') },
+  'the delete dialog': createState(HISTORY, ['Delete attempt'], 'Delete this attempt?'),
+  Daily: createState(DAILY, [/^A: /, 'Check answer'], 'Your answer'),
+  'the streak dialog': createState(
+    { ...DAILY, scenario: 'dayBeforeMilestone' },
+    [/^A: /, 'Check answer'],
+    'days in a row!',
+  ),
+  'Daily History': DAILY_HISTORY,
+  'the day sheet': { ...DAILY_HISTORY, prepareScreen: clickControls(/: (Correct|Incorrect)/) },
+  Projects: { route: { name: 'Tabs', params: { screen: 'ProjectsTab' } } },
+  'Project Detail': createState(
+    { route: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } } },
+    ['Show solution'],
+    'lines added',
+  ),
+  Playground: createState(PLAYGROUND, [/^Run$/], 'What went wrong'),
+  'Playground with the keyboard open': {
+    ...PLAYGROUND,
+    scenario: 'keyboardOpen',
+    prepareScreen: (page) => getEditor(page).fill('input()'),
+  },
+  'the examples sheet': createState(PLAYGROUND, ['Examples'], 'Recent'),
+  'Step through': {
+    route: { name: 'Trace', params: { code: 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)' } },
+    prepareScreen: (page) => stepForward(page, 3),
+  },
+  Settings: { ...SETTINGS, scenario: 'reminderOnAndroid14' },
+  'the time picker': { ...SETTINGS, prepareScreen: clickControls('Reminder time') },
+  'the first reset dialog': createState(SETTINGS, ['Reset progress'], 'Reset progress?'),
+  'the second reset dialog': createState(
+    SETTINGS,
+    ['Reset progress', 'Continue'],
+    'Delete all progress?',
+  ),
+  About: { route: { name: 'About' } },
+  'the license sheet': {
+    route: { name: 'About' },
+    prepareScreen: clickControls('Emscripten, MIT'),
+  },
+  'the storage failure screen': { scenario: 'corruptStorage' },
+  'the storage reset dialog': createState(
+    { scenario: 'corruptStorage' },
+    ['Reset local data'],
+    'Reset local data?',
+  ),
+  'the failed save toast': createState(
+    { scenario: 'statementsFail' },
+    ['Settings', 'Increase code font size'],
+    'That was not saved',
+  ),
+  'the unexpected error screen': { scenario: 'renderFails' },
+};
