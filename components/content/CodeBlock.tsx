@@ -1,7 +1,10 @@
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { highlightPython } from '@/src/content/highlightPython';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { CodeScrollView } from './CodeScrollView';
 import { CodeSpans, CodeText } from './CodeText';
@@ -28,8 +31,16 @@ export function CodePanel({ children }: { children: ReactNode }): ReactNode {
 
 /** The row of text buttons at the bottom of a `CodePanel`. */
 export function CodeActionBar({ children }: { children: ReactNode }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactWidth();
   return (
-    <View className="flex-row flex-wrap gap-x-3 border-t border-border bg-surface px-3.5">
+    <View
+      className={mergeClasses(
+        'flex-row border-t border-border bg-surface',
+        isLargeText && 'flex-wrap',
+        isCompact ? 'gap-x-2 px-3' : 'gap-x-3 px-3.5',
+      )}
+    >
       {children}
     </View>
   );

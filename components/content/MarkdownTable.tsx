@@ -1,49 +1,74 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getNodeText, type MarkdownNode } from '@/src/content/parseMarkdown';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { InlineNodes } from './InlineMarkdown';
 
-const CELL_PADDING_IN_CHARACTERS = 3;
+/** The width of a character of inline code, which is more than the average of other text. */
+const CHARACTER_WIDTH = 7.8;
+const CELL_GAP = 10;
+const ROW_PADDING = 12;
 
-/** Returns a column's share of the width. Its longest word counts most, since words cannot wrap. */
-function getColumnWeight(rows: MarkdownNode[], columnIndex: number): number {
+/** A column fits its longest word, which cannot wrap. Longer texts get more of the spare width. */
+function getColumnStyle(
+  rows: MarkdownNode[],
+  columnIndex: number,
+  fontScale: number,
+): { flexBasis: number; flexGrow: number } {
   const texts = rows.flatMap((row) => row.children[columnIndex] ?? []).map(getNodeText);
   const maxWordLength = Math.max(
     ...texts.flatMap((text) => text.split(' ')).map((word) => word.length),
   );
-  const maxTextLength = Math.max(...texts.map((text) => text.length));
-  return maxWordLength + (maxTextLength - maxWordLength) / 4 + CELL_PADDING_IN_CHARACTERS;
+  return {
+    // The extra character allows for a word of wide or bold letters.
+    flexBasis: (maxWordLength + 1) * CHARACTER_WIDTH * fontScale,
+    flexGrow: Math.max(...texts.map((text) => text.length)) - maxWordLength + 1,
+  };
 }
 
+/** Fills the available width, and scrolls sideways when its words need more. */
 export function MarkdownTable({ node }: { node: MarkdownNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const rows = node.children.flatMap((rowGroup) => rowGroup.children);
-  const columnWeights = rows[0]?.children.map((_, columnIndex) =>
-    getColumnWeight(rows, columnIndex),
+  const columnStyles = (rows[0]?.children ?? []).map((_, columnIndex) =>
+    getColumnStyle(rows, columnIndex, fontScale),
+  );
+  const minWidth = columnStyles.reduce(
+    (width, { flexBasis }) => width + flexBasis + CELL_GAP,
+    2 * ROW_PADDING - CELL_GAP,
   );
   return (
     <View className="overflow-hidden rounded-panel border border-border">
-      {rows.map((row, rowIndex) => (
-        <View
-          accessible
-          key={rowIndex}
-          className={mergeClasses(
-            'flex-row gap-2.5 border-border px-3.5 py-2.5',
-            rowIndex === 0 ? 'bg-surface-muted' : 'border-t bg-surface',
-          )}
-        >
-          {row.children.map((cell, columnIndex) => (
-            <InlineNodes
-              key={columnIndex}
-              nodes={cell.children}
-              variant={rowIndex === 0 ? 'labelSmall' : 'bodySmall'}
-              style={{ flex: columnWeights?.[columnIndex] }}
-            />
-          ))}
-        </View>
-      ))}
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        tabIndex={0}
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={{ width: '100%', minWidth, flexDirection: 'column' }}
+      >
+        {rows.map((row, rowIndex) => (
+          <View
+            accessible
+            key={rowIndex}
+            className={mergeClasses(
+              'flex-row border-border py-2.5',
+              rowIndex === 0 ? 'bg-surface-muted' : 'border-t bg-surface',
+            )}
+            style={{ gap: CELL_GAP, paddingHorizontal: ROW_PADDING }}
+          >
+            {row.children.map((cell, columnIndex) => (
+              <InlineNodes
+                key={columnIndex}
+                nodes={cell.children}
+                variant={rowIndex === 0 ? 'labelSmall' : 'bodySmall'}
+                style={columnStyles[columnIndex]}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
     </View>
   );
 }

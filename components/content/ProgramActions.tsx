@@ -19,6 +19,7 @@ export function ProgramActions({ code, stdin }: ProgramParams): ReactNode {
       <TextButton
         icon={Play}
         label={t('content.code.tryInPlayground')}
+        className="shrink"
         onPress={() => navigation.navigate('Playground', { code, stdin })}
       />
       <TextButton

@@ -8,6 +8,7 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { Column } from './Column';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface StackHeaderProps {
   /** Without a title, `children` fill the header. */
@@ -18,13 +19,14 @@ interface StackHeaderProps {
 export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isCompact = useIsCompactWidth();
   return (
     <Column className="flex-row items-center gap-3 py-2">
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       {title !== undefined && (
         <Text
           role="heading"
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           className="flex-1"
         >

@@ -23,6 +23,8 @@ import { SCREEN_GAP, SPRING_CONFIG } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 
+import { useIsCompactWidth } from './useIsCompactWidth';
+
 const TAB_ICONS = {
   LearnTab: BookOpen,
   TestsTab: ClipboardCheck,
@@ -53,6 +55,7 @@ function SelectionPill({ layout: { x, width } }: { layout: LayoutRectangle }): R
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const scheme = useThemeScheme();
+  const isCompact = useIsCompactWidth();
   const shadow = useShadow('floating');
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
@@ -60,8 +63,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <PassThroughView
-      className="absolute inset-x-0 bottom-0 items-center px-3.5"
-      style={{ paddingBottom: Math.max(insets.bottom, SCREEN_GAP) }}
+      className="absolute inset-x-0 bottom-0 items-center"
+      style={{
+        paddingHorizontal: isCompact ? 8 : 14,
+        paddingBottom: Math.max(insets.bottom, SCREEN_GAP),
+      }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View className="w-full max-w-[480px] rounded-full" style={shadow}>
@@ -82,7 +88,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                   role="tab"
                   aria-label={label}
                   aria-selected={isSelected}
-                  className="min-w-11 grow"
+                  className="min-w-[52px] grow"
                   onLayout={({ nativeEvent: { layout } }) =>
                     setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
                   }

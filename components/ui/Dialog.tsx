@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -10,6 +10,10 @@ import { Mascot } from './Mascot';
 import { Overlay } from './Overlay';
 import { PassThroughView } from './PassThroughView';
 import { Text } from './Text';
+
+const MAX_MASCOT_SIZE = 140;
+/** Share of the window's height, so that the buttons fit on a short phone. */
+const MASCOT_HEIGHT_RATIO = 0.17;
 
 interface DialogProps {
   title: string;
@@ -28,6 +32,7 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactNode {
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const textClassName = mergeClasses(isCelebration && 'text-center');
   return (
@@ -46,7 +51,10 @@ export function Dialog({
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
             {isCelebration && (
               <View className="items-center">
-                <Mascot pose="success" size={140} />
+                <Mascot
+                  pose="success"
+                  size={Math.min(MAX_MASCOT_SIZE, height * MASCOT_HEIGHT_RATIO)}
+                />
               </View>
             )}
             <Text role="heading" variant="title" className={textClassName}>

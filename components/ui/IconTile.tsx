@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { TONES, type Tone } from '@/src/theme/tones';
 
 import { Icon } from './Icon';
 import { TintedView } from './TintedView';
 
+/** Decorative, so it leaves its width to the text beside it when system text is large. */
 export function IconTile({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
     <TintedView tone={tone} className="h-11 w-11 items-center justify-center rounded-tile">
       <Icon icon={icon} color={TONES[tone].foreground} size={22} />

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import type { ColorToken } from '@/src/theme/colors';
 
 import { Icon } from './Icon';
@@ -16,12 +17,17 @@ export interface ListRowProps {
   trailing?: ReactNode;
 }
 
-/** A title and its detail line between a leading tile and a trailing control. */
+/**
+ * A title and its detail line between a leading tile and a trailing control. With large system
+ * text, `leading` goes above the title.
+ */
 export function ListRow({ title, titleColor, detail, leading, trailing }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      {leading}
+      {!isLargeText && leading}
       <View className="flex-1">
+        {isLargeText && <View className="items-start">{leading}</View>}
         <Text variant="label" color={titleColor}>
           {title}
         </Text>

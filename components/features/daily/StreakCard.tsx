@@ -13,7 +13,7 @@ import type { DailyStatus } from '@/src/queries/daily';
 import { WeekStrip } from './WeekStrip';
 
 /** Scales with system text. When less is left, `trailing` wraps to its own line. */
-const MIN_TITLE_WIDTH = 100;
+const MIN_TITLE_WIDTH = 120;
 
 interface StreakCardProps {
   status: DailyStatus;

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useLessonExercise } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -22,9 +23,11 @@ interface LessonRowProps {
 export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): ReactNode {
   const { t } = useTranslation();
   const isCompleted = useCourseProgress().completedLessonIds.has(lesson.id);
+  const isLargeText = useIsLargeText();
   const duration = t('learn.minutes', { count: lesson.estMinutes });
   const status = t(isCompleted ? 'learn.modules.completed' : 'learn.modules.notCompleted');
   const solvedMark = useLessonExercise(lesson.id).isSolved ? t('exercises.solvedMark') : undefined;
+  const durationText = <Text variant="caption">{duration}</Text>;
   return (
     <PressableScale
       aria-label={[lesson.title, duration, status, solvedMark].filter(Boolean).join(', ')}
@@ -62,8 +65,9 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
               </Text>
             </View>
           )}
+          {isLargeText && durationText}
         </View>
-        <Text variant="caption">{duration}</Text>
+        {!isLargeText && durationText}
       </View>
     </PressableScale>
   );

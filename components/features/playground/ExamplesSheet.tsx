@@ -17,7 +17,8 @@ import { SCREEN_GAP, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { RecentDraftRow } from './RecentDraftRow';
 import type { LoadableProgram } from './useDraft';
 
-const INITIAL_DRAFT_COUNT = 3;
+/** Leaves the first examples in view on the smallest phone. */
+const INITIAL_DRAFT_COUNT = 2;
 const DRAFT_PAGE_SIZE = 20;
 
 interface ExamplesSheetProps {

@@ -31,7 +31,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   return (
     <View
       className={mergeClasses(
-        'min-h-12 flex-1 flex-row items-center rounded-full border bg-surface pl-3.5',
+        'min-h-12 flex-1 flex-row items-center rounded-full border bg-surface pl-3',
         isFocused ? 'border-primary-graphic' : 'border-border',
       )}
     >
@@ -51,7 +51,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        className="min-h-11 min-w-0 flex-1 px-2 py-0"
+        className="min-h-11 min-w-0 flex-1 py-0 pl-1.5 pr-0"
         style={{
           color: colors.text,
           fontFamily: FONT_FAMILIES.medium,

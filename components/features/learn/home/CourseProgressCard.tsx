@@ -20,7 +20,7 @@ export function CourseProgressCard(): ReactNode {
       <LinkRow
         leading={
           <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
-            <Text variant="labelSmall" allowFontScaling={false}>
+            <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
               {Math.round(fraction * 100)}%
             </Text>
           </ProgressRing>

@@ -61,7 +61,7 @@ export function HeroCard({
             font="medium"
             color="onHero"
             className="mt-1"
-            style={{ marginRight: mascotSize - 32 }}
+            style={{ marginRight: mascotSize - 20 }}
           >
             {detail}
           </Text>

@@ -31,6 +31,7 @@ export function LessonHeader({
           <Text
             variant="labelSmall"
             font="semibold"
+            numberOfLines={1}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             className="shrink"
           >

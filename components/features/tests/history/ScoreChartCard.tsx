@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { AttemptScore } from '@/src/domain/testAttempts';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useTestStatuses, type AttemptHistory } from '@/src/queries/testAttempts';
 
 import { formatTestSummary } from '../formatters';
@@ -37,6 +38,7 @@ function TrendBadge({ attempts }: { attempts: AttemptScore[] }): ReactNode {
 
 export function ScoreChartCard({ history }: { history: AttemptHistory }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const statuses = useTestStatuses();
   const selectedStatus = statuses.find(({ test }) => test.id === history.testId);
   const attemptCount = (selectedStatus ? [selectedStatus] : statuses).reduce(
@@ -44,13 +46,15 @@ export function ScoreChartCard({ history }: { history: AttemptHistory }): ReactN
     0,
   );
   const attempts = history.attempts.slice(0, MAX_CHART_ATTEMPT_COUNT).reverse();
+  const trendBadge = <TrendBadge attempts={attempts} />;
   return (
     <Card className="gap-2">
       {selectedStatus?.summary ? (
         <ListRow
           title={selectedStatus.test.title}
           detail={formatTestSummary(t, selectedStatus.summary)}
-          trailing={<TrendBadge attempts={attempts} />}
+          leading={isLargeText && trendBadge}
+          trailing={!isLargeText && trendBadge}
         />
       ) : (
         <ListRow

@@ -12,6 +12,7 @@ import {
   QUESTION_COUNT,
   type AttemptProgress,
 } from '@/src/domain/testAttempts';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 const LAST_INDEX = QUESTION_COUNT - 1;
 
@@ -42,7 +43,7 @@ function ShortcutRow({ attempt, onOpenQuestion, onSubmit }: RunnerFooterProps): 
   const answered = countAnswered(attempt);
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="caption" className="flex-1 pl-1">
+      <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="flex-1 pl-1">
         {t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
       </Text>
       <Button variant="soft" size="small" {...shortcut} />
