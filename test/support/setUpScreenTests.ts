@@ -25,6 +25,18 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+// Hermes lacks these constructors.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 let consoleMessages: string[];
 
 // Compiling SQLite takes real time. Everything after it runs on promises and fake timers.

@@ -1,0 +1,108 @@
+import { screen, within } from '@testing-library/react-native';
+
+import type { AppRoute } from '@/dev/navigateToRoute';
+import type { RootStackParamList, TabParamList } from '@/src/navigation/routes';
+import type { TraceStep } from '@/src/services/python/traceTypes';
+import { pressButton } from '@/test/support/interactions';
+import { createTestServices, renderApp } from '@/test/support/renderApp';
+
+type HostElement = typeof screen.root;
+type ScreenName = Exclude<keyof RootStackParamList, 'Tabs'> | keyof TabParamList;
+
+const CODE = 'x = 1';
+
+/** The type makes a new route or tab an error until it has an entry. */
+const ROUTES: Record<ScreenName, AppRoute> = {
+  LearnTab: { name: 'Tabs', params: { screen: 'LearnTab' } },
+  TestsTab: { name: 'Tabs', params: { screen: 'TestsTab' } },
+  DailyTab: { name: 'Tabs', params: { screen: 'DailyTab' } },
+  ProjectsTab: { name: 'Tabs', params: { screen: 'ProjectsTab' } },
+  PlaygroundTab: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+  Modules: { name: 'Modules' },
+  Lesson: { name: 'Lesson', params: { lessonId: 'first-program' } },
+  Playground: { name: 'Playground', params: { code: 'print(input())' } },
+  Trace: { name: 'Trace', params: { code: CODE } },
+  Exercise: { name: 'Exercise', params: { exerciseId: 'rank-the-hotels' } },
+  TestRunner: { name: 'TestRunner', params: { testId: 'first-steps' } },
+  TestResult: { name: 'TestResult', params: { attemptId: 'attempt-0' } },
+  TestHistory: { name: 'TestHistory' },
+  DailyHistory: { name: 'DailyHistory' },
+  ProjectDetail: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } },
+  Practice: { name: 'Practice' },
+  Search: { name: 'Search' },
+  Settings: { name: 'Settings' },
+  About: { name: 'About' },
+};
+
+const OVERLAY_BUTTONS: [ScreenName, RegExp][] = [
+  ['PlaygroundTab', /^Examples$/],
+  ['Lesson', /contents/i],
+  ['Exercise', /^Hints$/],
+  ['TestRunner', /show all questions/],
+  ['Settings', /^Reset progress/],
+];
+
+function createStep(event: TraceStep['event']): TraceStep {
+  const entries = [{ label: 'x', value: { typeName: 'int', text: '1' } }];
+  return {
+    event,
+    frames: [{ id: 1, kind: 'module', name: 'module', lineNumber: 1 }],
+    objects: { 1: { kind: 'record', typeName: 'frame', entries } },
+    outputLength: 0,
+  };
+}
+
+async function renderScreen(route: AppRoute) {
+  const services = createTestServices();
+  services.pythonRunner.setResult(CODE, { steps: [createStep('line'), createStep('end')] });
+  await renderApp({ services, scenario: 'learner', route });
+}
+
+function isTextInput({ props }: HostElement) {
+  return props.onChangeText !== undefined;
+}
+
+/** Returns the native views of pressables and text inputs, except a modal's hidden scrim. */
+function listControls(): HostElement[] {
+  return screen.UNSAFE_root.findAll(
+    (element: HostElement) =>
+      typeof element.type === 'string' &&
+      (element.props.onClick !== undefined || isTextInput(element)) &&
+      !element.props['aria-hidden'],
+  );
+}
+
+function hasAccessibleAncestor({ parent }: HostElement): boolean {
+  if (!parent) return false;
+  const isAccessibleView = typeof parent.type === 'string' && parent.props.accessible === true;
+  return isAccessibleView || hasAccessibleAncestor(parent);
+}
+
+function listViolations(control: HostElement): string[] {
+  const label: string | undefined = control.props.accessibilityLabel ?? control.props['aria-label'];
+  const violations = [];
+  // A text input has its role from the system.
+  if (!control.props.role && !isTextInput(control)) violations.push('has no role');
+  if (!label && within(control).queryAllByText(/\S/).length === 0) violations.push('has no name');
+  // VoiceOver cannot focus a descendant of an accessible view.
+  if (hasAccessibleAncestor(control)) violations.push('is inside an accessible view');
+  return violations.map((violation) => `Control "${label ?? ''}" ${violation}`);
+}
+
+// setUpScreenTests also fails each of these tests on a console warning or error.
+describe('every screen', () => {
+  it.each(Object.entries(ROUTES))('%s has only accessible controls', async (_name, route) => {
+    await renderScreen(route);
+
+    expect(listControls().length).toBeGreaterThan(0);
+    expect(listControls().flatMap(listViolations)).toEqual([]);
+  });
+
+  it.each(OVERLAY_BUTTONS)('%s has only accessible controls after %s', async (name, buttonName) => {
+    await renderScreen(ROUTES[name]);
+
+    await pressButton(buttonName);
+
+    expect(listControls().flatMap(listViolations)).toEqual([]);
+  });
+});
