@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/Text';
-import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/domain/outputBlocks';
+import {
+  groupOutputIntoBlocks,
+  splitAtTruncation,
+  splitErrorSummary,
+} from '@/src/domain/outputBlocks';
 import type { OutputChunk, PythonError } from '@/src/services/python/types';
 
 import { CodePanel } from './CodeBlock';
@@ -52,8 +56,16 @@ export function OutputPanel({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const output = useMemo(() => splitErrorSummary(chunks, error), [chunks, error]);
-  const blocks = useMemo(() => renderBlocks(output.chunks), [output]);
+  const { headBlocks, tailBlocks, errorSummary, isTailTruncated } = useMemo(() => {
+    const output = splitAtTruncation(chunks, isTruncated);
+    const tail = splitErrorSummary(output.tailChunks, error);
+    return {
+      headBlocks: renderBlocks(output.headChunks),
+      tailBlocks: renderBlocks(tail.chunks),
+      errorSummary: tail.errorSummary,
+      isTailTruncated: output.isTailTruncated,
+    };
+  }, [chunks, error, isTruncated]);
 
   return (
     <CodePanel>
@@ -64,7 +76,7 @@ export function OutputPanel({
         {badge}
       </View>
       <View testID="program-output">
-        {blocks.length > 0 && (
+        {headBlocks.length + tailBlocks.length > 0 && (
           <ScrollView
             ref={scrollViewRef}
             nestedScrollEnabled
@@ -74,16 +86,22 @@ export function OutputPanel({
             onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
           >
             <CodeScrollView>
-              <View className="items-start">{blocks}</View>
+              <View className="items-start">
+                {headBlocks}
+                {headBlocks.length > 0 && (
+                  <CodeText color="textMuted">{t('run.truncated')}</CodeText>
+                )}
+                {tailBlocks}
+              </View>
             </CodeScrollView>
           </ScrollView>
         )}
-        {output.errorSummary !== undefined && (
+        {errorSummary !== undefined && (
           <CodeText selectable color="danger" className="-mt-2 px-3.5 pb-3.5">
-            {output.errorSummary}
+            {errorSummary}
           </CodeText>
         )}
-        {isTruncated && (
+        {isTailTruncated && (
           <CodeText color="textMuted" className="px-3.5 pb-3.5">
             {t('run.truncated')}
           </CodeText>

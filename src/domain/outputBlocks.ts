@@ -1,4 +1,12 @@
+import {
+  countCodePoints,
+  ELISION_LINE,
+  MAX_OUTPUT_LENGTH,
+  truncateText,
+} from '@/src/services/python/limits';
 import type { OutputChunk, PythonError } from '@/src/services/python/types';
+
+import { sliceSpans } from './sliceSpans';
 
 /** A phone draws each text view into one bitmap, and leaves it blank when that is too large. */
 const MAX_BLOCK_LINE_COUNT = 40;
@@ -50,5 +58,27 @@ export function splitErrorSummary(
   return {
     chunks: [...chunks.slice(0, -1), { ...lastChunk, text: lastChunk.text.slice(0, summaryIndex) }],
     errorSummary: lastChunk.text.slice(summaryIndex).trimEnd(),
+  };
+}
+
+interface TruncatedOutput {
+  /** The output that was cut before a traceback. Empty if no traceback follows a cut. */
+  headChunks: OutputChunk[];
+  tailChunks: OutputChunk[];
+  isTailTruncated: boolean;
+}
+
+/** Splits `chunks` at ELISION_LINE. The traceback after it has a MAX_OUTPUT_LENGTH of its own. */
+export function splitAtTruncation(chunks: OutputChunk[], isTruncated: boolean): TruncatedOutput {
+  const unsplitOutput = { headChunks: [], tailChunks: chunks, isTailTruncated: isTruncated };
+  if (!isTruncated) return unsplitOutput;
+
+  const text = chunks.map((chunk) => chunk.text).join('');
+  const cutOffset = truncateText(text, MAX_OUTPUT_LENGTH).length;
+  if (!text.startsWith(ELISION_LINE, cutOffset)) return unsplitOutput;
+  return {
+    headChunks: sliceSpans(chunks, 0, cutOffset),
+    tailChunks: sliceSpans(chunks, cutOffset + ELISION_LINE.length, text.length),
+    isTailTruncated: countCodePoints(text.slice(cutOffset)) >= MAX_OUTPUT_LENGTH,
   };
 }

@@ -1,9 +1,11 @@
-import { countCodePoints, MAX_OUTPUT_LENGTH, truncateText } from '@/src/services/python/limits';
+import {
+  countCodePoints,
+  ELISION_LINE,
+  MAX_OUTPUT_LENGTH,
+  truncateText,
+} from '@/src/services/python/limits';
 import type { RunEvent } from '@/src/services/python/runRecorder';
 import type { OutputChunk } from '@/src/services/python/types';
-
-/** Separates truncated output, which can end within a line, from the traceback that follows it. */
-const ELISION_LINE = '\n…\n';
 
 interface OutputWriter {
   /** Posts the first MAX_OUTPUT_LENGTH code points of both streams, and drops the rest. */

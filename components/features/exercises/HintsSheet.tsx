@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Exercise } from '@/src/content/types';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
@@ -28,7 +29,7 @@ export function HintsSheet({
 }: HintsSheetProps): ReactNode {
   const { t } = useTranslation();
   const hasMoreHints = revealedCount < hints.length;
-  useAnnouncement(hints[revealedCount - 1] ?? t('exercises.hints.solution'));
+  useAnnouncement(stripInlineMarkdown(hints[revealedCount - 1] ?? t('exercises.hints.solution')));
 
   return (
     <Sheet title={t('exercises.hints.title')} onDismiss={onDismiss}>

@@ -23,10 +23,12 @@ export const GlossaryBrowser = memo(function GlossaryBrowser(): ReactNode {
   const { glossary } = useCatalog();
   const [initial, setInitial] = useState(ALL_INITIALS);
   const rows = glossary
-    .map((entry) => ({ entry, key: getSortKey(entry) }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1));
-  const initials = [...new Set(rows.map(({ key }) => key.charAt(0)))];
-  const visibleRows = rows.filter(({ key }) => initial === ALL_INITIALS || key.startsWith(initial));
+    .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+  const initials = [...new Set(rows.map(({ sortKey }) => sortKey.charAt(0)))];
+  const visibleRows = rows.filter(
+    ({ sortKey }) => initial === ALL_INITIALS || sortKey.startsWith(initial),
+  );
 
   return (
     <>
@@ -42,6 +44,7 @@ export const GlossaryBrowser = memo(function GlossaryBrowser(): ReactNode {
       <SearchList
         key={initial}
         data={visibleRows}
+        keyExtractor={({ entry }) => entry.id}
         ListHeaderComponent={
           <SectionLabel
             label={t('search.glossary')}

@@ -6,6 +6,7 @@ import { OutputPanel } from '@/components/content/OutputPanel';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
 import { getStepOutput, mergeChunks } from '@/src/domain/trace/stepOutput';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
@@ -37,7 +38,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   const output = getStepOutput(result, mergedChunks, stepIndex);
   const narrations = listNarrations(result, stepIndex, output.printedText, t);
   useAnnouncement(
-    narrations.map(({ title, detail }) => `${title}. ${detail.replace(/`/g, '')}`).join(' '),
+    narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
   );
 
   return (

@@ -4,6 +4,9 @@ export const TIME_LIMIT_MS = 5_000;
 /** Code points of stdout and stderr together. */
 export const MAX_OUTPUT_LENGTH = 10_000;
 
+/** Separates truncated output, which can end within a line, from the traceback that follows it. */
+export const ELISION_LINE = '\n…\n';
+
 /** Code points of a program. */
 export const MAX_CODE_LENGTH = 5_000;
 

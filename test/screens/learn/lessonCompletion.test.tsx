@@ -26,6 +26,15 @@ describe('lesson completion', () => {
     expect(screen.getByText('0/91 lessons')).toBeVisible();
   });
 
+  it('dismisses its toast when it is undone', async () => {
+    await renderApp({ route });
+    await pressButton('Mark complete');
+
+    await pressButton('Completed');
+
+    expect(screen.queryByText('Lesson complete · 1/91')).toBeNull();
+  });
+
   it('reports a failed write and leaves the lesson incomplete', async () => {
     const { databaseDriver } = await renderApp({ route });
     databaseDriver.shouldFail = isWriteStatement;

@@ -40,6 +40,23 @@ describe('running in the Playground', () => {
     expect(screen.getByTestId('program-output')).toHaveTextContent('tick…truncated');
   });
 
+  it('marks the truncation before a traceback that follows it', async () => {
+    const { pythonRunner } = await renderApp({ route });
+    pythonRunner.setResult('fail()', {
+      status: 'error',
+      stdout: 'a'.repeat(10_000),
+      stderr: '\n…\nTraceback\nKeyError: 1\n',
+      isTruncated: true,
+      error: { type: 'KeyError', message: '1', lineNumber: 1 },
+    });
+
+    await runCode('fail()');
+
+    expect(screen.getByTestId('program-output')).toHaveTextContent(
+      /a…truncatedTracebackKeyError: 1$/,
+    );
+  });
+
   it('ignores Run during a run', async () => {
     const { pythonRunner } = await renderApp({ route });
     await runCode('while True: pass');

@@ -46,3 +46,23 @@ describe('splitErrorSummary', () => {
     });
   });
 });
+
+describe('splitAtTruncation', () => {
+  const fullChunk = { stream: 'stdout', text: '🐍'.repeat(10_000) } as const;
+
+  it('separates a traceback from the truncated output before it', () => {
+    expect(
+      splitAtTruncation([fullChunk, { stream: 'stderr', text: '\n…\nKeyError' }], true),
+    ).toEqual({
+      headChunks: [fullChunk],
+      tailChunks: [{ stream: 'stderr', text: 'KeyError' }],
+      isTailTruncated: false,
+    });
+  });
+
+  it('reports a traceback that reaches its own limit', () => {
+    const traceback = { stream: 'stderr', text: '\n…\n'.padEnd(10_000, 'x') } as const;
+
+    expect(splitAtTruncation([fullChunk, traceback], true).isTailTruncated).toBe(true);
+  });
+});

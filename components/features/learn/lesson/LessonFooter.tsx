@@ -18,7 +18,7 @@ import { useCatalog } from '@/src/content/useCatalog';
 import { isLastRemainingInModule } from '@/src/domain/progress';
 import { useCourseProgress, useSetLessonCompletion } from '@/src/queries/lessonProgress';
 import { playResultHaptic } from '@/src/services/haptics';
-import { showToast } from '@/src/stores/toastStore';
+import { dismissToast, showToast } from '@/src/stores/toastStore';
 import type { ColorToken } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -89,7 +89,7 @@ export function LessonFooter({ lesson, onOpenLesson }: LessonFooterProps): React
   function toggleCompletion(): void {
     setLessonCompletion(
       { lessonId: lesson.id, completed: !isCompleted },
-      { onSuccess: isCompleted ? undefined : showCompletion },
+      { onSuccess: isCompleted ? dismissToast : showCompletion },
     );
   }
 
