@@ -8,30 +8,33 @@ import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import { InlineMarkdown } from './InlineMarkdown';
+import { LessonLink } from './LessonLink';
 
 interface AnswerFeedbackProps {
   isCorrect: boolean;
   explanation: string;
-  children?: ReactNode;
+  /** Adds a link to this lesson. */
+  lessonId?: string;
 }
 
 /** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
 export function AnswerFeedback({
   isCorrect,
   explanation,
-  children,
+  lessonId,
 }: AnswerFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
+  const tone = isCorrect ? 'primary' : 'danger';
   useAnnouncement(`${verdict}. ${stripInlineMarkdown(explanation)}`);
   return (
     <Callout
       title={verdict}
       icon={isCorrect ? CircleCheck : CircleX}
-      tone={isCorrect ? 'primary' : 'danger'}
+      tone={tone}
+      action={lessonId !== undefined && <LessonLink lessonId={lessonId} color={tone} />}
     >
       <InlineMarkdown source={explanation} variant="bodySmall" />
-      {children}
     </Callout>
   );
 }

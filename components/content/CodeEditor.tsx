@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/src/hooks/useFontScale';
 import { useSettings } from '@/src/queries/settings';
 import { EDITOR_VERTICAL_PADDING } from '@/src/services/editorProtocol';
-import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
+import { getCodeLineHeight } from '@/src/theme/metrics';
 
 import { CodeLengthCounter } from './CodeLengthCounter';
+import { CodePanel } from './CodePanel';
 import { EditorPage, type EditorDocumentProps } from './EditorPage';
 
 const MIN_HEIGHT = 156;
@@ -32,15 +33,12 @@ export function CodeEditor({ children, ...documentProps }: CodeEditorProps): Rea
   const [hasFailed, setHasFailed] = useState(false);
 
   const fontSize = useSettings().codeFontSize * fontScale;
-  const lineHeight = Math.round(fontSize * CODE_LINE_HEIGHT_RATIO);
+  const lineHeight = getCodeLineHeight(fontSize);
   const contentHeight = code.split('\n').length * lineHeight + 2 * EDITOR_VERTICAL_PADDING;
   const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * MAX_HEIGHT_RATIO));
 
   return (
-    <View
-      className="overflow-hidden rounded-panel border border-border bg-code-background"
-      style={session.isExpanded && { flex: 1 }}
-    >
+    <CodePanel style={session.isExpanded && { flex: 1 }}>
       <View style={session.isExpanded ? { flex: 1 } : { minHeight: height }}>
         {hasFailed ? (
           <View className="grow items-center justify-center gap-3 p-4">
@@ -68,6 +66,6 @@ export function CodeEditor({ children, ...documentProps }: CodeEditorProps): Rea
       </View>
       <CodeLengthCounter code={code} />
       {!session.isExpanded && children}
-    </View>
+    </CodePanel>
   );
 }

@@ -1,10 +1,11 @@
 import { Fragment, useMemo, type ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES, type Tone } from '@/src/theme/tones';
 
+import { CodeScrollView } from './CodeScrollView';
 import { CodeSpans, CodeText } from './CodeText';
 
 export interface LineMark {
@@ -82,14 +83,7 @@ export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
           </View>
         ))}
       </View>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        tabIndex={0}
-        alwaysBounceHorizontal={false}
-        className="flex-1"
-        contentContainerClassName="grow pb-3.5"
-      >
+      <CodeScrollView className="flex-1" contentContainerClassName="grow pb-3.5">
         <View className="grow">
           {groups.map((group) => (
             <View key={group.firstLineNumber} className="pr-3.5" style={getTintStyle(group)}>
@@ -105,7 +99,7 @@ export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
             </View>
           ))}
         </View>
-      </ScrollView>
+      </CodeScrollView>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/Text';
+import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { CodeScrollView } from './CodeScrollView';
 import { CodeText } from './CodeText';
@@ -10,12 +11,19 @@ interface CodeOutputProps {
   label: string;
   text?: string;
   traceback?: string;
+  /** False for the first section of a `CodePanel`. */
+  hasDivider?: boolean;
 }
 
-/** A labelled section under the code of a `CodeBlock`. */
-export function CodeOutput({ label, text = '', traceback }: CodeOutputProps): ReactNode {
+/** A labelled section of input or output in a `CodePanel`. */
+export function CodeOutput({
+  label,
+  text = '',
+  traceback,
+  hasDivider = true,
+}: CodeOutputProps): ReactNode {
   return (
-    <View className="gap-1 border-t border-border pt-3">
+    <View className={mergeClasses('gap-1 border-border pt-3', hasDivider && 'border-t')}>
       <Text variant="overline" className="px-3.5">
         {label}
       </Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** Lets code and output scroll sideways, so that no line wraps. */
-export function CodeScrollView({ children }: { children: ReactNode }): ReactNode {
+export function CodeScrollView(props: ScrollViewProps): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -10,8 +10,7 @@ export function CodeScrollView({ children }: { children: ReactNode }): ReactNode
       tabIndex={0}
       alwaysBounceHorizontal={false}
       contentContainerClassName="px-3.5 pb-3.5"
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }

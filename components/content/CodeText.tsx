@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
-import type { CodeSpan } from '@/src/content/highlightPython';
+import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 import { useSettings } from '@/src/queries/settings';
-import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
+import { getCodeLineHeight } from '@/src/theme/metrics';
 
 /** Monospace text at the code font size of the settings. */
 export function CodeText({
@@ -12,7 +12,7 @@ export function CodeText({
   ...props
 }: Omit<TextProps, 'variant'>): ReactNode {
   const { codeFontSize } = useSettings();
-  const lineHeight = Math.round(codeFontSize * CODE_LINE_HEIGHT_RATIO);
+  const lineHeight = getCodeLineHeight(codeFontSize);
   return (
     <Text
       font="mono"
@@ -34,4 +34,15 @@ export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
       text
     ),
   );
+}
+
+/** The coloured lines of `code`, for use inside a `CodeText`. */
+export function HighlightedCode({ code }: { code: string }): ReactNode {
+  const lines = useMemo(() => highlightPython(code), [code]);
+  return lines.map((spans, index) => (
+    <Fragment key={index}>
+      {index > 0 && '\n'}
+      <CodeSpans spans={spans} />
+    </Fragment>
+  ));
 }

@@ -3,9 +3,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { showToast } from '@/src/stores/toastStore';
 
 /** Sits at the right end of a `CodeActionBar`. A narrow bar has room for only its icon. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column } from '@/components/layout/Column';
+import { HeaderBar } from '@/components/layout/HeaderBar';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -57,7 +57,7 @@ export function EditorLayout({
   return (
     <>
       {isExpanded ? (
-        <Column className="flex-row items-center gap-3 py-2">
+        <HeaderBar>
           <IconButton icon={ChevronDown} label={t('editor.hideKeyboard')} onPress={stopTyping} />
           <Text
             role="heading"
@@ -69,7 +69,7 @@ export function EditorLayout({
             {title}
           </Text>
           {runButton}
-        </Column>
+        </HeaderBar>
       ) : (
         header
       )}

@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
 import { useCatalog } from '@/src/content/useCatalog';
@@ -25,14 +24,5 @@ export function LessonLink({ lessonId, color }: LessonLinkProps): ReactNode {
       label={t('content.lessonLink', { title })}
       onPress={() => navigation.navigate('Lesson', { lessonId })}
     />
-  );
-}
-
-/** The last row of a `Callout`. Its touch target overlaps the callout's gap and padding. */
-export function CalloutLessonLink(props: LessonLinkProps): ReactNode {
-  return (
-    <View className="-mb-2.5 -mt-2">
-      <LessonLink {...props} />
-    </View>
   );
 }

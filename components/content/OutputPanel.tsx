@@ -10,7 +10,7 @@ import {
 } from '@/src/domain/outputBlocks';
 import type { OutputChunk, PythonError } from '@/src/services/python/types';
 
-import { CodePanel } from './CodeBlock';
+import { CodePanel } from './CodePanel';
 import { CodeScrollView } from './CodeScrollView';
 import { CodeText } from './CodeText';
 
@@ -68,7 +68,7 @@ export function OutputPanel({
   }, [chunks, error, isTruncated]);
 
   return (
-    <CodePanel>
+    <CodePanel className="pt-3.5">
       <View className="mb-2 min-h-6 flex-row flex-wrap items-center justify-between gap-2 px-3.5">
         <Text role="heading" variant="overline">
           {label ?? t('content.code.output')}

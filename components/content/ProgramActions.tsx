@@ -7,7 +7,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { ProgramParams } from '@/src/navigation/routes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
-import { CodeActionBar } from './CodeBlock';
+import { CodeActionBar } from './CodeActionBar';
 import { CopyButton } from './CopyButton';
 
 /** The action bar of a complete, runnable program. */

@@ -1,11 +1,11 @@
-import { useIsFocused, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { AutosaveStatus } from '@/src/hooks/useAutosave';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useBlockedNavigation } from '@/src/hooks/useBlockedNavigation';
 
 interface UnsavedCodeGuardProps {
   saveStatus: AutosaveStatus;
@@ -16,30 +16,20 @@ interface UnsavedCodeGuardProps {
 /** Retries a failed autosave before the screen closes, and asks to confirm if it fails again. */
 export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const isFocused = useIsFocused();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  function closeDialog(): void {
-    setBlockedAction(null);
-  }
-
-  function leaveScreen(action: NavigationAction): void {
-    closeDialog();
-    navigation.dispatch(action);
-  }
+  const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
 
   // A covered screen must not block the navigation reset that follows Reset progress.
   usePreventRemove(isFocused && saveStatus === 'failed', ({ data: { action } }) => {
-    void onSave().then((isSaved) => (isSaved ? leaveScreen(action) : setBlockedAction(action)));
+    void onSave().then((isSaved) => (isSaved ? resumeAction(action) : blockAction(action)));
   });
 
   if (!blockedAction) return null;
   const texts = t('common.unsavedCode', { returnObjects: true });
   return (
-    <Dialog title={texts.title} message={texts.message} onDismiss={closeDialog}>
-      <Button label={texts.stay} onPress={closeDialog} />
-      <Button variant="danger" label={texts.leave} onPress={() => leaveScreen(blockedAction)} />
+    <Dialog title={texts.title} message={texts.message} onDismiss={cancelAction}>
+      <Button label={texts.stay} onPress={cancelAction} />
+      <Button variant="danger" label={texts.leave} onPress={() => resumeAction(blockedAction)} />
     </Dialog>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
-import { Column } from './Column';
-import { useIsCompactWidth } from './useIsCompactWidth';
+import { HeaderBar } from './HeaderBar';
 
 interface StackHeaderProps {
   /** Without a title, `children` fill the header. */
@@ -21,7 +21,7 @@ export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
   const navigation = useRootNavigation();
   const isCompact = useIsCompactWidth();
   return (
-    <Column className="flex-row items-center gap-3 py-2">
+    <HeaderBar>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       {title !== undefined && (
         <Text
@@ -34,6 +34,6 @@ export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
         </Text>
       )}
       {children}
-    </Column>
+    </HeaderBar>
   );
 }

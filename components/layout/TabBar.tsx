@@ -18,12 +18,11 @@ import { Icon } from '@/components/ui/Icon';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import type { TabParamList } from '@/src/navigation/routes';
 import { SCREEN_GAP, SPRING_CONFIG } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
-
-import { useIsCompactWidth } from './useIsCompactWidth';
 
 const TAB_ICONS = {
   LearnTab: BookOpen,

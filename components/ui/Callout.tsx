@@ -12,10 +12,12 @@ interface CalloutProps {
   title: string;
   icon: LucideIcon;
   tone: Tone;
+  /** A `TextButton` in the last row. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
-export function Callout({ title, icon, tone, children }: CalloutProps): ReactNode {
+export function Callout({ title, icon, tone, action, children }: CalloutProps): ReactNode {
   const color = TONES[tone].foreground;
   return (
     <TintedView tone={tone} className="gap-2 rounded-panel p-4">
@@ -26,6 +28,8 @@ export function Callout({ title, icon, tone, children }: CalloutProps): ReactNod
         </Text>
       </View>
       {children}
+      {/* The touch target is taller than its text, so it overlaps the gap and the padding. */}
+      {action ? <View className="-mb-2.5 -mt-2">{action}</View> : null}
     </TintedView>
   );
 }

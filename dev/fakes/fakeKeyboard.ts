@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import type { SoftKeyboard } from '@/src/services/keyboard';
 
-export interface FakeKeyboard extends SoftKeyboard {
+interface FakeKeyboard extends SoftKeyboard {
   setHeight: (height: number) => void;
 }
 

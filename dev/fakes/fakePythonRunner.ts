@@ -15,7 +15,7 @@ export interface CannedResult extends Partial<RunResult> {
   neverReturns?: boolean;
 }
 
-export interface FakePythonRunner extends PythonRunner {
+interface FakePythonRunner extends PythonRunner {
   /** The argument of every call of `runCode`, oldest first. */
   requests: RunRequest[];
   /** Sets the result of `code`, which is matched without its surrounding white space. */

@@ -1,6 +1,6 @@
 import type { ReminderScheduler } from '@/src/services/reminderScheduler';
 
-export interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler {
   isPermissionGranted: boolean;
   shouldFailScheduling: boolean;
   scheduledReminder: { time: string; body: string } | null;

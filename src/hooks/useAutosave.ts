@@ -7,7 +7,7 @@ export const AUTOSAVE_DELAY_MS = 300;
 
 export type AutosaveStatus = 'unchanged' | 'pending' | 'saved' | 'failed';
 
-export interface Autosave<Value> {
+interface Autosave<Value> {
   status: AutosaveStatus;
   /** Replaces the value that waits to be saved. */
   scheduleSave: (value: Value) => void;

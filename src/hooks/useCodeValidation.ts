@@ -7,19 +7,20 @@ import { dismissToast, showToast, useToastStore } from '@/src/stores/toastStore'
 /** Returns a function that tells whether `code` may run, and shows the reason until it may. */
 export function useCodeValidation(): (code: string) => boolean {
   const { t } = useTranslation();
-  const lastRefusalRef = useRef<string>(undefined);
+  const lastErrorMessageRef = useRef<string>(undefined);
 
-  function findRefusal(code: string): string | undefined {
+  function findErrorMessage(code: string): string | undefined {
     if (code.trim() === '') return t('editor.empty');
     const count = countCodePoints(code) - MAX_CODE_LENGTH;
     return count > 0 ? t('editor.tooLong', { count, maxLength: MAX_CODE_LENGTH }) : undefined;
   }
 
   return (code) => {
-    const refusal = findRefusal(code);
-    if (refusal) showToast(refusal, 'error');
-    else if (useToastStore.getState().toast?.message === lastRefusalRef.current) dismissToast();
-    lastRefusalRef.current = refusal;
-    return refusal === undefined;
+    const errorMessage = findErrorMessage(code);
+    if (errorMessage) showToast(errorMessage, 'error');
+    else if (useToastStore.getState().toast?.message === lastErrorMessageRef.current)
+      dismissToast();
+    lastErrorMessageRef.current = errorMessage;
+    return errorMessage === undefined;
   };
 }

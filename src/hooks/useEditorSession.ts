@@ -11,7 +11,7 @@ import { useFontScale } from './useFontScale';
 /** Height above the keyboard from which a second panel fits beside a usable editor. */
 const MIN_SPLIT_HEIGHT = 440;
 
-export type EditorField = 'code' | 'stdin';
+type EditorField = 'code' | 'stdin';
 
 /** Connects a screen's `CodeEditor`, its `EditorKeyRow` and the keyboard. */
 export interface EditorSession {
@@ -22,7 +22,7 @@ export interface EditorSession {
   /** True while the editor should fill the space above the keyboard. */
   isExpanded: boolean;
   /** False while the keyboard leaves room for the editor alone. */
-  hasSpareHeight: boolean;
+  canFitSecondPanel: boolean;
   startTyping: (field: EditorField) => void;
   stopTyping: () => void;
   attachPage: (page: LocalWebViewHandle | null) => void;
@@ -82,7 +82,8 @@ export function useEditorSession(): EditorSession {
     activeField,
     keyboardHeight,
     isExpanded,
-    hasSpareHeight: !isExpanded || (windowHeight - keyboardHeight) / fontScale >= MIN_SPLIT_HEIGHT,
+    canFitSecondPanel:
+      !isExpanded || (windowHeight - keyboardHeight) / fontScale >= MIN_SPLIT_HEIGHT,
     startTyping: setActiveField,
     stopTyping,
     attachPage,

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
-import type { OutputChunk, RunnerState, RunRequest, RunResult } from '@/src/services/python/types';
+import type { OutputChunk, RunRequest, RunResult } from '@/src/services/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
 import { usePythonWarmUp } from './usePythonWarmUp';
@@ -25,11 +25,6 @@ export interface PythonRunController {
   stopRun: () => void;
   /** Stops the run and discards its output. */
   clearRun: () => void;
-}
-
-export function useRunnerState(): RunnerState {
-  const { pythonRunner } = useServices();
-  return useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getState);
 }
 
 /** Warms up the interpreter and runs one program at a time. Leaving the screen stops the run. */

@@ -20,7 +20,7 @@ interface QuestionScroll {
 /** Scrolls to the button or the feedback under a question, which is usually below the viewport. */
 export function useQuestionScroll(): QuestionScroll {
   const scrollViewRef = useRef<ScrollView>(null);
-  const isScrollRequested = useRef(false);
+  const isScrollRequestedRef = useRef(false);
   const animated = !useReducedMotion();
   return {
     scrollViewRef,
@@ -28,11 +28,11 @@ export function useQuestionScroll(): QuestionScroll {
       setTimeout(() => scrollViewRef.current?.scrollToEnd({ animated }), DOUBLE_TAP_TIMEOUT_MS);
     },
     requestFeedbackScroll: () => {
-      isScrollRequested.current = true;
+      isScrollRequestedRef.current = true;
     },
     handleFeedbackLayout: ({ nativeEvent: { layout } }) => {
-      if (!isScrollRequested.current) return;
-      isScrollRequested.current = false;
+      if (!isScrollRequestedRef.current) return;
+      isScrollRequestedRef.current = false;
       scrollViewRef.current?.scrollTo({
         y: layout.y - FEEDBACK_TOP_MARGIN,
         animated,

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   kind: 'success' | 'error';
 }

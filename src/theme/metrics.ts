@@ -8,7 +8,11 @@ export const SCREEN_GAP = 12;
 export const MAX_CONTENT_WIDTH = 640;
 
 /** Line height of code as a multiple of its font size. */
-export const CODE_LINE_HEIGHT_RATIO = 1.6;
+const CODE_LINE_HEIGHT_RATIO = 1.6;
+
+export function getCodeLineHeight(fontSize: number): number {
+  return Math.round(fontSize * CODE_LINE_HEIGHT_RATIO);
+}
 
 /** Reanimated skips these animations when Reduce Motion is on. */
 export const SPRING_CONFIG = { damping: 26, stiffness: 320, mass: 0.8 };

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
-import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -28,24 +27,27 @@ export function DailyResult({ question, isCorrect, currentStreak }: DailyResultP
   const hoursUntilMidnight = useClockValue((now) => differenceInHours(endOfDay(now), now));
   return (
     <>
-      <AnswerFeedback isCorrect={isCorrect} explanation={question.explanation}>
-        <CalloutLessonLink lessonId={question.lessonId} color={isCorrect ? 'primary' : 'danger'} />
-      </AnswerFeedback>
+      <AnswerFeedback
+        isCorrect={isCorrect}
+        explanation={question.explanation}
+        lessonId={question.lessonId}
+      />
       <Callout
         icon={Flame}
         tone="streak"
         title={t('daily.streak.extended', { count: currentStreak })}
+        action={
+          !reminderEnabled && (
+            <TextButton
+              icon={Bell}
+              color="streak"
+              label={t('daily.setReminder')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )
+        }
       >
         <Text variant="bodySmall">{t('daily.nextQuestion', { count: hoursUntilMidnight })}</Text>
-        {!reminderEnabled && (
-          <TextButton
-            icon={Bell}
-            color="streak"
-            label={t('daily.setReminder')}
-            className="-mb-2.5 -mt-2"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        )}
       </Callout>
     </>
   );

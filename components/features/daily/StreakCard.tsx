@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFontScale } from '@/src/hooks/useFontScale';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import type { DailyStatus } from '@/src/queries/daily';
 
 import { WeekStrip } from './WeekStrip';

@@ -5,9 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HighlightedCode } from '@/components/content/CodeBlock';
 import { CodeScrollView } from '@/components/content/CodeScrollView';
-import { CodeText } from '@/components/content/CodeText';
+import { CodeText, HighlightedCode } from '@/components/content/CodeText';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';

@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeActionBar } from '@/components/content/CodeBlock';
+import { CodeActionBar } from '@/components/content/CodeActionBar';
 import { CodeEditor } from '@/components/content/CodeEditor';
 import { CopyButton } from '@/components/content/CopyButton';
 import { Button } from '@/components/ui/Button';

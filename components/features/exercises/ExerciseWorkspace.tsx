@@ -100,7 +100,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
           />
         }
       >
-        {session.hasSpareHeight && (
+        {session.canFitSecondPanel && (
           <ExerciseTask exercise={exercise} isSolved={isSolved} isCompact={session.isExpanded} />
         )}
         {!session.isExpanded && (

@@ -13,7 +13,8 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { getSubmittedCode, type ExerciseMode, type ExerciseWork } from '@/src/domain/exercises';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useRunnerState, type PythonRun } from '@/src/hooks/usePythonRun';
+import type { PythonRun } from '@/src/hooks/usePythonRun';
+import { useRunnerState } from '@/src/hooks/useRunnerState';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { CaseResult } from '@/src/services/python/types';
 

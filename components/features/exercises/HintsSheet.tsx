@@ -1,13 +1,12 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeActionBar, CodeBlock } from '@/components/content/CodeBlock';
+import { CodeActionBar } from '@/components/content/CodeActionBar';
+import { CodeBlock } from '@/components/content/CodeBlock';
 import { CopyButton } from '@/components/content/CopyButton';
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { HintCallout } from '@/components/content/HintCallout';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
@@ -35,14 +34,11 @@ export function HintsSheet({
     <Sheet title={t('exercises.hints.title')} onDismiss={onDismiss}>
       <SheetScrollView>
         {hints.slice(0, revealedCount).map((hint, index) => (
-          <Callout
+          <HintCallout
             key={index}
             title={t('exercises.hints.name', { number: index + 1, total: hints.length })}
-            icon={Lightbulb}
-            tone="warning"
-          >
-            <InlineMarkdown variant="bodySmall" source={hint} />
-          </Callout>
+            text={hint}
+          />
         ))}
         {revealedCount > hints.length ? (
           <>

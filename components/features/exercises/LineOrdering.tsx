@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CodePanel } from '@/components/content/CodePanel';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -70,7 +71,7 @@ export function LineOrdering({
 
   return (
     <>
-      <View className="gap-1.5 rounded-panel border border-border bg-code-background p-2">
+      <CodePanel className="gap-1.5 p-2">
         {orderedLines.map((line, index) => (
           <OrderedLineRow
             key={index}
@@ -91,7 +92,7 @@ export function LineOrdering({
             </Text>
           </View>
         )}
-      </View>
+      </CodePanel>
       <View className="flex-row flex-wrap gap-2">
         {remainingLines.map((line, index) => (
           <LineChip

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import type { AutosaveStatus } from '@/src/hooks/useAutosave';
-import { useRunnerState } from '@/src/hooks/usePythonRun';
+import { useRunnerState } from '@/src/hooks/useRunnerState';
 
 interface PlaygroundHeaderProps {
   isTab: boolean;

@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeActionBar } from '@/components/content/CodeBlock';
+import { CodeActionBar } from '@/components/content/CodeActionBar';
 import { CodeEditor } from '@/components/content/CodeEditor';
 import { EditorLayout } from '@/components/content/EditorLayout';
 import { UnsavedCodeGuard } from '@/components/content/UnsavedCodeGuard';
@@ -43,7 +43,7 @@ function Playground({ pushedProgram }: { pushedProgram?: ProgramParams }): React
   const isStdinRead = useMemo(() => readsStdin(deferredCode), [deferredCode]);
   const isStdinActive = session.activeField === 'stdin';
   const isStdinVisible =
-    isStdinActive || (session.hasSpareHeight && (isStdinRead || error?.type === 'EOFError'));
+    isStdinActive || (session.canFitSecondPanel && (isStdinRead || error?.type === 'EOFError'));
 
   function runCode(codeToRun: string): void {
     if (!validateCode(codeToRun)) return;

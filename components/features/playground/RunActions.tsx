@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 
 export function RunButton(props: Pick<ButtonProps, 'isBusy' | 'onPress' | 'className'>): ReactNode {
   const { t } = useTranslation();

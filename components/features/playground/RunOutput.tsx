@@ -8,9 +8,10 @@ import { InlineMarkdown } from '@/components/content/InlineMarkdown';
 import { OutputPanel } from '@/components/content/OutputPanel';
 import { PreparingNotice, StartFailureNotice } from '@/components/content/RunnerNotices';
 import { Badge } from '@/components/ui/Badge';
-import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
+import { useRunnerState } from '@/src/hooks/useRunnerState';
+import { getRunError } from '@/src/services/python/errors';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useRunnerState, type PythonRun } from '@/src/hooks/usePythonRun';
+import type { PythonRun } from '@/src/hooks/usePythonRun';
 import { truncateText } from '@/src/services/python/limits';
 import type { RunResult, RunStatus } from '@/src/services/python/types';
 import { useServices } from '@/src/services/ServicesContext';
@@ -68,7 +69,7 @@ export function RunOutput({ run, code, onFix, onRunAgain }: RunOutputProps): Rea
   if (run?.phase === 'startFailed') return <StartFailureNotice onRetry={onRunAgain} />;
 
   const chunks = run?.chunks ?? [];
-  const error = result?.status === 'timeout' ? TIME_LIMIT_ERROR : result?.error;
+  const error = result && getRunError(result);
   return (
     <>
       {runnerState === 'failed' && <StartFailureNotice onRetry={pythonRunner.prepareInterpreter} />}

@@ -7,7 +7,7 @@ import { useFontScale } from '@/src/hooks/useFontScale';
 import { useSettings } from '@/src/queries/settings';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { CODE_LINE_HEIGHT_RATIO } from '@/src/theme/metrics';
+import { getCodeLineHeight } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/ThemeContext';
 import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/src/theme/typography';
 
@@ -32,7 +32,7 @@ export function StdinField({
   const colors = useColors();
   const { codeFontSize } = useSettings();
   const fontScale = useFontScale();
-  const lineHeight = Math.round(codeFontSize * CODE_LINE_HEIGHT_RATIO);
+  const lineHeight = getCodeLineHeight(codeFontSize);
   const lineCount = Math.min(value.split('\n').length, maxVisibleLineCount);
 
   return (

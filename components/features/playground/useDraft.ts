@@ -10,7 +10,7 @@ import { useSaveDraft, useTabDraft } from '@/src/queries/drafts';
 /** An example, or a history entry with its `historyId`. */
 export type LoadableProgram = ProgramParams & { historyId?: string };
 
-export interface DraftController {
+interface DraftController {
   draft: Draft;
   /** Changes whenever the code is replaced from outside the editor. */
   revision: number;

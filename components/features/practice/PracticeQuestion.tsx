@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
 import { DifficultyBadge } from '@/components/content/DifficultyBadge';
-import { CalloutLessonLink } from '@/components/content/LessonLink';
 import { QuestionCard } from '@/components/content/QuestionCard';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -70,12 +69,11 @@ export function PracticeQuestion({
         />
         {answer && (
           <View onLayout={handleFeedbackLayout}>
-            <AnswerFeedback isCorrect={answer.isCorrect} explanation={question.explanation}>
-              <CalloutLessonLink
-                lessonId={question.lessonId}
-                color={answer.isCorrect ? 'primary' : 'danger'}
-              />
-            </AnswerFeedback>
+            <AnswerFeedback
+              isCorrect={answer.isCorrect}
+              explanation={question.explanation}
+              lessonId={question.lessonId}
+            />
           </View>
         )}
       </ScreenScrollView>

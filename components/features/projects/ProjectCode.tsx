@@ -3,8 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodePanel } from '@/components/content/CodeBlock';
 import { CodeListing, type LineMark } from '@/components/content/CodeListing';
+import { CodePanel } from '@/components/content/CodePanel';
 import { CopyButton } from '@/components/content/CopyButton';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +27,7 @@ export function ProjectCode({ code, baseCode }: ProjectCodeProps): ReactNode {
 
   return (
     <CodePanel>
-      <View className="-mt-3.5 mb-3 flex-row flex-wrap items-center gap-x-2.5 border-b border-border bg-surface px-3.5">
+      <View className="mb-3 flex-row flex-wrap items-center gap-x-2.5 border-b border-border bg-surface px-3.5">
         {marks ? (
           <Badge
             icon={Plus}

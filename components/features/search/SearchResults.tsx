@@ -1,12 +1,9 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { CalloutLessonLink } from '@/components/content/LessonLink';
+import { HintCallout } from '@/components/content/HintCallout';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCatalog } from '@/src/content/useCatalog';
@@ -45,10 +42,11 @@ export const SearchResults = memo(function SearchResults({
       ListHeaderComponent={
         <View className="gap-3">
           {explanation && (
-            <Callout icon={Lightbulb} tone="warning" title={explanation.exceptionType}>
-              <InlineMarkdown variant="bodySmall" source={explanation.text} />
-              <CalloutLessonLink lessonId={explanation.lessonId} color="warning" />
-            </Callout>
+            <HintCallout
+              title={explanation.exceptionType}
+              text={explanation.text}
+              lessonId={explanation.lessonId}
+            />
           )}
           {results.length > 0 && <SectionLabel label={countLabel} />}
         </View>

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { CodePanel } from '@/components/content/CodeBlock';
 import { CodeListing, type LineMark } from '@/components/content/CodeListing';
+import { CodePanel } from '@/components/content/CodePanel';
 import { Column } from '@/components/layout/Column';
 
 const MAX_HEIGHT_RATIO = 0.36;
@@ -24,7 +24,7 @@ export function TraceCode({
   code: string;
   markedLine?: MarkedLine;
 }): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [contentHeight, setContentHeight] = useState(0);
   const lineHeight = contentHeight / code.trimEnd().split('\n').length;
@@ -45,14 +45,14 @@ export function TraceCode({
       Math.min(lineTop - (maxHeight - lineHeight) / 2, contentHeight - maxHeight),
     );
     scrollOffsetRef.current = y;
-    scrollRef.current?.scrollTo({ y, animated: false });
+    scrollViewRef.current?.scrollTo({ y, animated: false });
   }, [lineNumber, lineHeight, contentHeight, maxHeight]);
 
   return (
     <Column className="pb-2 pt-1">
-      <CodePanel>
+      <CodePanel className="pt-3.5">
         <ScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           persistentScrollbar
           alwaysBounceVertical={false}
           scrollEventThrottle={100}

@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
-import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
+import { getRunError } from '@/src/services/python/errors';
 import { getStepOutput, mergeChunks } from '@/src/domain/trace/stepOutput';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { OutputChunk, RunResult } from '@/src/services/python/types';
@@ -31,10 +31,10 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   const [stepIndex, setStepIndex] = useState(0);
   const mergedChunks = useMemo(() => mergeChunks(chunks), [chunks]);
 
-  const { steps = [], status } = result;
+  const { steps = [] } = result;
   const step = steps[stepIndex];
   const isLastStep = stepIndex >= steps.length - 1;
-  const error = status === 'timeout' ? TIME_LIMIT_ERROR : result.error;
+  const error = getRunError(result);
   const output = getStepOutput(result, mergedChunks, stepIndex);
   const narrations = listNarrations(result, stepIndex, output.printedText, t);
   useAnnouncement(

@@ -1,4 +1,4 @@
-import type { PythonError } from './types';
+import type { PythonError, RunResult } from './types';
 
 /** Stands for a timeout, which raises no exception. `type` is the exceptionType of its hint. */
 export const TIME_LIMIT_ERROR: PythonError = { type: 'TimeLimit', message: '', lineNumber: null };
@@ -13,4 +13,12 @@ export const CRASH_ERROR: PythonError = {
 /** Returns the last line of a traceback: `type: message`, or `type` for an empty message. */
 export function formatErrorSummary({ type, message }: PythonError): string {
   return message ? `${type}: ${message}` : type;
+}
+
+/** Returns the uncaught exception of a run, or TIME_LIMIT_ERROR after a timeout. */
+export function getRunError({
+  status,
+  error,
+}: Pick<RunResult, 'status' | 'error'>): PythonError | undefined {
+  return status === 'timeout' ? TIME_LIMIT_ERROR : error;
 }

@@ -1,4 +1,4 @@
-import { TIME_LIMIT_ERROR } from './errors';
+import { getRunError } from './errors';
 import type { EncodedStep, TraceStep } from './traceTypes';
 import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
 
@@ -11,7 +11,7 @@ export type RunEvent =
 
 export type RunOutcome = Pick<RunResult, 'status' | 'error'>;
 
-export interface RunRecorder {
+interface RunRecorder {
   recordEvent: (event: RunEvent) => void;
   createResult: (outcome: RunOutcome) => RunResult;
 }
@@ -50,7 +50,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
 
   /** An unfinished case fails. The one that was running also gets the cause. */
   function getCaseResult(caseIndex: number, outcome: RunOutcome): CaseResult {
-    const error = outcome.status === 'timeout' ? TIME_LIMIT_ERROR : outcome.error;
+    const error = getRunError(outcome);
     if (error && caseIndex === finishedCases.length) {
       return { passed: false, actualOutput: '', error };
     }

@@ -21,7 +21,7 @@ export interface TraceEntry {
 }
 
 /** `count` elements are left out of an array, before the element at `index`. */
-export interface Omission {
+interface Omission {
   index: number;
   count: number;
 }

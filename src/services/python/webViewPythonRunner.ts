@@ -19,7 +19,7 @@ const START_TIMEOUT_MS = 60_000;
 const RESULT_TIMEOUT_MS = TIME_LIMIT_MS + 750;
 
 /** One mount of the runner page. */
-export interface PageInstance {
+interface PageInstance {
   key: number;
   props: Pick<LocalWebViewProps, 'onMessage' | 'onProcessGone' | 'onLoadError'> & {
     ref: RefObject<LocalWebViewHandle | null>;

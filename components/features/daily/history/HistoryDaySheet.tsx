@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/content/AnswerFeedback';
 import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { CalloutLessonLink } from '@/components/content/LessonLink';
+import { LessonLink } from '@/components/content/LessonLink';
 import { QuestionCard } from '@/components/content/QuestionCard';
 import { Callout } from '@/components/ui/Callout';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
@@ -25,25 +25,24 @@ export function HistoryDaySheet({ day, onDismiss }: HistoryDaySheetProps): React
   if (!isFocused) return null;
 
   const { date, question, chosenIndex, result } = day;
-  const lessonLink = (
-    <CalloutLessonLink
-      lessonId={question.lessonId}
-      color={result === 'incorrect' ? 'danger' : 'primary'}
-    />
-  );
   return (
     <Sheet title={formatLocalDate(date)} onDismiss={onDismiss}>
       <SheetScrollView>
         <QuestionCard question={question} chosenIndex={chosenIndex} isRevealed isCondensed />
         {result === 'missed' ? (
-          <Callout title={t('daily.history.results.missed')} {...RESULT_APPEARANCES.missed}>
+          <Callout
+            title={t('daily.history.results.missed')}
+            action={<LessonLink lessonId={question.lessonId} />}
+            {...RESULT_APPEARANCES.missed}
+          >
             <InlineMarkdown source={question.explanation} variant="bodySmall" />
-            {lessonLink}
           </Callout>
         ) : (
-          <AnswerFeedback isCorrect={result === 'correct'} explanation={question.explanation}>
-            {lessonLink}
-          </AnswerFeedback>
+          <AnswerFeedback
+            isCorrect={result === 'correct'}
+            explanation={question.explanation}
+            lessonId={question.lessonId}
+          />
         )}
       </SheetScrollView>
     </Sheet>

@@ -13,8 +13,8 @@ export function CourseProgressCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { lessons, modules } = useCatalog();
-  const completed = useCourseProgress().completedLessonIds.size;
-  const fraction = completed / lessons.length;
+  const completedCount = useCourseProgress().completedLessonIds.size;
+  const fraction = completedCount / lessons.length;
   return (
     <ListCard>
       <LinkRow
@@ -25,7 +25,7 @@ export function CourseProgressCard(): ReactNode {
             </Text>
           </ProgressRing>
         }
-        title={t('learn.home.lessonCount', { completed, total: lessons.length })}
+        title={t('learn.home.lessonCount', { completedCount, total: lessons.length })}
         detail={t('learn.home.browseModules', { count: modules.length })}
         onPress={() => navigation.navigate('Modules')}
       />

@@ -2,12 +2,12 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
 import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useShadow } from '@/src/theme/shadows';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeActionBar, CodeBlock } from '@/components/content/CodeBlock';
+import { CodeActionBar } from '@/components/content/CodeActionBar';
+import { CodeBlock } from '@/components/content/CodeBlock';
 import { CodeOutput } from '@/components/content/CodeOutput';
 import { CopyButton } from '@/components/content/CopyButton';
 import { ProgramActions } from '@/components/content/ProgramActions';

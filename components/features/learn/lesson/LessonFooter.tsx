@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -16,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
 import { useCatalog } from '@/src/content/useCatalog';
 import { isLastRemainingInModule } from '@/src/domain/progress';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useCourseProgress, useSetLessonCompletion } from '@/src/queries/lessonProgress';
 import { playResultHaptic } from '@/src/services/haptics';
 import { dismissToast, showToast } from '@/src/stores/toastStore';
@@ -81,8 +81,11 @@ export function LessonFooter({ lesson, onOpenLesson }: LessonFooterProps): React
     if (isLastRemainingInModule(lesson, progress)) {
       setIsMilestoneVisible(true);
     } else {
-      const completed = progress.completedLessonIds.size + 1;
-      showToast(t('learn.lesson.completedToast', { completed, total: lessons.length }), 'success');
+      const completedCount = progress.completedLessonIds.size + 1;
+      showToast(
+        t('learn.lesson.completedToast', { completedCount, total: lessons.length }),
+        'success',
+      );
     }
   }
 

@@ -34,9 +34,9 @@ export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
   const moduleTest = findModuleTest(catalog.tests, module.id);
   const currentLesson = progress.remainingLessons[0];
   const [isExpanded, setIsExpanded] = useState(module.id === currentLesson?.moduleId);
-  const completed = countCompletedLessons(lessons, progress);
+  const completedCount = countCompletedLessons(lessons, progress);
   const detail = t('learn.modules.detail', { order: module.order, count: lessons.length });
-  const progressLabel = t('learn.modules.progress', { completed, total: lessons.length });
+  const progressLabel = t('learn.modules.progress', { completedCount, total: lessons.length });
   const chevronStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withSpring(isExpanded ? '180deg' : '0deg', SPRING_CONFIG) }],
   }));
@@ -62,13 +62,13 @@ export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
         />
         <View aria-hidden className="mt-3 flex-row items-center gap-3">
           <ProgressBar
-            value={completed}
+            value={completedCount}
             maxValue={lessons.length}
             label={progressLabel}
             className="flex-1"
           />
           <Text variant="caption">
-            {completed}/{lessons.length}
+            {completedCount}/{lessons.length}
           </Text>
         </View>
       </PressableScale>
@@ -86,7 +86,7 @@ export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
                 onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
               />
             ))}
-            {moduleTest && completed === lessons.length && (
+            {moduleTest && completedCount === lessons.length && (
               <View className="mb-1 mt-2">
                 <TestOffer test={moduleTest} />
               </View>

@@ -60,7 +60,7 @@ export function ScoreChartCard({ history }: { history: AttemptHistory }): ReactN
         <ListRow
           title={t('tests.history.allTests')}
           detail={t('tests.history.allSummary', {
-            passed: statuses.filter(({ isPassed }) => isPassed).length,
+            passedCount: statuses.filter(({ isPassed }) => isPassed).length,
             total: statuses.length,
             count: attemptCount,
           })}

@@ -17,12 +17,12 @@ export function TestsScreen(): ReactNode {
   const navigation = useRootNavigation();
   const statuses = useTestStatuses();
   const suggestedTest = findSuggestedTest(statuses);
-  const passed = statuses.filter(({ isPassed }) => isPassed).length;
+  const passedCount = statuses.filter(({ isPassed }) => isPassed).length;
   return (
     <Screen hasHeaderGradient>
       <TabHeader
         title={t('common.tabs.TestsTab')}
-        caption={t('tests.passedCount', { passed, total: statuses.length })}
+        caption={t('tests.passedCount', { passedCount, total: statuses.length })}
       >
         <HeaderButton
           icon={ChartLine}

@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactWidth } from '@/components/layout/useIsCompactWidth';
 import { Card } from '@/components/ui/Card';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +14,7 @@ import {
   type SubmittedAttempt,
 } from '@/src/domain/testAttempts';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useTestStatus } from '@/src/queries/testAttempts';
 import { playResultHaptic } from '@/src/services/haptics';
 

@@ -1,11 +1,11 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { countAnswered, type AttemptInProgress } from '@/src/domain/testAttempts';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useBlockedNavigation } from '@/src/hooks/useBlockedNavigation';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 
 interface LeaveGuardProps {
@@ -17,23 +17,12 @@ interface LeaveGuardProps {
 /** While mounted, intercepts the close button, Android's Back and iOS's swipe with a dialog. */
 export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
   const { mutate: deleteAttempt } = useDeleteAttempt();
 
   usePreventRemove(true, ({ data }) => {
-    if (!isSheetOpen) setBlockedAction(data.action);
+    if (!isSheetOpen) blockAction(data.action);
   });
-
-  function closeDialog(): void {
-    setBlockedAction(null);
-  }
-
-  function leaveScreen(action: NavigationAction): void {
-    closeDialog();
-    // React Navigation marks a blocked action, and does not intercept it a second time.
-    navigation.dispatch(action);
-  }
 
   if (!blockedAction) return null;
   const count = countAnswered(attempt);
@@ -41,15 +30,15 @@ export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode
     <Dialog
       title={t('tests.leave.title')}
       message={count === 0 ? t('tests.leave.messageEmpty') : t('tests.leave.message', { count })}
-      onDismiss={closeDialog}
+      onDismiss={cancelAction}
     >
-      <Button label={t('tests.leave.keep')} onPress={() => leaveScreen(blockedAction)} />
+      <Button label={t('tests.leave.keep')} onPress={() => resumeAction(blockedAction)} />
       <Button
         variant="danger"
         label={t('tests.leave.discard')}
-        onPress={() => deleteAttempt(attempt.id, { onSuccess: () => leaveScreen(blockedAction) })}
+        onPress={() => deleteAttempt(attempt.id, { onSuccess: () => resumeAction(blockedAction) })}
       />
-      <Button variant="ghost" label={t('common.cancel')} onPress={closeDialog} />
+      <Button variant="ghost" label={t('common.cancel')} onPress={cancelAction} />
     </Dialog>
   );
 }

@@ -59,12 +59,12 @@ export function QuestionGridSheet({
   onDismiss,
 }: QuestionGridSheetProps): ReactNode {
   const { t } = useTranslation();
-  const answered = countAnswered(attempt);
+  const answeredCount = countAnswered(attempt);
   return (
     <Sheet title={t('tests.grid.title')} onDismiss={onDismiss}>
       <SheetScrollView>
         <Text variant="caption" className="pl-1">
-          {t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
+          {t('tests.runner.answeredCount', { answeredCount, total: QUESTION_COUNT })}
         </Text>
         <View
           role="radiogroup"

@@ -40,11 +40,11 @@ function ShortcutRow({ attempt, onOpenQuestion, onSubmit }: RunnerFooterProps): 
         label: t('tests.runner.goToQuestion', { number: unansweredIndex + 1 }),
         onPress: () => onOpenQuestion(unansweredIndex),
       };
-  const answered = countAnswered(attempt);
+  const answeredCount = countAnswered(attempt);
   return (
     <View className="flex-row items-center gap-3">
       <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="flex-1 pl-1">
-        {t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
+        {t('tests.runner.answeredCount', { answeredCount, total: QUESTION_COUNT })}
       </Text>
       <Button variant="soft" size="small" {...shortcut} />
     </View>
@@ -55,7 +55,7 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
   const { attempt, onOpenQuestion, onSubmit } = props;
   const { t } = useTranslation();
   const { currentIndex } = attempt;
-  const count = countUnanswered(attempt);
+  const unansweredCount = countUnanswered(attempt);
   return (
     <ScreenFooter className="flex-col items-stretch">
       <ShortcutRow {...props} />
@@ -71,9 +71,11 @@ export function RunnerFooter(props: RunnerFooterProps): ReactNode {
           <Button
             key="submit"
             label={
-              count > 0 ? t('tests.runner.submitDisabled', { count }) : t('tests.runner.submit')
+              unansweredCount > 0
+                ? t('tests.runner.submitDisabled', { count: unansweredCount })
+                : t('tests.runner.submit')
             }
-            disabled={count > 0}
+            disabled={unansweredCount > 0}
             className="flex-1"
             onPress={onSubmit}
           />

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/layout/Column';
+import { HeaderBar } from '@/components/layout/HeaderBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -20,15 +20,15 @@ interface RunnerHeaderProps {
 export function RunnerHeader({ attempt, onOpenGrid }: RunnerHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const answered = countAnswered(attempt);
+  const answeredCount = countAnswered(attempt);
   const number = attempt.currentIndex + 1;
   return (
-    <Column className="flex-row items-center gap-3 py-2">
+    <HeaderBar>
       <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
       <ProgressBar
-        value={answered}
+        value={answeredCount}
         maxValue={QUESTION_COUNT}
-        label={t('tests.runner.answeredCount', { answered, total: QUESTION_COUNT })}
+        label={t('tests.runner.answeredCount', { answeredCount, total: QUESTION_COUNT })}
         className="h-3 flex-1"
       />
       <Button
@@ -39,6 +39,6 @@ export function RunnerHeader({ attempt, onOpenGrid }: RunnerHeaderProps): ReactN
         aria-label={t('tests.runner.openGrid', { number, total: QUESTION_COUNT })}
         onPress={onOpenGrid}
       />
-    </Column>
+    </HeaderBar>
   );
 }

@@ -8,7 +8,7 @@ import { useFontScale } from '@/src/hooks/useFontScale';
 import type { TraceStep } from '@/src/services/python/traceTypes';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 
-import { ConnectorRow } from './arrows';
+import { ConnectorRow } from './ConnectorRow';
 import { describeRow } from './describeRow';
 import { HeadingRow } from './HeadingRow';
 import { CONNECTOR_SPACING, estimateNamesWidth } from './metrics';

@@ -7,7 +7,8 @@ import type { Connector, NameNode, ValueRow } from '@/src/domain/trace/memoryDia
 import { useFontScale } from '@/src/hooks/useFontScale';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
-import { ConnectorRow, DownArrow, HorizontalLine, LeftArrowhead, MergingArrow } from './arrows';
+import { DownArrow, HorizontalLine, LeftArrowhead, MergingArrow } from './arrows';
+import { ConnectorRow } from './ConnectorRow';
 import { DiagramText } from './DiagramText';
 import {
   ARROW_LENGTH,
