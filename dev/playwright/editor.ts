@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { clickButton } from './controls';
+
 /** Returns the text field of the editor on the top screen. */
 export function getEditor(page: Page): Locator {
   return page
@@ -17,10 +19,6 @@ export async function pasteCode(editor: Locator, code: string): Promise<void> {
     clipboardData.setData('text/plain', text);
     element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
   }, code);
-}
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function runInPlayground(page: Page, code: string): Promise<void> {

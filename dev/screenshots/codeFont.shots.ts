@@ -1,6 +1,6 @@
-import { clickControls } from '../playwright/clickControls';
-import { clickButton } from '../playwright/editor';
+import { clickButton, clickControls } from '../playwright/controls';
 import { stepForward } from '../playwright/trace';
+import { PLAYGROUND_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
 const scenario = 'largestCodeFont';
@@ -27,7 +27,7 @@ defineScreenshot('code-20-project', {
 });
 defineScreenshot('code-20-playground', {
   scenario,
-  route: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+  route: PLAYGROUND_TAB_ROUTE,
   async prepareScreen(page) {
     await clickButton(page, 'Run');
     await page.getByText('What went wrong').waitFor();

@@ -1,34 +1,34 @@
 import { answerDailyQuestion } from '../playwright/answerDailyQuestion';
+import { DAILY_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
-const DAILY_ROUTE = { name: 'Tabs', params: { screen: 'DailyTab' } } as const;
 const HISTORY_ROUTE = { name: 'DailyHistory' } as const;
 
-defineScreenshot('daily-first-use', { route: DAILY_ROUTE });
-defineScreenshot('daily', { scenario: 'activeStreak', route: DAILY_ROUTE });
+defineScreenshot('daily-first-use', { route: DAILY_TAB_ROUTE });
+defineScreenshot('daily', { scenario: 'activeStreak', route: DAILY_TAB_ROUTE });
 defineScreenshot('daily-selected', {
   scenario: 'brokenStreak',
-  route: DAILY_ROUTE,
+  route: DAILY_TAB_ROUTE,
   prepareScreen: (page) => page.getByRole('radio').nth(1).click(),
 });
 defineScreenshot('daily-answered', {
   scenario: 'activeStreak',
-  route: DAILY_ROUTE,
+  route: DAILY_TAB_ROUTE,
   prepareScreen: answerDailyQuestion,
 });
 defineScreenshot('daily-milestone', {
   scenario: 'dayBeforeMilestone',
-  route: DAILY_ROUTE,
+  route: DAILY_TAB_ROUTE,
   prepareScreen: answerDailyQuestion,
 });
 defineScreenshot('daily-removed-question', {
   scenario: 'removedDailyQuestion',
-  route: DAILY_ROUTE,
+  route: DAILY_TAB_ROUTE,
 });
 defineScreenshot('daily-history-empty', { route: HISTORY_ROUTE });
 defineScreenshot('daily-history', {
   scenario: 'activeStreak',
-  route: DAILY_ROUTE,
+  route: DAILY_TAB_ROUTE,
   async prepareScreen(page) {
     await answerDailyQuestion(page, 1);
     await page.getByRole('button', { name: 'History' }).click();

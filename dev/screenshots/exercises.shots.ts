@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { AppRoute } from '../navigateToRoute';
-import { clickButton, getEditor, pasteCode } from '../playwright/editor';
+import { clickButton } from '../playwright/controls';
+import { getEditor, pasteCode } from '../playwright/editor';
 import { defineScreenshot } from './defineScreenshot';
 
 function createRoute(exerciseId: string): AppRoute {

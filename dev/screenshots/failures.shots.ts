@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickControls } from '../playwright/clickControls';
-import { clickButton } from '../playwright/editor';
+import { clickButton, clickControls } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
 
 for (const tabName of ['Tests', 'Daily']) {

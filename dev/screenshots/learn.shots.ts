@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { clickButton } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
 
 const ALIASES_LESSON = {
@@ -18,7 +19,7 @@ defineScreenshot('home-lesson-complete', {
   ...ALIASES_LESSON,
   async prepareScreen(page) {
     await page.getByRole('button', { name: 'Mark complete' }).click();
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await clickButton(page, 'Back');
     await page.getByRole('alert').waitFor({ state: 'hidden' });
   },
 });

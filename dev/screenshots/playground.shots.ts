@@ -1,7 +1,9 @@
-import { clickButton, getEditor, pasteCode, runInPlayground } from '../playwright/editor';
+import { clickButton } from '../playwright/controls';
+import { getEditor, pasteCode, runInPlayground } from '../playwright/editor';
+import { PLAYGROUND_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
-const route = { name: 'Tabs', params: { screen: 'PlaygroundTab' } } as const;
+const route = PLAYGROUND_TAB_ROUTE;
 const INPUT_ROUTE = {
   name: 'Playground',
   params: {

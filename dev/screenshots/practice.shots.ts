@@ -1,3 +1,4 @@
+import { clickButton } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
 
 const route = { name: 'Practice' } as const;
@@ -26,7 +27,7 @@ defineScreenshot('practice-summary', {
   async prepareScreen(page) {
     for (const name of ['Next', 'See summary']) {
       await page.getByRole('radio').first().click();
-      await page.getByRole('button', { name, exact: true }).click();
+      await clickButton(page, name);
     }
   },
 });

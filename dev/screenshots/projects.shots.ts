@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { ProjectSection } from '@/src/content/projectSections';
 
+import { PROJECTS_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
 const projectId = 'temperature-converter';
@@ -13,7 +14,7 @@ function defineSectionScreenshot(name: string, section: ProjectSection, heading:
   });
 }
 
-defineScreenshot('projects', { route: { name: 'Tabs', params: { screen: 'ProjectsTab' } } });
+defineScreenshot('projects', { route: PROJECTS_TAB_ROUTE });
 defineSectionScreenshot('project-overview', 'overview', 'Overview');
 defineSectionScreenshot('project-guidance', 'guidance', 'Guidance steps');
 defineSectionScreenshot('project-solution-hidden', 'solution', 'Solution');

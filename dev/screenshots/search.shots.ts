@@ -1,3 +1,4 @@
+import { clickButton } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
 
 const route = { name: 'Search' } as const;
@@ -14,7 +15,7 @@ function defineQueryScreenshot(name: string, query: string): void {
 
 defineScreenshot('search-glossary', {
   route,
-  prepareScreen: (page) => page.getByRole('button', { name: /^Absolute value/ }).click(),
+  prepareScreen: (page) => clickButton(page, /^Absolute value/),
 });
 defineQueryScreenshot('search-results', 'how do I reverse a string');
 defineQueryScreenshot('search-alias', 'array');

@@ -1,4 +1,4 @@
-import { clickControls } from '../playwright/clickControls';
+import { clickControls } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
 
 const route = { name: 'Settings' } as const;

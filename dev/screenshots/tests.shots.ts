@@ -1,14 +1,14 @@
-import { clickControls } from '../playwright/clickControls';
+import { clickControls } from '../playwright/controls';
+import { TESTS_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
-const TESTS_TAB = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
 const FIRST_TEST = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
 const THIRD_TEST = { name: 'TestRunner', params: { testId: 'conditions-and-loops' } } as const;
 const REVIEW = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
 const HISTORY = { name: 'TestHistory' } as const;
 
-defineScreenshot('tests-first-use', { route: TESTS_TAB });
-defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB });
+defineScreenshot('tests-first-use', { route: TESTS_TAB_ROUTE });
+defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB_ROUTE });
 defineScreenshot('tests-runner', { scenario: 'learner', route: THIRD_TEST });
 defineScreenshot('tests-runner-grid', {
   scenario: 'learner',

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { clickControls } from '@/dev/playwright/clickControls';
+import { clickControls } from '@/dev/playwright/controls';
 import { getEditor } from '@/dev/playwright/editor';
 import { stepForward } from '@/dev/playwright/trace';
 import type { PreviewOptions } from '@/dev/previewUrl';
+import {
+  DAILY_TAB_ROUTE,
+  PLAYGROUND_TAB_ROUTE,
+  PROJECTS_TAB_ROUTE,
+  TESTS_TAB_ROUTE,
+} from '@/dev/tabRoutes';
 
 interface AuditedState extends PreviewOptions {
   prepareScreen?: (page: Page) => Promise<void>;
@@ -36,11 +42,11 @@ const RUNNER: PreviewOptions = {
   route: { name: 'TestRunner', params: { testId: 'conditions-and-loops' } },
 };
 const HISTORY: PreviewOptions = { scenario, route: { name: 'TestHistory' } };
-const DAILY: PreviewOptions = { route: { name: 'Tabs', params: { screen: 'DailyTab' } } };
+const DAILY: PreviewOptions = { route: DAILY_TAB_ROUTE };
 const DAILY_HISTORY: PreviewOptions = { scenario: 'activeStreak', route: { name: 'DailyHistory' } };
 const PLAYGROUND: PreviewOptions = {
   scenario: 'fourDrafts',
-  route: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+  route: PLAYGROUND_TAB_ROUTE,
 };
 const SETTINGS: PreviewOptions = { route: { name: 'Settings' } };
 
@@ -77,7 +83,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
       await page.getByRole('heading', { name: 'results' }).waitFor();
     },
   },
-  Tests: { scenario, route: { name: 'Tabs', params: { screen: 'TestsTab' } } },
+  Tests: { scenario, route: TESTS_TAB_ROUTE },
   'Test Runner': RUNNER,
   'the question grid': { ...RUNNER, prepareScreen: clickControls('show all questions') },
   'the discard dialog': createState(RUNNER, ['Close'], 'Discard attempt?'),
@@ -99,7 +105,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   ),
   'Daily History': DAILY_HISTORY,
   'the day sheet': { ...DAILY_HISTORY, prepareScreen: clickControls(/: (Correct|Incorrect)/) },
-  Projects: { route: { name: 'Tabs', params: { screen: 'ProjectsTab' } } },
+  Projects: { route: PROJECTS_TAB_ROUTE },
   'Project Detail': createState(
     { route: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } } },
     ['Show solution'],

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { answerDailyQuestion } from '@/dev/playwright/answerDailyQuestion';
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
+import { DAILY_TAB_ROUTE } from '@/dev/tabRoutes';
 
 import { expect, test } from './fixtures';
 
-const route = { name: 'Tabs', params: { screen: 'DailyTab' } } as const;
+const route = DAILY_TAB_ROUTE;
 
 /** Home stays mounted under the Daily tab with the same text, earlier in the document. */
 async function expectStreak(page: Page, current: number, best: number) {
@@ -30,7 +32,7 @@ test('acceptance check 1: fresh start', async ({ page, context }) => {
   await context.setOffline(true);
 
   await expect(page.getByText('0-day streak')).toBeVisible();
-  await page.getByRole('button', { name: /^0\/91 lessons/ }).click();
+  await clickButton(page, /^0\/91 lessons/);
 
   await expect(page.getByText(/^Module \d+ · \d+ lessons/)).toHaveCount(18);
   await expect(page.getByRole('alert')).toHaveCount(0);
@@ -39,7 +41,7 @@ test('acceptance check 1: fresh start', async ({ page, context }) => {
 test('acceptance check 6: daily lock', async ({ page }) => {
   await page.clock.setSystemTime('2027-01-08T12:00');
   await openApp(page);
-  await page.getByRole('button', { name: /^Daily question/ }).click();
+  await clickButton(page, /^Daily question/);
 
   await answerDailyQuestion(page, 2);
 

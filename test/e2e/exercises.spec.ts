@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, getEditor, pasteCode } from '@/dev/playwright/editor';
+import { clickButton } from '@/dev/playwright/controls';
+import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';

@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -9,11 +10,11 @@ test('acceptance check 2: lesson completion', async ({ page }) => {
   await page.getByRole('button', { name: 'Start Module 1' }).click();
 
   await page.getByRole('button', { name: 'Mark complete' }).click();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await clickButton(page, 'Next');
 
   await expect(page.getByRole('heading', { name: 'Printing output' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: /^1\/91 lessons/ }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^1\/91 lessons/);
   await expect(page.getByRole('button', { name: 'Getting started' })).toContainText('1/5');
 });
 
@@ -22,7 +23,7 @@ test('restores the scroll position of a lesson after a restart', async ({ page }
   await page.getByRole('button', { name: 'Contents' }).click();
   await page.getByRole('button', { name: 'Recap' }).click();
   await expect(page.getByRole('heading', { name: 'Recap' })).toBeInViewport();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await clickButton(page, 'Next');
   // Writes are serialised, so the position is stored once this later write shows.
   await page.getByRole('button', { name: 'Mark complete' }).click();
   await page.getByRole('button', { name: 'Completed', exact: true }).waitFor();

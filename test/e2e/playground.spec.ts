@@ -1,9 +1,11 @@
-import { clickButton, getEditor, pasteCode, runInPlayground } from '@/dev/playwright/editor';
+import { clickButton } from '@/dev/playwright/controls';
+import { getEditor, pasteCode, runInPlayground } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 
 import { expect, test } from './fixtures';
 
-const route = { name: 'Tabs', params: { screen: 'PlaygroundTab' } } as const;
+const route = PLAYGROUND_TAB_ROUTE;
 
 test('acceptance check 9: playground run', async ({ page }) => {
   await openApp(page);

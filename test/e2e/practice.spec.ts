@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -7,14 +8,14 @@ test('brings wrong quick checks back in a round, and again the next day', async 
   await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'first-program' } } });
   await page.getByRole('radio', { name: 'D: (Mind the gap)' }).click();
   await page.getByRole('radio', { name: 'B: 1. Boil' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await clickButton(page, 'Back');
 
   await page.getByRole('button', { name: 'Practise your mistakes, 2 questions are due' }).click();
   await page.getByRole('radio', { name: 'C: Mind the gap' }).click();
   await page.getByRole('link', { name: 'Lesson: Your first program' }).click();
   await page.getByRole('heading', { name: 'Your first program' }).waitFor();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Next');
   await page.getByRole('radio', { name: 'B: 1. Boil' }).click();
   await expect(page.getByRole('heading', { name: 'Not quite' })).toBeInViewport();
   await page.getByRole('button', { name: 'See summary' }).click();

@@ -1,4 +1,4 @@
-import { clickButton } from '@/dev/playwright/editor';
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';

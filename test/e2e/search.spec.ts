@@ -1,3 +1,4 @@
+import { clickButton } from '@/dev/playwright/controls';
 import { getEditor } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
@@ -8,13 +9,13 @@ test('a lesson result opens at its passage, and Back keeps the query', async ({ 
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByRole('searchbox').pressSequentially('how do I revrese a string');
 
-  await page.getByRole('button', { name: /^Slicing, Lesson/ }).click();
+  await clickButton(page, /^Slicing, Lesson/);
 
   await page.getByRole('button', { name: 'Mark complete' }).waitFor();
   await expect(
     page.getByText('the usual way to reverse a string').filter({ visible: true }),
   ).toBeInViewport();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await clickButton(page, 'Back');
   await expect(page.getByRole('searchbox')).toHaveValue('how do I revrese a string');
 });
 
@@ -22,7 +23,7 @@ test('a project result opens at its guidance step', async ({ page }) => {
   await openApp(page, { route: { name: 'Search' } });
   await page.getByRole('searchbox').fill('refuse the impossible temperature');
 
-  await page.getByRole('button', { name: /^Temperature converter, Project/ }).click();
+  await clickButton(page, /^Temperature converter, Project/);
 
   await expect(page.getByRole('heading', { name: 'Step 5' })).toBeInViewport();
 });
@@ -31,7 +32,7 @@ test('an example result opens in the playground', async ({ page }) => {
   await openApp(page, { route: { name: 'Search' } });
   await page.getByRole('searchbox').fill('say hello');
 
-  await page.getByRole('button', { name: /^Say hello, Playground example/ }).click();
+  await clickButton(page, /^Say hello, Playground example/);
 
   await expect(getEditor(page)).toContainText('Welcome to Python!');
 });

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { clickButton } from '@/dev/playwright/editor';
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';

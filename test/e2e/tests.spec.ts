@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 import { createAnswers } from '@/dev/scenarios/tests';
+import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
@@ -9,11 +11,7 @@ import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import { expect, test } from './fixtures';
 
 const catalog = createCatalog(contentBundle);
-const route = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+const route = TESTS_TAB_ROUTE;
 
 function waitForQuestion(page: Page, number: number) {
   return page.getByRole('button', { name: new RegExp(`^${number}/20,`) }).waitFor();

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS } from '@/src/hooks/useAutosave';
 
 import { flushUpdates } from './renderApp';
-
-export const PLAYGROUND_TAB_ROUTE = { name: 'Tabs', params: { screen: 'PlaygroundTab' } } as const;
+import { advanceTime } from './time';
 
 export function getEditor() {
   return screen.getByLabelText('Python code');
@@ -12,11 +11,6 @@ export function getEditor() {
 
 export async function typeCode(code: string) {
   fireEvent.changeText(getEditor(), code);
-  await flushUpdates();
-}
-
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
   await flushUpdates();
 }
 

@@ -1,6 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { AppRoute } from '@/dev/navigateToRoute';
+import {
+  DAILY_TAB_ROUTE,
+  LEARN_TAB_ROUTE,
+  PLAYGROUND_TAB_ROUTE,
+  PROJECTS_TAB_ROUTE,
+  TESTS_TAB_ROUTE,
+} from '@/dev/tabRoutes';
 import type { RootStackParamList, TabParamList } from '@/src/navigation/routes';
 import type { TraceStep } from '@/src/services/python/traceTypes';
 import { pressButton } from '@/test/support/interactions';
@@ -13,11 +20,11 @@ const CODE = 'x = 1';
 
 /** The type makes a new route or tab an error until it has an entry. */
 const ROUTES: Record<ScreenName, AppRoute> = {
-  LearnTab: { name: 'Tabs', params: { screen: 'LearnTab' } },
-  TestsTab: { name: 'Tabs', params: { screen: 'TestsTab' } },
-  DailyTab: { name: 'Tabs', params: { screen: 'DailyTab' } },
-  ProjectsTab: { name: 'Tabs', params: { screen: 'ProjectsTab' } },
-  PlaygroundTab: { name: 'Tabs', params: { screen: 'PlaygroundTab' } },
+  LearnTab: LEARN_TAB_ROUTE,
+  TestsTab: TESTS_TAB_ROUTE,
+  DailyTab: DAILY_TAB_ROUTE,
+  ProjectsTab: PROJECTS_TAB_ROUTE,
+  PlaygroundTab: PLAYGROUND_TAB_ROUTE,
   Modules: { name: 'Modules' },
   Lesson: { name: 'Lesson', params: { lessonId: 'first-program' } },
   Playground: { name: 'Playground', params: { code: 'print(input())' } },

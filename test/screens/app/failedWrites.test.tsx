@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getEditor, PLAYGROUND_TAB_ROUTE, typeCode, waitForAutosave } from '@/test/support/editor';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';

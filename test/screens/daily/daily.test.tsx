@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 
+import { DAILY_TAB_ROUTE } from '@/dev/tabRoutes';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, renderApp, restartApp } from '@/test/support/renderApp';
-import { answerDaily, DAILY_ROUTE, renderDaily } from '@/test/support/renderDaily';
+import { answerDaily, renderDaily } from '@/test/support/renderDaily';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { createWeekdayCatalog } from '@/test/support/weekdayCatalog';
 
@@ -79,7 +80,7 @@ describe('Daily', () => {
     const services = await renderDaily('dayBeforeMilestone');
     await answerDaily('A: Right');
 
-    await restartApp(services, DAILY_ROUTE);
+    await restartApp(services, DAILY_TAB_ROUTE);
 
     expect(screen.queryByText('7 days in a row!')).toBeNull();
   });
@@ -88,7 +89,7 @@ describe('Daily', () => {
     const services = await renderDaily();
     await answerDaily('A: Right');
 
-    await restartApp({ ...services, catalog: createWeekdayCatalog('new-') }, DAILY_ROUTE);
+    await restartApp({ ...services, catalog: createWeekdayCatalog('new-') }, DAILY_TAB_ROUTE);
 
     expect(screen.getByText('You have answered today')).toBeVisible();
     expect(screen.queryAllByRole('radio')).toEqual([]);

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAILY_TAB_ROUTE } from '@/dev/tabRoutes';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { emitAppState, restartApp } from '@/test/support/renderApp';
-import { answerDaily, changeClock, DAILY_ROUTE, renderDaily } from '@/test/support/renderDaily';
+import { answerDaily, renderDaily } from '@/test/support/renderDaily';
+import { changeClock } from '@/test/support/time';
 
 const SATURDAY_MIDNIGHT = new Date(2027, 0, 9);
 
@@ -57,7 +59,7 @@ describe('Daily when the date changes', () => {
     const services = await renderDaily('activeStreak');
 
     services.clock.setNow(new Date(2026, 11, 22, 12));
-    await restartApp(services, DAILY_ROUTE);
+    await restartApp(services, DAILY_TAB_ROUTE);
 
     expect(screen.getByRole('radio', { checked: true })).toBeDisabled();
   });

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { ScenarioName } from '@/dev/scenarios/applyScenario';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { restartApp } from '@/test/support/renderApp';
-import { answerDaily, changeClock, renderDaily } from '@/test/support/renderDaily';
+import { answerDaily, renderDaily } from '@/test/support/renderDaily';
+import { changeClock } from '@/test/support/time';
 import { createWeekdayCatalog } from '@/test/support/weekdayCatalog';
 
 const HISTORY_ROUTE = { name: 'DailyHistory' } as const;
@@ -62,9 +63,14 @@ describe('Daily History', () => {
     expect(screen.queryByText('Thursday explanation', { includeHiddenElements: true })).toBeNull();
   });
 
-  it('steps only between the month of the first answer and the current month', async () => {
+  it('does not step past the current month', async () => {
     await renderHistory('activeStreak');
+
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+
+  it('steps back only to the month of the first answer', async () => {
+    await renderHistory('activeStreak');
 
     await pressButton('Show December 2026');
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
+import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { openRoute, renderApp, restartApp, type TestServices } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { advanceTime } from '@/test/support/time';
 
 function createRoute(exerciseId: string) {
   return { name: 'Exercise', params: { exerciseId } } as const;

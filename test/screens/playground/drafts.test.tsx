@@ -1,15 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  getEditor,
-  PLAYGROUND_TAB_ROUTE as route,
-  typeCode,
-  waitForAutosave,
-} from '@/test/support/editor';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { emitAppState, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { advanceTime } from '@/test/support/time';
+
+const route = PLAYGROUND_TAB_ROUTE;
 
 function listRecentTitles() {
   return screen
@@ -41,12 +39,20 @@ describe('Playground drafts', () => {
     expect(listRecentTitles()).toEqual(['y = 2', 'x = 1']);
   });
 
+  it('hides the stdin field once the code reads no input', async () => {
+    await renderApp({ route });
+    await typeCode('input()');
+
+    await pressButton('Clear');
+
+    expect(screen.queryByLabelText('Input')).toBeNull();
+  });
+
   it('pre-fills stdin with the last input used', async () => {
     await renderApp({ route });
     await typeCode('input()');
     fireEvent.changeText(screen.getByLabelText('Input'), 'Ada');
     await pressButton('Clear');
-    expect(screen.queryByLabelText('Input')).toBeNull();
 
     await typeCode('name = input()');
 

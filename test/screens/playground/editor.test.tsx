@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getEditor, PLAYGROUND_TAB_ROUTE as route, typeCode } from '@/test/support/editor';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { getEditor, typeCode } from '@/test/support/editor';
 import { FakeEditorWebView } from '@/test/support/FakeEditorWebView';
 import { pressButton } from '@/test/support/interactions';
 import { flushUpdates, renderApp } from '@/test/support/renderApp';
+
+const route = PLAYGROUND_TAB_ROUTE;
 
 async function renderWithKeyboard() {
   const services = await renderApp({ route });

@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  getEditor,
-  PLAYGROUND_TAB_ROUTE as route,
-  typeCode,
-} from '@/test/support/editor';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { getEditor, typeCode } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { advanceTime } from '@/test/support/time';
+
+const route = PLAYGROUND_TAB_ROUTE;
 
 async function runCode(code: string) {
   await typeCode(code);

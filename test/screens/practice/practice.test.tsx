@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
-import { answerDaily, changeClock, renderDaily } from '@/test/support/renderDaily';
+import { answerDaily, renderDaily } from '@/test/support/renderDaily';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { changeClock } from '@/test/support/time';
 import { createWeekdayCatalog } from '@/test/support/weekdayCatalog';
 
 const route = { name: 'Practice' } as const;

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
 import { openTestDatabase, readAllTables } from '@/test/support/testDatabase';
+import { advanceTime } from '@/test/support/time';
 
 const route = { name: 'Settings' } as const;
 const scenario = 'learner';
@@ -24,7 +25,7 @@ const ALL_TABLES = [
 async function openSecondConfirmation() {
   await pressButton('Reset progress');
   await pressButton('Continue');
-  await act(() => jest.advanceTimersByTimeAsync(CONFIRMATION_DELAY_MS));
+  await advanceTime(CONFIRMATION_DELAY_MS);
 }
 
 async function confirmReset() {

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { advanceTime } from '@/test/support/time';
 
 const PAGE_SIZE = 4096;
 
@@ -20,7 +21,7 @@ async function renderWithCorruptFile(byteOffset = 0) {
 
 async function resetLocalData() {
   await pressButton('Reset local data');
-  await act(() => jest.advanceTimersByTimeAsync(CONFIRMATION_DELAY_MS));
+  await advanceTime(CONFIRMATION_DELAY_MS);
   await pressButton('Delete and start afresh');
 }
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
 import { createCatalog } from '@/src/content/catalog';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp, restartApp } from '@/test/support/renderApp';
 
-const route = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
+const route = TESTS_TAB_ROUTE;
 
 describe('Tests tab', () => {
   it('offers to start 10 tests on first use', async () => {

@@ -46,14 +46,18 @@ describe('Result', () => {
 });
 
 describe('Review', () => {
-  it('links each of the 20 questions to its lesson', async () => {
+  it('has a lesson link for each of the 20 questions', async () => {
     await renderApp({ scenario: 'oneAttempt', route });
-    const lessonLinks = screen.getAllByRole('link', { name: /^Lesson:/ });
 
-    fireEvent.press(lessonLinks[0]);
+    expect(screen.getAllByRole('link', { name: /^Lesson:/ })).toHaveLength(20);
+  });
+
+  it("opens a question's lesson", async () => {
+    await renderApp({ scenario: 'oneAttempt', route });
+
+    fireEvent.press(screen.getAllByRole('link', { name: /^Lesson:/ })[0]);
     await flushUpdates();
 
-    expect(lessonLinks).toHaveLength(20);
     expect(screen.getByRole('button', { name: 'Mark complete' })).toBeVisible();
   });
 

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { replaceFirstQuestion } from '@/dev/scenarios/tests';
+import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const route = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
-const testsTabRoute = { name: 'Tabs', params: { screen: 'TestsTab' } } as const;
 
 describe('Test Runner', () => {
   it('keeps an answer after Next and Back', async () => {
@@ -119,7 +119,7 @@ describe('a failed write in the Test Runner', () => {
 
 describe('leaving the Test Runner', () => {
   beforeEach(async () => {
-    await renderApp({ scenario: 'learner', route: testsTabRoute });
+    await renderApp({ scenario: 'learner', route: TESTS_TAB_ROUTE });
     await pressButton(/^Resume Test 3/);
   });
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { CannedResult } from '@/dev/fakes/fakePythonRunner';
 import type { TraceStep } from '@/src/services/python/traceTypes';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { advanceTime } from '@/test/support/time';
 
 const CODE = 'x = 1\nprint(x)';
 const route = { name: 'Trace', params: { code: CODE, stdin: 'Ada' } } as const;
@@ -76,7 +77,7 @@ describe('Step through', () => {
       services: createServices({ steps: STEPS.slice(0, 2), neverReturns: true }),
       route,
     });
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
 
     await pressButton('Next step');
 

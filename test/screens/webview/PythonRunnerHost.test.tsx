@@ -95,13 +95,14 @@ describe('running', () => {
   });
 
   it('keeps the page after a finished run', async () => {
-    const { runner, postFromPage, startFirstRun } = renderRunnerHost();
+    const { runner, mountedPages, postFromPage, startFirstRun } = renderRunnerHost();
     const result = startFirstRun();
 
     postFromPage({ ...FIRST_RESULT, status: 'ok' });
 
     expect(await result).toEqual({ status: 'ok', stdout: 'a', stderr: '', isTruncated: false });
     expect(runner.getState()).toBe('ready');
+    expect(mountedPages).toHaveLength(1);
   });
 
   it('replaces a run with the next one', async () => {

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 /** Returns a `prepareScreen` that clicks the first button or radio that matches each of `names`. */
 export function clickControls(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
