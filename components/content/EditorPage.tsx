@@ -7,9 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import editorPageAsset from '@/assets/generated/code-editor.html';
+import { Spinner } from '@/components/ui/Spinner';
 import type { EditorSession } from '@/src/hooks/useEditorSession';
 import type { EditorMessage } from '@/src/services/editorProtocol';
 import { useServices } from '@/src/services/ServicesContext';
@@ -94,14 +95,7 @@ export function EditorPage({
         onProcessGone={isReady ? onProcessGone : onLoadError}
         onLoadError={onLoadError}
       />
-      {!isReady && (
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('common.loading')}
-          color={colors.primaryGraphic}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!isReady && <Spinner style={StyleSheet.absoluteFill} />}
     </>
   );
 }

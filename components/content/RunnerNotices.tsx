@@ -2,20 +2,19 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useColors } from '@/src/theme/ThemeContext';
 
 export function PreparingNotice(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
     <View className="flex-row items-center gap-2.5">
-      <ActivityIndicator aria-hidden size="small" color={colors.primaryGraphic} />
+      <Spinner isDecorative size="small" />
       <Text variant="bodySmall" color="textMuted" className="flex-1">
         {t('run.preparing')}
       </Text>

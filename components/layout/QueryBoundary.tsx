@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useColors } from '@/src/theme/ThemeContext';
+import { Spinner } from '@/components/ui/Spinner';
 
 import { ScreenScrollView } from './ScreenScrollView';
 
@@ -16,7 +16,6 @@ interface QueryBoundaryProps<Data> {
 /** Fills a screen under its header with the loading state, the error state or `children`. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   if (query.isError) {
     return (
       <ScreenScrollView>
@@ -33,12 +32,7 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   if (query.data === undefined) {
     return (
       <View className="flex-1 items-center justify-center">
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('common.loading')}
-          size="large"
-          color={colors.primaryGraphic}
-        />
+        <Spinner size="large" />
       </View>
     );
   }

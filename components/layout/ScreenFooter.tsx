@@ -18,10 +18,12 @@ export function ScreenFooter({
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="border-t border-border bg-surface pt-3"
+      className="border-t border-border bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, SCREEN_GAP) }}
     >
-      <Column className={mergeClasses('flex-row items-center gap-3', className)}>{children}</Column>
+      <Column className={mergeClasses('flex-row items-center gap-3 pt-3', className)}>
+        {children}
+      </Column>
     </View>
   );
 }

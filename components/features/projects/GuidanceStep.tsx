@@ -25,7 +25,7 @@ export function GuidanceStep({
 }: GuidanceStepProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card className="gap-2.5" onLayout={onLayout}>
+    <Card className="gap-2.5 pb-2" onLayout={onLayout}>
       <View className="flex-row items-center gap-3">
         <View
           aria-hidden
@@ -44,7 +44,7 @@ export function GuidanceStep({
         />
       </View>
       <MarkdownText source={text} />
-      <View className="-mb-2">
+      <View>
         {lessonIds.map((lessonId) => (
           <LessonLink key={lessonId} lessonId={lessonId} />
         ))}

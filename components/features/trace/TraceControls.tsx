@@ -26,7 +26,7 @@ export function TraceControls({
   const colors = useColors();
   const position = t('trace.controls.position', { stepNumber: stepIndex + 1, stepCount });
   return (
-    <ScreenFooter className="-mt-2.5 flex-col items-stretch gap-0">
+    <ScreenFooter className="flex-col items-stretch gap-0 pt-0.5">
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
           {/* The values start at 1, because Slider does not pass a `value` of 0 to its native view. */}

@@ -1,28 +1,27 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StartFailureNotice } from '@/components/content/RunnerNotices';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { usePythonRun } from '@/src/hooks/usePythonRun';
 import { useRunnerState } from '@/src/hooks/useRunnerState';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { MAX_STEP_COUNT } from '@/src/services/python/limits';
-import { useColors } from '@/src/theme/ThemeContext';
 
 import { TraceCode } from './TraceCode';
 import { TracePlayer } from './TracePlayer';
 
 function RecordingNotice(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const runnerState = useRunnerState();
   return (
     <View className="grow items-center justify-center gap-3">
-      <ActivityIndicator aria-hidden size="large" color={colors.primaryGraphic} />
+      <Spinner isDecorative size="large" />
       <Text color="textMuted" className="text-center">
         {t(runnerState === 'running' ? 'trace.recording' : 'run.preparing')}
       </Text>

@@ -62,7 +62,7 @@ describe('a failed write', () => {
       { route: { name: 'Settings' } },
       () => pressByRole('switch', 'Daily reminder'),
     ],
-  ])('is reported for %s', async (_name, renderOptions, triggerWrite) => {
+  ] as const)('is reported for %s', async (_name, renderOptions, triggerWrite) => {
     const { databaseDriver } = await renderApp(renderOptions);
     databaseDriver.shouldFail = (sql) => sql === 'commit';
 
@@ -75,34 +75,37 @@ describe('a failed write', () => {
 describe.each([
   { route: exerciseRoute, savedCodeRoute: exerciseRoute, scenario: 'learner' },
   { route: playgroundRoute, savedCodeRoute: PLAYGROUND_TAB_ROUTE },
-])('leaving $route.name after a failed autosave', ({ route, savedCodeRoute, scenario }) => {
-  let services: TestServices;
+] as const)(
+  'leaving $route.name after a failed autosave',
+  ({ route, savedCodeRoute, scenario }) => {
+    let services: TestServices;
 
-  beforeEach(async () => {
-    services = await renderApp({ route, scenario });
-    services.databaseDriver.shouldFail = isWriteStatement;
-    await editCode();
-  });
+    beforeEach(async () => {
+      services = await renderApp({ route, scenario });
+      services.databaseDriver.shouldFail = isWriteStatement;
+      await editCode();
+    });
 
-  it('keeps the code when the learner stays', async () => {
-    await pressButtons('Back', 'Stay here');
+    it('keeps the code when the learner stays', async () => {
+      await pressButtons('Back', 'Stay here');
 
-    expect(getEditor()).toHaveDisplayValue('x = 1');
-  });
+      expect(getEditor()).toHaveDisplayValue('x = 1');
+    });
 
-  it('closes the screen after a confirmation', async () => {
-    await pressButtons('Back', 'Leave anyway');
+    it('closes the screen after a confirmation', async () => {
+      await pressButtons('Back', 'Leave anyway');
 
-    expect(screen.queryByLabelText('Python code')).toBeNull();
-  });
+      expect(screen.queryByLabelText('Python code')).toBeNull();
+    });
 
-  it('saves the code once writes succeed again', async () => {
-    services.databaseDriver.shouldFail = () => false;
+    it('saves the code once writes succeed again', async () => {
+      services.databaseDriver.shouldFail = () => false;
 
-    await pressButton('Back');
-    expect(screen.queryByLabelText('Python code')).toBeNull();
-    await openRoute(savedCodeRoute);
+      await pressButton('Back');
+      expect(screen.queryByLabelText('Python code')).toBeNull();
+      await openRoute(savedCodeRoute);
 
-    expect(getEditor()).toHaveDisplayValue('x = 1');
-  });
-});
+      expect(getEditor()).toHaveDisplayValue('x = 1');
+    });
+  },
+);

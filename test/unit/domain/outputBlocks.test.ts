@@ -1,4 +1,8 @@
-import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/domain/outputBlocks';
+import {
+  groupOutputIntoBlocks,
+  splitAtTruncation,
+  splitErrorSummary,
+} from '@/src/domain/outputBlocks';
 
 function listBlockTexts(text: string) {
   return groupOutputIntoBlocks([{ stream: 'stdout', text }]).map(([chunk]) => chunk?.text);
