@@ -25,21 +25,17 @@ async function listViolations(page: Page): Promise<string[]> {
   );
 }
 
+/** Queries and measures in one task, because a virtualised list can unmount a row between two. */
 function listUndersizedControls(page: Page): Promise<string[]> {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll(
-      // Offset sizes ignore the transform of the press animation.
-      (controls: HTMLElement[], minSize) =>
-        controls
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map(
-            ({ ariaLabel, offsetWidth, offsetHeight }) =>
-              `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`,
-          ),
-      MIN_TARGET_SIZE,
-    );
+  return page.evaluate(
+    ({ selector, minSize }) =>
+      Array.from(document.querySelectorAll<HTMLElement>(selector))
+        .filter((control) => control.checkVisibility())
+        // Offset sizes ignore the transform of the press animation.
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map((control) => `${control.ariaLabel}: ${control.offsetWidth} x ${control.offsetHeight}`),
+    { selector: CONTROL_SELECTOR, minSize: MIN_TARGET_SIZE },
+  );
 }
 
 async function switchToDarkTheme(page: Page): Promise<void> {

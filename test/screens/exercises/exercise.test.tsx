@@ -43,6 +43,17 @@ describe('an exercise', () => {
     ]);
   });
 
+  it('dismisses the empty-code message when code is submitted', async () => {
+    await renderApp({ route });
+    await pressButton('Check my code');
+    expect(screen.getByText('There is no code to run yet.')).toBeVisible();
+
+    await pressButton('Add print("Go!")');
+    await pressButton('Check my code');
+
+    expect(screen.queryByText('There is no code to run yet.')).toBeNull();
+  });
+
   it('keeps the work of both modes after a restart', async () => {
     const services = await renderApp({ route });
     await pressButton('Add print("Go!")');
