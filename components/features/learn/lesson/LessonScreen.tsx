@@ -44,7 +44,7 @@ function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): Re
   return (
     <Screen>
       <LessonHeader lesson={lesson} onOpenContents={() => setIsContentsVisible(true)} />
-      <ScreenScrollView ref={scrollViewRef} onScroll={handleScroll}>
+      <ScreenScrollView ref={scrollViewRef} scrollEventThrottle={16} onScroll={handleScroll}>
         <Text role="heading" variant="display">
           {lesson.title}
         </Text>
