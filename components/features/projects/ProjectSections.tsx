@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,6 +30,10 @@ export const ProjectSections = memo(function ProjectSections({
   onBlockLayout,
 }: ProjectSectionsProps): ReactNode {
   const { t } = useTranslation();
+  // The overview fills the first screen, so the other sections render after the first paint.
+  const renderedSections = useDeferredValue<readonly ProjectSection[]>(PROJECT_SECTIONS, [
+    'overview',
+  ]);
   const contentBySection: Record<ProjectSection, ReactNode> = {
     overview: <ProjectOverview project={project} />,
     guidance: project.stepDetails.map((detail, index) => (
@@ -57,7 +61,7 @@ export const ProjectSections = memo(function ProjectSections({
   // There is no gap between sections, so a section's offset is the sum of the preceding heights.
   return (
     <View>
-      {PROJECT_SECTIONS.map((section) => (
+      {renderedSections.map((section) => (
         <View
           key={section}
           className="gap-3 pb-4"

@@ -44,32 +44,32 @@ export function useSectionScroll(
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef<SectionHeights>(new Map());
   const blockOffsetRef = useRef(initialBlockIndex === undefined ? 0 : null);
-  const isInitialScrollPendingRef = useRef(initialSection !== 'overview');
+  const pendingSectionRef = useRef<ProjectSection | null>(
+    initialSection === 'overview' ? null : initialSection,
+  );
   const shouldSkipScrollEventRef = useRef(false);
   const lastOffsetRef = useRef<number>(undefined);
 
-  const scrollToSection = useCallback((section: ProjectSection, innerOffset = 0) => {
+  // A scroll waits for every section's layout. Those events arrive in no fixed order.
+  const applyPendingScroll = useCallback(() => {
+    const section = pendingSectionRef.current;
+    const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
+    if (section === null || !isMeasured || blockOffsetRef.current === null) return;
+    pendingSectionRef.current = null;
     // The jump may be clamped at the end of the content, which would activate the last section.
     shouldSkipScrollEventRef.current = true;
-    const y = getSectionOffset(heightsRef.current, section) + innerOffset;
+    const y = getSectionOffset(heightsRef.current, section) + blockOffsetRef.current;
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }, []);
-
-  // Layout events arrive in no fixed order, so each one checks whether it is the last.
-  const applyInitialScroll = useCallback(() => {
-    const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
-    if (!isInitialScrollPendingRef.current || !isMeasured || blockOffsetRef.current === null)
-      return;
-    isInitialScrollPendingRef.current = false;
-    scrollToSection(initialSection, blockOffsetRef.current);
-  }, [initialSection, scrollToSection]);
 
   return {
     scrollViewRef,
     activeSection,
     selectSection: (section) => {
       setActiveSection(section);
-      scrollToSection(section);
+      pendingSectionRef.current = section;
+      blockOffsetRef.current = 0;
+      applyPendingScroll();
     },
     handleScroll: ({ nativeEvent }) => {
       if (heightsRef.current.size < PROJECT_SECTIONS.length) return;
@@ -82,17 +82,17 @@ export function useSectionScroll(
     handleSectionLayout: useCallback(
       (section, height) => {
         heightsRef.current.set(section, height);
-        applyInitialScroll();
+        applyPendingScroll();
       },
-      [applyInitialScroll],
+      [applyPendingScroll],
     ),
     handleBlockLayout: useCallback(
       (section, blockIndex, y) => {
         if (section !== initialSection || blockIndex !== initialBlockIndex) return;
         blockOffsetRef.current = y;
-        applyInitialScroll();
+        applyPendingScroll();
       },
-      [applyInitialScroll, initialSection, initialBlockIndex],
+      [applyPendingScroll, initialSection, initialBlockIndex],
     ),
   };
 }

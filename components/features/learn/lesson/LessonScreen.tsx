@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -19,6 +19,9 @@ import { LessonHeader } from './LessonHeader';
 import { LessonSectionView } from './LessonSectionView';
 import { useLessonScroll } from './useLessonScroll';
 
+/** Enough to fill a screen. */
+const INITIAL_SECTION_COUNT = 6;
+
 interface LessonPageProps {
   lessonId: string;
   blockIndex?: number;
@@ -31,10 +34,11 @@ function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): Re
   const initialSection = sections.findLast(
     ({ startIndex }) => blockIndex !== undefined && startIndex <= blockIndex,
   );
-  const { scrollViewRef, handleScroll, handleSectionLayout, scrollToSection } = useLessonScroll(
-    lessonId,
-    initialSection?.startIndex,
-  );
+  const { scrollViewRef, opensAtTop, handleScroll, handleSectionLayout, scrollToSection } =
+    useLessonScroll(lessonId, initialSection?.startIndex);
+  // A lesson that opens at its top renders the sections below the screen after the first paint.
+  const isFullyRendered = useDeferredValue(true, !opensAtTop);
+  const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
   const [isContentsVisible, setIsContentsVisible] = useState(false);
   const { mutate: recordLessonOpened } = useRecordLessonOpened();
 
@@ -48,7 +52,7 @@ function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): Re
         <Text role="heading" variant="display">
           {lesson.title}
         </Text>
-        {sections.map((section) => (
+        {renderedSections.map((section) => (
           <View
             key={section.startIndex}
             onLayout={(event) =>
@@ -58,8 +62,8 @@ function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): Re
             <LessonSectionView section={section} />
           </View>
         ))}
-        <ExerciseCard lessonId={lessonId} />
-        <CompletionBanner lesson={lesson} onOpenLesson={onOpenLesson} />
+        {isFullyRendered && <ExerciseCard lessonId={lessonId} />}
+        {isFullyRendered && <CompletionBanner lesson={lesson} onOpenLesson={onOpenLesson} />}
       </ScreenScrollView>
       <LessonFooter lesson={lesson} onOpenLesson={onOpenLesson} />
       {isContentsVisible && (

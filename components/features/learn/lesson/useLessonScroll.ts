@@ -7,6 +7,7 @@ import { useSavedScrollOffset, useSaveScrollPosition } from '@/src/queries/lesso
 
 interface LessonScroll {
   scrollViewRef: RefObject<ScrollView | null>;
+  opensAtTop: boolean;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleSectionLayout: (startIndex: number, y: number) => void;
   scrollToSection: (startIndex: number) => void;
@@ -45,6 +46,7 @@ export function useLessonScroll(
 
   return {
     scrollViewRef,
+    opensAtTop: initialStartIndex === undefined && savedOffset === 0,
     handleScroll: (event) => {
       unsavedOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
