@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = env;
   const executablePath =
     CHROMIUM_PATH ??
     PATH.split(path.delimiter)
