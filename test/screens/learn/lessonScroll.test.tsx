@@ -55,4 +55,14 @@ describe('lesson scroll position', () => {
 
     expect(getLastScrollOffset()).toBe(210);
   });
+
+  it('waits for the layout of a section that is chosen in the contents sheet', async () => {
+    await renderApp({ route });
+    await pressButton('Contents');
+    await pressButton('One instruction');
+
+    emitSectionLayout('One instruction', 210);
+
+    expect(getLastScrollOffset()).toBe(210);
+  });
 });

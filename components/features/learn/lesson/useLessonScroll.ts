@@ -26,6 +26,7 @@ export function useLessonScroll(
   const { mutate: saveScrollPosition } = useSaveScrollPosition();
   const scrollViewRef = useRef<ScrollView>(null);
   const sectionOffsetsRef = useRef(new Map<number, number>());
+  const pendingStartIndexRef = useRef(initialStartIndex);
   const unsavedOffsetRef = useRef<number | null>(null);
 
   function saveOffset(): void {
@@ -44,6 +45,13 @@ export function useLessonScroll(
     };
   }, [navigation]);
 
+  function scrollToSection(startIndex: number, animated = true): void {
+    const y = sectionOffsetsRef.current.get(startIndex);
+    // A scroll to a section without a layout waits for handleSectionLayout.
+    pendingStartIndexRef.current = y === undefined ? startIndex : undefined;
+    if (y !== undefined) scrollViewRef.current?.scrollTo({ y, animated });
+  }
+
   return {
     scrollViewRef,
     opensAtTop: initialStartIndex === undefined && savedOffset === 0,
@@ -51,18 +59,14 @@ export function useLessonScroll(
       unsavedOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
     handleSectionLayout: (startIndex, y) => {
-      const isFirstLayout = !sectionOffsetsRef.current.has(startIndex);
-      // The first section includes the title above it.
-      const sectionOffset = startIndex === 0 ? 0 : y;
-      sectionOffsetsRef.current.set(startIndex, sectionOffset);
-      if (isFirstLayout && startIndex === (initialStartIndex ?? 0)) {
-        const initialOffset = initialStartIndex === undefined ? savedOffset : sectionOffset;
-        if (initialOffset > 0)
-          scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false });
+      const isFirstLayout = sectionOffsetsRef.current.size === 0;
+      if (isFirstLayout && initialStartIndex === undefined && savedOffset > 0) {
+        scrollViewRef.current?.scrollTo({ y: savedOffset, animated: false });
       }
+      // The first section includes the title above it.
+      sectionOffsetsRef.current.set(startIndex, startIndex === 0 ? 0 : y);
+      if (startIndex === pendingStartIndexRef.current) scrollToSection(startIndex, false);
     },
-    scrollToSection: (startIndex) => {
-      scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current.get(startIndex) });
-    },
+    scrollToSection,
   };
 }
