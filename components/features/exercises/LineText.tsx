@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 
 import { CodeSpans, CodeText } from '@/components/content/CodeText';
-import { highlightPython } from '@/src/content/highlightPython';
+import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 import { getIndentLevel } from '@/src/domain/lineOrdering';
 
 /** Returns the accessible name of `line`, which states its indentation. */
@@ -10,9 +10,17 @@ export function formatLineName(t: TFunction, line: string): string {
   return t('exercises.lines.name', { text: line.trim(), count: getIndentLevel(line) });
 }
 
+/** Adds a zero-width space after each opening bracket, so that a line wraps there, not in a name. */
+function addBreakOpportunities(span: CodeSpan): CodeSpan {
+  return span.token ? span : { text: span.text.replace(/[([{]/g, '$&\u200B') };
+}
+
 /** One line without its indentation. It wraps, because a control cannot also scroll sideways. */
 export function LineText({ line }: { line: string }): ReactNode {
-  const spans = useMemo(() => highlightPython(line.trim()).flat(), [line]);
+  const spans = useMemo(
+    () => highlightPython(line.trim()).flat().map(addBreakOpportunities),
+    [line],
+  );
   return (
     <CodeText className="shrink">
       <CodeSpans spans={spans} />

@@ -11,7 +11,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { ConnectorRow } from './ConnectorRow';
 import { describeRow } from './describeRow';
 import { HeadingRow } from './HeadingRow';
-import { CONNECTOR_SPACING, estimateNamesWidth } from './metrics';
+import { CONNECTOR_SPACING, estimateNamesWidth, getSpareWidth } from './metrics';
 import { TagContext } from './TypeLabel';
 import { ValueRowView } from './ValueRowView';
 
@@ -38,7 +38,7 @@ export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
   const nameWidths = rows
     .map((row) => (row.type === 'value' ? estimateNamesWidth(row.names, fontScale) : 0))
     .filter((nameWidth) => nameWidth <= rowWidth * MAX_NAME_COLUMN_RATIO);
-  const nameColumnWidth = Math.max(...nameWidths);
+  const nameColumnWidth = Math.max(getSpareWidth(rowWidth, fontScale), ...nameWidths);
 
   return (
     <Card className="p-3">

@@ -19,6 +19,14 @@ const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
 /** The horizontal padding and border of a pill, cell or box, on both sides together. */
 const BOX_INSET = 20;
 
+const RESERVED_VALUE_WIDTH = 220;
+const MAX_SPARE_WIDTH = 140;
+
+/** Returns the part of `rowWidth` that values do not need, which lengthens the arrows. */
+export function getSpareWidth(rowWidth: number, fontScale: number): number {
+  return Math.min(rowWidth - RESERVED_VALUE_WIDTH * fontScale, MAX_SPARE_WIDTH);
+}
+
 export function getNameHeight(fontScale: number): number {
   return Math.ceil((LINE_HEIGHT * fontScale) / 2) * 2 + 12;
 }
