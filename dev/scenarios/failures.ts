@@ -4,9 +4,10 @@ import type { DatabaseConnection } from '@/src/services/databaseDriver';
 import { learner } from './learner';
 import type { Scenario } from './scenario';
 
-/** Returns `learner`, with `executeStatement` running the statements of every screen but Home. */
+/** Returns `learner`, with `executeStatement` running the matches of `sqlPattern` away from Home. */
 function createStatementScenario(
   executeStatement: DatabaseConnection['executeStatement'],
+  sqlPattern = /^/,
 ): Scenario {
   return {
     ...learner,
@@ -18,7 +19,9 @@ function createStatementScenario(
           return {
             ...connection,
             executeStatement: (sql, parameters) =>
-              navigationRef.isReady() && navigationRef.getCurrentRoute()?.name !== 'LearnTab'
+              navigationRef.isReady() &&
+              navigationRef.getCurrentRoute()?.name !== 'LearnTab' &&
+              sqlPattern.test(sql)
                 ? executeStatement(sql, parameters)
                 : connection.executeStatement(sql, parameters),
           };
@@ -30,9 +33,12 @@ function createStatementScenario(
 
 export const statementsHang = createStatementScenario(() => new Promise(() => undefined));
 
-export const statementsFail = createStatementScenario(() =>
-  Promise.reject(new Error('disk I/O error')),
-);
+function failStatement(): Promise<never> {
+  return Promise.reject(new Error('disk I/O error'));
+}
+
+export const statementsFail = createStatementScenario(failStatement);
+export const insertsFail = createStatementScenario(failStatement, /^insert/);
 
 export const renderFails: Scenario = {
   overrideServices: () => ({

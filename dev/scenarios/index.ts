@@ -5,7 +5,7 @@ export {
   removedDailyQuestion,
   tenYearStreak,
 } from './daily';
-export { renderFails, statementsFail, statementsHang } from './failures';
+export { insertsFail, renderFails, statementsFail, statementsHang } from './failures';
 export {
   courseComplete,
   lastLessonOfCourse,

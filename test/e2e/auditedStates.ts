@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { clickControls } from '@/dev/playwright/controls';
-import { getEditor } from '@/dev/playwright/editor';
+import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { stepForward } from '@/dev/playwright/trace';
 import type { PreviewOptions } from '@/dev/previewUrl';
 import {
@@ -26,6 +26,18 @@ function createState(
     async prepareScreen(page) {
       await clickControls(...controlNames)(page);
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+    },
+  };
+}
+
+/** Returns `state`, with an edit of the exercise's code before its own steps. */
+function withEditedExercise(state: AuditedState): AuditedState {
+  return {
+    ...state,
+    async prepareScreen(page) {
+      await clickControls('Type it')(page);
+      await pasteCode(getEditor(page), 'pass');
+      await state.prepareScreen?.(page);
     },
   };
 }
@@ -64,6 +76,17 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   ),
   'Exercise with ordered lines': createState(EXERCISE, [/^Add balance = /, /^Line 1/], 'Move up'),
   'Exercise with failed checks': createState(EXERCISE, ['Type it', 'Check my code'], 'Not yet'),
+  'the Start over dialog': withEditedExercise(createState(EXERCISE, ['Start over'], 'Start over?')),
+  'the unsaved code dialog': {
+    scenario: 'insertsFail',
+    route: { name: 'Playground', params: { code: '' } },
+    async prepareScreen(page) {
+      await pasteCode(getEditor(page), 'pass');
+      await page.getByRole('alert').waitFor();
+      await clickControls(/^Back$/)(page);
+      await page.getByText('Leave without saving?').waitFor();
+    },
+  },
   'the hints sheet': createState(EXERCISE, ['Hints'], 'Hint 1'),
   Practice: createState(
     { scenario: 'twoMistakes', route: { name: 'Practice' } },
@@ -142,7 +165,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     'Reset local data?',
   ),
   'the failed save toast': createState(
-    { scenario: 'statementsFail' },
+    { scenario: 'insertsFail' },
     ['Settings', 'Increase code font size'],
     'That was not saved',
   ),
