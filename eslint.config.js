@@ -1,15 +1,43 @@
-const { readdirSync } = require('node:fs');
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const { defineConfig, globalIgnores } = require('eslint/config');
+const { readdirSync } = require('node:fs');
 const typescriptEslint = require('typescript-eslint');
 
 const SHIPPED_PATHS = ['./index.ts', './app', './components', './src', './webview'];
 
+/** A directory imports only from the directories after it. */
+const LAYERS = [
+  'app',
+  'components/features',
+  'components/question',
+  'components/editor',
+  'components/python',
+  'components/markdown',
+  'components/code',
+  'components/course',
+  'components/layout',
+  'components/ui',
+  'src/queries',
+  'src/database',
+  'src/search',
+  'src/services',
+  'webview',
+  'src/editor',
+  'src/python',
+  'src/webview',
+  'src/domain',
+  'src/content',
+  'src/time',
+  'src/i18n',
+  'src/navigation',
+  'src/stores',
+  'src/theme',
+];
+
 const IMPORT_BOUNDARIES = [
-  { target: './src', from: ['./app', './components'] },
-  { target: './components', from: './app' },
-  { target: './components/!(features)/**', from: './components/features' },
+  ...LAYERS.slice(0, -1).map((layer, index) => ({ from: layer, target: LAYERS.slice(index + 1) })),
+  { target: './src/domain', from: './src', except: ['./domain', './content', './time'] },
   { target: SHIPPED_PATHS, from: ['./dev', './test', './scripts'] },
   ...readdirSync('components/features').map((feature) => ({
     target: `./components/features/${feature}`,
@@ -17,6 +45,13 @@ const IMPORT_BOUNDARIES = [
     except: [`./${feature}`],
   })),
 ];
+
+const IMPORT_ORDER = {
+  groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
 
 const RESTRICTED_IMPORTS = [
   { name: 'react-native', importNames: ['Text'], message: 'Use components/ui/Text.' },
@@ -41,6 +76,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', IMPORT_ORDER],
       'import/no-restricted-paths': ['error', { zones: IMPORT_BOUNDARIES }],
     },
   },

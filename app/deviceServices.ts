@@ -1,5 +1,4 @@
 import { NativeTimePicker } from '@/components/features/settings/reminder/NativeTimePicker';
-import { LocalWebView } from '@/components/webview/LocalWebView';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { systemClock } from '@/src/services/clock';
@@ -7,6 +6,7 @@ import { expoDatabaseDriver } from '@/src/services/expoDatabaseDriver';
 import { createExpoReminderScheduler } from '@/src/services/expoReminderScheduler';
 import type { Services } from '@/src/services/services';
 import { systemKeyboard } from '@/src/services/systemKeyboard';
+import { LocalWebView } from '@/src/webview/LocalWebView';
 
 import { createPythonServices } from './pythonServices';
 

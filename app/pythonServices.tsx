@@ -1,5 +1,5 @@
-import { PythonRunnerHost } from '@/components/webview/PythonRunnerHost';
-import { createWebViewPythonRunner } from '@/src/services/python/webViewPythonRunner';
+import { PythonRunnerHost } from '@/components/python/PythonRunnerHost';
+import { createWebViewPythonRunner } from '@/src/python/webViewPythonRunner';
 import type { Services } from '@/src/services/services';
 
 /** Returns the services that run real Python inside `WebView`. */

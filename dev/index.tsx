@@ -1,8 +1,7 @@
-import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
-
 import { App } from '@/app/App';
 import { createDeviceServices } from '@/app/deviceServices';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { createPreviewServices } from './previewServices';
 

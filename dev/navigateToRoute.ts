@@ -1,7 +1,6 @@
-import { CommonActions } from '@react-navigation/native';
-
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
+import { CommonActions } from '@react-navigation/native';
 
 export type AppRoute = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };

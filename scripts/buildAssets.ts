@@ -5,8 +5,8 @@ import { buildBrandImages } from './assets/buildBrandImages';
 import { buildMigrations } from './assets/buildMigrations';
 import { runStepIfStale, type BuildStep } from './assets/runStepIfStale';
 import { buildContent } from './content/buildContent';
-import { buildLicenses } from './licenses/buildLicenses';
 import { buildEditorPage } from './editor/buildEditorPage';
+import { buildLicenses } from './licenses/buildLicenses';
 import { buildRunnerPage } from './runner/buildRunnerPage';
 
 const OUTPUT_DIRECTORY = path.resolve('assets/generated');
@@ -29,25 +29,12 @@ const STEPS: BuildStep[] = [
   },
   {
     name: 'python-runner',
-    inputPaths: [
-      'webview',
-      'scripts/python',
-      'scripts/runner',
-      'scripts/webview',
-      'src/services/python',
-    ],
+    inputPaths: ['webview', 'scripts/python', 'scripts/runner', 'scripts/webview', 'src/python'],
     buildOutput: buildRunnerPage,
   },
   {
     name: 'code-editor',
-    inputPaths: [
-      'webview',
-      'scripts/editor',
-      'scripts/webview',
-      'src/domain',
-      'src/services',
-      'src/theme',
-    ],
+    inputPaths: ['webview', 'scripts/editor', 'scripts/webview', 'src/editor', 'src/theme'],
     buildOutput: buildEditorPage,
   },
   {

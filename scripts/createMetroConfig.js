@@ -1,6 +1,6 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
 
 const ROOT_DIRECTORY = path.dirname(require.resolve('../package.json'));
 

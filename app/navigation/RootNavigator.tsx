@@ -4,17 +4,17 @@ import { useMemo, type ReactNode } from 'react';
 
 import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
-import { LessonScreen } from '@/components/features/learn/lesson/LessonScreen';
-import { ModulesScreen } from '@/components/features/learn/modules/ModulesScreen';
+import { LessonScreen } from '@/components/features/lesson/LessonScreen';
+import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
 import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
+import { TestAttemptScreen } from '@/components/features/tests/attempt/TestAttemptScreen';
 import { TestHistoryScreen } from '@/components/features/tests/history/TestHistoryScreen';
 import { TestResultScreen } from '@/components/features/tests/result/TestResultScreen';
-import { TestRunnerScreen } from '@/components/features/tests/runner/TestRunnerScreen';
 import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { RootStackParamList } from '@/src/navigation/routes';
@@ -54,7 +54,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="TestRunner" component={TestRunnerScreen} />
+        <Stack.Screen name="TestAttempt" component={TestAttemptScreen} />
         <Stack.Screen name="TestResult" component={TestResultScreen} />
         <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
         <Stack.Screen name="Trace" component={TraceScreen} options={EDGE_SWIPE_OPTIONS} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { DailyHomeCard } from '@/components/features/daily/DailyHomeCard';
 import { DailyScreen } from '@/components/features/daily/DailyScreen';
-import { HomeScreen } from '@/components/features/learn/home/HomeScreen';
+import { HomeScreen } from '@/components/features/home/HomeScreen';
 import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeHomeCard } from '@/components/features/practice/PracticeHomeCard';
 import { ProjectsScreen } from '@/components/features/projects/ProjectsScreen';

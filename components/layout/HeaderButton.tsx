@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 interface HeaderButtonProps {
   icon: LucideIcon;

@@ -3,8 +3,8 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Blocks from 'lucide-react-native/icons/blocks';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Flame from 'lucide-react-native/icons/flame';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
@@ -18,11 +18,11 @@ import { Icon } from '@/components/ui/Icon';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import type { TabParamList } from '@/src/navigation/routes';
 import { SCREEN_GAP, SPRING_CONFIG } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 const TAB_ICONS = {
   LearnTab: BookOpen,

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { Column } from './Column';
 

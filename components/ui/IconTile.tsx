@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { TONES, type Tone } from '@/src/theme/tones';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { Icon } from './Icon';
 import { TintedView } from './TintedView';

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import type { ColorToken } from '@/src/theme/colors';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';

@@ -1,6 +1,5 @@
-import { createStore } from 'zustand';
-
 import type { SoftKeyboard } from '@/src/services/keyboard';
+import { createStore } from 'zustand';
 
 interface FakeKeyboard extends SoftKeyboard {
   setHeight: (height: number) => void;

@@ -1,13 +1,13 @@
-import { TIME_LIMIT_MS } from '@/src/services/python/limits';
-import { createPendingRun, type PendingRun } from '@/src/services/python/pendingRun';
-import type { RunEvent, RunOutcome } from '@/src/services/python/runRecorder';
+import { TIME_LIMIT_MS } from '@/src/python/limits';
+import { createPendingRun, type PendingRun } from '@/src/python/pendingRun';
+import type { RunEvent, RunOutcome } from '@/src/python/runRecorder';
 import type {
   PythonRunner,
   RunnerState,
   RunOptions,
   RunRequest,
   RunResult,
-} from '@/src/services/python/types';
+} from '@/src/python/types';
 
 /** Omitted fields are those of a successful run that prints nothing. */
 export interface CannedResult extends Partial<RunResult> {

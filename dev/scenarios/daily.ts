@@ -1,12 +1,11 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Transaction } from '@/src/database/database';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { dailyEntries } from '@/src/database/schema/dailyEntries';
 import { streaks } from '@/src/database/schema/streaks';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
-import { addLocalDays, toLocalDate } from '@/src/domain/localDate';
 import type { Services } from '@/src/services/services';
+import { addLocalDays, toLocalDate } from '@/src/time/localDate';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Scenario } from './scenario';
 

@@ -1,12 +1,11 @@
-import { subHours } from 'date-fns/subHours';
-
 import type { Transaction } from '@/src/database/database';
 import { saveDraft } from '@/src/database/repositories/drafts';
 import type { Services } from '@/src/services/services';
+import { subHours } from 'date-fns/subHours';
 
+import type { Scenario } from './scenario';
 import { createFakeKeyboard } from '../fakes/fakeKeyboard';
 import { createFakePythonRunner } from '../fakes/fakePythonRunner';
-import type { Scenario } from './scenario';
 
 const DRAFT_CODES = [
   'scores = [7, 9, 10]\ntotal = sum(scores)\nprint("Total: " + total)\n',

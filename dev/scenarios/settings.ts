@@ -1,9 +1,9 @@
 import type { Transaction } from '@/src/database/database';
 import { updateSettings } from '@/src/database/repositories/settings';
 
-import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 import { seedLessonProgress } from './learn';
 import type { Scenario } from './scenario';
+import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 
 export function seedReminder(transaction: Transaction): Promise<void> {
   return updateSettings(transaction, { reminderEnabled: true });

@@ -1,9 +1,8 @@
-import { subMinutes } from 'date-fns/subMinutes';
-
 import { createCatalog, type Catalog } from '@/src/content/catalog';
 import type { Transaction } from '@/src/database/database';
 import { testAttempts } from '@/src/database/schema/testAttempts';
 import type { Services } from '@/src/services/services';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Scenario } from './scenario';
 

@@ -16,7 +16,7 @@ defineScreenshot('code-20-exercise', {
 });
 defineScreenshot('code-20-test', {
   scenario,
-  route: { name: 'TestRunner', params: { testId: 'conditions-and-loops' } },
+  route: { name: 'TestAttempt', params: { testId: 'conditions-and-loops' } },
 });
 defineScreenshot('code-20-project', {
   scenario,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { AppRoute } from '../navigateToRoute';
+import { defineScreenshot } from './defineScreenshot';
 import { clickButton } from '../playwright/controls';
 import { getEditor, pasteCode } from '../playwright/editor';
-import { defineScreenshot } from './defineScreenshot';
 
 function createRoute(exerciseId: string): AppRoute {
   return { name: 'Exercise', params: { exerciseId } };

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, clickControls } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
+import { clickButton, clickControls } from '../playwright/controls';
 
 for (const tabName of ['Tests', 'Daily']) {
   const name = `${tabName.toLowerCase()}-history`;

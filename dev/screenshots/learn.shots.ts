@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { clickButton } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
+import { clickButton } from '../playwright/controls';
 
 const ALIASES_LESSON = {
   scenario: 'learner',

@@ -1,6 +1,5 @@
+import type { ProjectSection } from '@/src/navigation/projectSections';
 import { expect } from '@playwright/test';
-
-import type { ProjectSection } from '@/src/content/projectSections';
 
 import { PROJECTS_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';

@@ -1,5 +1,5 @@
-import { clickButton } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
+import { clickButton } from '../playwright/controls';
 
 const route = { name: 'Search' } as const;
 

@@ -1,5 +1,5 @@
-import { clickControls } from '../playwright/controls';
 import { defineScreenshot } from './defineScreenshot';
+import { clickControls } from '../playwright/controls';
 
 const route = { name: 'Settings' } as const;
 

@@ -2,26 +2,26 @@ import { clickControls } from '../playwright/controls';
 import { TESTS_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
-const FIRST_TEST = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
-const THIRD_TEST = { name: 'TestRunner', params: { testId: 'conditions-and-loops' } } as const;
+const FIRST_TEST = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
+const THIRD_TEST = { name: 'TestAttempt', params: { testId: 'conditions-and-loops' } } as const;
 const REVIEW = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
 const HISTORY = { name: 'TestHistory' } as const;
 
 defineScreenshot('tests-first-use', { route: TESTS_TAB_ROUTE });
 defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB_ROUTE });
-defineScreenshot('tests-runner', { scenario: 'learner', route: THIRD_TEST });
-defineScreenshot('tests-runner-grid', {
+defineScreenshot('tests-attempt', { scenario: 'learner', route: THIRD_TEST });
+defineScreenshot('tests-attempt-grid', {
   scenario: 'learner',
   route: THIRD_TEST,
   prepareScreen: clickControls('show all questions'),
 });
-defineScreenshot('tests-runner-leave', {
+defineScreenshot('tests-attempt-leave', {
   scenario: 'learner',
   route: THIRD_TEST,
   prepareScreen: clickControls('Close'),
 });
-defineScreenshot('tests-runner-skipped', { scenario: 'skippedQuestions', route: FIRST_TEST });
-defineScreenshot('tests-runner-all-answered', {
+defineScreenshot('tests-attempt-skipped', { scenario: 'skippedQuestions', route: FIRST_TEST });
+defineScreenshot('tests-attempt-all-answered', {
   scenario: 'passingAnswers',
   route: FIRST_TEST,
   prepareScreen: clickControls(/^Back$/),

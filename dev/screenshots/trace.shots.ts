@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { goToLastStep, stepBack, stepForward } from '../playwright/trace';
 import { defineScreenshot } from './defineScreenshot';
 import { MEMORY_PROGRAMS } from './tracePrograms';
+import { goToLastStep, stepBack, stepForward } from '../playwright/trace';
 
 /** Tall enough for the whole diagram of each of MEMORY_PROGRAMS. */
 const MEMORY_VIEWPORT_HEIGHT = 1400;

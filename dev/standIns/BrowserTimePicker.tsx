@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { TimePickerSheet } from '@/components/features/settings/reminder/TimePickerSheet';
 import type { TimePickerProps } from '@/src/services/timePicker';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 /** Stands in for the native time picker, which has no browser build. */
 export function BrowserTimePicker(props: TimePickerProps): ReactNode {

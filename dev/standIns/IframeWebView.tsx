@@ -1,3 +1,4 @@
+import type { LocalWebViewProps } from '@/src/webview/bridge';
 import { Asset } from 'expo-asset';
 import {
   type CSSProperties,
@@ -9,8 +10,6 @@ import {
   useRef,
 } from 'react';
 import { View } from 'react-native';
-
-import type { LocalWebViewProps } from '@/src/services/webView';
 
 const IFRAME_STYLE: CSSProperties = {
   position: 'absolute',

@@ -5,7 +5,7 @@ import pyodideLock from 'pyodide/pyodide-lock.json';
 import { parse as parseYaml } from 'yaml';
 import { z } from 'zod';
 
-import type { LicenseBundle } from '@/src/domain/licenses';
+import type { LicenseBundle } from '@/src/content/licenses';
 
 import { listRuntimePackages, type PackageManifest } from './listRuntimePackages';
 

@@ -1,7 +1,6 @@
 /** Worker thread that runs `compile_library.py` and posts the bytes of the archive. */
 import { readFile } from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
-
 import { loadPyodide } from 'pyodide';
 
 export interface CompileOptions {

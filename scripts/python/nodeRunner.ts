@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 
-import { TIME_LIMIT_MS } from '@/src/services/python/limits';
-import { createRunRecorder, type RunOutcome } from '@/src/services/python/runRecorder';
-import type { RunRequest, RunResult } from '@/src/services/python/types';
+import { TIME_LIMIT_MS } from '@/src/python/limits';
+import { createRunRecorder, type RunOutcome } from '@/src/python/runRecorder';
+import type { RunRequest, RunResult } from '@/src/python/types';
 import { createCrashReport } from '@/webview/runner/crashReport';
 import type { RunMessage } from '@/webview/runner/workerProtocol';
 

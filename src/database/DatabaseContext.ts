@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+import { useRequiredContext } from '@/src/services/useRequiredContext';
 
 import type { Database } from './database';
 

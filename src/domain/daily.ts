@@ -1,6 +1,5 @@
 import type { Question } from '@/src/content/types';
-
-import { countDaysBetween, type LocalDate } from './localDate';
+import { countDaysBetween, type LocalDate } from '@/src/time/localDate';
 
 const DAILY_EPOCH: LocalDate = '2024-01-01';
 

@@ -1,9 +1,9 @@
 import type { Catalog } from '@/src/content/catalog';
 import type { Question } from '@/src/content/types';
+import { getMonthRange, toLocalMonth, type LocalMonth } from '@/src/time/calendar';
+import { listDates, type DateRange, type LocalDate } from '@/src/time/localDate';
 
-import { getMonthRange, toLocalMonth, type LocalMonth } from './calendar';
 import { getDailyQuestion, type DailyEntry } from './daily';
-import { listDates, type DateRange, type LocalDate } from './localDate';
 
 export type DayResult = 'correct' | 'incorrect' | 'missed';
 

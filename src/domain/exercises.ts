@@ -1,5 +1,4 @@
 import type { Exercise } from '@/src/content/types';
-import type { RunResult } from '@/src/services/python/types';
 
 import { listRemainingLines, shuffleLines } from './lineOrdering';
 
@@ -46,8 +45,4 @@ export function restoreWork(
 
 export function getSubmittedCode({ mode, code, orderedLines }: ExerciseWork): string {
   return mode === 'editor' ? code : orderedLines.join('\n');
-}
-
-export function hasPassedAllCases(result: RunResult | undefined): boolean {
-  return result?.caseResults?.every(({ passed }) => passed) ?? false;
 }

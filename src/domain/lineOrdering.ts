@@ -1,7 +1,5 @@
 import type { Exercise } from '@/src/content/types';
 
-import { INDENT_WIDTH } from './pasteCleanup';
-
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
@@ -42,8 +40,4 @@ export function moveLine(lines: string[], fromIndex: number, toIndex: number): s
   const movedLines = [...lines];
   movedLines.splice(toIndex, 0, ...movedLines.splice(fromIndex, 1));
   return movedLines;
-}
-
-export function getIndentLevel(line: string): number {
-  return Math.ceil(line.search(/\S/) / INDENT_WIDTH);
 }

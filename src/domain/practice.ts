@@ -2,8 +2,7 @@ import { fsrs, Rating } from 'ts-fsrs';
 
 import type { Catalog } from '@/src/content/catalog';
 import type { Question } from '@/src/content/types';
-
-import { addLocalDays, countDaysBetween, type LocalDate } from './localDate';
+import { addLocalDays, countDaysBetween, type LocalDate } from '@/src/time/localDate';
 
 const MAX_ROUND_SIZE = 10;
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from './localDate';
+import { countDaysBetween, type LocalDate } from '@/src/time/localDate';
 
 const EARLY_MILESTONES = [3, 7, 14, 30, 50];
 const MILESTONE_INTERVALS = [100, 365];

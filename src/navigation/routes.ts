@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ProjectSection } from '@/src/content/projectSections';
+import type { ProjectSection } from './projectSections';
 
 export type TabParamList = {
   LearnTab: undefined;
@@ -25,7 +25,7 @@ export type RootStackParamList = {
   Trace: ProgramParams;
   Exercise: { exerciseId: string };
   /** Resumes the test's attempt in progress, or starts one. */
-  TestRunner: { testId: string };
+  TestAttempt: { testId: string };
   /** `isNewResult` is set directly after Submit, and animates and announces the score. */
   TestResult: { attemptId: string; isNewResult?: boolean };
   TestHistory: undefined;

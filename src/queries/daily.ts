@@ -12,12 +12,12 @@ import {
   listLatestStreaks,
   listStreaksNear,
 } from '@/src/database/repositories/streaks';
-import { DAYS_PER_WEEK, getMonthRange, getWeekRange, type LocalMonth } from '@/src/domain/calendar';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { MonthEntries } from '@/src/domain/dailyHistory';
-import type { DateRange, LocalDate } from '@/src/domain/localDate';
 import { getCurrentStreak, type Streak } from '@/src/domain/streak';
-import { useToday } from '@/src/hooks/useToday';
+import { useToday } from '@/src/services/useToday';
+import { DAYS_PER_WEEK, getMonthRange, getWeekRange, type LocalMonth } from '@/src/time/calendar';
+import type { DateRange, LocalDate } from '@/src/time/localDate';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import {

@@ -7,7 +7,7 @@ import {
   saveDraft,
   type DraftUpdate,
 } from '@/src/database/repositories/drafts';
-import type { Draft, DraftHistoryEntry } from '@/src/domain/drafts';
+import type { Draft, DraftHistoryEntry } from '@/src/editor/drafts';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { usePagedQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';

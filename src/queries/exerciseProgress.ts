@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Exercise } from '@/src/content/types';
-import { useCatalog } from '@/src/content/useCatalog';
 import {
   getSavedExerciseState,
   listSolvedExerciseIds,
@@ -9,6 +8,7 @@ import {
   saveExerciseWork,
 } from '@/src/database/repositories/exerciseProgress';
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { useDatabaseQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';

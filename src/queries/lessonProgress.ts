@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useCatalog } from '@/src/content/useCatalog';
 import {
   listLessonProgress,
   recordLessonOpened,
@@ -10,6 +9,7 @@ import {
   type ScrollPosition,
 } from '@/src/database/repositories/lessonProgress';
 import { getCourseProgress, type CourseProgress, type LessonProgress } from '@/src/domain/progress';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { useStartupQuery, type DatabaseQuery } from './databaseQuery';

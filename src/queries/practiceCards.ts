@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useCatalog } from '@/src/content/useCatalog';
 import {
   listPracticeCards,
   recordMistakes,
@@ -12,7 +11,8 @@ import {
   type PracticeCard,
   type PracticeQueue,
 } from '@/src/domain/practice';
-import { useToday } from '@/src/hooks/useToday';
+import { useCatalog } from '@/src/services/useCatalog';
+import { useToday } from '@/src/services/useToday';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { useStartupQuery, type DatabaseQuery } from './databaseQuery';

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useCatalog } from '@/src/content/useCatalog';
 import { buildSearchIndex, type SearchIndex } from '@/src/search/searchIndex';
+import { useCatalog } from '@/src/services/useCatalog';
 
 /** Builds the index on first use, and keeps it until the app ends. */
 export function useSearchIndex(): UseQueryResult<SearchIndex> {

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { Test } from '@/src/content/types';
-import { useCatalog } from '@/src/content/useCatalog';
 import {
   deleteAttempt,
   getTestsOverview,
@@ -21,6 +20,7 @@ import {
   type TestsOverview,
   type TestStatus,
 } from '@/src/domain/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import {

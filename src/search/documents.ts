@@ -1,4 +1,4 @@
-import { splitExplanation } from '@/src/content/projectSections';
+import { splitExplanation } from '@/src/content/splitExplanation';
 import type {
   ContentBundle,
   GlossaryEntry,

@@ -1,4 +1,4 @@
-import { sliceSpans } from '@/src/domain/sliceSpans';
+import { sliceSpans } from '@/src/content/sliceSpans';
 
 import type { Passage, TextSegment } from './passages';
 import { listTokens } from './terms';

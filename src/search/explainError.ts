@@ -1,5 +1,5 @@
 import type { ErrorHint } from '@/src/content/types';
-import { fillHintTemplate, selectErrorHint } from '@/src/domain/errorHints';
+import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
 
 export interface ErrorExplanation {
   exceptionType: string;

@@ -1,5 +1,5 @@
 import { parseMarkdown, type MarkdownNode } from '@/src/content/parseMarkdown';
-import type { ProjectSection } from '@/src/content/projectSections';
+import type { ProjectSection } from '@/src/navigation/projectSections';
 
 import { listTerms } from './terms';
 

@@ -1,8 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '@/src/hooks/useRequiredContext';
-
 import type { Services } from './services';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 ServicesContext.displayName = 'ServicesContext';

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { parseTimeOfDay } from '@/src/domain/timeOfDay';
 import { i18n } from '@/src/i18n/i18n';
+import { parseTimeOfDay } from '@/src/time/timeOfDay';
 
 import type { ReminderScheduler } from './reminderScheduler';
 

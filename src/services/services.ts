@@ -1,14 +1,14 @@
 import type { ComponentType } from 'react';
 
 import type { Catalog } from '@/src/content/catalog';
+import type { PythonRunner } from '@/src/python/types';
+import type { LocalWebViewProps } from '@/src/webview/bridge';
 
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './databaseDriver';
 import type { SoftKeyboard } from './keyboard';
-import type { PythonRunner } from './python/types';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { TimePickerProps } from './timePicker';
-import type { LocalWebViewProps } from './webView';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {

@@ -1,5 +1,3 @@
-import type { Difficulty } from '@/src/content/types';
-
 import type { ColorToken } from './colors';
 
 /** Pairs of a text colour and the tint that it is readable on. */
@@ -14,10 +12,3 @@ export const TONES = {
 } as const satisfies Record<string, { foreground: ColorToken; background: ColorToken }>;
 
 export type Tone = keyof typeof TONES;
-
-export const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
-  beginner: 'primary',
-  intermediate: 'info',
-  advanced: 'accent',
-  expert: 'streak',
-};

@@ -49,9 +49,9 @@ const LESSON: PreviewOptions = {
 const EXERCISE: PreviewOptions = {
   route: { name: 'Exercise', params: { exerciseId: 'tap-a-travel-card' } },
 };
-const RUNNER: PreviewOptions = {
+const TEST_ATTEMPT: PreviewOptions = {
   scenario,
-  route: { name: 'TestRunner', params: { testId: 'conditions-and-loops' } },
+  route: { name: 'TestAttempt', params: { testId: 'conditions-and-loops' } },
 };
 const HISTORY: PreviewOptions = { scenario, route: { name: 'TestHistory' } };
 const DAILY: PreviewOptions = { route: DAILY_TAB_ROUTE };
@@ -107,13 +107,13 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     },
   },
   Tests: { scenario, route: TESTS_TAB_ROUTE },
-  'Test Runner': RUNNER,
-  'the question grid': { ...RUNNER, prepareScreen: clickControls('show all questions') },
-  'the discard dialog': createState(RUNNER, ['Close'], 'Discard attempt?'),
+  'Test Runner': TEST_ATTEMPT,
+  'the question grid': { ...TEST_ATTEMPT, prepareScreen: clickControls('show all questions') },
+  'the discard dialog': createState(TEST_ATTEMPT, ['Close'], 'Discard attempt?'),
   Result: createState(
     {
       scenario: 'failingAnswers',
-      route: { name: 'TestRunner', params: { testId: 'first-steps' } },
+      route: { name: 'TestAttempt', params: { testId: 'first-steps' } },
     },
     ['Submit'],
     'Lessons to reread',

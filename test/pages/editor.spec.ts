@@ -1,13 +1,12 @@
+import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { expect, test, type Page } from '@playwright/test';
-
 import { pasteCode } from '@/dev/playwright/editor';
 import { EDITOR_PAGE_FILENAME } from '@/scripts/editor/buildEditorPage';
-import type { EditorPageApi } from '@/src/services/editorProtocol';
-import { createCallScript } from '@/src/services/webView';
+import type { EditorPageApi } from '@/src/editor/pageProtocol';
 import { COLORS } from '@/src/theme/colors';
+import { createCallScript } from '@/src/webview/bridge';
 import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';
 
 const OPTIONS = {

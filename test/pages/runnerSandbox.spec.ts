@@ -1,7 +1,6 @@
+import { expect } from '@playwright/test';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-
-import { expect } from '@playwright/test';
 
 import { RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
 import { type LoopbackServer, startLoopbackServer } from '@/test/support/python/loopbackServer';

@@ -1,7 +1,6 @@
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-
-import { expect } from '@playwright/test';
 
 import { RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
 import { test } from '@/test/support/python/runnerFixtures';

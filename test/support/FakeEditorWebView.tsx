@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { TextInput } from 'react-native';
 
-import type { EditorMessage, EditorOptions, EditorPageApi } from '@/src/services/editorProtocol';
-import type { LocalWebViewProps } from '@/src/services/webView';
+import type { EditorMessage, EditorOptions, EditorPageApi } from '@/src/editor/pageProtocol';
+import type { LocalWebViewProps } from '@/src/webview/bridge';
 
 /**
  * Implements the editor page's protocol with a plain text field whose cursor is always at the end.

@@ -16,9 +16,9 @@ import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language
 import { EditorState, type Extension, type Transaction } from '@codemirror/state';
 import { keymap, type Command, type EditorView } from '@codemirror/view';
 
-import { INDENT_WIDTH, listPasteEdits } from '@/src/domain/pasteCleanup';
-import { maskLiterals } from '@/src/domain/pythonLiterals';
-import type { EditorCommand } from '@/src/services/editorProtocol';
+import type { EditorCommand } from '@/src/editor/pageProtocol';
+import { INDENT_WIDTH, listPasteEdits } from '@/src/editor/pasteCleanup';
+import { maskLiterals } from '@/src/editor/pythonLiterals';
 
 export const COMMANDS: Record<EditorCommand, Command> = {
   indent: indentMore,

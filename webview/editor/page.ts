@@ -7,7 +7,7 @@ import {
   placeholder,
 } from '@codemirror/view';
 
-import type { EditorMessage, EditorPageApi } from '@/src/services/editorProtocol';
+import type { EditorMessage, EditorPageApi } from '@/src/editor/pageProtocol';
 
 import { postToApp } from '../postToApp';
 import { COMMANDS, insertText, pythonEditing } from './editing';

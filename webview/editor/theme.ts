@@ -2,7 +2,7 @@ import { HighlightStyle, syntaxHighlighting } from '@codemirror/language';
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 
-import { EDITOR_VERTICAL_PADDING, type EditorOptions } from '@/src/services/editorProtocol';
+import { EDITOR_VERTICAL_PADDING, type EditorOptions } from '@/src/editor/pageProtocol';
 import { addAlpha } from '@/src/theme/colors';
 import { SYNTAX_STYLES } from '@/src/theme/syntax';
 

@@ -1,6 +1,6 @@
-import { CRASH_ERROR, formatErrorSummary } from '@/src/services/python/errors';
-import type { RunOutcome } from '@/src/services/python/runRecorder';
-import type { PythonError } from '@/src/services/python/types';
+import { CRASH_ERROR, formatErrorSummary } from '@/src/python/errors';
+import type { RunOutcome } from '@/src/python/runRecorder';
+import type { PythonError } from '@/src/python/types';
 
 /** A crash dump lists the innermost frame first. */
 const MAIN_FRAME_PATTERN = /File "main\.py", line (\d+) in (.+)/;

@@ -1,8 +1,8 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
-import type { RunOutcome } from '@/src/services/python/runRecorder';
-import type { EncodedStep } from '@/src/services/python/traceTypes';
-import type { CaseResult, OutputChunk, RunRequest } from '@/src/services/python/types';
+import type { RunOutcome } from '@/src/python/runRecorder';
+import type { EncodedStep } from '@/src/python/trace/types';
+import type { CaseResult, OutputChunk, RunRequest } from '@/src/python/types';
 
 import { createCrashReport } from './crashReport';
 import { limitWasmMemory } from './memoryLimit';

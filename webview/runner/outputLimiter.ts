@@ -3,9 +3,9 @@ import {
   ELISION_LINE,
   MAX_OUTPUT_LENGTH,
   truncateText,
-} from '@/src/services/python/limits';
-import type { RunEvent } from '@/src/services/python/runRecorder';
-import type { OutputChunk } from '@/src/services/python/types';
+} from '@/src/python/limits';
+import type { RunEvent } from '@/src/python/runRecorder';
+import type { OutputChunk } from '@/src/python/types';
 
 interface OutputWriter {
   /** Posts the first MAX_OUTPUT_LENGTH code points of both streams, and drops the rest. */

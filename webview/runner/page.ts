@@ -1,12 +1,8 @@
 /** Entry point of the runner page, which gives each run a new worker and enforces the time limit. */
-import { TIME_LIMIT_MS } from '@/src/services/python/limits';
-import type {
-  PageMessage,
-  PageRunRequest,
-  RunnerPageApi,
-} from '@/src/services/python/pageProtocol';
-import { CRASH_ERROR } from '@/src/services/python/errors';
-import type { RunOutcome } from '@/src/services/python/runRecorder';
+import { CRASH_ERROR } from '@/src/python/errors';
+import { TIME_LIMIT_MS } from '@/src/python/limits';
+import type { PageMessage, PageRunRequest, RunnerPageApi } from '@/src/python/pageProtocol';
+import type { RunOutcome } from '@/src/python/runRecorder';
 import { postToApp } from '@/webview/postToApp';
 
 import { extractPayload } from './payloads';

@@ -1,9 +1,5 @@
-import type { PageMessage, PageRunRequest } from '@/src/services/python/pageProtocol';
-import {
-  createRunRecorder,
-  type RunEvent,
-  type RunOutcome,
-} from '@/src/services/python/runRecorder';
+import type { PageMessage, PageRunRequest } from '@/src/python/pageProtocol';
+import { createRunRecorder, type RunEvent, type RunOutcome } from '@/src/python/runRecorder';
 import { postToApp } from '@/webview/postToApp';
 
 const BATCH_INTERVAL_MS = 50;

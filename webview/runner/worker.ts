@@ -1,7 +1,7 @@
 /** Entry point of the browser worker, which starts Python and runs one request. */
 import { info as lockFileInfo } from 'pyodide/pyodide-lock.json';
 
-import type { RunRequest } from '@/src/services/python/types';
+import type { RunRequest } from '@/src/python/types';
 
 import type { RunMessage, StartupMessage, WorkerOptions } from './workerProtocol';
 import {

@@ -1,4 +1,4 @@
-import type { RunEvent, RunOutcome } from '@/src/services/python/runRecorder';
+import type { RunEvent, RunOutcome } from '@/src/python/runRecorder';
 
 /** What a worker posts during a run. After `finished` with `hasCrashed`, it cannot run again. */
 export type RunMessage = RunEvent | { type: 'finished'; outcome: RunOutcome; hasCrashed: boolean };

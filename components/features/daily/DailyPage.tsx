@@ -3,20 +3,20 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DifficultyBadge } from '@/components/content/DifficultyBadge';
-import { QuestionCard } from '@/components/content/QuestionCard';
+import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { QuestionCard } from '@/components/question/QuestionCard';
+import { useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/src/content/types';
-import { useCatalog } from '@/src/content/useCatalog';
 import { getDailyQuestion } from '@/src/domain/daily';
-import { useQuestionScroll } from '@/src/hooks/useQuestionScroll';
 import { useRecordDailyAnswer, type DailyStatus } from '@/src/queries/daily';
 import { playResultHaptic } from '@/src/services/haptics';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { DailyResult } from './DailyResult';
 import { getStreakState, StreakCard } from './StreakCard';

@@ -5,14 +5,14 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerFeedback } from '@/components/content/AnswerFeedback';
+import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
-import { useClockValue } from '@/src/hooks/useClockValue';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSettings } from '@/src/queries/settings';
+import { useClockValue } from '@/src/services/useClockValue';
 
 interface DailyResultProps {
   question: Question;

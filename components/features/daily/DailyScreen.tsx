@@ -8,9 +8,9 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { isStreakMilestone } from '@/src/domain/streak';
-import { formatLocalDate } from '@/src/i18n/localDates';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
+import { formatLocalDate } from '@/src/time/formatLocalDate';
 
 import { DailyPage } from './DailyPage';
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFontScale } from '@/src/hooks/useFontScale';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import type { DailyStatus } from '@/src/queries/daily';
+import { useFontScale } from '@/src/theme/useFontScale';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { WeekStrip } from './WeekStrip';
 

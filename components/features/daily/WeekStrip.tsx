@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { getWeekRange } from '@/src/domain/calendar';
-import { listDates, type LocalDate } from '@/src/domain/localDate';
-import { formatWeekday, formatWeekdayInitial } from '@/src/i18n/localDates';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { getWeekRange } from '@/src/time/calendar';
+import { formatWeekday, formatWeekdayInitial } from '@/src/time/formatLocalDate';
+import { listDates, type LocalDate } from '@/src/time/localDate';
 
 interface WeekStripProps {
   today: LocalDate;

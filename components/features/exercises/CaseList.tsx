@@ -5,20 +5,16 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeScrollView } from '@/components/content/CodeScrollView';
-import { CodeText, HighlightedCode } from '@/components/content/CodeText';
+import { CodeScrollView } from '@/components/code/CodeScrollView';
+import { CodeText, HighlightedCode } from '@/components/code/CodeText';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseCase } from '@/src/content/types';
-import {
-  getCaseStatus,
-  listCaseFields,
-  listStartedResults,
-  type CaseField,
-} from '@/src/domain/caseFields';
-import type { CaseResult } from '@/src/services/python/types';
+import type { CaseResult } from '@/src/python/types';
+
+import { getCaseStatus, listCaseFields, listStartedResults, type CaseField } from './caseFields';
 
 const MAX_FIELD_LINE_COUNT = 20;
 

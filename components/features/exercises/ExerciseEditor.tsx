@@ -2,15 +2,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeActionBar } from '@/components/content/CodeActionBar';
-import { CodeEditor } from '@/components/content/CodeEditor';
-import { CopyButton } from '@/components/content/CopyButton';
+import { CodeActionBar } from '@/components/code/CodeActionBar';
+import { CopyButton } from '@/components/code/CopyButton';
+import { CodeEditor } from '@/components/editor/CodeEditor';
+import type { EditorSession } from '@/components/editor/useEditorSession';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Exercise } from '@/src/content/types';
 import { getInitialCode } from '@/src/domain/exercises';
-import type { EditorSession } from '@/src/hooks/useEditorSession';
 
 import type { ExerciseAttempt } from './useExerciseAttempt';
 

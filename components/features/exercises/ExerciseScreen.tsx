@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useCatalog } from '@/src/content/useCatalog';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useSavedExerciseState } from '@/src/queries/exerciseProgress';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { ExerciseWorkspace } from './ExerciseWorkspace';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { MarkdownText } from '@/components/content/MarkdownText';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import type { Exercise } from '@/src/content/types';

@@ -5,8 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EditorLayout } from '@/components/content/EditorLayout';
-import { UnsavedCodeGuard } from '@/components/content/UnsavedCodeGuard';
+import { EditorLayout } from '@/components/editor/EditorLayout';
+import { UnsavedCodeGuard } from '@/components/editor/UnsavedCodeGuard';
+import { useCodeValidation } from '@/components/editor/useCodeValidation';
+import { useEditorSession } from '@/components/editor/useEditorSession';
+import { useResultScroll } from '@/components/editor/useResultScroll';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,9 +21,6 @@ import {
   type ExerciseWork,
   type SavedExerciseState,
 } from '@/src/domain/exercises';
-import { useCodeValidation } from '@/src/hooks/useCodeValidation';
-import { useEditorSession } from '@/src/hooks/useEditorSession';
-import { useResultScroll } from '@/src/hooks/useResultScroll';
 import { useLessonExercise } from '@/src/queries/exerciseProgress';
 
 import { CaseList } from './CaseList';

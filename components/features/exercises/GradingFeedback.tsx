@@ -3,20 +3,20 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeFixButton } from '@/components/content/CodeFixButton';
-import { ErrorHintCard } from '@/components/content/ErrorHintCard';
-import { OutputPanel } from '@/components/content/OutputPanel';
-import { PreparingNotice, StartFailureNotice } from '@/components/content/RunnerNotices';
+import { OutputPanel } from '@/components/code/OutputPanel';
+import { CodeFixButton } from '@/components/editor/CodeFixButton';
+import { ErrorHintCard } from '@/components/python/ErrorHintCard';
+import { PreparingNotice, StartFailureNotice } from '@/components/python/RunnerNotices';
+import type { PythonRun } from '@/components/python/usePythonRun';
+import { useRunnerState } from '@/components/python/useRunnerState';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getSubmittedCode, type ExerciseMode, type ExerciseWork } from '@/src/domain/exercises';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { PythonRun } from '@/src/hooks/usePythonRun';
-import { useRunnerState } from '@/src/hooks/useRunnerState';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import type { CaseResult } from '@/src/services/python/types';
+import type { CaseResult } from '@/src/python/types';
 
 function Verdict({ results, mode }: { results: CaseResult[]; mode: ExerciseMode }): ReactNode {
   const { t } = useTranslation();

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeActionBar } from '@/components/content/CodeActionBar';
-import { CodeBlock } from '@/components/content/CodeBlock';
-import { CopyButton } from '@/components/content/CopyButton';
-import { HintCallout } from '@/components/content/HintCallout';
+import { CodeActionBar } from '@/components/code/CodeActionBar';
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CopyButton } from '@/components/code/CopyButton';
+import { HintCallout } from '@/components/python/HintCallout';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Exercise } from '@/src/content/types';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 interface HintsSheetProps {
   exercise: Exercise;

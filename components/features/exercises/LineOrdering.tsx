@@ -3,20 +3,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodePanel } from '@/components/content/CodePanel';
+import { CodePanel } from '@/components/code/CodePanel';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Exercise } from '@/src/content/types';
-import {
-  getIndentLevel,
-  listRemainingLines,
-  moveLine,
-  removeLine,
-  shuffleLines,
-} from '@/src/domain/lineOrdering';
+import { listRemainingLines, moveLine, removeLine, shuffleLines } from '@/src/domain/lineOrdering';
 
-import { formatLineName, LineText } from './LineText';
+import { formatLineName, getIndentLevel, LineText } from './LineText';
 import { OrderedLineRow } from './OrderedLineRow';
 
 function LineChip({ line, onPress }: { line: string; onPress: () => void }): ReactNode {

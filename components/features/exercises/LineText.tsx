@@ -1,9 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 
-import { CodeSpans, CodeText } from '@/components/content/CodeText';
+import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
-import { getIndentLevel } from '@/src/domain/lineOrdering';
+import { INDENT_WIDTH } from '@/src/editor/pasteCleanup';
+
+export function getIndentLevel(line: string): number {
+  return Math.ceil(line.search(/\S/) / INDENT_WIDTH);
+}
 
 /** Returns the accessible name of `line`, which states its indentation. */
 export function formatLineName(t: TFunction, line: string): string {

@@ -8,10 +8,9 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { TextButton } from '@/components/ui/TextButton';
-import { getIndentLevel } from '@/src/domain/lineOrdering';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
-import { formatLineName, LineText } from './LineText';
+import { formatLineName, getIndentLevel, LineText } from './LineText';
 
 const INDENT_LEVEL_WIDTH = 18;
 

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useAutosave, type AutosaveStatus } from '@/components/editor/useAutosave';
+import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
 import type { Exercise } from '@/src/content/types';
 import {
   getSubmittedCode,
-  hasPassedAllCases,
   restoreWork,
   type ExerciseMode,
   type ExerciseWork,
   type SavedExerciseState,
 } from '@/src/domain/exercises';
-import { useAutosave, type AutosaveStatus } from '@/src/hooks/useAutosave';
-import { usePythonRun, type PythonRunController } from '@/src/hooks/usePythonRun';
+import { hasPassedAllCases } from '@/src/python/grading';
 import { useMarkExerciseSolved, useSaveExerciseWork } from '@/src/queries/exerciseProgress';
 import { playResultHaptic } from '@/src/services/haptics';
 

@@ -10,8 +10,8 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useCatalog } from '@/src/content/useCatalog';
 import { useDraftHistory } from '@/src/queries/drafts';
+import { useCatalog } from '@/src/services/useCatalog';
 import { SCREEN_GAP, SCREEN_GUTTER } from '@/src/theme/metrics';
 
 import { RecentDraftRow } from './RecentDraftRow';

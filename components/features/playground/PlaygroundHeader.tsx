@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { AutosaveStatus } from '@/components/editor/useAutosave';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
-import type { AutosaveStatus } from '@/src/hooks/useAutosave';
-import { useRunnerState } from '@/src/hooks/useRunnerState';
+import { useRunnerState } from '@/components/python/useRunnerState';
 
 interface PlaygroundHeaderProps {
   isTab: boolean;

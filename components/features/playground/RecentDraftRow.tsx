@@ -3,16 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeSpans, CodeText } from '@/components/content/CodeText';
+import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { highlightPython } from '@/src/content/highlightPython';
-import type { DraftHistoryEntry } from '@/src/domain/drafts';
-import { formatDateTime } from '@/src/i18n/dates';
+import type { DraftHistoryEntry } from '@/src/editor/drafts';
+import { truncateText } from '@/src/python/limits';
 import { useDeleteDraftHistoryEntry } from '@/src/queries/drafts';
-import { truncateText } from '@/src/services/python/limits';
+import { formatDateTime } from '@/src/time/formatDate';
 
 const PREVIEW_LINE_COUNT = 2;
 const MAX_PREVIEW_LINE_LENGTH = 80;

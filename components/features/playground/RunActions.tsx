@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 export function RunButton(props: Pick<ButtonProps, 'isBusy' | 'onPress' | 'className'>): ReactNode {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useFontScale } from '@/src/hooks/useFontScale';
 import { useSettings } from '@/src/queries/settings';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { getCodeLineHeight } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/ThemeContext';
 import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/src/theme/typography';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 const VERTICAL_PADDING = 10;
 

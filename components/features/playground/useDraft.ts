@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { useCatalog } from '@/src/content/useCatalog';
-import { DEFAULT_STDIN, type Draft, type Program } from '@/src/domain/drafts';
-import { useAutosave, type AutosaveStatus } from '@/src/hooks/useAutosave';
+import { useAutosave, type AutosaveStatus } from '@/components/editor/useAutosave';
+import { DEFAULT_STDIN, type Draft, type Program } from '@/src/editor/drafts';
 import type { ProgramParams } from '@/src/navigation/routes';
 import { useSaveDraft, useTabDraft } from '@/src/queries/drafts';
+import { useCatalog } from '@/src/services/useCatalog';
 
 /** An example, or a history entry with its `historyId`. */
 export type LoadableProgram = ProgramParams & { historyId?: string };

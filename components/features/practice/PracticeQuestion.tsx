@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AnswerFeedback } from '@/components/content/AnswerFeedback';
-import { DifficultyBadge } from '@/components/content/DifficultyBadge';
-import { QuestionCard } from '@/components/content/QuestionCard';
+import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { AnswerFeedback } from '@/components/question/AnswerFeedback';
+import { QuestionCard } from '@/components/question/QuestionCard';
+import { useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Question } from '@/src/content/types';
 import type { PracticeAnswer } from '@/src/domain/practice';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useQuestionScroll } from '@/src/hooks/useQuestionScroll';
 import { useRecordPracticeAnswer } from '@/src/queries/practiceCards';
 import { playResultHaptic } from '@/src/services/haptics';
 

@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
+import { LessonLink } from '@/components/course/LessonLink';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCatalog } from '@/src/content/useCatalog';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { PracticeAnswer } from '@/src/domain/practice';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { usePracticeQueue } from '@/src/queries/practiceCards';
+import { useCatalog } from '@/src/services/useCatalog';
 
 interface ResultSectionProps {
   answers: PracticeAnswer[];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeOutput } from '@/components/content/CodeOutput';
-import { CodePanel } from '@/components/content/CodePanel';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { CodePanel } from '@/components/code/CodePanel';
 import type { Project } from '@/src/content/types';
 
 /** Several projects end on an empty input line, which would otherwise be invisible. */

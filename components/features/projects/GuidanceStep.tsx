@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
-import { MarkdownText } from '@/components/content/MarkdownText';
+import { LessonLink } from '@/components/course/LessonLink';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DifficultyBadge } from '@/components/content/DifficultyBadge';
+import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { Badge } from '@/components/ui/Badge';
 import type { Project } from '@/src/content/types';
 

@@ -3,12 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeListing, type LineMark } from '@/components/content/CodeListing';
-import { CodePanel } from '@/components/content/CodePanel';
-import { CopyButton } from '@/components/content/CopyButton';
+import { CodeListing, type LineMark } from '@/components/code/CodeListing';
+import { CodePanel } from '@/components/code/CodePanel';
+import { CopyButton } from '@/components/code/CopyButton';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { listAddedLineNumbers } from '@/src/domain/addedLines';
+
+import { listAddedLineNumbers } from './addedLines';
 
 interface ProjectCodeProps {
   code: string;

@@ -5,9 +5,9 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { PROJECT_SECTIONS } from '@/src/content/projectSections';
-import { useCatalog } from '@/src/content/useCatalog';
+import { PROJECT_SECTIONS } from '@/src/navigation/projectSections';
 import type { RootScreenProps } from '@/src/navigation/routes';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { ProjectSections } from './ProjectSections';
 import { RunExampleFooter } from './RunExampleFooter';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ContentIconTile } from '@/components/content/ContentIconTile';
-import { LessonLink } from '@/components/content/LessonLink';
-import { MarkdownText } from '@/components/content/MarkdownText';
+import { ContentIconTile } from '@/components/course/ContentIconTile';
+import { LessonLink } from '@/components/course/LessonLink';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';

@@ -2,14 +2,11 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MarkdownText } from '@/components/content/MarkdownText';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import {
-  PROJECT_SECTIONS,
-  splitExplanation,
-  type ProjectSection,
-} from '@/src/content/projectSections';
+import { splitExplanation } from '@/src/content/splitExplanation';
 import type { Project } from '@/src/content/types';
+import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
 
 import { ExpectedOutput } from './ExpectedOutput';
 import { GuidanceStep } from './GuidanceStep';

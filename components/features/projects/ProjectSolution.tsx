@@ -9,8 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Project } from '@/src/content/types';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import { ProjectCode } from './ProjectCode';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useCatalog } from '@/src/content/useCatalog';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { ProjectCard } from './ProjectCard';
 

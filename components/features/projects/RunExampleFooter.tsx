@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
+import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
-import { usePythonWarmUp } from '@/src/hooks/usePythonWarmUp';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
-import { PROJECT_SECTIONS, type ProjectSection } from '@/src/content/projectSections';
+import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
 
 /** A section is active once its top is within this fraction of the viewport's height. */
 const ACTIVATION_RATIO = 0.25;

@@ -1,12 +1,12 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { GlossaryEntry } from '@/src/content/types';
-import { useCatalog } from '@/src/content/useCatalog';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { GlossaryCard } from './GlossaryCard';
 import { SearchList } from './SearchList';

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { CodeBlock } from '@/components/content/CodeBlock';
-import { CodeOutput } from '@/components/content/CodeOutput';
-import { LessonLink } from '@/components/content/LessonLink';
-import { ProgramActions } from '@/components/content/ProgramActions';
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { ProgramActions } from '@/components/code/ProgramActions';
+import { LessonLink } from '@/components/course/LessonLink';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';

@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useCatalog } from '@/src/content/useCatalog';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { SearchSource } from '@/src/search/documents';
 import { cropToFirstMatch, joinSpans } from '@/src/search/excerpts';
 import { createPreview, type SearchResult } from '@/src/search/searchContent';
+import { useCatalog } from '@/src/services/useCatalog';
 import type { ColorToken } from '@/src/theme/colors';
 
 import { GlossaryCard } from './GlossaryCard';

@@ -2,15 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HintCallout } from '@/components/content/HintCallout';
+import { HintCallout } from '@/components/python/HintCallout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCatalog } from '@/src/content/useCatalog';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { explainError } from '@/src/search/explainError';
 import { searchContent } from '@/src/search/searchContent';
 import type { SearchIndex } from '@/src/search/searchIndex';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { ResultCard } from './ResultCard';
 import { SearchList } from './SearchList';

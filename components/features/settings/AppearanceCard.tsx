@@ -7,14 +7,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { CodeBlock } from '@/components/content/CodeBlock';
+import { CodeBlock } from '@/components/code/CodeBlock';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE, THEME_PREFERENCES } from '@/src/domain/settings';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkRow } from '@/components/ui/ListRow';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useResetProgress } from '@/src/queries/resetProgress';
 import { showToast } from '@/src/stores/toastStore';

@@ -3,8 +3,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween, toLocalDate, type LocalDate } from '@/src/domain/localDate';
 import { QUESTION_COUNT, type TestSummary } from '@/src/domain/testAttempts';
+import { countDaysBetween, toLocalDate, type LocalDate } from '@/src/time/localDate';
 
 /** Returns, for example, "15/20". */
 export function formatFraction(t: TFunction, value: number): string {

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { CodeListing, type LineMark } from '@/components/content/CodeListing';
-import { CodePanel } from '@/components/content/CodePanel';
+import { CodeListing, type LineMark } from '@/components/code/CodeListing';
+import { CodePanel } from '@/components/code/CodePanel';
 import { Column } from '@/components/layout/Column';
 
 const MAX_HEIGHT_RATIO = 0.36;

@@ -1,21 +1,21 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorHintCard } from '@/components/content/ErrorHintCard';
-import { OutputPanel } from '@/components/content/OutputPanel';
+import { OutputPanel } from '@/components/code/OutputPanel';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ErrorHintCard } from '@/components/python/ErrorHintCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
-import { getRunError } from '@/src/services/python/errors';
-import { getStepOutput, mergeChunks } from '@/src/domain/trace/stepOutput';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { OutputChunk, RunResult } from '@/src/services/python/types';
+import { getRunError } from '@/src/python/errors';
+import type { OutputChunk, RunResult } from '@/src/python/types';
 
 import { getMarkedLine } from './getMarkedLine';
 import { MemoryCard } from './memory/MemoryCard';
 import { listNarrations } from './narration/listNarrations';
 import { NarrationCard } from './narration/NarrationCard';
+import { getStepOutput, mergeChunks } from './stepOutput';
 import { TraceCode } from './TraceCode';
 import { TraceControls } from './TraceControls';
 

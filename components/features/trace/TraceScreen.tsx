@@ -2,16 +2,16 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StartFailureNotice } from '@/components/content/RunnerNotices';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { StartFailureNotice } from '@/components/python/RunnerNotices';
+import { usePythonRun } from '@/components/python/usePythonRun';
+import { useRunnerState } from '@/components/python/useRunnerState';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { usePythonRun } from '@/src/hooks/usePythonRun';
-import { useRunnerState } from '@/src/hooks/useRunnerState';
 import type { RootScreenProps } from '@/src/navigation/routes';
-import { MAX_STEP_COUNT } from '@/src/services/python/limits';
+import { MAX_STEP_COUNT } from '@/src/python/limits';
 
 import { TraceCode } from './TraceCode';
 import { TracePlayer } from './TracePlayer';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { TraceStep } from '@/src/services/python/traceTypes';
-import type { PythonError } from '@/src/services/python/types';
+import type { TraceStep } from '@/src/python/trace/types';
+import type { PythonError } from '@/src/python/types';
 
 import type { MarkedLine } from './TraceCode';
 

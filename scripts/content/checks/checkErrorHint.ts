@@ -2,8 +2,8 @@ import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { SourceErrorHint } from '@/scripts/content/source/types';
-import { TIME_LIMIT_ERROR } from '@/src/services/python/errors';
-import { PLACEHOLDER_PATTERN, selectErrorHint } from '@/src/domain/errorHints';
+import { PLACEHOLDER_PATTERN, selectErrorHint } from '@/src/python/errorHints';
+import { TIME_LIMIT_ERROR } from '@/src/python/errors';
 
 function checkPlaceholders(
   { hintTemplate, messagePattern = '' }: SourceErrorHint,

@@ -14,7 +14,7 @@ import {
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
 import type { SourceExercise, SourceModule } from '@/scripts/content/source/types';
 import type { ExerciseCase } from '@/src/content/types';
-import type { CaseResult } from '@/src/services/python/types';
+import type { CaseResult } from '@/src/python/types';
 
 function formatExpected({ expectedOutput, expectedValue, expectedError }: ExerciseCase): string {
   return [expectedOutput, expectedValue, expectedError].filter(Boolean).join('\n');

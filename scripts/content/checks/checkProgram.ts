@@ -1,6 +1,6 @@
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
-import type { RunRequest, RunResult } from '@/src/services/python/types';
+import type { RunRequest, RunResult } from '@/src/python/types';
 
 const ADDRESS_PATTERN = / at 0x[0-9a-f]+/;
 const CLOCK_FEATURES = ['.now()', '.today()'];

@@ -7,7 +7,7 @@ import { checkCondition, formatComparison, type Violation } from '@/scripts/cont
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import { BLANK, fillBlank } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
-import type { RunResult } from '@/src/services/python/types';
+import type { RunResult } from '@/src/python/types';
 
 type CompletionProof = Extract<SourceQuestion['proof'], { kind: 'completion' }>;
 

@@ -1,5 +1,5 @@
 import { checkCondition, type Violation } from '@/scripts/content/problems';
-import { countCodePoints, MAX_CODE_LENGTH } from '@/src/services/python/limits';
+import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 
 const MAX_LINE_LENGTH = 60;
 const FORBIDDEN_PROSE_PATTERN = /\b(simply|foo)\b|\p{Emoji_Presentation}/giu;

@@ -1,8 +1,8 @@
 import type { Program } from '@/scripts/content/checks/checkProgram';
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
-import { MAX_STEP_COUNT } from '@/src/services/python/limits';
-import type { RunResult } from '@/src/services/python/types';
+import { MAX_STEP_COUNT } from '@/src/python/limits';
+import type { RunResult } from '@/src/python/types';
 
 function formatResult({ status, stdout, stderr }: RunResult): string {
   return `${stdout}${stderr}(status "${status}")`;

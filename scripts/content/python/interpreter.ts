@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { RunRequest, RunResult } from '@/src/services/python/types';
+import type { RunRequest, RunResult } from '@/src/python/types';
 
 export interface CodeRunner {
   runCode: (request: RunRequest) => Promise<RunResult>;

@@ -2,13 +2,13 @@ import { between, desc, min } from 'drizzle-orm';
 
 import type { Question } from '@/src/content/types';
 import type { DailyEntry } from '@/src/domain/daily';
-import type { DateRange, LocalDate } from '@/src/domain/localDate';
 import { getCurrentStreak } from '@/src/domain/streak';
+import type { DateRange, LocalDate } from '@/src/time/localDate';
 
 import type { Reader, Transaction } from '../database';
-import { dailyEntries } from '../schema/dailyEntries';
 import { recordMistakes } from './practiceCards';
 import { advanceStreak, listStreaksNear } from './streaks';
+import { dailyEntries } from '../schema/dailyEntries';
 
 export async function listDailyEntries(
   reader: Reader,

@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { Draft, DraftHistoryEntry } from '@/src/domain/drafts';
+import type { Draft, DraftHistoryEntry } from '@/src/editor/drafts';
 
 import type { Reader, Transaction } from '../database';
 import { draftHistory } from '../schema/draftHistory';

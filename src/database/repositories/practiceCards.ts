@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import { toLocalDate } from '@/src/domain/localDate';
 import { scheduleCard, type PracticeAnswer, type PracticeCard } from '@/src/domain/practice';
-import { toWallClock } from '@/src/domain/wallClock';
+import { toLocalDate } from '@/src/time/localDate';
+import { toWallClock } from '@/src/time/wallClock';
 
 import type { Reader, Transaction } from '../database';
 import { practiceCards } from '../schema/practiceCards';

@@ -1,7 +1,7 @@
 import { desc, eq, gte, max, sql } from 'drizzle-orm';
 
-import { addLocalDays, type LocalDate } from '@/src/domain/localDate';
 import type { Streak } from '@/src/domain/streak';
+import { addLocalDays, type LocalDate } from '@/src/time/localDate';
 
 import type { Reader, Transaction } from '../database';
 import { streaks } from '../schema/streaks';

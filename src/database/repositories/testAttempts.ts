@@ -10,9 +10,9 @@ import {
 } from '@/src/domain/testAttempts';
 
 import type { Reader, Transaction } from '../database';
+import { recordMistakes } from './practiceCards';
 import { testAttempts } from '../schema/testAttempts';
 import { testSummaries } from '../schema/testSummaries';
-import { recordMistakes } from './practiceCards';
 
 // A literal, so that SQLite matches the condition of the partial index when it prepares a query.
 const IS_IN_PROGRESS = sql`status = 'in_progress'`;

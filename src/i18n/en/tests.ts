@@ -18,7 +18,7 @@ export const tests = {
     coverage_one: 'Covers Module {{first}}',
     coverage_other: 'Covers Modules {{first}}–{{last}}',
   },
-  runner: {
+  attempt: {
     overline: 'Test {{order}} · {{category}}',
     categories: {
       syntax: 'Syntax',

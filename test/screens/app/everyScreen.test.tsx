@@ -9,7 +9,7 @@ import {
   TESTS_TAB_ROUTE,
 } from '@/dev/tabRoutes';
 import type { RootStackParamList, TabParamList } from '@/src/navigation/routes';
-import type { TraceStep } from '@/src/services/python/traceTypes';
+import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, renderApp } from '@/test/support/renderApp';
 
@@ -30,7 +30,7 @@ const ROUTES: Record<ScreenName, AppRoute> = {
   Playground: { name: 'Playground', params: { code: 'print(input())' } },
   Trace: { name: 'Trace', params: { code: CODE } },
   Exercise: { name: 'Exercise', params: { exerciseId: 'rank-the-hotels' } },
-  TestRunner: { name: 'TestRunner', params: { testId: 'first-steps' } },
+  TestAttempt: { name: 'TestAttempt', params: { testId: 'first-steps' } },
   TestResult: { name: 'TestResult', params: { attemptId: 'attempt-0' } },
   TestHistory: { name: 'TestHistory' },
   DailyHistory: { name: 'DailyHistory' },
@@ -45,7 +45,7 @@ const OVERLAY_BUTTONS: [ScreenName, RegExp][] = [
   ['PlaygroundTab', /^Examples$/],
   ['Lesson', /contents/i],
   ['Exercise', /^Hints$/],
-  ['TestRunner', /show all questions/],
+  ['TestAttempt', /show all questions/],
   ['Settings', /^Reset progress/],
 ];
 

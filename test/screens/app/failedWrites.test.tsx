@@ -7,7 +7,7 @@ import { openRoute, renderApp, type TestServices } from '@/test/support/renderAp
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const lessonRoute = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
-const runnerRoute = { name: 'TestRunner', params: { testId: 'first-steps' } } as const;
+const runnerRoute = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
 const exerciseRoute = { name: 'Exercise', params: { exerciseId: 'start-the-race' } } as const;
 const playgroundRoute = { name: 'Playground', params: { code: 'example = 1' } } as const;
 

@@ -9,7 +9,7 @@ const route = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as cons
 async function submitWithScore(score: number) {
   await renderApp({
     scenario: createLastQuestionScenario(score),
-    route: { name: 'TestRunner', params: { testId: 'first-steps' } },
+    route: { name: 'TestAttempt', params: { testId: 'first-steps' } },
   });
   await pressButton('Submit');
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { CannedResult } from '@/dev/fakes/fakePythonRunner';
-import type { TraceStep } from '@/src/services/python/traceTypes';
+import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { advanceTime } from '@/test/support/time';

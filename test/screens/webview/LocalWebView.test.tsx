@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 
-import { LocalWebView } from '@/components/webview/LocalWebView';
+import { LocalWebView } from '@/src/webview/LocalWebView';
 
 const PAGE_URI = 'file:///var/cache/page.html';
 

@@ -1,5 +1,5 @@
 import type { ExerciseCase } from '@/src/content/types';
-import type { CaseResult } from '@/src/services/python/types';
+import type { CaseResult } from '@/src/python/types';
 
 import { joinLines } from './programCases';
 

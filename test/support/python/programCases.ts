@@ -1,4 +1,4 @@
-import type { RunResult } from '@/src/services/python/types';
+import type { RunResult } from '@/src/python/types';
 
 export interface ProgramCase {
   name: string;

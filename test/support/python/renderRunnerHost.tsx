@@ -2,11 +2,11 @@ import { act, render } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-import { PythonRunnerHost } from '@/components/webview/PythonRunnerHost';
-import type { PageMessage, RunnerPageApi } from '@/src/services/python/pageProtocol';
-import type { RunOptions, RunResult } from '@/src/services/python/types';
-import { createWebViewPythonRunner } from '@/src/services/python/webViewPythonRunner';
-import type { LocalWebViewProps } from '@/src/services/webView';
+import { PythonRunnerHost } from '@/components/python/PythonRunnerHost';
+import type { PageMessage, RunnerPageApi } from '@/src/python/pageProtocol';
+import type { RunOptions, RunResult } from '@/src/python/types';
+import { createWebViewPythonRunner } from '@/src/python/webViewPythonRunner';
+import type { LocalWebViewProps } from '@/src/webview/bridge';
 
 /** Renders the real host and runner over a fake WebView whose messages the test posts. */
 export function renderRunnerHost() {

@@ -1,9 +1,8 @@
+import { test as baseTest } from '@playwright/test';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-
-import { test as baseTest } from '@playwright/test';
 
 import { buildRunnerPage, RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
 import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';

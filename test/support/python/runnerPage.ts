@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import type { PageMessage } from '@/src/services/python/pageProtocol';
-import type { RunRequest, RunResult } from '@/src/services/python/types';
-import { createCallScript } from '@/src/services/webView';
+import type { PageMessage } from '@/src/python/pageProtocol';
+import type { RunRequest, RunResult } from '@/src/python/types';
+import { createCallScript } from '@/src/webview/bridge';
 
 import type { BrowserSession } from './browserSession';
 

@@ -1,6 +1,6 @@
 import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
-import { MAX_STEP_COUNT } from '@/src/services/python/limits';
-import type { RunRequest } from '@/src/services/python/types';
+import { MAX_STEP_COUNT } from '@/src/python/limits';
+import type { RunRequest } from '@/src/python/types';
 
 /** Starts the real interpreter for the calling test file. */
 export function setUpNodeRunner() {

@@ -1,7 +1,6 @@
+import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-
-import { expect } from '@playwright/test';
 
 import type { BrowserSession } from './browserSession';
 import { startLoopbackServer } from './loopbackServer';

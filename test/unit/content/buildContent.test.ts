@@ -1,6 +1,5 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import sharp from 'sharp';
 
 import { buildContent } from '@/scripts/content/buildContent';

@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { parse } from 'yaml';
 import { z } from 'zod';
 
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { loadContent } from '@/scripts/content/source/loadContent';
-import { selectErrorHint } from '@/src/domain/errorHints';
-import type { PythonError } from '@/src/services/python/types';
+import { selectErrorHint } from '@/src/python/errorHints';
+import type { PythonError } from '@/src/python/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
 const PROGRAM_COUNT = 50;

@@ -1,8 +1,8 @@
 import MarkdownIt from 'markdown-it';
 
 import { checkErrorHint } from '@/scripts/content/checks/checkErrorHint';
-import { fillHintTemplate, selectErrorHint } from '@/src/domain/errorHints';
-import type { RunResult } from '@/src/services/python/types';
+import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
+import type { RunResult } from '@/src/python/types';
 import {
   createContext,
   createErrorResult,

@@ -8,7 +8,7 @@ import type { Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import { createEmptySource } from '@/scripts/content/source/loadContent';
 import type { ContentSource, SourceModule, SourceQuestion } from '@/scripts/content/source/types';
-import type { RunRequest, RunResult } from '@/src/services/python/types';
+import type { RunRequest, RunResult } from '@/src/python/types';
 
 export const LOCATION = { file: 'sample.yaml', field: '' };
 export const LESSON_PATH = 'modules/getting-started/first-program';

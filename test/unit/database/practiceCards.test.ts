@@ -6,7 +6,7 @@ import {
   recordMistakes,
   recordPracticeAnswer,
 } from '@/src/database/repositories/practiceCards';
-import { addLocalDays } from '@/src/domain/localDate';
+import { addLocalDays } from '@/src/time/localDate';
 import { openTestDatabase } from '@/test/support/testDatabase';
 
 type AnswerEvent = [kind: 'mistake' | 'correct' | 'incorrect', date: string];

@@ -1,7 +1,7 @@
 import { describeRow } from '@/components/features/trace/memory/describeRow';
-import { buildMemoryDiagram } from '@/src/domain/trace/memoryDiagram';
 import { i18n } from '@/src/i18n/i18n';
-import type { TraceStep } from '@/src/services/python/traceTypes';
+import { buildMemoryDiagram } from '@/src/python/trace/memoryDiagram';
+import type { TraceStep } from '@/src/python/trace/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
 const { traceCode } = setUpNodeRunner();

@@ -1,7 +1,7 @@
 import { listNarrations } from '@/components/features/trace/narration/listNarrations';
-import { getStepOutput } from '@/src/domain/trace/stepOutput';
+import { getStepOutput } from '@/components/features/trace/stepOutput';
 import { i18n } from '@/src/i18n/i18n';
-import type { OutputChunk, RunResult } from '@/src/services/python/types';
+import type { OutputChunk, RunResult } from '@/src/python/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
 const { traceCode } = setUpNodeRunner();

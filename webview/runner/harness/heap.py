@@ -1,6 +1,6 @@
 """Encodes the objects that a trace step can reach.
 
-The records mirror `src/services/python/traceTypes.ts`.
+The records mirror `src/python/trace/types.ts`.
 """
 
 from collections.abc import Sequence

@@ -1,4 +1,4 @@
-"""JSON records that mirror the types in `src/services/python/`."""
+"""JSON records that mirror the types in `src/python/`."""
 
 from typing import Literal, NotRequired, TypedDict
 

@@ -6,12 +6,12 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
-import type { LocalDate } from '@/src/domain/localDate';
-import { formatDayOfMonth, formatLocalDate } from '@/src/i18n/localDates';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES } from '@/src/theme/tones';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { formatDayOfMonth, formatLocalDate } from '@/src/time/formatLocalDate';
+import type { LocalDate } from '@/src/time/localDate';
 
 import { RESULT_APPEARANCES } from './resultAppearances';
 

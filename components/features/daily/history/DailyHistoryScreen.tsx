@@ -7,13 +7,13 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCatalog } from '@/src/content/useCatalog';
-import { toLocalMonth } from '@/src/domain/calendar';
 import { clampMonth, getMonthBounds, listHistoryDays } from '@/src/domain/dailyHistory';
-import type { DateRange } from '@/src/domain/localDate';
-import { useToday } from '@/src/hooks/useToday';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useAnsweredRange, useMonthEntries } from '@/src/queries/daily';
+import { useCatalog } from '@/src/services/useCatalog';
+import { useToday } from '@/src/services/useToday';
+import { toLocalMonth } from '@/src/time/calendar';
+import type { DateRange } from '@/src/time/localDate';
 
 import { HistoryMonthList } from './HistoryMonthList';
 

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text, TextSpan } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
-import { useCatalog } from '@/src/content/useCatalog';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
-import { addLocalDays, type LocalDate } from '@/src/domain/localDate';
-import { formatLocalDate } from '@/src/i18n/localDates';
+import { useCatalog } from '@/src/services/useCatalog';
+import { formatLocalDate } from '@/src/time/formatLocalDate';
+import { addLocalDays, type LocalDate } from '@/src/time/localDate';
 
 import { RESULT_APPEARANCES } from './resultAppearances';
 

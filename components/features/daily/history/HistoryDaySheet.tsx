@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerFeedback } from '@/components/content/AnswerFeedback';
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
-import { QuestionCard } from '@/components/content/QuestionCard';
+import { LessonLink } from '@/components/course/LessonLink';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { AnswerFeedback } from '@/components/question/AnswerFeedback';
+import { QuestionCard } from '@/components/question/QuestionCard';
 import { Callout } from '@/components/ui/Callout';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
-import { formatLocalDate } from '@/src/i18n/localDates';
+import { formatLocalDate } from '@/src/time/formatLocalDate';
 
 import { RESULT_APPEARANCES } from './resultAppearances';
 

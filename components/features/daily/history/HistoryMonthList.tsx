@@ -5,10 +5,10 @@ import { FlatList } from 'react-native';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { addLocalMonths, type LocalMonth } from '@/src/domain/calendar';
 import type { HistoryDay, MonthBounds } from '@/src/domain/dailyHistory';
-import type { LocalDate } from '@/src/domain/localDate';
-import { formatLocalMonth } from '@/src/i18n/localDates';
+import { addLocalMonths, type LocalMonth } from '@/src/time/calendar';
+import { formatLocalMonth } from '@/src/time/formatLocalDate';
+import type { LocalDate } from '@/src/time/localDate';
 
 import { HistoryDayCard } from './HistoryDayCard';
 import { HistoryDaySheet } from './HistoryDaySheet';

@@ -3,17 +3,12 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import {
-  DAYS_PER_WEEK,
-  listMonthWeeks,
-  toLocalMonth,
-  type LocalMonth,
-} from '@/src/domain/calendar';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
-import type { LocalDate } from '@/src/domain/localDate';
-import { formatWeekdayInitial } from '@/src/i18n/localDates';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { DAYS_PER_WEEK, listMonthWeeks, toLocalMonth, type LocalMonth } from '@/src/time/calendar';
+import { formatWeekdayInitial } from '@/src/time/formatLocalDate';
+import type { LocalDate } from '@/src/time/localDate';
 
 import { CalendarCell } from './CalendarCell';
 

@@ -8,11 +8,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { addLocalMonths, type LocalMonth } from '@/src/domain/calendar';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { clampMonth, type MonthBounds } from '@/src/domain/dailyHistory';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { formatLocalMonth } from '@/src/i18n/localDates';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { addLocalMonths, type LocalMonth } from '@/src/time/calendar';
+import { formatLocalMonth } from '@/src/time/formatLocalDate';
 
 const MONTHS_PER_YEAR = 12;
 

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { LinkRow } from '@/components/ui/ListRow';
-import type { LicenseNotice } from '@/src/domain/licenses';
+import type { LicenseNotice } from '@/src/content/licenses';
 
 import { AboutSummary } from './AboutSummary';
 import { LicenseSheet } from './LicenseSheet';

@@ -9,7 +9,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Mascot } from '@/components/ui/Mascot';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useCatalog } from '@/src/content/useCatalog';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { APP_VERSION } from '../appVersion';
 

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import licenseBundle from '@/assets/generated/licenses.json';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { LicenseNotice } from '@/src/domain/licenses';
+import type { LicenseNotice } from '@/src/content/licenses';
 
 interface LicenseSheetProps {
   notice: LicenseNotice;

@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { formatTimeOfDay, parseTimeOfDay, TIME_OF_DAY_ZONE } from '@/src/domain/timeOfDay';
 import type { TimePickerProps } from '@/src/services/timePicker';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
+import { formatTimeOfDay, parseTimeOfDay, TIME_OF_DAY_ZONE } from '@/src/time/timeOfDay';
 
 import { TimePickerSheet } from './TimePickerSheet';
 

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStateChange } from '@/src/hooks/useAppStateChange';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
+import { useAppStateChange } from '@/src/services/useAppStateChange';
 import { showToast } from '@/src/stores/toastStore';
 
 /** Keeps the system's schedule equal to the stored settings, and turns off a reminder that fails. */

@@ -5,8 +5,8 @@ import { FlatList, View } from 'react-native';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { AttemptScore } from '@/src/domain/testAttempts';
-import { useToday } from '@/src/hooks/useToday';
 import type { AttemptHistory } from '@/src/queries/testAttempts';
+import { useToday } from '@/src/services/useToday';
 
 import { AttemptRow } from './AttemptRow';
 import { DeleteAttemptDialog } from './DeleteAttemptDialog';

@@ -10,13 +10,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
-import { useCatalog } from '@/src/content/useCatalog';
-import type { LocalDate } from '@/src/domain/localDate';
 import { isPassingScore, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { TONES } from '@/src/theme/tones';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import type { LocalDate } from '@/src/time/localDate';
 
 import { formatAttemptDate, formatFraction } from '../formatters';
 

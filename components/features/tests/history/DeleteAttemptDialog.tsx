@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useCatalog } from '@/src/content/useCatalog';
 import { QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
 import { showToast } from '@/src/stores/toastStore';
 
 interface DeleteAttemptDialogProps {

@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { AttemptScore } from '@/src/domain/testAttempts';
-import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useTestStatuses, type AttemptHistory } from '@/src/queries/testAttempts';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { formatTestSummary } from '../formatters';
 import { ScoreChart } from './ScoreChart';

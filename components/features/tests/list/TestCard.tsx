@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DifficultyBadge } from '@/components/content/DifficultyBadge';
+import { DifficultyBadge } from '@/components/course/DifficultyBadge';
+import { DIFFICULTY_TONES } from '@/components/course/difficultyTones';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { QUESTION_COUNT, type TestStatus } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { DIFFICULTY_TONES, TONES } from '@/src/theme/tones';
+import { TONES } from '@/src/theme/tones';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { formatTestSummary } from '../formatters';
@@ -69,7 +70,7 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
           variant={isSuggested ? 'filled' : 'soft'}
           label={action}
           aria-label={t('tests.list.actionLabel', { action, order: test.order, title: test.title })}
-          onPress={() => navigation.navigate('TestRunner', { testId: test.id })}
+          onPress={() => navigation.navigate('TestAttempt', { testId: test.id })}
         />
       </View>
     </Card>

@@ -6,8 +6,8 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Callout } from '@/components/ui/Callout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useCatalog } from '@/src/content/useCatalog';
 import { gradeAnswers, isPassingScore, QUESTION_COUNT } from '@/src/domain/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { LessonsToReread } from './LessonsToReread';
 import { ReviewCard } from './ReviewCard';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContentIconTile } from '@/components/content/ContentIconTile';
+import { ContentIconTile } from '@/components/course/ContentIconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCatalog } from '@/src/content/useCatalog';
 import { countMistakesByLesson, type GradedAnswer } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCatalog } from '@/src/services/useCatalog';
 
 /** Each review card links to its own lesson, so this list names only the most missed. */
 const MAX_LESSON_COUNT = 4;

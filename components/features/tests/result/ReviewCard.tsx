@@ -4,9 +4,9 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
-import { LessonLink } from '@/components/content/LessonLink';
-import { QuestionCard } from '@/components/content/QuestionCard';
+import { LessonLink } from '@/components/course/LessonLink';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { QuestionCard } from '@/components/question/QuestionCard';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
-import { useCatalog } from '@/src/content/useCatalog';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import {
   getScorePercent,
   isPassingScore,
@@ -13,10 +13,10 @@ import {
   QUESTION_COUNT,
   type SubmittedAttempt,
 } from '@/src/domain/testAttempts';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useIsCompactWidth } from '@/src/hooks/useIsCompactWidth';
 import { useTestStatus } from '@/src/queries/testAttempts';
 import { playResultHaptic } from '@/src/services/haptics';
+import { useCatalog } from '@/src/services/useCatalog';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { PassedBadge } from '../PassedBadge';
 import { ScoreRing } from './ScoreRing';

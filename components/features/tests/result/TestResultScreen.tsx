@@ -30,7 +30,7 @@ export function TestResultScreen({ route, navigation }: RootScreenProps<'TestRes
                 variant="outline"
                 icon={RotateCcw}
                 label={t('tests.actions.retake')}
-                onPress={() => navigation.replace('TestRunner', { testId: attempt.testId })}
+                onPress={() => navigation.replace('TestAttempt', { testId: attempt.testId })}
               />
               <Button
                 label={t('tests.result.backToTests')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { Connector } from '@/src/domain/trace/memoryDiagram';
+import type { Connector } from '@/src/python/trace/memoryDiagram';
 
 import { CONNECTOR_SPACING, STROKE_WIDTH } from './metrics';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
-import type { DiagramRow, ValueRow } from '@/src/domain/trace/memoryDiagram';
-import type { TraceFrame } from '@/src/services/python/traceTypes';
+import type { DiagramRow, ValueRow } from '@/src/python/trace/memoryDiagram';
+import type { TraceFrame } from '@/src/python/trace/types';
 
 import { DiagramText } from './DiagramText';
 

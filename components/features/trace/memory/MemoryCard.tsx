@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { buildMemoryDiagram } from '@/src/domain/trace/memoryDiagram';
-import { useFontScale } from '@/src/hooks/useFontScale';
-import type { TraceStep } from '@/src/services/python/traceTypes';
+import { buildMemoryDiagram } from '@/src/python/trace/memoryDiagram';
+import type { TraceStep } from '@/src/python/trace/types';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 import { ConnectorRow } from './ConnectorRow';
 import { describeRow } from './describeRow';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { MemoryDiagram } from '@/src/domain/trace/memoryDiagram';
-import type { TraceReference } from '@/src/services/python/traceTypes';
+import type { MemoryDiagram } from '@/src/python/trace/memoryDiagram';
+import type { TraceReference } from '@/src/python/trace/types';
 
 import { DiagramText } from './DiagramText';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { EntryNode, ObjectNode, ValueNode } from '@/src/domain/trace/valueNodes';
-import { useFontScale } from '@/src/hooks/useFontScale';
+import type { EntryNode, ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 import { DiagramText } from './DiagramText';
 import { estimateTextWidth, formatEntryLabel } from './metrics';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { Connector, NameNode, ValueRow } from '@/src/domain/trace/memoryDiagram';
-import { useFontScale } from '@/src/hooks/useFontScale';
+import type { Connector, NameNode, ValueRow } from '@/src/python/trace/memoryDiagram';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 import { DownArrow, HorizontalLine, LeftArrowhead, MergingArrow } from './arrows';
 import { ConnectorRow } from './ConnectorRow';

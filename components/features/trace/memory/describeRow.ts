@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { MemoryDiagram, ValueRow } from '@/src/domain/trace/memoryDiagram';
-import type { ObjectNode, ValueNode } from '@/src/domain/trace/valueNodes';
+import type { MemoryDiagram, ValueRow } from '@/src/python/trace/memoryDiagram';
+import type { ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 
 import { formatList } from '../formatList';
 

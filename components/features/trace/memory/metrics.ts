@@ -1,5 +1,5 @@
-import type { NameNode } from '@/src/domain/trace/memoryDiagram';
-import type { EntryNode, ValueNode } from '@/src/domain/trace/valueNodes';
+import type { NameNode } from '@/src/python/trace/memoryDiagram';
+import type { EntryNode, ValueNode } from '@/src/python/trace/valueNodes';
 
 export const FONT_SIZE = 13;
 export const LINE_HEIGHT = 18;

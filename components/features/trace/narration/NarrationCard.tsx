@@ -10,7 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Terminal from 'lucide-react-native/icons/terminal';
 import type { ReactNode } from 'react';
 
-import { InlineMarkdown } from '@/components/content/InlineMarkdown';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Callout } from '@/components/ui/Callout';
 import type { Tone } from '@/src/theme/tones';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { RunResult } from '@/src/services/python/types';
+import type { RunResult } from '@/src/python/types';
 
 import { narrateStep } from './narrateStep';
 import type { Narration } from './narration';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
-import type { LineEffects, Mutation } from '@/src/domain/trace/lineEffects';
-import { truncateText } from '@/src/services/python/limits';
+import { truncateText } from '@/src/python/limits';
+import type { LineEffects, Mutation } from '@/src/python/trace/lineEffects';
 
 import { formatList } from '../formatList';
 import {

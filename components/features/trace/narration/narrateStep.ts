@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
-import { getLineEffects, listAssignments } from '@/src/domain/trace/lineEffects';
-import type { TraceStep } from '@/src/services/python/traceTypes';
+import { getLineEffects, listAssignments } from '@/src/python/trace/lineEffects';
+import type { TraceStep } from '@/src/python/trace/types';
 
 import { describeOutput, narrateLine } from './narrateLine';
 import { describeAssignments, describeValue, type Narration } from './narration';

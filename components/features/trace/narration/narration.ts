@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
-import type { Assignment } from '@/src/domain/trace/lineEffects';
-import type { TraceValue } from '@/src/services/python/traceTypes';
+import type { Assignment } from '@/src/python/trace/lineEffects';
+import type { TraceValue } from '@/src/python/trace/types';
 
 /** The memory diagram shows the rest. */
 export const MAX_NARRATED_NAME_COUNT = 3;

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import type { Catalog } from '@/src/content/catalog';
-import type { Draft, DraftHistoryEntry } from '@/src/domain/drafts';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { ExerciseWork } from '@/src/domain/exercises';
 import type { Settings } from '@/src/domain/settings';
+import type { Draft, DraftHistoryEntry } from '@/src/editor/drafts';
 import type { TestDatabase } from '@/test/support/testDatabase';
 
 export interface ExpectedAttempt {

@@ -5,8 +5,8 @@ import {
 } from '@/src/database/repositories/dailyEntries';
 import { getBestStreak, listStreaksNear } from '@/src/database/repositories/streaks';
 import { getDailyQuestion } from '@/src/domain/daily';
-import { toLocalDate } from '@/src/domain/localDate';
 import { getCurrentStreak } from '@/src/domain/streak';
+import { toLocalDate } from '@/src/time/localDate';
 
 import {
   defineAction,

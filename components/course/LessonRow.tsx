@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import CodeXml from 'lucide-react-native/icons/code-xml';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import type { Lesson } from '@/src/content/types';
+import { useLessonExercise } from '@/src/queries/exerciseProgress';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
+
+interface LessonRowProps {
+  lesson: Lesson;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isCompleted = useCourseProgress().completedLessonIds.has(lesson.id);
+  const isLargeText = useIsLargeText();
+  const duration = t('learn.minutes', { count: lesson.estMinutes });
+  const status = t(isCompleted ? 'learn.modules.completed' : 'learn.modules.notCompleted');
+  const solvedMark = useLessonExercise(lesson.id).isSolved ? t('exercises.solvedMark') : undefined;
+  const durationText = <Text variant="caption">{duration}</Text>;
+  return (
+    <PressableScale
+      aria-label={[lesson.title, duration, status, solvedMark].filter(Boolean).join(', ')}
+      pressedScale={0.98}
+      onPress={onPress}
+    >
+      <View
+        className={mergeClasses(
+          '-mx-1.5 min-h-12 flex-row items-center gap-3 rounded-tile px-3 py-1.5',
+          isCurrent ? 'bg-primary-soft' : 'bg-surface',
+        )}
+      >
+        <View
+          className={mergeClasses(
+            'h-7 w-7 items-center justify-center rounded-full border-2',
+            isCompleted || isCurrent ? 'border-primary bg-primary' : 'border-text-muted/30',
+          )}
+        >
+          {isCompleted && <Icon icon={Check} color="onPrimary" size={16} strokeWidth={2.6} />}
+          {isCurrent && !isCompleted && <Icon icon={Play} color="onPrimary" size={11} isFilled />}
+        </View>
+        <View className="flex-1">
+          <Text
+            variant="label"
+            font={isCurrent ? 'bold' : 'medium'}
+            color={isCurrent ? 'primary' : 'text'}
+          >
+            {lesson.title}
+          </Text>
+          {solvedMark !== undefined && (
+            <View className="flex-row items-center gap-1">
+              <Icon icon={CodeXml} color="accent" size={13} strokeWidth={2.4} />
+              <Text variant="badge" font="medium" color="accent" className="shrink">
+                {solvedMark}
+              </Text>
+            </View>
+          )}
+          {isLargeText && durationText}
+        </View>
+        {!isLargeText && durationText}
+      </View>
+    </PressableScale>
+  );
+}

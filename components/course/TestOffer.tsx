@@ -1,0 +1,57 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { PressableScale } from '@/components/ui/PressableScale';
+import type { Test } from '@/src/content/types';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useTestStatus } from '@/src/queries/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
+
+interface TestOfferProps {
+  test: Test;
+  /** Called before the Test Runner opens. */
+  onOpen?: () => void;
+}
+
+/** Opens `test`. It names the modules covered, because the learner may not have finished them all. */
+export function TestOffer({ test, onOpen }: TestOfferProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const catalog = useCatalog();
+  const { isPassed } = useTestStatus(test);
+  const moduleOrders = test.moduleIds.map((moduleId) => catalog.getModule(moduleId).order);
+  const title = t(isPassed ? 'tests.offer.retake' : 'tests.offer.take', { order: test.order });
+  const detail = isPassed
+    ? t('tests.passed')
+    : t('tests.offer.coverage', {
+        count: moduleOrders.length,
+        first: Math.min(...moduleOrders),
+        last: Math.max(...moduleOrders),
+      });
+  return (
+    <PressableScale
+      aria-label={`${title}, ${detail}`}
+      pressedScale={0.98}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('TestAttempt', { testId: test.id });
+      }}
+    >
+      <View className="rounded-panel border border-border p-2.5">
+        <ListRow
+          leading={<IconTile icon={isPassed ? Trophy : ClipboardCheck} tone="warning" />}
+          title={title}
+          detail={detail}
+          trailing={<Icon icon={ChevronRight} color="textMuted" />}
+        />
+      </View>
+    </PressableScale>
+  );
+}

@@ -1,0 +1,71 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CodePanel } from '@/components/code/CodePanel';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { EDITOR_VERTICAL_PADDING } from '@/src/editor/pageProtocol';
+import { useSettings } from '@/src/queries/settings';
+import { getCodeLineHeight } from '@/src/theme/metrics';
+import { useFontScale } from '@/src/theme/useFontScale';
+
+import { CodeLengthCounter } from './CodeLengthCounter';
+import { EditorPage, type EditorDocumentProps } from './EditorPage';
+
+const MIN_HEIGHT = 156;
+/** Share of the window's height at which the editor stops growing and scrolls. */
+const MAX_HEIGHT_RATIO = 0.36;
+
+interface CodeEditorProps extends EditorDocumentProps {
+  /** A `CodeActionBar`. It is hidden while the editor is expanded. */
+  children: ReactNode;
+}
+
+/** A Python editor in a panel that grows with its code, or fills the space above the keyboard. */
+export function CodeEditor({ children, ...documentProps }: CodeEditorProps): ReactNode {
+  const { code, session } = documentProps;
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const [pageKey, setPageKey] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const fontSize = useSettings().codeFontSize * fontScale;
+  const lineHeight = getCodeLineHeight(fontSize);
+  const contentHeight = code.split('\n').length * lineHeight + 2 * EDITOR_VERTICAL_PADDING;
+  const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * MAX_HEIGHT_RATIO));
+
+  return (
+    <CodePanel style={session.isExpanded && { flex: 1 }}>
+      <View style={session.isExpanded ? { flex: 1 } : { minHeight: height }}>
+        {hasFailed ? (
+          <View className="grow items-center justify-center gap-3 p-4">
+            <Text variant="bodySmall" className="text-center">
+              {t('editor.loadFailed')}
+            </Text>
+            <Button
+              variant="outline"
+              size="small"
+              icon={RotateCcw}
+              label={t('common.tryAgain')}
+              onPress={() => setHasFailed(false)}
+            />
+          </View>
+        ) : (
+          <EditorPage
+            key={pageKey}
+            {...documentProps}
+            fontSize={fontSize}
+            lineHeight={lineHeight}
+            onProcessGone={() => setPageKey(pageKey + 1)}
+            onLoadError={() => setHasFailed(true)}
+          />
+        )}
+      </View>
+      <CodeLengthCounter code={code} />
+      {!session.isExpanded && children}
+    </CodePanel>
+  );
+}

@@ -1,0 +1,96 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeaderBar } from '@/components/layout/HeaderBar';
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import { EditorKeyRow } from './EditorKeyRow';
+import type { EditorSession } from './useEditorSession';
+import type { ResultScroll } from './useResultScroll';
+
+const EXPANDED_CONTENT_STYLE = { flex: 1, gap: 8, paddingTop: 0, paddingBottom: 8 };
+
+interface EditorLayoutProps {
+  session: EditorSession;
+  resultScroll: ResultScroll;
+  header: ReactNode;
+  footer?: ReactNode;
+  /** While the editor is expanded, these two replace `header` and `footer`. */
+  title: string;
+  runButton: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * The body of a screen with a `CodeEditor`. While the keyboard is open it does not scroll, and
+ * `children` share the space above the key row. The tree keeps its shape, so the WebView stays.
+ */
+export function EditorLayout({
+  session: { activeField, isExpanded, keyboardHeight, callPage, stopTyping },
+  resultScroll: { scrollViewRef, setViewportHeight, stopFollowing },
+  header,
+  footer,
+  title,
+  runButton,
+  children,
+}: EditorLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  const hasKeyRow = activeField === 'code';
+
+  const handleTypingChange = useEffectEvent(() => {
+    if (activeField) stopFollowing();
+    if (isExpanded) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  });
+  useEffect(() => handleTypingChange(), [activeField, isExpanded]);
+
+  return (
+    <>
+      {isExpanded ? (
+        <HeaderBar>
+          <IconButton icon={ChevronDown} label={t('editor.hideKeyboard')} onPress={stopTyping} />
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          {runButton}
+        </HeaderBar>
+      ) : (
+        header
+      )}
+      <ScrollView
+        ref={scrollViewRef}
+        scrollEnabled={!isExpanded}
+        // Otherwise a tap on the editor closes the keyboard that the stdin field opened.
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={[contentStyle, isExpanded && EXPANDED_CONTENT_STYLE]}
+        onLayout={(event) =>
+          setViewportHeight(event.nativeEvent.layout.height - (tabBarHeight ?? 0))
+        }
+        onScrollBeginDrag={stopFollowing}
+      >
+        {children}
+      </ScrollView>
+      {hasKeyRow && <EditorKeyRow callPage={callPage} />}
+      {isExpanded && <View className="bg-surface-muted" style={{ height: keyboardHeight }} />}
+      {!isExpanded &&
+        (footer ??
+          (hasKeyRow && <View className="bg-surface-muted" style={{ height: bottomInset }} />))}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import editorPageAsset from '@/assets/generated/code-editor.html';
+import { Spinner } from '@/components/ui/Spinner';
+import type { EditorMessage } from '@/src/editor/pageProtocol';
+import { useServices } from '@/src/services/ServicesContext';
+import { useColors } from '@/src/theme/ThemeContext';
+import type { LocalWebViewHandle } from '@/src/webview/bridge';
+
+import type { EditorSession } from './useEditorSession';
+
+export interface EditorDocumentProps {
+  session: EditorSession;
+  code: string;
+  /**
+   * The editor takes `code` only when this number changes. Writing its own changes back would
+   * interrupt a keyboard that is composing a word.
+   */
+  revision: number;
+  errorLineNumber: number | null;
+  onChangeCode: (code: string) => void;
+}
+
+interface EditorPageProps extends EditorDocumentProps {
+  fontSize: number;
+  lineHeight: number;
+  onProcessGone: () => void;
+  onLoadError: () => void;
+}
+
+/** One mount of the CodeMirror page, kept in step with its props. */
+export function EditorPage({
+  session: { attachPage, callPage, startTyping },
+  code,
+  revision,
+  errorLineNumber,
+  fontSize,
+  lineHeight,
+  onChangeCode,
+  onProcessGone,
+  onLoadError,
+}: EditorPageProps): ReactNode {
+  const { t } = useTranslation();
+  const { WebView } = useServices();
+  const colors = useColors();
+  const webViewRef = useRef<LocalWebViewHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const label = t('editor.label');
+  const placeholder = t('editor.placeholder');
+
+  // Until the page is attached, callPage does nothing; so each effect below also runs on isReady.
+  // A layout effect detaches the page before the cleanup of an unmounting screen can call it.
+  useLayoutEffect(() => {
+    attachPage(isReady ? webViewRef.current : null);
+    return () => attachPage(null);
+  }, [attachPage, isReady]);
+
+  useEffect(
+    () => callPage('setOptions', { colors, fontSize, lineHeight, label, placeholder }),
+    [callPage, isReady, colors, fontSize, lineHeight, label, placeholder],
+  );
+
+  const loadDocument = useEffectEvent(() => callPage('loadDocument', code, revision));
+  useEffect(() => loadDocument(), [isReady, revision]);
+
+  useEffect(
+    () => callPage('markErrorLine', errorLineNumber),
+    [callPage, isReady, revision, errorLineNumber],
+  );
+
+  function handleMessage(message: EditorMessage): void {
+    if (message.type === 'ready') setIsReady(true);
+    else if (message.type === 'focus') startTyping('code');
+    else if (message.revision === revision) onChangeCode(message.code);
+  }
+
+  return (
+    <>
+      <WebView
+        ref={webViewRef}
+        assetModule={editorPageAsset}
+        testID="code-editor"
+        aria-label={t('editor.title')}
+        style={StyleSheet.absoluteFill}
+        onMessage={(json) => handleMessage(JSON.parse(json) as EditorMessage)}
+        // Remounting a page that crashes as it loads would never end.
+        onProcessGone={isReady ? onProcessGone : onLoadError}
+        onLoadError={onLoadError}
+      />
+      {!isReady && <Spinner style={StyleSheet.absoluteFill} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
+
+import type { AutosaveStatus } from './useAutosave';
+
+interface UnsavedCodeGuardProps {
+  saveStatus: AutosaveStatus;
+  /** Resolves to false when the save fails. */
+  onSave: () => Promise<boolean>;
+}
+
+/** Retries a failed autosave before the screen closes, and asks to confirm if it fails again. */
+export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
+
+  // A covered screen must not block the navigation reset that follows Reset progress.
+  usePreventRemove(isFocused && saveStatus === 'failed', ({ data: { action } }) => {
+    void onSave().then((isSaved) => (isSaved ? resumeAction(action) : blockAction(action)));
+  });
+
+  if (!blockedAction) return null;
+  const texts = t('common.unsavedCode', { returnObjects: true });
+  return (
+    <Dialog title={texts.title} message={texts.message} onDismiss={cancelAction}>
+      <Button label={texts.stay} onPress={cancelAction} />
+      <Button variant="danger" label={texts.leave} onPress={() => resumeAction(blockedAction)} />
+    </Dialog>
+  );
+}

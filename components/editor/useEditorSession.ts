@@ -1,0 +1,91 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import type { EditorPageApi } from '@/src/editor/pageProtocol';
+import { useServices } from '@/src/services/ServicesContext';
+import { useFontScale } from '@/src/theme/useFontScale';
+import { createCallScript, type LocalWebViewHandle } from '@/src/webview/bridge';
+
+/** Height above the keyboard from which a second panel fits beside a usable editor. */
+const MIN_SPLIT_HEIGHT = 440;
+
+type EditorField = 'code' | 'stdin';
+
+/** Connects a screen's `CodeEditor`, its `EditorKeyRow` and the keyboard. */
+export interface EditorSession {
+  /** The field that last took focus, until `stopTyping`. A tap on the key row does not end it. */
+  activeField: EditorField | undefined;
+  /** 0 unless the keyboard is open for activeField. */
+  keyboardHeight: number;
+  /** True while the editor should fill the space above the keyboard. */
+  isExpanded: boolean;
+  /** False while the keyboard leaves room for the editor alone. */
+  canFitSecondPanel: boolean;
+  startTyping: (field: EditorField) => void;
+  stopTyping: () => void;
+  attachPage: (page: LocalWebViewHandle | null) => void;
+  callPage: <Name extends keyof EditorPageApi>(
+    name: Name,
+    ...args: Parameters<EditorPageApi[Name]>
+  ) => void;
+}
+
+export function useEditorSession(): EditorSession {
+  const { keyboard } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const pageRef = useRef<LocalWebViewHandle>(null);
+  const [activeField, setActiveField] = useState<EditorField>();
+  const keyboardHeight = useSyncExternalStore(keyboard.subscribe, () =>
+    activeField ? keyboard.getHeight() : 0,
+  );
+
+  const attachPage = useCallback<EditorSession['attachPage']>((page) => {
+    pageRef.current = page;
+  }, []);
+
+  const callPage = useCallback<EditorSession['callPage']>(
+    (name, ...args) => pageRef.current?.injectJavaScript(createCallScript(name, ...args)),
+    [],
+  );
+
+  const releaseFocus = useCallback(() => {
+    callPage('blurEditor');
+    setActiveField(undefined);
+  }, [callPage]);
+
+  const stopTyping = useCallback(() => {
+    releaseFocus();
+    // This blurs a TextInput only; React Native does not track focus inside a WebView.
+    Keyboard.dismiss();
+  }, [releaseFocus]);
+
+  useFocusEffect(
+    useCallback(() => {
+      let previousHeight = keyboard.getHeight();
+      // Android's Back closes the keyboard but leaves the field focused.
+      const unsubscribe = keyboard.subscribe(() => {
+        if (previousHeight > 0 && keyboard.getHeight() === 0) stopTyping();
+        previousHeight = keyboard.getHeight();
+      });
+      return () => {
+        unsubscribe();
+        releaseFocus();
+      };
+    }, [keyboard, stopTyping, releaseFocus]),
+  );
+
+  const isExpanded = keyboardHeight > 0;
+  return {
+    activeField,
+    keyboardHeight,
+    isExpanded,
+    canFitSecondPanel:
+      !isExpanded || (windowHeight - keyboardHeight) / fontScale >= MIN_SPLIT_HEIGHT,
+    startTyping: setActiveField,
+    stopTyping,
+    attachPage,
+    callPage,
+  };
+}

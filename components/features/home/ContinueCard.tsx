@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { HeroCard } from './HeroCard';
+
+export function ContinueCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const catalog = useCatalog();
+  const { lastOpenedLesson, remainingLessons } = useCourseProgress();
+  const lesson = remainingLessons[0];
+
+  if (!lesson) {
+    return (
+      <HeroCard
+        pose="success"
+        overline={t('learn.continueCard.finishedOverline')}
+        title={t('learn.continueCard.finishedTitle')}
+        detail={t('learn.continueCard.finishedDetail', { count: catalog.lessons.length })}
+        actionLabel={t('learn.continueCard.review')}
+        onPress={() => navigation.navigate('Modules')}
+      />
+    );
+  }
+
+  const module = catalog.getModule(lesson.moduleId);
+  const lessonProps = {
+    title: lesson.title,
+    onPress: () => navigation.navigate('Lesson', { lessonId: lesson.id }),
+  };
+
+  if (!lastOpenedLesson) {
+    return (
+      <HeroCard
+        {...lessonProps}
+        overline={module.title}
+        detail={t('learn.continueCard.startDetail')}
+        actionLabel={t('learn.continueCard.start')}
+      />
+    );
+  }
+
+  if (lesson !== lastOpenedLesson) {
+    return (
+      <HeroCard
+        {...lessonProps}
+        pose="success"
+        overline={t('learn.continueCard.nextOverline', { order: module.order })}
+        detail={t('learn.continueCard.nextDetail', { title: lastOpenedLesson.title })}
+        actionLabel={t('learn.continueCard.next')}
+      />
+    );
+  }
+
+  return (
+    <HeroCard
+      {...lessonProps}
+      overline={t('learn.continueCard.continueOverline', { order: module.order })}
+      detail={t('learn.continueCard.continueDetail', {
+        order: lesson.order,
+        total: catalog.getModuleLessons(module.id).length,
+        minutes: lesson.estMinutes,
+      })}
+      actionLabel={t('learn.continueCard.continue')}
+    />
+  );
+}

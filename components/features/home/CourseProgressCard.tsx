@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { LinkRow } from '@/components/ui/ListRow';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+export function CourseProgressCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { lessons, modules } = useCatalog();
+  const completedCount = useCourseProgress().completedLessonIds.size;
+  const fraction = completedCount / lessons.length;
+  return (
+    <ListCard>
+      <LinkRow
+        leading={
+          <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
+            <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
+              {Math.round(fraction * 100)}%
+            </Text>
+          </ProgressRing>
+        }
+        title={t('learn.home.lessonCount', { completedCount, total: lessons.length })}
+        detail={t('learn.home.browseModules', { count: modules.length })}
+        onPress={() => navigation.navigate('Modules')}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeActionBar } from '@/components/code/CodeActionBar';
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { CopyButton } from '@/components/code/CopyButton';
+import { ProgramActions } from '@/components/code/ProgramActions';
+import type { CodeBlock as CodeContentBlock } from '@/src/content/types';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+
+export function CodeExample({ block }: { block: CodeContentBlock }): ReactNode {
+  const { t } = useTranslation();
+  const { code, stdin, expectedOutput, expectedTraceback } = block;
+  const isPython = block.language === 'python';
+  const hasOutput = Boolean(expectedOutput) || expectedTraceback !== undefined;
+  return (
+    // In a callout, the negative margin wins back width for the code.
+    <View className={mergeClasses(block.calloutType && '-mx-2.5')}>
+      <CodeBlock code={code} isPython={isPython}>
+        {stdin !== undefined && <CodeOutput label={t('content.code.input')} text={stdin} />}
+        {hasOutput && (
+          <CodeOutput
+            label={t(
+              block.isOutputVariable ? 'content.code.variableOutput' : 'content.code.output',
+            )}
+            text={expectedOutput}
+            traceback={expectedTraceback}
+          />
+        )}
+        {isPython ? (
+          <ProgramActions code={code} stdin={stdin} />
+        ) : (
+          <CodeActionBar>
+            <CopyButton code={code} />
+          </CodeActionBar>
+        )}
+      </CodeBlock>
+    </View>
+  );
+}

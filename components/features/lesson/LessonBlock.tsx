@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Diagram } from '@/components/markdown/Diagram';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
+import type { ContentBlock } from '@/src/content/types';
+
+import { CodeExample } from './CodeExample';
+import { QuickCheck } from './QuickCheck';
+
+export function LessonBlock({ block }: { block: ContentBlock }): ReactNode {
+  switch (block.type) {
+    case 'text':
+      return (
+        <MarkdownText source={block.text} variant={block.calloutType ? 'bodySmall' : 'body'} />
+      );
+    case 'code':
+      return <CodeExample block={block} />;
+    case 'image':
+      return <Diagram block={block} />;
+    case 'check':
+      return <QuickCheck questionId={block.checkId} />;
+  }
+}

@@ -1,0 +1,85 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { QuestionCard } from '@/components/question/QuestionCard';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { Test } from '@/src/content/types';
+import {
+  getCurrentQuestionId,
+  QUESTION_COUNT,
+  type AttemptInProgress,
+} from '@/src/domain/testAttempts';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useSaveAnswer, useSaveCurrentIndex, useSubmitAttempt } from '@/src/queries/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { AttemptFooter } from './AttemptFooter';
+import { AttemptHeader } from './AttemptHeader';
+import { LeaveGuard } from './LeaveGuard';
+import { QuestionGridSheet } from './QuestionGridSheet';
+
+interface AttemptQuestionsProps {
+  test: Test;
+  attempt: AttemptInProgress;
+}
+
+export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { id: attemptId, currentIndex } = attempt;
+  const question = useCatalog().getQuestion(getCurrentQuestionId(attempt));
+  const [isGridVisible, setIsGridVisible] = useState(false);
+  const { mutate: saveAnswer } = useSaveAnswer();
+  const { mutate: saveCurrentIndex } = useSaveCurrentIndex();
+  const { mutate: submitAttempt, isSuccess: isSubmitted } = useSubmitAttempt();
+
+  const position = t('tests.attempt.position', { number: currentIndex + 1, total: QUESTION_COUNT });
+  useAnnouncement(`${position}. ${stripInlineMarkdown(question.stem)}`);
+
+  // An effect, so that LeaveGuard has unmounted before the route is replaced.
+  useEffect(() => {
+    if (isSubmitted) navigation.replace('TestResult', { attemptId, isNewResult: true });
+  }, [isSubmitted, navigation, attemptId]);
+
+  function openQuestion(questionIndex: number): void {
+    saveCurrentIndex({ attemptId, questionIndex });
+  }
+
+  return (
+    <>
+      <AttemptHeader attempt={attempt} onOpenGrid={() => setIsGridVisible(true)} />
+      <ScreenScrollView key={question.id}>
+        <Text variant="overline" color="primary" className="-mb-1 mt-2">
+          {t('tests.attempt.overline', {
+            order: test.order,
+            category: t(`tests.attempt.categories.${question.category}`),
+          })}
+        </Text>
+        <QuestionCard
+          question={question}
+          chosenIndex={attempt.answers[currentIndex] ?? null}
+          isRevealed={false}
+          onChoose={(chosenIndex) =>
+            saveAnswer({ attemptId, questionIndex: currentIndex, chosenIndex })
+          }
+        />
+      </ScreenScrollView>
+      <AttemptFooter
+        attempt={attempt}
+        onOpenQuestion={openQuestion}
+        onSubmit={() => submitAttempt(attemptId)}
+      />
+      {isGridVisible && (
+        <QuestionGridSheet
+          attempt={attempt}
+          onOpenQuestion={openQuestion}
+          onDismiss={() => setIsGridVisible(false)}
+        />
+      )}
+      {!isSubmitted && <LeaveGuard attempt={attempt} isSheetOpen={isGridVisible} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { countAnswered, type AttemptInProgress } from '@/src/domain/testAttempts';
+import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
+import { useDeleteAttempt } from '@/src/queries/testAttempts';
+
+interface LeaveGuardProps {
+  attempt: AttemptInProgress;
+  /** Blocks without the dialog. iOS would drop a second modal, and never present it afterwards. */
+  isSheetOpen: boolean;
+}
+
+/** While mounted, intercepts the close button, Android's Back and iOS's swipe with a dialog. */
+export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode {
+  const { t } = useTranslation();
+  const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
+  const { mutate: deleteAttempt } = useDeleteAttempt();
+
+  usePreventRemove(true, ({ data }) => {
+    if (!isSheetOpen) blockAction(data.action);
+  });
+
+  if (!blockedAction) return null;
+  const count = countAnswered(attempt);
+  return (
+    <Dialog
+      title={t('tests.leave.title')}
+      message={count === 0 ? t('tests.leave.messageEmpty') : t('tests.leave.message', { count })}
+      onDismiss={cancelAction}
+    >
+      <Button label={t('tests.leave.keep')} onPress={() => resumeAction(blockedAction)} />
+      <Button
+        variant="danger"
+        label={t('tests.leave.discard')}
+        onPress={() => deleteAttempt(attempt.id, { onSuccess: () => resumeAction(blockedAction) })}
+      />
+      <Button variant="ghost" label={t('common.cancel')} onPress={cancelAction} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+interface GridCellProps {
+  number: number;
+  isAnswered: boolean;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): ReactNode {
+  const { t } = useTranslation();
+  const color = isAnswered ? 'primary' : 'textMuted';
+  return (
+    <PressableScale
+      role="radio"
+      aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', { number })}
+      aria-checked={isCurrent}
+      // Yoga can round five widths of exactly 20% to more than the row, which wraps the fifth.
+      className="w-[19%] grow p-1"
+      onPress={onPress}
+    >
+      <View
+        className={mergeClasses(
+          'min-h-14 items-center justify-center rounded-tile border-2 py-1',
+          isAnswered ? 'border-primary-soft bg-primary-soft' : 'border-border bg-surface',
+          isCurrent && 'border-primary-graphic',
+        )}
+      >
+        <Text variant="label" font="bold" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {number}
+        </Text>
+        <Icon icon={isAnswered ? Check : Minus} color={color} size={14} strokeWidth={2.6} />
+      </View>
+    </PressableScale>
+  );
+}
+
+interface QuestionGridSheetProps {
+  attempt: AttemptProgress;
+  onOpenQuestion: (questionIndex: number) => void;
+  onDismiss: () => void;
+}
+
+export function QuestionGridSheet({
+  attempt,
+  onOpenQuestion,
+  onDismiss,
+}: QuestionGridSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const answeredCount = countAnswered(attempt);
+  return (
+    <Sheet title={t('tests.grid.title')} onDismiss={onDismiss}>
+      <SheetScrollView>
+        <Text variant="caption" className="pl-1">
+          {t('tests.attempt.answeredCount', { answeredCount, total: QUESTION_COUNT })}
+        </Text>
+        <View
+          role="radiogroup"
+          aria-label={t('tests.grid.title')}
+          className="-m-1 flex-row flex-wrap"
+        >
+          {attempt.answers.map((answer, index) => (
+            <GridCell
+              key={index}
+              number={index + 1}
+              isAnswered={answer !== null}
+              isCurrent={index === attempt.currentIndex}
+              onPress={() => {
+                onOpenQuestion(index);
+                onDismiss();
+              }}
+            />
+          ))}
+        </View>
+      </SheetScrollView>
+    </Sheet>
+  );
+}

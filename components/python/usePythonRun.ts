@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import type { OutputChunk, RunRequest, RunResult } from '@/src/python/types';
+import { useServices } from '@/src/services/ServicesContext';
+
+import { usePythonWarmUp } from './usePythonWarmUp';
+
+export interface PythonRun {
+  request: RunRequest;
+  /** `startFailed` means that the interpreter could not start. */
+  phase: 'running' | 'finished' | 'startFailed';
+  /** The output so far, in the order in which it was printed. */
+  chunks: OutputChunk[];
+  /** Present when phase is `finished`. */
+  result?: RunResult;
+}
+
+export interface PythonRunController {
+  /** The latest run. */
+  run: PythonRun | undefined;
+  isRunning: boolean;
+  /** Resolves to `undefined` when a run is in progress, or this one is cleared or cannot start. */
+  startRun: (request: RunRequest) => Promise<RunResult | undefined>;
+  stopRun: () => void;
+  /** Stops the run and discards its output. */
+  clearRun: () => void;
+}
+
+/** Warms up the interpreter and runs one program at a time. Leaving the screen stops the run. */
+export function usePythonRun(): PythonRunController {
+  const { pythonRunner } = useServices();
+  const [run, setRun] = useState<PythonRun>();
+  const activeControllerRef = useRef<AbortController>(null);
+  usePythonWarmUp();
+
+  const startRun = useCallback(
+    async (request: RunRequest) => {
+      if (activeControllerRef.current) return undefined;
+      const controller = new AbortController();
+      activeControllerRef.current = controller;
+      let chunks: OutputChunk[] = [];
+      function appendOutput(newChunks: OutputChunk[]): void {
+        chunks = [...chunks, ...newChunks];
+        setRun({ request, phase: 'running', chunks });
+      }
+      appendOutput([]);
+      const result = await pythonRunner
+        .runCode(request, { signal: controller.signal, onOutput: appendOutput })
+        .catch(() => undefined);
+      if (activeControllerRef.current !== controller) return undefined;
+      activeControllerRef.current = null;
+      setRun({ request, phase: result ? 'finished' : 'startFailed', chunks, result });
+      return result;
+    },
+    [pythonRunner],
+  );
+
+  const stopRun = useCallback(() => activeControllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => stopRun, [stopRun]));
+
+  function clearRun(): void {
+    stopRun();
+    activeControllerRef.current = null;
+    setRun(undefined);
+  }
+
+  return { run, isRunning: run?.phase === 'running', startRun, stopRun, clearRun };
+}

@@ -1,0 +1,39 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LessonLink } from '@/components/course/LessonLink';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { Callout } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+
+interface AnswerFeedbackProps {
+  isCorrect: boolean;
+  explanation: string;
+  /** Adds a link to this lesson. */
+  lessonId?: string;
+}
+
+/** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
+export function AnswerFeedback({
+  isCorrect,
+  explanation,
+  lessonId,
+}: AnswerFeedbackProps): ReactNode {
+  const { t } = useTranslation();
+  const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
+  const tone = isCorrect ? 'primary' : 'danger';
+  useAnnouncement(`${verdict}. ${stripInlineMarkdown(explanation)}`);
+  return (
+    <Callout
+      title={verdict}
+      icon={isCorrect ? CircleCheck : CircleX}
+      tone={tone}
+      action={lessonId !== undefined && <LessonLink lessonId={lessonId} color={tone} />}
+    >
+      <InlineMarkdown source={explanation} variant="bodySmall" />
+    </Callout>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { ProgramActions } from '@/components/code/ProgramActions';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import type { Question } from '@/src/content/types';
+import type { TextVariant } from '@/src/theme/typography';
+
+import { QuestionOption } from './QuestionOption';
+
+interface QuestionCardProps {
+  question: Question;
+  chosenIndex: number | null;
+  /** Locks the options, marks the correct one and offers to run the code. */
+  isRevealed: boolean;
+  /** Leaves out the options that are neither chosen nor correct. */
+  isCondensed?: boolean;
+  stemVariant?: TextVariant;
+  onChoose?: (index: number) => void;
+}
+
+/** The stem, code and options of any question: a quick check, a test, the daily or practice. */
+export function QuestionCard({
+  question,
+  chosenIndex,
+  isRevealed,
+  isCondensed = false,
+  stemVariant = 'heading',
+  onChoose,
+}: QuestionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { code, completedCode, stdin } = question;
+  const visibleIndexes = question.options
+    .map((_, index) => index)
+    .filter((index) => !isCondensed || index === chosenIndex || index === question.correctIndex);
+  return (
+    <View className="gap-3">
+      <InlineMarkdown source={question.stem} role="heading" variant={stemVariant} />
+      {code !== undefined && (
+        <CodeBlock code={code}>
+          {stdin !== undefined && <CodeOutput label={t('content.code.input')} text={stdin} />}
+          {isRevealed && <ProgramActions code={completedCode ?? code} stdin={stdin} />}
+        </CodeBlock>
+      )}
+      <View role="radiogroup" aria-label={t('content.question.options')} className="gap-2.5">
+        {visibleIndexes.map((index) => (
+          <QuestionOption
+            key={index}
+            question={question}
+            index={index}
+            isChosen={index === chosenIndex}
+            isRevealed={isRevealed}
+            onPress={() => onChoose?.(index)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

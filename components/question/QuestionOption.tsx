@@ -1,0 +1,125 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent } from 'react-native';
+
+import { WrappedCode } from '@/components/code/WrappedCode';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { Question } from '@/src/content/types';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+const OPTION_LETTERS = 'ABCD';
+
+const APPEARANCES = {
+  idle: {
+    card: 'border-border bg-surface',
+    marker: 'bg-surface-muted',
+    color: 'textMuted',
+    icon: null,
+  },
+  selected: {
+    card: 'border-primary-graphic bg-primary-soft',
+    marker: 'bg-primary',
+    color: 'onPrimary',
+    icon: null,
+  },
+  correct: {
+    card: 'border-primary-graphic bg-primary-soft',
+    marker: 'bg-primary',
+    color: 'onPrimary',
+    icon: Check,
+  },
+  incorrect: {
+    card: 'border-danger bg-danger-soft',
+    marker: 'bg-danger',
+    color: 'surface',
+    icon: X,
+  },
+} as const;
+
+interface QuestionOptionProps {
+  question: Question;
+  index: number;
+  isChosen: boolean;
+  isRevealed: boolean;
+  onPress: () => void;
+}
+
+function getOptionState({
+  question,
+  index,
+  isChosen,
+  isRevealed,
+}: QuestionOptionProps): keyof typeof APPEARANCES {
+  if (isRevealed && index === question.correctIndex) return 'correct';
+  if (!isChosen) return 'idle';
+  return isRevealed ? 'incorrect' : 'selected';
+}
+
+export function QuestionOption(props: QuestionOptionProps): ReactNode {
+  const { question, index, isChosen, isRevealed, onPress } = props;
+  const { t } = useTranslation();
+  const [textWidth, setTextWidth] = useState(Infinity);
+  const state = getOptionState(props);
+  const { card, marker, color, icon } = APPEARANCES[state];
+  const letter = OPTION_LETTERS.charAt(index);
+  const option = (question.options[index] ?? '').replace(/\n$/, '');
+  const isCode = question.optionFormat === 'code';
+
+  function handleTextLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can report a width of 0, and wrapping to it would move the scroll position.
+    if (layout.width > 0) setTextWidth(layout.width);
+  }
+
+  return (
+    <PressableScale
+      role="radio"
+      aria-label={t(`content.question.option.${state}`, {
+        letter,
+        text: isCode ? option : stripInlineMarkdown(option),
+      })}
+      aria-checked={isChosen}
+      disabled={isRevealed}
+      pressedScale={0.98}
+      onPress={onPress}
+    >
+      <View
+        className={mergeClasses(
+          'min-h-[58px] flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2.5',
+          card,
+        )}
+      >
+        <View className={mergeClasses('h-8 w-8 items-center justify-center rounded-full', marker)}>
+          {icon ? (
+            <Icon icon={icon} color={color} size={18} strokeWidth={2.4} />
+          ) : (
+            <Text variant="labelSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              {letter}
+            </Text>
+          )}
+        </View>
+        <View
+          className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3"
+          onLayout={isCode ? handleTextLayout : undefined}
+        >
+          {isCode ? (
+            <WrappedCode code={option} width={textWidth} />
+          ) : (
+            <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
+          )}
+          {icon && (
+            <Text variant="caption">
+              {t(isChosen ? 'content.question.yourAnswer' : 'content.question.correctAnswer')}
+            </Text>
+          )}
+        </View>
+      </View>
+    </PressableScale>
+  );
+}

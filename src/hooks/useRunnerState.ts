@@ -1,9 +1,0 @@
-import { useSyncExternalStore } from 'react';
-
-import type { RunnerState } from '@/src/services/python/types';
-import { useServices } from '@/src/services/ServicesContext';
-
-export function useRunnerState(): RunnerState {
-  const { pythonRunner } = useServices();
-  return useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getState);
-}

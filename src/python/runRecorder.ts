@@ -1,0 +1,70 @@
+import { getRunError } from './errors';
+import type { EncodedStep, TraceStep } from './trace/types';
+import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
+
+/** Progress of a run. It is reported at once, so it survives the end of the interpreter. */
+export type RunEvent =
+  | { type: 'output'; chunk: OutputChunk }
+  | { type: 'truncated' }
+  | { type: 'caseResult'; caseResult: CaseResult }
+  | { type: 'step'; step: EncodedStep };
+
+export type RunOutcome = Pick<RunResult, 'status' | 'error'>;
+
+interface RunRecorder {
+  recordEvent: (event: RunEvent) => void;
+  createResult: (outcome: RunOutcome) => RunResult;
+}
+
+/** Collects the events of a run of `request` into its result. */
+export function createRunRecorder(request: RunRequest): RunRecorder {
+  const output = { stdout: '', stderr: '', isTruncated: false };
+  const finishedCases: CaseResult[] = [];
+  const steps: TraceStep[] = [];
+
+  function decodeStep(step: EncodedStep): TraceStep {
+    const objects: TraceStep['objects'] = {};
+    for (const [id, object] of Object.entries(step.objects)) {
+      const currentObject = object ?? steps.at(-1)?.objects[id];
+      if (currentObject) objects[id] = currentObject;
+    }
+    return { ...step, objects, outputLength: output.stdout.length + output.stderr.length };
+  }
+
+  function recordEvent(event: RunEvent): void {
+    switch (event.type) {
+      case 'output':
+        output[event.chunk.stream] += event.chunk.text;
+        break;
+      case 'truncated':
+        output.isTruncated = true;
+        break;
+      case 'caseResult':
+        finishedCases.push(event.caseResult);
+        break;
+      case 'step':
+        steps.push(decodeStep(event.step));
+        break;
+    }
+  }
+
+  /** An unfinished case fails. The one that was running also gets the cause. */
+  function getCaseResult(caseIndex: number, outcome: RunOutcome): CaseResult {
+    const error = getRunError(outcome);
+    if (error && caseIndex === finishedCases.length) {
+      return { passed: false, actualOutput: '', error };
+    }
+    return finishedCases[caseIndex] ?? { passed: false, actualOutput: '' };
+  }
+
+  function createResult(outcome: RunOutcome): RunResult {
+    const result: RunResult = { ...outcome, ...output };
+    if (request.cases) {
+      result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
+    }
+    if (request.maxStepCount !== undefined) result.steps = steps;
+    return result;
+  }
+
+  return { recordEvent, createResult };
+}

@@ -1,0 +1,7 @@
+import type { Catalog } from '@/src/content/catalog';
+
+import { useServices } from './ServicesContext';
+
+export function useCatalog(): Catalog {
+  return useServices().catalog;
+}

@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { replaceFirstQuestion } from '@/dev/scenarios/tests';
+import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
+import { navigationRef } from '@/src/navigation/navigationRef';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const route = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
+
+describe('Test Runner', () => {
+  it('keeps an answer after Next and Back', async () => {
+    await renderApp({ route });
+
+    await pressByRole('radio', /^B:/);
+    await pressButton('Next');
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: /^B:/ })).toBeChecked();
+  });
+
+  it('resumes at the same question after a restart', async () => {
+    const services = await renderApp({ route });
+    await pressButton('Next');
+    await pressByRole('radio', /^C:/);
+
+    await restartApp(services, route);
+
+    expect(screen.getByText('2/20')).toBeVisible();
+    expect(screen.getByRole('radio', { name: /^C:/ })).toBeChecked();
+  });
+
+  it('disables Submit and states how many questions remain', async () => {
+    await renderApp({ scenario: 'skippedQuestions', route });
+
+    expect(screen.getByRole('button', { name: 'Submit · 3 left' })).toBeDisabled();
+  });
+
+  it('links from the last question to the first skipped one', async () => {
+    await renderApp({ scenario: 'skippedQuestions', route });
+
+    await pressButton('Go to question 18');
+
+    expect(screen.getByText('18/20')).toBeVisible();
+  });
+
+  it('jumps to an unanswered question from the grid', async () => {
+    await renderApp({ scenario: 'skippedQuestions', route });
+
+    await pressButton('20/20, show all questions');
+    await pressByRole('radio', 'Question 19, not answered');
+
+    expect(screen.getByText('19/20')).toBeVisible();
+  });
+
+  it('offers Submit on an earlier question once all are answered', async () => {
+    await renderApp({ scenario: 'passingAnswers', route });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+  });
+
+  it('records one attempt for a double tap on Submit', async () => {
+    await renderApp({ scenario: 'passingAnswers', route });
+    const submitButton = screen.getByRole('button', { name: 'Submit' });
+
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+    await flushUpdates();
+    await pressButton('Back to Tests');
+
+    expect(screen.getByText('Best 15/20 · 1 attempt')).toBeVisible();
+  });
+
+  it('asks only the question that a newer bundle replaced', async () => {
+    const services = await renderApp({ scenario: 'passingAnswers' });
+
+    await restartApp({ ...services, catalog: replaceFirstQuestion(services.catalog) }, route);
+
+    expect(screen.getByRole('button', { name: 'Submit · 1 left' })).toBeDisabled();
+  });
+});
+
+describe('a failed write in the Test Runner', () => {
+  it('leaves the option unselected', async () => {
+    const { databaseDriver } = await renderApp({ route });
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressByRole('radio', /^B:/);
+
+    expect(await screen.findByRole('alert', { name: /^That was not saved/ })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^B:/ })).not.toBeChecked();
+  });
+
+  it('keeps the answers for another Submit', async () => {
+    const { databaseDriver } = await renderApp({ scenario: 'passingAnswers', route });
+    databaseDriver.shouldFail = isWriteStatement;
+    await pressButton('Submit');
+
+    databaseDriver.shouldFail = () => false;
+    await pressButton('Submit');
+
+    expect(screen.getByRole('img', { name: 'Score 15/20, 75%' })).toBeVisible();
+  });
+
+  it('offers to retry the start', async () => {
+    const { databaseDriver } = await renderApp();
+    databaseDriver.shouldFail = isWriteStatement;
+    await openRoute(route);
+
+    databaseDriver.shouldFail = () => false;
+    await pressButton('Try again');
+
+    expect(screen.getByText('1/20')).toBeVisible();
+  });
+});
+
+describe('leaving the Test Runner', () => {
+  beforeEach(async () => {
+    await renderApp({ scenario: 'learner', route: TESTS_TAB_ROUTE });
+    await pressButton(/^Resume Test 3/);
+  });
+
+  it("asks for confirmation on the system's back action", async () => {
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.getByRole('heading', { name: 'Discard attempt?' })).toBeVisible();
+  });
+
+  it('opens no dialog over the question grid', async () => {
+    await pressButton(/show all questions/);
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.queryByText('Discard attempt?')).toBeNull();
+  });
+
+  it('stays on Cancel', async () => {
+    await pressButton('Close');
+    await pressButton('Cancel');
+
+    expect(screen.getByText('8/20')).toBeVisible();
+  });
+
+  it('keeps the attempt on Keep and leave', async () => {
+    await pressButton('Close');
+    await pressButton('Keep and leave');
+
+    expect(screen.getByRole('button', { name: /^Resume Test 3/ })).toBeVisible();
+  });
+
+  it('deletes the attempt on Discard', async () => {
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(screen.getByRole('button', { name: /^Start Test 3/ })).toBeVisible();
+  });
+});

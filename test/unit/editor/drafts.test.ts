@@ -1,0 +1,13 @@
+import { readsStdin } from '@/src/editor/drafts';
+
+describe('readsStdin', () => {
+  it.each([
+    ['name = input()', true],
+    ['print(f"{input()}")', true],
+    ['import sys\nsys.stdin.read()', true],
+    ['print("input()")  # input()', false],
+    ['user_input = 1', false],
+  ])('returns for %j: %s', (code, expected) => {
+    expect(readsStdin(code)).toBe(expected);
+  });
+});
