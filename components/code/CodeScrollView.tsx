@@ -7,7 +7,6 @@ export function CodeScrollView(props: ScrollViewProps): ReactNode {
     <ScrollView
       horizontal
       persistentScrollbar
-      tabIndex={0}
       alwaysBounceHorizontal={false}
       contentContainerClassName="px-3.5 pb-3.5"
       {...props}

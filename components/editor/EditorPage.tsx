@@ -89,7 +89,6 @@ export function EditorPage({
         ref={webViewRef}
         assetModule={editorPageAsset}
         testID="code-editor"
-        aria-label={t('editor.title')}
         style={StyleSheet.absoluteFill}
         onMessage={(json) => handleMessage(JSON.parse(json) as EditorMessage)}
         // Remounting a page that crashes as it loads would never end.

@@ -59,12 +59,7 @@ export function Diagram({ block }: { block: ImageBlock }): ReactNode {
         <Sheet title={t('content.diagram.title')} onDismiss={() => setIsEnlarged(false)}>
           <SheetScrollView>
             <Card className="overflow-hidden px-0 py-0">
-              <ScrollView
-                horizontal
-                persistentScrollbar
-                tabIndex={0}
-                contentContainerClassName="p-4"
-              >
+              <ScrollView horizontal persistentScrollbar contentContainerClassName="p-4">
                 <DiagramImage block={block} width={ENLARGED_WIDTH} />
               </ScrollView>
             </Card>

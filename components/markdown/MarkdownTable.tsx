@@ -44,7 +44,6 @@ export function MarkdownTable({ node }: { node: MarkdownNode }): ReactNode {
       <ScrollView
         horizontal
         persistentScrollbar
-        tabIndex={0}
         alwaysBounceHorizontal={false}
         contentContainerStyle={{ width: '100%', minWidth, flexDirection: 'column' }}
       >

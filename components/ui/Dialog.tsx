@@ -36,7 +36,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const textClassName = mergeClasses(isCelebration && 'text-center');
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
+    <Overlay onDismiss={onDismiss}>
       <PassThroughView
         className="flex-1 items-center justify-center px-6"
         style={{

@@ -6,22 +6,19 @@ import { ThemeVariables } from './ThemeVariables';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
-  /** The accessible name. */
-  label: string;
   /** Called on a tap outside `children`, and on Android's Back. */
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** A modal layer over a scrim. It is visible for as long as it is mounted. */
-export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >

@@ -23,7 +23,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
+    <Overlay onDismiss={onDismiss}>
       <PassThroughView
         className="flex-1 items-center justify-end"
         style={{ paddingTop: insets.top + SCREEN_GUTTER }}

@@ -16,6 +16,12 @@
       #root {
         display: flex;
       }
+      /* A native text field has no focus ring and no minimum width. */
+      input,
+      textarea {
+        min-width: 0;
+        outline: none;
+      }
       header {
         position: absolute;
         clip-path: inset(50%);

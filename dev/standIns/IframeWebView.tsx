@@ -58,7 +58,7 @@ export function IframeWebView(props: LocalWebViewProps): ReactElement {
         ref={iframeRef}
         id={iframeId}
         data-testid={testID}
-        title={props['aria-label'] ?? props.accessibilityLabel}
+        title={testID}
         tabIndex={props['aria-hidden'] ? -1 : undefined}
         src={Asset.fromModule(assetModule).uri}
         style={IFRAME_STYLE}

@@ -14,11 +14,15 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map((role) => `[role=${role}]`),
 ].join();
 
-/** Runs all of axe's default rules. Legacy mode skips a helper page that only cross-origin frames need. */
+/** A native modal has no name, and a native scroll view needs no tab stop. */
+const BROWSER_ONLY_RULES = ['aria-dialog-name', 'scrollable-region-focusable'];
+
+/** Runs axe's default rules. Legacy mode skips a helper page that only cross-origin frames need. */
 async function listViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
@@ -54,6 +58,8 @@ for (const [name, { prepareScreen, ...options }] of Object.entries(AUDITED_STATE
     await prepareScreen?.(page);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
 
+    const untitledDialogs = page.getByRole('dialog').filter({ hasNot: page.getByRole('heading') });
+    await expect.soft(untitledDialogs, 'dialogs without a heading').toHaveCount(0);
     expect.soft(await listUndersizedControls(page), 'undersized controls').toEqual([]);
     expect.soft(await listViolations(page), 'violations in the light theme').toEqual([]);
     await switchToDarkTheme(page);

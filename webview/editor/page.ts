@@ -45,7 +45,7 @@ const api: EditorPageApi = {
     optionsExtension = [
       createTheme(options),
       placeholder(options.placeholder),
-      EditorView.contentAttributes.of({ 'aria-label': options.label, tabindex: '0' }),
+      EditorView.contentAttributes.of({ 'aria-label': options.label }),
     ];
     view.dispatch({ effects: optionsCompartment.reconfigure(optionsExtension) });
   },

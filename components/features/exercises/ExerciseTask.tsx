@@ -20,12 +20,7 @@ export function ExerciseTask({ exercise, isSolved, isCompact }: ExerciseTaskProp
   const task = <MarkdownText variant="bodySmall" source={exercise.task} />;
   if (isCompact) {
     return (
-      <ScrollView
-        nestedScrollEnabled
-        persistentScrollbar
-        tabIndex={0}
-        className="max-h-[100px] grow-0"
-      >
+      <ScrollView nestedScrollEnabled persistentScrollbar className="max-h-[100px] grow-0">
         {task}
       </ScrollView>
     );

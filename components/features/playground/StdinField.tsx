@@ -67,8 +67,6 @@ export function StdinField({
           fontFamily: FONT_FAMILIES.mono,
           fontSize: codeFontSize,
           lineHeight,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         }}
         value={value}
         onFocus={onFocus}

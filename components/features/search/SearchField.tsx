@@ -51,13 +51,11 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        className="min-h-11 min-w-0 flex-1 py-0 pl-1.5 pr-0"
+        className="min-h-11 flex-1 py-0 pl-1.5 pr-0"
         style={{
           color: colors.text,
           fontFamily: FONT_FAMILIES.medium,
           fontSize: TEXT_VARIANTS.body.fontSize,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         }}
         value={value}
         onChangeText={onChange}

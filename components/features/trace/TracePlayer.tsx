@@ -44,7 +44,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   return (
     <>
       <TraceCode code={code} markedLine={getMarkedLine(step, result.error, t)} />
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         {narrations.map((narration, index) => (
           <NarrationCard key={index} {...narration} />
         ))}

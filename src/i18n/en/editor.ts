@@ -1,5 +1,4 @@
 export const editor = {
-  title: 'Code editor',
   label: 'Python code',
   placeholder: 'Type some Python here',
   loadFailed: 'The editor could not be opened. Your code is safe.',

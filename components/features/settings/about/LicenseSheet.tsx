@@ -15,7 +15,6 @@ export function LicenseSheet({ notice, onDismiss }: LicenseSheetProps): ReactNod
   return (
     <Sheet title={notice.name} onDismiss={onDismiss}>
       <FlatList
-        tabIndex={0}
         data={notice.paragraphIndexes}
         initialNumToRender={24}
         renderItem={({ item: paragraphIndex }) => (
