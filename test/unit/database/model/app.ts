@@ -5,7 +5,7 @@ import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { resetProgress } from '@/src/database/resetProgress';
 
-import { createExpectedProgress, defineAction, itemIndexes, selectItem } from './action';
+import { createExpectedProgress, defineCommand, itemIndexes, selectItem } from './command';
 
 /** Returns a small bundle. Each `offset` has other lessons and tests, and another daily pool size. */
 function createSmallCatalog(offset: number) {
@@ -30,21 +30,21 @@ export const CATALOGS = [
 const noInput = fc.constant(null);
 const dayCounts = fc.constantFrom(1, 1, 2, 2, 3, 5, 400);
 
-/** The actions that affect every feature. */
-export const APP_ACTIONS = [
-  defineAction('reset progress', 1, noInput, async (context) => {
-    await context.database.write(resetProgress);
-    context.expected = createExpectedProgress();
+/** The commands that affect every feature. */
+export const APP_COMMANDS = [
+  defineCommand('reset progress', 1, noInput, async (model, database) => {
+    await database.write(resetProgress);
+    model.expected = createExpectedProgress();
   }),
-  defineAction('restart', 1, noInput, ({ database }) => database.reopen()),
-  defineAction('change bundle', 1, itemIndexes, async (context, index) => {
-    context.catalog = selectItem(CATALOGS, index);
-    await context.database.reopen();
+  defineCommand('restart', 1, noInput, (_model, database) => database.reopen()),
+  defineCommand('change bundle', 1, itemIndexes, async (model, database, index) => {
+    model.catalog = selectItem(CATALOGS, index);
+    await database.reopen();
   }),
-  defineAction('set clock forward', 1, dayCounts, async (context, dayCount) => {
-    context.dayIndex += dayCount;
+  defineCommand('set clock forward', 1, dayCounts, async (model, _database, dayCount) => {
+    model.dayIndex += dayCount;
   }),
-  defineAction('set clock back', 2, dayCounts, async (context, dayCount) => {
-    context.dayIndex -= dayCount;
+  defineCommand('set clock back', 2, dayCounts, async (model, _database, dayCount) => {
+    model.dayIndex -= dayCount;
   }),
 ];

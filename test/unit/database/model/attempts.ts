@@ -11,25 +11,25 @@ import {
 import { getSubmittedAttempt, listAttemptScores } from '@/src/database/repositories/testHistory';
 
 import {
-  defineAction,
+  defineCommand,
   getNow,
   itemIndexes,
   optionIndexes,
   selectItem,
   type ExpectedAttempt,
   type FeatureModel,
-  type ModelContext,
-} from './action';
+  type Model,
+} from './command';
 import { addExpectedMistake } from './practice';
 
 /** Opens the Test Runner, which starts an attempt or moves one onto the bundle's questions. */
-async function openTest(context: ModelContext, testIndex: number) {
-  const test = selectItem(context.catalog.tests, testIndex);
+async function openTest(model: Model, database, testIndex: number) {
+  const test = selectItem(model.catalog.tests, testIndex);
   const { id: testId, questionIds } = test;
-  const newAttemptId = `attempt-${context.actionIndex}`;
-  await context.database.write(openAttempt, { test, newAttemptId }, getNow(context));
+  const newAttemptId = `attempt-${model.commandIndex}`;
+  await database.write(openAttempt, { test, newAttemptId }, getNow(model));
 
-  const previous = context.expected.attemptsInProgress.get(testId);
+  const previous = model.expected.attemptsInProgress.get(testId);
   const movedIndex = questionIds.indexOf(previous?.questionIds[previous.currentIndex]);
   const attempt: ExpectedAttempt = {
     id: previous?.id ?? newAttemptId,
@@ -38,12 +38,12 @@ async function openTest(context: ModelContext, testIndex: number) {
     answers: new Map([...(previous?.answers ?? [])].filter(([id]) => questionIds.includes(id))),
     currentIndex: movedIndex >= 0 ? movedIndex : (previous?.currentIndex ?? 0),
   };
-  context.expected.attemptsInProgress.set(testId, attempt);
+  model.expected.attemptsInProgress.set(testId, attempt);
   return attempt;
 }
 
 async function answerQuestion(
-  { database }: ModelContext,
+  database,
   attempt: ExpectedAttempt,
   questionIndex: number,
   chosenIndex: number,
@@ -52,27 +52,27 @@ async function answerQuestion(
   attempt.answers.set(attempt.questionIds[questionIndex], chosenIndex);
 }
 
-function submitById(context: ModelContext, attemptId: string) {
-  const { findQuestion } = context.catalog;
-  return context.database.write(submitAttempt, { attemptId, findQuestion }, getNow(context));
+function submitById(model: Model, database, attemptId: string) {
+  const { findQuestion } = model.catalog;
+  return database.write(submitAttempt, { attemptId, findQuestion }, getNow(model));
 }
 
-async function submitAnswers(context: ModelContext, attempt: ExpectedAttempt) {
-  const submission = submitById(context, attempt.id);
+async function submitAnswers(model: Model, database, attempt: ExpectedAttempt) {
+  const submission = submitById(model, database, attempt.id);
   if (attempt.answers.size < 20) return expect(submission).rejects.toThrow('answers are missing');
   await submission;
   const score = [...attempt.answers].filter(
-    ([id, chosenIndex]) => context.catalog.getQuestion(id).correctIndex === chosenIndex,
+    ([id, chosenIndex]) => model.catalog.getQuestion(id).correctIndex === chosenIndex,
   ).length;
-  context.expected.attemptsInProgress.delete(attempt.testId);
-  context.expected.submittedAttempts.push({ ...attempt, score, submittedAt: getNow(context) });
+  model.expected.attemptsInProgress.delete(attempt.testId);
+  model.expected.submittedAttempts.push({ ...attempt, score, submittedAt: getNow(model) });
 }
 
 function toStoredAnswers({ id, questionIds, answers }: ExpectedAttempt) {
   return { id, questionIds, answers: questionIds.map((key) => answers.get(key) ?? null) };
 }
 
-async function assertOverview({ database, expected }: ModelContext) {
+async function assertOverview({ expected }: Model, database) {
   const { summaries, attemptsInProgress } = await database.read(getTestsOverview);
   expect(attemptsInProgress).toHaveLength(expected.attemptsInProgress.size);
   for (const stored of attemptsInProgress) {
@@ -93,7 +93,7 @@ async function assertOverview({ database, expected }: ModelContext) {
   expect(new Set(summaries)).toEqual(new Set(expectedSummaries));
 }
 
-async function assertHistory({ database, catalog, expected }: ModelContext) {
+async function assertHistory({ catalog, expected }: Model, database) {
   const testIds = catalog.tests.map(({ id }) => id);
   expect(await database.read(listAttemptScores, testIds, 1000)).toEqual(
     expected.submittedAttempts
@@ -101,6 +101,10 @@ async function assertHistory({ database, catalog, expected }: ModelContext) {
       .sort((left, right) => right.submittedAt.getTime() - left.submittedAt.getTime())
       .map(({ id, testId, score, submittedAt }) => ({ id, testId, score, submittedAt })),
   );
+}
+
+function hasSubmittedAttempt({ expected }: Model) {
+  return expected.submittedAttempts.length > 0;
 }
 
 const answerInputs = fc.record({
@@ -114,54 +118,65 @@ const completionInputs = fc.record({
 });
 
 export const attemptModel: FeatureModel = {
-  actions: [
-    defineAction('answer test question', 4, answerInputs, async (context, input) => {
+  commands: [
+    defineCommand('answer test question', 3, answerInputs, async (model, database, input) => {
       const { testIndex, questionIndex, chosenIndex } = input;
-      const attempt = await openTest(context, testIndex);
-      await context.database.write(saveCurrentIndex, { attemptId: attempt.id, questionIndex });
+      const attempt = await openTest(model, database, testIndex);
+      await database.write(saveCurrentIndex, { attemptId: attempt.id, questionIndex });
       attempt.currentIndex = questionIndex;
-      await answerQuestion(context, attempt, questionIndex, chosenIndex);
+      await answerQuestion(database, attempt, questionIndex, chosenIndex);
     }),
-    defineAction('submit early', 1, itemIndexes, async (context, testIndex) => {
-      await submitAnswers(context, await openTest(context, testIndex));
+    defineCommand('submit early', 1, itemIndexes, async (model, database, testIndex) => {
+      await submitAnswers(model, database, await openTest(model, database, testIndex));
     }),
-    defineAction('complete and submit', 3, completionInputs, async (context, input) => {
-      const attempt = await openTest(context, input.testIndex);
+    defineCommand('complete and submit', 3, completionInputs, async (model, database, input) => {
+      const attempt = await openTest(model, database, input.testIndex);
       for (const [index, questionId] of attempt.questionIds.entries()) {
         if (attempt.answers.has(questionId)) continue;
-        await answerQuestion(context, attempt, index, input.chosenIndexes[index]);
+        await answerQuestion(database, attempt, index, input.chosenIndexes[index]);
       }
-      await submitAnswers(context, attempt);
+      await submitAnswers(model, database, attempt);
       for (const [questionId, chosenIndex] of attempt.answers) {
-        if (chosenIndex !== context.catalog.getQuestion(questionId).correctIndex) {
-          addExpectedMistake(context, questionId);
+        if (chosenIndex !== model.catalog.getQuestion(questionId).correctIndex) {
+          addExpectedMistake(model, questionId);
         }
       }
     }),
-    defineAction('edit submitted attempt', 2, answerInputs, async (context, input) => {
-      const attempt = selectItem(context.expected.submittedAttempts, input.testIndex);
-      if (!attempt) return 'skipped';
-      await context.database.write(saveAnswer, { ...input, attemptId: attempt.id });
-      await submitById(context, attempt.id);
-      expect(await context.database.read(getSubmittedAttempt, attempt.id)).toMatchObject(
-        toStoredAnswers(attempt),
-      );
-    }),
-    defineAction('discard attempt', 1, itemIndexes, async (context, testIndex) => {
-      const attempt = await openTest(context, testIndex);
-      await context.database.write(deleteAttempt, attempt.id);
-      context.expected.attemptsInProgress.delete(attempt.testId);
-    }),
-    defineAction('delete attempt', 1, itemIndexes, async ({ database, expected }, index) => {
-      const attempt = selectItem(expected.submittedAttempts, index);
-      if (!attempt) return 'skipped';
+    {
+      check: hasSubmittedAttempt,
+      ...defineCommand(
+        'edit submitted attempt',
+        2,
+        answerInputs,
+        async (model, database, input) => {
+          const attempt = selectItem(model.expected.submittedAttempts, input.testIndex);
+          await database.write(saveAnswer, { ...input, attemptId: attempt.id });
+          await submitById(model, database, attempt.id);
+          expect(await database.read(getSubmittedAttempt, attempt.id)).toMatchObject(
+            toStoredAnswers(attempt),
+          );
+        },
+      ),
+    },
+    defineCommand('discard attempt', 1, itemIndexes, async (model, database, testIndex) => {
+      const attempt = await openTest(model, database, testIndex);
       await database.write(deleteAttempt, attempt.id);
-      expected.submittedAttempts = expected.submittedAttempts.filter((other) => other !== attempt);
+      model.expected.attemptsInProgress.delete(attempt.testId);
     }),
+    {
+      check: hasSubmittedAttempt,
+      ...defineCommand('delete attempt', 2, itemIndexes, async ({ expected }, database, index) => {
+        const attempt = selectItem(expected.submittedAttempts, index);
+        await database.write(deleteAttempt, attempt.id);
+        expected.submittedAttempts = expected.submittedAttempts.filter(
+          (other) => other !== attempt,
+        );
+      }),
+    },
   ],
 
-  async assertState(context) {
-    await assertOverview(context);
-    await assertHistory(context);
+  async assertState(model, database) {
+    await assertOverview(model, database);
+    await assertHistory(model, database);
   },
 };

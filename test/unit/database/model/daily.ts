@@ -9,18 +9,18 @@ import { getCurrentStreak } from '@/src/domain/streak';
 import { toLocalDate } from '@/src/time/localDate';
 
 import {
-  defineAction,
+  defineCommand,
   formatDayIndex,
   getNow,
   optionIndexes,
   selectItem,
   type FeatureModel,
-  type ModelContext,
-} from './action';
+  type Model,
+} from './command';
 import { addExpectedMistake } from './practice';
 
 /** Returns the full length of the longest streak that includes yesterday, today or tomorrow. */
-function getExpectedStreak({ expected, dayIndex: today }: ModelContext) {
+function getExpectedStreak({ expected, dayIndex: today }: Model) {
   function getStreakLength(dayIndex: number): number {
     const streak = expected.dailyAnswers.get(dayIndex)?.streak;
     if (!streak) return 0;
@@ -30,10 +30,10 @@ function getExpectedStreak({ expected, dayIndex: today }: ModelContext) {
   return Math.max(...[today - 1, today, today + 1].map(getStreakLength));
 }
 
-async function answerDailyQuestion(context: ModelContext, chosenIndex: number) {
-  const { database, catalog, dayIndex } = context;
-  const { dailyAnswers } = context.expected;
-  const answeredAt = getNow(context);
+async function answerDailyQuestion(model: Model, database, chosenIndex: number) {
+  const { catalog, dayIndex } = model;
+  const { dailyAnswers } = model.expected;
+  const answeredAt = getNow(model);
   const date = toLocalDate(answeredAt);
   const answer = { date, question: getDailyQuestion(catalog.dailyPool, date), chosenIndex };
   const currentStreak = await database.write(recordDailyAnswer, answer, answeredAt);
@@ -45,22 +45,22 @@ async function answerDailyQuestion(context: ModelContext, chosenIndex: number) {
       entry: { date: formatDayIndex(dayIndex), questionId, chosenIndex, correct, answeredAt },
       streak: (dailyAnswers.get(dayIndex - 1)?.streak ?? 0) + 1,
     });
-    if (!correct) addExpectedMistake(context, questionId);
+    if (!correct) addExpectedMistake(model, questionId);
   }
-  expect(currentStreak).toBe(getExpectedStreak(context));
+  expect(currentStreak).toBe(getExpectedStreak(model));
 }
 
 export const dailyModel: FeatureModel = {
-  actions: [
-    defineAction('answer daily question', 4, optionIndexes, answerDailyQuestion),
-    defineAction('answer on the next day', 4, optionIndexes, (context, chosenIndex) => {
-      context.dayIndex += 1;
-      return answerDailyQuestion(context, chosenIndex);
+  commands: [
+    defineCommand('answer daily question', 4, optionIndexes, answerDailyQuestion),
+    defineCommand('answer on the next day', 4, optionIndexes, (model, database, chosenIndex) => {
+      model.dayIndex += 1;
+      return answerDailyQuestion(model, database, chosenIndex);
     }),
   ],
 
-  async assertState(context) {
-    const { database, expected, dayIndex } = context;
+  async assertState(model, database) {
+    const { expected, dayIndex } = model;
     const answers = [...expected.dailyAnswers]
       .sort(([left], [right]) => right - left)
       .map(([, answer]) => answer);
@@ -74,6 +74,6 @@ export const dailyModel: FeatureModel = {
 
     const today = formatDayIndex(dayIndex);
     const streaks = await database.read(listStreaksNear, today);
-    expect(getCurrentStreak(streaks, today)).toBe(getExpectedStreak(context));
+    expect(getCurrentStreak(streaks, today)).toBe(getExpectedStreak(model));
   },
 };

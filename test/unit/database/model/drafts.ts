@@ -7,7 +7,7 @@ import {
   saveDraft,
 } from '@/src/database/repositories/drafts';
 
-import { defineAction, getNow, type FeatureModel } from './action';
+import { defineCommand, getNow, type FeatureModel } from './command';
 
 const historyIds = fc.constantFrom('first', 'second', 'third');
 const updates = fc.record({
@@ -21,23 +21,23 @@ const updates = fc.record({
 });
 
 export const draftModel: FeatureModel = {
-  actions: [
-    defineAction('save draft', 6, updates, async (context, update) => {
+  commands: [
+    defineCommand('save draft', 3, updates, async (model, database, update) => {
       const { draft, isTabDraft, isEdited } = update;
-      const updatedAt = getNow(context);
-      await context.database.write(saveDraft, update, updatedAt);
-      if (isTabDraft) context.expected.tabDraft = draft;
+      const updatedAt = getNow(model);
+      await database.write(saveDraft, update, updatedAt);
+      if (isTabDraft) model.expected.tabDraft = draft;
       if (isEdited && /\S/.test(draft.code)) {
-        context.expected.draftHistory.set(draft.historyId, { ...draft, updatedAt });
+        model.expected.draftHistory.set(draft.historyId, { ...draft, updatedAt });
       }
     }),
-    defineAction('delete draft', 1, historyIds, async ({ database, expected }, historyId) => {
+    defineCommand('delete draft', 1, historyIds, async ({ expected }, database, historyId) => {
       await database.write(deleteDraftHistoryEntry, historyId);
       expected.draftHistory.delete(historyId);
     }),
   ],
 
-  async assertState({ database, expected }) {
+  async assertState({ expected }, database) {
     const history = [...expected.draftHistory.values()].sort(
       (left, right) => right.updatedAt.getTime() - left.updatedAt.getTime(),
     );

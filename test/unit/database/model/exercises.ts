@@ -7,7 +7,7 @@ import {
   saveExerciseWork,
 } from '@/src/database/repositories/exerciseProgress';
 
-import { defineAction, getNow, type FeatureModel } from './action';
+import { defineCommand, getNow, type FeatureModel } from './command';
 
 const EXERCISE_IDS = ['first', 'second'];
 
@@ -20,20 +20,20 @@ const workInputs = fc.record({
 });
 
 export const exerciseModel: FeatureModel = {
-  actions: [
-    defineAction('edit exercise', 3, workInputs, async ({ database, expected }, work) => {
+  commands: [
+    defineCommand('edit exercise', 3, workInputs, async ({ expected }, database, work) => {
       await database.write(saveExerciseWork, work);
       expected.exerciseWork.set(work.exerciseId, work);
     }),
-    defineAction('solve exercise', 1, workInputs, async (context, work) => {
-      const { exerciseWork, solvedExerciseIds } = context.expected;
-      await context.database.write(markExerciseSolved, work, getNow(context));
+    defineCommand('solve exercise', 1, workInputs, async (model, database, work) => {
+      const { exerciseWork, solvedExerciseIds } = model.expected;
+      await database.write(markExerciseSolved, work, getNow(model));
       if (!exerciseWork.has(work.exerciseId)) exerciseWork.set(work.exerciseId, work);
       solvedExerciseIds.add(work.exerciseId);
     }),
   ],
 
-  async assertState({ database, expected }) {
+  async assertState({ expected }, database) {
     expect(new Set(await database.read(listSolvedExerciseIds))).toEqual(expected.solvedExerciseIds);
     for (const exerciseId of EXERCISE_IDS) {
       expect(await database.read(getSavedExerciseState, exerciseId)).toEqual({

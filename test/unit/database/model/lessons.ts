@@ -9,50 +9,60 @@ import {
 import { getCourseProgress } from '@/src/domain/progress';
 
 import {
-  defineAction,
+  defineCommand,
   getNow,
   itemIndexes,
   selectItem,
   type FeatureModel,
-  type ModelContext,
-} from './action';
+  type Model,
+} from './command';
 
-function listVisibleLessonIds({ catalog, expected }: ModelContext) {
+function listVisibleLessonIds({ catalog, expected }: Model) {
   return [...expected.lessons.keys()].filter((lessonId) => catalog.findLesson(lessonId));
 }
 
+function hasOpenedLesson(model: Model) {
+  return listVisibleLessonIds(model).length > 0;
+}
+
+const scrollOffsets = fc.integer({ min: -50, max: 500 });
+
 export const lessonModel: FeatureModel = {
-  actions: [
-    defineAction('open lesson', 3, itemIndexes, async (context, index) => {
-      const { lessons } = context.expected;
-      const { id } = selectItem(context.catalog.lessons, index);
-      await context.database.write(recordLessonOpened, id, getNow(context));
+  commands: [
+    defineCommand('open lesson', 3, itemIndexes, async (model, database, index) => {
+      const { lessons } = model.expected;
+      const { id } = selectItem(model.catalog.lessons, index);
+      await database.write(recordLessonOpened, id, getNow(model));
       const lesson = lessons.get(id) ?? { completed: false, scrollOffset: 0 };
       lessons.delete(id);
       lessons.set(id, lesson);
     }),
-    defineAction('set lesson completion', 3, fc.boolean(), async (context, completed) => {
-      const lessonId = listVisibleLessonIds(context).at(-1);
-      if (!lessonId) return 'skipped';
-      await context.database.write(setLessonCompletion, { lessonId, completed }, getNow(context));
-      context.expected.lessons.get(lessonId).completed = completed;
-    }),
-    defineAction(
-      'scroll lesson',
-      2,
-      fc.integer({ min: -50, max: 500 }),
-      async (context, scrollOffset) => {
-        const lessonId = listVisibleLessonIds(context).at(-1);
-        if (!lessonId) return 'skipped';
-        await context.database.write(saveScrollPosition, { lessonId, scrollOffset });
-        context.expected.lessons.get(lessonId).scrollOffset = Math.max(0, scrollOffset);
-      },
-    ),
+    {
+      check: hasOpenedLesson,
+      ...defineCommand(
+        'set lesson completion',
+        3,
+        fc.boolean(),
+        async (model, database, completed) => {
+          const lessonId = listVisibleLessonIds(model).at(-1);
+          await database.write(setLessonCompletion, { lessonId, completed }, getNow(model));
+          model.expected.lessons.get(lessonId).completed = completed;
+        },
+      ),
+    },
+    {
+      check: hasOpenedLesson,
+      ...defineCommand('scroll lesson', 2, scrollOffsets, async (model, database, scrollOffset) => {
+        const lessonId = listVisibleLessonIds(model).at(-1);
+        await database.write(saveScrollPosition, { lessonId, scrollOffset });
+        model.expected.lessons.get(lessonId).scrollOffset = Math.max(0, scrollOffset);
+      }),
+    },
   ],
 
-  async assertState(context) {
-    const { lessons } = context.expected;
-    const records = await context.database.read(listLessonProgress);
+  async assertState(model, database) {
+    const { lessons } = model.expected;
+    const records = await database.read(listLessonProgress);
     expect(
       new Map(
         records.map(({ lessonId, completed, scrollOffset }) => [
@@ -62,8 +72,8 @@ export const lessonModel: FeatureModel = {
       ),
     ).toEqual(lessons);
 
-    const visibleIds = listVisibleLessonIds(context);
-    const progress = getCourseProgress(context.catalog.lessons, records);
+    const visibleIds = listVisibleLessonIds(model);
+    const progress = getCourseProgress(model.catalog.lessons, records);
     expect(progress.lastOpenedLesson?.id).toBe(visibleIds.at(-1));
     expect(progress.completedLessonIds).toEqual(
       new Set(visibleIds.filter((id) => lessons.get(id).completed)),

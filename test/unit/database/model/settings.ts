@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { getSettings, updateSettings } from '@/src/database/repositories/settings';
 
-import { defineAction, type FeatureModel } from './action';
+import { defineCommand, type FeatureModel } from './command';
 
 const changeInputs = fc.oneof(
   fc.record({ theme: fc.constantFrom('system', 'light', 'dark') }),
@@ -12,14 +12,14 @@ const changeInputs = fc.oneof(
 );
 
 export const settingsModel: FeatureModel = {
-  actions: [
-    defineAction('change setting', 3, changeInputs, async (context, changes) => {
-      await context.database.write(updateSettings, changes);
-      Object.assign(context.expectedSettings, changes);
+  commands: [
+    defineCommand('change setting', 3, changeInputs, async (model, database, changes) => {
+      await database.write(updateSettings, changes);
+      Object.assign(model.expectedSettings, changes);
     }),
   ],
 
-  async assertState({ database, expectedSettings }) {
+  async assertState({ expectedSettings }, database) {
     expect(await database.read(getSettings)).toMatchObject(expectedSettings);
   },
 };

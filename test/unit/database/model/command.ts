@@ -16,6 +16,14 @@ export interface ExpectedAttempt {
   currentIndex: number;
 }
 
+export interface ExpectedCard {
+  /** The day of the last answer. */
+  dayIndex: number;
+  /** False when the last answer was given outside a practice round. */
+  isPractised: boolean;
+  hasCorrectAnswer: boolean;
+}
+
 /** The expected state of everything that Reset progress deletes. */
 export function createExpectedProgress() {
   return {
@@ -26,8 +34,8 @@ export function createExpectedProgress() {
     submittedAttempts: [] as (ExpectedAttempt & { score: number; submittedAt: Date })[],
     /** By dayIndex. `streak` is the streak that the answer reached. */
     dailyAnswers: new Map<number, { entry: DailyEntry; streak: number }>(),
-    /** The last answer by question id. `isPractised` is false for one outside a practice round. */
-    practiceCards: new Map<string, { dayIndex: number; isPractised: boolean }>(),
+    /** By question id. */
+    practiceCards: new Map<string, ExpectedCard>(),
     tabDraft: null as Draft | null,
     draftHistory: new Map<string, DraftHistoryEntry>(),
     exerciseWork: new Map<string, ExerciseWork>(),
@@ -35,19 +43,18 @@ export function createExpectedProgress() {
   };
 }
 
-export interface ModelContext {
-  database: TestDatabase;
+export interface Model {
   catalog: Catalog;
   /** The clock, as days since 2024-01-01. */
   dayIndex: number;
-  /** The position of the current action in its run. */
-  actionIndex: number;
+  /** The index of the current command in its sequence. */
+  commandIndex: number;
   expected: ReturnType<typeof createExpectedProgress>;
   expectedSettings: Partial<Settings>;
 }
 
-export function getNow({ dayIndex, actionIndex }: ModelContext) {
-  return new Date(2024, 0, 1 + dayIndex, 12, 0, actionIndex);
+export function getNow({ dayIndex, commandIndex }: Model) {
+  return new Date(2024, 0, 1 + dayIndex, 12, 0, commandIndex);
 }
 
 export function formatDayIndex(dayIndex: number) {
@@ -59,22 +66,21 @@ export function selectItem<Item>(items: Item[], index: number) {
   return items.at(index % items.length);
 }
 
-/** Changes the database and the expected state. Returns 'skipped' when its precondition fails. */
-type ApplyAction<Input> = (context: ModelContext, input: Input) => Promise<'skipped' | void>;
-
-export function defineAction<Input>(
+/** `run` changes the database and the model alike. */
+export function defineCommand<Input>(
   name: string,
   weight: number,
   inputs: fc.Arbitrary<Input>,
-  applyAction: ApplyAction<Input>,
+  run: (model: Model, database: TestDatabase, input: Input) => Promise<void>,
 ) {
-  return { name, weight, inputs, applyAction };
+  return { name, weight, inputs, run };
 }
 
 export interface FeatureModel {
-  actions: ReturnType<typeof defineAction>[];
-  /** Compares what the repositories return with the expected state. */
-  assertState: (context: ModelContext) => Promise<void>;
+  /** `check` is the precondition of a command. */
+  commands: (ReturnType<typeof defineCommand> & { check?: (model: Model) => boolean })[];
+  /** Compares what the repositories return with the model. Runs after each of `commands`. */
+  assertState: (model: Model, database: TestDatabase) => Promise<void>;
 }
 
 export const itemIndexes = fc.nat(99);
