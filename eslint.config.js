@@ -68,6 +68,9 @@ const RESTRICTED_IMPORTS = [
   })),
 ];
 
+/** Playwright sends mouse events for these, even in a context with touch input. */
+const MOUSE_ACTIONS = ['click', 'dblclick', 'hover', 'dragTo', 'check', 'uncheck', 'mouse'];
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'assets/generated', 'build', 'dev/dist', '**/.expo']),
   expoConfig,
@@ -106,6 +109,15 @@ module.exports = defineConfig([
     files: ['{app,components,src}/**/*.{ts,tsx}'],
     ignores: ['components/ui/Text.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
+  },
+  {
+    files: ['test/e2e/**', 'dev/{playwright,screenshots}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MOUSE_ACTIONS.map((property) => ({ property, message: 'Use tap or dragByTouch.' })),
+      ],
+    },
   },
   {
     files: ['test/e2e/**'],

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { ANDROID_PHONE } from './dev/playwright/androidPhone';
 import { PREVIEW_SERVER, PREVIEW_URL } from './dev/playwright/previewServer';
 import { findChromium } from './scripts/findChromium';
 
@@ -24,7 +25,7 @@ export default defineConfig({
     {
       name: 'e2e',
       testDir: 'test/e2e',
-      use: { baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 } },
+      use: { ...ANDROID_PHONE, baseURL: PREVIEW_URL },
     },
   ],
 });

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { clickButton } from './controls';
+import { tapButton } from './controls';
 
 /** Returns the text field of the editor on the top screen. */
 export function getEditor(page: Page): Locator {
@@ -23,5 +23,5 @@ export async function pasteCode(editor: Locator, code: string): Promise<void> {
 
 export async function runInPlayground(page: Page, code: string): Promise<void> {
   await pasteCode(getEditor(page), code);
-  await clickButton(page, 'Run');
+  await tapButton(page, 'Run');
 }

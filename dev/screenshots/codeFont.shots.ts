@@ -1,4 +1,4 @@
-import { clickButton, clickControls } from '../playwright/controls';
+import { tapButton, tapControls } from '../playwright/controls';
 import { stepForward } from '../playwright/trace';
 import { PLAYGROUND_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
@@ -12,7 +12,7 @@ defineScreenshot('code-20-lesson', {
 defineScreenshot('code-20-exercise', {
   scenario,
   route: { name: 'Exercise', params: { exerciseId: 'rank-the-hotels' } },
-  prepareScreen: clickControls('Arrange lines', /^Add /),
+  prepareScreen: tapControls('Arrange lines', /^Add /),
 });
 defineScreenshot('code-20-test', {
   scenario,
@@ -29,7 +29,7 @@ defineScreenshot('code-20-playground', {
   scenario,
   route: PLAYGROUND_TAB_ROUTE,
   async prepareScreen(page) {
-    await clickButton(page, 'Run');
+    await tapButton(page, 'Run');
     await page.getByText('What went wrong').waitFor();
   },
 });

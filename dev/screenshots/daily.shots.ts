@@ -9,7 +9,7 @@ defineScreenshot('daily', { scenario: 'activeStreak', route: DAILY_TAB_ROUTE });
 defineScreenshot('daily-selected', {
   scenario: 'brokenStreak',
   route: DAILY_TAB_ROUTE,
-  prepareScreen: (page) => page.getByRole('radio').nth(1).click(),
+  prepareScreen: (page) => page.getByRole('radio').nth(1).tap(),
 });
 defineScreenshot('daily-answered', {
   scenario: 'activeStreak',
@@ -31,7 +31,7 @@ defineScreenshot('daily-history', {
   route: DAILY_TAB_ROUTE,
   async prepareScreen(page) {
     await answerDailyQuestion(page, 1);
-    await page.getByRole('button', { name: 'History' }).click();
+    await page.getByRole('button', { name: 'History' }).tap();
     await page.getByText('January 2027').waitFor();
   },
 });
@@ -48,6 +48,6 @@ for (const [name, result] of [
       page
         .getByRole('button', { name: `January: ${result}` })
         .first()
-        .click(),
+        .tap(),
   });
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppRoute } from '../navigateToRoute';
 import { defineScreenshot } from './defineScreenshot';
-import { clickButton } from '../playwright/controls';
+import { tapButton } from '../playwright/controls';
 import { getEditor, pasteCode } from '../playwright/editor';
 
 function createRoute(exerciseId: string): AppRoute {
@@ -10,7 +10,7 @@ function createRoute(exerciseId: string): AppRoute {
 }
 
 function selectEditorMode(page: Page): Promise<void> {
-  return page.getByRole('radio', { name: 'Type it' }).click();
+  return page.getByRole('radio', { name: 'Type it' }).tap();
 }
 
 /** Grades `code`, or the starter code without it. */
@@ -20,7 +20,7 @@ function defineResultScreenshot(name: string, exerciseId: string, code?: string)
     async prepareScreen(page) {
       await selectEditorMode(page);
       if (code) await pasteCode(getEditor(page), code);
-      await clickButton(page, 'Check my code');
+      await tapButton(page, 'Check my code');
       await page.getByRole('heading', { name: /Not yet|All checks passed/ }).waitFor();
     },
   });
@@ -35,7 +35,7 @@ defineScreenshot('exercise-line-ordering', {
   route: createRoute('tap-a-travel-card'),
   async prepareScreen(page) {
     for (const name of [/^Add balance = /, /^Add if balance >=/, /^Add balance -=/, /^Line 3/]) {
-      await clickButton(page, name);
+      await tapButton(page, name);
     }
   },
 });
@@ -50,7 +50,7 @@ defineScreenshot('exercise-typing', {
 defineScreenshot('exercise-hints', {
   route: createRoute('rank-the-hotels'),
   async prepareScreen(page) {
-    for (const name of ['Hints', 'Next hint', 'Show solution']) await clickButton(page, name);
+    for (const name of ['Hints', 'Next hint', 'Show solution']) await tapButton(page, name);
   },
 });
 defineResultScreenshot('exercise-failed-input', 'tap-a-travel-card');

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreenshot } from './defineScreenshot';
-import { clickButton, clickControls } from '../playwright/controls';
+import { tapButton, tapControls } from '../playwright/controls';
 
 for (const tabName of ['Tests', 'Daily']) {
   const name = `${tabName.toLowerCase()}-history`;
   const prepareScreen = async (page: Page): Promise<void> => {
-    await page.getByRole('tab', { name: tabName }).click();
-    await clickButton(page, 'History');
+    await page.getByRole('tab', { name: tabName }).tap();
+    await tapButton(page, 'History');
   };
   defineScreenshot(`${name}-loading`, {
     scenario: 'statementsHang',
@@ -19,10 +19,10 @@ for (const tabName of ['Tests', 'Daily']) {
 
 defineScreenshot('lesson-save-failed', {
   scenario: 'statementsFail',
-  prepareScreen: clickControls('Continue:', 'Mark complete'),
+  prepareScreen: tapControls('Continue:', 'Mark complete'),
 });
 defineScreenshot('daily-save-failed', {
   scenario: 'statementsFail',
-  prepareScreen: clickControls('Daily question', /^A: /, 'Check answer'),
+  prepareScreen: tapControls('Daily question', /^A: /, 'Check answer'),
 });
 defineScreenshot('unexpected-error', { scenario: 'renderFails' });

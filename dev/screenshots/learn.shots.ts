@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { defineScreenshot } from './defineScreenshot';
-import { clickButton } from '../playwright/controls';
+import { tapButton } from '../playwright/controls';
 
 const ALIASES_LESSON = {
   scenario: 'learner',
@@ -18,8 +18,8 @@ defineScreenshot('home-course-complete', { scenario: 'courseComplete' });
 defineScreenshot('home-lesson-complete', {
   ...ALIASES_LESSON,
   async prepareScreen(page) {
-    await page.getByRole('button', { name: 'Mark complete' }).click();
-    await clickButton(page, 'Back');
+    await page.getByRole('button', { name: 'Mark complete' }).tap();
+    await tapButton(page, 'Back');
     await page.getByRole('alert').waitFor({ state: 'hidden' });
   },
 });
@@ -43,7 +43,7 @@ defineScreenshot('lesson-diagram', {
 });
 defineScreenshot('lesson-diagram-enlarged', {
   ...ALIASES_LESSON,
-  prepareScreen: (page) => page.getByRole('button', { name: 'Enlarge diagram' }).click(),
+  prepareScreen: (page) => page.getByRole('button', { name: 'Enlarge diagram' }).tap(),
 });
 defineScreenshot('lesson-common-mistake', {
   ...ALIASES_LESSON,
@@ -52,18 +52,18 @@ defineScreenshot('lesson-common-mistake', {
 defineScreenshot('lesson-quick-check', {
   route: { name: 'Lesson', params: { lessonId: 'first-program' } },
   async prepareScreen(page) {
-    await page.getByRole('radio').first().click();
+    await page.getByRole('radio').first().tap();
     await scrollToTop(page.getByText('Quick check'));
   },
 });
 defineScreenshot('lesson-contents', {
   ...ALIASES_LESSON,
-  prepareScreen: (page) => page.getByRole('button', { name: 'Contents' }).click(),
+  prepareScreen: (page) => page.getByRole('button', { name: 'Contents' }).tap(),
 });
 defineScreenshot('lesson-complete', {
   ...ALIASES_LESSON,
   async prepareScreen(page) {
-    await page.getByRole('button', { name: 'Mark complete' }).click();
+    await page.getByRole('button', { name: 'Mark complete' }).tap();
     await scrollToTop(page.getByRole('button', { name: 'Lesson complete' }));
   },
 });
@@ -75,8 +75,8 @@ for (const [name, scenario] of [
   defineScreenshot(name, {
     scenario,
     async prepareScreen(page) {
-      await page.getByRole('button', { name: 'Continue:' }).click();
-      await page.getByRole('button', { name: 'Mark complete' }).click();
+      await page.getByRole('button', { name: 'Continue:' }).tap();
+      await page.getByRole('button', { name: 'Mark complete' }).tap();
       await page.getByRole('dialog').waitFor();
     },
   });

@@ -1,4 +1,4 @@
-import { clickButton } from '../playwright/controls';
+import { tapButton } from '../playwright/controls';
 import { getEditor, pasteCode, runInPlayground } from '../playwright/editor';
 import { PLAYGROUND_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
@@ -46,20 +46,20 @@ defineScreenshot('playground-too-long', {
 defineScreenshot('playground-input', {
   route: INPUT_ROUTE,
   async prepareScreen(page) {
-    await clickButton(page, 'Run');
+    await tapButton(page, 'Run');
     await page.getByText('Finished').waitFor();
   },
 });
 defineScreenshot('playground-typing', {
   route: INPUT_ROUTE,
   scenario: 'keyboardOpen',
-  prepareScreen: (page) => getEditor(page).getByText('upper').click(),
+  prepareScreen: (page) => getEditor(page).getByText('upper').tap(),
 });
 defineScreenshot('playground-examples', {
   route,
   scenario: 'fourDrafts',
   async prepareScreen(page) {
-    await clickButton(page, 'Examples');
-    await clickButton(page, /^Delete name/);
+    await tapButton(page, 'Examples');
+    await tapButton(page, /^Delete name/);
   },
 });

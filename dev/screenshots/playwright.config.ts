@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from '../../scripts/findChromium';
+import { ANDROID_PHONE } from '../playwright/androidPhone';
 import { PREVIEW_SERVER, PREVIEW_URL } from '../playwright/previewServer';
 
 const DEVICES = [
@@ -19,6 +20,7 @@ export default defineConfig({
   reporter: 'list',
   webServer: PREVIEW_SERVER,
   use: {
+    ...ANDROID_PHONE,
     baseURL: PREVIEW_URL,
     actionTimeout: 30_000,
     deviceScaleFactor: 2,

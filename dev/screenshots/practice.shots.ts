@@ -1,5 +1,5 @@
 import { defineScreenshot } from './defineScreenshot';
-import { clickButton } from '../playwright/controls';
+import { tapButton } from '../playwright/controls';
 
 const route = { name: 'Practice' } as const;
 
@@ -17,7 +17,7 @@ defineScreenshot('practice-feedback', {
   scenario: 'twelveMistakes',
   route,
   async prepareScreen(page) {
-    await page.getByRole('radio').first().click();
+    await page.getByRole('radio').first().tap();
     await page.getByRole('link').waitFor();
   },
 });
@@ -26,8 +26,8 @@ defineScreenshot('practice-summary', {
   route,
   async prepareScreen(page) {
     for (const name of ['Next', 'See summary']) {
-      await page.getByRole('radio').first().click();
-      await clickButton(page, name);
+      await page.getByRole('radio').first().tap();
+      await tapButton(page, name);
     }
   },
 });

@@ -23,7 +23,7 @@ defineScreenshot('project-solution-shown', {
   async prepareScreen(page) {
     const button = page.getByRole('button', { name: 'Show solution' });
     await expect(button).toBeInViewport();
-    await button.click();
+    await button.tap();
   },
 });
 defineScreenshot('project-not-runnable', {

@@ -1,5 +1,5 @@
 import { defineScreenshot } from './defineScreenshot';
-import { clickButton } from '../playwright/controls';
+import { tapButton } from '../playwright/controls';
 
 const route = { name: 'Search' } as const;
 
@@ -15,7 +15,7 @@ function defineQueryScreenshot(name: string, query: string): void {
 
 defineScreenshot('search-glossary', {
   route,
-  prepareScreen: (page) => clickButton(page, /^Absolute value/),
+  prepareScreen: (page) => tapButton(page, /^Absolute value/),
 });
 defineQueryScreenshot('search-results', 'how do I reverse a string');
 defineQueryScreenshot('search-alias', 'array');

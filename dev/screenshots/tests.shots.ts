@@ -1,4 +1,4 @@
-import { clickControls } from '../playwright/controls';
+import { tapControls } from '../playwright/controls';
 import { TESTS_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -13,28 +13,28 @@ defineScreenshot('tests-attempt', { scenario: 'learner', route: THIRD_TEST });
 defineScreenshot('tests-attempt-grid', {
   scenario: 'learner',
   route: THIRD_TEST,
-  prepareScreen: clickControls('show all questions'),
+  prepareScreen: tapControls('show all questions'),
 });
 defineScreenshot('tests-attempt-leave', {
   scenario: 'learner',
   route: THIRD_TEST,
-  prepareScreen: clickControls('Close'),
+  prepareScreen: tapControls('Close'),
 });
 defineScreenshot('tests-attempt-skipped', { scenario: 'skippedQuestions', route: FIRST_TEST });
 defineScreenshot('tests-attempt-all-answered', {
   scenario: 'passingAnswers',
   route: FIRST_TEST,
-  prepareScreen: clickControls(/^Back$/),
+  prepareScreen: tapControls(/^Back$/),
 });
 defineScreenshot('tests-result-passed', {
   scenario: 'passingAnswers',
   route: FIRST_TEST,
-  prepareScreen: clickControls('Submit', 'All 20'),
+  prepareScreen: tapControls('Submit', 'All 20'),
 });
 defineScreenshot('tests-result-failed', {
   scenario: 'failingAnswers',
   route: FIRST_TEST,
-  prepareScreen: clickControls('Submit'),
+  prepareScreen: tapControls('Submit'),
 });
 defineScreenshot('tests-review-perfect', { scenario: 'perfectAttempt', route: REVIEW });
 defineScreenshot('tests-review-removed-question', { scenario: 'removedQuestion', route: REVIEW });
@@ -42,23 +42,23 @@ defineScreenshot('tests-history-empty', { route: HISTORY });
 defineScreenshot('tests-history', {
   scenario: 'learner',
   route: HISTORY,
-  prepareScreen: clickControls('Test 2'),
+  prepareScreen: tapControls('Test 2'),
 });
 defineScreenshot('tests-history-one-attempt', { scenario: 'oneAttempt', route: HISTORY });
 defineScreenshot('tests-history-two-attempts', {
   scenario: 'learner',
   route: HISTORY,
-  prepareScreen: clickControls('Test 1'),
+  prepareScreen: tapControls('Test 1'),
 });
 defineScreenshot('tests-history-200-attempts', {
   scenario: 'longTestHistory',
   route: HISTORY,
-  prepareScreen: clickControls('Test 6'),
+  prepareScreen: tapControls('Test 6'),
 });
 defineScreenshot('tests-history-delete', {
   scenario: 'learner',
   route: HISTORY,
-  prepareScreen: clickControls('Delete attempt'),
+  prepareScreen: tapControls('Delete attempt'),
 });
 defineScreenshot('tests-review-answer', {
   scenario: 'oneAttempt',
@@ -70,7 +70,7 @@ defineScreenshot('tests-offer-modules', {
   scenario: 'learner',
   route: { name: 'Modules' },
   async prepareScreen(page) {
-    await page.getByRole('button', { name: 'Loops, Module 6' }).click();
+    await page.getByRole('button', { name: 'Loops, Module 6' }).tap();
     await page.getByRole('button', { name: 'Take Test 3' }).scrollIntoViewIfNeeded();
   },
 });

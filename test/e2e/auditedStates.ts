@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickControls } from '@/dev/playwright/controls';
+import { tapControls } from '@/dev/playwright/controls';
 import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { stepForward } from '@/dev/playwright/trace';
 import type { PreviewOptions } from '@/dev/previewUrl';
@@ -15,7 +15,7 @@ interface AuditedState extends PreviewOptions {
   prepareScreen?: (page: Page) => Promise<void>;
 }
 
-/** Returns the state that follows from clicking `controlNames`, once `expectedText` is visible. */
+/** Returns the state that follows from tapping `controlNames`, once `expectedText` is visible. */
 function createState(
   options: PreviewOptions,
   controlNames: (string | RegExp)[],
@@ -24,7 +24,7 @@ function createState(
   return {
     ...options,
     async prepareScreen(page) {
-      await clickControls(...controlNames)(page);
+      await tapControls(...controlNames)(page);
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
     },
   };
@@ -35,7 +35,7 @@ function withEditedExercise(state: AuditedState): AuditedState {
   return {
     ...state,
     async prepareScreen(page) {
-      await clickControls('Type it')(page);
+      await tapControls('Type it')(page);
       await pasteCode(getEditor(page), 'pass');
       await state.prepareScreen?.(page);
     },
@@ -68,7 +68,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   Modules: { scenario, route: { name: 'Modules' } },
   Lesson: createState(LESSON, [/^A: /], 'Your answer'),
   'the contents sheet': createState(LESSON, [/^Contents$/], 'In this lesson'),
-  'the diagram sheet': { ...LESSON, prepareScreen: clickControls('Enlarge diagram') },
+  'the diagram sheet': { ...LESSON, prepareScreen: tapControls('Enlarge diagram') },
   'the module dialog': createState(
     { scenario: 'lastLessonOfModule' },
     ['Continue:', 'Mark complete'],
@@ -83,7 +83,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     async prepareScreen(page) {
       await pasteCode(getEditor(page), 'pass');
       await page.getByRole('alert').waitFor();
-      await clickControls(/^Back$/)(page);
+      await tapControls(/^Back$/)(page);
       await page.getByText('Leave without saving?').waitFor();
     },
   },
@@ -108,7 +108,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   },
   Tests: { scenario, route: TESTS_TAB_ROUTE },
   'Test Runner': TEST_ATTEMPT,
-  'the question grid': { ...TEST_ATTEMPT, prepareScreen: clickControls('show all questions') },
+  'the question grid': { ...TEST_ATTEMPT, prepareScreen: tapControls('show all questions') },
   'the discard dialog': createState(TEST_ATTEMPT, ['Close'], 'Discard attempt?'),
   Result: createState(
     {
@@ -118,7 +118,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     ['Submit'],
     'Lessons to reread',
   ),
-  History: { ...HISTORY, prepareScreen: clickControls('Test 2') },
+  History: { ...HISTORY, prepareScreen: tapControls('Test 2') },
   'the delete dialog': createState(HISTORY, ['Delete attempt'], 'Delete this attempt?'),
   Daily: createState(DAILY, [/^A: /, 'Check answer'], 'Your answer'),
   'the streak dialog': createState(
@@ -127,7 +127,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     'days in a row!',
   ),
   'Daily History': DAILY_HISTORY,
-  'the day sheet': { ...DAILY_HISTORY, prepareScreen: clickControls(/: (Correct|Incorrect)/) },
+  'the day sheet': { ...DAILY_HISTORY, prepareScreen: tapControls(/: (Correct|Incorrect)/) },
   Projects: { route: PROJECTS_TAB_ROUTE },
   'Project Detail': createState(
     { route: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } } },
@@ -146,7 +146,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     prepareScreen: (page) => stepForward(page, 3),
   },
   Settings: { ...SETTINGS, scenario: 'reminderOnAndroid14' },
-  'the time picker': { ...SETTINGS, prepareScreen: clickControls('Reminder time') },
+  'the time picker': { ...SETTINGS, prepareScreen: tapControls('Reminder time') },
   'the first reset dialog': createState(SETTINGS, ['Reset progress'], 'Reset progress?'),
   'the second reset dialog': createState(
     SETTINGS,
@@ -156,7 +156,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   About: { route: { name: 'About' } },
   'the license sheet': {
     route: { name: 'About' },
-    prepareScreen: clickControls('Emscripten, MIT'),
+    prepareScreen: tapControls('Emscripten, MIT'),
   },
   'the storage failure screen': { scenario: 'corruptStorage' },
   'the storage reset dialog': createState(

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { answerDailyQuestion } from '@/dev/playwright/answerDailyQuestion';
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 import { DAILY_TAB_ROUTE } from '@/dev/tabRoutes';
 
@@ -26,46 +26,58 @@ async function changeClock(page: Page, timestamp: string, dateLabel: string) {
   await page.getByText(dateLabel).waitFor();
 }
 
-test('acceptance check 1: fresh start', async ({ page, context }) => {
-  await openApp(page);
-  // The preview's bundle comes from a server, so the network can go down only after it has loaded.
-  await context.setOffline(true);
+test(
+  'lists 18 modules with no progress and no streak on a fresh offline start',
+  { tag: '@acceptance-01' },
+  async ({ page, context }) => {
+    await openApp(page);
+    // The preview's bundle comes from a server, so the network can go down only after it has loaded.
+    await context.setOffline(true);
 
-  await expect(page.getByText('0-day streak')).toBeVisible();
-  await clickButton(page, /^0\/91 lessons/);
+    await expect(page.getByText('0-day streak')).toBeVisible();
+    await tapButton(page, /^0\/91 lessons/);
 
-  await expect(page.getByText(/^Module \d+ · \d+ lessons/)).toHaveCount(18);
-  await expect(page.getByRole('alert')).toHaveCount(0);
-});
+    await expect(page.getByText(/^Module \d+ · \d+ lessons/)).toHaveCount(18);
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  },
+);
 
-test('acceptance check 6: daily lock', async ({ page }) => {
-  await page.clock.setSystemTime('2027-01-08T12:00');
-  await openApp(page);
-  await clickButton(page, /^Daily question/);
+test(
+  'keeps the answered daily question locked after a restart',
+  { tag: '@acceptance-06' },
+  async ({ page }) => {
+    await page.clock.setSystemTime('2027-01-08T12:00');
+    await openApp(page);
+    await tapButton(page, /^Daily question/);
 
-  await answerDailyQuestion(page, 2);
+    await answerDailyQuestion(page, 2);
 
-  await expectLockedQuestion(page);
-  await expect(page.getByRole('link', { name: /^Lesson: / })).toBeInViewport();
-  await expectStreak(page, 1, 1);
-  const optionTexts = await page.getByRole('radio').allTextContents();
+    await expectLockedQuestion(page);
+    await expect(page.getByRole('link', { name: /^Lesson: / })).toBeInViewport();
+    await expectStreak(page, 1, 1);
+    const optionTexts = await page.getByRole('radio').allTextContents();
 
-  await openApp(page, { route });
+    await openApp(page, { route });
 
-  await expectLockedQuestion(page);
-  await expect(page.getByRole('radio')).toHaveText(optionTexts);
-  await expect(page.getByRole('radio').nth(2)).toBeChecked();
-});
+    await expectLockedQuestion(page);
+    await expect(page.getByRole('radio')).toHaveText(optionTexts);
+    await expect(page.getByRole('radio').nth(2)).toBeChecked();
+  },
+);
 
-test('acceptance check 7: streak break', async ({ page }) => {
-  await page.clock.setSystemTime('2027-01-08T12:00');
-  await openApp(page, { scenario: 'brokenStreak', route });
-  await expectStreak(page, 0, 5);
+test(
+  'restarts the streak after a missed day, and keeps the best streak',
+  { tag: '@acceptance-07' },
+  async ({ page }) => {
+    await page.clock.setSystemTime('2027-01-08T12:00');
+    await openApp(page, { scenario: 'brokenStreak', route });
+    await expectStreak(page, 0, 5);
 
-  await answerDailyQuestion(page);
+    await answerDailyQuestion(page);
 
-  await expectStreak(page, 1, 5);
-});
+    await expectStreak(page, 1, 5);
+  },
+);
 
 test.describe('in Europe/Berlin', () => {
   test.use({ timezoneId: 'Europe/Berlin' });
@@ -79,7 +91,7 @@ test.describe('in Europe/Berlin', () => {
     await changeClock(page, '2027-03-28T23:59:59+02:00', 'Monday, 29 March');
     await answerDailyQuestion(page);
 
-    await page.getByRole('button', { name: 'See my result' }).click();
+    await page.getByRole('button', { name: 'See my result' }).tap();
 
     await expectStreak(page, 3, 3);
   });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
 import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
@@ -8,19 +8,19 @@ import { expect, test } from './fixtures';
 
 async function submitCode(page: Page, exerciseId: string, code: string) {
   await openApp(page, { route: { name: 'Exercise', params: { exerciseId } } });
-  await page.getByRole('radio', { name: 'Type it' }).click();
+  await page.getByRole('radio', { name: 'Type it' }).tap();
   await pasteCode(getEditor(page), code);
-  await clickButton(page, 'Check my code');
+  await tapButton(page, 'Check my code');
 }
 
 test('solves an exercise by ordering lines, and Modules marks it after a restart', async ({
   page,
 }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Start Module 1' }).click();
-  await clickButton(page, /^Start the race/);
-  for (const word of ['Ready', 'Steady', 'Go!']) await clickButton(page, `Add print("${word}")`);
-  await clickButton(page, 'Check my code');
+  await page.getByRole('button', { name: 'Start Module 1' }).tap();
+  await tapButton(page, /^Start the race/);
+  for (const word of ['Ready', 'Steady', 'Go!']) await tapButton(page, `Add print("${word}")`);
+  await tapButton(page, 'Check my code');
   await expect(page.getByText('Solved', { exact: true })).toBeVisible();
 
   await openApp(page, { route: { name: 'Modules' } });

@@ -1,4 +1,4 @@
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
 import { getEditor, pasteCode, runInPlayground } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
@@ -7,35 +7,39 @@ import { expect, test } from './fixtures';
 
 const route = PLAYGROUND_TAB_ROUTE;
 
-test('acceptance check 9: playground run', async ({ page }) => {
-  await openApp(page);
-  await page.getByRole('tab', { name: 'Playground' }).click();
+test(
+  'runs a program, and stops an endless loop at the time limit',
+  { tag: '@acceptance-09' },
+  async ({ page }) => {
+    await openApp(page);
+    await page.getByRole('tab', { name: 'Playground' }).tap();
 
-  await runInPlayground(page, 'print(sum(range(5)))');
-  await expect(page.getByTestId('program-output')).toHaveText('10');
+    await runInPlayground(page, 'print(sum(range(5)))');
+    await expect(page.getByTestId('program-output')).toHaveText('10');
 
-  await runInPlayground(page, 'while True: pass');
-  await expect(page.getByText('Stopped: time limit')).toBeVisible();
+    await runInPlayground(page, 'while True: pass');
+    await expect(page.getByText('Stopped: time limit')).toBeVisible();
 
-  await runInPlayground(page, 'print("again")');
-  await expect(page.getByTestId('program-output')).toHaveText('again');
-});
+    await runInPlayground(page, 'print("again")');
+    await expect(page.getByTestId('program-output')).toHaveText('again');
+  },
+);
 
 test('a new learner edits and runs a lesson example, and keeps their progress', async ({
   page,
 }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Start Module 1' }).click();
-  await page.getByRole('button', { name: 'Try in playground' }).first().click();
+  await page.getByRole('button', { name: 'Start Module 1' }).tap();
+  await page.getByRole('button', { name: 'Try in playground' }).first().tap();
   await getEditor(page).press('ControlOrMeta+End');
   await getEditor(page).pressSequentially('\nprint(6 * 7)');
-  await clickButton(page, 'Run');
+  await tapButton(page, 'Run');
   await expect(page.getByTestId('program-output')).toHaveText(/^Hello.*\s42$/);
 
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Mark complete');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Mark complete');
   await page.getByRole('button', { name: 'Completed', exact: true }).waitFor();
-  await clickButton(page, 'Next');
+  await tapButton(page, 'Next');
   await page.reload();
 
   await expect(page.getByText('1/91 lessons')).toBeVisible();
@@ -46,7 +50,7 @@ test('shows output during a run, and keeps it after Stop', async ({ page }) => {
   await runInPlayground(page, 'print("started")\nwhile True: pass');
   await expect(page.getByTestId('program-output')).toHaveText('started');
 
-  await clickButton(page, 'Stop');
+  await tapButton(page, 'Stop');
 
   await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
   await expect(page.getByTestId('program-output')).toHaveText('started');
@@ -56,7 +60,7 @@ test('feeds the input field to input()', async ({ page }) => {
   await openApp(page, { route });
   await pasteCode(getEditor(page), 'print("Hi", input("Name: "))');
   await page.getByRole('textbox', { name: 'Input' }).fill('Ada');
-  await clickButton(page, 'Run');
+  await tapButton(page, 'Run');
 
   await expect(page.getByTestId('program-output')).toHaveText('Name: Ada\nHi Ada');
 });
@@ -68,14 +72,14 @@ test('explains an error, marks its line and links to its lesson', async ({ page 
   await expect(page.getByRole('heading', { name: 'What went wrong' })).toBeVisible();
   await expect(getEditor(page).locator('.cm-errorLine')).toHaveText('print("Total: " + total)');
 
-  await page.getByRole('link', { name: /^Lesson: / }).click();
+  await page.getByRole('link', { name: /^Lesson: / }).tap();
   await expect(page.getByRole('button', { name: 'Mark complete' })).toBeVisible();
 });
 
 test('fixes curly quotes and an invisible character in one tap', async ({ page }) => {
   await openApp(page, { route });
   await runInPlayground(page, 'print(“It’s”,\u00A0‘fine’)');
-  await clickButton(page, 'Fix the curly quotes');
+  await tapButton(page, 'Fix the curly quotes');
 
   await expect(page.getByTestId('program-output')).toHaveText('It’s fine');
 });
@@ -96,11 +100,11 @@ test('types with the key row above the keyboard, and Run reveals the output', as
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, { route, scenario: 'keyboardOpen' });
   await pasteCode(getEditor(page), `${'pass\n'.repeat(30)}input()\nprint`);
-  await clickButton(page, 'Open round bracket');
+  await tapButton(page, 'Open round bracket');
   await page.keyboard.type('7');
   await expect(getEditor(page).getByText('print(7)')).toBeInViewport();
 
-  await clickButton(page, 'Run');
+  await tapButton(page, 'Run');
 
   await expect(page.getByTestId('program-output')).toHaveText('42\n7');
   await expect(page.getByTestId('program-output')).toBeInViewport({ ratio: 1 });

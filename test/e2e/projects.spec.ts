@@ -1,28 +1,32 @@
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
 
 const route = { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } } as const;
 
-test('acceptance check 10: project solution', async ({ page }) => {
-  await openApp(page);
-  await page.getByRole('tab', { name: 'Projects' }).click();
-  await page.getByRole('button', { name: 'Temperature converter' }).click();
+test(
+  'hides the solution of a project until Show solution is tapped',
+  { tag: '@acceptance-10' },
+  async ({ page }) => {
+    await openApp(page);
+    await page.getByRole('tab', { name: 'Projects' }).tap();
+    await page.getByRole('button', { name: 'Temperature converter' }).tap();
 
-  await page.getByRole('radio', { name: 'Expected output' }).click();
-  await expect(page.getByText('100.00 °C is 373.15 K')).toBeInViewport();
-  await expect(page.getByText('(value - 32)')).toHaveCount(0);
+    await page.getByRole('radio', { name: 'Expected output' }).tap();
+    await expect(page.getByText('100.00 °C is 373.15 K')).toBeInViewport();
+    await expect(page.getByText('(value - 32)')).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Show solution' }).click();
-  await expect(page.getByText('(value - 32)')).toBeVisible();
-});
+    await page.getByRole('button', { name: 'Show solution' }).tap();
+    await expect(page.getByText('(value - 32)')).toBeVisible();
+  },
+);
 
 test('a chip jumps to its section after the solution has moved it', async ({ page }) => {
   await openApp(page, { route });
-  await page.getByRole('button', { name: 'Show solution' }).click();
+  await page.getByRole('button', { name: 'Show solution' }).tap();
 
-  await page.getByRole('radio', { name: 'Explanation' }).click();
+  await page.getByRole('radio', { name: 'Explanation' }).tap();
 
   await expect(page.getByRole('heading', { name: 'Explanation' })).toBeInViewport();
 });
@@ -38,8 +42,8 @@ test('the chips follow the scroll', async ({ page }) => {
 test('Run example runs the solution on its sample input', async ({ page }) => {
   await openApp(page, { route });
 
-  await clickButton(page, 'Run example');
-  await clickButton(page, 'Run');
+  await tapButton(page, 'Run example');
+  await tapButton(page, 'Run');
 
   await expect(page.getByTestId('program-output')).toContainText('350.00 °F is 176.67 °C');
   await expect(page.getByTestId('program-output')).toContainText('Goodbye!');

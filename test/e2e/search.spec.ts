@@ -1,4 +1,4 @@
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
 import { getEditor } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 
@@ -6,16 +6,16 @@ import { expect, test } from './fixtures';
 
 test('a lesson result opens at its passage, and Back keeps the query', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('button', { name: 'Search' }).tap();
   await page.getByRole('searchbox').pressSequentially('how do I revrese a string');
 
-  await clickButton(page, /^Slicing, Lesson/);
+  await tapButton(page, /^Slicing, Lesson/);
 
   await page.getByRole('button', { name: 'Mark complete' }).waitFor();
   await expect(
     page.getByText('the usual way to reverse a string').filter({ visible: true }),
   ).toBeInViewport();
-  await clickButton(page, 'Back');
+  await tapButton(page, 'Back');
   await expect(page.getByRole('searchbox')).toHaveValue('how do I revrese a string');
 });
 
@@ -23,7 +23,7 @@ test('a project result opens at its guidance step', async ({ page }) => {
   await openApp(page, { route: { name: 'Search' } });
   await page.getByRole('searchbox').fill('refuse the impossible temperature');
 
-  await clickButton(page, /^Temperature converter, Project/);
+  await tapButton(page, /^Temperature converter, Project/);
 
   await expect(page.getByRole('heading', { name: 'Step 5' })).toBeInViewport();
 });
@@ -32,7 +32,7 @@ test('an example result opens in the playground', async ({ page }) => {
   await openApp(page, { route: { name: 'Search' } });
   await page.getByRole('searchbox').fill('say hello');
 
-  await clickButton(page, /^Say hello, Playground example/);
+  await tapButton(page, /^Say hello, Playground example/);
 
   await expect(getEditor(page)).toContainText('Welcome to Python!');
 });

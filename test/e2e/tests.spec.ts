@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton } from '@/dev/playwright/controls';
+import { tapButton } from '@/dev/playwright/controls';
+import { dragByTouch } from '@/dev/playwright/dragByTouch';
 import { openApp } from '@/dev/playwright/openApp';
 import { createAnswers } from '@/dev/scenarios/tests';
 import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
@@ -21,74 +22,89 @@ function waitForQuestion(page: Page, number: number) {
 async function chooseAnswers(page: Page, answers: number[]) {
   for (const [index, answer] of answers.entries()) {
     await waitForQuestion(page, index + 1);
-    await page.getByRole('radio').nth(answer).click();
-    if (index < 19) await clickButton(page, 'Next');
+    await page.getByRole('radio').nth(answer).tap();
+    if (index < 19) await tapButton(page, 'Next');
   }
 }
 
-test('acceptance check 3: test scoring', async ({ page }) => {
-  const answers = createAnswers(catalog, 'first-steps', 15);
-  await openApp(page, { route });
-  await clickButton(page, 'Start Test 1: First steps');
+test(
+  'scores 15 correct answers as a pass, and explains all 20',
+  { tag: '@acceptance-03' },
+  async ({ page }) => {
+    const answers = createAnswers(catalog, 'first-steps', 15);
+    await openApp(page, { route });
+    await tapButton(page, 'Start Test 1: First steps');
 
-  await chooseAnswers(page, answers.slice(0, 19));
-  await expect(page.getByRole('button', { name: 'Submit' })).toBeDisabled();
-  await page.getByRole('radio').nth(answers[19]).click();
-  await clickButton(page, 'Submit');
+    await chooseAnswers(page, answers.slice(0, 19));
+    await expect(page.getByRole('button', { name: 'Submit' })).toBeDisabled();
+    await page.getByRole('radio').nth(answers[19]).tap();
+    await tapButton(page, 'Submit');
 
-  await expect(page.getByRole('img', { name: 'Score' })).toHaveText('15/2075%');
-  await expect(page.getByText('Passed', { exact: true }).filter({ visible: true })).toBeVisible();
-  for (const questionId of catalog.getTest('first-steps').questionIds) {
-    const { explanation } = catalog.getQuestion(questionId);
-    await expect(page.getByText(stripInlineMarkdown(explanation))).toBeVisible();
-  }
-});
+    await expect(page.getByRole('img', { name: 'Score' })).toHaveText('15/2075%');
+    await expect(page.getByText('Passed', { exact: true }).filter({ visible: true })).toBeVisible();
+    for (const questionId of catalog.getTest('first-steps').questionIds) {
+      const { explanation } = catalog.getQuestion(questionId);
+      await expect(page.getByText(stripInlineMarkdown(explanation))).toBeVisible();
+    }
+  },
+);
 
-test('acceptance check 4: resume', async ({ page }) => {
-  const answers = [0, 1, 2, 3, 2, 1, 0];
-  await openApp(page, { route });
-  await clickButton(page, 'Start Test 1: First steps');
-  await chooseAnswers(page, answers);
-  await waitForQuestion(page, 8);
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Keep and leave');
+test(
+  'resumes a test at the same question with its answers after a restart',
+  { tag: '@acceptance-04' },
+  async ({ page }) => {
+    const answers = [0, 1, 2, 3, 2, 1, 0];
+    await openApp(page, { route });
+    await tapButton(page, 'Start Test 1: First steps');
+    await chooseAnswers(page, answers);
+    await waitForQuestion(page, 8);
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Keep and leave');
 
-  await openApp(page, { route });
-  await clickButton(page, 'Resume Test 1: First steps');
+    await openApp(page, { route });
+    await tapButton(page, 'Resume Test 1: First steps');
 
-  await waitForQuestion(page, 8);
-  for (const [index, answer] of [...answers.entries()].reverse()) {
-    await clickButton(page, 'Back');
-    await waitForQuestion(page, index + 1);
-    await expect(page.getByRole('radio').nth(answer)).toBeChecked();
-  }
-});
+    await waitForQuestion(page, 8);
+    for (const [index, answer] of [...answers.entries()].reverse()) {
+      await tapButton(page, 'Back');
+      await waitForQuestion(page, index + 1);
+      await expect(page.getByRole('radio').nth(answer)).toBeChecked();
+    }
+  },
+);
 
-test('acceptance check 5: retake and delete', async ({ page }) => {
-  await openApp(page, { scenario: 'oneAttempt', route });
-  await clickButton(page, 'Retake Test 1: First steps');
-  await chooseAnswers(page, createAnswers(catalog, 'first-steps', 12));
-  await clickButton(page, 'Submit');
-  await clickButton(page, 'Back to Tests');
-  await expect(page.getByText('Best 15/20 · 2 attempts')).toBeVisible();
-  await clickButton(page, 'History');
-  await expect(page.getByRole('button', { name: /^First steps/ })).toHaveText([/12\/20/, /15\/20/]);
+test(
+  'recomputes the best score after the best attempt is deleted',
+  { tag: '@acceptance-05' },
+  async ({ page }) => {
+    await openApp(page, { scenario: 'oneAttempt', route });
+    await tapButton(page, 'Retake Test 1: First steps');
+    await chooseAnswers(page, createAnswers(catalog, 'first-steps', 12));
+    await tapButton(page, 'Submit');
+    await tapButton(page, 'Back to Tests');
+    await expect(page.getByText('Best 15/20 · 2 attempts')).toBeVisible();
+    await tapButton(page, 'History');
+    await expect(page.getByRole('button', { name: /^First steps/ })).toHaveText([
+      /12\/20/,
+      /15\/20/,
+    ]);
 
-  await clickButton(page, /^Delete attempt: First steps, 15\/20/);
-  await clickButton(page, 'Delete');
-  await clickButton(page, 'Back');
+    await tapButton(page, /^Delete attempt: First steps, 15\/20/);
+    await tapButton(page, 'Delete');
+    await tapButton(page, 'Back');
 
-  await expect(page.getByText('Best 12/20 · 1 attempt')).toBeVisible();
-});
+    await expect(page.getByText('Best 12/20 · 1 attempt')).toBeVisible();
+  },
+);
 
 test('loads older attempts as History scrolls', async ({ page }) => {
   await page.clock.setSystemTime(new Date(2027, 0, 8, 12));
   await openApp(page, { scenario: 'longTestHistory', route: { name: 'TestHistory' } });
-  await page.getByRole('img', { name: 'Scores' }).hover();
+  await page.getByRole('img', { name: 'Scores' }).waitFor();
 
   // The first query's 30 attempts reach back only to December.
   await expect(async () => {
-    await page.mouse.wheel(0, 1200);
+    await dragByTouch(page.getByRole('main'), { deltaY: -400 });
     expect(await page.getByRole('button', { name: 'Nov 2026' }).count()).toBeGreaterThan(0);
-  }).toPass();
+  }).toPass({ intervals: [0] });
 });

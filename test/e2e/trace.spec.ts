@@ -12,7 +12,7 @@ function openTrace(page: Page, code: string): Promise<void> {
 test('steps through a lesson example', async ({ page }) => {
   await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } });
 
-  await page.getByRole('button', { name: 'Step through' }).first().click();
+  await page.getByRole('button', { name: 'Step through' }).first().tap();
   await goToLastStep(page);
 
   await expect(page.getByText('The program has finished')).toBeVisible();
@@ -25,9 +25,9 @@ test('steps through the code of an answered question', async ({ page }) => {
   const firstOption = page.getByLabel(/^A: /).first();
   await firstOption.waitFor();
   const exampleCount = await stepButtons.count();
-  await firstOption.click();
+  await firstOption.tap();
 
-  await stepButtons.nth(exampleCount).click();
+  await stepButtons.nth(exampleCount).tap();
 
   await expect(page.getByText('Ready to start')).toBeVisible({ timeout: 30_000 });
 });
@@ -37,7 +37,7 @@ test('steps through a playground program with its input', async ({ page }) => {
     route: { name: 'Playground', params: { code: 'name = input()\nprint(name)', stdin: 'Ada' } },
   });
 
-  await page.getByRole('button', { name: 'Step through' }).click();
+  await page.getByRole('button', { name: 'Step through' }).tap();
   await stepForward(page, 1);
 
   await expect(page.getByRole('img', { name: "name refers to str 'Ada', changed" })).toBeVisible();
