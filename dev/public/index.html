@@ -26,6 +26,13 @@
         position: absolute;
         clip-path: inset(50%);
       }
+      /* The row is the control. react-native-web adds a focusable input and ignores thumbColor when on. */
+      [role='switch'] input {
+        display: none;
+      }
+      [role='switch'] div:has(+ input:checked) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>
