@@ -33,6 +33,7 @@ const LAYERS = [
   'src/navigation',
   'src/stores',
   'src/theme',
+  'src/logging',
 ];
 
 const IMPORT_BOUNDARIES = [

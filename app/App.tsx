@@ -2,16 +2,17 @@ import '@/global.css';
 
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StorageFailureScreen } from '@/components/features/settings/StorageFailureScreen';
-import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { UnexpectedErrorScreen } from '@/components/layout/UnexpectedErrorScreen';
 import { i18n } from '@/src/i18n/i18n';
+import { logError } from '@/src/logging/logError';
 import type { Services } from '@/src/services/services';
 import { ServicesContext } from '@/src/services/ServicesContext';
 import { FONT_ASSETS } from '@/src/theme/fonts';
@@ -26,6 +27,9 @@ void preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const areFontsSettled = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (fontError) logError('Cannot load FONT_ASSETS', fontError);
+  }, [fontError]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -33,9 +37,10 @@ export function App({ services }: { services: Services }): ReactNode {
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
               <ErrorBoundary
-                renderFallback={(retry) => (
+                onError={(error) => logError('Cannot render the app', error)}
+                fallbackRender={({ resetErrorBoundary }) => (
                   <ThemeProvider preference="system">
-                    <UnexpectedErrorScreen onRetry={retry} />
+                    <UnexpectedErrorScreen onRetry={resetErrorBoundary} />
                   </ThemeProvider>
                 )}
               >

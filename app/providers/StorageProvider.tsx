@@ -8,6 +8,7 @@ import {
   type StorageFailureReason,
 } from '@/src/database/storageFailure';
 import { i18n } from '@/src/i18n/i18n';
+import { logError } from '@/src/logging/logError';
 import { openStorage, type AppStorage } from '@/src/queries/openStorage';
 import { useServices } from '@/src/services/ServicesContext';
 import { dismissToast, showToast } from '@/src/stores/toastStore';
@@ -32,6 +33,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
     const nextState = openStorage(databaseDriver, catalog.version).then(
       (storage): StorageState => ({ status: 'open', storage }),
       (error: unknown): StorageState => {
+        logError('Cannot open the storage', error);
         if (retryCount > 0) showToast(i18n.t('settings.storageFailure.retryFailed'), 'error');
         return { status: 'failed', reason: getStorageFailureReason(error) };
       },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
+import { logError } from '@/src/logging/logError';
 import { showToast } from '@/src/stores/toastStore';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -16,7 +17,10 @@ export function CopyButton({ code }: { code: string }): ReactNode {
   function copyCode(): void {
     setStringAsync(code).then(
       () => showToast(t('content.code.copied'), 'success'),
-      () => showToast(t('content.code.copyFailed'), 'error'),
+      (error: unknown) => {
+        logError('Cannot write to the clipboard', error);
+        showToast(t('content.code.copyFailed'), 'error');
+      },
     );
   }
 

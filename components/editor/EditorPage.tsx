@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import editorPageAsset from '@/assets/generated/code-editor.html';
 import { Spinner } from '@/components/ui/Spinner';
 import type { EditorMessage } from '@/src/editor/pageProtocol';
+import { logError } from '@/src/logging/logError';
 import { useServices } from '@/src/services/ServicesContext';
 import { useColors } from '@/src/theme/ThemeContext';
 import type { LocalWebViewHandle } from '@/src/webview/bridge';
@@ -93,7 +94,10 @@ export function EditorPage({
         onMessage={(json) => handleMessage(JSON.parse(json) as EditorMessage)}
         // Remounting a page that crashes as it loads would never end.
         onProcessGone={isReady ? onProcessGone : onLoadError}
-        onLoadError={onLoadError}
+        onLoadError={(error) => {
+          logError('Cannot load the editor page', error);
+          onLoadError();
+        }}
       />
       {!isReady && <Spinner style={StyleSheet.absoluteFill} />}
     </>

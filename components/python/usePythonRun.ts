@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
+import { logError } from '@/src/logging/logError';
 import type { OutputChunk, RunRequest, RunResult } from '@/src/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
@@ -47,7 +48,10 @@ export function usePythonRun(): PythonRunController {
       appendOutput([]);
       const result = await pythonRunner
         .runCode(request, { signal: controller.signal, onOutput: appendOutput })
-        .catch(() => undefined);
+        .catch((error: unknown) => {
+          logError('Cannot run the program', error);
+          return undefined;
+        });
       if (activeControllerRef.current !== controller) return undefined;
       activeControllerRef.current = null;
       setRun({ request, phase: result ? 'finished' : 'startFailed', chunks, result });

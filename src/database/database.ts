@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { logError } from '@/src/logging/logError';
 import type { DatabaseConnection, SqlValue } from '@/src/services/databaseDriver';
 
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
@@ -51,7 +52,8 @@ export function createDatabase(connection: DatabaseConnection): Database {
       return result;
     } catch (error) {
       // The next operation retries a failed ROLLBACK, and rejects if it fails again.
-      await connection.executeStatement('rollback').catch(() => {
+      await connection.executeStatement('rollback').catch((rollbackError: unknown) => {
+        logError('Cannot roll back the transaction', rollbackError);
         isRollbackPending = true;
       });
       throw error;

@@ -1,5 +1,6 @@
 import type { RefObject } from 'react';
 
+import { logError } from '@/src/logging/logError';
 import {
   createCallScript,
   type LocalWebViewHandle,
@@ -71,14 +72,16 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
         ref: { current: null },
         onMessage: (json) => callIfMounted(() => handleMessage(JSON.parse(json) as PageMessage)),
         onProcessGone: () => callIfMounted(handleProcessGone),
-        onLoadError: (error) => callIfMounted(() => failStart(error.message)),
+        onLoadError: (error) => callIfMounted(() => failStart(error.message, error)),
       },
     };
     setState('preparing');
   }
 
-  function failStart(reason: string): void {
-    activeRun?.reject(new Error(`Cannot start Python: ${reason}`));
+  function failStart(reason: string, cause?: Error): void {
+    const error = new Error(`Cannot start Python: ${reason}`, { cause });
+    if (activeRun) activeRun.reject(error);
+    else logError('Cannot prepare the interpreter', error);
     activeRun = null;
     page = null;
     setState('failed');

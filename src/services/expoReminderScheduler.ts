@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { i18n } from '@/src/i18n/i18n';
+import { logError } from '@/src/logging/logError';
 import { parseTimeOfDay } from '@/src/time/timeOfDay';
 
 import type { ReminderScheduler } from './reminderScheduler';
@@ -22,8 +23,9 @@ async function createChannel(): Promise<Notifications.NotificationChannel | null
       name: i18n.t('settings.reminder.dailyReminder'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-  } catch {
+  } catch (error) {
     // Expo Go can reject the call. The notification then uses the library's fallback channel.
+    logError(`Cannot create the notification channel ${CHANNEL_ID}`, error);
     return null;
   }
 }
@@ -68,8 +70,11 @@ function subscribeToTaps(onTap: () => void): () => void {
 
 function openExactAlarmSettings(): Promise<void> {
   // Where the system cannot resolve the intent, the app's own settings page has the same switch.
-  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
-    Linking.openSettings(),
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(
+    (error: unknown) => {
+      logError('Cannot open the exact alarm settings', error);
+      return Linking.openSettings();
+    },
   );
 }
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { StorageFailure } from '@/src/database/storageFailure';
+import { logError } from '@/src/logging/logError';
 import { useServices } from '@/src/services/ServicesContext';
 import { showToast } from '@/src/stores/toastStore';
 
@@ -23,7 +24,8 @@ export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFai
     try {
       await databaseDriver.deleteDatabase();
       onRetry();
-    } catch {
+    } catch (error) {
+      logError('Cannot delete the database', error);
       showToast(t('settings.storageFailure.resetFailed'), 'error');
     }
     setResetStatus('idle');

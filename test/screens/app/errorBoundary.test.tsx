@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/support/interactions';
+import { listLoggedErrors } from '@/test/support/loggedErrors';
 import { renderApp } from '@/test/support/renderApp';
 
 const failingRoute = { name: 'Lesson', params: { lessonId: 'unknown-lesson' } } as const;
@@ -13,6 +14,14 @@ describe('root error boundary', () => {
     await renderApp({ route: failingRoute });
 
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  });
+
+  it('logs the error', async () => {
+    await renderApp({ scenario: 'renderFails' });
+
+    expect(listLoggedErrors()).toEqual([
+      ['Cannot render the app', 'Error: PythonHost throws in the renderFails scenario'],
+    ]);
   });
 
   it('returns to Home with the stored progress on Try again', async () => {

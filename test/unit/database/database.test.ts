@@ -25,6 +25,9 @@ async function insertItemAndFail(transaction: Transaction) {
   throw new Error('write failed');
 }
 
+// A failed ROLLBACK is logged.
+beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+
 describe('createDatabase', () => {
   it('commits a transaction that overlaps a failing one', async () => {
     const database = await createItemsDatabase();

@@ -118,6 +118,9 @@ it('has a case for each repository function that takes a transaction', () => {
 });
 
 describe.each(FAILURE_MODES)('a failure at each statement, when $mode', (failureMode) => {
+  // A failed ROLLBACK is logged.
+  beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+
   function injectFailure(driver: SqlJsDriver, failureIndex: number) {
     let statementCount = 0;
     driver.hasAutomaticRollback = failureMode.hasAutomaticRollback;

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { logError } from '@/src/logging/logError';
 import type { TimePickerProps } from '@/src/services/timePicker';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 import { formatTimeOfDay, parseTimeOfDay, TIME_OF_DAY_ZONE } from '@/src/time/timeOfDay';
@@ -17,7 +18,10 @@ function AndroidTimePicker({ initialTime, onConfirm, onDismiss }: TimePickerProp
       value: parseTimeOfDay(initialTime),
       onValueChange: (_event, date) => onConfirm(formatTimeOfDay(date)),
       onDismiss,
-      onError: onDismiss,
+      onError: (error) => {
+        logError('Cannot open the time picker', error);
+        onDismiss();
+      },
     }),
   );
   useEffect(() => {

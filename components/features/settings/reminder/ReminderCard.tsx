@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { logError } from '@/src/logging/logError';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
 import { showToast } from '@/src/stores/toastStore';
@@ -25,7 +26,10 @@ export function ReminderCard(): ReactNode {
   /** useReminderSync schedules the reminder once the setting is stored. */
   async function enableReminder(): Promise<void> {
     setRequestStatus('pending');
-    const isGranted = await requestPermission().catch(() => false);
+    const isGranted = await requestPermission().catch((error: unknown) => {
+      logError('Cannot request the notification permission', error);
+      return false;
+    });
     if (isGranted) {
       updateSettings.mutate(
         { reminderEnabled: true },
