@@ -30,7 +30,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    const nextState = openStorage(databaseDriver, catalog.version).then(
+    const nextState = openStorage(databaseDriver, catalog).then(
       (storage): StorageState => ({ status: 'open', storage }),
       (error: unknown): StorageState => {
         logError('Cannot open the storage', error);
@@ -44,7 +44,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
         if (result.status === 'open') await result.storage.database.close();
       });
     };
-  }, [databaseDriver, catalog.version, retryCount]);
+  }, [databaseDriver, catalog, retryCount]);
 
   switch (state.status) {
     case 'opening':

@@ -9,7 +9,7 @@ import type { Scenario } from './scenario';
 export type ScenarioName = keyof typeof scenarios;
 
 async function replaceStoredData(scenario: Scenario, services: Services): Promise<void> {
-  const database = await openDatabase(services.databaseDriver);
+  const database = await openDatabase(services.databaseDriver, services.catalog);
   await database.runTransaction(async (transaction) => {
     await resetProgress(transaction);
     await transaction.delete(settings);

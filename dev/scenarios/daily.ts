@@ -64,7 +64,7 @@ export const tenYearStreak: Scenario = {
 export const removedDailyQuestion: Scenario = {
   async seedDatabase(transaction, { clock }) {
     const now = clock.getNow();
-    const question = { id: 'removed-question', correctIndex: 0 };
+    const question = { id: 'removed-question', lessonId: 'first-program', correctIndex: 0 };
     await recordDailyAnswer(transaction, { date: toLocalDate(now), question, chosenIndex: 0 }, now);
   },
 };

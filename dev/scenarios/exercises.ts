@@ -1,5 +1,5 @@
 import type { Transaction } from '@/src/database/database';
-import { markExerciseSolved } from '@/src/database/repositories/exerciseProgress';
+import { recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
 import { restoreWork } from '@/src/domain/exercises';
 import type { Services } from '@/src/services/services';
 
@@ -11,6 +11,7 @@ export async function seedSolvedExercises(
 ): Promise<void> {
   for (const exercise of catalog.exercises.slice(0, solvedCount)) {
     const work = restoreWork(exercise, { work: undefined, lastMode: 'editor' });
-    await markExerciseSolved(transaction, { ...work, code: exercise.solutionCode }, clock.getNow());
+    const answer = { exercise, work: { ...work, code: exercise.solutionCode }, isCorrect: true };
+    await recordExerciseAnswer(transaction, answer, clock.getNow());
   }
 }

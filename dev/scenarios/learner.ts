@@ -1,3 +1,4 @@
+import { backfillAnswerEvents } from '@/src/database/backfillAnswerEvents';
 import { updateSettings } from '@/src/database/repositories/settings';
 
 import { seedLearnerDailyHistory } from './daily';
@@ -12,12 +13,14 @@ import { seedLearnerAttempts } from './tests';
 /** A learner in the middle of module 7, who has used every feature. */
 export const learner: Scenario = {
   async seedDatabase(transaction, services) {
-    await seedLessonProgress(transaction, services, 33);
-    await seedSolvedExercises(transaction, services, 32);
-    await seedDrafts(transaction, services);
     await seedLearnerDailyHistory(transaction, services);
-    await seedMistakes(transaction, services, 5);
     await seedLearnerAttempts(transaction, services);
+    // The two seeds above insert rows directly, without their events.
+    await backfillAnswerEvents(transaction, services.catalog);
+    await seedSolvedExercises(transaction, services, 32);
+    await seedMistakes(transaction, services, 5);
+    await seedLessonProgress(transaction, services, 33);
+    await seedDrafts(transaction, services);
     await seedReminder(transaction);
   },
 };

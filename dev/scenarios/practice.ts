@@ -1,20 +1,21 @@
 import type { Transaction } from '@/src/database/database';
-import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
+import { recordCheckAnswer } from '@/src/database/repositories/lessonAnswers';
+import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import type { Services } from '@/src/services/services';
 
 import type { Scenario } from './scenario';
 
-/** Makes the first `mistakeCount` quick checks of the course due. */
+/** Answers the first `mistakeCount` quick checks of the course incorrectly. */
 export async function seedMistakes(
   transaction: Transaction,
   { catalog, clock }: Services,
   mistakeCount: number,
 ): Promise<void> {
-  const questionIds = catalog.questions
-    .filter((question) => question.pool === 'check')
-    .slice(0, mistakeCount)
-    .map((question) => question.id);
-  await recordMistakes(transaction, questionIds, clock.getNow());
+  const checks = catalog.questions.filter(({ pool }) => pool === 'check');
+  for (const question of checks.slice(0, mistakeCount)) {
+    const chosenIndex = (question.correctIndex + 1) % question.options.length;
+    await recordCheckAnswer(transaction, { question, chosenIndex }, clock.getNow());
+  }
 }
 
 export const twoMistakes: Scenario = {
@@ -26,10 +27,10 @@ export const twelveMistakes: Scenario = {
 };
 
 export const mistakeDueTomorrow: Scenario = {
-  seedDatabase: (transaction, { clock }) =>
+  seedDatabase: (transaction, { catalog, clock }) =>
     recordPracticeAnswer(
       transaction,
-      { questionId: 'first-program-quotes-not-printed', isCorrect: false },
+      { question: catalog.getQuestion('first-program-quotes-not-printed'), chosenIndex: 0 },
       clock.getNow(),
     ),
 };

@@ -1,8 +1,13 @@
 import migrations from '@/assets/generated/migrations.json';
+import type { Catalog } from '@/src/content/catalog';
 import type { DatabaseConnection, DatabaseDriver } from '@/src/services/databaseDriver';
 
+import { backfillAnswerEvents } from './backfillAnswerEvents';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrateDatabase';
+
+/** The only released schema that has no answer_events table. */
+const VERSION_WITHOUT_ANSWER_EVENTS = 2;
 
 /** SQLite opens a corrupt file without an error, so the pages have to be read. */
 async function checkIntegrity(connection: DatabaseConnection): Promise<void> {
@@ -11,12 +16,16 @@ async function checkIntegrity(connection: DatabaseConnection): Promise<void> {
 }
 
 /** Opens, checks and migrates the database. The connection is closed when any step fails. */
-export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
+export async function openDatabase(driver: DatabaseDriver, catalog: Catalog): Promise<Database> {
   const connection = await driver.openConnection();
   try {
     await checkIntegrity(connection);
     const database = createDatabase(connection);
-    await migrateDatabase(database, migrations);
+    await migrateDatabase(database, migrations, async (transaction, previousVersion) => {
+      if (previousVersion === VERSION_WITHOUT_ANSWER_EVENTS) {
+        await backfillAnswerEvents(transaction, catalog);
+      }
+    });
     return database;
   } catch (error) {
     await connection.close();

@@ -4,7 +4,6 @@ import type { Exercise } from '@/src/content/types';
 import {
   getSavedExerciseState,
   listSolvedExerciseIds,
-  markExerciseSolved,
   saveExerciseWork,
 } from '@/src/database/repositories/exerciseProgress';
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
@@ -33,8 +32,4 @@ export function useSavedExerciseState(exerciseId: string): UseQueryResult<SavedE
 
 export function useSaveExerciseWork(): DatabaseMutation<ExerciseWork> {
   return useDatabaseMutation(saveExerciseWork, ['exerciseProgress']);
-}
-
-export function useMarkExerciseSolved(): DatabaseMutation<ExerciseWork> {
-  return useDatabaseMutation(markExerciseSolved, ['exerciseProgress']);
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Catalog } from '@/src/content/catalog';
 import type { Database } from '@/src/database/database';
 import { openDatabase } from '@/src/database/openDatabase';
 import { getSettings, updateSettings } from '@/src/database/repositories/settings';
@@ -14,17 +15,14 @@ export interface AppStorage {
   queryClient: QueryClient;
 }
 
-/** Opens the database, records `contentVersion` and loads STARTUP_QUERIES into a new cache. */
-export async function openStorage(
-  driver: DatabaseDriver,
-  contentVersion: string,
-): Promise<AppStorage> {
-  const database = await openDatabase(driver);
+/** Opens the database, records the content version and loads STARTUP_QUERIES into a new cache. */
+export async function openStorage(driver: DatabaseDriver, catalog: Catalog): Promise<AppStorage> {
+  const database = await openDatabase(driver, catalog);
   try {
     await database.runTransaction(async (transaction) => {
       const settings = await getSettings(transaction);
-      if (settings.contentVersion !== contentVersion) {
-        await updateSettings(transaction, { contentVersion });
+      if (settings.contentVersion !== catalog.version) {
+        await updateSettings(transaction, { contentVersion: catalog.version });
       }
     });
     const queryClient = createQueryClient();

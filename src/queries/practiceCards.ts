@@ -1,16 +1,8 @@
 import { useMemo } from 'react';
 
-import {
-  listPracticeCards,
-  recordMistakes,
-  recordPracticeAnswer,
-} from '@/src/database/repositories/practiceCards';
-import {
-  getPracticeQueue,
-  type PracticeAnswer,
-  type PracticeCard,
-  type PracticeQueue,
-} from '@/src/domain/practice';
+import { listPracticeCards, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
+import type { QuestionAnswer } from '@/src/domain/answerEvents';
+import { getPracticeQueue, type PracticeCard, type PracticeQueue } from '@/src/domain/practice';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useToday } from '@/src/services/useToday';
 
@@ -34,10 +26,6 @@ export function usePracticeQueue(): PracticeQueue {
   );
 }
 
-export function useRecordMistakes(): DatabaseMutation<string[]> {
-  return useDatabaseMutation(recordMistakes, ['practiceCards']);
-}
-
-export function useRecordPracticeAnswer(): DatabaseMutation<PracticeAnswer> {
+export function useRecordPracticeAnswer(): DatabaseMutation<QuestionAnswer> {
   return useDatabaseMutation(recordPracticeAnswer, ['practiceCards']);
 }

@@ -7,7 +7,7 @@ import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
 import { testsOverviewQuery } from './testAttempts';
 
-/** Loaded behind the splash screen. The cost of each must not grow with years of use. */
+/** Loaded behind the splash screen. Each must stay fast after years of use. */
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,

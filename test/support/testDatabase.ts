@@ -1,13 +1,17 @@
 import { sql } from 'drizzle-orm';
 
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
 import type { Reader, Transaction } from '@/src/database/database';
 import { openDatabase } from '@/src/database/openDatabase';
 
 import { createSqlJsDriver } from './sqlJsDriver';
 
+const catalog = createCatalog(contentBundle);
+
 /** Opens a migrated database. `read` and `write` take a repository function and its arguments. */
 export async function openTestDatabase(driver = createSqlJsDriver()) {
-  let database = await openDatabase(driver);
+  let database = await openDatabase(driver, catalog);
   return {
     driver,
     read: <Inputs extends unknown[], Result>(
@@ -21,7 +25,7 @@ export async function openTestDatabase(driver = createSqlJsDriver()) {
     close: () => database.close(),
     async reopen() {
       await database.close();
-      database = await openDatabase(driver);
+      database = await openDatabase(driver, catalog);
     },
   };
 }

@@ -12,7 +12,8 @@ import {
   type SavedExerciseState,
 } from '@/src/domain/exercises';
 import { hasPassedAllCases } from '@/src/python/grading';
-import { useMarkExerciseSolved, useSaveExerciseWork } from '@/src/queries/exerciseProgress';
+import { useSaveExerciseWork } from '@/src/queries/exerciseProgress';
+import { useRecordExerciseAnswer } from '@/src/queries/lessonAnswers';
 import { playResultHaptic } from '@/src/services/haptics';
 
 export interface ExerciseAttempt extends Pick<
@@ -45,7 +46,7 @@ export function useExerciseAttempt(
     scheduleSave,
     flushSave,
   } = useAutosave(useSaveExerciseWork().mutateAsync);
-  const { mutate: markSolved } = useMarkExerciseSolved();
+  const { mutate: recordAnswer } = useRecordExerciseAnswer();
 
   // A screen further up the stack can edit the same exercise. A stale `work` would overwrite that.
   const isFocused = useIsFocused();
@@ -76,7 +77,7 @@ export function useExerciseAttempt(
     if (!result) return;
     if (result.status === 'stopped') return clearRun();
     playResultHaptic(hasPassedAllCases(result));
-    if (hasPassedAllCases(result)) markSolved(submittedWork);
+    recordAnswer({ exercise, work: submittedWork, isCorrect: hasPassedAllCases(result) });
   }
 
   return {

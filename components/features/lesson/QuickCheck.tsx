@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useRecordMistakes } from '@/src/queries/practiceCards';
+import { useRecordCheckAnswer } from '@/src/queries/lessonAnswers';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -13,13 +13,12 @@ export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
   const { t } = useTranslation();
   const question = useCatalog().getQuestion(questionId);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const { mutate: recordMistakes } = useRecordMistakes();
+  const { mutate: recordAnswer } = useRecordCheckAnswer();
 
   function chooseOption(index: number): void {
-    const isCorrect = index === question.correctIndex;
     setChosenIndex(index);
-    playResultHaptic(isCorrect);
-    if (!isCorrect) recordMistakes([questionId]);
+    playResultHaptic(index === question.correctIndex);
+    recordAnswer({ question, chosenIndex: index });
   }
 
   return (

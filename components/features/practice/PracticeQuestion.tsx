@@ -44,7 +44,8 @@ export function PracticeQuestion({
     if (chosenIndex !== null) return;
     const newAnswer = { questionId: question.id, isCorrect: index === question.correctIndex };
     setChosenIndex(index);
-    recordAnswer(newAnswer, {
+    const questionAnswer = { question, chosenIndex: index };
+    recordAnswer(questionAnswer, {
       onSuccess: () => {
         requestFeedbackScroll();
         playResultHaptic(newAnswer.isCorrect);

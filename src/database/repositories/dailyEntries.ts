@@ -1,11 +1,12 @@
 import { between, desc, min } from 'drizzle-orm';
 
-import type { Question } from '@/src/content/types';
+import { createQuestionEvent, type QuestionAnswer } from '@/src/domain/answerEvents';
 import type { DailyEntry } from '@/src/domain/daily';
 import { getCurrentStreak } from '@/src/domain/streak';
 import type { DateRange, LocalDate } from '@/src/time/localDate';
 
 import type { Reader, Transaction } from '../database';
+import { insertAnswerEvents } from './answerEvents';
 import { recordMistakes } from './practiceCards';
 import { advanceStreak, listStreaksNear } from './streaks';
 import { dailyEntries } from '../schema/dailyEntries';
@@ -35,9 +36,8 @@ export async function getFirstAnsweredDate(reader: Reader): Promise<LocalDate | 
 }
 
 /** `date` and `question` are those on screen, and are never derived again from the clock. */
-export interface DailyAnswer {
+export interface DailyAnswer extends QuestionAnswer {
   date: LocalDate;
-  question: Pick<Question, 'id' | 'correctIndex'>;
   chosenIndex: number;
 }
 
@@ -55,6 +55,8 @@ export async function recordDailyAnswer(
     .returning();
   if (insertedEntries.length > 0) {
     await advanceStreak(transaction, date);
+    const event = createQuestionEvent('daily', { question, chosenIndex }, now);
+    await insertAnswerEvents(transaction, [{ ...event, localDate: date }]);
     if (!correct) await recordMistakes(transaction, [question.id], now);
   }
   return getCurrentStreak(await listStreaksNear(transaction, date), date);

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import { scheduleCard, type PracticeAnswer, type PracticeCard } from '@/src/domain/practice';
+import { createQuestionEvent, type QuestionAnswer } from '@/src/domain/answerEvents';
+import { scheduleCard, type PracticeCard } from '@/src/domain/practice';
 import { toLocalDate } from '@/src/time/localDate';
 import { toWallClock } from '@/src/time/wallClock';
 
 import type { Reader, Transaction } from '../database';
+import { insertAnswerEvents } from './answerEvents';
 import { practiceCards } from '../schema/practiceCards';
 
 /** Returns the cards in order of dueDate. There is at most one for each question. */
@@ -45,9 +47,12 @@ export async function recordMistakes(
 
 export async function recordPracticeAnswer(
   transaction: Transaction,
-  answer: PracticeAnswer,
+  answer: QuestionAnswer,
   now: Date,
 ): Promise<void> {
-  const previousCard = await findCard(transaction, answer.questionId);
-  await saveCard(transaction, scheduleCard(previousCard, answer, toLocalDate(toWallClock(now))));
+  const event = createQuestionEvent('practice', answer, now);
+  const { itemId: questionId, isCorrect, localDate } = event;
+  await insertAnswerEvents(transaction, [event]);
+  const previousCard = await findCard(transaction, questionId);
+  await saveCard(transaction, scheduleCard(previousCard, { questionId, isCorrect }, localDate));
 }

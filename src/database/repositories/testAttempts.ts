@@ -1,6 +1,7 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Test } from '@/src/content/types';
+import { createQuestionEvent } from '@/src/domain/answerEvents';
 import {
   alignProgress,
   countUnanswered,
@@ -10,21 +11,28 @@ import {
 } from '@/src/domain/testAttempts';
 
 import type { Reader, Transaction } from '../database';
+import { insertAnswerEvents } from './answerEvents';
 import { recordMistakes } from './practiceCards';
+import { answerEvents } from '../schema/answerEvents';
 import { testAttempts } from '../schema/testAttempts';
-import { testSummaries } from '../schema/testSummaries';
 
-// A literal, so that SQLite matches the condition of the partial index when it prepares a query.
-const IS_IN_PROGRESS = sql`status = 'in_progress'`;
+const IS_IN_PROGRESS = eq(testAttempts.status, 'in_progress');
 
 function matchAttemptInProgress(attemptId: string): SQL | undefined {
   return and(eq(testAttempts.id, attemptId), IS_IN_PROGRESS);
 }
 
-/** Reads at most two rows for each test, however many attempts are stored. */
 export async function getTestsOverview(reader: Reader): Promise<TestsOverview> {
   return {
-    summaries: await reader.select().from(testSummaries),
+    summaries: await reader
+      .select({
+        testId: testAttempts.testId,
+        attemptCount: count(),
+        bestScore: sql<number>`max(${testAttempts.score})`,
+      })
+      .from(testAttempts)
+      .where(isNotNull(testAttempts.score))
+      .groupBy(testAttempts.testId),
     attemptsInProgress: await reader.select().from(testAttempts).where(IS_IN_PROGRESS),
   };
 }
@@ -91,7 +99,7 @@ export async function saveCurrentIndex(
     .where(matchAttemptInProgress(attemptId));
 }
 
-/** Scores the attempt and records its mistakes for practice. A repeated call has no effect. */
+/** Scores the attempt, and records its answers and mistakes. A repeated call has no effect. */
 export async function submitAttempt(
   transaction: Transaction,
   { attemptId, findQuestion }: { attemptId: string; findQuestion: QuestionLookup },
@@ -114,6 +122,10 @@ export async function submitAttempt(
     .update(testAttempts)
     .set({ status: 'submitted', submittedAt: now, score: gradedAnswers.length - mistakes.length })
     .where(eq(testAttempts.id, attemptId));
+  await insertAnswerEvents(
+    transaction,
+    gradedAnswers.map((answer) => ({ ...createQuestionEvent('test', answer, now), attemptId })),
+  );
   await recordMistakes(
     transaction,
     mistakes.map(({ question }) => question.id),
@@ -122,5 +134,6 @@ export async function submitAttempt(
 }
 
 export async function deleteAttempt(transaction: Transaction, attemptId: string): Promise<void> {
+  await transaction.delete(answerEvents).where(eq(answerEvents.attemptId, attemptId));
   await transaction.delete(testAttempts).where(eq(testAttempts.id, attemptId));
 }

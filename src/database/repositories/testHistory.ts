@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import type { AttemptScore, SubmittedAttempt } from '@/src/domain/testAttempts';
 
@@ -15,12 +15,6 @@ const SCORE_COLUMNS = {
   score: sql<number>`${testAttempts.score}`,
 };
 
-function matchTestIds(testIds: string[]): SQL {
-  if (testIds.length === 1) return inArray(testAttempts.testId, testIds);
-  // The unary plus disqualifies the indexes on test_id, with which SQLite would sort every match.
-  return inArray(sql`+${testAttempts.testId}`, testIds);
-}
-
 /** Returns the `limit` most recently submitted attempts of `testIds`, newest first. */
 export async function listAttemptScores(
   reader: Reader,
@@ -30,8 +24,8 @@ export async function listAttemptScores(
   return reader
     .select(SCORE_COLUMNS)
     .from(testAttempts)
-    .where(and(IS_SUBMITTED, matchTestIds(testIds)))
-    .orderBy(desc(testAttempts.submittedAt), desc(sql`rowid`))
+    .where(and(IS_SUBMITTED, inArray(testAttempts.testId, testIds)))
+    .orderBy(desc(testAttempts.submittedAt))
     .limit(limit);
 }
 

@@ -10,6 +10,7 @@ const route = { name: 'Settings' } as const;
 const scenario = 'learner';
 
 const ALL_TABLES = [
+  'answer_events',
   'daily_entries',
   'draft_history',
   'exercise_progress',
@@ -19,7 +20,6 @@ const ALL_TABLES = [
   'settings',
   'streaks',
   'test_attempts',
-  'test_summaries',
 ];
 
 async function openSecondConfirmation() {

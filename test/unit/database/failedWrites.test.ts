@@ -5,9 +5,11 @@ import { learner } from '@/dev/scenarios/learner';
 import { seedAttemptInProgress } from '@/dev/scenarios/tests';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
+import { insertAnswerEvents } from '@/src/database/repositories/answerEvents';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { deleteDraftHistoryEntry, saveDraft } from '@/src/database/repositories/drafts';
 import { markExerciseSolved, saveExerciseWork } from '@/src/database/repositories/exerciseProgress';
+import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
   recordLessonOpened,
   saveScrollPosition,
@@ -25,6 +27,7 @@ import {
 } from '@/src/database/repositories/testAttempts';
 import { resetProgress } from '@/src/database/resetProgress';
 import { getStorageFailureReason } from '@/src/database/storageFailure';
+import { createQuestionEvent } from '@/src/domain/answerEvents';
 import { createSqlJsDriver, type SqlJsDriver } from '@/test/support/sqlJsDriver';
 import { openTestDatabase, readAllTables } from '@/test/support/testDatabase';
 
@@ -34,7 +37,7 @@ const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8, 12);
 const attemptId = 'in-progress-first-steps';
 const lessonId = 'first-program';
-const question = { id: 'question', correctIndex: 0 };
+const question = { id: 'question', lessonId, correctIndex: 0 };
 const draft = { historyId: 'draft-0', code: 'x = 1', stdin: '' };
 const work = {
   exerciseId: 'new',
@@ -66,7 +69,10 @@ const WRITES = [
   [recordDailyAnswer, { date: '2027-01-08', question, chosenIndex: 1 }, now],
   [advanceStreak, '2027-02-01'],
   [recordMistakes, ['first', 'second'], now],
-  [recordPracticeAnswer, { questionId: question.id, isCorrect: true }, now],
+  [recordPracticeAnswer, { question, chosenIndex: 0 }, now],
+  [recordCheckAnswer, { question, chosenIndex: 1 }, now],
+  [recordExerciseAnswer, { exercise: { id: 'new', lessonId }, work, isCorrect: true }, now],
+  [insertAnswerEvents, [createQuestionEvent('check', { question, chosenIndex: 0 }, now)]],
   [saveDraft, { draft, isTabDraft: true, isEdited: true }, now],
   [deleteDraftHistoryEntry, draft.historyId],
   [saveExerciseWork, work],

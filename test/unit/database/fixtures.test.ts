@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import initSqlJs from 'sql.js';
+import { readdirSync } from 'node:fs';
 
 import migrations from '@/assets/generated/migrations.json';
 import { createDatabase } from '@/src/database/database';
@@ -12,21 +11,10 @@ import { getSettings } from '@/src/database/repositories/settings';
 import { getBestStreak } from '@/src/database/repositories/streaks';
 import { getTestsOverview } from '@/src/database/repositories/testAttempts';
 import { getSubmittedAttempt } from '@/src/database/repositories/testHistory';
-import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { createFixtureDriver, FIXTURE_DIRECTORY } from '@/test/support/fixtureDriver';
 import { openTestDatabase, readAllTables, type TestDatabase } from '@/test/support/testDatabase';
 
-const FIXTURE_DIRECTORY = 'test/unit/database/fixtures';
 const fileNames = readdirSync(FIXTURE_DIRECTORY);
-
-async function createFixtureDriver(fileName: string) {
-  const { Database } = await initSqlJs();
-  const driver = createSqlJsDriver();
-  const source = new Database();
-  source.exec(readFileSync(`${FIXTURE_DIRECTORY}/${fileName}`, 'utf8'));
-  driver.fileBytes = source.export();
-  source.close();
-  return driver;
-}
 
 it('has a fixture of the current schema version', () => {
   expect(fileNames).toContain(`version-${migrations.length}.sql`);
@@ -50,7 +38,9 @@ describe.each(fileNames)('the fixture %s', (fileName) => {
   });
 
   it('keeps every value through the migrations', async () => {
-    expect(await database.read(readAllTables)).toMatchObject(tables);
+    const { test_summaries: derivedRows, ...keptTables } = tables;
+
+    expect(await database.read(readAllTables)).toMatchObject(keptTables);
   });
 
   it.each([
@@ -84,9 +74,10 @@ describe.each(fileNames)('the fixture %s', (fileName) => {
   it('returns the best score of each test', async () => {
     const { summaries } = await database.read(getTestsOverview);
 
-    expect(summaries).toMatchObject(
-      tables.test_summaries.map((row) => ({ testId: row.test_id, bestScore: row.best_score })),
-    );
+    expect(summaries).toEqual([
+      { testId: 'first-steps', attemptCount: 2, bestScore: 18 },
+      { testId: 'numbers-and-strings', attemptCount: 5, bestScore: 15 },
+    ]);
   });
 
   it('returns the answers and the score of each attempt', async () => {

@@ -46,11 +46,6 @@ describe('the migrations', () => {
   it('leave every trigger in place', async () => {
     const database = await openTestDatabase();
 
-    expect(await database.read(listSchemaNames, 'trigger')).toEqual([
-      'test_attempts_immutable',
-      'test_summaries_after_delete',
-      'test_summaries_after_insert',
-      'test_summaries_after_submit',
-    ]);
+    expect(await database.read(listSchemaNames, 'trigger')).toEqual(['test_attempts_immutable']);
   });
 });

@@ -11,15 +11,13 @@ import { openTestDatabase } from '@/test/support/testDatabase';
 
 type AnswerEvent = [kind: 'mistake' | 'correct' | 'incorrect', date: string];
 
+const question = { id: 'question', lessonId: 'lesson', correctIndex: 0 };
+
 function recordEvent(transaction: Transaction, [kind, date]: AnswerEvent) {
   const now = new Date(`${date}T12:00`);
   return kind === 'mistake'
-    ? recordMistakes(transaction, ['question'], now)
-    : recordPracticeAnswer(
-        transaction,
-        { questionId: 'question', isCorrect: kind === 'correct' },
-        now,
-      );
+    ? recordMistakes(transaction, [question.id], now)
+    : recordPracticeAnswer(transaction, { question, chosenIndex: kind === 'correct' ? 0 : 1 }, now);
 }
 
 /** Returns the card's dueDate after each of `events`. */

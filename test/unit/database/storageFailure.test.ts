@@ -1,13 +1,13 @@
-import { openDatabase } from '@/src/database/openDatabase';
 import { getStorageFailureReason } from '@/src/database/storageFailure';
 import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
+import { openTestDatabase } from '@/test/support/testDatabase';
 
 /** Opens a new database after `pragma` has been applied, and classifies the failure. */
 async function getReasonAfterPragma(pragma: string) {
   const driver = createSqlJsDriver();
   const connection = await driver.openConnection();
   await connection.executeStatement(`PRAGMA ${pragma}`);
-  return openDatabase({ ...driver, openConnection: async () => connection }).catch(
+  return openTestDatabase({ ...driver, openConnection: async () => connection }).catch(
     getStorageFailureReason,
   );
 }

@@ -53,7 +53,8 @@ export const practiceModel: FeatureModel = {
         async (model, database, input) => {
           const { expected, dayIndex } = model;
           const questionId = selectItem([...expected.practiceCards.keys()], input.index);
-          const answer = { questionId, isCorrect: input.isCorrect };
+          const question = { id: questionId, lessonId: 'lesson', correctIndex: 0 };
+          const answer = { question, chosenIndex: input.isCorrect ? 0 : 1 };
           await database.write(recordPracticeAnswer, answer, getNow(model));
           const hasCorrectAnswer =
             input.isCorrect || expected.practiceCards.get(questionId).hasCorrectAnswer;
