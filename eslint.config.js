@@ -56,6 +56,18 @@ const IMPORT_ORDER = {
 
 const RESTRICTED_IMPORTS = [
   { name: 'react-native', importNames: ['Text'], message: 'Use components/ui/Text.' },
+  ...['react-native', 'react-native-gesture-handler'].map((name) => ({
+    name,
+    importNames: [
+      'Button',
+      'Pressable',
+      'TouchableHighlight',
+      'TouchableNativeFeedback',
+      'TouchableOpacity',
+      'TouchableWithoutFeedback',
+    ],
+    message: 'Use components/ui/Pressable, which filters double taps.',
+  })),
   { name: 'zod', message: 'zod is a build dependency.' },
   ...[
     'lucide-react-native',
@@ -108,7 +120,7 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,components,src}/**/*.{ts,tsx}'],
-    ignores: ['components/ui/Text.tsx'],
+    ignores: ['components/ui/{Pressable,Text}.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
   },
   {

@@ -74,6 +74,7 @@ export const EditorKeyRow = memo(function EditorKeyRow({
         {KEYS.map((key) => (
           <PressableScale
             key={key.name}
+            isRepeatable
             aria-label={t(`editor.keys.${key.name}`)}
             pressedScale={0.88}
             onPress={() =>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable } from 'react-native';
+import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Pressable } from './Pressable';
 import { ThemeVariables } from './ThemeVariables';
 import { ToastHost } from './ToastHost';
 

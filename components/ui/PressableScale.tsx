@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { playTapHaptic } from '@/src/services/haptics';
 import { SPRING_CONFIG } from '@/src/theme/metrics';
 
-export interface PressableScaleProps extends Omit<
-  PressableProps,
-  'children' | 'onPress' | 'style'
-> {
+import { Pressable, type PressableProps } from './Pressable';
+
+export interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style'> {
   children: ReactNode;
-  onPress: () => void;
   pressedScale?: number;
 }
 

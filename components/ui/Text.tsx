@@ -17,7 +17,8 @@ import {
   type TextVariantStyle,
 } from '@/src/theme/typography';
 
-interface TextSpanProps extends NativeTextProps {
+/** `onPress` is omitted, because it would bypass the double-tap filter of `Pressable`. */
+interface TextSpanProps extends Omit<NativeTextProps, 'onPress'> {
   color?: ColorToken;
   font?: FontName;
 }

@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
+import { separateTaps } from '../playwright/doubleTaps';
 import { openApp } from '../playwright/openApp';
 import type { PreviewOptions } from '../previewUrl';
 
@@ -26,6 +27,7 @@ export function defineScreenshot(
       insets: project.metadata.insets as { top: number; bottom: number },
     });
     await page.clock.setSystemTime(SCREENSHOT_TIME);
+    await separateTaps(context);
     await openApp(page, options);
     await prepareScreen?.(page);
     await page

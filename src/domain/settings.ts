@@ -4,6 +4,10 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export const MIN_CODE_FONT_SIZE = 12;
 export const MAX_CODE_FONT_SIZE = 20;
 
+export function clampCodeFontSize(size: number): number {
+  return Math.min(Math.max(size, MIN_CODE_FONT_SIZE), MAX_CODE_FONT_SIZE);
+}
+
 export interface Settings {
   theme: ThemePreference;
   reminderEnabled: boolean;

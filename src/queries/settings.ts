@@ -1,4 +1,8 @@
-import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import {
+  adjustCodeFontSize,
+  getSettings,
+  updateSettings,
+} from '@/src/database/repositories/settings';
 import type { Settings } from '@/src/domain/settings';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
@@ -12,4 +16,8 @@ export function useSettings(): Settings {
 
 export function useUpdateSettings(): DatabaseMutation<Partial<Settings>> {
   return useDatabaseMutation(updateSettings, ['settings']);
+}
+
+export function useAdjustCodeFontSize(): DatabaseMutation<number, number> {
+  return useDatabaseMutation(adjustCodeFontSize, ['settings']);
 }

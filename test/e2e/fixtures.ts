@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { separateTaps } from '@/dev/playwright/doubleTaps';
 import { PREVIEW_URL } from '@/dev/playwright/previewServer';
 
 /** `blob:` and `data:` URLs have no host, and never reach a network. */
@@ -7,8 +8,20 @@ function isExternalUrl({ host }: URL): boolean {
   return host !== '' && host !== new URL(PREVIEW_URL).host;
 }
 
+interface Fixtures {
+  /** Set it to false in a test of double taps. */
+  shouldSeparateTaps: boolean;
+  externalUrls: string[];
+  uncaughtErrors: string[];
+}
+
 /** Fails a test in which the app requests an external URL or throws an uncaught error. */
-export const test = baseTest.extend<{ externalUrls: string[]; uncaughtErrors: string[] }>({
+export const test = baseTest.extend<Fixtures>({
+  shouldSeparateTaps: [true, { option: true }],
+  context: async ({ context, shouldSeparateTaps }, runTest) => {
+    if (shouldSeparateTaps) await separateTaps(context);
+    await runTest(context);
+  },
   externalUrls: [
     async ({ context }, runTest) => {
       const externalUrls: string[] = [];

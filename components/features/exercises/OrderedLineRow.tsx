@@ -66,12 +66,14 @@ export function OrderedLineRow({
       {isSelected && (
         <View className="flex-row flex-wrap gap-x-5 border-t border-border px-3">
           <TextButton
+            isRepeatable
             icon={ArrowUp}
             label={t('exercises.lines.moveUp')}
             disabled={index === 0}
             onPress={() => onMove(index - 1)}
           />
           <TextButton
+            isRepeatable
             icon={ArrowDown}
             label={t('exercises.lines.moveDown')}
             disabled={lineNumber === lineCount}

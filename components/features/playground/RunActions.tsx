@@ -20,7 +20,6 @@ interface RunActionsProps {
   onTrace: () => void;
 }
 
-/** Stop replaces Step through and not Run, so a double tap on Run does not stop the program. */
 export function RunActions({ isRunning, onRun, onStop, onTrace }: RunActionsProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();

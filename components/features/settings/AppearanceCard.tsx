@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE, THEME_PREFERENCES } from '@/src/domain/settings';
-import { useSettings, useUpdateSettings } from '@/src/queries/settings';
+import { useAdjustCodeFontSize, useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
@@ -23,12 +23,11 @@ export function AppearanceCard(): ReactNode {
   const isCompact = useIsCompactWidth();
   const { theme, codeFontSize } = useSettings();
   const updateSettings = useUpdateSettings();
+  const { mutate: adjustCodeFontSize } = useAdjustCodeFontSize();
 
-  function saveCodeFontSize(size: number): void {
-    const announcement = t('settings.appearance.codeFontSizeValue', { size });
-    updateSettings.mutate(
-      { codeFontSize: size },
-      { onSuccess: () => AccessibilityInfo.announceForAccessibility(announcement) },
+  function announceSize(size: number): void {
+    AccessibilityInfo.announceForAccessibility(
+      t('settings.appearance.codeFontSizeValue', { size }),
     );
   }
 
@@ -49,21 +48,23 @@ export function AppearanceCard(): ReactNode {
           {t('settings.appearance.codeFontSize')}
         </Text>
         <IconButton
+          isRepeatable
           variant="tile"
           icon={Minus}
           label={t('settings.appearance.decreaseFontSize')}
           disabled={codeFontSize <= MIN_CODE_FONT_SIZE}
-          onPress={() => saveCodeFontSize(codeFontSize - 1)}
+          onPress={() => adjustCodeFontSize(-1, { onSuccess: announceSize })}
         />
         <Text variant="label" font="bold" className="min-w-8 text-center">
           {codeFontSize}
         </Text>
         <IconButton
+          isRepeatable
           variant="tile"
           icon={Plus}
           label={t('settings.appearance.increaseFontSize')}
           disabled={codeFontSize >= MAX_CODE_FONT_SIZE}
-          onPress={() => saveCodeFontSize(codeFontSize + 1)}
+          onPress={() => adjustCodeFontSize(1, { onSuccess: announceSize })}
         />
       </View>
       <CodeBlock code={t('settings.appearance.codeSample')} />

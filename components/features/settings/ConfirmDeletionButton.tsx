@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 
 export const CONFIRMATION_DELAY_MS = 700;
 
-/** Starts disabled, so that a double tap on the button before it cannot confirm a deletion. */
+/** Starts disabled, so that not even a slow double tap or a triple tap confirms a deletion. */
 export function ConfirmDeletionButton(
   props: Pick<ButtonProps, 'label' | 'isBusy' | 'onPress'>,
 ): ReactNode {

@@ -65,6 +65,7 @@ export function TraceControls({
       </View>
       <View className="flex-row gap-3">
         <Button
+          isRepeatable
           variant="outline"
           icon={StepBack}
           label={t('trace.controls.back')}
@@ -74,6 +75,7 @@ export function TraceControls({
         />
         <View className="flex-1">
           <Button
+            isRepeatable
             trailingIcon={StepForward}
             label={t('trace.controls.nextStep')}
             disabled={stepIndex === stepCount - 1}

@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import { DEFAULT_SETTINGS, type Settings } from '@/src/domain/settings';
+import { clampCodeFontSize, DEFAULT_SETTINGS, type Settings } from '@/src/domain/settings';
 
 import type { Reader, Transaction } from '../database';
 import { settings } from '../schema/settings';
@@ -19,4 +19,12 @@ export async function updateSettings(
     .insert(settings)
     .values({ id: 1, ...DEFAULT_SETTINGS, ...changes })
     .onConflictDoUpdate({ target: idColumn, set: changes });
+}
+
+/** Adds `delta` to the stored size, so that queued calls accumulate. Returns the new size. */
+export async function adjustCodeFontSize(transaction: Transaction, delta: number): Promise<number> {
+  const storedSettings = await getSettings(transaction);
+  const codeFontSize = clampCodeFontSize(storedSettings.codeFontSize + delta);
+  await updateSettings(transaction, { codeFontSize });
+  return codeFontSize;
 }

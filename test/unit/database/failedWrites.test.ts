@@ -16,7 +16,7 @@ import {
   setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
 import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
-import { updateSettings } from '@/src/database/repositories/settings';
+import { adjustCodeFontSize, updateSettings } from '@/src/database/repositories/settings';
 import { advanceStreak } from '@/src/database/repositories/streaks';
 import {
   deleteAttempt,
@@ -78,6 +78,7 @@ const WRITES = [
   [saveExerciseWork, work],
   [markExerciseSolved, work, now],
   [updateSettings, { theme: 'dark' }],
+  [adjustCodeFontSize, 1],
   [resetProgress],
 ].map(([write, ...inputs]) => ({ name: write.name, write, inputs }));
 

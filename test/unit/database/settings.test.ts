@@ -1,4 +1,8 @@
-import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import {
+  adjustCodeFontSize,
+  getSettings,
+  updateSettings,
+} from '@/src/database/repositories/settings';
 import type { Settings, ThemePreference } from '@/src/domain/settings';
 import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
@@ -24,5 +28,25 @@ describe('updateSettings', () => {
     const update = database.write(updateSettings, changes);
 
     await expect(update).rejects.toMatchObject(matchSqliteError('CHECK constraint failed'));
+  });
+});
+
+describe('adjustCodeFontSize', () => {
+  it('accumulates calls that are queued together', async () => {
+    const database = await openTestDatabase();
+
+    await Promise.all([1, 1, 1].map((delta) => database.write(adjustCodeFontSize, delta)));
+
+    expect(await database.read(getSettings)).toMatchObject({ codeFontSize: 17 });
+  });
+
+  it.each([
+    { codeFontSize: 20, delta: 1 },
+    { codeFontSize: 12, delta: -1 },
+  ])('stops at the limit of $codeFontSize', async ({ codeFontSize, delta }) => {
+    const database = await openTestDatabase();
+    await database.write(updateSettings, { codeFontSize });
+
+    expect(await database.write(adjustCodeFontSize, delta)).toBe(codeFontSize);
   });
 });

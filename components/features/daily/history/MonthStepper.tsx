@@ -39,6 +39,7 @@ export function MonthStepper({ month, bounds, onChange }: MonthStepperProps): Re
     const targetMonth = clampMonth(addLocalMonths(month, STEPS[name].monthCount), bounds);
     return (
       <IconButton
+        isRepeatable
         variant="plain"
         icon={STEPS[name].icon}
         label={t(`daily.history.${name}`)}
