@@ -1,12 +1,14 @@
 """Formats an exception as CPython does, with only the learner's frames."""
 
 from traceback import FrameSummary, StackSummary, TracebackException
+from typing import TypeGuard
 
 from .protocol import PythonError
 from .recursion import reset_recursion_limit
 from .workspace import MAIN_FILENAME, WORKING_DIRECTORY
 
 _WORKSPACE_PREFIX = f"{WORKING_DIRECTORY}/"
+_SYNTAX_ERROR_METADATA = vars(SyntaxError)["_metadata"]
 
 
 class _MemoizedStack(StackSummary):
@@ -35,6 +37,8 @@ def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
     """Return the summary of `exception` and the text of its traceback."""
     # The program may have set a limit too low for the traceback module.
     reset_recursion_limit()
+    if _is_main_syntax_error(exception):
+        _discard_source(exception)
     report = TracebackException.from_exception(exception, compact=True)
     _keep_learner_frames(report)
     traceback_text = "".join(report.format())
@@ -47,6 +51,24 @@ def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
     return error, traceback_text.replace(
         f'File "{_WORKSPACE_PREFIX}', 'File "'
     )
+
+
+def _is_main_syntax_error(exception: BaseException) -> TypeGuard[SyntaxError]:
+    return (
+        isinstance(exception, SyntaxError)
+        and exception.filename == MAIN_FILENAME
+    )
+
+
+def _discard_source(error: SyntaxError) -> None:
+    """Make `traceback` look for a misspelt keyword as it does in a file.
+
+    In a file it searches the failing line. In the source that `compile`
+    attaches it searches the first ten names, which can be on other lines.
+    """
+    if metadata := _SYNTAX_ERROR_METADATA.__get__(error):
+        line_number, offset, _source = metadata
+        _SYNTAX_ERROR_METADATA.__set__(error, (line_number, offset, None))
 
 
 def _keep_learner_frames(root_report: TracebackException) -> None:
@@ -80,6 +102,5 @@ def _get_line_number(
     for frame in reversed(report.stack):
         if frame.filename == MAIN_FILENAME:
             return frame.lineno
-    if isinstance(exception, SyntaxError) and report.filename == MAIN_FILENAME:
-        return int(report.lineno) if report.lineno else None
-    return None
+    # After it suggests a keyword, `report.lineno` is relative to an excerpt.
+    return exception.lineno if _is_main_syntax_error(exception) else None
