@@ -33,6 +33,14 @@ defineTraceScreenshot(
   goToLastStep,
 );
 defineTraceScreenshot('timeout', 'import time\ntime.sleep(60)', goToLastStep);
+defineScreenshot('trace-largest-code', {
+  scenario: 'largestCodeFont',
+  route: {
+    name: 'Trace',
+    params: { code: 'def add(items, n):\n    items.append(n)\nadd([1, 2], 3)' },
+  },
+  prepareScreen: (page) => stepForward(page, 4),
+});
 
 for (const { name, code, stepsFromEnd = 0 } of MEMORY_PROGRAMS) {
   defineTraceScreenshot(`memory-${name}`, code.trim(), async (page) => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { CannedResult } from '@/dev/fakes/fakePythonRunner';
+import { updateSettings } from '@/src/database/repositories/settings';
 import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
@@ -52,6 +53,20 @@ describe('Step through', () => {
 
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('x refers to int 1, changed')).toBeOnTheScreen();
+  });
+
+  it('sizes the memory diagram by the stored codeFontSize', async () => {
+    await renderApp({
+      services: createServices(),
+      scenario: {
+        seedDatabase: (transaction) => updateSettings(transaction, { codeFontSize: 20 }),
+      },
+      route,
+    });
+
+    await pressButton('Next step');
+
+    expect(screen.getByText('int')).toHaveStyle({ fontSize: expect.closeTo(18.6, 1) });
   });
 
   it('moves to the end with the slider', async () => {

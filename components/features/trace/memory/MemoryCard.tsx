@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DEFAULT_SETTINGS } from '@/src/domain/settings';
 import { buildMemoryDiagram } from '@/src/python/trace/memoryDiagram';
 import type { TraceStep } from '@/src/python/trace/types';
+import { useSettings } from '@/src/queries/settings';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { useFontScale } from '@/src/theme/useFontScale';
 
@@ -12,6 +14,7 @@ import { ConnectorRow } from './ConnectorRow';
 import { describeRow } from './describeRow';
 import { HeadingRow } from './HeadingRow';
 import { CONNECTOR_SPACING, estimateNamesWidth, getSpareWidth } from './metrics';
+import { CodeScaleContext } from './textScale';
 import { TagContext } from './TypeLabel';
 import { ValueRowView } from './ValueRowView';
 
@@ -29,40 +32,43 @@ interface MemoryCardProps {
 export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const codeScale = useSettings().codeFontSize / DEFAULT_SETTINGS.codeFontSize;
+  const textScale = codeScale * useFontScale();
   const diagram = buildMemoryDiagram(step, previousStep);
   const { rows, connectors } = diagram;
 
   const cardWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_GUTTER;
   const rowWidth = cardWidth - 2 * CARD_INSET - connectors.length * CONNECTOR_SPACING;
   const nameWidths = rows
-    .map((row) => (row.type === 'value' ? estimateNamesWidth(row.names, fontScale) : 0))
+    .map((row) => (row.type === 'value' ? estimateNamesWidth(row.names, textScale) : 0))
     .filter((nameWidth) => nameWidth <= rowWidth * MAX_NAME_COLUMN_RATIO);
-  const nameColumnWidth = Math.max(getSpareWidth(rowWidth, fontScale), ...nameWidths);
+  const nameColumnWidth = Math.max(getSpareWidth(rowWidth, textScale), ...nameWidths);
 
   return (
     <Card className="p-3">
-      <TagContext value={diagram.tagsById}>
-        {rows.map((row, rowIndex) =>
-          row.type === 'value' ? (
-            <View key={rowIndex} accessible role="img" aria-label={describeRow(row, diagram, t)}>
-              <ValueRowView
-                row={row}
-                rowIndex={rowIndex}
-                connectors={connectors}
-                rowWidth={rowWidth}
-                nameColumnWidth={nameColumnWidth}
-              />
-            </View>
-          ) : (
-            <ConnectorRow key={rowIndex} connectors={connectors} rowIndex={rowIndex}>
-              <View className={rowIndex === 0 ? 'py-1' : 'pb-1 pt-3'}>
-                <HeadingRow row={row} />
+      <CodeScaleContext value={codeScale}>
+        <TagContext value={diagram.tagsById}>
+          {rows.map((row, rowIndex) =>
+            row.type === 'value' ? (
+              <View key={rowIndex} accessible role="img" aria-label={describeRow(row, diagram, t)}>
+                <ValueRowView
+                  row={row}
+                  rowIndex={rowIndex}
+                  connectors={connectors}
+                  rowWidth={rowWidth}
+                  nameColumnWidth={nameColumnWidth}
+                />
               </View>
-            </ConnectorRow>
-          ),
-        )}
-      </TagContext>
+            ) : (
+              <ConnectorRow key={rowIndex} connectors={connectors} rowIndex={rowIndex}>
+                <View className={rowIndex === 0 ? 'py-1' : 'pb-1 pt-3'}>
+                  <HeadingRow row={row} />
+                </View>
+              </ConnectorRow>
+            ),
+          )}
+        </TagContext>
+      </CodeScaleContext>
     </Card>
   );
 }

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { EntryNode, ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { useFontScale } from '@/src/theme/useFontScale';
 
 import { DiagramText } from './DiagramText';
-import { estimateTextWidth, formatEntryLabel } from './metrics';
+import { estimateTextWidth, formatEntryLabel, TYPE_LABEL_GAP } from './metrics';
+import { useTextScale } from './textScale';
 import { LinkLabel, TypeLabel } from './TypeLabel';
+import { WrappingRow } from './WrappingRow';
 
 /** A longer label does not widen the column of the others. */
 const MAX_ALIGNED_LABEL_WIDTH = 104;
@@ -38,9 +39,10 @@ export function ValueBox({ node, isNested = false, isChanged = false }: ValueBox
     );
   }
   return (
-    <View
+    <WrappingRow
+      columnGap={TYPE_LABEL_GAP}
       className={mergeClasses(
-        'min-w-8 max-w-full shrink flex-row flex-wrap items-center gap-x-2 border-2 py-1',
+        'min-w-8 max-w-full shrink border-2 py-1',
         isNested
           ? 'justify-center rounded-[10px] border-surface bg-surface px-1.5'
           : 'rounded-xl border-primary-soft bg-primary-soft px-2',
@@ -52,7 +54,7 @@ export function ValueBox({ node, isNested = false, isChanged = false }: ValueBox
         <TypeLabel typeName={node.typeName} />
       )}
       {node.type === 'scalar' && <DiagramText>{node.text}</DiagramText>}
-    </View>
+    </WrappingRow>
   );
 }
 
@@ -66,7 +68,7 @@ function Item({ entry }: { entry: EntryNode }): ReactNode {
       )}
     >
       {entry.label !== undefined && (
-        <DiagramText color="textMuted" style={{ fontSize: 12, flexShrink: 0 }}>
+        <DiagramText color="textMuted" fontSize={12} style={{ flexShrink: 0 }}>
           {entry.label}
         </DiagramText>
       )}
@@ -78,7 +80,7 @@ function Item({ entry }: { entry: EntryNode }): ReactNode {
 function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }): ReactNode {
   const { key, value, isChanged } = entry;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pl-0.5">
+    <WrappingRow columnGap={6} className="gap-y-0.5 pl-0.5">
       {key && key.type !== 'scalar' && <ValueBox node={key} isNested />}
       <DiagramText
         font={key ? 'mono' : 'monoBold'}
@@ -88,32 +90,35 @@ function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }):
         {formatEntryLabel(entry)}
       </DiagramText>
       <ValueBox node={value} isNested isChanged={isChanged} />
-    </View>
+    </WrappingRow>
   );
 }
 
 function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): ReactNode {
   const { t } = useTranslation();
-  const fontScale = useFontScale();
+  const textScale = useTextScale();
   const hasItems = kind === 'sequence' || kind === 'set';
-  const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), fontScale));
+  const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), textScale));
   const labelWidth = Math.max(
     0,
     ...labelWidths.filter((width) => width <= MAX_ALIGNED_LABEL_WIDTH),
   );
-  return (
-    <View className={mergeClasses('gap-1', hasItems && 'flex-row flex-wrap items-start')}>
-      {entries.map((entry, index) => (
-        <Fragment key={index}>
-          {hasItems ? <Item entry={entry} /> : <Field entry={entry} labelWidth={labelWidth} />}
-          {index + 1 === omission?.index && (
-            <Text variant="caption" className="px-1 py-1.5">
-              {`… ${t('trace.memory.omittedEntries', { count: omission.count })}`}
-            </Text>
-          )}
-        </Fragment>
-      ))}
-    </View>
+  const children = entries.map((entry, index) => (
+    <Fragment key={index}>
+      {hasItems ? <Item entry={entry} /> : <Field entry={entry} labelWidth={labelWidth} />}
+      {index + 1 === omission?.index && (
+        <Text variant="caption" className="px-1 py-1.5">
+          {`… ${t('trace.memory.omittedEntries', { count: omission.count })}`}
+        </Text>
+      )}
+    </Fragment>
+  ));
+  return hasItems ? (
+    <WrappingRow columnGap={4} className="items-start gap-y-1">
+      {children}
+    </WrappingRow>
+  ) : (
+    <View className="gap-1">{children}</View>
   );
 }
 
@@ -123,11 +128,11 @@ function ObjectContents({ node }: { node: ObjectNode }): ReactNode {
   const isEmptyContainer = entries.length === 0 && kind !== 'record' && kind !== 'definition';
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-x-2 px-0.5">
+      <WrappingRow columnGap={TYPE_LABEL_GAP} className="px-0.5">
         <TypeLabel typeName={node.typeName} id={node.id} />
         {text ? <DiagramText>{text}</DiagramText> : null}
         {isEmptyContainer && <Text variant="caption">{t('trace.memory.empty')}</Text>}
-      </View>
+      </WrappingRow>
       {state && (
         <Text variant="caption" className="px-0.5">
           {t(`trace.memory.state.${state}`, { lineNumber })}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Connector, NameNode, ValueRow } from '@/src/python/trace/memoryDiagram';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { useFontScale } from '@/src/theme/useFontScale';
 
 import { DownArrow, HorizontalLine, LeftArrowhead, MergingArrow } from './arrows';
 import { ConnectorRow } from './ConnectorRow';
@@ -18,6 +17,7 @@ import {
   getNameHeight,
   NAME_GAP,
 } from './metrics';
+import { useTextScale } from './textScale';
 import { ValueBox } from './ValueBox';
 
 function NamePill({ name, height }: { name: NameNode; height: number }): ReactNode {
@@ -55,14 +55,14 @@ export function ValueRowView({
   nameColumnWidth,
 }: ValueRowViewProps): ReactNode {
   const { t } = useTranslation();
-  const fontScale = useFontScale();
-  const nameHeight = getNameHeight(fontScale);
+  const textScale = useTextScale();
+  const nameHeight = getNameHeight(textScale);
   const isSource = connectors.some(({ sourceRowIndexes }) => sourceRowIndexes.includes(rowIndex));
   const isTarget = connectors.some(({ targetRowIndex }) => targetRowIndex === rowIndex);
   const arrowsWidth = ARROW_LENGTH + (isTarget ? ARROWHEAD_LENGTH : 0);
-  const freeWidth = rowWidth - arrowsWidth - estimateValueWidth(value, fontScale);
+  const freeWidth = rowWidth - arrowsWidth - estimateValueWidth(value, textScale);
   const isStacked =
-    estimateNamesWidth(names, fontScale) > (isSource ? rowWidth - ARROW_LENGTH : freeWidth);
+    estimateNamesWidth(names, textScale) > (isSource ? rowWidth - ARROW_LENGTH : freeWidth);
 
   return (
     <>

@@ -7,6 +7,8 @@ export const STROKE_WIDTH = 2;
 export const ARROW_LENGTH = 26;
 export const ARROWHEAD_LENGTH = 10;
 export const NAME_GAP = 6;
+export const TYPE_LABEL_GAP = 8;
+export const WRAP_TOLERANCE = 1;
 
 /** The width of the margin for each connector. */
 export const CONNECTOR_SPACING = 10;
@@ -23,26 +25,26 @@ const RESERVED_VALUE_WIDTH = 220;
 const MAX_SPARE_WIDTH = 140;
 
 /** Returns the part of `rowWidth` that values do not need, which lengthens the arrows. */
-export function getSpareWidth(rowWidth: number, fontScale: number): number {
-  return Math.min(rowWidth - RESERVED_VALUE_WIDTH * fontScale, MAX_SPARE_WIDTH);
+export function getSpareWidth(rowWidth: number, textScale: number): number {
+  return Math.min(rowWidth - RESERVED_VALUE_WIDTH * textScale, MAX_SPARE_WIDTH);
 }
 
-export function getNameHeight(fontScale: number): number {
-  return Math.ceil((LINE_HEIGHT * fontScale) / 2) * 2 + 12;
+export function getNameHeight(textScale: number): number {
+  return Math.ceil((LINE_HEIGHT * textScale) / 2) * 2 + 12;
 }
 
-export function estimateTextWidth(text: string, fontScale: number): number {
-  return Math.ceil(text.length * CHARACTER_WIDTH * fontScale);
+export function estimateTextWidth(text: string, textScale: number): number {
+  return Math.ceil(text.length * CHARACTER_WIDTH * textScale);
 }
 
-export function estimateNamesWidth(names: NameNode[], fontScale: number): number {
-  return Math.max(24, ...names.map(({ text }) => estimateTextWidth(text, fontScale))) + BOX_INSET;
+export function estimateNamesWidth(names: NameNode[], textScale: number): number {
+  return Math.max(24, ...names.map(({ text }) => estimateTextWidth(text, textScale))) + BOX_INSET;
 }
 
-function estimateEntryWidth({ value }: EntryNode, fontScale: number): number {
+function estimateEntryWidth({ value }: EntryNode, textScale: number): number {
   return value.type === 'scalar'
-    ? estimateTextWidth(value.text.padEnd(2), fontScale) + BOX_INSET
-    : estimateValueWidth(value, fontScale);
+    ? estimateTextWidth(value.text.padEnd(2), textScale) + BOX_INSET
+    : estimateValueWidth(value, textScale);
 }
 
 /** Returns the text that precedes the value of a record's or mapping's entry. */
@@ -51,14 +53,16 @@ export function formatEntryLabel({ label = '', key }: EntryNode): string {
 }
 
 /** Returns the least width at which `node` reads well. Its box wraps to fit any width. */
-export function estimateValueWidth(node: ValueNode, fontScale: number): number {
+export function estimateValueWidth(node: ValueNode, textScale: number): number {
   if (node.type !== 'object') {
     const text = node.type === 'scalar' ? node.text : 'same';
-    return estimateTextWidth(`${node.typeName} ${text}`, fontScale) + BOX_INSET;
+    const textWidth =
+      estimateTextWidth(node.typeName, textScale) + estimateTextWidth(text, textScale);
+    return textWidth + TYPE_LABEL_GAP + WRAP_TOLERANCE + BOX_INSET;
   }
   const texts = [node.typeName, node.text ?? '', ...(node.methodNames ?? [])];
-  const widths = texts.map((text) => estimateTextWidth(text, fontScale));
-  const entryWidths = node.entries.map((entry) => estimateEntryWidth(entry, fontScale));
+  const widths = texts.map((text) => estimateTextWidth(text, textScale));
+  const entryWidths = node.entries.map((entry) => estimateEntryWidth(entry, textScale));
   if (node.kind === 'sequence' || node.kind === 'set') {
     const cellWidths = entryWidths.filter(
       (_, index) => node.entries[index]?.value.type !== 'object',
@@ -69,7 +73,7 @@ export function estimateValueWidth(node: ValueNode, fontScale: number): number {
     );
   } else {
     const labelWidths = node.entries.map((entry) =>
-      estimateTextWidth(`${formatEntryLabel(entry)} `, fontScale),
+      estimateTextWidth(`${formatEntryLabel(entry)} `, textScale),
     );
     widths.push(Math.max(0, ...labelWidths) + Math.max(0, ...entryWidths));
   }
