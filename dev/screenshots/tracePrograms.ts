@@ -79,6 +79,13 @@ tick()`,
     stepsFromEnd: 1,
   },
   {
+    name: 'comprehension',
+    stepsFromEnd: 1,
+    code: `
+n = 10
+squares = [n * n for n in range(3)]`,
+  },
+  {
     name: 'cycles',
     code: `
 class Node:

@@ -36,7 +36,10 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   const isLastStep = stepIndex >= steps.length - 1;
   const error = getRunError(result);
   const output = getStepOutput(result, mergedChunks, stepIndex);
-  const narrations = listNarrations(result, stepIndex, output.printedText, t);
+  const narrations = listNarrations(
+    { code, result, stepIndex, printedText: output.printedText },
+    t,
+  );
   useAnnouncement(
     narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
   );

@@ -19,6 +19,8 @@ const MARK_NAMES: Record<TraceStep['event'], keyof typeof MARKS> = {
   return: 'leave',
   yield: 'leave',
   await: 'leave',
+  exit: 'leave',
+  close: 'leave',
   exception: 'error',
   end: 'error',
 };

@@ -4,11 +4,12 @@ import {
   listAssignedVariables,
   listVariables,
 } from './changes';
-import type { TraceStep, TraceValue } from './types';
+import type { TraceFrame, TraceStep, TraceValue } from './types';
 
 export interface Assignment {
   name: string;
   value: TraceValue;
+  frameKind: TraceFrame['kind'];
   /** Another name for the same object. */
   alias?: string;
 }
@@ -36,11 +37,12 @@ function listNames(step: TraceStep, objectId: number): string[] {
 export function listAssignments(
   step: TraceStep,
   previousStep: TraceStep | undefined,
-  frameId: number,
+  frame: TraceFrame,
 ): Assignment[] {
-  return listAssignedVariables(frameId, step, previousStep).map(({ label: name = '', value }) => ({
+  return listAssignedVariables(frame, step, previousStep).map(({ label: name = '', value }) => ({
     name,
     value,
+    frameKind: frame.kind,
     alias: 'id' in value ? listNames(step, value.id).find((other) => other !== name) : undefined,
   }));
 }
@@ -58,14 +60,17 @@ function listMutations(step: TraceStep, previousStep: TraceStep): Mutation[] {
 }
 
 export function getLineEffects(step: TraceStep, previousStep: TraceStep): LineEffects {
-  const frameId = step.frames[0].id;
+  const isEntering = ['call', 'resume', 'close'].includes(step.event);
+  const frames = step.frames.slice(isEntering ? 1 : 0);
   // After a return, the line that went on running is that of the caller.
-  const frame = previousStep.frames.find(({ id }) => id === frameId) ?? previousStep.frames[0];
-  const names = new Set(listVariables(step, frameId).map(({ label }) => label));
+  const runningFrame =
+    previousStep.frames.find(({ id }) => frames.some((frame) => frame.id === id)) ??
+    previousStep.frames[0];
+  const names = new Set(listVariables(step, runningFrame.id).map(({ label }) => label));
   return {
-    lineNumber: frame.lineNumber,
-    assignments: step.frames.flatMap(({ id }) => listAssignments(step, previousStep, id)),
-    deletedNames: listVariables(previousStep, frameId)
+    lineNumber: runningFrame.lineNumber,
+    assignments: frames.flatMap((frame) => listAssignments(step, previousStep, frame)),
+    deletedNames: listVariables(previousStep, runningFrame.id)
       .map(({ label = '' }) => label)
       .filter((name) => !names.has(name)),
     mutations: listMutations(step, previousStep),

@@ -63,7 +63,7 @@ function listBindings(
     );
   }
 
-  const assignedVariables = listAssignedVariables(frame.id, step, previousStep);
+  const assignedVariables = listAssignedVariables(frame, step, previousStep);
   for (const variable of listVariables(step, frame.id)) {
     addName(
       { text: variable.label ?? '', isChanged: assignedVariables.includes(variable) },

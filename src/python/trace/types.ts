@@ -45,14 +45,28 @@ export interface TraceObject {
 export interface TraceFrame {
   /** The key of the record in the step's `objects` that holds the frame's variables. */
   id: number;
-  kind: 'module' | 'class' | 'function';
+  /** A `comprehension` has the `name` and `lineNumber` of the frame that contains it. */
+  kind: 'module' | 'class' | 'function' | 'comprehension';
   name: string;
   lineNumber: number;
 }
 
 export interface TraceStep {
-  /** A `line` step precedes its line. `end` follows the program, also after an exception. */
-  event: 'line' | 'call' | 'return' | 'yield' | 'await' | 'resume' | 'exception' | 'end';
+  /**
+   * A `line` step precedes its line. `exit` and `close` are the exceptions that are not errors:
+   * SystemExit and GeneratorExit. `end` follows the program, also after an exception.
+   */
+  event:
+    | 'line'
+    | 'call'
+    | 'return'
+    | 'yield'
+    | 'await'
+    | 'resume'
+    | 'exception'
+    | 'exit'
+    | 'close'
+    | 'end';
   /** The call stack, innermost frame first. */
   frames: [TraceFrame, ...TraceFrame[]];
   frameOmission?: Omission;

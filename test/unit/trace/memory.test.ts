@@ -97,6 +97,26 @@ describe('shared objects', () => {
   });
 });
 
+describe('comprehensions', () => {
+  it.each([
+    ['a global', 'n = 10\n[1 / n for n in [0]]'],
+    ['a local', 'def f(n):\n  [1 / n for n in [0]]\nf(10)'],
+    ['a class attribute', 'class A:\n  n = 10\n  [1 / n for n in [0]]'],
+    ['a twice-hidden local', 'def f(n):\n  [[1 / n for n in n] for n in [[0]]]\nf(10)'],
+  ])('shows the variable apart from %s of the same name', async (_name, code) => {
+    const rows = await describeRows(code, 'exception');
+
+    expect(rows.slice(0, 2)).toEqual(['n refers to int 0, changed', 'n refers to int 10']);
+  });
+
+  it('removes the frame of a finished comprehension', async () => {
+    const { steps } = await traceCode('def f(n):\n  n = [n for n in n]\nf([1])');
+
+    const returnStep = steps.find(({ event }) => event === 'return');
+    expect(returnStep?.frames.map(({ kind }) => kind)).toEqual(['function', 'module']);
+  });
+});
+
 describe('changes', () => {
   it.each([
     ['an appended item', 'x = [1, 2]\nx.append(3)', false, [false, false, true]],

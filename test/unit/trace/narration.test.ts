@@ -10,6 +10,17 @@ function getOutput(result: RunResult, stepIndex: number) {
   return getStepOutput(result, [{ stream: 'stdout', text: result.stdout }], stepIndex);
 }
 
+/** Returns "title: detail" for every narration of `code`, in order. */
+async function narrateProgram(code: string) {
+  const result = await traceCode(code);
+  return result.steps
+    .flatMap((_, stepIndex) => {
+      const { printedText } = getOutput(result, stepIndex);
+      return listNarrations({ code, result, stepIndex, printedText }, i18n.t);
+    })
+    .map(({ title, detail }) => `${title}: ${detail}`);
+}
+
 describe('listNarrations', () => {
   it.each([
     ['x = 1', 'Line 1 set x: `x` is `1`.'],
@@ -19,7 +30,7 @@ describe('listNarrations', () => {
     ['x = 1\ndel x\npass', 'Line 2 removed x: Line 3 runs next.'],
     ['print("a`b\\nc")', 'Line 1 printed: `` a`b… ``'],
     ['def f(n): pass\nf(2)', 'f() is called: `n` is `2`.'],
-    ['def f():\n  print("hi")\nf()', 'f() returns: It printed `hi`. It gives back `None`.'],
+    ['def f():\n  print("hi")\nf()', 'Line 2 printed: `hi`'],
     ['def f():\n  return 4\nx = f()', 'Line 3 set x: `x` is `4`.'],
     ['def f():\n  global n\n  n = 1\n  pass\nf()', 'Line 3 set n: `n` is `1`.'],
     ['{}["a"]', "Line 1 raised KeyError: `'a'`"],
@@ -28,13 +39,61 @@ describe('listNarrations', () => {
       'while True: pass',
       'Ready to start: Line 1 runs first. Only the first 1,000 steps were recorded.',
     ],
+    ['n = 10\n[n * n for n in [3]]', 'The comprehension set its own n: `n` is `3`.'],
+    ['try:\n  [int(s) for s in "a"]\nexcept: pass', 'Dealing with ValueError: Line 3 runs next.'],
+    ['with open("a", "w"):\n  int("a")', 'Cleaning up after ValueError: Line 1 runs next.'],
+    [
+      'def g():\n  try: yield\n  finally: pass\nfor n in g(): break',
+      'g() is closed: It will hand over no more values.',
+    ],
   ])('narrates %j', async (code, expected) => {
-    const result = await traceCode(code);
+    expect(await narrateProgram(code)).toContain(expected);
+  });
 
-    const narrations = result.steps.flatMap((_, stepIndex) =>
-      listNarrations(result, stepIndex, getOutput(result, stepIndex).printedText, i18n.t),
-    );
-    expect(narrations.map(({ title, detail }) => `${title}: ${detail}`)).toContain(expected);
+  it.each([
+    ['a return', 'def f(a):\n  a.append(1)\nf([])', 'Line 2 changed a list: `a` refers to it.'],
+    ['a yield', 'def g():\n  yield (n := 1)\nnext(g())', 'Line 2 set n: `n` is `1`.'],
+    ['a call', 'def f(n): pass\na = [1]\nf(a.pop())', 'Line 3 changed a list: `a` refers to it.'],
+    ['an exception', 'a = ["x"]\nint(a.pop())', 'Line 2 changed a list: `a` refers to it.'],
+  ])('narrates a change that precedes %s on its line', async (_name, code, expected) => {
+    expect(await narrateProgram(code)).toContain(expected);
+  });
+
+  it.each([
+    ['result', 'def make():\n  return [1]\na = make() + [2] + [3]'],
+    ['local', 'def count():\n  items = [1, 2]\n  return 2\na = [count()]'],
+  ])('reports no change when a new list takes the address of a freed %s', async (_name, code) => {
+    expect(await narrateProgram(code)).not.toContainEqual(expect.stringContaining('changed'));
+  });
+
+  it('reports no assignment when an omitted frame is shown again', async () => {
+    const narrations = await narrateProgram('def f(n):\n  if n: f(n - 1)\nf(12)');
+
+    expect(narrations).not.toContainEqual(expect.stringContaining('set n'));
+  });
+
+  it('goes from an uncaught error in a comprehension straight to the end', async () => {
+    const narrations = await narrateProgram('[1 / n for n in [0]]');
+
+    expect(narrations.slice(-2)).toEqual([
+      'Line 1 raised ZeroDivisionError: `division by zero`',
+      'The program stopped with an error: Go back to see what led to it.',
+    ]);
+  });
+
+  it.each([
+    ['exit()', 'The program has finished: '],
+    [
+      'exit(1)',
+      'The program ended itself: A message, or a number other than 0, reports a failure.',
+    ],
+  ])('does not call %s an error', async (call, expected) => {
+    const narrations = await narrateProgram(`${call}\npass`);
+
+    expect(narrations.slice(1)).toEqual([
+      'Line 1 asks the program to end: The lines after it are skipped.',
+      expected,
+    ]);
   });
 });
 

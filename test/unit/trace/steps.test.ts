@@ -47,6 +47,15 @@ describe('events', () => {
     });
   });
 
+  it('records no exception at the end of an asynchronous loop', async () => {
+    const { status, steps } = await traceCode(
+      'import asyncio\nasync def g():\n  yield 7\nasync def f():\n  async for n in g(): pass\nasyncio.run(f())',
+    );
+
+    expect(status).toBe('ok');
+    expect(steps.map(({ event }) => event)).not.toContain('exception');
+  });
+
   it('records the length of the output before each step', async () => {
     const { steps } = await traceCode('name = input("? ")\nprint(name)', 'Ada');
 

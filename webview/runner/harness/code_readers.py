@@ -1,6 +1,5 @@
 """Reads frames, functions, classes, modules and generators."""
 
-import sys
 from inspect import CO_VARARGS, CO_VARKEYWORDS
 from types import (
     AsyncGeneratorType,
@@ -23,32 +22,16 @@ from .introspection import (
     get_module_name,
     is_scalar,
     read_instance_dict,
-    read_namespace,
+    read_locals,
 )
 from .object_contents import GeneratorState, ObjectContents, create_record
 from .workspace import MAIN_FILENAME
 
-_FRAME_LOCALS_PROXY_TYPE = type((lambda: sys._getframe().f_locals)())
 _METHOD_TYPES = (FunctionType, classmethod, staticmethod)
 
 
-def _read_locals(frame: FrameType) -> dict[str, object]:
-    namespace = frame.f_locals
-    if type(namespace) is _FRAME_LOCALS_PROXY_TYPE:
-        return filter_names(namespace.items())
-    # A metaclass can give a class body any mapping.
-    if issubclass(type(namespace), dict):
-        return read_namespace(namespace)
-    return {}
-
-
 def _read_frame(frame: FrameType) -> ObjectContents:
-    variables = _read_locals(frame)
-    is_module = frame.f_code.co_name == "<module>"
-    # In a comprehension, a module's `f_locals` has only the loop variables.
-    if is_module and frame.f_locals is not frame.f_globals:
-        variables = read_namespace(frame.f_globals) | variables
-    return create_record(variables)
+    return create_record(read_locals(frame.f_locals))
 
 
 def _format_signature(code: CodeType) -> str:
@@ -149,7 +132,7 @@ def _create_generator_reader(prefix: str) -> ObjectReader:
             # The call stack has the variables of a running generator.
             state = "running"
         elif frame is not None:
-            state, variables = "created", _read_locals(frame)
+            state, variables = "created", read_locals(frame.f_locals)
             if getattr(generator, f"{prefix}_suspended"):
                 state, line_number = "suspended", frame.f_lineno
         header, values = create_record(variables, text)

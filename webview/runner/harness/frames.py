@@ -1,6 +1,6 @@
 """Inspects the call stack of a traced program."""
 
-from inspect import CO_OPTIMIZED
+from opcode import opmap
 from types import CodeType, FrameType
 
 from .workspace import MAIN_FILENAME
@@ -11,6 +11,9 @@ _GENERATED_NAME_PREFIXES = ("__annotate__", "<generic parameters")
 # The low bits of the argument of RESUME say what suspended the frame.
 _RESUME_CONTEXT_MASK = 0b11
 _RESUME_AFTER_AWAIT = 3
+
+_ITERATION_OPCODES = {opmap["FOR_ITER"], opmap["SEND"]}
+_ITERATION_EXCEPTIONS = (StopIteration, StopAsyncIteration)
 
 
 def is_traced(code: CodeType) -> bool:
@@ -49,21 +52,16 @@ def is_single_line_loop(frame: FrameType, target_offset: int) -> bool:
     )
 
 
+def is_end_of_iteration(code: CodeType, offset: int, cls: type) -> bool:
+    """Return whether a `cls` raised at `offset` ends a loop or an `await`."""
+    # After an inlined call, `offset` is in the instruction's inline cache.
+    while code.co_code[offset] == opmap["CACHE"]:
+        offset -= 2
+    is_iterating = code.co_code[offset] in _ITERATION_OPCODES
+    return is_iterating and issubclass(cls, _ITERATION_EXCEPTIONS)
+
+
 def is_awaiting(frame: FrameType) -> bool:
     """Return whether the YIELD_VALUE at `f_lasti` belongs to an `await`."""
     resume_argument = frame.f_code.co_code[frame.f_lasti + 3]
     return resume_argument & _RESUME_CONTEXT_MASK == _RESUME_AFTER_AWAIT
-
-
-def encode_frame(frame: FrameType) -> dict[str, object]:
-    code = frame.f_code
-    if code.co_flags & CO_OPTIMIZED:
-        kind = "function"
-    else:
-        kind = "module" if code.co_name == "<module>" else "class"
-    return {
-        "id": id(frame),
-        "kind": kind,
-        "name": code.co_name.strip("<>"),
-        "lineNumber": frame.f_lineno or code.co_firstlineno,
-    }

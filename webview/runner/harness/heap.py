@@ -4,11 +4,11 @@ The records mirror `src/python/trace/types.ts`.
 """
 
 from collections.abc import Sequence
-from types import BuiltinFunctionType
+from types import BuiltinFunctionType, FrameType
 from typing import NamedTuple
 
 from .introspection import format_scalar, get_class_name, is_scalar
-from .object_contents import ObjectHeader
+from .object_contents import ObjectContents, ObjectHeader, create_record
 from .object_readers import read_object
 
 _MAX_OBJECT_COUNT = 50
@@ -32,39 +32,54 @@ class HeapEncoder:
         self._cache: dict[int, _CacheEntry] = {}
 
     def encode_objects(
-        self, roots: Sequence[object]
+        self,
+        variables_by_frame_id: dict[int, dict[str, object]],
+        extra_root: object,
     ) -> dict[int, JsonObject | None]:
-        """Return the objects nearest to `roots` by id; None if unchanged."""
+        """Return the frames and nearest objects by id; None if unchanged."""
         objects: dict[int, JsonObject | None] = {}
-        previous_cache, self._cache = self._cache, {}
-        queue = [root for root in roots if not is_scalar(root)]
+        queue = [] if is_scalar(extra_root) else [extra_root]
+        for frame_id, variables in variables_by_frame_id.items():
+            objects[frame_id] = self._encode_if_changed(
+                frame_id, FrameType, create_record(variables), queue
+            )
         for value in queue:
-            object_id = id(value)
-            if object_id in objects:
-                continue
             if len(objects) == _MAX_OBJECT_COUNT:
                 break
-            header, children = read_object(value)
-            fingerprint = (header, id(type(value)), *map(id, children))
-            entry = previous_cache.get(object_id)
-            if entry is not None and _is_current(entry, fingerprint, children):
-                objects[object_id] = None
-            else:
-                objects[object_id] = _encode_object(value, header, children)
-                entry = _create_cache_entry(fingerprint, children)
-            self._cache[object_id] = entry
-            queue.extend(map(children.__getitem__, entry.reference_type_ids))
+            if id(value) not in objects:
+                objects[id(value)] = self._encode_if_changed(
+                    id(value), type(value), read_object(value), queue
+                )
+        self._cache = {key: self._cache[key] for key in objects}
         return objects
+
+    def _encode_if_changed(
+        self,
+        object_id: int,
+        cls: type,
+        contents: ObjectContents,
+        queue: list[object],
+    ) -> JsonObject | None:
+        """Encode `contents`, and add its non-scalar children to `queue`."""
+        header, children = contents
+        fingerprint = (header, id(cls), *map(id, children))
+        entry = self._cache.get(object_id)
+        encoded_object = None
+        if entry is None or not _is_current(entry, fingerprint, children):
+            encoded_object = _encode_object(cls, header, children)
+            entry = _create_cache_entry(fingerprint, children)
+            self._cache[object_id] = entry
+        queue.extend(map(children.__getitem__, entry.reference_type_ids))
+        return encoded_object
 
 
 def encode_value(value: object) -> JsonObject:
     if is_scalar(value):
         return {"typeName": type(value).__name__, "text": format_scalar(value)}
-    return {"typeName": _get_type_name(value), "id": id(value)}
+    return {"typeName": _get_type_name(type(value)), "id": id(value)}
 
 
-def _get_type_name(value: object) -> str:
-    cls = type(value)
+def _get_type_name(cls: type) -> str:
     if cls is BuiltinFunctionType:
         return "function"
     return "class" if issubclass(cls, type) else get_class_name(cls)
@@ -109,12 +124,12 @@ def _encode_entries(
 
 
 def _encode_object(
-    value: object, header: ObjectHeader, children: Sequence[object]
+    cls: type, header: ObjectHeader, children: Sequence[object]
 ) -> JsonObject:
     omission = {"index": header.omitted_index, "count": header.omitted_count}
     fields: JsonObject = {
         "kind": header.kind,
-        "typeName": _get_type_name(value),
+        "typeName": _get_type_name(cls),
         "entries": _encode_entries(header, children),
         "text": header.text,
         "omission": omission if header.omitted_count else None,

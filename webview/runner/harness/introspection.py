@@ -5,12 +5,13 @@ the program defines, so classes are compared by `id` and attributes are read
 through the descriptors of built-in types.
 """
 
+import sys
 from collections.abc import Callable, Iterable, Mapping
 from contextlib import suppress
 from math import log10
 from operator import concat
 from types import GetSetDescriptorType, MemberDescriptorType
-from typing import Any
+from typing import Any, cast
 
 _MAX_TEXT_LENGTH = 60
 
@@ -20,6 +21,7 @@ _MAX_FORMATTED_BIT_COUNT = 2000
 _SCALAR_TYPE_IDS = frozenset(
     map(id, (int, float, complex, bool, str, bytes, range, type(None)))
 )
+_FRAME_LOCALS_PROXY_TYPE = type((lambda: sys._getframe().f_locals)())
 
 get_class_name: Callable[[type], str] = vars(type)["__name__"].__get__
 get_mro: Callable[[type], tuple[type, ...]] = vars(type)["__mro__"].__get__
@@ -82,6 +84,16 @@ def filter_names(items: Iterable[tuple[object, object]]) -> dict[str, object]:
 
 def read_namespace(namespace: dict[Any, Any]) -> dict[str, object]:
     return filter_names(dict.items(namespace))
+
+
+def read_locals(namespace: Mapping[str, object]) -> dict[str, object]:
+    """Return the variables in `namespace`, the `f_locals` of a frame."""
+    if type(namespace) is _FRAME_LOCALS_PROXY_TYPE:
+        return filter_names(namespace.items())
+    # A metaclass can give a class body any mapping.
+    if issubclass(type(namespace), dict):
+        return read_namespace(cast(dict[str, object], namespace))
+    return {}
 
 
 def read_instance_dict(instance: object) -> dict[object, object]:

@@ -10,19 +10,23 @@ from collections.abc import Callable
 from functools import partial
 from inspect import CO_OPTIMIZED
 from json import JSONEncoder
-from opcode import opmap
 from sys import monitoring
 from types import CodeType, FrameType
 from typing import cast
 
+from .call_stack import encode_call_stack
+from .comprehensions import (
+    ComprehensionsByFrame,
+    find_comprehension_boundaries,
+    update_comprehensions,
+)
 from .execution import ErrorPrinter, run_main
 from .frames import (
-    encode_frame,
     get_stack_depth,
     is_awaiting,
+    is_end_of_iteration,
     is_single_line_loop,
     is_traced,
-    list_traced_frames,
 )
 from .heap import HeapEncoder, encode_value
 from .introspection import get_class_name
@@ -36,14 +40,6 @@ _TOOL_ID = 4
 # Frames that the tracer may use beyond the program's recursion limit.
 _RECURSION_HEADROOM = 30
 
-# A deeper call stack keeps only its outermost and innermost frames.
-_MAX_FRAME_COUNT = 8
-_OUTER_FRAME_COUNT = 2
-_INNER_FRAME_COUNT = 3
-
-_ITERATION_OPCODES = {opmap["FOR_ITER"], opmap["SEND"]}
-_ITERATION_EXCEPTIONS = (StopIteration, StopAsyncIteration)
-
 _EVENTS = monitoring.events
 _EVENT_NAMES = {
     _EVENTS.LINE: "line",
@@ -54,9 +50,18 @@ _EVENT_NAMES = {
     _EVENTS.PY_YIELD: "yield",
     _EVENTS.RAISE: "exception",
     _EVENTS.PY_UNWIND: "unwind",
+    _EVENTS.INSTRUCTION: "instruction",
 }
+# INSTRUCTION is enabled only in code that has a comprehension.
+_GLOBAL_EVENTS = sum(_EVENT_NAMES) - _EVENTS.INSTRUCTION
 
 _encode_json = JSONEncoder(check_circular=False).encode
+
+
+def _get_exception_event(cls: type[BaseException]) -> str:
+    if issubclass(cls, SystemExit):
+        return "exit"
+    return "close" if cls is GeneratorExit else "exception"
 
 
 class Tracer:
@@ -68,6 +73,7 @@ class Tracer:
         self._remaining_step_count = max_step_count
         self._report_step = report_step
         self._heap_encoder = HeapEncoder()
+        self._comprehensions: ComprehensionsByFrame = {}
         self._module_code: CodeType | None = None
         self._harness_depth = 0
 
@@ -77,7 +83,7 @@ class Tracer:
         for event, name in _EVENT_NAMES.items():
             callback = partial(self._handle_event, name)
             monitoring.register_callback(_TOOL_ID, event, callback)
-        monitoring.set_events(_TOOL_ID, sum(_EVENT_NAMES))
+        monitoring.set_events(_TOOL_ID, _GLOBAL_EVENTS)
         try:
             outcome = run_main(code, print_error)
         finally:
@@ -93,6 +99,10 @@ class Tracer:
         if not is_traced(code):
             can_disable = event not in ("exception", "unwind")
             return monitoring.DISABLE if can_disable else None
+        if event == "instruction" and (
+            offset not in find_comprehension_boundaries(code)
+        ):
+            return monitoring.DISABLE
         if self._remaining_step_count > 0:
             # A collection would run the program's finalizers in the tracer.
             was_gc_enabled = gc.isenabled()
@@ -112,7 +122,15 @@ class Tracer:
     ) -> None:
         code = frame.f_code
         is_function = bool(code.co_flags & CO_OPTIMIZED)
+        if event == "call" and find_comprehension_boundaries(code):
+            monitoring.set_local_events(_TOOL_ID, code, _EVENTS.INSTRUCTION)
+        comprehension = self._comprehensions.get(frame)
         match event:
+            case "instruction":
+                update_comprehensions(self._comprehensions, frame, offset)
+            case "line" if comprehension and comprehension.has_raised:
+                # The compiler's own handler restores variables and re-raises.
+                pass
             case "call" if self._module_code is None:
                 self._module_code = code
                 self._harness_depth = get_stack_depth(frame.f_back)
@@ -156,12 +174,13 @@ class Tracer:
             # Without the headroom, `frame` would never have been entered.
             exception.__traceback__ = None
             return
-        is_iterating = frame.f_code.co_code[offset] in _ITERATION_OPCODES
-        if is_iterating and issubclass(cls, _ITERATION_EXCEPTIONS):
+        if is_end_of_iteration(frame.f_code, offset, cls):
             return
+        if comprehension := self._comprehensions.get(frame):
+            comprehension.has_raised = True
         message = format_exception_message(exception)
         summary = {"type": get_class_name(cls), "message": message}
-        self._record_step("exception", frame, exception=summary)
+        self._record_step(_get_exception_event(cls), frame, exception=summary)
 
     def _record_step(
         self,
@@ -170,14 +189,9 @@ class Tracer:
         extra_root: object = None,
         **fields: object,
     ) -> None:
-        frames = list_traced_frames(frame)
-        if len(frames) > _MAX_FRAME_COUNT:
-            count = len(frames) - _OUTER_FRAME_COUNT - _INNER_FRAME_COUNT
-            omission = {"index": _INNER_FRAME_COUNT, "count": count}
-            fields["frameOmission"] = omission
-            del frames[_INNER_FRAME_COUNT:-_OUTER_FRAME_COUNT]
-        objects = self._heap_encoder.encode_objects([*frames, extra_root])
-        encoded_frames = list(map(encode_frame, frames))
-        fields.update(event=event, frames=encoded_frames, objects=objects)
+        fields["event"] = event
+        fields |= encode_call_stack(
+            frame, self._comprehensions, self._heap_encoder, extra_root
+        )
         self._report_step(_encode_json(fields))
         self._remaining_step_count -= 1

@@ -13,7 +13,7 @@ function narrateStart(lineNumber: number, { status, steps }: RunResult, t: TFunc
 }
 
 /** Describes why `result` has no further step. */
-function narrateEnding({ status, steps = [] }: RunResult, t: TFunction): Narration {
+function narrateEnding({ status, error, steps = [] }: RunResult, t: TFunction): Narration {
   switch (status) {
     case 'ok':
       return { kind: 'finish', title: t('trace.ending.ok'), detail: '' };
@@ -30,6 +30,13 @@ function narrateEnding({ status, steps = [] }: RunResult, t: TFunction): Narrati
         detail: t('trace.ending.timeoutDetail'),
       };
     case 'error': {
+      if (!error) {
+        return {
+          kind: 'finish',
+          title: t('trace.ending.exit'),
+          detail: t('trace.ending.exitDetail'),
+        };
+      }
       const key = steps.length === 0 ? 'syntaxError' : 'error';
       return {
         kind: 'error',
@@ -40,11 +47,16 @@ function narrateEnding({ status, steps = [] }: RunResult, t: TFunction): Narrati
   }
 }
 
+interface TracePosition {
+  code: string;
+  result: RunResult;
+  stepIndex: number;
+  printedText: string;
+}
+
 /** Describes the step of `result` at `stepIndex`, which printed `printedText`. */
 export function listNarrations(
-  result: RunResult,
-  stepIndex: number,
-  printedText: string,
+  { code, result, stepIndex, printedText }: TracePosition,
   t: TFunction,
 ): Narration[] {
   const { steps = [] } = result;
@@ -53,5 +65,5 @@ export function listNarrations(
   const endings = stepIndex >= steps.length - 1 ? [narrateEnding(result, t)] : [];
   if (!step || (endings.length > 0 && (result.status !== 'ok' || !previousStep))) return endings;
   if (!previousStep) return [narrateStart(step.frames[0].lineNumber, result, t)];
-  return [narrateStep(step, previousStep, printedText, t), ...endings];
+  return [...narrateStep({ code, step, previousStep, printedText }, t), ...endings];
 }

@@ -22,7 +22,7 @@ function formatExcerpt(printedText: string): string {
 }
 
 /** Returns one sentence about `printedText`, or none if it is blank. */
-export function describeOutput(printedText: string, t: TFunction): string[] {
+function describeOutput(printedText: string, t: TFunction): string[] {
   const text = formatExcerpt(printedText);
   return text ? [t('trace.narration.alsoPrinted', { text })] : [];
 }
@@ -48,7 +48,9 @@ function formatChangeTitle(
     return t('trace.narration.assignedMany', { lineNumber, count: assignments.length });
   }
   const names = assignments.map(({ name }) => name);
-  return t('trace.narration.assigned', { lineNumber, names: formatList(names, t) });
+  const isInComprehension = assignments.every(({ frameKind }) => frameKind === 'comprehension');
+  const key = isInComprehension ? 'assignedInComprehension' : 'assigned';
+  return t(`trace.narration.${key}`, { lineNumber, names: formatList(names, t) });
 }
 
 /** Describes the `effects` of a line. `defaultDetail` applies when they need no explanation. */

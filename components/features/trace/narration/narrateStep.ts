@@ -4,35 +4,41 @@ import { formatCodeSpan } from '@/src/content/formatCodeSpan';
 import { getLineEffects, listAssignments } from '@/src/python/trace/lineEffects';
 import type { TraceStep } from '@/src/python/trace/types';
 
-import { describeOutput, narrateLine } from './narrateLine';
+import { narrateLine } from './narrateLine';
 import { describeAssignments, describeValue, type Narration } from './narration';
+
+interface StepContext {
+  code: string;
+  step: TraceStep;
+  previousStep: TraceStep;
+  /** The output between `previousStep` and `step`. */
+  printedText: string;
+}
 
 /** Returns a title if no line has run between `previousStep` and the `line` step `step`. */
 function findTransitionTitle(
-  step: TraceStep,
-  previousStep: TraceStep,
+  { code, step, previousStep }: StepContext,
   t: TFunction,
 ): string | undefined {
-  const { kind, name } = step.frames[0];
-  if (previousStep.exception) return t('trace.narration.handling', previousStep.exception);
+  const { kind, name, lineNumber } = step.frames[0];
+  if (previousStep.exception) {
+    // An exception also passes through `finally` and `with`.
+    const isHandler = /^\s*except\b/.test(code.split('\n')[lineNumber - 1] ?? '');
+    return t(`trace.narration.${isHandler ? 'handling' : 'cleanup'}`, previousStep.exception);
+  }
   if (previousStep.event === 'call') return t('trace.narration.inside', { name });
   const isNewFrame = step.frames.length > previousStep.frames.length;
   return kind === 'class' && isNewFrame ? t('trace.narration.insideClass', { name }) : undefined;
 }
 
-/** Describes what happened between `previousStep` and `step`. */
-export function narrateStep(
-  step: TraceStep,
-  previousStep: TraceStep,
-  printedText: string,
-  t: TFunction,
-): Narration {
-  const { id, name, lineNumber } = step.frames[0];
-  const effects = getLineEffects(step, previousStep);
+/** Describes the event of `step`, if it interrupts a line. */
+function narrateEvent({ step, previousStep }: StepContext, t: TFunction): Narration | undefined {
+  const [frame] = step.frames;
+  const { name, lineNumber } = frame;
   const value = step.result ? describeValue(step.result, t) : '';
   switch (step.event) {
     case 'call': {
-      const detail = describeAssignments(listAssignments(step, previousStep, id), t).join(' ');
+      const detail = describeAssignments(listAssignments(step, previousStep, frame), t).join(' ');
       return {
         kind: 'enter',
         title: t('trace.narration.call', { name }),
@@ -49,10 +55,7 @@ export function narrateStep(
       return {
         kind: 'leave',
         title: t('trace.narration.return', { name }),
-        detail: [
-          ...describeOutput(printedText, t),
-          t('trace.narration.returnValue', { value }),
-        ].join(' '),
+        detail: t('trace.narration.returnValue', { value }),
       };
     case 'yield':
       return {
@@ -66,6 +69,13 @@ export function narrateStep(
         title: t('trace.narration.await', { name }),
         detail: t('trace.narration.awaitDetail'),
       };
+    case 'exit':
+    case 'close':
+      return {
+        kind: 'leave',
+        title: t(`trace.narration.${step.event}`, { name, lineNumber }),
+        detail: t(`trace.narration.${step.event}Detail`),
+      };
     case 'exception': {
       const { type = '', message = '' } = step.exception ?? {};
       const key = previousStep.exception?.type === type ? 'propagation' : 'exception';
@@ -75,14 +85,28 @@ export function narrateStep(
         detail: formatCodeSpan(message) || t('trace.narration.noMessage'),
       };
     }
+    case 'line':
     case 'end':
-      return narrateLine(effects, printedText, t('trace.narration.noNextLine'), t);
-    case 'line': {
-      const detail = t('trace.narration.nextLine', { lineNumber });
-      const title = findTransitionTitle(step, previousStep, t);
-      return title
-        ? { kind: 'progress', title, detail }
-        : narrateLine(effects, printedText, detail, t);
-    }
+      return undefined;
   }
+}
+
+/** Describes what happened between `previousStep` and `step`, in order. */
+export function narrateStep(context: StepContext, t: TFunction): Narration[] {
+  const { step, previousStep, printedText } = context;
+  const effects = getLineEffects(step, previousStep);
+  const eventNarration = narrateEvent(context, t);
+  if (eventNarration) {
+    const lineNarration = narrateLine(effects, printedText, '', t);
+    return lineNarration.kind === 'progress' ? [eventNarration] : [lineNarration, eventNarration];
+  }
+  if (step.event === 'end') {
+    const detail = t('trace.narration.noNextLine');
+    return previousStep.event === 'exit' ? [] : [narrateLine(effects, printedText, detail, t)];
+  }
+  const detail = t('trace.narration.nextLine', { lineNumber: step.frames[0].lineNumber });
+  const title = findTransitionTitle(context, t);
+  return [
+    title ? { kind: 'progress', title, detail } : narrateLine(effects, printedText, detail, t),
+  ];
 }
