@@ -5,7 +5,7 @@ import { systemClock } from '@/src/services/clock';
 import { expoDatabaseDriver } from '@/src/services/expoDatabaseDriver';
 import { createExpoReminderScheduler } from '@/src/services/expoReminderScheduler';
 import type { Services } from '@/src/services/services';
-import { systemKeyboard } from '@/src/services/systemKeyboard';
+import { useSystemKeyboardHeight } from '@/src/services/useSystemKeyboardHeight';
 import { LocalWebView } from '@/src/webview/LocalWebView';
 
 import { createPythonServices } from './pythonServices';
@@ -17,7 +17,7 @@ export function createDeviceServices(): Services {
     databaseDriver: expoDatabaseDriver,
     reminderScheduler: createExpoReminderScheduler(),
     TimePicker: NativeTimePicker,
-    keyboard: systemKeyboard,
+    useKeyboardHeight: useSystemKeyboardHeight,
     ...createPythonServices(LocalWebView),
   };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
 import type { EditorPageApi } from '@/src/editor/pageProtocol';
@@ -16,7 +16,6 @@ type EditorField = 'code' | 'stdin';
 export interface EditorSession {
   /** The field that last took focus, until `stopTyping`. A tap on the key row does not end it. */
   activeField: EditorField | undefined;
-  /** 0 unless the keyboard is open for activeField. */
   keyboardHeight: number;
   /** True while the editor should fill the space above the keyboard. */
   isExpanded: boolean;
@@ -32,14 +31,13 @@ export interface EditorSession {
 }
 
 export function useEditorSession(): EditorSession {
-  const { keyboard } = useServices();
+  const { useKeyboardHeight } = useServices();
+  const keyboardHeight = useKeyboardHeight();
   const { height: windowHeight } = useWindowDimensions();
   const fontScale = useFontScale();
   const pageRef = useRef<LocalWebViewHandle>(null);
   const [activeField, setActiveField] = useState<EditorField>();
-  const keyboardHeight = useSyncExternalStore(keyboard.subscribe, () =>
-    activeField ? keyboard.getHeight() : 0,
-  );
+  const isExpanded = activeField !== undefined && keyboardHeight > 0;
 
   const attachPage = useCallback<EditorSession['attachPage']>((page) => {
     pageRef.current = page;
@@ -61,22 +59,11 @@ export function useEditorSession(): EditorSession {
     Keyboard.dismiss();
   }, [releaseFocus]);
 
-  useFocusEffect(
-    useCallback(() => {
-      let previousHeight = keyboard.getHeight();
-      // Android's Back closes the keyboard but leaves the field focused.
-      const unsubscribe = keyboard.subscribe(() => {
-        if (previousHeight > 0 && keyboard.getHeight() === 0) stopTyping();
-        previousHeight = keyboard.getHeight();
-      });
-      return () => {
-        unsubscribe();
-        releaseFocus();
-      };
-    }, [keyboard, stopTyping, releaseFocus]),
-  );
+  // Android's Back closes the keyboard but leaves the field focused, so collapsing ends typing.
+  useEffect(() => (isExpanded ? stopTyping : undefined), [isExpanded, stopTyping]);
 
-  const isExpanded = keyboardHeight > 0;
+  useFocusEffect(useCallback(() => releaseFocus, [releaseFocus]));
+
   return {
     activeField,
     keyboardHeight,

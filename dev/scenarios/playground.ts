@@ -4,7 +4,6 @@ import type { Services } from '@/src/services/services';
 import { subHours } from 'date-fns/subHours';
 
 import type { Scenario } from './scenario';
-import { createFakeKeyboard } from '../fakes/fakeKeyboard';
 import { createFakePythonRunner } from '../fakes/fakePythonRunner';
 
 const DRAFT_CODES = [
@@ -39,5 +38,5 @@ export const pythonStartHangs = createStartScenario('hang');
 
 /** A focused editor takes the layout that it has above a phone's keyboard. */
 export const keyboardOpen: Scenario = {
-  overrideServices: () => ({ keyboard: createFakeKeyboard(290) }),
+  overrideServices: () => ({ useKeyboardHeight: () => 290 }),
 };

@@ -6,7 +6,6 @@ import type { LocalWebViewProps } from '@/src/webview/bridge';
 
 import type { Clock } from './clock';
 import type { DatabaseDriver } from './databaseDriver';
-import type { SoftKeyboard } from './keyboard';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { TimePickerProps } from './timePicker';
 
@@ -15,11 +14,12 @@ export interface Services {
   catalog: Catalog;
   clock: Clock;
   databaseDriver: DatabaseDriver;
-  keyboard: SoftKeyboard;
   pythonRunner: PythonRunner;
   /** Renders the hidden view in which pythonRunner runs code. */
   PythonHost: ComponentType;
   reminderScheduler: ReminderScheduler;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Returns the height that the keyboard covers: 0 when it is hidden or floats. */
+  useKeyboardHeight: () => number;
   WebView: ComponentType<LocalWebViewProps>;
 }

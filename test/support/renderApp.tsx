@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { create } from 'zustand';
 
 import { App } from '@/app/App';
 import { NativeTimePicker } from '@/components/features/settings/reminder/NativeTimePicker';
-import { createFakeKeyboard } from '@/dev/fakes/fakeKeyboard';
 import { createFakePythonRunner } from '@/dev/fakes/fakePythonRunner';
 import { createFakeReminderScheduler } from '@/dev/fakes/fakeReminderScheduler';
 import { navigateToRoute, type AppRoute } from '@/dev/navigateToRoute';
@@ -31,11 +31,11 @@ export function createTestServices() {
     catalog: createCatalog(contentBundle),
     clock: createFakeClock(),
     databaseDriver: createSqlJsDriver(),
-    keyboard: createFakeKeyboard(),
     pythonRunner: createFakePythonRunner(),
     PythonHost: () => null,
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: NativeTimePicker,
+    useKeyboardHeight: create(() => 0),
     WebView: FakeEditorWebView,
   } satisfies Services;
 }

@@ -11,7 +11,7 @@ const route = PLAYGROUND_TAB_ROUTE;
 async function renderWithKeyboard() {
   const services = await renderApp({ route });
   fireEvent(getEditor(), 'focus');
-  act(() => services.keyboard.setHeight(300));
+  act(() => services.useKeyboardHeight.setState(300));
   await flushUpdates();
   return services;
 }
@@ -41,8 +41,8 @@ describe('the code editor', () => {
   });
 
   it('hides the key row when the system closes the keyboard', async () => {
-    const { keyboard } = await renderWithKeyboard();
-    act(() => keyboard.setHeight(0));
+    const services = await renderWithKeyboard();
+    act(() => services.useKeyboardHeight.setState(0));
 
     expect(screen.queryByRole('button', { name: 'Colon' })).toBeNull();
   });
