@@ -57,6 +57,12 @@ describe('iOS project', () => {
     expect(readProjectFile('ios/Snakelet/Snakelet.entitlements')).not.toContain('<key>');
   });
 
+  it('declares the scene manifest that an Xcode 27 build needs to launch', () => {
+    expect(readProjectFile('ios/Snakelet/Info.plist')).toMatch(
+      /<key>UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate<\/string>/s,
+    );
+  });
+
   it('declares no protected resource or background mode', () => {
     expect(readProjectFile('ios/Snakelet/Info.plist')).not.toMatch(
       /UsageDescription|UIBackgroundModes/,
