@@ -1,8 +1,10 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, devices } from '@playwright/test';
 
 import { ANDROID_PHONE } from './dev/playwright/androidPhone';
 import { PREVIEW_SERVER, PREVIEW_URL } from './dev/playwright/previewServer';
 import { findChromium } from './scripts/findChromium';
+
+const EDITOR_SPECS = 'editor*.spec.ts';
 
 export default defineConfig({
   outputDir: 'build/playwright',
@@ -20,7 +22,14 @@ export default defineConfig({
   webServer: PREVIEW_SERVER,
   projects: [
     // The WebView pages alone, loaded from file:// as a phone loads them.
-    { name: 'pages', testDir: 'test/pages' },
+    { name: 'pages', testDir: 'test/pages', testIgnore: EDITOR_SPECS },
+    // CodeMirror handles input differently on each system.
+    ...(['Pixel 7', 'iPhone 15'] as const).map((deviceName) => ({
+      name: `editor on ${deviceName}`,
+      testDir: 'test/pages',
+      testMatch: EDITOR_SPECS,
+      use: { ...devices[deviceName], browserName: 'chromium' as const, deviceScaleFactor: 1 },
+    })),
     // The whole app, in its browser preview.
     {
       name: 'e2e',

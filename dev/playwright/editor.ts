@@ -11,6 +11,14 @@ export function getEditor(page: Page): Locator {
     .getByRole('textbox', { name: 'Python code' });
 }
 
+/** Types `code` at the cursor. On Android, CodeMirror handles Enter in the next animation frame. */
+export async function typeCode(editor: Locator, code: string): Promise<void> {
+  for (const lineWithEnding of code.split(/(?<=\n)/)) {
+    await editor.pressSequentially(lineWithEnding);
+    await editor.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
 /** Replaces the text of `editor` through a paste event. */
 export async function pasteCode(editor: Locator, code: string): Promise<void> {
   await editor.press('ControlOrMeta+a');

@@ -1,5 +1,5 @@
 import { tapButton } from '@/dev/playwright/controls';
-import { getEditor, pasteCode, runInPlayground } from '@/dev/playwright/editor';
+import { getEditor, pasteCode, runInPlayground, typeCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 
@@ -32,7 +32,7 @@ test('a new learner edits and runs a lesson example, and keeps their progress', 
   await page.getByRole('button', { name: 'Start Module 1' }).tap();
   await page.getByRole('button', { name: 'Try in playground' }).first().tap();
   await getEditor(page).press('ControlOrMeta+End');
-  await getEditor(page).pressSequentially('\nprint(6 * 7)');
+  await typeCode(getEditor(page), '\nprint(6 * 7)');
   await tapButton(page, 'Run');
   await expect(page.getByTestId('program-output')).toHaveText(/^Hello.*\s42$/);
 

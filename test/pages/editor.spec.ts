@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { pasteCode } from '@/dev/playwright/editor';
+import { pasteCode, typeCode } from '@/dev/playwright/editor';
 import { EDITOR_PAGE_FILENAME } from '@/scripts/editor/buildEditorPage';
 import type { EditorPageApi } from '@/src/editor/pageProtocol';
 import { COLORS } from '@/src/theme/colors';
@@ -29,16 +29,33 @@ function getReportedCode(page: Page) {
   return page.evaluate('messages.findLast(({ type }) => type === "change")?.code');
 }
 
-test.beforeEach(async ({ page }) => {
+/** Starts or updates a composition, as a phone's keyboard does while a word is typed. */
+async function composeText(page: Page, text: string) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.imeSetComposition', {
+    text,
+    selectionStart: text.length,
+    selectionEnd: text.length,
+  });
+}
+
+test.beforeEach(async ({ page, userAgent }) => {
+  // CodeMirror detects iOS by the vendor as well as the user agent.
+  if (userAgent?.includes('iPhone')) {
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' }),
+    );
+  }
   await page.addInitScript(BRIDGE_SCRIPT);
   await page.goto(pathToFileURL(path.resolve('assets/generated', EDITOR_PAGE_FILENAME)).href);
   await callPage(page, 'setOptions', OPTIONS);
+  await page.getByRole('textbox').tap();
 });
 
 test('indents after a colon and outdents else', async ({ page }) => {
-  await page.getByRole('textbox').pressSequentially('if x:\ny\nelse:\nz');
+  await typeCode(page.getByRole('textbox'), 'if x:\ny\nelse:\nz');
 
-  expect(await getReportedCode(page)).toBe('if x:\n    y\nelse:\n    z');
+  await expect.poll(() => getReportedCode(page)).toBe('if x:\n    y\nelse:\n    z');
 });
 
 test('pairs brackets and quotes from the key row, and types over the closing ones', async ({
@@ -46,7 +63,7 @@ test('pairs brackets and quotes from the key row, and types over the closing one
 }) => {
   for (const text of ['(', '"', '+', '"', ',']) await callPage(page, 'insertText', text);
 
-  expect(await getReportedCode(page)).toBe('("+",)');
+  await expect.poll(() => getReportedCode(page)).toBe('("+",)');
   await expect(page.getByRole('textbox')).toBeFocused();
 });
 
@@ -63,8 +80,63 @@ test('runs the commands of the key row', async ({ page }) => {
   for (const command of commands) await callPage(page, 'runCommand', command);
   await callPage(page, 'insertText', '=');
 
-  expect(await getReportedCode(page)).toBe('    a=bc');
+  await expect.poll(() => getReportedCode(page)).toBe('    a=bc');
 });
+
+test('accepts typing after an empty document is loaded', async ({ page }) => {
+  await page.keyboard.type('old');
+  await callPage(page, 'loadDocument', '', 1);
+  await page.getByRole('textbox').tap();
+  await page.keyboard.type('new');
+
+  await expect.poll(() => getReportedCode(page)).toBe('new');
+});
+
+test('types at the start of a loaded document', async ({ page }) => {
+  await callPage(page, 'loadDocument', '_program', 1);
+  await page.keyboard.type('old');
+  await callPage(page, 'loadDocument', 'a\nb\nc', 2);
+  await page.keyboard.type('#');
+
+  await expect.poll(() => getReportedCode(page)).toBe('#a\nb\nc');
+});
+
+test('keeps the focus and discards the composition when a document is loaded', async ({ page }) => {
+  await composeText(page, 'old');
+  await callPage(page, 'loadDocument', '', 1);
+  await composeText(page, 'new');
+
+  await expect.poll(() => getReportedCode(page)).toBe('new');
+});
+
+test('stays blurred when a document is loaded', async ({ page }) => {
+  await callPage(page, 'blurEditor');
+  await callPage(page, 'loadDocument', 'pass', 1);
+
+  await expect(page.getByRole('textbox')).not.toBeFocused();
+});
+
+test('keeps a composed word when the key row inserts text', async ({ page }) => {
+  await composeText(page, 'print');
+  await callPage(page, 'insertText', '(');
+  await composeText(page, 'x');
+
+  await expect.poll(() => getReportedCode(page)).toBe('print(x)');
+});
+
+for (const [command, expectedCode] of [
+  ['indent', '    abx'],
+  ['cursorLeft', 'axb'],
+  ['undo', 'x'],
+] as const) {
+  test(`ends the composition before the ${command} command`, async ({ page }) => {
+    await composeText(page, 'ab');
+    await callPage(page, 'runCommand', command);
+    await composeText(page, 'x');
+
+    await expect.poll(() => getReportedCode(page)).toBe(expectedCode);
+  });
+}
 
 test('does not undo into the previous document', async ({ page }) => {
   await callPage(page, 'insertText', 'old');
@@ -73,17 +145,16 @@ test('does not undo into the previous document', async ({ page }) => {
   await callPage(page, 'runCommand', 'undo');
   await callPage(page, 'runCommand', 'undo');
 
-  expect(await getReportedCode(page)).toBe('new');
+  await expect.poll(() => getReportedCode(page)).toBe('new');
 });
 
 test('repairs line endings and indentation on paste', async ({ page }) => {
   await pasteCode(page.getByRole('textbox'), 'if x:\r\n\u00A0 \u00A0 y\r\n\tz');
 
-  expect(await getReportedCode(page)).toBe('if x:\n    y\n    z');
+  await expect.poll(() => getReportedCode(page)).toBe('if x:\n    y\n    z');
 });
 
 test('repairs lines that a keyboard inserts without a paste event', async ({ page }) => {
-  await page.getByRole('textbox').focus();
   await page.keyboard.insertText('if x:\n    y\n\tz');
 
   await expect.poll(() => getReportedCode(page)).toBe('if x:\n    y\n    z');
@@ -91,9 +162,9 @@ test('repairs lines that a keyboard inserts without a paste event', async ({ pag
 
 test('continues a tab-indented program with tabs', async ({ page }) => {
   await pasteCode(page.getByRole('textbox'), 'if x:\n\ty');
-  await page.keyboard.type('\nz');
+  await typeCode(page.getByRole('textbox'), '\nz');
 
-  expect(await getReportedCode(page)).toBe('if x:\n\ty\n\tz');
+  await expect.poll(() => getReportedCode(page)).toBe('if x:\n\ty\n\tz');
 });
 
 test('marks the error line until the next edit', async ({ page }) => {

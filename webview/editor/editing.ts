@@ -29,6 +29,24 @@ export const COMMANDS: Record<EditorCommand, Command> = {
   redo,
 };
 
+/**
+ * Commits the word that the keyboard is composing. An edit or a cursor move from elsewhere leaves
+ * the composition open, and the next letter would overwrite that word.
+ */
+export function endComposition(view: EditorView): void {
+  if (!view.compositionStarted) return;
+  const { contentDOM } = view;
+  // CodeMirror takes input through an EditContext on Android, from Chrome 126.
+  if ('editContext' in contentDOM && contentDOM.editContext) {
+    const { editContext } = contentDOM;
+    contentDOM.editContext = null;
+    contentDOM.editContext = editContext;
+  } else {
+    contentDOM.blur();
+    view.focus();
+  }
+}
+
 /** Inserts `text` as if it were typed, so brackets pair and `else:` outdents. */
 export function insertText(view: EditorView, text: string): void {
   const { state } = view;

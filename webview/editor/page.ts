@@ -1,4 +1,4 @@
-import { Compartment, EditorState, type Extension } from '@codemirror/state';
+import { Compartment, type Extension } from '@codemirror/state';
 import {
   EditorView,
   highlightActiveLine,
@@ -10,18 +10,18 @@ import {
 import type { EditorMessage, EditorPageApi } from '@/src/editor/pageProtocol';
 
 import { postToApp } from '../postToApp';
-import { COMMANDS, insertText, pythonEditing } from './editing';
+import { COMMANDS, endComposition, insertText, pythonEditing } from './editing';
 import { errorLineField, markErrorLine } from './errorLine';
 import { createTheme } from './theme';
 
 const optionsCompartment = new Compartment();
 let optionsExtension: Extension = [];
+let view = createView('', 0);
 
-// CodeMirror itself turns off autocorrect, capitalisation and spellcheck, and with it smart quotes.
-const view = new EditorView({ parent: document.body, state: createState('', 0) });
-
-function createState(code: string, revision: number): EditorState {
-  return EditorState.create({
+/** CodeMirror turns off autocorrect, capitalisation and spellcheck, and with it smart quotes. */
+function createView(code: string, revision: number): EditorView {
+  return new EditorView({
+    parent: document.body,
     doc: code,
     extensions: [
       pythonEditing,
@@ -50,16 +50,21 @@ const api: EditorPageApi = {
     view.dispatch({ effects: optionsCompartment.reconfigure(optionsExtension) });
   },
   loadDocument: (code, revision) => {
-    view.setState(createState(code, revision));
-    view.scrollDOM.scrollTo(0, 0);
+    const { hasFocus } = view;
+    // `view.setState` would leave the previous text and cursor in Android's EditContext.
+    view.destroy();
+    view = createView(code, revision);
+    if (hasFocus) view.focus();
   },
   markErrorLine: (lineNumber) => markErrorLine(view, lineNumber),
   insertText: (text) => {
     view.focus();
+    endComposition(view);
     insertText(view, text);
   },
   runCommand: (command) => {
     view.focus();
+    endComposition(view);
     COMMANDS[command](view);
   },
   blurEditor: () => view.contentDOM.blur(),
