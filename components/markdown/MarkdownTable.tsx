@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getNodeText, type MarkdownNode } from '@/src/content/parseMarkdown';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
 import { InlineNodes } from './InlineMarkdown';
 
-/** The width of a character of inline code, which is more than the average of other text. */
-const CHARACTER_WIDTH = 7.8;
+/** The size of inline code in a cell, rounded up. Other text is narrower on average. */
+const CODE_FONT_SIZE = 13;
 const CELL_GAP = 10;
 const ROW_PADDING = 12;
 
@@ -15,7 +16,7 @@ const ROW_PADDING = 12;
 function getColumnStyle(
   rows: MarkdownNode[],
   columnIndex: number,
-  fontScale: number,
+  characterWidth: number,
 ): { flexBasis: number; flexGrow: number } {
   const texts = rows.flatMap((row) => row.children[columnIndex] ?? []).map(getNodeText);
   const maxWordLength = Math.max(
@@ -23,17 +24,17 @@ function getColumnStyle(
   );
   return {
     // The extra character allows for a word of wide or bold letters.
-    flexBasis: (maxWordLength + 1) * CHARACTER_WIDTH * fontScale,
+    flexBasis: (maxWordLength + 1) * characterWidth,
     flexGrow: Math.max(...texts.map((text) => text.length)) - maxWordLength + 1,
   };
 }
 
 /** Fills the available width, and scrolls sideways when its words need more. */
 export function MarkdownTable({ node }: { node: MarkdownNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const characterWidth = useCharacterWidth(CODE_FONT_SIZE);
   const rows = node.children.flatMap((rowGroup) => rowGroup.children);
   const columnStyles = (rows[0]?.children ?? []).map((_, columnIndex) =>
-    getColumnStyle(rows, columnIndex, fontScale),
+    getColumnStyle(rows, columnIndex, characterWidth),
   );
   const minWidth = columnStyles.reduce(
     (width, { flexBasis }) => width + flexBasis + CELL_GAP,
