@@ -1,10 +1,11 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
+import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
 
 import type { AutosaveStatus } from './useAutosave';
 
@@ -21,7 +22,7 @@ export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps):
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
 
   // A covered screen must not block the navigation reset that follows Reset progress.
-  usePreventRemove(isFocused && saveStatus === 'failed', ({ data: { action } }) => {
+  useRemovalGuard(isFocused && saveStatus === 'failed', ({ data: { action } }) => {
     void onSave().then((isSaved) => (isSaved ? resumeAction(action) : blockAction(action)));
   });
 

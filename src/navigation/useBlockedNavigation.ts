@@ -10,7 +10,7 @@ interface BlockedNavigation {
   resumeAction: (action: NavigationAction) => void;
 }
 
-/** Holds an action that `usePreventRemove` has intercepted, until a dialog decides on it. */
+/** Holds an action that `useRemovalGuard` has intercepted, until a dialog decides on it. */
 export function useBlockedNavigation(): BlockedNavigation {
   const navigation = useRootNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

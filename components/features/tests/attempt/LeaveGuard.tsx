@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { countAnswered, type AttemptInProgress } from '@/src/domain/testAttempts';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
+import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 
 interface LeaveGuardProps {
@@ -14,13 +14,13 @@ interface LeaveGuardProps {
   isSheetOpen: boolean;
 }
 
-/** While mounted, intercepts the close button, Android's Back and iOS's swipe with a dialog. */
+/** While mounted, intercepts the close button and Android's Back with a dialog. */
 export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
   const { mutate: deleteAttempt } = useDeleteAttempt();
 
-  usePreventRemove(true, ({ data }) => {
+  useRemovalGuard(true, ({ data }) => {
     if (!isSheetOpen) blockAction(data.action);
   });
 
