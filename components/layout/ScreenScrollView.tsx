@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,13 +21,32 @@ export function useScrollContentStyle(): ViewStyle {
   };
 }
 
-export function ScreenScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+type ScrollViewRef = RefObject<ScrollView | null>;
+
+/** A component, because `useScrollToTop` throws in the error screens, which have no navigator. */
+function TabPressListener({ scrollViewRef }: { scrollViewRef: ScrollViewRef }): ReactNode {
+  useScrollToTop(scrollViewRef);
+  return null;
+}
+
+/** In a tab, it scrolls to the top when the active tab is pressed. */
+export function ScreenScrollView({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: ScrollViewRef }): ReactNode {
   const contentStyle = useScrollContentStyle();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
   return (
-    <ScrollView
-      contentContainerStyle={contentStyle}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+      {isInTab && <TabPressListener scrollViewRef={scrollViewRef} />}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import Blocks from 'lucide-react-native/icons/blocks';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -60,6 +61,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedLayout = tabLayouts[state.index];
 
+  function selectTab({ key, name }: Route<string>): void {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <PassThroughView
       className="absolute inset-x-0 bottom-0 items-center"
@@ -87,11 +93,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                   role="tab"
                   aria-label={label}
                   aria-selected={isSelected}
-                  className="min-w-[52px] grow"
+                  // No minimum width: Yoga would add it to the flex basis, and pad short labels more.
+                  className="grow"
                   onLayout={({ nativeEvent: { layout } }) =>
                     setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
                   }
-                  onPress={() => navigation.navigate(route.name)}
+                  onPress={() => selectTab(route)}
                 >
                   <View className="h-14 items-center justify-center gap-0.5">
                     <Icon icon={TAB_ICONS[routeName]} color={color} size={22} />
