@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -20,6 +21,7 @@ interface ThemeProviderProps {
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   // The keyboard, the time picker and scroll indicators follow the native appearance.
   useEffect(() => nativeColorScheme.set(preference), [preference]);
@@ -28,7 +30,8 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
 
   return (
     <ThemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <ThemeVariables>
         {children}
         <ToastHost />

@@ -59,6 +59,7 @@ export function CodeEditor({ children, ...documentProps }: CodeEditorProps): Rea
             {...documentProps}
             fontSize={fontSize}
             lineHeight={lineHeight}
+            isScrollable={session.isExpanded || contentHeight > height}
             onProcessGone={() => setPageKey(pageKey + 1)}
             onLoadError={() => setHasFailed(true)}
           />

@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { ScreenScrollView, useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
@@ -44,9 +44,9 @@ export function EditorLayout({
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const bottomInset = tabBarHeight ?? insets.bottom;
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const hasKeyRow = activeField === 'code';
+  const hasBottomSpacer = isExpanded || (hasKeyRow && !footer);
 
   const handleTypingChange = useEffectEvent(() => {
     if (activeField) stopFollowing();
@@ -73,24 +73,29 @@ export function EditorLayout({
       ) : (
         header
       )}
-      <ScrollView
+      <ScreenScrollView
         ref={scrollViewRef}
         scrollEnabled={!isExpanded}
         // Otherwise a tap on the editor closes the keyboard that the stdin field opened.
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[contentStyle, isExpanded && EXPANDED_CONTENT_STYLE]}
         onLayout={(event) =>
-          setViewportHeight(event.nativeEvent.layout.height - (tabBarHeight ?? 0))
+          setViewportHeight(event.nativeEvent.layout.height - (footer ? 0 : bottomInset))
         }
         onScrollBeginDrag={stopFollowing}
       >
         {children}
-      </ScrollView>
+      </ScreenScrollView>
       {hasKeyRow && <EditorKeyRow callPage={callPage} />}
-      {isExpanded && <View className="bg-surface-muted" style={{ height: keyboardHeight }} />}
-      {!isExpanded &&
-        (footer ??
-          (hasKeyRow && <View className="bg-surface-muted" style={{ height: bottomInset }} />))}
+      {!isExpanded && footer}
+      {hasBottomSpacer && (
+        <View
+          testID="editor-bottom-spacer"
+          className="bg-surface-muted"
+          // The toolbar of a hardware keyboard is shorter than the tab bar.
+          style={{ height: Math.max(keyboardHeight, bottomInset) }}
+        />
+      )}
     </>
   );
 }

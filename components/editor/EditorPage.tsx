@@ -34,11 +34,13 @@ export interface EditorDocumentProps {
 interface EditorPageProps extends EditorDocumentProps {
   fontSize: number;
   lineHeight: number;
+  /** True when a vertical drag should scroll the code, and not the screen. */
+  isScrollable: boolean;
   onProcessGone: () => void;
   onLoadError: () => void;
 }
 
-/** One mount of the CodeMirror page, kept in step with its props. */
+/** One mount of the CodeMirror page, synchronised with its props. */
 export function EditorPage({
   session: { attachPage, callPage, startTyping },
   code,
@@ -46,6 +48,7 @@ export function EditorPage({
   errorLineNumber,
   fontSize,
   lineHeight,
+  isScrollable,
   onChangeCode,
   onProcessGone,
   onLoadError,
@@ -90,6 +93,7 @@ export function EditorPage({
         ref={webViewRef}
         assetModule={editorPageAsset}
         testID="code-editor"
+        nestedScrollEnabled={isScrollable}
         style={StyleSheet.absoluteFill}
         onMessage={(json) => handleMessage(JSON.parse(json) as EditorMessage)}
         // Remounting a page that crashes as it loads would never end.

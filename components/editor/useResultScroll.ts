@@ -4,15 +4,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
 
-/** Only this much of a tall result is scrolled into view, so that the code above it stays visible. */
+/** Limits how much of a tall result is scrolled into view, so that the code stays visible. */
 const MAX_REVEALED_HEIGHT = 400;
 
 export interface ResultScroll {
   scrollViewRef: RefObject<ScrollView | null>;
-  /** Records the height of the scroll view that the tab bar does not cover. */
+  /** Records the height of the scroll view above the tab bar or the home indicator. */
   setViewportHeight: (height: number) => void;
   /** The `onLayout` of the result section, which must be a direct child of the scroll view. */
   handleResultLayout: (event: LayoutChangeEvent) => void;
+  /** The `onLayout` of a direct child of the result section whose end is always revealed. */
+  handleOutputLayout: (event: LayoutChangeEvent) => void;
   /** Scrolls to the result section, and again on each of its layouts until `stopFollowing`. */
   followResult: () => void;
   stopFollowing: () => void;
@@ -23,13 +25,18 @@ export function useResultScroll(): ResultScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportHeightRef = useRef(0);
   const resultLayoutRef = useRef({ y: 0, height: 0 });
+  const outputBottomRef = useRef(0);
   const isFollowingRef = useRef(false);
 
   function followResult(): void {
     isFollowingRef.current = true;
     const { y, height } = resultLayoutRef.current;
-    const revealedBottom = y + Math.min(height + SCREEN_GAP, MAX_REVEALED_HEIGHT);
-    const offset = Math.min(y - SCREEN_GAP, revealedBottom - viewportHeightRef.current);
+    const viewportHeight = viewportHeightRef.current;
+    const revealedHeight = Math.max(
+      Math.min(height + SCREEN_GAP, viewportHeight - SCREEN_GAP, MAX_REVEALED_HEIGHT),
+      outputBottomRef.current + SCREEN_GAP,
+    );
+    const offset = y + revealedHeight - viewportHeight;
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: !isMotionReduced });
   }
 
@@ -45,6 +52,9 @@ export function useResultScroll(): ResultScroll {
       requestAnimationFrame(() => {
         if (isFollowingRef.current) followResult();
       });
+    },
+    handleOutputLayout: ({ nativeEvent: { layout } }) => {
+      outputBottomRef.current = layout.y + layout.height;
     },
     stopFollowing: () => {
       isFollowingRef.current = false;

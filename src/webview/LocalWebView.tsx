@@ -19,6 +19,7 @@ export function LocalWebView({
   onMessage,
   onProcessGone,
   onLoadError,
+  nestedScrollEnabled,
   ref,
   testID,
   ...viewProps
@@ -73,7 +74,9 @@ export function LocalWebView({
           scrollEnabled={false}
           bounces={false}
           overScrollMode="never"
-          nestedScrollEnabled
+          nestedScrollEnabled={nestedScrollEnabled}
+          // iOS otherwise restores the status bar style from mount time when the keyboard opens.
+          autoManageStatusBarEnabled={false}
         />
       ) : null}
     </View>

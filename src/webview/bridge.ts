@@ -14,6 +14,8 @@ export interface LocalWebViewProps extends AccessibilityProps {
   /** The system ended the page's process. Remount the component with a new `key`. */
   onProcessGone: () => void;
   onLoadError: (error: Error) => void;
+  /** Android only: the page takes every drag, so an enclosing scroll view receives none. */
+  nestedScrollEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   ref?: Ref<LocalWebViewHandle>;

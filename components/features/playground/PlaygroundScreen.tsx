@@ -123,7 +123,13 @@ function Playground({ pushedProgram }: { pushedProgram?: ProgramParams }): React
               onStop={stopRun}
               onTrace={openTrace}
             />
-            <RunOutput run={run} code={code} onFix={fixCode} onRunAgain={() => runCode(code)} />
+            <RunOutput
+              run={run}
+              code={code}
+              onFix={fixCode}
+              onRunAgain={() => runCode(code)}
+              onPanelLayout={resultScroll.handleOutputLayout}
+            />
           </View>
         )}
       </EditorLayout>

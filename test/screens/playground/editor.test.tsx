@@ -8,16 +8,20 @@ import { flushUpdates, renderApp } from '@/test/support/renderApp';
 
 const route = PLAYGROUND_TAB_ROUTE;
 
-async function renderWithKeyboard() {
+async function renderWithKeyboard(keyboardHeight = 300) {
   const services = await renderApp({ route });
   fireEvent(getEditor(), 'focus');
-  act(() => services.useKeyboardHeight.setState(300));
+  act(() => services.useKeyboardHeight.setState(keyboardHeight));
   await flushUpdates();
   return services;
 }
 
+function getWebViewProps() {
+  return screen.UNSAFE_getByType(FakeEditorWebView).props;
+}
+
 async function emitWebViewEvent(propName: string, ...args: unknown[]) {
-  act(() => screen.UNSAFE_getByType(FakeEditorWebView).props[propName](...args));
+  act(() => getWebViewProps()[propName](...args));
   await flushUpdates();
 }
 
@@ -45,6 +49,25 @@ describe('the code editor', () => {
     act(() => services.useKeyboardHeight.setState(0));
 
     expect(screen.queryByRole('button', { name: 'Colon' })).toBeNull();
+  });
+
+  it('keeps the key row above a tab bar that is taller than the keyboard', async () => {
+    await renderWithKeyboard(30);
+
+    expect(screen.getByTestId('editor-bottom-spacer')).toHaveStyle({ height: 49 });
+  });
+
+  it('lets a drag scroll the screen while the code fits', async () => {
+    await renderApp({ route });
+
+    expect(getWebViewProps().nestedScrollEnabled).toBe(false);
+  });
+
+  it('lets a drag scroll the code when it overflows', async () => {
+    await renderApp({ route });
+    await typeCode('pass\n'.repeat(40));
+
+    expect(getWebViewProps().nestedScrollEnabled).toBe(true);
   });
 
   it('restores the code after its WebView process ends', async () => {

@@ -7,9 +7,9 @@ const PAGE_URI = 'file:///var/cache/page.html';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
-function renderWebView() {
+function renderWebView(props = {}) {
   const handlers = { onMessage: jest.fn(), onProcessGone: jest.fn(), onLoadError: jest.fn() };
-  render(<LocalWebView assetModule={1} testID="page" {...handlers} />);
+  render(<LocalWebView assetModule={1} testID="page" {...handlers} {...props} />);
   return handlers;
 }
 
@@ -26,6 +26,18 @@ it('loads the local copy of the asset', async () => {
     allowFileAccess: true,
     allowingReadAccessToURL: PAGE_URI,
   });
+});
+
+it('does not manage the status bar style', async () => {
+  renderWebView();
+
+  expect(await screen.findByTestId('page')).toHaveProp('autoManageStatusBarEnabled', false);
+});
+
+it.each([true, false])('passes on nestedScrollEnabled=%s', async (nestedScrollEnabled) => {
+  renderWebView({ nestedScrollEnabled });
+
+  expect(await screen.findByTestId('page')).toHaveProp('nestedScrollEnabled', nestedScrollEnabled);
 });
 
 it.each([

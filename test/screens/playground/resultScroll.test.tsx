@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { getEditor, typeCode } from '@/test/support/editor';
+import { pressButton } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+
+const PUSHED_ROUTE = { name: 'Playground', params: { code: 'pass' } } as const;
+
+/** The event bubbles to the nearest ancestor of `element` that has an `onLayout`. */
+function emitLayout(element: ReturnType<typeof getEditor>, layout: { y: number; height: number }) {
+  fireEvent(element, 'layout', { nativeEvent: { layout } });
+}
+
+/** Runs a program in a scroll view of 700 pt, with the result section at y = 400. */
+async function runWithLayout(heights: { output: number; result: number }) {
+  await typeCode('print(sum(range(5)))');
+  emitLayout(getEditor(), { y: 0, height: 700 });
+  emitLayout(screen.getByRole('button', { name: 'Run' }), { y: 400, height: heights.result });
+  emitLayout(screen.getByRole('heading', { name: 'Output' }), { y: 56, height: heights.output });
+  await pressButton('Run');
+}
+
+function getScrollOffset() {
+  return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
+}
+
+beforeEach(() => {
+  jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 0, right: 0, bottom: 34, left: 0 });
+});
+
+it('scrolls the end of long output above the tab bar', async () => {
+  await renderApp({ route: PLAYGROUND_TAB_ROUTE });
+
+  await runWithLayout({ output: 364, result: 420 });
+
+  expect(getScrollOffset()).toBe(181);
+});
+
+it('scrolls the end of long output above the home indicator', async () => {
+  await renderApp({ route: PUSHED_ROUTE });
+
+  await runWithLayout({ output: 364, result: 420 });
+
+  expect(getScrollOffset()).toBe(166);
+});
+
+it('keeps the code in view when a long hint follows short output', async () => {
+  await renderApp({ route: PUSHED_ROUTE });
+
+  await runWithLayout({ output: 100, result: 900 });
+
+  expect(getScrollOffset()).toBe(134);
+});
