@@ -25,12 +25,12 @@ interface StorageProviderProps {
 
 /** Renders `children` once the storage is open. Until then the splash screen stays visible. */
 export function StorageProvider({ renderFallback, children }: StorageProviderProps): ReactNode {
-  const { databaseDriver, catalog } = useServices();
+  const { databaseDriver, catalog, clock } = useServices();
   const [state, setState] = useState<StorageState>({ status: 'opening' });
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    const nextState = openStorage(databaseDriver, catalog).then(
+    const nextState = openStorage(databaseDriver, catalog, clock).then(
       (storage): StorageState => ({ status: 'open', storage }),
       (error: unknown): StorageState => {
         logError('Cannot open the storage', error);
@@ -44,7 +44,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
         if (result.status === 'open') await result.storage.database.close();
       });
     };
-  }, [databaseDriver, catalog, retryCount]);
+  }, [databaseDriver, catalog, clock, retryCount]);
 
   switch (state.status) {
     case 'opening':

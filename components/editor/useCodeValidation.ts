@@ -1,13 +1,13 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
-import { dismissToast, showToast, useToastStore } from '@/src/stores/toastStore';
+import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
+
+const TOAST_SOURCE = 'codeValidation';
 
 /** Returns a function that tells whether `code` may run, and shows the reason until it may. */
 export function useCodeValidation(): (code: string) => boolean {
   const { t } = useTranslation();
-  const lastErrorMessageRef = useRef<string>(undefined);
 
   function findErrorMessage(code: string): string | undefined {
     if (code.trim() === '') return t('editor.empty');
@@ -17,10 +17,8 @@ export function useCodeValidation(): (code: string) => boolean {
 
   return (code) => {
     const errorMessage = findErrorMessage(code);
-    if (errorMessage) showToast(errorMessage, 'error');
-    else if (useToastStore.getState().toast?.message === lastErrorMessageRef.current)
-      dismissToast();
-    lastErrorMessageRef.current = errorMessage;
+    if (errorMessage) showToast(errorMessage, 'error', TOAST_SOURCE);
+    else dismissToastFrom(TOAST_SOURCE);
     return errorMessage === undefined;
   };
 }

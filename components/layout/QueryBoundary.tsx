@@ -16,6 +16,8 @@ interface QueryBoundaryProps<Data> {
 /** Fills a screen under its header with the loading state, the error state or `children`. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
+  // After a failed refetch the query keeps its data, and retries by itself.
+  if (query.data !== undefined) return children(query.data);
   if (query.isError) {
     return (
       <ScreenScrollView>
@@ -29,12 +31,9 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
       </ScreenScrollView>
     );
   }
-  if (query.data === undefined) {
-    return (
-      <View className="flex-1 items-center justify-center">
-        <Spinner size="large" />
-      </View>
-    );
-  }
-  return children(query.data);
+  return (
+    <View className="flex-1 items-center justify-center">
+      <Spinner size="large" />
+    </View>
+  );
 }

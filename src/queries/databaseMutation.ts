@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
 import { useServices } from '@/src/services/ServicesContext';
-import { showToast } from '@/src/stores/toastStore';
+import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
 import type { Resource } from './queryKeys';
 
@@ -12,7 +12,7 @@ export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, E
 
 /**
  * Runs `write` in one transaction. It succeeds only after the queries of `invalidatedResources`
- * hold the committed data, and a failure shows a toast, so a failed write never looks saved.
+ * have refetched. A failure shows a toast, which the next commit to those resources dismisses.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (transaction: Transaction, input: Input, now: Date) => Promise<Result>,
@@ -22,16 +22,19 @@ export function useDatabaseMutation<Input = void, Result = void>(
   const { clock } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
+  const toastSource = `write:${invalidatedResources.join()}`;
   return useMutation({
     mutationFn: (input) =>
       database.runTransaction((transaction) => write(transaction, input, clock.getNow())),
-    onSuccess: () =>
-      Promise.all(
+    onSuccess: () => {
+      dismissToastFrom(toastSource);
+      return Promise.all(
         invalidatedResources.map((resource) =>
           // Inactive queries refetch too, so that no screen opens on data from before the write.
           queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'all' }),
         ),
-      ),
-    onError: () => showToast(t('common.saveFailed'), 'error'),
+      );
+    },
+    onError: () => showToast(t('common.saveFailed'), 'error', toastSource),
   });
 }

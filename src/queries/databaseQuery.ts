@@ -7,19 +7,34 @@ import {
 
 import type { Database, Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
+import type { Clock } from '@/src/services/clock';
+import { useServices } from '@/src/services/ServicesContext';
 
 import type { DatabaseQueryKey } from './queryKeys';
 
 export interface DatabaseQuery<Data> {
   key: DatabaseQueryKey;
-  read: (reader: Reader) => Promise<Data>;
+  read: (reader: Reader, now: Date) => Promise<Data>;
+}
+
+interface QueryOptions<Data> {
+  queryKey: DatabaseQueryKey;
+  queryFn: () => Promise<Data>;
 }
 
 export function createQueryOptions<Data>(
   database: Database,
+  clock: Clock,
   query: DatabaseQuery<Data>,
-): { queryKey: DatabaseQueryKey; queryFn: () => Promise<Data> } {
-  return { queryKey: query.key, queryFn: () => database.runQuery(query.read) };
+): QueryOptions<Data> {
+  return {
+    queryKey: query.key,
+    queryFn: () => database.runQuery((reader) => query.read(reader, clock.getNow())),
+  };
+}
+
+function useQueryOptions<Data>(query: DatabaseQuery<Data>): QueryOptions<Data> {
+  return createQueryOptions(useDatabase(), useServices().clock, query);
 }
 
 /**
@@ -27,19 +42,16 @@ export function createQueryOptions<Data>(
  * `QueryBoundary` renders the result's loading and error states.
  */
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
-  return useQuery({ ...createQueryOptions(useDatabase(), query), gcTime: 0 });
+  return useQuery({ ...useQueryOptions(query), gcTime: 0 });
 }
 
 /** Like useDatabaseQuery, but keeps the previous data while a new `query.key` loads. */
 export function usePagedQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
-  const options = createQueryOptions(useDatabase(), query);
+  const options = useQueryOptions(query);
   return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
 }
 
 /** Returns the data of an entry of STARTUP_QUERIES, which is loaded before the first screen. */
 export function useStartupQuery<Data>(query: DatabaseQuery<Data>): Data {
-  const { data, error } = useSuspenseQuery(createQueryOptions(useDatabase(), query));
-  // After a failed refetch `data` is out of date, so the root error boundary takes over.
-  if (error) throw error;
-  return data;
+  return useSuspenseQuery(useQueryOptions(query)).data;
 }

@@ -4,6 +4,7 @@ import type { Catalog } from '@/src/content/catalog';
 import type { Database } from '@/src/database/database';
 import { openDatabase } from '@/src/database/openDatabase';
 import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import type { Clock } from '@/src/services/clock';
 import type { DatabaseDriver } from '@/src/services/databaseDriver';
 
 import { createQueryOptions } from './databaseQuery';
@@ -16,7 +17,11 @@ export interface AppStorage {
 }
 
 /** Opens the database, records the content version and loads STARTUP_QUERIES into a new cache. */
-export async function openStorage(driver: DatabaseDriver, catalog: Catalog): Promise<AppStorage> {
+export async function openStorage(
+  driver: DatabaseDriver,
+  catalog: Catalog,
+  clock: Clock,
+): Promise<AppStorage> {
   const database = await openDatabase(driver, catalog);
   try {
     await database.runTransaction(async (transaction) => {
@@ -27,7 +32,9 @@ export async function openStorage(driver: DatabaseDriver, catalog: Catalog): Pro
     });
     const queryClient = createQueryClient();
     await Promise.all(
-      STARTUP_QUERIES.map((query) => queryClient.fetchQuery(createQueryOptions(database, query))),
+      STARTUP_QUERIES.map((query) =>
+        queryClient.fetchQuery(createQueryOptions(database, clock, query)),
+      ),
     );
     return { database, queryClient };
   } catch (error) {

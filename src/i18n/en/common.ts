@@ -7,6 +7,7 @@ export const common = {
   settings: 'Settings',
   tryAgain: 'Try again',
   saveFailed: 'That was not saved. Check that your phone has free space, then try again.',
+  refetchFailed: 'This screen may be out of date. Your saved progress is safe.',
   unsavedCode: {
     title: 'Leave without saving?',
     message: 'Your latest changes could not be saved. To keep them, free up some space first.',
