@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { registerOverlay } from '@/src/stores/openOverlays';
 
 import { Pressable } from './Pressable';
 import { ThemeVariables } from './ThemeVariables';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
-  /** Called on a tap outside `children`, and on Android's Back. */
+  /** Called on a tap outside `children`, on Android's Back and by dismissOverlays. */
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -15,6 +17,7 @@ interface OverlayProps {
 /** A modal layer over a scrim. It is visible for as long as it is mounted. */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  useEffect(() => registerOverlay(onDismiss), [onDismiss]);
   return (
     <Modal
       transparent

@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
+import { usePermissionStore } from '@/components/features/settings/reminder/permissionStore';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import {
   createTestServices,
@@ -43,6 +45,8 @@ async function pickTime(hour: number, minute: number) {
     await pressButton('Save');
   }
 }
+
+beforeEach(() => usePermissionStore.setState({ isDenied: false }));
 
 describe('reminder', () => {
   it('asks for no permission at start', async () => {
@@ -121,6 +125,25 @@ describe('reminder', () => {
     expect(reminderScheduler.scheduledReminder).toBeNull();
   });
 
+  it('offers the system settings after permission was revoked', async () => {
+    const { reminderScheduler } = await renderWithReminder();
+    reminderScheduler.isPermissionGranted = false;
+
+    await emitAppState('active');
+
+    expect(screen.getByRole('button', { name: /^Open system settings/ })).toBeVisible();
+  });
+
+  it('clears the toast and the settings link once permission is granted', async () => {
+    await renderApp({ scenario: 'notificationsDenied', route });
+    await toggleReminder();
+    await pressButton(/^Open system settings/);
+
+    await toggleReminder();
+
+    expect(screen.queryAllByText(/system settings/)).toHaveLength(0);
+  });
+
   it('is scheduled again on return to the foreground', async () => {
     const { reminderScheduler } = await renderWithReminder();
     reminderScheduler.calls = [];
@@ -144,6 +167,20 @@ describe('tap on the reminder', () => {
     await act(async () => reminderScheduler.emitTap());
     await flushUpdates();
 
+    expect(screen.getByRole('tab', { name: 'Daily' })).toBeSelected();
+  });
+
+  it.each([
+    ['another tab', PLAYGROUND_TAB_ROUTE, 'Examples'],
+    ['a test', { name: 'TestAttempt', params: { testId: 'first-steps' } }, /show all questions/],
+  ] as const)('opens Daily without the sheet of %s', async (_name, sheetRoute, buttonName) => {
+    const { reminderScheduler } = await renderApp({ route: sheetRoute });
+    await pressButton(buttonName);
+
+    await act(async () => reminderScheduler.emitTap());
+    await flushUpdates();
+
+    expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
     expect(screen.getByRole('tab', { name: 'Daily' })).toBeSelected();
   });
 

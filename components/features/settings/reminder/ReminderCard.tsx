@@ -11,8 +11,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { logError } from '@/src/logging/logError';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
-import { showToast } from '@/src/stores/toastStore';
 
+import {
+  reportPermissionDenied,
+  reportPermissionGranted,
+  usePermissionStore,
+} from './permissionStore';
 import { ReminderTimeRow } from './ReminderTimeRow';
 
 export function ReminderCard(): ReactNode {
@@ -21,28 +25,27 @@ export function ReminderCard(): ReactNode {
     useServices().reminderScheduler;
   const { reminderEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
-  const [requestStatus, setRequestStatus] = useState<'idle' | 'pending' | 'denied'>('idle');
+  const isPermissionDenied = usePermissionStore((state) => state.isDenied);
+  const [isEnabling, setIsEnabling] = useState(false);
 
   /** useReminderSync schedules the reminder once the setting is stored. */
   async function enableReminder(): Promise<void> {
-    setRequestStatus('pending');
+    setIsEnabling(true);
     const isGranted = await requestPermission().catch((error: unknown) => {
       logError('Cannot request the notification permission', error);
       return false;
     });
     if (isGranted) {
-      updateSettings.mutate(
-        { reminderEnabled: true },
-        { onSettled: () => setRequestStatus('idle') },
-      );
+      reportPermissionGranted();
+      updateSettings.mutate({ reminderEnabled: true }, { onSettled: () => setIsEnabling(false) });
     } else {
-      setRequestStatus('denied');
-      showToast(t('settings.reminder.permissionDenied'), 'error');
+      setIsEnabling(false);
+      reportPermissionDenied();
     }
   }
 
   function handleSwitchChange(isChecked: boolean): void {
-    if (requestStatus === 'pending') return;
+    if (isEnabling) return;
     if (isChecked) void enableReminder();
     else updateSettings.mutate({ reminderEnabled: false });
   }
@@ -52,11 +55,11 @@ export function ReminderCard(): ReactNode {
       <SwitchRow
         title={t('settings.reminder.dailyReminder')}
         leading={<IconTile icon={Bell} tone="primary" />}
-        isChecked={reminderEnabled || requestStatus === 'pending'}
+        isChecked={reminderEnabled || isEnabling}
         onChange={handleSwitchChange}
       />
       <ReminderTimeRow />
-      {requestStatus === 'denied' && (
+      {isPermissionDenied && (
         <LinkRow
           title={t('settings.reminder.openSystemSettings')}
           detail={t('settings.reminder.openSystemSettingsDetail')}

@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 
 import { navigationRef } from '@/src/navigation/navigationRef';
 import { useServices } from '@/src/services/ServicesContext';
+import { dismissOverlays } from '@/src/stores/openOverlays';
 
 function openDailyTab(): void {
+  dismissOverlays();
   navigationRef.navigate('Tabs', { screen: 'DailyTab' }, { pop: true });
 }
 

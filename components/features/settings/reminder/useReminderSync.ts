@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
 import { useAppStateChange } from '@/src/services/useAppStateChange';
-import { showToast } from '@/src/stores/toastStore';
+
+import { reportPermissionDenied } from './permissionStore';
 
 /** Keeps the system's schedule equal to the stored settings, and turns off a reminder that fails. */
 export function useReminderSync(): void {
@@ -28,7 +29,7 @@ export function useReminderSync(): void {
     onError(_error, time) {
       // A failed cancellation is retried on the next return to the foreground.
       if (time === null) return;
-      showToast(t('settings.reminder.permissionDenied'), 'error');
+      reportPermissionDenied();
       updateSettings.mutate({ reminderEnabled: false });
     },
   });

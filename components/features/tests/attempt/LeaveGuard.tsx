@@ -21,7 +21,9 @@ export function LeaveGuard({ attempt, isSheetOpen }: LeaveGuardProps): ReactNode
   const { mutate: deleteAttempt } = useDeleteAttempt();
 
   useRemovalGuard(true, ({ data }) => {
-    if (!isSheetOpen) blockAction(data.action);
+    // Only a tap on the reminder leaves by NAVIGATE. The attempt is kept.
+    if (data.action.type === 'NAVIGATE') resumeAction(data.action);
+    else if (!isSheetOpen) blockAction(data.action);
   });
 
   if (!blockedAction) return null;
