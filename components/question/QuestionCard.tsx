@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { QuestionOption } from './QuestionOption';
 interface QuestionCardProps {
   question: Question;
   chosenIndex: number | null;
+  chosenOptionRef?: Ref<View>;
   /** Locks the options, marks the correct one and offers to run the code. */
   isRevealed: boolean;
   /** Leaves out the options that are neither chosen nor correct. */
@@ -26,6 +27,7 @@ interface QuestionCardProps {
 export function QuestionCard({
   question,
   chosenIndex,
+  chosenOptionRef,
   isRevealed,
   isCondensed = false,
   stemVariant = 'heading',
@@ -49,6 +51,7 @@ export function QuestionCard({
         {visibleIndexes.map((index) => (
           <QuestionOption
             key={index}
+            ref={index === chosenIndex ? chosenOptionRef : undefined}
             question={question}
             index={index}
             isChosen={index === chosenIndex}

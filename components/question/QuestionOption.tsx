@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
@@ -44,6 +44,7 @@ const APPEARANCES = {
 } as const;
 
 interface QuestionOptionProps {
+  ref?: Ref<View>;
   question: Question;
   index: number;
   isChosen: boolean;
@@ -63,7 +64,7 @@ function getOptionState({
 }
 
 export function QuestionOption(props: QuestionOptionProps): ReactNode {
-  const { question, index, isChosen, isRevealed, onPress } = props;
+  const { ref, question, index, isChosen, isRevealed, onPress } = props;
   const { t } = useTranslation();
   const [textWidth, setTextWidth] = useState(Infinity);
   const state = getOptionState(props);
@@ -90,6 +91,7 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
       onPress={onPress}
     >
       <View
+        ref={ref}
         className={mergeClasses(
           'min-h-[58px] flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2.5',
           card,

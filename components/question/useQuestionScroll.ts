@@ -1,32 +1,25 @@
-import { useRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Keeps the last option in view above the feedback. */
 const FEEDBACK_TOP_MARGIN = 80;
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
 interface QuestionScroll {
   scrollViewRef: RefObject<ScrollView | null>;
-  /** Delayed, so that the second tap of a double tap cannot hit a button that scrolled under it. */
-  scheduleScrollToEnd: () => void;
   /** Makes the next call of handleFeedbackLayout scroll. Other layout changes do not. */
   requestFeedbackScroll: () => void;
   /** The `onLayout` of the feedback, which must be a direct child of the scroll view. */
   handleFeedbackLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Scrolls to the button or the feedback under a question, which is usually below the viewport. */
+/** Scrolls to the feedback under a question, which is usually below the viewport. */
 export function useQuestionScroll(): QuestionScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrollRequestedRef = useRef(false);
   const animated = !useReducedMotion();
   return {
     scrollViewRef,
-    scheduleScrollToEnd: () => {
-      setTimeout(() => scrollViewRef.current?.scrollToEnd({ animated }), DOUBLE_TAP_TIMEOUT_MS);
-    },
     requestFeedbackScroll: () => {
       isScrollRequestedRef.current = true;
     },
@@ -39,4 +32,28 @@ export function useQuestionScroll(): QuestionScroll {
       });
     },
   };
+}
+
+interface ChosenOptionScroll {
+  /** The first child of the scroll view, which contains the options. */
+  containerRef: RefObject<View | null>;
+  chosenOptionRef: RefObject<View | null>;
+}
+
+/** Reveals what follows the options when chosenIndex changes, and keeps that option in view. */
+export function useChosenOptionScroll(
+  scrollViewRef: RefObject<ScrollView | null>,
+  chosenIndex: number | null,
+): ChosenOptionScroll {
+  const containerRef = useRef<View>(null);
+  const chosenOptionRef = useRef<View>(null);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    if (chosenIndex === null || !containerRef.current) return;
+    // The scroll view clamps `y`, so it stops at the end of the content if that comes first.
+    chosenOptionRef.current?.measureLayout(containerRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y, animated }),
+    );
+  }, [scrollViewRef, chosenIndex, animated]);
+  return { containerRef, chosenOptionRef };
 }

@@ -1,7 +1,7 @@
+import type { Question } from '@/src/content/types';
 import type { Transaction } from '@/src/database/database';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { dailyEntries } from '@/src/database/schema/dailyEntries';
-import { streaks } from '@/src/database/schema/streaks';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
 import type { Services } from '@/src/services/services';
 import { addLocalDays, toLocalDate } from '@/src/time/localDate';
@@ -35,7 +35,6 @@ export async function seedDailyHistory(
       .insert(dailyEntries)
       .values(entries.slice(offset, offset + INSERT_BATCH_SIZE));
   }
-  await transaction.insert(streaks).values({ lastAnsweredDate, dayCount });
 }
 
 /** A streak of 12, one missed day, then a streak of 4 that ends yesterday. */
@@ -66,5 +65,19 @@ export const removedDailyQuestion: Scenario = {
     const now = clock.getNow();
     const question = { id: 'removed-question', lessonId: 'first-program', correctIndex: 0 };
     await recordDailyAnswer(transaction, { date: toLocalDate(now), question, chosenIndex: 0 }, now);
+  },
+};
+
+function countOptionLines({ options }: Question): number {
+  return options.flatMap((option) => option.trim().split('\n')).length;
+}
+
+/** Every date has the daily question whose options have the most lines. */
+export const tallDailyOptions: Scenario = {
+  overrideServices({ catalog }) {
+    const question = catalog.dailyPool.reduce((tallest, candidate) =>
+      countOptionLines(candidate) > countOptionLines(tallest) ? candidate : tallest,
+    );
+    return { catalog: { ...catalog, dailyPool: [question] } };
   },
 };

@@ -3,6 +3,7 @@ export {
   brokenStreak,
   dayBeforeMilestone,
   removedDailyQuestion,
+  tallDailyOptions,
   tenYearStreak,
 } from './daily';
 export { insertsFail, renderFails, statementsFail, statementsHang } from './failures';

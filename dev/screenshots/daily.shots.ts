@@ -16,6 +16,15 @@ defineScreenshot('daily-answered', {
   route: DAILY_TAB_ROUTE,
   prepareScreen: answerDailyQuestion,
 });
+defineScreenshot('daily-midnight', {
+  scenario: 'tenYearStreak',
+  route: DAILY_TAB_ROUTE,
+  async prepareScreen(page) {
+    await page.getByRole('radio').nth(1).tap();
+    await page.clock.setSystemTime('2027-01-09T00:00Z');
+    await page.getByText('A new day has started').waitFor();
+  },
+});
 defineScreenshot('daily-milestone', {
   scenario: 'dayBeforeMilestone',
   route: DAILY_TAB_ROUTE,

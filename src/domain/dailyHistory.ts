@@ -1,9 +1,24 @@
 import type { Catalog } from '@/src/content/catalog';
 import type { Question } from '@/src/content/types';
-import { getMonthRange, toLocalMonth, type LocalMonth } from '@/src/time/calendar';
-import { listDates, type DateRange, type LocalDate } from '@/src/time/localDate';
+import {
+  addLocalMonths,
+  getMonthRange,
+  listMonths,
+  toLocalMonth,
+  type LocalMonth,
+} from '@/src/time/calendar';
+import {
+  countDaysBetween,
+  includesDate,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '@/src/time/localDate';
 
 import { getDailyQuestion, type DailyEntry } from './daily';
+
+/** A longer gap between answers is left out. Its usual cause is a clock set to the wrong year. */
+const MAX_GAP_DAY_COUNT = 180;
 
 export type DayResult = 'correct' | 'incorrect' | 'missed';
 
@@ -19,37 +34,52 @@ export interface MonthEntries {
   entries: DailyEntry[];
 }
 
-export interface MonthBounds {
-  firstMonth: LocalMonth;
-  lastMonth: LocalMonth;
+function isLongGap(startDate: LocalDate, endDate: LocalDate): boolean {
+  // Comparing the months first avoids parsing two dates for every streak.
+  if (toLocalMonth(startDate) === toLocalMonth(endDate)) return false;
+  return countDaysBetween(startDate, endDate) > MAX_GAP_DAY_COUNT;
 }
 
-/** Runs from the first answer to `today`, or to the last answer when the clock has been set back. */
-export function getMonthBounds({ startDate, endDate }: DateRange, today: LocalDate): MonthBounds {
-  return {
-    firstMonth: toLocalMonth(startDate),
-    lastMonth: toLocalMonth(endDate > today ? endDate : today),
-  };
+/** Joins `streaks` and `today` into the periods that the history shows, oldest first. */
+export function listHistoryPeriods(streaks: DateRange[], today: LocalDate): DateRange[] {
+  const ranges = [...streaks, { startDate: today, endDate: today }];
+  ranges.sort((left, right) => (left.startDate < right.startDate ? -1 : 1));
+  const periods: DateRange[] = [];
+  for (const { startDate, endDate } of ranges) {
+    const period = periods.at(-1);
+    if (!period || isLongGap(period.endDate, startDate)) periods.push({ startDate, endDate });
+    else if (endDate > period.endDate) period.endDate = endDate;
+  }
+  return periods;
 }
 
-export function clampMonth(month: LocalMonth, { firstMonth, lastMonth }: MonthBounds): LocalMonth {
-  if (month < firstMonth) return firstMonth;
-  return month > lastMonth ? lastMonth : month;
+export function listHistoryMonths(periods: DateRange[]): LocalMonth[] {
+  return periods.flatMap(listMonths);
+}
+
+/** Moves monthCount months from `month`, and on to the next of `months` or back to the outermost. */
+export function stepMonth(months: LocalMonth[], month: LocalMonth, monthCount: number): LocalMonth {
+  const targetMonth = addLocalMonths(month, monthCount);
+  const nearestMonth =
+    monthCount > 0
+      ? (months.find((candidate) => candidate >= targetMonth) ?? months.at(-1))
+      : (months.findLast((candidate) => candidate <= targetMonth) ?? months[0]);
+  return nearestMonth ?? month;
 }
 
 interface HistoryContext {
   catalog: Pick<Catalog, 'dailyPool' | 'findQuestion'>;
-  firstAnsweredDate: LocalDate;
+  periods: DateRange[];
   today: LocalDate;
 }
 
 /**
- * Returns the month's answered and missed days, newest first. Only a date after firstAnsweredDate
+ * Returns the month's answered and missed days, newest first. Only a date within `periods`
  * and before `today` can be missed. An entry whose question is not in the bundle is left out.
  */
 export function listHistoryDays(
   { month, entries }: MonthEntries,
-  { catalog, firstAnsweredDate, today }: HistoryContext,
+  { catalog, periods, today }: HistoryContext,
 ): HistoryDay[] {
   const entriesByDate = new Map(entries.map((entry) => [entry.date, entry]));
   return listDates(getMonthRange(month))
@@ -61,7 +91,7 @@ export function listHistoryDays(
         const result = entry.correct ? 'correct' : 'incorrect';
         return question ? [{ date, question, chosenIndex: entry.chosenIndex, result }] : [];
       }
-      if (date < firstAnsweredDate || date >= today) return [];
+      if (date >= today || !includesDate(periods, date)) return [];
       const question = getDailyQuestion(catalog.dailyPool, date);
       return [{ date, question, chosenIndex: null, result: 'missed' }];
     });

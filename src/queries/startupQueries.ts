@@ -1,4 +1,4 @@
-import { dailyOverviewQuery } from './daily';
+import { dailyStatusQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
 import { tabDraftQuery } from './drafts';
 import { solvedExerciseIdsQuery } from './exerciseProgress';
@@ -13,7 +13,7 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   lessonProgressQuery,
   tabDraftQuery,
   solvedExerciseIdsQuery,
-  dailyOverviewQuery,
+  dailyStatusQuery,
   practiceCardsQuery,
   testsOverviewQuery,
 ];

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -16,6 +17,14 @@ export function toLocalMonth(date: LocalDate): LocalMonth {
 
 export function addLocalMonths(month: LocalMonth, monthCount: number): LocalMonth {
   return toLocalMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
+}
+
+export function listMonths({ startDate, endDate }: DateRange): LocalMonth[] {
+  const firstDays = eachMonthOfInterval({
+    start: parseISO(startDate),
+    end: endOfMonth(parseISO(endDate)),
+  });
+  return firstDays.map((firstDay) => toLocalMonth(toLocalDate(firstDay)));
 }
 
 export function getMonthRange(month: LocalMonth): DateRange {

@@ -30,3 +30,7 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
     addLocalDays(startDate, index),
   );
 }
+
+export function includesDate(ranges: DateRange[], date: LocalDate): boolean {
+  return ranges.some(({ startDate, endDate }) => startDate <= date && date <= endDate);
+}

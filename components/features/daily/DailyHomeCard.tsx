@@ -7,11 +7,13 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { getCurrentStreak } from '@/src/domain/streak';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { includesDate } from '@/src/time/localDate';
 
-import { getStreakState, StreakCard } from './StreakCard';
+import { StreakCard } from './StreakCard';
 
 /** Not a `Button`, because the whole card is one and buttons must not nest. */
 function AnswerPill(): ReactNode {
@@ -30,19 +32,21 @@ export function DailyHomeCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const status = useDailyStatus();
-  const detail = t(`daily.homeCard.states.${getStreakState(status)}`);
+  const currentStreak = getCurrentStreak(status.streaks, status.today);
+  const isAnswered = includesDate(status.streaks, status.today);
+  const unansweredState = currentStreak > 0 ? 'pending' : 'inactive';
+  const detail = t(`daily.homeCard.states.${isAnswered ? 'answered' : unansweredState}`);
   return (
     <PressableScale
-      aria-label={t('daily.homeCard.label', { count: status.currentStreak, detail })}
+      aria-label={t('daily.homeCard.label', { count: currentStreak, detail })}
       pressedScale={0.98}
       onPress={() => navigation.navigate('Tabs', { screen: 'DailyTab' })}
     >
       <StreakCard
         status={status}
+        currentStreak={currentStreak}
         detail={detail}
-        trailing={
-          status.todayEntry ? <Icon icon={ChevronRight} color="textMuted" /> : <AnswerPill />
-        }
+        trailing={isAnswered ? <Icon icon={ChevronRight} color="textMuted" /> : <AnswerPill />}
       />
     </PressableScale>
   );

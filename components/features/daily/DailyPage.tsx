@@ -1,71 +1,53 @@
-import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { QuestionCard } from '@/components/question/QuestionCard';
-import { useQuestionScroll } from '@/components/question/useQuestionScroll';
-import { Badge } from '@/components/ui/Badge';
+import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/src/content/types';
-import { getDailyQuestion } from '@/src/domain/daily';
-import { useRecordDailyAnswer, type DailyStatus } from '@/src/queries/daily';
+import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
+import { useRecordDailyAnswer } from '@/src/queries/daily';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { DailyResult } from './DailyResult';
-import { getStreakState, StreakCard } from './StreakCard';
+import { NewDayNotice } from './NewDayNotice';
+import type { DailyPageController } from './useDailyPage';
 
 interface DailyPageProps {
-  status: DailyStatus;
+  page: DailyPageController;
+  /** The stored answer for `page.date`. */
+  entry: DailyEntry | undefined;
+  isToday: boolean;
+  currentStreak: number;
   onAnswered: (currentStreak: number) => void;
 }
 
-function StreakSummary({ status }: { status: DailyStatus }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <StreakCard
-      status={status}
-      detail={t(`daily.streak.states.${getStreakState(status)}`)}
-      trailing={
-        <Badge
-          icon={Trophy}
-          tone={status.bestStreak > 0 ? 'warning' : 'neutral'}
-          label={t('daily.streak.best', { count: status.bestStreak })}
-        />
-      }
-    />
-  );
-}
-
 function QuestionPage({
-  status,
+  page,
+  entry,
+  isToday,
+  currentStreak,
   question,
   onAnswered,
 }: DailyPageProps & { question: Question }): ReactNode {
   const { t } = useTranslation();
-  const { today, todayEntry, currentStreak } = status;
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { date, selectedIndex, hasLostSelection, selectOption } = page;
   const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
-  const { scrollViewRef, scheduleScrollToEnd, requestFeedbackScroll, handleFeedbackLayout } =
-    useQuestionScroll();
-
-  function selectOption(index: number): void {
-    setSelectedIndex(index);
-    // The confirmation button is below the viewport for most questions that have code.
-    scheduleScrollToEnd();
-  }
+  const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
+  const { containerRef, chosenOptionRef } = useChosenOptionScroll(scrollViewRef, selectedIndex);
 
   function confirmAnswer(): void {
     if (selectedIndex === null || isPending) return;
     requestFeedbackScroll();
     recordAnswer(
-      { date: today, question, chosenIndex: selectedIndex },
+      { date, question, chosenIndex: selectedIndex },
       {
         onSuccess: (newStreak) => {
           playResultHaptic(selectedIndex === question.correctIndex);
@@ -77,18 +59,25 @@ function QuestionPage({
 
   return (
     <ScreenScrollView ref={scrollViewRef}>
-      <StreakSummary status={status} />
-      <SectionLabel
-        label={t('daily.todaysQuestion')}
-        trailing={<DifficultyBadge difficulty={question.difficulty} />}
-      />
-      <QuestionCard
-        question={question}
-        chosenIndex={todayEntry?.chosenIndex ?? selectedIndex}
-        isRevealed={todayEntry !== undefined}
-        onChoose={selectOption}
-      />
-      {!todayEntry && (
+      <View ref={containerRef} className="gap-3">
+        {hasLostSelection && (
+          <NewDayNotice>
+            <Text variant="bodySmall">{t('daily.newDay.lostSelection')}</Text>
+          </NewDayNotice>
+        )}
+        <SectionLabel
+          label={t(isToday ? 'daily.todaysQuestion' : 'daily.yesterdaysQuestion')}
+          trailing={<DifficultyBadge difficulty={question.difficulty} />}
+        />
+        <QuestionCard
+          question={question}
+          chosenIndex={entry?.chosenIndex ?? selectedIndex}
+          chosenOptionRef={chosenOptionRef}
+          isRevealed={entry !== undefined}
+          onChoose={selectOption}
+        />
+      </View>
+      {!entry && (
         <View className="gap-2.5">
           <Button
             label={t('daily.checkAnswer')}
@@ -100,11 +89,12 @@ function QuestionPage({
           </Text>
         </View>
       )}
-      {todayEntry && (
+      {entry && (
         <View className="gap-3" onLayout={handleFeedbackLayout}>
           <DailyResult
             question={question}
-            isCorrect={todayEntry.correct}
+            isCorrect={entry.correct}
+            isToday={isToday}
             currentStreak={currentStreak}
           />
         </View>
@@ -113,18 +103,17 @@ function QuestionPage({
   );
 }
 
-/** The streak and the question of one date. An answered date keeps its stored question. */
-export function DailyPage({ status, onAnswered }: DailyPageProps): ReactNode {
+/** The question of one date. An answered date keeps its stored question. */
+export function DailyPage(props: DailyPageProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const question = status.todayEntry
-    ? catalog.findQuestion(status.todayEntry.questionId)
-    : getDailyQuestion(catalog.dailyPool, status.today);
+  const question = props.entry
+    ? catalog.findQuestion(props.entry.questionId)
+    : getDailyQuestion(catalog.dailyPool, props.page.date);
 
-  if (question) return <QuestionPage status={status} question={question} onAnswered={onAnswered} />;
+  if (question) return <QuestionPage {...props} question={question} />;
   return (
     <ScreenScrollView>
-      <StreakSummary status={status} />
       <EmptyState
         pose="success"
         title={t('daily.removedQuestion.title')}

@@ -1,5 +1,3 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { endOfDay } from 'date-fns/endOfDay';
 import Bell from 'lucide-react-native/icons/bell';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
@@ -10,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
+import { countHoursUntilNextQuestion } from '@/src/domain/daily';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSettings } from '@/src/queries/settings';
 import { useClockValue } from '@/src/services/useClockValue';
@@ -17,14 +16,20 @@ import { useClockValue } from '@/src/services/useClockValue';
 interface DailyResultProps {
   question: Question;
   isCorrect: boolean;
+  isToday: boolean;
   currentStreak: number;
 }
 
-export function DailyResult({ question, isCorrect, currentStreak }: DailyResultProps): ReactNode {
+export function DailyResult({
+  question,
+  isCorrect,
+  isToday,
+  currentStreak,
+}: DailyResultProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { reminderEnabled } = useSettings();
-  const hoursUntilMidnight = useClockValue((now) => differenceInHours(endOfDay(now), now));
+  const hourCount = useClockValue(countHoursUntilNextQuestion);
   return (
     <>
       <AnswerFeedback
@@ -47,7 +52,9 @@ export function DailyResult({ question, isCorrect, currentStreak }: DailyResultP
           )
         }
       >
-        <Text variant="bodySmall">{t('daily.nextQuestion', { count: hoursUntilMidnight })}</Text>
+        {isToday && (
+          <Text variant="bodySmall">{t('daily.nextQuestion', { count: hourCount })}</Text>
+        )}
       </Callout>
     </>
   );

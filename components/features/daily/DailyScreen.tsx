@@ -1,37 +1,64 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Column';
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { isStreakMilestone } from '@/src/domain/streak';
+import { TextButton } from '@/components/ui/TextButton';
+import { getBestStreak, getCurrentStreak, isStreakMilestone } from '@/src/domain/streak';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
-import { formatLocalDate } from '@/src/time/formatLocalDate';
 
 import { DailyPage } from './DailyPage';
+import { NewDayNotice } from './NewDayNotice';
+import { useDailyPage } from './useDailyPage';
 
 export function DailyScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const status = useDailyStatus();
   const [milestone, setMilestone] = useState<number | null>(null);
+  const page = useDailyPage(status);
+  const isToday = page.date === status.today;
+  const currentStreak = getCurrentStreak(status.streaks, page.date);
+  const bestStreak = getBestStreak(status.streaks);
   return (
     <Screen hasHeaderGradient>
-      <TabHeader title={t('daily.title')} caption={formatLocalDate(status.today)}>
+      <TabHeader
+        title={t('daily.title')}
+        caption={t('daily.streak.summary', { currentStreak, bestStreak })}
+      >
         <HeaderButton
           icon={CalendarDays}
           label={t('daily.openHistory')}
           onPress={() => navigation.navigate('DailyHistory')}
         />
       </TabHeader>
-      {/* The key discards an unconfirmed selection when the date changes. */}
+      {!isToday && (
+        <Column className="pb-2">
+          <NewDayNotice
+            action={
+              <TextButton
+                icon={ArrowRight}
+                color="info"
+                label={t('daily.newDay.showToday')}
+                onPress={page.showToday}
+              />
+            }
+          />
+        </Column>
+      )}
       <DailyPage
-        key={status.today}
-        status={status}
+        key={page.date}
+        page={page}
+        entry={status.recentEntries.find((entry) => entry.date === page.date)}
+        isToday={isToday}
+        currentStreak={currentStreak}
         onAnswered={(streak) => setMilestone(isStreakMilestone(streak) ? streak : null)}
       />
       {milestone !== null && (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { DailyStatus } from '@/src/queries/daily';
+import type { DailyStatus } from '@/src/domain/daily';
 import { useFontScale } from '@/src/theme/useFontScale';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -17,23 +17,20 @@ const MIN_TITLE_WIDTH = 120;
 
 interface StreakCardProps {
   status: DailyStatus;
+  currentStreak: number;
   detail: string;
   trailing: ReactNode;
 }
 
-export function getStreakState({
-  todayEntry,
+export function StreakCard({
+  status,
   currentStreak,
-}: DailyStatus): 'answered' | 'pending' | 'inactive' {
-  if (todayEntry) return 'answered';
-  return currentStreak > 0 ? 'pending' : 'inactive';
-}
-
-export function StreakCard({ status, detail, trailing }: StreakCardProps): ReactNode {
+  detail,
+  trailing,
+}: StreakCardProps): ReactNode {
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const isCompact = useIsCompactWidth();
-  const { currentStreak, today, answeredDates } = status;
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">
@@ -50,7 +47,7 @@ export function StreakCard({ status, detail, trailing }: StreakCardProps): React
         </View>
         {trailing}
       </View>
-      <WeekStrip today={today} answeredDates={answeredDates} />
+      <WeekStrip today={status.today} streaks={status.streaks} />
     </Card>
   );
 }

@@ -5,22 +5,23 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { Streak } from '@/src/domain/streak';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { getWeekRange } from '@/src/time/calendar';
 import { formatWeekday, formatWeekdayInitial } from '@/src/time/formatLocalDate';
-import { listDates, type LocalDate } from '@/src/time/localDate';
+import { includesDate, listDates, type LocalDate } from '@/src/time/localDate';
 
 interface WeekStripProps {
   today: LocalDate;
-  answeredDates: ReadonlySet<LocalDate>;
+  streaks: Streak[];
 }
 
-export function WeekStrip({ today, answeredDates }: WeekStripProps): ReactNode {
+export function WeekStrip({ today, streaks }: WeekStripProps): ReactNode {
   const { t } = useTranslation();
   const dates = listDates(getWeekRange(today));
   const weekdays = dates
-    .filter((date) => answeredDates.has(date))
+    .filter((date) => includesDate(streaks, date))
     .map(formatWeekday)
     .join(', ');
   return (
@@ -31,7 +32,7 @@ export function WeekStrip({ today, answeredDates }: WeekStripProps): ReactNode {
       className="flex-row justify-between gap-1.5"
     >
       {dates.map((date) => {
-        const isAnswered = answeredDates.has(date);
+        const isAnswered = includesDate(streaks, date);
         return (
           <View key={date} className="max-w-[38px] flex-1 items-center gap-1.5">
             <Text

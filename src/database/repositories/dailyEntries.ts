@@ -1,14 +1,13 @@
-import { between, desc, min } from 'drizzle-orm';
+import { between, count, sql } from 'drizzle-orm';
 
 import { createQuestionEvent, type QuestionAnswer } from '@/src/domain/answerEvents';
-import type { DailyEntry } from '@/src/domain/daily';
-import { getCurrentStreak } from '@/src/domain/streak';
-import type { DateRange, LocalDate } from '@/src/time/localDate';
+import type { DailyEntry, DailyStatus } from '@/src/domain/daily';
+import { getCurrentStreak, type Streak } from '@/src/domain/streak';
+import { addLocalDays, type DateRange, type LocalDate } from '@/src/time/localDate';
 
 import type { Reader, Transaction } from '../database';
 import { insertAnswerEvents } from './answerEvents';
 import { recordMistakes } from './practiceCards';
-import { advanceStreak, listStreaksNear } from './streaks';
 import { dailyEntries } from '../schema/dailyEntries';
 
 export async function listDailyEntries(
@@ -22,17 +21,30 @@ export async function listDailyEntries(
     .orderBy(dailyEntries.date);
 }
 
-/** Returns at most `limit` entries, newest first. */
-export async function listLatestDailyEntries(reader: Reader, limit: number): Promise<DailyEntry[]> {
-  return reader.select().from(dailyEntries).orderBy(desc(dailyEntries.date)).limit(limit);
+/** Returns every streak, oldest first. */
+export async function listStreaks(reader: Reader): Promise<Streak[]> {
+  const { date } = dailyEntries;
+  // The day number minus the row number is constant within a run of consecutive dates.
+  const streakKey = sql`julianday(${date}) - row_number() over (order by ${date})`.as('streak_key');
+  const days = reader.select({ date, streakKey }).from(dailyEntries).as('days');
+  return reader
+    .select({
+      startDate: sql<LocalDate>`min(${days.date})`,
+      endDate: sql<LocalDate>`max(${days.date})`,
+      dayCount: count(),
+    })
+    .from(days)
+    .groupBy(sql`streak_key`)
+    .orderBy(sql`streak_key`);
 }
 
-export async function getFirstAnsweredDate(reader: Reader): Promise<LocalDate | null> {
-  const first = await reader
-    .select({ date: min(dailyEntries.date) })
-    .from(dailyEntries)
-    .get();
-  return first?.date ?? null;
+export async function getDailyStatus(reader: Reader, today: LocalDate): Promise<DailyStatus> {
+  const recentDates = { startDate: addLocalDays(today, -1), endDate: today };
+  return {
+    today,
+    recentEntries: await listDailyEntries(reader, recentDates),
+    streaks: await listStreaks(reader),
+  };
 }
 
 /** `date` and `question` are those on screen, and are never derived again from the clock. */
@@ -54,10 +66,9 @@ export async function recordDailyAnswer(
     .onConflictDoNothing()
     .returning();
   if (insertedEntries.length > 0) {
-    await advanceStreak(transaction, date);
     const event = createQuestionEvent('daily', { question, chosenIndex }, now);
     await insertAnswerEvents(transaction, [{ ...event, localDate: date }]);
     if (!correct) await recordMistakes(transaction, [question.id], now);
   }
-  return getCurrentStreak(await listStreaksNear(transaction, date), date);
+  return getCurrentStreak(await listStreaks(transaction), date);
 }

@@ -2,12 +2,18 @@ export const daily = {
   title: 'Daily',
   openHistory: 'History',
   todaysQuestion: 'Today’s question',
+  yesterdaysQuestion: 'Yesterday’s question',
   checkAnswer: 'Check answer',
   finalAnswerNote: 'One try. Right or wrong, your streak grows.',
   nextQuestion_zero: 'A new question arrives within the hour.',
   nextQuestion_one: 'A new question arrives in about an hour.',
-  nextQuestion_other: 'A new question arrives in {{count}} hours.',
+  nextQuestion_other: 'A new question arrives in about {{count}} hours.',
   setReminder: 'Set a daily reminder',
+  newDay: {
+    title: 'A new day has started',
+    showToday: 'Show today’s question',
+    lostSelection: 'Your earlier choice was not checked in time. Here is a new question.',
+  },
   removedQuestion: {
     title: 'You have answered today',
     message: 'That question has since left the course. A new one arrives tomorrow.',
@@ -23,12 +29,7 @@ export const daily = {
   },
   streak: {
     title: '{{count}}-day streak',
-    best: 'Best {{count}}',
-    states: {
-      inactive: 'Start one today',
-      pending: 'Keep it going today',
-      answered: 'Done for today',
-    },
+    summary: '{{currentStreak}}-day streak · best {{bestStreak}}',
     extended_one: 'Your streak has started',
     extended_other: 'Your streak is now {{count}} days',
     week: 'Answered this week: {{weekdays}}',

@@ -53,7 +53,7 @@ describe('Daily', () => {
     fireEvent.press(button);
     await flushUpdates();
 
-    expect(screen.getByText('5-day streak')).toBeVisible();
+    expect(screen.getByText('5-day streak · best 12')).toBeVisible();
   });
 
   it('keeps the selection unlocked when the write fails', async () => {
@@ -64,7 +64,7 @@ describe('Daily', () => {
 
     expect(screen.getByText(/^That was not saved/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'A: Right', checked: true })).toBeEnabled();
-    expect(screen.getByText('0-day streak')).toBeVisible();
+    expect(screen.getByText('0-day streak · best 0')).toBeVisible();
   });
 
   it('celebrates a milestone with confetti', async () => {
@@ -102,7 +102,7 @@ describe('the daily card on Home', () => {
 
     await pressButton('Daily question: 4-day streak, Not answered today');
 
-    expect(screen.getByText('Best 12')).toBeVisible();
+    expect(screen.getByText('4-day streak · best 12')).toBeVisible();
   });
 
   it('shows the answer of today', async () => {

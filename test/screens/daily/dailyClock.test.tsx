@@ -7,35 +7,54 @@ import { answerDaily, renderDaily } from '@/test/support/renderDaily';
 import { changeClock } from '@/test/support/time';
 
 const SATURDAY_MIDNIGHT = new Date(2027, 0, 9);
+const SATURDAY_MORNING = new Date(2027, 0, 9, 8);
 
-describe('Daily when the date changes', () => {
-  it('shows the next question at midnight, without the previous selection', async () => {
+describe('Daily at midnight', () => {
+  it('replaces a question that has no selection', async () => {
     const services = await renderDaily();
-    await pressByRole('radio', 'B: Wrong');
 
     await changeClock(services, SATURDAY_MIDNIGHT);
+
+    expect(screen.getByText('Saturday question')).toBeVisible();
+  });
+
+  it('keeps an open result and announces the new day', async () => {
+    const services = await renderDaily();
+    await answerDaily('A: Right');
+
+    await changeClock(services, SATURDAY_MIDNIGHT);
+
+    expect(screen.getByText('Friday explanation')).toBeVisible();
+    expect(screen.getByText('A new day has started')).toBeVisible();
+  });
+
+  it('shows the new question without the selection on request', async () => {
+    const services = await renderDaily();
+    await pressByRole('radio', 'B: Wrong');
+    await changeClock(services, SATURDAY_MIDNIGHT);
+
+    await pressButton('Show today’s question');
 
     expect(screen.getByText('Saturday question')).toBeVisible();
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
-  it('unlocks the next question on return from the background', async () => {
-    const { clock } = await renderDaily();
+  it('replaces a result while another tab is selected', async () => {
+    const services = await renderDaily();
     await answerDaily('A: Right');
-    await emitAppState('background');
+    await pressByRole('tab', 'Learn');
+    await changeClock(services, SATURDAY_MIDNIGHT);
 
-    clock.setNow(SATURDAY_MIDNIGHT);
-    await emitAppState('active');
+    await pressByRole('tab', 'Daily');
 
     expect(screen.getByText('Saturday question')).toBeVisible();
-    expect(screen.getByRole('radio', { name: 'A: Right' })).toBeEnabled();
   });
 
-  it('stores an answer against the date and the question on screen', async () => {
-    const { clock } = await renderDaily();
+  it('stores an earlier selection against the date and the question on screen', async () => {
+    const services = await renderDaily();
     await pressByRole('radio', 'A: Right');
+    await changeClock(services, SATURDAY_MIDNIGHT);
 
-    clock.setNow(SATURDAY_MIDNIGHT);
     await pressButton('Check answer');
     await pressButton('History');
 
@@ -44,6 +63,29 @@ describe('Daily when the date changes', () => {
         name: 'Yesterday, Correct, Friday question, You answered Right',
       }),
     ).toBeVisible();
+  });
+});
+
+describe('Daily when the date changes', () => {
+  it('reports a selection that it discards the next morning', async () => {
+    const services = await renderDaily();
+    await pressByRole('radio', 'B: Wrong');
+
+    await changeClock(services, SATURDAY_MORNING);
+
+    expect(screen.getByText(/^Your earlier choice was not checked/)).toBeVisible();
+  });
+
+  it('unlocks the next question on return from the background', async () => {
+    const { clock } = await renderDaily();
+    await answerDaily('A: Right');
+    await emitAppState('background');
+
+    clock.setNow(SATURDAY_MORNING);
+    await emitAppState('active');
+
+    expect(screen.getByText('Saturday question')).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'A: Right' })).toBeEnabled();
   });
 
   it('keeps an answered date locked when the clock is set back', async () => {

@@ -78,6 +78,17 @@ describe('Daily History', () => {
     expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
   });
 
+  it('reaches an answer under a wrong year in one step', async () => {
+    const services = await renderDaily();
+    await answerDaily('A: Right');
+    await changeClock(services, new Date(2035, 4, 5, 12));
+    await pressButton('History');
+
+    await pressButton('Previous month');
+
+    expect(listCalendarLabels()).toEqual(['Friday, 8 January: Correct']);
+  });
+
   it('steps by a year through a long history', async () => {
     await renderHistory('tenYearStreak');
 

@@ -18,7 +18,6 @@ const ALL_TABLES = [
   'playground_draft',
   'practice_cards',
   'settings',
-  'streaks',
   'test_attempts',
 ];
 

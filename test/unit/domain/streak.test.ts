@@ -5,12 +5,12 @@ describe('getCurrentStreak', () => {
     ['on the last answered date', '2027-01-10', 5],
     ['one day later', '2027-01-11', 5],
     ['two days later', '2027-01-12', 0],
-    ['one day before the first answer', '2027-01-05', 5],
-    ['two days before the first answer', '2027-01-04', 0],
+    ['on the first answered date', '2027-01-06', 5],
+    ['one day before the first answer', '2027-01-05', 0],
   ])('%s (%s) is %i', (_, today, expected) => {
-    expect(getCurrentStreak([{ lastAnsweredDate: '2027-01-10', dayCount: 5 }], today)).toBe(
-      expected,
-    );
+    const streak = { startDate: '2027-01-06', endDate: '2027-01-10', dayCount: 5 };
+
+    expect(getCurrentStreak([streak], today)).toBe(expected);
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
@@ -7,13 +7,12 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { clampMonth, getMonthBounds, listHistoryDays } from '@/src/domain/dailyHistory';
+import type { DailyStatus } from '@/src/domain/daily';
+import { listHistoryDays, listHistoryMonths, listHistoryPeriods } from '@/src/domain/dailyHistory';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useAnsweredRange, useMonthEntries } from '@/src/queries/daily';
+import { useDailyStatus, useMonthEntries } from '@/src/queries/daily';
 import { useCatalog } from '@/src/services/useCatalog';
-import { useToday } from '@/src/services/useToday';
 import { toLocalMonth } from '@/src/time/calendar';
-import type { DateRange } from '@/src/time/localDate';
 
 import { HistoryMonthList } from './HistoryMonthList';
 
@@ -36,20 +35,20 @@ function EmptyHistory(): ReactNode {
   );
 }
 
-function MonthlyHistory({ answeredRange }: { answeredRange: DateRange }): ReactNode {
+function MonthlyHistory({ status: { streaks, today } }: { status: DailyStatus }): ReactNode {
   const catalog = useCatalog();
-  const today = useToday();
-  const [requestedMonth, setRequestedMonth] = useState(toLocalMonth(today));
-  const bounds = getMonthBounds(answeredRange, today);
-  const query = useMonthEntries(clampMonth(requestedMonth, bounds));
-  const context = { catalog, firstAnsweredDate: answeredRange.startDate, today };
+  const currentMonth = toLocalMonth(today);
+  const [requestedMonth, setRequestedMonth] = useState(currentMonth);
+  const periods = useMemo(() => listHistoryPeriods(streaks, today), [streaks, today]);
+  const months = useMemo(() => listHistoryMonths(periods), [periods]);
+  const query = useMonthEntries(months.includes(requestedMonth) ? requestedMonth : currentMonth);
   return (
     <QueryBoundary query={query}>
       {(monthEntries) => (
         <HistoryMonthList
           month={monthEntries.month}
-          bounds={bounds}
-          days={listHistoryDays(monthEntries, context)}
+          months={months}
+          days={listHistoryDays(monthEntries, { catalog, periods, today })}
           today={today}
           onChangeMonth={setRequestedMonth}
         />
@@ -60,11 +59,11 @@ function MonthlyHistory({ answeredRange }: { answeredRange: DateRange }): ReactN
 
 export function DailyHistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const answeredRange = useAnsweredRange();
+  const status = useDailyStatus();
   return (
     <Screen>
       <StackHeader title={t('daily.history.title')} />
-      {answeredRange ? <MonthlyHistory answeredRange={answeredRange} /> : <EmptyHistory />}
+      {status.streaks.length > 0 ? <MonthlyHistory status={status} /> : <EmptyHistory />}
     </Screen>
   );
 }

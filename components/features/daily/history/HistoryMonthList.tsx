@@ -5,8 +5,8 @@ import { FlatList } from 'react-native';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { HistoryDay, MonthBounds } from '@/src/domain/dailyHistory';
-import { addLocalMonths, type LocalMonth } from '@/src/time/calendar';
+import { stepMonth, type HistoryDay } from '@/src/domain/dailyHistory';
+import type { LocalMonth } from '@/src/time/calendar';
 import { formatLocalMonth } from '@/src/time/formatLocalDate';
 import type { LocalDate } from '@/src/time/localDate';
 
@@ -19,7 +19,8 @@ const INITIAL_ROW_COUNT = 6;
 
 interface HistoryMonthListProps {
   month: LocalMonth;
-  bounds: MonthBounds;
+  /** The months that have history, oldest first. */
+  months: LocalMonth[];
   days: HistoryDay[];
   today: LocalDate;
   onChangeMonth: (month: LocalMonth) => void;
@@ -27,7 +28,7 @@ interface HistoryMonthListProps {
 
 export function HistoryMonthList({
   month,
-  bounds,
+  months,
   days,
   today,
   onChangeMonth,
@@ -36,7 +37,7 @@ export function HistoryMonthList({
   const contentStyle = useScrollContentStyle();
   const listRef = useRef<FlatList<HistoryDay>>(null);
   const [openedDay, setOpenedDay] = useState<HistoryDay | null>(null);
-  const previousMonth = addLocalMonths(month, -1);
+  const previousMonth = stepMonth(months, month, -1);
 
   function showPreviousMonth(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -59,7 +60,7 @@ export function HistoryMonthList({
             month={month}
             days={days}
             today={today}
-            header={<MonthStepper month={month} bounds={bounds} onChange={onChangeMonth} />}
+            header={<MonthStepper month={month} months={months} onChange={onChangeMonth} />}
             onOpenDay={setOpenedDay}
           />
         }
@@ -67,7 +68,7 @@ export function HistoryMonthList({
           <Text className="py-4 text-center">{t('daily.history.emptyMonth')}</Text>
         }
         ListFooterComponent={
-          month > bounds.firstMonth ? (
+          previousMonth < month ? (
             <Button
               variant="outline"
               label={t('daily.history.showMonth', { month: formatLocalMonth(previousMonth) })}

@@ -9,9 +9,9 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { clampMonth, type MonthBounds } from '@/src/domain/dailyHistory';
+import { stepMonth } from '@/src/domain/dailyHistory';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
-import { addLocalMonths, type LocalMonth } from '@/src/time/calendar';
+import type { LocalMonth } from '@/src/time/calendar';
 import { formatLocalMonth } from '@/src/time/formatLocalDate';
 
 const MONTHS_PER_YEAR = 12;
@@ -25,18 +25,18 @@ const STEPS = {
 
 interface MonthStepperProps {
   month: LocalMonth;
-  bounds: MonthBounds;
+  months: LocalMonth[];
   onChange: (month: LocalMonth) => void;
 }
 
-export function MonthStepper({ month, bounds, onChange }: MonthStepperProps): ReactNode {
+export function MonthStepper({ month, months, onChange }: MonthStepperProps): ReactNode {
   const { t } = useTranslation();
   const title = formatLocalMonth(month);
-  const hasYearSteps = addLocalMonths(bounds.firstMonth, MONTHS_PER_YEAR) <= bounds.lastMonth;
+  const hasYearSteps = months.length > MONTHS_PER_YEAR;
   useAnnouncement(title);
 
   function renderStep(name: keyof typeof STEPS): ReactNode {
-    const targetMonth = clampMonth(addLocalMonths(month, STEPS[name].monthCount), bounds);
+    const targetMonth = stepMonth(months, month, STEPS[name].monthCount);
     return (
       <IconButton
         isRepeatable

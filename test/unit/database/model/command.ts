@@ -32,8 +32,8 @@ export function createExpectedProgress() {
     /** By test id. */
     attemptsInProgress: new Map<string, ExpectedAttempt>(),
     submittedAttempts: [] as (ExpectedAttempt & { score: number; submittedAt: Date })[],
-    /** By dayIndex. `streak` is the streak that the answer reached. */
-    dailyAnswers: new Map<number, { entry: DailyEntry; streak: number }>(),
+    /** By dayIndex. */
+    dailyAnswers: new Map<number, DailyEntry>(),
     /** By question id. */
     practiceCards: new Map<string, ExpectedCard>(),
     tabDraft: null as Draft | null,

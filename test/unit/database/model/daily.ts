@@ -1,11 +1,10 @@
 import {
-  getFirstAnsweredDate,
-  listLatestDailyEntries,
+  listDailyEntries,
+  listStreaks,
   recordDailyAnswer,
 } from '@/src/database/repositories/dailyEntries';
-import { getBestStreak, listStreaksNear } from '@/src/database/repositories/streaks';
 import { getDailyQuestion } from '@/src/domain/daily';
-import { getCurrentStreak } from '@/src/domain/streak';
+import { getBestStreak, getCurrentStreak } from '@/src/domain/streak';
 import { toLocalDate } from '@/src/time/localDate';
 
 import {
@@ -19,15 +18,20 @@ import {
 } from './command';
 import { addExpectedMistake } from './practice';
 
-/** Returns the full length of the longest streak that includes yesterday, today or tomorrow. */
-function getExpectedStreak({ expected, dayIndex: today }: Model) {
-  function getStreakLength(dayIndex: number): number {
-    const streak = expected.dailyAnswers.get(dayIndex)?.streak;
-    if (!streak) return 0;
-    const isContinued = expected.dailyAnswers.get(dayIndex + 1)?.streak === streak + 1;
-    return isContinued ? getStreakLength(dayIndex + 1) : streak;
-  }
-  return Math.max(...[today - 1, today, today + 1].map(getStreakLength));
+const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+/** Counts the consecutive answered days around dayIndex, one day at a time. */
+function countStreakDays({ expected: { dailyAnswers } }: Model, dayIndex: number) {
+  if (!dailyAnswers.has(dayIndex)) return 0;
+  let firstIndex = dayIndex;
+  let lastIndex = dayIndex;
+  while (dailyAnswers.has(firstIndex - 1)) firstIndex--;
+  while (dailyAnswers.has(lastIndex + 1)) lastIndex++;
+  return lastIndex - firstIndex + 1;
+}
+
+function getExpectedStreak(model: Model) {
+  return countStreakDays(model, model.dayIndex) || countStreakDays(model, model.dayIndex - 1);
 }
 
 async function answerDailyQuestion(model: Model, database, chosenIndex: number) {
@@ -42,8 +46,11 @@ async function answerDailyQuestion(model: Model, database, chosenIndex: number) 
     const { id: questionId, correctIndex } = selectItem(catalog.dailyPool, dayIndex);
     const correct = chosenIndex === correctIndex;
     dailyAnswers.set(dayIndex, {
-      entry: { date: formatDayIndex(dayIndex), questionId, chosenIndex, correct, answeredAt },
-      streak: (dailyAnswers.get(dayIndex - 1)?.streak ?? 0) + 1,
+      date: formatDayIndex(dayIndex),
+      questionId,
+      chosenIndex,
+      correct,
+      answeredAt,
     });
     if (!correct) addExpectedMistake(model, questionId);
   }
@@ -60,20 +67,18 @@ export const dailyModel: FeatureModel = {
   ],
 
   async assertState(model, database) {
-    const { expected, dayIndex } = model;
-    const answers = [...expected.dailyAnswers]
-      .sort(([left], [right]) => right - left)
-      .map(([, answer]) => answer);
-    expect(await database.read(listLatestDailyEntries, 1000)).toEqual(
-      answers.map(({ entry }) => entry),
-    );
-    expect(await database.read(getFirstAnsweredDate)).toBe(answers.at(-1)?.entry.date ?? null);
-    expect(await database.read(getBestStreak)).toBe(
-      Math.max(0, ...answers.map(({ streak }) => streak)),
+    const { dailyAnswers } = model.expected;
+    const dayIndexes = [...dailyAnswers.keys()].sort((left, right) => left - right);
+    expect(await database.read(listDailyEntries, ALL_DATES)).toEqual(
+      dayIndexes.map((dayIndex) => dailyAnswers.get(dayIndex)),
     );
 
-    const today = formatDayIndex(dayIndex);
-    const streaks = await database.read(listStreaksNear, today);
-    expect(getCurrentStreak(streaks, today)).toBe(getExpectedStreak(model));
+    const streaks = await database.read(listStreaks);
+    expect(getBestStreak(streaks)).toBe(
+      Math.max(0, ...dayIndexes.map((dayIndex) => countStreakDays(model, dayIndex))),
+    );
+    expect(getCurrentStreak(streaks, formatDayIndex(model.dayIndex))).toBe(
+      getExpectedStreak(model),
+    );
   },
 };

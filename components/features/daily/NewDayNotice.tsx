@@ -1,0 +1,13 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+export function NewDayNotice(props: { action?: ReactNode; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const title = t('daily.newDay.title');
+  useAnnouncement(title);
+  return <Callout icon={Sunrise} tone="info" title={title} {...props} />;
+}
