@@ -1,3 +1,6 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+
 /** Packages that are published as ES modules or as untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -8,16 +11,43 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'entities',
 ];
-const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+const transformIgnorePatterns = [
+  `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  // Large files of those packages that are already CommonJS.
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/react-native-css-interop/dist/css-to-rn/',
+  '/node_modules/expo/virtual/streams.js',
+];
 
-/** @param {'ios' | 'android'} platform */
-function createScreenProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+// A global look-up is slow in Jest's sandbox, and React and Drizzle make many.
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object'];
+
+/** Returns the screen tests that read `Platform.OS`, relative to test/screens. */
+function listPlatformTests() {
+  const directory = path.join(__dirname, 'test/screens');
+  return readdirSync(directory, { recursive: true })
+    .filter((file) => /\.test\.tsx?$/.test(file))
+    .filter((file) => readFileSync(path.join(directory, file), 'utf8').includes('Platform.OS'));
+}
+
+/**
+ * @param {'ios' | 'android'} platform
+ * @param {string[]} testPatterns
+ */
+function createScreenProject(platform, testPatterns) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      configFile: require.resolve('./test/support/babel.config.js'),
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/screens/${pattern}`),
+    sandboxInjectedGlobals,
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns,
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/injectNativeStyles.ts' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
@@ -25,18 +55,18 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also compiles the modules that it loads.
+  testTimeout: 120_000,
   globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
   projects: [
     {
       displayName: 'unit',
-      // A global look-up is slow in Jest's sandbox, and Drizzle makes many for each statement.
-      sandboxInjectedGlobals: ['Object', 'Array', 'Math'],
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       transformIgnorePatterns,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     },
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createScreenProject('android', ['**/*.test.ts?(x)']),
+    createScreenProject('ios', listPlatformTests()),
   ],
 };

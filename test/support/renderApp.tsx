@@ -42,7 +42,7 @@ export function createTestServices() {
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
-interface RenderOptions {
+export interface RenderOptions {
   services?: TestServices;
   scenario?: ScenarioName | Scenario;
   route?: AppRoute;

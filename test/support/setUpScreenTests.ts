@@ -2,6 +2,8 @@ import { format } from 'node:util';
 // NativeWind skips this registration of `className` when NODE_ENV is "test".
 import 'react-native-css-interop/dist/runtime/components';
 import 'react-native-gesture-handler/jestSetup';
+// Its mock replaces requestAnimationFrame as it loads, which must precede the fake timers.
+import 'react-native-worklets';
 import initSqlJs from 'sql.js';
 
 import { LOG_TAG } from '@/src/logging/logError';
@@ -18,7 +20,12 @@ jest.mock(
 // jest-expo's mock of the native module returns undefined from randomUUID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // jest-expo's mock of the native module lacks performHapticsAsync.
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 // The library's Android files require native modules as they load.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -37,6 +44,9 @@ for (const name of [
 ]) {
   Reflect.deleteProperty(Intl, name);
 }
+
+// React captures a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 5;
 
 let consoleMessages: string[];
 

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { AppRoute } from '@/dev/navigateToRoute';
 import {
@@ -97,7 +98,7 @@ function listViolations(control: HostElement): string[] {
 }
 
 // setUpScreenTests also fails each of these tests on a console warning or error.
-describe('every screen', () => {
+describe(`every screen on ${Platform.OS}`, () => {
   it.each(Object.entries(ROUTES))('%s has only accessible controls', async (_name, route) => {
     await renderScreen(route);
 

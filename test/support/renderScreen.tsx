@@ -1,0 +1,64 @@
+import '@/global.css';
+
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { StorageProvider } from '@/app/providers/StorageProvider';
+import { ThemeProvider } from '@/app/providers/ThemeProvider';
+import { applyScenario } from '@/dev/scenarios/applyScenario';
+import { i18n } from '@/src/i18n/i18n';
+import { useSettings } from '@/src/queries/settings';
+import { ServicesContext } from '@/src/services/ServicesContext';
+
+import { createTestServices, flushUpdates, type RenderOptions } from './renderApp';
+
+type ProviderOptions = Omit<RenderOptions, 'route'>;
+
+const Stack = createNativeStackNavigator();
+
+/** Receives the `{ name, params }` of each route that the rendered screen tries to open. */
+export const onNavigate = jest.fn();
+
+function StoredThemeProvider({ children }: { children: ReactNode }) {
+  return <ThemeProvider preference={useSettings().theme}>{children}</ThemeProvider>;
+}
+
+/** Renders `Screen` as the only route of a stack, with the app's providers and real SQLite. */
+export async function renderScreen<Props extends { route: { params?: object } }>(
+  Screen: ComponentType<Props>,
+  {
+    services = createTestServices(),
+    scenario,
+    params,
+  }: ProviderOptions & { params?: Props['route']['params'] } = {},
+) {
+  render(
+    <I18nextProvider i18n={i18n}>
+      <ServicesContext value={scenario ? applyScenario(scenario, services) : services}>
+        <StorageProvider renderFallback={() => null}>
+          <StoredThemeProvider>
+            <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen
+                  name="Screen"
+                  component={Screen as ComponentType}
+                  initialParams={params}
+                />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </StoredThemeProvider>
+        </StorageProvider>
+      </ServicesContext>
+    </I18nextProvider>,
+  );
+  await flushUpdates();
+  return services;
+}
+
+/** Renders `element` as the content of a screen; see renderScreen. */
+export function renderComponent(element: ReactNode, options?: ProviderOptions) {
+  return renderScreen(() => element, options);
+}
