@@ -14,14 +14,13 @@ export function CopyButton({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const isCompactWidth = useIsCompactWidth();
 
-  function copyCode(): void {
-    setStringAsync(code).then(
-      () => showToast(t('content.code.copied'), 'success'),
-      (error: unknown) => {
-        logError('Cannot write to the clipboard', error);
-        showToast(t('content.code.copyFailed'), 'error');
-      },
-    );
+  async function copyCode(): Promise<void> {
+    const isCopied = await setStringAsync(code).catch((error: unknown) => {
+      logError('Cannot write to the clipboard', error);
+      return false;
+    });
+    if (isCopied) showToast(t('content.code.copied'), 'success');
+    else showToast(t('content.code.copyFailed'), 'error');
   }
 
   if (isCompactWidth) {
@@ -31,7 +30,7 @@ export function CopyButton({ code }: { code: string }): ReactNode {
         icon={Copy}
         label={t('content.code.copy')}
         className="-mr-3 ml-auto"
-        onPress={copyCode}
+        onPress={() => void copyCode()}
       />
     );
   }
@@ -41,7 +40,7 @@ export function CopyButton({ code }: { code: string }): ReactNode {
       label={t('content.code.copy')}
       color="textMuted"
       className="ml-auto"
-      onPress={copyCode}
+      onPress={() => void copyCode()}
     />
   );
 }

@@ -44,6 +44,19 @@ describe('Lesson', () => {
     expect(setString).toHaveBeenCalledWith('print("Hello, world!")');
   });
 
+  it.each([
+    ['Copied', true],
+    ['The code could not be copied.', false],
+  ])('shows "%s" when the clipboard returns %s', async (message, isCopied) => {
+    jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValueOnce(isCopied);
+    await renderApp({ route });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
+    await flushUpdates();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  });
+
   it('starts Python when it opens', async () => {
     const { pythonRunner } = await renderApp({ route });
 
