@@ -21,6 +21,7 @@ import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 
+import { StackLimiter } from './StackLimiter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -42,7 +43,10 @@ export function RootNavigator(): ReactNode {
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={(props) => <StackLimiter {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,11 +17,9 @@ interface UnsavedCodeGuardProps {
 /** Retries a failed autosave before the screen closes, and asks to confirm if it fails again. */
 export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
 
-  // A covered screen must not block the navigation reset that follows Reset progress.
-  useRemovalGuard(isFocused && saveStatus === 'failed', ({ data: { action } }) => {
+  useRemovalGuard(saveStatus === 'failed', ({ data: { action } }) => {
     void onSave().then((isSaved) => (isSaved ? resumeAction(action) : blockAction(action)));
   });
 
