@@ -9,20 +9,39 @@ import type { ColorToken } from '@/src/theme/colors';
 
 interface LessonLinkProps {
   lessonId: string;
+  /** The passage to open at. The default is the top. */
+  blockIndex?: number;
+  /** Opens at this question when it is a quick check of the lesson. */
+  questionId?: string;
   color?: ColorToken;
 }
 
-export function LessonLink({ lessonId, color }: LessonLinkProps): ReactNode {
+/** Opens a lesson as a look-up. */
+export function LessonLink({
+  lessonId,
+  blockIndex,
+  questionId,
+  color,
+}: LessonLinkProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { title } = useCatalog().getLesson(lessonId);
+  const { title, blocks } = useCatalog().getLesson(lessonId);
+  const checkIndex = blocks.findIndex(
+    (block) => block.type === 'check' && block.checkId === questionId,
+  );
   return (
     <TextButton
       role="link"
       icon={BookOpen}
       color={color}
       label={t('content.lessonLink', { title })}
-      onPress={() => navigation.navigate('Lesson', { lessonId })}
+      onPress={() =>
+        navigation.navigate('Lesson', {
+          lessonId,
+          blockIndex: checkIndex === -1 ? blockIndex : checkIndex,
+          isLookup: true,
+        })
+      }
     />
   );
 }

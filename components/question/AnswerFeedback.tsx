@@ -14,6 +14,8 @@ interface AnswerFeedbackProps {
   explanation: string;
   /** Adds a link to this lesson. */
   lessonId?: string;
+  /** The quick check at which that link opens. */
+  questionId?: string;
 }
 
 /** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
@@ -21,6 +23,7 @@ export function AnswerFeedback({
   isCorrect,
   explanation,
   lessonId,
+  questionId,
 }: AnswerFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
@@ -31,7 +34,11 @@ export function AnswerFeedback({
       title={verdict}
       icon={isCorrect ? CircleCheck : CircleX}
       tone={tone}
-      action={lessonId !== undefined && <LessonLink lessonId={lessonId} color={tone} />}
+      action={
+        lessonId !== undefined && (
+          <LessonLink lessonId={lessonId} questionId={questionId} color={tone} />
+        )
+      }
     >
       <InlineMarkdown source={explanation} variant="bodySmall" />
     </Callout>

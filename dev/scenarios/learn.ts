@@ -1,8 +1,5 @@
 import type { Transaction } from '@/src/database/database';
-import {
-  recordLessonOpened,
-  setLessonCompletion,
-} from '@/src/database/repositories/lessonProgress';
+import { setLessonCompletion } from '@/src/database/repositories/lessonProgress';
 import type { Services } from '@/src/services/services';
 
 import type { Scenario } from './scenario';
@@ -14,7 +11,6 @@ export async function seedLessonProgress(
   completedCount: number,
 ): Promise<void> {
   for (const [index, { id }] of catalog.lessons.slice(0, completedCount + 1).entries()) {
-    await recordLessonOpened(transaction, id, clock.getNow());
     await setLessonCompletion(
       transaction,
       { lessonId: id, completed: index < completedCount },

@@ -1,10 +1,11 @@
 import type { Lesson } from '@/src/content/types';
 
-export interface LessonProgress {
+import type { ReadingPosition } from './readingPosition';
+
+export interface LessonProgress extends ReadingPosition {
   lessonId: string;
   completed: boolean;
   completedAt: Date | null;
-  scrollOffset: number;
   lastOpenedAt: Date;
 }
 

@@ -16,11 +16,18 @@ export interface ProgramParams {
   stdin?: string;
 }
 
+export interface LessonParams {
+  lessonId: string;
+  /** Opens at this block instead of at the saved position. */
+  blockIndex?: number;
+  /** Changes neither Continue nor the saved position, until the learner answers or completes. */
+  isLookup?: boolean;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Modules: undefined;
-  /** Opens at `blockIndex` when it is given, and otherwise at the saved scroll position. */
-  Lesson: { lessonId: string; blockIndex?: number };
+  Lesson: LessonParams;
   Playground: ProgramParams;
   Trace: ProgramParams;
   Exercise: { exerciseId: string };

@@ -8,9 +8,9 @@ import type { QuestionAnswer } from '@/src/domain/answerEvents';
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 
 export function useRecordCheckAnswer(): DatabaseMutation<QuestionAnswer> {
-  return useDatabaseMutation(recordCheckAnswer, ['practiceCards']);
+  return useDatabaseMutation(recordCheckAnswer, ['lessonProgress', 'practiceCards']);
 }
 
 export function useRecordExerciseAnswer(): DatabaseMutation<GradedWork> {
-  return useDatabaseMutation(recordExerciseAnswer, ['exerciseProgress']);
+  return useDatabaseMutation(recordExerciseAnswer, ['lessonProgress', 'exerciseProgress']);
 }

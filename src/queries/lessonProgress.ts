@@ -25,9 +25,8 @@ export function useCourseProgress(): CourseProgress {
   return useMemo(() => getCourseProgress(lessons, records), [lessons, records]);
 }
 
-export function useSavedScrollOffset(lessonId: string): number {
-  const records = useStartupQuery(lessonProgressQuery);
-  return records.find((record) => record.lessonId === lessonId)?.scrollOffset ?? 0;
+export function useLessonProgress(lessonId: string): LessonProgress | undefined {
+  return useStartupQuery(lessonProgressQuery).find((record) => record.lessonId === lessonId);
 }
 
 export function useRecordLessonOpened(): DatabaseMutation<string> {

@@ -22,19 +22,23 @@ test(
   },
 );
 
-test('restores the scroll position of a lesson after a restart', async ({ page }) => {
+test('restores the same paragraph after the blocks above it change height', async ({ page }) => {
+  const paragraph = page.getByText(/^The last line of the report/);
+  const getParagraphTop = async () => (await paragraph.boundingBox()).y;
   await openApp(page, { route });
-  await page.getByRole('button', { name: 'Contents' }).tap();
-  await page.getByRole('button', { name: 'Recap' }).tap();
-  await expect(page.getByRole('heading', { name: 'Recap' })).toBeInViewport();
-  await tapButton(page, 'Next');
-  // Writes are serialised, so the position is stored once this later write shows.
-  await page.getByRole('button', { name: 'Mark complete' }).tap();
-  await page.getByRole('button', { name: 'Completed', exact: true }).waitFor();
+  await page.getByRole('radio', { name: 'C: Mind the gap' }).tap();
+  await page.getByRole('heading', { name: 'Correct' }).waitFor();
+  await paragraph.evaluate((element) => element.scrollIntoView());
+  const topBeforeRestart = await getParagraphTop();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Increase code font size');
+  await page.getByLabel('Code font size 15').waitFor();
 
-  await openApp(page, { route });
+  await openApp(page);
+  await tapButton(page, /^Continue/);
 
-  await expect(page.getByRole('heading', { name: 'Recap' })).toBeInViewport();
+  await expect.poll(getParagraphTop).toBeCloseTo(topBeforeRestart, -1);
 });
 
 test('opens Modules at the current module', async ({ page }) => {

@@ -36,3 +36,12 @@ test('an example result opens in the playground', async ({ page }) => {
 
   await expect(getEditor(page)).toContainText('Welcome to Python!');
 });
+
+test('a glossary link opens at the passage that introduces its term', async ({ page }) => {
+  await openApp(page, { route: { name: 'Search' } });
+  await tapButton(page, /^Absolute value:/);
+
+  await page.getByRole('link', { name: 'Lesson: Floats and rounding' }).tap();
+
+  await expect(page.getByText(/^To see how far out the total is/)).toBeInViewport();
+});

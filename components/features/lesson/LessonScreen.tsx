@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -7,8 +6,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { Text } from '@/components/ui/Text';
 import { groupBlocksIntoSections } from '@/src/content/lessonSections';
-import type { RootScreenProps } from '@/src/navigation/routes';
-import { useRecordLessonOpened } from '@/src/queries/lessonProgress';
+import type { LessonParams, RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { CompletionBanner } from './CompletionBanner';
@@ -18,59 +16,72 @@ import { LessonFooter } from './LessonFooter';
 import { LessonHeader } from './LessonHeader';
 import { LessonSectionView } from './LessonSectionView';
 import { useLessonScroll } from './useLessonScroll';
+import { useLessonVisit } from './useLessonVisit';
 
 /** Enough to fill a screen. */
 const INITIAL_SECTION_COUNT = 6;
 
 interface LessonPageProps {
-  lessonId: string;
-  blockIndex?: number;
-  onOpenLesson: (lessonId: string) => void;
+  params: LessonParams;
+  onChangeParams: (params: LessonParams) => void;
 }
 
-function LessonPage({ lessonId, blockIndex, onOpenLesson }: LessonPageProps): ReactNode {
+function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
+  const { lessonId } = params;
   const lesson = useCatalog().getLesson(lessonId);
   const sections = useMemo(() => groupBlocksIntoSections(lesson.blocks), [lesson]);
-  const initialSection = sections.findLast(
-    ({ startIndex }) => blockIndex !== undefined && startIndex <= blockIndex,
-  );
-  const { scrollViewRef, opensAtTop, handleScroll, handleSectionLayout, scrollToSection } =
-    useLessonScroll(lessonId, initialSection?.startIndex);
+  const { isStudying, initialPosition, handlePositionChange } = useLessonVisit(params);
+  const {
+    scrollViewRef,
+    contentRef,
+    registerBlock,
+    handleContentLayout,
+    handleScroll,
+    handleTouchStart,
+    scrollToBlock,
+  } = useLessonScroll(initialPosition, handlePositionChange);
+  const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
   // A lesson that opens at its top renders the sections below the screen after the first paint.
   const isFullyRendered = useDeferredValue(true, !opensAtTop);
   const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
   const [isContentsVisible, setIsContentsVisible] = useState(false);
-  const { mutate: recordLessonOpened } = useRecordLessonOpened();
-
-  useFocusEffect(useCallback(() => recordLessonOpened(lessonId), [recordLessonOpened, lessonId]));
   usePythonWarmUp();
+
+  function openLesson(nextLessonId: string): void {
+    if (nextLessonId !== lessonId)
+      onChangeParams({ lessonId: nextLessonId, isLookup: !isStudying });
+  }
 
   return (
     <Screen>
       <LessonHeader lesson={lesson} onOpenContents={() => setIsContentsVisible(true)} />
-      <ScreenScrollView ref={scrollViewRef} scrollEventThrottle={16} onScroll={handleScroll}>
-        <Text role="heading" variant="display">
-          {lesson.title}
-        </Text>
-        {renderedSections.map((section) => (
-          <View
-            key={section.startIndex}
-            onLayout={(event) =>
-              handleSectionLayout(section.startIndex, event.nativeEvent.layout.y)
-            }
-          >
-            <LessonSectionView section={section} />
-          </View>
-        ))}
-        {isFullyRendered && <ExerciseCard lessonId={lessonId} />}
-        {isFullyRendered && <CompletionBanner lesson={lesson} onOpenLesson={onOpenLesson} />}
+      <ScreenScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onTouchStart={handleTouchStart}
+      >
+        <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
+          <Text role="heading" variant="display">
+            {lesson.title}
+          </Text>
+          {renderedSections.map((section) => (
+            <LessonSectionView
+              key={section.startIndex}
+              section={section}
+              registerBlock={registerBlock}
+            />
+          ))}
+          {isFullyRendered && <ExerciseCard lessonId={lessonId} />}
+          {isFullyRendered && <CompletionBanner lesson={lesson} onOpenLesson={openLesson} />}
+        </View>
       </ScreenScrollView>
-      <LessonFooter lesson={lesson} onOpenLesson={onOpenLesson} />
+      <LessonFooter lesson={lesson} onOpenLesson={openLesson} />
       {isContentsVisible && (
         <ContentsSheet
           lesson={lesson}
-          onSelectBlock={scrollToSection}
-          onOpenLesson={onOpenLesson}
+          onSelectBlock={scrollToBlock}
+          onOpenLesson={openLesson}
           onDismiss={() => setIsContentsVisible(false)}
         />
       )}
@@ -83,8 +94,8 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
   return (
     <LessonPage
       key={route.params.lessonId}
-      {...route.params}
-      onOpenLesson={(lessonId) => navigation.replaceParams({ lessonId })}
+      params={route.params}
+      onChangeParams={(params) => navigation.replaceParams(params)}
     />
   );
 }

@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
 import type { LessonSection } from '@/src/content/lessonSections';
@@ -15,21 +16,36 @@ const CALLOUT_STYLES = {
   recap: { icon: ListChecks, tone: 'primary' },
 } as const;
 
+interface LessonSectionViewProps {
+  section: LessonSection;
+  /** Receives the view at which each block starts. */
+  registerBlock: (blockIndex: number, view: View | null) => void;
+}
+
 /** Memoised, because every saved scroll position or completion re-renders the screen. */
 export const LessonSectionView = memo(function LessonSectionView({
-  section,
-}: {
-  section: LessonSection;
-}): ReactNode {
+  section: { startIndex, calloutType, blocks },
+  registerBlock,
+}: LessonSectionViewProps): ReactNode {
   const { t } = useTranslation();
-  const blocks = section.blocks.map((block, index) => <LessonBlock key={index} block={block} />);
-  if (!section.calloutType) return blocks;
+  const [firstBlock, ...otherBlocks] = blocks.map((block, index) => (
+    <LessonBlock key={index} block={block} />
+  ));
   return (
-    <Callout
-      title={t(`learn.lesson.callouts.${section.calloutType}`)}
-      {...CALLOUT_STYLES[section.calloutType]}
-    >
-      {blocks}
-    </Callout>
+    // The first block of a callout starts above the callout's title.
+    <View ref={(view) => registerBlock(startIndex, view)}>
+      {calloutType ? (
+        <Callout title={t(`learn.lesson.callouts.${calloutType}`)} {...CALLOUT_STYLES[calloutType]}>
+          {firstBlock}
+          {otherBlocks.map((block, index) => (
+            <View key={index} ref={(view) => registerBlock(startIndex + 1 + index, view)}>
+              {block}
+            </View>
+          ))}
+        </Callout>
+      ) : (
+        firstBlock
+      )}
+    </View>
   );
 });

@@ -1,72 +1,76 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { useCallback, useRef, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
 
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useSavedScrollOffset, useSaveScrollPosition } from '@/src/queries/lessonProgress';
-import { useAppStateChange } from '@/src/services/useAppStateChange';
+import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
+
+/** A scroll view rounds its offset to a whole pixel. */
+const OFFSET_TOLERANCE = 1;
 
 interface LessonScroll {
   scrollViewRef: RefObject<ScrollView | null>;
-  opensAtTop: boolean;
+  /** The view that holds all the content of the scroll view. */
+  contentRef: RefObject<View | null>;
+  registerBlock: (blockIndex: number, view: View | null) => void;
+  handleContentLayout: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-  handleSectionLayout: (startIndex: number, y: number) => void;
-  scrollToSection: (startIndex: number) => void;
+  handleTouchStart: () => void;
+  scrollToBlock: (blockIndex: number) => void;
 }
 
-/**
- * Opens the lesson at the section that starts at `initialStartIndex` or, without one, at the saved
- * offset. Saves the offset when the learner leaves the screen or the app.
- */
+/** Converts between the scroll view's offset and a ReadingPosition. */
 export function useLessonScroll(
-  lessonId: string,
-  initialStartIndex: number | undefined,
+  initialPosition: ReadingPosition,
+  onPositionChange: (position: ReadingPosition) => void,
 ): LessonScroll {
-  const navigation = useRootNavigation();
-  const savedOffset = useSavedScrollOffset(lessonId);
-  const { mutate: saveScrollPosition } = useSaveScrollPosition();
   const scrollViewRef = useRef<ScrollView>(null);
-  const sectionOffsetsRef = useRef(new Map<number, number>());
-  const pendingStartIndexRef = useRef(initialStartIndex);
-  const unsavedOffsetRef = useRef<number | null>(null);
+  const contentRef = useRef<View>(null);
+  const blockViewsRef = useRef(new Map<number, View | null>());
+  const blockTopsRef = useRef(new Map<number, number>());
+  // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
+  const targetRef = useRef<ReadingPosition | null>(initialPosition);
 
-  function saveOffset(): void {
-    if (unsavedOffsetRef.current === null) return;
-    saveScrollPosition({ lessonId, scrollOffset: unsavedOffsetRef.current });
-    unsavedOffsetRef.current = null;
+  function getTargetOffset(): number | undefined {
+    if (!targetRef.current) return undefined;
+    const top = blockTopsRef.current.get(targetRef.current.blockIndex);
+    return top === undefined ? undefined : Math.max(0, top + targetRef.current.scrollOffset);
   }
 
-  useAppStateChange(saveOffset);
-  const handleExit = useEffectEvent(saveOffset);
-  useEffect(() => {
-    const removeBlurListener = navigation.addListener('blur', () => handleExit());
-    return () => {
-      removeBlurListener();
-      handleExit();
-    };
-  }, [navigation]);
-
-  function scrollToSection(startIndex: number, animated = true): void {
-    const y = sectionOffsetsRef.current.get(startIndex);
-    // A scroll to a section without a layout waits for handleSectionLayout.
-    pendingStartIndexRef.current = y === undefined ? startIndex : undefined;
+  function scrollToTarget(animated: boolean): void {
+    const y = getTargetOffset();
     if (y !== undefined) scrollViewRef.current?.scrollTo({ y, animated });
+  }
+
+  function setBlockTop(blockIndex: number, top: number): void {
+    blockTopsRef.current.set(blockIndex, top);
+    if (blockIndex === targetRef.current?.blockIndex) scrollToTarget(false);
   }
 
   return {
     scrollViewRef,
-    opensAtTop: initialStartIndex === undefined && savedOffset === 0,
-    handleScroll: (event) => {
-      unsavedOffsetRef.current = event.nativeEvent.contentOffset.y;
-    },
-    handleSectionLayout: (startIndex, y) => {
-      const isFirstLayout = sectionOffsetsRef.current.size === 0;
-      if (isFirstLayout && initialStartIndex === undefined && savedOffset > 0) {
-        scrollViewRef.current?.scrollTo({ y: savedOffset, animated: false });
+    contentRef,
+    registerBlock: useCallback((blockIndex, view) => {
+      blockViewsRef.current.set(blockIndex, view);
+    }, []),
+    handleContentLayout: () => {
+      const content = contentRef.current;
+      if (!content) return;
+      for (const [blockIndex, view] of blockViewsRef.current) {
+        // Block 0 includes the title above it.
+        if (blockIndex === 0) setBlockTop(0, 0);
+        else view?.measureLayout(content, (_left, top) => setBlockTop(blockIndex, top));
       }
-      // The first section includes the title above it.
-      sectionOffsetsRef.current.set(startIndex, startIndex === 0 ? 0 : y);
-      if (startIndex === pendingStartIndexRef.current) scrollToSection(startIndex, false);
     },
-    scrollToSection,
+    handleScroll: ({ nativeEvent: { contentOffset } }) => {
+      const distance = Math.abs(contentOffset.y - (getTargetOffset() ?? contentOffset.y));
+      if (distance > OFFSET_TOLERANCE) targetRef.current = null;
+      onPositionChange(getReadingPosition(blockTopsRef.current, contentOffset.y));
+    },
+    handleTouchStart: () => {
+      targetRef.current = null;
+    },
+    scrollToBlock: (blockIndex) => {
+      targetRef.current = { blockIndex, scrollOffset: 0 };
+      scrollToTarget(true);
+    },
   };
 }

@@ -74,6 +74,7 @@ export function PracticeQuestion({
               isCorrect={answer.isCorrect}
               explanation={question.explanation}
               lessonId={question.lessonId}
+              questionId={question.id}
             />
           </View>
         )}

@@ -44,7 +44,7 @@ function ResultSection({ answers, isCorrect }: ResultSectionProps): ReactNode {
             <IconTile icon={isCorrect ? Check : X} tone={isCorrect ? 'primary' : 'danger'} />
             <View className="-mb-2 flex-1">
               <InlineMarkdown source={question.stem} variant="label" numberOfLines={3} />
-              <LessonLink lessonId={question.lessonId} />
+              <LessonLink lessonId={question.lessonId} questionId={question.id} />
             </View>
           </View>
         ))}

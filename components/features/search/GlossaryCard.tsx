@@ -13,6 +13,8 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { GlossaryEntry } from '@/src/content/types';
+import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
+import { useCatalog } from '@/src/services/useCatalog';
 
 interface GlossaryCardProps {
   entry: GlossaryEntry;
@@ -23,6 +25,7 @@ interface GlossaryCardProps {
 /** Expands to the entry's example and lesson link. */
 export function GlossaryCard({ entry, children }: GlossaryCardProps): ReactNode {
   const { t } = useTranslation();
+  const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function toggleExpanded(): void {
@@ -55,7 +58,10 @@ export function GlossaryCard({ entry, children }: GlossaryCardProps): ReactNode 
             </CodeBlock>
           )}
           <View className="px-2">
-            <LessonLink lessonId={entry.lessonId} />
+            <LessonLink
+              lessonId={entry.lessonId}
+              blockIndex={findTermBlockIndex(catalog.getLesson(entry.lessonId).blocks, entry.term)}
+            />
           </View>
         </View>
       )}

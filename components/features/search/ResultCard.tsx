@@ -41,7 +41,9 @@ export const ResultCard = memo(function ResultCard({
       : t(`search.kind.${kind}`);
 
   function openResult(): void {
-    if (kind === 'lesson') navigation.navigate('Lesson', { lessonId: item.id, ...anchor });
+    if (kind === 'lesson') {
+      navigation.navigate('Lesson', { lessonId: item.id, ...anchor, isLookup: true });
+    }
     if (kind === 'project') navigation.navigate('ProjectDetail', { projectId: item.id, ...anchor });
     if (kind === 'example')
       navigation.navigate('Playground', { code: item.code, stdin: item.stdin });

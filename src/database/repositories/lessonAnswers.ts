@@ -9,6 +9,7 @@ import { getSubmittedCode, type ExerciseWork } from '@/src/domain/exercises';
 import type { Transaction } from '../database';
 import { insertAnswerEvents } from './answerEvents';
 import { markExerciseSolved } from './exerciseProgress';
+import { recordLessonOpened } from './lessonProgress';
 import { recordMistakes } from './practiceCards';
 
 export async function recordCheckAnswer(
@@ -18,6 +19,7 @@ export async function recordCheckAnswer(
 ): Promise<void> {
   const event = createQuestionEvent('check', answer, now);
   await insertAnswerEvents(transaction, [event]);
+  await recordLessonOpened(transaction, event.lessonId, now);
   if (!event.isCorrect) await recordMistakes(transaction, [event.itemId], now);
 }
 
@@ -32,5 +34,6 @@ export async function recordExerciseAnswer(
 ): Promise<void> {
   const event = createExerciseEvent({ exercise, code: getSubmittedCode(work), isCorrect }, now);
   await insertAnswerEvents(transaction, [event]);
+  await recordLessonOpened(transaction, event.lessonId, now);
   if (isCorrect) await markExerciseSolved(transaction, work, now);
 }

@@ -1,6 +1,7 @@
 import { eq, max } from 'drizzle-orm';
 
 import type { LessonProgress } from '@/src/domain/progress';
+import type { ReadingPosition } from '@/src/domain/readingPosition';
 
 import type { Reader, Transaction } from '../database';
 import { lessonProgress } from '../schema/lessonProgress';
@@ -36,26 +37,24 @@ export async function setLessonCompletion(
   { lessonId, completed }: LessonCompletion,
   now: Date,
 ): Promise<void> {
-  const completion = { completed, completedAt: completed ? now : null };
+  await recordLessonOpened(transaction, lessonId, now);
   await transaction
-    .insert(lessonProgress)
-    .values({ lessonId, lastOpenedAt: now, ...completion })
-    .onConflictDoUpdate({ target: lessonProgress.lessonId, set: completion });
+    .update(lessonProgress)
+    .set({ completed, completedAt: completed ? now : null })
+    .where(eq(lessonProgress.lessonId, lessonId));
 }
 
-export interface ScrollPosition {
+export interface ScrollPosition extends ReadingPosition {
   lessonId: string;
-  scrollOffset: number;
 }
 
 /** Updates only: a lesson screen that closes after Reset progress must not recreate its row. */
 export async function saveScrollPosition(
   transaction: Transaction,
-  { lessonId, scrollOffset }: ScrollPosition,
+  { lessonId, blockIndex, scrollOffset }: ScrollPosition,
 ): Promise<void> {
   await transaction
     .update(lessonProgress)
-    // scrollOffset is negative during an iOS overscroll.
-    .set({ scrollOffset: Math.max(0, scrollOffset) })
+    .set({ blockIndex, scrollOffset })
     .where(eq(lessonProgress.lessonId, lessonId));
 }

@@ -7,11 +7,12 @@ export const lessonProgress = sqliteTable(
     lessonId: text().primaryKey(),
     completed: integer({ mode: 'boolean' }).notNull().default(false),
     completedAt: integer({ mode: 'timestamp_ms' }),
+    blockIndex: integer().notNull().default(0),
     scrollOffset: real().notNull().default(0),
     lastOpenedAt: integer({ mode: 'timestamp_ms' }).notNull(),
   },
   () => [
     check('lesson_progress_completed', sql`completed = (completed_at IS NOT NULL)`),
-    check('lesson_progress_scroll_offset', sql`scroll_offset >= 0`),
+    check('lesson_progress_block_index', sql`block_index >= 0`),
   ],
 );

@@ -1,36 +1,80 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { pressButton } from '@/test/support/interactions';
-import { emitAppState, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
+import { recordLessonOpened, saveScrollPosition } from '@/src/database/repositories/lessonProgress';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import {
+  emitAppState,
+  openRoute,
+  renderApp,
+  restartApp,
+  type TestServices,
+} from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { advanceTime } from '@/test/support/time';
 
-const route = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
+const lessonId = 'first-program';
+const route = { name: 'Lesson', params: { lessonId } } as const;
+const lookupRoute = { name: 'Lesson', params: { lessonId, isLookup: true } } as const;
 
-function scrollLesson(y: number) {
-  fireEvent.scroll(screen.getByText(/^A ticket machine/), {
-    nativeEvent: { contentOffset: { y } },
-  });
+function getFirstParagraph() {
+  return screen.getByText(/^A ticket machine/);
 }
 
-function emitSectionLayout(text: string | RegExp, y: number) {
-  fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { y } } });
+function scrollLesson(y: number) {
+  fireEvent.scroll(getFirstParagraph(), { nativeEvent: { contentOffset: { y } } });
+}
+
+/** Lays the lesson out with block N at N times `blockHeight`. */
+function emitLayout(blockHeight = 100) {
+  let top = 0;
+  jest.mocked(View.prototype.measureLayout).mockImplementation((_content, onSuccess) => {
+    top += blockHeight;
+    onSuccess(0, top);
+  });
+  fireEvent(getFirstParagraph(), 'layout');
 }
 
 function getLastScrollOffset() {
   return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
 }
 
-describe('lesson scroll position', () => {
-  it('is restored after leaving the lesson', async () => {
+function renderAtSavedPosition(blockIndex: number, scrollOffset: number) {
+  async function seedDatabase(transaction) {
+    await recordLessonOpened(transaction, lessonId, new Date(0));
+    await saveScrollPosition(transaction, { lessonId, blockIndex, scrollOffset });
+  }
+  return renderApp({ route, scenario: { seedDatabase } });
+}
+
+/** A killed app writes nothing on exit. */
+async function killAndRestartApp(services: TestServices) {
+  services.databaseDriver.shouldFail = isWriteStatement;
+  await restartApp(services, route);
+}
+
+describe('the reading position', () => {
+  it('is restored at the same block after the blocks change height', async () => {
     await renderApp({ route });
-    scrollLesson(640);
+    emitLayout(100);
+    scrollLesson(620);
     await pressButton('Back');
 
     await openRoute(route);
-    emitSectionLayout(/^A ticket machine/, 50);
+    emitLayout(150);
 
-    expect(getLastScrollOffset()).toBe(640);
+    expect(getLastScrollOffset()).toBe(920);
+  });
+
+  it('is saved 400 ms after scrolling stops', async () => {
+    const services = await renderApp({ route });
+    scrollLesson(320);
+
+    await advanceTime(400);
+    await killAndRestartApp(services);
+    emitLayout();
+
+    expect(getLastScrollOffset()).toBe(320);
   });
 
   it('is saved when the app enters the background', async () => {
@@ -38,31 +82,88 @@ describe('lesson scroll position', () => {
     scrollLesson(320);
 
     await emitAppState('background');
-    // A killed app writes nothing more.
-    services.databaseDriver.shouldFail = isWriteStatement;
-    await restartApp(services, route);
-    emitSectionLayout(/^A ticket machine/, 50);
+    await killAndRestartApp(services);
+    emitLayout();
 
     expect(getLastScrollOffset()).toBe(320);
   });
 
-  it('starts at the section of blockIndex', async () => {
-    await renderApp({
-      route: { name: 'Lesson', params: { lessonId: 'first-program', blockIndex: 1 } },
-    });
+  it('is restored again after a second layout pass', async () => {
+    await renderAtSavedPosition(6, 20);
+    emitLayout(100);
+    scrollLesson(620);
 
-    emitSectionLayout('One instruction', 210);
+    emitLayout(110);
 
-    expect(getLastScrollOffset()).toBe(210);
+    expect(getLastScrollOffset()).toBe(680);
   });
 
-  it('waits for the layout of a section that is chosen in the contents sheet', async () => {
+  it.each([
+    ['a touch', () => fireEvent(getFirstParagraph(), 'touchStart')],
+    ['a scroll', () => scrollLesson(900)],
+  ])('is not restored again after %s', async (_name, interact) => {
+    await renderAtSavedPosition(6, 20);
+    emitLayout(100);
+
+    interact();
+    emitLayout(110);
+
+    expect(getLastScrollOffset()).toBe(620);
+  });
+
+  it('waits for the layout of a block that is chosen in the contents sheet', async () => {
     await renderApp({ route });
     await pressButton('Contents');
-    await pressButton('One instruction');
+    await pressButton('One after another');
 
-    emitSectionLayout('One instruction', 210);
+    emitLayout();
 
-    expect(getLastScrollOffset()).toBe(210);
+    expect(getLastScrollOffset()).toBe(900);
+  });
+});
+
+describe('a look-up', () => {
+  it('does not change Continue', async () => {
+    await renderApp({ route: lookupRoute });
+
+    await pressButton('Next');
+    await pressButton('Back');
+
+    expect(screen.getByText('Start Module 1')).toBeVisible();
+  });
+
+  it('does not change the saved position', async () => {
+    await renderAtSavedPosition(6, 20);
+    await pressButton('Back');
+
+    await openRoute(lookupRoute);
+    scrollLesson(1500);
+    await pressButton('Back');
+    await openRoute(route);
+    emitLayout();
+
+    expect(getLastScrollOffset()).toBe(620);
+  });
+
+  it('sets Continue to its position after an answer', async () => {
+    await renderApp({ route: lookupRoute });
+    scrollLesson(800);
+
+    await pressByRole('radio', 'C: Mind the gap');
+    await pressButton('Back');
+    await pressButton(/^Continue/);
+    emitLayout();
+
+    expect(getLastScrollOffset()).toBe(800);
+  });
+
+  it('opens at the quick check whose link is pressed', async () => {
+    await renderApp({ scenario: 'twoMistakes', route: { name: 'Practice' } });
+    await pressByRole('radio', 'C: Mind the gap');
+
+    await pressByRole('link', /^Lesson: /);
+    emitLayout();
+
+    expect(getLastScrollOffset()).toBe(800);
   });
 });

@@ -50,7 +50,7 @@ const work = {
 const WRITES = [
   [recordLessonOpened, lessonId, now],
   [setLessonCompletion, { lessonId, completed: false }, now],
-  [saveScrollPosition, { lessonId, scrollOffset: 640 }],
+  [saveScrollPosition, { lessonId, blockIndex: 4, scrollOffset: -20 }],
   [openAttempt, { test: catalog.getTest('numbers-and-strings'), newAttemptId: 'new' }, now],
   [
     openAttempt,

@@ -1,10 +1,13 @@
 import type { Transaction } from '@/src/database/database';
+import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
   listLessonProgress,
   recordLessonOpened,
   saveScrollPosition,
+  setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
 import { lessonProgress } from '@/src/database/schema/lessonProgress';
+import { createFixtureDriver } from '@/test/support/fixtureDriver';
 import { matchSqliteError, openTestDatabase } from '@/test/support/testDatabase';
 
 async function listRowsAfter(operation: (transaction: Transaction) => Promise<unknown>) {
@@ -23,18 +26,59 @@ describe('lesson progress repository', () => {
     expect(rows.map((row) => row.lastOpenedAt.getTime())).toEqual([5000, 5001]);
   });
 
-  it('stores an overscroll as offset 0', async () => {
+  it.each([
+    ['a completion', setLessonCompletion, { lessonId: 'first', completed: true }],
+    [
+      'a quick check',
+      recordCheckAnswer,
+      { question: { id: 'check', lessonId: 'first', correctIndex: 0 }, chosenIndex: 0 },
+    ],
+    [
+      'an exercise',
+      recordExerciseAnswer,
+      {
+        exercise: { id: 'exercise', lessonId: 'first' },
+        work: { mode: 'editor', code: '' },
+        isCorrect: false,
+      },
+    ],
+  ])('updates lastOpenedAt for %s', async (_name, write, input) => {
     const rows = await listRowsAfter(async (transaction) => {
-      await recordLessonOpened(transaction, 'first', new Date(5000));
-      await saveScrollPosition(transaction, { lessonId: 'first', scrollOffset: -30 });
+      await recordLessonOpened(transaction, 'first', new Date(1000));
+      await write(transaction, input, new Date(5000));
     });
 
-    expect(rows).toMatchObject([{ scrollOffset: 0 }]);
+    expect(rows).toMatchObject([{ lastOpenedAt: new Date(5000) }]);
+  });
+
+  it('stores a block with a negative scrollOffset', async () => {
+    const rows = await listRowsAfter(async (transaction) => {
+      await recordLessonOpened(transaction, 'first', new Date(5000));
+      await saveScrollPosition(transaction, {
+        lessonId: 'first',
+        blockIndex: 3,
+        scrollOffset: -30,
+      });
+    });
+
+    expect(rows).toMatchObject([{ blockIndex: 3, scrollOffset: -30 }]);
+  });
+
+  it('anchors the page offset of a version 2 row to block 0', async () => {
+    const driver = await createFixtureDriver('version-2.sql');
+    const connection = await driver.openConnection();
+    await connection.executeStatement('UPDATE lesson_progress SET scroll_offset = 640');
+    await connection.close();
+
+    const database = await openTestDatabase(driver);
+
+    const [row] = await database.read(listLessonProgress);
+    expect(row).toMatchObject({ blockIndex: 0, scrollOffset: 640 });
   });
 
   it('creates no row for a scroll position', async () => {
     const rows = await listRowsAfter((transaction) =>
-      saveScrollPosition(transaction, { lessonId: 'first', scrollOffset: 100 }),
+      saveScrollPosition(transaction, { lessonId: 'first', blockIndex: 3, scrollOffset: 100 }),
     );
 
     expect(rows).toEqual([]);

@@ -8,6 +8,7 @@ function createRecord(lessonId: string, completed: boolean, openedAtMs: number):
     lessonId,
     completed,
     completedAt: null,
+    blockIndex: 0,
     scrollOffset: 0,
     lastOpenedAt: new Date(openedAtMs),
   };

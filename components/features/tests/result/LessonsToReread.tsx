@@ -30,7 +30,7 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
               leading={<ContentIconTile item={module} />}
               title={lesson.title}
               detail={t('tests.result.mistakeCount', { order: module.order, count: mistakeCount })}
-              onPress={() => navigation.navigate('Lesson', { lessonId })}
+              onPress={() => navigation.navigate('Lesson', { lessonId, isLookup: true })}
             />
           );
         })}

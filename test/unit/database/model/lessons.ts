@@ -25,17 +25,20 @@ function hasOpenedLesson(model: Model) {
   return listVisibleLessonIds(model).length > 0;
 }
 
+function setExpectedLastOpened({ expected: { lessons } }: Model, lessonId: string) {
+  const lesson = lessons.get(lessonId) ?? { completed: false, scrollOffset: 0 };
+  lessons.delete(lessonId);
+  lessons.set(lessonId, lesson);
+}
+
 const scrollOffsets = fc.integer({ min: -50, max: 500 });
 
 export const lessonModel: FeatureModel = {
   commands: [
     defineCommand('open lesson', 3, itemIndexes, async (model, database, index) => {
-      const { lessons } = model.expected;
       const { id } = selectItem(model.catalog.lessons, index);
       await database.write(recordLessonOpened, id, getNow(model));
-      const lesson = lessons.get(id) ?? { completed: false, scrollOffset: 0 };
-      lessons.delete(id);
-      lessons.set(id, lesson);
+      setExpectedLastOpened(model, id);
     }),
     {
       check: hasOpenedLesson,
@@ -46,6 +49,7 @@ export const lessonModel: FeatureModel = {
         async (model, database, completed) => {
           const lessonId = listVisibleLessonIds(model).at(-1);
           await database.write(setLessonCompletion, { lessonId, completed }, getNow(model));
+          setExpectedLastOpened(model, lessonId);
           model.expected.lessons.get(lessonId).completed = completed;
         },
       ),
@@ -54,8 +58,8 @@ export const lessonModel: FeatureModel = {
       check: hasOpenedLesson,
       ...defineCommand('scroll lesson', 2, scrollOffsets, async (model, database, scrollOffset) => {
         const lessonId = listVisibleLessonIds(model).at(-1);
-        await database.write(saveScrollPosition, { lessonId, scrollOffset });
-        model.expected.lessons.get(lessonId).scrollOffset = Math.max(0, scrollOffset);
+        await database.write(saveScrollPosition, { lessonId, blockIndex: 1, scrollOffset });
+        model.expected.lessons.get(lessonId).scrollOffset = scrollOffset;
       }),
     },
   ],

@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { getInitialPosition, type ReadingPosition } from '@/src/domain/readingPosition';
+import type { LessonParams } from '@/src/navigation/routes';
+import {
+  useLessonProgress,
+  useRecordLessonOpened,
+  useSaveScrollPosition,
+} from '@/src/queries/lessonProgress';
+import { useAppStateChange } from '@/src/services/useAppStateChange';
+import { useCatalog } from '@/src/services/useCatalog';
+
+const SAVE_DELAY_MS = 400;
+
+interface LessonVisit {
+  /** False during a look-up, which changes neither Continue nor the saved position. */
+  isStudying: boolean;
+  initialPosition: ReadingPosition;
+  handlePositionChange: (position: ReadingPosition) => void;
+}
+
+/** Records a lesson that is open for study, and saves its position after scrolling and on exit. */
+export function useLessonVisit({ lessonId, blockIndex, isLookup }: LessonParams): LessonVisit {
+  const blockCount = useCatalog().getLesson(lessonId).blocks.length;
+  const progress = useLessonProgress(lessonId);
+  const [initialProgress] = useState(progress);
+  const { mutate: recordLessonOpened } = useRecordLessonOpened();
+  const { mutate: saveScrollPosition } = useSaveScrollPosition();
+  const positionRef = useRef<ReadingPosition>(null);
+
+  // An answer or a completion updates lastOpenedAt, and so ends a look-up.
+  const isStudying =
+    !isLookup || progress?.lastOpenedAt.getTime() !== initialProgress?.lastOpenedAt.getTime();
+
+  function savePosition(): void {
+    if (isStudying && positionRef.current) saveScrollPosition({ lessonId, ...positionRef.current });
+  }
+
+  const scheduleSave = useDebouncedCallback(savePosition, SAVE_DELAY_MS, { flushOnExit: true });
+  useAppStateChange(() => scheduleSave.flush());
+  useFocusEffect(
+    useCallback(() => {
+      if (!isStudying) return;
+      recordLessonOpened(lessonId);
+      // Saves the position that was reached during a look-up.
+      scheduleSave();
+    }, [isStudying, lessonId, recordLessonOpened, scheduleSave]),
+  );
+
+  return {
+    isStudying,
+    initialPosition: getInitialPosition({
+      blockCount,
+      blockIndex,
+      isLookup,
+      progress: initialProgress,
+    }),
+    handlePositionChange: (position) => {
+      positionRef.current = position;
+      scheduleSave();
+    },
+  };
+}
