@@ -148,7 +148,7 @@ const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/glossary\.yaml$/, loadGlossary],
   [/^modules\/[^/]+\/[^/]+\/lesson\.md$/, loadLesson],
   [/^modules\/[^/]+\/[^/]+\/diagram\.svg$/, loadDiagram],
-  [/^modules\/[^/]+\/[^/]+\/exercise\.yaml$/, loadExercise],
+  [/^modules\/[^/]+\/[^/]+\/exercise(-\d+)?\.yaml$/, loadExercise],
   [/^tests\/[^/]+\.yaml$/, loadTest],
   [/^daily\/[^/]+\/[^/]+\.yaml$/, loadDailyQuestions],
   [/^projects\/[^/]+\/project\.yaml$/, loadProject],

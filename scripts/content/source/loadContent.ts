@@ -7,7 +7,7 @@ import { getFileLoader, readText } from '@/scripts/content/source/fileLoaders';
 import { parseFrontMatter } from '@/scripts/content/source/parseLesson';
 import type { ContentSource } from '@/scripts/content/source/types';
 
-const LESSON_FILE_NAMES = ['lesson.md', 'diagram.svg', 'exercise.yaml'];
+const LESSON_FILE_NAMES = ['lesson.md', 'diagram.svg'];
 const SOURCE_EXTENSION_PATTERN = /\.(ya?ml|md|svg|py)$/;
 
 export interface LoadedContent {
@@ -61,6 +61,11 @@ function isUnderPaths(file: string, paths: string[]): boolean {
   return paths.some((parent) => !path.relative(parent, file).startsWith('..'));
 }
 
+/** Orders exercise.yaml before exercise-2.yaml, and that before exercise-10.yaml. */
+function compareFileNames(first: string, second: string): number {
+  return path.parse(first).name.localeCompare(path.parse(second).name, 'en', { numeric: true });
+}
+
 /** Loads the files under `paths`, plus every module.yaml and every lesson's previews. */
 export function loadContent(
   contentDirectory: string,
@@ -81,14 +86,17 @@ export function loadContent(
     source.previews[path.basename(directory)] = readPreviews(path.join(directory, 'lesson.md'));
   }
 
-  // These load first, which puts lessons and exercises in course order.
-  const requiredFiles = lessonDirectories
-    .flatMap((directory) => LESSON_FILE_NAMES.map((name) => path.join(directory, name)))
-    .filter((file) => isUnderPaths(file, paths));
   const existingFiles = listFiles(paths)
     .filter((file) => SOURCE_EXTENSION_PATTERN.test(file) && !moduleFiles.includes(file))
     .map((file) => file.replace(/\b(starter|solution)\.py$/, 'project.yaml'));
-  for (const file of new Set([...requiredFiles, ...existingFiles])) {
+  // These load first, which puts lessons and exercises in course order.
+  const lessonFiles = lessonDirectories
+    .flatMap((directory) => [
+      ...LESSON_FILE_NAMES.map((name) => path.join(directory, name)),
+      ...existingFiles.filter((file) => path.dirname(file) === directory).sort(compareFileNames),
+    ])
+    .filter((file) => isUnderPaths(file, paths));
+  for (const file of new Set([...lessonFiles, ...existingFiles])) {
     loadFile(file, contentDirectory, content);
   }
   return content;

@@ -97,13 +97,31 @@ describe('buildContent', () => {
     await expect(buildBundle()).rejects.toThrow(`content/${GLOSSARY_PATH}: ${expected}`);
   });
 
-  it('rejects a lesson without an exercise', async () => {
-    rmSync(path.join(contentDirectory, LESSON_PATH, 'exercise.yaml'));
-    await expect(buildBundle()).rejects.toThrow('exercise.yaml: File is missing');
+  it('rejects a lesson without a diagram', async () => {
+    rmSync(path.join(contentDirectory, LESSON_PATH, 'diagram.svg'));
+    await expect(buildBundle()).rejects.toThrow('diagram.svg: File is missing');
   });
 });
 
 describe('loadContent', () => {
+  it('accepts a lesson without an exercise', () => {
+    rmSync(path.join(contentDirectory, LESSON_PATH, 'exercise.yaml'));
+    expect(loadContent(contentDirectory).problems).toEqual([]);
+  });
+
+  it("loads a lesson's exercises in the order of their numbers", () => {
+    const text = readFileSync(path.join(contentDirectory, LESSON_PATH, 'exercise.yaml'), 'utf8');
+    for (const name of ['exercise-10', 'exercise-2']) {
+      const exercise = text.replace('start-the-race', name);
+      writeContentFile(contentDirectory, `${LESSON_PATH}/${name}.yaml`, exercise);
+    }
+    expect(loadContent(contentDirectory).source.exercises.map(({ id }) => id)).toEqual([
+      'start-the-race',
+      'exercise-2',
+      'exercise-10',
+    ]);
+  });
+
   it('ignores an invalid file outside the given paths', () => {
     writeContentFile(contentDirectory, GLOSSARY_PATH, '- { id:');
     const { source, problems } = loadContent(contentDirectory, [
