@@ -9,8 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
-import { useLessonExercise } from '@/src/queries/exerciseProgress';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
@@ -26,7 +27,13 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
   const isLargeText = useIsLargeText();
   const duration = t('learn.minutes', { count: lesson.estMinutes });
   const status = t(isCompleted ? 'learn.modules.completed' : 'learn.modules.notCompleted');
-  const solvedMark = useLessonExercise(lesson.id).isSolved ? t('exercises.solvedMark') : undefined;
+  const exercises = useCatalog().getLessonExercises(lesson.id);
+  const solvedIds = useSolvedExerciseIds();
+  const solvedCount = exercises.filter(({ id }) => solvedIds.includes(id)).length;
+  const solvedMark =
+    solvedCount > 0
+      ? t('exercises.lessonProgress', { solvedCount, count: exercises.length })
+      : undefined;
   const durationText = <Text variant="caption">{duration}</Text>;
   return (
     <PressableScale

@@ -6,10 +6,10 @@ import { Dialog } from '@/components/ui/Dialog';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
 import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
 
-import type { AutosaveStatus } from './useAutosave';
+import type { SaveStatus } from './documentStore';
 
 interface UnsavedCodeGuardProps {
-  saveStatus: AutosaveStatus;
+  saveStatus: SaveStatus;
   /** Resolves to false when the save fails. */
   onSave: () => Promise<boolean>;
 }

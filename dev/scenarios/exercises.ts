@@ -3,7 +3,7 @@ import { recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers'
 import { restoreWork } from '@/src/domain/exercises';
 import type { Services } from '@/src/services/services';
 
-/** Solves the exercises of the first `solvedCount` lessons. */
+/** Solves the first `solvedCount` exercises of the course. */
 export async function seedSolvedExercises(
   transaction: Transaction,
   { catalog, clock }: Services,

@@ -4,7 +4,7 @@ import { updateSettings } from '@/src/database/repositories/settings';
 import { seedLearnerDailyHistory } from './daily';
 import { seedSolvedExercises } from './exercises';
 import { seedLessonProgress } from './learn';
-import { seedDrafts } from './playground';
+import { seedPrograms } from './playground';
 import { seedMistakes } from './practice';
 import type { Scenario } from './scenario';
 import { seedReminder } from './settings';
@@ -20,7 +20,7 @@ export const learner: Scenario = {
     await seedSolvedExercises(transaction, services, 32);
     await seedMistakes(transaction, services, 5);
     await seedLessonProgress(transaction, services, 33);
-    await seedDrafts(transaction, services);
+    await seedPrograms(transaction, services);
     await seedReminder(transaction);
   },
 };

@@ -18,6 +18,7 @@ export interface Catalog extends ContentBundle {
   getProject: (projectId: string) => Project;
   getExercise: (exerciseId: string) => Exercise;
   getModuleLessons: (moduleId: string) => Lesson[];
+  getLessonExercises: (lessonId: string) => Exercise[];
 }
 
 interface RecordIndex<Item> {
@@ -54,5 +55,7 @@ export function createCatalog(bundle: ContentBundle): Catalog {
     getProject: indexById('project', bundle.projects).getItem,
     getExercise: indexById('exercise', bundle.exercises).getItem,
     getModuleLessons: (moduleId) => bundle.lessons.filter((lesson) => lesson.moduleId === moduleId),
+    getLessonExercises: (lessonId) =>
+      bundle.exercises.filter((exercise) => exercise.lessonId === lessonId),
   };
 }

@@ -7,25 +7,36 @@ import { useServices } from '@/src/services/ServicesContext';
 import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
 import type { Resource } from './queryKeys';
+import { StaleWriteError, useStaleWriteCheck } from './staleWrites';
 
 export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
 
 /**
  * Runs `write` in one transaction. It succeeds only after the queries of `invalidatedResources`
  * have refetched. A failure shows a toast, which the next commit to those resources dismisses.
+ * A caller that was mounted before Reset progress can write only settings, which a reset keeps.
+ * `onCommit` runs before any later database operation.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (transaction: Transaction, input: Input, now: Date) => Promise<Result>,
   invalidatedResources: Resource[],
+  onCommit?: () => void,
 ): DatabaseMutation<Input, Result> {
   const { t } = useTranslation();
   const { clock } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
   const toastSource = `write:${invalidatedResources.join()}`;
+  const checkStaleWrite = useStaleWriteCheck();
   return useMutation({
-    mutationFn: (input) =>
-      database.runTransaction((transaction) => write(transaction, input, clock.getNow())),
+    async mutationFn(input) {
+      const result = await database.runTransaction((transaction) => {
+        if (!invalidatedResources.includes('settings')) checkStaleWrite();
+        return write(transaction, input, clock.getNow());
+      });
+      onCommit?.();
+      return result;
+    },
     onSuccess: () => {
       dismissToastFrom(toastSource);
       return Promise.all(
@@ -35,6 +46,9 @@ export function useDatabaseMutation<Input = void, Result = void>(
         ),
       );
     },
-    onError: () => showToast(t('common.saveFailed'), 'error', toastSource),
+    onError(error) {
+      if (error instanceof StaleWriteError) return;
+      showToast(t('common.saveFailed'), 'error', toastSource);
+    },
   });
 }

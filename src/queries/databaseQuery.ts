@@ -4,6 +4,7 @@ import {
   useSuspenseQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import type { Database, Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
@@ -49,6 +50,11 @@ export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResu
 export function usePagedQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   const options = useQueryOptions(query);
   return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
+}
+
+/** Like useDatabaseQuery, but each caller reads for itself, and no mutation makes it read again. */
+export function useOneTimeQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  return useQuery({ ...useQueryOptions(query), queryKey: [useId(), ...query.key], gcTime: 0 });
 }
 
 /** Returns the data of an entry of STARTUP_QUERIES, which is loaded before the first screen. */

@@ -4,7 +4,7 @@ export const RESOURCES = [
   'lessonProgress',
   'testAttempts',
   'daily',
-  'drafts',
+  'programs',
   'exerciseProgress',
   'practiceCards',
 ] as const;

@@ -1,6 +1,5 @@
 import { dailyStatusQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
-import { tabDraftQuery } from './drafts';
 import { solvedExerciseIdsQuery } from './exerciseProgress';
 import { lessonProgressQuery } from './lessonProgress';
 import { practiceCardsQuery } from './practiceCards';
@@ -11,7 +10,6 @@ import { testsOverviewQuery } from './testAttempts';
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,
-  tabDraftQuery,
   solvedExerciseIdsQuery,
   dailyStatusQuery,
   practiceCardsQuery,

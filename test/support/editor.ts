@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { AUTOSAVE_DELAY_MS } from '@/components/editor/useAutosave';
+import { AUTOSAVE_DELAY_MS } from '@/components/editor/useDocument';
 
 import { flushUpdates } from './renderApp';
 import { advanceTime } from './time';

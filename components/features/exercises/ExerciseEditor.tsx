@@ -23,7 +23,7 @@ interface ExerciseEditorProps {
 export function ExerciseEditor({ exercise, attempt, session }: ExerciseEditorProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { code } = attempt.work;
+  const { code } = attempt.value;
   const initialCode = getInitialCode(exercise);
 
   function resetCode(): void {
@@ -38,7 +38,7 @@ export function ExerciseEditor({ exercise, attempt, session }: ExerciseEditorPro
         code={code}
         revision={attempt.revision}
         errorLineNumber={attempt.errorLineNumber}
-        onChangeCode={(nextCode) => attempt.updateWork({ code: nextCode })}
+        onChangeCode={(nextCode) => attempt.editValue({ code: nextCode })}
       >
         <CodeActionBar>
           <TextButton

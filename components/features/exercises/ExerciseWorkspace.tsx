@@ -21,7 +21,7 @@ import {
   type ExerciseWork,
   type SavedExerciseState,
 } from '@/src/domain/exercises';
-import { useLessonExercise } from '@/src/queries/exerciseProgress';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 
 import { CaseList } from './CaseList';
 import { ExerciseEditor } from './ExerciseEditor';
@@ -42,9 +42,9 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   const session = useEditorSession();
   const resultScroll = useResultScroll();
   const validateCode = useCodeValidation();
-  const { isSolved } = useLessonExercise(exercise.lessonId);
+  const isSolved = useSolvedExerciseIds().includes(exercise.id);
   const attempt = useExerciseAttempt(exercise, savedState);
-  const { work, run, isRunning, updateWork } = attempt;
+  const { value: work, run, isRunning, editValue: updateWork } = attempt;
   const [areHintsVisible, setAreHintsVisible] = useState(false);
 
   function submitWork(submittedWork: ExerciseWork): void {

@@ -10,19 +10,19 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useDraftHistory } from '@/src/queries/drafts';
+import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
+import { usePrograms } from '@/src/queries/programs';
 import { useCatalog } from '@/src/services/useCatalog';
 import { SCREEN_GAP, SCREEN_GUTTER } from '@/src/theme/metrics';
 
-import { RecentDraftRow } from './RecentDraftRow';
-import type { LoadableProgram } from './useDraft';
+import { RecentProgramRow } from './RecentProgramRow';
 
 /** Leaves the first examples in view on the smallest phone. */
-const INITIAL_DRAFT_COUNT = 2;
-const DRAFT_PAGE_SIZE = 20;
+const INITIAL_PROGRAM_COUNT = 2;
+const PROGRAM_PAGE_SIZE = 20;
 
 interface ExamplesSheetProps {
-  onSelect: (program: LoadableProgram) => void;
+  onSelect: (source: ProgramSource) => void;
   onDismiss: () => void;
 }
 
@@ -40,7 +40,7 @@ function ExampleTopics({ onSelect }: Pick<ExamplesSheetProps, 'onSelect'>): Reac
               key={example.id}
               title={example.title}
               detail={example.summary}
-              onPress={() => onSelect(example)}
+              onPress={() => onSelect(toProgramSource(example))}
             />
           ))}
       </ListCard>
@@ -50,19 +50,21 @@ function ExampleTopics({ onSelect }: Pick<ExamplesSheetProps, 'onSelect'>): Reac
 
 export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [draftCount, setDraftCount] = useState(INITIAL_DRAFT_COUNT);
+  const [programCount, setProgramCount] = useState(INITIAL_PROGRAM_COUNT);
   // The extra entry tells whether older ones exist.
-  const { data: entries = [], isPending, isError, refetch } = useDraftHistory(draftCount + 1);
+  const { data: entries = [], isPending, isError, refetch } = usePrograms(programCount + 1);
   // Opening before the entries are read would move the examples under the learner's finger.
   if (isPending) return null;
 
   return (
     <Sheet title={t('playground.examples.title')} onDismiss={onDismiss}>
       <FlatList
-        data={entries.slice(0, draftCount)}
-        keyExtractor={(entry) => entry.historyId}
+        data={entries.slice(0, programCount)}
+        keyExtractor={({ id }) => id}
         contentContainerStyle={{ gap: SCREEN_GAP, padding: SCREEN_GUTTER, paddingTop: 0 }}
-        renderItem={({ item }) => <RecentDraftRow entry={item} onPress={() => onSelect(item)} />}
+        renderItem={({ item }) => (
+          <RecentProgramRow program={item} onPress={() => onSelect(item)} />
+        )}
         ListHeaderComponent={
           entries.length > 0 || isError ? (
             <SectionLabel label={t('playground.examples.recent')} />
@@ -80,12 +82,12 @@ export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): Reac
                 />
               </View>
             )}
-            {entries.length > draftCount && (
+            {entries.length > programCount && (
               <TextButton
                 icon={ChevronDown}
                 label={t('playground.examples.showOlder')}
                 className="-my-2 self-center"
-                onPress={() => setDraftCount(draftCount + DRAFT_PAGE_SIZE)}
+                onPress={() => setProgramCount(programCount + PROGRAM_PAGE_SIZE)}
               />
             )}
             <ExampleTopics onSelect={onSelect} />

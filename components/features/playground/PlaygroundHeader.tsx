@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AutosaveStatus } from '@/components/editor/useAutosave';
+import type { SaveStatus } from '@/components/editor/documentStore';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useRunnerState } from '@/components/python/useRunnerState';
 
 interface PlaygroundHeaderProps {
   isTab: boolean;
-  saveStatus: AutosaveStatus;
+  saveStatus: SaveStatus;
 }
 
 export function PlaygroundHeader({ isTab, saveStatus }: PlaygroundHeaderProps): ReactNode {

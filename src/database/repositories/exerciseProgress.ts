@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
 
@@ -26,7 +26,7 @@ export async function getSavedExerciseState(
   const [lastStarted] = await reader
     .select({ mode })
     .from(exerciseProgress)
-    .orderBy(desc(sql`rowid`))
+    .orderBy(desc(exerciseProgress.startedAt), exerciseId)
     .limit(1);
   return { work, lastMode: lastStarted?.mode };
 }
@@ -35,10 +35,11 @@ export async function getSavedExerciseState(
 export async function saveExerciseWork(
   transaction: Transaction,
   work: ExerciseWork,
+  now: Date,
 ): Promise<void> {
   await transaction
     .insert(exerciseProgress)
-    .values(work)
+    .values({ ...work, startedAt: now })
     .onConflictDoUpdate({ target: exerciseId, set: work });
 }
 
@@ -48,7 +49,10 @@ export async function markExerciseSolved(
   now: Date,
 ): Promise<void> {
   // An existing row can be newer than `work`, because editing continues during grading.
-  await transaction.insert(exerciseProgress).values(work).onConflictDoNothing();
+  await transaction
+    .insert(exerciseProgress)
+    .values({ ...work, startedAt: now })
+    .onConflictDoNothing();
   await transaction
     .update(exerciseProgress)
     .set({ solvedAt: now })

@@ -9,6 +9,7 @@ export const exerciseProgress = sqliteTable(
     code: text().notNull(),
     orderedLines: text({ mode: 'json' }).$type<string[]>().notNull(),
     revealedHintCount: integer().notNull(),
+    startedAt: integer({ mode: 'timestamp_ms' }).notNull(),
     solvedAt: integer({ mode: 'timestamp_ms' }),
   },
   () => [

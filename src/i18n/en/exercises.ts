@@ -3,6 +3,8 @@ export const exercises = {
   duration: 'Exercise · about {{count}} min',
   solved: 'Solved',
   solvedMark: 'Exercise solved',
+  lessonProgress_one: 'Exercise solved',
+  lessonProgress_other: '{{solvedCount}} of {{count}} exercises solved',
   check: 'Check my code',
   checkShort: 'Check',
   backToLesson: 'Back to lesson',

@@ -1,36 +1,24 @@
-import { act, renderHook } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { act } from '@testing-library/react-native';
 
-import { StorageProvider } from '@/app/providers/StorageProvider';
-import { i18n } from '@/src/i18n/i18n';
 import { useRecordLessonOpened } from '@/src/queries/lessonProgress';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
-import { ServicesContext } from '@/src/services/ServicesContext';
 import { useToastStore } from '@/src/stores/toastStore';
 import { listLoggedErrors } from '@/test/support/loggedErrors';
 import { createTestServices, flushUpdates } from '@/test/support/renderApp';
+import { renderStorageHook } from '@/test/support/renderStorageHook';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
 async function renderMutations() {
   const services = createTestServices();
-  const { result } = renderHook(
+  const result = await renderStorageHook(
     () => ({
       settings: useSettings(),
       updateSettings: useUpdateSettings(),
       recordLessonOpened: useRecordLessonOpened(),
     }),
-    {
-      wrapper: ({ children }) => (
-        <I18nextProvider i18n={i18n}>
-          <ServicesContext value={services}>
-            <StorageProvider renderFallback={() => null}>{children}</StorageProvider>
-          </ServicesContext>
-        </I18nextProvider>
-      ),
-    },
+    services,
   );
-  await flushUpdates();
   return {
     driver: services.databaseDriver,
     getTheme: () => result.current.settings.theme,

@@ -68,6 +68,20 @@ describe('an exercise', () => {
     expect(screen.getByRole('button', { name: 'Line 1: print("Go!")' })).toBeVisible();
   });
 
+  it('autosaves with one statement and no refetch', async () => {
+    const { databaseDriver } = await renderApp({ route });
+    const statementSpy = jest.spyOn(databaseDriver, 'shouldFail');
+
+    await pressButton('Add print("Go!")');
+    await waitForAutosave();
+
+    expect(statementSpy.mock.calls.map(([sql]) => sql.split(' ')[0])).toEqual([
+      'begin',
+      'insert',
+      'commit',
+    ]);
+  });
+
   it('opens in the mode of the previous exercise', async () => {
     const services = await renderApp({ route });
     await pressByRole('radio', 'Type it');

@@ -2,17 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
-import { pressButton, pressByRole } from '@/test/support/interactions';
+import { pressButton } from '@/test/support/interactions';
 import { emitAppState, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
-import { advanceTime } from '@/test/support/time';
 
 const route = PLAYGROUND_TAB_ROUTE;
 
 function listRecentTitles() {
   return screen
     .queryAllByRole('button', { name: /^Delete ./ })
-    .map((button) => button.props.accessibilityLabel.replace('Delete ', ''));
+    .map((button) => button.props.accessibilityLabel.replace('Delete ', ''))
+    .sort();
 }
 
 describe('Playground drafts', () => {
@@ -36,7 +36,28 @@ describe('Playground drafts', () => {
     await waitForAutosave();
     await pressButton('Examples');
 
-    expect(listRecentTitles()).toEqual(['y = 2', 'x = 1']);
+    expect(listRecentTitles()).toEqual(['x = 1', 'y = 2']);
+  });
+
+  it('keeps a program whose text is deleted all at once', async () => {
+    await renderApp({ route });
+    await typeCode('x = 1');
+    await typeCode('');
+    await typeCode('y = 2');
+    await waitForAutosave();
+    await pressButton('Examples');
+
+    expect(listRecentTitles()).toEqual(['x = 1', 'y = 2']);
+  });
+
+  it('stays cleared after a restart', async () => {
+    const services = await renderApp({ route });
+    await typeCode('x = 1');
+    await pressButton('Clear');
+
+    await restartApp(services, route);
+
+    expect(getEditor()).toHaveDisplayValue('');
   });
 
   it('hides the stdin field once the code reads no input', async () => {
@@ -102,23 +123,6 @@ describe('Playground drafts', () => {
     await pressButton('Delete x = 1');
     await pressButton('Delete');
 
-    expect(listRecentTitles()).toEqual([]);
-  });
-
-  it('brings back no draft after Reset progress', async () => {
-    await renderApp({ route, scenario: 'fourDrafts' });
-    await typeCode('x = 1');
-    await pressButton('Settings');
-    await pressButton('Reset progress');
-    await pressButton('Continue');
-    await advanceTime(1000);
-    await pressButton('Delete all progress');
-    await pressButton('Back');
-    await pressByRole('tab', 'Playground');
-    await waitForAutosave();
-
-    expect(getEditor()).toHaveDisplayValue(/^name = "friend"/);
-    await pressButton('Examples');
     expect(listRecentTitles()).toEqual([]);
   });
 });

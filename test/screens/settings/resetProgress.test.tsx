@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
+import { typeCode } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
+import { flushUpdates, openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { openTestDatabase, readAllTables } from '@/test/support/testDatabase';
 import { advanceTime } from '@/test/support/time';
 
@@ -12,12 +14,12 @@ const scenario = 'learner';
 const ALL_TABLES = [
   'answer_events',
   'daily_entries',
-  'draft_history',
   'exercise_progress',
   'lesson_progress',
-  'playground_draft',
   'practice_cards',
+  'programs',
   'settings',
+  'tab_program',
   'test_attempts',
 ];
 
@@ -42,7 +44,7 @@ async function listNonEmptyTables({ databaseDriver }: TestServices) {
 }
 
 describe('Reset progress', () => {
-  it('clears lessons, tests, daily answers, drafts, exercises and practice', async () => {
+  it('clears lessons, tests, daily answers, programs, exercises and practice', async () => {
     const services = await renderApp({ scenario, route });
 
     await confirmReset();
@@ -78,6 +80,19 @@ describe('Reset progress', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/That was not saved/);
     expect(await listNonEmptyTables(services)).toEqual(ALL_TABLES);
+  });
+
+  it('closes a covered screen without saving its unsaved code', async () => {
+    const services = await renderApp({ route: { name: 'Playground', params: { code: '' } } });
+    services.databaseDriver.shouldFail = isWriteStatement;
+    await typeCode('x = 1');
+    await openRoute(route);
+    services.databaseDriver.shouldFail = () => false;
+
+    await confirmReset();
+
+    expect(screen.queryByLabelText('Python code', { includeHiddenElements: true })).toBeNull();
+    expect(await listNonEmptyTables(services)).toEqual(['settings']);
   });
 
   it('keeps the reminder', async () => {

@@ -7,7 +7,6 @@ import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { insertAnswerEvents } from '@/src/database/repositories/answerEvents';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
-import { deleteDraftHistoryEntry, saveDraft } from '@/src/database/repositories/drafts';
 import { markExerciseSolved, saveExerciseWork } from '@/src/database/repositories/exerciseProgress';
 import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
@@ -16,6 +15,12 @@ import {
   setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
 import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
+import {
+  deleteProgram,
+  saveProgram,
+  saveTabProgram,
+  selectTabProgram,
+} from '@/src/database/repositories/programs';
 import { adjustCodeFontSize, updateSettings } from '@/src/database/repositories/settings';
 import {
   deleteAttempt,
@@ -37,7 +42,7 @@ const now = new Date(2027, 0, 8, 12);
 const attemptId = 'in-progress-first-steps';
 const lessonId = 'first-program';
 const question = { id: 'question', lessonId, correctIndex: 0 };
-const draft = { historyId: 'draft-0', code: 'x = 1', stdin: '' };
+const program = { id: 'program-1', code: 'x = 1', stdin: '' };
 const work = {
   exerciseId: 'new',
   mode: 'editor',
@@ -71,9 +76,11 @@ const WRITES = [
   [recordCheckAnswer, { question, chosenIndex: 1 }, now],
   [recordExerciseAnswer, { exercise: { id: 'new', lessonId }, work, isCorrect: true }, now],
   [insertAnswerEvents, [createQuestionEvent('check', { question, chosenIndex: 0 }, now)]],
-  [saveDraft, { draft, isTabDraft: true, isEdited: true }, now],
-  [deleteDraftHistoryEntry, draft.historyId],
-  [saveExerciseWork, work],
+  [saveProgram, program, now],
+  [saveTabProgram, program, now],
+  [selectTabProgram, { programId: program.id }],
+  [deleteProgram, program.id],
+  [saveExerciseWork, work, now],
   [markExerciseSolved, work, now],
   [updateSettings, { theme: 'dark' }],
   [adjustCodeFontSize, 1],
@@ -182,18 +189,14 @@ describe.each(FAILURE_MODES)('a failure at each statement, when $mode', (failure
   });
 });
 
-it('keeps the old draft when SQLite itself runs out of pages', async () => {
+it('keeps the old program when SQLite itself runs out of pages', async () => {
   const database = await openSeededDatabase();
   const oldState = await database.read(readAllTables);
   // SQLite raises a max_page_count below the file's size to that size.
   await database.read((reader) => reader.values(sql`PRAGMA max_page_count = 1`));
-  const update = {
-    draft: { ...draft, code: 'x'.repeat(50_000) },
-    isTabDraft: true,
-    isEdited: true,
-  };
+  const longProgram = { ...program, code: 'x'.repeat(50_000) };
 
-  const reason = await database.write(saveDraft, update, now).catch(getStorageFailureReason);
+  const reason = await database.write(saveProgram, longProgram, now).catch(getStorageFailureReason);
 
   expect(reason).toBe('diskFull');
   expect(await database.read(readAllTables)).toEqual(oldState);

@@ -4,7 +4,7 @@ import type { Catalog } from '@/src/content/catalog';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { ExerciseWork } from '@/src/domain/exercises';
 import type { Settings } from '@/src/domain/settings';
-import type { Draft, DraftHistoryEntry } from '@/src/editor/drafts';
+import type { Program } from '@/src/editor/programs';
 import type { TestDatabase } from '@/test/support/testDatabase';
 
 export interface ExpectedAttempt {
@@ -36,9 +36,9 @@ export function createExpectedProgress() {
     dailyAnswers: new Map<number, DailyEntry>(),
     /** By question id. */
     practiceCards: new Map<string, ExpectedCard>(),
-    tabDraft: null as Draft | null,
-    draftHistory: new Map<string, DraftHistoryEntry>(),
-    exerciseWork: new Map<string, ExerciseWork>(),
+    tabProgramId: undefined as string | undefined,
+    programs: new Map<string, Program & { updatedAt: Date }>(),
+    exerciseWork: new Map<string, { work: ExerciseWork; startedAt: Date }>(),
     solvedExerciseIds: new Set<string>(),
   };
 }

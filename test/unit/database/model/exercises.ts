@@ -21,24 +21,31 @@ const workInputs = fc.record({
 
 export const exerciseModel: FeatureModel = {
   commands: [
-    defineCommand('edit exercise', 3, workInputs, async ({ expected }, database, work) => {
-      await database.write(saveExerciseWork, work);
-      expected.exerciseWork.set(work.exerciseId, work);
+    defineCommand('edit exercise', 3, workInputs, async (model, database, work) => {
+      const { exerciseWork } = model.expected;
+      await database.write(saveExerciseWork, work, getNow(model));
+      const startedAt = exerciseWork.get(work.exerciseId)?.startedAt ?? getNow(model);
+      exerciseWork.set(work.exerciseId, { work, startedAt });
     }),
     defineCommand('solve exercise', 1, workInputs, async (model, database, work) => {
       const { exerciseWork, solvedExerciseIds } = model.expected;
       await database.write(markExerciseSolved, work, getNow(model));
-      if (!exerciseWork.has(work.exerciseId)) exerciseWork.set(work.exerciseId, work);
+      if (!exerciseWork.has(work.exerciseId)) {
+        exerciseWork.set(work.exerciseId, { work, startedAt: getNow(model) });
+      }
       solvedExerciseIds.add(work.exerciseId);
     }),
   ],
 
   async assertState({ expected }, database) {
     expect(new Set(await database.read(listSolvedExerciseIds))).toEqual(expected.solvedExerciseIds);
+    const [lastStarted] = [...expected.exerciseWork.values()].sort(
+      (left, right) => right.startedAt.getTime() - left.startedAt.getTime(),
+    );
     for (const exerciseId of EXERCISE_IDS) {
       expect(await database.read(getSavedExerciseState, exerciseId)).toEqual({
-        work: expected.exerciseWork.get(exerciseId),
-        lastMode: [...expected.exerciseWork.values()].at(-1)?.mode,
+        work: expected.exerciseWork.get(exerciseId)?.work,
+        lastMode: lastStarted?.work.mode,
       });
     }
   },

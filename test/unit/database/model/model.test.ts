@@ -6,10 +6,10 @@ import { APP_COMMANDS, CATALOGS } from './app';
 import { attemptModel } from './attempts';
 import { createExpectedProgress, type FeatureModel, type Model } from './command';
 import { dailyModel } from './daily';
-import { draftModel } from './drafts';
 import { exerciseModel } from './exercises';
 import { lessonModel } from './lessons';
 import { practiceModel } from './practice';
+import { programModel } from './programs';
 import { settingsModel } from './settings';
 
 const MIN_RUNS_PER_COMMAND = 20;
@@ -17,7 +17,7 @@ const MIN_RUNS_PER_COMMAND = 20;
 const FEATURES = [
   attemptModel,
   dailyModel,
-  draftModel,
+  programModel,
   exerciseModel,
   lessonModel,
   practiceModel,

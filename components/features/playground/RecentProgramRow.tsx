@@ -9,25 +9,25 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { highlightPython } from '@/src/content/highlightPython';
-import type { DraftHistoryEntry } from '@/src/editor/drafts';
+import type { SavedProgram } from '@/src/editor/programs';
 import { truncateText } from '@/src/python/limits';
-import { useDeleteDraftHistoryEntry } from '@/src/queries/drafts';
+import { useDeleteProgram } from '@/src/queries/programs';
 import { formatDateTime } from '@/src/time/formatDate';
 
 const PREVIEW_LINE_COUNT = 2;
 const MAX_PREVIEW_LINE_LENGTH = 80;
 
-interface RecentDraftRowProps {
-  entry: DraftHistoryEntry;
+interface RecentProgramRowProps {
+  program: SavedProgram;
   onPress: () => void;
 }
 
 /** Confirms a deletion in the row itself, because the sheet around it is already a modal. */
-export function RecentDraftRow({ entry, onPress }: RecentDraftRowProps): ReactNode {
+export function RecentProgramRow({ program, onPress }: RecentProgramRowProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate: deleteEntry } = useDeleteDraftHistoryEntry();
+  const { mutate: deleteProgram } = useDeleteProgram();
   const [isConfirming, setIsConfirming] = useState(false);
-  const lines = entry.code.trim().split('\n');
+  const lines = program.code.trim().split('\n');
   const previewLines = lines
     .filter((line) => line.trim())
     .slice(0, PREVIEW_LINE_COUNT)
@@ -35,7 +35,7 @@ export function RecentDraftRow({ entry, onPress }: RecentDraftRowProps): ReactNo
   const [title = ''] = previewLines;
   const detail = t('playground.examples.draftDetail', {
     count: lines.length,
-    date: formatDateTime(entry.updatedAt),
+    date: formatDateTime(program.updatedAt),
   });
 
   return (
@@ -80,7 +80,7 @@ export function RecentDraftRow({ entry, onPress }: RecentDraftRowProps): ReactNo
               size="small"
               label={t('playground.examples.delete')}
               className="flex-1"
-              onPress={() => deleteEntry(entry.historyId)}
+              onPress={() => deleteProgram(program.id)}
             />
           </View>
         </View>

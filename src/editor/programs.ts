@@ -1,17 +1,27 @@
 import { parser } from '@lezer/python';
 
+import type { PlaygroundExample } from '@/src/content/types';
+
 export interface Program {
+  id: string;
+  /** A program that has no name at its first save becomes "Program N". */
+  name?: string;
   code: string;
   stdin: string;
 }
 
-export interface Draft extends Program {
-  /** The draft history entry that receives the edits of this program. */
-  historyId: string;
+export interface SavedProgram extends Required<Program> {
+  updatedAt: Date;
 }
 
-export interface DraftHistoryEntry extends Draft {
-  updatedAt: Date;
+/** What the Playground can open: a saved program with its `id`, an example, or bare code. */
+export interface ProgramSource extends Partial<Program> {
+  code: string;
+  exampleId?: string;
+}
+
+export function toProgramSource({ id, title, code, stdin }: PlaygroundExample): ProgramSource {
+  return { exampleId: id, name: title, code, stdin };
 }
 
 /** Pre-fills stdin until the learner has used another input. `int` and `float` accept it too. */

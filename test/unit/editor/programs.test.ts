@@ -1,4 +1,4 @@
-import { readsStdin } from '@/src/editor/drafts';
+import { readsStdin } from '@/src/editor/programs';
 
 describe('readsStdin', () => {
   it.each([

@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const programs = sqliteTable(
+  'programs',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    code: text().notNull(),
+    stdin: text().notNull(),
+    updatedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+  },
+  (table) => [index('programs_updated_at').on(table.updatedAt)],
+);
+
+/** The single row identifies the program that the Playground tab has open. */
+export const tabProgram = sqliteTable(
+  'tab_program',
+  {
+    id: integer().primaryKey(),
+    /** Not a foreign key: a program has no row until its first edit. */
+    programId: text().notNull(),
+    /** The example that the tab shows until that edit. */
+    exampleId: text(),
+  },
+  () => [check('tab_program_single_row', sql`id = 1`)],
+);
