@@ -18,6 +18,10 @@ export const tests = {
     coverage_one: 'Covers Module {{first}}',
     coverage_other: 'Covers Modules {{first}}–{{last}}',
   },
+  openFailed: {
+    title: 'This test could not be opened',
+    message: 'Snakelet could not save your attempt on this phone. Nothing has been deleted.',
+  },
   attempt: {
     overline: 'Test {{order}} · {{category}}',
     categories: {

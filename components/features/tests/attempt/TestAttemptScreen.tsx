@@ -1,21 +1,24 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
+import type { Test } from '@/src/content/types';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useOpenAttempt, useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { AttemptQuestions } from './AttemptQuestions';
 
-export function TestAttemptScreen({ route }: RootScreenProps<'TestAttempt'>): ReactNode {
+function AttemptPage({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();
-  const test = useCatalog().getTest(route.params.testId);
   const { attemptInProgress } = useTestStatus(test);
-  const { mutate: openAttempt, isSuccess, isError, variables: openedTest } = useOpenAttempt();
-  const isOpen = isSuccess && openedTest === test;
+  const { mutate: openAttempt, isSuccess, isError } = useOpenAttempt();
 
   // Submit and Discard end the attempt. Its last state stays visible while the screen closes.
   const [attempt, setAttempt] = useState(attemptInProgress);
@@ -23,14 +26,35 @@ export function TestAttemptScreen({ route }: RootScreenProps<'TestAttempt'>): Re
 
   useEffect(() => openAttempt(test), [openAttempt, test]);
 
+  if (isError) {
+    return (
+      <>
+        <StackHeader title={t('tests.name', { order: test.order })} />
+        <ScreenScrollView>
+          <EmptyState
+            pose="error"
+            title={t('tests.openFailed.title')}
+            message={t('tests.openFailed.message')}
+          >
+            <Button label={t('common.tryAgain')} onPress={() => openAttempt(test)} />
+          </EmptyState>
+        </ScreenScrollView>
+      </>
+    );
+  }
+  if (isSuccess && attempt) return <AttemptQuestions test={test} attempt={attempt} />;
+  return (
+    <View className="flex-1 items-center justify-center">
+      <Spinner size="large" />
+    </View>
+  );
+}
+
+export function TestAttemptScreen({ route }: RootScreenProps<'TestAttempt'>): ReactNode {
+  const test = useCatalog().getTest(route.params.testId);
   return (
     <Screen>
-      {isError && <StackHeader title={t('tests.name', { order: test.order })} />}
-      <QueryBoundary
-        query={{ data: isOpen ? attempt : undefined, isError, refetch: () => openAttempt(test) }}
-      >
-        {(openedAttempt) => <AttemptQuestions test={test} attempt={openedAttempt} />}
-      </QueryBoundary>
+      <AttemptPage key={test.id} test={test} />
     </Screen>
   );
 }
