@@ -1,71 +1,61 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Text, TextSpan } from '@/components/ui/Text';
-import {
-  groupOutputIntoBlocks,
-  splitAtTruncation,
-  splitErrorSummary,
-} from '@/src/python/outputBlocks';
+import { Text } from '@/components/ui/Text';
+import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/python/outputBlocks';
+import { createScreenRenderer } from '@/src/python/terminal/renderScreen';
 import type { OutputChunk, PythonError } from '@/src/python/types';
 
 import { CodePanel } from './CodePanel';
 import { CodeScrollView } from './CodeScrollView';
 import { CodeText } from './CodeText';
+import { OutputText } from './OutputText';
 
 /** Share of the window's height at which the output stops growing and scrolls. */
 const MAX_HEIGHT_RATIO = 0.36;
+
+const CURSOR_CHUNK: OutputChunk = {
+  stream: 'stdout',
+  text: '\u00a0',
+  style: { backgroundColor: 'green' },
+};
 
 interface OutputPanelProps {
   label?: string;
   chunks: OutputChunk[];
   /** The exception whose traceback ends `chunks`. Its message wraps, while other lines scroll. */
   error?: PythonError;
-  isTruncated?: boolean;
+  /** Marks the end of the output, while the program waits for input. */
+  hasCursor?: boolean;
   badge?: ReactNode;
   /** A note under the output. */
   children?: ReactNode;
 }
 
-function renderBlocks(chunks: OutputChunk[]): ReactNode[] {
-  return groupOutputIntoBlocks(chunks).map((block, blockIndex) => (
-    <CodeText key={blockIndex} selectable>
-      {block.map(({ stream, text }, index) =>
-        stream === 'stdout' ? (
-          text
-        ) : (
-          <TextSpan key={index} color="danger">
-            {text}
-          </TextSpan>
-        ),
-      )}
-    </CodeText>
-  ));
-}
-
-/** Shows stdout and stderr in their order, and follows the end of the output as a terminal does. */
+/** Shows `chunks` as a terminal does, and follows their end. */
 export function OutputPanel({
   label,
   chunks,
   error,
-  isTruncated = false,
+  hasCursor = false,
   badge,
   children,
 }: OutputPanelProps): ReactNode {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { headBlocks, tailBlocks, errorSummary, isTailTruncated } = useMemo(() => {
-    const output = splitAtTruncation(chunks, isTruncated);
-    const tail = splitErrorSummary(output.tailChunks, error);
+  const [renderScreen] = useState(createScreenRenderer);
+  const { blocks, errorSummary } = useMemo(() => {
+    const output = splitErrorSummary(renderScreen(chunks), error);
+    const screen = hasCursor ? [...output.chunks, CURSOR_CHUNK] : output.chunks;
     return {
-      headBlocks: renderBlocks(output.headChunks),
-      tailBlocks: renderBlocks(tail.chunks),
-      errorSummary: tail.errorSummary,
-      isTailTruncated: output.isTailTruncated,
+      blocks: groupOutputIntoBlocks(screen).map((block, index) => (
+        <OutputText key={index} chunks={block} />
+      )),
+      errorSummary: output.errorSummary,
     };
-  }, [chunks, error, isTruncated]);
+  }, [renderScreen, chunks, error, hasCursor]);
 
   return (
     <CodePanel className="pt-3.5">
@@ -76,7 +66,7 @@ export function OutputPanel({
         {badge}
       </View>
       <View testID="program-output">
-        {headBlocks.length + tailBlocks.length > 0 && (
+        {blocks.length > 0 && (
           <ScrollView
             ref={scrollViewRef}
             nestedScrollEnabled
@@ -86,24 +76,13 @@ export function OutputPanel({
             onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
           >
             <CodeScrollView>
-              <View className="items-start">
-                {headBlocks}
-                {headBlocks.length > 0 && (
-                  <CodeText color="textMuted">{t('run.truncated')}</CodeText>
-                )}
-                {tailBlocks}
-              </View>
+              <View className="items-start">{blocks}</View>
             </CodeScrollView>
           </ScrollView>
         )}
         {errorSummary !== undefined && (
           <CodeText selectable color="danger" className="-mt-2 px-3.5 pb-3.5">
             {errorSummary}
-          </CodeText>
-        )}
-        {isTailTruncated && (
-          <CodeText color="textMuted" className="px-3.5 pb-3.5">
-            {t('run.truncated')}
           </CodeText>
         )}
       </View>

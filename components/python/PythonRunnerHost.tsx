@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import runnerPageAsset from '@/assets/generated/python-runner.html';
 import type { WebViewPythonRunner } from '@/src/python/webViewPythonRunner';
+import { useAppStateChange } from '@/src/services/useAppStateChange';
 import type { LocalWebViewProps } from '@/src/webview/bridge';
 
 interface PythonRunnerHostProps {
@@ -13,6 +14,7 @@ interface PythonRunnerHostProps {
 /** Mounts the hidden page that `runner` needs. Render it once, outside the navigators. */
 export function PythonRunnerHost({ runner, WebView }: PythonRunnerHostProps): ReactElement | null {
   const page = useSyncExternalStore(runner.subscribe, runner.getPageInstance);
+  useAppStateChange((status) => runner.setInBackground(status === 'background'));
   if (!page) return null;
 
   return (

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import { logError } from '@/src/logging/logError';
-import type { OutputChunk, RunRequest, RunResult } from '@/src/python/types';
+import type { InputRequest, OutputChunk, RunRequest, RunResult } from '@/src/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
 import { usePythonWarmUp } from './usePythonWarmUp';
@@ -13,6 +13,8 @@ export interface PythonRun {
   phase: 'running' | 'finished' | 'startFailed';
   /** The output so far, in the order in which it was printed. */
   chunks: OutputChunk[];
+  /** Present while an interactive run waits for `sendInput`. Its phase stays `running`. */
+  inputRequest?: InputRequest;
   /** Present when phase is `finished`. */
   result?: RunResult;
 }
@@ -23,6 +25,8 @@ export interface PythonRunController {
   isRunning: boolean;
   /** Resolves to `undefined` when a run is in progress, or this one is cleared or cannot start. */
   startRun: (request: RunRequest) => Promise<RunResult | undefined>;
+  /** Answers `run.inputRequest` with one line, or ends the input with `null`. */
+  sendInput: (text: string | null) => void;
   stopRun: () => void;
   /** Stops the run and discards its output. */
   clearRun: () => void;
@@ -47,7 +51,12 @@ export function usePythonRun(): PythonRunController {
       }
       appendOutput([]);
       const result = await pythonRunner
-        .runCode(request, { signal: controller.signal, onOutput: appendOutput })
+        .runCode(request, {
+          signal: controller.signal,
+          onOutput: appendOutput,
+          onInputRequest: (inputRequest) =>
+            setRun({ request, phase: 'running', chunks, inputRequest }),
+        })
         .catch((error: unknown) => {
           logError('Cannot run the program', error);
           return undefined;
@@ -63,11 +72,17 @@ export function usePythonRun(): PythonRunController {
   const stopRun = useCallback(() => activeControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => stopRun, [stopRun]));
 
+  function sendInput(text: string | null): void {
+    if (!run?.inputRequest) return;
+    setRun((latestRun) => latestRun && { ...latestRun, inputRequest: undefined });
+    pythonRunner.sendInput(text);
+  }
+
   function clearRun(): void {
     stopRun();
     activeControllerRef.current = null;
     setRun(undefined);
   }
 
-  return { run, isRunning: run?.phase === 'running', startRun, stopRun, clearRun };
+  return { run, isRunning: run?.phase === 'running', startRun, sendInput, stopRun, clearRun };
 }

@@ -1,7 +1,9 @@
-import { TIME_LIMIT_MS } from '@/src/python/limits';
 import { createPendingRun, type PendingRun } from '@/src/python/pendingRun';
+import { getTimeLimitMs } from '@/src/python/recording';
 import type { RunEvent, RunOutcome } from '@/src/python/runRecorder';
 import type {
+  InputRequest,
+  OutputChunk,
   PythonRunner,
   RunnerState,
   RunOptions,
@@ -9,9 +11,15 @@ import type {
   RunResult,
 } from '@/src/python/types';
 
+interface StubPrompt extends InputRequest {
+  text: string;
+}
+
 /** Omitted fields are those of a successful run that prints nothing. */
-export interface CannedResult extends Partial<RunResult> {
-  /** After its output, the run continues until it is stopped or TIME_LIMIT_MS passes. */
+export interface StubRunResult extends Partial<RunResult> {
+  /** An interactive run first prints each of these and waits for its answer, whatever its stdin. */
+  prompts?: StubPrompt[];
+  /** After its output, the run continues until it is stopped or its time limit passes. */
   neverReturns?: boolean;
 }
 
@@ -19,14 +27,14 @@ interface FakePythonRunner extends PythonRunner {
   /** The argument of every call of `runCode`, oldest first. */
   requests: RunRequest[];
   /** Sets the result of `code`, which is matched without its surrounding white space. */
-  setResult: (code: string, result: CannedResult) => void;
+  setResult: (code: string, result: StubRunResult) => void;
   /** Applies to the start in progress and to later ones. `hang` stays in the state `preparing`. */
   setStartBehavior: (behavior: StartBehavior) => void;
 }
 
 type StartBehavior = 'succeed' | 'fail' | 'hang';
 
-const DEFAULT_RESULTS: [code: string, result: CannedResult][] = [
+const DEFAULT_RESULTS: [code: string, result: StubRunResult][] = [
   ['print(sum(range(5)))', { stdout: '10\n' }],
   ['while True: pass', { neverReturns: true }],
   [
@@ -51,7 +59,7 @@ function listEvents({
   isTruncated,
   caseResults = [],
   steps = [],
-}: CannedResult): RunEvent[] {
+}: StubRunResult): RunEvent[] {
   const events: RunEvent[] = caseResults.map((caseResult) => ({ type: 'caseResult', caseResult }));
   let printedLength = 0;
   function printUpTo(outputLength: number): void {
@@ -64,12 +72,12 @@ function listEvents({
     events.push({ type: 'step', step });
   }
   printUpTo(stdout.length);
-  if (stderr) events.push({ type: 'output', chunk: { stream: 'stderr', text: stderr } });
   if (isTruncated) events.push({ type: 'truncated' });
+  if (stderr) events.push({ type: 'output', chunk: { stream: 'stderr', text: stderr } });
   return events;
 }
 
-/** Returns canned results. Code without one succeeds, prints nothing and fails every case. */
+/** Returns stub results. Code without one succeeds, prints nothing and fails every case. */
 export function createFakePythonRunner(): FakePythonRunner {
   const resultsByCode = new Map(DEFAULT_RESULTS);
   const requests: RunRequest[] = [];
@@ -77,6 +85,7 @@ export function createFakePythonRunner(): FakePythonRunner {
   let state: RunnerState = 'idle';
   let startBehavior: StartBehavior = 'succeed';
   let activeRun: PendingRun | null = null;
+  let unansweredPrompts: StubPrompt[] = [];
   let runTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(nextState: RunnerState): void {
@@ -91,13 +100,42 @@ export function createFakePythonRunner(): FakePythonRunner {
     if (state === 'running') setState('ready');
   }
 
-  function startRun(run: PendingRun): void {
-    const result = resultsByCode.get(run.request.code.trim()) ?? {};
-    setState('running');
+  function getStubResult(run: PendingRun): StubRunResult {
+    return resultsByCode.get(run.getRequest().code.trim()) ?? {};
+  }
+
+  function printText(text: string, kind?: OutputChunk['kind']): void {
+    activeRun?.recordEvents([{ type: 'output', chunk: { stream: 'stdout', text, kind } }]);
+  }
+
+  function continueRun(run: PendingRun): void {
+    const [prompt] = unansweredPrompts;
+    if (prompt) {
+      printText(prompt.text);
+      runTimer = setTimeout(() => run.requestInput(prompt), 0);
+      return;
+    }
+    const result = getStubResult(run);
+    const timeLimitMs = getTimeLimitMs(run.getRequest());
     runTimer = result.neverReturns
-      ? setTimeout(() => finishRun({ status: 'timeout' }), TIME_LIMIT_MS)
-      : setTimeout(() => finishRun({ status: result.status ?? 'ok', error: result.error }), 0);
+      ? setTimeout(() => finishRun({ ...result, status: 'timeout' }), timeLimitMs)
+      : setTimeout(() => finishRun({ status: 'ok', ...result }), 0);
     run.recordEvents(listEvents(result));
+  }
+
+  function startRun(run: PendingRun): void {
+    const { prompts = [] } = getStubResult(run);
+    unansweredPrompts = run.getRequest().isInteractive ? [...prompts] : [];
+    setState('running');
+    continueRun(run);
+  }
+
+  function sendInput(text: string | null): void {
+    if (!activeRun?.isAwaitingInput()) return;
+    activeRun.recordAnswer(text);
+    if (text === null) unansweredPrompts = [];
+    else printText(unansweredPrompts.shift()?.isMasked ? '\n' : `${text}\n`, 'answer');
+    continueRun(activeRun);
   }
 
   function startInterpreter(): void {
@@ -135,6 +173,7 @@ export function createFakePythonRunner(): FakePythonRunner {
     requests,
     prepareInterpreter,
     runCode,
+    sendInput,
     getState: () => state,
     subscribe: (listener) => {
       listeners.add(listener);

@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 
-import { TIME_LIMIT_MS } from '@/src/python/limits';
-import { createRunRecorder, type RunOutcome } from '@/src/python/runRecorder';
-import type { RunRequest, RunResult } from '@/src/python/types';
-import { createCrashReport } from '@/webview/runner/crashReport';
-import type { RunMessage } from '@/webview/runner/workerProtocol';
+import type { PageMessage } from '@/src/python/pageProtocol';
+import { createPendingRun, type PendingRun } from '@/src/python/pendingRun';
+import type { PythonRunner, RunOptions, RunRequest, RunResult } from '@/src/python/types';
+import { createSupervisor, type InterpreterWorker } from '@/webview/runner/supervisor';
+import type { WorkerMessage } from '@/webview/runner/workerProtocol';
 
 import { buildLibraryArchive } from './libraryArchive';
 import { startWorkerThread } from './startWorkerThread';
@@ -13,83 +12,75 @@ import { startWorkerThread } from './startWorkerThread';
 /** Close to a browser worker's stack, so that recursion too deep for the app also fails here. */
 const STACK_SIZE_MB = 0.7;
 
-export interface NodeRunner {
+/** Runs never overlap, so they can share an id. */
+const RUN_ID = 1;
+
+export interface NodeRunner extends Pick<PythonRunner, 'sendInput'> {
   /** Concurrent calls run one at a time, in order. */
-  runCode: (request: RunRequest) => Promise<RunResult>;
+  runCode: PythonRunner['runCode'];
   /** Waits for the queued runs, then ends the worker thread. */
   close: () => Promise<void>;
 }
 
-interface CompletedRun {
-  result: RunResult;
-  isWorkerReusable: boolean;
-}
-
-async function startInterpreterWorker(libraryArchivePath: string): Promise<Worker> {
-  const worker = startWorkerThread('nodeWorker.ts', {
-    workerData: libraryArchivePath,
-    resourceLimits: { stackSizeMb: STACK_SIZE_MB },
-    stderr: true,
-  });
-  // Discards Pyodide's log of a fatal error, which the run's result reports.
-  worker.stderr.resume();
-  await once(worker, 'message');
-  return worker;
-}
-
-function runInWorker(worker: Worker, request: RunRequest): Promise<CompletedRun> {
-  return new Promise((resolve) => {
-    const recorder = createRunRecorder(request);
-    const timer = setTimeout(() => finishRun({ status: 'timeout' }, false), TIME_LIMIT_MS);
-
-    function finishRun(outcome: RunOutcome, isWorkerReusable: boolean): void {
-      clearTimeout(timer);
-      worker.off('message', handleMessage).off('error', handleError);
-      resolve({ result: recorder.createResult(outcome), isWorkerReusable });
-    }
-
-    function handleMessage(message: RunMessage): void {
-      if (message.type === 'finished') finishRun(message.outcome, !message.hasCrashed);
-      else recorder.recordEvent(message);
-    }
-
-    function handleError(error: Error): void {
-      finishRun(createCrashReport(error, '').outcome, false);
-    }
-
-    worker.on('message', handleMessage).on('error', handleError).postMessage(request);
-  });
-}
-
 /**
- * Starts the interpreter and harness that ship in the app, for scripts and tests. Runs share the
- * interpreter until one times out or crashes it. It is not a sandbox: run only trusted code.
+ * Starts the supervisor, interpreter and harness that ship in the app, for scripts and tests.
+ * It is not a sandbox: run only trusted code.
  */
 export async function createNodeRunner(): Promise<NodeRunner> {
   const libraryArchivePath = await buildLibraryArchive();
-  let worker: Worker | null = await startInterpreterWorker(libraryArchivePath);
+  let latestWorker: Worker;
+  let activeRun: PendingRun | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function runRequest(request: RunRequest): Promise<RunResult> {
-    worker ??= await startInterpreterWorker(libraryArchivePath);
-    const { result, isWorkerReusable } = await runInWorker(worker, request);
-    if (!isWorkerReusable) {
-      await worker.terminate();
-      worker = null;
-    }
-    return result;
+  function startWorker(onMessage: (message: WorkerMessage) => void): InterpreterWorker {
+    const worker = startWorkerThread('nodeWorker.ts', {
+      workerData: libraryArchivePath,
+      resourceLimits: { stackSizeMb: STACK_SIZE_MB },
+    });
+    latestWorker = worker;
+    worker.on('message', onMessage);
+    worker.on('error', (error) => onMessage({ type: 'failed', message: String(error) }));
+    return {
+      postRequest: (request) => worker.postMessage(request),
+      terminate: () => void worker.off('message', onMessage).terminate(),
+    };
   }
 
-  function runCode(request: RunRequest): Promise<RunResult> {
-    const result = queue.then(() => runRequest(request));
+  function handleMessage(message: PageMessage): void {
+    switch (message.type) {
+      case 'startFailed':
+        return activeRun?.reject(new Error(`Cannot start Python: ${message.message}`));
+      case 'output':
+        return activeRun?.recordEvents(message.events);
+      case 'inputRequested':
+        return activeRun?.requestInput(message);
+      case 'result':
+        return activeRun?.resolve(message);
+    }
+  }
+
+  const supervisor = createSupervisor(startWorker, handleMessage);
+
+  function runCode(request: RunRequest, options: RunOptions = {}): Promise<RunResult> {
+    const result = queue.then(() => {
+      activeRun = createPendingRun(request, options, supervisor.stopPython);
+      supervisor.runPython({ ...request, runId: RUN_ID });
+      return activeRun.result;
+    });
     queue = Promise.allSettled([result]);
     return result;
   }
 
-  async function close(): Promise<void> {
-    await queue;
-    await worker?.terminate();
+  function sendInput(text: string | null): void {
+    if (!activeRun?.isAwaitingInput()) return;
+    activeRun.recordAnswer(text);
+    supervisor.sendInput({ runId: RUN_ID, text });
   }
 
-  return { runCode, close };
+  async function close(): Promise<void> {
+    await queue;
+    await latestWorker.terminate();
+  }
+
+  return { runCode, sendInput, close };
 }

@@ -2,9 +2,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { startInterpreter } from '@/webview/runner/interpreter';
-import type { RunMessage, StartupMessage } from '@/webview/runner/workerProtocol';
+import type { WorkerMessage } from '@/webview/runner/workerProtocol';
 
-function postMessage(message: StartupMessage | RunMessage): void {
+function postMessage(message: WorkerMessage): void {
   parentPort?.postMessage(message);
 }
 

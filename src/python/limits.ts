@@ -1,11 +1,20 @@
-/** Wall-clock time of one run, including all of its cases. Interpreter startup is excluded. */
+/**
+ * Wall-clock time of one stretch: a run from its start or a live answer to its end or its next input
+ * request. All cases of a graded run share it. Interpreter startup and replay are excluded.
+ */
 export const TIME_LIMIT_MS = 5_000;
 
-/** Code points of stdout and stderr together. */
+/** The `timeLimitMs` to offer after a timeout with `wasMostlyAsleep`. */
+export const EXTENDED_TIME_LIMIT_MS = 60_000;
+
+/** Code points that one stretch can add to the screen, over stdout and stderr together. */
 export const MAX_OUTPUT_LENGTH = 10_000;
 
-/** Separates truncated output, which can end within a line, from the traceback that follows it. */
-export const ELISION_LINE = '\n…\n';
+/** Code points of the stdin field. */
+export const MAX_STDIN_LENGTH = 5_000;
+
+/** Code points of one live answer. */
+export const MAX_ANSWER_LENGTH = 1_000;
 
 /** Code points of a program. */
 export const MAX_CODE_LENGTH = 5_000;

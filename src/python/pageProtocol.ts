@@ -1,7 +1,8 @@
-import type { RunEvent } from './runRecorder';
-import type { RunRequest, RunResult } from './types';
+import type { ResumableRequest } from './recording';
+import type { RunEvent, RunOutcome } from './runRecorder';
+import type { InputRequest } from './types';
 
-export interface PageRunRequest extends RunRequest {
+export interface PageRunRequest extends ResumableRequest {
   runId: number;
 }
 
@@ -9,6 +10,8 @@ export interface PageRunRequest extends RunRequest {
 export interface RunnerPageApi {
   runPython: (request: PageRunRequest) => void;
   stopPython: () => void;
+  /** `text` is one line without its newline, or `null` to end the input. */
+  sendInput: (input: { runId: number; text: string | null }) => void;
 }
 
 /** What the runner page posts, as JSON. */
@@ -17,4 +20,5 @@ export type PageMessage =
   | { type: 'startFailed'; message: string }
   | { type: 'started'; runId: number }
   | { type: 'output'; runId: number; events: RunEvent[] }
-  | ({ type: 'result'; runId: number } & RunResult);
+  | ({ type: 'inputRequested'; runId: number } & InputRequest)
+  | ({ type: 'result'; runId: number } & RunOutcome);

@@ -1,23 +1,36 @@
-import { createRunRecorder, type RunEvent, type RunOutcome } from './runRecorder';
-import type { RunOptions, RunRequest, RunResult } from './types';
+import { appendAnswer, applyCheckpoint, getRecording, type ResumableRequest } from './recording';
+import { createRunRecorder, listEventChunks, type RunEvent, type RunOutcome } from './runRecorder';
+import type { InputRequest, RunOptions, RunRequest, RunResult } from './types';
 
 /** A call of `runCode` whose promise has not settled. */
 export interface PendingRun {
-  request: RunRequest;
   result: Promise<RunResult>;
+  /** Returns the request, with the progress so far of an interactive run. */
+  getRequest: () => ResumableRequest;
+  isAwaitingInput: () => boolean;
   /** Adds `events` to the result, and passes their output to `onOutput`. */
   recordEvents: (events: RunEvent[]) => void;
+  requestInput: (inputRequest: InputRequest) => void;
+  recordAnswer: (text: string | null) => void;
   resolve: (outcome: RunOutcome) => void;
   reject: (error: Error) => void;
 }
 
+function describeInteraction(request: RunRequest): Pick<RunResult, 'answers' | 'recording'> {
+  if (!request.isInteractive) return {};
+  const recording = getRecording(request);
+  return { recording, answers: recording.answers.filter((answer) => answer !== null) };
+}
+
 /** `onAbort` is called if `signal` aborts before the run settles. */
 export function createPendingRun(
-  request: RunRequest,
-  { onOutput, signal }: RunOptions,
+  initialRequest: RunRequest,
+  { onOutput, onInputRequest, signal }: RunOptions,
   onAbort: () => void,
 ): PendingRun {
-  const recorder = createRunRecorder(request);
+  const recorder = createRunRecorder(initialRequest);
+  let request: ResumableRequest = initialRequest;
+  let isAwaitingInput = false;
   let resolveResult: (result: RunResult) => void;
   let rejectResult: (error: Error) => void;
   const result = new Promise<RunResult>((resolve, reject) => {
@@ -29,16 +42,28 @@ export function createPendingRun(
   signal?.addEventListener('abort', handleAbort);
 
   return {
-    request,
     result,
+    getRequest: () => request,
+    isAwaitingInput: () => isAwaitingInput,
     recordEvents: (events) => {
-      events.forEach(recorder.recordEvent);
-      const chunks = events.flatMap((event) => (event.type === 'output' ? [event.chunk] : []));
+      for (const event of events) {
+        if (event.type === 'checkpoint') request = applyCheckpoint(request, event.checkpoint);
+        else recorder.recordEvent(event);
+      }
+      const chunks = events.flatMap(listEventChunks);
       if (chunks.length > 0) onOutput?.(chunks);
+    },
+    requestInput: ({ isMasked }) => {
+      isAwaitingInput = true;
+      onInputRequest?.({ isMasked });
+    },
+    recordAnswer: (text) => {
+      isAwaitingInput = false;
+      request = appendAnswer(request, text);
     },
     resolve: (outcome) => {
       signal?.removeEventListener('abort', handleAbort);
-      resolveResult(recorder.createResult(outcome));
+      resolveResult({ ...recorder.createResult(outcome), ...describeInteraction(request) });
     },
     reject: (error) => {
       signal?.removeEventListener('abort', handleAbort);

@@ -1,15 +1,25 @@
 import { getRunError } from './errors';
+import type { Checkpoint } from './recording';
 import type { EncodedStep, TraceStep } from './trace/types';
 import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
 
-/** Progress of a run. It is reported at once, so it survives the end of the interpreter. */
+/** Progress of a run. It is reported as the run goes, so it survives the end of the interpreter. */
 export type RunEvent =
   | { type: 'output'; chunk: OutputChunk }
   | { type: 'truncated' }
   | { type: 'caseResult'; caseResult: CaseResult }
-  | { type: 'step'; step: EncodedStep };
+  | { type: 'step'; step: EncodedStep }
+  | { type: 'checkpoint'; checkpoint: Checkpoint };
 
-export type RunOutcome = Pick<RunResult, 'status' | 'error'>;
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'wasMostlyAsleep'>;
+
+export const TRUNCATION_CHUNK: OutputChunk = { stream: 'stdout', text: '…', kind: 'truncation' };
+
+/** Returns what `event` writes to the terminal. */
+export function listEventChunks(event: RunEvent): OutputChunk[] {
+  if (event.type === 'truncated') return [TRUNCATION_CHUNK];
+  return event.type === 'output' ? [event.chunk] : [];
+}
 
 interface RunRecorder {
   recordEvent: (event: RunEvent) => void;
@@ -21,6 +31,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   const output = { stdout: '', stderr: '', isTruncated: false };
   const finishedCases: CaseResult[] = [];
   const steps: TraceStep[] = [];
+  let outputLength = 0;
 
   function decodeStep(step: EncodedStep): TraceStep {
     const objects: TraceStep['objects'] = {};
@@ -28,10 +39,11 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
       const currentObject = object ?? steps.at(-1)?.objects[id];
       if (currentObject) objects[id] = currentObject;
     }
-    return { ...step, objects, outputLength: output.stdout.length + output.stderr.length };
+    return { ...step, objects, outputLength };
   }
 
   function recordEvent(event: RunEvent): void {
+    for (const { text } of listEventChunks(event)) outputLength += text.length;
     switch (event.type) {
       case 'output':
         output[event.chunk.stream] += event.chunk.text;
@@ -58,7 +70,8 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   }
 
   function createResult(outcome: RunOutcome): RunResult {
-    const result: RunResult = { ...outcome, ...output };
+    const { status, error, wasMostlyAsleep } = outcome;
+    const result: RunResult = { status, error, wasMostlyAsleep, ...output };
     if (request.cases) {
       result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
     }

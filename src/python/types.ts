@@ -1,8 +1,19 @@
 import type { ExerciseCase } from '@/src/content/types';
 
+import type { TextStyle } from './terminal/textStyle';
 import type { TraceStep } from './trace/types';
 
 export type RunStatus = 'ok' | 'error' | 'timeout' | 'stopped';
+
+/** Everything besides `stdin` that an interactive run read from outside. It is plain JSON. */
+export interface RunRecording {
+  /** Determines every random byte. */
+  seed?: string;
+  /** Segments in the encoding of `webview/runner/execution/clock.ts`. */
+  clockReadings: number[][];
+  /** The arguments of `sendInput`. */
+  answers: (string | null)[];
+}
 
 export interface RunRequest {
   code: string;
@@ -11,11 +22,27 @@ export interface RunRequest {
   cases?: ExerciseCase[];
   /** When present, the result has `steps`. A program with more steps ends with status `stopped`. */
   maxStepCount?: number;
+  /** When `stdin` is used up, the run requests input instead of raising EOFError. */
+  isInteractive?: boolean;
+  /** Replaces TIME_LIMIT_MS. */
+  timeLimitMs?: number;
+  /** Repeats the random numbers, clock and answers of an earlier run of this `code` and `stdin`. */
+  recording?: RunRecording;
 }
 
 export interface OutputChunk {
   stream: 'stdout' | 'stderr';
+  /** Can hold control characters and escape sequences, which a Terminal interprets. */
   text: string;
+  /** `answer` is the echo of a line of input, and `truncation` stands for dropped output. */
+  kind?: 'answer' | 'truncation';
+  /** Present in the chunks of a rendered screen. */
+  style?: TextStyle;
+}
+
+export interface InputRequest {
+  /** True for `getpass`: the answer must not be shown as it is typed. */
+  isMasked?: boolean;
 }
 
 /** The uncaught exception that ended a program. */
@@ -51,6 +78,12 @@ export interface RunResult {
   caseResults?: CaseResult[];
   /** The steps of a traced run, up to its end, timeout or crash. Empty after a syntax error. */
   steps?: TraceStep[];
+  /** True after a timeout that spent over half of the time limit in `sleep`. */
+  wasMostlyAsleep?: boolean;
+  /** The lines that `sendInput` gave an interactive run, masked ones included. */
+  answers?: string[];
+  /** Present after an interactive run. Pass it in a request to repeat that run. */
+  recording?: RunRecording;
 }
 
 export type RunnerState = 'idle' | 'preparing' | 'ready' | 'running' | 'failed';
@@ -58,6 +91,8 @@ export type RunnerState = 'idle' | 'preparing' | 'ready' | 'running' | 'failed';
 export interface RunOptions {
   /** Receives output in the order in which it was printed. */
   onOutput?: (chunks: OutputChunk[]) => void;
+  /** The run waits for `sendInput`, with no time limit. All earlier output has been passed on. */
+  onInputRequest?: (inputRequest: InputRequest) => void;
   /** Aborting ends the run with status `stopped`. */
   signal?: AbortSignal;
 }
@@ -70,4 +105,6 @@ export interface PythonRunner {
   prepareInterpreter: () => void;
   /** Stops any run in progress, then runs `request`. Rejects when the interpreter cannot start. */
   runCode: (request: RunRequest, options?: RunOptions) => Promise<RunResult>;
+  /** Answers the pending input request, if any, with one line. `null` ends the run's input. */
+  sendInput: (text: string | null) => void;
 }

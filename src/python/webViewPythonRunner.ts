@@ -1,81 +1,68 @@
-import type { RefObject } from 'react';
-
 import { logError } from '@/src/logging/logError';
-import {
-  createCallScript,
-  type LocalWebViewHandle,
-  type LocalWebViewProps,
-} from '@/src/webview/bridge';
 
 import { CRASH_ERROR, formatErrorSummary } from './errors';
-import { TIME_LIMIT_MS } from './limits';
-import type { PageMessage, RunnerPageApi } from './pageProtocol';
+import { createPageInstance, type PageInstance } from './pageInstance';
+import type { PageMessage } from './pageProtocol';
 import { createPendingRun, type PendingRun } from './pendingRun';
+import { getReplayTimeLimitMs, getTimeLimitMs } from './recording';
 import type { RunOutcome } from './runRecorder';
 import type { PythonRunner, RunnerState, RunOptions, RunRequest, RunResult } from './types';
+import { createWatchdog } from './watchdog';
 
 const START_TIMEOUT_MS = 60_000;
 
-/** The page enforces TIME_LIMIT_MS itself. This later deadline covers a page that hangs. */
-const RESULT_TIMEOUT_MS = TIME_LIMIT_MS + 750;
+/** The page enforces the time limit itself. A deadline this much later covers a page that hangs. */
+const RESULT_MARGIN_MS = 750;
 
-/** One mount of the runner page. */
-interface PageInstance {
-  key: number;
-  props: Pick<LocalWebViewProps, 'onMessage' | 'onProcessGone' | 'onLoadError'> & {
-    ref: RefObject<LocalWebViewHandle | null>;
-  };
+interface ActiveRun extends PendingRun {
+  runId: number;
+  /** `unsent`: the mounted page does not have the run. `started`: its time limit is running. */
+  phase: 'unsent' | 'sent' | 'started';
+  /** True when the page's process has already ended once during the current stretch. */
+  hasLostProcess: boolean;
 }
 
 export interface WebViewPythonRunner extends PythonRunner {
   /** The page that PythonRunnerHost must render. `subscribe` also reports its changes. */
   getPageInstance: () => PageInstance | null;
+  /** In the background the system can suspend or end the page, which is no fault of the run. */
+  setInBackground: (isInBackground: boolean) => void;
 }
 
 export function createWebViewPythonRunner(): WebViewPythonRunner {
   const listeners = new Set<() => void>();
+  const watchdog = createWatchdog();
   let page: PageInstance | null = null;
   let state: RunnerState = 'idle';
-  let activeRun: (PendingRun & { runId: number; hasStarted: boolean }) | null = null;
+  let activeRun: ActiveRun | null = null;
+  let isInBackground = false;
   let pageCount = 0;
   let runCount = 0;
-  let watchdogTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(nextState: RunnerState): void {
     state = nextState;
-    clearTimeout(watchdogTimer);
-    if (state === 'preparing' || state === 'running') {
-      watchdogTimer = setTimeout(
-        () => failStart(`no response within ${START_TIMEOUT_MS} ms`),
-        START_TIMEOUT_MS,
-      );
-    }
+    watchdog.setDeadline(null);
     listeners.forEach((listener) => listener());
   }
 
-  function callPage<Name extends keyof RunnerPageApi>(
-    name: Name,
-    ...args: Parameters<RunnerPageApi[Name]>
-  ): void {
-    page?.props.ref.current?.injectJavaScript(createCallScript(name, ...args));
+  function requireResponse(durationMs: number): void {
+    const onTimeout = (): void => failStart(`no response within ${durationMs} ms`);
+    watchdog.setDeadline({ durationMs, onTimeout });
   }
 
+  /** In the background the mount is deferred, because the system could end the new process too. */
   function mountPage(): void {
     const key = ++pageCount;
-    // A replaced page can still send events: iOS reports an unmount as a terminated process.
-    function callIfMounted(handleEvent: () => void): void {
-      if (page?.key === key) handleEvent();
-    }
-    page = {
-      key,
-      props: {
-        ref: { current: null },
-        onMessage: (json) => callIfMounted(() => handleMessage(JSON.parse(json) as PageMessage)),
-        onProcessGone: () => callIfMounted(handleProcessGone),
-        onLoadError: (error) => callIfMounted(() => failStart(error.message, error)),
-      },
+    const listener = {
+      isMounted: () => page?.key === key,
+      onMessage: handleMessage,
+      onProcessGone: handleProcessGone,
+      onLoadError: failStart,
     };
+    page = isInBackground ? null : createPageInstance(key, listener);
+    if (activeRun) activeRun.phase = 'unsent';
     setState('preparing');
+    requireResponse(START_TIMEOUT_MS);
   }
 
   function failStart(reason: string, cause?: Error): void {
@@ -87,9 +74,17 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     setState('failed');
   }
 
+  function markRunSent(run: ActiveRun): void {
+    run.phase = 'sent';
+    requireResponse(START_TIMEOUT_MS + getReplayTimeLimitMs(run.getRequest()));
+  }
+
+  /** A run that lost its page at a prompt is sent only with its answer. */
   function sendActiveRun(): void {
-    if (activeRun) callPage('runPython', { ...activeRun.request, runId: activeRun.runId });
     setState(activeRun ? 'running' : 'ready');
+    if (!activeRun || activeRun.isAwaitingInput()) return;
+    page?.callFunction('runPython', { ...activeRun.getRequest(), runId: activeRun.runId });
+    markRunSent(activeRun);
   }
 
   function resolveRun(outcome: RunOutcome): void {
@@ -105,8 +100,8 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
 
   function stopRun(): void {
     if (!activeRun) return;
-    if (state === 'running') callPage('stopPython');
-    if (activeRun.hasStarted) return resolveRunAndRemount({ status: 'stopped' });
+    if (activeRun.phase !== 'unsent') page?.callFunction('stopPython');
+    if (activeRun.phase === 'started') return resolveRunAndRemount({ status: 'stopped' });
     resolveRun({ status: 'stopped' });
     if (state === 'running') setState('ready');
   }
@@ -117,26 +112,34 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     if (message.runId !== activeRun?.runId) return;
     switch (message.type) {
       case 'started':
-        activeRun.hasStarted = true;
-        clearTimeout(watchdogTimer);
-        watchdogTimer = setTimeout(
-          () => resolveRunAndRemount({ status: 'timeout' }),
-          RESULT_TIMEOUT_MS,
-        );
-        return;
+        activeRun.phase = 'started';
+        return watchdog.setDeadline({
+          durationMs: getTimeLimitMs(activeRun.getRequest()) + RESULT_MARGIN_MS,
+          onTimeout: () => resolveRunAndRemount({ status: 'timeout' }),
+        });
       case 'output':
         return activeRun.recordEvents(message.events);
+      case 'inputRequested':
+        activeRun.phase = 'sent';
+        activeRun.hasLostProcess = false;
+        watchdog.setDeadline(null);
+        return activeRun.requestInput(message);
       case 'result':
-        if (message.status === 'timeout') return resolveRunAndRemount({ status: 'timeout' });
-        resolveRun({ status: message.status, error: message.error });
+        if (message.status === 'timeout') return resolveRunAndRemount(message);
+        resolveRun(message);
         return setState('ready');
     }
   }
 
   function handleProcessGone(): void {
     // Remounting a page that crashes as it loads would never end.
-    if (state === 'preparing') return failStart('the WebView process ended');
-    if (!activeRun?.hasStarted) return mountPage();
+    if (state === 'preparing' && !isInBackground) return failStart('the WebView process ended');
+    if (activeRun?.phase !== 'started') return mountPage();
+    // A stretch resumes only once, because the program itself may be what ends the process.
+    if (activeRun.getRequest().isInteractive && !activeRun.hasLostProcess) {
+      activeRun.hasLostProcess = true;
+      return mountPage();
+    }
     const text = `${formatErrorSummary(CRASH_ERROR)}\n`;
     activeRun.recordEvents([{ type: 'output', chunk: { stream: 'stderr', text } }]);
     resolveRunAndRemount({ status: 'error', error: CRASH_ERROR });
@@ -153,10 +156,25 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
       return run.result;
     }
     stopRun();
-    activeRun = { ...run, runId: ++runCount, hasStarted: false };
+    activeRun = { ...run, runId: ++runCount, phase: 'unsent', hasLostProcess: false };
     if (state === 'ready') sendActiveRun();
     else prepareInterpreter();
     return run.result;
+  }
+
+  function sendInput(text: string | null): void {
+    if (!activeRun?.isAwaitingInput()) return;
+    activeRun.recordAnswer(text);
+    if (activeRun.phase === 'sent') {
+      page?.callFunction('sendInput', { runId: activeRun.runId, text });
+      markRunSent(activeRun);
+    } else if (state === 'running') sendActiveRun();
+  }
+
+  function setInBackground(nextIsInBackground: boolean): void {
+    isInBackground = nextIsInBackground;
+    watchdog.setPaused(isInBackground);
+    if (state === 'preparing') prepareInterpreter();
   }
 
   function subscribe(listener: () => void): () => void {
@@ -170,5 +188,7 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     subscribe,
     prepareInterpreter,
     runCode,
+    sendInput,
+    setInBackground,
   };
 }

@@ -1,35 +1,26 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
-import { RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
-import { test } from '@/test/support/python/runnerFixtures';
-import { createWorkerProbe, readWorkerProbe } from '@/test/support/python/workerProbe';
+import { RUNNER_PAGE_PATH, test } from '@/test/support/python/runnerFixtures';
+import { probeWorker } from '@/test/support/python/workerProbe';
 
 test('starts the time limit only after the interpreter is ready', async ({ openRunnerPage }) => {
   const runnerPage = await openRunnerPage();
 
-  await runnerPage.runCode('pass');
+  await runnerPage.startRun({ code: 'pass' });
 
-  expect(await runnerPage.session.evaluate('messages.map(({ type }) => type)')).toEqual([
-    'ready',
-    'started',
-    'result',
-  ]);
+  expect(await runnerPage.takeMessage()).toEqual({ type: 'ready' });
+  expect(await runnerPage.takeMessage()).toEqual({ type: 'started', runId: 1 });
 });
 
 test('reports wasm that cannot be instantiated', async ({ openRunnerPage }) => {
-  const runnerPage = await openRunnerPage({
-    transformHtml: (html) => html.replace('data-payload="gzippedWasm"', ''),
-  });
+  const runnerPage = await openRunnerPage((html) => html.replace('data-payload="gzippedWasm"', ''));
 
-  await runnerPage.waitForMessage('startFailed');
-
-  expect(await runnerPage.getMessages('ready')).toEqual([]);
+  expect(await runnerPage.takeMessage()).toMatchObject({ type: 'startFailed' });
 });
 
-test('splits its payloads into elements of 32 KiB', async ({ pageDirectory }) => {
-  const html = await readFile(path.join(pageDirectory, RUNNER_PAGE_FILENAME), 'utf8');
+test('splits its payloads into elements of 32 KiB', async () => {
+  const html = await readFile(RUNNER_PAGE_PATH, 'utf8');
 
   const chunks = html.match(/(?<=data-payload="\w+">)[^<]+/g) ?? [];
 
@@ -43,7 +34,7 @@ test('removes the payload elements after decoding them', async ({ runnerPage }) 
 });
 
 test('imports the standard library from bytecode', async ({ runnerPage }) => {
-  expect(await runnerPage.runCode('import csv\nprint(csv.__file__)')).toMatchObject({
+  expect(await runnerPage.runCode({ code: 'import csv\nprint(csv.__file__)' })).toMatchObject({
     stdout: '/lib/python314.zip/csv.pyc\n',
   });
 });
@@ -52,25 +43,11 @@ test('enables the signal polling that lets WebKit terminate a loop', async ({ ru
   const code =
     'from ctypes import *\nprint(c_int.in_dll(pythonapi, "Py_EMSCRIPTEN_SIGNAL_HANDLING").value)';
 
-  expect(await runnerPage.runCode(code)).toMatchObject({ stdout: '1\n' });
+  expect(await runnerPage.runCode({ code })).toMatchObject({ stdout: '1\n' });
 });
 
 test('gives the worker the touch points by which Pyodide detects an iPad', async ({
-  openRunnerPage,
+  runnerPage,
 }) => {
-  const runnerPage = await openRunnerPage({
-    initScript: `
-      Object.defineProperty(navigator, 'maxTouchPoints', { value: 5 });
-      ${createWorkerProbe('navigator.maxTouchPoints')}`,
-  });
-
-  expect(await readWorkerProbe(runnerPage)).toBe(5);
-});
-
-test('hides importScripts from Pyodide', async ({ openRunnerPage }) => {
-  const runnerPage = await openRunnerPage({
-    initScript: createWorkerProbe('typeof importScripts'),
-  });
-
-  expect(await readWorkerProbe(runnerPage)).toBe('undefined');
+  expect(await probeWorker(runnerPage)).toMatchObject({ maxTouchPoints: 5 });
 });

@@ -1,29 +1,34 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
+import type { ExerciseCase } from '@/src/content/types';
+import { getRecording, type ResumableRequest } from '@/src/python/recording';
 import type { RunOutcome } from '@/src/python/runRecorder';
 import type { EncodedStep } from '@/src/python/trace/types';
-import type { CaseResult, OutputChunk, RunRequest } from '@/src/python/types';
+import type { CaseResult } from '@/src/python/types';
 
 import { createCrashReport } from './crashReport';
-import { limitWasmMemory } from './memoryLimit';
-import { createLimitedWriter, parseLimitedJson } from './outputLimiter';
-import type { RunMessage } from './workerProtocol';
+import { createExecution, type Execution } from './execution/execution';
+import { InputRequiredError } from './execution/inputReader';
+import { parseLimitedJson } from './execution/outputLimiter';
+import { loadHarness } from './harnessHost';
+import { snapshotFileSystem } from './pyodide/fileSystemSnapshot';
+import {
+  createModuleFactory,
+  disableProxyFinalizers,
+  dumpPythonStack,
+  getMemoryByteCount,
+  snapshotMemory,
+} from './pyodide/internals';
+import { limitWasmMemory } from './pyodide/memoryLimit';
+import { connectDevices, connectFileTimes, connectTicks } from './pyodide/systemCalls';
+import type { ExecutionEnd, WorkerMessage } from './workerProtocol';
 
-const CRASH_DUMP_PATH = '/crash-dump.txt';
-
-/** `harness/entry.py`. */
-interface HarnessEntry {
-  create_request_handler: (
-    crashDumpPath: string,
-    reportCaseResult: (caseResultJson: string) => void,
-    reportStep: (stepJson: string) => void,
-    printError: (text: string) => void,
-  ) => (requestJson: string) => string;
-}
+/** With a fixed hash seed, a set keeps its order when another interpreter replays the run. */
+const ENVIRONMENT = { HOME: '/home/learner', PYTHONHASHSEED: '1' };
 
 export interface Interpreter {
-  /** Blocks until the run ends. The last message that it posts is `finished`. */
-  runRequest: (request: RunRequest) => void;
+  /** Blocks until the program ends or needs an answer. The last message that it posts is `ended`. */
+  runRequest: (request: ResumableRequest) => void;
 }
 
 /**
@@ -32,57 +37,91 @@ export interface Interpreter {
  */
 export async function startInterpreter(
   config: PyodideConfig,
-  postMessage: (message: RunMessage) => void,
+  postMessage: (message: WorkerMessage) => void,
 ): Promise<Interpreter> {
+  let execution: Execution | undefined;
+  let requestJson: string;
+  let end: ExecutionEnd;
+  const getExecution = (): Execution | undefined => execution;
+
   limitWasmMemory();
-  const pyodide = await loadPyodide({ ...config, jsglobals: {} });
-  // Every property of `pyodide` throws after a fatal error.
-  const fileSystem = pyodide.FS;
-  let writer = createLimitedWriter(postMessage);
-
-  function createStreamHandler(stream: OutputChunk['stream']): {
-    write: (bytes: Uint8Array) => number;
-  } {
-    return {
-      write: (bytes) => {
-        writer.writeOutput(stream, bytes);
-        return bytes.length;
-      },
-    };
-  }
-
-  /**
-   * WebKit terminates a worker only while it runs JavaScript. With an interrupt buffer, Python's
-   * evaluation loop calls JavaScript regularly to read it.
-   */
-  function enableTermination(): void {
-    pyodide.setInterruptBuffer(new Int32Array(1));
-  }
-
-  enableTermination();
-  pyodide.setStdout(createStreamHandler('stdout'));
-  pyodide.setStderr(createStreamHandler('stderr'));
-  const harness = pyodide.pyimport('_snakelet.entry') as HarnessEntry;
-  const handleRequest = harness.create_request_handler(
-    CRASH_DUMP_PATH,
-    (caseResultJson) => {
-      postMessage({ type: 'caseResult', caseResult: parseLimitedJson<CaseResult>(caseResultJson) });
+  disableProxyFinalizers();
+  const pyodide = await loadPyodide({
+    ...config,
+    env: ENVIRONMENT,
+    jsglobals: {},
+    createPyodideModule: createModuleFactory(getExecution),
+  });
+  connectDevices(pyodide, getExecution);
+  connectTicks(pyodide, getExecution);
+  connectFileTimes(getExecution);
+  const runHarness = loadHarness(pyodide, {
+    get_request: () => requestJson,
+    report_outcome: (json) => {
+      end = { outcome: parseLimitedJson<RunOutcome>(json) };
     },
-    (stepJson) => postMessage({ type: 'step', step: JSON.parse(stepJson) as EncodedStep }),
-    (text) => writer.writeFinalError(text),
-  );
+    report_case_result: (json) => {
+      const caseResult = parseLimitedJson<CaseResult>(json);
+      execution?.reporter.reportEvent({ type: 'caseResult', caseResult });
+    },
+    report_step: (json) =>
+      execution?.reporter.reportEvent({ type: 'step', step: JSON.parse(json) as EncodedStep }),
+    report_failure: (exceptionName) => reportCrash(exceptionName, ''),
+    print_error: (text) => execution?.reporter.writeFinalError(text),
+    flush_output: () => execution?.reporter.flushEvents(),
+    set_input_mode: (mode) => execution?.setInputMode(mode),
+    sleep: (seconds) => execution?.sleep(seconds * 1000),
+  });
+  const restoreMemory = snapshotMemory(pyodide);
+  const restoreFileSystem = snapshotFileSystem(pyodide);
 
-  function runRequest(request: RunRequest): void {
-    writer = createLimitedWriter(postMessage);
+  function restoreInterpreter(): void {
+    restoreFileSystem();
+    restoreMemory();
+  }
+
+  function reportCrash(cause: unknown, crashDump: string): void {
+    const { outcome, traceback } = createCrashReport(cause, crashDump);
+    execution?.reporter.writeFinalError(traceback);
+    end = { outcome };
+  }
+
+  /** Sets `end`, and leaves the interpreter to be restored. */
+  function executeProgram(request: ResumableRequest, exerciseCase?: ExerciseCase): void {
+    const { code, maxStepCount } = request;
+    requestJson = JSON.stringify({ code, maxStepCount, case: exerciseCase });
+    execution = createExecution(request, postMessage);
     try {
-      const outcome = parseLimitedJson<RunOutcome>(handleRequest(JSON.stringify(request)));
-      postMessage({ type: 'finished', outcome, hasCrashed: false });
+      runHarness();
     } catch (cause) {
-      const crashDump = new TextDecoder().decode(fileSystem.readFile(CRASH_DUMP_PATH));
-      const { outcome, traceback } = createCrashReport(cause, crashDump);
-      writer.writeFinalError(traceback);
-      postMessage({ type: 'finished', outcome, hasCrashed: true });
+      if (cause instanceof InputRequiredError) {
+        end = { inputRequest: cause.inputRequest };
+      } else {
+        // The dump needs a descriptor and a directory, which the program may have removed.
+        restoreFileSystem();
+        reportCrash(cause, dumpPythonStack(pyodide));
+      }
     }
+    execution.reporter.flushEvents();
+    execution = undefined;
+  }
+
+  /** Stops at the first case that crashes the interpreter. */
+  function gradeCases(code: string, cases: ExerciseCase[]): void {
+    end = { outcome: { status: 'ok' } };
+    for (const [index, exerciseCase] of cases.entries()) {
+      if (index > 0) restoreInterpreter();
+      executeProgram({ code, stdin: exerciseCase.stdin ?? '' }, exerciseCase);
+      if (end.outcome.status !== 'ok') return;
+    }
+  }
+
+  function runRequest(request: ResumableRequest): void {
+    if (getRecording(request).answers.length === 0) postMessage({ type: 'started' });
+    if (request.cases) gradeCases(request.code, request.cases);
+    else executeProgram(request);
+    postMessage({ type: 'ended', end, memoryByteCount: getMemoryByteCount(pyodide) });
+    restoreInterpreter();
   }
 
   return { runRequest };

@@ -1,9 +1,9 @@
-/** Entry point of the browser worker, which starts Python and runs one request. */
+/** Entry point of the browser worker, which starts Python and runs each request. */
 import { info as lockFileInfo } from 'pyodide/pyodide-lock.json';
 
-import type { RunRequest } from '@/src/python/types';
+import type { ResumableRequest } from '@/src/python/recording';
 
-import type { RunMessage, StartupMessage, WorkerOptions } from './workerProtocol';
+import type { WorkerMessage, WorkerOptions } from './workerProtocol';
 import {
   exposeTouchPoints,
   hideImportScripts,
@@ -13,12 +13,12 @@ import {
 
 const INDEX_URL = 'embedded://pyodide/';
 
-function postToPage(message: StartupMessage | RunMessage): void {
+function postToPage(message: WorkerMessage): void {
   self.postMessage(message);
 }
 
 function reportStartFailure(error: unknown): void {
-  postToPage({ type: 'startFailed', message: String(error) });
+  postToPage({ type: 'failed', message: String(error) });
 }
 
 function createWasmResponse(gzippedWasm: Uint8Array<ArrayBuffer>): Response {
@@ -38,14 +38,10 @@ async function startWorker(options: WorkerOptions): Promise<void> {
   );
 
   // Pyodide inspects the global scope as it is imported.
-  const { default: createPyodideModule } = await import('pyodide/pyodide.asm.mjs');
   const { startInterpreter } = await import('./interpreter');
   const lockFileContents = JSON.stringify({ info: lockFileInfo, packages: {} });
-  const interpreter = await startInterpreter(
-    { indexURL: INDEX_URL, createPyodideModule, lockFileContents },
-    postToPage,
-  );
-  self.onmessage = (event: MessageEvent<RunRequest>) => interpreter.runRequest(event.data);
+  const interpreter = await startInterpreter({ indexURL: INDEX_URL, lockFileContents }, postToPage);
+  self.onmessage = (event: MessageEvent<ResumableRequest>) => interpreter.runRequest(event.data);
   postToPage({ type: 'ready' });
 }
 

@@ -1,12 +1,21 @@
 import type { RunEvent, RunOutcome } from '@/src/python/runRecorder';
+import type { InputRequest } from '@/src/python/types';
 
-/** What a worker posts during a run. After `finished` with `hasCrashed`, it cannot run again. */
-export type RunMessage = RunEvent | { type: 'finished'; outcome: RunOutcome; hasCrashed: boolean };
+/** How one execution of a program ended. */
+export type ExecutionEnd = { outcome: RunOutcome } | { inputRequest: InputRequest };
 
-/** The first message that a worker posts. */
-export type StartupMessage = { type: 'ready' } | { type: 'startFailed'; message: string };
+export type WorkerMessage =
+  | { type: 'ready' }
+  | { type: 'failed'; message: string }
+  /** Every recorded answer has been replayed, so the time limit starts. */
+  | { type: 'started' }
+  | { type: 'events'; events: RunEvent[] }
+  /** Sleeps take over half of the time limit of the current stretch. */
+  | { type: 'mostlyAsleep' }
+  /** The worker accepts another request. Wasm memory never shrinks from `memoryByteCount`. */
+  | { type: 'ended'; end: ExecutionEnd; memoryByteCount: number };
 
-/** The first message that a browser worker receives. The second is its one RunRequest. */
+/** The first message that a browser worker receives. Each later one is a ResumableRequest. */
 export interface WorkerOptions {
   gzippedWasm: Uint8Array<ArrayBuffer>;
   libraryArchive: Uint8Array<ArrayBuffer>;

@@ -85,7 +85,7 @@ export function RunOutput({
         <OutputPanel
           chunks={chunks}
           error={result?.error}
-          isTruncated={result?.isTruncated}
+          hasCursor={run?.inputRequest !== undefined}
           badge={run && <Badge label={status} tone={STATUS_TONES[result?.status ?? 'running']} />}
         >
           {chunks.length === 0 && <EmptyOutputNote run={run} />}

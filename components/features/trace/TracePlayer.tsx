@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { mergeChunks } from '@/src/python/chunks';
 import { getRunError } from '@/src/python/errors';
 import type { OutputChunk, RunResult } from '@/src/python/types';
 
@@ -15,7 +16,7 @@ import { getMarkedLine } from './getMarkedLine';
 import { MemoryCard } from './memory/MemoryCard';
 import { listNarrations } from './narration/listNarrations';
 import { NarrationCard } from './narration/NarrationCard';
-import { getStepOutput, mergeChunks } from './stepOutput';
+import { getStepOutput } from './stepOutput';
 import { TraceCode } from './TraceCode';
 import { TraceControls } from './TraceControls';
 
@@ -61,7 +62,6 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
           label={t('trace.output.title')}
           chunks={output.chunks}
           error={isLastStep ? result.error : undefined}
-          isTruncated={output.isTruncated}
         >
           {output.chunks.length === 0 && (
             <Text variant="bodySmall" color="textMuted">

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { CannedResult } from '@/dev/fakes/fakePythonRunner';
+import type { StubRunResult } from '@/dev/fakes/fakePythonRunner';
 import { updateSettings } from '@/src/database/repositories/settings';
 import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
@@ -22,7 +22,7 @@ function createStep(event: TraceStep['event'], lineNumber: number, outputLength 
 
 const STEPS = [createStep('line', 1), createStep('line', 2), createStep('end', 2, 2)];
 
-function createServices(result: CannedResult = { stdout: '1\n', steps: STEPS }) {
+function createServices(result: StubRunResult = { stdout: '1\n', steps: STEPS }) {
   const services = createTestServices();
   services.pythonRunner.setResult(CODE, result);
   return services;

@@ -1,14 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { renderRunnerHost } from '@/test/support/python/renderRunnerHost';
 
-const FIRST_RESULT = {
-  type: 'result',
-  runId: 1,
-  stdout: 'a',
-  stderr: '',
-  isTruncated: false,
-} as const;
+const FIRST_RESULT = { type: 'result', runId: 1 } as const;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -92,6 +87,16 @@ describe('running', () => {
     renderRunnerHost().startFirstRun({ onOutput });
 
     expect(onOutput.mock.calls).toEqual([[[{ stream: 'stdout', text: 'a' }]]]);
+  });
+
+  it('does not time out while the app is in the background', () => {
+    const { runner, startFirstRun } = renderRunnerHost();
+    startFirstRun();
+
+    act(() => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background'));
+    act(() => jest.advanceTimersByTime(60_000));
+
+    expect(runner.getState()).toBe('running');
   });
 
   it('keeps the page after a finished run', async () => {

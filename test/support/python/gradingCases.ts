@@ -1,12 +1,13 @@
 import type { ExerciseCase } from '@/src/content/types';
 import type { CaseResult } from '@/src/python/types';
 
-import { joinLines } from './programCases';
+import { joinLines, SHORT_TIME_LIMIT_MS } from './programCases';
 
 interface GradingCase {
   name: string;
   code: string;
   cases: ExerciseCase[];
+  timeLimitMs?: number;
   expected: Partial<CaseResult>[];
 }
 
@@ -115,6 +116,12 @@ export const GRADING_CASES: GradingCase[] = [
     expected: [PASSED, PASSED],
   },
   {
+    name: 'restores a class of the standard library between cases',
+    code: 'from collections import Counter\nprint(hasattr(Counter, "seen"))\nCounter.seen = True',
+    cases: [{ expectedOutput: 'False' }, { expectedOutput: 'False' }],
+    expected: [PASSED, PASSED],
+  },
+  {
     name: 'truncates the actual output',
     code: 'print("x" * 20000)',
     cases: [{ expectedOutput: 'x' }],
@@ -124,6 +131,7 @@ export const GRADING_CASES: GradingCase[] = [
     name: 'keeps the cases that finished before a timeout',
     code: 'if input() == "loop":\n    while True: pass',
     cases: ['end', 'loop', 'end'].map((stdin) => ({ stdin, expectedOutput: '' })),
+    timeLimitMs: SHORT_TIME_LIMIT_MS,
     expected: [
       PASSED,
       { passed: false, error: { type: 'TimeLimit', message: '', lineNumber: null } },

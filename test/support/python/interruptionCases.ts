@@ -1,13 +1,40 @@
-import { createErrorResult, joinLines, type ProgramCase } from './programCases';
+import {
+  createErrorResult,
+  joinLines,
+  type ProgramCase,
+  SHORT_TIME_LIMIT_MS,
+} from './programCases';
 
 const RECURSION_MESSAGE = 'maximum recursion depth exceeded';
 
-export const INTERRUPTION_PREFIX = 'print("before", end="")\n';
+/** Writes often enough that the worker buffers the end of INTERRUPTION_OUTPUT. */
+export const INTERRUPTION_PREFIX = 'print(*"x" * 100, sep="", end="")\n';
+export const INTERRUPTION_OUTPUT = 'x'.repeat(100);
 
 /** Programs that exhaust a resource. Line numbers count INTERRUPTION_PREFIX, which runs first. */
 export const INTERRUPTION_CASES: ProgramCase[] = [
-  { name: 'an endless loop', code: 'while True: pass', expected: { status: 'timeout' } },
-  { name: 'a long call of C code', code: 'sum(range(10**15))', expected: { status: 'timeout' } },
+  {
+    name: 'an endless loop',
+    code: 'print(*"y" * 100, sep="", end=""); any(False for _ in iter(int, 1))',
+    timeLimitMs: SHORT_TIME_LIMIT_MS,
+    expected: {
+      status: 'timeout',
+      stdout: INTERRUPTION_OUTPUT + 'y'.repeat(100),
+      wasMostlyAsleep: undefined,
+    },
+  },
+  {
+    name: 'a long call of C code',
+    code: 'sum(range(10**15))',
+    timeLimitMs: SHORT_TIME_LIMIT_MS,
+    expected: { status: 'timeout' },
+  },
+  {
+    name: 'a long sleep',
+    code: 'import time\ntime.sleep(60)',
+    timeLimitMs: SHORT_TIME_LIMIT_MS,
+    expected: { status: 'timeout', wasMostlyAsleep: true },
+  },
   {
     name: 'a stack overflow in __repr__',
     code: joinLines(
@@ -42,6 +69,6 @@ export const INTERRUPTION_CASES: ProgramCase[] = [
   {
     name: 'an exit of the interpreter',
     code: 'import os\nos._exit(1)',
-    expected: createErrorResult('SystemError', 'Python stopped unexpectedly', null),
+    expected: createErrorResult('SystemError', 'Python stopped unexpectedly', 3),
   },
 ];

@@ -26,6 +26,37 @@ export const ISOLATION_CASES: ProgramCase[] = [
     expected: createSuccessResult("['main.py'] []\n"),
   },
   {
+    name: 'restores a class of the standard library',
+    setupCode: 'import collections\ncollections.Counter.total = None',
+    code: 'import collections\nprint(collections.Counter("ab").total())',
+    expected: createSuccessResult('2\n'),
+  },
+  {
+    name: 'deletes files outside the working directory',
+    setupCode: 'open("/lib/a.txt", "w")',
+    code: 'import os\nprint(os.path.exists("/lib/a.txt"))',
+    expected: createSuccessResult('False\n'),
+  },
+  {
+    name: 'restores an overwritten and renamed library archive',
+    setupCode:
+      'import os\npath = "/lib/python314.zip"\nopen(path, "r+b").write(bytes(os.path.getsize(path)))\nos.rename(path, "/tmp/a")',
+    code: 'import calendar\nprint(calendar.isleap(2028))',
+    expected: createSuccessResult('True\n'),
+  },
+  {
+    name: 'reopens a closed descriptor',
+    setupCode: 'import os\nos.close(2)',
+    code: 'import sys\nprint("a", file=sys.stderr)',
+    expected: { stderr: 'a\n' },
+  },
+  {
+    name: 'closes open descriptors',
+    setupCode: 'import os\nos.open("main.py", os.O_RDONLY)',
+    code: 'print(open("main.py").fileno())',
+    expected: createSuccessResult('3\n'),
+  },
+  {
     name: "unloads the learner's modules",
     setupCode: 'open("shop.py", "w").close()\nimport shop',
     code: 'import shop',

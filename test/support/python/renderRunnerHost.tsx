@@ -11,7 +11,11 @@ import type { LocalWebViewProps } from '@/src/webview/bridge';
 /** Renders the real host and runner over a fake WebView whose messages the test posts. */
 export function renderRunnerHost() {
   const runner = createWebViewPythonRunner();
-  const pageApi = { runPython: jest.fn(), stopPython: jest.fn() } satisfies RunnerPageApi;
+  const pageApi = {
+    runPython: jest.fn(),
+    stopPython: jest.fn(),
+    sendInput: jest.fn(),
+  } satisfies RunnerPageApi;
   /** The props of each WebView that has been mounted, oldest first. */
   const mountedPages: LocalWebViewProps[] = [];
 

@@ -4,30 +4,33 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { buildRunnerPage, RUNNER_PAGE_FILENAME } from '@/scripts/runner/buildRunnerPage';
 import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';
 
 import { type BrowserSession, startChromiumSession } from './browserSession';
 import { RunnerPage } from './runnerPage';
 import { startWebKitSession } from './webKitSession';
+import { WORKER_PROBE_SCRIPT } from './workerProbe';
+
+/** Written by `npm run build:assets`. */
+export const RUNNER_PAGE_PATH = path.join(
+  __dirname,
+  '../../../assets/generated/python-runner.html',
+);
+
+const TOUCH_SCREEN_SCRIPT = `Object.defineProperty(navigator, 'maxTouchPoints', { value: 5 });`;
 
 export interface EngineOptions {
   engine: 'chromium' | 'webkitgtk';
 }
 
-interface PageOptions {
-  /** Runs in the page before its own script. */
-  initScript?: string;
-  transformHtml?: (html: string) => string;
-}
+type HtmlTransform = (html: string) => string;
 
 interface TestFixtures {
-  /** Loads the page in a browser of the test's own, for a test that alters or exhausts it. */
-  openRunnerPage: (options?: PageOptions) => Promise<RunnerPage>;
+  /** Loads a page of the test's own, for a test that alters it or leaves it busy. */
+  openRunnerPage: (transformHtml?: HtmlTransform) => Promise<RunnerPage>;
 }
 
 interface WorkerFixtures extends EngineOptions {
-  pageDirectory: string;
   startSession: () => Promise<BrowserSession>;
   /** One page that consecutive tests share, as consecutive runs in the app do. */
   runnerPage: RunnerPage;
@@ -35,33 +38,21 @@ interface WorkerFixtures extends EngineOptions {
 
 async function loadPage(
   session: BrowserSession,
-  pageDirectory: string,
-  { initScript = '', transformHtml = (html) => html }: PageOptions = {},
+  transformHtml: HtmlTransform = (html) => html,
 ): Promise<RunnerPage> {
-  const html = transformHtml(
-    await readFile(path.join(pageDirectory, RUNNER_PAGE_FILENAME), 'utf8'),
-  );
-  const hostedPath = path.join(pageDirectory, 'hosted.html');
+  const html = transformHtml(await readFile(RUNNER_PAGE_PATH, 'utf8'));
+  const directory = await mkdtemp(path.join(tmpdir(), 'runner-page-'));
+  const hostedPath = path.join(directory, 'hosted.html');
   // Like a WebView's own script, this one precedes the Content Security Policy.
-  await writeFile(
-    hostedPath,
-    html.replace('<head>', `<head><script>${BRIDGE_SCRIPT}${initScript}</script>`),
-  );
+  const script = BRIDGE_SCRIPT + TOUCH_SCREEN_SCRIPT + WORKER_PROBE_SCRIPT;
+  await writeFile(hostedPath, html.replace('<head>', `<head><script>${script}</script>`));
   await session.loadUrl(pathToFileURL(hostedPath).href);
+  await rm(directory, { recursive: true });
   return new RunnerPage(session);
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   engine: ['chromium', { scope: 'worker', option: true }],
-  pageDirectory: [
-    async ({ engine }, provide) => {
-      const pageDirectory = await mkdtemp(path.join(tmpdir(), `runner-${engine}-`));
-      await buildRunnerPage(pageDirectory);
-      await provide(pageDirectory);
-      await rm(pageDirectory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
   startSession: [
     ({ engine, launchOptions }, provide) =>
       provide(
@@ -70,16 +61,16 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
   runnerPage: [
-    async ({ startSession, pageDirectory }, provide) => {
+    async ({ startSession }, provide) => {
       const session = await startSession();
-      await provide(await loadPage(session, pageDirectory));
+      await provide(await loadPage(session));
       await session.close();
     },
     { scope: 'worker' },
   ],
-  openRunnerPage: async ({ startSession, pageDirectory }, provide) => {
+  openRunnerPage: async ({ startSession }, provide) => {
     const session = await startSession();
-    await provide((options) => loadPage(session, pageDirectory, options));
+    await provide((transformHtml) => loadPage(session, transformHtml));
     await session.close();
   },
 });

@@ -1,50 +1,67 @@
-import { expect } from '@playwright/test';
-
-import type { PageMessage } from '@/src/python/pageProtocol';
-import type { RunRequest, RunResult } from '@/src/python/types';
+import type { PageMessage, RunnerPageApi } from '@/src/python/pageProtocol';
+import { createPendingRun } from '@/src/python/pendingRun';
+import type { RunOptions, RunRequest, RunResult } from '@/src/python/types';
 import { createCallScript } from '@/src/webview/bridge';
 
 import type { BrowserSession } from './browserSession';
 
 type MessageOfType<Type> = Extract<PageMessage, { type: Type }>;
-type RunOptions = Partial<Omit<RunRequest, 'code'>>;
+type PartialRequest = Partial<RunRequest> & Pick<RunRequest, 'code'>;
 
 /** Drives a loaded runner page through the protocol that the app uses. */
 export class RunnerPage {
-  private runCount = 0;
+  private runId = 0;
 
   constructor(readonly session: BrowserSession) {}
 
-  getMessages<Type extends PageMessage['type']>(
-    type: Type,
-    runId?: number,
-  ): Promise<MessageOfType<Type>[]> {
-    return this.session.evaluate(
-      `messages.filter(({ type, runId }) => type === '${type}' && runId === ${runId})`,
-    );
+  /** Removes and returns the page's oldest message, and waits for one if there is none. */
+  takeMessage(): Promise<PageMessage> {
+    return this.session.evaluate(`new Promise(function poll(resolve) {
+      if (messages.length > 0) resolve(messages.shift());
+      else setTimeout(poll, 4, resolve);
+    })`);
   }
 
+  /** Discards messages of other types and of earlier runs. */
   async waitForMessage<Type extends PageMessage['type']>(
-    type: Type,
-    runId?: number,
+    ...types: Type[]
   ): Promise<MessageOfType<Type>> {
-    await expect.poll(() => this.getMessages(type, runId), { intervals: [50] }).not.toEqual([]);
-    const [message] = await this.getMessages(type, runId);
-    return message as MessageOfType<Type>;
+    for (;;) {
+      const message = await this.takeMessage();
+      const isCurrent = !('runId' in message) || message.runId === this.runId;
+      if (isCurrent && types.includes(message.type as Type)) return message as MessageOfType<Type>;
+    }
+  }
+
+  async callFunction<Name extends keyof RunnerPageApi>(
+    name: Name,
+    ...args: Parameters<RunnerPageApi[Name]>
+  ): Promise<void> {
+    await this.session.evaluate(createCallScript(name, ...args));
   }
 
   /** Returns the runId. */
-  async startRun(code: string, { stdin = '', ...options }: RunOptions = {}): Promise<number> {
-    const runId = ++this.runCount;
-    await this.session.evaluate(createCallScript('runPython', { runId, code, stdin, ...options }));
-    return runId;
+  async startRun(request: PartialRequest): Promise<number> {
+    await this.callFunction('runPython', { stdin: '', ...request, runId: ++this.runId });
+    return this.runId;
   }
 
-  async stopRun(): Promise<void> {
-    await this.session.evaluate(createCallScript('stopPython'));
+  sendInput(text: string | null): Promise<void> {
+    return this.callFunction('sendInput', { runId: this.runId, text });
   }
 
-  async runCode(code: string, options?: RunOptions): Promise<RunResult> {
-    return this.waitForMessage('result', await this.startRun(code, options));
+  async runCode(request: PartialRequest, options: RunOptions = {}): Promise<RunResult> {
+    const stopRun = () => this.callFunction('stopPython');
+    const run = createPendingRun({ stdin: '', ...request }, options, stopRun);
+    await this.startRun(request);
+    for (;;) {
+      const message = await this.waitForMessage('output', 'inputRequested', 'result');
+      if (message.type === 'output') run.recordEvents(message.events);
+      else if (message.type === 'inputRequested') run.requestInput(message);
+      else {
+        run.resolve(message);
+        return run.result;
+      }
+    }
   }
 }

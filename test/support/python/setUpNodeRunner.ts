@@ -2,6 +2,8 @@ import { createNodeRunner, type NodeRunner } from '@/scripts/python/nodeRunner';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
 import type { RunRequest } from '@/src/python/types';
 
+import { type Answer, runWithAnswers } from './runWithAnswers';
+
 /** Starts the real interpreter for the calling test file. */
 export function setUpNodeRunner() {
   let runner: NodeRunner;
@@ -12,6 +14,8 @@ export function setUpNodeRunner() {
 
   return {
     runRequest: (request: RunRequest) => runner.runCode(request),
+    runWithAnswers: (code: string, answers: Answer[] = [], options?: Partial<RunRequest>) =>
+      runWithAnswers(runner, code, answers, options),
     runCode: (code: string, stdin = '') => runner.runCode({ code, stdin }),
     traceCode: async (code: string, stdin = '') => {
       const result = await runner.runCode({ code, stdin, maxStepCount: MAX_STEP_COUNT });

@@ -39,6 +39,11 @@ export const STREAM_CASES: ProgramCase[] = [
     expected: { status: 'ok', stdout: 'a\n', stderr: 'b\n' },
   },
   {
+    name: 'shows a write to descriptor 1',
+    code: 'import os\nos.write(1, b"a")',
+    expected: createSuccessResult('a'),
+  },
+  {
     name: 'shows an answer after its prompt',
     code: 'print("Hi", input("Name? "))',
     stdin: 'Ada\n',
@@ -92,7 +97,7 @@ export const STREAM_CASES: ProgramCase[] = [
     expected: {
       ...createErrorResult('KeyError', '', 2),
       stdout: 'x'.repeat(10_000),
-      stderr: `\n…\n${KEY_ERROR_TRACEBACK}`,
+      stderr: KEY_ERROR_TRACEBACK,
       isTruncated: true,
     },
   },

@@ -32,17 +32,22 @@ export async function startWebKitSession(): Promise<BrowserSession> {
 
   await expect(() => sendCommand('GET', '/status')).toPass();
   const { sessionId } = await sendCommand<{ sessionId: string }>('POST', '/session', {
-    capabilities: {},
+    capabilities: { alwaysMatch: { timeouts: { script: 120_000 } } },
   });
   const sessionPath = `/session/${sessionId}`;
+  let queue: Promise<unknown> = Promise.resolve();
 
   return {
     loadUrl: (url) => sendCommand('POST', `${sessionPath}/url`, { url }),
-    evaluate: (expression) =>
-      sendCommand('POST', `${sessionPath}/execute/sync`, {
-        script: `return ${expression}`,
-        args: [],
-      }),
+    // Two overlapping requests could reach the driver in either order.
+    evaluate: <Value>(expression: string) => {
+      const body = { script: `return ${expression}`, args: [] };
+      const value = queue.then(() =>
+        sendCommand<Value>('POST', `${sessionPath}/execute/sync`, body),
+      );
+      queue = Promise.allSettled([value]);
+      return value;
+    },
     close: async () => {
       await sendCommand('DELETE', sessionPath);
       driver.kill();

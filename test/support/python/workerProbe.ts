@@ -1,43 +1,39 @@
-import { expect } from '@playwright/test';
-
 import type { RunnerPage } from './runnerPage';
 
-/**
- * Returns an initScript that adds a listener to the page's worker, which evaluates `expression` on
- * request. `nativeFetch` is the worker's original `fetch`.
- */
-export function createWorkerProbe(expression: string): string {
-  const workerScript = `
-    const nativeFetch = fetch.bind(self);
-    self.addEventListener('message', async (event) => {
-      const [port] = event.ports;
-      if (!port) return;
-      event.stopImmediatePropagation();
-      port.postMessage(await (${expression}));
-    });`;
-  return `
-    window.Blob = class extends Blob {
-      constructor(parts, options) {
-        super([${JSON.stringify(workerScript)}, ...parts], options);
-      }
-    };
-    window.Worker = class extends Worker {
-      constructor(url) {
-        super(url);
-        window.requestProbe = () => {
-          const { port1, port2 } = new MessageChannel();
-          port1.onmessage = ({ data }) => (window.probeValue = data);
-          this.postMessage(null, [port2]);
-        };
-      }
-    };`;
+interface WorkerProbeResult {
+  maxTouchPoints: number;
+  /** The result of requesting the probe's URL with the worker's original `fetch`. */
+  fetchResult: 'reached' | 'blocked';
 }
 
-/** Returns the value of the probe's expression in a worker that has started Python. */
-export async function readWorkerProbe(runnerPage: RunnerPage): Promise<unknown> {
-  const { session } = runnerPage;
-  await runnerPage.waitForMessage('ready');
-  await session.evaluate('requestProbe()');
-  await expect.poll(() => session.evaluate('"probeValue" in window')).toBe(true);
-  return session.evaluate('probeValue');
+const WORKER_SCRIPT = `
+  const nativeFetch = fetch.bind(self);
+  self.addEventListener('message', async (event) => {
+    const [port] = event.ports;
+    if (!port) return;
+    event.stopImmediatePropagation();
+    const fetchResult = await nativeFetch(event.data).then(() => 'reached', () => 'blocked');
+    port.postMessage({ maxTouchPoints: navigator.maxTouchPoints, fetchResult });
+  });`;
+
+/** Runs before the page's script, and adds a listener to each worker that the page starts. */
+export const WORKER_PROBE_SCRIPT = `
+  window.Blob = class extends Blob {
+    constructor(parts, options) {
+      super([${JSON.stringify(WORKER_SCRIPT)}, ...parts], options);
+    }
+  };
+  window.Worker = class extends Worker {
+    constructor(workerUrl) {
+      super(workerUrl);
+      window.probeWorker = (url) => new Promise((resolve) => {
+        const { port1, port2 } = new MessageChannel();
+        port1.onmessage = ({ data }) => resolve(data);
+        this.postMessage(url, [port2]);
+      });
+    }
+  };`;
+
+export function probeWorker({ session }: RunnerPage, url = 'data:,'): Promise<WorkerProbeResult> {
+  return session.evaluate(`probeWorker(${JSON.stringify(url)})`);
 }

@@ -1,9 +1,14 @@
 import { GRADING_CASES } from '@/test/support/python/gradingCases';
-import { INTERRUPTION_CASES, INTERRUPTION_PREFIX } from '@/test/support/python/interruptionCases';
+import { INTERACTIVE_CASES } from '@/test/support/python/interactiveCases';
+import {
+  INTERRUPTION_CASES,
+  INTERRUPTION_OUTPUT,
+  INTERRUPTION_PREFIX,
+} from '@/test/support/python/interruptionCases';
 import { PROGRAM_SUITES } from '@/test/support/python/programSuites';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { runCode, runRequest } = setUpNodeRunner();
+const { runCode, runRequest, runWithAnswers } = setUpNodeRunner();
 
 describe.each(PROGRAM_SUITES)('$title', ({ programCases }) => {
   it.each(programCases)('$name', async ({ setupCode, code, stdin, expected }) => {
@@ -14,19 +19,25 @@ describe.each(PROGRAM_SUITES)('$title', ({ programCases }) => {
 });
 
 describe('grading', () => {
-  it.each(GRADING_CASES)('$name', async ({ code, cases, expected }) => {
-    expect(await runRequest({ code, stdin: '', cases })).toMatchObject({
+  it.each(GRADING_CASES)('$name', async ({ code, cases, timeLimitMs, expected }) => {
+    expect(await runRequest({ code, stdin: '', cases, timeLimitMs })).toMatchObject({
       caseResults: expected,
     });
   });
 });
 
+describe('an interactive run', () => {
+  it.each(INTERACTIVE_CASES)('$name', async ({ code, stdin = '', answers, expectedScreen }) => {
+    expect((await runWithAnswers(code, answers, { stdin })).screenText).toBe(expectedScreen);
+  });
+});
+
 it.each(INTERRUPTION_CASES)(
   'keeps the output and runs again after $name',
-  async ({ code, expected }) => {
-    const result = await runCode(INTERRUPTION_PREFIX + code);
+  async ({ code, timeLimitMs, expected }) => {
+    const result = await runRequest({ code: INTERRUPTION_PREFIX + code, stdin: '', timeLimitMs });
 
-    expect(result).toMatchObject({ ...expected, stdout: 'before' });
+    expect(result).toMatchObject({ stdout: INTERRUPTION_OUTPUT, ...expected });
     expect(await runCode('print(1)')).toMatchObject({ status: 'ok', stdout: '1\n' });
   },
 );

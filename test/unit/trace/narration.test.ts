@@ -1,10 +1,10 @@
 import { listNarrations } from '@/components/features/trace/narration/listNarrations';
 import { getStepOutput } from '@/components/features/trace/stepOutput';
 import { i18n } from '@/src/i18n/i18n';
-import type { OutputChunk, RunResult } from '@/src/python/types';
+import type { RunResult } from '@/src/python/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
-const { traceCode } = setUpNodeRunner();
+const { runWithAnswers, traceCode } = setUpNodeRunner();
 
 function getOutput(result: RunResult, stepIndex: number) {
   return getStepOutput(result, [{ stream: 'stdout', text: result.stdout }], stepIndex);
@@ -106,16 +106,30 @@ describe('getStepOutput', () => {
     expect(chunks.map(({ text }) => text)).toEqual(['…\n', 'b\n'.repeat(30)]);
   });
 
-  it('reports truncation from the step that follows it, also before a traceback', async () => {
-    const result = await traceCode('print("x" * 20000)\n1 / 0');
-    const chunks: OutputChunk[] = [
-      { stream: 'stdout', text: result.stdout },
-      { stream: 'stderr', text: result.stderr },
-    ];
+  it('shows truncation from the step that follows it, also before a traceback', async () => {
+    const result = await runWithAnswers('print("x" * 20000)\n1 / 0', [], { maxStepCount: 10 });
 
     expect(
-      result.steps.map((_, index) => getStepOutput(result, chunks, index).isTruncated),
+      result.steps?.map((_, index) =>
+        getStepOutput(result, result.chunks, index).chunks.some(
+          ({ kind }) => kind === 'truncation',
+        ),
+      ),
     ).toEqual([false, true, true, true]);
+  });
+
+  it('shows the screen as it was before a later clear', async () => {
+    const result = await traceCode('print("a")\nprint("\\033[2Jb")');
+
+    expect(result.steps.map((_, index) => getOutput(result, index).chunks[0]?.text)).toEqual([
+      undefined,
+      'a\n',
+      'b\n',
+    ]);
+  });
+
+  it('omits escape sequences from the printed text', async () => {
+    expect(getOutput(await traceCode('print("\\033[31ma")'), 1).printedText).toBe('a\n');
   });
 
   it('keeps every line at the last step', async () => {

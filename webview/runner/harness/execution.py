@@ -4,8 +4,10 @@ import builtins
 import sys
 from collections.abc import Callable
 from importlib.machinery import SourceFileLoader
+from sys import monitoring
 from types import CodeType, ModuleType
 
+from .host import host
 from .protocol import RunOutcome
 from .recursion import offset_recursion_limit
 from .tracebacks import describe_exception
@@ -13,6 +15,9 @@ from .workspace import MAIN_FILENAME
 
 _RESERVED_BYTE_COUNT = 1024 * 1024
 _MISSING_BLOCK_MESSAGES = ("expected an indented block", "expected 'except'")
+
+# Not used by the tracer, debuggers, coverage tools or profilers.
+_FLUSH_TOOL_ID = 3
 
 type ErrorPrinter = Callable[[str], None]
 
@@ -28,9 +33,14 @@ def execute_main(code: str) -> None:
     # Freed when the program ends, so that a full heap can still be reported.
     reserved_memory = bytes(_RESERVED_BYTE_COUNT)
     try:
-        exec(_compile_main(code), vars(module))
+        module_code = _compile_main(code)
+        _flush_before_each_line(module_code)
+        exec(module_code, vars(module))
     finally:
         del reserved_memory
+        sys.settrace(None)
+        sys.setprofile(None)
+        monitoring.clear_tool_id(monitoring.DEBUGGER_ID)
 
 
 def run_main(code: str, print_error: ErrorPrinter) -> RunOutcome:
@@ -56,6 +66,23 @@ def _compile_main(code: str) -> CodeType:
         if is_at_line_end and error.msg.startswith(_MISSING_BLOCK_MESSAGES):
             error.offset = 0
         raise
+
+
+def _flush_before_each_line(module_code: CodeType) -> None:
+    """Flush output the first time that each top-level line runs.
+
+    The host buffers a burst of output, and cannot flush it during a call of C
+    code that never returns, such as `sum(range(10**15))`.
+    """
+
+    def flush_once(code: CodeType, line_number: int) -> object:
+        host.flush_output()
+        return monitoring.DISABLE
+
+    line_event = monitoring.events.LINE
+    monitoring.use_tool_id(_FLUSH_TOOL_ID, "flush")
+    monitoring.register_callback(_FLUSH_TOOL_ID, line_event, flush_once)
+    monitoring.set_local_events(_FLUSH_TOOL_ID, module_code, line_event)
 
 
 def _handle_exit(exit_code: object, print_error: ErrorPrinter) -> RunOutcome:

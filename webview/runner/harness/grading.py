@@ -10,31 +10,17 @@ from .comparison import (
     is_expected_value,
 )
 from .execution import execute_main
-from .isolation import InterpreterSnapshot, call_isolated
 from .protocol import CaseResult, ExerciseCase
-from .streams import CaptureBuffer, StandardStreams
+from .streams import capture_output
 from .tracebacks import describe_exception
-from .workspace import MAIN_FILENAME
+from .workspace import MAIN_FILENAME, write_files
 
 _TEST_FILENAME = "<test>"
 
 
-def grade_case(
-    snapshot: InterpreterSnapshot, code: str, case: ExerciseCase
-) -> CaseResult:
-    stdout = CaptureBuffer()
-    streams = StandardStreams(
-        case.get("stdin", ""), stdout, CaptureBuffer(), is_terminal=False
-    )
-    files = {**case.get("files", {}), MAIN_FILENAME: code}
-    return call_isolated(
-        snapshot, files, streams, lambda: _run_case(code, case, stdout)
-    )
-
-
-def _run_case(
-    code: str, case: ExerciseCase, stdout: CaptureBuffer
-) -> CaseResult:
+def grade_case(code: str, case: ExerciseCase) -> CaseResult:
+    write_files({**case.get("files", {}), MAIN_FILENAME: code})
+    stdout = capture_output()
     output_offset = 0
     try:
         # Exiting is a valid way to end a program, whatever the exit code.

@@ -4,7 +4,6 @@ from typing import Literal, NotRequired, TypedDict
 
 
 class ExerciseCase(TypedDict, total=False):
-    stdin: str
     files: dict[str, str]
     testCode: str
     expectedOutput: str
@@ -14,8 +13,7 @@ class ExerciseCase(TypedDict, total=False):
 
 class RunRequest(TypedDict):
     code: str
-    stdin: str
-    cases: NotRequired[list[ExerciseCase]]
+    case: NotRequired[ExerciseCase]
     maxStepCount: NotRequired[int]
 
 

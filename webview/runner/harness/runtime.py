@@ -1,31 +1,59 @@
 """One-time changes that make Pyodide behave like desktop CPython."""
 
-import atexit
-import gc
 import inspect
+import math
 import sys
 import time
+from functools import wraps
 from importlib.machinery import BuiltinImporter, FrozenImporter, PathFinder
 
 from .event_loop import install_event_loop
-from .workspace import install_uncached_finder
+from .host import host
+from .shell import install_clear_command
+from .streams import install_terminal_streams
+from .workspace import (
+    MAIN_FILENAME,
+    WORKING_DIRECTORY,
+    install_uncached_finder,
+)
 
 _BRIDGE_PACKAGES = {"js", "pyodide", "pyodide_js", "_pyodide", "_pyodide_core"}
 
-# Pyodide imports these at startup. Their state is in nested objects, which a
-# snapshot does not restore, so each program must import its own copy.
-_STATEFUL_PACKAGES = {"logging", "random"}
+_builtin_sleep = inspect.unwrap(time.sleep)
 
 
 def configure_runtime() -> None:
     _hide_javascript_bridge()
-    _unload_packages(_STATEFUL_PACKAGES)
     install_event_loop()
     install_uncached_finder()
-    time.sleep = inspect.unwrap(time.sleep)
-    atexit._clear()
-    # Exempts startup objects from the collection that ends each program.
-    gc.freeze()
+    install_terminal_streams()
+    install_clear_command()
+    time.sleep = _sleep
+    sys.breakpointhook = _start_debugger
+    sys.excepthook = sys.__excepthook__
+    sys.argv = [MAIN_FILENAME]
+    sys.path[0] = WORKING_DIRECTORY
+
+
+@wraps(_builtin_sleep)
+def _sleep(*args: object, **kwargs: object) -> None:
+    """Replace the built-in function, which polls the clock in Pyodide."""
+    match args:
+        case [int(seconds) | float(seconds)] if 0 < seconds < math.inf:
+            host.sleep(float(seconds))
+        case _:
+            # Raises CPython's own error for an invalid argument.
+            _builtin_sleep(*args, **kwargs)
+
+
+def _start_debugger() -> None:
+    """Start pdb in the caller of `breakpoint`. It skips the harness."""
+    import pdb
+
+    debugger = pdb.Pdb(
+        skip=[f"{__package__}.*"], mode="inline", backend="monitoring"
+    )
+    debugger.set_trace(sys._getframe(1))
 
 
 class _BridgeBlocker:
@@ -40,10 +68,6 @@ class _BridgeBlocker:
 def _hide_javascript_bridge() -> None:
     sys.meta_path[:] = [BuiltinImporter, FrozenImporter, PathFinder]
     sys.meta_path.insert(0, _BridgeBlocker())
-    _unload_packages(_BRIDGE_PACKAGES)
-
-
-def _unload_packages(package_names: set[str]) -> None:
     for module_name in list(sys.modules):
-        if module_name.partition(".")[0] in package_names:
+        if module_name.partition(".")[0] in _BRIDGE_PACKAGES:
             del sys.modules[module_name]

@@ -1,30 +1,30 @@
-"""The standard streams of a program, and its `input` function."""
+"""The standard streams of a program, and the functions that prompt."""
 
 import builtins
+import getpass
 import io
-import os
 import sys
+from collections.abc import Callable
 from contextlib import redirect_stdout
 from typing import BinaryIO
 
-_STDOUT_DESCRIPTOR = 1
-_STDERR_DESCRIPTOR = 2
+from .host import InputMode, host
+
 _builtin_input = input
+
+type _LineReader = Callable[[InputMode, Callable[[], str]], str]
 
 
 class _Input:
     """Replaces `input`, and prints like it when a program omits the call."""
 
-    def __init__(self, terminal: io.TextIOWrapper | None) -> None:
-        self._terminal = terminal
+    def __init__(self, read_line: _LineReader) -> None:
+        self._read_line = read_line
 
     def __call__(self, *args: object, **kwargs: object) -> str:
-        if self._terminal is None:
-            with redirect_stdout(io.StringIO()):
-                return _builtin_input(*args, **kwargs)
-        line = _builtin_input(*args, **kwargs)
-        self._terminal.write(f"{line}\n")
-        return line
+        return self._read_line(
+            "visible", lambda: _builtin_input(*args, **kwargs)
+        )
 
     def __repr__(self) -> str:
         return repr(_builtin_input)
@@ -38,56 +38,56 @@ class CaptureBuffer(io.BytesIO):
         """Stay readable after the text stream around this buffer closes."""
 
 
-class StandardStreams:
-    """Unbuffered streams, so that a timeout cannot lose a partial line.
-
-    `input` prints its prompt and echoes the answer only if `is_terminal`.
-    """
-
-    def __init__(
-        self,
-        stdin_text: str,
-        stdout: BinaryIO,
-        stderr: BinaryIO,
-        *,
-        is_terminal: bool,
-    ) -> None:
-        stdin = io.BytesIO(stdin_text.encode(errors="replace"))
-        self._stdin = io.TextIOWrapper(stdin, "utf-8")
-        self._stdout = io.TextIOWrapper(stdout, "utf-8", write_through=True)
-        self._stderr = io.TextIOWrapper(
-            stderr, "utf-8", "backslashreplace", write_through=True
-        )
-        self._input = _Input(self._stdout if is_terminal else None)
-
-    def install_globally(self) -> None:
-        sys.stdin, sys.stdout = self._stdin, self._stdout
-        sys.stderr = self._stderr
-        vars(sys).update(
-            __stdin__=sys.stdin, __stdout__=sys.stdout, __stderr__=sys.stderr
-        )
-        builtins.input = self._input
-
-
-def open_terminal_streams(
-    stdin_text: str, stdout_descriptor: int
-) -> StandardStreams:
-    """Return streams whose output reaches JavaScript as it is written."""
-    return StandardStreams(
-        stdin_text,
-        io.FileIO(stdout_descriptor, "w", closefd=False),
-        io.FileIO(_STDERR_DESCRIPTOR, "w", closefd=False),
-        is_terminal=True,
+def install_terminal_streams() -> None:
+    """Connect the standard streams to the devices of `systemCalls.ts`."""
+    stdin = io.BufferedReader(io.FileIO(0, closefd=False))
+    sys.stdin = vars(sys)["__stdin__"] = io.TextIOWrapper(stdin, "utf-8")
+    _install_output_streams(
+        io.FileIO(1, "w", closefd=False), io.FileIO(2, "w", closefd=False)
     )
+    _install_prompt_functions(_read_with_echo)
 
 
-def redirect_crash_dump(crash_dump_path: str) -> int:
-    """Point descriptor 1 at a file, and return a new descriptor for stdout.
+def capture_output() -> CaptureBuffer:
+    """Return a buffer that receives stdout, without prompts or answers."""
+    stdout = CaptureBuffer()
+    _install_output_streams(stdout, CaptureBuffer())
+    _install_prompt_functions(_read_without_prompt)
+    return stdout
 
-    On a fatal error Pyodide dumps the Python stack to descriptor 1, where it
-    would otherwise appear as the program's output.
-    """
-    stdout_descriptor = os.dup(_STDOUT_DESCRIPTOR)
-    with open(crash_dump_path, "wb") as crash_dump:
-        os.dup2(crash_dump.fileno(), _STDOUT_DESCRIPTOR)
-    return stdout_descriptor
+
+def _install_output_streams(stdout: BinaryIO, stderr: BinaryIO) -> None:
+    # Unbuffered, so that a timeout or a crash cannot lose a partial line.
+    sys.stdout = io.TextIOWrapper(stdout, "utf-8", write_through=True)
+    sys.stderr = io.TextIOWrapper(
+        stderr, "utf-8", "backslashreplace", write_through=True
+    )
+    vars(sys).update(__stdout__=sys.stdout, __stderr__=sys.stderr)
+
+
+def _install_prompt_functions(read_line: _LineReader) -> None:
+    def read_password(
+        prompt: str = "Password: ",
+        stream: object = None,
+        *,
+        echo_char: str | None = None,
+    ) -> str:
+        return read_line("masked", lambda: _builtin_input(prompt))
+
+    builtins.input = _Input(read_line)
+    getpass.getpass = read_password
+
+
+def _read_with_echo(mode: InputMode, call_input: Callable[[], str]) -> str:
+    host.set_input_mode(mode)
+    try:
+        return call_input()
+    finally:
+        host.set_input_mode("stream")
+
+
+def _read_without_prompt(
+    mode: InputMode, call_input: Callable[[], str]
+) -> str:
+    with redirect_stdout(io.StringIO()):
+        return call_input()

@@ -1,7 +1,5 @@
 """The program's files, in Pyodide's in-memory file system."""
 
-import os
-import shutil
 import sys
 from collections.abc import Mapping
 from importlib.machinery import FileFinder, ModuleSpec, SourceFileLoader
@@ -10,26 +8,14 @@ from types import ModuleType
 
 MAIN_FILENAME = "main.py"
 WORKING_DIRECTORY = "/home/learner"
-_WRITABLE_DIRECTORIES = (WORKING_DIRECTORY, "/tmp")
 
 
-def create_workspace(files: Mapping[str, str]) -> None:
-    """Enter a new working directory that holds `files`, by relative path."""
-    for directory in _WRITABLE_DIRECTORIES:
-        os.makedirs(directory, exist_ok=True)
-    os.chdir(WORKING_DIRECTORY)
-    os.environ["HOME"] = WORKING_DIRECTORY
+def write_files(files: Mapping[str, str]) -> None:
+    """Write `files`, by relative path, to the working directory."""
     for filename, text in files.items():
         path = Path(WORKING_DIRECTORY, filename)
         path.parent.mkdir(parents=True, exist_ok=True)
         path.write_text(text, encoding="utf-8", errors="replace")
-
-
-def delete_workspace() -> None:
-    os.chdir("/")
-    for directory in _WRITABLE_DIRECTORIES:
-        # The program may have deleted the directory itself.
-        shutil.rmtree(directory, ignore_errors=True)
 
 
 class _UncachedFileFinder(FileFinder):
@@ -48,3 +34,4 @@ def install_uncached_finder() -> None:
     """
     path_hook = _UncachedFileFinder.path_hook((SourceFileLoader, [".py"]))
     sys.path_hooks.insert(0, path_hook)
+    sys.path_importer_cache.pop(WORKING_DIRECTORY, None)
