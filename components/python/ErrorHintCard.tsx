@@ -1,21 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fillHintTemplate, selectErrorHint, type HintQuery } from '@/src/python/errorHints';
+import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
+import type { PythonError } from '@/src/python/types';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { HintCallout } from './HintCallout';
 
+interface ErrorHintCardProps {
+  error: PythonError;
+  /** The program that raised `error`. */
+  code: string;
+}
+
 /** Explains `error`, which is TIME_LIMIT_ERROR for a timeout. Renders nothing without a hint. */
-export function ErrorHintCard({ error }: { error: HintQuery }): ReactNode {
+export function ErrorHintCard({ error, code }: ErrorHintCardProps): ReactNode {
   const { t } = useTranslation();
-  const hint = selectErrorHint(useCatalog().errorHints, error);
+  const query = { ...error, code };
+  const hint = selectErrorHint(useCatalog().errorHints, query);
   if (!hint) return null;
 
   return (
     <HintCallout
       title={t('run.hintTitle')}
-      text={fillHintTemplate(hint, error.message)}
+      text={fillHintTemplate(hint, query)}
       lessonId={hint.lessonId}
     />
   );

@@ -8,6 +8,14 @@
   sampleCode: |
     is_open = true
 
+- id: misspelt-constant
+  exceptionType: NameError
+  messagePattern: ^name '([Tt]ure|[Tt]reu|[Ff]lase|[Ff]asle|[Ff]ales|[Nn]oen)' is not defined
+  hintTemplate: Python does not know `$1`. If you mean `True`, `False` or `None`, check the order of the letters, and start with a capital.
+  lessonId: basic-types
+  sampleCode: |
+    is_open = Ture
+
 - id: foreign-null
   exceptionType: NameError
   messagePattern: ^name '(null|nil|NULL|Null|undefined)' is not defined

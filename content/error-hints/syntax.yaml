@@ -134,15 +134,6 @@
     if score = 10:
         print("Full marks")
 
-- id: misspelt-keyword
-  exceptionType: SyntaxError
-  messagePattern: ^invalid syntax\. Did you mean '(\w+)'
-  hintTemplate: Python could not read this line, and guesses that the marked word should be `$1`. Keywords must be spelt exactly, and capital letters matter. If that guess does not fit, compare the line with a working example of the same kind.
-  lessonId: syntax-and-indentation
-  sampleCode: |
-    whille True:
-        print("Again")
-
 - id: assignment-to-literal
   exceptionType: SyntaxError
   messagePattern: ^cannot assign to (?:literal|f-string expression) here
@@ -448,13 +439,22 @@
   sampleCode: |
     pairs = [n, n * 2 for n in range(3)]
 
+- id: missing-operand
+  exceptionType: SyntaxError
+  messagePattern: ^invalid syntax$
+  linePattern: '[\w")\]] *([-+*/%<>=!]*=|[-+*/%<>]|\band|\bor) *:?$'
+  hintTemplate: Python expected a value after the last `$1` on this line. Add the value, or remove the `$1`. To carry on over several lines, put round brackets around the whole value.
+  lessonId: syntax-and-indentation
+  sampleCode: |
+    total =
+
 - id: invalid-syntax
   exceptionType: SyntaxError
   messagePattern: ^invalid syntax$
-  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for text without quotation marks, a missing or stray value, word or symbol, an operator that Python lacks, such as `++`, `&&` or `=>`, or a name that contains a space or is a keyword. If the line starts with `else` or `elif`, line it up with its `if`, with only indented lines in between.
+  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for a missing or stray value, word or symbol, a misspelt keyword, or text without quotation marks.
   lessonId: syntax-and-indentation
   sampleCode: |
-    my name = "Ada"
+    total = 4 * / 2
 
 - id: syntax-error
   exceptionType: SyntaxError

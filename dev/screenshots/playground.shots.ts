@@ -38,6 +38,11 @@ defineRunScreenshot(
   'What went wrong',
 );
 defineRunScreenshot('playground-curly-quotes', 'print(“Hello”)', 'What went wrong');
+defineRunScreenshot(
+  'playground-pasted-prose',
+  'Here is the code:\nprint("Hello")',
+  'What went wrong',
+);
 defineRunScreenshot('playground-time-limit', 'while True:\n    print("Again")', 'time limit');
 defineScreenshot('playground-too-long', {
   route,

@@ -142,9 +142,15 @@ export interface ErrorHint {
   id: string;
   /** A Python exception class name, or `TimeLimit` for a run that reached the time limit. */
   exceptionType: string;
-  /** Regular expression over the exception's message. A hint without one is its type's fallback. */
+  /** Regular expression over the message. A hint without any condition is its type's fallback. */
   messagePattern?: string;
-  /** Inline Markdown in which `$1`, `$2`, … are the capture groups of messagePattern. */
+  /** Regular expression over the failing line, trimmed and after `stripLiterals`. */
+  linePattern?: string;
+  /** Like linePattern, but over each logical line of the program. One must match. */
+  statementPattern?: string;
+  /** Requires a misspelt keyword on the failing line, and captures the word and the keyword. */
+  matchesKeywordTypo?: boolean;
+  /** Inline Markdown in which `$1`, `$2`, … are the groups of the conditions, in the order above. */
   hintTemplate: string;
   lessonId: string;
 }

@@ -19,6 +19,8 @@ export interface EditorPageApi {
   setOptions: (options: EditorOptions) => void;
   /** Replaces the text and clears the undo history. Later `change` messages carry `revision`. */
   loadDocument: (code: string, revision: number) => void;
+  /** Replaces the text as an edit, which is reported and can be undone. */
+  replaceText: (code: string) => void;
   /** Marks a 1-based line until the next edit. */
   markErrorLine: (lineNumber: number | null) => void;
   insertText: (text: string) => void;

@@ -1,118 +1,49 @@
-import { maskLiterals } from './pythonLiterals';
+import { parser } from '@lezer/python';
 
-export const INDENT_WIDTH = 4;
+import { MAX_CODE_LENGTH } from '@/src/python/limits';
+import { maskLiterals } from '@/src/python/pythonLiterals';
 
-export const UNICODE_SPACE_PATTERN = /[\u00A0\u1680\u2000-\u200A\u202F\u205F\u3000]/g;
-export const ZERO_WIDTH_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+import { extractCode } from './extraction/extractCode';
+import { hasValidIndentation, indentBlock, repairIndentation } from './indentation';
 
-/** The tab widths that the source of pasted code may have used, most likely first. */
-const TAB_WIDTHS = [INDENT_WIDTH, 8, 2];
-/** The start of a line that is neither a comment nor a fence. */
-const CODE_START_PATTERN = /^[^#`]/;
-const MARKDOWN_FENCE_PATTERN = /^\s*``` *\w*\s*$/;
+/** Leaves room for the prose of a chat answer, and bounds the time that a paste takes. */
+export const MAX_CLEANED_LENGTH = 4 * MAX_CODE_LENGTH;
 
-export interface TextEdit {
-  from: number;
-  to: number;
-  insert: string;
+/** A document, split around the text that was just pasted into it. */
+export interface Paste {
+  textBefore: string;
+  pastedText: string;
+  textAfter: string;
 }
 
-interface IndentLevel {
-  /** With a tab width of 8. */
-  column: number;
-  length: number;
+function hasSyntaxError(code: string): boolean {
+  const cursor = parser.parse(code).cursor();
+  while (cursor.next()) if (cursor.type.isError) return true;
+  return false;
 }
 
-const TOP_LEVEL: IndentLevel = { column: 0, length: 0 };
-
-function measureIndentation(indentation: string, tabWidth: number): number {
-  return Array.from(indentation).reduce(
-    (column, character) => column + (character === '\t' ? tabWidth - (column % tabWidth) : 1),
-    0,
-  );
+function isInsideLiteral({ textBefore, textAfter }: Paste): boolean {
+  return maskLiterals(`${textBefore}x${textAfter}`)[textBefore.length] !== 'x';
 }
 
-/** Returns the masked logical lines of `code`, without comments and blank lines. */
-function listLogicalLines(code: string): string[] {
-  let bracketDepth = 0;
-  return maskLiterals(code)
-    .replace(/#+|\\\n/g, '')
-    .replace(/[()[\]{}\n]/g, (character) => {
-      if (character === '\n') return bracketDepth > 0 ? ' ' : '\n';
-      bracketDepth += '([{'.includes(character) ? 1 : -1;
-      return character;
-    })
-    .split('\n')
-    .map((line) => line.trimEnd())
-    .filter(Boolean);
-}
-
-/** Applies the rule of Python's tokenizer: blocks must nest alike at tab widths of 8 and of 1. */
-function hasValidIndentation(code: string): boolean {
-  const outerLevels: IndentLevel[] = [];
-  let level = TOP_LEVEL;
-  let isBlockExpected = false;
-  for (const line of listLogicalLines(code)) {
-    const indentation = line.slice(0, line.search(/\S/));
-    const column = measureIndentation(indentation, 8);
-    const { length } = indentation;
-    if (isBlockExpected) {
-      if (column <= level.column || length <= level.length) return false;
-      outerLevels.push(level);
-      level = { column, length };
-    }
-    while (column < level.column) level = outerLevels.pop() ?? TOP_LEVEL;
-    if (column !== level.column || length !== level.length) return false;
-    isBlockExpected = line.endsWith(':');
+/** Indents `block` to continue the last line of `textBefore`. */
+function alignBlock(block: string, { textBefore, textAfter }: Paste): string {
+  const lineStart = textBefore.slice(textBefore.lastIndexOf('\n') + 1);
+  if (lineStart === '') {
+    const candidates = [block, repairIndentation(block)];
+    return candidates.find((text) => hasValidIndentation(textBefore + text + textAfter)) ?? block;
   }
-  return true;
+  if (lineStart.trim() !== '' || block.trim() === '') return block;
+  return indentBlock(block, lineStart).trimStart().replace(/\n$/, `\n${lineStart}`);
 }
 
-/** Without `tabWidth`, tabs stay. */
-function normalizeIndentation(indentation: string, tabWidth: number | undefined): string {
-  const ascii = indentation.replace(ZERO_WIDTH_PATTERN, '').replace(UNICODE_SPACE_PATTERN, ' ');
-  return tabWidth ? ' '.repeat(measureIndentation(ascii, tabWidth)) : ascii;
-}
-
-/** Removes fences, normalizes each line's indentation, and removes the part that all code shares. */
-function listLineEdits(code: string, tabWidth: number | undefined): TextEdit[] {
-  const lines = Array.from(maskLiterals(code).matchAll(/[^\n]+/g), ({ 0: text, index: from }) => {
-    const original = text.slice(0, text.replace(ZERO_WIDTH_PATTERN, ' ').search(/\S|$/));
-    return { text, from, original, normalized: normalizeIndentation(original, tabWidth) };
-  });
-  const codeIndentLengths = lines
-    .filter(({ text, original }) => CODE_START_PATTERN.test(text.slice(original.length)))
-    .map(({ normalized }) => normalized.length);
-  const sharedLength = codeIndentLengths.length > 0 ? Math.min(...codeIndentLengths) : 0;
-
-  return lines.flatMap(({ text, from, original, normalized }) => {
-    if (MARKDOWN_FENCE_PATTERN.test(text)) {
-      return [{ from, to: Math.min(from + text.length + 1, code.length), insert: '' }];
-    }
-    const insert = normalized.slice(sharedLength);
-    return insert === original ? [] : [{ from, to: from + original.length, insert }];
-  });
-}
-
-function applyEdits(code: string, edits: TextEdit[]): string {
-  return edits.reduceRight(
-    (text, { from, to, insert }) => text.slice(0, from) + insert + text.slice(to),
-    code,
-  );
-}
-
-/**
- * Returns the edits that repair the indentation of `code` and remove Markdown fences. There are
- * none for a valid program, and none inside a string. The line separator of `code` must be `\n`.
- */
-export function listPasteEdits(code: string): TextEdit[] {
-  for (const tabWidth of [undefined, ...TAB_WIDTHS]) {
-    const edits = listLineEdits(code, tabWidth);
-    if (hasValidIndentation(applyEdits(code, edits))) return edits;
-  }
-  return listLineEdits(code, INDENT_WIDTH);
-}
-
-export function cleanPastedCode(code: string): string {
-  return applyEdits(code, listPasteEdits(code));
+/** Returns the text that should replace `pastedText`: its code, aligned with the cursor's line. */
+export function cleanPaste(paste: Paste): string {
+  if (isInsideLiteral(paste)) return paste.pastedText;
+  const { textBefore, pastedText, textAfter } = paste;
+  // `In [1]: x = 1` is valid Python, so it is left for `findCodeFix`.
+  const isInvalid =
+    hasSyntaxError(pastedText) && hasSyntaxError(textBefore + pastedText + textAfter);
+  const extraction = isInvalid ? extractCode(pastedText) : undefined;
+  return alignBlock(extraction?.code ?? pastedText, paste);
 }

@@ -17,6 +17,10 @@ export function explainError(
   if (!type || !message) return undefined;
   const hint = selectErrorHint(hints, { type, message });
   return (
-    hint && { exceptionType: type, text: fillHintTemplate(hint, message), lessonId: hint.lessonId }
+    hint && {
+      exceptionType: type,
+      text: fillHintTemplate(hint, { type, message }),
+      lessonId: hint.lessonId,
+    }
   );
 }

@@ -160,6 +160,31 @@ test('repairs lines that a keyboard inserts without a paste event', async ({ pag
   await expect.poll(() => getReportedCode(page)).toBe('if x:\n    y\n    z');
 });
 
+test('restores the pasted text on Undo', async ({ page }) => {
+  await pasteCode(page.getByRole('textbox'), '>>> x = 1');
+  await expect.poll(() => getReportedCode(page)).toBe('x = 1');
+
+  await callPage(page, 'runCommand', 'undo');
+
+  await expect.poll(() => getReportedCode(page)).toBe('>>> x = 1');
+});
+
+test('types after a block that a keyboard inserted into an indented line', async ({ page }) => {
+  await typeCode(page.getByRole('textbox'), 'if x:\n');
+  await page.keyboard.insertText('a = 1\nb = 2');
+  await page.keyboard.type('3');
+
+  await expect.poll(() => getReportedCode(page)).toBe('if x:\n    a = 1\n    b = 23');
+});
+
+test('restores replaced text on Undo', async ({ page }) => {
+  await callPage(page, 'loadDocument', 'old', 1);
+  await callPage(page, 'replaceText', 'new');
+  await callPage(page, 'runCommand', 'undo');
+
+  await expect.poll(() => getReportedCode(page)).toBe('old');
+});
+
 test('continues a tab-indented program with tabs', async ({ page }) => {
   await pasteCode(page.getByRole('textbox'), 'if x:\n\ty');
   await typeCode(page.getByRole('textbox'), '\nz');

@@ -25,6 +25,7 @@ export function FakeEditorWebView({ ref, onMessage }: LocalWebViewProps) {
   const pageApi: EditorPageApi = {
     setOptions,
     loadDocument: (code, revision) => setDocument({ code, revision }),
+    replaceText: changeCode,
     markErrorLine: setErrorLineNumber,
     insertText: (text) => changeCode(code + text),
     runCommand: () => undefined,

@@ -13,12 +13,14 @@ import {
 } from '@codemirror/commands';
 import { pythonLanguage } from '@codemirror/lang-python';
 import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language';
-import { EditorState, type Extension, type Transaction } from '@codemirror/state';
+import type { Extension } from '@codemirror/state';
 import { keymap, type Command, type EditorView } from '@codemirror/view';
 
+import { INDENT_WIDTH } from '@/src/editor/indentation';
 import type { EditorCommand } from '@/src/editor/pageProtocol';
-import { INDENT_WIDTH, listPasteEdits } from '@/src/editor/pasteCleanup';
-import { maskLiterals } from '@/src/editor/pythonLiterals';
+import { maskLiterals } from '@/src/python/pythonLiterals';
+
+import { pasteCleanup } from './paste';
 
 export const COMMANDS: Record<EditorCommand, Command> = {
   indent: indentMore,
@@ -55,24 +57,6 @@ export function insertText(view: EditorView, text: string): void {
       state.update(state.replaceSelection(text), { userEvent: 'input.type', scrollIntoView: true }),
   );
 }
-
-/** An Android keyboard's clipboard sends no paste event: it types all its lines at once. */
-function isPaste(transaction: Transaction): boolean {
-  let insertedText = '';
-  transaction.changes.iterChanges((_fromA, _toA, _fromB, _toB, text) => {
-    insertedText += text.toString();
-  });
-  return (
-    transaction.isUserEvent('input.paste') ||
-    (transaction.isUserEvent('input') && insertedText.trim().includes('\n'))
-  );
-}
-
-const pasteCleanup = EditorState.transactionFilter.of((transaction) =>
-  isPaste(transaction)
-    ? [transaction, { changes: listPasteEdits(transaction.newDoc.toString()), sequential: true }]
-    : transaction,
-);
 
 /** A valid program keeps its tabs when it is pasted, so new lines must use tabs too. */
 const detectedIndentUnit = indentUnit.compute(['doc'], ({ doc }) =>

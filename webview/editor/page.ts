@@ -1,3 +1,4 @@
+import { isolateHistory } from '@codemirror/commands';
 import { Compartment, type Extension } from '@codemirror/state';
 import {
   EditorView,
@@ -56,6 +57,11 @@ const api: EditorPageApi = {
     view = createView(code, revision);
     if (hasFocus) view.focus();
   },
+  replaceText: (code) =>
+    view.dispatch({
+      changes: { from: 0, to: view.state.doc.length, insert: code },
+      annotations: isolateHistory.of('full'),
+    }),
   markErrorLine: (lineNumber) => markErrorLine(view, lineNumber),
   insertText: (text) => {
     view.focus();

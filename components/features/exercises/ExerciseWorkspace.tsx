@@ -55,7 +55,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   }
 
   function fixCode(code: string): void {
-    attempt.replaceCode(code);
+    session.callPage('replaceText', code);
     submitWork({ ...work, code });
   }
 

@@ -79,7 +79,7 @@ export function GradingFeedback({ run, work, onFix, onRetry }: GradingFeedbackPr
         />
       )}
       {error && <CodeFixButton code={getSubmittedCode(work)} error={error} onFix={onFix} />}
-      {error && <ErrorHintCard error={error} />}
+      {error && <ErrorHintCard error={error} code={run.request.code} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
-import { INDENT_WIDTH } from '@/src/editor/pasteCleanup';
+import { INDENT_WIDTH } from '@/src/editor/indentation';
 
 export function getIndentLevel(line: string): number {
   return Math.ceil(line.search(/\S/) / INDENT_WIDTH);

@@ -92,7 +92,7 @@ export function RunOutput({
         </OutputPanel>
       </View>
       {error && <CodeFixButton code={code} error={error} onFix={onFix} />}
-      {error && <ErrorHintCard error={error} />}
+      {run && error && <ErrorHintCard error={error} code={run.request.code} />}
     </>
   );
 }

@@ -69,7 +69,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
             </Text>
           )}
         </OutputPanel>
-        {isLastStep && error && <ErrorHintCard error={error} />}
+        {isLastStep && error && <ErrorHintCard error={error} code={code} />}
       </ScreenScrollView>
       {steps.length > 1 && (
         <TraceControls

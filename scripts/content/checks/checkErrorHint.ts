@@ -2,20 +2,23 @@ import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { SourceErrorHint } from '@/scripts/content/source/types';
-import { PLACEHOLDER_PATTERN, selectErrorHint } from '@/src/python/errorHints';
+import {
+  matchErrorHint,
+  PLACEHOLDER_PATTERN,
+  selectErrorHint,
+  type HintQuery,
+} from '@/src/python/errorHints';
 import { TIME_LIMIT_ERROR } from '@/src/python/errors';
 
-function checkPlaceholders(
-  { hintTemplate, messagePattern = '' }: SourceErrorHint,
-  message: string,
-): Violation[] {
-  const [, ...groups] = new RegExp(messagePattern).exec(message) ?? [];
-  return [...hintTemplate.matchAll(PLACEHOLDER_PATTERN)].flatMap(([placeholder, groupNumber]) =>
-    checkCondition(
-      Number(groupNumber) >= 1 && Number(groupNumber) <= groups.length,
-      'hintTemplate',
-      `messagePattern has no group for ${placeholder}`,
-    ),
+function checkPlaceholders(hint: SourceErrorHint, query: HintQuery): Violation[] {
+  const groups = matchErrorHint(hint, query) ?? [];
+  return [...hint.hintTemplate.matchAll(PLACEHOLDER_PATTERN)].flatMap(
+    ([placeholder, groupNumber]) =>
+      checkCondition(
+        Number(groupNumber) >= 1 && Number(groupNumber) <= groups.length,
+        'hintTemplate',
+        `No pattern has a group for ${placeholder}`,
+      ),
   );
 }
 
@@ -31,15 +34,13 @@ export async function checkErrorHint(
   const error = result.status === 'timeout' ? TIME_LIMIT_ERROR : result.error;
   if (!error) return [{ field: 'sampleCode', message: 'The sample raises no exception' }];
 
-  const selectedHint = selectErrorHint(source.errorHints, error);
+  const query = { ...error, code: hint.sampleCode };
+  const selectedHint = selectErrorHint(source.errorHints, query);
   if (selectedHint !== hint) {
     const expected = `${hint.exceptionType}: ${hint.messagePattern ?? '(fallback)'}`;
     const comparison = formatComparison(expected, `${error.type}: ${error.message}`);
     const message = `The sample selects ${selectedHint?.id ?? 'no hint'}${comparison}`;
     return [{ field: 'sampleCode', message }];
   }
-  return [
-    ...checkPlaceholders(hint, error.message),
-    ...checkProseStyle(hint.hintTemplate, 'hintTemplate'),
-  ];
+  return [...checkPlaceholders(hint, query), ...checkProseStyle(hint.hintTemplate, 'hintTemplate')];
 }

@@ -10,6 +10,10 @@ export const editor = {
   tooLong_other:
     'A program can have up to {{maxLength, number}} characters. Remove {{count, number}} to run it.',
   fixes: {
+    surroundingText: 'Keep only the code',
+    prompts: 'Remove the prompts',
+    lineNumbers: 'Remove the line numbers',
+    prose: 'Turn the text into comments',
     quotes: 'Fix the curly quotes',
     invisibleCharacters: 'Fix the invisible characters',
     symbols: 'Fix the look-alike symbols',

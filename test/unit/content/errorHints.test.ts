@@ -27,6 +27,13 @@ describe('selectErrorHint', () => {
     expect(selectErrorHint(HINTS, { type: 'KeyError', message: "'tea'" })?.id).toBe('string-key');
   });
 
+  it('prefers a hint that reads the failing line to one that reads the message', () => {
+    const hints = [...HINTS, { ...FALLBACK_HINT, id: 'line', linePattern: '^del ' }];
+    const query = { type: 'KeyError', message: "'a'", lineNumber: 2, code: 'if x:\n  del x["a"]' };
+
+    expect(selectErrorHint(hints, query)?.id).toBe('line');
+  });
+
   it('returns the fallback when no pattern matches', () => {
     expect(selectErrorHint(HINTS, { type: 'KeyError', message: '1' })?.id).toBe('key-fallback');
   });
@@ -54,7 +61,10 @@ describe('fillHintTemplate', () => {
     ['No key `$1`.', '__init__', 'No key <code>__init__</code>.'],
     ['No key `$1`.', '`*a*`', 'No key <code>`*a*`</code>.'],
   ])('fills %j with %j as literal text', (hintTemplate, key, expectedHtml) => {
-    const markdown = fillHintTemplate({ ...SPECIFIC_HINT, hintTemplate }, `'${key}'`);
+    const markdown = fillHintTemplate(
+      { ...SPECIFIC_HINT, hintTemplate },
+      { type: 'KeyError', message: `'${key}'` },
+    );
     expect(new MarkdownIt().renderInline(markdown)).toBe(expectedHtml);
   });
 });
@@ -87,6 +97,6 @@ describe('checkErrorHint', () => {
       hint,
       createContext(interpreter, { errorHints: [hint] }),
     );
-    expect(formatViolations(violations)).toBe('hintTemplate: messagePattern has no group for $2');
+    expect(formatViolations(violations)).toBe('hintTemplate: No pattern has a group for $2');
   });
 });

@@ -36,6 +36,18 @@ describe('findCodeFix', () => {
     expect(findCodeFix(code, { type, message })?.cause).toBe(cause);
   });
 
+  it.each([
+    ['prompts', 'In [1]: x = 1', 'x = 1'],
+    ['prompts', '>>> x = “a”\ny = x', 'x = "a"\ny = x'],
+    ['lineNumbers', '1 print(2)', 'print(2)'],
+    ['surroundingText', 'python\nCopy\nEdit\nx()', 'x()'],
+    ['prose', "Here's the code:\nx()\nIt calls x.", "# Here's the code:\nx()\n# It calls x."],
+  ])('removes the %s of %j', (cause, code, fixedCode) => {
+    const error = { type: 'SyntaxError', message: 'invalid syntax' };
+
+    expect(findCodeFix(code, error)).toEqual({ cause, fixedCode });
+  });
+
   it('finds nothing to fix in any bundled program', () => {
     expect(BUNDLED_PROGRAMS.filter((code) => findCodeFix(code, CURLY_QUOTE_ERROR))).toEqual([]);
   });

@@ -21,3 +21,23 @@ export function maskLiterals(code: string): string {
     (literal.startsWith('#') ? '#' : '_').repeat(literal.length),
   );
 }
+
+/** Removes each comment, and replaces each string with `""`. */
+export function stripLiterals(code: string): string {
+  return code.replace(LITERAL_PATTERN, (literal) => (literal.startsWith('#') ? '' : '""'));
+}
+
+/** Returns the logical lines of `code` after `stripLiterals`, without blank lines. */
+export function listLogicalLines(code: string): string[] {
+  let bracketDepth = 0;
+  return stripLiterals(code)
+    .replace(/\\\n/g, '')
+    .replace(/[()[\]{}\n]/g, (character) => {
+      if (character === '\n') return bracketDepth > 0 ? ' ' : '\n';
+      bracketDepth += '([{'.includes(character) ? 1 : -1;
+      return character;
+    })
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .filter(Boolean);
+}
