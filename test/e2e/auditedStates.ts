@@ -121,6 +121,14 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   History: { ...HISTORY, prepareScreen: tapControls('Test 2') },
   'the delete dialog': createState(HISTORY, ['Delete attempt'], 'Delete this attempt?'),
   Daily: createState(DAILY, [/^A: /, 'Check answer'], 'Your answer'),
+  'Daily after midnight': {
+    ...DAILY,
+    async prepareScreen(page) {
+      await tapControls(/^A: /)(page);
+      await page.clock.setSystemTime(await page.evaluate(() => new Date().setHours(24, 0, 0, 0)));
+      await page.getByText('A new day has started').waitFor();
+    },
+  },
   'the streak dialog': createState(
     { ...DAILY, scenario: 'dayBeforeMilestone' },
     [/^A: /, 'Check answer'],

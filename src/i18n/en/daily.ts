@@ -29,7 +29,7 @@ export const daily = {
   },
   streak: {
     title: '{{count}}-day streak',
-    summary: '{{currentStreak}}-day streak · best {{bestStreak}}',
+    summary: '{{currentStreak}}-day streak · best\u00A0{{bestStreak}}',
     extended_one: 'Your streak has started',
     extended_other: 'Your streak is now {{count}} days',
     week: 'Answered this week: {{weekdays}}',
