@@ -26,6 +26,8 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
   performAndroidHapticsAsync: jest.fn(),
 }));
+// jest-expo has no mock of the native module.
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 // The library's Android files require native modules as they load.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
