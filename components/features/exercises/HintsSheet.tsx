@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -50,25 +49,12 @@ export function HintsSheet({
             </CodeBlock>
           </>
         ) : (
-          // Separate buttons, so that a double tap for the last hint cannot reveal the solution.
-          <View className="flex-row gap-2">
-            <Button
-              variant="soft"
-              size="small"
-              label={t('exercises.hints.next')}
-              disabled={!hasMoreHints}
-              className="flex-1"
-              onPress={onReveal}
-            />
-            <Button
-              variant="soft"
-              size="small"
-              label={t('exercises.hints.showSolution')}
-              disabled={hasMoreHints}
-              className="flex-1"
-              onPress={onReveal}
-            />
-          </View>
+          <Button
+            variant="soft"
+            size="small"
+            label={t(hasMoreHints ? 'exercises.hints.next' : 'exercises.hints.showSolution')}
+            onPress={onReveal}
+          />
         )}
       </SheetScrollView>
     </Sheet>
