@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import type { Test } from '@/src/content/types';
+import { getTestAction } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -25,9 +26,10 @@ export function TestOffer({ test, onOpen }: TestOfferProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
-  const { isPassed } = useTestStatus(test);
+  const status = useTestStatus(test);
+  const { isPassed } = status;
   const moduleOrders = test.moduleIds.map((moduleId) => catalog.getModule(moduleId).order);
-  const title = t(isPassed ? 'tests.offer.retake' : 'tests.offer.take', { order: test.order });
+  const title = t(`tests.offer.${getTestAction(status)}`, { order: test.order });
   const detail = isPassed
     ? t('tests.passed')
     : t('tests.offer.coverage', {

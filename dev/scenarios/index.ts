@@ -26,10 +26,14 @@ export {
 } from './settings';
 export {
   failingAnswers,
+  longQuestion,
   longTestHistory,
+  lowScore,
+  moduleTestAnswered,
   oneAttempt,
   passingAnswers,
   perfectAttempt,
   removedQuestion,
   skippedQuestions,
+  unfinishedRetake,
 } from './tests';

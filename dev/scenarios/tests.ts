@@ -4,6 +4,7 @@ import { testAttempts } from '@/src/database/schema/testAttempts';
 import type { Services } from '@/src/services/services';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { seedLessonProgress } from './learn';
 import type { Scenario } from './scenario';
 
 type SeedServices = Pick<Services, 'catalog' | 'clock'>;
@@ -128,10 +129,42 @@ export function replaceFirstQuestion(catalog: Catalog): Catalog {
 }
 
 export const oneAttempt = createScoresScenario([15]);
+export const lowScore = createScoresScenario([6]);
 export const perfectAttempt = createScoresScenario([20]);
 export const passingAnswers = createLastQuestionScenario(15);
 export const failingAnswers = createLastQuestionScenario(13);
 export const skippedQuestions = createLastQuestionScenario(15, 17);
+
+export const unfinishedRetake: Scenario = {
+  async seedDatabase(transaction, services) {
+    const result = { testId: 'first-steps', score: 15 };
+    await seedSubmittedAttempts(transaction, services, [result]);
+    await seedAttemptInProgress(transaction, services, {
+      ...result,
+      answeredCount: 3,
+      currentIndex: 3,
+    });
+  },
+};
+
+/** One lesson of Module 1 remains, and Test 1 is ready to submit. */
+export const moduleTestAnswered: Scenario = {
+  async seedDatabase(transaction, services) {
+    await seedLessonProgress(transaction, services, 4);
+    await passingAnswers.seedDatabase?.(transaction, services);
+  },
+};
+
+/** Test 8 is at question 16, whose last option is below the viewport of a phone. */
+export const longQuestion: Scenario = {
+  seedDatabase: (transaction, services) =>
+    seedAttemptInProgress(transaction, services, {
+      testId: 'classes-and-objects',
+      score: 15,
+      answeredCount: 15,
+      currentIndex: 15,
+    }),
+};
 
 export const removedQuestion: Scenario = {
   ...oneAttempt,

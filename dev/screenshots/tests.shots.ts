@@ -10,6 +10,11 @@ const HISTORY = { name: 'TestHistory' } as const;
 defineScreenshot('tests-first-use', { route: TESTS_TAB_ROUTE });
 defineScreenshot('tests-list', { scenario: 'learner', route: TESTS_TAB_ROUTE });
 defineScreenshot('tests-attempt', { scenario: 'learner', route: THIRD_TEST });
+defineScreenshot('tests-attempt-more-below', {
+  scenario: 'longQuestion',
+  route: { name: 'TestAttempt', params: { testId: 'classes-and-objects' } },
+});
+defineScreenshot('tests-attempt-open-failed', { scenario: 'insertsFail', route: FIRST_TEST });
 defineScreenshot('tests-attempt-grid', {
   scenario: 'learner',
   route: THIRD_TEST,
@@ -35,6 +40,23 @@ defineScreenshot('tests-result-failed', {
   scenario: 'failingAnswers',
   route: FIRST_TEST,
   prepareScreen: tapControls('Submit'),
+});
+defineScreenshot('tests-result-from-course', {
+  scenario: 'moduleTestAnswered',
+  async prepareScreen(page) {
+    await tapControls('Continue:', 'Mark complete', 'Resume Test 1', 'Submit')(page);
+    await page.getByText('Back to the course').waitFor();
+  },
+});
+defineScreenshot('tests-result-lessons-to-reread', {
+  scenario: 'lowScore',
+  route: REVIEW,
+  prepareScreen: (page) => page.getByRole('button', { name: 'Show all' }).scrollIntoViewIfNeeded(),
+});
+defineScreenshot('tests-retake-dialog', {
+  scenario: 'unfinishedRetake',
+  route: REVIEW,
+  prepareScreen: tapControls('Retake'),
 });
 defineScreenshot('tests-review-perfect', { scenario: 'perfectAttempt', route: REVIEW });
 defineScreenshot('tests-review-removed-question', { scenario: 'removedQuestion', route: REVIEW });

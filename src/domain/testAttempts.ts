@@ -29,6 +29,11 @@ export interface AttemptScore {
 
 export type SubmittedAttempt = AttemptScore & AttemptAnswers;
 
+export interface AttemptResult {
+  attempt: SubmittedAttempt;
+  isBestScore: boolean;
+}
+
 /** Exists for each test that has a submitted attempt. */
 export interface TestSummary {
   testId: string;
@@ -52,6 +57,11 @@ export function getScorePercent(score: number): number {
 
 export function isPassingScore(score: number): boolean {
   return score >= PASS_SCORE;
+}
+
+/** A tie is no best score, nor is an only attempt, for which `bestOtherScore` is null. */
+export function isBestScore(score: number, bestOtherScore: number | null): boolean {
+  return bestOtherScore !== null && score > bestOtherScore;
 }
 
 export function countUnanswered({ answers }: AttemptAnswers): number {
@@ -129,6 +139,15 @@ export function getTestStatus(test: Test, overview: TestsOverview): TestStatus {
     attemptInProgress: overview.attemptsInProgress.find(({ testId }) => testId === test.id),
     isPassed: summary !== undefined && isPassingScore(summary.bestScore),
   };
+}
+
+/** Returns what opening the test does. */
+export function getTestAction({
+  summary,
+  attemptInProgress,
+}: TestStatus): 'start' | 'resume' | 'retake' {
+  if (attemptInProgress) return 'resume';
+  return summary ? 'retake' : 'start';
 }
 
 /** Returns the first test in progress, or else the first that has not been passed. */

@@ -12,11 +12,11 @@ import {
   type AttemptAnswer,
   type AttemptPosition,
 } from '@/src/database/repositories/testAttempts';
-import { getSubmittedAttempt, listAttemptScores } from '@/src/database/repositories/testHistory';
+import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
 import {
   getTestStatus,
+  type AttemptResult,
   type AttemptScore,
-  type SubmittedAttempt,
   type TestsOverview,
   type TestStatus,
 } from '@/src/domain/testAttempts';
@@ -45,10 +45,10 @@ export function useTestStatuses(): TestStatus[] {
   return useCatalog().tests.map((test) => getTestStatus(test, overview));
 }
 
-export function useSubmittedAttempt(attemptId: string): UseQueryResult<SubmittedAttempt> {
+export function useAttemptResult(attemptId: string): UseQueryResult<AttemptResult> {
   return useDatabaseQuery({
     key: ['testAttempts', 'submitted', attemptId],
-    read: (reader) => getSubmittedAttempt(reader, attemptId),
+    read: (reader) => getAttemptResult(reader, attemptId),
   });
 }
 

@@ -118,6 +118,14 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     ['Submit'],
     'Lessons to reread',
   ),
+  'the retake dialog': createState(
+    {
+      scenario: 'unfinishedRetake',
+      route: { name: 'TestResult', params: { attemptId: 'attempt-0' } },
+    },
+    ['Retake'],
+    'Resume your attempt?',
+  ),
   History: { ...HISTORY, prepareScreen: tapControls('Test 2') },
   'the delete dialog': createState(HISTORY, ['Delete attempt'], 'Delete this attempt?'),
   Daily: createState(DAILY, [/^A: /, 'Check answer'], 'Your answer'),

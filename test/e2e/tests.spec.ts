@@ -108,3 +108,16 @@ test('loads older attempts as History scrolls', async ({ page }) => {
     expect(await page.getByRole('button', { name: 'Nov 2026' }).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [0] });
 });
+
+test('shows More below until the last option is in the viewport', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 760 });
+  await openApp(page, {
+    scenario: 'longQuestion',
+    route: { name: 'TestAttempt', params: { testId: 'classes-and-objects' } },
+  });
+
+  await tapButton(page, 'More below');
+
+  await expect(page.getByRole('radio', { name: /^D:/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'More below' })).toBeHidden();
+});

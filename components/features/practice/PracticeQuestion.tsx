@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
+import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useQuestionScroll } from '@/components/question/useQuestionScroll';
@@ -57,7 +57,7 @@ export function PracticeQuestion({
 
   return (
     <>
-      <ScreenScrollView ref={scrollViewRef}>
+      <OverflowScrollView ref={scrollViewRef}>
         <SectionLabel
           label={t(`practice.round.pools.${question.pool}`)}
           trailing={<DifficultyBadge difficulty={question.difficulty} />}
@@ -78,7 +78,7 @@ export function PracticeQuestion({
             />
           </View>
         )}
-      </ScreenScrollView>
+      </OverflowScrollView>
       <ScreenFooter>
         <Button
           className="flex-1"

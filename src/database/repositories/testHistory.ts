@@ -1,6 +1,11 @@
-import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, max, ne, sql } from 'drizzle-orm';
 
-import type { AttemptScore, SubmittedAttempt } from '@/src/domain/testAttempts';
+import {
+  isBestScore,
+  type AttemptResult,
+  type AttemptScore,
+  type SubmittedAttempt,
+} from '@/src/domain/testAttempts';
 
 import type { Reader } from '../database';
 import { testAttempts } from '../schema/testAttempts';
@@ -40,4 +45,15 @@ export async function getSubmittedAttempt(
     .where(and(eq(testAttempts.id, attemptId), IS_SUBMITTED));
   if (!attempt) throw new Error(`No submitted attempt has the id "${attemptId}"`);
   return attempt;
+}
+
+export async function getAttemptResult(reader: Reader, attemptId: string): Promise<AttemptResult> {
+  const attempt = await getSubmittedAttempt(reader, attemptId);
+  const [others] = await reader
+    .select({ bestScore: max(testAttempts.score) })
+    .from(testAttempts)
+    .where(
+      and(eq(testAttempts.testId, attempt.testId), ne(testAttempts.id, attemptId), IS_SUBMITTED),
+    );
+  return { attempt, isBestScore: isBestScore(attempt.score, others?.bestScore ?? null) };
 }

@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   loading: 'Loading',
+  moreBelow: 'More below',
   search: 'Search',
   settings: 'Settings',
   tryAgain: 'Try again',

@@ -13,7 +13,8 @@ export const tests = {
     noAttempts: '{{total}} questions · no attempts',
   },
   offer: {
-    take: 'Take Test {{order}}',
+    start: 'Take Test {{order}}',
+    resume: 'Resume Test {{order}}',
     retake: 'Retake Test {{order}}',
     coverage_one: 'Covers Module {{first}}',
     coverage_other: 'Covers Modules {{first}}–{{last}}',
@@ -53,6 +54,12 @@ export const tests = {
     keep: 'Keep and leave',
     discard: 'Discard',
   },
+  retake: {
+    title: 'Resume your attempt?',
+    message:
+      'You have an unfinished attempt at this test, with {{answeredCount}} of {{total}} answered. Starting again discards it.',
+    restart: 'Start again',
+  },
   result: {
     reviewTitle: 'Review',
     headline: {
@@ -67,6 +74,7 @@ export const tests = {
     toPass_other:
       '{{count}} more right answers and you pass. Reread the lessons below, then try again.',
     lessonsToReread: 'Lessons to reread',
+    showAllLessons: 'Show all {{count}} lessons',
     mistakeCount_one: 'Module {{order}} · {{count}} mistake',
     mistakeCount_other: 'Module {{order}} · {{count}} mistakes',
     filter: 'Answers to show',
@@ -79,6 +87,8 @@ export const tests = {
     removed_one: 'One question from this attempt is no longer in the course. Your score stands.',
     removed_other:
       '{{count}} questions from this attempt are no longer in the course. Your score stands.',
+    backToCourse: 'Back to the course',
+    nextLesson: 'Next: {{title}}',
     backToTests: 'Back to Tests',
   },
   history: {

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createLastQuestionScenario, createScoresScenario } from '@/dev/scenarios/tests';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { flushUpdates, renderApp } from '@/test/support/renderApp';
+import { flushUpdates, openRoute, renderApp } from '@/test/support/renderApp';
 
 const route = { name: 'TestResult', params: { attemptId: 'attempt-0' } } as const;
 
@@ -26,6 +26,16 @@ describe('Result', () => {
     await submitWithScore(14);
 
     expect(screen.getByRole('img', { name: 'Score 14/20, 70%' })).toBeVisible();
+    expect(screen.getByText('Passed')).toBeOnTheScreen();
+  });
+
+  it('shows Passed only once the score has counted up', async () => {
+    await submitWithScore(14);
+    expect(screen.getByText('Passed')).not.toBeVisible();
+
+    await act(() => jest.advanceTimersByTimeAsync(600));
+
+    expect(screen.getByText('14/20')).toBeVisible();
     expect(screen.getByText('Passed')).toBeVisible();
   });
 
@@ -36,12 +46,44 @@ describe('Result', () => {
     expect(screen.getAllByText(/\d mistakes?$/)).toHaveLength(4);
   });
 
-  it('starts a new attempt on Retake', async () => {
+  it('expands the lessons to reread', async () => {
+    await renderApp({ scenario: createScoresScenario([6]), route });
+
+    await pressButton('Show all 9 lessons');
+
+    expect(screen.getAllByText(/\d mistakes?$/)).toHaveLength(9);
+  });
+
+  it('links to the next lesson after a test that was opened from the course', async () => {
+    await renderApp({ scenario: 'passingAnswers', route: { name: 'Modules' } });
+    await openRoute({ name: 'TestAttempt', params: { testId: 'first-steps' } });
+    await pressButton('Submit');
+
+    await pressButton('Back to the course, Next: Your first program');
+
+    expect(screen.getByRole('heading', { name: 'Your first program' })).toBeVisible();
+  });
+});
+
+describe('Retake', () => {
+  it('starts a new attempt', async () => {
     await submitWithScore(14);
 
     await pressButton('Retake');
 
     expect(screen.getByRole('progressbar', { name: '0 of 20 answered' })).toBeVisible();
+  });
+
+  it.each([
+    { choice: 'Resume', progress: '3 of 20 answered' },
+    { choice: 'Start again', progress: '0 of 20 answered' },
+  ])('offers $choice for an attempt in progress', async ({ choice, progress }) => {
+    await renderApp({ scenario: 'unfinishedRetake', route });
+
+    await pressButton('Retake');
+    await pressButton(choice);
+
+    expect(screen.getByRole('progressbar', { name: progress })).toBeVisible();
   });
 });
 

@@ -9,7 +9,7 @@ import {
   getTestsOverview,
   submitAttempt,
 } from '@/src/database/repositories/testAttempts';
-import { listAttemptScores } from '@/src/database/repositories/testHistory';
+import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
 import { openTestDatabase } from '@/test/support/testDatabase';
 
 const catalog = createCatalog(contentBundle);
@@ -69,5 +69,24 @@ describe('listAttemptScores', () => {
     });
 
     expect(attempts).toMatchObject([{ score: 7 }, { score: 6 }]);
+  });
+});
+
+describe('getAttemptResult', () => {
+  it.each([
+    { scores: [15], isBestScore: false },
+    { scores: [0, 0], isBestScore: false },
+    { scores: [15, 9, 12], isBestScore: false },
+    { scores: [12, 9, 15], isBestScore: true },
+  ])('has isBestScore $isBestScore for the last of $scores', async ({ scores, isBestScore }) => {
+    const attempts = scores.map((score) => ({ testId, score }));
+    const otherTestAttempt = { testId: 'numbers-and-strings', score: 20 };
+
+    const result = await runOnEmptyDatabase(async (transaction) => {
+      await seedSubmittedAttempts(transaction, services, [otherTestAttempt, ...attempts]);
+      return getAttemptResult(transaction, `attempt-${scores.length}`);
+    });
+
+    expect(result.isBestScore).toBe(isBestScore);
   });
 });

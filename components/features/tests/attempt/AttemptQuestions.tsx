@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -51,7 +51,7 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
   return (
     <>
       <AttemptHeader attempt={attempt} onOpenGrid={() => setIsGridVisible(true)} />
-      <ScreenScrollView key={question.id}>
+      <OverflowScrollView key={question.id}>
         <Text variant="overline" color="primary" className="-mb-1 mt-2">
           {t('tests.attempt.overline', {
             order: test.order,
@@ -66,7 +66,7 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
             saveAnswer({ attemptId, questionIndex: currentIndex, chosenIndex })
           }
         />
-      </ScreenScrollView>
+      </OverflowScrollView>
       <AttemptFooter
         attempt={attempt}
         onOpenQuestion={openQuestion}

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
-import { QUESTION_COUNT, type TestStatus } from '@/src/domain/testAttempts';
+import { getTestAction, QUESTION_COUNT, type TestStatus } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { TONES } from '@/src/theme/tones';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
@@ -22,18 +22,13 @@ interface TestCardProps extends TestStatus {
   isSuggested: boolean;
 }
 
-function getActionName({ summary, attemptInProgress }: TestStatus): 'start' | 'resume' | 'retake' {
-  if (attemptInProgress) return 'resume';
-  return summary ? 'retake' : 'start';
-}
-
 /** Memoised, because the list stays mounted under the Test Runner, which writes on every tap. */
 export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode {
   const { test, summary, attemptInProgress, isPassed, isSuggested } = props;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const tone = DIFFICULTY_TONES[test.difficulty];
-  const action = t(`tests.actions.${getActionName(props)}`);
+  const action = t(`tests.actions.${getTestAction(props)}`);
 
   const detailLines: string[] = [];
   if (attemptInProgress) {

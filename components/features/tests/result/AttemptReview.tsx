@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { gradeAnswers, isPassingScore, QUESTION_COUNT } from '@/src/domain/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
+import { BackToCourseCard } from './BackToCourseCard';
 import { LessonsToReread } from './LessonsToReread';
 import { ReviewCard } from './ReviewCard';
 import { ScoreCard, type ScoreCardProps } from './ScoreCard';
@@ -16,7 +17,8 @@ import { ScoreCard, type ScoreCardProps } from './ScoreCard';
 /** The cards in the first frame. The others follow in a background render. */
 const INITIAL_CARD_COUNT = 2;
 
-export function AttemptReview({ attempt, isNewResult }: ScoreCardProps): ReactNode {
+export function AttemptReview(props: ScoreCardProps): ReactNode {
+  const { attempt } = props;
   const { t } = useTranslation();
   const [filter, setFilter] = useState<'all' | 'incorrect'>('all');
   const cardLimit = useDeferredValue(QUESTION_COUNT, INITIAL_CARD_COUNT);
@@ -26,7 +28,8 @@ export function AttemptReview({ attempt, isNewResult }: ScoreCardProps): ReactNo
   const hasMistakes = mistakes.length > 0;
   return (
     <ScreenScrollView>
-      <ScoreCard attempt={attempt} isNewResult={isNewResult} />
+      <ScoreCard {...props} />
+      <BackToCourseCard />
       {hasMistakes && !isPassingScore(attempt.score) && <LessonsToReread mistakes={mistakes} />}
       {removedCount > 0 && (
         <Callout icon={Info} tone="info" title={t('tests.result.removedTitle')}>

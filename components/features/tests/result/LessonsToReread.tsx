@@ -1,27 +1,30 @@
-import type { ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContentIconTile } from '@/components/course/ContentIconTile';
+import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
-import { LinkRow } from '@/components/ui/ListRow';
+import { LinkRow, ListRow, PressableRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { countMistakesByLesson, type GradedAnswer } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 
-/** Each review card links to its own lesson, so this list names only the most missed. */
-const MAX_LESSON_COUNT = 4;
+const COLLAPSED_LESSON_COUNT = 4;
 
 export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
-  const lessonMistakes = countMistakesByLesson(mistakes).slice(0, MAX_LESSON_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lessonMistakes = countMistakesByLesson(mistakes);
+  const visibleCount = isExpanded ? lessonMistakes.length : COLLAPSED_LESSON_COUNT;
   return (
     <>
       <SectionLabel label={t('tests.result.lessonsToReread')} />
       <ListCard>
-        {lessonMistakes.map(({ lessonId, mistakeCount }) => {
+        {lessonMistakes.slice(0, visibleCount).map(({ lessonId, mistakeCount }) => {
           const lesson = catalog.getLesson(lessonId);
           const module = catalog.getModule(lesson.moduleId);
           return (
@@ -34,6 +37,15 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
             />
           );
         })}
+        {visibleCount < lessonMistakes.length && (
+          <PressableRow onPress={() => setIsExpanded(true)}>
+            <ListRow
+              title={t('tests.result.showAllLessons', { count: lessonMistakes.length })}
+              titleColor="primary"
+              trailing={<Icon icon={ChevronDown} color="primary" />}
+            />
+          </PressableRow>
+        )}
       </ListCard>
     </>
   );

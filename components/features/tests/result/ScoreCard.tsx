@@ -11,20 +11,19 @@ import {
   isPassingScore,
   PASS_SCORE,
   QUESTION_COUNT,
-  type SubmittedAttempt,
+  type AttemptResult,
 } from '@/src/domain/testAttempts';
-import { useTestStatus } from '@/src/queries/testAttempts';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { PassedBadge } from '../PassedBadge';
 import { ScoreRing } from './ScoreRing';
+import { useCountUp } from './useCountUp';
 
 const NEAR_PASS_SCORE = PASS_SCORE - 2;
 
-export interface ScoreCardProps {
-  attempt: SubmittedAttempt;
+export interface ScoreCardProps extends AttemptResult {
   /** True directly after Submit, and false for an attempt opened from History. */
   isNewResult: boolean;
 }
@@ -35,23 +34,27 @@ function getOutcome(score: number): 'perfect' | 'passed' | 'nearPass' | 'failed'
   return score >= NEAR_PASS_SCORE ? 'nearPass' : 'failed';
 }
 
-export function ScoreCard({ attempt: { testId, score }, isNewResult }: ScoreCardProps): ReactNode {
+export function ScoreCard({
+  attempt: { testId, score },
+  isBestScore,
+  isNewResult,
+}: ScoreCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
-  const { test, summary } = useTestStatus(useCatalog().getTest(testId));
+  const test = useCatalog().getTest(testId);
+  const displayedScore = useCountUp(score, isNewResult);
   const isPassed = isPassingScore(score);
-  const isBest = summary !== undefined && summary.attemptCount > 1 && score === summary.bestScore;
   const headline = t(`tests.result.headline.${getOutcome(score)}`);
   const scoreLabel = t('tests.result.scoreLabel', {
     score,
     total: QUESTION_COUNT,
     percent: getScorePercent(score),
   });
-  const verdict = isPassed
+  const outcomeText = isPassed
     ? t('tests.passed')
     : t('tests.result.toPass', { count: PASS_SCORE - score });
 
-  useAnnouncement(isNewResult ? `${scoreLabel}. ${verdict}` : undefined);
+  useAnnouncement(isNewResult ? `${scoreLabel}. ${outcomeText}` : undefined);
   useEffect(() => {
     if (isNewResult) playResultHaptic(isPassed);
   }, [isNewResult, isPassed]);
@@ -60,22 +63,26 @@ export function ScoreCard({ attempt: { testId, score }, isNewResult }: ScoreCard
     <Card className="mt-1 items-center gap-1 py-5">
       <View className="mb-2 w-full max-w-[360px] flex-row items-center justify-evenly">
         <View accessible role="img" aria-label={scoreLabel}>
-          <ScoreRing score={score} isAnimated={isNewResult} />
+          <ScoreRing score={displayedScore} isPassed={isPassed} />
         </View>
         <Mascot pose={isPassed ? 'success' : 'default'} size={isCompact ? 96 : 132} />
       </View>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1">
+      {/* Hidden during the count, whose intermediate values would contradict it. */}
+      <View
+        className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1"
+        style={{ opacity: displayedScore === score ? 1 : 0 }}
+      >
         <Text role="heading" variant="title">
           {headline}
         </Text>
         {isPassed && <PassedBadge />}
       </View>
       <Text variant="caption" className="text-center">
-        {isBest ? t('tests.result.bestSoFar', { title: test.title }) : test.title}
+        {isBestScore ? t('tests.result.bestSoFar', { title: test.title }) : test.title}
       </Text>
       {!isPassed && (
         <Text variant="bodySmall" className="mt-1 text-center">
-          {verdict}
+          {outcomeText}
         </Text>
       )}
     </Card>

@@ -1,4 +1,3 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,28 +9,24 @@ import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { isPassingScore } from '@/src/domain/testAttempts';
 import type { RootScreenProps } from '@/src/navigation/routes';
-import { useSubmittedAttempt } from '@/src/queries/testAttempts';
+import { useAttemptResult } from '@/src/queries/testAttempts';
 
 import { AttemptReview } from './AttemptReview';
+import { RetakeButton } from './RetakeButton';
 
 export function TestResultScreen({ route, navigation }: RootScreenProps<'TestResult'>): ReactNode {
   const { t } = useTranslation();
   const { attemptId, isNewResult = false } = route.params;
-  const query = useSubmittedAttempt(attemptId);
+  const query = useAttemptResult(attemptId);
   return (
     <Screen hasHeaderGradient>
       {(!isNewResult || query.isError) && <StackHeader title={t('tests.result.reviewTitle')} />}
       <QueryBoundary query={query}>
-        {(attempt) => (
+        {({ attempt, isBestScore }) => (
           <>
-            <AttemptReview attempt={attempt} isNewResult={isNewResult} />
+            <AttemptReview attempt={attempt} isBestScore={isBestScore} isNewResult={isNewResult} />
             <ScreenFooter>
-              <Button
-                variant="outline"
-                icon={RotateCcw}
-                label={t('tests.actions.retake')}
-                onPress={() => navigation.replace('TestAttempt', { testId: attempt.testId })}
-              />
+              <RetakeButton testId={attempt.testId} />
               <Button
                 label={t('tests.result.backToTests')}
                 className="flex-1"
