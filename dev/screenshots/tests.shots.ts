@@ -93,6 +93,6 @@ defineScreenshot('tests-offer-modules', {
   route: { name: 'Modules' },
   async prepareScreen(page) {
     await page.getByRole('button', { name: 'Loops, Module 6' }).tap();
-    await page.getByRole('button', { name: 'Take Test 3' }).scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: 'Resume Test 3' }).scrollIntoViewIfNeeded();
   },
 });
