@@ -1,3 +1,4 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,8 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
 import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
-import type { SaveStatus } from './documentStore';
+import { isUnsaved, type SaveStatus } from './documentStore';
 
 interface UnsavedCodeGuardProps {
   saveStatus: SaveStatus;
@@ -14,16 +16,30 @@ interface UnsavedCodeGuardProps {
   onSave: () => Promise<boolean>;
 }
 
-/** Retries a failed autosave before the screen closes, and asks to confirm if it fails again. */
+/** Saves any unsaved edit before the screen closes, and asks to confirm if that fails. */
 export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const route = useRoute();
+  const isFocused = useIsFocused();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
 
-  useRemovalGuard(saveStatus === 'failed', ({ data: { action } }) => {
-    void onSave().then((isSaved) => (isSaved ? resumeAction(action) : blockAction(action)));
+  function closeCoveringScreens(): void {
+    const { routes, index } = navigation.getState();
+    const screenCount = index - routes.findIndex(({ key }) => key === route.key);
+    if (screenCount > 0) navigation.pop(screenCount);
+  }
+
+  useRemovalGuard(isUnsaved(saveStatus), ({ data: { action } }) => {
+    void onSave().then((isSaved) => {
+      if (isSaved) return resumeAction(action);
+      // A link to a tab also removes covered screens, and iOS presents no modal from one.
+      closeCoveringScreens();
+      blockAction(action);
+    });
   });
 
-  if (!blockedAction) return null;
+  if (!blockedAction || !isFocused) return null;
   const texts = t('common.unsavedCode', { returnObjects: true });
   return (
     <Dialog title={texts.title} message={texts.message} onDismiss={cancelAction}>

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { navigationRef } from '@/src/navigation/navigationRef';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
@@ -92,6 +94,14 @@ describe.each([
       expect(getEditor()).toHaveDisplayValue('x = 1');
     });
 
+    it('asks before leaving while a later edit waits for its autosave', async () => {
+      await typeCode('x = 2');
+
+      await pressButtons('Back', 'Stay here');
+
+      expect(getEditor()).toHaveDisplayValue('x = 2');
+    });
+
     it('closes the screen after a confirmation', async () => {
       await pressButtons('Back', 'Leave anyway');
 
@@ -109,3 +119,17 @@ describe.each([
     });
   },
 );
+
+describe('a covered screen with unsaved code', () => {
+  it('asks before a link to a tab removes it', async () => {
+    const { databaseDriver } = await renderApp({ route: playgroundRoute });
+    databaseDriver.shouldFail = isWriteStatement;
+    await typeCode('x = 1');
+    await openRoute({ name: 'Settings' });
+
+    act(() => navigationRef.dispatch(StackActions.popTo('Tabs')));
+    await pressButton('Stay here');
+
+    expect(getEditor()).toHaveDisplayValue('x = 1');
+  });
+});
