@@ -23,13 +23,13 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps):
       <ListRow
         {...rowProps}
         trailing={
-          <View aria-hidden>
+          // The row receives every touch, so that its double-tap filter applies.
+          <View aria-hidden className="pointer-events-none">
             <Switch
               value={isChecked}
               trackColor={{ false: colors.border, true: colors.primaryGraphic }}
               ios_backgroundColor={colors.border}
               thumbColor={isChecked ? colors.onHero : colors.textMuted}
-              onValueChange={onChange}
             />
           </View>
         }
