@@ -46,7 +46,7 @@ const STEPS: BuildStep[] = [
 
 async function buildAssets(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const step of STEPS) await runStepIfStale(step, OUTPUT_DIRECTORY);
+  await Promise.all(STEPS.map((step) => runStepIfStale(step, OUTPUT_DIRECTORY)));
 }
 
 void buildAssets();

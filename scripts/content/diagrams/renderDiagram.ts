@@ -1,4 +1,4 @@
-import { Resvg, type RenderedImage } from '@resvg/resvg-js';
+import { renderAsync, Resvg, type RenderedImage, type ResvgRenderOptions } from '@resvg/resvg-js';
 
 import {
   applyTheme,
@@ -23,17 +23,20 @@ export const FONT_FILES = {
   ],
 };
 
-/** Returns a renderer of `svg`, `pixelWidth` wide, that has only the app's fonts. */
-export function createRenderer(
-  svg: string,
+function createRenderOptions(
   pixelWidth: number,
   fontFiles: string[] = [...FONT_FILES.text, ...FONT_FILES.code],
-): Resvg {
-  return new Resvg(svg, {
+): ResvgRenderOptions {
+  return {
     fitTo: { mode: 'width', value: pixelWidth },
     font: { loadSystemFonts: false, fontFiles, defaultFontFamily: TEXT_FONT_FAMILY },
     logLevel: 'off',
-  });
+  };
+}
+
+/** Returns a renderer of `svg`, `pixelWidth` wide, that has only the app's fonts. */
+export function createRenderer(svg: string, pixelWidth: number, fontFiles?: string[]): Resvg {
+  return new Resvg(svg, createRenderOptions(pixelWidth, fontFiles));
 }
 
 /** Renders the diagram source `svg` on a transparent background. */
@@ -43,6 +46,15 @@ export function renderDiagram(
   pixelWidth: number,
 ): RenderedImage {
   return createRenderer(applyTheme(svg, themeName), pixelWidth).render();
+}
+
+/** As renderDiagram, on a thread of Node's pool. */
+export function renderDiagramAsync(
+  svg: string,
+  themeName: ThemeName,
+  pixelWidth: number,
+): Promise<RenderedImage> {
+  return renderAsync(applyTheme(svg, themeName), createRenderOptions(pixelWidth));
 }
 
 /** Returns a PNG of both themes side by side, each on its card's surface colour. */
