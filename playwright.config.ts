@@ -1,8 +1,8 @@
 import { defineConfig, devices } from '@playwright/test';
 
 import { ANDROID_PHONE } from './dev/playwright/androidPhone';
+import { LAUNCH_OPTIONS } from './dev/playwright/launchOptions';
 import { PREVIEW_SERVER, PREVIEW_URL } from './dev/playwright/previewServer';
-import { findChromium } from './scripts/findChromium';
 
 const EDITOR_SPECS = 'editor*.spec.ts';
 
@@ -10,13 +10,13 @@ export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LAUNCH_OPTIONS,
     screenshot: 'only-on-failure',
   },
   webServer: PREVIEW_SERVER,

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from '../../scripts/findChromium';
 import { ANDROID_PHONE } from '../playwright/androidPhone';
+import { LAUNCH_OPTIONS } from '../playwright/launchOptions';
 import { PREVIEW_SERVER, PREVIEW_URL } from '../playwright/previewServer';
 
 const DEVICES = [
@@ -15,7 +15,7 @@ export default defineConfig({
   testMatch: '*.shots.ts',
   outputDir: '../../build/playwright-screenshots',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   reporter: 'list',
   webServer: PREVIEW_SERVER,
@@ -26,7 +26,7 @@ export default defineConfig({
     deviceScaleFactor: 2,
     timezoneId: 'UTC',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: DEVICES.map(({ name, width, height, insets }) => ({
     name,

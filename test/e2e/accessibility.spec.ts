@@ -17,13 +17,19 @@ const CONTROL_SELECTOR = [
 /** A native modal has no name, and a native scroll view needs no tab stop. */
 const BROWSER_ONLY_RULES = ['aria-dialog-name', 'scrollable-region-focusable'];
 
-/** Runs axe's default rules. Legacy mode skips a helper page that only cross-origin frames need. */
-async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+/** The default rules whose result depends on colours, which are all that a theme changes. */
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
+/** Legacy mode skips a helper page that only cross-origin frames need. */
+function createAudit(page: Page): AxeBuilder {
+  return new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze();
+    .disableRules(BROWSER_ONLY_RULES);
+}
+
+async function listViolations(audit: AxeBuilder): Promise<string[]> {
+  const { violations } = await audit.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
@@ -61,8 +67,10 @@ for (const [name, { prepareScreen, ...options }] of Object.entries(AUDITED_STATE
     const untitledDialogs = page.getByRole('dialog').filter({ hasNot: page.getByRole('heading') });
     await expect.soft(untitledDialogs, 'dialogs without a heading').toHaveCount(0);
     expect.soft(await listUndersizedControls(page), 'undersized controls').toEqual([]);
-    expect.soft(await listViolations(page), 'violations in the light theme').toEqual([]);
+    const lightViolations = await listViolations(createAudit(page));
+    expect.soft(lightViolations, 'violations in the light theme').toEqual([]);
     await switchToDarkTheme(page);
-    expect.soft(await listViolations(page), 'violations in the dark theme').toEqual([]);
+    const darkViolations = await listViolations(createAudit(page).withRules(COLOR_RULES));
+    expect.soft(darkViolations, 'violations in the dark theme').toEqual([]);
   });
 }
