@@ -20,6 +20,10 @@ const STATEMENT_PATTERNS = [
   /^(?:@\w|""$)/,
 ];
 
+/** A capitalised keyword, a call or a comparison. */
+const BLOCK_SYNTAX_PATTERN =
+  /^(?:If|Elif|Else|For|While|With|Def|Class|Except) [^,]*$|\w\(.*\):|[<>=]/;
+
 /** Returns whether `line` has the form of a statement, as opposed to prose or output. */
 export function isStatement(line: string): boolean {
   const text = stripLiterals(line).trim();
@@ -35,8 +39,6 @@ export function isIncomplete(code: string): boolean {
 
 /** Returns whether `line` is an unindented sentence of at least three words. */
 export function isSentence(line: string): boolean {
-  const isCapitalisedBlock = /^(?:If|Elif|Else|For|While|With|Def|Class|Except) [^,]*:\s*$/.test(
-    line,
-  );
+  const isCapitalisedBlock = line.trimEnd().endsWith(':') && BLOCK_SYNTAX_PATTERN.test(line);
   return /^[A-Z]\S* \S+ .*[.:!?]\s*$/.test(line) && !isCapitalisedBlock && !isStatement(line);
 }

@@ -48,6 +48,12 @@ describe('findCodeFix', () => {
     expect(findCodeFix(code, error)).toEqual({ cause, fixedCode });
   });
 
+  it('does not take a block with a misspelt keyword for prose', () => {
+    const error = { type: 'SyntaxError', message: 'invalid syntax' };
+
+    expect(findCodeFix('Whille x > 1:\n  y()', error)).toBeUndefined();
+  });
+
   it('finds nothing to fix in any bundled program', () => {
     expect(BUNDLED_PROGRAMS.filter((code) => findCodeFix(code, CURLY_QUOTE_ERROR))).toEqual([]);
   });
