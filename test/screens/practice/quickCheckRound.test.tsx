@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp, restartApp } from '@/test/support/renderApp';
+
+/** Fails both quick checks of lesson 1, opens their round and answers the first one correctly. */
+async function startRound() {
+  const services = await renderApp({
+    route: { name: 'Lesson', params: { lessonId: 'first-program' } },
+  });
+  await pressByRole('radio', 'D: (Mind the gap)');
+  await pressByRole('radio', /^B: 1\. Boil/);
+  await pressButton('Back');
+  await pressButton('Practise your mistakes, 2 questions are due');
+  await pressByRole('radio', 'C: Mind the gap');
+  return services;
+}
+
+async function failSecondQuestion() {
+  await pressButton('Next');
+  await pressByRole('radio', /^B: 1\. Boil/);
+  await pressButton('See summary');
+}
+
+describe('a round of wrong quick checks', () => {
+  it('keeps its score across a visit to the lesson', async () => {
+    await startRound();
+
+    await pressByRole('link', 'Lesson: Your first program');
+    await pressButton('Back');
+    await failSecondQuestion();
+
+    expect(screen.getByText(/1 of 2 correct\./)).toBeVisible();
+  });
+
+  it('returns to Home with nothing due and no streak', async () => {
+    await startRound();
+    await failSecondQuestion();
+
+    await pressButton('Done');
+
+    expect(screen.getByText('All caught up · more tomorrow')).toBeVisible();
+    expect(screen.getByText('0-day streak')).toBeVisible();
+  });
+
+  it('is due again on the next day', async () => {
+    const services = await startRound();
+    await failSecondQuestion();
+
+    services.clock.setNow(new Date(2027, 0, 9, 8));
+    await restartApp(services);
+
+    expect(screen.getByText('2 questions are due')).toBeVisible();
+  });
+});
