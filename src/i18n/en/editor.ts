@@ -13,7 +13,7 @@ export const editor = {
     surroundingText: 'Keep only the code',
     prompts: 'Remove the prompts',
     lineNumbers: 'Remove the line numbers',
-    prose: 'Turn the text into comments',
+    prose: 'Comment out the text',
     quotes: 'Fix the curly quotes',
     invisibleCharacters: 'Fix the invisible characters',
     symbols: 'Fix the look-alike symbols',
