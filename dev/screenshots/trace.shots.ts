@@ -9,6 +9,11 @@ const MEMORY_VIEWPORT_HEIGHT = 1400;
 
 const ALIASES = 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)';
 
+async function extendViewport(page: Page): Promise<void> {
+  const width = await page.evaluate(() => window.innerWidth);
+  await page.setViewportSize({ width, height: MEMORY_VIEWPORT_HEIGHT });
+}
+
 function defineTraceScreenshot(
   name: string,
   code: string,
@@ -39,13 +44,15 @@ defineScreenshot('trace-largest-code', {
     name: 'Trace',
     params: { code: 'def add(items, n):\n    items.append(n)\nadd([1, 2], 3)' },
   },
-  prepareScreen: (page) => stepForward(page, 4),
+  async prepareScreen(page) {
+    await extendViewport(page);
+    await stepForward(page, 4);
+  },
 });
 
 for (const { name, code, stepsFromEnd = 0 } of MEMORY_PROGRAMS) {
   defineTraceScreenshot(`memory-${name}`, code.trim(), async (page) => {
-    const width = await page.evaluate(() => window.innerWidth);
-    await page.setViewportSize({ width, height: MEMORY_VIEWPORT_HEIGHT });
+    await extendViewport(page);
     await goToLastStep(page);
     await stepBack(page, stepsFromEnd);
   });

@@ -54,6 +54,8 @@ export function formatEntryLabel({ label = '', key }: EntryNode): string {
 
 /** Returns the least width at which `node` reads well. Its box wraps to fit any width. */
 export function estimateValueWidth(node: ValueNode, textScale: number): number {
+  // None is drawn without its type.
+  if (node.typeName === 'NoneType') return estimateTextWidth('None', textScale) + BOX_INSET;
   if (node.type !== 'object') {
     const text = node.type === 'scalar' ? node.text : 'same';
     const textWidth =
