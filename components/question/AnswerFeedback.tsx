@@ -16,6 +16,10 @@ interface AnswerFeedbackProps {
   lessonId?: string;
   /** The quick check at which that link opens. */
   questionId?: string;
+  /** False for a stored answer that is shown again. */
+  isAnnounced?: boolean;
+  /** A `TextButton` in place of the lesson link. */
+  action?: ReactNode;
 }
 
 /** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
@@ -24,20 +28,23 @@ export function AnswerFeedback({
   explanation,
   lessonId,
   questionId,
+  isAnnounced = true,
+  action,
 }: AnswerFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
   const tone = isCorrect ? 'primary' : 'danger';
-  useAnnouncement(`${verdict}. ${stripInlineMarkdown(explanation)}`);
+  useAnnouncement(isAnnounced ? `${verdict}. ${stripInlineMarkdown(explanation)}` : undefined);
   return (
     <Callout
       title={verdict}
       icon={isCorrect ? CircleCheck : CircleX}
       tone={tone}
       action={
-        lessonId !== undefined && (
+        action ??
+        (lessonId !== undefined && (
           <LessonLink lessonId={lessonId} questionId={questionId} color={tone} />
-        )
+        ))
       }
     >
       <InlineMarkdown source={explanation} variant="bodySmall" />

@@ -1,5 +1,5 @@
 import type { Transaction } from '@/src/database/database';
-import { recordCheckAnswer } from '@/src/database/repositories/lessonAnswers';
+import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import type { Services } from '@/src/services/services';
 
@@ -14,7 +14,17 @@ export async function seedMistakes(
   const checks = catalog.questions.filter(({ pool }) => pool === 'check');
   for (const question of checks.slice(0, mistakeCount)) {
     const chosenIndex = (question.correctIndex + 1) % question.options.length;
-    await recordCheckAnswer(transaction, { question, chosenIndex }, clock.getNow());
+    await recordItemAnswer(
+      transaction,
+      {
+        source: 'check',
+        itemId: question.id,
+        lessonId: question.lessonId,
+        response: chosenIndex,
+        isCorrect: false,
+      },
+      clock.getNow(),
+    );
   }
 }
 

@@ -5,14 +5,17 @@ import { toWallClock } from '@/src/time/wallClock';
 export type AnswerSource =
   'check' | 'task' | 'test' | 'daily' | 'practice' | 'placement' | 'exercise';
 
+/** An option index, typed text or code, or the choices of a task that has several. */
+export type AnswerResponse = number | string | (number | string)[];
+
 /** One graded answer. */
 export interface AnswerEvent {
-  /** The id of the question or exercise. */
+  /** The id of the question, task or exercise. */
   itemId: string;
   lessonId: string;
   source: AnswerSource;
-  /** An index into the question's options, or the submitted code. Null when it is unknown. */
-  response: number | string | null;
+  /** Null for a task's "Show me". With any other `source`, null means unknown. */
+  response: AnswerResponse | null;
   isCorrect: boolean;
   answeredAt: Date;
   localDate: LocalDate;
@@ -31,33 +34,31 @@ export interface ExerciseAnswer {
   isCorrect: boolean;
 }
 
+export function createAnswerEvent(
+  answer: Omit<AnswerEvent, 'answeredAt' | 'localDate'>,
+  answeredAt: Date,
+): AnswerEvent {
+  return { ...answer, answeredAt, localDate: toLocalDate(toWallClock(answeredAt)) };
+}
+
 export function createQuestionEvent(
   source: AnswerSource,
   { question, chosenIndex }: QuestionAnswer,
   answeredAt: Date,
 ): AnswerEvent {
-  return {
-    itemId: question.id,
-    lessonId: question.lessonId,
-    source,
-    response: chosenIndex,
-    isCorrect: chosenIndex === question.correctIndex,
+  const isCorrect = chosenIndex === question.correctIndex;
+  return createAnswerEvent(
+    { itemId: question.id, lessonId: question.lessonId, source, response: chosenIndex, isCorrect },
     answeredAt,
-    localDate: toLocalDate(toWallClock(answeredAt)),
-  };
+  );
 }
 
 export function createExerciseEvent(
-  { exercise, code, isCorrect }: ExerciseAnswer,
+  { exercise: { id, lessonId }, code, isCorrect }: ExerciseAnswer,
   answeredAt: Date,
 ): AnswerEvent {
-  return {
-    itemId: exercise.id,
-    lessonId: exercise.lessonId,
-    source: 'exercise',
-    response: code,
-    isCorrect,
+  return createAnswerEvent(
+    { itemId: id, lessonId, source: 'exercise', response: code, isCorrect },
     answeredAt,
-    localDate: toLocalDate(toWallClock(answeredAt)),
-  };
+  );
 }

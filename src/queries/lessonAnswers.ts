@@ -1,14 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import {
-  recordCheckAnswer,
+  getLessonAnswers,
   recordExerciseAnswer,
+  recordItemAnswer,
   type GradedWork,
 } from '@/src/database/repositories/lessonAnswers';
-import type { QuestionAnswer } from '@/src/domain/answerEvents';
+import type { ItemAnswer, LessonAnswers } from '@/src/domain/lessonAnswers';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
+import { usePagedQuery } from './databaseQuery';
 
-export function useRecordCheckAnswer(): DatabaseMutation<QuestionAnswer> {
-  return useDatabaseMutation(recordCheckAnswer, ['lessonProgress', 'practiceCards']);
+/** While a new lessonId loads, `data` is that of the previous one and isPlaceholderData is true. */
+export function useLessonAnswers(lessonId: string): UseQueryResult<LessonAnswers> {
+  return usePagedQuery({
+    key: ['lessonAnswers', lessonId],
+    read: (reader) => getLessonAnswers(reader, lessonId),
+  });
+}
+
+export function useRecordItemAnswer(): DatabaseMutation<ItemAnswer> {
+  return useDatabaseMutation(recordItemAnswer, [
+    'lessonAnswers',
+    'lessonProgress',
+    'practiceCards',
+  ]);
 }
 
 export function useRecordExerciseAnswer(): DatabaseMutation<GradedWork> {

@@ -2,6 +2,7 @@
 export const RESOURCES = [
   'settings',
   'lessonProgress',
+  'lessonAnswers',
   'testAttempts',
   'daily',
   'programs',

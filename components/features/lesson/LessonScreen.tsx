@@ -1,12 +1,16 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
+import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
 import { Text } from '@/components/ui/Text';
 import { groupBlocksIntoSections } from '@/src/content/lessonSections';
 import type { LessonParams, RootScreenProps } from '@/src/navigation/routes';
+import { useLessonAnswers } from '@/src/queries/lessonAnswers';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { CompletionBanner } from './CompletionBanner';
@@ -35,10 +39,12 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
     scrollViewRef,
     contentRef,
     registerBlock,
+    handleViewportLayout,
     handleContentLayout,
     handleScroll,
     handleTouchStart,
     scrollToBlock,
+    scrollIntoView,
   } = useLessonScroll(initialPosition, handlePositionChange);
   const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
   // A lesson that opens at its top renders the sections below the screen after the first paint.
@@ -53,11 +59,12 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
   }
 
   return (
-    <Screen>
+    <ScrollIntoViewContext value={scrollIntoView}>
       <LessonHeader lesson={lesson} onOpenContents={() => setIsContentsVisible(true)} />
       <ScreenScrollView
         ref={scrollViewRef}
         scrollEventThrottle={16}
+        onLayout={handleViewportLayout}
         onScroll={handleScroll}
         onTouchStart={handleTouchStart}
       >
@@ -85,17 +92,31 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
           onDismiss={() => setIsContentsVisible(false)}
         />
       )}
-    </Screen>
+    </ScrollIntoViewContext>
   );
 }
 
 /** Moving between lessons replaces the params, so Back always leaves the lesson screen. */
 export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): ReactNode {
+  const answersQuery = useLessonAnswers(route.params.lessonId);
+  // Answers change the height of their blocks, so a lesson replaces the last once they have loaded.
+  const [loadedParams, setLoadedParams] = useState(route.params);
+  if (!answersQuery.isPlaceholderData && loadedParams !== route.params) {
+    setLoadedParams(route.params);
+  }
+
   return (
-    <LessonPage
-      key={route.params.lessonId}
-      params={route.params}
-      onChangeParams={(params) => navigation.replaceParams(params)}
-    />
+    <Screen>
+      {!answersQuery.data && <StackHeader />}
+      <QueryBoundary query={answersQuery}>
+        {() => (
+          <LessonPage
+            key={loadedParams.lessonId}
+            params={loadedParams}
+            onChangeParams={(params) => navigation.replaceParams(params)}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
   );
 }

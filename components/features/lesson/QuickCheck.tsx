@@ -1,25 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
+import { useItemAnswer } from '@/components/question/useItemAnswer';
+import { useScrollIntoView } from '@/components/question/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useRecordCheckAnswer } from '@/src/queries/lessonAnswers';
-import { playResultHaptic } from '@/src/services/haptics';
+import { TextButton } from '@/components/ui/TextButton';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
   const { t } = useTranslation();
   const question = useCatalog().getQuestion(questionId);
-  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const { mutate: recordAnswer } = useRecordCheckAnswer();
-
-  function chooseOption(index: number): void {
-    setChosenIndex(index);
-    playResultHaptic(index === question.correctIndex);
-    recordAnswer({ question, chosenIndex: index });
-  }
+  const { latestAnswer, isNewAnswer, submitAnswer, startRetry } = useItemAnswer('check', question);
+  const feedbackRef = useScrollIntoView(isNewAnswer);
+  const chosenIndex = typeof latestAnswer?.response === 'number' ? latestAnswer.response : null;
+  const isCorrect = chosenIndex === question.correctIndex;
 
   return (
     <View className="mb-2 gap-3">
@@ -28,13 +26,24 @@ export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
         question={question}
         chosenIndex={chosenIndex}
         isRevealed={chosenIndex !== null}
-        onChoose={chooseOption}
+        onChoose={(index) => submitAnswer(index, index === question.correctIndex)}
       />
       {chosenIndex !== null && (
-        <AnswerFeedback
-          isCorrect={chosenIndex === question.correctIndex}
-          explanation={question.explanation}
-        />
+        <View ref={feedbackRef}>
+          <AnswerFeedback
+            isCorrect={isCorrect}
+            explanation={question.explanation}
+            isAnnounced={isNewAnswer}
+            action={
+              <TextButton
+                label={t('common.tryAgain')}
+                icon={RotateCcw}
+                color={isCorrect ? 'primary' : 'danger'}
+                onPress={startRetry}
+              />
+            }
+          />
+        </View>
       )}
     </View>
   );

@@ -1,20 +1,32 @@
 import { useCallback, useRef, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
 
 /** A scroll view rounds its offset to a whole pixel. */
 const OFFSET_TOLERANCE = 1;
+/** The space between the footer and a view that has been scrolled into view. */
+const BOTTOM_MARGIN = 28;
 
 interface LessonScroll {
   scrollViewRef: RefObject<ScrollView | null>;
   /** The view that holds all the content of the scroll view. */
   contentRef: RefObject<View | null>;
   registerBlock: (blockIndex: number, view: View | null) => void;
+  handleViewportLayout: (event: LayoutChangeEvent) => void;
   handleContentLayout: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleTouchStart: () => void;
   scrollToBlock: (blockIndex: number) => void;
+  /** Scrolls down until the end of `view` is visible or its top reaches the header. */
+  scrollIntoView: (view: View) => void;
 }
 
 /** Converts between the scroll view's offset and a ReadingPosition. */
@@ -26,6 +38,8 @@ export function useLessonScroll(
   const contentRef = useRef<View>(null);
   const blockViewsRef = useRef(new Map<number, View | null>());
   const blockTopsRef = useRef(new Map<number, number>());
+  const viewportRef = useRef({ offset: 0, height: 0 });
+  const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
 
@@ -51,6 +65,9 @@ export function useLessonScroll(
     registerBlock: useCallback((blockIndex, view) => {
       blockViewsRef.current.set(blockIndex, view);
     }, []),
+    handleViewportLayout: ({ nativeEvent: { layout } }) => {
+      viewportRef.current.height = layout.height;
+    },
     handleContentLayout: () => {
       const content = contentRef.current;
       if (!content) return;
@@ -61,6 +78,7 @@ export function useLessonScroll(
       }
     },
     handleScroll: ({ nativeEvent: { contentOffset } }) => {
+      viewportRef.current.offset = contentOffset.y;
       const distance = Math.abs(contentOffset.y - (getTargetOffset() ?? contentOffset.y));
       if (distance > OFFSET_TOLERANCE) targetRef.current = null;
       onPositionChange(getReadingPosition(blockTopsRef.current, contentOffset.y));
@@ -70,7 +88,18 @@ export function useLessonScroll(
     },
     scrollToBlock: (blockIndex) => {
       targetRef.current = { blockIndex, scrollOffset: 0 };
-      scrollToTarget(true);
+      scrollToTarget(isAnimated);
     },
+    scrollIntoView: useCallback(
+      (view) => {
+        if (!contentRef.current) return;
+        view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+          const viewport = viewportRef.current;
+          const y = Math.min(top, top + height + BOTTOM_MARGIN - viewport.height);
+          if (y > viewport.offset) scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+        });
+      },
+      [isAnimated],
+    ),
   };
 }

@@ -1,26 +1,41 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
 import {
+  createAnswerEvent,
   createExerciseEvent,
-  createQuestionEvent,
   type ExerciseAnswer,
-  type QuestionAnswer,
 } from '@/src/domain/answerEvents';
 import { getSubmittedCode, type ExerciseWork } from '@/src/domain/exercises';
+import { summarizeAnswers, type ItemAnswer, type LessonAnswers } from '@/src/domain/lessonAnswers';
 
-import type { Transaction } from '../database';
+import type { Reader, Transaction } from '../database';
 import { insertAnswerEvents } from './answerEvents';
 import { markExerciseSolved } from './exerciseProgress';
 import { recordLessonOpened } from './lessonProgress';
 import { recordMistakes } from './practiceCards';
+import { answerEvents } from '../schema/answerEvents';
 
-export async function recordCheckAnswer(
+/** Reads only answers given in the lesson, so Practice does not change what it shows. */
+export async function getLessonAnswers(reader: Reader, lessonId: string): Promise<LessonAnswers> {
+  const { id, itemId, source, response, isCorrect } = answerEvents;
+  const answers = await reader
+    .select({ id, itemId, source, response, isCorrect })
+    .from(answerEvents)
+    .where(and(eq(answerEvents.lessonId, lessonId), inArray(source, ['check', 'task'])))
+    .orderBy(id);
+  return summarizeAnswers(answers);
+}
+
+export async function recordItemAnswer(
   transaction: Transaction,
-  answer: QuestionAnswer,
+  answer: ItemAnswer,
   now: Date,
 ): Promise<void> {
-  const event = createQuestionEvent('check', answer, now);
-  await insertAnswerEvents(transaction, [event]);
-  await recordLessonOpened(transaction, event.lessonId, now);
-  if (!event.isCorrect) await recordMistakes(transaction, [event.itemId], now);
+  await insertAnswerEvents(transaction, [createAnswerEvent(answer, now)]);
+  await recordLessonOpened(transaction, answer.lessonId, now);
+  if (answer.source === 'check' && !answer.isCorrect) {
+    await recordMistakes(transaction, [answer.itemId], now);
+  }
 }
 
 export interface GradedWork extends Omit<ExerciseAnswer, 'code'> {

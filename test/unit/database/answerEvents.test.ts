@@ -3,7 +3,7 @@ import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { listSolvedExerciseIds } from '@/src/database/repositories/exerciseProgress';
-import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
+import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import { deleteAttempt, submitAttempt } from '@/src/database/repositories/testAttempts';
 import { answerEvents } from '@/src/database/schema/answerEvents';
@@ -12,6 +12,7 @@ import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase
 const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8, 12);
 const question = { id: 'question', lessonId: 'lesson', correctIndex: 2 };
+const check = { source: 'check', itemId: 'question', lessonId: 'lesson' };
 const exercise = { id: 'exercise', lessonId: 'lesson' };
 const work = {
   exerciseId: 'exercise',
@@ -44,7 +45,7 @@ beforeEach(async () => {
 
 describe('a quick check', () => {
   it('logs a correct answer', async () => {
-    await database.write(recordCheckAnswer, { question, chosenIndex: 2 }, now);
+    await database.write(recordItemAnswer, { ...check, response: 2, isCorrect: true }, now);
 
     expect(await listEvents()).toEqual([
       {
@@ -62,7 +63,7 @@ describe('a quick check', () => {
   });
 
   it('logs an incorrect answer', async () => {
-    await database.write(recordCheckAnswer, { question, chosenIndex: 0 }, now);
+    await database.write(recordItemAnswer, { ...check, response: 0, isCorrect: false }, now);
 
     expect(await listEvents()).toMatchObject([{ response: 0, isCorrect: false }]);
   });
@@ -136,7 +137,7 @@ describe('a test attempt', () => {
   it('deletes only its own events when it is deleted', async () => {
     await completeTest('first-steps', 15);
     await completeTest('numbers-and-strings', 15);
-    await database.write(recordCheckAnswer, { question, chosenIndex: 2 }, now);
+    await database.write(recordItemAnswer, { ...check, response: 2, isCorrect: true }, now);
 
     await database.write(deleteAttempt, 'in-progress-first-steps');
 

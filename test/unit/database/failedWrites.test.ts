@@ -8,7 +8,7 @@ import { createCatalog } from '@/src/content/catalog';
 import { insertAnswerEvents } from '@/src/database/repositories/answerEvents';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { markExerciseSolved, saveExerciseWork } from '@/src/database/repositories/exerciseProgress';
-import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
+import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
   recordLessonOpened,
   saveScrollPosition,
@@ -73,7 +73,11 @@ const WRITES = [
   [recordDailyAnswer, { date: '2027-01-08', question, chosenIndex: 1 }, now],
   [recordMistakes, ['first', 'second'], now],
   [recordPracticeAnswer, { question, chosenIndex: 0 }, now],
-  [recordCheckAnswer, { question, chosenIndex: 1 }, now],
+  [
+    recordItemAnswer,
+    { source: 'check', itemId: 'question', lessonId: 'lesson', response: 1, isCorrect: false },
+    now,
+  ],
   [recordExerciseAnswer, { exercise: { id: 'new', lessonId }, work, isCorrect: true }, now],
   [insertAnswerEvents, [createQuestionEvent('check', { question, chosenIndex: 0 }, now)]],
   [saveProgram, program, now],

@@ -1,5 +1,5 @@
 import type { Transaction } from '@/src/database/database';
-import { recordCheckAnswer, recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
+import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
   listLessonProgress,
   recordLessonOpened,
@@ -30,8 +30,8 @@ describe('lesson progress repository', () => {
     ['a completion', setLessonCompletion, { lessonId: 'first', completed: true }],
     [
       'a quick check',
-      recordCheckAnswer,
-      { question: { id: 'check', lessonId: 'first', correctIndex: 0 }, chosenIndex: 0 },
+      recordItemAnswer,
+      { source: 'check', itemId: 'question', lessonId: 'first', response: 0, isCorrect: true },
     ],
     [
       'an exercise',

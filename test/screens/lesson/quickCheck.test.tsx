@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { QuickCheck } from '@/components/features/lesson/QuickCheck';
+import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderComponent } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const check = { source: 'check', itemId: 'sample-check', lessonId: 'first-program' };
+const incorrectAnswerScenario = {
+  seedDatabase: (transaction) =>
+    recordItemAnswer(transaction, { ...check, response: 0, isCorrect: false }, new Date(0)),
+};
+
+function renderCheck(scenario?) {
+  const services = createSampleLessonServices();
+  return renderComponent(<QuickCheck questionId="sample-check" />, { services, scenario });
+}
+
+describe('QuickCheck', () => {
+  it('announces the verdict of a new answer', async () => {
+    await renderCheck();
+
+    await pressByRole('radio', 'B: Two');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Correct. One and one make two.',
+    );
+  });
+
+  it('marks the correct option after an incorrect answer', async () => {
+    await renderCheck();
+
+    await pressByRole('radio', 'A: One');
+
+    expect(screen.getByRole('radio', { name: 'B: Two, correct answer' })).toBeDisabled();
+  });
+
+  it('shows no verdict when the write fails', async () => {
+    const { databaseDriver } = await renderCheck();
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressByRole('radio', 'B: Two');
+
+    expect(screen.queryByText('One and one make two.')).toBeNull();
+  });
+
+  it('shows a stored answer', async () => {
+    await renderCheck(incorrectAnswerScenario);
+
+    expect(screen.getByRole('radio', { name: /^A: One/ })).toBeChecked();
+  });
+
+  it('does not announce a stored answer', async () => {
+    await renderCheck(incorrectAnswerScenario);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it('accepts another answer after Try again', async () => {
+    await renderCheck(incorrectAnswerScenario);
+
+    await pressButton('Try again');
+    await pressByRole('radio', 'B: Two');
+
+    expect(screen.getByRole('heading', { name: 'Correct' })).toBeVisible();
+  });
+});
