@@ -1,12 +1,15 @@
 /** Usage: npm run content:verify -- [PATH…] */
 import { checkCourse } from '@/scripts/content/checks/checkCourse';
+import { checkDuplicateTasks } from '@/scripts/content/checks/checkDuplicateTasks';
 import { checkDuplicateQuestions, measureBalance } from '@/scripts/content/checks/checkPools';
 import { checkReferences } from '@/scripts/content/checks/checkReferences';
+import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { formatProblem, getErrorMessage, type Problem } from '@/scripts/content/problems';
 import { createInterpreter } from '@/scripts/content/python/interpreter';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
+import { listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 import { verifyRecords } from '@/scripts/content/verifyRecords';
 import { createNodeRunner } from '@/scripts/python/nodeRunner';
@@ -25,28 +28,40 @@ async function runRecordChecks(source: ContentSource, runnerCount: number): Prom
 function printBalance(source: ContentSource): void {
   for (const [pool, questions] of Object.entries(getQuestionPools(source))) {
     if (questions.length === 0) continue;
-    const { indexPercents, longestPercent, proofPercent } = measureBalance(questions);
+    const { indexPercents, longestPercent, mostSimilarPercent, proofPercent } =
+      measureBalance(questions);
     console.log(
       `${pool} pool, ${questions.length} questions: correctIndex 0 to 3 ` +
         `${indexPercents.join('% / ')}%, longest option correct ${longestPercent}%, ` +
-        `with a proof ${proofPercent}%`,
+        `most similar option correct ${mostSimilarPercent}%, with a proof ${proofPercent}%`,
     );
+  }
+}
+
+function printGuessableQuestions(source: ContentSource): void {
+  for (const question of listQuestions(source)) {
+    const score = scoreMostSimilarOption(question);
+    if (score > 0) console.log(`  most similar option scores ${score.toFixed(2)}: ${question.id}`);
   }
 }
 
 async function verifyContent(paths: string[]): Promise<void> {
   const isFullRun = paths.length === 0;
   const { source, problems } = loadContent(CONTENT_DIRECTORY, isFullRun ? undefined : paths);
+  // Ids and programs must be unique in the whole course, whichever paths are verified.
+  const course = isFullRun ? source : loadContent(CONTENT_DIRECTORY).source;
   const results = [
     ...problems.map((problem) => [problem]),
-    checkReferences(source),
-    checkDuplicateQuestions(listQuestions(source)),
+    checkReferences(course),
+    checkDuplicateQuestions(listQuestions(course)),
+    checkDuplicateTasks(listTasks(course), listQuestions(course)),
     ...(await runRecordChecks(source, isFullRun ? FULL_RUN_RUNNER_COUNT : 1)),
     ...(isFullRun ? [checkCourse(source)] : []),
   ];
 
   for (const problem of results.flat()) console.log(formatProblem(problem));
   printBalance(source);
+  if (!isFullRun) printGuessableQuestions(source);
   const failedCount = results.filter((result) => result.length > 0).length;
   console.log(`${results.length - failedCount} passed, ${failedCount} failed`);
   if (failedCount > 0) process.exitCode = 1;

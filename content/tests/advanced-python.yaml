@@ -29,7 +29,7 @@ questions:
   - id: two-iterators-on-one-list
     lessonId: iterators
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       floors = [1, 2, 3, 4]
       lift = iter(floors)
@@ -50,7 +50,7 @@ questions:
   - id: coroutine-used-as-a-number
     lessonId: async-and-await
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       import asyncio
 
@@ -92,7 +92,7 @@ questions:
   - id: as-receives-enter-result
     lessonId: context-managers
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Locker:
           def __enter__(self):
@@ -188,7 +188,7 @@ questions:
   - id: return-ends-a-generator
     lessonId: generators
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       def read_weights(weights):
           for weight in weights:
@@ -252,7 +252,7 @@ questions:
   - id: gather-keeps-argument-order
     lessonId: async-and-await
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       import asyncio
 
@@ -286,7 +286,7 @@ questions:
   - id: exit-stops-an-exception
     lessonId: context-managers
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Shield:
           def __enter__(self):
@@ -315,7 +315,7 @@ questions:
   - id: each-closure-has-own-state
     lessonId: closures-and-decorators
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       def make_tab():
           costs = []
@@ -346,7 +346,7 @@ questions:
   - id: islice-resumes-a-generator
     lessonId: generators
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       from itertools import islice
 
@@ -432,7 +432,7 @@ questions:
   - id: iterator-class-looped-twice
     lessonId: iterators
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       class Pages:
           def __init__(self):
@@ -490,7 +490,7 @@ questions:
   - id: decorator-body-runs-once
     lessonId: closures-and-decorators
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def track_calls(function):
           print("wrap", end=" ")
@@ -522,7 +522,7 @@ questions:
   - id: coroutines-lose-an-update
     lessonId: async-and-await
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       import asyncio
 

@@ -8,7 +8,7 @@ questions:
   - id: initialiser-with-a-default
     lessonId: init-and-attributes
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Train:
           def __init__(self, coaches=2):
@@ -32,7 +32,7 @@ questions:
   - id: alias-of-an-instance
     lessonId: classes-and-instances
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       class Lamp:
           pass
@@ -124,7 +124,7 @@ questions:
   - id: local-name-in-a-method
     lessonId: methods-and-self
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Meter:
           def __init__(self):
@@ -152,7 +152,7 @@ questions:
   - id: dataclass-does-not-check-types
     lessonId: dataclasses-and-enums
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       from dataclasses import dataclass
 
@@ -177,7 +177,7 @@ questions:
   - id: shadowed-rate-after-a-rise
     lessonId: class-attributes
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       class Room:
           rate = 80
@@ -260,7 +260,7 @@ questions:
   - id: subclass-initialiser-replaces-base
     lessonId: overriding-and-super
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Drink:
           def __init__(self):
@@ -315,7 +315,7 @@ questions:
   - id: caught-exception-keeps-its-class
     lessonId: inheritance
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class ShopError(Exception):
           advice = "Ask"
@@ -360,7 +360,7 @@ questions:
   - id: instances-given-one-list
     lessonId: init-and-attributes
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       class Team:
           def __init__(self, players):
@@ -386,7 +386,7 @@ questions:
   - id: subtraction-operands-in-a-chain
     lessonId: special-methods
     category: output
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Cash:
           def __init__(self, pence):
@@ -450,7 +450,7 @@ questions:
   - id: augmented-assignment-uses-setter
     lessonId: properties
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Tank:
           def __init__(self, litres):
@@ -510,7 +510,7 @@ questions:
   - id: super-keeps-the-same-self
     lessonId: overriding-and-super
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Taxi:
           def get_rate(self):

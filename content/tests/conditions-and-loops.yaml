@@ -8,7 +8,7 @@ questions:
   - id: luggage-at-the-limit
     lessonId: comparisons-and-booleans
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       kilos = 23
       print(kilos < 23, kilos != 20)
@@ -45,7 +45,7 @@ questions:
   - id: range-with-one-argument
     lessonId: for-and-range
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       for level in range(4):
           print(level, end="")
@@ -119,7 +119,7 @@ questions:
   - id: two-discounts-both-apply
     lessonId: elif-and-nesting
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       price = 60
       if price > 50:
@@ -201,7 +201,7 @@ questions:
   - id: skip-every-third-seat
     lessonId: break-and-continue
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       for seat in range(1, 6):
           if seat % 3 == 0:
@@ -221,7 +221,7 @@ questions:
   - id: name-assigned-in-skipped-branch
     lessonId: if-and-else
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       spend = 30
       if spend > 30:
@@ -241,7 +241,7 @@ questions:
   - id: guard-protects-empty-string
     lessonId: and-or-not
     category: concept
-    stem: The empty string has no index 0. What does this program print, or which error does it give?
+    stem: The empty string has no index 0. What is the result of running this program?
     code: |
       tag = ""
       if tag and tag[0] == "#":
@@ -262,7 +262,7 @@ questions:
   - id: failed-guard-tries-next-case
     lessonId: match
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       guests = 6
       match guests:
@@ -318,7 +318,7 @@ questions:
   - id: bus-rides-on-a-card
     lessonId: while-loops
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       credit = 12
       rides = 0
@@ -340,7 +340,7 @@ questions:
   - id: loop-else-after-late-break
     lessonId: break-and-continue
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       for size in range(2, 6):
           if 25 % size == 0:
@@ -366,7 +366,7 @@ questions:
   - id: inner-range-grows
     lessonId: nested-loops
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       chairs = 0
       for row in range(1, 4):
@@ -387,7 +387,7 @@ questions:
   - id: total-reset-by-the-outer-loop
     lessonId: nested-loops
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       for week in range(2):
           laps = 0

@@ -41,7 +41,7 @@ questions:
   - id: zero-value-keeps-its-key
     lessonId: updating-a-dictionary
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       seats = {"stalls": 4, "circle": 2}
       seats["circle"] -= 2
@@ -87,7 +87,7 @@ questions:
   - id: mention-without-a-call
     lessonId: defining-functions
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def ring_bell():
           print("Ding", end=" ")
@@ -103,14 +103,14 @@ questions:
       - Doors Ding
       - Ding Ding Doors Ding
     correctIndex: 2
-    explanation: Only the last line calls the function. Without brackets, `ring_bell` merely mentions it, so there is no `Ding` before `Doors`.
+    explanation: Only the last line calls the function. Without parentheses, `ring_bell` merely mentions it, so there is no `Ding` before `Doors`.
     proof:
       kind: output
 
   - id: get-does-not-store-its-default
     lessonId: keys-and-values
     category: concept
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       points = {"Ana": 12}
       bonus = points.get("Leo", 0) + 5
@@ -148,7 +148,7 @@ questions:
   - id: printed-but-not-returned
     lessonId: parameters-and-return
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def double_recipe(eggs):
           print(eggs * 2)
@@ -200,7 +200,7 @@ questions:
   - id: keyword-skips-a-default
     lessonId: default-and-keyword-arguments
     category: output
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       def get_bill(food, tip=2, voucher=0):
           return food + tip - voucher
@@ -244,7 +244,7 @@ questions:
   - id: global-applies-to-one-function
     lessonId: scope
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def raise_volume():
           global volume
@@ -273,7 +273,7 @@ questions:
   - id: count-packed-arguments
     lessonId: args-and-kwargs
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def order_wrap(size, *args, **kwargs):
           print(len(args), len(kwargs))
@@ -294,7 +294,7 @@ questions:
   - id: tally-with-wrong-default
     lessonId: counting-and-grouping
     category: logic
-    stem: This tally has a bug. What does it print?
+    stem: This tally has a bug. What is the result of running this program?
     code: |
       sold = {}
       for cake in ["bun", "tart", "bun"]:
@@ -314,7 +314,7 @@ questions:
   - id: max-of-a-dictionary
     lessonId: looping-over-dictionaries
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       goals = {"Ali": 9, "Zoe": 2, "Kim": 5}
       print(max(goals))
@@ -332,7 +332,7 @@ questions:
   - id: return-in-both-branches
     lessonId: parameters-and-return
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def find_bargain(prices):
           for price in prices:
@@ -379,7 +379,7 @@ questions:
   - id: two-keys-share-one-list
     lessonId: nested-data
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       kit = ["map"]
       bags = {"Una": kit, "Rex": kit}
@@ -399,7 +399,7 @@ questions:
   - id: read-before-local-assignment
     lessonId: scope
     category: concept
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       def reset_timer():
           previous = minutes
@@ -423,7 +423,7 @@ questions:
   - id: default-list-between-calls
     lessonId: passing-mutable-objects
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def add_stop(stop, route=[]):
           route.append(stop)

@@ -24,7 +24,7 @@ questions:
   - id: truth-of-converted-text
     lessonId: converting-types
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       answer = "0"
       print(bool(answer), bool(int(answer)))
@@ -42,7 +42,7 @@ questions:
   - id: clock-time-before-midnight
     lessonId: division-and-remainders
     category: logic
-    stem: It is 02:00 in London, and New York is five hours behind. What does this program print?
+    stem: It is 02:00 in London, and New York is five hours behind. What is the result of running this program?
     code: |
       hour = 2 - 5
       print(hour // 24, hour % 24)
@@ -60,7 +60,7 @@ questions:
   - id: misspelt-name-in-uncalled-function
     lessonId: reading-error-messages
     category: concept
-    stem: '`print` is misspelt on line 2. What does this program print, or which error does it raise?'
+    stem: '`print` is misspelt on line 2. What is the result of running this program?'
     code: |
       def cancel_order():
           prnit("Refunded")
@@ -84,7 +84,7 @@ questions:
   - id: find-used-as-a-condition
     lessonId: searching-and-replacing
     category: logic
-    stem: This filter has a bug. What does it print?
+    stem: This filter has a bug. What is the result of running this program?
     code: |
       dishes = ["nut pie", "soup", "peanut"]
       print([
@@ -167,7 +167,7 @@ questions:
       - default=dict
       - default=dict()
     correctIndex: 0
-    explanation: '`default_factory` takes a function to call for each new instance, so pass `dict` without brackets. `dict()` hands over one finished dictionary, which cannot be called.'
+    explanation: '`default_factory` takes a function to call for each new instance, so pass `dict` without parentheses. `dict()` hands over one finished dictionary, which cannot be called.'
     proof:
       kind: completion
       expectedOutput: '{}'
@@ -175,7 +175,7 @@ questions:
   - id: loop-variable-aliases-inner-list
     lessonId: looping-over-lists
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       teams = [[5], [8]]
       for scores in teams:
@@ -267,7 +267,7 @@ questions:
   - id: augmented-assignment-on-arguments
     lessonId: aliases-and-copies
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def add_extra(items, label):
           items += ["jam"]
@@ -292,7 +292,7 @@ questions:
   - id: inner-loop-else-collects
     lessonId: break-and-continue
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       found = []
       for guests in [2, 9, 11]:
@@ -316,7 +316,7 @@ questions:
   - id: lazy-reader-after-file-closes
     lessonId: csv-files
     category: concept
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       import csv
 
@@ -340,7 +340,7 @@ questions:
   - id: return-value-fixed-before-finally
     lessonId: else-and-finally
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def empty_till(till):
           try:
@@ -365,7 +365,7 @@ questions:
   - id: cached-list-is-shared
     lessonId: memoisation
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       from functools import cache
 
@@ -392,7 +392,7 @@ questions:
   - id: class-list-shared-with-subclass
     lessonId: class-attributes
     category: logic
-    stem: What does this program print, or which error does it raise?
+    stem: What is the result of running this program?
     code: |
       class Bus:
           stops = []
@@ -452,7 +452,7 @@ questions:
   - id: alias-keeps-earlier-wrapper
     lessonId: closures-and-decorators
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def add_fee(function):
           return lambda: function() + 3
@@ -484,7 +484,7 @@ questions:
   - id: generator-yields-one-list
     lessonId: generators
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def generate_routes(stops):
           route = []

@@ -20,7 +20,7 @@ questions:
       - Print("")
       - print()
     correctIndex: 3
-    explanation: With nothing between its brackets, `print()` writes only a newline. Without the brackets, `print` is never called, so no blank line appears.
+    explanation: With nothing between its parentheses, `print()` writes only a newline. Without the parentheses, `print` is never called, so no blank line appears.
     proof:
       kind: completion
       expectedOutput: |-
@@ -44,7 +44,7 @@ questions:
   - id: using-a-variable-leaves-it-unchanged
     lessonId: variables
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       locker = 27
       print(locker + 1)
@@ -71,7 +71,7 @@ questions:
   - id: comment-ends-with-its-line
     lessonId: comments
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       # print("Toast")
       print("Eggs")
@@ -112,7 +112,7 @@ questions:
   - id: type-of-a-whole-float
     lessonId: basic-types
     category: concept
-    stem: Which type does Python report for this distance?
+    stem: What is the result of running this program?
     code: |
       distance = 10.0
       print(type(distance))
@@ -181,7 +181,7 @@ questions:
   - id: commented-out-top-up
     lessonId: comments
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       credit = 5
       # credit = credit + 10
@@ -201,7 +201,7 @@ questions:
   - id: commented-out-block-is-empty
     lessonId: syntax-and-indentation
     category: syntax
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       if True:
           # print("Open")
@@ -257,7 +257,7 @@ questions:
       - str(zone) + gate
       - str(zone + gate)
     correctIndex: 1
-    explanation: '`+` joins only strings, so the number must be converted first. `str(zone + gate)` converts too late: the `+` inside the brackets has already failed with a `TypeError`.'
+    explanation: '`+` joins only strings, so the number must be converted first. `str(zone + gate)` converts too late: the `+` inside the parentheses has already failed with a `TypeError`.'
     proof:
       kind: completion
       expectedOutput: B7
@@ -265,7 +265,7 @@ questions:
   - id: end-lasts-for-one-call
     lessonId: printing-output
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       print("Ready", end="-")
       print("Steady")
@@ -289,7 +289,7 @@ questions:
   - id: skipped-block-of-extras
     lessonId: syntax-and-indentation
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       bill = 20
       if False:
@@ -311,7 +311,7 @@ questions:
   - id: wage-is-not-recalculated
     lessonId: naming-and-reassigning
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       hours = 4
       pay = hours * 10
@@ -355,7 +355,7 @@ questions:
   - id: name-changes-type
     lessonId: basic-types
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       table = "5"
       guests = 2
@@ -376,7 +376,7 @@ questions:
   - id: syntax-error-is-found-first
     lessonId: reading-error-messages
     category: concept
-    stem: This program has a bug on every line. Which error does Python report?
+    stem: This program has a bug on every line. What is the result of running this program?
     code: |
       print(Welcome)
       print(12 / 0)

@@ -8,7 +8,7 @@ questions:
   - id: index-and-length-of-a-list
     lessonId: creating-lists
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       herbs = ["mint", "sage", "dill"]
       print(herbs[1], len(herbs))
@@ -57,7 +57,7 @@ questions:
       - '[38,]'
       - (38)
     correctIndex: 1
-    explanation: It is the comma that makes a tuple. `(38)` is only the number 38 in brackets, and square brackets make a list.
+    explanation: It is the comma that makes a tuple. `(38)` is only the number 38 in parentheses, and square brackets make a list.
     proof:
       kind: completion
       expectedOutput: <class 'tuple'>
@@ -98,7 +98,7 @@ questions:
   - id: pop-takes-an-index
     lessonId: changing-a-list
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       floors = [3, 5, 1, 8]
       visited = floors.pop(1)
@@ -153,7 +153,7 @@ questions:
   - id: sort-changes-list-and-returns-none
     lessonId: sort-split-and-join
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       bids = [15, 40]
       ranked = bids.sort(reverse=True)
@@ -172,7 +172,7 @@ questions:
   - id: starred-name-comes-first
     lessonId: unpacking
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       *heats, final = (52, 50, 49)
       print(heats, final)
@@ -190,7 +190,7 @@ questions:
   - id: update-one-item-of-a-tuple
     lessonId: tuples
     category: concept
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       score = (2, 1)
       score[0] += 1
@@ -209,7 +209,7 @@ questions:
   - id: set-ignores-exact-repeats
     lessonId: sets
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       tags = set(["sea", "Sea", "sea"])
       tags.add("sun")
@@ -249,7 +249,7 @@ questions:
   - id: alias-and-copy-after-append
     lessonId: aliases-and-copies
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       route = ["Ely", "Diss"]
       shared = route
@@ -289,7 +289,7 @@ questions:
   - id: enumerate-count-used-as-index
     lessonId: looping-over-lists
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       stops = ["Ayr", "Oban", "Wick"]
       for n, stop in enumerate(stops, 1):
@@ -331,7 +331,7 @@ questions:
   - id: swap-ends-of-a-team
     lessonId: unpacking
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       team = ["Al", "Bo", "Cy"]
       team[0], team[2] = team[2], team[0]
@@ -350,7 +350,7 @@ questions:
   - id: removing-while-looping
     lessonId: looping-over-lists
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       prices = [2, 3, 9, 4]
       for price in prices:
@@ -371,7 +371,7 @@ questions:
   - id: shallow-copy-of-shelves
     lessonId: aliases-and-copies
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       shelves = [[1], [2]]
       plan = shelves.copy()

@@ -61,7 +61,7 @@ questions:
   - id: index-from-both-ends
     lessonId: string-indexing
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       city = "Bristol"
       print(city[1], city[-2])
@@ -79,7 +79,7 @@ questions:
   - id: change-after-coffees
     lessonId: order-of-operations
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       print(20 - 4 * 3 + 2)
     optionFormat: code
@@ -167,7 +167,7 @@ questions:
   - id: f-string-fills-only-braces
     lessonId: f-strings
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       nights = 3
       print(f"nights: {nights * 2}")
@@ -178,7 +178,7 @@ questions:
       - 'nights: 3 * 2'
       - '3: 3 * 2'
     correctIndex: 1
-    explanation: The whole expression in curly brackets is worked out, so you see `6` rather than `3 * 2`. Outside the brackets, `nights` is ordinary text.
+    explanation: The whole expression in braces is worked out, so you see `6` rather than `3 * 2`. Outside the braces, `nights` is ordinary text.
     proof:
       kind: output
 
@@ -211,7 +211,7 @@ questions:
   - id: round-to-one-place-then-truncate
     lessonId: floats-and-rounding
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       miles = 7.96
       shown = round(miles, 1)
@@ -230,7 +230,7 @@ questions:
   - id: strip-keeps-inner-space
     lessonId: string-methods
     category: logic
-    stem: There is one space at each end of this string, and one in the middle. What does this program print?
+    stem: There is one space at each end of this string, and one in the middle. What is the result of running this program?
     code: |
       entry = " ice tea "
       tidy = entry.strip()
@@ -249,7 +249,7 @@ questions:
   - id: division-result-used-as-index
     lessonId: string-indexing
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       river = "Tyne"
       half = len(river) / 2
@@ -279,7 +279,7 @@ questions:
       - f"{deposit:.2f,}"
       - f"{deposit:,.2f}"
     correctIndex: 3
-    explanation: The format spec goes inside the curly brackets, with the comma before the decimal places. `.2f,` has the parts in the wrong order, and Python refuses it.
+    explanation: The format spec goes inside the braces, with the comma before the decimal places. `.2f,` has the parts in the wrong order, and Python refuses it.
     proof:
       kind: completion
       expectedOutput: 1,250.50
@@ -287,7 +287,7 @@ questions:
   - id: find-after-replace
     lessonId: searching-and-replacing
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       code = "12-34-56"
       code = code.replace("-", "")
@@ -318,7 +318,7 @@ questions:
       - (start + bake) // 60
       - (start + bake) % 60
     correctIndex: 3
-    explanation: The total is 85, and `% 60` takes away the full hour to leave 25. Without brackets, `%` goes first and applies only to `bake`, so the answer stays at 85.
+    explanation: The total is 85, and `% 60` takes away the full hour to leave 25. Without parentheses, `%` goes first and applies only to `bake`, so the answer stays at 85.
     proof:
       kind: completion
       expectedOutput: '25'
@@ -326,7 +326,7 @@ questions:
   - id: slice-then-reverse
     lessonId: slicing
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       word = "sports"
       middle = word[1:-1]

@@ -8,7 +8,7 @@ questions:
   - id: lengths-by-comprehension
     lessonId: list-comprehensions
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       towns = ["Ely", "Bath", "Ayr"]
       sizes = [len(t) for t in towns]
@@ -78,7 +78,7 @@ questions:
   - id: sort-digit-strings-by-size
     lessonId: lambda-and-sort-keys
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       buses = ["9", "10", "2"]
       print(sorted(buses, key=int))
@@ -118,7 +118,7 @@ questions:
         keys = {"p": pause_song}
         keys["p"]()
     correctIndex: 3
-    explanation: Store the function without brackets, then look it up and call it. `pause_song()` would run at once and store `None`, which cannot be called.
+    explanation: Store the function without parentheses, then look it up and call it. `pause_song()` would run at once and store `None`, which cannot be called.
     proof:
       kind: completion
       expectedOutput: Paused
@@ -126,7 +126,7 @@ questions:
   - id: count-different-initials
     lessonId: dict-and-set-comprehensions
     category: output
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       names = ["Mia", "Tom", "Max", "Mia"]
       initials = {n[0] for n in names}
@@ -138,14 +138,14 @@ questions:
       - '4'
       - SyntaxError
     correctIndex: 1
-    explanation: Curly brackets with no colon make a set, and the results `M`, `T`, `M` and `M` merge into two. There are three different names, but it is the results that must be unique.
+    explanation: Braces with no colon make a set, and the results `M`, `T`, `M` and `M` merge into two. There are three different names, but it is the results that must be unique.
     proof:
       kind: output
 
   - id: recursive-weekly-distance
     lessonId: thinking-recursively
     category: output
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       def get_distance(week):
           if week == 1:
@@ -194,7 +194,7 @@ questions:
       - 'menu = [{r[0]: r[1]} for r in rows]'
       - 'menu = {r[1]: r[0] for r in rows}'
     correctIndex: 0
-    explanation: 'A dict comprehension has `key: value` in curly brackets, and the dish must be the key. Putting `{r[0]: r[1]}` inside square brackets makes a list of small dictionaries instead.'
+    explanation: 'A dict comprehension has `key: value` in braces, and the dish must be the key. Putting `{r[0]: r[1]}` inside square brackets makes a list of small dictionaries instead.'
     proof:
       kind: completion
       expectedOutput: '4'
@@ -228,7 +228,7 @@ questions:
   - id: print-before-and-after-recursion
     lessonId: call-stack
     category: output
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       def echo_word(word):
           if word:
@@ -252,7 +252,7 @@ questions:
   - id: list-of-functions-in-order
     lessonId: functions-as-values
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       def add_fee(price):
           return price + 3
@@ -279,7 +279,7 @@ questions:
   - id: recursion-with-unchanged-list
     lessonId: call-stack
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       def count_stops(stops):
           if not stops:
@@ -302,7 +302,7 @@ questions:
   - id: generator-expression-read-twice
     lessonId: map-filter-any-all
     category: logic
-    stem: What does this program print, or which error does it give?
+    stem: What is the result of running this program?
     code: |
       fares = [2, 5, 3]
       doubled = (f * 2 for f in fares)
@@ -401,7 +401,7 @@ questions:
   - id: body-runs-with-a-cache
     lessonId: memoisation
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       from functools import cache
 
@@ -435,7 +435,7 @@ questions:
   - id: any-leaves-rest-of-map
     lessonId: map-filter-any-all
     category: logic
-    stem: What does this program print?
+    stem: What is the result of running this program?
     code: |
       labels = ["8", "30", "12", "25"]
       weights = map(int, labels)

@@ -6,6 +6,7 @@ import { checkCodeBlock, checkLessonStructure } from '@/scripts/content/checks/c
 import { checkTest } from '@/scripts/content/checks/checkPools';
 import { checkProject } from '@/scripts/content/checks/checkProject';
 import { checkQuestion } from '@/scripts/content/checks/checkQuestion';
+import { checkTask } from '@/scripts/content/checks/checkTask';
 import { listLessonIds, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import {
   getErrorMessage,
@@ -23,12 +24,12 @@ import type {
   SourceTest,
 } from '@/scripts/content/source/types';
 
-type Task = (context: CheckContext) => Promise<Problem[]>;
+type Job = (context: CheckContext) => Promise<Problem[]>;
 
-function createTasks<Entry extends { location: Location }>(
+function createJobs<Entry extends { location: Location }>(
   records: Entry[],
   checkRecord: (record: Entry, context: CheckContext) => Violation[] | Promise<Violation[]>,
-): Task[] {
+): Job[] {
   return records.map((record) => async (context) => {
     try {
       return locateViolations(record.location, await checkRecord(record, context));
@@ -38,20 +39,21 @@ function createTasks<Entry extends { location: Location }>(
   });
 }
 
-function createLessonTasks(lesson: SourceLesson): Task[] {
+function createLessonJobs(lesson: SourceLesson): Job[] {
   const codeBlocks = lesson.blocks.filter((block) => block.type === 'code');
   return [
-    ...createTasks([lesson], checkLessonStructure),
-    ...createTasks(codeBlocks, (block, context) => checkCodeBlock(block, lesson.id, context)),
-    ...createTasks(lesson.checks, (check, context) => checkQuestion(check, [lesson.id], context)),
+    ...createJobs([lesson], checkLessonStructure),
+    ...createJobs(codeBlocks, (block, context) => checkCodeBlock(block, lesson.id, context)),
+    ...createJobs(lesson.checks, (check, context) => checkQuestion(check, [lesson.id], context)),
+    ...createJobs(lesson.tasks, checkTask),
   ];
 }
 
-function createTestTasks(test: SourceTest, modules: SourceModule[]): Task[] {
+function createTestJobs(test: SourceTest, modules: SourceModule[]): Job[] {
   const lessonIds = listLessonIds(modules.filter(({ id }) => test.moduleIds.includes(id)));
   return [
-    ...createTasks([test], checkTest),
-    ...createTasks(test.questions, (question, context) =>
+    ...createJobs([test], checkTest),
+    ...createJobs(test.questions, (question, context) =>
       checkQuestion(question, lessonIds, context),
     ),
   ];
@@ -71,23 +73,23 @@ export async function verifyRecords(
   source: ContentSource,
   interpreters: Interpreter[],
 ): Promise<Problem[][]> {
-  const tasks = [
-    ...source.lessons.flatMap(createLessonTasks),
-    ...createTasks(source.diagrams, checkDiagram),
-    ...createTasks(source.exercises, checkExercise),
-    ...createTasks(source.glossary, checkGlossaryEntry),
-    ...source.tests.flatMap((test) => createTestTasks(test, source.modules)),
-    ...createTasks(source.dailyQuestions, checkDailyQuestion),
-    ...createTasks(source.projects, checkProject),
-    ...createTasks(source.playgroundExamples, checkPlaygroundExample),
-    ...createTasks(source.errorHints, checkErrorHint),
+  const jobs = [
+    ...source.lessons.flatMap(createLessonJobs),
+    ...createJobs(source.diagrams, checkDiagram),
+    ...createJobs(source.exercises, checkExercise),
+    ...createJobs(source.glossary, checkGlossaryEntry),
+    ...source.tests.flatMap((test) => createTestJobs(test, source.modules)),
+    ...createJobs(source.dailyQuestions, checkDailyQuestion),
+    ...createJobs(source.projects, checkProject),
+    ...createJobs(source.playgroundExamples, checkPlaygroundExample),
+    ...createJobs(source.errorHints, checkErrorHint),
   ];
   const results: Problem[][] = [];
-  // The loops share one iterator, so each task goes to the first idle interpreter.
-  const queue = tasks.entries();
+  // The loops share one iterator, so each job goes to the first idle interpreter.
+  const queue = jobs.entries();
   await Promise.all(
     interpreters.map(async (interpreter) => {
-      for (const [index, task] of queue) results[index] = await task({ interpreter, source });
+      for (const [index, job] of queue) results[index] = await job({ interpreter, source });
     }),
   );
   return results;

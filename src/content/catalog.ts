@@ -1,3 +1,4 @@
+import type { Task } from './taskTypes';
 import type { ContentBundle, Exercise, Lesson, Module, Project, Question, Test } from './types';
 
 /**
@@ -10,10 +11,12 @@ export interface Catalog extends ContentBundle {
   dailyPool: Question[];
   findLesson: (lessonId: string) => Lesson | undefined;
   findQuestion: (questionId: string) => Question | undefined;
+  findTask: (taskId: string) => Task | undefined;
   findTest: (testId: string) => Test | undefined;
   getModule: (moduleId: string) => Module;
   getLesson: (lessonId: string) => Lesson;
   getQuestion: (questionId: string) => Question;
+  getTask: (taskId: string) => Task;
   getTest: (testId: string) => Test;
   getProject: (projectId: string) => Project;
   getExercise: (exerciseId: string) => Exercise;
@@ -41,16 +44,19 @@ function indexById<Item extends { id: string }>(kind: string, items: Item[]): Re
 export function createCatalog(bundle: ContentBundle): Catalog {
   const lessons = indexById('lesson', bundle.lessons);
   const questions = indexById('question', bundle.questions);
+  const tasks = indexById('task', bundle.tasks);
   const tests = indexById('test', bundle.tests);
   return {
     ...bundle,
     dailyPool: bundle.questions.filter((question) => question.pool === 'daily'),
     findLesson: lessons.findItem,
     findQuestion: questions.findItem,
+    findTask: tasks.findItem,
     findTest: tests.findItem,
     getModule: indexById('module', bundle.modules).getItem,
     getLesson: lessons.getItem,
     getQuestion: questions.getItem,
+    getTask: tasks.getItem,
     getTest: tests.getItem,
     getProject: indexById('project', bundle.projects).getItem,
     getExercise: indexById('exercise', bundle.exercises).getItem,

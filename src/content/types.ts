@@ -1,4 +1,5 @@
 /** Types of the generated content bundle. `docs/content.md` describes the source format. */
+import type { Task } from './taskTypes';
 
 export type Difficulty = 'beginner' | 'intermediate' | 'advanced' | 'expert';
 
@@ -33,6 +34,8 @@ export interface CodeBlock {
   expectedTraceback?: string;
   /** True when expectedOutput is one sample of output that differs between runs. */
   isOutputVariable?: boolean;
+  /** Present when the program draws with the turtle. Describes the finished drawing. */
+  drawingAltText?: string;
   calloutType?: CalloutType;
 }
 
@@ -51,7 +54,12 @@ export interface CheckBlock {
   checkId: string;
 }
 
-export type ContentBlock = TextBlock | CodeBlock | ImageBlock | CheckBlock;
+export interface TaskBlock {
+  type: 'task';
+  taskId: string;
+}
+
+export type ContentBlock = TextBlock | CodeBlock | ImageBlock | CheckBlock | TaskBlock;
 
 export interface Lesson {
   id: string;
@@ -205,6 +213,8 @@ export interface ContentBundle {
   lessons: Lesson[];
   /** The questions of the `daily` pool are in rotation order. */
   questions: Question[];
+  /** In course order. */
+  tasks: Task[];
   tests: Test[];
   projects: Project[];
   playgroundExamples: PlaygroundExample[];

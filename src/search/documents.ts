@@ -42,7 +42,7 @@ function splitLesson({ blocks }: Lesson): Passage[] {
   return blocks.flatMap((block, blockIndex) => {
     if (block.type === 'text') return splitMarkdown(block.text, { blockIndex });
     if (block.type === 'image') return splitMarkdown(block.caption, { blockIndex });
-    if (block.type === 'check') return [];
+    if (block.type === 'check' || block.type === 'task') return [];
     const errorLine = block.expectedTraceback?.trimEnd().split('\n').at(-1) ?? '';
     return splitCode(`${block.code}\n${errorLine}`, { blockIndex });
   });

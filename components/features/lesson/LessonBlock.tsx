@@ -19,5 +19,7 @@ export function LessonBlock({ block }: { block: ContentBlock }): ReactNode {
       return <Diagram block={block} />;
     case 'check':
       return <QuickCheck questionId={block.checkId} />;
+    case 'task':
+      return null;
   }
 }

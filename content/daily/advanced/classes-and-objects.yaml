@@ -1,7 +1,7 @@
 - id: daily-misspelt-attribute-is-created
   lessonId: classes-and-instances
   category: output
-  stem: One line uses the American spelling. What is the result?
+  stem: One line uses the American spelling. What is the result of running this program?
   code: |
     class Door:
         pass
@@ -91,7 +91,7 @@
 - id: daily-parameter-changed-after-storing
   lessonId: init-and-attributes
   category: output
-  stem: What goes on the name badge?
+  stem: You are making a name badge. What is the result of running this program?
   code: |
     class Badge:
         def __init__(self, name):
@@ -115,7 +115,7 @@
 - id: daily-refused-instance-never-arrives
   lessonId: init-and-attributes
   category: logic
-  stem: One bag is over the limit. What is the value of `[bag.kilos for bag in hold]`?
+  stem: One bag is over the limit. What is the value of `[bag.kilos for bag in hold]`, or which error stops the program?
   code: |
     class Bag:
         def __init__(self, kilos):
@@ -165,7 +165,7 @@
     - 'on'
     - 'None'
   correctIndex: 1
-  explanation: Without brackets, `lamp.switch_on` finds the method and then does nothing with it. That is perfectly legal, so there is no error, but the lamp comes on only with `lamp.switch_on()`.
+  explanation: Without parentheses, `lamp.switch_on` finds the method and then does nothing with it. That is perfectly legal, so there is no error, but the lamp comes on only with `lamp.switch_on()`.
   proof: { kind: output }
 
 - id: daily-chain-calls-by-returning-self
@@ -229,7 +229,7 @@
 - id: daily-bare-name-skips-the-instance
   lessonId: methods-and-self
   category: output
-  stem: Where is this bus going?
+  stem: What is the result of running this program?
   code: |
     class Bus:
         town = "Leeds"
@@ -313,7 +313,7 @@
 - id: daily-getter-alone-is-read-only
   lessonId: properties
   category: output
-  stem: A diner tries to adjust the bill. What is the result?
+  stem: A diner tries to adjust the bill. What is the result of running this program?
   code: |
     class Bill:
         def __init__(self, prices):
@@ -401,7 +401,7 @@
 - id: daily-stored-method-remembers-instance
   lessonId: methods-and-self
   category: concept
-  stem: The method is stored now and called later. What is the result?
+  stem: The method is stored now and called later. What is the result of running this program?
   code: |
     class Bell:
         def __init__(self, sound):
@@ -428,7 +428,7 @@
 - id: daily-class-method-called-on-instance
   lessonId: class-attributes
   category: logic
-  stem: The class method is called through one clock. What does this print?
+  stem: The class method is called through one clock. What is the result of running this program?
   code: |
     class Clock:
         zone = "GMT"
@@ -474,7 +474,7 @@
     - Parcel(2500).kilos
     - Parcel().kilos(2500)
   correctIndex: 2
-  explanation: Reading a property on an instance is enough to run its getter. Brackets after `kilos` would try to call the result, and 2.5 is not a function.
+  explanation: Reading a property on an instance is enough to run its getter. Parentheses after `kilos` would try to call the result, and 2.5 is not a function.
   proof:
     kind: completion
     expectedOutput: '2.5'
@@ -510,7 +510,7 @@
 - id: daily-property-builds-a-fresh-list
   lessonId: properties
   category: logic
-  stem: You try to add a tag. What is the value of `post.tags` afterwards?
+  stem: You try to add a tag. What is the value of `post.tags` afterwards, or which error stops the program?
   code: |
     class Post:
         def __init__(self, text):

@@ -1,7 +1,7 @@
 - id: daily-failed-call-assigns-nothing
   lessonId: how-exceptions-travel
   category: logic
-  stem: The thermometer sends a bad reading. What is the value of `degrees` at the end?
+  stem: The thermometer sends a bad reading. What is the value of `degrees` at the end, or which error stops the program?
   code: |
     def read_sensor(text):
         return int(text)
@@ -63,7 +63,7 @@
     - Make `price` a global variable
     - Make `get_price` return its result
   correctIndex: 3
-  explanation: '`get_price` prints 12 but returns `None`, and that is what reaches `add_tip`. The last line of a traceback is only where the trouble was noticed: `int(price)` would fail too, because the 12 never arrived.'
+  explanation: '`get_price` prints 12 but returns `None`, and that is what reaches `add_tip`. The last entry of a traceback is only where the trouble was noticed: `int(price)` would fail too, because the 12 never arrived.'
 
 - id: daily-argument-fails-before-the-call
   lessonId: try-and-except
@@ -91,7 +91,7 @@
 - id: daily-try-outside-loop-stops-early
   lessonId: try-and-except
   category: logic
-  stem: One guest answered in words. What is the value of `ages` at the end?
+  stem: One guest answered in words. What is the value of `ages` at the end, or which error stops the program?
   code: |
     ages = []
     try:
@@ -114,7 +114,7 @@
 - id: daily-nearest-handler-catches
   lessonId: try-and-except
   category: output
-  stem: Two handlers could catch this exception. What does the program print?
+  stem: Two handlers could catch this exception. What is the result of running this program?
   code: |
     def find_seat(name):
         try:
@@ -139,7 +139,7 @@
 - id: daily-handler-raises-its-own-exception
   lessonId: try-and-except
   category: logic
-  stem: The backup plan has a problem of its own. What is the result?
+  stem: The backup plan has a problem of its own. What is the result of running this program?
   code: |
     sizes = {"small": 8, "large": 14}
     order = "huge"
@@ -163,7 +163,7 @@
 - id: daily-key-error-message-is-the-key
   lessonId: try-and-except
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     spices = {"cumin": 2}
     try:
@@ -451,7 +451,7 @@
 - id: daily-inner-finally-before-outer-handler
   lessonId: else-and-finally
   category: output
-  stem: The bath overflows. What does this program print?
+  stem: The bath overflows. What is the result of running this program?
   code: |
     try:
         try:

@@ -24,7 +24,7 @@
 - id: daily-blank-line-or-end-of-file
   lessonId: writing-and-reading-files
   category: concept
-  stem: This file holds one word and then a blank line. What is the value of `lines[1:]`?
+  stem: This file holds one word and then a blank line. What is the value of `lines[1:]`, or which error stops the program?
   code: |
     with open("poem.txt", "w") as file:
         file.write("Rain\n\n")
@@ -121,7 +121,7 @@
 - id: daily-append-to-missing-file
   lessonId: with-and-file-modes
   category: output
-  stem: There is no `swims.txt` before this program runs. What is the result?
+  stem: There is no `swims.txt` before this program runs. What is the result of running this program?
   code: |
     path = "swims.txt"
     for lengths in ["20", "30"]:
@@ -275,7 +275,7 @@
 - id: daily-csv-maximum-of-strings
   lessonId: csv-files
   category: output
-  stem: This program looks for the best bowling score. What is the result?
+  stem: This program looks for the best bowling score. What is the result of running this program?
   code: |
     import csv
 
@@ -295,7 +295,7 @@
 - id: daily-csv-writer-quotes-when-needed
   lessonId: csv-files
   category: output
-  stem: What does the saved address look like when this program prints it?
+  stem: An address is saved to a file. What is the result of running this program?
   code: |
     import csv
 
@@ -320,7 +320,7 @@
 - id: daily-dictreader-without-header
   lessonId: csv-files
   category: logic
-  stem: Someone exported this table without its header. What is the value of `rows[0]`?
+  stem: Someone exported this table without its header. What is the value of `rows[0]`, or which error stops the program?
   code: |
     import csv
 
@@ -341,7 +341,7 @@
 - id: daily-json-spells-none-and-false
   lessonId: json-files
   category: output
-  stem: A wedding guest replies. What does this program print?
+  stem: A wedding guest replies. What is the result of running this program?
   code: |
     import json
 
@@ -423,7 +423,7 @@
 - id: daily-csv-header-keeps-its-space
   lessonId: csv-files
   category: logic
-  stem: This table was typed by hand, with a space after each comma. What is the result?
+  stem: This table was typed by hand, with a space after each comma. What is the result of running this program?
   code: |
     import csv
 

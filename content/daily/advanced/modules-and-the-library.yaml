@@ -1,7 +1,7 @@
 - id: daily-import-as-binds-only-alias
   lessonId: imports-and-modules
   category: output
-  stem: You need enough boxes of six for 20 eggs. What is the result?
+  stem: You need enough boxes of six for 20 eggs. What is the result of running this program?
   code: |
     import math as maths
 
@@ -19,7 +19,7 @@
 - id: daily-imported-name-is-rebound
   lessonId: imports-and-modules
   category: logic
-  stem: The main program tries to raise the delivery fee. What does it print?
+  stem: The main program tries to raise the delivery fee. What is the result of running this program?
   code: |
     with open("shop.py", "w") as file:
         file.write("""
@@ -59,7 +59,7 @@
 - id: daily-nights-between-two-dates
   lessonId: dates-and-times
   category: output
-  stem: You check in on 30 August and check out on 2 September. What does this print?
+  stem: You check in on 30 August and check out on 2 September. What is the result of running this program?
   code: |
     from datetime import date
 
@@ -79,7 +79,7 @@
 - id: daily-parse-day-before-month
   lessonId: dates-and-times
   category: logic
-  stem: An invitation has an American date on it. What does this program print?
+  stem: An invitation has an American date on it. What is the result of running this program?
   code: |
     from datetime import datetime
 
@@ -151,7 +151,7 @@
 - id: daily-defaultdict-read-adds-key
   lessonId: collections
   category: logic
-  stem: You only wanted to see whether Sunday was free. What is the result?
+  stem: You only wanted to see whether Sunday was free. What is the result of running this program?
   code: |
     from collections import defaultdict
 
@@ -231,7 +231,7 @@
 - id: daily-regex-plus-is-greedy
   lessonId: regular-expressions
   category: output
-  stem: You want to cut the asides out of a script. What does this print?
+  stem: You want to cut the asides out of a script. What is the result of running this program?
   code: |
     import re
 
@@ -250,7 +250,7 @@
 - id: daily-regex-search-finds-nothing
   lessonId: regular-expressions
   category: logic
-  stem: This booking has no digits in it. What is the result?
+  stem: This booking has no digits in it. What is the result of running this program?
   code: |
     import re
 
@@ -305,7 +305,7 @@
 - id: daily-module-state-survives-second-import
   lessonId: imports-and-modules
   category: output
-  stem: One module is imported under two names. What does this program print?
+  stem: One module is imported under two names. What is the result of running this program?
   code: |
     with open("basket.py", "w") as file:
         file.write("items = []")
@@ -329,7 +329,7 @@
 - id: daily-star-import-replaces-variable
   lessonId: imports-and-modules
   category: concept
-  stem: A lift is about to go up one floor. What is the result?
+  stem: A lift is about to go up one floor. What is the result of running this program?
   code: |
     floor = 3
 
@@ -391,7 +391,7 @@
 - id: daily-regex-star-accepts-nothing
   lessonId: regular-expressions
   category: output
-  stem: A form checks three entries for a door code. What does this print?
+  stem: A form checks three entries for a door code. What is the result of running this program?
   code: |
     import re
 

@@ -34,7 +34,7 @@
 - id: daily-subclass-sees-later-base-change
   lessonId: inheritance
   category: concept
-  stem: The speed limit changes after the subclass is defined. What does this print?
+  stem: The speed limit changes after the subclass is defined. What is the result of running this program?
   code: |
     class Road:
         limit = 30
@@ -115,7 +115,7 @@
 - id: daily-late-super-init-overwrites
   lessonId: overriding-and-super
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     class Cycle:
         def __init__(self):
@@ -207,7 +207,7 @@
 - id: daily-membership-without-eq
   lessonId: special-methods
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     class Stamp:
         def __init__(self, pence):
@@ -301,7 +301,7 @@
 - id: daily-unannotated-name-is-no-field
   lessonId: dataclasses-and-enums
   category: output
-  stem: Look closely at the two attributes. What does this print?
+  stem: Look closely at the two attributes. What is the result of running this program?
   code: |
     from dataclasses import dataclass
 
@@ -352,7 +352,7 @@
 - id: daily-default-field-before-required
   lessonId: dataclasses-and-enums
   category: logic
-  stem: Most of your runs are 5 km, so you make that the default. What is the result?
+  stem: Most of your runs are 5 km, so you make that the default. What is the result of running this program?
   code: |
     from dataclasses import dataclass
 
@@ -377,7 +377,7 @@
 - id: daily-getitem-receives-index-as-written
   lessonId: special-methods
   category: output
-  stem: Each floor of this car park is three metres high. What is the result?
+  stem: Each floor of this car park is three metres high. What is the result of running this program?
   code: |
     class Heights:
         def __len__(self):
@@ -424,7 +424,7 @@
 - id: daily-custom-error-carries-data
   lessonId: inheritance
   category: logic
-  stem: This exception has an attribute of its own. What is the result?
+  stem: This exception has an attribute of its own. What is the result of running this program?
   code: |
     class FareError(Exception):
         def __init__(self, paid, fare):

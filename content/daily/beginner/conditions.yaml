@@ -1,7 +1,7 @@
 - id: daily-double-equals-changes-nothing
   lessonId: comparisons-and-booleans
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     volume = 3
     volume == 11
@@ -56,7 +56,7 @@
 - id: daily-equality-across-types
   lessonId: comparisons-and-booleans
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     size = 7
     print(size == 7.0, size == "7")
@@ -133,7 +133,7 @@
 - id: daily-toggle-with-two-ifs
   lessonId: if-and-else
   category: logic
-  stem: This is meant to flip a light switch. What does it print?
+  stem: This is meant to flip a light switch. What is the result of running this program?
   code: |
     light = "on"
     if light == "on":
@@ -155,7 +155,7 @@
 - id: daily-else-belongs-to-last-if
   lessonId: elif-and-nesting
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     mark = 85
     if mark >= 80:
@@ -177,7 +177,7 @@
 - id: daily-elif-after-else
   lessonId: elif-and-nesting
   category: syntax
-  stem: A branch for amber has been added at the bottom. What does this give, as output or as an error?
+  stem: A branch for amber has been added at the bottom. What is the result of running this program?
   code: |
     light = "amber"
     if light == "green":
@@ -221,7 +221,7 @@
 - id: daily-inner-if-never-tested
   lessonId: elif-and-nesting
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     is_open = False
     has_card = True
@@ -260,7 +260,7 @@
 - id: daily-and-before-or
   lessonId: and-or-not
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     staff = True
     guest = False
@@ -274,7 +274,7 @@
     - "False\nTrue"
     - "True\nFalse"
   correctIndex: 3
-  explanation: '`and` groups more tightly than `or`, so the first test means `staff or (guest and paid)`, and being staff is enough. Reading it from left to right would give `False`, but that takes the brackets of the second.'
+  explanation: '`and` groups more tightly than `or`, so the first test means `staff or (guest and paid)`, and being staff is enough. Reading it from left to right would give `False`, but that takes the parentheses of the second.'
   proof: { kind: output }
 
 - id: daily-neither-weekend-day
@@ -299,7 +299,7 @@
 - id: daily-not-on-strings
   lessonId: and-or-not
   category: concept
-  stem: One guest left the form blank, and another wrote `no`. What does this print?
+  stem: One guest left the form blank, and another wrote `no`. What is the result of running this program?
   code: |
     first = ""
     second = "no"
@@ -317,7 +317,7 @@
 - id: daily-capture-pattern-overwrites-name
   lessonId: match
   category: logic
-  stem: You need a 6 to start the game. What does this program print?
+  stem: You need a 6 to start the game. What is the result of running this program?
   code: |
     needed = 6
     roll = 2
@@ -339,7 +339,7 @@
 - id: daily-match-without-fitting-case
   lessonId: match
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     drink = "Tea"
     price = 0

@@ -9,13 +9,13 @@
     - print("Hel lo")
     - pirnt("Hello")
   correctIndex: 3
-  explanation: Python has to recognise the word before the brackets, and it does not know `pirnt`. It never checks the spelling inside a string, so `"Helo"` is printed just as it was typed.
+  explanation: Python has to recognise the word before the parentheses, and it does not know `pirnt`. It never checks the spelling inside a string, so `"Helo"` is printed just as it was typed.
   proof: { kind: completion, template: ____, expectedError: NameError }
 
 - id: daily-string-is-not-an-instruction
   lessonId: first-program
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     print("Skip line 2")
     print("Surprise!")
@@ -32,7 +32,7 @@
 - id: daily-separator-with-one-value
   lessonId: printing-output
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     print("fish and chips", sep="-")
   optionFormat: code
@@ -48,7 +48,7 @@
 - id: daily-empty-print-ends-open-line
   lessonId: printing-output
   category: logic
-  stem: How are the two words laid out?
+  stem: What is the result of running this program?
   code: |
     print("Tea", end="")
     print()
@@ -80,7 +80,7 @@
 - id: daily-comment-hides-closing-bracket
   lessonId: comments
   category: syntax
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     print("Soup"  # no cream)
   optionFormat: code
@@ -90,13 +90,13 @@
     - Soup no cream
     - 'Soup  # no cream'
   correctIndex: 1
-  explanation: A comment runs to the very end of its line, so the closing bracket is part of the note and the call is never closed. To print `Soup`, put the bracket before the `#`.
+  explanation: A comment runs to the very end of its line, so the closing parenthesis is part of the note and the call is never closed. To print `Soup`, put the parenthesis before the `#`.
   proof: { kind: output }
 
 - id: daily-comment-cuts-sum
   lessonId: comments
   category: logic
-  stem: Someone has been editing this bill. What does it print now?
+  stem: Someone has been editing this bill. What is the result of running this program?
   code: |
     # Always add 5 for delivery.
     print(20 + 3)  # + 8 for pudding
@@ -113,7 +113,7 @@
 - id: daily-block-lines-must-align
   lessonId: syntax-and-indentation
   category: syntax
-  stem: Line 2 starts with four spaces, and line 3 with two. What does this give, as output or as an error?
+  stem: Line 2 starts with four spaces, and line 3 with two. What is the result of running this program?
   code: |
     if True:
         print("Lights on")
@@ -131,7 +131,7 @@
 - id: daily-two-separate-blocks
   lessonId: syntax-and-indentation
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     if False:
         print("Wellies")

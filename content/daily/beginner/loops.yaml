@@ -26,7 +26,7 @@
 - id: daily-while-false-from-start
   lessonId: while-loops
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     litres = 50
     while litres < 50:
@@ -84,7 +84,7 @@
 - id: daily-range-step-overshoots
   lessonId: for-and-range
   category: output
-  stem: A tram leaves every 20 minutes. What does this print?
+  stem: A tram leaves every 20 minutes. What is the result of running this program?
   code: |
     for minute in range(0, 60, 20):
         print(minute, end=" ")
@@ -121,7 +121,7 @@
 - id: daily-loop-variable-reset
   lessonId: for-and-range
   category: logic
-  stem: Can this loop jump ahead? Choose what it prints.
+  stem: Can this loop jump ahead? What is the result of running this program?
   code: |
     for page in range(1, 4):
         print(page, end=" ")
@@ -139,7 +139,7 @@
 - id: daily-countdown-without-step
   lessonId: for-and-range
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     for second in range(3, 0):
         print(second, end=" ")
@@ -198,7 +198,7 @@
 - id: daily-loop-else-with-no-items
   lessonId: break-and-continue
   category: concept
-  stem: The username has been left empty. What does this program print?
+  stem: The username has been left empty. What is the result of running this program?
   code: |
     username = ""
     for character in username:
@@ -220,7 +220,7 @@
 - id: daily-add-before-break
   lessonId: break-and-continue
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     load = 0
     while True:
@@ -241,7 +241,7 @@
 - id: daily-nested-visiting-order
   lessonId: nested-loops
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     for rank in "KQ":
         for suit in "hs":
@@ -259,7 +259,7 @@
 - id: daily-inner-counter-never-reset
   lessonId: nested-loops
   category: logic
-  stem: This is meant to label two rows of seats. What does it print?
+  stem: This is meant to label two rows of seats. What is the result of running this program?
   code: |
     seat = 0
     for row in "AB":
@@ -317,7 +317,7 @@
 - id: daily-overwrite-instead-of-add
   lessonId: loop-patterns
   category: logic
-  stem: This should add up the digits of a ticket number. What does it really print?
+  stem: This should add up the digits of a ticket number. What is the result of running this program?
   code: |
     total = 0
     for digit in "352":
@@ -336,7 +336,7 @@
 - id: daily-count-changes-from-previous
   lessonId: loop-patterns
   category: output
-  stem: '`S` is a sunny day and `R` is a rainy one. What does this print?'
+  stem: '`S` is a sunny day and `R` is a rainy one. What is the result of running this program?'
   code: |
     count = 0
     previous = "S"

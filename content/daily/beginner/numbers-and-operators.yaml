@@ -21,7 +21,7 @@
 - id: daily-add-variable-to-itself
   lessonId: arithmetic
   category: logic
-  stem: Gran matches your savings, and then so does Grandad. What does this print?
+  stem: Gran matches your savings, and then so does Grandad. What is the result of running this program?
   code: |
     savings = 5
     savings += savings
@@ -40,7 +40,7 @@
 - id: daily-update-before-assignment
   lessonId: arithmetic
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     steps += 500
     steps += 250
@@ -127,7 +127,7 @@
 - id: daily-hour-from-clock-number
   lessonId: division-and-remainders
   category: output
-  stem: A timetable stores a quarter to eight in the evening as `1945`. What does this print?
+  stem: A timetable stores a quarter to eight in the evening as `1945`. What is the result of running this program?
   code: |
     time = 1945
     print(time // 100)
@@ -144,7 +144,7 @@
 - id: daily-minus-before-power
   lessonId: order-of-operations
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     change = -4
     print(change ** 2, -4 ** 2)
@@ -161,7 +161,7 @@
 - id: daily-spaces-do-not-group
   lessonId: order-of-operations
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     print(10-4 / 2)
   optionFormat: code
@@ -171,7 +171,7 @@
     - '8.0'
     - '3.0'
   correctIndex: 2
-  explanation: Division goes first and gives the float 2.0, which is taken from 10. Squeezing `10-4` together makes it look like a group, but only brackets would give `3.0`.
+  explanation: Division goes first and gives the float 2.0, which is taken from 10. Squeezing `10-4` together makes it look like a group, but only parentheses would give `3.0`.
   proof: { kind: output }
 
 - id: daily-multiplication-needs-star
@@ -187,7 +187,7 @@
     - '2 * (5 + 3)'
     - '2(5 + 3)'
   correctIndex: 2
-  explanation: The brackets add the two sides first, and the `*` doubles the result. On paper you can write `2(5 + 3)`, but Python reads that as a call, and a number is not a function.
+  explanation: The parentheses add the two sides first, and the `*` doubles the result. On paper you can write `2(5 + 3)`, but Python reads that as a call, and a number is not a function.
   proof:
     kind: completion
     expectedOutput: '16'
@@ -205,7 +205,7 @@
     - '2'
     - '21'
   correctIndex: 1
-  explanation: '`%` ranks with multiplying, so `5 % 24` goes first and is still 5. To wrap round to 2, the addition needs brackets: `(21 + 5) % 24`.'
+  explanation: '`%` ranks with multiplying, so `5 % 24` goes first and is still 5. To wrap round to 2, the addition needs parentheses: `(21 + 5) % 24`.'
   proof:
     kind: value
     expression: hour
@@ -226,7 +226,7 @@
 - id: daily-rounding-too-early
   lessonId: floats-and-rounding
   category: logic
-  stem: Three parcels weigh 1.4 kg each. What does this print?
+  stem: Three parcels weigh 1.4 kg each. What is the result of running this program?
   code: |
     weight = 1.4
     early = round(weight) * 3
@@ -265,7 +265,7 @@
 - id: daily-round-adds-no-zeros
   lessonId: floats-and-rounding
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     print(round(5 / 2, 2))
   optionFormat: code
@@ -331,7 +331,7 @@
     - pi
     - math.pi()
   correctIndex: 0
-  explanation: The name lives inside the module, so it needs `math.` in front. It is a value, not a function, so the brackets in `math.pi()` would try to call a float.
+  explanation: The name lives inside the module, so it needs `math.` in front. It is a value, not a function, so the parentheses in `math.pi()` would try to call a float.
   proof:
     kind: completion
     expectedOutput: '94'

@@ -1,7 +1,7 @@
 - id: daily-repeat-digit-string
   lessonId: creating-strings
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     digit = "9"
     print(digit * 3)
@@ -18,7 +18,7 @@
 - id: daily-quotation-mark-as-character
   lessonId: creating-strings
   category: syntax
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     mark = '"'
     print(mark + "Wow" + mark)
@@ -35,7 +35,7 @@
 - id: daily-backslash-in-path
   lessonId: creating-strings
   category: logic
-  stem: This is meant to show where a file is kept. What does it print?
+  stem: This is meant to show where a file is kept. What is the result of running this program?
   code: |
     print("C:\notes")
   optionFormat: code
@@ -90,7 +90,7 @@
 - id: daily-indexing-removes-nothing
   lessonId: string-indexing
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     word = "plate"
     letter = word[0]
@@ -108,7 +108,7 @@
 - id: daily-slice-past-the-end
   lessonId: slicing
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     name = "Kit"
     print(name[1:20])
@@ -125,7 +125,7 @@
 - id: daily-move-first-letter-to-end
   lessonId: slicing
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     word = "heart"
     print(word[1:] + word[:1])
@@ -180,7 +180,7 @@
 - id: daily-assign-to-character
   lessonId: string-methods
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     word = "cold"
     word[0] = "g"
@@ -227,7 +227,7 @@
     - upper.sign
     - sign.upper
   correctIndex: 1
-  explanation: A method follows its string and a dot, and the empty brackets make the call happen. `sign.upper` without them only names the method, so Python prints a description of it.
+  explanation: A method follows its string and a dot, and the empty parentheses make the call happen. `sign.upper` without them only names the method, so Python prints a description of it.
   proof:
     kind: completion
     expectedOutput: STOP
@@ -254,7 +254,7 @@
 - id: daily-missing-dot-slice
   lessonId: searching-and-replacing
   category: logic
-  stem: This should drop an ending such as `.txt`, but the name has none. What is the result?
+  stem: This should drop an ending such as `.txt`, but the name has none. What is the result of running this program?
   code: |
     name = "notes"
     dot_index = name.find(".")
@@ -272,7 +272,7 @@
 - id: daily-chained-replace-swap
   lessonId: searching-and-replacing
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     route = "left right"
     route = route.replace("left", "right")
@@ -321,7 +321,7 @@
     - f"Gate {gate}"
     - f"Gate (gate)"
   correctIndex: 2
-  explanation: The `f` goes just before the opening quotation mark, and curly brackets mark the gap. Without it, `"Gate {gate}"` is ordinary text and is printed brackets and all.
+  explanation: The `f` goes just before the opening quotation mark, and braces mark the gap. Without it, `"Gate {gate}"` is ordinary text and is printed braces and all.
   proof:
     kind: completion
     expectedOutput: Gate 12
@@ -329,7 +329,7 @@
 - id: daily-width-never-cuts
   lessonId: f-strings
   category: concept
-  stem: What is the value of `label`?
+  stem: What is the value of `label`, or which error stops the program?
   code: |
     town = "Inverness"
     label = f"[{town:>5}]"

@@ -1,7 +1,7 @@
 - id: daily-variable-named-print
   lessonId: naming-and-reassigning
   category: concept
-  stem: A photo shop stores the size of a print. What does this give, as output or as an error?
+  stem: A photo shop stores the size of a print. What is the result of running this program?
   code: |
     print = "A4"
     print("Ready")
@@ -18,7 +18,7 @@
 - id: daily-assignment-is-silent
   lessonId: variables
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     starter = 6
     main = 14
@@ -36,7 +36,7 @@
 - id: daily-quoted-name-on-the-right
   lessonId: variables
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     winner = "Priya"
     captain = "winner"
@@ -67,7 +67,7 @@
 - id: daily-swap-loses-a-value
   lessonId: naming-and-reassigning
   category: logic
-  stem: Two friends try to swap drinks. What does this print?
+  stem: Two friends try to swap drinks. What is the result of running this program?
   code: |
     mine = "tea"
     yours = "cola"
@@ -87,7 +87,7 @@
 - id: daily-capital-makes-new-name
   lessonId: naming-and-reassigning
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     lives = 3
     Lives = lives - 1
@@ -142,7 +142,7 @@
 - id: daily-comma-in-large-number
   lessonId: basic-types
   category: output
-  stem: A stadium holds twelve thousand five hundred people. What does this print?
+  stem: A stadium holds twelve thousand five hundred people. What is the result of running this program?
   code: |
     print(12,500)
   optionFormat: code
@@ -177,7 +177,7 @@
 - id: daily-name-changes-type
   lessonId: basic-types
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     size = 10
     size = "large"
@@ -214,7 +214,7 @@
 - id: daily-join-then-convert
   lessonId: converting-types
   category: logic
-  stem: What is the value of `total`?
+  stem: What is the value of `total`, or which error stops the program?
   code: |
     total = int("1" + "5") + 5
   optionFormat: code
@@ -224,7 +224,7 @@
     - '155'
     - '20'
   correctIndex: 3
-  explanation: Inside the brackets, `+` joins two strings into `"15"`. `int` turns that into 15, and the second `+` adds 5. You would get 11 only if each digit were converted separately.
+  explanation: Inside the parentheses, `+` joins two strings into `"15"`. `int` turns that into 15, and the second `+` adds 5. You would get 11 only if each digit were converted separately.
   proof:
     kind: value
     expression: total
@@ -232,7 +232,7 @@
 - id: daily-currency-sign-in-float
   lessonId: converting-types
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     price = float("£4.50")
     print(price)
@@ -267,7 +267,7 @@
 - id: daily-conversion-loses-decimals
   lessonId: converting-types
   category: logic
-  stem: A price is converted, and then converted back. What does this print?
+  stem: A price is converted, and then converted back. What is the result of running this program?
   code: |
     price = 4.75
     pounds = int(price)

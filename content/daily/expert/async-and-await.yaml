@@ -1,7 +1,7 @@
 - id: daily-coroutine-starts-when-awaited
   lessonId: async-and-await
   category: logic
-  stem: The coroutines are created in one order and awaited in another. What does this print?
+  stem: The coroutines are created in one order and awaited in another. What is the result of running this program?
   code: |
     import asyncio
 
@@ -32,7 +32,7 @@
 - id: daily-gather-switches-only-at-await
   lessonId: async-and-await
   category: output
-  stem: Two singers are gathered. What does this program print?
+  stem: Two singers are gathered. What is the result of running this program?
   code: |
     import asyncio
 
@@ -110,7 +110,7 @@
 - id: daily-exception-crosses-an-await
   lessonId: async-and-await
   category: logic
-  stem: The call is outside the `try` block. What is the result?
+  stem: The call is outside the `try` block. What is the result of running this program?
   code: |
     import asyncio
 

@@ -1,7 +1,7 @@
 - id: daily-closure-reads-variable-when-called
   lessonId: closures-and-decorators
   category: logic
-  stem: The meeting is moved after the inner function is defined. What is the result?
+  stem: The meeting is moved after the inner function is defined. What is the result of running this program?
   code: |
     def make_reminder():
         day = "Monday"
@@ -29,7 +29,7 @@
 - id: daily-two-closures-share-a-variable
   lessonId: closures-and-decorators
   category: logic
-  stem: One call makes two inner functions. What is the result?
+  stem: One call makes two inner functions. What is the result of running this program?
   code: |
     def make_meter():
         units = 0
@@ -91,7 +91,16 @@
 - id: daily-wrapper-hides-function-name
   lessonId: closures-and-decorators
   category: problem-solving
-  stem: Since you decorated your functions, the `__name__` of every one of them is `wrap_call`. What brings their own names back?
+  stem: Every function that you decorate with `@log_call` has the `__name__` `wrap_call`. What brings its own name back?
+  code: |
+    from functools import wraps
+
+
+    def log_call(function):
+        def wrap_call():
+            print("Calling")
+            return function()
+        return wrap_call
   optionFormat: text
   options:
     - Put `@wraps(wrap_call)` above the original
@@ -104,7 +113,7 @@
 - id: daily-decorator-may-return-anything
   lessonId: closures-and-decorators
   category: concept
-  stem: This decorator has no wrapper. What is the result?
+  stem: This decorator has no wrapper. What is the result of running this program?
   code: |
     def run_now(function):
         return function()
@@ -123,7 +132,7 @@
     - "Be kind\nBe kind"
     - TypeError
   correctIndex: 3
-  explanation: A decorated name refers to whatever the decorator returns, and this one returns the function's result. `get_motto` is now a string, which cannot be called. Without the brackets, it would print `Be kind`.
+  explanation: A decorated name refers to whatever the decorator returns, and this one returns the function's result. `get_motto` is now a string, which cannot be called. Without the parentheses, it would print `Be kind`.
   proof: { kind: output }
 
 - id: daily-decorator-with-an-argument
@@ -159,7 +168,7 @@
 - id: daily-recursion-goes-through-wrapper
   lessonId: closures-and-decorators
   category: output
-  stem: A recursive function is decorated. What does this print?
+  stem: A recursive function is decorated. What is the result of running this program?
   code: |
     def log_calls(function):
         def wrap_call(rows):

@@ -1,7 +1,7 @@
 - id: daily-lambdas-share-loop-variable
   lessonId: scope
   category: logic
-  stem: This loop builds three discount rules. What does the program print?
+  stem: This loop builds three discount rules. What is the result of running this program?
   code: |
     rules = []
     for cut in [1, 5, 10]:
@@ -21,7 +21,7 @@
 - id: daily-unpack-keys-by-mistake
   lessonId: unpacking
   category: logic
-  stem: This loop is meant to show each player's score. What is the result?
+  stem: This loop is meant to show each player's score. What is the result of running this program?
   code: |
     scores = {"Al": 7, "Bo": 9}
     for name, score in scores:
@@ -144,7 +144,7 @@
 - id: daily-double-star-makes-shallow-copy
   lessonId: args-and-kwargs
   category: output
-  stem: A booking is unpacked into a function that changes it. What does this print?
+  stem: A booking is unpacked into a function that changes it. What is the result of running this program?
   code: |
     def add_guest(**details):
         details["beds"] += 1
@@ -167,7 +167,7 @@
 - id: daily-recursive-default-set-remembers
   lessonId: passing-mutable-objects
   category: logic
-  stem: This counts the stops on a circular bus route, and is asked twice. What does it print?
+  stem: This counts the stops on a circular bus route, and is asked twice. What is the result of running this program?
   code: |
     route = {"A": "B", "B": "C", "C": "A"}
 
@@ -195,7 +195,7 @@
 - id: daily-tuple-with-list-is-no-key
   lessonId: memoisation
   category: logic
-  stem: The guest lists are packed in a tuple for the cache. What is the result?
+  stem: The guest lists are packed in a tuple for the cache. What is the result of running this program?
   code: |
     from functools import cache
 
@@ -240,7 +240,7 @@
 - id: daily-reverse-applies-to-whole-key
   lessonId: lambda-and-sort-keys
   category: output
-  stem: Each tuple holds a quiz team's name, points and seconds taken. In which order are the names printed?
+  stem: Each tuple holds a quiz team's name, points and seconds taken. What is the result of running this program?
   code: |
     teams = [
         ("A", 8, 50),

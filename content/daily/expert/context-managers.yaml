@@ -1,7 +1,7 @@
 - id: daily-nested-managers-exit-in-reverse
   lessonId: context-managers
   category: logic
-  stem: Capitals mark the way in, and small letters the way out. What does this print?
+  stem: Capitals mark the way in, and small letters the way out. What is the result of running this program?
   code: |
     from contextlib import contextmanager
 
@@ -83,7 +83,7 @@
 - id: daily-contextmanager-catches-at-yield
   lessonId: context-managers
   category: output
-  stem: The `try` and the failing line are in different places. What is the result?
+  stem: The `try` and the failing line are in different places. What is the result of running this program?
   code: |
     from contextlib import contextmanager
 
@@ -112,7 +112,7 @@
 - id: daily-context-manager-called-without-with
   lessonId: context-managers
   category: logic
-  stem: This context manager is called like an ordinary function. What does the program print?
+  stem: This context manager is called like an ordinary function. What is the result of running this program?
   code: |
     from contextlib import contextmanager
 
@@ -139,7 +139,7 @@
 - id: daily-nested-managers-restore-in-turn
   lessonId: context-managers
   category: output
-  stem: The lights are dimmed twice. What does this program print?
+  stem: The lights are dimmed twice. What is the result of running this program?
   code: |
     from contextlib import contextmanager
 
@@ -172,7 +172,7 @@
 - id: daily-with-reuses-one-manager
   lessonId: context-managers
   category: logic
-  stem: One turnstile is used in two `with` statements. What is the value of `gate.count`?
+  stem: One turnstile is used in two `with` statements. What is the value of `gate.count`, or which error stops the program?
   code: |
     class Turnstile:
         def __init__(self):

@@ -1,7 +1,7 @@
 - id: daily-generator-validates-late
   lessonId: generators
   category: logic
-  stem: This generator function checks its argument. What does the program print?
+  stem: This generator function checks its argument. What is the result of running this program?
   code: |
     def generate_payments(months):
         if months < 1:
@@ -60,7 +60,7 @@
 - id: daily-each-call-makes-a-new-generator
   lessonId: generators
   category: output
-  stem: These traffic lights seem to be faulty. What does the program print?
+  stem: These traffic lights seem to be faulty. What is the result of running this program?
   code: |
     def generate_lights():
         while True:

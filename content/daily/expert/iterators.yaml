@@ -22,7 +22,7 @@
 - id: daily-membership-test-consumes-iterator
   lessonId: iterators
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     floors = iter([1, 2, 3, 4])
     if 2 in floors:
@@ -40,7 +40,7 @@
 - id: daily-iter-of-iterator-is-itself
   lessonId: iterators
   category: concept
-  stem: Two people read from the same book. What is the result?
+  stem: Two people read from the same book. What is the result of running this program?
   code: |
     pages = [10, 11, 12]
     mine = iter(pages)
@@ -60,7 +60,7 @@
 - id: daily-iterator-sees-later-changes
   lessonId: iterators
   category: logic
-  stem: The playlist is edited after the first song has started. What is the value of `list(player)`?
+  stem: The playlist is edited after the first song has started. What is the value of `list(player)`, or which error stops the program?
   code: |
     songs = ["Dawn", "Echo"]
     player = iter(songs)
@@ -110,7 +110,7 @@
 - id: daily-next-inside-loop-runs-out
   lessonId: iterators
   category: logic
-  stem: Each colour should be followed by a count. What is the result?
+  stem: Each colour should be followed by a count. What is the result of running this program?
   code: |
     words = iter("red 2 blue".split())
     socks = {}

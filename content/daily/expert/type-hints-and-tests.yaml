@@ -85,7 +85,7 @@
 - id: daily-assert-raises-stops-at-first-error
   lessonId: type-hints-and-tests
   category: output
-  stem: This test is meant to prove that all three entries are refused. What is the result?
+  stem: This test is meant to prove that all three entries are refused. What is the result of running this program?
   code: |
     import unittest
 
@@ -109,7 +109,7 @@
 - id: daily-variable-hint-does-not-convert
   lessonId: type-hints-and-tests
   category: output
-  stem: The hint says that these tags are a set. What is the result?
+  stem: The hint says that these tags are a set. What is the result of running this program?
   code: |
     tags: set[str] = ["sea", "sun", "sea"]
     tags += ["sun"]

@@ -1,7 +1,7 @@
 - id: daily-initials-of-long-words
   lessonId: list-comprehensions
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     name = "Isle of Man"
     letters = [
@@ -43,7 +43,7 @@
 - id: daily-comprehension-variable-is-local
   lessonId: list-comprehensions
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     size = 9
     sizes = [size * 2 for size in [4, 6]]
@@ -113,7 +113,7 @@
     - '{name = 0 for name in names}'
     - '[name = 0 for name in names]'
   correctIndex: 0
-  explanation: A dict comprehension has curly brackets, and a colon between the key and the value. `name = 0` is a statement, and a comprehension can hold only expressions.
+  explanation: A dict comprehension has braces, and a colon between the key and the value. `name = 0` is a statement, and a comprehension can hold only expressions.
   proof:
     kind: completion
     expectedOutput: '{''Bo'': 0, ''Di'': 0}'
@@ -136,13 +136,13 @@
     - "{'fig'}"
     - "{('fig', 0)}"
   correctIndex: 2
-  explanation: "Curly brackets with a single expression build a set, whatever you loop over. To get the dictionary `{'fig': 0}`, you would write `name: count` before the `for`."
+  explanation: "Braces with a single expression build a set, whatever you loop over. To get the dictionary `{'fig': 0}`, you would write `name: count` before the `for`."
   proof: { kind: value, expression: sold_out }
 
 - id: daily-alias-outlives-reassignment
   lessonId: functions-as-values
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     choose = min
     backup = choose
@@ -161,7 +161,7 @@
 - id: daily-list-of-steps
   lessonId: functions-as-values
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     value = -2.6
     for step in [abs, round, str]:
@@ -180,7 +180,7 @@
 - id: daily-call-stored-by-mistake
   lessonId: functions-as-values
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def get_greeting():
         return "Welcome back"
@@ -195,7 +195,7 @@
     - Welcome back()
     - TypeError
   correctIndex: 3
-  explanation: The brackets inside the dictionary call the function at once, so the stored value is a string, and a string cannot be called. Store `get_greeting` without brackets to print `Welcome back`.
+  explanation: The parentheses inside the dictionary call the function at once, so the stored value is a string, and a string cannot be called. Store `get_greeting` without parentheses to print `Welcome back`.
   proof: { kind: output }
 
 - id: daily-nearest-floor
@@ -220,7 +220,7 @@
 - id: daily-equal-keys-keep-order
   lessonId: lambda-and-sort-keys
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     herbs = ["sage", "basil", "dill"]
     herbs.sort(key=len)
@@ -255,7 +255,7 @@
 - id: daily-all-of-nothing
   lessonId: map-filter-any-all
   category: concept
-  stem: No marks have been entered yet. What does this print?
+  stem: No marks have been entered yet. What is the result of running this program?
   code: |
     marks = []
     print(all(m >= 40 for m in marks))
@@ -273,7 +273,7 @@
 - id: daily-map-with-a-test-function
   lessonId: map-filter-any-all
   category: logic
-  stem: This is meant to pick out the adults. What does it print?
+  stem: This is meant to pick out the adults. What is the result of running this program?
   code: |
     def is_adult(age):
         return age >= 18
@@ -312,7 +312,7 @@
 - id: daily-all-stops-at-first-failure
   lessonId: map-filter-any-all
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     ages = ["34", "12", "unknown"]
     print(all(int(a) >= 18 for a in ages))

@@ -1,7 +1,7 @@
 - id: daily-look-up-by-value
   lessonId: keys-and-values
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     capitals = {"Peru": "Lima"}
     print(capitals["Lima"])
@@ -18,7 +18,7 @@
 - id: daily-key-in-variable-or-quotes
   lessonId: keys-and-values
   category: syntax
-  stem: A kitchen shop looks up two prices. What does this print?
+  stem: A kitchen shop looks up two prices. What is the result of running this program?
   code: |
     prices = {"dish": 4, "pan": 9}
     dish = "pan"
@@ -36,7 +36,7 @@
 - id: daily-get-stored-zero
   lessonId: keys-and-values
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     stock = {"figs": 0}
     print(stock.get("figs", 5))
@@ -92,7 +92,7 @@
 - id: daily-pop-twice-with-default
   lessonId: updating-a-dictionary
   category: logic
-  stem: Someone tries the same voucher twice. What is the result?
+  stem: Someone tries the same voucher twice. What is the result of running this program?
   code: |
     vouchers = {"SPRING": 5}
     first = vouchers.pop("SPRING", 0)
@@ -170,7 +170,7 @@
 - id: daily-items-with-one-variable
   lessonId: looping-over-dictionaries
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     tides = {"high": 6}
     for entry in tides.items():
@@ -207,7 +207,7 @@
 - id: daily-loop-value-reassigned
   lessonId: looping-over-dictionaries
   category: logic
-  stem: This loop is meant to raise the fares. What does `fares["bus"]` give afterwards?
+  stem: This loop is meant to raise the fares. What does `fares["bus"]` give afterwards, or which error stops the program?
   code: |
     fares = {"bus": 2, "tram": 3}
     for mode, fare in fares.items():
@@ -247,7 +247,7 @@
 - id: daily-setdefault-keeps-first
   lessonId: counting-and-grouping
   category: concept
-  stem: Two people try to claim the same desk. What does this print?
+  stem: Two people try to claim the same desk. What is the result of running this program?
   code: |
     desks = {}
     desks.setdefault(4, "Una")
@@ -266,7 +266,7 @@
 - id: daily-group-by-word-length
   lessonId: counting-and-grouping
   category: output
-  stem: A crossword setter files words by length. What does this print?
+  stem: A crossword setter files words by length. What is the result of running this program?
   code: |
     words = {}
     for word in ["oak", "pine", "elm"]:
@@ -287,7 +287,7 @@
 - id: daily-total-of-one-column
   lessonId: nested-data
   category: output
-  stem: Each row holds one day's sales of tea and of cake. What does this print?
+  stem: Each row holds one day's sales of tea and of cake. What is the result of running this program?
   code: |
     sales = [[1, 2], [3, 4], [5, 6]]
     total = 0
@@ -307,7 +307,7 @@
 - id: daily-length-of-nested-data
   lessonId: nested-data
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     bands = {
         "Reeds": ["Al", "Bo", "Cy"],

@@ -1,7 +1,7 @@
 - id: daily-second-definition-replaces-first
   lessonId: defining-functions
   category: output
-  stem: Two definitions use the same name. What does this program print?
+  stem: Two definitions use the same name. What is the result of running this program?
   code: |
     def show_special():
         print("Soup")
@@ -42,7 +42,7 @@
     - 'define lock_door():'
     - 'def lock_door():'
   correctIndex: 3
-  explanation: A definition needs `def`, the name, round brackets and a colon. The brackets are required even with nothing in them, so `def lock_door:` is a syntax error.
+  explanation: A definition needs `def`, the name, parentheses and a colon. The parentheses are required even with nothing in them, so `def lock_door:` is a syntax error.
   proof:
     kind: completion
     expectedOutput: Locked
@@ -50,7 +50,7 @@
 - id: daily-helper-defined-later
   lessonId: defining-functions
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def start_day():
         make_toast()
@@ -74,7 +74,7 @@
 - id: daily-argument-call-runs-first
   lessonId: parameters-and-return
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     def count_guests():
         print("Counting")
@@ -99,7 +99,7 @@
 - id: daily-arguments-by-position
   lessonId: parameters-and-return
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def get_lead(home, away):
         return home - away
@@ -168,7 +168,7 @@
 - id: daily-parameter-given-twice
   lessonId: default-and-keyword-arguments
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def set_alarm(hour, minute=0):
         print(hour, minute)
@@ -210,7 +210,7 @@
 - id: daily-star-parameter-single-value
   lessonId: args-and-kwargs
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     def list_toppings(*toppings):
         print(toppings)
@@ -230,7 +230,7 @@
 - id: daily-kwargs-takes-leftovers
   lessonId: args-and-kwargs
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def order_coffee(size, **extras):
         print(extras)
@@ -250,7 +250,7 @@
 - id: daily-one-star-refuses-keywords
   lessonId: args-and-kwargs
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def add_costs(*costs):
         return sum(costs)
@@ -270,7 +270,7 @@
 - id: daily-local-gone-after-return
   lessonId: scope
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def weigh_parcel():
         grams = 750
@@ -292,7 +292,7 @@
 - id: daily-global-read-at-call
   lessonId: scope
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     rate = 2
 
@@ -340,7 +340,7 @@
 - id: daily-returned-list-is-the-argument
   lessonId: passing-mutable-objects
   category: output
-  stem: This tries to find how much the tip added to the bill. What does it print?
+  stem: This tries to find how much the tip added to the bill. What is the result of running this program?
   code: |
     def add_tip(costs):
         costs.append(2)

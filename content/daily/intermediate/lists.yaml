@@ -1,7 +1,7 @@
 - id: daily-list-times-two
   lessonId: creating-lists
   category: output
-  stem: A cook tries to double a recipe. What is the result?
+  stem: A cook tries to double a recipe. What is the result of running this program?
   code: |
     grams = [50, 80]
     print(grams * 2)
@@ -18,7 +18,7 @@
 - id: daily-slice-of-one-item
   lessonId: creating-lists
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     floors = [4, 7, 9]
     print(floors[1], floors[1:2])
@@ -35,7 +35,7 @@
 - id: daily-list-items-evaluated-once
   lessonId: creating-lists
   category: logic
-  stem: The price goes up after the list is made. What does this print?
+  stem: The price goes up after the list is made. What is the result of running this program?
   code: |
     single = 3
     fares = [single, single * 2]
@@ -54,7 +54,7 @@
 - id: daily-append-whole-list
   lessonId: changing-a-list
   category: logic
-  stem: What is `len(bag)` at the end?
+  stem: What is `len(bag)` at the end, or which error stops the program?
   code: |
     bag = ["towel"]
     bag.append(["cap", "goggles"])
@@ -73,7 +73,7 @@
 - id: daily-rotate-the-rota
   lessonId: changing-a-list
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     rota = ["Ali", "Bo", "Cat"]
     rota.append(rota.pop(0))
@@ -91,7 +91,7 @@
 - id: daily-assign-to-missing-slot
   lessonId: changing-a-list
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     podium = []
     podium[0] = "Mo"
@@ -129,7 +129,7 @@
 - id: daily-plus-equals-through-alias
   lessonId: aliases-and-copies
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     home = ["milk"]
     shop = home
@@ -162,7 +162,7 @@
     - scores.copy
     - scores[:]
   correctIndex: 3
-  explanation: A full slice builds a new list with the same items. Plain `scores` would make an alias, which loses the 8 too, and `copy` does its job only when it is called with brackets.
+  explanation: A full slice builds a new list with the same items. Plain `scores` would make an alias, which loses the 8 too, and `copy` does its job only when it is called with parentheses.
   proof:
     kind: completion
     expectedOutput: '[3, 8]'
@@ -170,7 +170,7 @@
 - id: daily-new-list-leaves-alias-behind
   lessonId: aliases-and-copies
   category: output
-  stem: You start a fresh list of jobs. What does this program print?
+  stem: You start a fresh list of jobs. What is the result of running this program?
   code: |
     today = ["mop"]
     saved = today
@@ -203,7 +203,7 @@
 - id: daily-zip-with-next-item
   lessonId: looping-over-lists
   category: logic
-  stem: These are three meter readings. What does the loop print?
+  stem: These are three meter readings. What is the result of running this program?
   code: |
     meter = [10, 14, 21]
     for old, new in zip(meter, meter[1:]):
@@ -260,7 +260,7 @@
 - id: daily-reversed-keeps-original
   lessonId: looping-over-lists
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     stops = ["Ayr", "Perth", "Oban"]
     for stop in reversed(stops):

@@ -1,7 +1,7 @@
 - id: daily-recursive-digit-sum
   lessonId: thinking-recursively
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     def add_digits(number):
         if number < 10:
@@ -134,7 +134,7 @@
 - id: daily-base-case-too-late
   lessonId: call-stack
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     def count_steps(stairs):
         below = count_steps(stairs - 1)
@@ -177,7 +177,7 @@
 - id: daily-each-frame-keeps-value
   lessonId: call-stack
   category: logic
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     def climb_hill(height):
         if height < 3:
@@ -199,7 +199,7 @@
 - id: daily-two-calls-per-frame
   lessonId: call-stack
   category: output
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     def show_ruler(size):
         if size > 0:
@@ -242,7 +242,7 @@
 - id: daily-nested-search-returns-too-soon
   lessonId: recursion-on-nested-data
   category: logic
-  stem: You are searching a box, and the boxes inside it, for a key. What does this give, as output or as an error?
+  stem: You are searching a box, and the boxes inside it, for a key. What is the result of running this program?
   code: |
     def has_key(box):
         for item in box:
@@ -267,7 +267,7 @@
 - id: daily-count-replies
   lessonId: recursion-on-nested-data
   category: output
-  stem: Each key is someone who posted, and its value holds the replies. What does this print?
+  stem: Each key is someone who posted, and its value holds the replies. What is the result of running this program?
   code: |
     def count_posts(thread):
         total = len(thread)
@@ -306,7 +306,7 @@
 - id: daily-cached-dice-roll
   lessonId: memoisation
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     import random
     from functools import cache

@@ -1,7 +1,7 @@
 - id: daily-stray-comma-makes-tuple
   lessonId: tuples
   category: output
-  stem: Look closely at the end of line 1. What is the result?
+  stem: Look closely at the end of line 1. What is the result of running this program?
   code: |
     price = 5,
     print(price * 2)
@@ -12,13 +12,13 @@
     - (5, 5)
     - '10'
   correctIndex: 2
-  explanation: It is the comma that makes a tuple, with or without brackets, so `price` is `(5,)`. Multiplying a sequence repeats it. Without the comma, you would get 10.
+  explanation: It is the comma that makes a tuple, with or without parentheses, so `price` is `(5,)`. Multiplying a sequence repeats it. Without the comma, you would get 10.
   proof: { kind: output }
 
 - id: daily-list-inside-tuple
   lessonId: tuples
   category: concept
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     team = ("Owls", ["Jo"])
     team[1].append("Raj")
@@ -57,7 +57,7 @@
 - id: daily-sort-list-made-from-tuple
   lessonId: tuples
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     dice = (5, 2, 6)
     ordered = list(dice)
@@ -76,7 +76,7 @@
 - id: daily-unpack-a-string
   lessonId: unpacking
   category: output
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     square = "e4"
     column, row = square
@@ -135,7 +135,7 @@
 - id: daily-rotate-three-names
   lessonId: unpacking
   category: logic
-  stem: Three players change positions. What does this print?
+  stem: Three players change positions. What is the result of running this program?
   code: |
     bat, bowl, rest = "Al", "Bo", "Cy"
     bat, bowl, rest = rest, bat, bowl
@@ -153,7 +153,7 @@
 - id: daily-distinct-letters
   lessonId: sets
   category: output
-  stem: What is `len(tiles)`?
+  stem: What is `len(tiles)`, or which error stops the program?
   code: |
     tiles = set("pepper")
   optionFormat: code
@@ -244,7 +244,7 @@
 - id: daily-difference-leaves-original
   lessonId: set-operations
   category: logic
-  stem: What does this program give, as output or as an error?
+  stem: What is the result of running this program?
   code: |
     needed = {"egg", "jam", "oil"}
     bought = {"jam", "tea"}
@@ -263,7 +263,7 @@
 - id: daily-set-equality-ignores-order
   lessonId: set-operations
   category: concept
-  stem: What does this program print?
+  stem: What is the result of running this program?
   code: |
     ticket = [7, 21, 30]
     draw = [30, 7, 21]

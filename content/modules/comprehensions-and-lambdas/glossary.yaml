@@ -8,7 +8,7 @@
   expectedOutput: '[100, 250]'
 - id: dict-comprehension
   term: Dict comprehension
-  definition: An expression in curly brackets that builds a dictionary, working out a key and a value for each item. A repeated key keeps its last value.
+  definition: An expression in braces that builds a dictionary, working out a key and a value for each item. A repeated key keeps its last value.
   lessonId: dict-and-set-comprehensions
   aliases: [dictionary comprehension, '{k: v for}', invert a dictionary]
   code: |
@@ -16,7 +16,7 @@
   expectedOutput: "{'tea': 3}"
 - id: set-comprehension
   term: Set comprehension
-  definition: An expression in curly brackets, with no colon, that builds a set of the different results.
+  definition: An expression in braces, with no colon, that builds a set of the different results.
   lessonId: dict-and-set-comprehensions
   aliases: ['{x for x in}', distinct]
   code: |
@@ -25,7 +25,7 @@
   expectedOutput: "{'tea'}"
 - id: function-object
   term: Function object
-  definition: The value that `def` creates. A function's name without brackets gives this object, which you can assign, store or pass on.
+  definition: The value that `def` creates. A function's name without parentheses gives this object, which you can assign, store or pass on.
   lessonId: functions-as-values
   aliases: [first-class function, callable, function pointer, function reference, delegate]
   code: |
@@ -84,7 +84,7 @@
     False
 - id: generator-expression
   term: Generator expression
-  definition: A comprehension in round brackets. It works out each item only when asked, and can be read only once.
+  definition: A comprehension in parentheses. It works out each item only when asked, and can be read only once.
   lessonId: map-filter-any-all
   aliases: [genexpr, '(x for x in)', tuple comprehension, lazy comprehension]
   code: |

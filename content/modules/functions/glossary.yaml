@@ -17,7 +17,7 @@
   aliases: [stack frame, call frame, activation record]
 - id: parameter
   term: Parameter
-  definition: A name between the brackets of a function definition. During a call, it refers to the argument that the caller supplied.
+  definition: A name between the parentheses of a function definition. During a call, it refers to the argument that the caller supplied.
   lessonId: parameters-and-return
   aliases: [param, formal parameter]
 - id: return-value

@@ -25,12 +25,12 @@
     Kick-off 19:45
 - id: call
   term: Call
-  definition: To make a function do its job, by writing its name followed by round brackets.
+  definition: To make a function do its job, by writing its name followed by parentheses.
   lessonId: printing-output
   aliases: ['()', function call, invoke]
 - id: argument
   term: Argument
-  definition: A value that you hand to a function, between the brackets of a call. Commas separate one argument from the next.
+  definition: A value that you hand to a function, between the parentheses of a call. Commas separate one argument from the next.
   lessonId: printing-output
   aliases: [arg, comma]
   code: |

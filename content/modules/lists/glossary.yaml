@@ -64,6 +64,11 @@
     yours.append("ham")
     print(mine)
   expectedOutput: "['feta']"
+- id: deep-copy
+  term: Deep copy
+  definition: A new list that also has its own copy of every list inside it. `copy.deepcopy()` makes one.
+  lessonId: aliases-and-copies
+  aliases: [deepcopy]
 - id: enumerate
   term: enumerate
   definition: A built-in function that gives a loop each item together with a count. The count starts at 0 unless you pass another number.

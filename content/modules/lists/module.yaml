@@ -9,7 +9,7 @@ lessons:
   - id: changing-a-list
     introduces: [del, .append(), .insert(), .remove(), .pop(), .extend()]
   - id: aliases-and-copies
-    introduces: [identity, .copy()]
+    introduces: [identity, .copy(), module:copy]
   - id: looping-over-lists
     introduces: [loop-unpacking, enumerate(), zip(), reversed()]
   - id: sort-split-and-join

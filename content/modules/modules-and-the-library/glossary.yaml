@@ -111,7 +111,7 @@
   expectedOutput: '1 2'
 - id: match-object
   term: Match object
-  definition: What `re.search()` and `re.fullmatch()` return when the pattern fits. Its `group()` method gives the whole match, or a part marked with round brackets.
+  definition: What `re.search()` and `re.fullmatch()` return when the pattern fits. Its `group()` method gives the whole match, or a part marked with parentheses.
   lessonId: regular-expressions
   aliases: [group(), capture group, re.search, re.fullmatch]
 - id: terminal

@@ -47,7 +47,7 @@
     2
 - id: precedence
   term: Precedence
-  definition: The ranking that decides which operator goes first. Powers come before multiplying and dividing, which come before adding and subtracting. Brackets overrule it.
+  definition: The ranking that decides which operator goes first. Powers come before multiplying and dividing, which come before adding and subtracting. Parentheses overrule it.
   lessonId: order-of-operations
   aliases: [order of operations, BODMAS, BIDMAS, PEMDAS, brackets, parentheses]
   code: |

@@ -47,7 +47,7 @@
     lane
 - id: method
   term: Method
-  definition: A function that belongs to an object. You call it by writing the object, a dot, the method's name and round brackets.
+  definition: A function that belongs to an object. You call it by writing the object, a dot, the method's name and parentheses.
   lessonId: string-methods
   aliases: [dot notation, member function, upper, lower, uppercase, lowercase, toUpperCase, toLowerCase]
   code: |
@@ -87,7 +87,7 @@
     3
 - id: f-string
   term: f-string
-  definition: A string with `f` before its opening quotation mark. Each expression in curly brackets is replaced by its value.
+  definition: A string with `f` before its opening quotation mark. Each expression in braces is replaced by its value.
   lessonId: f-strings
   aliases: ['f""', "{}", formatted string, interpolation, template literal]
   code: |
@@ -97,7 +97,7 @@
     Buy 12 eggs
 - id: format-spec
   term: Format spec
-  definition: The code after a colon in an f-string's curly brackets. It sets how the value looks, such as its alignment, width and decimal places.
+  definition: The code after a colon in an f-string's braces. It sets how the value looks, such as its alignment, width and decimal places.
   lessonId: f-strings
   aliases: [":.2f", format specifier, decimal places, padding, toFixed, sprintf]
   code: |

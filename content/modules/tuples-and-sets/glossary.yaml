@@ -1,6 +1,6 @@
 - id: tuple
   term: Tuple
-  definition: A sequence that cannot be changed, written with commas and usually round brackets. It suits one thing with a fixed number of parts, such as a date.
+  definition: A sequence that cannot be changed, written with commas and usually parentheses. It suits one thing with a fixed number of parts, such as a date.
   lessonId: tuples
   aliases: ['(,)', pair, immutable list, fixed array]
   code: |

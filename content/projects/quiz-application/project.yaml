@@ -34,7 +34,7 @@ steps:
     lessonIds: [looping-over-dictionaries, loop-patterns]
   - title: Put the graders in a table
     text: |
-      A function is a value, so a dictionary can hold it. Map each `kind` to its grader's name, with **no brackets**. Brackets would call it now, and you want to call it later, like this:
+      A function is a value, so a dictionary can hold it. Map each `kind` to its grader's name, with **no parentheses**. Parentheses would call it now, and you want to call it later, like this:
 
       ```python
       grade_response = GRADERS["text"]

@@ -12,7 +12,7 @@ lessonIds: [order-of-operations, string-methods, if-and-else, match, parameters-
 steps:
   - title: Bring everything to Celsius
     text: |
-      For Fahrenheit, subtract 32 and then multiply by 5/9. Python multiplies before it subtracts, so you need brackets. Kelvin has steps of the same size as Celsius, but starts at absolute zero, -273.15 °C.
+      For Fahrenheit, subtract 32 and then multiply by 5/9. Python multiplies before it subtracts, so you need parentheses. Kelvin has steps of the same size as Celsius, but starts at absolute zero, -273.15 °C.
 
       Test with facts that you already know: water freezes at 32 °F and boils at 212 °F. A value that is already in Celsius passes through unchanged.
     lessonIds: [order-of-operations, if-and-else]

@@ -1,8 +1,10 @@
 /** Converts source records to the bundle's, leaving out locations and verification fields. */
+import { convertTask } from '@/scripts/content/bundle/convertTask';
 import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
 import { hashText } from '@/scripts/content/bundle/hashText';
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
 import { getCompletedCode, getQuestionPools } from '@/scripts/content/source/questions';
+import { listTasks } from '@/scripts/content/source/tasks';
 import type {
   ContentSource,
   SourceBlock,
@@ -93,6 +95,7 @@ export function createBundle(source: ContentSource): ContentBundle {
       ...convertQuestions(pools.test, 'test'),
       ...convertQuestions(orderDailyQuestions(source.dailyQuestions, source.modules), 'daily'),
     ],
+    tasks: listTasks(source).map(convertTask),
     tests: tests.map((test) => ({
       ...omitFields(test, ['location', 'questions']),
       questionIds: test.questions.map(({ id }) => id),

@@ -9,6 +9,7 @@ import {
 } from '@/scripts/content/problems';
 import { getQuestionPools } from '@/scripts/content/source/questions';
 import { DIFFICULTIES } from '@/scripts/content/source/schemas';
+import { listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 
 const WEEK_COUNT = 52;
@@ -27,6 +28,7 @@ function checkCounts(source: ContentSource): Violation[] {
   return [
     ...checkExactCount(source.modules, 18, 'modules'),
     ...checkExactCount(source.lessons, 91, 'lessons'),
+    ...checkMinimumCount(listTasks(source), 364, 'tasks'),
     ...checkMinimumCount(source.exercises, 91, 'exercises'),
     ...checkExactCount(source.tests, 10, 'tests'),
     ...source.tests.flatMap(({ id, questions }) =>

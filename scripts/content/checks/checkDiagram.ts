@@ -1,5 +1,6 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
+import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import {
   findOverflowingEdges,
   hasGlyph,
@@ -66,9 +67,10 @@ function checkMarkup(svg: string): Violation[] {
     violations.push(...checkElement(tag, `line ${parser.line}`));
   });
   parser.on('closetag', () => ancestors.pop());
-  parser.on('text', (text) =>
-    violations.push(...checkGlyphs(text, ancestors, `line ${parser.line}`)),
-  );
+  parser.on('text', (text) => {
+    const field = `line ${parser.line}`;
+    violations.push(...checkGlyphs(text, ancestors, field), ...checkProseStyle(text, field));
+  });
   parser.write(svg).close();
   return violations;
 }

@@ -1,28 +1,16 @@
+import { checkActions } from '@/scripts/content/checks/checkActions';
 import { checkProgram } from '@/scripts/content/checks/checkProgram';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { checkTrace } from '@/scripts/content/checks/checkTrace';
+import { countSentences, joinProse, listWords } from '@/scripts/content/checks/prose';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkRange, checkCondition, type Violation } from '@/scripts/content/problems';
-import { CALLOUT_TYPES } from '@/scripts/content/source/parseLesson';
+import { CALLOUT_TYPES } from '@/scripts/content/source/markdownNodes';
 import type { SourceBlock, SourceCodeBlock, SourceLesson } from '@/scripts/content/source/types';
 import type { CalloutType } from '@/src/content/types';
 
 function getCalloutType(block: SourceBlock | undefined): CalloutType | undefined {
   return block?.type === 'text' || block?.type === 'code' ? block.calloutType : undefined;
-}
-
-function joinProse(blocks: SourceBlock[]): string {
-  return blocks.flatMap((block) => (block.type === 'text' ? [block.text] : [])).join('\n');
-}
-
-function countWords(prose: string): number {
-  return prose.split(/\s+/).filter((word) => /[\p{L}\d`]/u.test(word)).length;
-}
-
-function countSentences(paragraph: string): number {
-  // Inline code may hold punctuation, or start a sentence in lower case.
-  const plainText = paragraph.replace(/`[^`]*`/g, 'Code').replace(/\s+/g, ' ');
-  return [...new Intl.Segmenter('en', { granularity: 'sentence' }).segment(plainText)].length;
 }
 
 function checkOpening([block]: SourceBlock[]): Violation[] {
@@ -58,30 +46,51 @@ function checkPreviews(previews: SourceLesson['previews'], prose: string): Viola
   );
 }
 
-export function checkLessonStructure({
-  blocks,
-  checks,
-  estMinutes,
-  previews,
-}: SourceLesson): Violation[] {
+function listAltTexts(blocks: SourceBlock[]): string[] {
+  return blocks.flatMap((block) => {
+    if (block.type === 'image') return [block.altText];
+    return block.type === 'code' && block.drawingAltText ? [block.drawingAltText] : [];
+  });
+}
+
+function isSuccessfulExample(block: SourceBlock): boolean {
+  if (block.type !== 'code' || block.expectedTraceback) return false;
+  return Boolean(block.expectedOutput) || Boolean(block.drawingAltText);
+}
+
+export function checkLessonStructure(lesson: SourceLesson): Violation[] {
+  const { blocks, checks, estMinutes, previews } = lesson;
   const prose = joinProse(blocks);
   const images = blocks.filter(({ type }) => type === 'image');
-  const programs = blocks.filter(
-    (block) => block.type === 'code' && block.expectedOutput && !block.expectedTraceback,
+  const programs = blocks.filter(isSuccessfulExample);
+  const textOptions = checks.flatMap((check) =>
+    check.optionFormat === 'text' ? check.options : [],
   );
-  const hasPrediction = checks.some(({ category }) => category === 'output');
   return [
-    ...checkRange(estMinutes, [4, 8], 'estMinutes', 'minutes'),
-    ...checkRange(countWords(prose), [350, 700], 'prose', 'words'),
+    ...checkRange(estMinutes, [5, 10], 'estMinutes', 'minutes'),
+    ...checkRange(listWords(prose).length, [300, 700], 'prose', 'words'),
     ...checkProseStyle(prose, 'prose'),
+    ...listAltTexts(blocks).flatMap((altText) => checkProseStyle(altText, 'alt text')),
+    ...textOptions.flatMap((option) => checkProseStyle(option, 'options')),
     ...checkOpening(blocks),
     ...checkRange(programs.length, [3, Infinity], 'examples', 'programs that succeed with output'),
     ...checkRange(images.length, [1, 1], 'diagram', 'image'),
-    ...checkRange(checks.length, [2, Infinity], 'checks', 'quick checks'),
-    ...checkCondition(hasPrediction, 'checks', 'No quick check has the category "output"'),
+    ...checkActions(lesson),
     ...checkCallouts(blocks),
     ...checkPreviews(previews, prose),
   ];
+}
+
+function checkDrawing(block: SourceCodeBlock, features: string[]): Violation[] {
+  if (!features.includes('module:turtle')) {
+    const message = 'Fence "drawing" follows a program that does not import turtle';
+    return checkCondition(block.drawingAltText === undefined, 'drawing', message);
+  }
+  return checkCondition(
+    Boolean(block.drawingAltText) || block.expectedTraceback !== undefined,
+    'drawing',
+    'A program that imports turtle needs a "drawing" fence with alt text',
+  );
 }
 
 export async function checkCodeBlock(
@@ -93,6 +102,7 @@ export async function checkCodeBlock(
   if (block.language !== 'python') return styleViolations;
   return [
     ...styleViolations,
+    ...checkDrawing(block, await context.interpreter.listFeatures(block.code)),
     ...(await checkProgram(block, context.interpreter)),
     ...(await checkTrace(block, context.interpreter)),
     ...(await checkTeachingOrder(block.code, 'code', lessonId, context)),

@@ -1,6 +1,7 @@
 /** Rules over groups of questions. */
 import { repeatsPreviousTopic, WEEK_DIFFICULTIES } from '@/scripts/content/bundle/dailyOrder';
 import { checkUniqueKeys } from '@/scripts/content/checks/checkReferences';
+import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
 import {
   checkRange,
   checkCondition,
@@ -25,11 +26,15 @@ export interface Balance {
   /** How often each option index is the correct one. */
   indexPercents: number[];
   longestPercent: number;
+  /** The score of always choosing the option most like the other three. */
+  mostSimilarPercent: number;
   proofPercent: number;
 }
 
-function getPercent<Item>(items: Item[], predicate: (item: Item) => boolean): number {
-  return Math.round((1000 * items.filter(predicate).length) / Math.max(items.length, 1)) / 10;
+/** `getScore` returns a boolean, or a fraction from 0 to 1. */
+function getPercent<Item>(items: Item[], getScore: (item: Item) => boolean | number): number {
+  const total = items.reduce((sum, item) => sum + Number(getScore(item)), 0);
+  return Math.round((1000 * total) / Math.max(items.length, 1)) / 10;
 }
 
 function isLongestCorrect(question: SourceQuestion): boolean {
@@ -43,6 +48,7 @@ export function measureBalance(questions: SourceQuestion[]): Balance {
       getPercent(questions, ({ correctIndex }) => correctIndex === index),
     ),
     longestPercent: getPercent(questions, isLongestCorrect),
+    mostSimilarPercent: getPercent(questions, scoreMostSimilarOption),
     proofPercent: getPercent(questions, ({ proof }) => proof !== undefined),
   };
 }
@@ -66,12 +72,19 @@ function checkRepeatingOrder(questions: SourceQuestion[], maxPercent: number): V
 }
 
 export function checkPoolBalance(questions: SourceQuestion[]): Violation[] {
-  const { indexPercents, longestPercent, proofPercent } = measureBalance(questions);
+  const { indexPercents, longestPercent, mostSimilarPercent, proofPercent } =
+    measureBalance(questions);
   return [
     ...indexPercents.flatMap((percent, index) =>
       checkRange(percent, [20, 30], 'correctIndex', `percent at index ${index}`),
     ),
     ...checkRange(longestPercent, [0, 30], 'options', 'percent with the longest option correct'),
+    ...checkRange(
+      mostSimilarPercent,
+      [0, 32],
+      'options',
+      'percent with the most similar option correct',
+    ),
     ...checkRange(proofPercent, [70, 100], 'proof', 'percent with a proof'),
     ...checkRepeatingOrder(questions, MAX_PREDICTABLE_PERCENT.pool),
   ];

@@ -57,7 +57,7 @@ export async function checkDeterminism(
   return cause ? [{ field: 'output', message: `Output depends on ${cause}` }] : [];
 }
 
-function compareText(expected: string, actual: string, field: string): Violation[] {
+export function compareText(expected: string, actual: string, field: string): Violation[] {
   const isEqual = normalizeOutput(expected) === normalizeOutput(actual);
   return checkCondition(isEqual, field, `Mismatch${formatComparison(expected, actual)}`);
 }

@@ -5,8 +5,9 @@ import {
 } from '@/scripts/content/checks/checkProgram';
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
-import { BLANK, fillBlank } from '@/scripts/content/source/questions';
+import { fillBlank } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
+import { BLANK } from '@/src/content/gaps';
 import type { RunResult } from '@/src/python/types';
 
 type CompletionProof = Extract<SourceQuestion['proof'], { kind: 'completion' }>;

@@ -14,6 +14,23 @@ const OPTION_REFERENCE_PATTERNS = [
 ];
 const CATCH_ALL_OPTION_PATTERN = /\b(all|none|both) of (the above|these)\b/i;
 
+const OUTPUT_STEM_ENDING = 'What is the result of running this program?';
+const VALUE_STEM_ENDING = ', or which error stops the program?';
+const OUTPUT_STEM_PATTERN = /\bWhat (does|will) (it|this|(this|the) (program|code)) print\?/;
+const EXCEPTION_OPTION_PATTERN = /^`?(\w+Error|StopIteration)`?$/;
+
+/** A fixed ending keeps the stem from revealing whether an exception is the answer. */
+function getStemEnding({ stem, proof, options }: SourceQuestion): string {
+  if (proof?.kind === 'output' || OUTPUT_STEM_PATTERN.test(stem)) return OUTPUT_STEM_ENDING;
+  const hasExceptionOption = options.some((option) => EXCEPTION_OPTION_PATTERN.test(option));
+  return proof?.kind === 'value' && hasExceptionOption ? VALUE_STEM_ENDING : '';
+}
+
+function checkStemEnding(question: SourceQuestion): Violation[] {
+  const ending = getStemEnding(question);
+  return checkCondition(question.stem.endsWith(ending), 'stem', `Must end with "${ending}"`);
+}
+
 function checkWording({
   stem,
   code = '',
@@ -55,6 +72,7 @@ export async function checkQuestion(
   const { lessonId } = question;
   const violations = [
     ...checkWording(question),
+    ...checkStemEnding(question),
     ...checkCondition(
       lessonIds.includes(lessonId),
       'lessonId',

@@ -6,6 +6,7 @@ import {
 } from '@/scripts/content/problems';
 import { listQuestions } from '@/scripts/content/source/questions';
 import { SLUG_PATTERN } from '@/scripts/content/source/schemas';
+import { listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 
 /** Reports each record whose key an earlier record has. */
@@ -67,12 +68,14 @@ function checkTargets(
 export function checkReferences(source: ContentSource): Problem[] {
   const { modules, tests, projects, exercises, glossary, playgroundExamples, errorHints } = source;
   const questions = listQuestions(source);
+  // Their answers are stored under one `itemId` column.
+  const gradedItems = [...questions, ...listTasks(source), ...exercises];
   const lessons = modules.flatMap((module) =>
     module.lessons.map(({ id }) => ({ id, location: module.location })),
   );
   return [
-    ...[modules, lessons, questions, tests, projects].flatMap(checkIds),
-    ...[exercises, glossary, playgroundExamples, errorHints].flatMap(checkIds),
+    ...[modules, lessons, gradedItems, tests, projects].flatMap(checkIds),
+    ...[glossary, playgroundExamples, errorHints].flatMap(checkIds),
     ...[modules, tests, projects].flatMap(checkOrders),
     ...[...questions, ...glossary, ...errorHints].flatMap(({ location, lessonId }) =>
       checkTargets(location, 'lessonId', [lessonId], lessons),

@@ -3,6 +3,9 @@ import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 
 const MAX_LINE_LENGTH = 60;
 const FORBIDDEN_PROSE_PATTERN = /\b(simply|foo)\b|\p{Emoji_Presentation}/giu;
+const NONSTANDARD_BRACKET_PATTERN = /\b(round|curly)\s+brackets?\b/i;
+const STANDARD_BRACKET_PATTERN = /\b(square|angle)\s+brackets?\b/i;
+const BRACKET_EXCERPT_PATTERN = /(\S+\s+){0,3}\bbrackets?\b/i;
 
 export function checkCodeStyle(
   code: string,
@@ -25,7 +28,21 @@ export function checkPlaygroundLength(code: string, field: string): Violation[] 
   return checkCondition(length <= MAX_CODE_LENGTH, field, message);
 }
 
+/** A bare "brackets" is accepted only in a paragraph that names square or angle brackets. */
+function checkBracketTerms(paragraph: string, field: string): Violation[] {
+  const text = paragraph.replace(/`[^`]*`/g, '…').replaceAll('*', '');
+  const pattern = STANDARD_BRACKET_PATTERN.test(text)
+    ? NONSTANDARD_BRACKET_PATTERN
+    : BRACKET_EXCERPT_PATTERN;
+  const excerpt = pattern.exec(text)?.[0];
+  const message = `Expected "parentheses", "square brackets" or "braces", found "${excerpt}"`;
+  return checkCondition(excerpt === undefined, field, message);
+}
+
 export function checkProseStyle(prose: string, field: string): Violation[] {
   const matches = prose.match(FORBIDDEN_PROSE_PATTERN) ?? [];
-  return matches.map((match) => ({ field, message: `Prose contains "${match}"` }));
+  return [
+    ...matches.map((match) => ({ field, message: `Prose contains "${match}"` })),
+    ...prose.split('\n\n').flatMap((paragraph) => checkBracketTerms(paragraph, field)),
+  ];
 }

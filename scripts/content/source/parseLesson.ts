@@ -1,37 +1,39 @@
-/// <reference types="./markdown-it-container.d.ts" />
-import MarkdownIt, { type Token } from 'markdown-it';
-import containerPlugin from 'markdown-it-container';
+import type { Token } from 'markdown-it';
 
-import type { Location, Problem } from '@/scripts/content/problems';
+import type { Problem } from '@/scripts/content/problems';
+import {
+  findUnsupportedMarkdown,
+  listNodes,
+  type MarkdownNode,
+} from '@/scripts/content/source/markdownNodes';
 import { parseYaml } from '@/scripts/content/source/parseYaml';
 import {
   frontMatterSchema,
   patternSchema,
   quickCheckSchema,
 } from '@/scripts/content/source/schemas';
-import type { SourceBlock, SourceLesson, SourceQuestion } from '@/scripts/content/source/types';
-import type { CalloutType, Difficulty } from '@/src/content/types';
-
-export const CALLOUT_TYPES: CalloutType[] = ['why', 'mistake', 'recap'];
+import { taskSchema } from '@/scripts/content/source/taskSchema';
+import type {
+  SourceBlock,
+  SourceLesson,
+  SourceQuestion,
+  SourceTask,
+} from '@/scripts/content/source/types';
+import type { Difficulty } from '@/src/content/types';
 
 const FRONT_MATTER_PATTERN = /^---\n([^]*?)\n---\n/;
 
 /** The field of the preceding program that each fence sets. */
 const PROGRAM_FIELDS = new Map<
   string,
-  'stdin' | 'expectedOutput' | 'expectedTraceback' | 'outputPattern'
+  'stdin' | 'expectedOutput' | 'expectedTraceback' | 'outputPattern' | 'drawingAltText'
 >([
   ['stdin', 'stdin'],
   ['output', 'expectedOutput'],
   ['traceback', 'expectedTraceback'],
   ['output-pattern', 'outputPattern'],
+  ['drawing', 'drawingAltText'],
 ]);
-
-const SUPPORTED_TOKEN_PATTERN =
-  /^(inline|text|softbreak|code_inline|(heading|paragraph|bullet_list|ordered_list|list_item|table|thead|tbody|tr|th|td|strong|em)_open|\w+_close)$/;
-
-const markdown = new MarkdownIt();
-for (const calloutType of CALLOUT_TYPES) markdown.use(containerPlugin, calloutType);
 
 export interface LessonIdentity {
   id: string;
@@ -39,41 +41,12 @@ export interface LessonIdentity {
   difficulty: Difficulty;
 }
 
-/** One block at the top level of the lesson or of a callout. */
-interface MarkdownNode {
-  token: Token;
-  descendants: Token[];
-  text: string;
-  location: Location;
-  calloutType?: CalloutType;
-}
-
 interface ParserState {
   identity: LessonIdentity;
   blocks: SourceBlock[];
   checks: SourceQuestion[];
+  tasks: SourceTask[];
   problems: Problem[];
-}
-
-function listNodes(body: string, file: string): MarkdownNode[] {
-  const lines = body.split('\n');
-  const nodes: MarkdownNode[] = [];
-  let calloutType: CalloutType | undefined;
-  for (const token of markdown.parse(body, {})) {
-    if (token.level === 0 && token.type.startsWith('container_')) {
-      calloutType = CALLOUT_TYPES.find((type) => token.type === `container_${type}_open`);
-    } else if (token.map && token.level === (calloutType ? 1 : 0)) {
-      const text = lines
-        .slice(...token.map)
-        .join('\n')
-        .trim();
-      const location = { file, field: `line ${token.map[0] + 1}` };
-      nodes.push({ token, descendants: [], text, location, calloutType });
-    } else {
-      nodes.at(-1)?.descendants.push(token, ...(token.children ?? []));
-    }
-  }
-  return nodes;
 }
 
 function reportProblem(state: ParserState, node: MarkdownNode, message: string): void {
@@ -86,6 +59,14 @@ function addQuickCheck(state: ParserState, { token, location }: MarkdownNode): v
   const { id: lessonId, difficulty, file } = state.identity;
   state.checks.push({ ...question, lessonId, difficulty, location: { file, field: question.id } });
   state.blocks.push({ type: 'check', checkId: question.id });
+}
+
+function addTask(state: ParserState, { token, location }: MarkdownNode): void {
+  const task = parseYaml(token.content, taskSchema, location, state.problems);
+  if (!task) return;
+  const { id: lessonId, file } = state.identity;
+  state.tasks.push({ ...task, lessonId, location: { file, field: task.id } });
+  state.blocks.push({ type: 'task', taskId: task.id });
 }
 
 function addProgramField(state: ParserState, node: MarkdownNode, fenceName: string): void {
@@ -112,10 +93,12 @@ function addFence(state: ParserState, node: MarkdownNode): void {
   if (name === 'python' || name === 'shell' || name === 'text') {
     const code = token.content.trimEnd();
     state.blocks.push({ type: 'code', language: name, code, calloutType, location });
-  } else if (name !== 'check') {
+  } else if (name !== 'check' && name !== 'task') {
     addProgramField(state, node, name);
   } else if (calloutType) {
-    reportProblem(state, node, 'A callout cannot hold a quick check');
+    reportProblem(state, node, 'A callout cannot hold a quick check or a task');
+  } else if (name === 'task') {
+    addTask(state, node);
   } else {
     addQuickCheck(state, node);
   }
@@ -132,15 +115,6 @@ function addImage(state: ParserState, node: MarkdownNode, image: Token): void {
     reportProblem(state, node, 'Expected ![alt text](diagram.svg "Caption")');
   }
   state.blocks.push({ type: 'image', altText: image.content, caption });
-}
-
-function findUnsupportedMarkdown({ token, descendants, text }: MarkdownNode): string | undefined {
-  const columnCount = descendants.filter(({ type }) => type === 'th_open').length;
-  if (token.type === 'heading_open' && token.tag !== 'h2') return `${token.tag} heading`;
-  if (columnCount === 1 || columnCount > 3) return `table of ${columnCount} columns`;
-  if (/^:::/m.test(text)) return 'unknown, nested or unclosed callout';
-  if (descendants.some(({ type }) => type.endsWith('_list_open'))) return 'nested list';
-  return [token, ...descendants].find(({ type }) => !SUPPORTED_TOKEN_PATTERN.test(type))?.type;
 }
 
 function addText(state: ParserState, node: MarkdownNode): void {
@@ -168,13 +142,15 @@ export function parseLesson(
   const frontMatter = parseFrontMatter(lessonText, file, problems);
   // Blank lines replace the front matter, so that token line numbers are the file's.
   const body = lessonText.replace(FRONT_MATTER_PATTERN, (match) => match.replace(/.+/g, ''));
-  const state: ParserState = { identity, blocks: [], checks: [], problems };
+  const state: ParserState = { identity, blocks: [], checks: [], tasks: [], problems };
   for (const node of listNodes(body, file)) {
     const image = node.descendants.find(({ type }) => type === 'image');
     if (node.token.type === 'fence') addFence(state, node);
     else if (image) addImage(state, node, image);
     else addText(state, node);
   }
-  const { blocks, checks } = state;
-  return frontMatter && { ...frontMatter, id, blocks, checks, location: { file, field: '' } };
+  const { blocks, checks, tasks } = state;
+  return (
+    frontMatter && { ...frontMatter, id, blocks, checks, tasks, location: { file, field: '' } }
+  );
 }

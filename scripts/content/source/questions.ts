@@ -1,7 +1,6 @@
 import type { ContentSource, SourceQuestion } from '@/scripts/content/source/types';
+import { BLANK } from '@/src/content/gaps';
 import type { Question } from '@/src/content/types';
-
-export const BLANK = '____';
 
 /** Replaces each blank in `code` with `option`, whose later lines take the blank line's indent. */
 export function fillBlank(code: string, option: string): string {

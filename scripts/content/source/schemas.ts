@@ -15,11 +15,11 @@ function runsWithoutError(action: () => unknown): boolean {
   }
 }
 
-const slug = z.string().regex(SLUG_PATTERN, 'Expected a kebab-case slug');
-const text = z.string().trim().min(1);
+export const slug = z.string().regex(SLUG_PATTERN, 'Expected a kebab-case slug');
+export const text = z.string().trim().min(1);
 /** Code and output keep their leading white space. */
-const literal = z.string().overwrite((value) => value.replace(/\n+$/, ''));
-const code = literal.min(1);
+export const literal = z.string().overwrite((value) => value.replace(/\n+$/, ''));
+export const code = literal.min(1);
 const positiveInteger = z.int().positive();
 const difficulty = z.enum(DIFFICULTIES);
 const icon = slug.refine(

@@ -3,7 +3,15 @@ import type { z } from 'zod';
 
 import type { Location } from '@/scripts/content/problems';
 import type * as schemas from '@/scripts/content/source/schemas';
-import type { CheckBlock, CodeBlock, Difficulty, ImageBlock, TextBlock } from '@/src/content/types';
+import type { taskSchema } from '@/scripts/content/source/taskSchema';
+import type {
+  CheckBlock,
+  CodeBlock,
+  Difficulty,
+  ImageBlock,
+  TaskBlock,
+  TextBlock,
+} from '@/src/content/types';
 
 type Located<Fields> = Fields & { location: Location };
 type SourceRecord<Schema, DerivedFields = unknown> = Located<z.output<Schema> & DerivedFields>;
@@ -18,13 +26,17 @@ export type SourceExercise = SourceRecord<typeof schemas.exerciseSchema, { lesso
 export type SourceGlossaryEntry = SourceRecord<typeof schemas.glossaryEntrySchema>;
 export type SourceErrorHint = SourceRecord<typeof schemas.errorHintSchema>;
 
+export type SourceTask = SourceRecord<typeof taskSchema, { lessonId: string }>;
+export type SourceBlanksTask = Extract<SourceTask, { kind: 'blanks' }>;
+export type SourceFaultyLineTask = Extract<SourceTask, { kind: 'faultyLine' }>;
+
 export type SourceCodeBlock = Located<CodeBlock & { outputPattern?: string }>;
 type SourceImageBlock = Pick<ImageBlock, 'type' | 'altText' | 'caption'>;
-export type SourceBlock = TextBlock | SourceCodeBlock | SourceImageBlock | CheckBlock;
+export type SourceBlock = TextBlock | SourceCodeBlock | SourceImageBlock | CheckBlock | TaskBlock;
 
 export type SourceLesson = SourceRecord<
   typeof schemas.frontMatterSchema,
-  { id: string; blocks: SourceBlock[]; checks: SourceQuestion[] }
+  { id: string; blocks: SourceBlock[]; checks: SourceQuestion[]; tasks: SourceTask[] }
 >;
 
 export type SourceDiagram = Located<{ lessonId: string; svg: string; height: number }>;

@@ -46,6 +46,23 @@ describe('buildContent', () => {
     });
   });
 
+  it('bundles a task with its lesson, its solution and its block', async () => {
+    const { lessons, tasks } = await buildBundle();
+    expect(lessons[0].blocks[1]).toEqual({ type: 'task', taskId: 'first-program-show-a-greeting' });
+    expect(tasks[0]).toMatchObject({
+      id: 'first-program-show-a-greeting',
+      lessonId: 'first-program',
+      solutionCode: 'print("Good morning!")',
+    });
+  });
+
+  it('rejects an id that a task and an exercise share', async () => {
+    const text = readFileSync(path.join(contentDirectory, LESSON_PATH, 'lesson.md'), 'utf8');
+    const lessonText = text.replace('first-program-show-a-greeting', 'start-the-race');
+    writeContentFile(contentDirectory, `${LESSON_PATH}/lesson.md`, lessonText);
+    await expect(buildBundle()).rejects.toThrow('Duplicate id "start-the-race"');
+  });
+
   it('leaves verification fields out of the bundle', async () => {
     expect(JSON.stringify(await buildBundle())).not.toMatch(/"(proof|location|wrongAnswerCode)":/);
   });

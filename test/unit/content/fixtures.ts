@@ -66,7 +66,7 @@ export function createQuestion(overrides: Partial<SourceQuestion> = {}): SourceQ
     lessonId: 'printing',
     category: 'output',
     difficulty: 'beginner',
-    stem: 'What does this print?',
+    stem: 'What is the result of running this program?',
     code: 'print(1)',
     optionFormat: 'code',
     options: ['1', '2', '(no output)', 'NameError'],

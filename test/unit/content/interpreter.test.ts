@@ -16,6 +16,7 @@ describe('listFeatures', () => {
     ['sum = 1\nsum', 'assignment'],
     ['word[1:].upper()', '.upper() slice'],
     ['import math, shapes', 'import module:math'],
+    ['from turtle import forward', 'import module:turtle'],
     ['raise ValueError(count := 1)', 'raise walrus'],
     ['print("unclosed', ''],
   ])('finds in %j: %s', async (code, expected) => {

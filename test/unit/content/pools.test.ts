@@ -6,6 +6,7 @@ import {
   checkPoolBalance,
   checkTest,
 } from '@/scripts/content/checks/checkPools';
+import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
 import type { SourceDailyQuestion } from '@/scripts/content/source/types';
 import type { Difficulty } from '@/src/content/types';
 import {
@@ -82,8 +83,22 @@ describe('checkPoolBalance', () => {
     expect(formatViolations(checkPoolBalance(questions))).toContain(expected);
   });
 
+  it('reports correct options that are the most like the others', () => {
+    const questions = [createQuestion({ options: ['abc', 'xbc', 'axc', 'abx'] })];
+    expect(formatViolations(checkPoolBalance(questions))).toContain(
+      'Expected 0 to 32 percent with the most similar option correct, found 100',
+    );
+  });
+
   it('reports balanced indexes that cycle', () => {
     expect(formatViolations(checkPoolBalance(DAILY_POOL))).toContain('The order repeats');
+  });
+});
+
+describe('scoreMostSimilarOption', () => {
+  it('shares the score between options that vary two by two', () => {
+    const question = createQuestion({ options: ['2 2', '2 3', '3 2', '3 3'] });
+    expect(scoreMostSimilarOption(question)).toBe(0.25);
   });
 });
 

@@ -36,7 +36,7 @@ distractorLines:
   - sing_chorus
 hints:
   - Start with `def sing_chorus():` and indent the two `print` statements under it.
-  - Defining the function does not run it. Write `sing_chorus()`, with its brackets, under each verse line.
+  - Defining the function does not run it. Write `sing_chorus()`, with its parentheses, under each verse line.
 cases:
   - testCode: sing_chorus()
     expectedOutput: |

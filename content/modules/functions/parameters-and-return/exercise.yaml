@@ -21,7 +21,7 @@ distractorLines:
   - '    print(charge)'
   - 'def get_charge():'
 hints:
-  - Put `hours, rate` between the brackets of the definition, and multiply them in the body.
+  - Put `hours, rate` between the parentheses of the definition, and multiply them in the body.
   - If the result is more than 12, `return 12`. Otherwise return the result itself. Printing it is not enough.
 cases:
   - { testCode: 'get_charge(3, 2)', expectedValue: '6' }

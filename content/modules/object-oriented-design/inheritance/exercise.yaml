@@ -43,7 +43,7 @@ distractorLines:
   - 'class FundsError:'
   - 'class Wallet(PhoneWallet):'
 hints:
-  - The base class goes in brackets after the new name. `FundsError` needs only `pass` in its block.
+  - The base class goes in parentheses after the new name. `FundsError` needs only `pass` in its block.
   - '`PhoneWallet` inherits `__init__`, so `pay_bill` can use `self.balance` straight away.'
 cases:
   - testCode: |
