@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+/** Reports each Tailwind class that a phone would render differently from the preview. */
 import { readFileSync } from 'node:fs';
-import { deserialize } from 'node:v8';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import ts from 'typescript';
+
+import { compileTailwindCss } from './compileTailwindCss';
 
 /** The library components that NativeWind registers and the app uses. Others ignore `className`. */
 const STYLED_COMPONENTS = ['Pressable', 'ScrollView', 'TextInput', 'View'];
@@ -10,9 +11,10 @@ const STYLED_COMPONENTS = ['Pressable', 'ScrollView', 'TextInput', 'View'];
 /** A view that gains a rule with one of these flags is remounted, with a warning. */
 const REMOUNT_FLAGS = ['variables', 'animation', 'container', 'active', 'hover', 'focus'];
 
-const { rules: nativeRules = {} }: ReturnType<typeof cssToReactNativeRuntime> = deserialize(
-  readFileSync('build/native-styles.bin'),
-);
+const { rules: nativeRules = {} } = cssToReactNativeRuntime(compileTailwindCss('ios'), {
+  inlineRem: 16,
+});
+const { rules: webRules = {} } = cssToReactNativeRuntime(compileWebCss(), { inlineRem: 16 });
 
 function listNodes(node: ts.Node): ts.Node[] {
   return [node, ...node.getChildren().flatMap(listNodes)];
@@ -56,11 +58,7 @@ function isLibraryComponent(tagName: ts.JsxTagNameExpression): boolean {
 
 /** Inlines the opacity variables, which only the web build has and which are always 1. */
 function compileWebCss(): string {
-  return execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
-    encoding: 'utf8',
-    env: { ...process.env, NATIVEWIND_OS: 'web' },
-    stdio: ['ignore', 'pipe', 'ignore'],
-  })
+  return compileTailwindCss('web')
     .replace(/--tw-\w+-opacity: 1;/g, '')
     .replace(/var\(--tw-\w+-opacity, 1\)/g, '1');
 }
@@ -72,46 +70,36 @@ function serializeDeclarations(rule: unknown): string {
   );
 }
 
-describe('Tailwind classes', () => {
-  it('are found in attributes and in constants', () => {
-    expect(classNames).toEqual(expect.arrayContaining(['absolute', 'bg-danger']));
-  });
+function findClassProblem(className: string): string | undefined {
+  const rule = nativeRules[className];
+  if (!rule) return `Class "${className}" has no native rule`;
 
-  it('all have a native rule', () => {
-    expect(classNames.filter((name) => !(name in nativeRules))).toEqual([]);
-  });
+  const warning = rule.warnings?.find(({ property }) => !property.startsWith('-moz-'));
+  if (warning) return `Class "${className}" loses its "${warning.property}" declaration`;
 
-  it('lose no declaration but a vendor-prefixed one', () => {
-    const warnings = classNames.flatMap((name) => nativeRules[name]?.warnings ?? []);
+  const remountFlag = REMOUNT_FLAGS.find((flag) => flag in rule);
+  if (remountFlag)
+    return `Class "${className}" has the flag "${remountFlag}", which remounts a view`;
 
-    expect(warnings.filter(({ property }) => !property.startsWith('-moz-'))).toEqual([]);
-  });
+  return serializeDeclarations(webRules[className]) === serializeDeclarations(rule)
+    ? undefined
+    : `Class "${className}" has different native and web declarations`;
+}
 
-  it('never remount a view', () => {
-    const remountingNames = classNames.filter((name) =>
-      Object.keys(nativeRules[name] ?? {}).some((key) => REMOUNT_FLAGS.includes(key)),
-    );
+if (classNames.length === 0) throw new Error('Found no class names in app/ and components/');
 
-    expect(remountingNames).toEqual([]);
-  });
+const problems = [
+  ...classNames.flatMap((className) => findClassProblem(className) ?? []),
+  ...nodes
+    .filter(isClassAttribute)
+    .map((attribute) => attribute.parent.parent.tagName)
+    .filter(
+      (tagName) => isLibraryComponent(tagName) && !STYLED_COMPONENTS.includes(tagName.getText()),
+    )
+    .map(
+      (tagName) => `${tagName.getSourceFile().fileName}: <${tagName.getText()}> ignores className`,
+    ),
+];
 
-  it('declare the same styles as in the preview', () => {
-    const { rules: webRules = {} } = cssToReactNativeRuntime(compileWebCss(), { inlineRem: 16 });
-
-    const differingNames = classNames.filter(
-      (name) => serializeDeclarations(webRules[name]) !== serializeDeclarations(nativeRules[name]),
-    );
-
-    expect(differingNames).toEqual([]);
-  });
-
-  it('are set only on library components that apply them', () => {
-    const componentNames = nodes
-      .filter(isClassAttribute)
-      .map((attribute) => attribute.parent.parent.tagName)
-      .filter(isLibraryComponent)
-      .map((tagName) => tagName.getText());
-
-    expect(componentNames.filter((name) => !STYLED_COMPONENTS.includes(name))).toEqual([]);
-  });
-});
+for (const problem of problems) console.error(problem);
+if (problems.length > 0) process.exitCode = 1;
