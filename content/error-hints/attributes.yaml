@@ -21,7 +21,7 @@
 - id: builtin-used-as-method
   exceptionType: AttributeError
   messagePattern: ^'(list|tuple|set|range|dict_keys|dict_values)' object has no attribute '(sum|max|min|sorted)'
-  hintTemplate: "`$2` is a function, not a method of a `$1`. Put the collection between its brackets, as in `$2(values)`."
+  hintTemplate: "`$2` is a function, not a method of a `$1`. Put the collection between its parentheses, as in `$2(values)`."
   lessonId: loop-patterns
   sampleCode: |
     print([3, 5, 8].sum())
@@ -56,7 +56,7 @@
 - id: dictionary-method-on-other-type
   exceptionType: AttributeError
   messagePattern: ^'(list|tuple|set|str|int)' object has no attribute '(items|keys|values|get)'
-  hintTemplate: '`$2` is a dictionary method, but this value has the type `$1`. Print it to see what it holds. A dictionary is written with curly brackets and colons, as in `{"tea": 2}`.'
+  hintTemplate: '`$2` is a dictionary method, but this value has the type `$1`. Print it to see what it holds. A dictionary is written with braces and colons, as in `{"tea": 2}`.'
   lessonId: looping-over-dictionaries
   sampleCode: |
     prices = [{"tea": 2}]
@@ -118,7 +118,7 @@
 - id: conversion-used-as-method
   exceptionType: AttributeError
   messagePattern: ^'(?:int|float|str)' object has no attribute '(round|abs|int|float|str)'
-  hintTemplate: "`$1` is not a method, so it does not go after a dot. Put the value between its brackets, as in `$1(value)`."
+  hintTemplate: "`$1` is not a method, so it does not go after a dot. Put the value between its parentheses, as in `$1(value)`."
   lessonId: converting-types
   sampleCode: |
     price = 3.456
@@ -136,7 +136,7 @@
 - id: attribute-of-function
   exceptionType: AttributeError
   messagePattern: ^'(?:function|method|builtin_function_or_method)' object has no attribute '([^']+)'
-  hintTemplate: The value before `.$1` is a function, not its result. If you meant to call it, add round brackets before the dot. Otherwise, check whether a function has the same name as the variable or module that you meant.
+  hintTemplate: The value before `.$1` is a function, not its result. If you meant to call it, add parentheses before the dot. Otherwise, check whether a function has the same name as the variable or module that you meant.
   lessonId: defining-functions
   sampleCode: |
     name = " Ada "
@@ -199,7 +199,7 @@
 - id: unknown-class-attribute
   exceptionType: AttributeError
   messagePattern: ^type object '([^']+)' has no attribute '([^']+)'
-  hintTemplate: The class `$1` itself has nothing called `$2`, so check the spelling and the capital letters. An attribute set on `self` belongs to an instance. For one of those, call the class with round brackets first and use the object that it returns.
+  hintTemplate: The class `$1` itself has nothing called `$2`, so check the spelling and the capital letters. An attribute set on `self` belongs to an instance. For one of those, call the class with parentheses first and use the object that it returns.
   lessonId: class-attributes
   sampleCode: |
     class Dog:
@@ -355,7 +355,7 @@
 - id: assignment-to-method
   exceptionType: AttributeError
   messagePattern: ^'(list|str|dict|set)' object attribute '([^']+)' is read-only
-  hintTemplate: '`$2` is a method of this `$1`, so it cannot be given a value with `=`. Call it with round brackets, as in `.$2(...)`.'
+  hintTemplate: '`$2` is a method of this `$1`, so it cannot be given a value with `=`. Call it with parentheses, as in `.$2(...)`.'
   lessonId: changing-a-list
   sampleCode: |
     basket = []

@@ -111,7 +111,7 @@
 - id: json-invalid-syntax
   exceptionType: JSONDecodeError
   messagePattern: ': line (\d+) column (\d+)'
-  hintTemplate: The JSON text stops making sense at its line $1, column $2. Look there for a missing or spare comma, colon or bracket. JSON needs double quotation marks, and writes `true`, `false` and `null` in lower case.
+  hintTemplate: The JSON text stops making sense at its line $1, column $2. Look there for a missing or spare comma, colon, brace or square bracket. JSON needs double quotation marks, and writes `true`, `false` and `null` in lower case.
   lessonId: json-files
   sampleCode: |
     import json

@@ -57,7 +57,7 @@
 - id: missing-format-argument
   exceptionType: IndexError
   messagePattern: ^Replacement index \d+ out of range
-  hintTemplate: A pair of curly brackets in the string has no matching value in the call to `format`. Pass one value for each pair, or use an f-string, as in `f"Hi {name}"`.
+  hintTemplate: A pair of braces in the string has no matching value in the call to `format`. Pass one value for each pair, or use an f-string, as in `f"Hi {name}"`.
   lessonId: f-strings
   sampleCode: |
     print("{} and {}".format("Fish"))
@@ -65,7 +65,7 @@
 - id: missing-regex-group
   exceptionType: IndexError
   messagePattern: ^no such group
-  hintTemplate: The pattern has no group with that number or name. Groups are made with round brackets and counted from 1, while `group(0)` is the whole match.
+  hintTemplate: The pattern has no group with that number or name. Groups are made with parentheses and counted from 1, while `group(0)` is the whole match.
   lessonId: regular-expressions
   sampleCode: |
     import re

@@ -56,7 +56,7 @@
 - id: curly-bracket-block
   exceptionType: SyntaxError
   linePattern: ^(?:\} *)?(if|elif|else|for|while|def|class)\b[^{]*\{$
-  hintTemplate: Python does not put curly brackets around a block. End the `$1` line with a colon, indent the lines that belong to it, and remove the `{` and `}`.
+  hintTemplate: Python does not put braces around a block. End the `$1` line with a colon, indent the lines that belong to it, and remove the `{` and `}`.
   lessonId: syntax-and-indentation
   sampleCode: |
     if (2 > 1) {
@@ -66,7 +66,7 @@
 - id: foreign-print
   exceptionType: SyntaxError
   linePattern: ^(Print|PRINT|echo|puts|println|printf|cout) [\w"<]
-  hintTemplate: To show something, Python uses `print`, not `$1`. Write it in small letters and with round brackets, as in `print("Hello")`.
+  hintTemplate: To show something, Python uses `print`, not `$1`. Write it in small letters and with parentheses, as in `print("Hello")`.
   lessonId: printing-output
   sampleCode: |
     echo "Hello"

@@ -102,7 +102,7 @@
 - id: invalid-regex
   exceptionType: PatternError
   messagePattern: at position (\d+)
-  hintTemplate: The regular expression cannot be read at position $1, counting from 0. Check that its brackets are paired. To match a special character such as `(`, `*` or `+` as ordinary text, put a backslash before it.
+  hintTemplate: The regular expression cannot be read at position $1, counting from 0. Check that its parentheses and square brackets are paired. To match a special character such as `(`, `*` or `+` as ordinary text, put a backslash before it.
   lessonId: regular-expressions
   sampleCode: |
     import re

@@ -13,7 +13,7 @@
 - id: unclosed-bracket
   exceptionType: SyntaxError
   messagePattern: ^'([(\[{])' was never closed
-  hintTemplate: The marked `$1` opens a bracket that is never closed. Count the opening and closing brackets from there, and add the missing one where that part should end.
+  hintTemplate: The marked `$1` is never closed. Count the opening and closing symbols from there, and add the missing one where that part should end.
   lessonId: reading-error-messages
   sampleCode: |
     print("Total:", 8
@@ -22,7 +22,7 @@
 - id: unmatched-bracket
   exceptionType: SyntaxError
   messagePattern: "^(?:f-string: )?unmatched '(.)'"
-  hintTemplate: The marked `$1` has no opening bracket to pair with. Remove it if it is a spare, or add its partner earlier in the line.
+  hintTemplate: The marked `$1` closes something that was never opened. Remove it if it is a spare, or add its partner earlier in the line.
   lessonId: syntax-and-indentation
   sampleCode: |
     print("Hello"))
@@ -30,7 +30,7 @@
 - id: mismatched-brackets
   exceptionType: SyntaxError
   messagePattern: ^closing parenthesis '(.)' does not match opening parenthesis '(.)'
-  hintTemplate: Python met `$1` while `$2` was still open. Brackets close in reverse order, each with its own kind. Look for one that is missing, spare or the wrong shape.
+  hintTemplate: Python met `$1` while `$2` was still open. Parentheses, square brackets and braces close in reverse order, each with its own kind. Look for one that is missing, spare or the wrong shape.
   lessonId: syntax-and-indentation
   sampleCode: |
     print([1, 2, 3)
@@ -102,7 +102,7 @@
 - id: print-without-brackets
   exceptionType: SyntaxError
   messagePattern: ^Missing parentheses in call to '(\w+)'
-  hintTemplate: '`$1` is a function, so what you give it goes inside round brackets. Write `$1(...)`, with your values in place of the dots.'
+  hintTemplate: '`$1` is a function, so what you give it goes inside parentheses. Write `$1(...)`, with your values in place of the dots.'
   lessonId: printing-output
   sampleCode: |
     print "Hello"
@@ -110,7 +110,7 @@
 - id: missing-comma
   exceptionType: SyntaxError
   messagePattern: Perhaps you forgot a comma
-  hintTemplate: Two things sit side by side inside brackets with nothing to join them. If they are separate values, add the missing comma, operator or, in a dictionary, colon. If they are words to show, put quotation marks around them.
+  hintTemplate: Two things sit side by side with nothing to join them. If they are separate values, add the missing comma, operator or, in a dictionary, colon. If they are words to show, put quotation marks around them.
   lessonId: printing-output
   sampleCode: |
     age = 30
@@ -229,7 +229,7 @@
 - id: f-string-empty-field
   exceptionType: SyntaxError
   messagePattern: '^f-string: valid expression required'
-  hintTemplate: 'A pair of curly brackets in this f-string has no value to show. Put a name or a calculation straight after the `{`, as in `{total}`. To show the brackets themselves, double them: `{{}}`.'
+  hintTemplate: 'A pair of braces in this f-string has no value to show. Put a name or a calculation straight after the `{`, as in `{total}`. To show the braces themselves, double them: `{{}}`.'
   lessonId: f-strings
   sampleCode: |
     print(f"Total: {}")
@@ -237,7 +237,7 @@
 - id: f-string-stray-bracket
   exceptionType: SyntaxError
   messagePattern: "^f-string: single '\\}'"
-  hintTemplate: This f-string has a `}` with no `{` to pair with. Add the opening bracket or remove the closing one. To show a curly bracket as text, write it twice.
+  hintTemplate: This f-string has a `}` with no `{` to pair with. Add the opening brace or remove the closing one. To show a brace as text, write it twice.
   lessonId: f-strings
   sampleCode: |
     name = "Ada"
@@ -246,7 +246,7 @@
 - id: f-string-invalid-field
   exceptionType: SyntaxError
   messagePattern: '^f-string:'
-  hintTemplate: Python could not read what follows a `{` in this f-string. Each `{` needs a complete name or calculation and then a `}`, as in `f"Hi {name}!"`. Keep other words and punctuation outside the curly brackets.
+  hintTemplate: Python could not read what follows a `{` in this f-string. Each `{` needs a complete name or calculation and then a `}`, as in `f"Hi {name}!"`. Keep other words and punctuation outside the braces.
   lessonId: f-strings
   sampleCode: |
     name = "Ada"
@@ -320,7 +320,7 @@
 - id: definition-without-brackets
   exceptionType: SyntaxError
   messagePattern: ^expected '\('
-  hintTemplate: A function's name must be followed by round brackets, even when it has no parameters, as in `def say_hello():`. The name itself cannot contain spaces, hyphens or dots.
+  hintTemplate: A function's name must be followed by parentheses, even when it has no parameters, as in `def say_hello():`. The name itself cannot contain spaces, hyphens or dots.
   lessonId: defining-functions
   sampleCode: |
     def greet:
@@ -346,7 +346,7 @@
 - id: duplicate-argument-name
   exceptionType: SyntaxError
   messagePattern: "^(?:duplicate argument '|keyword argument repeated: )([^']+)"
-  hintTemplate: '`$1` appears twice between these brackets, and each name may be used only once. Remove one of them or rename it.'
+  hintTemplate: '`$1` appears twice between these parentheses, and each name may be used only once. Remove one of them or rename it.'
   lessonId: default-and-keyword-arguments
   sampleCode: |
     def add(number, number):
@@ -355,7 +355,7 @@
 - id: missing-argument-value
   exceptionType: SyntaxError
   messagePattern: ^expected (?:argument|default) value expression
-  hintTemplate: An `=` between these brackets has no value after it. Add one, as in `end=" "`. For empty text, write two quotation marks, `""`.
+  hintTemplate: An `=` between these parentheses has no value after it. Add one, as in `end=" "`. For empty text, write two quotation marks, `""`.
   lessonId: default-and-keyword-arguments
   sampleCode: |
     print("Hello", end=)
@@ -434,7 +434,7 @@
 - id: comprehension-tuple-without-brackets
   exceptionType: SyntaxError
   messagePattern: ^did you forget parentheses around the comprehension
-  hintTemplate: A comprehension makes one item at a time, but there is a comma before its `for`. To make pairs, put round brackets around them, as in `[(n, n * 2) for n in numbers]`.
+  hintTemplate: A comprehension makes one item at a time, but there is a comma before its `for`. To make pairs, put parentheses around them, as in `[(n, n * 2) for n in numbers]`.
   lessonId: list-comprehensions
   sampleCode: |
     pairs = [n, n * 2 for n in range(3)]
@@ -443,7 +443,7 @@
   exceptionType: SyntaxError
   messagePattern: ^invalid syntax$
   linePattern: '[\w")\]] *([-+*/%<>=!]*=|[-+*/%<>]|\band|\bor) *:?$'
-  hintTemplate: Python expected a value after the last `$1` on this line. Add the value, or remove the `$1`. To carry on over several lines, put round brackets around the whole value.
+  hintTemplate: Python expected a value after the last `$1` on this line. Add the value, or remove the `$1`. To carry on over several lines, put parentheses around the whole value.
   lessonId: syntax-and-indentation
   sampleCode: |
     total =
@@ -458,7 +458,7 @@
 
 - id: syntax-error
   exceptionType: SyntaxError
-  hintTemplate: This code breaks one of the rules of how Python is written. Read the message, then look at the marked spot and the line above it. Check the brackets, quotation marks, commas and colons.
+  hintTemplate: This code breaks one of the rules of how Python is written. Read the message, then look at the marked spot and the line above it. Check the parentheses, quotation marks, commas and colons.
   lessonId: reading-error-messages
   sampleCode: |
     from math import

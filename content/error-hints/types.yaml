@@ -3,7 +3,7 @@
 - id: operator-on-none
   exceptionType: TypeError
   messagePattern: ^(?:unsupported operand type|can only concatenate|can't multiply sequence|'[<>]=?' not supported between).*['"]NoneType['"]
-  hintTemplate: One of the values in this calculation or comparison is `None`, so print each to find which. It often comes from a function that prints its answer, or ends, without reaching a `return`. If the operator follows `print(...)`, move the whole calculation inside the brackets.
+  hintTemplate: One of the values in this calculation or comparison is `None`, so print each to find which. It often comes from a function that prints its answer, or ends, without reaching a `return`. If the operator follows `print(...)`, move the whole calculation inside the parentheses.
   lessonId: parameters-and-return
   sampleCode: |
     def double(number):
@@ -14,7 +14,7 @@
 - id: operator-on-function
   exceptionType: TypeError
   messagePattern: ^(?:unsupported operand type|can only concatenate|can't multiply sequence|'[<>]=?' not supported between).*['"](?:function|method|builtin_function_or_method)['"]
-  hintTemplate: One of the values here is a function itself, not its result. Add round brackets after its name to call it. If you meant a variable with a name such as `sum` or `max`, give it another name and a starting value.
+  hintTemplate: One of the values here is a function itself, not its result. Add parentheses after its name to call it. If you meant a variable with a name such as `sum` or `max`, give it another name and a starting value.
   lessonId: parameters-and-return
   sampleCode: |
     def get_price():
@@ -203,7 +203,7 @@
 - id: uncalled-function-as-collection
   exceptionType: TypeError
   messagePattern: ^(?:object of type |argument of type |cannot unpack non-iterable )?'?(?:function|method|builtin_function_or_method)'? (?:object is not iterable|has no len|is not a container|object$)
-  hintTemplate: A function or method is used here where its result is needed. Add round brackets to call it, as in `prices.items()` or `text.split()`.
+  hintTemplate: A function or method is used here where its result is needed. Add parentheses to call it, as in `prices.items()` or `text.split()`.
   lessonId: defining-functions
   sampleCode: |
     prices = {"tea": 2}
@@ -213,7 +213,7 @@
 - id: type-as-collection
   exceptionType: TypeError
   messagePattern: ^'type' object (?:is not iterable|does not support item)|^object of type 'type' has no len
-  hintTemplate: A type, such as `list` or a class, is used here where a value is needed. Use the name of your own variable. To make a new value, call the type with round brackets, as in `basket = list()`.
+  hintTemplate: A type, such as `list` or a class, is used here where a value is needed. Use the name of your own variable. To make a new value, call the type with parentheses, as in `basket = list()`.
   lessonId: creating-lists
   sampleCode: |
     basket = list
@@ -231,7 +231,7 @@
 - id: number-not-callable
   exceptionType: TypeError
   messagePattern: ^'(int|float)' object is not callable
-  hintTemplate: Python was asked to call a number as if it were a function. To multiply, write the `*`, as in `2 * (3 + 4)`. Otherwise look for round brackets that should not be there, or a variable that has taken a function's name, such as `sum` or `max`.
+  hintTemplate: Python was asked to call a number as if it were a function. To multiply, write the `*`, as in `2 * (3 + 4)`. Otherwise look for parentheses that should not be there, or a variable that has taken a function's name, such as `sum` or `max`.
   lessonId: arithmetic
   sampleCode: |
     print(2(3 + 4))
@@ -239,7 +239,7 @@
 - id: string-not-callable
   exceptionType: TypeError
   messagePattern: ^'str' object is not callable
-  hintTemplate: Python was asked to call a string as if it were a function. Check whether a variable or attribute has taken the name of a function, as in `print = "Hi"`. Otherwise look for spare round brackets, a missing comma or `+` before them, or a string where a function belongs, such as after `key=`.
+  hintTemplate: Python was asked to call a string as if it were a function. Check whether a variable or attribute has taken the name of a function, as in `print = "Hi"`. Otherwise look for spare parentheses, a missing comma or `+` before them, or a string where a function belongs, such as after `key=`.
   lessonId: naming-and-reassigning
   sampleCode: |
     print = "Hello"
@@ -266,7 +266,7 @@
 - id: none-not-callable
   exceptionType: TypeError
   messagePattern: ^'NoneType' object is not callable
-  hintTemplate: The program tried to call a value that is `None`. To store or pass a function, write its name without round brackets, or you get its result. If it comes from a decorator or another function, check that this returns the inner function.
+  hintTemplate: The program tried to call a value that is `None`. To store or pass a function, write its name without parentheses, or you get its result. If it comes from a decorator or another function, check that this returns the inner function.
   lessonId: functions-as-values
   sampleCode: |
     def greet():
@@ -278,7 +278,7 @@
 - id: object-not-callable
   exceptionType: TypeError
   messagePattern: ^'([^']+)' object is not callable
-  hintTemplate: Python was asked to call a value of the type `$1`, which is not a function. Remove the round brackets if you want the value itself. Otherwise check whether a variable or attribute has taken the name of the function that you meant.
+  hintTemplate: Python was asked to call a value of the type `$1`, which is not a function. Remove the parentheses if you want the value itself. Otherwise check whether a variable or attribute has taken the name of the function that you meant.
   lessonId: functions-as-values
   sampleCode: |
     is_open = True
@@ -334,7 +334,7 @@
 - id: type-not-subscriptable
   exceptionType: TypeError
   messagePattern: ^type '([^']+)' is not subscriptable
-  hintTemplate: '`$1` is a type, and square brackets do not work on it. To make a value of that type, call it with round brackets: `$1(...)`.'
+  hintTemplate: '`$1` is a type, and square brackets do not work on it. To make a value of that type, call it with parentheses: `$1(...)`.'
   lessonId: classes-and-instances
   sampleCode: |
     for number in range[3]:
@@ -475,7 +475,7 @@
 - id: function-converted-to-number
   exceptionType: TypeError
   messagePattern: ^(int|float)\(\) argument must be .*, not '(?:function|method|builtin_function_or_method)'
-  hintTemplate: '`$1` was given a function itself, not its result. Add round brackets to call the function, as in `$1(input())`.'
+  hintTemplate: '`$1` was given a function itself, not its result. Add parentheses to call the function, as in `$1(input())`.'
   lessonId: asking-for-input
   sampleCode: |
     age = int(input)
@@ -520,7 +520,7 @@
 - id: value-without-length
   exceptionType: TypeError
   messagePattern: ^object of type '([^']+)' has no len
-  hintTemplate: This line needs the length of a string or a collection, but a value of the type `$1` has none. Check what you pass between the round brackets. To count the digits of a number, convert it with `str` first.
+  hintTemplate: This line needs the length of a string or a collection, but a value of the type `$1` has none. Check what you pass between the parentheses. To count the digits of a number, convert it with `str` first.
   lessonId: creating-strings
   sampleCode: |
     print(len(2024))
@@ -578,7 +578,7 @@
 - id: str-of-several-values
   exceptionType: TypeError
   messagePattern: "^str\\(\\) argument '\\w+' must be str|^decoding (?:str is not supported|to str: need a bytes-like)"
-  hintTemplate: '`str` converts one value at a time, but was given more. Close its bracket straight after the first value, or combine them all in an f-string.'
+  hintTemplate: '`str` converts one value at a time, but was given more. Close its parentheses straight after the first value, or combine them all in an f-string.'
   lessonId: converting-types
   sampleCode: |
     label = str(12, "kg")
@@ -720,7 +720,7 @@
 - id: method-called-on-class
   exceptionType: TypeError
   messagePattern: "^(?:\\S+\\.)?([^\\s.]+)\\.([^\\s.(]+)\\(\\) missing \\d+ required positional arguments?: 'self'"
-  hintTemplate: '`$2` was called on the class `$1` itself, so there is no object to be `self`. Create an instance with round brackets, as in `$1(...)`, and call the method on that.'
+  hintTemplate: '`$2` was called on the class `$1` itself, so there is no object to be `self`. Create an instance with parentheses, as in `$1(...)`, and call the method on that.'
   lessonId: methods-and-self
   sampleCode: |
     class Dog:
@@ -757,7 +757,7 @@
 - id: missing-argument
   exceptionType: TypeError
   messagePattern: "^(?:\\S+\\.)?([^\\s.(]+)\\(\\) missing \\d+ required positional arguments?: (.+)"
-  hintTemplate: "`$1` was called with no value for $2. Pass one argument for each parameter, separated by commas, or give the parameter a default where the function is defined. To hand over the function itself, such as after `key=`, leave out its round brackets."
+  hintTemplate: "`$1` was called with no value for $2. Pass one argument for each parameter, separated by commas, or give the parameter a default where the function is defined. To hand over the function itself, such as after `key=`, leave out its parentheses."
   lessonId: parameters-and-return
   sampleCode: |
     def greet(name):
@@ -824,7 +824,7 @@
 - id: super-without-brackets
   exceptionType: TypeError
   messagePattern: ^descriptor '(\w+)' (?:requires a|of) 'super' object
-  hintTemplate: '`super` must be called before you can reach the parent class through it. Add its round brackets, as in `super().$1(...)`.'
+  hintTemplate: '`super` must be called before you can reach the parent class through it. Add its parentheses, as in `super().$1(...)`.'
   lessonId: overriding-and-super
   sampleCode: |
     class Dog:
@@ -860,7 +860,7 @@
 - id: builtin-takes-no-arguments
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?(\w+)\(\) takes no arguments \(\d+ given
-  hintTemplate: '`$1` does not take any arguments. Leave its round brackets empty: `$1()`.'
+  hintTemplate: '`$1` does not take any arguments. Leave its parentheses empty: `$1()`.'
   lessonId: string-methods
   sampleCode: |
     print("tea".upper(0))
@@ -868,7 +868,7 @@
 - id: builtin-called-without-argument
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?(\w+)\(\) takes exactly one argument \(0 given
-  hintTemplate: "`$1` needs one value between its round brackets, but was given none. Add the value. If you meant to hand over the function itself, such as after `key=`, leave out the brackets."
+  hintTemplate: "`$1` needs one value between its parentheses, but was given none. Add the value. If you meant to hand over the function itself, such as after `key=`, leave out the parentheses."
   lessonId: parameters-and-return
   sampleCode: |
     print(sorted(["pear", "fig"], key=len()))
@@ -876,7 +876,7 @@
 - id: builtin-takes-one-argument
   exceptionType: TypeError
   messagePattern: ^(?:\S+\.)?(\w+)\(\) takes exactly one argument \((\d+) given
-  hintTemplate: '`$1` takes exactly one value between its round brackets, but was given $2. If you have several, call it once for each, or pass them as one collection where that makes sense.'
+  hintTemplate: '`$1` takes exactly one value between its parentheses, but was given $2. If you have several, call it once for each, or pass them as one collection where that makes sense.'
   lessonId: parameters-and-return
   sampleCode: |
     basket = []
@@ -893,7 +893,7 @@
 - id: builtin-argument-count
   exceptionType: TypeError
   messagePattern: '^(\w+)(?: expected|\(\) takes) ((?:at least |at most |exactly )?\d+) (?:positional )?(arguments?)(?:, got | \()(\d+)'
-  hintTemplate: '`$1` takes $2 $3, but was given $4. Check the commas and brackets in the call, and compare it with a working example.'
+  hintTemplate: '`$1` takes $2 $3, but was given $4. Check the commas and parentheses in the call, and compare it with a working example.'
   lessonId: parameters-and-return
   sampleCode: |
     basket = ["milk"]
@@ -902,7 +902,7 @@
 - id: builtin-missing-argument
   exceptionType: TypeError
   messagePattern: missing required argument '(\w+)' \(pos (\d+)\)
-  hintTemplate: This call has no value for `$1`, which is argument number $2. Add it between the round brackets, with commas between the values.
+  hintTemplate: This call has no value for `$1`, which is argument number $2. Add it between the parentheses, with commas between the values.
   lessonId: parameters-and-return
   sampleCode: |
     from datetime import date
@@ -920,7 +920,7 @@
 - id: method-called-on-builtin-type
   exceptionType: TypeError
   messagePattern: ^(?:unbound method (\w+)\.(\w+)\(\) needs|descriptor '(\w+)' for '([\w.]+)' objects doesn't apply)
-  hintTemplate: '`$2$3` was called on the type `$1$4` itself, not on a value of that type. Put your own value or variable before the dot. If you wrote `= $1$4` earlier, it needs round brackets to make a value.'
+  hintTemplate: '`$2$3` was called on the type `$1$4` itself, not on a value of that type. Put your own value or variable before the dot. If you wrote `= $1$4` earlier, it needs parentheses to make a value.'
   lessonId: methods-and-self
   sampleCode: |
     basket = list
@@ -1025,7 +1025,7 @@
 - id: value-not-awaitable
   exceptionType: TypeError
   messagePattern: object can't be awaited|a coroutine or an awaitable is required
-  hintTemplate: This line needs something that can be awaited, such as the result of calling an `async def` function. Check that the function is defined with `async`, and that you call it with round brackets, as in `asyncio.run(main())`. For a pause, use `asyncio.sleep`.
+  hintTemplate: This line needs something that can be awaited, such as the result of calling an `async def` function. Check that the function is defined with `async`, and that you call it with parentheses, as in `asyncio.run(main())`. For a pause, use `asyncio.sleep`.
   lessonId: async-and-await
   sampleCode: |
     import asyncio

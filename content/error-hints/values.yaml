@@ -175,7 +175,7 @@
 - id: invalid-format-spec
   exceptionType: ValueError
   messagePattern: ^Invalid format specifier|^Format specifier missing precision|^Precision not allowed in integer|^Unknown format code
-  hintTemplate: The format after the colon in the curly brackets does not work for this value. For two decimal places, write `{price:.2f}`, with no space before the `}`. Any alignment, width and comma come first, as in `{price:>10,.2f}`.
+  hintTemplate: The format after the colon in the braces does not work for this value. For two decimal places, write `{price:.2f}`, with no space before the `}`. Any alignment, width and comma come first, as in `{price:>10,.2f}`.
   lessonId: f-strings
   sampleCode: |
     price = 4.5
