@@ -52,21 +52,23 @@ test(
 
     await page.getByRole('radio', { name: 'Dark' }).tap();
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
-    expect(await getBackgroundColor(page.getByText('"Hello, world!"'))).toBe('rgb(17, 17, 20)');
+    await expect
+      .poll(() => getBackgroundColor(page.getByText('"Hello, world!"')))
+      .toBe('rgb(17, 17, 20)');
 
     await page.reload();
     for (const name of ['Playground', 'Projects', 'Daily', 'Tests', 'Learn']) {
       await page.getByRole('tab', { name }).tap();
-      expect(await getBackgroundColor(page.getByRole('main').getByRole('heading').first())).toBe(
-        'rgb(9, 9, 11)',
-      );
+      await expect
+        .poll(() => getBackgroundColor(page.getByRole('main').getByRole('heading').first()))
+        .toBe('rgb(9, 9, 11)');
     }
     await tapButton(page, /^Start Module 1/);
     const lessonCode = page
       .getByText(/^print\(".*"\)$/)
       .filter({ visible: true })
       .first();
-    expect(await getBackgroundColor(lessonCode)).toBe('rgb(17, 17, 20)');
+    await expect.poll(() => getBackgroundColor(lessonCode)).toBe('rgb(17, 17, 20)');
   },
 );
 
