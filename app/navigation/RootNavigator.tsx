@@ -8,6 +8,7 @@ import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
+import { ProgramsScreen } from '@/components/features/programs/ProgramsScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Modules" component={ModulesScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
         <Stack.Screen name="Playground" component={PlaygroundScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Programs" component={ProgramsScreen} />
         <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />

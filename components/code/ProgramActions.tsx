@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
-import type { ProgramParams } from '@/src/navigation/routes';
+import type { PlaygroundParams } from '@/src/navigation/routes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 import { CodeActionBar } from './CodeActionBar';
 import { CopyButton } from './CopyButton';
 
 /** The action bar of a complete, runnable program. */
-export function ProgramActions({ code, stdin }: ProgramParams): ReactNode {
+export function ProgramActions({ name, code, stdin }: PlaygroundParams): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
@@ -20,7 +20,7 @@ export function ProgramActions({ code, stdin }: ProgramParams): ReactNode {
         icon={Play}
         label={t('content.code.tryInPlayground')}
         className="shrink"
-        onPress={() => navigation.navigate('Playground', { code, stdin })}
+        onPress={() => navigation.navigate('Playground', { name, code, stdin })}
       />
       <TextButton
         icon={StepForward}

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { NewVersion, WithVersions } from '@/src/editor/versions';
 import { StaleWriteError } from '@/src/queries/staleWrites';
 
 export type SaveStatus = 'unchanged' | 'pending' | 'saved' | 'failed';
@@ -8,6 +9,10 @@ interface DocumentState<Value> {
   key: string;
   value: Value;
   saveStatus: SaveStatus;
+  /** Saved together with `value`, so no stored edit lacks the version from before it. */
+  unsavedVersions: NewVersion[];
+  /** See `analyzeEdit`. */
+  codeBeforeDeletions?: string;
   /** The screen that made the last edit. */
   screenId?: string;
 }
@@ -21,22 +26,34 @@ export const storesByScreenId = new Map<string, Pick<DocumentStore<unknown>, 'ge
 export function getDocumentStore<Value>(key: string, value: Value): DocumentStore<Value> {
   const store = [...storesByScreenId.values()].find((other) => other.getState().key === key);
   if (store) return store as DocumentStore<Value>;
-  return createStore<DocumentState<Value>>(() => ({ key, value, saveStatus: 'unchanged' }));
+  return createStore<DocumentState<Value>>(() => ({
+    key,
+    value,
+    saveStatus: 'unchanged',
+    unsavedVersions: [],
+  }));
 }
 
 export function isUnsaved(saveStatus: SaveStatus): boolean {
   return saveStatus === 'pending' || saveStatus === 'failed';
 }
 
+/** Adds `version` to the next save, unless it is blank. */
+export function queueVersion<Value>(store: DocumentStore<Value>, version: NewVersion): void {
+  if (version.code.trim() === '') return;
+  const { unsavedVersions } = store.getState();
+  store.setState({ unsavedVersions: [...unsavedVersions, version], saveStatus: 'pending' });
+}
+
 /** Writes the current value if it is unsaved. Resolves to false when that fails. */
 export async function saveDocument<Value>(
   store: DocumentStore<Value>,
-  saveValue: (value: Value) => Promise<void>,
+  saveValue: (value: WithVersions<Value>) => Promise<void>,
 ): Promise<boolean> {
-  const { value, saveStatus } = store.getState();
+  const { value, saveStatus, unsavedVersions: versions } = store.getState();
   if (!isUnsaved(saveStatus)) return true;
   try {
-    await saveValue(value);
+    await saveValue({ ...value, versions });
   } catch (error) {
     // A StaleWriteError means that Reset progress deleted the document, so nothing is left to save.
     if (!(error instanceof StaleWriteError)) {
@@ -44,6 +61,10 @@ export async function saveDocument<Value>(
       return false;
     }
   }
-  if (store.getState().value === value) store.setState({ saveStatus: 'saved' });
+  store.setState((state) => {
+    const unsavedVersions = state.unsavedVersions.filter((version) => !versions.includes(version));
+    const isSaved = state.value === value && unsavedVersions.length === 0;
+    return { unsavedVersions, saveStatus: isSaved ? 'saved' : state.saveStatus };
+  });
   return true;
 }

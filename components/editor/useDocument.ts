@@ -3,11 +3,13 @@ import { useCallback, useEffect, useId, useReducer, useRef, useState } from 'rea
 import { useDebouncedCallback } from 'use-debounce';
 import { useStore } from 'zustand';
 
+import { analyzeEdit, type NewVersion, type WithVersions } from '@/src/editor/versions';
 import { useAppStateChange } from '@/src/services/useAppStateChange';
 
 import {
   getDocumentStore,
   isUnsaved,
+  queueVersion,
   saveDocument,
   storesByScreenId,
   type SaveStatus,
@@ -20,17 +22,20 @@ interface DocumentOptions<Value> {
   /** Identifies the document among those of every kind. */
   getKey: (value: Value) => string;
   /** Must keep its identity between renders. */
-  saveValue: (value: Value) => Promise<void>;
+  saveValue: (value: WithVersions<Value>) => Promise<void>;
 }
 
 export interface OpenDocument<Value> {
+  key: string;
   value: Value;
   /** Changes whenever the code is replaced from outside this screen's editor. */
   revision: number;
   saveStatus: SaveStatus;
-  /** When `changes` alter the key, they go into a new document and leave the old one as it was. */
+  /** Keeps the code as a version first, if `changes` delete or replace much of it. */
   editValue: (changes: Partial<Value>) => void;
+  /** Always keeps the code as a version first. */
   replaceCode: (code: string) => void;
+  keepVersion: (version: NewVersion) => void;
   /** Resolves to false, and keeps the current document open, when its edits cannot be saved. */
   openValue: (value: Value) => Promise<boolean>;
   /** Saves every edit now. Resolves to false when that fails. */
@@ -55,7 +60,7 @@ export function useDocument<Value extends { code: string }>({
   });
   // An edit can arrive between a change of document and the next render.
   const storeRef = useRef(store);
-  const { value, saveStatus } = useStore(store);
+  const { key, value, saveStatus } = useStore(store);
 
   useEffect(() => {
     storesByScreenId.set(screenId, store);
@@ -82,34 +87,54 @@ export function useDocument<Value extends { code: string }>({
   useFocusEffect(useCallback(() => () => void flushSave(), [flushSave]));
   useAppStateChange(() => void flushSave());
 
-  function switchDocument(nextValue: Value): void {
-    storeRef.current = getDocumentStore(getKey(nextValue), nextValue);
-    setStore(storeRef.current);
+  function keepVersion(version: NewVersion): void {
+    queueVersion(storeRef.current, version);
+    void scheduleSave(storeRef.current, saveValue);
   }
 
   function editValue(changes: Partial<Value>): void {
     const state = storeRef.current.getState();
     const nextValue = { ...state.value, ...changes };
-    if (getKey(nextValue) !== state.key) {
-      void saveDocument(storeRef.current, saveValue);
-      switchDocument(nextValue);
-    }
-    storeRef.current.setState({ value: nextValue, saveStatus: 'pending', screenId });
+    const { versionCode, codeBeforeDeletions } = analyzeEdit(
+      state.value.code,
+      nextValue.code,
+      state.codeBeforeDeletions,
+    );
+    if (versionCode !== undefined) keepVersion({ kind: 'edit', code: versionCode });
+    storeRef.current.setState({
+      value: nextValue,
+      saveStatus: 'pending',
+      codeBeforeDeletions,
+      screenId,
+    });
     void scheduleSave(storeRef.current, saveValue);
   }
 
   function replaceCode(code: string): void {
-    editValue({ ...storeRef.current.getState().value, code });
+    const currentValue = storeRef.current.getState().value;
+    keepVersion({ kind: 'edit', code: currentValue.code });
+    editValue({ ...currentValue, code });
     reloadEditor();
   }
 
   async function openValue(nextValue: Value): Promise<boolean> {
     if (!(await flushSave())) return false;
     if (getKey(nextValue) === storeRef.current.getState().key) return true;
-    switchDocument(nextValue);
+    storeRef.current = getDocumentStore(getKey(nextValue), nextValue);
+    setStore(storeRef.current);
     reloadEditor();
     return true;
   }
 
-  return { value, revision, saveStatus, editValue, replaceCode, openValue, flushSave };
+  return {
+    key,
+    value,
+    revision,
+    saveStatus,
+    editValue,
+    replaceCode,
+    keepVersion,
+    openValue,
+    flushSave,
+  };
 }

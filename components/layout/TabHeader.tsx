@@ -14,7 +14,7 @@ import { Column } from './Column';
 interface TabHeaderProps {
   title: string;
   /** The line above the title. */
-  caption: string;
+  caption: ReactNode;
   /** The screen's own actions, shown before Settings. */
   children?: ReactNode;
 }
@@ -26,9 +26,13 @@ export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNo
   return (
     <Column className="flex-row items-center gap-2 py-2">
       <View className="flex-1">
-        <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {caption}
-        </Text>
+        {typeof caption === 'string' ? (
+          <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {caption}
+          </Text>
+        ) : (
+          caption
+        )}
         <Text
           role="heading"
           variant={isCompact ? 'title' : 'display'}

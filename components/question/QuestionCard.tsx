@@ -7,6 +7,7 @@ import { CodeOutput } from '@/components/code/CodeOutput';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import type { Question } from '@/src/content/types';
+import { useCatalog } from '@/src/services/useCatalog';
 import type { TextVariant } from '@/src/theme/typography';
 
 import { QuestionOption } from './QuestionOption';
@@ -34,6 +35,7 @@ export function QuestionCard({
   onChoose,
 }: QuestionCardProps): ReactNode {
   const { t } = useTranslation();
+  const lesson = useCatalog().findLesson(question.lessonId);
   const { code, completedCode, stdin } = question;
   const visibleIndexes = question.options
     .map((_, index) => index)
@@ -44,7 +46,9 @@ export function QuestionCard({
       {code !== undefined && (
         <CodeBlock code={code}>
           {stdin !== undefined && <CodeOutput label={t('content.code.input')} text={stdin} />}
-          {isRevealed && <ProgramActions code={completedCode ?? code} stdin={stdin} />}
+          {isRevealed && (
+            <ProgramActions name={lesson?.title} code={completedCode ?? code} stdin={stdin} />
+          )}
         </CodeBlock>
       )}
       <View role="radiogroup" aria-label={t('content.question.options')} className="gap-2.5">

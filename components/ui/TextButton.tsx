@@ -13,6 +13,8 @@ interface TextButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   icon: LucideIcon;
   color?: ColorToken;
+  /** Shows only the icon, with a touch target that extends into the gaps beside it. */
+  isLabelHidden?: boolean;
 }
 
 /** A borderless action inside a card or panel. */
@@ -20,25 +22,29 @@ export function TextButton({
   label,
   icon,
   color = 'primary',
+  isLabelHidden = false,
   className,
   ...props
 }: TextButtonProps): ReactNode {
   return (
     <PressableScale
       aria-label={label}
-      className={mergeClasses('max-w-full self-start', className)}
+      className={mergeClasses('max-w-full self-start', isLabelHidden && '-mx-2', className)}
       {...props}
     >
       <View
         className={mergeClasses(
           'min-h-11 min-w-11 flex-row items-center gap-1.5',
+          isLabelHidden && 'justify-center',
           props.disabled && 'opacity-40',
         )}
       >
         <Icon icon={icon} color={color} size={16} />
-        <Text variant="caption" font="bold" color={color} className="shrink">
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="caption" font="bold" color={color} className="shrink">
+            {label}
+          </Text>
+        )}
       </View>
     </PressableScale>
   );

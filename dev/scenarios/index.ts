@@ -15,8 +15,9 @@ export {
 } from './learn';
 export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
-export { fourDrafts, keyboardOpen, pythonStartFails, pythonStartHangs } from './playground';
+export { keyboardOpen, pythonStartFails, pythonStartHangs } from './playground';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
+export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
 export {
   corruptStorage,
   fullDisk,

@@ -62,9 +62,5 @@ defineScreenshot('playground-typing', {
 });
 defineScreenshot('playground-examples', {
   route,
-  scenario: 'fourDrafts',
-  async prepareScreen(page) {
-    await tapButton(page, 'Examples');
-    await tapButton(page, /^Delete name/);
-  },
+  prepareScreen: (page) => tapButton(page, 'Examples'),
 });

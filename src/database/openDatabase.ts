@@ -3,6 +3,7 @@ import type { Catalog } from '@/src/content/catalog';
 import type { DatabaseConnection, DatabaseDriver } from '@/src/services/databaseDriver';
 
 import { backfillAnswerEvents } from './backfillAnswerEvents';
+import { backfillFoldedText } from './backfillFoldedText';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrateDatabase';
 
@@ -25,6 +26,7 @@ export async function openDatabase(driver: DatabaseDriver, catalog: Catalog): Pr
       if (previousVersion === VERSION_WITHOUT_ANSWER_EVENTS) {
         await backfillAnswerEvents(transaction, catalog);
       }
+      await backfillFoldedText(transaction);
     });
     return database;
   } catch (error) {

@@ -10,12 +10,19 @@ export interface Program {
   stdin: string;
 }
 
-export interface SavedProgram extends Required<Program> {
+/** A row of My programs. */
+export interface ProgramSummary {
+  id: string;
+  name: string;
   updatedAt: Date;
+  /** The start of the code, for the thumbnail. */
+  codePrefix: string;
+  lineCount: number;
+  fileCount: number;
 }
 
-/** What the Playground can open: a saved program with its `id`, an example, or bare code. */
-export interface ProgramSource extends Partial<Program> {
+/** What the Playground starts a new program from: an example, or bare code. */
+export interface ProgramSource extends Partial<Omit<Program, 'id'>> {
   code: string;
   exampleId?: string;
 }

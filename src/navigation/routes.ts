@@ -16,6 +16,11 @@ export interface ProgramParams {
   stdin?: string;
 }
 
+export interface PlaygroundParams extends ProgramParams {
+  /** The title of the lesson, example or project, which names the program once it is edited. */
+  name?: string;
+}
+
 export interface LessonParams {
   lessonId: string;
   /** Opens at this block instead of at the saved position. */
@@ -28,8 +33,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Modules: undefined;
   Lesson: LessonParams;
-  Playground: ProgramParams;
-  Trace: ProgramParams;
+  Playground: PlaygroundParams;
+  Programs: { openProgramId: string } | undefined;
+  /** With `programId`, the run starts with the files of that program. */
+  Trace: ProgramParams & { programId?: string };
   Exercise: { exerciseId: string };
   /** Resumes the test's attempt in progress, or starts one. */
   TestAttempt: { testId: string };

@@ -7,11 +7,13 @@ import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
 export type RunEvent =
   | { type: 'output'; chunk: OutputChunk }
   | { type: 'truncated' }
+  /** The program has begun to change its files. */
+  | { type: 'fileWrite' }
   | { type: 'caseResult'; caseResult: CaseResult }
   | { type: 'step'; step: EncodedStep }
   | { type: 'checkpoint'; checkpoint: Checkpoint };
 
-export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'wasMostlyAsleep'>;
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'wasMostlyAsleep' | 'fileChanges'>;
 
 export const TRUNCATION_CHUNK: OutputChunk = { stream: 'stdout', text: '…', kind: 'truncation' };
 
@@ -32,6 +34,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   const finishedCases: CaseResult[] = [];
   const steps: TraceStep[] = [];
   let outputLength = 0;
+  let hasWrittenFile = false;
 
   function decodeStep(step: EncodedStep): TraceStep {
     const objects: TraceStep['objects'] = {};
@@ -50,6 +53,9 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
         break;
       case 'truncated':
         output.isTruncated = true;
+        break;
+      case 'fileWrite':
+        hasWrittenFile = true;
         break;
       case 'caseResult':
         finishedCases.push(event.caseResult);
@@ -72,6 +78,8 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   function createResult(outcome: RunOutcome): RunResult {
     const { status, error, wasMostlyAsleep } = outcome;
     const result: RunResult = { status, error, wasMostlyAsleep, ...output };
+    if (outcome.fileChanges) result.fileChanges = outcome.fileChanges;
+    else if (hasWrittenFile) result.fileChanges = { status: 'discarded' };
     if (request.cases) {
       result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
     }

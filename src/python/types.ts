@@ -1,5 +1,6 @@
 import type { ExerciseCase } from '@/src/content/types';
 
+import type { FileChanges, ProgramFile } from './files';
 import type { TextStyle } from './terminal/textStyle';
 import type { TraceStep } from './trace/types';
 
@@ -18,6 +19,8 @@ export interface RunRecording {
 export interface RunRequest {
   code: string;
   stdin: string;
+  /** The working directory at the start. Unless the run is traced, the result has `fileChanges`. */
+  files?: ProgramFile[];
   /** When present, the run grades `code` against each case and the result has `caseResults`. */
   cases?: ExerciseCase[];
   /** When present, the result has `steps`. A program with more steps ends with status `stopped`. */
@@ -78,6 +81,8 @@ export interface RunResult {
   caseResults?: CaseResult[];
   /** The steps of a traced run, up to its end, timeout or crash. Empty after a syntax error. */
   steps?: TraceStep[];
+  /** Absent when the run was interrupted before it wrote to any file. */
+  fileChanges?: FileChanges;
   /** True after a timeout that spent over half of the time limit in `sleep`. */
   wasMostlyAsleep?: boolean;
   /** The lines that `sendInput` gave an interactive run, masked ones included. */

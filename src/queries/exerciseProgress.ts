@@ -6,6 +6,7 @@ import {
   saveExerciseWork,
 } from '@/src/database/repositories/exerciseProgress';
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+import type { WithVersions } from '@/src/editor/versions';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { useOneTimeQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';
@@ -26,6 +27,6 @@ export function useSavedExerciseState(exerciseId: string): UseQueryResult<SavedE
   });
 }
 
-export function useSaveExerciseWork(): DatabaseMutation<ExerciseWork> {
-  return useDatabaseMutation(saveExerciseWork, []);
+export function useSaveExerciseWork(): DatabaseMutation<WithVersions<ExerciseWork>> {
+  return useDatabaseMutation(saveExerciseWork, ['programVersions']);
 }

@@ -1,43 +1,48 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
-  deleteProgram,
+  findProgramName,
   findTabProgram,
-  listPrograms,
   saveProgram,
   saveTabProgram,
   selectTabProgram,
   type TabSelection,
 } from '@/src/database/repositories/programs';
-import type { Program, SavedProgram } from '@/src/editor/programs';
+import { listVersions } from '@/src/database/repositories/programVersions';
+import type { Program } from '@/src/editor/programs';
+import type { Version, WithVersions } from '@/src/editor/versions';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
-import { useOneTimeQuery, usePagedQuery } from './databaseQuery';
+import { useDatabaseQuery } from './databaseQuery';
 
-export function useInitialTabProgram(): UseQueryResult<Program | null> {
+/** Reads again when the tab's selection changes, but not after a save. */
+export function useTabProgram(): UseQueryResult<Program | null> {
   const { playgroundExamples } = useCatalog();
-  return useOneTimeQuery({
-    key: ['programs', 'tab'],
+  return useDatabaseQuery({
+    key: ['tabProgram'],
     read: (reader) => findTabProgram(reader, playgroundExamples),
   });
 }
 
-export function usePrograms(limit: number): UseQueryResult<SavedProgram[]> {
-  return usePagedQuery({
-    key: ['programs', 'list', limit],
-    read: (reader) => listPrograms(reader, limit),
+export function useSelectTabProgram(): DatabaseMutation<TabSelection> {
+  return useDatabaseMutation(selectTabProgram, ['tabProgram']);
+}
+
+export function useProgramName(programId: string): UseQueryResult<string | null> {
+  return useDatabaseQuery({
+    key: ['programs', 'name', programId],
+    read: (reader) => findProgramName(reader, programId),
   });
 }
 
-export function useSaveProgram(isTab: boolean): DatabaseMutation<Program> {
-  return useDatabaseMutation(isTab ? saveTabProgram : saveProgram, ['programs']);
+export function useSaveProgram(isTab: boolean): DatabaseMutation<WithVersions<Program>> {
+  return useDatabaseMutation(isTab ? saveTabProgram : saveProgram, ['programs', 'programVersions']);
 }
 
-export function useSelectTabProgram(): DatabaseMutation<TabSelection> {
-  return useDatabaseMutation(selectTabProgram, ['programs']);
-}
-
-export function useDeleteProgram(): DatabaseMutation<string> {
-  return useDatabaseMutation(deleteProgram, ['programs']);
+export function useVersions(documentKey: string): UseQueryResult<Version[]> {
+  return useDatabaseQuery({
+    key: ['programVersions', documentKey],
+    read: (reader) => listVersions(reader, documentKey),
+  });
 }

@@ -6,6 +6,9 @@ export const RESOURCES = [
   'testAttempts',
   'daily',
   'programs',
+  'programVersions',
+  'programFiles',
+  'tabProgram',
   'exerciseProgress',
   'practiceCards',
 ] as const;

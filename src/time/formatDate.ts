@@ -10,8 +10,3 @@ export function getDayPeriod(date: Date): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }
-
-/** Returns, for example, "8 Jan 2027, 09:41". */
-export function formatDateTime(date: Date): string {
-  return format(date, 'd MMM yyyy, HH:mm');
-}

@@ -57,9 +57,10 @@ const HISTORY: PreviewOptions = { scenario, route: { name: 'TestHistory' } };
 const DAILY: PreviewOptions = { route: DAILY_TAB_ROUTE };
 const DAILY_HISTORY: PreviewOptions = { scenario: 'activeStreak', route: { name: 'DailyHistory' } };
 const PLAYGROUND: PreviewOptions = {
-  scenario: 'fourDrafts',
+  scenario: 'fourPrograms',
   route: PLAYGROUND_TAB_ROUTE,
 };
+const PROGRAMS: PreviewOptions = { scenario: 'fourPrograms', route: { name: 'Programs' } };
 const SETTINGS: PreviewOptions = { route: { name: 'Settings' } };
 
 /** Every screen, dialog and sheet of the app. */
@@ -156,7 +157,14 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     scenario: 'keyboardOpen',
     prepareScreen: (page) => getEditor(page).fill('input()'),
   },
-  'the examples sheet': createState(PLAYGROUND, ['Examples'], 'Recent'),
+  'the examples sheet': createState(PLAYGROUND, ['Examples'], 'Snail race'),
+  'the versions sheet': createState(PLAYGROUND, ['Earlier versions'], 'When you ran it'),
+  'a version': createState(PLAYGROUND, ['Earlier versions', 'When you ran it'], 'Restore'),
+  'the files sheet': createState(PLAYGROUND, ['Files'], 'scores.txt'),
+  'a file': createState(PLAYGROUND, ['Files', 'scores.txt', 'Delete'], 'Yes, delete'),
+  'My programs': createState(PROGRAMS, ['Options for', 'Delete'], 'Undo'),
+  'the program menu': createState(PROGRAMS, ['Options for'], 'Copy all'),
+  'the rename sheet': createState(PROGRAMS, ['Options for', 'Rename'], 'Save'),
   'Step through': {
     route: { name: 'Trace', params: { code: 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)' } },
     prepareScreen: (page) => stepForward(page, 3),

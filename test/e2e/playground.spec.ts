@@ -84,7 +84,7 @@ test('keeps the draft and its input after a restart', async ({ page }) => {
   await openApp(page, { route });
   await pasteCode(getEditor(page), 'age = input()');
   await page.getByRole('textbox', { name: 'Input' }).fill('12');
-  await page.getByText('draft saved').waitFor();
+  await page.getByText('· saved').waitFor();
 
   await openApp(page, { route });
 

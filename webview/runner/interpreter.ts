@@ -1,6 +1,7 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
 import type { ExerciseCase } from '@/src/content/types';
+import type { ProgramFile } from '@/src/python/files';
 import { getRecording, type ResumableRequest } from '@/src/python/recording';
 import type { RunOutcome } from '@/src/python/runRecorder';
 import type { EncodedStep } from '@/src/python/trace/types';
@@ -11,6 +12,7 @@ import { createExecution, type Execution } from './execution/execution';
 import { InputRequiredError } from './execution/inputReader';
 import { parseLimitedJson } from './execution/outputLimiter';
 import { loadHarness } from './harnessHost';
+import { collectFileChanges, loadFiles, watchFileWrites, WORKING_DIRECTORY } from './programFiles';
 import { snapshotFileSystem } from './pyodide/fileSystemSnapshot';
 import {
   createModuleFactory,
@@ -24,7 +26,7 @@ import { connectDevices, connectFileTimes, connectTicks } from './pyodide/system
 import type { ExecutionEnd, WorkerMessage } from './workerProtocol';
 
 /** With a fixed hash seed, a set keeps its order when another interpreter replays the run. */
-const ENVIRONMENT = { HOME: '/home/learner', PYTHONHASHSEED: '1' };
+const ENVIRONMENT = { HOME: WORKING_DIRECTORY, PYTHONHASHSEED: '1' };
 
 export interface Interpreter {
   /** Blocks until the program ends or needs an answer. The last message that it posts is `ended`. */
@@ -42,6 +44,9 @@ export async function startInterpreter(
   let execution: Execution | undefined;
   let requestJson: string;
   let end: ExecutionEnd;
+  /** The initial files of an execution that reports its changes to them. */
+  let trackedFiles: ProgramFile[] | undefined;
+  let shouldReportFileWrite = false;
   const getExecution = (): Execution | undefined => execution;
 
   limitWasmMemory();
@@ -55,10 +60,15 @@ export async function startInterpreter(
   connectDevices(pyodide, getExecution);
   connectTicks(pyodide, getExecution);
   connectFileTimes(getExecution);
+  watchFileWrites(pyodide, () => {
+    if (shouldReportFileWrite) execution?.reporter.reportEvent({ type: 'fileWrite' });
+    shouldReportFileWrite = false;
+  });
   const runHarness = loadHarness(pyodide, {
     get_request: () => requestJson,
     report_outcome: (json) => {
-      end = { outcome: parseLimitedJson<RunOutcome>(json) };
+      const fileChanges = trackedFiles && collectFileChanges(pyodide, trackedFiles);
+      end = { outcome: { ...parseLimitedJson<RunOutcome>(json), fileChanges } };
     },
     report_case_result: (json) => {
       const caseResult = parseLimitedJson<CaseResult>(json);
@@ -88,9 +98,12 @@ export async function startInterpreter(
 
   /** Sets `end`, and leaves the interpreter to be restored. */
   function executeProgram(request: ResumableRequest, exerciseCase?: ExerciseCase): void {
-    const { code, maxStepCount } = request;
+    const { code, maxStepCount, files } = request;
     requestJson = JSON.stringify({ code, maxStepCount, case: exerciseCase });
     execution = createExecution(request, postMessage);
+    loadFiles(pyodide, files ?? []);
+    trackedFiles = maxStepCount === undefined ? files : undefined;
+    shouldReportFileWrite = trackedFiles !== undefined;
     try {
       runHarness();
     } catch (cause) {
@@ -104,6 +117,7 @@ export async function startInterpreter(
     }
     execution.reporter.flushEvents();
     execution = undefined;
+    shouldReportFileWrite = false;
   }
 
   /** Stops at the first case that crashes the interpreter. */

@@ -6,6 +6,7 @@ import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { CopyButton } from '@/components/code/CopyButton';
 import { CodeEditor } from '@/components/editor/CodeEditor';
 import type { EditorSession } from '@/components/editor/useEditorSession';
+import { VersionsButton } from '@/components/editor/VersionsButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextButton } from '@/components/ui/TextButton';
@@ -48,6 +49,7 @@ export function ExerciseEditor({ exercise, attempt, session }: ExerciseEditorPro
             disabled={code === initialCode}
             onPress={() => setIsConfirming(true)}
           />
+          <VersionsButton openDocument={attempt} onOpen={session.stopTyping} />
           <CopyButton code={code} />
         </CodeActionBar>
       </CodeEditor>

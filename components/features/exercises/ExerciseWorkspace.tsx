@@ -55,6 +55,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   }
 
   function fixCode(code: string): void {
+    attempt.keepVersion({ kind: 'edit', code: work.code });
     session.callPage('replaceText', code);
     submitWork({ ...work, code });
   }

@@ -8,6 +8,7 @@ import {
   type ExerciseWork,
   type SavedExerciseState,
 } from '@/src/domain/exercises';
+import { getExerciseKey } from '@/src/editor/versions';
 import { hasPassedAllCases } from '@/src/python/grading';
 import { useSaveExerciseWork } from '@/src/queries/exerciseProgress';
 import { useRecordExerciseAnswer } from '@/src/queries/lessonAnswers';
@@ -28,10 +29,10 @@ export function useExerciseAttempt(
 ): ExerciseAttempt {
   const workDocument = useDocument({
     getInitialValue: () => restoreWork(exercise, savedState),
-    getKey: ({ exerciseId }) => `exercise/${exerciseId}`,
+    getKey: ({ exerciseId }) => getExerciseKey(exerciseId),
     saveValue: useSaveExerciseWork().mutateAsync,
   });
-  const { value: work, editValue, replaceCode, flushSave } = workDocument;
+  const { value: work, editValue, replaceCode, keepVersion, flushSave } = workDocument;
   const { run, isRunning, startRun, stopRun, clearRun } = usePythonRun();
   const { mutate: recordAnswer } = useRecordExerciseAnswer();
 
@@ -40,8 +41,9 @@ export function useExerciseAttempt(
   const isPassed = hasPassedAllCases(currentResult);
 
   async function gradeWork(submittedWork: ExerciseWork): Promise<void> {
-    void flushSave();
     const code = getSubmittedCode(submittedWork);
+    if (submittedWork.mode === 'editor') keepVersion({ kind: 'run', code });
+    void flushSave();
     const result = await startRun({ code, stdin: '', cases: exercise.cases });
     if (!result) return;
     if (result.status === 'stopped') return clearRun();

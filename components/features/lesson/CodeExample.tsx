@@ -10,7 +10,12 @@ import { ProgramActions } from '@/components/code/ProgramActions';
 import type { CodeBlock as CodeContentBlock } from '@/src/content/types';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
-export function CodeExample({ block }: { block: CodeContentBlock }): ReactNode {
+interface CodeExampleProps {
+  block: CodeContentBlock;
+  lessonTitle: string;
+}
+
+export function CodeExample({ block, lessonTitle }: CodeExampleProps): ReactNode {
   const { t } = useTranslation();
   const { code, stdin, expectedOutput, expectedTraceback } = block;
   const isPython = block.language === 'python';
@@ -30,7 +35,7 @@ export function CodeExample({ block }: { block: CodeContentBlock }): ReactNode {
           />
         )}
         {isPython ? (
-          <ProgramActions code={code} stdin={stdin} />
+          <ProgramActions name={lessonTitle} code={code} stdin={stdin} />
         ) : (
           <CodeActionBar>
             <CopyButton code={code} />

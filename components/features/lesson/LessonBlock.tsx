@@ -7,14 +7,19 @@ import type { ContentBlock } from '@/src/content/types';
 import { CodeExample } from './CodeExample';
 import { QuickCheck } from './QuickCheck';
 
-export function LessonBlock({ block }: { block: ContentBlock }): ReactNode {
+interface LessonBlockProps {
+  block: ContentBlock;
+  lessonTitle: string;
+}
+
+export function LessonBlock({ block, lessonTitle }: LessonBlockProps): ReactNode {
   switch (block.type) {
     case 'text':
       return (
         <MarkdownText source={block.text} variant={block.calloutType ? 'bodySmall' : 'body'} />
       );
     case 'code':
-      return <CodeExample block={block} />;
+      return <CodeExample block={block} lessonTitle={lessonTitle} />;
     case 'image':
       return <Diagram block={block} />;
     case 'check':

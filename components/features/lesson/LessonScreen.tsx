@@ -76,6 +76,7 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
             <LessonSectionView
               key={section.startIndex}
               section={section}
+              lessonTitle={lesson.title}
               registerBlock={registerBlock}
             />
           ))}

@@ -18,6 +18,7 @@ const CALLOUT_STYLES = {
 
 interface LessonSectionViewProps {
   section: LessonSection;
+  lessonTitle: string;
   /** Receives the view at which each block starts. */
   registerBlock: (blockIndex: number, view: View | null) => void;
 }
@@ -25,11 +26,12 @@ interface LessonSectionViewProps {
 /** Memoised, because every saved scroll position or completion re-renders the screen. */
 export const LessonSectionView = memo(function LessonSectionView({
   section: { startIndex, calloutType, blocks },
+  lessonTitle,
   registerBlock,
 }: LessonSectionViewProps): ReactNode {
   const { t } = useTranslation();
   const [firstBlock, ...otherBlocks] = blocks.map((block, index) => (
-    <LessonBlock key={index} block={block} />
+    <LessonBlock key={index} block={block} lessonTitle={lessonTitle} />
   ));
   return (
     // The first block of a callout starts above the callout's title.

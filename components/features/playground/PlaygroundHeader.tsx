@@ -1,22 +1,81 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import type { SaveStatus } from '@/components/editor/documentStore';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useRunnerState } from '@/components/python/useRunnerState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+
+import type { OpenProgram } from './useProgram';
+
+const CAPTION_PROPS = {
+  variant: 'caption',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+} as const;
+
+/** One line, in which only the name is shortened, so a change of status causes no layout shift. */
+function ProgramCaption({ program }: { program: OpenProgram }): ReactNode {
+  const { t } = useTranslation();
+  const runnerState = useRunnerState();
+  const status = program.isEdited
+    ? t(`playground.saveStatus.${program.saveStatus}`)
+    : t(`playground.runnerState.${runnerState}`);
+  return (
+    <View accessible testID="program-caption" className="flex-row">
+      <Text {...CAPTION_PROPS} className="shrink">
+        {program.name}
+      </Text>
+      <Text
+        {...CAPTION_PROPS}
+        color={program.saveStatus === 'failed' ? 'danger' : undefined}
+        className="shrink-0"
+      >
+        {`\u00A0· ${status}`}
+      </Text>
+    </View>
+  );
+}
 
 interface PlaygroundHeaderProps {
   isTab: boolean;
-  saveStatus: SaveStatus;
+  program: OpenProgram;
 }
 
-export function PlaygroundHeader({ isTab, saveStatus }: PlaygroundHeaderProps): ReactNode {
+export function PlaygroundHeader({ isTab, program }: PlaygroundHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const runnerState = t(`playground.runnerState.${useRunnerState()}`);
-  const title = t('playground.title');
-  if (!isTab) return <StackHeader title={title} />;
+  const navigation = useRootNavigation();
+
+  /** My programs copies and deletes stored text, so it opens only when every edit is stored. */
+  async function openPrograms(): Promise<void> {
+    if (!(await program.flushSave())) return;
+    navigation.navigate('Programs', { openProgramId: program.value.id });
+  }
+
+  if (isTab) {
+    return (
+      <TabHeader title={t('playground.title')} caption={<ProgramCaption program={program} />}>
+        <IconButton
+          icon={FolderOpen}
+          label={t('programs.title')}
+          onPress={() => void openPrograms()}
+        />
+      </TabHeader>
+    );
+  }
   return (
-    <TabHeader title={title} caption={t(`playground.saveStatus.${saveStatus}`, { runnerState })} />
+    <StackHeader>
+      <View className="flex-1">
+        <ProgramCaption program={program} />
+        <Text role="heading" variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {t('playground.title')}
+        </Text>
+      </View>
+    </StackHeader>
   );
 }

@@ -23,6 +23,7 @@ export function RunExampleFooter({ project }: { project: Project }): ReactNode {
         accessibilityHint={t('projects.runNote')}
         onPress={() =>
           navigation.navigate('Playground', {
+            name: project.title,
             code: project.solutionCode,
             stdin: project.sampleStdin,
           })

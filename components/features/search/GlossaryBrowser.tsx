@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SearchList } from '@/components/layout/SearchList';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -9,7 +10,6 @@ import type { GlossaryEntry } from '@/src/content/types';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { GlossaryCard } from './GlossaryCard';
-import { SearchList } from './SearchList';
 
 const ALL_INITIALS = 'all';
 

@@ -54,7 +54,7 @@ export function GlossaryCard({ entry, children }: GlossaryCardProps): ReactNode 
               {Boolean(entry.expectedOutput) && (
                 <CodeOutput label={t('content.code.output')} text={entry.expectedOutput} />
               )}
-              <ProgramActions code={entry.code} />
+              <ProgramActions name={entry.term} code={entry.code} />
             </CodeBlock>
           )}
           <View className="px-2">

@@ -46,7 +46,7 @@ export const ResultCard = memo(function ResultCard({
     }
     if (kind === 'project') navigation.navigate('ProjectDetail', { projectId: item.id, ...anchor });
     if (kind === 'example')
-      navigation.navigate('Playground', { code: item.code, stdin: item.stdin });
+      navigation.navigate('Playground', { name: item.title, code: item.code, stdin: item.stdin });
   }
 
   const summary = (

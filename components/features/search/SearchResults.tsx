@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SearchList } from '@/components/layout/SearchList';
 import { HintCallout } from '@/components/python/HintCallout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +14,6 @@ import type { SearchIndex } from '@/src/search/searchIndex';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ResultCard } from './ResultCard';
-import { SearchList } from './SearchList';
 
 interface SearchResultsProps {
   index: SearchIndex;

@@ -1,18 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { SearchField } from '@/components/ui/SearchField';
 import { useSearchIndex } from '@/src/queries/searchIndex';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 
 import { GlossaryBrowser } from './GlossaryBrowser';
-import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
   const indexQuery = useSearchIndex();
   const [text, setText] = useState('');
   // The lists are memoised and render at low priority, so a keystroke never waits for them.
@@ -23,7 +25,12 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader>
-        <SearchField value={text} onChange={setText} />
+        <SearchField
+          autoFocus
+          placeholder={t('search.placeholder')}
+          value={text}
+          onChange={setText}
+        />
       </StackHeader>
       {normalizedQuery === '' ? (
         <GlossaryBrowser />

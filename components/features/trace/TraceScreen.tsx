@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -12,6 +13,8 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
+import type { RunRequest } from '@/src/python/types';
+import { useProgramFiles } from '@/src/queries/programFiles';
 
 import { TraceCode } from './TraceCode';
 import { TracePlayer } from './TracePlayer';
@@ -29,11 +32,11 @@ function RecordingNotice(): ReactNode {
   );
 }
 
-function TraceRecording({ code, stdin }: { code: string; stdin: string }): ReactNode {
+function TraceRecording({ code, stdin, files }: RunRequest): ReactNode {
   const { run, startRun } = usePythonRun();
   useEffect(() => {
-    void startRun({ code, stdin, maxStepCount: MAX_STEP_COUNT });
-  }, [startRun, code, stdin]);
+    void startRun({ code, stdin, files, maxStepCount: MAX_STEP_COUNT });
+  }, [startRun, code, stdin, files]);
 
   if (run?.result) return <TracePlayer code={code} result={run.result} chunks={run.chunks} />;
   return (
@@ -50,13 +53,29 @@ function TraceRecording({ code, stdin }: { code: string; stdin: string }): React
   );
 }
 
+function ProgramTraceRecording({
+  programId,
+  ...request
+}: RunRequest & { programId: string }): ReactNode {
+  const query = useProgramFiles(programId);
+  return (
+    <QueryBoundary query={query}>
+      {(files) => <TraceRecording {...request} files={files} />}
+    </QueryBoundary>
+  );
+}
+
 export function TraceScreen({ route }: RootScreenProps<'Trace'>): ReactNode {
   const { t } = useTranslation();
-  const { code, stdin = '' } = route.params;
+  const { code, stdin = '', programId } = route.params;
   return (
     <Screen>
       <StackHeader title={t('trace.title')} />
-      <TraceRecording code={code} stdin={stdin} />
+      {programId === undefined ? (
+        <TraceRecording code={code} stdin={stdin} />
+      ) : (
+        <ProgramTraceRecording code={code} stdin={stdin} programId={programId} />
+      )}
     </Screen>
   );
 }

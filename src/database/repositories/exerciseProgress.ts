@@ -1,8 +1,10 @@
 import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+import { getExerciseKey, type WithVersions } from '@/src/editor/versions';
 
 import type { Reader, Transaction } from '../database';
+import { addVersion } from './programVersions';
 import { exerciseProgress } from '../schema/exerciseProgress';
 
 const { exerciseId, mode, code, orderedLines, revealedHintCount, solvedAt } = exerciseProgress;
@@ -34,13 +36,15 @@ export async function getSavedExerciseState(
 /** Leaves solvedAt alone, so a solved exercise stays solved through later edits. */
 export async function saveExerciseWork(
   transaction: Transaction,
-  work: ExerciseWork,
+  { versions = [], ...work }: WithVersions<ExerciseWork>,
   now: Date,
 ): Promise<void> {
   await transaction
     .insert(exerciseProgress)
     .values({ ...work, startedAt: now })
     .onConflictDoUpdate({ target: exerciseId, set: work });
+  const documentKey = getExerciseKey(work.exerciseId);
+  for (const version of versions) await addVersion(transaction, documentKey, version, now);
 }
 
 export async function markExerciseSolved(

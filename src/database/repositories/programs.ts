@@ -1,27 +1,28 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
 import type { PlaygroundExample } from '@/src/content/types';
-import { DEFAULT_STDIN, type Program, type SavedProgram } from '@/src/editor/programs';
+import { foldForSearch } from '@/src/editor/programNames';
+import { DEFAULT_STDIN, type Program } from '@/src/editor/programs';
+import { getProgramKey, type WithVersions } from '@/src/editor/versions';
 
 import type { Reader, Transaction } from '../database';
+import { addVersion } from './programVersions';
 import { programs, tabProgram } from '../schema/programs';
 
-const WHITESPACE = ' \t\r\n';
+export async function getProgram(
+  reader: Reader,
+  programId: string,
+): Promise<typeof programs.$inferSelect> {
+  const program = await reader.select().from(programs).where(eq(programs.id, programId)).get();
+  if (!program) throw new Error(`No program has the id "${programId}"`);
+  return program;
+}
 
-/** "Program N", where N is one more than the highest number in use. */
-const nextDefaultName = sql`(
-  SELECT 'Program ' || (coalesce(max(CAST(replace(name, 'Program ', '') AS INTEGER)), 0) + 1)
-  FROM ${programs} WHERE name GLOB 'Program [0-9]*'
-)`;
-
-/** Returns the `limit` most recently edited programs that are not blank, newest first. */
-export async function listPrograms(reader: Reader, limit: number): Promise<SavedProgram[]> {
-  return reader
-    .select()
-    .from(programs)
-    .where(sql`trim(${programs.code}, ${WHITESPACE}) <> ''`)
-    .orderBy(desc(programs.updatedAt), programs.id)
-    .limit(limit);
+/** Returns `null` until the program is saved. */
+export async function findProgramName(reader: Reader, programId: string): Promise<string | null> {
+  const { id, name } = programs;
+  const row = await reader.select({ name }).from(programs).where(eq(id, programId)).get();
+  return row?.name ?? null;
 }
 
 /** Returns the tab's program or, before the tab has opened one, the last edited program. */
@@ -29,7 +30,11 @@ export async function findTabProgram(
   reader: Reader,
   examples: PlaygroundExample[],
 ): Promise<Program | null> {
-  const [lastEdited] = await listPrograms(reader, 1);
+  const [lastEdited] = await reader
+    .select()
+    .from(programs)
+    .orderBy(desc(programs.updatedAt), programs.id)
+    .limit(1);
   const tab = await reader.select().from(tabProgram).get();
   if (!tab) return lastEdited ?? null;
 
@@ -45,21 +50,31 @@ export async function findTabProgram(
   };
 }
 
-/** The first save with code that is not blank creates and names the row. No later save renames it. */
+/** Returns "Program N", where N is one more than the highest number in use. */
+async function createDefaultName(reader: Reader): Promise<string> {
+  const rows = await reader.values<[number | null]>(sql`
+    SELECT max(CAST(replace(name, 'Program ', '') AS INTEGER))
+    FROM ${programs} WHERE name GLOB 'Program [0-9]*'
+  `);
+  return `Program ${(rows[0]?.[0] ?? 0) + 1}`;
+}
+
+/** The first save that has code or a version creates and names the row. No later save renames it. */
 export async function saveProgram(
   transaction: Transaction,
-  { id, name, code, stdin }: Program,
+  { id, name, code, stdin, versions = [] }: WithVersions<Program>,
   now: Date,
 ): Promise<void> {
-  const changes = { code, stdin, updatedAt: now };
-  if (code.trim() === '') {
+  const changes = { code, stdin, updatedAt: now, foldedCode: foldForSearch(code) };
+  if ((await findProgramName(transaction, id)) !== null) {
     await transaction.update(programs).set(changes).where(eq(programs.id, id));
-    return;
+  } else if (code.trim() !== '' || versions.length > 0) {
+    const initialName = name ?? (await createDefaultName(transaction));
+    await transaction
+      .insert(programs)
+      .values({ id, name: initialName, foldedName: foldForSearch(initialName), ...changes });
   }
-  await transaction
-    .insert(programs)
-    .values({ id, name: name ?? nextDefaultName, ...changes })
-    .onConflictDoUpdate({ target: programs.id, set: changes });
+  for (const version of versions) await addVersion(transaction, getProgramKey(id), version, now);
 }
 
 export interface TabSelection {
@@ -80,13 +95,9 @@ export async function selectTabProgram(
 
 export async function saveTabProgram(
   transaction: Transaction,
-  program: Program,
+  program: WithVersions<Program>,
   now: Date,
 ): Promise<void> {
   await saveProgram(transaction, program, now);
   await selectTabProgram(transaction, { programId: program.id });
-}
-
-export async function deleteProgram(transaction: Transaction, programId: string): Promise<void> {
-  await transaction.delete(programs).where(eq(programs.id, programId));
 }

@@ -9,6 +9,9 @@ export const programs = sqliteTable(
     code: text().notNull(),
     stdin: text().notNull(),
     updatedAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    /** These two hold results of `foldForSearch`, because SQLite folds only the case of ASCII. */
+    foldedName: text().notNull().default(''),
+    foldedCode: text().notNull().default(''),
   },
   (table) => [index('programs_updated_at').on(table.updatedAt)],
 );

@@ -12,7 +12,8 @@ export const exercises = {
   startOver: {
     action: 'Start over',
     title: 'Start over?',
-    message: 'What you typed for this exercise is replaced by the starter code.',
+    message:
+      'What you typed for this exercise is replaced by the starter code, and kept in Earlier versions.',
     confirm: 'Replace my code',
   },
   lines: {

@@ -6,6 +6,7 @@ export { exercises } from './exercises';
 export { learn } from './learn';
 export { playground } from './playground';
 export { practice } from './practice';
+export { programs } from './programs';
 export { projects } from './projects';
 export { search } from './search';
 export { settings } from './settings';

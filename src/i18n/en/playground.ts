@@ -7,14 +7,10 @@ export const playground = {
     running: 'Python is busy',
     failed: 'Python is not ready',
   },
-  saveStatus: {
-    unchanged: '{{runnerState}}',
-    pending: '{{runnerState}} · saving…',
-    saved: '{{runnerState}} · draft saved',
-    failed: '{{runnerState}} · draft not saved',
-  },
+  newProgram: 'New program',
+  saveStatus: { unchanged: 'saved', pending: 'saving…', saved: 'saved', failed: 'not saved' },
   clear: 'Clear',
-  cleared: 'Cleared. Your code is kept under Recent in Examples.',
+  cleared: 'Cleared. Your code is kept in My programs.',
   stepThrough: 'Step through',
   stdin: {
     label: 'Input',
@@ -27,14 +23,42 @@ export const playground = {
     interrupted: 'Nothing was printed.',
     waiting: 'Nothing printed yet',
   },
-  examples: {
-    title: 'Examples',
-    recent: 'Recent',
-    showOlder: 'Show older',
-    draftDetail_one: '1 line · {{date}}',
-    draftDetail_other: '{{count}} lines · {{date}}',
-    deleteDraft: 'Delete {{title}}',
-    deletePrompt: 'Delete this code for good?',
+  examples: 'Examples',
+  files: {
+    title: 'Files',
+    allFiles: 'All files',
+    usage: '{{size}} of {{maxSize}} used. A program can keep up to {{maxCount}} files and folders.',
+    exampleNote: 'The last run wrote these. An example starts every run without them.',
+    emptyTitle: 'No files yet',
+    emptyMessage:
+      'Files that your program writes appear here, and are still there on its next run. It can keep {{maxCount}} files, up to {{maxSize}} in all.',
+    bytes_one: '1 byte',
+    bytes_other: '{{count}} bytes',
+    kilobytes: '{{value}} kB',
+    megabytes: '{{value}} MB',
+    emptyDirectory: 'Empty folder',
+    emptyFile: 'There is nothing in it.',
+    binaryFile:
+      'This file is not plain text, so it cannot be shown. Your program can still open it.',
     delete: 'Delete',
+    deletePrompt: 'Delete it for good?',
+    confirmDelete: 'Yes, delete',
+    notices: {
+      overLimit: {
+        title: 'Too much to keep',
+        message:
+          'A program can keep {{maxCount}} files and folders, up to {{maxSize}} in all. This run left more, so your files are as they were before it.',
+      },
+      discarded: {
+        title: 'File changes not kept',
+        message:
+          'The program did not reach its end, so your files are as they were before this run.',
+      },
+      example: {
+        title: 'Examples start with no files',
+        message: 'Edit or save this example, and from then on its files are kept between runs.',
+      },
+    },
+    saveExample: 'Save to My programs',
   },
 } as const;

@@ -31,7 +31,7 @@ export const settings = {
     first: {
       title: 'Reset progress?',
       message:
-        'This deletes your lesson and exercise progress, test history, daily answers, streak, practice and playground code. Your settings and reminder stay.',
+        'This deletes your lesson and exercise progress, test history, daily answers, streak and practice. Everything in My programs goes too, with its files and earlier versions. Your settings and reminder stay.',
       confirm: 'Continue',
     },
     second: {

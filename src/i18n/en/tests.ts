@@ -98,8 +98,6 @@ export const tests = {
     allSummary_one: '{{passedCount}} of {{total}} passed · {{count}} attempt',
     allSummary_other: '{{passedCount}} of {{total}} passed · {{count}} attempts',
     attempts: 'Attempts',
-    today: 'Today, {{time}}',
-    yesterday: 'Yesterday, {{time}}',
     attemptLabel: '{{title}}, {{score}}/{{total}}, {{date}}',
     deleteLabel: 'Delete attempt: {{attempt}}',
     deleteTitle: 'Delete this attempt?',

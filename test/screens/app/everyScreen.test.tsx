@@ -29,6 +29,7 @@ const ROUTES: Record<ScreenName, AppRoute> = {
   Modules: { name: 'Modules' },
   Lesson: { name: 'Lesson', params: { lessonId: 'first-program' } },
   Playground: { name: 'Playground', params: { code: 'print(input())' } },
+  Programs: { name: 'Programs' },
   Trace: { name: 'Trace', params: { code: CODE } },
   Exercise: { name: 'Exercise', params: { exerciseId: 'rank-the-hotels' } },
   TestAttempt: { name: 'TestAttempt', params: { testId: 'first-steps' } },

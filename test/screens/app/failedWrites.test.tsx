@@ -52,11 +52,11 @@ describe('a failed write', () => {
       { route: { name: 'TestHistory' }, scenario: 'oneAttempt' },
       () => pressButtons(/^Delete ./, 'Delete'),
     ],
-    ['a draft', { route: PLAYGROUND_TAB_ROUTE }, editCode],
+    ['a program', { route: PLAYGROUND_TAB_ROUTE }, editCode],
     [
-      'deleting a draft',
-      { route: PLAYGROUND_TAB_ROUTE, scenario: 'fourDrafts' },
-      () => pressButtons('Examples', /^Delete scores/, 'Delete'),
+      'deleting a program',
+      { route: { name: 'Programs' }, scenario: 'fourPrograms' },
+      () => pressButtons('Options for Quiz scores', 'Delete'),
     ],
     ['work on an exercise', { route: exerciseRoute, scenario: 'learner' }, editCode],
     [

@@ -142,6 +142,20 @@ describe('an exercise', () => {
 
     expect(getEditor()).toHaveDisplayValue('print("Ready")');
   });
+
+  it('restores the code from before Start over', async () => {
+    await renderApp({ route });
+    await pressByRole('radio', 'Type it');
+    await typeCode('print("Ready")\nx');
+    await pressButton('Start over');
+    await pressButton('Replace my code');
+
+    await pressButton('Earlier versions');
+    await pressButton(/^Before a big change/);
+    await pressButton('Restore');
+
+    expect(getEditor()).toHaveDisplayValue('print("Ready")\nx');
+  });
 });
 
 describe('an exercise that is opened again from its lesson', () => {

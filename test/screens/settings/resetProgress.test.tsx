@@ -17,6 +17,8 @@ const ALL_TABLES = [
   'exercise_progress',
   'lesson_progress',
   'practice_cards',
+  'program_files',
+  'program_versions',
   'programs',
   'settings',
   'tab_program',

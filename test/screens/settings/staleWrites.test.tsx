@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { usePrograms, useSaveProgram } from '@/src/queries/programs';
+import { usePrograms } from '@/src/queries/programList';
+import { useSaveProgram } from '@/src/queries/programs';
 import { useResetProgress } from '@/src/queries/resetProgress';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { createTestServices, flushUpdates } from '@/test/support/renderApp';
@@ -10,7 +11,7 @@ const PROGRAM = { id: 'first', code: 'x = 1', stdin: '' };
 
 function useStorageHooks() {
   return {
-    programs: usePrograms(1).data,
+    programs: usePrograms({ searchText: '', limit: 1 }).data,
     settings: useSettings(),
     resetProgress: useResetProgress().mutate,
     saveProgram: useSaveProgram(false).mutate,
@@ -55,6 +56,6 @@ describe('a component that was mounted before Reset progress', () => {
     });
     await flushUpdates();
 
-    expect(hooks.current.programs).toMatchObject([{ code: 'x = 1' }]);
+    expect(hooks.current.programs).toMatchObject([{ id: 'first' }]);
   });
 });

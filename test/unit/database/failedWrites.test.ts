@@ -15,12 +15,19 @@ import {
   setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
 import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
+import { deleteProgramFile, replaceProgramFiles } from '@/src/database/repositories/programFiles';
 import {
   deleteProgram,
+  duplicateProgram,
+  renameProgram,
+  restoreProgram,
+} from '@/src/database/repositories/programList';
+import {
   saveProgram,
   saveTabProgram,
   selectTabProgram,
 } from '@/src/database/repositories/programs';
+import { addVersion } from '@/src/database/repositories/programVersions';
 import { adjustCodeFontSize, updateSettings } from '@/src/database/repositories/settings';
 import {
   deleteAttempt,
@@ -42,7 +49,15 @@ const now = new Date(2027, 0, 8, 12);
 const attemptId = 'in-progress-first-steps';
 const lessonId = 'first-program';
 const question = { id: 'question', lessonId, correctIndex: 0 };
-const program = { id: 'program-1', code: 'x = 1', stdin: '' };
+const version = { kind: 'edit', code: 'old = 1', createdAt: now };
+const files = [{ path: 'new.txt', base64: 'YQ==' }];
+const program = { id: 'program-1', code: 'x = 1', stdin: '', versions: [version] };
+const deletedProgram = {
+  program: { id: 'deleted', name: 'Dice', code: 'roll()', stdin: '', updatedAt: now },
+  versions: [version],
+  files,
+  wasOpen: true,
+};
 const work = {
   exerciseId: 'new',
   mode: 'editor',
@@ -83,8 +98,14 @@ const WRITES = [
   [saveProgram, program, now],
   [saveTabProgram, program, now],
   [selectTabProgram, { programId: program.id }],
-  [deleteProgram, program.id],
-  [saveExerciseWork, work, now],
+  [renameProgram, { programId: program.id, name: 'Dice' }],
+  [duplicateProgram, { programId: 'program-0', copyId: 'copy', name: 'Copy' }, now],
+  [deleteProgram, { programId: 'program-0', replacementId: 'new' }],
+  [restoreProgram, deletedProgram],
+  [addVersion, 'program/program-0', version, now],
+  [replaceProgramFiles, { programId: 'program-0', files }],
+  [deleteProgramFile, { programId: 'program-0', path: 'scores.txt' }],
+  [saveExerciseWork, { ...work, versions: [version] }, now],
   [markExerciseSolved, work, now],
   [updateSettings, { theme: 'dark' }],
   [adjustCodeFontSize, 1],

@@ -1,6 +1,6 @@
+import { listPrograms } from '@/src/database/repositories/programList';
 import {
   findTabProgram,
-  listPrograms,
   saveProgram,
   selectTabProgram,
 } from '@/src/database/repositories/programs';
@@ -21,7 +21,7 @@ async function savePrograms(...programs: { id: string; name?: string; code?: str
 }
 
 async function listNames() {
-  return (await database.read(listPrograms, 10)).map(({ name }) => name);
+  return (await database.read(listPrograms, { searchText: '', limit: 10 })).map(({ name }) => name);
 }
 
 describe('saveProgram', () => {

@@ -1,5 +1,6 @@
 import { getSavedExerciseState } from '@/src/database/repositories/exerciseProgress';
-import { findTabProgram, listPrograms } from '@/src/database/repositories/programs';
+import { listPrograms } from '@/src/database/repositories/programList';
+import { findTabProgram, getProgram } from '@/src/database/repositories/programs';
 import { createFixtureDriver } from '@/test/support/fixtureDriver';
 import { openTestDatabase } from '@/test/support/testDatabase';
 
@@ -12,7 +13,7 @@ async function migrateVersion2(...statements: string[]) {
   const database = await openTestDatabase(driver);
   return {
     database,
-    programs: await database.read(listPrograms, 10),
+    programs: await database.read(listPrograms, { searchText: '', limit: 10 }),
     tabProgram: await database.read(findTabProgram, []),
   };
 }
@@ -32,13 +33,21 @@ describe('the drafts of version 2', () => {
   });
 
   it('keep their code, stdin and updatedAt', async () => {
-    const { programs } = await migrateVersion2();
+    const { database } = await migrateVersion2();
 
-    expect(programs[3]).toMatchObject({
+    expect(await database.read(getProgram, 'draft-3')).toMatchObject({
       code: 'print("Hello!")',
       stdin: 'Ada',
       updatedAt: new Date(1799244000000),
     });
+  });
+
+  it.each(['program 1', 'hello!'])('are found by a search for %s', async (searchText) => {
+    const { database } = await migrateVersion2();
+
+    expect(await database.read(listPrograms, { searchText, limit: 10 })).toMatchObject([
+      { id: 'draft-3' },
+    ]);
   });
 
   it("leave the tab on its history row's program", async () => {
@@ -55,12 +64,15 @@ describe('the drafts of version 2', () => {
     ['no code', `code = '', stdin = 'Bo'`, { code: '', stdin: 'Bo' }],
     ['no history row', `history_id = 'new', code = 'x = 1'`, { code: 'x = 1', stdin: 'Ada' }],
   ])('gain a program for a tab draft with %s', async (_name, assignments, expected) => {
-    const { programs, tabProgram } = await migrateVersion2(
+    const { database, tabProgram } = await migrateVersion2(
       `UPDATE playground_draft SET ${assignments}`,
     );
 
     expect(tabProgram).toMatchObject({ name: 'Program 5', ...expected });
-    expect(programs[0]).toMatchObject({ id: 'draft-0', code: NEWEST_CODE, stdin: 'Ada' });
+    expect(await database.read(getProgram, 'draft-0')).toMatchObject({
+      code: NEWEST_CODE,
+      stdin: 'Ada',
+    });
   });
 
   it('open the newest program in a tab that had no draft', async () => {

@@ -16,9 +16,10 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { TONES } from '@/src/theme/tones';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { formatRelativeDateTime } from '@/src/time/formatRelativeDate';
 import type { LocalDate } from '@/src/time/localDate';
 
-import { formatAttemptDate, formatFraction } from '../formatters';
+import { formatFraction } from '../formatters';
 
 function ScoreTile({ score }: { score: number }): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export const AttemptRow = memo(function AttemptRow({
   const navigation = useRootNavigation();
   const { score } = attempt;
   const { title } = useCatalog().getTest(attempt.testId);
-  const date = formatAttemptDate(t, attempt.submittedAt, today);
+  const date = formatRelativeDateTime(t, attempt.submittedAt, today);
   const label = t('tests.history.attemptLabel', { title, score, total: QUESTION_COUNT, date });
   return (
     <View

@@ -4,7 +4,6 @@ import type { Catalog } from '@/src/content/catalog';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { ExerciseWork } from '@/src/domain/exercises';
 import type { Settings } from '@/src/domain/settings';
-import type { Program } from '@/src/editor/programs';
 import type { TestDatabase } from '@/test/support/testDatabase';
 
 export interface ExpectedAttempt {
@@ -24,6 +23,17 @@ export interface ExpectedCard {
   hasCorrectAnswer: boolean;
 }
 
+export interface ExpectedProgram {
+  id: string;
+  name: string;
+  code: string;
+  stdin: string;
+  updatedAt: Date;
+  /** Newest first. */
+  versionCodes: string[];
+  filePaths: string[];
+}
+
 /** The expected state of everything that Reset progress deletes. */
 export function createExpectedProgress() {
   return {
@@ -37,7 +47,7 @@ export function createExpectedProgress() {
     /** By question id. */
     practiceCards: new Map<string, ExpectedCard>(),
     tabProgramId: undefined as string | undefined,
-    programs: new Map<string, Program & { updatedAt: Date }>(),
+    programs: new Map<string, ExpectedProgram>(),
     exerciseWork: new Map<string, { work: ExerciseWork; startedAt: Date }>(),
     solvedExerciseIds: new Set<string>(),
   };

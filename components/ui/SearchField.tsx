@@ -4,19 +4,27 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
 import { BAR_MAX_FONT_SCALE, TEXT_VARIANTS } from '@/src/theme/typography';
 
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
 interface SearchFieldProps {
   value: string;
+  placeholder: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  placeholder,
+  autoFocus,
+  onChange,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const scheme = useThemeScheme();
@@ -40,7 +48,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         ref={inputRef}
         role="searchbox"
         aria-label={t('common.search')}
-        autoFocus
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -48,7 +56,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
         enterKeyHint="search"
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        placeholder={t('search.placeholder')}
+        placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         className="min-h-11 flex-1 py-0 pl-1.5 pr-0"

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
 
-/** A list under the search field. Its end can be scrolled clear of the keyboard. */
-export function SearchList<Item>(props: FlatListProps<Item>): ReactNode {
+import { useScrollContentStyle } from './ScreenScrollView';
+
+/** A list under a search field. Its end can be scrolled clear of the keyboard. */
+export function SearchList<Item>(
+  props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
+): ReactNode {
   const contentStyle = useScrollContentStyle();
   const keyboardHeight = useKeyboardState((state) => state.height);
   return (

@@ -1,0 +1,136 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Play from 'lucide-react-native/icons/play';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeListing } from '@/components/code/CodeListing';
+import { CodePanel } from '@/components/code/CodePanel';
+import { QuerySheet } from '@/components/layout/QuerySheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { LinkRow } from '@/components/ui/ListRow';
+import { SheetScrollView } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { MAX_VERSION_COUNTS, type Version } from '@/src/editor/versions';
+import { MAX_CODE_LENGTH, truncateText } from '@/src/python/limits';
+import { useVersions } from '@/src/queries/programs';
+import { useToday } from '@/src/services/useToday';
+import { formatRelativeDateTime } from '@/src/time/formatRelativeDate';
+
+const KIND_TILES = {
+  edit: { icon: Scissors, tone: 'streak' },
+  run: { icon: Play, tone: 'primary' },
+} as const;
+
+interface VersionListProps {
+  versions: Version[];
+  onSelect: (version: Version) => void;
+}
+
+function VersionList({ versions, onSelect }: VersionListProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const limits = t('programs.versions.limits', MAX_VERSION_COUNTS);
+  if (versions.length === 0) {
+    return <EmptyState pose="empty" title={t('programs.versions.emptyTitle')} message={limits} />;
+  }
+  return (
+    <>
+      <Text variant="bodySmall" className="px-1">
+        {limits}
+      </Text>
+      <ListCard>
+        {versions.map((version) => (
+          <LinkRow
+            key={version.id}
+            leading={<IconTile {...KIND_TILES[version.kind]} />}
+            title={t(`programs.versions.kinds.${version.kind}`)}
+            detail={[
+              formatRelativeDateTime(t, version.createdAt, today),
+              t('programs.lineCount', { count: version.code.trimEnd().split('\n').length }),
+            ].join(' · ')}
+            onPress={() => onSelect(version)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+interface VersionPreviewProps {
+  version: Version;
+  isCurrent: boolean;
+  onRestore: () => void;
+  onBack: () => void;
+}
+
+function VersionPreview({ version, isCurrent, onRestore, onBack }: VersionPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const visibleCode = truncateText(version.code, MAX_CODE_LENGTH);
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-6">
+        <TextButton
+          icon={ChevronLeft}
+          label={t('programs.versions.allVersions')}
+          onPress={onBack}
+        />
+        <Text variant="caption">{formatRelativeDateTime(t, version.createdAt, today)}</Text>
+      </View>
+      <SheetScrollView>
+        <CodePanel className="pt-3.5">
+          <CodeListing code={visibleCode} />
+        </CodePanel>
+        {visibleCode !== version.code && <Text variant="caption">{t('run.truncated')}</Text>}
+      </SheetScrollView>
+      <Button
+        label={t(isCurrent ? 'programs.versions.isCurrent' : 'programs.versions.restore')}
+        className="mx-5 mb-4 mt-2"
+        disabled={isCurrent}
+        onPress={onRestore}
+      />
+    </>
+  );
+}
+
+interface VersionsSheetProps {
+  documentKey: string;
+  currentCode: string;
+  onRestore: (code: string) => void;
+  onDismiss: () => void;
+}
+
+export function VersionsSheet({
+  documentKey,
+  currentCode,
+  onRestore,
+  onDismiss,
+}: VersionsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useVersions(documentKey);
+  const [selectedVersion, setSelectedVersion] = useState<Version>();
+  return (
+    <QuerySheet title={t('programs.versions.title')} query={query} onDismiss={onDismiss}>
+      {(versions) =>
+        selectedVersion ? (
+          <VersionPreview
+            version={selectedVersion}
+            isCurrent={selectedVersion.code === currentCode}
+            onRestore={() => onRestore(selectedVersion.code)}
+            onBack={() => setSelectedVersion(undefined)}
+          />
+        ) : (
+          <SheetScrollView>
+            <VersionList versions={versions} onSelect={setSelectedVersion} />
+          </SheetScrollView>
+        )
+      }
+    </QuerySheet>
+  );
+}

@@ -1,0 +1,107 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Files from 'lucide-react-native/icons/files';
+import Library from 'lucide-react-native/icons/library';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { CodeActionBar } from '@/components/code/CodeActionBar';
+import { VersionsButton } from '@/components/editor/VersionsButton';
+import { TextButton } from '@/components/ui/TextButton';
+import type { ProgramSource } from '@/src/editor/programs';
+import { showToast } from '@/src/stores/toastStore';
+
+import { ExamplesSheet } from './ExamplesSheet';
+import { FilesSheet } from './files/FilesSheet';
+import type { OpenProgram } from './useProgram';
+import type { ProgramRunController } from './useProgramRun';
+
+/** Window widths, at the default text size, below which a button shows only its icon. */
+const MIN_WIDTH_FOR_VERSIONS_LABEL = 385;
+const MIN_WIDTH_FOR_FILES_LABEL = 320;
+
+/** Selects a new program, and calls `onSuccess` unless the selection cannot be stored. */
+export type StartProgram = (source: ProgramSource, onSuccess: () => void) => void;
+
+type SheetName = 'examples' | 'files';
+
+interface ProgramActionBarProps {
+  program: OpenProgram;
+  runController: ProgramRunController;
+  onOpenSheet: () => void;
+  onStartProgram: StartProgram;
+}
+
+export function ProgramActionBar({
+  program,
+  runController,
+  onOpenSheet,
+  onStartProgram,
+}: ProgramActionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const [sheetName, setSheetName] = useState<SheetName>();
+
+  function openSheet(name: SheetName): void {
+    onOpenSheet();
+    setSheetName(name);
+  }
+
+  function closeSheet(): void {
+    setSheetName(undefined);
+  }
+
+  async function startProgram(source: ProgramSource, onSuccess: () => void): Promise<void> {
+    if (await program.flushSave()) onStartProgram(source, onSuccess);
+  }
+
+  function showClearedToast(): void {
+    if (program.isEdited && program.value.code.trim())
+      showToast(t('playground.cleared'), 'success');
+  }
+
+  return (
+    <>
+      <CodeActionBar>
+        <TextButton
+          icon={Library}
+          label={t('playground.examples')}
+          onPress={() => openSheet('examples')}
+        />
+        <TextButton
+          icon={Files}
+          label={t('playground.files.title')}
+          isLabelHidden={width / fontScale < MIN_WIDTH_FOR_FILES_LABEL}
+          onPress={() => openSheet('files')}
+        />
+        <VersionsButton
+          openDocument={program}
+          isLabelHidden={width / fontScale < MIN_WIDTH_FOR_VERSIONS_LABEL}
+          onOpen={onOpenSheet}
+        />
+        <TextButton
+          icon={Eraser}
+          color="textMuted"
+          label={t('playground.clear')}
+          className="ml-auto"
+          disabled={program.value.code === ''}
+          onPress={() => void startProgram({ code: '' }, showClearedToast)}
+        />
+      </CodeActionBar>
+      {sheetName === 'examples' && (
+        <ExamplesSheet
+          onSelect={(source) => void startProgram(source, closeSheet)}
+          onDismiss={closeSheet}
+        />
+      )}
+      {sheetName === 'files' && (
+        <FilesSheet
+          programId={program.value.id}
+          exampleFiles={runController.exampleFiles}
+          isRunning={runController.isRunning}
+          onDismiss={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Files from 'lucide-react-native/icons/files';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+import type { ProgramRunController } from '../useProgramRun';
+import { formatFileLimits } from './formatters';
+
+type NoticeKind = 'example' | 'overLimit' | 'discarded';
+
+function getNoticeKind({ run, exampleFiles }: ProgramRunController): NoticeKind | undefined {
+  if (exampleFiles) return 'example';
+  const status = run?.result?.fileChanges?.status;
+  return status === 'overLimit' || status === 'discarded' ? status : undefined;
+}
+
+/** Renders nothing unless the latest run wrote files that were not stored. */
+export function FileNotice({ runController }: { runController: ProgramRunController }): ReactNode {
+  const { t } = useTranslation();
+  const kind = getNoticeKind(runController);
+  const message = kind && t(`playground.files.notices.${kind}.message`, formatFileLimits(t));
+  useAnnouncement(message);
+  if (!kind) return null;
+
+  const isExample = kind === 'example';
+  return (
+    <Callout
+      title={t(`playground.files.notices.${kind}.title`)}
+      icon={isExample ? Files : FileX}
+      tone={isExample ? 'info' : 'warning'}
+      action={
+        isExample && (
+          <TextButton
+            icon={FolderOpen}
+            color="info"
+            label={t('playground.files.saveExample')}
+            onPress={() => void runController.saveExample()}
+          />
+        )
+      }
+    >
+      <Text variant="bodySmall">{message}</Text>
+    </Callout>
+  );
+}

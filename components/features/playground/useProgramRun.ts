@@ -1,0 +1,51 @@
+import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
+import type { ProgramFile } from '@/src/python/files';
+import type { RunRequest, RunResult } from '@/src/python/types';
+import { useReadProgramFiles, useReplaceProgramFiles } from '@/src/queries/programFiles';
+
+import type { OpenProgram } from './useProgram';
+
+export interface ProgramRunController extends PythonRunController {
+  /** The files that the latest run of an untouched example wrote. They are not stored. */
+  exampleFiles: ProgramFile[] | undefined;
+  /** Adds the untouched example to My programs, with `exampleFiles`. */
+  saveExample: () => Promise<void>;
+}
+
+/** Runs `program` with its files, and stores the code that ran and the files that it left. */
+export function useProgramRun(program: OpenProgram): ProgramRunController {
+  const controller = usePythonRun();
+  const readFiles = useReadProgramFiles();
+  const { mutate: replaceFiles } = useReplaceProgramFiles();
+  const programId = program.value.id;
+  const fileChanges = controller.run?.result?.fileChanges;
+  const exampleFiles =
+    !program.isEdited && fileChanges?.status === 'changed' ? fileChanges.files : undefined;
+
+  async function startRun(request: RunRequest): Promise<RunResult | undefined> {
+    // Files that are read during a run would lack its changes.
+    if (controller.isRunning) return undefined;
+    const files = await readFiles(programId);
+    if (!files) return undefined;
+
+    const pendingResult = controller.startRun({ ...request, files });
+    if (program.isEdited && request.code !== controller.run?.request.code) {
+      program.keepVersion({ kind: 'run', code: request.code });
+    }
+    // The program's row must be queued before its files.
+    void program.flushSave();
+
+    const result = await pendingResult;
+    if (result?.fileChanges?.status === 'changed') {
+      replaceFiles({ programId, files: result.fileChanges.files });
+    }
+    return result;
+  }
+
+  async function saveExample(): Promise<void> {
+    program.editValue({});
+    if (await program.flushSave()) replaceFiles({ programId, files: exampleFiles ?? [] });
+  }
+
+  return { ...controller, startRun, exampleFiles, saveExample };
+}

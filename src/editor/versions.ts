@@ -1,0 +1,75 @@
+/** `edit` is the text from before a large deletion or replacement, and `run` is text that was run. */
+export type VersionKind = 'edit' | 'run';
+
+/** Each kind has its own limit for each document, so runs cannot evict deleted text. */
+export const MAX_VERSION_COUNTS: Record<VersionKind, number> = { edit: 30, run: 20 };
+
+export interface NewVersion {
+  kind: VersionKind;
+  code: string;
+}
+
+export interface Version extends NewVersion {
+  id: number;
+  createdAt: Date;
+}
+
+/** A document with the versions to store in the same transaction, oldest first. */
+export type WithVersions<Value> = Value & { versions?: NewVersion[] };
+
+export function getProgramKey(programId: string): string {
+  return `program/${programId}`;
+}
+
+export function getExerciseKey(exerciseId: string): string {
+  return `exercise/${exerciseId}`;
+}
+
+/** A removal is large from half of the text, clamped to this range. */
+const MIN_LARGE_REMOVAL_LENGTH = 5;
+const MAX_LARGE_REMOVAL_LENGTH = 30;
+
+function isLargeRemoval(code: string, removedLength: number): boolean {
+  const threshold = Math.min(code.length / 2, MAX_LARGE_REMOVAL_LENGTH);
+  return removedLength >= Math.max(threshold, MIN_LARGE_REMOVAL_LENGTH);
+}
+
+/** Returns the combined length of the common prefix and the common suffix. */
+function measureCommonEnds(left: string, right: string): number {
+  const maxLength = Math.min(left.length, right.length);
+  let length = 0;
+  while (length < maxLength && left[length] === right[length]) length++;
+  for (let index = -1; length < maxLength && left.at(index) === right.at(index); index--) length++;
+  return length;
+}
+
+export interface EditAnalysis {
+  /** The text to keep as an `edit` version. */
+  versionCode?: string;
+  /** While consecutive edits only delete, as a held Backspace does: the text before the first. */
+  codeBeforeDeletions?: string;
+}
+
+/** `codeBeforeDeletions` comes from the analysis of the previous edit. */
+export function analyzeEdit(
+  oldCode: string,
+  newCode: string,
+  codeBeforeDeletions = oldCode,
+): EditAnalysis {
+  const commonLength = measureCommonEnds(oldCode, newCode);
+  const removedLength = oldCode.length - commonLength;
+  const insertedLength = newCode.length - commonLength;
+  const isLarge = isLargeRemoval(oldCode, removedLength);
+  if (insertedLength > 0) {
+    const isPasteOverText = insertedLength > 1 && removedLength > 1;
+    return isLarge || isPasteOverText ? { versionCode: oldCode } : {};
+  }
+
+  const earlierRemovedLength = codeBeforeDeletions.length - oldCode.length;
+  const isAlreadyKept = isLargeRemoval(codeBeforeDeletions, earlierRemovedLength);
+  if (isAlreadyKept && removedLength < MAX_LARGE_REMOVAL_LENGTH) return { codeBeforeDeletions };
+  if (isLarge) return { versionCode: oldCode };
+  return isLargeRemoval(codeBeforeDeletions, earlierRemovedLength + removedLength)
+    ? { versionCode: codeBeforeDeletions, codeBeforeDeletions }
+    : { codeBeforeDeletions };
+}

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  PlaygroundScreen,
+  PlaygroundTabScreen,
+} from '@/components/features/playground/PlaygroundScreen';
+import { TraceScreen } from '@/components/features/trace/TraceScreen';
+import { typeCode } from '@/test/support/editor';
+import { pressButton } from '@/test/support/interactions';
+import type { TestServices } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
+
+const scenario = 'fourPrograms';
+const files = [{ path: 'log.txt', base64: 'YQ==' }];
+
+function listLastRequestPaths({ pythonRunner }: TestServices) {
+  return pythonRunner.requests.at(-1).files.map(({ path }) => path);
+}
+
+describe('an untouched example that wrote a file', () => {
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await renderScreen(PlaygroundScreen, { params: { code: 'write()' } });
+    services.pythonRunner.setResult('write()', { fileChanges: { status: 'changed', files } });
+    await pressButton('Run');
+  });
+
+  it('starts its second run without it', async () => {
+    await pressButton('Run');
+
+    expect(listLastRequestPaths(services)).toEqual([]);
+  });
+
+  it('keeps it once the example is saved', async () => {
+    await pressButton('Save to My programs');
+    await pressButton('Run');
+
+    expect(listLastRequestPaths(services)).toEqual(['log.txt']);
+  });
+});
+
+describe("a saved program's files", () => {
+  it.each([
+    ['overLimit', 'Too much to keep'],
+    ['discarded', 'File changes not kept'],
+  ] as const)('stay after a run with the status %s, which shows "%s"', async (status, title) => {
+    const services = await renderScreen(PlaygroundTabScreen, { scenario });
+    services.pythonRunner.setResult('write()', { fileChanges: { status } });
+    await typeCode('write()');
+    await pressButton('Run');
+    await pressButton('Run');
+
+    expect(screen.getByRole('heading', { name: title })).toBeVisible();
+    expect(listLastRequestPaths(services)).toEqual(['backup/scores.db', 'scores.txt']);
+  });
+
+  it('lose a file that is deleted in the sheet', async () => {
+    const services = await renderScreen(PlaygroundTabScreen, { scenario });
+
+    for (const name of ['Files', /^scores.txt/, 'Delete', 'Yes, delete', 'Close', 'Run']) {
+      await pressButton(name);
+    }
+
+    expect(listLastRequestPaths(services)).toEqual(['backup/scores.db']);
+  });
+
+  it('are passed to its Step through', async () => {
+    const params = { code: 'pass', programId: 'program-0' };
+
+    const services = await renderScreen(TraceScreen, { scenario, params });
+
+    expect(listLastRequestPaths(services)).toEqual(['backup/scores.db', 'scores.txt']);
+  });
+});

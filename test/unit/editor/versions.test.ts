@@ -1,0 +1,48 @@
+import { analyzeEdit, type EditAnalysis } from '@/src/editor/versions';
+
+const CODE = 'scores = [7, 9, 10]\ntotal = sum(scores)\nprint("Total:", total)\nprint("Done")';
+
+/** Returns the text that is kept while the code goes through `codes`. */
+function listKeptCodes(...codes: string[]) {
+  let analysis: EditAnalysis = {};
+  return codes.slice(1).flatMap((code, index) => {
+    analysis = analyzeEdit(codes[index], code, analysis.codeBeforeDeletions);
+    return analysis.versionCode ?? [];
+  });
+}
+
+function listPrefixes(code: string) {
+  return Array.from({ length: code.length + 1 }, (_, length) => code.slice(0, length));
+}
+
+describe('analyzeEdit', () => {
+  it.each([
+    ['deleting everything', CODE, ''],
+    ['typing over everything', 'x = 1', 'y'],
+    ['deleting two lines', CODE, 'scores = [7, 9, 10]\nprint("Done")'],
+    ['pasting text of the same length', 'print("first")', 'print("other")'],
+    ['pasting longer text', 'x = 1', CODE],
+  ])('keeps the text from before %s', (_name, oldCode, newCode) => {
+    expect(listKeptCodes(oldCode, newCode)).toEqual([oldCode]);
+  });
+
+  it('keeps the whole text once while Backspace is held', () => {
+    expect(listKeptCodes(...listPrefixes(CODE).reverse())).toEqual([CODE]);
+  });
+
+  it('keeps the text from before each of two pastes', () => {
+    expect(listKeptCodes('a = 1', 'b = 2', 'c = 3')).toEqual(['a = 1', 'b = 2']);
+  });
+
+  it('keeps the corrected text when everything is deleted after a Backspace', () => {
+    expect(listKeptCodes('print(1))', 'print(1)', '')).toEqual(['print(1)']);
+  });
+
+  it('keeps nothing while text is typed', () => {
+    expect(listKeptCodes(...listPrefixes(CODE))).toEqual([]);
+  });
+
+  it('keeps nothing when a typo is corrected', () => {
+    expect(listKeptCodes('prnit', 'prni', 'prn', 'pr', 'pri', 'prin', 'print')).toEqual([]);
+  });
+});
