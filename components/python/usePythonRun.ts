@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import { logError } from '@/src/logging/logError';
+import type { DrawingCommand } from '@/src/python/drawing/types';
 import type { InputRequest, OutputChunk, RunRequest, RunResult } from '@/src/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
@@ -13,6 +14,8 @@ export interface PythonRun {
   phase: 'running' | 'finished' | 'startFailed';
   /** The output so far, in the order in which it was printed. */
   chunks: OutputChunk[];
+  /** The drawing so far. Absent until the program uses a turtle. */
+  drawing?: DrawingCommand[];
   /** Present while an interactive run waits for `sendInput`. Its phase stays `running`. */
   inputRequest?: InputRequest;
   /** Present when phase is `finished`. */
@@ -45,17 +48,23 @@ export function usePythonRun(): PythonRunController {
       const controller = new AbortController();
       activeControllerRef.current = controller;
       let chunks: OutputChunk[] = [];
+      let drawing: DrawingCommand[] | undefined;
       function appendOutput(newChunks: OutputChunk[]): void {
         chunks = [...chunks, ...newChunks];
-        setRun({ request, phase: 'running', chunks });
+        setRun({ request, phase: 'running', chunks, drawing });
+      }
+      function appendDrawing(commands: DrawingCommand[]): void {
+        drawing = (drawing ?? []).concat(commands);
+        setRun({ request, phase: 'running', chunks, drawing });
       }
       appendOutput([]);
       const result = await pythonRunner
         .runCode(request, {
           signal: controller.signal,
           onOutput: appendOutput,
+          onDrawing: appendDrawing,
           onInputRequest: (inputRequest) =>
-            setRun({ request, phase: 'running', chunks, inputRequest }),
+            setRun({ request, phase: 'running', chunks, drawing, inputRequest }),
         })
         .catch((error: unknown) => {
           logError('Cannot run the program', error);
@@ -63,7 +72,7 @@ export function usePythonRun(): PythonRunController {
         });
       if (activeControllerRef.current !== controller) return undefined;
       activeControllerRef.current = null;
-      setRun({ request, phase: result ? 'finished' : 'startFailed', chunks, result });
+      setRun({ request, phase: result ? 'finished' : 'startFailed', chunks, drawing, result });
       return result;
     },
     [pythonRunner],

@@ -2,11 +2,11 @@
 
 - id: graphics-module
   exceptionType: ModuleNotFoundError
-  messagePattern: ^No module named '_?(turtle|[Tt]kinter|pygame|curses|kivy|PyQt\d|PySide\d|matplotlib)['.]
-  hintTemplate: "`$1` draws in a window or screen of its own, and is not available in this app. You can use it with Python on a computer. Here, try drawing with `print`, as the Playground's text art examples do."
+  messagePattern: ^No module named '_?([Tt]kinter|pygame|curses|kivy|PyQt\d|PySide\d|matplotlib)['.]
+  hintTemplate: "`$1` draws in a window or screen of its own, and is not available in this app. You can use it with Python on a computer. Here, try `turtle`, as the Playground's Drawing examples do."
   lessonId: packages-and-environments
   sampleCode: |
-    import turtle
+    import tkinter
 
 - id: network-package
   exceptionType: ModuleNotFoundError

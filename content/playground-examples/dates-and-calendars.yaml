@@ -1,4 +1,4 @@
-order: 6
+order: 7
 topic: Dates and calendars
 examples:
   - id: birthday-calendar

@@ -1,4 +1,4 @@
-order: 3
+order: 4
 topic: Games
 examples:
   - id: fortune-teller

@@ -1,4 +1,4 @@
-order: 8
+order: 9
 topic: Going further
 examples:
   - id: fractal-triangle

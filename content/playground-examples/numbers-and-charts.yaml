@@ -1,4 +1,4 @@
-order: 5
+order: 6
 topic: Numbers and charts
 examples:
   - id: snack-chart

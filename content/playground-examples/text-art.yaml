@@ -1,4 +1,4 @@
-order: 2
+order: 3
 topic: Text art
 examples:
   - id: name-in-lights

@@ -1,4 +1,4 @@
-order: 4
+order: 5
 topic: Words and ciphers
 examples:
   - id: caesar-cipher

@@ -13,6 +13,12 @@ from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 _PYC_HEADER = MAGIC_NUMBER + bytes(12)
 _STANDARD_LIBRARY_PATH = "/lib/python314.zip"
 
+# Pyodide has no `turtle`. This one takes its names from the harness.
+_TURTLE_SOURCE = b"""
+import _snakelet.turtle
+_snakelet.turtle.export_names(globals())
+"""
+
 
 def compile_library(harness_directory: str, output_path: str) -> None:
     with ZipFile(output_path, "w") as archive:
@@ -29,5 +35,7 @@ def _read_sources(harness_directory: Path) -> Iterator[tuple[str, bytes]]:
         for filename in standard_library.namelist():
             if filename.endswith(".py"):
                 yield filename, standard_library.read(filename)
-    for path in sorted(harness_directory.glob("*.py")):
-        yield f"_snakelet/{path.name}", path.read_bytes()
+    for path in sorted(harness_directory.rglob("*.py")):
+        relative_path = path.relative_to(harness_directory)
+        yield f"_snakelet/{relative_path}", path.read_bytes()
+    yield "turtle.py", _TURTLE_SOURCE

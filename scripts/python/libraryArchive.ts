@@ -12,7 +12,7 @@ const HARNESS_DIRECTORY = path.join(__dirname, '../../webview/runner/harness');
 const COMPILER_PATH = path.join(__dirname, 'compile_library.py');
 
 async function hashInputs(): Promise<string> {
-  const harnessPaths = (await readdir(HARNESS_DIRECTORY))
+  const harnessPaths = (await readdir(HARNESS_DIRECTORY, { recursive: true }))
     .filter((filename) => filename.endsWith('.py'))
     .sort()
     .map((filename) => path.join(HARNESS_DIRECTORY, filename));

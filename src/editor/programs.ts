@@ -34,7 +34,7 @@ export function toProgramSource({ id, title, code, stdin }: PlaygroundExample): 
 /** Pre-fills stdin until the learner has used another input. `int` and `float` accept it too. */
 export const DEFAULT_STDIN = '42';
 
-const STDIN_NAME_PATTERN = /\b(?:input|stdin|fileinput|getpass)\b/g;
+const STDIN_NAME_PATTERN = /\b(?:input|stdin|fileinput|getpass|textinput|numinput)\b/g;
 
 /** True when `code` names a source of standard input outside its strings and comments. */
 export function readsStdin(code: string): boolean {

@@ -8,7 +8,7 @@ export interface PendingRun {
   /** Returns the request, with the progress so far of an interactive run. */
   getRequest: () => ResumableRequest;
   isAwaitingInput: () => boolean;
-  /** Adds `events` to the result, and passes their output to `onOutput`. */
+  /** Adds `events` to the result, and passes them on to `onOutput` and `onDrawing`. */
   recordEvents: (events: RunEvent[]) => void;
   requestInput: (inputRequest: InputRequest) => void;
   recordAnswer: (text: string | null) => void;
@@ -25,7 +25,7 @@ function describeInteraction(request: RunRequest): Pick<RunResult, 'answers' | '
 /** `onAbort` is called if `signal` aborts before the run settles. */
 export function createPendingRun(
   initialRequest: RunRequest,
-  { onOutput, onInputRequest, signal }: RunOptions,
+  { onOutput, onDrawing, onInputRequest, signal }: RunOptions,
   onAbort: () => void,
 ): PendingRun {
   const recorder = createRunRecorder(initialRequest);
@@ -52,6 +52,8 @@ export function createPendingRun(
       }
       const chunks = events.flatMap(listEventChunks);
       if (chunks.length > 0) onOutput?.(chunks);
+      const commands = events.flatMap((event) => (event.type === 'drawing' ? event.commands : []));
+      if (commands.length > 0) onDrawing?.(commands);
     },
     requestInput: ({ isMasked }) => {
       isAwaitingInput = true;

@@ -6,7 +6,7 @@ export interface Checkpoint {
   seed: string;
   /** The readings since the previous checkpoint. */
   clockReadings: number[];
-  /** The number of writes to the terminal since the start of the program. */
+  /** The number of writes to the terminal and the drawing since the start of the program. */
   writeCount: number;
 }
 

@@ -1,3 +1,4 @@
+import type { DrawingCommand } from './drawing/types';
 import { getRunError } from './errors';
 import type { Checkpoint } from './recording';
 import type { EncodedStep, TraceStep } from './trace/types';
@@ -7,6 +8,7 @@ import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
 export type RunEvent =
   | { type: 'output'; chunk: OutputChunk }
   | { type: 'truncated' }
+  | { type: 'drawing'; commands: DrawingCommand[] }
   /** The program has begun to change its files. */
   | { type: 'fileWrite' }
   | { type: 'caseResult'; caseResult: CaseResult }
@@ -34,6 +36,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   const finishedCases: CaseResult[] = [];
   const steps: TraceStep[] = [];
   let outputLength = 0;
+  let drawing: DrawingCommand[] | undefined;
   let hasWrittenFile = false;
 
   function decodeStep(step: EncodedStep): TraceStep {
@@ -42,7 +45,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
       const currentObject = object ?? steps.at(-1)?.objects[id];
       if (currentObject) objects[id] = currentObject;
     }
-    return { ...step, objects, outputLength };
+    return { ...step, objects, outputLength, drawingLength: drawing?.length };
   }
 
   function recordEvent(event: RunEvent): void {
@@ -54,11 +57,15 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
       case 'truncated':
         output.isTruncated = true;
         break;
+      case 'drawing':
+        drawing = (drawing ?? []).concat(event.commands);
+        break;
       case 'fileWrite':
         hasWrittenFile = true;
         break;
       case 'caseResult':
-        finishedCases.push(event.caseResult);
+        finishedCases.push({ ...event.caseResult, drawing });
+        drawing = undefined;
         break;
       case 'step':
         steps.push(decodeStep(event.step));
@@ -77,7 +84,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
 
   function createResult(outcome: RunOutcome): RunResult {
     const { status, error, wasMostlyAsleep } = outcome;
-    const result: RunResult = { status, error, wasMostlyAsleep, ...output };
+    const result: RunResult = { status, error, wasMostlyAsleep, drawing, ...output };
     if (outcome.fileChanges) result.fileChanges = outcome.fileChanges;
     else if (hasWrittenFile) result.fileChanges = { status: 'discarded' };
     if (request.cases) {

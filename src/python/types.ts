@@ -1,5 +1,6 @@
 import type { ExerciseCase } from '@/src/content/types';
 
+import type { DrawingCommand } from './drawing/types';
 import type { FileChanges, ProgramFile } from './files';
 import type { TextStyle } from './terminal/textStyle';
 import type { TraceStep } from './trace/types';
@@ -68,6 +69,8 @@ export interface CaseResult {
   actualValue?: string;
   error?: PythonError;
   traceback?: string;
+  /** Present if the case used a turtle. */
+  drawing?: DrawingCommand[];
 }
 
 export interface RunResult {
@@ -81,6 +84,8 @@ export interface RunResult {
   caseResults?: CaseResult[];
   /** The steps of a traced run, up to its end, timeout or crash. Empty after a syntax error. */
   steps?: TraceStep[];
+  /** What turtles drew, up to the end, timeout or crash. Absent if the program used none. */
+  drawing?: DrawingCommand[];
   /** Absent when the run was interrupted before it wrote to any file. */
   fileChanges?: FileChanges;
   /** True after a timeout that spent over half of the time limit in `sleep`. */
@@ -96,6 +101,8 @@ export type RunnerState = 'idle' | 'preparing' | 'ready' | 'running' | 'failed';
 export interface RunOptions {
   /** Receives output in the order in which it was printed. */
   onOutput?: (chunks: OutputChunk[]) => void;
+  /** Receives each drawing command once, in order. */
+  onDrawing?: (commands: DrawingCommand[]) => void;
   /** The run waits for `sendInput`, with no time limit. All earlier output has been passed on. */
   onInputRequest?: (inputRequest: InputRequest) => void;
   /** Aborting ends the run with status `stopped`. */

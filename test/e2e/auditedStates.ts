@@ -60,6 +60,9 @@ const PLAYGROUND: PreviewOptions = {
   scenario: 'fourPrograms',
   route: PLAYGROUND_TAB_ROUTE,
 };
+const DRAWING: PreviewOptions = {
+  route: { name: 'Playground', params: { code: 'import turtle\nturtle.dot(50)' } },
+};
 const PROGRAMS: PreviewOptions = { scenario: 'fourPrograms', route: { name: 'Programs' } };
 const SETTINGS: PreviewOptions = { route: { name: 'Settings' } };
 
@@ -157,6 +160,8 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     scenario: 'keyboardOpen',
     prepareScreen: (page) => getEditor(page).fill('input()'),
   },
+  'a drawing': createState(DRAWING, [/^Run$/], 'Enlarge'),
+  'the drawing sheet': createState(DRAWING, [/^Run$/, 'Enlarge'], 'Pinch to zoom'),
   'the examples sheet': createState(PLAYGROUND, ['Examples'], 'Snail race'),
   'the versions sheet': createState(PLAYGROUND, ['Earlier versions'], 'When you ran it'),
   'a version': createState(PLAYGROUND, ['Earlier versions', 'When you ran it'], 'Restore'),

@@ -12,6 +12,7 @@ interface HarnessHost {
   report_outcome: (outcomeJson: string) => void;
   report_case_result: (caseResultJson: string) => void;
   report_step: (stepJson: string) => void;
+  report_drawing: (commandJson: string) => void;
   report_failure: (exceptionName: string) => void;
   print_error: (text: string) => void;
   flush_output: () => void;

@@ -1,6 +1,7 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
 import type { ExerciseCase } from '@/src/content/types';
+import type { DrawingCommand } from '@/src/python/drawing/types';
 import type { ProgramFile } from '@/src/python/files';
 import { getRecording, type ResumableRequest } from '@/src/python/recording';
 import type { RunOutcome } from '@/src/python/runRecorder';
@@ -76,6 +77,7 @@ export async function startInterpreter(
     },
     report_step: (json) =>
       execution?.reporter.reportEvent({ type: 'step', step: JSON.parse(json) as EncodedStep }),
+    report_drawing: (json) => execution?.reporter.writeDrawing(JSON.parse(json) as DrawingCommand),
     report_failure: (exceptionName) => reportCrash(exceptionName, ''),
     print_error: (text) => execution?.reporter.writeFinalError(text),
     flush_output: () => execution?.reporter.flushEvents(),

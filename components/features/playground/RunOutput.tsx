@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
+import { DrawingPlayer } from '@/components/code/drawing/DrawingPlayer';
 import { OutputPanel } from '@/components/code/OutputPanel';
 import { CodeFixButton } from '@/components/editor/CodeFixButton';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -78,18 +79,22 @@ export function RunOutput({
 
   const chunks = run?.chunks ?? [];
   const error = result && getRunError(result);
+  const hasOnlyDrawing = run?.drawing && chunks.length === 0 && result?.status === 'ok';
   return (
     <>
       {runnerState === 'failed' && <StartFailureNotice onRetry={pythonRunner.prepareInterpreter} />}
-      <View onLayout={onPanelLayout}>
-        <OutputPanel
-          chunks={chunks}
-          error={result?.error}
-          hasCursor={run?.inputRequest !== undefined}
-          badge={run && <Badge label={status} tone={STATUS_TONES[result?.status ?? 'running']} />}
-        >
-          {chunks.length === 0 && <EmptyOutputNote run={run} />}
-        </OutputPanel>
+      <View className="gap-3" onLayout={onPanelLayout}>
+        {run?.drawing && <DrawingPlayer commands={run.drawing} />}
+        {!hasOnlyDrawing && (
+          <OutputPanel
+            chunks={chunks}
+            error={result?.error}
+            hasCursor={run?.inputRequest !== undefined}
+            badge={run && <Badge label={status} tone={STATUS_TONES[result?.status ?? 'running']} />}
+          >
+            {chunks.length === 0 && <EmptyOutputNote run={run} />}
+          </OutputPanel>
+        )}
       </View>
       {error && <CodeFixButton code={code} error={error} onFix={onFix} />}
       {run && error && <ErrorHintCard error={error} code={run.request.code} />}

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
 import { OutputPanel } from '@/components/code/OutputPanel';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ErrorHintCard } from '@/components/python/ErrorHintCard';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import { mergeChunks } from '@/src/python/chunks';
+import { createTimeline } from '@/src/python/drawing/timeline';
 import { getRunError } from '@/src/python/errors';
 import type { OutputChunk, RunResult } from '@/src/python/types';
 
@@ -31,6 +33,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   const { t } = useTranslation();
   const [stepIndex, setStepIndex] = useState(0);
   const mergedChunks = useMemo(() => mergeChunks(chunks), [chunks]);
+  const timeline = useMemo(() => result.drawing && createTimeline(result.drawing), [result]);
 
   const { steps = [] } = result;
   const step = steps[stepIndex];
@@ -49,6 +52,13 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
     <>
       <TraceCode code={code} markedLine={getMarkedLine(step, result.error, t)} />
       <ScreenScrollView>
+        {timeline && (
+          <DrawingPanel
+            size="compact"
+            timeline={timeline}
+            commandCount={step?.drawingLength ?? 0}
+          />
+        )}
         {narrations.map((narration, index) => (
           <NarrationCard key={index} {...narration} />
         ))}

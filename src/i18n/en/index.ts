@@ -1,6 +1,7 @@
 export { common } from './common';
 export { content } from './content';
 export { daily } from './daily';
+export { drawing } from './drawing';
 export { editor } from './editor';
 export { exercises } from './exercises';
 export { learn } from './learn';
@@ -13,3 +14,4 @@ export { settings } from './settings';
 export { tests } from './tests';
 export { run } from './run';
 export { trace } from './trace';
+export { zoom } from './zoom';

@@ -77,9 +77,11 @@ export interface TraceStep {
   exception?: { type: string; message: string };
   /** UTF-16 units of stdout and stderr together that precede this step. */
   outputLength: number;
+  /** The number of drawing commands that precede this step. Absent before the first. */
+  drawingLength?: number;
 }
 
 /** A step as the harness reports it: an object that has not changed is null. */
-export interface EncodedStep extends Omit<TraceStep, 'objects' | 'outputLength'> {
+export interface EncodedStep extends Omit<TraceStep, 'objects' | 'outputLength' | 'drawingLength'> {
   objects: Record<string, TraceObject | null>;
 }

@@ -6,6 +6,7 @@ describe('readsStdin', () => {
     ['print(f"{input()}")', true],
     ['import sys\nsys.stdin.read()', true],
     ['print("input()")  # input()', false],
+    ['screen.numinput("Star", "Points?")', true],
     ['user_input = 1', false],
   ])('returns for %j: %s', (code, expected) => {
     expect(readsStdin(code)).toBe(expected);

@@ -1,3 +1,4 @@
+import type { DrawingCommand } from '@/src/python/drawing/types';
 import type { Checkpoint } from '@/src/python/recording';
 import type { RunEvent } from '@/src/python/runRecorder';
 import type { OutputChunk } from '@/src/python/types';
@@ -12,6 +13,8 @@ const MAX_UNBUFFERED_BYTE_COUNT = 4_000;
 
 export interface Reporter {
   writeOutput: (stream: OutputChunk['stream'], bytes: Uint8Array) => void;
+  /** Holds `command` until the next flush. */
+  writeDrawing: (command: DrawingCommand) => void;
   /** Echoes a line of input. */
   writeAnswer: (text: string) => void;
   /** Writes the traceback or exit message, which has an output limit of its own. */
@@ -37,12 +40,15 @@ export function createReporter(options: ReporterOptions): Reporter {
   const limiter = createOutputLimiter();
   const buffer = createOutputBuffer(limiter.writeChunk);
   let events: RunEvent[] = [];
+  const drawingCommands: DrawingCommand[] = [];
   let writeCount = 0;
   let interval = { endTime: 0, writeCount: 0, byteCount: 0 };
 
   function collectOutput(): void {
     buffer.flushBytes();
     events = events.concat(limiter.takeEvents());
+    if (drawingCommands.length > 0)
+      events.push({ type: 'drawing', commands: drawingCommands.splice(0) });
   }
 
   /** Replayed writes still reach the limiter, whose screen must match that of the app. */
@@ -90,6 +96,10 @@ export function createReporter(options: ReporterOptions): Reporter {
       interval.writeCount++;
       interval.byteCount += bytes.length;
       if (isUnbuffered) flushEvents();
+    },
+    writeDrawing: (command) => {
+      drawingCommands.push(command);
+      countWrite();
     },
     writeAnswer: (text) =>
       writeAfterOutput(() => limiter.writeChunk({ stream: 'stdout', text, kind: 'answer' })),

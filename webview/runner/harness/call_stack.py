@@ -7,6 +7,7 @@ from .comprehensions import ComprehensionsByFrame
 from .frames import list_traced_frames
 from .heap import HeapEncoder, JsonObject
 from .introspection import read_locals
+from .turtle_readers import omit_turtle_imports
 
 # A deeper call stack keeps only its outermost and innermost frames.
 _MAX_FRAME_COUNT = 8
@@ -41,9 +42,10 @@ def encode_call_stack(
             overrides = {"id": comprehension_id, "kind": "comprehension"}
             encoded_frames.append(encoded_frame | overrides)
             variables_by_id[comprehension_id] = comprehension.read_variables()
-            variables_by_id[id(frame)] = comprehension.read_outer_variables()
+            variables = comprehension.read_outer_variables()
         else:
-            variables_by_id[id(frame)] = read_locals(frame.f_locals)
+            variables = read_locals(frame.f_locals)
+        variables_by_id[id(frame)] = omit_turtle_imports(variables)
         encoded_frames.append(encoded_frame)
     fields["objects"] = heap_encoder.encode_objects(
         variables_by_id, extra_root

@@ -11,6 +11,7 @@ class Host:
     report_outcome: Callable[[str], None]
     report_case_result: Callable[[str], None]
     report_step: Callable[[str], None]
+    report_drawing: Callable[[str], None]
     report_failure: Callable[[str], None]
     print_error: Callable[[str], None]
     flush_output: Callable[[], None]

@@ -19,6 +19,7 @@ from .introspection import (
     read_instance_dict,
 )
 from .object_contents import ObjectContents, create_record
+from .turtle_readers import is_turtle, read_turtle
 
 _MAX_MESSAGE_LENGTH = 200
 
@@ -71,6 +72,8 @@ def _is_printable(cls: type) -> bool:
 
 
 def _read_instance(instance: object) -> ObjectContents:
+    if is_turtle(instance):
+        return read_turtle(instance)
     cls = type(instance)
     if get_module_name(cls) == "__main__" or cls is SimpleNamespace:
         return create_record(read_attributes(instance))

@@ -1,0 +1,82 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { getFrameAfter } from '@/src/python/drawing/frame';
+import type { Timeline } from '@/src/python/drawing/timeline';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
+
+import { CodeActionBar } from '../CodeActionBar';
+import { CodePanel } from '../CodePanel';
+import { describeDrawing } from './describeDrawing';
+import { DrawingSheet } from './DrawingSheet';
+import { LayeredDrawing } from './LayeredDrawing';
+
+/** Shares of the window's height. */
+const MAX_HEIGHT_RATIOS = { regular: 0.4, compact: 0.22 };
+
+interface DrawingPanelProps {
+  timeline: Timeline;
+  /** Shows the drawing after this many commands, instead of all. */
+  commandCount?: number;
+  size?: keyof typeof MAX_HEIGHT_RATIOS;
+  /** `TextButton`s before Enlarge. */
+  actions?: ReactNode;
+  /** Replaces the still drawing in the panel, but not in the sheet or the text alternative. */
+  children?: ReactNode;
+}
+
+export function DrawingPanel({
+  timeline,
+  commandCount,
+  size = 'regular',
+  actions,
+  children,
+}: DrawingPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const frame = useMemo(() => getFrameAfter(timeline, commandCount), [timeline, commandCount]);
+  const description = useMemo(() => describeDrawing(timeline, frame, t), [timeline, frame, t]);
+  const height = Math.min(
+    window.width - 2 * SCREEN_GUTTER,
+    window.height * MAX_HEIGHT_RATIOS[size],
+  );
+  const truncation = frame.commandCount === timeline.commands.length && timeline.truncation;
+
+  return (
+    <CodePanel>
+      <View accessible role="img" aria-label={description} style={{ height: Math.round(height) }}>
+        {children ?? <LayeredDrawing timeline={timeline} frame={frame} />}
+      </View>
+      {truncation && (
+        <View className="border-t border-border bg-warning-soft px-3.5 py-2.5">
+          <Text variant="caption" color="warning">
+            {t(`drawing.truncated.${truncation.limitName}`, { limit: truncation.limit })}
+          </Text>
+        </View>
+      )}
+      <CodeActionBar>
+        {actions}
+        <TextButton
+          icon={Maximize2}
+          color="textMuted"
+          label={t('drawing.enlarge')}
+          className="ml-auto"
+          onPress={() => setIsEnlarged(true)}
+        />
+      </CodeActionBar>
+      {isEnlarged && (
+        <DrawingSheet
+          timeline={timeline}
+          frame={frame}
+          description={description}
+          onDismiss={() => setIsEnlarged(false)}
+        />
+      )}
+    </CodePanel>
+  );
+}

@@ -1,0 +1,53 @@
+"""Colours. A colour string is a Tk name, a hex code, or "" for transparent."""
+
+import re
+from typing import cast
+
+from .color_names import HEX_DIGITS_BY_NAME
+from .errors import TurtleGraphicsError
+from .settings import settings
+
+type Color = str | tuple[float, ...]
+
+_HEX_PATTERN = re.compile(r"#(?:[0-9a-fA-F]{3}){1,4}")
+
+# For a float channel, `%` raises the same TypeError as on a desktop.
+_HEX_FORMAT = "#%02x%02x%02x"
+
+
+def encode_color(color: str) -> str | None:
+    """Return `color` as #rrggbb, or None if it is transparent or unknown."""
+    if not _HEX_PATTERN.fullmatch(color):
+        digits = HEX_DIGITS_BY_NAME.get(color.lower().replace(" ", ""))
+        return digits and f"#{digits}"
+    width = len(color) // 3
+    starts = range(1, len(color), width)
+    channels = [(color[start : start + width] * 2)[:2] for start in starts]
+    return f"#{''.join(channels)}".lower()
+
+
+def parse_color(*arguments: object) -> str:
+    """Return the colour string for a string, a triple or three numbers."""
+    color = arguments[0] if len(arguments) == 1 else arguments
+    if isinstance(color, str):
+        if color and encode_color(color) is None:
+            raise TurtleGraphicsError(f"bad color string: {color}")
+        return color
+    try:
+        red, green, blue = cast(tuple[float, ...], color)
+    except TypeError, ValueError:
+        raise TurtleGraphicsError(f"bad color arguments: {color}") from None
+    channels = [red, green, blue]
+    if settings.color_mode == 1:
+        channels = [round(255.0 * channel) for channel in channels]
+    if not all(0 <= channel <= 255 for channel in channels):
+        raise TurtleGraphicsError(f"bad color sequence: {color}")
+    return _HEX_FORMAT % tuple(channels)
+
+
+def describe_color(color: str) -> Color:
+    """Return a name unchanged, and a hex code in the current colour mode."""
+    if not color.startswith("#"):
+        return color
+    channels = bytes.fromhex(str(encode_color(color))[1:])
+    return tuple(channel * settings.color_mode / 255 for channel in channels)
