@@ -44,6 +44,17 @@ defineRunScreenshot(
   'What went wrong',
 );
 defineRunScreenshot('playground-time-limit', 'while True:\n    print("Again")', 'time limit');
+defineRunScreenshot(
+  'playground-terminal',
+  String.raw`print("مرحبا")
+print([1, 2, 3])
+for offset in (30, 40):
+    print(*(f"\033[{offset + n}m {n} \033[0m" for n in range(8)))
+print("\033[1mBold\033[0m and \033[90mgrey\033[0m")
+print("Saving 0%\rSaving 100%")`,
+  'Finished',
+);
+defineRunScreenshot('playground-long-error', 'raise ValueError("x\\n" * 100000)', 'Error on line');
 defineScreenshot('playground-too-long', {
   route,
   prepareScreen: (page) => pasteCode(getEditor(page), 'print("Hello, world")\n'.repeat(230)),

@@ -38,8 +38,8 @@ export async function buildRunnerPage(outputDirectory: string): Promise<void> {
   const html = renderPage({
     title: 'Python runner',
     script: pageScript,
-    bodyHtml: [
-      renderChunkedPayload('workerScript', Buffer.from(workerScript)),
+    bodyHtml: renderChunkedPayload('workerScript', Buffer.from(workerScript)),
+    trailingHtml: [
       renderChunkedPayload('gzippedWasm', gzipSync(wasm)),
       renderChunkedPayload('libraryArchive', await readFile(libraryArchivePath)),
     ].join(''),

@@ -5,6 +5,8 @@ export interface PageSource {
   /** Output of `bundleScript`, in which `</script` is escaped. It runs after bodyHtml is parsed. */
   script: string;
   bodyHtml: string;
+  /** Parsed after `script` has run. */
+  trailingHtml?: string;
   /** Sources of `script-src` besides the hash of `script`. */
   extraScriptSources?: string[];
   /** Directives that relax `default-src 'none'`, such as `font-src data:`. */
@@ -17,6 +19,7 @@ export function renderPage({
   title,
   script,
   bodyHtml,
+  trailingHtml = '',
   extraScriptSources = [],
   extraDirectives = [],
   extraViewportOptions = [],
@@ -39,7 +42,7 @@ export function renderPage({
 <meta name="viewport" content="${viewport}">
 <title>${title}</title>
 </head>
-<body>${bodyHtml}<script>${script}</script></body>
+<body>${bodyHtml}<script>${script}</script>${trailingHtml}</body>
 </html>
 `;
 }

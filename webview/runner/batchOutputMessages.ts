@@ -1,6 +1,6 @@
 import type { PageMessage } from '@/src/python/pageProtocol';
 
-const BATCH_DELAY_MS = 30;
+const BATCH_DELAY_MS = 50;
 
 type PostMessage = (message: PageMessage) => void;
 

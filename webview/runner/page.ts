@@ -9,17 +9,20 @@ import type { WorkerMessage, WorkerOptions } from './workerProtocol';
 const workerUrl = URL.createObjectURL(
   new Blob([extractPayload('workerScript')], { type: 'text/javascript' }),
 );
-const workerOptions: WorkerOptions = {
+// The large payloads follow this script, so that the worker starts while they are parsed.
+const workerOptions = new Promise((resolve) =>
+  document.addEventListener('DOMContentLoaded', resolve),
+).then((): WorkerOptions => ({
   gzippedWasm: extractPayload('gzippedWasm'),
   libraryArchive: extractPayload('libraryArchive'),
   maxTouchPoints: navigator.maxTouchPoints,
-};
+}));
 
 function startWorker(onMessage: (message: WorkerMessage) => void): InterpreterWorker {
   const worker = new Worker(workerUrl);
   worker.onmessage = (event: MessageEvent<WorkerMessage>) => onMessage(event.data);
   worker.onerror = ({ message }) => onMessage({ type: 'failed', message });
-  worker.postMessage(workerOptions);
+  void workerOptions.then((options) => worker.postMessage(options));
   return {
     postRequest: (request) => worker.postMessage(request),
     terminate: () => {

@@ -110,6 +110,11 @@ export const INTERACTIVE_CASES: InteractiveCase[] = [
     code: 'print("a" * 20000)\nprint("\\033[2Jb")',
     expectedScreen: 'b',
   },
+  {
+    name: 'keeps the screen after another shell command',
+    code: 'import os\nprint("old")\nos.system("echo clear")',
+    expectedScreen: 'old',
+  },
   ...[
     'os.system("cls" if os.name == "nt" else "clear")',
     'os.system("cls || clear")',

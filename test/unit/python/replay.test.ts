@@ -49,6 +49,12 @@ it('traces the same run from its recording', async () => {
   expect(trace).toMatchObject({ status: 'ok', stdout });
 });
 
+it('drops the writes that were reported before the run was resumed', async () => {
+  const request = { code: 'print("a", "b", end="")', stdin: '', reportedWriteCount: 2 };
+
+  expect((await runRequest(request)).stdout).toBe('b');
+});
+
 it('skips the sleeps of a recording', async () => {
   // Ten readings of the time 1, which is more than the program takes.
   const recording = { clockReadings: [[1, 10]], answers: [] };

@@ -123,7 +123,7 @@ it('posts the output of one animation frame as one message', () => {
   );
 
   events.forEach((event) => postBatched({ type: 'output', runId: 1, events: [event] }));
-  jest.advanceTimersByTime(30);
+  jest.advanceTimersByTime(50);
 
   expect(postMessage.mock.calls).toEqual([[{ type: 'output', runId: 1, events }]]);
 });

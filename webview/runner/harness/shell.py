@@ -7,7 +7,8 @@ import sys
 from collections.abc import Callable
 from functools import wraps
 
-_CLEAR_COMMANDS = {"clear", "cls", "reset"}
+# Matches "clear", "cls || clear", "tput reset" and "['cmd', '/c', 'cls']".
+_CLEAR_PATTERN = r"(?i)(^|[&|;/]|tput|/c)\W*(clear|cls|reset)\b"
 _CLEAR_SEQUENCE = "\x1b[H\x1b[2J"
 
 # The wait status of a shell that did not find the command.
@@ -43,12 +44,8 @@ def _intercept_clear[Result](
 
 
 def _run_clear_command(command: object) -> bool:
-    """Clear the screen if `command` would, and return whether it did.
-
-    `command` is a string such as "cls || clear", or a list of arguments.
-    """
-    words = re.findall(r"[\w.-]+", str(command).lower())
-    if _CLEAR_COMMANDS.isdisjoint(words):
+    """Clear the screen if `command` would, and return whether it did."""
+    if not re.search(_CLEAR_PATTERN, str(command)):
         return False
     sys.stdout.flush()
     # Like a child process, this bypasses the captured output of a graded case.

@@ -11,8 +11,10 @@ interface EmscriptenModule {
   HEAP64: BigInt64Array;
   stringToNewUTF8: (text: string) => number;
   _PyRun_SimpleString: (address: number) => number;
+  _sbrk: (increment: number) => number;
   _dump_traceback: () => void;
   _emscripten_stack_get_current: () => number;
+  _emscripten_stack_get_end: () => number;
   __emscripten_stack_restore: (address: number) => void;
 }
 
@@ -78,14 +80,20 @@ export function disableProxyFinalizers(): void {
   };
 }
 
-/** Copies the wasm memory, and returns the function that restores it. */
+/**
+ * Copies the wasm memory, and returns the function that restores it. The memory holds static data,
+ * a stack that grows downwards, and the heap; the unused parts of the last two are not copied.
+ */
 export function snapshotMemory(pyodide: PyodideAPI): () => void {
   const module = getModule(pyodide);
-  const bytes = module.HEAPU8.slice();
   const stackPointer = module._emscripten_stack_get_current();
+  const heapEnd = module._sbrk(0);
+  const staticBytes = module.HEAPU8.slice(0, module._emscripten_stack_get_end());
+  const dynamicBytes = module.HEAPU8.slice(stackPointer, heapEnd);
   return () => {
-    module.HEAPU8.set(bytes);
-    module.HEAPU8.fill(0, bytes.length);
+    module.HEAPU8.set(staticBytes);
+    module.HEAPU8.set(dynamicBytes, stackPointer);
+    module.HEAPU8.fill(0, heapEnd);
     module.__emscripten_stack_restore(stackPointer);
   };
 }
