@@ -17,6 +17,8 @@ import { EditorPage, type EditorDocumentProps } from './EditorPage';
 const MIN_HEIGHT = 156;
 /** Share of the window's height at which the editor stops growing and scrolls. */
 const MAX_HEIGHT_RATIO = 0.36;
+/** More lines than fit in that share of any window. */
+const MAX_COUNTED_LINE_COUNT = 50;
 
 interface CodeEditorProps extends EditorDocumentProps {
   /** A `CodeActionBar`. It is hidden while the editor is expanded. */
@@ -34,7 +36,8 @@ export function CodeEditor({ children, ...documentProps }: CodeEditorProps): Rea
 
   const fontSize = useSettings().codeFontSize * fontScale;
   const lineHeight = getCodeLineHeight(fontSize);
-  const contentHeight = code.split('\n').length * lineHeight + 2 * EDITOR_VERTICAL_PADDING;
+  const lineCount = code.split('\n', MAX_COUNTED_LINE_COUNT).length;
+  const contentHeight = lineCount * lineHeight + 2 * EDITOR_VERTICAL_PADDING;
   const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * MAX_HEIGHT_RATIO));
 
   return (

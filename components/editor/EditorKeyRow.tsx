@@ -1,98 +1,101 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
-import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { PressableScale } from '@/components/ui/PressableScale';
+import { PressableScale, type PressableScaleProps } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import type { EditorCommand } from '@/src/editor/pageProtocol';
-import type { editor } from '@/src/i18n/en';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { MAX_CONTENT_WIDTH } from '@/src/theme/metrics';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
+import { CompletionRow } from './CompletionRow';
+import { getKeyLayout, type EditorKey } from './editorKeys';
 import type { EditorSession } from './useEditorSession';
 
-type EditorKey =
-  { name: EditorCommand; icon: LucideIcon } | { name: keyof typeof editor.keys; text: string };
+const PADDING = 4;
 
-/** The keys that a beginner needs most come first, because the row scrolls. */
-const KEYS: EditorKey[] = [
-  { name: 'indent', icon: ArrowRightToLine },
-  { name: 'openParenthesis', text: '(' },
-  { name: 'closeParenthesis', text: ')' },
-  { name: 'colon', text: ':' },
-  { name: 'doubleQuote', text: '"' },
-  { name: 'equals', text: '=' },
-  { name: 'cursorLeft', icon: ChevronLeft },
-  { name: 'cursorRight', icon: ChevronRight },
-  { name: 'undo', icon: Undo2 },
-  { name: 'outdent', icon: ArrowLeftToLine },
-  { name: 'openBracket', text: '[' },
-  { name: 'closeBracket', text: ']' },
-  { name: 'openBrace', text: '{' },
-  { name: 'closeBrace', text: '}' },
-  { name: 'underscore', text: '_' },
-  { name: 'comma', text: ',' },
-  { name: 'period', text: '.' },
-  { name: 'singleQuote', text: "'" },
-  { name: 'plus', text: '+' },
-  { name: 'minus', text: '-' },
-  { name: 'asterisk', text: '*' },
-  { name: 'slash', text: '/' },
-  { name: 'percent', text: '%' },
-  { name: 'lessThan', text: '<' },
-  { name: 'greaterThan', text: '>' },
-  { name: 'exclamationMark', text: '!' },
-  { name: 'hash', text: '#' },
-  { name: 'backslash', text: '\\' },
-  { name: 'redo', icon: Redo2 },
-];
+/** The touch targets of keys adjoin, and the gap between two keys is their padding. */
+function KeyButton({ children, ...props }: PressableScaleProps): ReactNode {
+  return (
+    <PressableScale isRepeatable className="flex-1 p-0.5" pressedScale={0.88} {...props}>
+      <View
+        className={mergeClasses(
+          'h-10 items-center justify-center rounded-xl border border-border bg-surface',
+          props['aria-expanded'] && 'border-primary bg-primary-soft',
+        )}
+      >
+        {children}
+      </View>
+    </PressableScale>
+  );
+}
+
+interface EditorKeyRowProps extends Pick<
+  EditorSession,
+  'callPage' | 'completionStore' | 'hasExtraKeys' | 'toggleExtraKeys'
+> {
+  hasCompletions: boolean;
+}
 
 /** Memoised, because its screen renders on every keystroke. */
 export const EditorKeyRow = memo(function EditorKeyRow({
   callPage,
-}: Pick<EditorSession, 'callPage'>): ReactNode {
+  completionStore,
+  hasCompletions,
+  hasExtraKeys,
+  toggleExtraKeys,
+}: EditorKeyRowProps): ReactNode {
   const { t } = useTranslation();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const { mainRow, extraRows } = getKeyLayout(width - 2 * PADDING);
+
+  function renderKey(key: EditorKey): ReactNode {
+    return (
+      <KeyButton
+        key={key.name}
+        aria-label={t(`editor.keys.${key.name}`)}
+        onPress={() =>
+          'text' in key ? callPage('insertText', key.text) : callPage('runCommand', key.name)
+        }
+      >
+        {'text' in key ? (
+          <Text font="monoBold" color="text" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {key.text}
+          </Text>
+        ) : (
+          <Icon icon={key.icon} size={18} />
+        )}
+      </KeyButton>
+    );
+  }
+
   return (
     <View
       role="toolbar"
       aria-label={t('editor.keyRow')}
-      className="border-t border-border bg-surface-muted"
+      className="items-center border-t border-border bg-surface-muted"
     >
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-1.5 px-2 py-1.5"
-      >
-        {KEYS.map((key) => (
-          <PressableScale
-            key={key.name}
-            isRepeatable
-            aria-label={t(`editor.keys.${key.name}`)}
-            pressedScale={0.88}
-            onPress={() =>
-              'text' in key ? callPage('insertText', key.text) : callPage('runCommand', key.name)
-            }
-          >
-            <View className="h-11 w-11 items-center justify-center rounded-xl border border-border bg-surface">
-              {'text' in key ? (
-                <Text font="monoBold" color="text" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-                  {key.text}
-                </Text>
-              ) : (
-                <Icon icon={key.icon} size={18} />
-              )}
+      <View style={{ width, padding: PADDING }}>
+        {hasCompletions && <CompletionRow callPage={callPage} completionStore={completionStore} />}
+        {hasExtraKeys &&
+          extraRows.map((row, rowIndex) => (
+            <View key={rowIndex} className="flex-row">
+              {row.map(renderKey)}
             </View>
-          </PressableScale>
-        ))}
-      </ScrollView>
+          ))}
+        <View className="flex-row">
+          {mainRow.map(renderKey)}
+          <KeyButton
+            aria-label={t('editor.moreKeys')}
+            aria-expanded={hasExtraKeys}
+            onPress={toggleExtraKeys}
+          >
+            <Icon icon={Ellipsis} size={18} color={hasExtraKeys ? 'primary' : 'text'} />
+          </KeyButton>
+        </View>
+      </View>
     </View>
   );
 });

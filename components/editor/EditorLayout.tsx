@@ -33,7 +33,7 @@ interface EditorLayoutProps {
  * `children` share the space above the key row. The tree keeps its shape, so the WebView stays.
  */
 export function EditorLayout({
-  session: { activeField, isExpanded, keyboardHeight, callPage, stopTyping },
+  session,
   resultScroll: { scrollViewRef, setViewportHeight, stopFollowing },
   header,
   footer,
@@ -41,6 +41,7 @@ export function EditorLayout({
   runButton,
   children,
 }: EditorLayoutProps): ReactNode {
+  const { activeField, isExpanded, canFitBars, keyboardHeight, stopTyping } = session;
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
@@ -56,7 +57,8 @@ export function EditorLayout({
 
   return (
     <>
-      {isExpanded ? (
+      {!isExpanded && header}
+      {isExpanded && canFitBars && (
         <HeaderBar>
           <IconButton icon={ChevronDown} label={t('editor.hideKeyboard')} onPress={stopTyping} />
           <Text
@@ -70,8 +72,6 @@ export function EditorLayout({
           </Text>
           {runButton}
         </HeaderBar>
-      ) : (
-        header
       )}
       <ScreenScrollView
         ref={scrollViewRef}
@@ -86,7 +86,15 @@ export function EditorLayout({
       >
         {children}
       </ScreenScrollView>
-      {hasKeyRow && <EditorKeyRow callPage={callPage} />}
+      {hasKeyRow && (
+        <EditorKeyRow
+          callPage={session.callPage}
+          completionStore={session.completionStore}
+          hasCompletions={canFitBars}
+          hasExtraKeys={session.hasExtraKeys}
+          toggleExtraKeys={session.toggleExtraKeys}
+        />
+      )}
       {!isExpanded && footer}
       {hasBottomSpacer && (
         <View

@@ -13,7 +13,9 @@ import editorPageAsset from '@/assets/generated/code-editor.html';
 import { Spinner } from '@/components/ui/Spinner';
 import type { EditorMessage } from '@/src/editor/pageProtocol';
 import { logError } from '@/src/logging/logError';
+import { MAX_CODE_LENGTH } from '@/src/python/limits';
 import { useServices } from '@/src/services/ServicesContext';
+import { showToast } from '@/src/stores/toastStore';
 import { useColors } from '@/src/theme/ThemeContext';
 import type { LocalWebViewHandle } from '@/src/webview/bridge';
 
@@ -42,7 +44,7 @@ interface EditorPageProps extends EditorDocumentProps {
 
 /** One mount of the CodeMirror page, synchronised with its props. */
 export function EditorPage({
-  session: { attachPage, callPage, startTyping },
+  session: { attachPage, callPage, completionStore, startTyping },
   code,
   revision,
   errorLineNumber,
@@ -82,9 +84,18 @@ export function EditorPage({
   );
 
   function handleMessage(message: EditorMessage): void {
-    if (message.type === 'ready') setIsReady(true);
-    else if (message.type === 'focus') startTyping('code');
-    else if (message.revision === revision) onChangeCode(message.code);
+    switch (message.type) {
+      case 'ready':
+        return setIsReady(true);
+      case 'focus':
+        return startTyping('code');
+      case 'completions':
+        return completionStore.setState(message.list);
+      case 'pasteRefused':
+        return showToast(t('editor.pasteRefused', { maxLength: MAX_CODE_LENGTH }), 'error');
+      case 'change':
+        if (message.revision === revision) onChangeCode(message.code);
+    }
   }
 
   return (

@@ -1,11 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
-import type { EditorPageApi } from '@/src/editor/pageProtocol';
+import { NO_COMPLETIONS, type CompletionList, type EditorPageApi } from '@/src/editor/pageProtocol';
 import { useServices } from '@/src/services/ServicesContext';
 import { useFontScale } from '@/src/theme/useFontScale';
 import { createCallScript, type LocalWebViewHandle } from '@/src/webview/bridge';
+
+import { EXTRA_KEYS_HEIGHT } from './editorKeys';
 
 /** Height above the keyboard from which a second panel fits beside a usable editor. */
 const MIN_SPLIT_HEIGHT = 440;
@@ -21,6 +24,13 @@ export interface EditorSession {
   isExpanded: boolean;
   /** False while the keyboard leaves room for the editor alone. */
   canFitSecondPanel: boolean;
+  /** True while the rows that the More key opens are shown. */
+  hasExtraKeys: boolean;
+  /** False while those rows need the space of the header and the completions. */
+  canFitBars: boolean;
+  /** A store, so that a cursor move renders only the chips. */
+  completionStore: StoreApi<CompletionList>;
+  toggleExtraKeys: () => void;
   startTyping: (field: EditorField) => void;
   stopTyping: () => void;
   attachPage: (page: LocalWebViewHandle | null) => void;
@@ -38,6 +48,13 @@ export function useEditorSession(): EditorSession {
   const pageRef = useRef<LocalWebViewHandle>(null);
   const [activeField, setActiveField] = useState<EditorField>();
   const isExpanded = activeField !== undefined && keyboardHeight > 0;
+  const [completionStore] = useState(() => createStore(() => NO_COMPLETIONS));
+  const [areExtraKeysOpen, setAreExtraKeysOpen] = useState(false);
+  const hasExtraKeys = areExtraKeysOpen && activeField === 'code';
+  const heightAboveKeyboard = windowHeight - keyboardHeight;
+  const availableHeight = heightAboveKeyboard - (hasExtraKeys ? EXTRA_KEYS_HEIGHT : 0);
+
+  const toggleExtraKeys = useCallback(() => setAreExtraKeysOpen((areOpen) => !areOpen), []);
 
   const attachPage = useCallback<EditorSession['attachPage']>((page) => {
     pageRef.current = page;
@@ -51,6 +68,7 @@ export function useEditorSession(): EditorSession {
   const releaseFocus = useCallback(() => {
     callPage('blurEditor');
     setActiveField(undefined);
+    setAreExtraKeysOpen(false);
   }, [callPage]);
 
   const stopTyping = useCallback(() => {
@@ -68,8 +86,11 @@ export function useEditorSession(): EditorSession {
     activeField,
     keyboardHeight,
     isExpanded,
-    canFitSecondPanel:
-      !isExpanded || (windowHeight - keyboardHeight) / fontScale >= MIN_SPLIT_HEIGHT,
+    canFitSecondPanel: !isExpanded || availableHeight / fontScale >= MIN_SPLIT_HEIGHT,
+    hasExtraKeys,
+    canFitBars: !hasExtraKeys || heightAboveKeyboard >= MIN_SPLIT_HEIGHT,
+    completionStore,
+    toggleExtraKeys,
     startTyping: setActiveField,
     stopTyping,
     attachPage,

@@ -19,6 +19,16 @@ export async function typeCode(editor: Locator, code: string): Promise<void> {
   }
 }
 
+/** Starts or updates a composition, as a phone's keyboard does while a word is typed. */
+export async function composeText(page: Page, text: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.imeSetComposition', {
+    text,
+    selectionStart: text.length,
+    selectionEnd: text.length,
+  });
+}
+
 /** Replaces the text of `editor` through a paste event. */
 export async function pasteCode(editor: Locator, code: string): Promise<void> {
   await editor.press('ControlOrMeta+a');

@@ -15,7 +15,7 @@ export {
 } from './learn';
 export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
-export { keyboardOpen, pythonStartFails, pythonStartHangs } from './playground';
+export { keyboardOpen, oversizedProgram, pythonStartFails, pythonStartHangs } from './playground';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
 export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
 export {

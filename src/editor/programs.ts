@@ -1,6 +1,7 @@
-import { parser } from '@lezer/python';
-
 import type { PlaygroundExample } from '@/src/content/types';
+import { LITERAL_PATTERN, stripLiterals } from '@/src/python/pythonLiterals';
+
+import { MAX_DOCUMENT_LENGTH } from './pageProtocol';
 
 export interface Program {
   id: string;
@@ -34,12 +35,25 @@ export function toProgramSource({ id, title, code, stdin }: PlaygroundExample): 
 /** Pre-fills stdin until the learner has used another input. `int` and `float` accept it too. */
 export const DEFAULT_STDIN = '42';
 
-const STDIN_NAME_PATTERN = /\b(?:input|stdin|fileinput|getpass|textinput|numinput)\b/g;
+const STDIN_NAME_PATTERN = /\b(?:input|stdin|fileinput|getpass|textinput|numinput)\b/;
 
-/** True when `code` names a source of standard input outside its strings and comments. */
+/** Returns the fields of `literal`, which is at `offset` in `code`, or '' unless it is an f-string. */
+function extractFormatFields(literal: string, offset: number, code: string): string {
+  const prefix = code.slice(Math.max(0, offset - 3), offset);
+  if (literal.startsWith('#') || !/\b(?:f|fr|rf)$/i.test(prefix)) return '';
+  return stripLiterals(
+    literal
+      .replaceAll('{{', '')
+      .match(/\{[^{}]*\}/g)
+      ?.join('') ?? '',
+  );
+}
+
+/**
+ * True when `code` names a source of standard input outside its strings and comments. It runs on
+ * every key press, so it does not parse.
+ */
 export function readsStdin(code: string): boolean {
-  const matches = Array.from(code.matchAll(STDIN_NAME_PATTERN));
-  if (matches.length === 0) return false;
-  const tree = parser.parse(code);
-  return matches.some(({ index }) => tree.resolveInner(index, 1).name.endsWith('Name'));
+  if (code.length > MAX_DOCUMENT_LENGTH || !STDIN_NAME_PATTERN.test(code)) return false;
+  return STDIN_NAME_PATTERN.test(code.replace(LITERAL_PATTERN, extractFormatFields));
 }

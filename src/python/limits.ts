@@ -24,7 +24,8 @@ export const MAX_STEP_COUNT = 1_000;
 
 /** Returns the length of `text` as Python's `len` counts it. */
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  const surrogatePairCount = text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0;
+  return text.length - surrogatePairCount;
 }
 
 /** Returns the first `maxLength` code points of `text`, never half of a surrogate pair. */

@@ -170,6 +170,13 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   'My programs': createState(PROGRAMS, ['Options for', 'Delete'], 'Undo'),
   'the program menu': createState(PROGRAMS, ['Options for'], 'Copy all'),
   'the rename sheet': createState(PROGRAMS, ['Options for', 'Rename'], 'Save'),
+  'the extra keys': {
+    ...PLAYGROUND,
+    async prepareScreen(page) {
+      await pasteCode(getEditor(page), 'i');
+      await tapControls('More keys')(page);
+    },
+  },
   'Step through': {
     route: { name: 'Trace', params: { code: 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)' } },
     prepareScreen: (page) => stepForward(page, 3),

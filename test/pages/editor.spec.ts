@@ -1,56 +1,10 @@
-import { expect, test, type Page } from '@playwright/test';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { expect, test } from '@playwright/test';
 
-import { pasteCode, typeCode } from '@/dev/playwright/editor';
-import { EDITOR_PAGE_FILENAME } from '@/scripts/editor/buildEditorPage';
-import type { EditorPageApi } from '@/src/editor/pageProtocol';
+import { composeText, pasteCode, typeCode } from '@/dev/playwright/editor';
 import { COLORS } from '@/src/theme/colors';
-import { createCallScript } from '@/src/webview/bridge';
-import { BRIDGE_SCRIPT } from '@/test/support/bridgeScript';
+import { callPage, getReportedCode, openEditorPage, OPTIONS } from '@/test/support/editorPage';
 
-const OPTIONS = {
-  colors: COLORS.light,
-  fontSize: 14,
-  lineHeight: 22,
-  label: 'Code',
-  placeholder: '',
-};
-
-function callPage<Name extends keyof EditorPageApi>(
-  page: Page,
-  name: Name,
-  ...args: Parameters<EditorPageApi[Name]>
-) {
-  return page.evaluate(createCallScript(name, ...args));
-}
-
-function getReportedCode(page: Page) {
-  return page.evaluate('messages.findLast(({ type }) => type === "change")?.code');
-}
-
-/** Starts or updates a composition, as a phone's keyboard does while a word is typed. */
-async function composeText(page: Page, text: string) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.imeSetComposition', {
-    text,
-    selectionStart: text.length,
-    selectionEnd: text.length,
-  });
-}
-
-test.beforeEach(async ({ page, userAgent }) => {
-  // CodeMirror detects iOS by the vendor as well as the user agent.
-  if (userAgent?.includes('iPhone')) {
-    await page.addInitScript(() =>
-      Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' }),
-    );
-  }
-  await page.addInitScript(BRIDGE_SCRIPT);
-  await page.goto(pathToFileURL(path.resolve('assets/generated', EDITOR_PAGE_FILENAME)).href);
-  await callPage(page, 'setOptions', OPTIONS);
-  await page.getByRole('textbox').tap();
-});
+test.beforeEach(({ page, userAgent }) => openEditorPage(page, userAgent));
 
 test('indents after a colon and outdents else', async ({ page }) => {
   await typeCode(page.getByRole('textbox'), 'if x:\ny\nelse:\nz');

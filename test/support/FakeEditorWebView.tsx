@@ -28,6 +28,7 @@ export function FakeEditorWebView({ ref, onMessage }: LocalWebViewProps) {
     replaceText: changeCode,
     markErrorLine: setErrorLineNumber,
     insertText: (text) => changeCode(code + text),
+    acceptCompletion: () => undefined,
     runCommand: () => undefined,
     blurEditor: () => undefined,
   };

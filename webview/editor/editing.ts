@@ -1,4 +1,9 @@
-import { closeBrackets, closeBracketsKeymap, insertBracket } from '@codemirror/autocomplete';
+import {
+  closeBrackets,
+  closeBracketsKeymap,
+  insertBracket,
+  type CloseBracketConfig,
+} from '@codemirror/autocomplete';
 import {
   cursorCharLeft,
   cursorCharRight,
@@ -9,11 +14,12 @@ import {
   indentMore,
   indentWithTab,
   redo,
+  toggleComment,
   undo,
 } from '@codemirror/commands';
 import { pythonLanguage } from '@codemirror/lang-python';
 import { bracketMatching, indentOnInput, indentUnit } from '@codemirror/language';
-import type { Extension } from '@codemirror/state';
+import { EditorState, type Extension } from '@codemirror/state';
 import { keymap, type Command, type EditorView } from '@codemirror/view';
 
 import { INDENT_WIDTH } from '@/src/editor/indentation';
@@ -27,6 +33,7 @@ export const COMMANDS: Record<EditorCommand, Command> = {
   outdent: indentLess,
   cursorLeft: cursorCharLeft,
   cursorRight: cursorCharRight,
+  toggleComment,
   undo,
   redo,
 };
@@ -59,11 +66,27 @@ export function insertText(view: EditorView, text: string): void {
 }
 
 /** A valid program keeps its tabs when it is pasted, so new lines must use tabs too. */
-const detectedIndentUnit = indentUnit.compute(['doc'], ({ doc }) =>
-  /^\t+[^\s#]/m.test(maskLiterals(doc.toString())) ? '\t' : ' '.repeat(INDENT_WIDTH),
-);
+const detectedIndentUnit = indentUnit.compute(['doc'], ({ doc }) => {
+  const code = doc.toString();
+  const isTabIndented = code.includes('\t') && /^\t+[^\s#]/m.test(maskLiterals(code));
+  return isTabIndented ? '\t' : ' '.repeat(INDENT_WIDTH);
+});
+
+/**
+ * Replaces Python's configuration, which also pairs triple quotes. There the first closing quote
+ * steps over all three, so the other two open a new string.
+ */
+const BRACKET_CONFIG: CloseBracketConfig = {
+  brackets: ['(', '[', '{', "'", '"'],
+  before: ')]}:;>,',
+  stringPrefixes: ['f', 'r', 'b', 'fr', 'rf', 'br', 'rb'].flatMap((prefix) => [
+    prefix,
+    prefix.toUpperCase(),
+  ]),
+};
 
 export const pythonEditing: Extension = [
+  EditorState.languageData.of(() => [{ closeBrackets: BRACKET_CONFIG }]),
   pythonLanguage,
   detectedIndentUnit,
   pasteCleanup,

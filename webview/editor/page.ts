@@ -1,23 +1,36 @@
 import { isolateHistory } from '@codemirror/commands';
-import { Compartment, type Extension } from '@codemirror/state';
+import { syntaxTree } from '@codemirror/language';
+import { Compartment, type EditorState, type Extension } from '@codemirror/state';
 import {
   EditorView,
   highlightActiveLine,
   highlightActiveLineGutter,
   lineNumbers,
   placeholder,
+  type ViewUpdate,
 } from '@codemirror/view';
 
 import type { EditorMessage, EditorPageApi } from '@/src/editor/pageProtocol';
 
 import { postToApp } from '../postToApp';
+import { createCompletionEdit, findCompletions } from './completion/completions';
 import { COMMANDS, endComposition, insertText, pythonEditing } from './editing';
 import { errorLineField, markErrorLine } from './errorLine';
+import { limitPasteSize } from './sizeLimit';
 import { createTheme } from './theme';
 
 const optionsCompartment = new Compartment();
 let optionsExtension: Extension = [];
 let view = createView('', 0);
+
+function postCompletions(state: EditorState): void {
+  postToApp<EditorMessage>({ type: 'completions', list: findCompletions(state) });
+}
+
+function affectsCompletions({ state, startState, docChanged, selectionSet }: ViewUpdate): boolean {
+  // The tree also changes when a background parse ends.
+  return docChanged || selectionSet || syntaxTree(state) !== syntaxTree(startState);
+}
 
 /** CodeMirror turns off autocorrect, capitalisation and spellcheck, and with it smart quotes. */
 function createView(code: string, revision: number): EditorView {
@@ -37,6 +50,10 @@ function createView(code: string, revision: number): EditorView {
         if (!docChanged) return;
         postToApp<EditorMessage>({ type: 'change', code: state.doc.toString(), revision });
       }),
+      EditorView.updateListener.of((update) => {
+        if (affectsCompletions(update)) postCompletions(update.state);
+      }),
+      limitPasteSize(() => postToApp<EditorMessage>({ type: 'pasteRefused' })),
     ],
   });
 }
@@ -55,18 +72,27 @@ const api: EditorPageApi = {
     // `view.setState` would leave the previous text and cursor in Android's EditContext.
     view.destroy();
     view = createView(code, revision);
+    postCompletions(view.state);
     if (hasFocus) view.focus();
   },
-  replaceText: (code) =>
+  replaceText: (code) => {
+    endComposition(view);
     view.dispatch({
       changes: { from: 0, to: view.state.doc.length, insert: code },
       annotations: isolateHistory.of('full'),
-    }),
+    });
+  },
   markErrorLine: (lineNumber) => markErrorLine(view, lineNumber),
   insertText: (text) => {
     view.focus();
     endComposition(view);
     insertText(view, text);
+  },
+  acceptCompletion: (completion, from) => {
+    view.focus();
+    endComposition(view);
+    const edit = createCompletionEdit(view.state, completion, from);
+    if (edit) view.dispatch(edit);
   },
   runCommand: (command) => {
     view.focus();

@@ -9,6 +9,8 @@ export const editor = {
   tooLong_one: 'A program can have up to {{maxLength, number}} characters. Remove 1 to run it.',
   tooLong_other:
     'A program can have up to {{maxLength, number}} characters. Remove {{count, number}} to run it.',
+  pasteRefused:
+    'That is too long to paste. A program can have up to {{maxLength, number}} characters. Your code is unchanged.',
   fixes: {
     surroundingText: 'Keep only the code',
     prompts: 'Remove the prompts',
@@ -20,11 +22,14 @@ export const editor = {
     indentation: 'Replace tabs with spaces',
   },
   keyRow: 'Python keys',
+  moreKeys: 'More keys',
+  insertCompletion: 'Insert {{completion}}',
   keys: {
     indent: 'Indent',
     outdent: 'Outdent',
     cursorLeft: 'Cursor left',
     cursorRight: 'Cursor right',
+    toggleComment: 'Comment or uncomment',
     undo: 'Undo',
     redo: 'Redo',
     openParenthesis: 'Open round bracket',

@@ -7,6 +7,8 @@ describe('readsStdin', () => {
     ['import sys\nsys.stdin.read()', true],
     ['print("input()")  # input()', false],
     ['screen.numinput("Star", "Points?")', true],
+    ['print(f"Your input: {text}")', false],
+    ['print(f"{{input}} {row[\'input\']}")', false],
     ['user_input = 1', false],
   ])('returns for %j: %s', (code, expected) => {
     expect(readsStdin(code)).toBe(expected);
