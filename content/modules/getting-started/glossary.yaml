@@ -5,7 +5,7 @@
   aliases: [source code, code, script]
 - id: interpreter
   term: Interpreter
-  definition: The program that reads your Python code and carries it out, one statement after another.
+  definition: The program that reads your Python code and does what it says, one statement after another.
   lessonId: first-program
   aliases: [run, execute, runtime, compiler]
 - id: statement
@@ -30,7 +30,7 @@
   aliases: ['()', function call, invoke]
 - id: argument
   term: Argument
-  definition: A value that you hand to a function, between the parentheses of a call. Commas separate one argument from the next.
+  definition: A value that you give to a function, between the parentheses of a call. Commas separate one argument from the next.
   lessonId: printing-output
   aliases: [arg, comma]
   code: |

@@ -2,7 +2,7 @@ id: change-the-menu
 title: Change the menu
 estMinutes: 2
 task: |
-  The café has run out of soup, but the pie is back. Comment out the soup so that its line is kept for tomorrow, and switch the pie's line on again.
+  The café has no soup today, but it has pie again. Comment out the soup so that its line is kept for tomorrow, and switch the pie's line on again.
 
   The program should print `Menu`, `Leek pie` and `Apple tart`, in that order, each on its own line.
 starterCode: |
