@@ -10,7 +10,7 @@
     16
 - id: assignment
   term: Assignment
-  definition: A statement that works out the value on the right of `=` and makes the name on the left refer to it. Assigning again moves the name to another value.
+  definition: A statement that calculates the value on the right of `=` and makes the name on the left refer to it. Assigning again moves the name to another value.
   lessonId: variables
   aliases: ['=', assign, reassign, reassignment, bind, declare]
   code: |

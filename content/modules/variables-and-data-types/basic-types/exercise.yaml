@@ -2,7 +2,7 @@ id: correct-the-pet-record
 title: Correct the pet record
 estMinutes: 3
 task: |
-  Someone at the vet's has written every value as a string. Keep the four names, and rewrite the values so that each has the right type:
+  Someone at an animal hospital has written every value as a string. Keep the four names, and rewrite the values so that each has the right type:
 
   - `name` is the string `Biscuit`
   - `age` is the integer 4
