@@ -47,7 +47,7 @@
     2
 - id: precedence
   term: Precedence
-  definition: The ranking that decides which operator goes first. Powers come before multiplying and dividing, which come before adding and subtracting. Parentheses overrule it.
+  definition: The ranking that decides which operator goes first. Powers come before multiplying and dividing, which come before adding and subtracting. Parentheses change that order.
   lessonId: order-of-operations
   aliases: [order of operations, BODMAS, BIDMAS, PEMDAS, brackets, parentheses]
   code: |
@@ -104,7 +104,7 @@
   aliases: [division by zero, divide by zero]
 - id: binary
   term: Binary
-  definition: The way that a computer writes numbers, with only the digits 0 and 1. A tenth goes on for ever in binary, so the float `0.1` is very slightly off.
+  definition: The way that a computer writes numbers, with only the digits 0 and 1. A tenth never ends in binary, so the float `0.1` is not exact.
   lessonId: floats-and-rounding
   aliases: [base 2, rounding error, floating-point error]
   code: |

@@ -2,9 +2,9 @@ id: share-the-carpet
 title: Share the cost of a carpet
 estMinutes: 4
 task: |
-  Some flatmates are buying carpet for a square room. The program asks for the length of one side in metres, and then for the number of people.
+  Some friends are buying carpet for a square room. The program asks for the length of one side in metres, and then for the number of people.
 
-  The room's area is its side squared. Carpet costs £12 a square metre, and fitting adds £30 to the bill. Print the whole bill as an integer, then each person's equal share as a float.
+  The room's area is its side squared. Carpet costs £12 a square metre, and delivery adds £30 to the bill. Print the whole bill as an integer, then each person's equal share as a float.
 
   For `4` and `3`, print `Total: 222` and, on the next line, `Each: 74.0`.
 starterCode: |

@@ -2,7 +2,7 @@ id: guess-the-weight-of-the-cake
 title: Guess the weight of the cake
 estMinutes: 3
 task: |
-  The cake at the village fair weighs 2.4 kg. The program asks for a guess. Print how far out the guess is, rounded to two decimal places. The answer is never negative, whether the guess is too high or too low.
+  The cake in a guessing game weighs 2.4 kg. The program asks for a guess. Print how far the guess is from that weight, rounded to two decimal places. The answer is never negative, whether the guess is too high or too low.
 
   For `2.15`, print `Out by 0.25 kg`.
 starterCode: |

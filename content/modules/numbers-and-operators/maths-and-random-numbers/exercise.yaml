@@ -1,10 +1,10 @@
 id: sow-a-round-lawn
-title: Sow a round lawn
+title: Plant a circle of grass
 estMinutes: 4
 task: |
-  The program asks for the radius of a round lawn: the distance in metres from its centre to its edge. The lawn's area is pi multiplied by the square of the radius.
+  The program asks for the radius of a round garden: the distance in metres from its centre to its edge. The garden's area is pi multiplied by the square of the radius.
 
-  One box of grass seed covers 10 square metres, and the shop sells only whole boxes. Use the `math` module to work out how many you need to cover all of the lawn.
+  One box of grass seed covers 10 square metres, and the shop sells only whole boxes. Use the `math` module to calculate how many you need to cover all of the garden.
 
   For `2`, print `Boxes: 2`.
 starterCode: |
@@ -28,7 +28,7 @@ distractorLines:
   - area = pi * radius ** 2
 hints:
   - Put `import math` at the top. The area is then `math.pi * radius ** 2`.
-  - Divide the area by 10. Even a small patch left over needs another box, so round up with `math.ceil`.
+  - Divide the area by 10. Even a small area left over needs another box, so round up with `math.ceil`.
 cases:
   - { stdin: "2\n", expectedOutput: 'Boxes: 2' }
   - { stdin: "0.5\n", expectedOutput: 'Boxes: 1' }

@@ -19,7 +19,7 @@ distractorLines:
   - celsius = fahrenheit - 32 * 5 / 9
   - celsius = (fahrenheit - 32 * 5) / 9
 hints:
-  - Left to itself, Python multiplies and divides before it subtracts.
+  - Without parentheses, Python multiplies and divides before it subtracts.
   - Put `fahrenheit - 32` in parentheses, and follow it with `* 5 / 9`.
 cases:
   - { stdin: "356\n", expectedOutput: 'Celsius: 180.0' }
