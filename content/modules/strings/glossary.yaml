@@ -76,7 +76,7 @@
     2
 - id: substring
   term: Substring
-  definition: A run of characters inside a string. `in` says whether it is there, `find` says where, and `replace` swaps it for other text.
+  definition: A piece of text inside a string. `in` says whether it is there, `find` says where, and `replace` swaps it for other text.
   lessonId: searching-and-replacing
   aliases: [in, not in, find, replace, contains, includes, indexOf]
   code: |
@@ -112,7 +112,7 @@
   aliases: [index out of range, out of bounds]
 - id: method-chaining
   term: Method chaining
-  definition: Calling a method straight on another method's result. The calls run from left to right.
+  definition: Calling a method directly on another method's result. The calls run from left to right.
   lessonId: string-methods
   aliases: [chaining, chained calls]
   code: |

@@ -7,12 +7,12 @@ lessons:
   - id: creating-strings
     introduces: [len()]
   - id: string-indexing
-    introduces: [index]
+    introduces: [index, ord(), chr()]
   - id: slicing
     introduces: [slice]
   - id: string-methods
     introduces: [.upper(), .lower(), .strip(), .title(), .isdigit()]
   - id: searching-and-replacing
-    introduces: [membership, .find(), .count(), .replace(), .startswith(), .endswith()]
+    introduces: [membership, .find(), .index(), .count(), .replace(), .startswith(), .endswith()]
   - id: f-strings
     introduces: [f-string]

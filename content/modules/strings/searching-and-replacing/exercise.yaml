@@ -1,5 +1,5 @@
 id: title-from-a-file-name
-title: Name that tune
+title: Find the song's title
 estMinutes: 4
 task: |
   A music player makes a song's title from its file name. The program reads a file name that contains exactly one dot.

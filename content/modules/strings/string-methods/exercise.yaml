@@ -2,7 +2,7 @@ id: tidy-a-parcel-label
 title: Tidy a parcel label
 estMinutes: 3
 task: |
-  The program reads a name and then a postcode. Both were typed in a hurry, with muddled capitals and perhaps spaces at either end.
+  The program reads a name and then a postcode. Both were typed quickly, with capitals in the wrong places and perhaps spaces at either end.
 
   Remove those spaces. Then print one line: the name with only the first letter of each word a capital, a comma and a space, and the postcode all in capitals.
 
