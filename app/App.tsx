@@ -10,7 +10,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StorageFailureScreen } from '@/components/features/settings/StorageFailureScreen';
-import { UnexpectedErrorScreen } from '@/components/layout/UnexpectedErrorScreen';
+import { Screen } from '@/components/layout/Screen';
+import { ErrorPage } from '@/components/layout/StatePage';
 import { i18n } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import type { Services } from '@/src/services/services';
@@ -40,7 +41,9 @@ export function App({ services }: { services: Services }): ReactNode {
                 onError={(error) => logError('Cannot render the app', error)}
                 fallbackRender={({ resetErrorBoundary }) => (
                   <ThemeProvider preference="system">
-                    <UnexpectedErrorScreen onRetry={resetErrorBoundary} />
+                    <Screen>
+                      <ErrorPage textKey="common.unexpectedError" onRetry={resetErrorBoundary} />
+                    </Screen>
                   </ThemeProvider>
                 )}
               >

@@ -8,7 +8,7 @@ interface EmptyStateProps {
   pose: MascotPose;
   title: string;
   message: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

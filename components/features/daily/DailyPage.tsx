@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StatePage } from '@/components/layout/StatePage';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/src/content/types';
@@ -113,12 +113,10 @@ export function DailyPage(props: DailyPageProps): ReactNode {
 
   if (question) return <QuestionPage {...props} question={question} />;
   return (
-    <ScreenScrollView>
-      <EmptyState
-        pose="success"
-        title={t('daily.removedQuestion.title')}
-        message={t('daily.removedQuestion.message')}
-      />
-    </ScreenScrollView>
+    <StatePage
+      pose="success"
+      title={t('daily.removedQuestion.title')}
+      message={t('daily.removedQuestion.message')}
+    />
   );
 }

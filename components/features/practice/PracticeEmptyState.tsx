@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 export function PracticeEmptyState({
@@ -15,18 +14,14 @@ export function PracticeEmptyState({
   const navigation = useRootNavigation();
   const hasCards = daysUntilNextDue !== undefined;
   return (
-    <ScreenScrollView>
-      <EmptyState
-        pose={hasCards ? 'success' : 'empty'}
-        title={t(hasCards ? 'practice.empty.caughtUpTitle' : 'practice.empty.title')}
-        message={
-          hasCards
-            ? t('practice.nextDue', { count: daysUntilNextDue })
-            : t('practice.empty.message')
-        }
-      >
-        <Button label={t('practice.empty.action')} onPress={() => navigation.popTo('Tabs')} />
-      </EmptyState>
-    </ScreenScrollView>
+    <StatePage
+      pose={hasCards ? 'success' : 'empty'}
+      title={t(hasCards ? 'practice.empty.caughtUpTitle' : 'practice.empty.title')}
+      message={
+        hasCards ? t('practice.nextDue', { count: daysUntilNextDue }) : t('practice.empty.message')
+      }
+    >
+      <Button label={t('practice.empty.action')} onPress={() => navigation.popTo('Tabs')} />
+    </StatePage>
   );
 }

@@ -2,10 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { StorageFailure } from '@/src/database/storageFailure';
 import { logError } from '@/src/logging/logError';
 import { useServices } from '@/src/services/ServicesContext';
@@ -33,28 +32,21 @@ export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFai
 
   return (
     <Screen>
-      <ScreenScrollView>
-        <EmptyState
-          pose="error"
-          title={t(`settings.storageFailure.${reason}.title`)}
-          message={t(`settings.storageFailure.${reason}.message`)}
-        >
+      <StatePage
+        pose="error"
+        title={t(`settings.storageFailure.${reason}.title`)}
+        message={t(`settings.storageFailure.${reason}.message`)}
+      >
+        <Button label={t('common.tryAgain')} isBusy={isBusy} disabled={isBusy} onPress={onRetry} />
+        {reason !== 'diskFull' && (
           <Button
-            label={t('common.tryAgain')}
-            isBusy={isBusy}
+            variant={reason === 'corrupt' ? 'danger' : 'ghost'}
+            label={t('settings.storageFailure.reset')}
             disabled={isBusy}
-            onPress={onRetry}
+            onPress={() => setResetStatus('confirming')}
           />
-          {reason !== 'diskFull' && (
-            <Button
-              variant={reason === 'corrupt' ? 'danger' : 'ghost'}
-              label={t('settings.storageFailure.reset')}
-              disabled={isBusy}
-              onPress={() => setResetStatus('confirming')}
-            />
-          )}
-        </EmptyState>
-      </ScreenScrollView>
+        )}
+      </StatePage>
       {resetStatus === 'confirming' && (
         <Dialog
           title={t('settings.storageFailure.confirmTitle')}

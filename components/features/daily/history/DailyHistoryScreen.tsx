@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { DailyStatus } from '@/src/domain/daily';
 import { listHistoryDays, listHistoryMonths, listHistoryPeriods } from '@/src/domain/dailyHistory';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -20,18 +19,16 @@ function EmptyHistory(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
-    <ScreenScrollView>
-      <EmptyState
-        pose="empty"
-        title={t('daily.history.emptyTitle')}
-        message={t('daily.history.emptyMessage')}
-      >
-        <Button
-          label={t('daily.history.emptyAction')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'DailyTab' })}
-        />
-      </EmptyState>
-    </ScreenScrollView>
+    <StatePage
+      pose="empty"
+      title={t('daily.history.emptyTitle')}
+      message={t('daily.history.emptyMessage')}
+    >
+      <Button
+        label={t('daily.history.emptyAction')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'DailyTab' })}
+      />
+    </StatePage>
   );
 }
 

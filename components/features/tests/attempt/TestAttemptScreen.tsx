@@ -1,13 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Spinner } from '@/components/ui/Spinner';
+import { ErrorPage, LoadingPage } from '@/components/layout/StatePage';
 import type { Test } from '@/src/content/types';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useOpenAttempt, useTestStatus } from '@/src/queries/testAttempts';
@@ -30,24 +26,12 @@ function AttemptPage({ test }: { test: Test }): ReactNode {
     return (
       <>
         <StackHeader title={t('tests.name', { order: test.order })} />
-        <ScreenScrollView>
-          <EmptyState
-            pose="error"
-            title={t('tests.openFailed.title')}
-            message={t('tests.openFailed.message')}
-          >
-            <Button label={t('common.tryAgain')} onPress={() => openAttempt(test)} />
-          </EmptyState>
-        </ScreenScrollView>
+        <ErrorPage textKey="tests.openFailed" onRetry={() => openAttempt(test)} />
       </>
     );
   }
   if (isSuccess && attempt) return <AttemptQuestions test={test} attempt={attempt} />;
-  return (
-    <View className="flex-1 items-center justify-center">
-      <Spinner size="large" />
-    </View>
-  );
+  return <LoadingPage />;
 }
 
 export function TestAttemptScreen({ route }: RootScreenProps<'TestAttempt'>): ReactNode {

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { Test } from '@/src/content/types';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAttemptHistory, useTestStatuses } from '@/src/queries/testAttempts';
@@ -68,18 +67,16 @@ export function TestHistoryScreen({ navigation }: RootScreenProps<'TestHistory'>
       {attemptedTests.length > 0 ? (
         <FilteredHistory attemptedTests={attemptedTests} />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            pose="empty"
-            title={t('tests.history.emptyTitle')}
-            message={t('tests.history.emptyMessage')}
-          >
-            <Button
-              label={t('tests.history.chooseTest')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'TestsTab' })}
-            />
-          </EmptyState>
-        </ScreenScrollView>
+        <StatePage
+          pose="empty"
+          title={t('tests.history.emptyTitle')}
+          message={t('tests.history.emptyMessage')}
+        >
+          <Button
+            label={t('tests.history.chooseTest')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'TestsTab' })}
+          />
+        </StatePage>
       )}
     </Screen>
   );
