@@ -12,13 +12,8 @@ interface SpinnerProps extends Pick<ActivityIndicatorProps, 'size' | 'style'> {
 export function Spinner({ isDecorative = false, ...props }: SpinnerProps): ReactNode {
   const { t } = useTranslation();
   const color = useColors().primaryGraphic;
-  if (isDecorative) return <ActivityIndicator aria-hidden color={color} {...props} />;
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel={t('common.loading')}
-      color={color}
-      {...props}
-    />
-  );
+  const accessibilityProps = isDecorative
+    ? { 'aria-hidden': true }
+    : { accessible: true, accessibilityLabel: t('common.loading') };
+  return <ActivityIndicator color={color} {...accessibilityProps} {...props} />;
 }

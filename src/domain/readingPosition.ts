@@ -6,7 +6,7 @@ export interface ReadingPosition {
   scrollOffset: number;
 }
 
-export const TOP_POSITION: ReadingPosition = { blockIndex: 0, scrollOffset: 0 };
+const TOP_POSITION: ReadingPosition = { blockIndex: 0, scrollOffset: 0 };
 
 /** Anchors `pageOffset` to the block whose top is nearest. `blockTops` is keyed by block index. */
 export function getReadingPosition(

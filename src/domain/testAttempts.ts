@@ -27,10 +27,8 @@ export interface AttemptScore {
   score: number;
 }
 
-export type SubmittedAttempt = AttemptScore & AttemptAnswers;
-
 export interface AttemptResult {
-  attempt: SubmittedAttempt;
+  attempt: AttemptScore & AttemptAnswers;
   isBestScore: boolean;
 }
 

@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -39,12 +40,7 @@ export function getWeekRange(date: LocalDate): DateRange {
 
 /** Returns the whole weeks that cover `month`, including their dates in the adjacent months. */
 export function listMonthWeeks(month: LocalMonth): LocalDate[][] {
-  const { startDate, endDate } = getMonthRange(month);
-  const dates = listDates({
-    startDate: getWeekRange(startDate).startDate,
-    endDate: getWeekRange(endDate).endDate,
-  });
-  return Array.from({ length: dates.length / DAYS_PER_WEEK }, (_, index) =>
-    dates.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
-  );
+  const interval = { start: parseISO(month), end: endOfMonth(parseISO(month)) };
+  const mondays = eachWeekOfInterval(interval, { weekStartsOn: 1 });
+  return mondays.map((monday) => listDates(getWeekRange(toLocalDate(monday))));
 }

@@ -1,19 +1,28 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { getCurrentStreak } from '@/src/domain/streak';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { useFontScale } from '@/src/theme/useFontScale';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { includesDate } from '@/src/time/localDate';
 
-import { StreakCard } from './StreakCard';
+import { WeekStrip } from './WeekStrip';
+
+/** Scales with system text. Below this width, the trailing element wraps to its own line. */
+const MIN_TITLE_WIDTH = 120;
 
 /** Not a `Button`, because the whole card is one and buttons must not nest. */
 function AnswerPill(): ReactNode {
@@ -31,23 +40,33 @@ function AnswerPill(): ReactNode {
 export function DailyHomeCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const fontScale = useFontScale();
+  const isCompact = useIsCompactWidth();
   const status = useDailyStatus();
   const currentStreak = getCurrentStreak(status.streaks, status.today);
   const isAnswered = includesDate(status.streaks, status.today);
   const unansweredState = currentStreak > 0 ? 'pending' : 'inactive';
   const detail = t(`daily.homeCard.states.${isAnswered ? 'answered' : unansweredState}`);
+  const tone = currentStreak > 0 ? 'streak' : 'neutral';
   return (
     <PressableScale
       aria-label={t('daily.homeCard.label', { count: currentStreak, detail })}
       pressedScale={0.98}
       onPress={() => navigation.navigate('Tabs', { screen: 'DailyTab' })}
     >
-      <StreakCard
-        status={status}
-        currentStreak={currentStreak}
-        detail={detail}
-        trailing={isAnswered ? <Icon icon={ChevronRight} color="textMuted" /> : <AnswerPill />}
-      />
+      <Card className="gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="flex-1" style={{ minWidth: MIN_TITLE_WIDTH * fontScale }}>
+            <ListRow
+              leading={!isCompact && <IconTile icon={Flame} tone={tone} />}
+              title={t('daily.streak.title', { count: currentStreak })}
+              detail={detail}
+            />
+          </View>
+          {isAnswered ? <Icon icon={ChevronRight} color="textMuted" /> : <AnswerPill />}
+        </View>
+        <WeekStrip today={status.today} streaks={status.streaks} />
+      </Card>
     </PressableScale>
   );
 }

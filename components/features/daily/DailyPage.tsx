@@ -10,7 +10,6 @@ import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import type { Question } from '@/src/content/types';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
 import { useRecordDailyAnswer } from '@/src/queries/daily';
 import { playResultHaptic } from '@/src/services/haptics';
@@ -29,22 +28,26 @@ interface DailyPageProps {
   onAnswered: (currentStreak: number) => void;
 }
 
-function QuestionPage({
+/** The question of one date. An answered date keeps its stored question. */
+export function DailyPage({
   page,
   entry,
   isToday,
   currentStreak,
-  question,
   onAnswered,
-}: DailyPageProps & { question: Question }): ReactNode {
+}: DailyPageProps): ReactNode {
   const { t } = useTranslation();
   const { date, selectedIndex, hasLostSelection, selectOption } = page;
   const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
   const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
   const { containerRef, chosenOptionRef } = useChosenOptionScroll(scrollViewRef, selectedIndex);
+  const catalog = useCatalog();
+  const question = entry
+    ? catalog.findQuestion(entry.questionId)
+    : getDailyQuestion(catalog.dailyPool, date);
 
   function confirmAnswer(): void {
-    if (selectedIndex === null || isPending) return;
+    if (!question || selectedIndex === null || isPending) return;
     requestFeedbackScroll();
     recordAnswer(
       { date, question, chosenIndex: selectedIndex },
@@ -57,6 +60,9 @@ function QuestionPage({
     );
   }
 
+  if (!question) {
+    return <StatePage pose="success" {...t('daily.removedQuestion', { returnObjects: true })} />;
+  }
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <View ref={containerRef} className="gap-3">
@@ -100,23 +106,5 @@ function QuestionPage({
         </View>
       )}
     </ScreenScrollView>
-  );
-}
-
-/** The question of one date. An answered date keeps its stored question. */
-export function DailyPage(props: DailyPageProps): ReactNode {
-  const { t } = useTranslation();
-  const catalog = useCatalog();
-  const question = props.entry
-    ? catalog.findQuestion(props.entry.questionId)
-    : getDailyQuestion(catalog.dailyPool, props.page.date);
-
-  if (question) return <QuestionPage {...props} question={question} />;
-  return (
-    <StatePage
-      pose="success"
-      title={t('daily.removedQuestion.title')}
-      message={t('daily.removedQuestion.message')}
-    />
   );
 }

@@ -1,15 +1,12 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
-import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useQuestionScroll } from '@/components/question/useQuestionScroll';
-import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
@@ -22,17 +19,13 @@ interface PracticeQuestionProps {
   question: Question;
   /** Undefined until the answer has been stored. */
   answer: PracticeAnswer | undefined;
-  isLast: boolean;
   onAnswered: (answer: PracticeAnswer) => void;
-  onNext: () => void;
 }
 
 export function PracticeQuestion({
   question,
   answer,
-  isLast,
   onAnswered,
-  onNext,
 }: PracticeQuestionProps): ReactNode {
   const { t } = useTranslation();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
@@ -42,52 +35,41 @@ export function PracticeQuestion({
 
   function chooseOption(index: number): void {
     if (chosenIndex !== null) return;
-    const newAnswer = { questionId: question.id, isCorrect: index === question.correctIndex };
+    const isCorrect = index === question.correctIndex;
     setChosenIndex(index);
     const questionAnswer = { question, chosenIndex: index };
     recordAnswer(questionAnswer, {
       onSuccess: () => {
         requestFeedbackScroll();
-        playResultHaptic(newAnswer.isCorrect);
-        onAnswered(newAnswer);
+        playResultHaptic(isCorrect);
+        onAnswered({ questionId: question.id, isCorrect });
       },
       onError: () => setChosenIndex(null),
     });
   }
 
   return (
-    <>
-      <OverflowScrollView ref={scrollViewRef}>
-        <SectionLabel
-          label={t(`practice.round.pools.${question.pool}`)}
-          trailing={<DifficultyBadge difficulty={question.difficulty} />}
-        />
-        <QuestionCard
-          question={question}
-          chosenIndex={chosenIndex}
-          isRevealed={answer !== undefined}
-          onChoose={chooseOption}
-        />
-        {answer && (
-          <View onLayout={handleFeedbackLayout}>
-            <AnswerFeedback
-              isCorrect={answer.isCorrect}
-              explanation={question.explanation}
-              lessonId={question.lessonId}
-              questionId={question.id}
-            />
-          </View>
-        )}
-      </OverflowScrollView>
-      <ScreenFooter>
-        <Button
-          className="flex-1"
-          label={t(isLast ? 'practice.round.finish' : 'practice.round.next')}
-          trailingIcon={ArrowRight}
-          disabled={!answer}
-          onPress={onNext}
-        />
-      </ScreenFooter>
-    </>
+    <OverflowScrollView ref={scrollViewRef}>
+      <SectionLabel
+        label={t(`practice.round.pools.${question.pool}`)}
+        trailing={<DifficultyBadge difficulty={question.difficulty} />}
+      />
+      <QuestionCard
+        question={question}
+        chosenIndex={chosenIndex}
+        isRevealed={answer !== undefined}
+        onChoose={chooseOption}
+      />
+      {answer && (
+        <View onLayout={handleFeedbackLayout}>
+          <AnswerFeedback
+            isCorrect={answer.isCorrect}
+            explanation={question.explanation}
+            lessonId={question.lessonId}
+            questionId={question.id}
+          />
+        </View>
+      )}
+    </OverflowScrollView>
   );
 }

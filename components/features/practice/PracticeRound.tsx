@@ -1,7 +1,10 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/src/content/types';
@@ -21,6 +24,7 @@ export function PracticeRound({ questions, onStartRound }: PracticeRoundProps): 
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<PracticeAnswer[]>([]);
   const question = questions[questionIndex];
+  const isLastQuestion = questionIndex === questions.length - 1;
 
   if (!question) {
     return (
@@ -48,10 +52,18 @@ export function PracticeRound({ questions, onStartRound }: PracticeRoundProps): 
         key={question.id}
         question={question}
         answer={answers[questionIndex]}
-        isLast={questionIndex === questions.length - 1}
+
         onAnswered={(answer) => setAnswers([...answers, answer])}
-        onNext={() => setQuestionIndex(questionIndex + 1)}
       />
+      <ScreenFooter>
+        <Button
+          className="flex-1"
+          label={t(isLastQuestion ? 'practice.round.finish' : 'practice.round.next')}
+          trailingIcon={ArrowRight}
+          disabled={!answers[questionIndex]}
+          onPress={() => setQuestionIndex(questionIndex + 1)}
+        />
+      </ScreenFooter>
     </>
   );
 }

@@ -1,11 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, max, ne, sql } from 'drizzle-orm';
 
-import {
-  isBestScore,
-  type AttemptResult,
-  type AttemptScore,
-  type SubmittedAttempt,
-} from '@/src/domain/testAttempts';
+import { isBestScore, type AttemptResult, type AttemptScore } from '@/src/domain/testAttempts';
 
 import type { Reader } from '../database';
 import { testAttempts } from '../schema/testAttempts';
@@ -34,21 +29,14 @@ export async function listAttemptScores(
     .limit(limit);
 }
 
-export async function getSubmittedAttempt(
-  reader: Reader,
-  attemptId: string,
-): Promise<SubmittedAttempt> {
+export async function getAttemptResult(reader: Reader, attemptId: string): Promise<AttemptResult> {
   const { questionIds, answers } = testAttempts;
   const [attempt] = await reader
     .select({ ...SCORE_COLUMNS, questionIds, answers })
     .from(testAttempts)
     .where(and(eq(testAttempts.id, attemptId), IS_SUBMITTED));
-  if (!attempt) throw new Error(`No submitted attempt has the id "${attemptId}"`);
-  return attempt;
-}
+  if (!attempt) throw new Error(`attemptId "${attemptId}" matches no submitted attempt`);
 
-export async function getAttemptResult(reader: Reader, attemptId: string): Promise<AttemptResult> {
-  const attempt = await getSubmittedAttempt(reader, attemptId);
   const [others] = await reader
     .select({ bestScore: max(testAttempts.score) })
     .from(testAttempts)

@@ -4,7 +4,7 @@ import type { TraceObject, TraceReference, TraceScalar, TraceStep, TraceValue } 
 /** Boxes nested deeper than this would be too narrow at a width of 320. */
 const MAX_NESTING_DEPTH = 2;
 
-export interface ScalarNode extends TraceScalar {
+interface ScalarNode extends TraceScalar {
   type: 'scalar';
 }
 

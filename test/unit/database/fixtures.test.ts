@@ -8,7 +8,7 @@ import { listLessonProgress } from '@/src/database/repositories/lessonProgress';
 import { listPracticeCards } from '@/src/database/repositories/practiceCards';
 import { getSettings } from '@/src/database/repositories/settings';
 import { getTestsOverview } from '@/src/database/repositories/testAttempts';
-import { getSubmittedAttempt } from '@/src/database/repositories/testHistory';
+import { getAttemptResult } from '@/src/database/repositories/testHistory';
 import { createFixtureDriver, FIXTURE_DIRECTORY } from '@/test/support/fixtureDriver';
 import { openTestDatabase, readAllTables, type TestDatabase } from '@/test/support/testDatabase';
 
@@ -79,7 +79,7 @@ describe.each(fileNames)('the fixture %s', (fileName) => {
     for (const { id, score, answers } of tables.test_attempts) {
       const attempt =
         attemptsInProgress.find((candidate) => candidate.id === id) ??
-        (await database.read(getSubmittedAttempt, id));
+        (await database.read(getAttemptResult, id)).attempt;
       expect(attempt).toMatchObject({ score, answers: JSON.parse(answers) });
     }
   });

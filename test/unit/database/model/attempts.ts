@@ -8,7 +8,7 @@ import {
   saveCurrentIndex,
   submitAttempt,
 } from '@/src/database/repositories/testAttempts';
-import { getSubmittedAttempt, listAttemptScores } from '@/src/database/repositories/testHistory';
+import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
 
 import {
   defineCommand,
@@ -152,9 +152,8 @@ export const attemptModel: FeatureModel = {
           const attempt = selectItem(model.expected.submittedAttempts, input.testIndex);
           await database.write(saveAnswer, { ...input, attemptId: attempt.id });
           await submitById(model, database, attempt.id);
-          expect(await database.read(getSubmittedAttempt, attempt.id)).toMatchObject(
-            toStoredAnswers(attempt),
-          );
+          const result = await database.read(getAttemptResult, attempt.id);
+          expect(result.attempt).toMatchObject(toStoredAnswers(attempt));
         },
       ),
     },
