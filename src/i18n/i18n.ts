@@ -10,6 +10,9 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
+/** For code outside components, which use `useTranslation`. */
+export const { t } = i18n;
+
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: { ...translation } } },

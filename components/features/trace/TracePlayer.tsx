@@ -40,17 +40,14 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
   const isLastStep = stepIndex >= steps.length - 1;
   const error = getRunError(result);
   const output = getStepOutput(result, mergedChunks, stepIndex);
-  const narrations = listNarrations(
-    { code, result, stepIndex, printedText: output.printedText },
-    t,
-  );
+  const narrations = listNarrations({ code, result, stepIndex, printedText: output.printedText });
   useAnnouncement(
     narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
   );
 
   return (
     <>
-      <TraceCode code={code} markedLine={getMarkedLine(step, result.error, t)} />
+      <TraceCode code={code} markedLine={getMarkedLine(step, result.error)} />
       <ScreenScrollView>
         {timeline && (
           <DrawingPanel

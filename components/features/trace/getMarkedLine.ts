@@ -1,5 +1,4 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import type { TraceStep } from '@/src/python/trace/types';
 import type { PythonError } from '@/src/python/types';
 
@@ -29,7 +28,6 @@ const MARK_NAMES: Record<TraceStep['event'], keyof typeof MARKS> = {
 export function getMarkedLine(
   step: TraceStep | undefined,
   error: PythonError | undefined,
-  t: TFunction,
 ): MarkedLine | undefined {
   const event = step?.event ?? 'end';
   const lineNumber = event === 'end' ? error?.lineNumber : step?.frames[0].lineNumber;

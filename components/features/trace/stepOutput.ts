@@ -16,12 +16,8 @@ interface StepOutput {
 
 /** Returns the offset of the last MAX_LINE_COUNT lines of `text`. */
 function findTailOffset(text: string): number {
-  let breakOffset = text.length - 1;
-  for (let lineCount = 0; lineCount < MAX_LINE_COUNT; lineCount++) {
-    if (breakOffset <= 0) return 0;
-    breakOffset = text.lastIndexOf('\n', breakOffset - 1);
-  }
-  return breakOffset + 1;
+  const lines = text.match(/[^\n]*\n|[^\n]+/g) ?? [];
+  return lines.slice(0, -MAX_LINE_COUNT).join('').length;
 }
 
 /** Selects from `chunks`, the output of `result`, what the step at `stepIndex` shows. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -30,7 +29,6 @@ interface MemoryCardProps {
 }
 
 export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const codeScale = useSettings().codeFontSize / DEFAULT_SETTINGS.codeFontSize;
   const textScale = codeScale * useFontScale();
@@ -50,7 +48,7 @@ export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
         <TagContext value={diagram.tagsById}>
           {rows.map((row, rowIndex) =>
             row.type === 'value' ? (
-              <View key={rowIndex} accessible role="img" aria-label={describeRow(row, diagram, t)}>
+              <View key={rowIndex} accessible role="img" aria-label={describeRow(row, diagram)}>
                 <ValueRowView
                   row={row}
                   rowIndex={rowIndex}

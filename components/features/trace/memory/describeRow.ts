@@ -1,15 +1,14 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import type { MemoryDiagram, ValueRow } from '@/src/python/trace/memoryDiagram';
 import type { ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 
 import { formatList } from '../formatList';
 
-function listContents(node: ObjectNode, diagram: MemoryDiagram, t: TFunction): string[] {
+function listContents(node: ObjectNode, diagram: MemoryDiagram): string[] {
   const { kind, omission, state, lineNumber = 0, methodNames = [] } = node;
   const contents = node.entries.map(({ label, key, value }) => {
-    const name = key ? describeNode(key, diagram, t) : kind !== 'sequence' && label;
-    return `${name ? `${name}: ` : ''}${describeNode(value, diagram, t)}`;
+    const name = key ? describeNode(key, diagram) : kind !== 'sequence' && label;
+    return `${name ? `${name}: ` : ''}${describeNode(value, diagram)}`;
   });
   if (omission) {
     contents.splice(omission.index, 0, t('trace.memory.omittedEntries', { count: omission.count }));
@@ -20,13 +19,13 @@ function listContents(node: ObjectNode, diagram: MemoryDiagram, t: TFunction): s
   return [...contents, ...methodNames];
 }
 
-function describeNode(node: ValueNode, diagram: MemoryDiagram, t: TFunction): string {
+function describeNode(node: ValueNode, diagram: MemoryDiagram): string {
   if (node.type === 'scalar') return node.text;
   const { typeName } = node;
   const tag = diagram.tagsById.get(node.id);
   const title = tag ? t('trace.memory.description.tagged', { typeName, tag }) : typeName;
   if (node.type === 'link') return title;
-  const contents = listContents(node, diagram, t).join(', ');
+  const contents = listContents(node, diagram).join(', ');
   return [title, node.text, contents && `(${contents})`].filter(Boolean).join(' ');
 }
 
@@ -35,14 +34,11 @@ function hasChange(node: ValueNode): boolean {
   return node.isChanged || node.entries.some((entry) => entry.isChanged || hasChange(entry.value));
 }
 
-function formatNames({ names }: ValueRow, t: TFunction): string {
-  return formatList(
-    names.map(({ text }) => text),
-    t,
-  );
+function formatNames({ names }: ValueRow): string {
+  return formatList(names.map(({ text }) => text));
 }
 
-function describeValue(row: ValueRow, diagram: MemoryDiagram, t: TFunction): string {
+function describeValue(row: ValueRow, diagram: MemoryDiagram): string {
   const { value } = row;
   if (value.type === 'scalar') return `${value.typeName} ${value.text}`;
   const rowIndex = diagram.rows.indexOf(row);
@@ -50,21 +46,21 @@ function describeValue(row: ValueRow, diagram: MemoryDiagram, t: TFunction): str
     sourceRowIndexes.includes(rowIndex),
   );
   const targetRow = connector && diagram.rows[connector.targetRowIndex];
-  if (targetRow?.type !== 'value') return describeNode(value, diagram, t);
+  if (targetRow?.type !== 'value') return describeNode(value, diagram);
   return t('trace.memory.description.connected', {
     typeName: value.typeName,
-    names: formatNames(targetRow, t),
+    names: formatNames(targetRow),
   });
 }
 
 /** Returns the text alternative of `row`. */
-export function describeRow(row: ValueRow, diagram: MemoryDiagram, t: TFunction): string {
-  const value = describeValue(row, diagram, t);
+export function describeRow(row: ValueRow, diagram: MemoryDiagram): string {
+  const value = describeValue(row, diagram);
   const count = row.names.length;
   const description =
     count === 0
       ? value
-      : t('trace.memory.description.names', { count, names: formatNames(row, t), value });
+      : t('trace.memory.description.names', { count, names: formatNames(row), value });
   const isChanged = row.names.some((name) => name.isChanged) || hasChange(row.value);
   return isChanged ? t('trace.memory.description.changed', { description }) : description;
 }

@@ -1,11 +1,10 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import type { RunResult } from '@/src/python/types';
 
 import { narrateStep } from './narrateStep';
 import type { Narration } from './narration';
 
-function narrateStart(lineNumber: number, { status, steps }: RunResult, t: TFunction): Narration {
+function narrateStart(lineNumber: number, { status, steps }: RunResult): Narration {
   const sentences: string[] = [t('trace.narration.firstLine', { lineNumber })];
   if (status === 'stopped')
     sentences.push(t('trace.narration.partialTrace', { stepCount: steps?.length ?? 0 }));
@@ -13,7 +12,7 @@ function narrateStart(lineNumber: number, { status, steps }: RunResult, t: TFunc
 }
 
 /** Describes why `result` has no further step. */
-function narrateEnding({ status, error, steps = [] }: RunResult, t: TFunction): Narration {
+function narrateEnding({ status, error, steps = [] }: RunResult): Narration {
   switch (status) {
     case 'ok':
       return { kind: 'finish', title: t('trace.ending.ok'), detail: '' };
@@ -55,15 +54,17 @@ interface TracePosition {
 }
 
 /** Describes the step of `result` at `stepIndex`, which printed `printedText`. */
-export function listNarrations(
-  { code, result, stepIndex, printedText }: TracePosition,
-  t: TFunction,
-): Narration[] {
+export function listNarrations({
+  code,
+  result,
+  stepIndex,
+  printedText,
+}: TracePosition): Narration[] {
   const { steps = [] } = result;
   const step = steps[stepIndex];
   const previousStep = steps[stepIndex - 1];
-  const endings = stepIndex >= steps.length - 1 ? [narrateEnding(result, t)] : [];
+  const endings = stepIndex >= steps.length - 1 ? [narrateEnding(result)] : [];
   if (!step || (endings.length > 0 && (result.status !== 'ok' || !previousStep))) return endings;
-  if (!previousStep) return [narrateStart(step.frames[0].lineNumber, result, t)];
-  return [...narrateStep({ code, step, previousStep, printedText }, t), ...endings];
+  if (!previousStep) return [narrateStart(step.frames[0].lineNumber, result)];
+  return [...narrateStep({ code, step, previousStep, printedText }), ...endings];
 }

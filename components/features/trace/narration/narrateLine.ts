@@ -1,6 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
+import { t } from '@/src/i18n/i18n';
 import { truncateText } from '@/src/python/limits';
 import type { LineEffects, Mutation } from '@/src/python/trace/lineEffects';
 
@@ -22,26 +21,23 @@ function formatExcerpt(printedText: string): string {
 }
 
 /** Returns one sentence about `printedText`, or none if it is blank. */
-function describeOutput(printedText: string, t: TFunction): string[] {
+function describeOutput(printedText: string): string[] {
   const text = formatExcerpt(printedText);
   return text ? [t('trace.narration.alsoPrinted', { text })] : [];
 }
 
-function describeOwners({ names }: Mutation, t: TFunction): string {
+function describeOwners({ names }: Mutation): string {
   const key = OWNER_KEYS[names.length] ?? 'manyOwners';
-  return t(`trace.narration.${key}`, { names: formatList(names.map(formatCodeSpan), t) });
+  return t(`trace.narration.${key}`, { names: formatList(names.map(formatCodeSpan)) });
 }
 
-function formatChangeTitle(
-  { lineNumber, assignments, mutations }: LineEffects,
-  t: TFunction,
-): string {
+function formatChangeTitle({ lineNumber, assignments, mutations }: LineEffects): string {
   if (mutations.length > 1)
     return t('trace.narration.mutatedMany', { lineNumber, count: mutations.length });
   if (mutations[0]) {
     return t('trace.narration.mutated', {
       lineNumber,
-      object: describeType(mutations[0].typeName, t),
+      object: describeType(mutations[0].typeName),
     });
   }
   if (assignments.length > MAX_NARRATED_NAME_COUNT) {
@@ -50,7 +46,7 @@ function formatChangeTitle(
   const names = assignments.map(({ name }) => name);
   const isInComprehension = assignments.every(({ frameKind }) => frameKind === 'comprehension');
   const key = isInComprehension ? 'assignedInComprehension' : 'assigned';
-  return t(`trace.narration.${key}`, { lineNumber, names: formatList(names, t) });
+  return t(`trace.narration.${key}`, { lineNumber, names: formatList(names) });
 }
 
 /** Describes the `effects` of a line. `defaultDetail` applies when they need no explanation. */
@@ -58,18 +54,17 @@ export function narrateLine(
   effects: LineEffects,
   printedText: string,
   defaultDetail: string,
-  t: TFunction,
 ): Narration {
   const { lineNumber, assignments, mutations, deletedNames } = effects;
   if (mutations.length > 0 || assignments.length > 0) {
     const sentences = [
-      ...(mutations.length === 1 ? mutations.map((mutation) => describeOwners(mutation, t)) : []),
-      ...describeAssignments(assignments, t),
-      ...describeOutput(printedText, t),
+      ...(mutations.length === 1 ? mutations.map((mutation) => describeOwners(mutation)) : []),
+      ...describeAssignments(assignments),
+      ...describeOutput(printedText),
     ];
     return {
       kind: 'change',
-      title: formatChangeTitle(effects, t),
+      title: formatChangeTitle(effects),
       detail: sentences.join(' ') || defaultDetail,
     };
   }
@@ -81,7 +76,7 @@ export function narrateLine(
     };
   }
   if (deletedNames.length > 0) {
-    const title = t('trace.narration.deleted', { lineNumber, names: formatList(deletedNames, t) });
+    const title = t('trace.narration.deleted', { lineNumber, names: formatList(deletedNames) });
     return { kind: 'change', title, detail: defaultDetail };
   }
   return {

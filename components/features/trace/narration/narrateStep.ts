@@ -1,11 +1,19 @@
-import type { TFunction } from 'i18next';
-
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
+import { t } from '@/src/i18n/i18n';
 import { getLineEffects, listAssignments } from '@/src/python/trace/lineEffects';
 import type { TraceStep } from '@/src/python/trace/types';
 
 import { narrateLine } from './narrateLine';
 import { describeAssignments, describeValue, type Narration } from './narration';
+
+const EVENT_KINDS = {
+  resume: 'enter',
+  return: 'leave',
+  yield: 'pause',
+  await: 'pause',
+  exit: 'leave',
+  close: 'leave',
+} as const;
 
 interface StepContext {
   code: string;
@@ -16,10 +24,7 @@ interface StepContext {
 }
 
 /** Returns a title if no line has run between `previousStep` and the `line` step `step`. */
-function findTransitionTitle(
-  { code, step, previousStep }: StepContext,
-  t: TFunction,
-): string | undefined {
+function findTransitionTitle({ code, step, previousStep }: StepContext): string | undefined {
   const { kind, name, lineNumber } = step.frames[0];
   if (previousStep.exception) {
     // An exception also passes through `finally` and `with`.
@@ -32,13 +37,13 @@ function findTransitionTitle(
 }
 
 /** Describes the event of `step`, if it interrupts a line. */
-function narrateEvent({ step, previousStep }: StepContext, t: TFunction): Narration | undefined {
+function narrateEvent({ step, previousStep }: StepContext): Narration | undefined {
   const [frame] = step.frames;
   const { name, lineNumber } = frame;
-  const value = step.result ? describeValue(step.result, t) : '';
+  const value = step.result ? describeValue(step.result) : '';
   switch (step.event) {
     case 'call': {
-      const detail = describeAssignments(listAssignments(step, previousStep, frame), t).join(' ');
+      const detail = describeAssignments(listAssignments(step, previousStep, frame)).join(' ');
       return {
         kind: 'enter',
         title: t('trace.narration.call', { name }),
@@ -46,35 +51,15 @@ function narrateEvent({ step, previousStep }: StepContext, t: TFunction): Narrat
       };
     }
     case 'resume':
-      return {
-        kind: 'enter',
-        title: t('trace.narration.resume', { name }),
-        detail: t('trace.narration.resumeDetail', { lineNumber }),
-      };
     case 'return':
-      return {
-        kind: 'leave',
-        title: t('trace.narration.return', { name }),
-        detail: t('trace.narration.returnValue', { value }),
-      };
     case 'yield':
-      return {
-        kind: 'pause',
-        title: t('trace.narration.yield', { name }),
-        detail: t('trace.narration.yieldValue', { value }),
-      };
     case 'await':
-      return {
-        kind: 'pause',
-        title: t('trace.narration.await', { name }),
-        detail: t('trace.narration.awaitDetail'),
-      };
     case 'exit':
     case 'close':
       return {
-        kind: 'leave',
+        kind: EVENT_KINDS[step.event],
         title: t(`trace.narration.${step.event}`, { name, lineNumber }),
-        detail: t(`trace.narration.${step.event}Detail`),
+        detail: t(`trace.narration.${step.event}Detail`, { lineNumber, value }),
       };
     case 'exception': {
       const { type = '', message = '' } = step.exception ?? {};
@@ -92,21 +77,19 @@ function narrateEvent({ step, previousStep }: StepContext, t: TFunction): Narrat
 }
 
 /** Describes what happened between `previousStep` and `step`, in order. */
-export function narrateStep(context: StepContext, t: TFunction): Narration[] {
+export function narrateStep(context: StepContext): Narration[] {
   const { step, previousStep, printedText } = context;
   const effects = getLineEffects(step, previousStep);
-  const eventNarration = narrateEvent(context, t);
+  const eventNarration = narrateEvent(context);
   if (eventNarration) {
-    const lineNarration = narrateLine(effects, printedText, '', t);
+    const lineNarration = narrateLine(effects, printedText, '');
     return lineNarration.kind === 'progress' ? [eventNarration] : [lineNarration, eventNarration];
   }
   if (step.event === 'end') {
     const detail = t('trace.narration.noNextLine');
-    return previousStep.event === 'exit' ? [] : [narrateLine(effects, printedText, detail, t)];
+    return previousStep.event === 'exit' ? [] : [narrateLine(effects, printedText, detail)];
   }
   const detail = t('trace.narration.nextLine', { lineNumber: step.frames[0].lineNumber });
-  const title = findTransitionTitle(context, t);
-  return [
-    title ? { kind: 'progress', title, detail } : narrateLine(effects, printedText, detail, t),
-  ];
+  const title = findTransitionTitle(context);
+  return [title ? { kind: 'progress', title, detail } : narrateLine(effects, printedText, detail)];
 }

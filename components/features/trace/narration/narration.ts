@@ -1,6 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
+import { t } from '@/src/i18n/i18n';
 import type { Assignment } from '@/src/python/trace/lineEffects';
 import type { TraceValue } from '@/src/python/trace/types';
 
@@ -16,16 +15,16 @@ export interface Narration {
   detail: string;
 }
 
-export function describeType(typeName: string, t: TFunction): string {
+export function describeType(typeName: string): string {
   // "u" is left out, because names such as "User" take "a".
   return t(/^[aeio]/i.test(typeName) ? 'trace.object_vowel' : 'trace.object', { typeName });
 }
 
-export function describeValue(value: TraceValue, t: TFunction): string {
-  return 'text' in value ? formatCodeSpan(value.text) : describeType(value.typeName, t);
+export function describeValue(value: TraceValue): string {
+  return 'text' in value ? formatCodeSpan(value.text) : describeType(value.typeName);
 }
 
-export function describeAssignments(assignments: Assignment[], t: TFunction): string[] {
+export function describeAssignments(assignments: Assignment[]): string[] {
   return assignments.slice(0, MAX_NARRATED_NAME_COUNT).map((assignment) => {
     const { value, alias } = assignment;
     const name = formatCodeSpan(assignment.name);
@@ -37,6 +36,6 @@ export function describeAssignments(assignments: Assignment[], t: TFunction): st
       });
     }
     const key = 'text' in value ? 'trace.narration.value' : 'trace.narration.reference';
-    return t(key, { name, value: describeValue(value, t) });
+    return t(key, { name, value: describeValue(value) });
   });
 }
