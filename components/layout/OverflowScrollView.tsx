@@ -13,7 +13,6 @@ import { addAlpha } from '@/src/theme/colors';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { COLUMN_STYLE } from './Column';
 import { ScreenScrollView, useScrollContentStyle } from './ScreenScrollView';
@@ -40,11 +39,7 @@ function MoreBelowButton({ onPress }: { onPress: () => void }): ReactNode {
             className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-text pl-3.5 pr-3"
             style={shadow}
           >
-            <Text
-              variant="labelSmall"
-              color="background"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="labelSmall" color="background" isScaleLimited>
               {t('common.moreBelow')}
             </Text>
             <Icon icon={ArrowDown} color="background" size={16} />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { HeaderBar } from './HeaderBar';
@@ -27,7 +26,7 @@ export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
         <Text
           role="heading"
           variant={isCompact ? 'heading' : 'title'}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          isScaleLimited
           className="flex-1"
         >
           {title}

@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Question } from '@/src/content/types';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 const OPTION_LETTERS = 'ABCD';
 
@@ -101,7 +100,7 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
           {icon ? (
             <Icon icon={icon} color={color} size={18} strokeWidth={2.4} />
           ) : (
-            <Text variant="labelSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            <Text variant="labelSmall" color={color} isScaleLimited>
               {letter}
             </Text>
           )}

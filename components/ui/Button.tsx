@@ -6,7 +6,6 @@ import type { ColorToken } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useShadow } from '@/src/theme/shadows';
 import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
@@ -72,7 +71,7 @@ export function Button({
             variant={isSmall ? 'labelSmall' : 'label'}
             font="bold"
             color={color}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            isScaleLimited
             className="shrink text-center"
           >
             {label}

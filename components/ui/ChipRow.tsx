@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { GradientFill } from './GradientFill';
 import { PressableScale } from './PressableScale';
@@ -81,11 +80,7 @@ export function ChipRow<Value extends string>({
                 )}
               >
                 {isSelected && <GradientFill />}
-                <Text
-                  variant="labelSmall"
-                  color={isSelected ? 'onPrimary' : 'text'}
-                  maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-                >
+                <Text variant="labelSmall" color={isSelected ? 'onPrimary' : 'text'} isScaleLimited>
                   {chip.label}
                 </Text>
               </View>

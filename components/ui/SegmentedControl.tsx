@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -52,7 +51,7 @@ export function SegmentedControl<Value extends string>({
                 variant="labelSmall"
                 font="semibold"
                 color={color}
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                isScaleLimited
                 className="shrink text-center"
               >
                 {segment.label}

@@ -11,6 +11,7 @@ import type { ColorToken } from '@/src/theme/colors';
 import { FONT_FAMILIES, type FontName } from '@/src/theme/fonts';
 import { useColors } from '@/src/theme/ThemeContext';
 import {
+  BAR_MAX_FONT_SCALE,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type TextVariant,
@@ -25,6 +26,8 @@ interface TextSpanProps extends Omit<NativeTextProps, 'onPress'> {
 
 export interface TextProps extends TextSpanProps {
   variant?: TextVariant;
+  /** For text in a bar or a control: limits system text scaling to BAR_MAX_FONT_SCALE. */
+  isScaleLimited?: boolean;
 }
 
 /** A run of text inside a `Text`. It inherits whatever it does not set. */
@@ -52,7 +55,8 @@ export function Text({
   variant = 'body',
   color,
   font,
-  maxFontSizeMultiplier,
+  isScaleLimited = false,
+  maxFontSizeMultiplier = isScaleLimited ? BAR_MAX_FONT_SCALE : undefined,
   style,
   ...props
 }: TextProps): ReactNode {

@@ -14,7 +14,6 @@ import { Text } from '@/components/ui/Text';
 import { getCurrentStreak } from '@/src/domain/streak';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useFontScale } from '@/src/theme/useFontScale';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { includesDate } from '@/src/time/localDate';
@@ -30,7 +29,7 @@ function AnswerPill(): ReactNode {
   return (
     <View className="min-h-11 justify-center overflow-hidden rounded-full px-[18px]">
       <GradientFill />
-      <Text variant="labelSmall" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text variant="labelSmall" color="onPrimary" isScaleLimited>
         {t('daily.homeCard.answer')}
       </Text>
     </View>

@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Streak } from '@/src/domain/streak';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { getWeekRange } from '@/src/time/calendar';
 import { formatWeekday, formatWeekdayInitial } from '@/src/time/formatLocalDate';
 import { includesDate, listDates, type LocalDate } from '@/src/time/localDate';
@@ -35,11 +34,7 @@ export function WeekStrip({ today, streaks }: WeekStripProps): ReactNode {
         const isAnswered = includesDate(streaks, date);
         return (
           <View key={date} className="max-w-[38px] flex-1 items-center gap-1.5">
-            <Text
-              variant="badge"
-              color={date === today ? 'streak' : 'textMuted'}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="badge" color={date === today ? 'streak' : 'textMuted'} isScaleLimited>
               {formatWeekdayInitial(date)}
             </Text>
             <View

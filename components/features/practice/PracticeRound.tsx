@@ -9,7 +9,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/src/content/types';
 import type { PracticeAnswer } from '@/src/domain/practice';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { PracticeQuestion } from './PracticeQuestion';
 import { PracticeSummary } from './PracticeSummary';
@@ -44,7 +43,7 @@ export function PracticeRound({ questions, onStartRound }: PracticeRoundProps): 
           value={answers.length}
           maxValue={questions.length}
         />
-        <Text variant="labelSmall" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="labelSmall" isScaleLimited>
           {t('practice.round.position', { position: questionIndex + 1, total: questions.length })}
         </Text>
       </StackHeader>

@@ -9,7 +9,6 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 interface TraceControlsProps {
   stepIndex: number;
@@ -51,14 +50,14 @@ export function TraceControls({
         <View>
           {/* Reserves the width of the longest position, so the slider does not resize in a drag. */}
           <View aria-hidden className="h-0 overflow-hidden pl-2">
-            <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            <Text variant="caption" isScaleLimited>
               {t('trace.controls.position', { stepNumber: stepCount, stepCount }).replace(
                 /\d/g,
                 '0',
               )}
             </Text>
           </View>
-          <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="text-right">
+          <Text variant="caption" isScaleLimited className="text-right">
             {position}
           </Text>
         </View>

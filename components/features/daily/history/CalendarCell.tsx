@@ -9,7 +9,6 @@ import type { HistoryDay } from '@/src/domain/dailyHistory';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES } from '@/src/theme/tones';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { formatDayOfMonth, formatLocalDate } from '@/src/time/formatLocalDate';
 import type { LocalDate } from '@/src/time/localDate';
 
@@ -42,7 +41,7 @@ export function CalendarCell({ date, day, isToday, onOpenDay }: CalendarCellProp
           variant="labelSmall"
           font={isToday ? 'bold' : 'medium'}
           color={isToday ? 'streak' : 'textMuted'}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          isScaleLimited
         >
           {formatDayOfMonth(date)}
         </Text>
@@ -64,7 +63,7 @@ export function CalendarCell({ date, day, isToday, onOpenDay }: CalendarCellProp
         className={TILE_CLASSES}
         style={{ backgroundColor: colors[isToday ? foreground : background] }}
       >
-        <Text variant="labelSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="labelSmall" color={color} isScaleLimited>
           {formatDayOfMonth(date)}
         </Text>
         <Icon icon={icon} color={color} size={12} strokeWidth={2.6} />

@@ -5,7 +5,6 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { DAYS_PER_WEEK, listMonthWeeks, toLocalMonth, type LocalMonth } from '@/src/time/calendar';
 import { formatWeekdayInitial } from '@/src/time/formatLocalDate';
 import type { LocalDate } from '@/src/time/localDate';
@@ -50,7 +49,7 @@ export function MonthCalendar({
             key={date}
             variant="badge"
             color="textMuted"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            isScaleLimited
             className="flex-1 text-center"
           >
             {formatWeekdayInitial(date)}

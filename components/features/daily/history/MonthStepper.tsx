@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stepMonth } from '@/src/domain/dailyHistory';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import type { LocalMonth } from '@/src/time/calendar';
 import { formatLocalMonth } from '@/src/time/formatLocalDate';
 
@@ -53,12 +52,7 @@ export function MonthStepper({ month, months, onChange }: MonthStepperProps): Re
     <View className="flex-row items-center">
       {hasYearSteps && renderStep('previousYear')}
       {renderStep('previousMonth')}
-      <Text
-        role="heading"
-        variant="label"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="flex-1 text-center"
-      >
+      <Text role="heading" variant="label" isScaleLimited className="flex-1 text-center">
         {title}
       </Text>
       {renderStep('nextMonth')}

@@ -8,7 +8,6 @@ import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 export function ReminderTimeRow(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function ReminderTimeRow(): ReactNode {
           leading={<IconTile icon={Clock} tone="primary" />}
           trailing={
             <View className="min-h-11 justify-center rounded-full bg-surface-muted px-[18px]">
-              <Text variant="labelSmall" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              <Text variant="labelSmall" isScaleLimited>
                 {reminderTime}
               </Text>
             </View>

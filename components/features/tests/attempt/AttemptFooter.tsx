@@ -12,7 +12,6 @@ import {
   QUESTION_COUNT,
   type AttemptProgress,
 } from '@/src/domain/testAttempts';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 const LAST_INDEX = QUESTION_COUNT - 1;
 
@@ -43,7 +42,7 @@ function ShortcutRow({ attempt, onOpenQuestion, onSubmit }: AttemptFooterProps):
   const answeredCount = countAnswered(attempt);
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="flex-1 pl-1">
+      <Text variant="caption" isScaleLimited className="flex-1 pl-1">
         {t('tests.attempt.answeredCount', { answeredCount, total: QUESTION_COUNT })}
       </Text>
       <Button variant="soft" size="small" {...shortcut} />

@@ -10,7 +10,6 @@ import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 interface GridCellProps {
   number: number;
@@ -38,7 +37,7 @@ function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): Re
           isCurrent && 'border-primary-graphic',
         )}
       >
-        <Text variant="label" font="bold" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="label" font="bold" color={color} isScaleLimited>
           {number}
         </Text>
         <Icon icon={isAnswered ? Check : Minus} color={color} size={14} strokeWidth={2.6} />

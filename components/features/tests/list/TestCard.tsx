@@ -12,7 +12,6 @@ import { TintedView } from '@/components/ui/TintedView';
 import { getTestAction, QUESTION_COUNT, type TestStatus } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { TONES } from '@/src/theme/tones';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { formatTestSummary } from '../formatters';
 import { PassedBadge } from '../PassedBadge';
@@ -42,12 +41,7 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
       <ListRow
         leading={
           <TintedView tone={tone} className="h-11 w-11 items-center justify-center rounded-tile">
-            <Text
-              variant="label"
-              font="extrabold"
-              color={TONES[tone].foreground}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="label" font="extrabold" color={TONES[tone].foreground} isScaleLimited>
               {test.order}
             </Text>
           </TintedView>

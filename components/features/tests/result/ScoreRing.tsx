@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { getScorePercent, QUESTION_COUNT } from '@/src/domain/testAttempts';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { formatFraction } from '../formatters';
 
@@ -20,12 +19,7 @@ export function ScoreRing({ score, isPassed }: { score: number; isPassed: boolea
       <Text variant="display" maxFontSizeMultiplier={1.15}>
         {formatFraction(t, score)}
       </Text>
-      <Text
-        variant="labelSmall"
-        font="medium"
-        color="textMuted"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      >
+      <Text variant="labelSmall" font="medium" color="textMuted" isScaleLimited>
         {t('tests.percent', { percent: getScorePercent(score) })}
       </Text>
     </ProgressRing>
