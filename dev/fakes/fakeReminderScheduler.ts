@@ -2,10 +2,7 @@ import type { ReminderScheduler } from '@/src/services/reminderScheduler';
 
 interface FakeReminderScheduler extends ReminderScheduler {
   isPermissionGranted: boolean;
-  shouldFailScheduling: boolean;
   scheduledReminder: { time: string; body: string } | null;
-  /** The names of the asynchronous methods that were called, in order. */
-  calls: (keyof ReminderScheduler)[];
   /** Taps the notification. Without a subscriber, the tap is delivered to the next one. */
   emitTap: () => void;
 }
@@ -16,27 +13,19 @@ export function createFakeReminderScheduler(
   let tapListener: (() => void) | null = null;
   let hasPendingTap = false;
 
-  function recordCall<Result>(name: keyof ReminderScheduler, result: Result): Promise<Result> {
-    scheduler.calls.push(name);
-    return Promise.resolve(result);
-  }
-
   const scheduler: FakeReminderScheduler = {
     isPermissionGranted: true,
-    shouldFailScheduling: false,
     scheduledReminder: null,
-    calls: [],
-    hasPermission: () => recordCall('hasPermission', scheduler.isPermissionGranted),
-    requestPermission: () => recordCall('requestPermission', scheduler.isPermissionGranted),
-    openPermissionSettings: () => recordCall('openPermissionSettings', undefined),
-    async scheduleDaily(time, body) {
-      await recordCall('scheduleDaily', undefined);
-      if (scheduler.shouldFailScheduling) throw new Error(`Cannot schedule a reminder at ${time}`);
+    hasPermission: () => Promise.resolve(scheduler.isPermissionGranted),
+    requestPermission: () => Promise.resolve(scheduler.isPermissionGranted),
+    openPermissionSettings: () => Promise.resolve(),
+    scheduleDaily(time, body) {
       scheduler.scheduledReminder = { time, body };
+      return Promise.resolve();
     },
-    async cancel() {
-      await recordCall('cancel', undefined);
+    cancel() {
       scheduler.scheduledReminder = null;
+      return Promise.resolve();
     },
     subscribeToTaps(onTap) {
       tapListener = onTap;

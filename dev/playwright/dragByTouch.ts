@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 5;
 
-/** Drags one finger from the centre of `target` by `deltaX` and `deltaY`, in CSS pixels. */
+/** Drags one touch point from the centre of `target` by `deltaX` and `deltaY`, in CSS pixels. */
 export async function dragByTouch(
   target: Locator,
   { deltaX = 0, deltaY = 0 }: { deltaX?: number; deltaY?: number },
@@ -10,7 +10,7 @@ export async function dragByTouch(
   // A trial tap only waits until `target` is stable and receives events.
   await target.tap({ trial: true });
   const box = await target.boundingBox();
-  if (!box) throw new Error('Cannot drag: target has no bounding box');
+  if (!box) throw new Error(`Cannot drag: target ${target.toString()} has no bounding box`);
 
   // Playwright's touchscreen can only tap.
   const session = await target.page().context().newCDPSession(target.page());

@@ -9,7 +9,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Scenario } from './scenario';
 
-const INSERT_BATCH_SIZE = 500;
 const INCORRECT_ANSWER_INTERVAL = 5;
 
 /**
@@ -30,11 +29,7 @@ export async function seedDailyHistory(
     const chosenIndex = correct ? correctIndex : (correctIndex + 1) % options.length;
     return { date, questionId: id, chosenIndex, correct, answeredAt: parseISO(date) };
   }).reverse();
-  for (let offset = 0; offset < dayCount; offset += INSERT_BATCH_SIZE) {
-    await transaction
-      .insert(dailyEntries)
-      .values(entries.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
+  await transaction.insert(dailyEntries).values(entries);
 }
 
 /** A streak of 12, one missed day, then a streak of 4 that ends yesterday. */

@@ -9,7 +9,6 @@ import type { Scenario } from './scenario';
 
 type SeedServices = Pick<Services, 'catalog' | 'clock'>;
 
-const INSERT_BATCH_SIZE = 100;
 const ATTEMPT_INTERVAL_MINUTES = 26 * 60 + 17;
 
 /** Returns answers to `testId` of which the last `score` are correct. */
@@ -42,9 +41,7 @@ export async function seedSubmittedAttempts(
       answers: createAnswers(catalog, testId, score),
     };
   });
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await transaction.insert(testAttempts).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
+  await transaction.insert(testAttempts).values(rows);
 }
 
 /** Inserts `attemptCount` submitted attempts that cycle through the tests, with rising scores. */

@@ -1,4 +1,5 @@
 import { answerDailyQuestion } from '../playwright/answerDailyQuestion';
+import { tapControls } from '../playwright/controls';
 import { DAILY_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -45,18 +46,13 @@ defineScreenshot('daily-history', {
   },
 });
 defineScreenshot('daily-history-ten-years', { scenario: 'tenYearStreak', route: HISTORY_ROUTE });
-
-for (const [name, result] of [
-  ['daily-history-answer', 'Incorrect'],
-  ['daily-history-missed', 'Not answered'],
-] as const) {
-  defineScreenshot(name, {
-    scenario: 'activeStreak',
-    route: HISTORY_ROUTE,
-    prepareScreen: (page) =>
-      page
-        .getByRole('button', { name: `January: ${result}` })
-        .first()
-        .tap(),
-  });
-}
+defineScreenshot('daily-history-answer', {
+  scenario: 'activeStreak',
+  route: HISTORY_ROUTE,
+  prepareScreen: tapControls('January: Incorrect'),
+});
+defineScreenshot('daily-history-missed', {
+  scenario: 'activeStreak',
+  route: HISTORY_ROUTE,
+  prepareScreen: tapControls('January: Not answered'),
+});

@@ -1,5 +1,5 @@
 import { defineScreenshot } from './defineScreenshot';
-import { tapButton } from '../playwright/controls';
+import { tapControls } from '../playwright/controls';
 
 const route = { name: 'Practice' } as const;
 
@@ -24,10 +24,5 @@ defineScreenshot('practice-feedback', {
 defineScreenshot('practice-summary', {
   scenario: 'twoMistakes',
   route,
-  async prepareScreen(page) {
-    for (const name of ['Next', 'See summary']) {
-      await page.getByRole('radio').first().tap();
-      await tapButton(page, name);
-    }
-  },
+  prepareScreen: tapControls(/^A: /, 'Next', /^A: /, 'See summary'),
 });

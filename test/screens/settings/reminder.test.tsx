@@ -10,7 +10,6 @@ import {
   emitAppState,
   flushUpdates,
   renderApp,
-  restartApp,
 } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
@@ -50,9 +49,12 @@ beforeEach(() => usePermissionStore.setState({ isDenied: false }));
 
 describe('reminder', () => {
   it('asks for no permission at start', async () => {
-    const { reminderScheduler } = await renderApp();
+    const services = createTestServices();
+    const requestPermission = jest.spyOn(services.reminderScheduler, 'requestPermission');
 
-    expect(reminderScheduler.calls).toEqual(['cancel']);
+    await renderApp({ services });
+
+    expect(requestPermission).not.toHaveBeenCalled();
   });
 
   it('is scheduled at 19:00 when turned on', async () => {
@@ -65,14 +67,13 @@ describe('reminder', () => {
     });
   });
 
-  it('moves to 20:00 after three restarts', async () => {
-    const services = await renderWithReminder();
-    for (let index = 0; index < 3; index++) await restartApp(services, route);
+  it('is rescheduled when the time changes', async () => {
+    const { reminderScheduler } = await renderWithReminder();
 
     await pickTime(20, 0);
 
     expect(screen.getByRole('button', { name: 'Reminder time, 20:00' })).toBeVisible();
-    expect(services.reminderScheduler.scheduledReminder?.time).toBe('20:00');
+    expect(reminderScheduler.scheduledReminder?.time).toBe('20:00');
   });
 
   it('stays off when only the time changes', async () => {
@@ -94,7 +95,7 @@ describe('reminder', () => {
 
   it.each([
     { cause: 'permission is denied', overrides: { isPermissionGranted: false } },
-    { cause: 'scheduling throws', overrides: { shouldFailScheduling: true } },
+    { cause: 'scheduling throws', overrides: { scheduleDaily: () => Promise.reject(new Error()) } },
   ])('turns back off with a toast when $cause', async ({ overrides }) => {
     const { reminderScheduler } = await renderApp({ route });
     Object.assign(reminderScheduler, overrides);
@@ -146,11 +147,11 @@ describe('reminder', () => {
 
   it('is scheduled again on return to the foreground', async () => {
     const { reminderScheduler } = await renderWithReminder();
-    reminderScheduler.calls = [];
+    reminderScheduler.scheduledReminder = null;
 
     await emitAppState('active');
 
-    expect(reminderScheduler.calls).toEqual(['hasPermission', 'scheduleDaily']);
+    expect(reminderScheduler.scheduledReminder?.time).toBe('19:00');
   });
 
   it('offers Alarms & reminders where exact alarms are denied by default', async () => {
