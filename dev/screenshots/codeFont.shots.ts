@@ -1,5 +1,4 @@
 import { tapButton, tapControls } from '../playwright/controls';
-import { stepForward } from '../playwright/trace';
 import { PLAYGROUND_TAB_ROUTE } from '../tabRoutes';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -32,9 +31,4 @@ defineScreenshot('code-20-playground', {
     await tapButton(page, 'Run');
     await page.getByText('What went wrong').waitFor();
   },
-});
-defineScreenshot('code-20-trace', {
-  scenario,
-  route: { name: 'Trace', params: { code: 'a = [1, 2]\nb = a\nb.append(3)\nprint(a)' } },
-  prepareScreen: (page) => stepForward(page, 3),
 });

@@ -74,9 +74,10 @@ export const trace = {
     errorDetail: 'Go back to see what led to it.',
     syntaxError: 'This program cannot start',
     syntaxErrorDetail: 'Python found a mistake before running the first line.',
+    timeout: '$t(run.status.timeout)',
     timeoutDetail: 'You can go back through every step up to here.',
-    stepLimit: 'Stopped after {{stepCount, number}} steps',
-    stepLimitDetail:
+    stopped: 'Stopped after {{stepCount, number}} steps',
+    stoppedDetail:
       'The program was still running. If it should have ended, go back and look for what keeps repeating.',
   },
   memory: {

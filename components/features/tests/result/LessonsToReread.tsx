@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentIconTile } from '@/components/course/ContentIconTile';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
-import { LinkRow, ListRow, PressableRow } from '@/components/ui/ListRow';
+import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { countMistakesByLesson, type GradedAnswer } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -38,13 +38,12 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
           );
         })}
         {visibleCount < lessonMistakes.length && (
-          <PressableRow onPress={() => setIsExpanded(true)}>
-            <ListRow
-              title={t('tests.result.showAllLessons', { count: lessonMistakes.length })}
-              titleColor="primary"
-              trailing={<Icon icon={ChevronDown} color="primary" />}
-            />
-          </PressableRow>
+          <LinkRow
+            title={t('tests.result.showAllLessons', { count: lessonMistakes.length })}
+            titleColor="primary"
+            trailing={<Icon icon={ChevronDown} color="primary" />}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </ListCard>
     </>

@@ -4,6 +4,15 @@ import type { RunResult } from '@/src/python/types';
 import { narrateStep } from './narrateStep';
 import type { Narration } from './narration';
 
+const ENDING_KINDS = {
+  ok: 'finish',
+  exit: 'finish',
+  stopped: 'limit',
+  timeout: 'limit',
+  error: 'error',
+  syntaxError: 'error',
+} as const;
+
 function narrateStart(lineNumber: number, { status, steps }: RunResult): Narration {
   const sentences: string[] = [t('trace.narration.firstLine', { lineNumber })];
   if (status === 'stopped')
@@ -11,39 +20,20 @@ function narrateStart(lineNumber: number, { status, steps }: RunResult): Narrati
   return { kind: 'progress', title: t('trace.narration.start'), detail: sentences.join(' ') };
 }
 
+function getEnding({ status, error, steps = [] }: RunResult): keyof typeof ENDING_KINDS {
+  if (status !== 'error') return status;
+  if (!error) return 'exit';
+  return steps.length === 0 ? 'syntaxError' : 'error';
+}
+
 /** Describes why `result` has no further step. */
-function narrateEnding({ status, error, steps = [] }: RunResult): Narration {
-  switch (status) {
-    case 'ok':
-      return { kind: 'finish', title: t('trace.ending.ok'), detail: '' };
-    case 'stopped':
-      return {
-        kind: 'limit',
-        title: t('trace.ending.stepLimit', { stepCount: steps.length }),
-        detail: t('trace.ending.stepLimitDetail'),
-      };
-    case 'timeout':
-      return {
-        kind: 'limit',
-        title: t('run.status.timeout'),
-        detail: t('trace.ending.timeoutDetail'),
-      };
-    case 'error': {
-      if (!error) {
-        return {
-          kind: 'finish',
-          title: t('trace.ending.exit'),
-          detail: t('trace.ending.exitDetail'),
-        };
-      }
-      const key = steps.length === 0 ? 'syntaxError' : 'error';
-      return {
-        kind: 'error',
-        title: t(`trace.ending.${key}`),
-        detail: t(`trace.ending.${key}Detail`),
-      };
-    }
-  }
+function narrateEnding(result: RunResult): Narration {
+  const ending = getEnding(result);
+  return {
+    kind: ENDING_KINDS[ending],
+    title: t(`trace.ending.${ending}`, { stepCount: result.steps?.length ?? 0 }),
+    detail: ending === 'ok' ? '' : t(`trace.ending.${ending}Detail`),
+  };
 }
 
 interface TracePosition {
