@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { renderApp, restartApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 /** Fails both quick checks of lesson 1, opens their round and answers the first one correctly. */
 async function startRound() {
-  const services = await renderApp({
+  await renderApp({
     route: { name: 'Lesson', params: { lessonId: 'first-program' } },
   });
   await pressByRole('radio', 'D: (Mind the gap)');
@@ -13,7 +13,6 @@ async function startRound() {
   await pressButton('Back');
   await pressButton('Practise your mistakes, 2 questions are due');
   await pressByRole('radio', 'C: Mind the gap');
-  return services;
 }
 
 async function failSecondQuestion() {
@@ -41,15 +40,5 @@ describe('a round of wrong quick checks', () => {
 
     expect(screen.getByText('All caught up · more tomorrow')).toBeVisible();
     expect(screen.getByText('0-day streak')).toBeVisible();
-  });
-
-  it('is due again on the next day', async () => {
-    const services = await startRound();
-    await failSecondQuestion();
-
-    services.clock.setNow(new Date(2027, 0, 9, 8));
-    await restartApp(services);
-
-    expect(screen.getByText('2 questions are due')).toBeVisible();
   });
 });

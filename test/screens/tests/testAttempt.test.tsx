@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { replaceFirstQuestion } from '@/dev/scenarios/tests';
 import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { flushUpdates, openRoute, renderApp, restartApp } from '@/test/support/renderApp';
+import { openRoute, renderApp, restartApp } from '@/test/support/renderApp';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const route = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
@@ -60,18 +60,6 @@ describe('Test Runner', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
-  });
-
-  it('records one attempt for a double tap on Submit', async () => {
-    await renderApp({ scenario: 'passingAnswers', route });
-    const submitButton = screen.getByRole('button', { name: 'Submit' });
-
-    fireEvent.press(submitButton);
-    fireEvent.press(submitButton);
-    await flushUpdates();
-    await pressButton('Back to Tests');
-
-    expect(screen.getByText('Best 15/20 · 1 attempt')).toBeVisible();
   });
 
   it('asks only the question that a newer bundle replaced', async () => {

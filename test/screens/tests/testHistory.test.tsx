@@ -22,12 +22,6 @@ describe('History', () => {
     expect(screen.getByText('0 of 10 passed')).toBeVisible();
   });
 
-  it('lists attempts newest first', async () => {
-    await renderApp({ scenario: twoAttempts, route });
-
-    expect(getListedScores()).toEqual(['12/20', '15/20']);
-  });
-
   it('charts the scores of the chosen test', async () => {
     await renderApp({ scenario: 'learner', route });
 

@@ -65,10 +65,8 @@ describe('lesson progress repository', () => {
   });
 
   it('anchors the page offset of a version 2 row to block 0', async () => {
-    const driver = await createFixtureDriver('version-2.sql');
-    const connection = await driver.openConnection();
-    await connection.executeStatement('UPDATE lesson_progress SET scroll_offset = 640');
-    await connection.close();
+    const update = 'UPDATE lesson_progress SET scroll_offset = 640';
+    const driver = await createFixtureDriver('version-2.sql', update);
 
     const database = await openTestDatabase(driver);
 

@@ -13,15 +13,11 @@ describe('the streaks of version-2.sql', () => {
   });
 
   it('are joined where version 2 stored adjacent dates as two streaks', async () => {
-    const driver = await createFixtureDriver('version-2.sql');
-    const connection = await driver.openConnection();
-    await connection.executeStatement(
+    const driver = await createFixtureDriver(
+      'version-2.sql',
       "INSERT INTO daily_entries VALUES ('2027-01-03', 'question', 0, 1, 0)",
-    );
-    await connection.executeStatement(
       "UPDATE streaks SET last_answered_date = '2027-01-03', day_count = 13 WHERE day_count = 12",
     );
-    await connection.close();
 
     const database = await openTestDatabase(driver);
 

@@ -45,6 +45,13 @@ describe('listHistoryDays', () => {
     expect(listResults(month, [wrongDate, '2027-01-06'])).toEqual([`${wrongDate} correct`]);
   });
 
+  it('omits an entry whose question is not in the catalog', () => {
+    const entries = [{ date: TODAY, correct: true }];
+    const context = { catalog: { findQuestion: () => undefined }, periods: [], today: TODAY };
+
+    expect(listHistoryDays({ month: '2027-01', entries }, context)).toEqual([]);
+  });
+
   it('starts the missed days at the first answer after a wrong year', () => {
     expect(listResults('2027-01', ['2020-05-05', '2027-01-06'])).toEqual([
       '2027-01-07 missed',
