@@ -24,14 +24,21 @@ describe('Daily', () => {
     expect(screen.getByRole('heading', { name: 'Correct' })).toBeVisible();
   });
 
-  it('shows the result, the explanation, the lesson link and the new streak', async () => {
-    await renderDaily('activeStreak');
+  it('shows the feedback for the answer', async () => {
+    await renderDaily();
 
     await answerDaily('B: Wrong');
 
     expect(screen.getByRole('heading', { name: 'Not quite' })).toBeVisible();
     expect(screen.getByText('Friday explanation')).toBeVisible();
     expect(screen.getByRole('link', { name: 'Lesson: Comments' })).toBeVisible();
+  });
+
+  it('shows the extended streak after an answer', async () => {
+    await renderDaily('activeStreak');
+
+    await answerDaily('B: Wrong');
+
     expect(screen.getByText('Your streak is now 5 days')).toBeVisible();
   });
 

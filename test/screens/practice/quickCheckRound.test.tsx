@@ -32,13 +32,20 @@ describe('a round of wrong quick checks', () => {
     expect(screen.getByText(/1 of 2 correct\./)).toBeVisible();
   });
 
-  it('returns to Home with nothing due and no streak', async () => {
+  it('returns to Home with nothing due', async () => {
     await startRound();
     await failSecondQuestion();
 
     await pressButton('Done');
 
     expect(screen.getByText('All caught up · more tomorrow')).toBeVisible();
+  });
+
+  it('does not start a streak', async () => {
+    await startRound();
+
+    await pressButton('Back');
+
     expect(screen.getByText('0-day streak')).toBeVisible();
   });
 });

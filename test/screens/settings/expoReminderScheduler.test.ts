@@ -98,13 +98,20 @@ describe('notification', () => {
     expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
   });
 
-  it('reports and clears the tap that started the app', () => {
+  it('reports the tap that started the app', () => {
     const onTap = jest.fn();
     library.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
 
     createExpoReminderScheduler().subscribeToTaps(onTap);
 
     expect(onTap).toHaveBeenCalledTimes(1);
+  });
+
+  it('clears a response that it has reported', () => {
+    library.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
+
+    createExpoReminderScheduler().subscribeToTaps(jest.fn());
+
     expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 

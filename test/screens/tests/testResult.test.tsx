@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createLastQuestionScenario, createScoresScenario } from '@/dev/scenarios/tests';
+import { createLastQuestionScenario } from '@/dev/scenarios/tests';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, openRoute, renderApp } from '@/test/support/renderApp';
 
@@ -32,15 +32,20 @@ describe('Result', () => {
     expect(screen.getByText('Passed')).toBeVisible();
   });
 
-  it('names the lessons to reread under 70%', async () => {
-    await renderApp({ scenario: createScoresScenario([6]), route });
+  it('shows the number of correct answers that a pass needs', async () => {
+    await renderApp({ scenario: 'lowScore', route });
 
     expect(screen.getByText(/^8 more right answers and you pass/)).toBeVisible();
+  });
+
+  it('lists four lessons to reread for a failing score', async () => {
+    await renderApp({ scenario: 'lowScore', route });
+
     expect(screen.getAllByText(/\d mistakes?$/)).toHaveLength(4);
   });
 
   it('expands the lessons to reread', async () => {
-    await renderApp({ scenario: createScoresScenario([6]), route });
+    await renderApp({ scenario: 'lowScore', route });
 
     await pressButton('Show all 9 lessons');
 
@@ -104,10 +109,15 @@ describe('Review', () => {
     expect(screen.getAllByText(/^Question \d+$/)).toHaveLength(5);
   });
 
-  it('keeps the score and hides a question that a newer bundle lacks', async () => {
+  it('keeps the score when a newer bundle lacks a question', async () => {
     await renderApp({ scenario: 'removedQuestion', route });
 
     expect(screen.getByText('15/20')).toBeVisible();
+  });
+
+  it('replaces a question that a newer bundle lacks with a notice', async () => {
+    await renderApp({ scenario: 'removedQuestion', route });
+
     expect(screen.getByText(/^One question from this attempt is no longer/)).toBeVisible();
     expect(screen.getAllByText(/^Question \d+$/)).toHaveLength(19);
   });

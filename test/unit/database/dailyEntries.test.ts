@@ -49,20 +49,24 @@ describe('daily answers across time zones', () => {
     expect(new Date(2027, 2, 29).getTime() - new Date(2027, 2, 28).getTime()).toBe(23 * 3_600_000);
   });
 
-  it.each([
+  describe.each([
     ['Europe/Berlin', ['2027-03-27T23:59', '2027-03-28T00:01', '2027-03-29T00:01']],
     ['Europe/Berlin', ['2027-10-30T00:01', '2027-10-31T23:59', '2027-11-01T00:00']],
     // In Santiago, 5 September 2027 has no 00:00.
     ['America/Santiago', ['2027-09-04T23:59', '2027-09-05T01:00', '2027-09-06T00:00']],
-  ])('gives streak 3 and consecutive questions in %s at %j', async (timeZone, timestamps) => {
-    setTimeZone(timeZone);
+  ])('in %s at %j', (timeZone, timestamps) => {
+    beforeEach(() => setTimeZone(timeZone));
 
-    expect(await answerAtEach(timestamps)).toEqual([1, 2, 3]);
-    expect((await listEntries()).map((entry) => entry.questionId)).toEqual([
-      'Saturday',
-      'Sunday',
-      'Monday',
-    ]);
+    it('extends the streak on each date', async () => {
+      expect(await answerAtEach(timestamps)).toEqual([1, 2, 3]);
+    });
+
+    it('stores consecutive questions', async () => {
+      await answerAtEach(timestamps);
+
+      const questionIds = (await listEntries()).map((entry) => entry.questionId);
+      expect(questionIds).toEqual(['Saturday', 'Sunday', 'Monday']);
+    });
   });
 
   describe('after answers on 9 and 10 January in Auckland and a move to Honolulu', () => {

@@ -40,13 +40,14 @@ const LEARNED_CARD_EVENTS: AnswerEvent[] = [
 ];
 
 describe('practice card repository', () => {
-  it('makes a mistake due at once, and lengthens the interval with each correct answer', async () => {
-    expect(await listDueDates(LEARNED_CARD_EVENTS)).toEqual([
-      '2027-01-01',
-      '2027-01-04',
-      '2027-01-10',
-      '2027-01-27',
-    ]);
+  it('makes a new mistake due at once', async () => {
+    expect(await listDueDates([['mistake', '2027-01-01']])).toEqual(['2027-01-01']);
+  });
+
+  it('lengthens the interval with each correct answer', async () => {
+    const dueDates = await listDueDates(LEARNED_CARD_EVENTS);
+
+    expect(dueDates.slice(1)).toEqual(['2027-01-04', '2027-01-10', '2027-01-27']);
   });
 
   it('schedules a new card for tomorrow after an incorrect practice answer', async () => {

@@ -56,11 +56,14 @@ describe('values', () => {
 });
 
 describe('shared objects', () => {
-  it('gives aliases one row, and an equal copy another', async () => {
-    expect(await describeRows('a = [1]\nc = a[:]\nb = a\npass')).toEqual([
+  it('merges aliases into one row', async () => {
+    expect(await describeRows('a = [1]\nb = a\npass')).toEqual([
       'a and b refer to the same list (1)',
-      'c refers to list (1)',
     ]);
+  });
+
+  it('gives an equal copy its own row', async () => {
+    expect(await describeRows('a = [1]\nc = a[:]\npass')).toContain('c refers to list (1)');
   });
 
   it('draws a repeated item once', async () => {
