@@ -27,7 +27,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** From iOS 26 a swipe anywhere goes back, which would compete with the slider and the editor. */
+/** From iOS 26 a full-screen swipe pops the route, which conflicts with the slider and the editor. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 function createNavigationTheme(scheme: ColorScheme): Theme {

@@ -33,7 +33,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
     const nextState = openStorage(databaseDriver, catalog, clock).then(
       (storage): StorageState => ({ status: 'open', storage }),
       (error: unknown): StorageState => {
-        logError('Cannot open the storage', error);
+        logError(`Cannot open the storage at retryCount ${retryCount}`, error);
         if (retryCount > 0) showToast(i18n.t('settings.storageFailure.retryFailed'), 'error');
         return { status: 'failed', reason: getStorageFailureReason(error) };
       },

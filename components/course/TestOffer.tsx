@@ -17,7 +17,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 
 interface TestOfferProps {
   test: Test;
-  /** Called before the Test Runner opens. */
+  /** Called before the TestAttempt route opens. */
   onOpen?: () => void;
 }
 

@@ -12,7 +12,7 @@ const CODE_FONT_SIZE = 13;
 const CELL_GAP = 10;
 const ROW_PADDING = 12;
 
-/** A column fits its longest word, which cannot wrap. Longer texts get more of the spare width. */
+/** A column fits its longest word, which cannot wrap. Longer texts get more of the free space. */
 function getColumnStyle(
   rows: MarkdownNode[],
   columnIndex: number,

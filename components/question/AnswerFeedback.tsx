@@ -22,7 +22,7 @@ interface AnswerFeedbackProps {
   action?: ReactNode;
 }
 
-/** The verdict and explanation under a revealed `QuestionCard`. It is announced when it appears. */
+/** The result and explanation under a revealed `QuestionCard`. It is announced when it appears. */
 export function AnswerFeedback({
   isCorrect,
   explanation,
@@ -32,12 +32,12 @@ export function AnswerFeedback({
   action,
 }: AnswerFeedbackProps): ReactNode {
   const { t } = useTranslation();
-  const verdict = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
+  const resultLabel = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
   const tone = isCorrect ? 'primary' : 'danger';
-  useAnnouncement(isAnnounced ? `${verdict}. ${stripInlineMarkdown(explanation)}` : undefined);
+  useAnnouncement(isAnnounced ? `${resultLabel}. ${stripInlineMarkdown(explanation)}` : undefined);
   return (
     <Callout
-      title={verdict}
+      title={resultLabel}
       icon={isCorrect ? CircleCheck : CircleX}
       tone={tone}
       action={

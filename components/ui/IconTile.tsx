@@ -7,7 +7,7 @@ import { useIsLargeText } from '@/src/theme/useIsLargeText';
 import { Icon } from './Icon';
 import { TintedView } from './TintedView';
 
-/** Decorative, so it leaves its width to the text beside it when system text is large. */
+/** Decorative, so it renders nothing when large system text needs the width. */
 export function IconTile({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
   const isLargeText = useIsLargeText();
   if (isLargeText) return null;

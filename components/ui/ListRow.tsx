@@ -50,7 +50,7 @@ export function PressableRow(props: PressableScaleProps): ReactNode {
   );
 }
 
-/** A row of a `ListCard` that opens something. */
+/** A pressable row of a `ListCard`, whose `trailing` defaults to a chevron. */
 export function LinkRow({
   onPress,
   ...rowProps

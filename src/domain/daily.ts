@@ -33,7 +33,7 @@ export function getDailyQuestionIndex(date: LocalDate, poolSize: number): number
 
 export function getDailyQuestion(pool: Question[], date: LocalDate): Question {
   const question = pool[getDailyQuestionIndex(date, pool.length)];
-  if (!question) throw new Error(`No daily question for ${date} in a pool of ${pool.length}`);
+  if (!question) throw new Error(`No question for date ${date}: pool.length is ${pool.length}`);
   return question;
 }
 

@@ -17,7 +17,7 @@ import {
 
 import { getDailyQuestion, type DailyEntry } from './daily';
 
-/** A longer gap between answers is left out. Its usual cause is a clock set to the wrong year. */
+/** A longer gap between answers is omitted. Its usual cause is a clock set to the wrong year. */
 const MAX_GAP_DAY_COUNT = 180;
 
 export type DayResult = 'correct' | 'incorrect' | 'missed';
@@ -57,7 +57,7 @@ export function listHistoryMonths(periods: DateRange[]): LocalMonth[] {
   return periods.flatMap(listMonths);
 }
 
-/** Moves monthCount months from `month`, and on to the next of `months` or back to the outermost. */
+/** Returns the first of `months` that is at least monthCount from `month`, clamped to their range. */
 export function stepMonth(months: LocalMonth[], month: LocalMonth, monthCount: number): LocalMonth {
   const targetMonth = addLocalMonths(month, monthCount);
   const nearestMonth =
@@ -75,7 +75,7 @@ interface HistoryContext {
 
 /**
  * Returns the month's answered and missed days, newest first. Only a date within `periods`
- * and before `today` can be missed. An entry whose question is not in the bundle is left out.
+ * and before `today` can be missed. An entry whose question is not in the bundle is omitted.
  */
 export function listHistoryDays(
   { month, entries }: MonthEntries,

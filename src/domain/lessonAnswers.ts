@@ -30,7 +30,7 @@ export function isSolutionRequest({ source, response }: StoredAnswer): boolean {
   return source === 'task' && response === null;
 }
 
-/** Any answer completes a quick check, because its verdict shows the correct option. */
+/** Any answer completes a quick check, because its feedback shows the correct option. */
 function isConclusive(answer: StoredAnswer): boolean {
   return answer.source === 'check' || answer.isCorrect || isSolutionRequest(answer);
 }

@@ -53,7 +53,7 @@ interface PracticeContext {
 }
 
 /**
- * `cards` must be in order of dueDate. Leaves out a question that is missing from the bundle, and
+ * `cards` must be in order of dueDate. Omits a question that is missing from the bundle, and
  * a daily question whose lesson is incomplete.
  */
 export function getPracticeQueue(

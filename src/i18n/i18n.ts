@@ -10,7 +10,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-/** For code outside components, which use `useTranslation`. */
+/** For code outside React. Components call `useTranslation`. */
 export const { t } = i18n;
 
 void i18n.init({

@@ -6,7 +6,7 @@ import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
 import { testsOverviewQuery } from './testAttempts';
 
-/** Loaded behind the splash screen. Each must stay fast after years of use. */
+/** Loaded before the splash screen is hidden. Each must stay fast after years of use. */
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,

@@ -17,7 +17,7 @@ export type SearchSource =
 
 export interface Alias {
   text: string;
-  /** What the course calls it, such as "None" for "null". */
+  /** The glossary term of the alias, such as "None" for "null". */
   canonicalName?: string;
 }
 

@@ -69,7 +69,7 @@ function findMatchedAlias(result: SearchResult): Alias | undefined {
 export function createPreview(result: SearchResult): ResultPreview {
   const { title, passages, matchedTerms } = result;
   const alias = findMatchedAlias(result);
-  // No lesson says "null", so a search for it shows the passage about its glossary term, "None".
+  // No lesson contains the alias "null", so the passage is selected by its canonicalName, "None".
   const terms = new Set([...matchedTerms, ...listTerms(alias?.canonicalName ?? '')]);
   const passage = findBestPassage(passages, terms);
   return {

@@ -12,10 +12,10 @@ export interface TextVariantStyle extends Pick<TextStyle, 'letterSpacing' | 'tex
   maxFontScale?: number;
 }
 
-/** Limit of system text scaling for all text. iOS offers over 3, which leaves a word a line. */
+/** Limit of system text scaling for all text. iOS allows over 3, which wraps after every word. */
 export const MAX_FONT_SCALE = 2;
 
-/** Limit of system text scaling in fixed bars, which would otherwise crowd out the content. */
+/** Limit of system text scaling in fixed bars, which would otherwise shrink the viewport. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {

@@ -1,4 +1,4 @@
-/** After a flight, Hermes and a native picker disagree on the local zone, but never on this one. */
+/** A fixed zone, because Hermes and a native picker disagree on the local one after it changes. */
 export const TIME_OF_DAY_ZONE = 'UTC';
 
 /** Returns `time` (`HH:mm`) in TIME_OF_DAY_ZONE, on a fixed date. */

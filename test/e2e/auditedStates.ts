@@ -111,7 +111,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     },
   },
   Tests: { scenario, route: TESTS_TAB_ROUTE },
-  'Test Runner': TEST_ATTEMPT,
+  'Test attempt': TEST_ATTEMPT,
   'the question grid': { ...TEST_ATTEMPT, prepareScreen: tapControls('show all questions') },
   'the discard dialog': createState(TEST_ATTEMPT, ['Close'], 'Discard attempt?'),
   Result: createState(

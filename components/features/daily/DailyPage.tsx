@@ -37,7 +37,7 @@ export function DailyPage({
   onAnswered,
 }: DailyPageProps): ReactNode {
   const { t } = useTranslation();
-  const { date, selectedIndex, hasLostSelection, selectOption } = page;
+  const { date, selectedIndex, isSelectionDiscarded, selectOption } = page;
   const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
   const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
   const { containerRef, chosenOptionRef } = useChosenOptionScroll(scrollViewRef, selectedIndex);
@@ -66,9 +66,9 @@ export function DailyPage({
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <View ref={containerRef} className="gap-3">
-        {hasLostSelection && (
+        {isSelectionDiscarded && (
           <NewDayNotice>
-            <Text variant="bodySmall">{t('daily.newDay.lostSelection')}</Text>
+            <Text variant="bodySmall">{t('daily.newDay.discardedSelection')}</Text>
           </NewDayNotice>
         )}
         <SectionLabel

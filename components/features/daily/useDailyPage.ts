@@ -12,7 +12,7 @@ interface PageState {
   date: LocalDate;
   selectedIndex: number | null;
   /** True when a date change has discarded a selection that was not confirmed. */
-  hasLostSelection: boolean;
+  isSelectionDiscarded: boolean;
 }
 
 export interface DailyPageController extends PageState {
@@ -25,7 +25,11 @@ export interface DailyPageController extends PageState {
  * selection or a result stays until showToday is called or another tab is selected.
  */
 export function useDailyPage(status: DailyStatus): DailyPageController {
-  const todayPage: PageState = { date: status.today, selectedIndex: null, hasLostSelection: false };
+  const todayPage: PageState = {
+    date: status.today,
+    selectedIndex: null,
+    isSelectionDiscarded: false,
+  };
   const [page, setPage] = useState(todayPage);
   const route = useRoute();
   // Unlike useIsFocused, this stays true while a lesson or Daily History covers the tab.
@@ -36,7 +40,7 @@ export function useDailyPage(status: DailyStatus): DailyPageController {
     const hasResult = includesDate(status.streaks, page.date);
     const hasSelection = page.selectedIndex !== null && !hasResult;
     const isKept = isTabSelected && page.date === graceDate && (hasResult || hasSelection);
-    if (!isKept) setPage({ ...todayPage, hasLostSelection: hasSelection });
+    if (!isKept) setPage({ ...todayPage, isSelectionDiscarded: hasSelection });
   }
 
   return {

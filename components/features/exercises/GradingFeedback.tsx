@@ -18,7 +18,13 @@ import { getSubmittedCode, type ExerciseMode, type ExerciseWork } from '@/src/do
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { CaseResult } from '@/src/python/types';
 
-function Verdict({ results, mode }: { results: CaseResult[]; mode: ExerciseMode }): ReactNode {
+function GradingResult({
+  results,
+  mode,
+}: {
+  results: CaseResult[];
+  mode: ExerciseMode;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const passedCount = results.filter(({ passed }) => passed).length;
@@ -55,7 +61,7 @@ interface GradingFeedbackProps {
   onRetry: () => void;
 }
 
-/** The verdict, with the traceback and the hint of the first case that failed on an error. */
+/** The grading result, with the traceback and the hint of the first case that failed on an error. */
 export function GradingFeedback({ run, work, onFix, onRetry }: GradingFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const runnerState = useRunnerState();
@@ -67,7 +73,7 @@ export function GradingFeedback({ run, work, onFix, onRetry }: GradingFeedbackPr
   const lineNumber = error?.lineNumber;
   return (
     <>
-      <Verdict results={results} mode={work.mode} />
+      <GradingResult results={results} mode={work.mode} />
       {traceback !== undefined && (
         <OutputPanel
           label={t('exercises.result.error')}

@@ -21,7 +21,7 @@ export function CodeExample({ block, lessonTitle }: CodeExampleProps): ReactNode
   const isPython = block.language === 'python';
   const hasOutput = Boolean(expectedOutput) || expectedTraceback !== undefined;
   return (
-    // In a callout, the negative margin wins back width for the code.
+    // The negative margin offsets the callout padding.
     <View className={mergeClasses(block.calloutType && '-mx-2.5')}>
       <CodeBlock code={code} isPython={isPython}>
         {stdin !== undefined && <CodeOutput label={t('content.code.input')} text={stdin} />}

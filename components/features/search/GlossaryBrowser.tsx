@@ -13,7 +13,7 @@ import { GlossaryCard } from './GlossaryCard';
 
 const ALL_INITIALS = 'all';
 
-/** Files `*args` under A. */
+/** Strips leading symbols, so that `*args` sorts under A. */
 function getSortKey({ term }: GlossaryEntry): string {
   return term.replace(/^\W+/, '').toUpperCase();
 }

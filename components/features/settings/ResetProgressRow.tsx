@@ -27,7 +27,7 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
   function deleteProgress(): void {
     resetProgress.mutate(undefined, {
       onSuccess() {
-        // A route without a key mounts afresh, which drops the state of every tab.
+        // A route without a key is remounted, which resets the state of every tab.
         navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
         showToast(t('settings.reset.done'), 'success');
       },

@@ -38,7 +38,7 @@ export function TraceCode({
     if (lineNumber === undefined) return;
     const lineTop = (lineNumber - 1) * lineHeight;
     const visibleTop = lineTop - scrollOffsetRef.current;
-    // Scrolling only near an edge keeps the code still during a short loop.
+    // Scrolling only near an edge keeps the scroll offset constant during a short loop.
     if (visibleTop >= lineHeight && visibleTop + 1.5 * lineHeight <= maxHeight) return;
     const y = Math.max(
       0,

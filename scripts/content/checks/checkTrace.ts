@@ -8,7 +8,7 @@ function formatResult({ status, stdout, stderr }: RunResult): string {
   return `${stdout}${stderr}(status "${status}")`;
 }
 
-/** Checks that a traced run of a deterministic `program` has the result of a plain run. */
+/** Checks that a traced run of a deterministic `program` has the result of an untraced run. */
 export async function checkTrace(
   { code, stdin = '', outputPattern }: Program,
   runner: CodeRunner,
@@ -23,6 +23,6 @@ export async function checkTrace(
     traced.status === 'stopped'
       ? [plain.stdout.slice(0, tracedStdout.length), tracedStdout]
       : [formatResult(plain), formatResult(traced)];
-  const message = `A traced run differs from a plain run${formatComparison(expected, actual)}`;
+  const message = `A traced run differs from an untraced run${formatComparison(expected, actual)}`;
   return checkCondition(expected === actual, 'trace', message);
 }

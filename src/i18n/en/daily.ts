@@ -12,7 +12,7 @@ export const daily = {
   newDay: {
     title: 'A new day has started',
     showToday: 'Show today’s question',
-    lostSelection: 'Your earlier choice was not checked in time. Here is a new question.',
+    discardedSelection: 'Your earlier choice was not checked in time. Here is a new question.',
   },
   removedQuestion: {
     title: 'You have answered today',

@@ -38,7 +38,7 @@ export function findPreviousObject(
   const object = step.objects[id];
   const previousObject = previousStep?.objects[id];
   if (!previousStep || !object || previousObject?.typeName !== object.typeName) return undefined;
-  // An id is an address, which a new object can take over from a freed one.
+  // An id is an address, which a new object can reuse once the previous one is freed.
   const isSameObject =
     !hasObjectChanged(object, previousObject) || isRetained(id, step, previousStep);
   return isSameObject ? previousObject : undefined;

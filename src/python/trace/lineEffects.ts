@@ -62,7 +62,7 @@ function listMutations(step: TraceStep, previousStep: TraceStep): Mutation[] {
 export function getLineEffects(step: TraceStep, previousStep: TraceStep): LineEffects {
   const isEntering = ['call', 'resume', 'close'].includes(step.event);
   const frames = step.frames.slice(isEntering ? 1 : 0);
-  // After a return, the line that went on running is that of the caller.
+  // After a return, execution continues on the line of the caller.
   const runningFrame =
     previousStep.frames.find(({ id }) => frames.some((frame) => frame.id === id)) ??
     previousStep.frames[0];

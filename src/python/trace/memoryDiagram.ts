@@ -2,7 +2,7 @@ import { listAssignedVariables, listVariables } from './changes';
 import type { TraceFrame, TraceStep, TraceValue } from './types';
 import { createNodeBuilder, listLinks, type ValueNode } from './valueNodes';
 
-/** More connectors would crowd the margin, so further references use tags. */
+/** Limits the width of the margin. Further references use tags. */
 const MAX_CONNECTOR_COUNT = 2;
 
 export interface NameNode {

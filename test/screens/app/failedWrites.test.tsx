@@ -9,7 +9,7 @@ import { openRoute, renderApp, type TestServices } from '@/test/support/renderAp
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const lessonRoute = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
-const runnerRoute = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
+const attemptRoute = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
 const exerciseRoute = { name: 'Exercise', params: { exerciseId: 'start-the-race' } } as const;
 const playgroundRoute = { name: 'Playground', params: { code: 'example = 1' } } as const;
 
@@ -39,14 +39,14 @@ describe('a failed write', () => {
       { route: lessonRoute },
       () => pressByRole('radio', 'D: (Mind the gap)'),
     ],
-    ['starting a test', {}, () => openRoute(runnerRoute)],
-    ['moving to the next question', { route: runnerRoute }, () => pressButton('Next')],
+    ['starting a test', {}, () => openRoute(attemptRoute)],
+    ['moving to the next question', { route: attemptRoute }, () => pressButton('Next')],
     [
       'a submission',
-      { route: runnerRoute, scenario: 'passingAnswers' },
+      { route: attemptRoute, scenario: 'passingAnswers' },
       () => pressButton('Submit'),
     ],
-    ['discarding an attempt', { route: runnerRoute }, () => pressButtons('Close', 'Discard')],
+    ['discarding an attempt', { route: attemptRoute }, () => pressButtons('Close', 'Discard')],
     [
       'deleting an attempt',
       { route: { name: 'TestHistory' }, scenario: 'oneAttempt' },

@@ -42,7 +42,7 @@ describe('Daily', () => {
     expect(screen.getByText('Your streak is now 5 days')).toBeVisible();
   });
 
-  it('leads from the result to the reminder setting', async () => {
+  it('navigates from the result to the reminder setting', async () => {
     await renderDaily();
     await answerDaily('A: Right');
 

@@ -18,7 +18,7 @@ describe('Daily at midnight', () => {
     expect(screen.getByText('Saturday question')).toBeVisible();
   });
 
-  it('keeps an open result and announces the new day', async () => {
+  it('keeps an open result under a notice of the new date', async () => {
     const services = await renderDaily();
     await answerDaily('A: Right');
 

@@ -16,7 +16,7 @@ function listCalendarLabels() {
 }
 
 describe('Daily History', () => {
-  it('leads from its empty state to the question', async () => {
+  it('navigates to Daily when empty', async () => {
     await renderHistory();
     expect(screen.getByText("Answer today's question to start")).toBeVisible();
 
@@ -25,7 +25,7 @@ describe('Daily History', () => {
     expect(screen.getByText('Friday question')).toBeVisible();
   });
 
-  it('starts at the first answer and does not mark today as missed', async () => {
+  it('labels each date from the first answer to yesterday with its result', async () => {
     const services = await renderDaily();
     await answerDaily('B: Wrong');
     await changeClock(services, new Date(2027, 0, 10, 12));

@@ -20,7 +20,7 @@ function renderCheck(scenario?) {
 }
 
 describe('QuickCheck', () => {
-  it('announces the verdict of a new answer', async () => {
+  it('announces the result of a new answer', async () => {
     await renderCheck();
 
     await pressByRole('radio', 'B: Two');
@@ -38,7 +38,7 @@ describe('QuickCheck', () => {
     expect(screen.getByRole('radio', { name: 'B: Two, correct answer' })).toBeDisabled();
   });
 
-  it('shows no verdict when the write fails', async () => {
+  it('shows no result when the write fails', async () => {
     const { databaseDriver } = await renderCheck();
     databaseDriver.shouldFail = isWriteStatement;
 

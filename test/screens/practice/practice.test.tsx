@@ -52,7 +52,7 @@ describe('the practice card on Home', () => {
 });
 
 describe('a practice round', () => {
-  it('gives instant feedback with a lesson link', async () => {
+  it('shows the feedback after one tap', async () => {
     await renderApp({ scenario: 'twoMistakes', route });
 
     await pressByRole('radio', 'C: Mind the gap');
@@ -92,7 +92,7 @@ describe('a practice round', () => {
     expect(screen.getByRole('heading', { name: 'Not quite' })).toBeVisible();
   });
 
-  it('leaves the question open when the write fails', async () => {
+  it('keeps the question unanswered when the write fails', async () => {
     const { databaseDriver } = await renderApp({ scenario: 'twoMistakes', route });
     databaseDriver.shouldFail = isWriteStatement;
 

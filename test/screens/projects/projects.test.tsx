@@ -142,7 +142,7 @@ describe('Project Detail', () => {
     expect(screen.getByRole('radio', { name: 'Expected output' })).toBeChecked();
   });
 
-  it('keeps the pressed chip selected when its jump is reported twice', async () => {
+  it('keeps the pressed chip selected when a clamped scroll is reported twice', async () => {
     await renderApp({ route });
     emitSectionLayouts();
 

@@ -67,7 +67,7 @@ describe('Search', () => {
     expect(screen.getByRole('heading', { name: 'ZeroDivisionError' })).toBeVisible();
   });
 
-  it('leads from no results back to the glossary', async () => {
+  it('navigates to the glossary when there are no results', async () => {
     await renderApp({ route });
     await enterQuery('xylophone');
 

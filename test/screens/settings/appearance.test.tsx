@@ -31,7 +31,7 @@ describe('theme', () => {
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
   });
 
-  it('is the only one that the root view gets at start', async () => {
+  it('is restored before the root view is first coloured', async () => {
     const services = await renderApp({ route });
     await pressByRole('radio', 'Dark');
     jest.mocked(setBackgroundColorAsync).mockClear();

@@ -75,7 +75,7 @@ describe('corrupt storage', () => {
 });
 
 describe('full disk', () => {
-  it('asks for free space and offers no reset', async () => {
+  it('asks for free space instead of a reset', async () => {
     const services = createTestServices();
     services.databaseDriver.shouldFail = (sql) => sql === 'commit';
 

@@ -9,7 +9,7 @@ import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const route = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
 
-describe('Test Runner', () => {
+describe('TestAttemptScreen', () => {
   it('keeps an answer after Next and Back', async () => {
     await renderApp({ route });
 
@@ -31,7 +31,7 @@ describe('Test Runner', () => {
     expect(screen.getByRole('radio', { name: /^C:/ })).toBeChecked();
   });
 
-  it('disables Submit and states how many questions remain', async () => {
+  it('disables Submit while questions are unanswered', async () => {
     await renderApp({ scenario: 'skippedQuestions', route });
 
     expect(screen.getByRole('button', { name: 'Submit · 3 left' })).toBeDisabled();
@@ -71,7 +71,7 @@ describe('Test Runner', () => {
   });
 });
 
-describe('a failed write in the Test Runner', () => {
+describe('a failed write in an attempt', () => {
   it('leaves the option unselected', async () => {
     const { databaseDriver } = await renderApp({ route });
     databaseDriver.shouldFail = isWriteStatement;
@@ -105,7 +105,7 @@ describe('a failed write in the Test Runner', () => {
   });
 });
 
-describe('leaving the Test Runner', () => {
+describe('leaving an attempt', () => {
   beforeEach(async () => {
     await renderApp({ scenario: 'learner', route: TESTS_TAB_ROUTE });
     await pressButton(/^Resume Test 3/);
@@ -125,7 +125,7 @@ describe('leaving the Test Runner', () => {
     expect(screen.queryByText('Discard attempt?')).toBeNull();
   });
 
-  it('stays on Cancel', async () => {
+  it('keeps the screen open on Cancel', async () => {
     await pressButton('Close');
     await pressButton('Cancel');
 

@@ -13,7 +13,7 @@ function getListedScores() {
 }
 
 describe('History', () => {
-  it('leads from its empty state to the tests', async () => {
+  it('navigates to Tests when empty', async () => {
     await renderApp({ route });
     expect(screen.getByRole('heading', { name: 'No tests taken yet' })).toBeVisible();
 
@@ -81,7 +81,7 @@ describe('deleting an attempt', () => {
     expect(getListedScores()).toEqual(['12/20', '15/20']);
   });
 
-  it('shows the empty state after the last one', async () => {
+  it('shows the empty state after the last attempt is deleted', async () => {
     await openDeleteDialog(createScoresScenario([15]));
 
     await pressButton('Delete');

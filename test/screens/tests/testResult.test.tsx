@@ -15,7 +15,7 @@ async function submitWithScore(score: number) {
 }
 
 describe('Result', () => {
-  it('fails 13/20', async () => {
+  it('shows a failing score without the Passed badge', async () => {
     await submitWithScore(13);
 
     expect(screen.getByRole('img', { name: 'Score 13/20, 65%' })).toBeVisible();

@@ -9,7 +9,7 @@ function createRunner(tracedStdout: string): CodeRunner {
 }
 
 describe('checkTrace', () => {
-  it('accepts a traced run with the output of a plain run', async () => {
+  it('accepts a traced run with the output of an untraced run', async () => {
     expect(await checkTrace({ code: 'print(1)' }, createRunner('1\n'))).toEqual([]);
   });
 

@@ -43,7 +43,7 @@ describe('the migrations', () => {
     );
   });
 
-  it('leave every trigger in place', async () => {
+  it('preserve every trigger', async () => {
     const database = await openTestDatabase();
 
     expect(await database.read(listSchemaNames, 'trigger')).toEqual(['test_attempts_immutable']);

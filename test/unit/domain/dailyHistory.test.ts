@@ -20,7 +20,7 @@ function listResults(month: string, answeredDates: string[]) {
 }
 
 describe('listHistoryMonths', () => {
-  it('includes the months of a short break', () => {
+  it('includes the months of a short gap', () => {
     expect(listHistoryMonths(listPeriods(['2026-10-31']))).toEqual([
       '2026-10',
       '2026-11',

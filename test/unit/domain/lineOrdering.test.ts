@@ -14,7 +14,7 @@ describe('line ordering', () => {
     expect(solvedExercises).toEqual([]);
   });
 
-  it('uses up equal lines one at a time', () => {
+  it('removes one occurrence for each used line', () => {
     expect(listRemainingLines(['a', 'b', 'a'], ['a'])).toEqual(['b', 'a']);
   });
 

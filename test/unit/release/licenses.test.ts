@@ -15,7 +15,7 @@ describe('licence notices', () => {
     ['pyodide', 'Mozilla Public License Version 2.0'],
     ['@expo-google-fonts/roboto-mono', 'SIL OPEN FONT LICENSE'],
     ['style-mod', 'Marijn Haverbeke'],
-  ])('hold the text of %s', (name, expectedText) => {
+  ])('contain the text of %s', (name, expectedText) => {
     const paragraphIndexes = notices[noticeNames.indexOf(name)]?.paragraphIndexes;
 
     expect(paragraphIndexes?.map((index) => paragraphs[index]).join('\n')).toContain(expectedText);

@@ -58,7 +58,7 @@ describe('searchContent', () => {
   });
 
   it.each(['xylophone', 'qwertyuiop', '🐍', 'x'.repeat(100_000)])(
-    'has no results for nonsense %#',
+    'has no results for the unindexed query %#',
     (query) => {
       expect(listTopIds(query)).toEqual([]);
     },

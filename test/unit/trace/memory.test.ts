@@ -1,5 +1,4 @@
 import { describeRow } from '@/components/features/trace/memory/describeRow';
-import { i18n } from '@/src/i18n/i18n';
 import { buildMemoryDiagram } from '@/src/python/trace/memoryDiagram';
 import type { TraceStep } from '@/src/python/trace/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
@@ -16,9 +15,7 @@ async function buildDiagram(code: string, event: TraceStep['event'] = 'end') {
 
 async function describeRows(code: string, event?: TraceStep['event']) {
   const diagram = await buildDiagram(code, event);
-  return diagram.rows.flatMap((row) =>
-    row.type === 'value' ? [describeRow(row, diagram, i18n.t)] : [],
-  );
+  return diagram.rows.flatMap((row) => (row.type === 'value' ? [describeRow(row, diagram)] : []));
 }
 
 describe('values', () => {
@@ -105,7 +102,7 @@ describe('comprehensions', () => {
     ['a global', 'n = 10\n[1 / n for n in [0]]'],
     ['a local', 'def f(n):\n  [1 / n for n in [0]]\nf(10)'],
     ['a class attribute', 'class A:\n  n = 10\n  [1 / n for n in [0]]'],
-    ['a twice-hidden local', 'def f(n):\n  [[1 / n for n in n] for n in [[0]]]\nf(10)'],
+    ['a twice-shadowed local', 'def f(n):\n  [[1 / n for n in n] for n in [[0]]]\nf(10)'],
   ])('shows the variable apart from %s of the same name', async (_name, code) => {
     const rows = await describeRows(code, 'exception');
 

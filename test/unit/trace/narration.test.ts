@@ -1,6 +1,5 @@
 import { listNarrations } from '@/components/features/trace/narration/listNarrations';
 import { getStepOutput } from '@/components/features/trace/stepOutput';
-import { i18n } from '@/src/i18n/i18n';
 import type { RunResult } from '@/src/python/types';
 import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
 
@@ -16,7 +15,7 @@ async function narrateProgram(code: string) {
   return result.steps
     .flatMap((_, stepIndex) => {
       const { printedText } = getOutput(result, stepIndex);
-      return listNarrations({ code, result, stepIndex, printedText }, i18n.t);
+      return listNarrations({ code, result, stepIndex, printedText });
     })
     .map(({ title, detail }) => `${title}: ${detail}`);
 }
@@ -72,7 +71,7 @@ describe('listNarrations', () => {
     expect(narrations).not.toContainEqual(expect.stringContaining('set n'));
   });
 
-  it('goes from an uncaught error in a comprehension straight to the end', async () => {
+  it('narrates no handler after an uncaught error in a comprehension', async () => {
     const narrations = await narrateProgram('[1 / n for n in [0]]');
 
     expect(narrations.slice(-2)).toEqual([
@@ -87,7 +86,7 @@ describe('listNarrations', () => {
       'exit(1)',
       'The program ended itself: A message, or a number other than 0, reports a failure.',
     ],
-  ])('does not call %s an error', async (call, expected) => {
+  ])('does not narrate %s as an error', async (call, expected) => {
     const narrations = await narrateProgram(`${call}\npass`);
 
     expect(narrations.slice(1)).toEqual([

@@ -46,7 +46,7 @@ describe('the methods of the program', () => {
 
 const FINALIZER = 'class A:\n  def __del__(self): print("freed")\n';
 
-describe('a traced run has the result of a plain run', () => {
+describe('a traced run has the result of an untraced run', () => {
   it.each([
     ['after del', `${FINALIZER}a = A()\ndel a\nprint("next")`],
     ['after an item is removed', `${FINALIZER}items = [A()]\nitems.clear(); print("next")`],
@@ -90,8 +90,8 @@ describe('a traced run has the result of a plain run', () => {
     ],
     ['after sys.exit', 'import sys\nsys.exit("bye")'],
   ])('%s', async (_name, code) => {
-    const plainResult = await runCode(code);
+    const untracedResult = await runCode(code);
 
-    expect(await traceCode(code)).toMatchObject(plainResult);
+    expect(await traceCode(code)).toMatchObject(untracedResult);
   });
 });

@@ -4,7 +4,7 @@ const { runCode, traceCode } = setUpNodeRunner();
 
 describe('events', () => {
   it.each([
-    ['a straight program', 'a = 1\nb = 2', 'line 1, line 2, end 2'],
+    ['a program without branches', 'a = 1\nb = 2', 'line 1, line 2, end 2'],
     ['a call', 'def f():\n  return 1\nf()', 'line 1, line 3, call 1, line 2, return 2, end 3'],
     ['a class body', 'class A:\n  x = 1', 'line 1, line 1, line 2, end 1'],
     ['a comprehension', '[n for n in (1, 2)]', 'line 1, line 1, line 1, end 1'],
@@ -66,7 +66,7 @@ describe('events', () => {
     expect(await traceCode('x = (')).toMatchObject({ error: { type: 'SyntaxError' }, steps: [] });
   });
 
-  it('does not import the tracer for a plain run', async () => {
+  it('does not import the tracer for an untraced run', async () => {
     const { stdout } = await runCode('import sys\nprint("_snakelet.tracer" in sys.modules)');
 
     expect(stdout).toBe('False\n');
@@ -80,7 +80,7 @@ describe('limits', () => {
       'a loop that catches every exception',
       'while True:\n  try:\n    while True: pass\n  except: pass',
     ],
-    ['endless recursion', 'def f(): f()\nf()'],
+    ['infinite recursion', 'def f(): f()\nf()'],
     [
       'a loop in a coroutine',
       'import asyncio\nasync def f():\n  while True: await asyncio.sleep(0)\nasyncio.run(f())',

@@ -24,7 +24,7 @@ function VersionRow({ label, version }: { label: string; version: string }): Rea
   );
 }
 
-/** Everything above the list of licences. */
+/** The header of the list of licences. */
 export function AboutSummary(): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();

@@ -19,7 +19,7 @@ function AndroidTimePicker({ initialTime, onConfirm, onDismiss }: TimePickerProp
       onValueChange: (_event, date) => onConfirm(formatTimeOfDay(date)),
       onDismiss,
       onError: (error) => {
-        logError('Cannot open the time picker', error);
+        logError(`Cannot open the time picker at initialTime ${initialTime}`, error);
         onDismiss();
       },
     }),

@@ -22,7 +22,7 @@ export function useReminderSync(): void {
     async mutationFn(time: string | null) {
       if (time === null) return reminderScheduler.cancel();
       if (!(await reminderScheduler.hasPermission())) {
-        throw new Error(`Cannot schedule a reminder at ${time}: permission is denied`);
+        throw new Error(`Cannot schedule a reminder at time ${time}: permission is denied`);
       }
       return reminderScheduler.scheduleDaily(time, t('settings.reminder.notificationBody'));
     },

@@ -13,7 +13,7 @@ import { CHART_HEIGHT, getPointX, getScoreY, hasDateLabel, PLOT_MARGIN } from '.
 const GRID_SCORES = [0, QUESTION_COUNT / 2, QUESTION_COUNT];
 const LABEL_FONT = { fontFamily: FONT_FAMILIES.medium, fontSize: 11 };
 
-/** Above this many points, full-size markers would touch. */
+/** Above this many points, full-size markers would overlap. */
 const MAX_LARGE_MARKER_COUNT = 12;
 
 interface ScoreChartProps {

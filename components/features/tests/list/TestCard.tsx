@@ -21,7 +21,7 @@ interface TestCardProps extends TestStatus {
   isSuggested: boolean;
 }
 
-/** Memoised, because the list stays mounted under the Test Runner, which writes on every tap. */
+/** Memoised, because the list stays mounted under TestAttemptScreen, which writes on every tap. */
 export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode {
   const { test, summary, attemptInProgress, isPassed, isSuggested } = props;
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { useFontScale } from '@/src/theme/useFontScale';
 import { ConnectorRow } from './ConnectorRow';
 import { describeRow } from './describeRow';
 import { HeadingRow } from './HeadingRow';
-import { CONNECTOR_SPACING, estimateNamesWidth, getSpareWidth } from './metrics';
+import { CONNECTOR_SPACING, estimateNamesWidth, getUnusedWidth } from './metrics';
 import { CodeScaleContext } from './textScale';
 import { TagContext } from './TypeLabel';
 import { ValueRowView } from './ValueRowView';
@@ -40,7 +40,7 @@ export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
   const nameWidths = rows
     .map((row) => (row.type === 'value' ? estimateNamesWidth(row.names, textScale) : 0))
     .filter((nameWidth) => nameWidth <= rowWidth * MAX_NAME_COLUMN_RATIO);
-  const nameColumnWidth = Math.max(getSpareWidth(rowWidth, textScale), ...nameWidths);
+  const nameColumnWidth = Math.max(getUnusedWidth(rowWidth, textScale), ...nameWidths);
 
   return (
     <Card className="p-3">

@@ -31,7 +31,7 @@ export function TypeLabel({ typeName, id }: { typeName: string; id?: number }): 
   );
 }
 
-/** Points at the object with the same tag. An object that was not recorded has no tag. */
+/** References the object with the same tag. An object that was not recorded has no tag. */
 export function LinkLabel({ typeName, id }: TraceReference): ReactNode {
   const isRecorded = useContext(TagContext).has(id);
   return (

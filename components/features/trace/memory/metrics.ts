@@ -22,11 +22,11 @@ const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
 const BOX_INSET = 20;
 
 const RESERVED_VALUE_WIDTH = 220;
-const MAX_SPARE_WIDTH = 140;
+const MAX_UNUSED_WIDTH = 140;
 
 /** Returns the part of `rowWidth` that values do not need, which lengthens the arrows. */
-export function getSpareWidth(rowWidth: number, textScale: number): number {
-  return Math.min(rowWidth - RESERVED_VALUE_WIDTH * textScale, MAX_SPARE_WIDTH);
+export function getUnusedWidth(rowWidth: number, textScale: number): number {
+  return Math.min(rowWidth - RESERVED_VALUE_WIDTH * textScale, MAX_UNUSED_WIDTH);
 }
 
 export function getNameHeight(textScale: number): number {
@@ -52,7 +52,7 @@ export function formatEntryLabel({ label = '', key }: EntryNode): string {
   return key ? `${key.type === 'scalar' ? key.text : ''}:` : label;
 }
 
-/** Returns the least width at which `node` reads well. Its box wraps to fit any width. */
+/** Returns the minimum legible width of `node`. Its box wraps to fit any width. */
 export function estimateValueWidth(node: ValueNode, textScale: number): number {
   // None is drawn without its type.
   if (node.typeName === 'NoneType') return estimateTextWidth('None', textScale) + BOX_INSET;

@@ -58,7 +58,7 @@ export function narrateLine(
   const { lineNumber, assignments, mutations, deletedNames } = effects;
   if (mutations.length > 0 || assignments.length > 0) {
     const sentences = [
-      ...(mutations.length === 1 ? mutations.map((mutation) => describeOwners(mutation)) : []),
+      ...(mutations.length === 1 ? mutations.map(describeOwners) : []),
       ...describeAssignments(assignments),
       ...describeOutput(printedText),
     ];

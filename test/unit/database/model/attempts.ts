@@ -22,7 +22,7 @@ import {
 } from './command';
 import { addExpectedMistake } from './practice';
 
-/** Opens the Test Runner, which starts an attempt or moves one onto the bundle's questions. */
+/** Starts an attempt, or aligns the one in progress with the bundle's questionIds. */
 async function openTest(model: Model, database, testIndex: number) {
   const test = selectItem(model.catalog.tests, testIndex);
   const { id: testId, questionIds } = test;
