@@ -34,7 +34,7 @@ interface EditorLayoutProps {
  */
 export function EditorLayout({
   session,
-  resultScroll: { scrollViewRef, setViewportHeight, stopFollowing },
+  resultScroll: { scrollViewRef, setViewportHeight, disableAutoScroll },
   header,
   footer,
   title,
@@ -50,7 +50,7 @@ export function EditorLayout({
   const hasBottomSpacer = isExpanded || (hasKeyRow && !footer);
 
   const handleTypingChange = useEffectEvent(() => {
-    if (activeField) stopFollowing();
+    if (activeField) disableAutoScroll();
     if (isExpanded) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   });
   useEffect(() => handleTypingChange(), [activeField, isExpanded]);
@@ -82,7 +82,7 @@ export function EditorLayout({
         onLayout={(event) =>
           setViewportHeight(event.nativeEvent.layout.height - (footer ? 0 : bottomInset))
         }
-        onScrollBeginDrag={stopFollowing}
+        onScrollBeginDrag={disableAutoScroll}
       >
         {children}
       </ScreenScrollView>

@@ -15,9 +15,9 @@ export interface ResultScroll {
   handleResultLayout: (event: LayoutChangeEvent) => void;
   /** The `onLayout` of a direct child of the result section whose end is always revealed. */
   handleOutputLayout: (event: LayoutChangeEvent) => void;
-  /** Scrolls to the result section, and again on each of its layouts until `stopFollowing`. */
-  followResult: () => void;
-  stopFollowing: () => void;
+  /** Scrolls to the result section, and again on each of its layouts until `disableAutoScroll`. */
+  enableAutoScroll: () => void;
+  disableAutoScroll: () => void;
 }
 
 export function useResultScroll(): ResultScroll {
@@ -26,10 +26,10 @@ export function useResultScroll(): ResultScroll {
   const viewportHeightRef = useRef(0);
   const resultLayoutRef = useRef({ y: 0, height: 0 });
   const outputBottomRef = useRef(0);
-  const isFollowingRef = useRef(false);
+  const isAutoScrollEnabledRef = useRef(false);
 
-  function followResult(): void {
-    isFollowingRef.current = true;
+  function enableAutoScroll(): void {
+    isAutoScrollEnabledRef.current = true;
     const { y, height } = resultLayoutRef.current;
     const viewportHeight = viewportHeightRef.current;
     const revealedHeight = Math.max(
@@ -42,7 +42,7 @@ export function useResultScroll(): ResultScroll {
 
   return {
     scrollViewRef,
-    followResult,
+    enableAutoScroll,
     setViewportHeight: (height) => {
       viewportHeightRef.current = height;
     },
@@ -50,14 +50,14 @@ export function useResultScroll(): ResultScroll {
       resultLayoutRef.current = event.nativeEvent.layout;
       // The native scroll view clamps the offset, and has its new content size a frame later.
       requestAnimationFrame(() => {
-        if (isFollowingRef.current) followResult();
+        if (isAutoScrollEnabledRef.current) enableAutoScroll();
       });
     },
     handleOutputLayout: ({ nativeEvent: { layout } }) => {
       outputBottomRef.current = layout.y + layout.height;
     },
-    stopFollowing: () => {
-      isFollowingRef.current = false;
+    disableAutoScroll: () => {
+      isAutoScrollEnabledRef.current = false;
     },
   };
 }

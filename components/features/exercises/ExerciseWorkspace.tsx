@@ -50,7 +50,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   function submitWork(submittedWork: ExerciseWork): void {
     if (!validateCode(getSubmittedCode(submittedWork))) return;
     session.stopTyping();
-    resultScroll.followResult();
+    resultScroll.enableAutoScroll();
     void attempt.gradeWork(submittedWork);
   }
 
@@ -62,7 +62,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
 
   function selectMode(mode: ExerciseMode): void {
     session.stopTyping();
-    resultScroll.stopFollowing();
+    resultScroll.disableAutoScroll();
     attempt.selectMode(mode);
   }
 
@@ -122,7 +122,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
             exercise={exercise}
             orderedLines={work.orderedLines}
             errorLineNumber={attempt.errorLineNumber}
-            onInteract={resultScroll.stopFollowing}
+            onInteract={resultScroll.disableAutoScroll}
             onChange={(orderedLines) => updateWork({ orderedLines })}
           />
         )}

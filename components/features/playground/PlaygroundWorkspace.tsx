@@ -50,14 +50,14 @@ export function PlaygroundWorkspace({
   const openSelectedProgram = useEffectEvent(async () => {
     if (!(await program.openValue(selectedProgram))) return;
     clearRun();
-    resultScroll.stopFollowing();
+    resultScroll.disableAutoScroll();
   });
   useEffect(() => void openSelectedProgram(), [selectedProgram.id]);
 
   function runCode(codeToRun: string): void {
     if (!validateCode(codeToRun)) return;
     session.stopTyping();
-    resultScroll.followResult();
+    resultScroll.enableAutoScroll();
     void startRun({ code: codeToRun, stdin });
   }
 

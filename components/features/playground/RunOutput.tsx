@@ -41,12 +41,12 @@ function EmptyOutputNote({ run }: { run: PythonRun | undefined }): ReactNode {
   const runnerState = useRunnerState();
   if (runnerState === 'preparing' && !run?.result) return <PreparingNotice />;
 
-  function getNote(): string {
+  function getEmptyOutputMessage(): string {
     if (!run) return t('playground.output.idle');
     if (!run.result) return t('playground.output.waiting');
     return t(`playground.output.${run.result.status === 'ok' ? 'empty' : 'interrupted'}`);
   }
-  return <InlineMarkdown variant="bodySmall" color="textMuted" source={getNote()} />;
+  return <InlineMarkdown variant="bodySmall" color="textMuted" source={getEmptyOutputMessage()} />;
 }
 
 interface RunOutputProps {

@@ -23,7 +23,7 @@ interface ZoomViewProps {
   renderDetail?: (zoom: Zoom, viewport: Size) => ReactNode;
 }
 
-/** A viewport with pinch zoom and panning, above buttons that zoom with one finger. */
+/** A viewport with pinch zoom and panning, above buttons that zoom without a multi-touch gesture. */
 export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
   const { t } = useTranslation();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });

@@ -13,7 +13,7 @@ function getCalloutType(block: SourceBlock | undefined): CalloutType | undefined
   return block?.type === 'text' || block?.type === 'code' ? block.calloutType : undefined;
 }
 
-function checkOpening([block]: SourceBlock[]): Violation[] {
+function checkFirstParagraph([block]: SourceBlock[]): Violation[] {
   const isParagraph = block?.type === 'text' && !block.calloutType && !block.text.startsWith('#');
   return checkRange(isParagraph ? countSentences(block.text) : 0, [2, 3], 'opening', 'sentences');
 }
@@ -72,7 +72,7 @@ export function checkLessonStructure(lesson: SourceLesson): Violation[] {
     ...checkProseStyle(prose, 'prose'),
     ...listAltTexts(blocks).flatMap((altText) => checkProseStyle(altText, 'alt text')),
     ...textOptions.flatMap((option) => checkProseStyle(option, 'options')),
-    ...checkOpening(blocks),
+    ...checkFirstParagraph(blocks),
     ...checkRange(programs.length, [3, Infinity], 'examples', 'programs that succeed with output'),
     ...checkRange(images.length, [1, 1], 'diagram', 'image'),
     ...checkActions(lesson),

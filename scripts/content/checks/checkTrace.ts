@@ -14,15 +14,15 @@ export async function checkTrace(
   runner: CodeRunner,
 ): Promise<Violation[]> {
   if (outputPattern !== undefined) return [];
-  const plain = await runner.runCode({ code, stdin });
-  const traced = await runner.runCode({ code, stdin, maxStepCount: MAX_STEP_COUNT });
+  const untracedResult = await runner.runCode({ code, stdin });
+  const tracedResult = await runner.runCode({ code, stdin, maxStepCount: MAX_STEP_COUNT });
 
   // A trace that stops at the step limit has only the start of the output.
-  const tracedStdout = traced.stdout.slice(0, traced.steps?.at(-1)?.outputLength);
+  const tracedStdout = tracedResult.stdout.slice(0, tracedResult.steps?.at(-1)?.outputLength);
   const [expected, actual] =
-    traced.status === 'stopped'
-      ? [plain.stdout.slice(0, tracedStdout.length), tracedStdout]
-      : [formatResult(plain), formatResult(traced)];
+    tracedResult.status === 'stopped'
+      ? [untracedResult.stdout.slice(0, tracedStdout.length), tracedStdout]
+      : [formatResult(untracedResult), formatResult(tracedResult)];
   const message = `A traced run differs from an untraced run${formatComparison(expected, actual)}`;
   return checkCondition(expected === actual, 'trace', message);
 }
