@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 const MIN_COUNTED_LENGTH = MAX_CODE_LENGTH * 0.9;
 
@@ -18,7 +17,7 @@ export function CodeLengthCounter({ code }: { code: string }): ReactNode {
   const tone = isTooLong ? 'danger' : 'warning';
   return (
     <TintedView tone={tone} className="items-end px-3.5 py-1.5">
-      <Text variant="badge" color={tone} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text variant="badge" color={tone} isScaleLimited>
         {t(isTooLong ? 'editor.lengthOverLimit' : 'editor.lengthNearLimit', {
           length,
           maxLength: MAX_CODE_LENGTH,

@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text, TextSpan } from '@/components/ui/Text';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import type { EditorSession } from './useEditorSession';
 
@@ -33,12 +32,7 @@ function CompletionChips({ callPage, completionStore }: CompletionRowProps): Rea
           onPress={() => callPage('acceptCompletion', completion, from)}
         >
           <View className="h-10 min-w-11 items-center justify-center rounded-xl border border-border bg-surface px-3">
-            <Text
-              variant="bodySmall"
-              font="mono"
-              color="text"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="bodySmall" font="mono" color="text" isScaleLimited>
               <TextSpan font="monoBold" color="primary">
                 {completion.slice(0, prefixLength)}
               </TextSpan>

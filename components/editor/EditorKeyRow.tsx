@@ -8,7 +8,6 @@ import { PressableScale, type PressableScaleProps } from '@/components/ui/Pressa
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { MAX_CONTENT_WIDTH } from '@/src/theme/metrics';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { CompletionRow } from './CompletionRow';
 import { getKeyLayout, type EditorKey } from './editorKeys';
@@ -61,7 +60,7 @@ export const EditorKeyRow = memo(function EditorKeyRow({
         }
       >
         {'text' in key ? (
-          <Text font="monoBold" color="text" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          <Text font="monoBold" color="text" isScaleLimited>
             {key.text}
           </Text>
         ) : (

@@ -9,7 +9,6 @@ import { HeaderBar } from '@/components/layout/HeaderBar';
 import { ScreenScrollView, useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { EditorKeyRow } from './EditorKeyRow';
 import type { EditorSession } from './useEditorSession';
@@ -65,7 +64,7 @@ export function EditorLayout({
             role="heading"
             variant="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            isScaleLimited
             className="flex-1"
           >
             {title}

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { Column } from './Column';
@@ -27,7 +26,7 @@ export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNo
     <Column className="flex-row items-center gap-2 py-2">
       <View className="flex-1">
         {typeof caption === 'string' ? (
-          <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          <Text variant="caption" isScaleLimited>
             {caption}
           </Text>
         ) : (
@@ -37,7 +36,7 @@ export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNo
           role="heading"
           variant={isCompact ? 'title' : 'display'}
           font="extrabold"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          isScaleLimited
         >
           {title}
         </Text>

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { PassThroughView } from './PassThroughView';
 import { PressableScale } from './PressableScale';
@@ -48,17 +47,13 @@ export function UndoToast({ message, onUndo, onTimeout }: UndoToastProps): React
             font="medium"
             color="background"
             numberOfLines={2}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            isScaleLimited
             className="my-2 flex-1"
           >
             {message}
           </Text>
           <PressableScale className="min-h-[54px] justify-center px-[22px]" onPress={onUndo}>
-            <Text
-              variant="labelSmall"
-              color="background"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="labelSmall" color="background" isScaleLimited>
               {t('common.undo')}
             </Text>
           </PressableScale>

@@ -8,7 +8,6 @@ import { Mascot, type MascotPose } from '@/components/ui/Mascot';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useShadow } from '@/src/theme/shadows';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 interface HeroCardProps {
@@ -67,12 +66,7 @@ export function HeroCard({
           </Text>
           <View className="mt-5 min-h-12 flex-row items-center gap-2 self-start rounded-full bg-on-hero px-[18px]">
             <Icon icon={Play} color="onHeroButton" size={15} isFilled />
-            <Text
-              variant="label"
-              font="bold"
-              color="onHeroButton"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            >
+            <Text variant="label" font="bold" color="onHeroButton" isScaleLimited>
               {actionLabel}
             </Text>
           </View>

@@ -72,7 +72,7 @@ export function PlaygroundHeader({ isTab, program }: PlaygroundHeaderProps): Rea
     <StackHeader>
       <View className="flex-1">
         <ProgramCaption program={program} />
-        <Text role="heading" variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text role="heading" variant="title" isScaleLimited>
           {t('playground.title')}
         </Text>
       </View>

@@ -54,7 +54,7 @@ export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
       className="gap-1.5 px-5 pb-3"
       style={{ marginBottom: Math.max(0, keyboardHeight - insets.bottom) }}
     >
-      <Text variant="overline" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="px-1">
+      <Text variant="overline" isScaleLimited className="px-1">
         {t('programs.rename.label')}
       </Text>
       <View className="flex-row items-center gap-2">
@@ -84,12 +84,7 @@ export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
         <Button size="small" label={t('programs.rename.save')} onPress={submitName} />
       </View>
       {/* Two lines are reserved, so that an error does not move the field. */}
-      <Text
-        variant="caption"
-        color="danger"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="min-h-9 px-1"
-      >
+      <Text variant="caption" color="danger" isScaleLimited className="min-h-9 px-1">
         {errorMessage}
       </Text>
     </View>

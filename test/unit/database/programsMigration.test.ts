@@ -6,10 +6,7 @@ import { openTestDatabase } from '@/test/support/testDatabase';
 
 /** Runs `statements` on the version 2 fixture, and then migrates it. */
 async function migrateVersion2(...statements: string[]) {
-  const driver = await createFixtureDriver('version-2.sql');
-  const connection = await driver.openConnection();
-  for (const statement of statements) await connection.executeStatement(statement);
-  await connection.close();
+  const driver = await createFixtureDriver('version-2.sql', ...statements);
   const database = await openTestDatabase(driver);
   return {
     database,

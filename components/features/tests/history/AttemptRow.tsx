@@ -15,7 +15,6 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { TONES } from '@/src/theme/tones';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { formatRelativeDateTime } from '@/src/time/formatRelativeDate';
 import type { LocalDate } from '@/src/time/localDate';
 
@@ -32,7 +31,7 @@ function ScoreTile({ score }: { score: number }): ReactNode {
       className="min-h-11 min-w-[60px] items-center justify-center rounded-tile px-1.5 py-1"
     >
       {isPassed && <Icon icon={Trophy} color={color} size={12} strokeWidth={2.4} />}
-      <Text variant="labelSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text variant="labelSmall" color={color} isScaleLimited>
         {formatFraction(t, score)}
       </Text>
     </TintedView>
