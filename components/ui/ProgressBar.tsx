@@ -10,10 +10,12 @@ interface ProgressBarProps {
   maxValue: number;
   /** The accessible name. */
   label: string;
+  /** Draws the bar in white. */
+  isOnGradient?: boolean;
   className?: string;
 }
 
-export function ProgressBar({ value, maxValue, label, className }: ProgressBarProps): ReactNode {
+export function ProgressBar({ value, maxValue, label, isOnGradient = false, className }: ProgressBarProps): ReactNode {
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${(100 * value) / maxValue}%` as const, TIMING_CONFIG),
   }));
@@ -25,10 +27,10 @@ export function ProgressBar({ value, maxValue, label, className }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={maxValue}
       aria-valuenow={value}
-      className={mergeClasses('h-2 overflow-hidden rounded-full bg-border', className)}
+      className={mergeClasses('h-2 overflow-hidden rounded-full', isOnGradient ? 'bg-on-hero/25' : 'bg-border', className)}
     >
       <Animated.View style={[{ height: '100%' }, fillStyle]}>
-        <View className="flex-1 rounded-full bg-primary-graphic" />
+        <View className={mergeClasses('flex-1 rounded-full', isOnGradient ? 'bg-on-hero' : 'bg-primary-graphic')} />
       </Animated.View>
     </View>
   );

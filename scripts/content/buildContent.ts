@@ -5,7 +5,7 @@ import { formatProblem } from '@/scripts/content/problems';
 import { loadContent } from '@/scripts/content/source/loadContent';
 
 /**
- * Writes content.json, diagrams/, diagrams.ts and contentIcons.ts to `outputDirectory`.
+ * Writes content.json, and the diagrams, covers and icons with their maps, to `outputDirectory`.
  * Rejects, naming each file and field, when the structure or a reference is invalid.
  */
 export async function buildContent(

@@ -1,3 +1,4 @@
+import { checkCover } from '@/scripts/content/checks/checkCover';
 import { checkDiagram } from '@/scripts/content/checks/checkDiagram';
 import { checkErrorHint } from '@/scripts/content/checks/checkErrorHint';
 import { checkGlossaryEntry, checkPlaygroundExample } from '@/scripts/content/checks/checkExamples';
@@ -76,6 +77,7 @@ export async function verifyRecords(
   const jobs = [
     ...source.lessons.flatMap(createLessonJobs),
     ...createJobs(source.diagrams, checkDiagram),
+    ...createJobs(source.covers, ({ svg }) => checkCover(svg)),
     ...createJobs(source.exercises, checkExercise),
     ...createJobs(source.glossary, checkGlossaryEntry),
     ...source.tests.flatMap((test) => createTestJobs(test, source.modules)),

@@ -9,8 +9,6 @@ export interface Module {
   title: string;
   summary: string;
   level: Difficulty;
-  /** Kebab-case Lucide icon name. */
-  icon: string;
 }
 
 export type CalloutType = 'why' | 'mistake' | 'recap';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContentIconTile } from '@/components/course/ContentIconTile';
+import { CoverTile } from '@/components/course/Cover';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SearchButton } from '@/components/layout/SearchButton';
@@ -27,7 +27,7 @@ function UpNextRow({ lesson }: { lesson: Lesson }): ReactNode {
   const module = useCatalog().getModule(lesson.moduleId);
   return (
     <LinkRow
-      leading={<ContentIconTile item={module} />}
+      leading={<CoverTile owner={module} />}
       title={lesson.title}
       detail={t('learn.home.upNextDetail', { order: module.order, minutes: lesson.estMinutes })}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}

@@ -2,7 +2,6 @@ order: 18
 title: Advanced Python
 summary: Use the machinery behind loops, decorators, with and await.
 level: expert
-icon: graduation-cap
 lessons:
   - id: iterators
     introduces: [iter(), next()]

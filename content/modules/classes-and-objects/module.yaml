@@ -2,7 +2,6 @@ order: 16
 title: Classes and objects
 summary: Create types of your own, with data and behaviour.
 level: advanced
-icon: box
 lessons:
   - id: classes-and-instances
     introduces: [class]

@@ -2,7 +2,6 @@ order: 12
 title: Comprehensions and lambdas
 summary: Transform collections in a line, and pass functions around.
 level: intermediate
-icon: wand-sparkles
 lessons:
   - id: list-comprehensions
     introduces: [list-comprehension]

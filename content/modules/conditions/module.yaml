@@ -2,7 +2,6 @@ order: 5
 title: Conditions
 summary: Make a program choose what to do.
 level: beginner
-icon: git-fork
 lessons:
   - id: comparisons-and-booleans
     introduces: [comparison]

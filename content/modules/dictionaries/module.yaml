@@ -2,7 +2,6 @@ order: 9
 title: Dictionaries
 summary: Look values up by key, count things and model real data.
 level: intermediate
-icon: key-round
 lessons:
   - id: keys-and-values
     introduces: [dict, dict(), .get()]

@@ -2,7 +2,6 @@ order: 13
 title: Errors and exceptions
 summary: Handle what goes wrong, and track bugs down.
 level: advanced
-icon: shield-alert
 lessons:
   - id: how-exceptions-travel
   - id: try-and-except

@@ -2,7 +2,6 @@ order: 14
 title: Files
 summary: Save data and read it back as text, CSV and JSON.
 level: advanced
-icon: file-text
 lessons:
   - id: writing-and-reading-files
     introduces: [open(), .readline(), .seek()]

@@ -2,7 +2,6 @@ order: 10
 title: Functions
 summary: Name a piece of work once and use it anywhere.
 level: intermediate
-icon: square-function
 lessons:
   - id: defining-functions
     introduces: [def]

@@ -2,7 +2,6 @@ order: 1
 title: Getting started
 summary: Write and run your first lines of Python, and read what it tells you.
 level: beginner
-icon: rocket
 lessons:
   - id: first-program
     introduces: [print()]

@@ -2,7 +2,6 @@ order: 7
 title: Lists
 summary: Keep many values in order, and change them as you go.
 level: intermediate
-icon: list-ordered
 lessons:
   - id: creating-lists
     introduces: [list, list()]

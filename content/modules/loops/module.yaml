@@ -2,7 +2,6 @@ order: 6
 title: Loops
 summary: Repeat work, and stop at the right moment.
 level: beginner
-icon: repeat
 lessons:
   - id: while-loops
     introduces: [while]

@@ -2,7 +2,6 @@ order: 15
 title: Modules and the library
 summary: Split programs into files, and use the tools that come with Python.
 level: advanced
-icon: package
 lessons:
   - id: imports-and-modules
     introduces: [module:sys]

@@ -2,7 +2,6 @@ order: 3
 title: Numbers and operators
 summary: Calculate with whole numbers and decimals, and trust the result.
 level: beginner
-icon: calculator
 lessons:
   - id: arithmetic
     introduces: [arithmetic, power, augmented-assignment]

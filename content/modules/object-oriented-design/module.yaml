@@ -2,7 +2,6 @@ order: 17
 title: Object-oriented design
 summary: Make classes that work together and feel built in.
 level: advanced
-icon: network
 lessons:
   - id: inheritance
     introduces: [inheritance, object()]

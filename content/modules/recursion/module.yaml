@@ -2,7 +2,6 @@ order: 11
 title: Recursion
 summary: Solve a problem by solving a smaller copy of it.
 level: intermediate
-icon: shell
 lessons:
   - id: thinking-recursively
   - id: call-stack

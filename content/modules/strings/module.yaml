@@ -2,7 +2,6 @@ order: 4
 title: Strings
 summary: Take text apart, search it and format it neatly.
 level: beginner
-icon: quote
 lessons:
   - id: creating-strings
     introduces: [len()]

@@ -2,7 +2,6 @@ order: 8
 title: Tuples and sets
 summary: Group values that belong together, and keep only the unique ones.
 level: intermediate
-icon: blend
 lessons:
   - id: tuples
     introduces: [tuple, tuple()]

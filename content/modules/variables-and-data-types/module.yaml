@@ -2,7 +2,6 @@ order: 2
 title: Variables and data types
 summary: Give values names, tell their types apart and ask for input.
 level: beginner
-icon: tag
 lessons:
   - id: variables
     introduces: [assignment]

@@ -74,6 +74,10 @@ function loadDiagram(context: LoaderContext): void {
   context.source.diagrams.push({ lessonId, svg, height, location: context.location });
 }
 
+function loadCover({ absolutePath, location, source }: LoaderContext): void {
+  source.covers.push({ id: getParentName(absolutePath), svg: readText(absolutePath), location });
+}
+
 function loadExercise(context: LoaderContext): void {
   const { location, source } = context;
   const { lessonId } = resolveLesson(context);
@@ -145,6 +149,7 @@ function rejectFile(): never {
 
 const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/module\.yaml$/, loadModule],
+  [/^modules\/[^/]+\/cover\.svg$/, loadCover],
   [/^modules\/[^/]+\/glossary\.yaml$/, loadGlossary],
   [/^modules\/[^/]+\/[^/]+\/lesson\.md$/, loadLesson],
   [/^modules\/[^/]+\/[^/]+\/diagram\.svg$/, loadDiagram],

@@ -21,6 +21,7 @@ export function createEmptySource(): ContentSource {
     previews: {},
     lessons: [],
     diagrams: [],
+    covers: [],
     exercises: [],
     glossary: [],
     tests: [],
@@ -96,7 +97,10 @@ export function loadContent(
       ...existingFiles.filter((file) => path.dirname(file) === directory).sort(compareFileNames),
     ])
     .filter((file) => isUnderPaths(file, paths));
-  for (const file of new Set([...lessonFiles, ...existingFiles])) {
+  const coverFiles = source.modules
+    .map(({ id }) => path.join(modulesDirectory, id, 'cover.svg'))
+    .filter((file) => isUnderPaths(file, paths));
+  for (const file of new Set([...lessonFiles, ...coverFiles, ...existingFiles])) {
     loadFile(file, contentDirectory, content);
   }
   return content;

@@ -37,7 +37,6 @@ export const moduleSchema = z.strictObject({
   title: text,
   summary: text,
   level: difficulty,
-  icon,
   lessons: z.array(z.strictObject({ id: slug, introduces: z.array(text).default([]) })).min(1),
 });
 

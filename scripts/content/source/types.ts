@@ -41,6 +41,9 @@ export type SourceLesson = SourceRecord<
 
 export type SourceDiagram = Located<{ lessonId: string; svg: string; height: number }>;
 
+/** `id` is that of the cover's module. */
+export type SourceCover = Located<{ id: string; svg: string }>;
+
 export type SourceTest = Located<
   Omit<z.output<typeof schemas.testSchema>, 'questions'> & {
     id: string;
@@ -65,6 +68,7 @@ export interface ContentSource {
   previews: Record<string, string[]>;
   lessons: SourceLesson[];
   diagrams: SourceDiagram[];
+  covers: SourceCover[];
   exercises: SourceExercise[];
   glossary: SourceGlossaryEntry[];
   tests: SourceTest[];

@@ -1,11 +1,14 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
 import { buildContent } from '@/scripts/content/buildContent';
+import { writeBundle } from '@/scripts/content/bundle/writeBundle';
+import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import type { ContentBundle } from '@/src/content/types';
 import {
+  COVER_PATH,
   createContentDirectory,
   LESSON_PATH,
   writeContentFile,
@@ -68,9 +71,11 @@ describe('buildContent', () => {
   });
 
   it('imports each icon by its own path', async () => {
-    await buildBundle();
+    const projectPath = 'projects/temperature-converter';
+    cpSync(path.join(CONTENT_DIRECTORY, projectPath), path.join(contentDirectory, projectPath), { recursive: true });
+    await writeBundle(loadContent(contentDirectory).source, outputDirectory);
     expect(readOutput('contentIcons.ts').toString()).toContain(
-      "import GitForkIcon from 'lucide-react-native/icons/git-fork';",
+      "import ThermometerIcon from 'lucide-react-native/icons/thermometer';",
     );
   });
 
@@ -112,6 +117,16 @@ describe('buildContent', () => {
   ])('rejects with the file and "%s"', async (expected, glossary) => {
     writeContentFile(contentDirectory, GLOSSARY_PATH, glossary);
     await expect(buildBundle()).rejects.toThrow(`content/${GLOSSARY_PATH}: ${expected}`);
+  });
+
+  it("renders a module's cover 480 pixels wide", async () => {
+    await buildBundle();
+    expect(await sharp(readOutput('covers/getting-started.png')).metadata()).toMatchObject({ width: 480 });
+  });
+
+  it('rejects a module without a cover', async () => {
+    rmSync(path.join(contentDirectory, COVER_PATH));
+    await expect(buildBundle()).rejects.toThrow('cover.svg: File is missing');
   });
 
   it('rejects a lesson without a diagram', async () => {

@@ -11,6 +11,7 @@ import type { ContentSource, SourceModule, SourceQuestion } from '@/scripts/cont
 import type { RunRequest, RunResult } from '@/src/python/types';
 
 export const LOCATION = { file: 'sample.yaml', field: '' };
+export const COVER_PATH = 'modules/getting-started/cover.svg';
 export const LESSON_PATH = 'modules/getting-started/first-program';
 
 export function formatViolations(violations: Violation[]): string {
@@ -45,7 +46,7 @@ export function createErrorResult(type: string, message = ''): Partial<RunResult
 
 /** Returns a module whose only lesson has the module's id. */
 export function createModule(id: string, introduces: string[] = []): SourceModule {
-  const description = { title: id, summary: id, icon: 'box', location: LOCATION };
+  const description = { title: id, summary: id, location: LOCATION };
   return { ...description, id, order: 1, level: 'beginner', lessons: [{ id, introduces }] };
 }
 
@@ -92,7 +93,8 @@ export function createContentDirectory(): string {
   writeContentFile(
     directory,
     'modules/getting-started/module.yaml',
-    '{ order: 1, title: Start, summary: Begin., level: expert, icon: git-fork, lessons: [{ id: first-program }] }',
+    '{ order: 1, title: Start, summary: Begin., level: expert, lessons: [{ id: first-program }] }',
   );
+  cpSync(path.join(CONTENT_DIRECTORY, COVER_PATH), path.join(directory, COVER_PATH));
   return directory;
 }

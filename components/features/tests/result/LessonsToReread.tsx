@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContentIconTile } from '@/components/course/ContentIconTile';
+import { CoverTile } from '@/components/course/Cover';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
@@ -30,7 +30,7 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
           return (
             <LinkRow
               key={lessonId}
-              leading={<ContentIconTile item={module} />}
+              leading={<CoverTile owner={module} />}
               title={lesson.title}
               detail={t('tests.result.mistakeCount', { order: module.order, count: mistakeCount })}
               onPress={() => navigation.navigate('Lesson', { lessonId, isLookup: true })}

@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { COVER_IMAGES } from '@/assets/generated/covers';
+import { Text } from '@/components/ui/Text';
+import type { Difficulty } from '@/src/content/types';
+import { COVER_GRADIENTS } from '@/src/theme/coverGradients';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
+import { TEXT_VARIANTS } from '@/src/theme/typography';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
+
+const MOTIF_ASPECT_RATIO = 160 / 120;
+const TILE_MOTIF_RATIO = 0.9;
+const TILE_RADIUS_RATIO = 0.32;
+const MIN_BANNER_MOTIF_WIDTH = 64;
+const MAX_BANNER_MOTIF_WIDTH = 128;
+/** The sum of the banner's horizontal padding and gap. */
+const BANNER_SPACING = 36;
+/** The width in ems of the longest word in a title, "Comprehensions". */
+const MIN_TITLE_WIDTH_EM = 8.4;
+
+/** What a cover belongs to, such as a module. */
+interface CoverOwner {
+  id: string;
+  level: Difficulty;
+}
+
+function CoverGradient({ level }: { level: Difficulty }): ReactNode {
+  return (
+    <LinearGradient
+      colors={COVER_GRADIENTS[level]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function CoverMotif({ id, width }: { id: string; width: number }): ReactNode {
+  return (
+    <View aria-hidden>
+      <Image source={COVER_IMAGES[id]} style={{ width, height: width / MOTIF_ASPECT_RATIO }} />
+    </View>
+  );
+}
+
+/** Decorative, so it leaves its width to the text beside it when system text is large. */
+export function CoverTile({ owner, size = 48 }: { owner: CoverOwner; size?: number }): ReactNode {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
+  return (
+    <View
+      className="items-center justify-center overflow-hidden"
+      style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
+    >
+      <CoverGradient level={owner.level} />
+      <CoverMotif id={owner.id} width={size * TILE_MOTIF_RATIO} />
+    </View>
+  );
+}
+
+interface CoverBannerProps {
+  owner: CoverOwner;
+  overline: string;
+  title: string;
+  /** Leave it out inside a button. */
+  titleRole?: 'heading';
+  /** Sets the corner radii. */
+  className: string;
+  /** The row under the title, in the `onHero` colour. */
+  children: ReactNode;
+}
+
+/** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
+export function CoverBanner({ owner, overline, title, titleRole, className, children }: CoverBannerProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const titleVariant = useIsCompactWidth() ? 'heading' : 'title';
+  const { maxFontScale } = TEXT_VARIANTS.title;
+  const titleSize = TEXT_VARIANTS[titleVariant].fontSize * Math.min(fontScale, maxFontScale);
+  const freeWidth = width - 2 * SCREEN_GUTTER - BANNER_SPACING - MIN_TITLE_WIDTH_EM * titleSize;
+  return (
+    <View
+      className={mergeClasses('min-h-[124px] flex-row items-center gap-1 overflow-hidden py-3 pl-5 pr-3', className)}
+    >
+      <CoverGradient level={owner.level} />
+      <View className="absolute -right-12 -top-24 h-[212px] w-[212px] rounded-full bg-on-hero/[0.07]" />
+      <View className="flex-1 gap-1">
+        <Text variant="overline" color="onHero">
+          {overline}
+        </Text>
+        <Text role={titleRole} variant={titleVariant} color="onHero" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && (
+        <CoverMotif id={owner.id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
+      )}
+    </View>
+  );
+}
