@@ -76,7 +76,14 @@ interface CoverBannerProps {
 }
 
 /** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
-export function CoverBanner({ owner, overline, title, titleRole, className, children }: CoverBannerProps): ReactNode {
+export function CoverBanner({
+  owner,
+  overline,
+  title,
+  titleRole,
+  className,
+  children,
+}: CoverBannerProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const titleVariant = useIsCompactWidth() ? 'heading' : 'title';
   const { maxFontScale } = TEXT_VARIANTS.title;
@@ -84,7 +91,10 @@ export function CoverBanner({ owner, overline, title, titleRole, className, chil
   const freeWidth = width - 2 * SCREEN_GUTTER - BANNER_SPACING - MIN_TITLE_WIDTH_EM * titleSize;
   return (
     <View
-      className={mergeClasses('min-h-[124px] flex-row items-center gap-1 overflow-hidden py-3 pl-5 pr-3', className)}
+      className={mergeClasses(
+        'min-h-[124px] flex-row items-center gap-1 overflow-hidden py-3 pl-5 pr-3',
+        className,
+      )}
     >
       <CoverGradient level={owner.level} />
       <View className="absolute -right-12 -top-24 h-[212px] w-[212px] rounded-full bg-on-hero/[0.07]" />
@@ -92,7 +102,12 @@ export function CoverBanner({ owner, overline, title, titleRole, className, chil
         <Text variant="overline" color="onHero">
           {overline}
         </Text>
-        <Text role={titleRole} variant={titleVariant} color="onHero" maxFontSizeMultiplier={maxFontScale}>
+        <Text
+          role={titleRole}
+          variant={titleVariant}
+          color="onHero"
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </Text>
         {children}

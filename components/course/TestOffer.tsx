@@ -1,14 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { PressableScale } from '@/components/ui/PressableScale';
+import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import type { Test } from '@/src/content/types';
 import { getTestAction } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -38,22 +34,14 @@ export function TestOffer({ test, onOpen }: TestOfferProps): ReactNode {
         last: Math.max(...moduleOrders),
       });
   return (
-    <PressableScale
-      aria-label={`${title}, ${detail}`}
-      pressedScale={0.98}
+    <OutlinedLinkRow
+      leading={<IconTile icon={isPassed ? Trophy : ClipboardCheck} tone="warning" />}
+      title={title}
+      detail={detail}
       onPress={() => {
         onOpen?.();
         navigation.navigate('TestAttempt', { testId: test.id });
       }}
-    >
-      <View className="rounded-panel border border-border p-2.5">
-        <ListRow
-          leading={<IconTile icon={isPassed ? Trophy : ClipboardCheck} tone="warning" />}
-          title={title}
-          detail={detail}
-          trailing={<Icon icon={ChevronRight} color="textMuted" />}
-        />
-      </View>
-    </PressableScale>
+    />
   );
 }

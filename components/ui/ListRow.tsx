@@ -50,17 +50,32 @@ export function PressableRow(props: PressableScaleProps): ReactNode {
   );
 }
 
+function getRowLabel({ title, detail }: ListRowProps): string {
+  return [title, detail].filter(Boolean).join(', ');
+}
+
 /** A pressable row of a `ListCard`, whose `trailing` defaults to a chevron. */
 export function LinkRow({
   onPress,
   ...rowProps
 }: ListRowProps & { onPress: () => void }): ReactNode {
   return (
-    <PressableRow
-      aria-label={[rowProps.title, rowProps.detail].filter(Boolean).join(', ')}
-      onPress={onPress}
-    >
+    <PressableRow aria-label={getRowLabel(rowProps)} onPress={onPress}>
       <ListRow trailing={<Icon icon={ChevronRight} color="textMuted" />} {...rowProps} />
     </PressableRow>
+  );
+}
+
+/** A `LinkRow` with its own border, for use outside a `ListCard`. */
+export function OutlinedLinkRow({
+  onPress,
+  ...rowProps
+}: ListRowProps & { onPress: () => void }): ReactNode {
+  return (
+    <PressableScale aria-label={getRowLabel(rowProps)} pressedScale={0.98} onPress={onPress}>
+      <View className="rounded-panel border border-border bg-surface p-2.5">
+        <ListRow trailing={<Icon icon={ChevronRight} color="textMuted" />} {...rowProps} />
+      </View>
+    </PressableScale>
   );
 }

@@ -15,7 +15,13 @@ interface ProgressBarProps {
   className?: string;
 }
 
-export function ProgressBar({ value, maxValue, label, isOnGradient = false, className }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  value,
+  maxValue,
+  label,
+  isOnGradient = false,
+  className,
+}: ProgressBarProps): ReactNode {
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${(100 * value) / maxValue}%` as const, TIMING_CONFIG),
   }));
@@ -27,10 +33,19 @@ export function ProgressBar({ value, maxValue, label, isOnGradient = false, clas
       aria-valuemin={0}
       aria-valuemax={maxValue}
       aria-valuenow={value}
-      className={mergeClasses('h-2 overflow-hidden rounded-full', isOnGradient ? 'bg-on-hero/25' : 'bg-border', className)}
+      className={mergeClasses(
+        'h-2 overflow-hidden rounded-full',
+        isOnGradient ? 'bg-on-hero/25' : 'bg-border',
+        className,
+      )}
     >
       <Animated.View style={[{ height: '100%' }, fillStyle]}>
-        <View className={mergeClasses('flex-1 rounded-full', isOnGradient ? 'bg-on-hero' : 'bg-primary-graphic')} />
+        <View
+          className={mergeClasses(
+            'flex-1 rounded-full',
+            isOnGradient ? 'bg-on-hero' : 'bg-primary-graphic',
+          )}
+        />
       </Animated.View>
     </View>
   );

@@ -8,6 +8,7 @@ export {
 } from './daily';
 export { insertsFail, renderFails, statementsFail, statementsHang } from './failures';
 export {
+  activitiesDone,
   courseComplete,
   lastLessonOfCourse,
   lastLessonOfModule,

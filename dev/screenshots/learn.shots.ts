@@ -1,12 +1,13 @@
 import type { Locator } from '@playwright/test';
 
 import { defineScreenshot } from './defineScreenshot';
-import { tapButton } from '../playwright/controls';
+import { tapButton, tapControls } from '../playwright/controls';
 
 const ALIASES_LESSON = {
   scenario: 'learner',
   route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } },
 } as const;
+const ACTIVITIES_DONE = { ...ALIASES_LESSON, scenario: 'activitiesDone' } as const;
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.first().evaluate((element) => element.scrollIntoView());
@@ -52,8 +53,8 @@ defineScreenshot('lesson-common-mistake', {
 defineScreenshot('lesson-quick-check', {
   route: { name: 'Lesson', params: { lessonId: 'first-program' } },
   async prepareScreen(page) {
-    await page.getByRole('radio').first().tap();
-    await scrollToTop(page.getByText('Quick check'));
+    await tapControls(/^A: /)(page);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
   },
 });
 defineScreenshot('lesson-contents', {
@@ -62,10 +63,20 @@ defineScreenshot('lesson-contents', {
 });
 defineScreenshot('lesson-complete', {
   ...ALIASES_LESSON,
-  async prepareScreen(page) {
-    await page.getByRole('button', { name: 'Mark complete' }).tap();
-    await scrollToTop(page.getByRole('button', { name: 'Lesson complete' }));
-  },
+  prepareScreen: tapControls('Mark complete'),
+});
+defineScreenshot('lesson-activities-done', ACTIVITIES_DONE);
+defineScreenshot('lesson-completion-offer', {
+  ...ACTIVITIES_DONE,
+  prepareScreen: tapControls(/^Next$/),
+});
+defineScreenshot('lesson-solved-exercise', {
+  ...ACTIVITIES_DONE,
+  prepareScreen: tapControls('Exercise solved'),
+});
+defineScreenshot('lesson-summary', {
+  ...ACTIVITIES_DONE,
+  prepareScreen: tapControls('Exercise solved', 'Complete lesson'),
 });
 
 for (const [name, scenario] of [

@@ -21,12 +21,17 @@ export interface PlaygroundParams extends ProgramParams {
   name?: string;
 }
 
+/** `offer` asks to complete the lesson, `completion` directly follows that, and `review` is later. */
+export type SummaryMode = 'offer' | 'completion' | 'review';
+
 export interface LessonParams {
   lessonId: string;
   /** Opens at this block instead of at the saved position. */
   blockIndex?: number;
   /** Changes neither Continue nor the saved position, until the learner answers or completes. */
   isLookup?: boolean;
+  /** Shows the summary sheet over the lesson. */
+  summaryMode?: SummaryMode;
 }
 
 export type RootStackParamList = {

@@ -73,7 +73,17 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   Lesson: createState(LESSON, [/^A: /], 'Your answer'),
   'the contents sheet': createState(LESSON, [/^Contents$/], 'In this lesson'),
   'the diagram sheet': { ...LESSON, prepareScreen: tapControls('Enlarge diagram') },
-  'the module dialog': createState(
+  'the completion offer': createState(
+    { scenario: 'activitiesDone' },
+    ['Continue:', /^Next$/],
+    'Mark it complete?',
+  ),
+  'the lesson summary': createState(
+    { scenario: 'activitiesDone' },
+    ['Continue:', 'Exercise solved', 'Complete lesson'],
+    'right first time',
+  ),
+  'the module summary': createState(
     { scenario: 'lastLessonOfModule' },
     ['Continue:', 'Mark complete'],
     'Module 1 complete!',

@@ -94,6 +94,8 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
         }
         footer={
           <ExerciseFooter
+            lessonId={exercise.lessonId}
+            isSolved={isSolved}
             isRunning={isRunning}
             isPassed={attempt.isPassed}
             onCheck={() => submitWork(work)}

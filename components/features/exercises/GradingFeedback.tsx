@@ -10,12 +10,10 @@ import { PreparingNotice, StartFailureNotice } from '@/components/python/RunnerN
 import type { PythonRun } from '@/components/python/usePythonRun';
 import { useRunnerState } from '@/components/python/useRunnerState';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getSubmittedCode, type ExerciseMode, type ExerciseWork } from '@/src/domain/exercises';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { CaseResult } from '@/src/python/types';
 
 function GradingResult({
@@ -26,7 +24,6 @@ function GradingResult({
   mode: ExerciseMode;
 }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const passedCount = results.filter(({ passed }) => passed).length;
   const isPassed = passedCount === results.length;
   const title = t(isPassed ? 'exercises.result.passed' : 'exercises.result.failed');
@@ -42,14 +39,6 @@ function GradingResult({
       tone={isPassed ? 'primary' : 'danger'}
     >
       <Text variant="bodySmall">{detail}</Text>
-      {isPassed && (
-        <Button
-          size="small"
-          label={t('exercises.backToLesson')}
-          className="mt-1"
-          onPress={() => navigation.goBack()}
-        />
-      )}
     </Callout>
   );
 }

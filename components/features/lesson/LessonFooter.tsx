@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,16 +13,12 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
-import { isLastRemainingInModule } from '@/src/domain/progress';
-import { useCourseProgress, useSetLessonCompletion } from '@/src/queries/lessonProgress';
-import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
-import { dismissToast, showToast } from '@/src/stores/toastStore';
 import type { ColorToken } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
-import { MilestoneDialog } from './MilestoneDialog';
+import type { CompletionController } from './useLessonCompletion';
 
 interface AdjacentLessonButtonProps {
   label: string;
@@ -63,39 +59,17 @@ function AdjacentLessonButton({
 
 interface LessonFooterProps {
   lesson: Lesson;
+  completion: CompletionController;
   onOpenLesson: (lessonId: string) => void;
 }
 
-export function LessonFooter({ lesson, onOpenLesson }: LessonFooterProps): ReactNode {
+export function LessonFooter({ lesson, completion, onOpenLesson }: LessonFooterProps): ReactNode {
   const { t } = useTranslation();
   const { lessons } = useCatalog();
-  const progress = useCourseProgress();
   const isCompact = useIsCompactWidth();
-  const { mutate: setLessonCompletion } = useSetLessonCompletion();
-  const [isMilestoneVisible, setIsMilestoneVisible] = useState(false);
   const lessonIndex = lessons.indexOf(lesson);
-  const isCompleted = progress.completedLessonIds.has(lesson.id);
-
-  function showCompletion(): void {
-    playResultHaptic(true);
-    if (isLastRemainingInModule(lesson, progress)) {
-      setIsMilestoneVisible(true);
-    } else {
-      const completedCount = progress.completedLessonIds.size + 1;
-      showToast(
-        t('learn.lesson.completedToast', { completedCount, total: lessons.length }),
-        'success',
-      );
-    }
-  }
-
-  function toggleCompletion(): void {
-    setLessonCompletion(
-      { lessonId: lesson.id, completed: !isCompleted },
-      { onSuccess: isCompleted ? dismissToast : showCompletion },
-    );
-  }
-
+  const { isCompleted, areActivitiesDone, toggleCompletion, requestNextLesson } = completion;
+  const incompleteVariant = areActivitiesDone ? 'filled' : 'outline';
   const completionIcon = isCompleted ? CircleCheck : Check;
   return (
     <ScreenFooter>
@@ -108,7 +82,7 @@ export function LessonFooter({ lesson, onOpenLesson }: LessonFooterProps): React
       <Button
         label={t(isCompleted ? 'learn.lesson.completed' : 'learn.lesson.markComplete')}
         accessibilityHint={isCompleted ? t('learn.lesson.undoHint') : undefined}
-        variant={isCompleted ? 'soft' : 'filled'}
+        variant={isCompleted ? 'soft' : incompleteVariant}
         size={isCompact ? 'small' : 'regular'}
         icon={isCompact ? undefined : completionIcon}
         className="flex-1"
@@ -119,15 +93,8 @@ export function LessonFooter({ lesson, onOpenLesson }: LessonFooterProps): React
         icon={ArrowRight}
         color={isCompleted ? 'primary' : 'text'}
         lesson={lessons[lessonIndex + 1]}
-        onOpenLesson={onOpenLesson}
+        onOpenLesson={requestNextLesson}
       />
-      {isMilestoneVisible && (
-        <MilestoneDialog
-          moduleId={lesson.moduleId}
-          onOpenLesson={onOpenLesson}
-          onDismiss={() => setIsMilestoneVisible(false)}
-        />
-      )}
     </ScreenFooter>
   );
 }

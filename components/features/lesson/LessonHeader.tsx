@@ -8,44 +8,50 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
-import { countCompletedLessons } from '@/src/domain/progress';
-import { useCourseProgress } from '@/src/queries/lessonProgress';
+import type { LessonActivity } from '@/src/domain/lessonActivities';
 import { useCatalog } from '@/src/services/useCatalog';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
-export function LessonHeader({
-  lesson,
-  onOpenContents,
-}: {
+interface LessonHeaderProps {
   lesson: Lesson;
+  activities: LessonActivity[];
   onOpenContents: () => void;
-}): ReactNode {
+}
+
+export function LessonHeader({ lesson, activities, onOpenContents }: LessonHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const catalog = useCatalog();
-  const progress = useCourseProgress();
-  const moduleLessons = catalog.getModuleLessons(lesson.moduleId);
+  const module = useCatalog().getModule(lesson.moduleId);
+  const progressLabel = t('learn.lesson.progress', {
+    doneCount: activities.filter(({ isDone }) => isDone).length,
+    total: activities.length,
+  });
   return (
     <StackHeader>
-      <View className="flex-1 gap-1.5">
+      <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text
             variant="labelSmall"
-            font="semibold"
             numberOfLines={1}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             className="shrink"
           >
-            {catalog.getModule(lesson.moduleId).title}
+            {module.title}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {t('learn.lessonPosition', { order: lesson.order, total: moduleLessons.length })}
+            {progressLabel}
           </Text>
         </View>
-        <ProgressBar
-          value={countCompletedLessons(moduleLessons, progress)}
-          maxValue={moduleLessons.length}
-          label={t('learn.lesson.moduleProgress')}
-        />
+        <View aria-hidden className="flex-row gap-[3px]">
+          {activities.map(({ isDone }, index) => (
+            <ProgressBar
+              key={index}
+              value={isDone ? 1 : 0}
+              maxValue={1}
+              label={progressLabel}
+              className="flex-1"
+            />
+          ))}
+        </View>
       </View>
       <IconButton icon={List} label={t('learn.lesson.contents')} onPress={onOpenContents} />
     </StackHeader>

@@ -7,18 +7,22 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
-import { Text } from '@/components/ui/Text';
 import { groupBlocksIntoSections } from '@/src/content/lessonSections';
-import type { LessonParams, RootScreenProps } from '@/src/navigation/routes';
+import { listLessonActivities } from '@/src/domain/lessonActivities';
+import type { LessonAnswers } from '@/src/domain/lessonAnswers';
+import type { LessonParams, RootScreenProps, SummaryMode } from '@/src/navigation/routes';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useLessonAnswers } from '@/src/queries/lessonAnswers';
 import { useCatalog } from '@/src/services/useCatalog';
 
-import { CompletionBanner } from './CompletionBanner';
 import { ContentsSheet } from './ContentsSheet';
 import { ExerciseCard } from './ExerciseCard';
+import { LessonCover } from './LessonCover';
 import { LessonFooter } from './LessonFooter';
 import { LessonHeader } from './LessonHeader';
 import { LessonSectionView } from './LessonSectionView';
+import { SummarySheet } from './summary/SummarySheet';
+import { useLessonCompletion } from './useLessonCompletion';
 import { useLessonScroll } from './useLessonScroll';
 import { useLessonVisit } from './useLessonVisit';
 
@@ -27,12 +31,20 @@ const INITIAL_SECTION_COUNT = 6;
 
 interface LessonPageProps {
   params: LessonParams;
+  answers: LessonAnswers;
   onChangeParams: (params: LessonParams) => void;
 }
 
-function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
-  const { lessonId } = params;
-  const lesson = useCatalog().getLesson(lessonId);
+function LessonPage({ params, answers, onChangeParams }: LessonPageProps): ReactNode {
+  const { lessonId, summaryMode } = params;
+  const catalog = useCatalog();
+  const lesson = catalog.getLesson(lessonId);
+  const activities = listLessonActivities({
+    blocks: lesson.blocks,
+    exercises: catalog.getLessonExercises(lessonId),
+    answers,
+    solvedExerciseIds: useSolvedExerciseIds(),
+  });
   const sections = useMemo(() => groupBlocksIntoSections(lesson.blocks), [lesson]);
   const { isStudying, initialPosition, handlePositionChange } = useLessonVisit(params);
   const {
@@ -58,9 +70,24 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
       onChangeParams({ lessonId: nextLessonId, isLookup: !isStudying });
   }
 
+  function setSummaryMode(mode: SummaryMode | undefined): void {
+    onChangeParams({ ...params, summaryMode: mode });
+  }
+
+  const completion = useLessonCompletion({
+    lesson,
+    activities,
+    onOpenSummary: setSummaryMode,
+    onOpenLesson: openLesson,
+  });
+
   return (
     <ScrollIntoViewContext value={scrollIntoView}>
-      <LessonHeader lesson={lesson} onOpenContents={() => setIsContentsVisible(true)} />
+      <LessonHeader
+        lesson={lesson}
+        activities={activities}
+        onOpenContents={() => setIsContentsVisible(true)}
+      />
       <ScreenScrollView
         ref={scrollViewRef}
         scrollEventThrottle={16}
@@ -69,9 +96,7 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
         onTouchStart={handleTouchStart}
       >
         <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
-          <Text role="heading" variant="display">
-            {lesson.title}
-          </Text>
+          <LessonCover lesson={lesson} activityCount={activities.length} />
           {renderedSections.map((section) => (
             <LessonSectionView
               key={section.startIndex}
@@ -81,10 +106,20 @@ function LessonPage({ params, onChangeParams }: LessonPageProps): ReactNode {
             />
           ))}
           {isFullyRendered && <ExerciseCard lessonId={lessonId} />}
-          {isFullyRendered && <CompletionBanner lesson={lesson} onOpenLesson={openLesson} />}
         </View>
       </ScreenScrollView>
-      <LessonFooter lesson={lesson} onOpenLesson={openLesson} />
+      <LessonFooter lesson={lesson} completion={completion} onOpenLesson={openLesson} />
+      {summaryMode && (
+        <SummarySheet
+          mode={summaryMode}
+          lesson={lesson}
+          activities={activities}
+          completion={completion}
+          onSelectBlock={scrollToBlock}
+          onOpenLesson={openLesson}
+          onDismiss={() => setSummaryMode(undefined)}
+        />
+      )}
       {isContentsVisible && (
         <ContentsSheet
           lesson={lesson}
@@ -110,10 +145,11 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
     <Screen>
       {!answersQuery.data && <StackHeader />}
       <QueryBoundary query={answersQuery}>
-        {() => (
+        {(answers) => (
           <LessonPage
             key={loadedParams.lessonId}
             params={loadedParams}
+            answers={answers}
             onChangeParams={(params) => navigation.replaceParams(params)}
           />
         )}

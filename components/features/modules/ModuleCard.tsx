@@ -30,7 +30,13 @@ export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
 
   return (
     <Card className="px-0 py-0">
-<ModuleHeader module={module} lessonCount={lessons.length} completedCount={completedCount} isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} />
+      <ModuleHeader
+        module={module}
+        lessonCount={lessons.length}
+        completedCount={completedCount}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
       {isExpanded && (
         <Animated.View entering={FadeIn.duration(200)}>
           <View className="px-[18px] py-3.5">

@@ -19,7 +19,13 @@ interface ModuleHeaderProps {
 }
 
 /** The button that expands and collapses a module. Its cover fills it while it is expanded. */
-export function ModuleHeader({ module, lessonCount, completedCount, isExpanded, onPress }: ModuleHeaderProps): ReactNode {
+export function ModuleHeader({
+  module,
+  lessonCount,
+  completedCount,
+  isExpanded,
+  onPress,
+}: ModuleHeaderProps): ReactNode {
   const { t } = useTranslation();
   const detail = t('learn.modules.detail', { order: module.order, count: lessonCount });
   const progressLabel = t('learn.modules.progress', { completedCount, total: lessonCount });
@@ -47,7 +53,12 @@ export function ModuleHeader({ module, lessonCount, completedCount, isExpanded, 
     >
       {isExpanded ? (
         // The radius is the card's, less its border.
-        <CoverBanner owner={module} overline={detail} title={module.title} className="rounded-t-[27px]">
+        <CoverBanner
+          owner={module}
+          overline={detail}
+          title={module.title}
+          className="rounded-t-[27px]"
+        >
           <View className="pr-1">{progressRow}</View>
         </CoverBanner>
       ) : (

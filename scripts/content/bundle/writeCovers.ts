@@ -22,8 +22,8 @@ export async function writeCovers(covers: SourceCover[], outputDirectory: string
   const directory = path.join(outputDirectory, 'covers');
   await mkdir(directory, { recursive: true });
   for (const cover of covers) {
- await writeIfChanged(path.join(directory, `${cover.id}.png`), renderCover(cover));
-}
+    await writeIfChanged(path.join(directory, `${cover.id}.png`), renderCover(cover));
+  }
   await writeLines(path.join(outputDirectory, 'covers.ts'), [
     GENERATED_HEADER,
     'export const COVER_IMAGES: Record<string, number> = {',

@@ -13,7 +13,11 @@ function checkElement({ name, attributes }: SaxesTagPlain, field: string): Viola
     ...checkCondition(ELEMENT_PATTERN.test(name), field, `Unsupported element <${name}>`),
     ...checkCondition(!attributes.style, field, 'Attribute "style" is not allowed'),
     ...colors.flatMap((color) =>
-      checkCondition(PALETTE.includes(color), field, `Colour "${color}" is not one of ${PALETTE.join(', ')}`),
+      checkCondition(
+        PALETTE.includes(color),
+        field,
+        `Colour "${color}" is not one of ${PALETTE.join(', ')}`,
+      ),
     ),
   ];
 }

@@ -7,7 +7,6 @@ export const exercises = {
   lessonProgress_other: '{{solvedCount}} of {{count}} exercises solved',
   check: 'Check my code',
   checkShort: 'Check',
-  backToLesson: 'Back to lesson',
   modes: { label: 'How to answer', lineOrdering: 'Arrange lines', editor: 'Type it' },
   startOver: {
     action: 'Start over',

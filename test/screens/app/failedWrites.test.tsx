@@ -6,6 +6,7 @@ import { navigationRef } from '@/src/navigation/navigationRef';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 const lessonRoute = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
@@ -23,7 +24,7 @@ async function editCode() {
 }
 
 async function scrollAndLeaveLesson() {
-  fireEvent.scroll(screen.getByText(/^A ticket machine/), {
+  fireEvent.scroll(screen.getByText('First paragraph'), {
     nativeEvent: { contentOffset: { y: 640 } },
   });
   await pressButton('Back');
@@ -34,11 +35,7 @@ describe('a failed write', () => {
   it.each([
     ['opening a lesson', {}, () => openRoute(lessonRoute)],
     ['a scroll position', { route: lessonRoute }, scrollAndLeaveLesson],
-    [
-      'a wrong quick check',
-      { route: lessonRoute },
-      () => pressByRole('radio', 'D: (Mind the gap)'),
-    ],
+    ['a wrong quick check', { route: lessonRoute }, () => pressByRole('radio', 'A: One')],
     ['starting a test', {}, () => openRoute(attemptRoute)],
     ['moving to the next question', { route: attemptRoute }, () => pressButton('Next')],
     [
@@ -65,7 +62,8 @@ describe('a failed write', () => {
       () => pressByRole('switch', 'Daily reminder'),
     ],
   ] as const)('is reported for %s', async (_name, renderOptions, triggerWrite) => {
-    const { databaseDriver } = await renderApp(renderOptions);
+    const services = createSampleLessonServices();
+    const { databaseDriver } = await renderApp({ services, ...renderOptions });
     databaseDriver.shouldFail = (sql) => sql === 'commit';
 
     await triggerWrite();

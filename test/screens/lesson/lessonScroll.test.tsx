@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
+import { seedMistakes } from '@/dev/scenarios/practice';
 import { recordLessonOpened, saveScrollPosition } from '@/src/database/repositories/lessonProgress';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import {
@@ -10,6 +11,7 @@ import {
   restartApp,
   type TestServices,
 } from '@/test/support/renderApp';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
@@ -17,8 +19,12 @@ const lessonId = 'first-program';
 const route = { name: 'Lesson', params: { lessonId } } as const;
 const lookupRoute = { name: 'Lesson', params: { lessonId, isLookup: true } } as const;
 
+function renderSampleApp(options) {
+  return renderApp({ services: createSampleLessonServices(), ...options });
+}
+
 function getFirstParagraph() {
-  return screen.getByText(/^A ticket machine/);
+  return screen.getByText('First paragraph');
 }
 
 function scrollLesson(y: number) {
@@ -44,7 +50,7 @@ function renderAtSavedPosition(blockIndex: number, scrollOffset: number) {
     await recordLessonOpened(transaction, lessonId, new Date(0));
     await saveScrollPosition(transaction, { lessonId, blockIndex, scrollOffset });
   }
-  return renderApp({ route, scenario: { seedDatabase } });
+  return renderSampleApp({ route, scenario: { seedDatabase } });
 }
 
 /** A killed app writes nothing on exit. */
@@ -55,7 +61,7 @@ async function killAndRestartApp(services: TestServices) {
 
 describe('the reading position', () => {
   it('is restored at the same block after the blocks change height', async () => {
-    await renderApp({ route });
+    await renderSampleApp({ route });
     emitLayout(100);
     scrollLesson(620);
     await pressButton('Back');
@@ -67,7 +73,7 @@ describe('the reading position', () => {
   });
 
   it('is saved 400 ms after scrolling stops', async () => {
-    const services = await renderApp({ route });
+    const services = await renderSampleApp({ route });
     scrollLesson(320);
 
     await advanceTime(400);
@@ -78,7 +84,7 @@ describe('the reading position', () => {
   });
 
   it('is saved when the app enters the background', async () => {
-    const services = await renderApp({ route });
+    const services = await renderSampleApp({ route });
     scrollLesson(320);
 
     await emitAppState('background');
@@ -112,9 +118,9 @@ describe('the reading position', () => {
   });
 
   it('waits for the layout of a block that is chosen in the contents sheet', async () => {
-    await renderApp({ route });
+    await renderSampleApp({ route });
     await pressButton('Contents');
-    await pressButton('One after another');
+    await pressButton('Heading in block 9');
 
     emitLayout();
 
@@ -122,9 +128,30 @@ describe('the reading position', () => {
   });
 });
 
+describe('the verdict of a new answer', () => {
+  it.each([
+    ['is scrolled above the footer', 100, 178],
+    ['is scrolled to its top when it is taller than the viewport', 900, 650],
+  ])('%s', async (_name, verdictHeight, expectedOffset) => {
+    await renderSampleApp({ route });
+    fireEvent(
+      screen.UNSAFE_getByProps({ scrollEventThrottle: 16, keyboardShouldPersistTaps: 'handled' }),
+      'layout',
+      { nativeEvent: { layout: { height: 600 } } },
+    );
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementation((_content, onSuccess) => onSuccess(0, 650, 350, verdictHeight));
+
+    await pressByRole('radio', 'B: Two');
+
+    expect(getLastScrollOffset()).toBe(expectedOffset);
+  });
+});
+
 describe('a look-up', () => {
   it('does not change Continue', async () => {
-    await renderApp({ route: lookupRoute });
+    await renderSampleApp({ route: lookupRoute });
 
     await pressButton('Next');
     await pressButton('Back');
@@ -146,10 +173,10 @@ describe('a look-up', () => {
   });
 
   it('sets Continue to its position after an answer', async () => {
-    await renderApp({ route: lookupRoute });
+    await renderSampleApp({ route: lookupRoute });
     scrollLesson(800);
 
-    await pressByRole('radio', 'C: Mind the gap');
+    await pressByRole('radio', 'B: Two');
     await pressButton('Back');
     await pressButton(/^Continue/);
     emitLayout();
@@ -158,8 +185,9 @@ describe('a look-up', () => {
   });
 
   it('opens at the quick check whose link is pressed', async () => {
-    await renderApp({ scenario: 'twoMistakes', route: { name: 'Practice' } });
-    await pressByRole('radio', 'C: Mind the gap');
+    const seedDatabase = (transaction, services) => seedMistakes(transaction, services, 1);
+    await renderSampleApp({ scenario: { seedDatabase }, route: { name: 'Practice' } });
+    await pressByRole('radio', 'B: Two');
 
     await pressByRole('link', /^Lesson: /);
     emitLayout();

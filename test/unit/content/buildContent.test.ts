@@ -72,7 +72,9 @@ describe('buildContent', () => {
 
   it('imports each icon by its own path', async () => {
     const projectPath = 'projects/temperature-converter';
-    cpSync(path.join(CONTENT_DIRECTORY, projectPath), path.join(contentDirectory, projectPath), { recursive: true });
+    cpSync(path.join(CONTENT_DIRECTORY, projectPath), path.join(contentDirectory, projectPath), {
+      recursive: true,
+    });
     await writeBundle(loadContent(contentDirectory).source, outputDirectory);
     expect(readOutput('contentIcons.ts').toString()).toContain(
       "import ThermometerIcon from 'lucide-react-native/icons/thermometer';",
@@ -121,7 +123,9 @@ describe('buildContent', () => {
 
   it("renders a module's cover 480 pixels wide", async () => {
     await buildBundle();
-    expect(await sharp(readOutput('covers/getting-started.png')).metadata()).toMatchObject({ width: 480 });
+    expect(await sharp(readOutput('covers/getting-started.png')).metadata()).toMatchObject({
+      width: 480,
+    });
   });
 
   it('rejects a module without a cover', async () => {

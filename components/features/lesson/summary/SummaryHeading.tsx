@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Mascot } from '@/components/ui/Mascot';
+import { Text } from '@/components/ui/Text';
+import type { Module } from '@/src/content/types';
+
+/** Below this window height, a smaller mascot leaves room for the rows under it. */
+const SHORT_WINDOW_HEIGHT = 740;
+
+interface SummaryHeadingProps {
+  module: Module;
+  /** The number of incomplete lessons in `module`. */
+  remainingCount: number;
+  isOffer: boolean;
+  isCourseComplete: boolean;
+}
+
+function getHeadingTexts(
+  { module: { order, title }, remainingCount, isOffer, isCourseComplete }: SummaryHeadingProps,
+  t: TFunction,
+): [title: string, message: string] {
+  if (isOffer) return [t('learn.summary.offerTitle'), t('learn.summary.offerMessage')];
+  if (isCourseComplete) return [t('learn.summary.courseTitle'), t('learn.summary.courseMessage')];
+  if (remainingCount === 0) {
+    return [t('learn.summary.moduleTitle', { order }), t('learn.summary.moduleMessage', { title })];
+  }
+  return [
+    t('learn.summary.lessonTitle'),
+    t('learn.summary.lessonMessage', { count: remainingCount, title }),
+  ];
+}
+
+export function SummaryHeading(props: SummaryHeadingProps): ReactNode {
+  const { t } = useTranslation();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const [title, message] = getHeadingTexts(props, t);
+  return (
+    <View className="items-center gap-0.5 pt-4">
+      <Mascot pose={props.isOffer ? 'default' : 'success'} size={isShortWindow ? 84 : 164} />
+      <Text role="heading" variant={isShortWindow ? 'title' : 'display'} className="text-center">
+        {title}
+      </Text>
+      <Text variant={isShortWindow ? 'bodySmall' : 'body'} className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}

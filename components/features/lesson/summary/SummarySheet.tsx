@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TestOffer } from '@/components/course/TestOffer';
+import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import type { Lesson } from '@/src/content/types';
+import type { LessonActivity } from '@/src/domain/lessonActivities';
+import { findModuleTest } from '@/src/domain/testAttempts';
+import type { SummaryMode } from '@/src/navigation/routes';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import type { CompletionController } from '../useLessonCompletion';
+import { SkippedActivitiesRow } from './SkippedActivitiesRow';
+import { ContinueButton, OfferButtons } from './SummaryButtons';
+import { SummaryHeading } from './SummaryHeading';
+import { SummaryStatistics } from './SummaryStatistics';
+
+interface SummarySheetProps {
+  mode: SummaryMode;
+  lesson: Lesson;
+  activities: LessonActivity[];
+  completion: CompletionController;
+  onSelectBlock: (blockIndex: number) => void;
+  onOpenLesson: (lessonId: string) => void;
+  onDismiss: () => void;
+}
+
+/** The modes share one sheet, because iOS drops a modal that opens while another is closing. */
+export function SummarySheet({
+  mode,
+  lesson,
+  activities,
+  completion,
+  onSelectBlock,
+  onOpenLesson,
+  onDismiss,
+}: SummarySheetProps): ReactNode {
+  const { tests, getModule } = useCatalog();
+  const { remainingLessons } = useCourseProgress();
+  const module = getModule(lesson.moduleId);
+  const remainingCount = remainingLessons.filter(({ moduleId }) => moduleId === module.id).length;
+  const isOffer = mode === 'offer';
+  const isModuleComplete = remainingCount === 0;
+  const isCourseComplete = remainingLessons.length === 0;
+  const test = isCourseComplete ? tests.at(-1) : findModuleTest(tests, module.id);
+
+  return (
+    <Sheet hasConfetti={mode === 'completion' && isModuleComplete} onDismiss={onDismiss}>
+      <SheetScrollView>
+        <SummaryHeading
+          module={module}
+          remainingCount={remainingCount}
+          isOffer={isOffer}
+          isCourseComplete={isCourseComplete}
+        />
+        <SummaryStatistics activities={activities} hasLessonCount={!isOffer} />
+        {isModuleComplete && test && <TestOffer test={test} onOpen={onDismiss} />}
+        <SkippedActivitiesRow
+          activities={activities}
+          onOpen={onDismiss}
+          onSelectBlock={onSelectBlock}
+        />
+      </SheetScrollView>
+      <View className="gap-1 px-5 pb-3">
+        {isOffer ? (
+          <OfferButtons onAccept={completion.acceptOffer} onDecline={completion.openNextLesson} />
+        ) : (
+          <ContinueButton
+            nextLesson={remainingLessons[0]}
+            onOpenLesson={onOpenLesson}
+            onLeave={onDismiss}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StatisticTile } from '@/components/ui/StatisticTile';
+import { getLessonScore, type LessonActivity } from '@/src/domain/lessonActivities';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+interface SummaryStatisticsProps {
+  activities: LessonActivity[];
+  hasLessonCount: boolean;
+}
+
+/** Leaves out the tile of a kind of activity that the learner skipped entirely. */
+export function SummaryStatistics({
+  activities,
+  hasLessonCount,
+}: SummaryStatisticsProps): ReactNode {
+  const { t } = useTranslation();
+  const { lessons } = useCatalog();
+  const { completedLessonIds } = useCourseProgress();
+  const { answeredItemCount, correctItemCount, solvedExerciseCount } = getLessonScore(activities);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {answeredItemCount > 0 && (
+        <StatisticTile
+          tone="primary"
+          value={`${correctItemCount}/${answeredItemCount}`}
+          label={t('learn.summary.correctItems')}
+        />
+      )}
+      {solvedExerciseCount > 0 && (
+        <StatisticTile
+          tone="accent"
+          value={`${solvedExerciseCount}`}
+          label={t('learn.summary.solvedExercises', { count: solvedExerciseCount })}
+        />
+      )}
+      {hasLessonCount && (
+        <StatisticTile
+          tone="info"
+          value={`${completedLessonIds.size}/${lessons.length}`}
+          label={t('learn.summary.completedLessons')}
+        />
+      )}
+    </View>
+  );
+}

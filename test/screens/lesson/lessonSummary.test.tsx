@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+
+import { ExerciseFooter } from '@/components/features/exercises/ExerciseFooter';
+import { LessonScreen } from '@/components/features/lesson/LessonScreen';
+import { seedDoneActivities } from '@/dev/scenarios/learn';
+import { pressButton, pressByRole } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+import { onNavigate, renderComponent, renderScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
+import { isWriteStatement } from '@/test/support/sqlJsDriver';
+
+const lessonId = 'first-program';
+const activitiesDone = {
+  seedDatabase: (transaction, services) => seedDoneActivities(transaction, services, lessonId),
+};
+
+function renderLesson(scenario, params = { lessonId }) {
+  return renderScreen(LessonScreen, { services: createSampleLessonServices(), scenario, params });
+}
+
+describe('the lesson summary', () => {
+  it('shows the score after Mark complete when every activity is done', async () => {
+    await renderLesson(activitiesDone);
+
+    await pressButton('Mark complete');
+
+    expect(screen.getByText('1/1')).toBeVisible();
+  });
+
+  it('counts the activities that are not done', async () => {
+    await renderLesson('lastLessonOfModule', { lessonId, summaryMode: 'review' });
+
+    expect(screen.getByText('2 things left to try')).toBeVisible();
+  });
+
+  it('leaves out the score when no item is answered', async () => {
+    await renderLesson('lastLessonOfModule', { lessonId, summaryMode: 'review' });
+
+    expect(screen.queryByText('right first time')).toBeNull();
+  });
+
+  it('opens the next module after the last lesson of a module', async () => {
+    await renderLesson('lastLessonOfModule', { lessonId: 'reading-error-messages' });
+
+    await pressButton('Mark complete');
+    await pressButton('Next: Variables');
+
+    expect(screen.getByRole('heading', { name: 'Variables' })).toBeVisible();
+  });
+
+  it('opens Projects when the course is complete', async () => {
+    await renderLesson('courseComplete', { lessonId, summaryMode: 'review' });
+
+    await pressButton('Explore the projects');
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ params: { screen: 'ProjectsTab' } }]);
+  });
+
+  it.each([
+    [1, 'completion'],
+    [0, 'review'],
+  ])('has %i confetti cannons for a completed module in %s mode', async (count, summaryMode) => {
+    await renderLesson('courseComplete', { lessonId, summaryMode });
+
+    expect(screen.UNSAFE_queryAllByType(ConfettiCannon)).toHaveLength(count);
+  });
+});
+
+describe('Next', () => {
+  it.each([
+    ['Complete and continue', 'Completed'],
+    ['Continue without marking', 'Mark complete'],
+  ])(
+    'offers "%s" when every activity is done, which leaves "%s"',
+    async (choice, expectedLabel) => {
+      await renderLesson(activitiesDone);
+
+      await pressButton('Next');
+      await pressButton(choice);
+      await pressButton('Previous');
+
+      expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
+    },
+  );
+
+  it('makes no offer while an activity is not done', async () => {
+    await renderLesson(undefined);
+    await pressByRole('radio', 'B: Two');
+
+    await pressButton('Next');
+
+    expect(screen.getByRole('heading', { name: 'Printing output' })).toBeVisible();
+  });
+
+  it('makes no offer in a completed lesson', async () => {
+    await renderLesson(activitiesDone);
+    await pressButton('Mark complete');
+    await pressButton('Close');
+
+    await pressButton('Next');
+
+    expect(screen.getByRole('heading', { name: 'Printing output' })).toBeVisible();
+  });
+});
+
+describe('a solved exercise', () => {
+  const footer = <ExerciseFooter lessonId={lessonId} isSolved isPassed />;
+
+  it('opens the summary with Complete lesson', async () => {
+    await renderApp({
+      services: createSampleLessonServices(),
+      scenario: activitiesDone,
+      route: { name: 'Lesson', params: { lessonId } },
+    });
+    await pressButton(/Exercise solved$/);
+
+    await pressButton('Complete lesson');
+
+    expect(screen.getByText('4 more lessons to finish Getting started.')).toBeVisible();
+  });
+
+  it('stays open when the completion is not stored', async () => {
+    const { databaseDriver } = await renderComponent(footer);
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressButton('Complete lesson');
+
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  it('opens the summary of a completed lesson for review', async () => {
+    await renderComponent(footer, { scenario: 'lastLessonOfModule' });
+
+    await pressButton('See summary');
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ params: { summaryMode: 'review' } }]);
+  });
+});
