@@ -9,6 +9,8 @@ export interface Program {
   name?: string;
   code: string;
   stdin: string;
+  /** Present when the program was already saved as it was opened. */
+  updatedAt?: Date;
 }
 
 /** A row of My programs. */
@@ -23,7 +25,7 @@ export interface ProgramSummary {
 }
 
 /** What the Playground starts a new program from: an example, or bare code. */
-export interface ProgramSource extends Partial<Omit<Program, 'id'>> {
+export interface ProgramSource extends Partial<Pick<Program, 'name' | 'stdin'>> {
   code: string;
   exampleId?: string;
 }

@@ -23,6 +23,6 @@ export function useProgram(initialProgram: Program, isTab: boolean): OpenProgram
   return {
     ...program,
     name: storedName ?? program.value.name ?? t('playground.newProgram'),
-    isEdited: Boolean(storedName) || program.saveStatus !== 'unchanged',
+    isEdited: program.value.updatedAt !== undefined || program.saveStatus !== 'unchanged',
   };
 }
