@@ -59,6 +59,7 @@ function listEvents({
   isTruncated,
   caseResults = [],
   steps = [],
+  drawing,
 }: StubRunResult): RunEvent[] {
   const events: RunEvent[] = caseResults.map((caseResult) => ({ type: 'caseResult', caseResult }));
   let printedLength = 0;
@@ -72,6 +73,7 @@ function listEvents({
     events.push({ type: 'step', step });
   }
   printUpTo(stdout.length);
+  if (drawing) events.push({ type: 'drawing', commands: drawing });
   if (isTruncated) events.push({ type: 'truncated' });
   if (stderr) events.push({ type: 'output', chunk: { stream: 'stderr', text: stderr } });
   return events;

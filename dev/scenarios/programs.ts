@@ -1,9 +1,11 @@
 import type { Transaction } from '@/src/database/database';
 import { replaceProgramFiles } from '@/src/database/repositories/programFiles';
 import { saveProgram, selectTabProgram } from '@/src/database/repositories/programs';
+import { setThumbnail } from '@/src/database/repositories/programThumbnails';
 import { programs } from '@/src/database/schema/programs';
 import { foldForSearch } from '@/src/editor/programNames';
 import type { NewVersion } from '@/src/editor/versions';
+import type { Picture } from '@/src/python/drawing/types';
 import type { Services } from '@/src/services/services';
 import { subHours } from 'date-fns/subHours';
 
@@ -26,8 +28,8 @@ const PROGRAMS: { name?: string; code: string; versions?: NewVersion[] }[] = [
     code: 'name = input("Your name: ")\nfor letter in name:\n    print(letter.upper())\n',
   },
   {
-    name: 'Times table',
-    code: '# Seven times table\nfor n in range(1, 11):\n    print(n, "x 7 =", n * 7)',
+    name: 'Star',
+    code: 'from turtle import *\ncolor("red")\nfor side in range(5):\n    forward(100)\n    right(144)',
   },
   { code: 'print("Hello!")' },
 ];
@@ -37,6 +39,20 @@ const FILES = [
   { path: 'scores.txt', base64: btoa('7\n9\n10\n') },
 ];
 
+const STAR: Picture = {
+  bounds: { left: -10, top: -50, right: 110, bottom: 70 },
+  background: '#ffffff',
+  elements: [
+    {
+      kind: 'path',
+      pathData: 'M0 0L100 0L19 59L50 -36L81 59Z',
+      fill: null,
+      stroke: '#ff0000',
+      width: 2,
+    },
+  ],
+};
+
 /** The first of PROGRAMS is the newest, has FILES, and is open in the tab. */
 export async function seedPrograms(transaction: Transaction, { clock }: Services): Promise<void> {
   for (const [index, program] of PROGRAMS.entries()) {
@@ -44,6 +60,7 @@ export async function seedPrograms(transaction: Transaction, { clock }: Services
     await saveProgram(transaction, { id: `program-${index}`, stdin: 'Ada', ...program }, updatedAt);
   }
   await replaceProgramFiles(transaction, { programId: 'program-0', files: FILES });
+  await setThumbnail(transaction, { programId: 'program-2', thumbnail: STAR });
   await selectTabProgram(transaction, { programId: 'program-0' });
 }
 

@@ -20,6 +20,16 @@ defineProgramScreenshot(
   'programs-undo',
   tapControls('My programs', 'Options for Program 1', 'Delete'),
 );
+defineProgramScreenshot('programs-drawing', async (page) => {
+  await runInPlayground(
+    page,
+    'from turtle import *\nfor n in range(120):\n    pencolor(["red", "orange", "green", "blue"][n % 4])\n    forward(n)\n    left(89)',
+  );
+  await page.getByRole('button', { name: 'Enlarge' }).waitFor();
+  await page.getByRole('button', { name: 'Step through' }).waitFor();
+  await tapButton(page, 'My programs');
+  await page.getByText('Open now').waitFor();
+});
 defineProgramScreenshot('programs-no-results', async (page) => {
   await tapButton(page, 'My programs');
   await page.getByRole('searchbox').fill('dragon');

@@ -18,7 +18,8 @@ export interface ProgramSummary {
   id: string;
   name: string;
   updatedAt: Date;
-  /** The start of the code, for the thumbnail. */
+  hasDrawing: boolean;
+  /** The start of the code, for the thumbnail of a program without a drawing. */
   codePrefix: string;
   lineCount: number;
   fileCount: number;

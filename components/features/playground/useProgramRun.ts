@@ -1,7 +1,9 @@
 import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
+import { createThumbnail } from '@/src/python/drawing/thumbnail';
 import type { ProgramFile } from '@/src/python/files';
 import type { RunRequest, RunResult } from '@/src/python/types';
 import { useReadProgramFiles, useReplaceProgramFiles } from '@/src/queries/programFiles';
+import { useSetThumbnail } from '@/src/queries/programThumbnails';
 
 import type { OpenProgram } from './useProgram';
 
@@ -12,11 +14,12 @@ export interface ProgramRunController extends PythonRunController {
   saveExample: () => Promise<void>;
 }
 
-/** Runs `program` with its files, and stores the code that ran and the files that it left. */
+/** Runs `program` with its files, and stores the code that ran, its files and its drawing. */
 export function useProgramRun(program: OpenProgram): ProgramRunController {
   const controller = usePythonRun();
   const readFiles = useReadProgramFiles();
   const { mutate: replaceFiles } = useReplaceProgramFiles();
+  const { mutate: setThumbnail } = useSetThumbnail();
   const programId = program.value.id;
   const fileChanges = controller.run?.result?.fileChanges;
   const exampleFiles =
@@ -38,6 +41,13 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
     const result = await pendingResult;
     if (result?.fileChanges?.status === 'changed') {
       replaceFiles({ programId, files: result.fileChanges.files });
+    }
+    // A run that fails before it draws keeps the previous thumbnail.
+    if (program.isEdited && (result?.drawing || result?.status === 'ok')) {
+      setThumbnail({
+        programId,
+        thumbnail: result.drawing ? createThumbnail(result.drawing) : null,
+      });
     }
     return result;
   }

@@ -35,6 +35,7 @@ export async function listPrograms(
       id: programs.id,
       name: programs.name,
       updatedAt: programs.updatedAt,
+      hasDrawing: sql`${programs.thumbnail} IS NOT NULL`.mapWith(Boolean),
       codePrefix: sql<string>`substr(${programs.code}, 1, ${CODE_PREFIX_LENGTH})`,
       lineCount: sql<number>`
         length(${trimmedCode}) - length(replace(${trimmedCode}, char(10), '')) + (${trimmedCode} <> '')`,

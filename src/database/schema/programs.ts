@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Picture } from '@/src/python/drawing/types';
+
 export const programs = sqliteTable(
   'programs',
   {
@@ -12,6 +14,8 @@ export const programs = sqliteTable(
     /** These two hold results of `foldForSearch`, because SQLite folds only the case of ASCII. */
     foldedName: text().notNull().default(''),
     foldedCode: text().notNull().default(''),
+    /** The last drawing. It is the last column, so that SQLite reads the others without it. */
+    thumbnail: text({ mode: 'json' }).$type<Picture>(),
   },
   (table) => [index('programs_updated_at').on(table.updatedAt)],
 );

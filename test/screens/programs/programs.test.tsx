@@ -57,13 +57,13 @@ describe('My programs', () => {
 
   it('undoes two deletions in a row', async () => {
     await selectAction('Quiz scores', 'Delete');
-    await selectAction('Times table', 'Delete');
+    await selectAction('Star', 'Delete');
 
     await pressButton('Undo');
     await pressButton('Undo');
 
     expect(queryRow('Quiz scores')).toBeVisible();
-    expect(queryRow('Times table')).toBeVisible();
+    expect(queryRow('Star')).toBeVisible();
   });
 
   it('makes a deletion final after 10 s', async () => {

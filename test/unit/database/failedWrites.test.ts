@@ -26,6 +26,7 @@ import {
   saveTabProgram,
   selectTabProgram,
 } from '@/src/database/repositories/programs';
+import { setThumbnail } from '@/src/database/repositories/programThumbnails';
 import { addVersion } from '@/src/database/repositories/programVersions';
 import { adjustCodeFontSize, updateSettings } from '@/src/database/repositories/settings';
 import {
@@ -99,6 +100,7 @@ const WRITES = [
   [duplicateProgram, { programId: 'program-0', copyId: 'copy', name: 'Copy' }, now],
   [deleteProgram, { programId: 'program-0', replacementId: 'new' }],
   [restoreProgram, deletedProgram],
+  [setThumbnail, { programId: 'program-2', thumbnail: null }],
   [addVersion, 'program/program-0', version, now],
   [replaceProgramFiles, { programId: 'program-0', files }],
   [deleteProgramFile, { programId: 'program-0', path: 'scores.txt' }],
