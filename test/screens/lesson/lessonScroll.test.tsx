@@ -128,11 +128,11 @@ describe('the reading position', () => {
   });
 });
 
-describe('the verdict of a new answer', () => {
+describe('the feedback of a new answer', () => {
   it.each([
     ['is scrolled above the footer', 100, 178],
     ['is scrolled to its top when it is taller than the viewport', 900, 650],
-  ])('%s', async (_name, verdictHeight, expectedOffset) => {
+  ])('%s', async (_name, feedbackHeight, expectedOffset) => {
     await renderSampleApp({ route });
     fireEvent(
       screen.UNSAFE_getByProps({ scrollEventThrottle: 16, keyboardShouldPersistTaps: 'handled' }),
@@ -141,7 +141,7 @@ describe('the verdict of a new answer', () => {
     );
     jest
       .mocked(View.prototype.measureLayout)
-      .mockImplementation((_content, onSuccess) => onSuccess(0, 650, 350, verdictHeight));
+      .mockImplementation((_content, onSuccess) => onSuccess(0, 650, 350, feedbackHeight));
 
     await pressByRole('radio', 'B: Two');
 
