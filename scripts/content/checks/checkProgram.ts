@@ -1,5 +1,6 @@
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
+import { normalizeOutput } from '@/src/content/normalizeOutput';
 import type { RunRequest, RunResult } from '@/src/python/types';
 
 const ADDRESS_PATTERN = / at 0x[0-9a-f]+/;
@@ -14,11 +15,6 @@ export interface Program {
   expectedOutput?: string;
   expectedTraceback?: string;
   outputPattern?: string;
-}
-
-/** Removes the white space that a reader cannot see: at the end of each line and of the text. */
-export function normalizeOutput(output: string): string {
-  return output.replace(/[ \t]+$/gm, '').trimEnd();
 }
 
 export function describeFailure({ status, stderr }: RunResult): string {

@@ -1,13 +1,10 @@
-import {
-  checkDeterminism,
-  describeFailure,
-  normalizeOutput,
-} from '@/scripts/content/checks/checkProgram';
+import { checkDeterminism, describeFailure } from '@/scripts/content/checks/checkProgram';
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import { fillBlank } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
 import { BLANK } from '@/src/content/gaps';
+import { normalizeOutput } from '@/src/content/normalizeOutput';
 import type { RunResult } from '@/src/python/types';
 
 type CompletionProof = Extract<SourceQuestion['proof'], { kind: 'completion' }>;

@@ -1,10 +1,10 @@
-import { normalizeOutput } from '@/scripts/content/checks/checkProgram';
 import { checkProof } from '@/scripts/content/checks/checkProof';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkCondition, type Violation } from '@/scripts/content/problems';
 import { getCompletedCode, getCorrectOption } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
+import { normalizeOutput } from '@/src/content/normalizeOutput';
 
 const OPTION_REFERENCE_PATTERNS = [
   /\b([Oo]ptions?|[Aa]nswers?|[Cc]hoices?)( is)? \(?[A-D]\b/,

@@ -1,22 +1,19 @@
-import {
-  checkDeterminism,
-  checkProgram,
-  compareText,
-  normalizeOutput,
-} from '@/scripts/content/checks/checkProgram';
+import { checkDeterminism, checkProgram, compareText } from '@/scripts/content/checks/checkProgram';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { countSentences, listWords } from '@/scripts/content/checks/prose';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import { checkCondition, checkRange, type Violation } from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
-import { getSolutionCode, listFillings, replaceLine } from '@/scripts/content/source/tasks';
+import { getSolutionCode, listFillings } from '@/scripts/content/source/tasks';
 import type {
   SourceBlanksTask,
   SourceFaultyLineTask,
   SourceTask,
 } from '@/scripts/content/source/types';
 import { fillGaps } from '@/src/content/gaps';
+import { replaceLine } from '@/src/content/replaceLine';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
+import { createTaskRequest, reachesGoal } from '@/src/python/taskRuns';
 import type { RunResult } from '@/src/python/types';
 
 /** With three gaps, this bounds a task at 120 fillings. */
@@ -27,13 +24,8 @@ const MAX_PREDICTION_LENGTH = 20;
 /** Printable ASCII with single spaces between words. The iOS keyboard has no backtick key. */
 const TYPABLE_PATTERN = /^[!-_a-~]+( [!-_a-~]+)*$/;
 
-/** The step limit ends an infinite loop with status `stopped`, long before the time limit. */
 function runWithStepLimit(code: string, task: SourceTask, runner: CodeRunner): Promise<RunResult> {
-  return runner.runCode({ code, stdin: task.stdin ?? '', maxStepCount: MAX_STEP_COUNT });
-}
-
-function reachesGoal({ status, stdout }: RunResult, { expectedOutput }: SourceTask): boolean {
-  return status === 'ok' && normalizeOutput(stdout) === normalizeOutput(expectedOutput);
+  return runner.runCode(createTaskRequest(code, task));
 }
 
 function checkTermination({ status }: RunResult, subject: string): Violation[] {

@@ -1,15 +1,9 @@
 import type { ContentSource, SourceTask } from '@/scripts/content/source/types';
 import { fillGaps } from '@/src/content/gaps';
+import { replaceLine } from '@/src/content/replaceLine';
 
 export function listTasks(source: ContentSource): SourceTask[] {
   return source.lessons.flatMap((lesson) => lesson.tasks);
-}
-
-export function replaceLine(code: string, lineNumber: number, line: string): string {
-  return code
-    .split('\n')
-    .with(lineNumber - 1, line)
-    .join('\n');
 }
 
 export function getSolutionCode(task: SourceTask): string {
