@@ -1,38 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Text, TextSpan } from '@/components/ui/Text';
-import { mergeClasses } from '@/src/theme/mergeClasses';
+import { TextSpan } from '@/components/ui/Text';
 
 import { CodeScrollView } from './CodeScrollView';
+import { CodeSection, type CodeSectionProps } from './CodeSection';
 import { CodeText } from './CodeText';
 
-interface CodeOutputProps {
-  label: string;
+interface CodeOutputProps extends Omit<CodeSectionProps, 'children'> {
   text?: string;
   traceback?: string;
-  /** False for the first section of a `CodePanel`. */
-  hasDivider?: boolean;
 }
 
 /** A labelled section of input or output in a `CodePanel`. */
-export function CodeOutput({
-  label,
-  text = '',
-  traceback,
-  hasDivider = true,
-}: CodeOutputProps): ReactNode {
+export function CodeOutput({ text = '', traceback, ...props }: CodeOutputProps): ReactNode {
   return (
-    <View className={mergeClasses('gap-1 border-border pt-3', hasDivider && 'border-t')}>
-      <Text variant="overline" className="px-3.5">
-        {label}
-      </Text>
+    <CodeSection {...props}>
       <CodeScrollView>
         <CodeText>
           {traceback === undefined ? text.trimEnd() : text}
           {traceback !== undefined && <TextSpan color="danger">{traceback.trimEnd()}</TextSpan>}
         </CodeText>
       </CodeScrollView>
-    </View>
+    </CodeSection>
   );
 }

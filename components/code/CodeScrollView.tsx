@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** Lets code and output scroll sideways, so that no line wraps. */
-export function CodeScrollView(props: ScrollViewProps): ReactNode {
+export function CodeScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       horizontal

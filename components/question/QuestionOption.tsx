@@ -44,10 +44,14 @@ const APPEARANCES = {
 
 interface QuestionOptionProps {
   ref?: Ref<View>;
-  question: Question;
+  question: Pick<Question, 'options' | 'optionFormat' | 'correctIndex'>;
   index: number;
+  /** What a screen reader says in place of the option's text. */
+  accessibleText?: string;
   isChosen: boolean;
   isRevealed: boolean;
+  /** False omits "Your answer" and "Correct answer", which can add a row. */
+  hasCaption?: boolean;
   onPress: () => void;
 }
 
@@ -63,7 +67,7 @@ function getOptionState({
 }
 
 export function QuestionOption(props: QuestionOptionProps): ReactNode {
-  const { ref, question, index, isChosen, isRevealed, onPress } = props;
+  const { ref, question, index, isChosen, isRevealed, hasCaption = true, onPress } = props;
   const { t } = useTranslation();
   const [textWidth, setTextWidth] = useState(Infinity);
   const state = getOptionState(props);
@@ -82,7 +86,7 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
       role="radio"
       aria-label={t(`content.question.option.${state}`, {
         letter,
-        text: isCode ? option : stripInlineMarkdown(option),
+        text: props.accessibleText ?? (isCode ? option : stripInlineMarkdown(option)),
       })}
       aria-checked={isChosen}
       disabled={isRevealed}
@@ -114,7 +118,7 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
           ) : (
             <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
           )}
-          {icon && (
+          {icon && hasCaption && (
             <Text variant="caption">
               {t(isChosen ? 'content.question.yourAnswer' : 'content.question.correctAnswer')}
             </Text>

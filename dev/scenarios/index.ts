@@ -26,6 +26,7 @@ export {
   reminderOnAndroid14,
   unreadableStorage,
 } from './settings';
+export { countdownTask, countdownTaskInLargestFont } from './tasks';
 export {
   failingAnswers,
   longQuestion,

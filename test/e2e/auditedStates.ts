@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { tapControls } from '@/dev/playwright/controls';
 import { getEditor, pasteCode } from '@/dev/playwright/editor';
+import { submitPrediction, tapInTask, TASK_IDS } from '@/dev/playwright/tasks';
 import { stepForward } from '@/dev/playwright/trace';
 import type { PreviewOptions } from '@/dev/previewUrl';
 import {
@@ -71,6 +72,16 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
   Home: { scenario },
   Modules: { scenario, route: { name: 'Modules' } },
   Lesson: createState(LESSON, [/^A: /], 'Your answer'),
+  'Lesson with answered tasks': {
+    route: { name: 'Lesson', params: { lessonId: 'first-program' } },
+    async prepareScreen(page) {
+      await tapInTask(page, TASK_IDS.oneGap, ['Show me']);
+      await submitPrediction(page, '4');
+      await tapInTask(page, TASK_IDS.faultyLine, [/^Line 2/]);
+      const card = await tapInTask(page, TASK_IDS.twoGaps, [/^quote Milan/, 'Paris']);
+      await card.getByText('Not yet').waitFor();
+    },
+  },
   'the contents sheet': createState(LESSON, [/^Contents$/], 'In this lesson'),
   'the diagram sheet': { ...LESSON, prepareScreen: tapControls('Enlarge diagram') },
   'the completion offer': createState(

@@ -5,6 +5,7 @@ import { MarkdownText } from '@/components/markdown/MarkdownText';
 import type { ContentBlock } from '@/src/content/types';
 
 import { CodeExample } from './CodeExample';
+import { LessonTask } from './LessonTask';
 import { QuickCheck } from './QuickCheck';
 
 interface LessonBlockProps {
@@ -25,6 +26,6 @@ export function LessonBlock({ block, lessonTitle }: LessonBlockProps): ReactNode
     case 'check':
       return <QuickCheck questionId={block.checkId} />;
     case 'task':
-      return null;
+      return <LessonTask taskId={block.taskId} />;
   }
 }

@@ -1,13 +1,15 @@
 import { useCallback, useRef, type RefObject } from 'react';
-import type {
-  LayoutChangeEvent,
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ScrollView,
-  View,
+import {
+  Dimensions,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { ScrollIntoView } from '@/components/question/useScrollIntoView';
 import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
 
 /** A scroll view rounds its offset to a whole pixel. */
@@ -25,8 +27,8 @@ interface LessonScroll {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleTouchStart: () => void;
   scrollToBlock: (blockIndex: number) => void;
-  /** Scrolls down until the end of `view` is visible or its top reaches the header. */
-  scrollIntoView: (view: View) => void;
+  /** Scrolls by the least distance that shows `view`, or the top of one that is too tall. */
+  scrollIntoView: ScrollIntoView;
 }
 
 /** Converts between the scroll view's offset and a ReadingPosition. */
@@ -38,7 +40,7 @@ export function useLessonScroll(
   const contentRef = useRef<View>(null);
   const blockViewsRef = useRef(new Map<number, View | null>());
   const blockTopsRef = useRef(new Map<number, number>());
-  const viewportRef = useRef({ offset: 0, height: 0 });
+  const viewportRef = useRef({ offset: 0, top: 0, height: 0 });
   const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
@@ -66,6 +68,7 @@ export function useLessonScroll(
       blockViewsRef.current.set(blockIndex, view);
     }, []),
     handleViewportLayout: ({ nativeEvent: { layout } }) => {
+      viewportRef.current.top = layout.y;
       viewportRef.current.height = layout.height;
     },
     handleContentLayout: () => {
@@ -91,12 +94,21 @@ export function useLessonScroll(
       scrollToTarget(isAnimated);
     },
     scrollIntoView: useCallback(
-      (view) => {
+      (view, keyboardHeight) => {
         if (!contentRef.current) return;
         view.measureLayout(contentRef.current, (_left, top, _width, height) => {
           const viewport = viewportRef.current;
-          const y = Math.min(top, top + height + BOTTOM_MARGIN - viewport.height);
-          if (y > viewport.offset) scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+          // The keyboard covers the footer and part of the viewport, and resizes neither.
+          const heightAboveKeyboard = keyboardHeight
+            ? Dimensions.get('window').height - keyboardHeight - viewport.top
+            : Infinity;
+          const visibleHeight = Math.min(viewport.height, heightAboveKeyboard);
+          const minOffset = top + height + BOTTOM_MARGIN - visibleHeight;
+          const y = Math.min(top, Math.max(minOffset, viewport.offset));
+          if (y === viewport.offset) return;
+          // A second call in the same commit continues from this offset.
+          viewport.offset = y;
+          scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
         });
       },
       [isAnimated],

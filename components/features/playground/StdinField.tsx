@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
+import { CODE_INPUT_PROPS } from '@/components/code/codeInputProps';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/src/queries/settings';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { getCodeLineHeight } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/src/theme/typography';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useFontScale } from '@/src/theme/useFontScale';
 
 const VERTICAL_PADDING = 10;
@@ -50,14 +51,7 @@ export function StdinField({
         aria-label={t('playground.stdin.label')}
         placeholder={t('playground.stdin.placeholder')}
         placeholderTextColor={colors.codeComment}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        smartInsertDelete={false}
-        // TextInput has no switch for smart punctuation, which this iOS keyboard lacks.
-        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...CODE_INPUT_PROPS}
         textAlignVertical="top"
         className="min-h-11 px-3.5"
         style={{

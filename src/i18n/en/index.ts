@@ -1,3 +1,4 @@
+export { code } from './code';
 export { common } from './common';
 export { content } from './content';
 export { daily } from './daily';
@@ -11,6 +12,7 @@ export { programs } from './programs';
 export { projects } from './projects';
 export { search } from './search';
 export { settings } from './settings';
+export { tasks } from './tasks';
 export { tests } from './tests';
 export { run } from './run';
 export { trace } from './trace';

@@ -1,0 +1,21 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { CodeSpans, CodeText } from '@/components/code/CodeText';
+import { revealOuterWhitespace } from '@/components/code/whitespace';
+import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+
+/** Keywords stay plain, because their colour would tell `elif` from the distractor `elseif`. */
+function highlightToken(token: string): CodeSpan[] {
+  return highlightPython(revealOuterWhitespace(token))
+    .flat()
+    .map((span) => (span.token === 'codeKeyword' ? { text: span.text } : span));
+}
+
+export function TokenText({ token }: { token: string }): ReactNode {
+  const spans = useMemo(() => highlightToken(token), [token]);
+  return (
+    <CodeText>
+      <CodeSpans spans={spans} />
+    </CodeText>
+  );
+}

@@ -1,0 +1,55 @@
+export const tasks = {
+  kinds: {
+    blanks: 'Fill the gaps',
+    faultyLine: 'Find the bug',
+    prediction: 'Predict',
+  },
+  done: 'Done',
+  check: 'Check',
+  showSolution: 'Show me',
+  feedback: {
+    correct: 'Correct',
+    repaired: 'Found it',
+    incorrect: 'Not yet',
+    solution: 'Here’s the answer',
+  },
+  output: {
+    expected: 'It should print',
+    attempt: 'Your version printed',
+    faulty: 'But it prints',
+    repaired: 'Now it prints',
+    final: 'Python prints',
+    prediction: 'You typed',
+  },
+  infiniteLoop:
+    'Your version kept running, so it was stopped. Look for something that repeats and never reaches its end.',
+  blanks: {
+    instruction_one: 'Tap a choice to put it in the gap.',
+    instruction_other: 'Tap a choice to use it, or a gap to empty it.',
+    tokens: 'Choices',
+    emptyGap: 'Gap {{gapNumber}}, empty',
+    filledGap: 'Gap {{gapNumber}}: {{token}}',
+    selectedGap: '{{gap}}, selected',
+    clearGapHint: 'Empties this gap',
+    usedToken: '{{token}}, in gap {{gapNumber}}',
+  },
+  faultyLine: {
+    instruction: 'Tap the line that is wrong.',
+    line: {
+      idle: 'Line {{lineNumber}}: {{code}}',
+      rejected: 'Line {{lineNumber}}, not the bug: {{code}}',
+      faulty: 'Line {{lineNumber}}, the bug: {{code}}',
+      removed: 'Line {{lineNumber}}, before the fix: {{code}}',
+      added: 'Line {{lineNumber}}, after the fix: {{code}}',
+    },
+    wrongLine: 'Line {{lineNumber}} doesn’t need to change.',
+    chooseRepair: 'Yes, it’s line {{lineNumber}}. What should it be?',
+  },
+  prediction: {
+    placeholder: 'Type the output',
+    exactOutput: 'Python writes it like this: {{output}}',
+    wrongCase: 'Check which letters are capitals.',
+    wrongSpaces: 'Check the spaces.',
+    wrongQuotes: 'Check the quotation marks.',
+  },
+} as const;
