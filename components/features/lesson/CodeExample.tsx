@@ -10,6 +10,8 @@ import { ProgramActions } from '@/components/code/ProgramActions';
 import type { CodeBlock as CodeContentBlock } from '@/src/content/types';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
+import { ExampleDrawing } from './ExampleDrawing';
+
 interface CodeExampleProps {
   block: CodeContentBlock;
   lessonTitle: string;
@@ -17,7 +19,7 @@ interface CodeExampleProps {
 
 export function CodeExample({ block, lessonTitle }: CodeExampleProps): ReactNode {
   const { t } = useTranslation();
-  const { code, stdin, expectedOutput, expectedTraceback } = block;
+  const { code, stdin, expectedOutput, expectedTraceback, drawingAltText } = block;
   const isPython = block.language === 'python';
   const hasOutput = Boolean(expectedOutput) || expectedTraceback !== undefined;
   return (
@@ -33,6 +35,9 @@ export function CodeExample({ block, lessonTitle }: CodeExampleProps): ReactNode
             text={expectedOutput}
             traceback={expectedTraceback}
           />
+        )}
+        {drawingAltText !== undefined && (
+          <ExampleDrawing code={code} stdin={stdin} altText={drawingAltText} />
         )}
         {isPython ? (
           <ProgramActions name={lessonTitle} code={code} stdin={stdin} />
