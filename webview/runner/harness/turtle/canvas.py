@@ -48,8 +48,10 @@ def project_point(position: Point) -> Point:
 
 def project_rotation(pose: Pose) -> float:
     """Return the clockwise degrees of `pose` on the canvas."""
-    x, y = pose.direction
     x_scale, y_scale = settings.scale
+    if x_scale == y_scale > 0:
+        return encode_number(-pose.rotation)
+    x, y = pose.direction
     skew = math.atan2(y * y_scale, x * x_scale) - math.atan2(y, x)
     return encode_number(-pose.rotation - math.degrees(skew))
 
@@ -58,22 +60,23 @@ class Canvas:
     def __init__(self) -> None:
         self.mark_count = 0
         self.last_command_name = ""
-        self._counts = dict.fromkeys(_LIMITS, 0)
+        self._remaining_counts = dict(_LIMITS)
         self._is_truncated = False
 
     def report_command(self, name: str, *arguments: object) -> None:
         if self._is_truncated:
             return
         command_json = _encode_json((name, *arguments))
-        self._counts["commands"] += math.ceil(
-            len(command_json) / _COMMAND_JSON_LENGTH
-        )
-        if name in _LIMIT_NAMES_BY_COMMAND:
-            self._counts[_LIMIT_NAMES_BY_COMMAND[name]] += 1
-        for limit_name, limit in _LIMITS.items():
-            if self._counts[limit_name] > limit:
-                self._is_truncated = True
-                command_json = _encode_json(("truncated", limit_name, limit))
+        remaining = self._remaining_counts
+        remaining["commands"] -= 1 + len(command_json) // _COMMAND_JSON_LENGTH
+        limit_name = "commands"
+        if name in _LIMIT_NAMES_BY_COMMAND and remaining["commands"] >= 0:
+            limit_name = _LIMIT_NAMES_BY_COMMAND[name]
+            remaining[limit_name] -= 1
+        if remaining[limit_name] < 0:
+            self._is_truncated = True
+            limit = _LIMITS[limit_name]
+            command_json = _encode_json(("truncated", limit_name, limit))
         self.last_command_name = name
         host.report_drawing(command_json)
 

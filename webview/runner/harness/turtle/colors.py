@@ -20,6 +20,8 @@ def encode_color(color: str) -> str | None:
     if not _HEX_PATTERN.fullmatch(color):
         digits = HEX_DIGITS_BY_NAME.get(color.lower().replace(" ", ""))
         return digits and f"#{digits}"
+    if len(color) == len("#rrggbb"):
+        return color.lower()
     width = len(color) // 3
     starts = range(1, len(color), width)
     channels = [(color[start : start + width] * 2)[:2] for start in starts]

@@ -92,7 +92,8 @@ class Cursor:
 
     def turn_by(self, degrees: float) -> None:
         duration = get_turn_duration(degrees, self.pen.speed)
-        self._set_pose(self.pose.rotate_by(degrees), duration)
+        self.pose = self.pose.rotate_by(degrees)
+        self._report_pose(duration)
 
     def jump_to(self, pose: Pose) -> None:
         self._set_pose(pose, 0)
@@ -102,7 +103,11 @@ class Cursor:
     ) -> None:
         self._point = project_point(pose.position)
         self.pose = pose
-        arguments = self._index, *self._point, project_rotation(pose), duration
+        self._report_pose(duration, has_line)
+
+    def _report_pose(self, duration: float, has_line: bool = False) -> None:
+        rotation = project_rotation(self.pose)
+        arguments = self._index, *self._point, rotation, duration
         if has_line:
             self.add_mark("line", *arguments)
         else:

@@ -6,7 +6,7 @@ from typing import cast
 from .canvas import Point
 from .cursor import Cursor
 from .settings import settings
-from .vector import Vec2D
+from .vector import Pose, Vec2D
 
 
 def _parse_position(x: object, y: float | None) -> Vec2D:
@@ -23,9 +23,12 @@ def _count_arc_steps(radius: float, turn_count: float) -> int:
 class TNavigator:
     _cursor: Cursor
 
-    def _move_cursor(self, position: Vec2D) -> None:
+    def _move_to_pose(self, pose: Pose) -> None:
         self._cursor.save_undo_entry()
-        self._cursor.move_to(self._cursor.pose.move_to(position))
+        self._cursor.move_to(pose)
+
+    def _move_to_position(self, position: Vec2D) -> None:
+        self._move_to_pose(self._cursor.pose.move_to(position))
 
     def _turn_cursor(self, angle: float) -> None:
         self._cursor.save_undo_entry()
@@ -36,10 +39,10 @@ class TNavigator:
         return _parse_position(target, y) - self._cursor.pose.position
 
     def forward(self, distance: float) -> None:
-        self._move_cursor(self._cursor.pose.move_by(distance).position)
+        self._move_to_pose(self._cursor.pose.move_by(distance))
 
     def back(self, distance: float) -> None:
-        self._move_cursor(self._cursor.pose.move_by(-distance).position)
+        self._move_to_pose(self._cursor.pose.move_by(-distance))
 
     def left(self, angle: float) -> None:
         self._turn_cursor(angle)
@@ -48,13 +51,13 @@ class TNavigator:
         self._turn_cursor(-angle)
 
     def goto(self, x: float | Point, y: float | None = None) -> None:
-        self._move_cursor(_parse_position(x, y))
+        self._move_to_position(_parse_position(x, y))
 
     def setx(self, x: float) -> None:
-        self._move_cursor(Vec2D(x, self._cursor.pose.position[1]))
+        self._move_to_position(Vec2D(x, self._cursor.pose.position[1]))
 
     def sety(self, y: float) -> None:
-        self._move_cursor(Vec2D(self._cursor.pose.position[0], y))
+        self._move_to_position(Vec2D(self._cursor.pose.position[0], y))
 
     def teleport(
         self,
@@ -82,7 +85,7 @@ class TNavigator:
         self._turn_cursor((angle + half_turn) % (2 * half_turn) - half_turn)
 
     def home(self) -> None:
-        self._move_cursor(Vec2D(0, 0))
+        self._move_to_position(Vec2D(0, 0))
         self.setheading(0)
 
     def circle(

@@ -10,7 +10,7 @@ class Vec2D(tuple[float, float]):
     __module__ = "turtle"
 
     def __new__(cls, x: float, y: float) -> Self:
-        return super().__new__(cls, (x, y))
+        return tuple.__new__(cls, (x, y))
 
     def __getnewargs__(self) -> tuple[float, float]:
         return self[0], self[1]
@@ -70,8 +70,9 @@ class Pose(NamedTuple):
         return Pose(position, self.direction, self.rotation)
 
     def move_by(self, distance: float) -> Pose:
-        offset = _scale_vector(self.direction, distance)
-        return self.move_to(_add_vectors(self.position, offset))
+        (x, y), (x_step, y_step) = self.position, self.direction
+        position = Vec2D(x + x_step * distance, y + y_step * distance)
+        return Pose(position, self.direction, self.rotation)
 
     def rotate_by(self, degrees: float) -> Pose:
         direction = self.direction.rotate(degrees)
