@@ -72,7 +72,7 @@
     True
 - id: short-circuiting
   term: Short-circuiting
-  definition: Skipping the right side of `and` or `or` when the left side has already settled the answer.
+  definition: Skipping the right side of `and` or `or` when the left side has already decided the answer.
   lessonId: and-or-not
   aliases: [short circuit, short-circuit evaluation]
   code: |

@@ -32,7 +32,7 @@ distractorLines:
   - "if can_swim or is_eligible:"
 hints:
   - "`can_swim` and `has_adult` are already booleans, so you can join them with `and` and `or` as they are."
-  - "`and` outranks `or`. Put `age >= 12 or has_adult` in parentheses, or give it a name of its own."
+  - "`and` has a higher precedence than `or`. Put `age >= 12 or has_adult` in parentheses, or give it a name of its own."
 cases:
   - { stdin: "12\nyes\nno\n", expectedOutput: Deep pool }
   - { stdin: "11\nyes\nno\n", expectedOutput: Shallow pool }

@@ -1,5 +1,5 @@
 id: sort-the-post
-title: Sort the post
+title: Label the mail
 estMinutes: 4
 task: |
   The program reads an item's weight in grams. Print the one label that fits it.

@@ -2,7 +2,7 @@ id: choose-the-right-bin
 title: Choose the right bin
 estMinutes: 4
 task: |
-  The program reads a piece of rubbish, in small letters. Finish the `match` so that it prints which bin to use.
+  The program reads the name of something to throw away, in small letters. Finish the `match` so that it prints which bin to use.
 
   For `paper` or `card`, print `Blue bin`. For `bottle`, `jar` or `tin`, print `Green bin`. For `peel`, print `Compost`. For anything else, print `Black bin`.
 starterCode: |
