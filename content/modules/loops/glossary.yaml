@@ -33,7 +33,7 @@
     i
 - id: range
   term: range
-  definition: A run of evenly spaced whole numbers. `range(start, stop, step)` begins at `start` and ends before it reaches `stop`.
+  definition: A series of evenly spaced whole numbers. `range(start, stop, step)` begins at `start` and ends before it reaches `stop`.
   lessonId: for-and-range
   aliases: [range(), xrange, step, count down]
   code: |
@@ -44,7 +44,7 @@
     10
 - id: off-by-one-error
   term: Off-by-one error
-  definition: A mistake in which a loop runs once too often or once too seldom, often from forgetting that a range leaves out its stop.
+  definition: A mistake in which a loop runs one time too many or too few, often from forgetting that a range leaves out its stop.
   lessonId: for-and-range
   aliases: [off by one, fencepost error]
 - id: break

@@ -1,10 +1,10 @@
 id: call-the-register
-title: Call the register
+title: Greet the class
 estMinutes: 4
 task: |
   Keep reading names, one at a time, and greet each person on a line such as `Hello, Asha`.
 
-  A single dash, `-`, marks an empty seat: print nothing for it, and carry on. The word `end` is not a name: when you read it, stop reading and print `Register closed`.
+  A single dash, `-`, marks an empty seat: print nothing for it, and read the next name. The word `end` is not a name: when you read it, stop reading and print `Register closed`.
 starterCode: |
   name = input("Name: ")
   print(f"Hello, {name}")

@@ -38,7 +38,7 @@ distractorLines:
   - "        maximum += rain"
 hints:
   - You need two accumulators. Rainfall is never negative, so both can start at 0, above the loop.
-  - Add every reading to the total. Replace the largest so far only when a reading beats it.
+  - Add every reading to the total. Replace the largest so far only when a reading is bigger.
 cases:
   - { stdin: "3\n4\n7\n2\n", expectedOutput: "Total: 13\nMost: 7\n" }
   - { stdin: "5\n12\n0\n3\n9\n1\n", expectedOutput: "Total: 25\nMost: 12\n" }

@@ -2,7 +2,7 @@ id: cover-the-pond
 title: Cover the pond
 estMinutes: 3
 task: |
-  A patch of duckweed doubles in area every day. The program reads the area of the patch and then the area of the pond, both whole numbers of at least 1.
+  A patch of water plants on a pond doubles in area every day. The program reads the area of the patch and then the area of the pond, both whole numbers of at least 1.
 
   Print the number of days until the patch is **at least** as big as the pond, and nothing else. If it is that big already, print `0`.
 
