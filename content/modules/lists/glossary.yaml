@@ -110,7 +110,7 @@
   aliases: [container, data structure]
 - id: sequence
   term: Sequence
-  definition: A value whose items stand in a numbered order, so that it can be indexed and sliced. Strings, lists and tuples are sequences.
+  definition: A value whose items are in a numbered order, so that it can be indexed and sliced. Strings, lists and tuples are sequences.
   lessonId: creating-lists
   aliases: [ordered collection]
 - id: removing-items

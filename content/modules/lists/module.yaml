@@ -6,7 +6,7 @@ lessons:
   - id: creating-lists
     introduces: [list, list()]
   - id: changing-a-list
-    introduces: [del, .append(), .insert(), .remove(), .pop(), .extend()]
+    introduces: [del, .append(), .insert(), .remove(), .pop(), .extend(), .choice(), .shuffle()]
   - id: aliases-and-copies
     introduces: [identity, .copy(), module:copy]
   - id: looping-over-lists

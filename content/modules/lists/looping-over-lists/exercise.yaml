@@ -1,10 +1,10 @@
 id: mark-the-quiz
-title: Mark the quiz
+title: Check the quiz answers
 estMinutes: 4
 task: |
   The list `correct` holds the answers to a quiz on capital cities. The program reads a player's three answers into `given`.
 
-  Mark them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`.
+  Check them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`.
 starterCode: |
   correct = ["Oslo", "Lima", "Cairo"]
   given = [input(), input(), input()]

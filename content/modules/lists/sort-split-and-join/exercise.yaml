@@ -2,7 +2,7 @@ id: order-the-festival-poster
 title: Order the festival poster
 estMinutes: 3
 task: |
-  To avoid arguments, a festival lists its bands alphabetically. The program reads one line of band names, separated by commas with no spaces around them. A name may have more than one word.
+  A festival lists its bands alphabetically. The program reads one line of band names, separated by commas with no spaces around them. A name may have more than one word.
 
   Print the names on one line in alphabetical order, with a space, a `*` and another space between them.
 
