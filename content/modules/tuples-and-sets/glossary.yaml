@@ -78,3 +78,12 @@
   code: |
     print({7} <= {4, 7})
   expectedOutput: 'True'
+- id: sequence-pattern
+  term: Sequence pattern
+  definition: Patterns between square brackets after `case`, one for each item. It matches a list or a tuple whose items fit, and unpacks it.
+  lessonId: unpacking
+  code: |
+    match ["add", 3]:
+        case ["add", amount]:
+            print(amount)
+  expectedOutput: '3'

@@ -7,7 +7,7 @@ task: |
   Make three sets:
 
   - `ready`: what the recipe needs and you already have
-  - `to_buy`: what the recipe needs and you lack
+  - `to_buy`: what the recipe needs and you don't have
   - `spare`: what you have and the recipe does not need
 
   You do not need to print anything.
@@ -30,7 +30,7 @@ distractorLines:
   - ready = recipe and cupboard
   - to_buy = recipe ^ cupboard
 hints:
-  - Picture two overlapping circles. Each of the three sets is one region of that picture.
+  - Imagine two overlapping circles. Each of the three sets is one region of that picture.
   - The overlap is `&`. The other two are differences, with the sets in opposite orders.
 cases:
   - stdin: "egg flour milk\nmilk tea egg"

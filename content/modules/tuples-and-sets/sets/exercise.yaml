@@ -1,5 +1,5 @@
 id: spot-the-reused-ticket
-title: Spot the reused ticket
+title: Find the reused ticket
 estMinutes: 4
 task: |
   Each concert ticket may be used once. The program reads the ticket codes scanned at the door, separated by spaces.

@@ -2,7 +2,7 @@ id: check-the-use-by-date
 title: Check the use-by date
 estMinutes: 3
 task: |
-  A jar's use-by date is stored in `use_by` as a tuple of year, month and day. The program reads today's day, month and year.
+  A food's use-by date is the last day on which it's safe to eat. It's stored in `use_by` as a tuple of year, month and day. The program reads today's day, month and year.
 
   Make a tuple called `today` with its parts in the same order as `use_by`. Print `Out of date` if today is later than the use-by date, and `Still good` otherwise.
 starterCode: |
