@@ -1,25 +1,18 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { groupOutputIntoBlocks, splitErrorSummary } from '@/src/python/outputBlocks';
+import { splitErrorSummary } from '@/src/python/outputBlocks';
 import { createScreenRenderer } from '@/src/python/terminal/renderScreen';
 import type { OutputChunk, PythonError } from '@/src/python/types';
 
 import { CodePanel } from './CodePanel';
-import { CodeScrollView } from './CodeScrollView';
 import { CodeText } from './CodeText';
-import { OutputText } from './OutputText';
+import { TerminalView } from './TerminalView';
 
 /** Share of the window's height at which the output stops growing and scrolls. */
 const MAX_HEIGHT_RATIO = 0.36;
-
-const CURSOR_CHUNK: OutputChunk = {
-  stream: 'stdout',
-  text: '\u00a0',
-  style: { backgroundColor: 'green' },
-};
 
 interface OutputPanelProps {
   label?: string;
@@ -29,6 +22,8 @@ interface OutputPanelProps {
   /** Marks the end of the output, while the program waits for input. */
   hasCursor?: boolean;
   badge?: ReactNode;
+  /** A `CodeActionBar`. */
+  actions?: ReactNode;
   /** A note under the output. */
   children?: ReactNode;
 }
@@ -40,22 +35,16 @@ export function OutputPanel({
   error,
   hasCursor = false,
   badge,
+  actions,
   children,
 }: OutputPanelProps): ReactNode {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
-  const scrollViewRef = useRef<ScrollView>(null);
   const [renderScreen] = useState(createScreenRenderer);
-  const { blocks, errorSummary } = useMemo(() => {
-    const output = splitErrorSummary(renderScreen(chunks), error);
-    const screen = hasCursor ? [...output.chunks, CURSOR_CHUNK] : output.chunks;
-    return {
-      blocks: groupOutputIntoBlocks(screen).map((block, index) => (
-        <OutputText key={index} chunks={block} />
-      )),
-      errorSummary: output.errorSummary,
-    };
-  }, [renderScreen, chunks, error, hasCursor]);
+  const { chunks: screen, errorSummary } = useMemo(
+    () => splitErrorSummary(renderScreen(chunks), error),
+    [renderScreen, chunks, error],
+  );
 
   return (
     <CodePanel className="pt-3.5">
@@ -66,20 +55,11 @@ export function OutputPanel({
         {badge}
       </View>
       <View testID="program-output">
-        {blocks.length > 0 && (
-          <ScrollView
-            ref={scrollViewRef}
-            nestedScrollEnabled
-            persistentScrollbar
-            alwaysBounceVertical={false}
-            style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-            onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-          >
-            <CodeScrollView>
-              <View className="items-start">{blocks}</View>
-            </CodeScrollView>
-          </ScrollView>
-        )}
+        <TerminalView
+          screen={screen}
+          hasCursor={hasCursor}
+          style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+        />
         {errorSummary !== undefined && (
           <CodeText selectable color="danger" className="-mt-2 px-3.5 pb-3.5">
             {errorSummary}
@@ -87,6 +67,7 @@ export function OutputPanel({
         )}
       </View>
       {children ? <View className="px-3.5 pb-3.5">{children}</View> : null}
+      {actions}
     </CodePanel>
   );
 }

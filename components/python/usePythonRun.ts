@@ -1,23 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { logError } from '@/src/logging/logError';
-import type { DrawingCommand } from '@/src/python/drawing/types';
-import type { InputRequest, OutputChunk, RunRequest, RunResult } from '@/src/python/types';
+import { startRunSession, type RunProgress, type RunSession } from '@/src/python/runSession';
+import type { RunRequest, RunResult } from '@/src/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
 import { usePythonWarmUp } from './usePythonWarmUp';
 
-export interface PythonRun {
+export interface PythonRun extends RunProgress {
   request: RunRequest;
-  /** `startFailed` means that the interpreter could not start. */
+  /** A run that waits for input is `running`. `startFailed`: the interpreter could not start. */
   phase: 'running' | 'finished' | 'startFailed';
-  /** The output so far, in the order in which it was printed. */
-  chunks: OutputChunk[];
-  /** The drawing so far. Absent until the program uses a turtle. */
-  drawing?: DrawingCommand[];
-  /** Present while an interactive run waits for `sendInput`. Its phase stays `running`. */
-  inputRequest?: InputRequest;
   /** Present when phase is `finished`. */
   result?: RunResult;
 }
@@ -35,61 +29,47 @@ export interface PythonRunController {
   clearRun: () => void;
 }
 
-/** Warms up the interpreter and runs one program at a time. Leaving the screen stops the run. */
+/**
+ * Warms up the interpreter and runs one program at a time. The run stops when its screen loses
+ * focus or, once it has requested input, when the screen unmounts.
+ */
 export function usePythonRun(): PythonRunController {
   const { pythonRunner } = useServices();
   const [run, setRun] = useState<PythonRun>();
-  const activeControllerRef = useRef<AbortController>(null);
+  const sessionRef = useRef<RunSession>(null);
   usePythonWarmUp();
 
   const startRun = useCallback(
     async (request: RunRequest) => {
-      if (activeControllerRef.current) return undefined;
-      const controller = new AbortController();
-      activeControllerRef.current = controller;
-      let chunks: OutputChunk[] = [];
-      let drawing: DrawingCommand[] | undefined;
-      function appendOutput(newChunks: OutputChunk[]): void {
-        chunks = [...chunks, ...newChunks];
-        setRun({ request, phase: 'running', chunks, drawing });
-      }
-      function appendDrawing(commands: DrawingCommand[]): void {
-        drawing = (drawing ?? []).concat(commands);
-        setRun({ request, phase: 'running', chunks, drawing });
-      }
-      appendOutput([]);
-      const result = await pythonRunner
-        .runCode(request, {
-          signal: controller.signal,
-          onOutput: appendOutput,
-          onDrawing: appendDrawing,
-          onInputRequest: (inputRequest) =>
-            setRun({ request, phase: 'running', chunks, drawing, inputRequest }),
-        })
-        .catch((error: unknown) => {
-          logError('Cannot run the program', error);
-          return undefined;
-        });
-      if (activeControllerRef.current !== controller) return undefined;
-      activeControllerRef.current = null;
-      setRun({ request, phase: result ? 'finished' : 'startFailed', chunks, drawing, result });
+      if (sessionRef.current) return undefined;
+      const session = startRunSession(pythonRunner, request, (progress) =>
+        setRun({ ...progress, request, phase: 'running' }),
+      );
+      sessionRef.current = session;
+      const result = await session.result.catch((error: unknown) => {
+        logError('Cannot run the program', error);
+        return undefined;
+      });
+      if (sessionRef.current !== session) return undefined;
+      sessionRef.current = null;
+      const phase = result ? 'finished' : 'startFailed';
+      setRun({ ...session.getProgress(), inputRequest: undefined, request, phase, result });
       return result;
     },
     [pythonRunner],
   );
 
-  const stopRun = useCallback(() => activeControllerRef.current?.abort(), []);
-  useFocusEffect(useCallback(() => stopRun, [stopRun]));
-
-  function sendInput(text: string | null): void {
-    if (!run?.inputRequest) return;
-    setRun((latestRun) => latestRun && { ...latestRun, inputRequest: undefined });
-    pythonRunner.sendInput(text);
-  }
+  const sendInput = useCallback((text: string | null) => sessionRef.current?.sendInput(text), []);
+  const stopRun = useCallback(() => sessionRef.current?.stopRun(), []);
+  const handleBlur = useCallback(() => {
+    if (sessionRef.current?.getProgress().inputRequests.length === 0) stopRun();
+  }, [stopRun]);
+  useFocusEffect(useCallback(() => handleBlur, [handleBlur]));
+  useEffect(() => stopRun, [stopRun]);
 
   function clearRun(): void {
     stopRun();
-    activeControllerRef.current = null;
+    sessionRef.current = null;
     setRun(undefined);
   }
 

@@ -1,7 +1,7 @@
 - id: input-exhausted
   exceptionType: EOFError
   messagePattern: ^EOF when reading a line
-  hintTemplate: The program called `input`, but there was no answer left to read. In the Playground, type the answers in the **Input** field under the editor, one on each line, before you tap **Run**. In an exercise the answers are fixed, so check that you do not ask more often than the task says.
+  hintTemplate: The program called `input`, but there was no answer left to read. In the Playground, that happens after you tap **End input**, so run it again and answer each question. In an exercise the answers are fixed, so check that you do not ask more often than the task says.
   lessonId: asking-for-input
   sampleCode: |
     name = input("Name? ")
@@ -19,7 +19,7 @@
 
 - id: time-limit
   exceptionType: TimeLimit
-  hintTemplate: The program was stopped because it ran for too long. The usual cause is a loop that never ends, so check that something inside each `while` makes its condition false or reaches a `break`. A huge calculation or a long `sleep` can use up the time too.
+  hintTemplate: The program was stopped because it ran for too long. The usual cause is a loop that never ends, so check that something inside each `while` makes its condition false or reaches a `break`. A huge calculation can use up the time too, but waiting for your answer does not.
   lessonId: while-loops
   sampleCode: |
     count = 3

@@ -16,7 +16,7 @@ examples:
 
   - id: tiny-story
     title: A tiny story
-    summary: Change the three answers in the Input field for a sillier tale.
+    summary: Play it yourself, and give three answers for a sillier tale.
     code: |
       animal = input("An animal? ")
       food = input("A food? ")
@@ -40,6 +40,20 @@ examples:
       A giant hamster has eaten
       all of the custard.
       "No regrets," it said.
+
+  - id: python-prompt
+    title: Python prompt
+    summary: Type one line of Python at a time, and see its value at once.
+    code: |
+      import code
+
+      print("Try 2 + 3 or 'ha' * 3.")
+      print("Type exit() to finish.")
+      code.interact(banner="", exitmsg="")
+    expectedOutput: |
+      Try 2 + 3 or 'ha' * 3.
+      Type exit() to finish.
+      >>>
 
   - id: life-in-numbers
     title: Your life in numbers

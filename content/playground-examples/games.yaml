@@ -1,9 +1,40 @@
 order: 4
 topic: Games
 examples:
+  - id: guess-my-number
+    title: Guess my number
+    summary: A new secret every time. Can you find it in seven guesses?
+    code: |
+      import random
+
+      RED = "\033[31m"
+      BLUE = "\033[34m"
+      RESET = "\033[0m"
+
+      secret = random.randint(1, 100)
+      print("I picked a number, 1 to 100.")
+
+      while True:
+          try:
+              guess = int(input("Guess: "))
+          except ValueError:
+              print("Whole numbers only.")
+              continue
+          except EOFError:  # End input
+              print("\nIt was", secret)
+              break
+          if guess > secret:
+              print(f"{RED}Too high{RESET}")
+          elif guess < secret:
+              print(f"{BLUE}Too low{RESET}")
+          else:
+              print("You got it!")
+              break
+    outputPattern: 'I picked a number, 1 to 100\.\nGuess: ?\nIt was \d+'
+
   - id: fortune-teller
     title: Fortune teller
-    summary: Ask your own question in the Input field, and add some replies.
+    summary: Play it yourself to ask your own question, then add some replies.
     code: |
       import random
 
@@ -23,7 +54,7 @@ examples:
 
   - id: rock-paper-scissors
     title: Rock, paper, scissors
-    summary: Plan your three moves in the Input field and try to beat the phone.
+    summary: Play it yourself and try to beat the phone in three rounds.
     code: |
       import random
 

@@ -8,6 +8,7 @@ export interface Program {
   /** A program that has no name at its first save becomes "Program N". */
   name?: string;
   code: string;
+  /** The text of the stdin field; see `toRequestStdin`. */
   stdin: string;
   /** Present when the program was already saved as it was opened. */
   updatedAt?: Date;
@@ -28,6 +29,8 @@ export interface ProgramSummary {
 /** What the Playground starts a new program from: an example, or bare code. */
 export interface ProgramSource extends Partial<Pick<Program, 'name' | 'stdin'>> {
   code: string;
+  /** As in a run's request, where a final line break adds no line. */
+  stdin?: string;
   exampleId?: string;
 }
 
@@ -35,10 +38,8 @@ export function toProgramSource({ id, title, code, stdin }: PlaygroundExample): 
   return { exampleId: id, name: title, code, stdin };
 }
 
-/** Pre-fills stdin until the learner has used another input. `int` and `float` accept it too. */
-export const DEFAULT_STDIN = '42';
-
-const STDIN_NAME_PATTERN = /\b(?:input|stdin|fileinput|getpass|textinput|numinput)\b/;
+const STDIN_NAME_PATTERN =
+  /\b(?:input|stdin|fileinput|getpass|textinput|numinput|interact|breakpoint)\b/;
 
 /** Returns the fields of `literal`, which is at `offset` in `code`, or '' unless it is an f-string. */
 function extractFormatFields(literal: string, offset: number, code: string): string {

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RunRequest } from '@/src/python/types';
+
 import type { ProjectSection } from './projectSections';
 
 export type TabParamList = {
@@ -19,6 +21,12 @@ export interface ProgramParams {
 export interface PlaygroundParams extends ProgramParams {
   /** The title of the lesson, example or project, which names the program once it is edited. */
   name?: string;
+}
+
+interface TraceParams
+  extends ProgramParams, Pick<RunRequest, 'files' | 'recording' | 'timeLimitMs'> {
+  /** Replaces `files` with the stored files of that program. */
+  programId?: string;
 }
 
 /** `offer` asks to complete the lesson, `completion` directly follows that, and `review` is later. */
@@ -40,8 +48,7 @@ export type RootStackParamList = {
   Lesson: LessonParams;
   Playground: PlaygroundParams;
   Programs: { openProgramId: string } | undefined;
-  /** With `programId`, the run starts with the files of that program. */
-  Trace: ProgramParams & { programId?: string };
+  Trace: TraceParams;
   Exercise: { exerciseId: string };
   /** Resumes the test's attempt in progress, or starts one. */
   TestAttempt: { testId: string };

@@ -64,6 +64,9 @@ const PLAYGROUND: PreviewOptions = {
 const DRAWING: PreviewOptions = {
   route: { name: 'Playground', params: { code: 'import turtle\nturtle.dot(50)' } },
 };
+const PROMPT: PreviewOptions = {
+  route: { name: 'Playground', params: { code: 'input("Name? ")' } },
+};
 const PROGRAMS: PreviewOptions = { scenario: 'fourPrograms', route: { name: 'Programs' } };
 const SETTINGS: PreviewOptions = { route: { name: 'Settings' } };
 
@@ -181,6 +184,7 @@ export const AUDITED_STATES: Record<string, AuditedState> = {
     scenario: 'keyboardOpen',
     prepareScreen: (page) => getEditor(page).fill('input()'),
   },
+  'the console': createState(PROMPT, [/^Run$/], 'Waiting for you'),
   'a drawing': createState(DRAWING, [/^Run$/], 'Enlarge'),
   'the drawing sheet': createState(DRAWING, [/^Run$/, 'Enlarge'], 'Pinch to zoom'),
   'the examples sheet': createState(PLAYGROUND, ['Examples'], 'Snail race'),

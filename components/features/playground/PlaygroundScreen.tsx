@@ -5,20 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import {
-  DEFAULT_STDIN,
-  toProgramSource,
-  type Program,
-  type ProgramSource,
-} from '@/src/editor/programs';
+import { toProgramSource, type Program, type ProgramSource } from '@/src/editor/programs';
 import type { RootScreenProps } from '@/src/navigation/routes';
+import { toStdinFieldText } from '@/src/python/inputLines';
 import { useSelectTabProgram, useTabProgram } from '@/src/queries/programs';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { PlaygroundWorkspace } from './PlaygroundWorkspace';
 
-function createProgram({ name, code, stdin = DEFAULT_STDIN }: ProgramSource): Program {
-  return { id: randomUUID(), name, code, stdin };
+function createProgram({ name, code, stdin }: ProgramSource): Program {
+  return { id: randomUUID(), name, code, stdin: toStdinFieldText(stdin) };
 }
 
 /** Its selection is stored, so My programs can change it and a restart keeps it. */

@@ -1,71 +1,74 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CODE_INPUT_PROPS } from '@/components/code/codeInputProps';
+import { CodeActionBar } from '@/components/code/CodeActionBar';
+import { ProgramInput } from '@/components/code/ProgramInput';
 import { Text } from '@/components/ui/Text';
-import { useSettings } from '@/src/queries/settings';
-import { FONT_FAMILIES } from '@/src/theme/fonts';
+import { TextButton } from '@/components/ui/TextButton';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { getCodeLineHeight } from '@/src/theme/metrics';
-import { useColors } from '@/src/theme/ThemeContext';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
-import { useFontScale } from '@/src/theme/useFontScale';
 
-const VERTICAL_PADDING = 10;
+import { findStdinError } from './runInput';
 
 interface StdinFieldProps {
   value: string;
-  maxVisibleLineCount: number;
   isActive: boolean;
+  isKeyboardOpen: boolean;
   onFocus: () => void;
-  onChange: (stdin: string) => void;
+  onChange: (text: string) => void;
+  /** Runs the program without `value`. */
+  onPlay: () => void;
 }
 
 export function StdinField({
   value,
-  maxVisibleLineCount,
   isActive,
+  isKeyboardOpen,
   onFocus,
   onChange,
+  onPlay,
 }: StdinFieldProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
-  const { codeFontSize } = useSettings();
-  const fontScale = useFontScale();
-  const lineHeight = getCodeLineHeight(codeFontSize);
-  const lineCount = Math.min(value.split('\n').length, maxVisibleLineCount);
-
+  const errorMessage = findStdinError(t, value);
   return (
     <View
       className={mergeClasses(
         'overflow-hidden rounded-panel border bg-surface pt-3',
         isActive ? 'border-primary' : 'border-border',
+        errorMessage && 'border-danger',
       )}
     >
-      <Text variant="overline" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="px-3.5">
-        {t('playground.stdin.heading')}
+      <Text
+        variant={errorMessage ? 'caption' : 'overline'}
+        color={errorMessage ? 'danger' : undefined}
+        isScaleLimited
+        className="px-3.5"
+      >
+        {errorMessage ?? t('playground.stdin.heading')}
       </Text>
-      <TextInput
+      <ProgramInput
         multiline
         aria-label={t('playground.stdin.label')}
         placeholder={t('playground.stdin.placeholder')}
-        placeholderTextColor={colors.codeComment}
-        {...CODE_INPUT_PROPS}
-        textAlignVertical="top"
-        className="min-h-11 px-3.5"
-        style={{
-          height: lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING,
-          paddingVertical: VERTICAL_PADDING,
-          color: colors.codeText,
-          fontFamily: FONT_FAMILIES.mono,
-          fontSize: codeFontSize,
-          lineHeight,
-        }}
+        maxVisibleLineCount={isKeyboardOpen && !isActive ? 1 : 4}
         value={value}
         onFocus={onFocus}
         onChangeText={onChange}
       />
+      {value !== '' && !isKeyboardOpen && (
+        <CodeActionBar>
+          <TextButton
+            icon={Keyboard}
+            label={t('run.play')}
+            accessibilityHint={t('run.playHint')}
+            onPress={onPlay}
+          />
+          <Text variant="caption" className="ml-auto self-center">
+            {t('playground.stdin.answerCount', { count: value.split('\n').length })}
+          </Text>
+        </CodeActionBar>
+      )}
     </View>
   );
 }

@@ -26,8 +26,10 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
     !program.isEdited && fileChanges?.status === 'changed' ? fileChanges.files : undefined;
 
   async function startRun(request: RunRequest): Promise<RunResult | undefined> {
+    const isAtPrompt = controller.run?.inputRequest !== undefined;
     // Files that are read during a run would lack its changes.
-    if (controller.isRunning) return undefined;
+    if (controller.isRunning && !isAtPrompt) return undefined;
+    if (isAtPrompt) controller.clearRun();
     const files = await readFiles(programId);
     if (!files) return undefined;
 

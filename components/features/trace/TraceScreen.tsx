@@ -6,9 +6,13 @@ import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { AnswerButton } from '@/components/python/console/AnswerButton';
+import { ConsoleHost } from '@/components/python/console/ConsoleHost';
+import { useRunConsole, type RunConsole } from '@/components/python/console/useRunConsole';
 import { StartFailureNotice } from '@/components/python/RunnerNotices';
 import { usePythonRun } from '@/components/python/usePythonRun';
 import { useRunnerState } from '@/components/python/useRunnerState';
+import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/src/navigation/routes';
@@ -32,24 +36,53 @@ function RecordingNotice(): ReactNode {
   );
 }
 
-function TraceRecording({ code, stdin, files }: RunRequest): ReactNode {
-  const { run, startRun } = usePythonRun();
-  useEffect(() => {
-    void startRun({ code, stdin, files, maxStepCount: MAX_STEP_COUNT });
-  }, [startRun, code, stdin, files]);
-
-  if (run?.result) return <TracePlayer code={code} result={run.result} chunks={run.chunks} />;
+function PromptNotice({ runConsole }: { runConsole: RunConsole }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <>
-      <TraceCode code={code} />
-      <ScreenScrollView>
-        {run?.phase === 'startFailed' ? (
-          <StartFailureNotice onRetry={() => void startRun(run.request)} />
-        ) : (
-          <RecordingNotice />
-        )}
-      </ScreenScrollView>
-    </>
+    <View className="grow justify-center gap-3">
+      <Text color="textMuted" className="text-center">
+        {t('trace.prompt.message')}
+      </Text>
+      <AnswerButton onPress={runConsole.openConsole} />
+      <Button
+        variant="outline"
+        size="small"
+        label={t('trace.prompt.showSteps')}
+        onPress={runConsole.stopRun}
+      />
+    </View>
+  );
+}
+
+function TraceRecording({ code, stdin, files, recording, timeLimitMs }: RunRequest): ReactNode {
+  const { t } = useTranslation();
+  const controller = usePythonRun();
+  const runConsole = useRunConsole(controller);
+  const { run, startRun } = controller;
+  useEffect(() => {
+    const request = { code, stdin, files, recording, timeLimitMs };
+    void startRun({ ...request, isInteractive: true, maxStepCount: MAX_STEP_COUNT });
+  }, [startRun, code, stdin, files, recording, timeLimitMs]);
+
+  function renderNotice(): ReactNode {
+    if (run?.phase === 'startFailed') {
+      return <StartFailureNotice onRetry={() => void startRun(run.request)} />;
+    }
+    return runConsole.liveRun ? <PromptNotice runConsole={runConsole} /> : <RecordingNotice />;
+  }
+
+  return (
+    <ConsoleHost title={t('trace.prompt.title')} runConsole={runConsole}>
+      <StackHeader title={t('trace.title')} />
+      {run?.result ? (
+        <TracePlayer code={code} result={run.result} chunks={run.chunks} />
+      ) : (
+        <>
+          <TraceCode code={code} />
+          <ScreenScrollView>{renderNotice()}</ScreenScrollView>
+        </>
+      )}
+    </ConsoleHost>
   );
 }
 
@@ -57,24 +90,26 @@ function ProgramTraceRecording({
   programId,
   ...request
 }: RunRequest & { programId: string }): ReactNode {
+  const { t } = useTranslation();
   const query = useProgramFiles(programId);
   return (
-    <QueryBoundary query={query}>
-      {(files) => <TraceRecording {...request} files={files} />}
-    </QueryBoundary>
+    <>
+      {query.data === undefined && <StackHeader title={t('trace.title')} />}
+      <QueryBoundary query={query}>
+        {(files) => <TraceRecording {...request} files={files} />}
+      </QueryBoundary>
+    </>
   );
 }
 
 export function TraceScreen({ route }: RootScreenProps<'Trace'>): ReactNode {
-  const { t } = useTranslation();
-  const { code, stdin = '', programId } = route.params;
+  const { programId, stdin = '', ...request } = route.params;
   return (
     <Screen>
-      <StackHeader title={t('trace.title')} />
       {programId === undefined ? (
-        <TraceRecording code={code} stdin={stdin} />
+        <TraceRecording {...request} stdin={stdin} />
       ) : (
-        <ProgramTraceRecording code={code} stdin={stdin} programId={programId} />
+        <ProgramTraceRecording {...request} stdin={stdin} programId={programId} />
       )}
     </Screen>
   );

@@ -76,7 +76,7 @@
     12th
 - id: input
   term: input()
-  definition: The function that shows a prompt and returns one typed line, always as a string. In this app, it reads the next line of the Input field.
+  definition: The function that shows a prompt and returns one typed line, always as a string. In this app, it uses any lines in the Input field first.
   lessonId: asking-for-input
   aliases: [prompt, stdin, keyboard, user input, readline, scanf, EOFError]
 - id: keyword

@@ -9,7 +9,7 @@ overview: |
 
   A program that behaves differently on every run is hard to fix, because the bug may be gone when you look again. The design idea is **repeatable randomness**. Each game has a number, called a **seed**, and the same seed always gives the same secret.
 
-  That also lets you play in the playground, where the input is written in advance. Choose a game number, add one guess, run it, and add the next.
+  To try it, tap **Play it yourself** and then **Run**. Choose game 0 for a secret that nobody knows.
 lessonIds: [maths-and-random-numbers, if-and-else, while-loops, for-and-range]
 steps:
   - title: Pick a secret that you can pick again

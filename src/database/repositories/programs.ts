@@ -2,8 +2,9 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import type { PlaygroundExample } from '@/src/content/types';
 import { foldForSearch } from '@/src/editor/programNames';
-import { DEFAULT_STDIN, type Program } from '@/src/editor/programs';
+import type { Program } from '@/src/editor/programs';
 import { getProgramKey, type WithVersions } from '@/src/editor/versions';
+import { toStdinFieldText } from '@/src/python/inputLines';
 
 import type { Reader, Transaction } from '../database';
 import { addVersion } from './programVersions';
@@ -46,7 +47,7 @@ export async function findTabProgram(
     id: tab.programId,
     name: example?.title,
     code: example?.code ?? '',
-    stdin: example?.stdin ?? lastEdited?.stdin ?? DEFAULT_STDIN,
+    stdin: toStdinFieldText(example?.stdin),
   };
 }
 

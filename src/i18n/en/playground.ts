@@ -15,7 +15,14 @@ export const playground = {
   stdin: {
     label: 'Input',
     heading: 'Input · one answer on each line',
-    placeholder: 'Answers for input()',
+    placeholder: 'Or answer as it runs',
+    answerCount_one: '1 answer',
+    answerCount_other: '{{count, number}} answers',
+    tooLong:
+      'Input can have up to {{maxLength, number}} characters. Remove {{count, number}} to run.',
+    keep: 'Keep these answers',
+    kept: 'Your answers are now in Input.',
+    keptUntilMasked: 'Kept the answers before the hidden one.',
   },
   output: {
     idle: 'Tap Run, and what your program prints appears here.',

@@ -1,6 +1,8 @@
 export const run = {
   start: 'Run',
   stop: 'Stop',
+  play: 'Play it yourself',
+  playHint: 'You type each answer when the program asks.',
   retry: 'Retry',
   preparing: 'Preparing Python…',
   startFailed: {
@@ -9,6 +11,7 @@ export const run = {
   },
   status: {
     running: 'Running',
+    waiting: 'Waiting for you',
     ok: 'Finished',
     error: 'Error',
     timeout: 'Stopped: time limit',
@@ -17,4 +20,26 @@ export const run = {
   errorOnLine: 'Error on line {{lineNumber}}',
   truncated: '…truncated',
   hintTitle: 'What went wrong',
+  console: {
+    open: 'Answer',
+    close: 'Back to the code',
+    answer: 'Your answer',
+    maskedAnswer: 'Your hidden answer',
+    send: 'Send',
+    endInput: 'End input',
+    endInputHint: 'Tells the program that there are no more answers.',
+    queued_one: '1 answer is waiting',
+    queued_other: '{{count, number}} answers are waiting',
+    answerTooLong:
+      'An answer can have up to {{maxLength, number}} characters. Remove {{count, number}} to send it.',
+    linesTooLong:
+      'You can send up to {{maxLength, number}} characters at once. Remove {{count, number}}.',
+  },
+  asleep: {
+    title: 'It was mostly asleep',
+    message: 'A program gets 5 seconds, and this one spent most of them in `sleep`.',
+    extendedMessage:
+      'A minute is the longest that a program can run. Shorten its `sleep` calls, or make its loop end sooner.',
+    extend: 'Let it run for a minute',
+  },
 } as const;

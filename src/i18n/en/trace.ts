@@ -1,5 +1,10 @@
 export const trace = {
   title: 'Step through',
+  prompt: {
+    title: 'Answer first',
+    message: 'The program is waiting for your answer. Its steps appear when it ends.',
+    showSteps: 'Show the steps so far',
+  },
   recording: 'Recording your program…',
   controls: {
     back: 'Back',
@@ -76,6 +81,8 @@ export const trace = {
     syntaxErrorDetail: 'Python found a mistake before running the first line.',
     timeout: '$t(run.status.timeout)',
     timeoutDetail: 'You can go back through every step up to here.',
+    aborted: '$t(run.status.stopped)',
+    abortedDetail: 'You stopped the program here, before its end.',
     stopped: 'Stopped after {{stepCount, number}} steps',
     stoppedDetail:
       'The program was still running. If it should have ended, go back and look for what keeps repeating.',

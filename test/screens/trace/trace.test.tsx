@@ -36,7 +36,9 @@ describe('Step through', () => {
   it('records the program with its input', async () => {
     const { pythonRunner } = await renderApp({ services: createServices(), route });
 
-    expect(pythonRunner.requests).toEqual([{ code: CODE, stdin: 'Ada', maxStepCount: 1000 }]);
+    expect(pythonRunner.requests).toEqual([
+      { code: CODE, stdin: 'Ada', isInteractive: true, maxStepCount: 1000 },
+    ]);
   });
 
   it('opens before the first line', async () => {

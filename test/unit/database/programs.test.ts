@@ -66,14 +66,14 @@ describe('findTabProgram', () => {
     });
   });
 
-  it('returns empty code and the last stdin for a new program', async () => {
+  it('returns empty code and stdin for a new program', async () => {
     await savePrograms({ id: 'a' });
     await database.write(selectTabProgram, { programId: 'new' });
 
     expect(await database.read(findTabProgram, EXAMPLES)).toEqual({
       id: 'new',
       code: '',
-      stdin: 'Ada',
+      stdin: '',
     });
   });
 });

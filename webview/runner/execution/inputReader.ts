@@ -1,3 +1,4 @@
+import { splitInputLines } from '@/src/python/inputLines';
 import { getRecording } from '@/src/python/recording';
 import type { InputRequest, RunRequest } from '@/src/python/types';
 
@@ -18,12 +19,6 @@ interface InputReader {
   readInput: (bytes: Uint8Array) => number;
 }
 
-/** A final line break ends the last line, and does not start another. */
-function splitLines(text: string): string[] {
-  const lines = text.split(/\r\n|\r|\n/);
-  return lines.at(-1) === '' ? lines.slice(0, -1) : lines;
-}
-
 /**
  * Serves the lines of `stdin`, then the recorded answers. Python gets one line at a time, so its
  * heap, and with it each object's address, does not depend on the answers that follow.
@@ -33,7 +28,7 @@ export function createInputReader(
   reporter: Reporter,
   onLastAnswer: () => void,
 ): InputReader {
-  const stdinLines = splitLines(request.stdin);
+  const stdinLines = splitInputLines(request.stdin);
   const answers = [...getRecording(request).answers];
   let mode: InputMode = 'stream';
   let hasEnded = false;

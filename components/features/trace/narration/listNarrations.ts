@@ -1,4 +1,5 @@
 import { t } from '@/src/i18n/i18n';
+import { MAX_STEP_COUNT } from '@/src/python/limits';
 import type { RunResult } from '@/src/python/types';
 
 import { narrateStep } from './narrateStep';
@@ -7,6 +8,7 @@ import type { Narration } from './narration';
 const ENDING_KINDS = {
   ok: 'finish',
   exit: 'finish',
+  aborted: 'limit',
   stopped: 'limit',
   timeout: 'limit',
   error: 'error',
@@ -21,6 +23,7 @@ function narrateStart(lineNumber: number, { status, steps }: RunResult): Narrati
 }
 
 function getEnding({ status, error, steps = [] }: RunResult): keyof typeof ENDING_KINDS {
+  if (status === 'stopped' && steps.length < MAX_STEP_COUNT) return 'aborted';
   if (status !== 'error') return status;
   if (!error) return 'exit';
   return steps.length === 0 ? 'syntaxError' : 'error';

@@ -1,0 +1,36 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { Callout } from '@/components/ui/Callout';
+import { TextButton } from '@/components/ui/TextButton';
+
+interface SleepTimeoutNoticeProps {
+  /** True when the run that timed out already had EXTENDED_TIME_LIMIT_MS. */
+  isExtended: boolean;
+  onExtend: () => void;
+}
+
+/** Explains a timeout with `wasMostlyAsleep`. */
+export function SleepTimeoutNotice({ isExtended, onExtend }: SleepTimeoutNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      title={t('run.asleep.title')}
+      icon={Moon}
+      tone="info"
+      action={
+        !isExtended && (
+          <TextButton icon={Timer} color="info" label={t('run.asleep.extend')} onPress={onExtend} />
+        )
+      }
+    >
+      <InlineMarkdown
+        variant="bodySmall"
+        source={t(isExtended ? 'run.asleep.extendedMessage' : 'run.asleep.message')}
+      />
+    </Callout>
+  );
+}

@@ -1,0 +1,91 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useContext, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
+import { Column } from '@/components/layout/Column';
+import { HeaderBar } from '@/components/layout/HeaderBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { createTimeline } from '@/src/python/drawing/timeline';
+import type { DrawingCommand } from '@/src/python/drawing/types';
+import { useServices } from '@/src/services/ServicesContext';
+
+import { StopButton } from '../StopButton';
+import type { PythonRun } from '../usePythonRun';
+import { AnswerBar } from './AnswerBar';
+import { ConsoleOutput } from './ConsoleOutput';
+import { useAnswerQueue } from './useAnswerQueue';
+import type { RunConsole } from './useRunConsole';
+
+/** Height above the keyboard from which a drawing fits beside a usable output panel. */
+const MIN_HEIGHT_FOR_DRAWING = 540;
+
+function ConsoleDrawing({ commands }: { commands: DrawingCommand[] }): ReactNode {
+  const timeline = useMemo(() => createTimeline(commands), [commands]);
+  return <DrawingPanel size="compact" timeline={timeline} commandCount={commands.length} />;
+}
+
+interface ConsoleProps {
+  title: string;
+  runConsole: RunConsole;
+}
+
+/** Stays mounted while it is closed, to keep the typed and queued answers of `run`. */
+function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }): ReactNode {
+  const { isOpen, closeConsole, sendInput, stopRun } = runConsole;
+  const { t } = useTranslation();
+  const { useKeyboardHeight } = useServices();
+  const keyboardHeight = useKeyboardHeight();
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const answerQueue = useAnswerQueue(run, sendInput);
+  if (!isOpen) return null;
+
+  const paddingBottom = Math.max(keyboardHeight, bottomInset);
+  const canFitDrawing = windowHeight - paddingBottom >= MIN_HEIGHT_FOR_DRAWING;
+  return (
+    <View className="absolute inset-0">
+      <HeaderBar>
+        <IconButton icon={ChevronDown} label={t('run.console.close')} onPress={closeConsole} />
+        <Text role="heading" variant="heading" numberOfLines={1} isScaleLimited className="flex-1">
+          {title}
+        </Text>
+        <StopButton onPress={stopRun} />
+      </HeaderBar>
+      <Column className="flex-1 gap-2 pb-2">
+        {run.drawing && canFitDrawing && <ConsoleDrawing commands={run.drawing} />}
+        <ConsoleOutput run={run} onEndInput={() => sendInput(null)} />
+      </Column>
+      <View className="border-t border-border bg-surface-muted" style={{ paddingBottom }}>
+        <AnswerBar latestRequest={run.inputRequests.at(-1)} answerQueue={answerQueue} />
+      </View>
+    </View>
+  );
+}
+
+/** Shows a run's output and answer bar in place of `children`, while `runConsole` is open. */
+export function ConsoleHost({
+  children,
+  ...props
+}: ConsoleProps & { children: ReactNode }): ReactNode {
+  const { liveRun, isOpen } = props.runConsole;
+  return (
+    <View className="flex-1">
+      {/* `display: none`, or a change of view flattening, would detach an editor's WebView. */}
+      <View
+        collapsable={false}
+        aria-hidden={isOpen}
+        className="flex-1"
+        style={isOpen && { opacity: 0, pointerEvents: 'none' }}
+      >
+        {children}
+      </View>
+      {liveRun && <Console {...props} run={liveRun} />}
+    </View>
+  );
+}

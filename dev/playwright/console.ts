@@ -1,0 +1,13 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getAnswerField(page: Page): Locator {
+  return page.getByLabel(/^Your (hidden )?answer$/);
+}
+
+/** Types each of `answers`, and Enter, once the answer bar has taken the focus by itself. */
+export async function sendAnswers(page: Page, ...answers: string[]): Promise<void> {
+  for (const answer of answers) {
+    await getAnswerField(page).and(page.locator(':focus')).waitFor();
+    await page.keyboard.type(`${answer}\n`);
+  }
+}

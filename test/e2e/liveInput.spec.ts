@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { sendAnswers } from '@/dev/playwright/console';
+import { tapButton } from '@/dev/playwright/controls';
+import { runInPlayground } from '@/dev/playwright/editor';
+import { openApp } from '@/dev/playwright/openApp';
+import { goToLastStep } from '@/dev/playwright/trace';
+import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+
+import { expect, test } from './fixtures';
+
+const route = PLAYGROUND_TAB_ROUTE;
+
+const GUESSING_GAME = `import random
+secret = random.randint(1, 100)
+guess = None
+while guess != secret:
+    guess = int(input("Guess: "))
+    print("Too low" if guess < secret else "Too high" if guess > secret else "Correct")`;
+
+function getOutput(page: Page) {
+  return page.getByTestId('program-output').filter({ visible: true });
+}
+
+/** Plays GUESSING_GAME by binary search, until it prints "Correct" or no number is left. */
+async function playGuessingGame(page: Page) {
+  for (let low = 1, high = 100; low <= high;) {
+    const guess = Math.floor((low + high) / 2);
+    await sendAnswers(page, String(guess));
+    await expect(getOutput(page)).toHaveText(
+      new RegExp(`: ${guess}\\s+(Too \\w+\\s+Guess:|Correct)\\s*$`),
+    );
+    const reply = (await getOutput(page).innerText()).match(/low|high|Correct/g)?.at(-1);
+    if (reply === 'Correct') return;
+    if (reply === 'low') low = guess + 1;
+    else high = guess - 1;
+  }
+}
+
+test('plays a guessing game to its end, and again at once', async ({ page }) => {
+  await openApp(page, { route });
+  await runInPlayground(page, GUESSING_GAME);
+  await playGuessingGame(page);
+  await expect(getOutput(page)).toHaveText(/Correct$/);
+
+  await tapButton(page, 'Run');
+  await expect(getOutput(page)).toHaveText('Guess:');
+  await playGuessingGame(page);
+
+  await expect(getOutput(page)).toHaveText(/Correct$/);
+});
+
+test('steps through a live run with its answers and random numbers', async ({ page }) => {
+  await openApp(page, { route });
+  await runInPlayground(page, 'import random\nprint(input("Name? "), random.random())');
+  await sendAnswers(page, 'Ada');
+  await page.getByText('Finished').waitFor();
+  const liveOutput = await getOutput(page).innerText();
+
+  await tapButton(page, 'Step through');
+  await goToLastStep(page);
+
+  await expect(getOutput(page)).toHaveText(liveOutput);
+});
+
+test('continues at a prompt after another tab has run Python', async ({ page }) => {
+  await openApp(page, { route });
+  await runInPlayground(page, 'print(input("A? ") + input("B? "))');
+  await sendAnswers(page, 'sun');
+  await expect(getOutput(page)).toHaveText('A? sun B?');
+  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await page.getByRole('button', { name: 'Start Module 1' }).tap();
+  await page.getByRole('button', { name: 'Step through' }).first().tap();
+  await page.getByText('Ready to start').waitFor();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Playground' }).tap();
+
+  await sendAnswers(page, 'day');
+
+  await expect(getOutput(page)).toHaveText('A? sun B? day sunday');
+});
+
+test('keeps a long prompt above the keyboard of a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { route, scenario: 'keyboardOpen' });
+  await runInPlayground(page, String.raw`input("line\n" * 200 + "word " * 20 + "\033[1mReady?")`);
+
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+  await expect(getOutput(page).getByText('Ready?', { exact: true })).toBeInViewport({ ratio: 1 });
+});
