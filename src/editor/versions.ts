@@ -43,6 +43,25 @@ function measureCommonEnds(left: string, right: string): number {
   return length;
 }
 
+/** Typing inserts one character at a time, so a longer insertion over text is a paste. */
+function isLargeReplacement(oldCode: string, newCode: string): boolean {
+  const commonLength = measureCommonEnds(oldCode, newCode);
+  const removedLength = oldCode.length - commonLength;
+  const isPasteOverText = removedLength > 1 && newCode.length - commonLength > 1;
+  return isPasteOverText || isLargeRemoval(oldCode, removedLength);
+}
+
+/** Removes what indenting, toggling comments and completing `tr` to `True` can change. */
+function stripFormatting(code: string): string {
+  return code.replace(/[\s#]/g, '').toLowerCase();
+}
+
+/** False when `newCode` only reformats `oldCode`, or adds to it. */
+function removesContent(oldCode: string, newCode: string): boolean {
+  const oldContent = stripFormatting(oldCode);
+  return measureCommonEnds(oldContent, stripFormatting(newCode)) < oldContent.length;
+}
+
 export interface EditAnalysis {
   /** The text to keep as an `edit` version. */
   versionCode?: string;
@@ -56,19 +75,16 @@ export function analyzeEdit(
   newCode: string,
   codeBeforeDeletions = oldCode,
 ): EditAnalysis {
-  const commonLength = measureCommonEnds(oldCode, newCode);
-  const removedLength = oldCode.length - commonLength;
-  const insertedLength = newCode.length - commonLength;
-  const isLarge = isLargeRemoval(oldCode, removedLength);
-  if (insertedLength > 0) {
-    const isPasteOverText = insertedLength > 1 && removedLength > 1;
-    return isLarge || isPasteOverText ? { versionCode: oldCode } : {};
+  if (measureCommonEnds(oldCode, newCode) < newCode.length) {
+    const isLossy = isLargeReplacement(oldCode, newCode) && removesContent(oldCode, newCode);
+    return isLossy ? { versionCode: oldCode } : {};
   }
 
+  const removedLength = oldCode.length - newCode.length;
   const earlierRemovedLength = codeBeforeDeletions.length - oldCode.length;
   const isAlreadyKept = isLargeRemoval(codeBeforeDeletions, earlierRemovedLength);
   if (isAlreadyKept && removedLength < MAX_LARGE_REMOVAL_LENGTH) return { codeBeforeDeletions };
-  if (isLarge) return { versionCode: oldCode };
+  if (isLargeRemoval(oldCode, removedLength)) return { versionCode: oldCode };
   return isLargeRemoval(codeBeforeDeletions, earlierRemovedLength + removedLength)
     ? { versionCode: codeBeforeDeletions, codeBeforeDeletions }
     : { codeBeforeDeletions };

@@ -38,6 +38,16 @@ describe('analyzeEdit', () => {
     expect(listKeptCodes('print(1))', 'print(1)', '')).toEqual(['print(1)']);
   });
 
+  it.each([
+    ['a completion that changes case', 'done = tr', 'done = True'],
+    ['a colon that outdents its line', 'if a:\n    b()\n    else', 'if a:\n    b()\nelse:'],
+    ['commenting out two lines', 'a = 1\nb = 2', '# a = 1\n# b = 2'],
+    ['uncommenting two lines', '# a = 1\n# b = 2', 'a = 1\nb = 2'],
+    ['indenting two lines', 'a = 1\nb = 2', '    a = 1\n    b = 2'],
+  ])('keeps nothing for %s', (_name, oldCode, newCode) => {
+    expect(listKeptCodes(oldCode, newCode)).toEqual([]);
+  });
+
   it('keeps nothing while text is typed', () => {
     expect(listKeptCodes(...listPrefixes(CODE))).toEqual([]);
   });
