@@ -52,7 +52,9 @@ export const ProgramRow = memo(function ProgramRow({
             <Text variant="label" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="caption">{details.join(' · ')}</Text>
+            <Text variant="caption">
+              {details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ')}
+            </Text>
           </View>
         </View>
       </PressableScale>
