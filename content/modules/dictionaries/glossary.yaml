@@ -53,7 +53,7 @@
   expectedOutput: "['Fri', 'Sat']"
 - id: tally
   term: Tally
-  definition: A dictionary whose values count how often each key has been met.
+  definition: A dictionary whose values count how often each key has been seen.
   lessonId: counting-and-grouping
   aliases: [frequency table, histogram, count occurrences]
   code: |

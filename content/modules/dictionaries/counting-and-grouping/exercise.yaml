@@ -2,7 +2,7 @@ id: take-the-drinks-order
 title: Take the drinks order
 estMinutes: 4
 task: |
-  Everyone at the table calls out a drink, and it could be anything. The program reads the drinks as one line of words.
+  Everyone at the table orders a drink, and it could be anything. The program reads the drinks as one line of words.
 
   Print each different drink once, in the order in which it was first mentioned, with how many are needed.
 

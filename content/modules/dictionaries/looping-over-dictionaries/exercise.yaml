@@ -2,7 +2,7 @@ id: find-a-day-out
 title: Find a day out
 estMinutes: 4
 task: |
-  The dictionary `trips` holds the price of each day out, and the program reads your budget.
+  The dictionary `trips` holds the price of each trip, and the program reads your budget.
 
   For every trip that costs no more than the budget, print its name, a colon, a space and its price, as in `pool: 6`. Keep the dictionary's order.
 

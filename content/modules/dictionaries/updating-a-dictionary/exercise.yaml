@@ -1,10 +1,10 @@
 id: hand-over-the-points
-title: Hand over the points
+title: Give away the points
 estMinutes: 4
 task: |
-  A player is leaving a board game and giving all their points to someone else. The program reads the name of the leaver, then the name of the receiver.
+  A player is leaving a board game and giving all their points to someone else. The program reads the name of the player who is leaving, then the name of the receiver.
 
-  Update `points`. Remove the leaver's pair, and add their points to whatever the receiver has. The receiver may be a new player who is not in the dictionary yet.
+  Update `points`. Remove the leaving player's pair, and add their points to whatever the receiver has. The receiver may be a new player who is not in the dictionary yet.
 
   You do not need to print anything.
 starterCode: |
