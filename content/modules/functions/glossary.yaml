@@ -22,7 +22,7 @@
   aliases: [param, formal parameter]
 - id: return-value
   term: Return value
-  definition: The object that a call hands back with `return`. A function that ends without a `return` gives back `None`.
+  definition: The object that a call gives back with `return`. A function that ends without a `return` gives back `None`.
   lessonId: parameters-and-return
   aliases: [return, result, void]
   code: |

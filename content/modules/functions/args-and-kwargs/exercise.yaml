@@ -2,7 +2,7 @@ id: total-the-takeaway
 title: Total the takeaway
 estMinutes: 4
 task: |
-  A takeaway order has any number of dishes, and any number of named fees.
+  A food order has any number of dishes, and any number of named fees.
 
   Change `total_order` so that it takes the prices of the dishes as positional arguments and the fees as keyword arguments with any names, and returns the sum of them all.
 

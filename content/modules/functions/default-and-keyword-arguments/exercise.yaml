@@ -2,7 +2,7 @@ id: hire-a-bike
 title: Hire a bike
 estMinutes: 3
 task: |
-  A bike costs `rate` pounds a day to hire. A helmet adds £4 to the whole hire, however long it lasts.
+  A bike costs `rate` pounds a day to rent. A helmet adds £4 to the total, for any number of days.
 
   Change `get_price` so that it returns the total, and has these parameters in this order:
 
