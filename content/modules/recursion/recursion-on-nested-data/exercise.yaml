@@ -2,7 +2,7 @@ id: find-the-kettle
 title: Find the kettle
 estMinutes: 5
 task: |
-  The move is over, and you need the kettle. A box is a list that holds strings and other boxes, to any depth.
+  You're in your new home, and you need to find one thing in all the boxes. A box is a list that holds strings and other boxes, to any depth.
 
   At the moment, `has_item` looks only at the top level. Change it so that it returns `True` if a string equal to `target` is anywhere in `box`, and `False` if not.
 starterCode: |
