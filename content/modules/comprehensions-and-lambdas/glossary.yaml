@@ -56,7 +56,7 @@
   expectedOutput: Bath
 - id: map-function
   term: map()
-  definition: A built-in function that calls a function on each item and hands out the results one at a time.
+  definition: A built-in function that calls a function on each item and gives the results one at a time.
   lessonId: map-filter-any-all
   aliases: [transform, apply to each]
   code: |
@@ -64,7 +64,7 @@
   expectedOutput: '[18, 25]'
 - id: filter-function
   term: filter()
-  definition: A built-in function that hands out, one at a time, the items for which a function returns a truthy value.
+  definition: A built-in function that gives, one at a time, the items for which a function returns a truthy value.
   lessonId: map-filter-any-all
   aliases: [where, predicate]
   code: |
