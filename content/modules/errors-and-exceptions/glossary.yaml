@@ -1,6 +1,6 @@
 - id: exception
   term: Exception
-  definition: An object that describes a problem, with a type and a message. Python raises one when it cannot carry out an operation.
+  definition: An object that describes a problem, with a type and a message. Python raises one when it cannot complete an operation.
   lessonId: how-exceptions-travel
   aliases: [error, runtime error, crash]
 - id: exception-propagation

@@ -2,7 +2,7 @@ id: skip-unreadable-temperatures
 title: Skip the bad readings
 estMinutes: 4
 task: |
-  A garden thermometer sends its readings as strings, and some arrive garbled.
+  A garden thermometer sends its readings as strings, and some arrive damaged.
 
   Change `parse_readings(texts)` so that it returns a list of the readings that `float()` can convert, as floats and in their original order. It should skip the others.
 starterCode: |
@@ -34,7 +34,7 @@ distractorLines:
   - '            break'
 hints:
   - '`float("err")` raises a `ValueError`, which you can catch.'
-  - Put the `try` inside the loop, so that the loop carries on after a bad reading.
+  - Put the `try` inside the loop, so that the loop continues after a bad reading.
 cases:
   - { testCode: 'parse_readings(["4.5", "err", "7"])', expectedValue: '[4.5, 7.0]' }
   - { testCode: 'parse_readings(["", "1.2.3", "-2.5"])', expectedValue: '[-2.5]' }
