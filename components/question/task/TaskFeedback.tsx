@@ -31,7 +31,7 @@ interface FeedbackCalloutProps extends TaskProps {
 interface TaskFeedbackProps extends FeedbackCalloutProps {
   /** Hides the callout of a latest answer that the learner has since corrected. */
   isAnswerStale?: boolean;
-  /** The result of the answer. It is scrolled into view together with the callout. */
+  /** The result of the answer, above the callout. */
   children?: ReactNode;
 }
 
@@ -91,11 +91,13 @@ export function TaskFeedback({
   const { t } = useTranslation();
   const { latestAnswer, isNewAnswer, showSolution } = props.answerState;
   return (
-    // The key repeats the scroll and the announcement for consecutive incorrect answers.
-    <ScrollTarget key={latestAnswer?.id} isActive={isNewAnswer && !isAnswerStale} className="gap-2">
+    <View className="gap-2">
       {children}
       {latestAnswer && !isAnswerStale ? (
-        <FeedbackCallout {...props} />
+        // The key repeats the scroll and the announcement for consecutive incorrect answers.
+        <ScrollTarget key={latestAnswer.id} isActive={isNewAnswer}>
+          <FeedbackCallout {...props} />
+        </ScrollTarget>
       ) : (
         <Button
           variant="ghost"
@@ -105,6 +107,6 @@ export function TaskFeedback({
           onPress={showSolution}
         />
       )}
-    </ScrollTarget>
+    </View>
   );
 }
