@@ -33,7 +33,7 @@
   aliases: ['"r"', '"w"', '"a"', append mode, overwrite, truncate]
 - id: encoding
   term: Encoding
-  definition: A scheme for storing characters as numbers. A file must be read with the encoding in which it was written, usually UTF-8.
+  definition: A set of rules for storing characters as numbers. A file must be read with the encoding in which it was written, usually UTF-8.
   lessonId: with-and-file-modes
   aliases: [UTF-8, utf8, charset, character set, Unicode]
 - id: path

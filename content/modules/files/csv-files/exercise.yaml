@@ -38,7 +38,7 @@ distractorLines:
   - '        total += row["amount"]'
   - '        reader = csv.reader(file)'
 hints:
-  - '`csv.DictReader` deals with the header and lets you pick a column by its name.'
+  - '`csv.DictReader` reads the header and lets you pick a column by its name.'
   - '`row["amount"]` is a string. Convert it with `float()` before you add it.'
 cases:
   - files: { may.csv: "shop,amount\nBakery,4.50\nChemist,12\n" }
