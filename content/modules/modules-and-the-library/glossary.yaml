@@ -72,7 +72,7 @@
   aliases: [pip install, PyPI, package manager, npm]
 - id: virtual-environment
   term: Virtual environment
-  definition: A directory that holds one project's installed packages, so that their versions cannot clash with another project's.
+  definition: A directory that holds one project's installed packages, so that each project can have the versions that it needs.
   lessonId: packages-and-environments
   aliases: [venv, .venv, virtualenv, activate, node_modules]
 - id: dependency

@@ -1,8 +1,8 @@
 id: print-the-use-by-date
-title: Work out the use-by date
+title: Calculate the use-by date
 estMinutes: 4
 task: |
-  A dairy needs labels. Finish `get_use_by(packed, days)`, where `packed` is a date in ISO format and `days` is how long the food keeps.
+  A milk factory needs labels. Finish `get_use_by(packed, days)`, where `packed` is a date in ISO format and `days` is how long the milk stays fresh.
 
   Return the date that many days later, as a string with a two-digit day, a two-digit month and the year. `get_use_by("2027-01-28", 7)` should return `"04/02/2027"`.
 starterCode: |

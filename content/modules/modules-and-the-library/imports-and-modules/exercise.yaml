@@ -1,10 +1,10 @@
 id: compare-two-couriers
-title: Compare two couriers
+title: Compare delivery prices
 estMinutes: 3
 task: |
-  Two modules, `van.py` and `bike.py`, are already saved beside your program. Each has a function `get_price(kilos)` that returns that courier's price for a parcel.
+  Two modules, `van.py` and `bike.py`, are already saved beside your program. Each has a function `get_price(kilos)` that returns that delivery company's price for a parcel.
 
-  Import them, and finish `find_best_price(kilos)` so that it returns the lower of the two prices. The couriers change their rates, so do not copy their formulas.
+  Import them, and finish `find_best_price(kilos)` so that it returns the lower of the two prices. The companies change their prices, so don't copy their formulas.
 starterCode: |
   # Import the two modules here.
 
