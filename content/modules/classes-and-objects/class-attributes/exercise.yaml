@@ -1,8 +1,8 @@
 id: number-the-raffle-tickets
-title: Number the raffle tickets
+title: Number the tickets
 estMinutes: 3
 task: |
-  Raffle tickets are numbered 1, 2, 3 and so on, in the order in which they are sold.
+  Tickets for a prize game are numbered 1, 2, 3 and so on, in the order in which they are sold.
 
   Give `Ticket` a class attribute `sold` that starts at `0` and counts the tickets created. Give each new ticket an attribute `number` that keeps its own number.
 starterCode: |
@@ -30,7 +30,7 @@ distractorLines:
 hints:
   - Put `sold = 0` in the class's block, outside `__init__`.
   - In `__init__`, add 1 to `Ticket.sold`. Assigning to `self.sold` would leave the shared count at 0.
-  - After you have raised the count, store it in `self.number`.
+  - After you've added to the count, store it in `self.number`.
 cases:
   - testCode: |
       before = Ticket.sold

@@ -6,7 +6,7 @@ task: |
 
   `add_credit(amount)` adds the amount to the pass's `credit`.
 
-  `pay_fare(fare)` takes the fare off the credit and returns `True`. If there is too little credit, it changes nothing and returns `False`.
+  `pay_fare(fare)` subtracts the fare, the price of the trip, from the credit and returns `True`. If there is too little credit, it changes nothing and returns `False`.
 starterCode: |
   class BusPass:
       def __init__(self, credit):
@@ -40,7 +40,7 @@ distractorLines:
   - '        credit += amount'
 hints:
   - Each method needs `self` as its first parameter, and reaches the credit as `self.credit`.
-  - In `pay_fare`, compare before you subtract. Return `False` straight away if the fare is greater than the credit.
+  - In `pay_fare`, compare before you subtract. Return `False` immediately if the fare is greater than the credit.
 cases:
   - testCode: |
       card = BusPass(3)
