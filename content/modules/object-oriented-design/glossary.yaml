@@ -1,6 +1,6 @@
 - id: inheritance
   term: Inheritance
-  definition: Defining a class, the subclass, that takes on the methods and class attributes of another, its base class.
+  definition: Defining a class, the subclass, that receives the methods and class attributes of another, its base class.
   lessonId: inheritance
   aliases: [subclass, base class, superclass, parent class, child class, extends, is-a]
   code: |
@@ -37,7 +37,7 @@
   aliases: [dynamic dispatch]
 - id: special-method
   term: Special method
-  definition: A method with double underscores round its name, which Python calls to carry out an operator or a built-in function.
+  definition: A method with double underscores around its name, which Python calls to carry out an operator or a built-in function.
   lessonId: special-methods
   aliases: [dunder, magic method, operator overloading, __str__, __repr__, __eq__, __add__, __lt__, __len__, __getitem__, toString]
   code: |

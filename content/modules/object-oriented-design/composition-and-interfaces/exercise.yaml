@@ -2,7 +2,7 @@ id: pack-a-hamper
 title: Pack a hamper
 estMinutes: 4
 task: |
-  A gift hamper has things in it. Write a class `Hamper` that is created from a list of items, each of which has a `get_price()` method.
+  A hamper is a basket of gifts. Write a class `Hamper` that is created from a list of items, each of which has a `get_price()` method.
 
   Give the hamper a `get_price()` method too. It returns the total price of the items, plus `5` for the basket. Since a hamper has the same interface as its items, one hamper can go inside another.
 starterCode: |

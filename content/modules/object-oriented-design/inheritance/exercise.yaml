@@ -4,7 +4,7 @@ estMinutes: 4
 task: |
   Define an exception called `FundsError` that is a subclass of `ValueError`.
 
-  Then define `PhoneWallet`, a subclass of `Wallet`, with a method `pay_bill(amount)` that takes the amount off `balance`. If the amount is more than the balance, it raises `FundsError` instead.
+  Then define `PhoneWallet`, a subclass of `Wallet`, with a method `pay_bill(amount)` that subtracts the amount from `balance`. If the amount is more than the balance, it raises `FundsError` instead.
 starterCode: |
   class Wallet:
       def __init__(self, balance):
@@ -44,7 +44,7 @@ distractorLines:
   - 'class Wallet(PhoneWallet):'
 hints:
   - The base class goes in parentheses after the new name. `FundsError` needs only `pass` in its block.
-  - '`PhoneWallet` inherits `__init__`, so `pay_bill` can use `self.balance` straight away.'
+  - '`PhoneWallet` inherits `__init__`, so `pay_bill` can already use `self.balance`.'
 cases:
   - testCode: |
       wallet = PhoneWallet(20)

@@ -2,9 +2,9 @@ id: add-a-delivery-fee
 title: Add a delivery fee
 estMinutes: 4
 task: |
-  A takeaway charges extra to deliver. Finish the subclass so that `Delivery(prices, fee)` creates an order with a delivery fee.
+  A restaurant charges extra to deliver. Finish the subclass so that `Delivery(prices, fee)` creates an order with a delivery fee.
 
-  Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` do the adding up, so that a delivery stays right if `Order` later changes its rule.
+  Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` add up the prices, so that a delivery stays right if `Order` later changes its rule.
 starterCode: |
   class Order:
       def __init__(self, prices):
