@@ -5,7 +5,7 @@
   aliases: [enumerable]
 - id: iterator
   term: Iterator
-  definition: An object that hands out the items of an iterable one at a time and remembers its position. When none are left, it raises `StopIteration`.
+  definition: An object that gives the items of an iterable one at a time and remembers its position. When none are left, it raises `StopIteration`.
   lessonId: iterators
   aliases: [iter(), next(), __iter__, __next__, StopIteration, cursor, enumerator, iterator protocol]
   code: |
@@ -31,7 +31,7 @@
     ['soup', 'pie']
 - id: lazy-evaluation
   term: Lazy evaluation
-  definition: Putting work off until its result is needed, as a generator does with each of its values.
+  definition: Delaying work until its result is needed, as a generator does with each of its values.
   lessonId: generators
   aliases: [on demand, stream, itertools, islice]
 - id: closure
@@ -103,6 +103,6 @@
   aliases: [asyncio, asyncio.run, scheduler]
 - id: concurrency
   term: Concurrency
-  definition: Having several jobs under way in the same period, so that one makes progress while the others wait.
+  definition: Having several jobs in progress in the same period, so that one makes progress while the others wait.
   lessonId: async-and-await
   aliases: [concurrent, asyncio.gather, Promise.all]

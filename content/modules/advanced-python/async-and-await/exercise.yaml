@@ -2,7 +2,7 @@ id: cook-everything-at-once
 title: Cook everything at once
 estMinutes: 5
 task: |
-  `cook_meal` receives a dictionary that maps each dish to its cooking time. At present it finishes one dish before it starts the next.
+  `cook_meal` receives a dictionary that maps each dish to its cooking time. Right now it finishes one dish before it starts the next.
 
   Change it to cook all the dishes concurrently, so that the quickest is announced first. It must still return the list of results in the dictionary's order. Leave `cook_dish` as it is.
 starterCode: |

@@ -2,7 +2,7 @@ id: never-below-zero
 title: Never below zero
 estMinutes: 5
 task: |
-  A generous voucher should never leave a shop owing money. Finish the decorator `prevent_negative`. A function decorated with it returns its usual result, or `0` if that result is below zero.
+  Even a big discount should never make a price negative. Finish the decorator `prevent_negative`. A function decorated with it returns its usual result, or `0` if that result is below zero.
 
   It must work whatever positional and keyword arguments the function takes.
 starterCode: |

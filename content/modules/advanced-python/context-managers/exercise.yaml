@@ -2,9 +2,9 @@ id: borrow-a-tool
 title: Borrow a tool
 estMinutes: 5
 task: |
-  Make a context manager for a shared shed, to be used as `with borrow_tool(shed, "saw") as tool:`.
+  Make a context manager for a shared shed, a small building for tools, to be used as `with borrow_tool(shed, "saw") as tool:`.
 
-  On the way in, it removes the tool from the set `shed` and gives it to the name after `as`. On the way out, it puts the tool back, even if the block raises an exception. It must not stop that exception.
+  Before the block, it removes the tool from the set `shed` and gives it to the name after `as`. After the block, it puts the tool back, even if the block raises an exception. It must not stop that exception.
 starterCode: |
   from contextlib import contextmanager
 

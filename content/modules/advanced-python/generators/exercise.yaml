@@ -2,7 +2,7 @@ id: keep-a-running-total
 title: Keep a running total
 estMinutes: 3
 task: |
-  A till shows the total so far each time an item is scanned. Write `generate_totals` as a generator function that yields the running total after each price.
+  A shop's checkout shows the total so far each time an item is scanned. Write `generate_totals` as a generator function that yields the running total after each price.
 
   The prices 2, 5 and 1 give 2, 7 and 8. It should take each price only when the next total is asked for.
 starterCode: |
@@ -25,7 +25,7 @@ distractorLines:
   - '    yield total'
 hints:
   - Start a total at 0 before the loop. The generator remembers it between pauses.
-  - Put `yield` inside the loop, straight after you add each price.
+  - Put `yield` inside the loop, right after you add each price.
 cases:
   - testCode: list(generate_totals([2, 5, 1]))
     expectedValue: '[2, 7, 8]'

@@ -2,7 +2,7 @@ id: fill-the-lift
 title: Fill the lift
 estMinutes: 5
 task: |
-  People are waiting for a lift. `queue` is an iterable of their names, which may be a list or an iterator.
+  People are waiting for a lift (an elevator). `queue` is an iterable of their names, which may be a list or an iterator.
 
   Finish `fill_lift` so that it returns a list of the first `spaces` names, or all of them if there are fewer. Take no more names than you need, so that an iterator still has the rest for the next trip.
 starterCode: |
@@ -29,7 +29,7 @@ distractorLines:
 hints:
   - An iterator cannot be sliced. Call `iter(queue)` once and give the result a name; that works for lists and iterators alike.
   - While there is space, take one name with `next()` and append it.
-  - If the queue runs out first, `next()` raises `StopIteration`. Catch it and leave the loop.
+  - If the queue ends first, `next()` raises `StopIteration`. Catch it and leave the loop.
 cases:
   - testCode: fill_lift(["Al", "Bo", "Cy"], 2)
     expectedValue: '["Al", "Bo"]'

@@ -2,7 +2,7 @@ id: catch-the-faulty-gate
 title: Catch the faulty gate
 estMinutes: 4
 task: |
-  This time, you write the test. A fairground ride admits people from 120 cm to 190 cm tall, including both limits.
+  This time, you write the test. A theme park ride accepts people from 120 cm to 190 cm tall, including both limits.
 
   `test_gate` receives a function, `can_ride(height: int) -> bool`. Add `assert` statements so that a correct function passes, and one that has either limit wrong, even by 1 cm, raises `AssertionError`.
 starterCode: |
@@ -23,7 +23,7 @@ distractorLines:
   - '    assert not can_ride(190)'
 hints:
   - There are two boundaries, and each has two sides, so you need four heights.
-  - To check that someone is turned away, write `assert not can_ride(119)`.
+  - To check that someone is refused, write `assert not can_ride(119)`.
 cases:
   - testCode: |
       test_gate(lambda cm: 120 <= cm <= 190)
