@@ -350,10 +350,10 @@ questions:
     stem: '`Shape` inherits from `ABC` and has an abstract method, `get_area`. Its subclass `Circle` does not define that method. When does Python raise an error?'
     optionFormat: text
     options:
-      - When you try to create an instance of `Circle`
+      - When `Circle()` tries to create an instance
       - When you first call `get_area` on a circle
       - When the `class Circle` statement runs
-      - When you use the result of `get_area`
+      - When you use the result of a circle's `get_area`
     correctIndex: 0
     explanation: A subclass stays abstract until it overrides every abstract method, and Python refuses to instantiate it. Defining it is allowed, since a further subclass could still supply the method.
 

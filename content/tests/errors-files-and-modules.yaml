@@ -77,10 +77,10 @@ questions:
     stem: A friend wants to run your project, which uses two packages from PyPI. What should you send with your code?
     optionFormat: text
     options:
-      - A `requirements.txt` file made by `pip freeze`
+      - A `requirements.txt` file from `pip freeze`
       - An `__init__.py` file that imports both packages
       - Nothing, since `import` downloads what is missing
-      - The `.venv` directory made by `python -m venv`
+      - The `.venv` directory that holds both packages
     correctIndex: 0
     explanation: The requirements file lets your friend install the same versions in a new environment. A `.venv` directory works only where it was made.
 

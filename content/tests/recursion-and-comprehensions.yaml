@@ -30,7 +30,7 @@ questions:
     stem: What is the base case of a recursive function for?
     optionFormat: text
     options:
-      - It makes the first call, which sets the others going
+      - It makes the first call, which starts all the other calls
       - It answers the smallest problem with no further call
       - It resets the local variables between the calls
       - It combines the answers from all the smaller calls
@@ -172,9 +172,9 @@ questions:
     stem: Which function is safe to decorate with `@cache`?
     optionFormat: text
     options:
-      - One that asks the user a given question
+      - One that asks the user to answer a given question
       - One that appends a given song to a global list
-      - One that counts the vowels in a given word
+      - One that counts a given word's vowels
       - One that picks a random letter of a given word
     correctIndex: 2
     explanation: 'Counting vowels is pure: the same word always gives the same result, with no side effect. The random picker also takes only a word, but once cached it would repeat its first pick for ever.'
