@@ -38,7 +38,7 @@ defineRunScreenshot('console-finished', GAME_CODE, async (page) => {
 });
 defineRunScreenshot(
   'console-drawing',
-  'from turtle import *\nwhile True:\n    circle(int(input("Radius? ")))',
+  'from turtle import *\nwhile True:\n    circle(numinput("Circle", "Radius?"))',
   (page) => sendAnswers(page, '40', '80'),
 );
 defineRunScreenshot(

@@ -23,6 +23,8 @@ interface DrawingPanelProps {
   /** Shows the drawing after this many commands, instead of all. */
   commandCount?: number;
   size?: keyof typeof MAX_HEIGHT_RATIOS;
+  /** Shows only the picture, which fills its parent. */
+  isEmbedded?: boolean;
   /** `TextButton`s before Enlarge. */
   actions?: ReactNode;
   /** Replaces the still drawing in the panel, but not in the sheet or the text alternative. */
@@ -33,6 +35,7 @@ export function DrawingPanel({
   timeline,
   commandCount,
   size = 'regular',
+  isEmbedded = false,
   actions,
   children,
 }: DrawingPanelProps): ReactNode {
@@ -46,12 +49,21 @@ export function DrawingPanel({
     window.height * MAX_HEIGHT_RATIOS[size],
   );
   const truncation = frame.commandCount === timeline.commands.length && timeline.truncation;
+  const picture = (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={isEmbedded ? { flex: 1 } : { height: Math.round(height) }}
+    >
+      {children ?? <LayeredDrawing timeline={timeline} frame={frame} />}
+    </View>
+  );
 
+  if (isEmbedded) return picture;
   return (
     <CodePanel>
-      <View accessible role="img" aria-label={description} style={{ height: Math.round(height) }}>
-        {children ?? <LayeredDrawing timeline={timeline} frame={frame} />}
-      </View>
+      {picture}
       {truncation && (
         <View className="border-t border-border bg-warning-soft px-3.5 py-2.5">
           <Text variant="caption" color="warning">

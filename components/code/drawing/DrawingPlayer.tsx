@@ -19,8 +19,10 @@ const MAX_UPDATE_DELAY_MS = 400;
 /** Animates the drawing of one run, whose `commands` can still grow. Mount one for each run. */
 export const DrawingPlayer = memo(function DrawingPlayer({
   commands,
+  isEmbedded,
 }: {
   commands: DrawingCommand[];
+  isEmbedded?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
@@ -50,7 +52,7 @@ export const DrawingPlayer = memo(function DrawingPlayer({
     </>
   );
   return (
-    <DrawingPanel timeline={timeline} actions={actions}>
+    <DrawingPanel timeline={timeline} isEmbedded={isEmbedded} actions={actions}>
       <AnimatedDrawing
         key={replayCount}
         timeline={timeline}

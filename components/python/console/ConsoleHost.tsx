@@ -1,17 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useContext, useMemo, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
 import { Column } from '@/components/layout/Column';
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { createTimeline } from '@/src/python/drawing/timeline';
-import type { DrawingCommand } from '@/src/python/drawing/types';
 import { useServices } from '@/src/services/ServicesContext';
 
 import { StopButton } from '../StopButton';
@@ -20,14 +17,6 @@ import { AnswerBar } from './AnswerBar';
 import { ConsoleOutput } from './ConsoleOutput';
 import { useAnswerQueue } from './useAnswerQueue';
 import type { RunConsole } from './useRunConsole';
-
-/** Height above the keyboard from which a drawing fits beside a usable output panel. */
-const MIN_HEIGHT_FOR_DRAWING = 540;
-
-function ConsoleDrawing({ commands }: { commands: DrawingCommand[] }): ReactNode {
-  const timeline = useMemo(() => createTimeline(commands), [commands]);
-  return <DrawingPanel size="compact" timeline={timeline} commandCount={commands.length} />;
-}
 
 interface ConsoleProps {
   title: string;
@@ -47,7 +36,6 @@ function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }):
   if (!isOpen) return null;
 
   const paddingBottom = Math.max(keyboardHeight, bottomInset);
-  const canFitDrawing = windowHeight - paddingBottom >= MIN_HEIGHT_FOR_DRAWING;
   return (
     <View className="absolute inset-0">
       <HeaderBar>
@@ -57,9 +45,12 @@ function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }):
         </Text>
         <StopButton onPress={stopRun} />
       </HeaderBar>
-      <Column className="flex-1 gap-2 pb-2">
-        {run.drawing && canFitDrawing && <ConsoleDrawing commands={run.drawing} />}
-        <ConsoleOutput run={run} onEndInput={() => sendInput(null)} />
+      <Column className="flex-1 pb-2">
+        <ConsoleOutput
+          run={run}
+          heightAboveKeyboard={windowHeight - paddingBottom}
+          onEndInput={() => sendInput(null)}
+        />
       </Column>
       <View className="border-t border-border bg-surface-muted" style={{ paddingBottom }}>
         <AnswerBar latestRequest={run.inputRequests.at(-1)} answerQueue={answerQueue} />

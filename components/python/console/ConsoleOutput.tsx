@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { CodePanel } from '@/components/code/CodePanel';
+import { DrawingPlayer } from '@/components/code/drawing/DrawingPlayer';
 import { TerminalView } from '@/components/code/TerminalView';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -19,14 +20,18 @@ import type { PythonRun } from '../usePythonRun';
 const RUNNING_BADGE_DELAY_MS = 300;
 /** Window width, at the default text size, from which the heading fits beside the controls. */
 const MIN_WIDTH_FOR_HEADING = 385;
+/** With less height above the keyboard, a drawing is beside the text instead of above it. */
+const MIN_HEIGHT_FOR_STACKING = 440;
 
 interface ConsoleOutputProps {
   run: PythonRun;
+  heightAboveKeyboard: number;
   onEndInput: () => void;
 }
 
 export function ConsoleOutput({
-  run: { chunks, inputRequest },
+  run: { chunks, drawing, inputRequest },
+  heightAboveKeyboard,
   onEndInput,
 }: ConsoleOutputProps): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +45,7 @@ export function ConsoleOutput({
     [isWaiting, chunks, t],
   );
   useAnnouncement(announcement);
+  const isStacked = heightAboveKeyboard >= MIN_HEIGHT_FOR_STACKING;
 
   return (
     <CodePanel className="flex-1">
@@ -65,8 +71,15 @@ export function ConsoleOutput({
           onPress={onEndInput}
         />
       </View>
-      <View testID="program-output" className="flex-1">
-        <TerminalView isWrapped screen={screen} hasCursor={isWaiting} />
+      <View className="flex-1" style={{ flexDirection: isStacked ? 'column' : 'row-reverse' }}>
+        {drawing && (
+          <View className={isStacked ? 'mb-2 h-[60%]' : 'w-[38%]'}>
+            <DrawingPlayer isEmbedded commands={drawing} />
+          </View>
+        )}
+        <View testID="program-output" className="flex-1">
+          <TerminalView isWrapped screen={screen} hasCursor={isWaiting} />
+        </View>
       </View>
     </CodePanel>
   );
