@@ -3,7 +3,7 @@
 - id: missing-file
   exceptionType: FileNotFoundError
   messagePattern: "No such file or directory: '([^']+)'"
-  hintTemplate: Python cannot find `$1`, or a folder on the way to it. Files are not kept between runs in this app, so your program must create a file before reading it, unless an exercise supplies it. Check the spelling too, including the ending, such as `.txt`.
+  hintTemplate: Python cannot find `$1`, or a folder on the way to it. In this app a program sees only the files that it has written itself, or that an exercise supplies, so write the file before you read it. Check the spelling too, including the ending, such as `.txt`.
   lessonId: writing-and-reading-files
   sampleCode: |
     file = open("notes.txt")

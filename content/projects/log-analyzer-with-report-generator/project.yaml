@@ -46,7 +46,7 @@ steps:
     text: |
       Writing can fail for reasons that are not bugs, such as a full disk or a read-only directory. All of them are kinds of `OSError`.
 
-      Keep only the write inside `try`, and announce success in `else`, so that the program never claims to have saved when it has not. In the playground, the file lasts until the run ends.
+      Keep only the write inside `try`, and announce success in `else`, so that the program never claims to have saved when it has not. In the Playground, tap **Files** to read the saved report.
     lessonIds: [paths-with-pathlib, else-and-finally]
 explanation: |
   **Memory does not grow with the number of lines.** `Summary` holds four numbers, at most 24 hours, and one count for each different page. The expense tracker kept every record so that it could undo. This program gives that up in return for handling any length of log.

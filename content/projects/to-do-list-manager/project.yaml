@@ -9,7 +9,7 @@ overview: |
 
   The earlier projects forgot everything when they ended. The design idea here is **persistent state**: load the data once, change it in memory, and save it after every command.
 
-  On a computer, your tasks are still in `tasks.json` next time. The playground starts each run with no files, so there the list always begins empty.
+  Your tasks are still in `tasks.json` next time. In the Playground, the example starts each run with an empty list until you edit it or save it to My programs.
 lessonIds: [updating-a-dictionary, match, passing-mutable-objects, json-files]
 steps:
   - title: Show the list first
