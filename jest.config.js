@@ -30,11 +30,8 @@ function listPlatformTests() {
     .filter((file) => readFileSync(path.join(directory, file), 'utf8').includes('Platform.OS'));
 }
 
-/**
- * @param {'ios' | 'android'} platform
- * @param {string[]} testPatterns
- */
-function createScreenProject(platform, testPatterns) {
+/** @param {'ios' | 'android'} platform */
+function createTransform(platform) {
   const babelTransform = [
     'babel-jest',
     {
@@ -42,12 +39,20 @@ function createScreenProject(platform, testPatterns) {
       caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
     },
   ];
+  return { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform };
+}
+
+/**
+ * @param {'ios' | 'android'} platform
+ * @param {string[]} testPatterns
+ */
+function createScreenProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: testPatterns.map((pattern) => `<rootDir>/test/screens/${pattern}`),
     sandboxInjectedGlobals,
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: createTransform(platform),
     transformIgnorePatterns,
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/injectNativeStyles.ts' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
@@ -63,6 +68,7 @@ module.exports = {
       displayName: 'unit',
       sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      transform: createTransform('android'),
       transformIgnorePatterns,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     },

@@ -75,10 +75,15 @@ export async function renderApp({
   return services;
 }
 
-/** Ends the app, and starts it again on the same database file. */
-export async function restartApp(services: TestServices, route?: AppRoute) {
+/** Unmounts the rendered tree, and waits until its database is closed. */
+export async function unmountApp() {
   screen.unmount();
   await flushUpdates();
+}
+
+/** Starts the app again on the same database file. */
+export async function restartApp(services: TestServices, route?: AppRoute) {
+  await unmountApp();
   await renderApp({ services, route });
 }
 

@@ -13,7 +13,7 @@ import { i18n } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { ServicesContext } from '@/src/services/ServicesContext';
 
-import { createTestServices, flushUpdates, type RenderOptions } from './renderApp';
+import { createTestServices, flushUpdates, unmountApp, type RenderOptions } from './renderApp';
 
 type ProviderOptions = Omit<RenderOptions, 'route'>;
 
@@ -57,6 +57,12 @@ export async function renderScreen<Props extends { route: { params?: object } }>
   await flushUpdates();
   return services;
 }
+
+/** Renders a screen again on the database file of `options.services`. */
+export const restartScreen: typeof renderScreen = async (Screen, options) => {
+  await unmountApp();
+  return renderScreen(Screen, options);
+};
 
 /** Renders `element` as the content of a screen; see renderScreen. */
 export function renderComponent(element: ReactNode, options?: ProviderOptions) {

@@ -1,7 +1,9 @@
+import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 
 import { createTestServices } from './renderApp';
+import { renderScreen } from './renderScreen';
 
 const [firstLesson, ...otherLessons] = contentBundle.lessons;
 
@@ -35,11 +37,19 @@ const blocks = [
 
 const catalog = createCatalog({
   ...contentBundle,
-  lessons: [{ ...firstLesson, blocks, estMinutes: 5 }, ...otherLessons],
-  questions: [question, ...contentBundle.questions],
+  lessons: [
+    { ...firstLesson, blocks, estMinutes: 5 },
+    ...otherLessons.map((lesson) => ({ ...lesson, blocks: [{ type: 'text', text: 'Prose' }] })),
+  ],
+  questions: [question, { ...question, id: 'sample-check-2' }, ...contentBundle.questions],
 });
 
-/** Services in whose catalog `first-program` has fixed blocks, independent of the course text. */
+/** Services in whose catalog `first-program` has fixed blocks, and other lessons one paragraph. */
 export function createSampleLessonServices() {
   return { ...createTestServices(), catalog };
+}
+
+export function renderLesson(options = {}) {
+  const params = { lessonId: firstLesson.id };
+  return renderScreen(LessonScreen, { services: createSampleLessonServices(), params, ...options });
 }

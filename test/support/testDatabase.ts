@@ -7,7 +7,7 @@ import { openDatabase } from '@/src/database/openDatabase';
 
 import { createSqlJsDriver } from './sqlJsDriver';
 
-const catalog = createCatalog(contentBundle);
+export const catalog = createCatalog(contentBundle);
 
 /** Opens a migrated database. `read` and `write` take a repository function and its arguments. */
 export async function openTestDatabase(driver = createSqlJsDriver()) {

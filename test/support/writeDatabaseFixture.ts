@@ -3,11 +3,9 @@ import { writeFile } from 'node:fs/promises';
 
 import migrations from '@/assets/generated/migrations.json';
 import { learner } from '@/dev/scenarios/learner';
-import { contentBundle } from '@/src/content/bundle';
-import { createCatalog } from '@/src/content/catalog';
 import type { Reader } from '@/src/database/database';
 
-import { openTestDatabase, readAllTables } from './testDatabase';
+import { catalog, openTestDatabase, readAllTables } from './testDatabase';
 
 function formatSqlLiteral(value: unknown) {
   return typeof value === 'string' ? `'${value.replaceAll("'", "''")}'` : String(value ?? 'NULL');
@@ -41,7 +39,7 @@ async function dumpDatabase(reader: Reader) {
 async function writeDatabaseFixture() {
   const database = await openTestDatabase();
   await database.write(learner.seedDatabase, {
-    catalog: createCatalog(contentBundle),
+    catalog,
     clock: { getNow: () => new Date(2027, 0, 8, 12) },
   });
   const outputPath = `test/unit/database/fixtures/version-${migrations.length}.sql`;

@@ -61,7 +61,7 @@ function createStep(event: TraceStep['event']): TraceStep {
   };
 }
 
-async function renderScreen(route: AppRoute) {
+async function renderRoute(route: AppRoute) {
   const services = createTestServices();
   services.pythonRunner.setResult(CODE, { steps: [createStep('line'), createStep('end')] });
   await renderApp({ services, scenario: 'learner', route });
@@ -101,14 +101,14 @@ function listViolations(control: HostElement): string[] {
 // setUpScreenTests also fails each of these tests on a console warning or error.
 describe(`every screen on ${Platform.OS}`, () => {
   it.each(Object.entries(ROUTES))('%s has only accessible controls', async (_name, route) => {
-    await renderScreen(route);
+    await renderRoute(route);
 
     expect(listControls().length).toBeGreaterThan(0);
     expect(listControls().flatMap(listViolations)).toEqual([]);
   });
 
   it.each(OVERLAY_BUTTONS)('%s has only accessible controls after %s', async (name, buttonName) => {
-    await renderScreen(ROUTES[name]);
+    await renderRoute(ROUTES[name]);
 
     await pressButton(buttonName);
 

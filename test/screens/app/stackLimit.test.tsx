@@ -2,6 +2,7 @@ import { navigationRef } from '@/src/navigation/navigationRef';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
 import { openRoute, renderApp } from '@/test/support/renderApp';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 function openLesson() {
@@ -17,7 +18,7 @@ async function openPrograms(...codes: string[]) {
 
 describe('a cycle of links', () => {
   it('does not grow the stack after three iterations', async () => {
-    await renderApp();
+    await renderApp({ services: createSampleLessonServices() });
 
     await openPrograms('a', 'b', 'c', 'd');
 
@@ -25,7 +26,7 @@ describe('a cycle of links', () => {
   });
 
   it('keeps a covered screen whose code could not be saved', async () => {
-    const { databaseDriver } = await renderApp();
+    const { databaseDriver } = await renderApp({ services: createSampleLessonServices() });
     await openPrograms('a', 'b');
     databaseDriver.shouldFail = isWriteStatement;
     await typeCode('unsaved = 1');

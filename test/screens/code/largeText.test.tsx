@@ -1,11 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 
-import { StorageProvider } from '@/app/providers/StorageProvider';
 import { WrappedCode } from '@/components/code/WrappedCode';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
-import { ServicesContext } from '@/src/services/ServicesContext';
-import { createTestServices } from '@/test/support/renderApp';
+import { renderComponent } from '@/test/support/renderScreen';
 
 function setDisplay(system: 'android' | 'ios', metrics: { scale: number; fontScale: number }) {
   jest.replaceProperty(Platform, 'OS', system);
@@ -14,14 +12,8 @@ function setDisplay(system: 'android' | 'ios', metrics: { scale: number; fontSca
 
 /** Renders a long line at code size 14 in 253 pt, and returns the length of its first row. */
 async function getColumnCount() {
-  render(
-    <ServicesContext value={createTestServices()}>
-      <StorageProvider renderFallback={() => null}>
-        <WrappedCode code={'x'.repeat(40)} width={253} />
-      </StorageProvider>
-    </ServicesContext>,
-  );
-  return (await screen.findByText(/^x/)).props.children.indexOf('\n');
+  await renderComponent(<WrappedCode code={'x'.repeat(40)} width={253} />);
+  return screen.getByText(/^x/).props.children.indexOf('\n');
 }
 
 describe('WrappedCode', () => {

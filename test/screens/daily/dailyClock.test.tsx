@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAILY_TAB_ROUTE } from '@/dev/tabRoutes';
+import { DailyScreen } from '@/components/features/daily/DailyScreen';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { emitAppState, restartApp } from '@/test/support/renderApp';
-import { answerDaily, renderDaily } from '@/test/support/renderDaily';
+import { emitAppState } from '@/test/support/renderApp';
+import { answerDaily, renderDaily, renderDailyInApp } from '@/test/support/renderDaily';
+import { restartScreen } from '@/test/support/renderScreen';
 import { changeClock } from '@/test/support/time';
 
 const SATURDAY_MIDNIGHT = new Date(2027, 0, 9);
@@ -40,7 +41,7 @@ describe('Daily at midnight', () => {
   });
 
   it('replaces a result while another tab is selected', async () => {
-    const services = await renderDaily();
+    const services = await renderDailyInApp();
     await answerDaily('A: Right');
     await pressByRole('tab', 'Learn');
     await changeClock(services, SATURDAY_MIDNIGHT);
@@ -51,7 +52,7 @@ describe('Daily at midnight', () => {
   });
 
   it('stores an earlier selection against the date and the question on screen', async () => {
-    const services = await renderDaily();
+    const services = await renderDailyInApp();
     await pressByRole('radio', 'A: Right');
     await changeClock(services, SATURDAY_MIDNIGHT);
 
@@ -101,7 +102,7 @@ describe('Daily when the date changes', () => {
     const services = await renderDaily('activeStreak');
 
     services.clock.setNow(new Date(2026, 11, 22, 12));
-    await restartApp(services, DAILY_TAB_ROUTE);
+    await restartScreen(DailyScreen, { services });
 
     expect(screen.getByRole('radio', { checked: true })).toBeDisabled();
   });

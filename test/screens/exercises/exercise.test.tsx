@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { openRoute, renderApp, restartApp, type TestServices } from '@/test/support/renderApp';
+import { openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
+import { renderScreen, restartScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
-function createRoute(exerciseId: string) {
-  return { name: 'Exercise', params: { exerciseId } } as const;
-}
-
-const route = createRoute('start-the-race');
+const params = { exerciseId: 'start-the-race' };
+const route = { name: 'Exercise', params } as const;
 
 async function submitCode(code: string) {
   await pressByRole('radio', 'Type it');
@@ -25,7 +25,7 @@ function submitPassingCode({ pythonRunner }: TestServices) {
 
 describe('an exercise', () => {
   it('grades the lines in the order that adding, moving and removing leave', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(ExerciseScreen, { params });
     await pressButton('Add Print("Steady")');
     await pressButton('Add print("Go!")');
     await pressButton('Add print("Ready")');
@@ -44,7 +44,7 @@ describe('an exercise', () => {
   });
 
   it('dismisses the empty-code message when code is submitted', async () => {
-    await renderApp({ route });
+    await renderScreen(ExerciseScreen, { params });
     await pressButton('Check my code');
     expect(screen.getByText('There is no code to run yet.')).toBeVisible();
 
@@ -55,13 +55,13 @@ describe('an exercise', () => {
   });
 
   it('keeps the work of both modes after a restart', async () => {
-    const services = await renderApp({ route });
+    const services = await renderScreen(ExerciseScreen, { params });
     await pressButton('Add print("Go!")');
     await pressByRole('radio', 'Type it');
     await typeCode('x = 1');
     await waitForAutosave();
 
-    await restartApp(services, route);
+    await restartScreen(ExerciseScreen, { services, params });
 
     expect(getEditor()).toHaveDisplayValue('x = 1');
     await pressByRole('radio', 'Arrange lines');
@@ -69,7 +69,7 @@ describe('an exercise', () => {
   });
 
   it('autosaves with one statement and no refetch', async () => {
-    const { databaseDriver } = await renderApp({ route });
+    const { databaseDriver } = await renderScreen(ExerciseScreen, { params });
     const statementSpy = jest.spyOn(databaseDriver, 'shouldFail');
 
     await pressButton('Add print("Go!")');
@@ -87,24 +87,24 @@ describe('an exercise', () => {
     await pressByRole('radio', 'Type it');
     await pressButton('Back');
 
-    await restartApp(services, createRoute('rank-the-hotels'));
+    await restartScreen(ExerciseScreen, { services, params: { exerciseId: 'rank-the-hotels' } });
 
     expect(screen.getByRole('radio', { name: 'Type it' })).toBeChecked();
   });
 
   it('stays solved after a later edit', async () => {
-    const services = await renderApp({ route });
+    const services = await renderScreen(ExerciseScreen, { params });
     await submitPassingCode(services);
     await typeCode('x = 1');
     await waitForAutosave();
 
-    await restartApp(services, route);
+    await restartScreen(ExerciseScreen, { services, params });
 
     expect(screen.getByText('Solved')).toBeVisible();
   });
 
   it('is not marked solved when the write fails', async () => {
-    const services = await renderApp({ route });
+    const services = await renderScreen(ExerciseScreen, { params });
     services.databaseDriver.shouldFail = isWriteStatement;
     await submitPassingCode(services);
 
@@ -113,7 +113,7 @@ describe('an exercise', () => {
   });
 
   it('reports no result for the cases after a timeout', async () => {
-    await renderApp({ route: createRoute('tap-a-travel-card') });
+    await renderScreen(ExerciseScreen, { params: { exerciseId: 'tap-a-travel-card' } });
     await submitCode('while True: pass');
     await advanceTime(5000);
 
@@ -122,7 +122,7 @@ describe('an exercise', () => {
   });
 
   it('reveals the hints one at a time, and then the solution', async () => {
-    await renderApp({ route });
+    await renderScreen(ExerciseScreen, { params });
     await pressButton('Hints');
     expect(screen.getAllByRole('heading', { name: /^Hint \d/ })).toHaveLength(1);
 
@@ -134,7 +134,7 @@ describe('an exercise', () => {
   });
 
   it('restores the starter code after a confirmation', async () => {
-    await renderApp({ route });
+    await renderScreen(ExerciseScreen, { params });
     await pressByRole('radio', 'Type it');
     await typeCode('x = 1');
     await pressButton('Start over');
@@ -144,7 +144,7 @@ describe('an exercise', () => {
   });
 
   it('restores the code from before Start over', async () => {
-    await renderApp({ route });
+    await renderScreen(ExerciseScreen, { params });
     await pressByRole('radio', 'Type it');
     await typeCode('print("Ready")\nx');
     await pressButton('Start over');
@@ -160,7 +160,7 @@ describe('an exercise', () => {
 
 describe('an exercise that is opened again from its lesson', () => {
   beforeEach(async () => {
-    await renderApp({ route });
+    await renderApp({ services: createSampleLessonServices(), route });
     await pressByRole('radio', 'Type it');
     await typeCode('x = 1');
     await openRoute({ name: 'Lesson', params: { lessonId: 'first-program' } });

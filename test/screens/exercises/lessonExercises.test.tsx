@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { ExerciseCard } from '@/components/features/lesson/ExerciseCard';
+import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { seedSolvedExercises } from '@/dev/scenarios/exercises';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
-import { createTestServices, renderApp } from '@/test/support/renderApp';
+import { createTestServices } from '@/test/support/renderApp';
+import { renderComponent, renderScreen } from '@/test/support/renderScreen';
 
 const [firstExercise] = contentBundle.exercises;
 const catalog = createCatalog({
@@ -14,26 +17,21 @@ const catalog = createCatalog({
   ],
 });
 
-function renderRoute(route) {
-  return renderApp({
-    services: { ...createTestServices(), catalog },
-    scenario: {
-      seedDatabase: (transaction, services) => seedSolvedExercises(transaction, services, 1),
-    },
-    route,
-  });
+function createOptions() {
+  const seedDatabase = (transaction, services) => seedSolvedExercises(transaction, services, 1);
+  return { services: { ...createTestServices(), catalog }, scenario: { seedDatabase } };
 }
 
 describe('a lesson with two exercises', () => {
   it('lists each with its own progress', async () => {
-    await renderRoute({ name: 'Lesson', params: { lessonId: 'first-program' } });
+    await renderComponent(<ExerciseCard lessonId="first-program" />, createOptions());
 
     expect(screen.getByRole('button', { name: /^Start the race.*Exercise solved/ })).toBeVisible();
     expect(screen.getByRole('button', { name: /^Second lap.*7 min/ })).toBeVisible();
   });
 
   it('counts the solved ones in its row', async () => {
-    await renderRoute({ name: 'Modules' });
+    await renderScreen(ModulesScreen, createOptions());
 
     expect(screen.getByText('1 of 2 exercises solved')).toBeOnTheScreen();
   });

@@ -1,18 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { updateSettings } from '@/src/database/repositories/settings';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { flushUpdates, renderApp } from '@/test/support/renderApp';
-import { renderScreen } from '@/test/support/renderScreen';
-import { createSampleLessonServices } from '@/test/support/sampleLesson';
-
-const params = { lessonId: 'first-program' };
-
-function renderLesson(options = {}) {
-  return renderScreen(LessonScreen, { services: createSampleLessonServices(), params, ...options });
-}
+import { renderLesson } from '@/test/support/sampleLesson';
 
 describe('Lesson', () => {
   it('shows the output under an example', async () => {
@@ -43,8 +34,7 @@ describe('Lesson', () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync');
     await renderLesson();
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
-    await flushUpdates();
+    await pressButton('Copy');
 
     expect(setString).toHaveBeenCalledWith('print("Hello, world!")');
   });
@@ -54,10 +44,9 @@ describe('Lesson', () => {
     ['The code could not be copied.', false],
   ])('shows "%s" when the clipboard returns %s', async (message, isCopied) => {
     jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValueOnce(isCopied);
-    await renderApp({ services: createSampleLessonServices(), route: { name: 'Lesson', params } });
+    await renderLesson();
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
-    await flushUpdates();
+    await pressButton('Copy');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });

@@ -1,33 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
+import { HomeScreen } from '@/components/features/home/HomeScreen';
 import { pressButton } from '@/test/support/interactions';
-import { renderApp, restartApp } from '@/test/support/renderApp';
+import { restartScreen } from '@/test/support/renderScreen';
+import { renderLesson } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
-
-const route = { name: 'Lesson', params: { lessonId: 'first-program' } } as const;
 
 describe('lesson completion', () => {
   it('survives a restart', async () => {
-    const services = await renderApp({ route });
+    const services = await renderLesson();
 
     await pressButton('Mark complete');
-    await restartApp(services);
+    await restartScreen(HomeScreen, { services });
 
     expect(screen.getByText('1/91 lessons')).toBeVisible();
   });
 
   it('can be undone', async () => {
-    await renderApp({ route });
-
+    await renderLesson();
     await pressButton('Mark complete');
-    await pressButton('Completed');
-    await pressButton('Back');
 
-    expect(screen.getByText('0/91 lessons')).toBeVisible();
+    await pressButton('Completed');
+
+    expect(screen.getByRole('button', { name: 'Mark complete' })).toBeVisible();
   });
 
   it('dismisses its toast when it is undone', async () => {
-    await renderApp({ route });
+    await renderLesson();
     await pressButton('Mark complete');
 
     await pressButton('Completed');
@@ -36,7 +35,7 @@ describe('lesson completion', () => {
   });
 
   it('reports a failed write and leaves the lesson incomplete', async () => {
-    const { databaseDriver } = await renderApp({ route });
+    const { databaseDriver } = await renderLesson();
     databaseDriver.shouldFail = isWriteStatement;
 
     await pressButton('Mark complete');

@@ -1,17 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
+import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { seedMistakes } from '@/dev/scenarios/practice';
 import { recordLessonOpened, saveScrollPosition } from '@/src/database/repositories/lessonProgress';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import {
-  emitAppState,
-  openRoute,
-  renderApp,
-  restartApp,
-  type TestServices,
-} from '@/test/support/renderApp';
-import { createSampleLessonServices } from '@/test/support/sampleLesson';
+import { emitAppState, openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
+import { restartScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices, renderLesson } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
@@ -50,13 +46,17 @@ function renderAtSavedPosition(blockIndex: number, scrollOffset: number) {
     await recordLessonOpened(transaction, lessonId, new Date(0));
     await saveScrollPosition(transaction, { lessonId, blockIndex, scrollOffset });
   }
-  return renderSampleApp({ route, scenario: { seedDatabase } });
+  return renderLesson({ scenario: { seedDatabase } });
+}
+
+function reopenLesson(services: TestServices, params = { lessonId }) {
+  return restartScreen(LessonScreen, { services, params });
 }
 
 /** A killed app writes nothing on exit. */
 async function killAndRestartApp(services: TestServices) {
   services.databaseDriver.shouldFail = isWriteStatement;
-  await restartApp(services, route);
+  await reopenLesson(services);
 }
 
 describe('the reading position', () => {
@@ -73,7 +73,7 @@ describe('the reading position', () => {
   });
 
   it('is saved 400 ms after scrolling stops', async () => {
-    const services = await renderSampleApp({ route });
+    const services = await renderLesson();
     scrollLesson(320);
 
     await advanceTime(400);
@@ -84,7 +84,7 @@ describe('the reading position', () => {
   });
 
   it('is saved when the app enters the background', async () => {
-    const services = await renderSampleApp({ route });
+    const services = await renderLesson();
     scrollLesson(320);
 
     await emitAppState('background');
@@ -118,7 +118,7 @@ describe('the reading position', () => {
   });
 
   it('waits for the layout of a block that is chosen in the contents sheet', async () => {
-    await renderSampleApp({ route });
+    await renderLesson();
     await pressButton('Contents');
     await pressButton('Heading in block 9');
 
@@ -133,7 +133,7 @@ describe('the feedback of a new answer', () => {
     ['is scrolled above the footer', 100, 178],
     ['is scrolled to its top when it is taller than the viewport', 900, 650],
   ])('%s', async (_name, feedbackHeight, expectedOffset) => {
-    await renderSampleApp({ route });
+    await renderLesson();
     fireEvent(
       screen.UNSAFE_getByProps({ scrollEventThrottle: 16, keyboardShouldPersistTaps: 'handled' }),
       'layout',
@@ -160,13 +160,12 @@ describe('a look-up', () => {
   });
 
   it('does not change the saved position', async () => {
-    await renderAtSavedPosition(6, 20);
-    await pressButton('Back');
+    const services = await renderAtSavedPosition(6, 20);
 
-    await openRoute(lookupRoute);
+    await reopenLesson(services, lookupRoute.params);
     scrollLesson(1500);
-    await pressButton('Back');
-    await openRoute(route);
+    await advanceTime(400);
+    await reopenLesson(services);
     emitLayout();
 
     expect(getLastScrollOffset()).toBe(620);

@@ -1,15 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode } from '@/test/support/editor';
 import { FakeEditorWebView } from '@/test/support/FakeEditorWebView';
 import { pressButton } from '@/test/support/interactions';
-import { flushUpdates, renderApp } from '@/test/support/renderApp';
+import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
 
-const route = PLAYGROUND_TAB_ROUTE;
-
-async function renderWithKeyboard(keyboardHeight = 300) {
-  const services = await renderApp({ route });
+async function openKeyboard(services: TestServices, keyboardHeight = 300) {
   fireEvent(getEditor(), 'focus');
   act(() => services.useKeyboardHeight.setState(keyboardHeight));
   await flushUpdates();
@@ -27,7 +26,7 @@ async function emitWebViewEvent(propName: string, ...args: unknown[]) {
 
 describe('the code editor', () => {
   it('inserts the text of a key', async () => {
-    await renderWithKeyboard();
+    await openKeyboard(await renderScreen(PlaygroundTabScreen));
     await typeCode('else');
     await pressButton('Colon');
 
@@ -35,7 +34,7 @@ describe('the code editor', () => {
   });
 
   it('offers Run above the keyboard, and then shows the output', async () => {
-    await renderWithKeyboard();
+    await openKeyboard(await renderScreen(PlaygroundTabScreen));
     await typeCode('print(sum(range(5)))');
     expect(screen.queryByRole('heading', { name: 'Output' })).toBeNull();
 
@@ -45,33 +44,33 @@ describe('the code editor', () => {
   });
 
   it('hides the key row when the system closes the keyboard', async () => {
-    const services = await renderWithKeyboard();
+    const services = await openKeyboard(await renderScreen(PlaygroundTabScreen));
     act(() => services.useKeyboardHeight.setState(0));
 
     expect(screen.queryByRole('button', { name: 'Colon' })).toBeNull();
   });
 
   it('keeps the key row above a tab bar that is taller than the keyboard', async () => {
-    await renderWithKeyboard(30);
+    await openKeyboard(await renderApp({ route: PLAYGROUND_TAB_ROUTE }), 30);
 
     expect(screen.getByTestId('editor-bottom-spacer')).toHaveStyle({ height: 49 });
   });
 
   it('lets a drag scroll the screen while the code fits', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
 
     expect(getWebViewProps().nestedScrollEnabled).toBe(false);
   });
 
   it('lets a drag scroll the code when it overflows', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
     await typeCode('pass\n'.repeat(40));
 
     expect(getWebViewProps().nestedScrollEnabled).toBe(true);
   });
 
   it('restores the code after its WebView process ends', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
     await typeCode('x = 1');
     await emitWebViewEvent('onProcessGone');
 
@@ -79,7 +78,7 @@ describe('the code editor', () => {
   });
 
   it('restores the code on a retry after a load error', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
     await typeCode('x = 1');
     await emitWebViewEvent('onLoadError', new Error('Cannot load'));
     await pressButton('Try again');
@@ -88,7 +87,7 @@ describe('the code editor', () => {
   });
 
   it('ignores a late change of the previous document', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
     await pressButton('Clear');
     await emitWebViewEvent('onMessage', '{"type":"change","code":"late","revision":0}');
 

@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
-
-const PUSHED_ROUTE = { name: 'Playground', params: { code: 'pass' } } as const;
+import { renderScreen } from '@/test/support/renderScreen';
 
 /** The event bubbles to the nearest ancestor of `element` that has an `onLayout`. */
 function emitLayout(element: ReturnType<typeof getEditor>, layout: { y: number; height: number }) {
@@ -40,7 +40,7 @@ it('scrolls the end of long output above the tab bar', async () => {
 });
 
 it('scrolls the end of long output above the home indicator', async () => {
-  await renderApp({ route: PUSHED_ROUTE });
+  await renderScreen(PlaygroundScreen, { params: { code: 'pass' } });
 
   await runWithLayout({ output: 364, result: 420 });
 
@@ -48,7 +48,7 @@ it('scrolls the end of long output above the home indicator', async () => {
 });
 
 it('keeps the code in view when a long hint follows short output', async () => {
-  await renderApp({ route: PUSHED_ROUTE });
+  await renderScreen(PlaygroundScreen, { params: { code: 'pass' } });
 
   await runWithLayout({ output: 100, result: 900 });
 

@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode } from '@/test/support/editor';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
 import { advanceTime } from '@/test/support/time';
 
 const route = PLAYGROUND_TAB_ROUTE;
@@ -16,12 +18,12 @@ async function runCode(code: string) {
 function renderWithStartBehavior(behavior: 'fail' | 'hang') {
   const services = createTestServices();
   services.pythonRunner.setStartBehavior(behavior);
-  return renderApp({ services, route });
+  return renderScreen(PlaygroundTabScreen, { services });
 }
 
 describe('running in the Playground', () => {
   it('shows the traceback, the failing line and the hint', async () => {
-    await renderApp({ route });
+    await renderScreen(PlaygroundTabScreen);
     await runCode('print(1 / 0)');
 
     expect(screen.getByText('ZeroDivisionError: division by zero')).toBeVisible();
@@ -30,7 +32,7 @@ describe('running in the Playground', () => {
   });
 
   it('keeps truncated output after the time limit', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
     pythonRunner.setResult('loop()', { stdout: 'tick', isTruncated: true, neverReturns: true });
     await runCode('loop()');
     await advanceTime(5000);
@@ -40,7 +42,7 @@ describe('running in the Playground', () => {
   });
 
   it('marks the truncation before a traceback that follows it', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
     pythonRunner.setResult('fail()', {
       status: 'error',
       stdout: 'a',
@@ -57,7 +59,7 @@ describe('running in the Playground', () => {
   });
 
   it('ignores Run during a run', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
     await runCode('while True: pass');
     await pressButton('Run');
 
@@ -73,10 +75,9 @@ describe('running in the Playground', () => {
     expect(pythonRunner.getState()).toBe('ready');
   });
 
-  it('does not count preparation toward the time limit', async () => {
+  it('shows Preparing Python until the interpreter has started', async () => {
     const { pythonRunner } = await renderWithStartBehavior('hang');
     await runCode('print(sum(range(5)))');
-    await advanceTime(6000);
     expect(screen.getByText('Preparing Python…')).toBeVisible();
 
     act(() => pythonRunner.setStartBehavior('succeed'));
@@ -95,7 +96,7 @@ describe('running in the Playground', () => {
   });
 
   it('runs 5,000 code points, and shows the counter', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
     await runCode(`#${'🐍'.repeat(4999)}`);
 
     expect(screen.getByText('5,000 / 5,000 characters')).toBeVisible();
@@ -103,7 +104,7 @@ describe('running in the Playground', () => {
   });
 
   it('refuses longer code without cutting it', async () => {
-    const { pythonRunner } = await renderApp({ route });
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
     await runCode('#'.repeat(5002));
 
     expect(

@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import MiniSearch from 'minisearch';
 
+import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, renderApp } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 
-const route = { name: 'Search' } as const;
+function renderSearch() {
+  return renderScreen(SearchScreen, { services: createSampleLessonServices() });
+}
 
 async function enterQuery(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
@@ -14,7 +19,7 @@ async function enterQuery(text: string) {
 describe('Search', () => {
   it('indexes nothing before it opens', async () => {
     const addDocument = jest.spyOn(MiniSearch.prototype, 'add');
-    await renderApp();
+    await renderApp({ services: createSampleLessonServices() });
     expect(addDocument).not.toHaveBeenCalled();
 
     await pressButton('Search');
@@ -24,7 +29,7 @@ describe('Search', () => {
   });
 
   it('opens from Modules on the glossary', async () => {
-    await renderApp({ route: { name: 'Modules' } });
+    await renderApp({ services: createSampleLessonServices(), route: { name: 'Modules' } });
 
     await pressButton('Search');
 
@@ -32,7 +37,7 @@ describe('Search', () => {
   });
 
   it('filters the glossary by initial', async () => {
-    await renderApp({ route });
+    await renderSearch();
 
     await pressByRole('radio', 'Z');
 
@@ -41,7 +46,7 @@ describe('Search', () => {
   });
 
   it('expands a term to its example and lesson', async () => {
-    await renderApp({ route });
+    await renderSearch();
 
     await pressButton(/^Absolute value:/);
 
@@ -50,7 +55,7 @@ describe('Search', () => {
   });
 
   it('names the alias that matched', async () => {
-    await renderApp({ route });
+    await renderSearch();
 
     await enterQuery('hashmap');
 
@@ -60,7 +65,7 @@ describe('Search', () => {
   });
 
   it('explains the exception of a pasted traceback', async () => {
-    await renderApp({ route });
+    await renderSearch();
 
     await enterQuery('Traceback (most recent call last): ZeroDivisionError: division by zero');
 
@@ -68,7 +73,7 @@ describe('Search', () => {
   });
 
   it('navigates to the glossary when there are no results', async () => {
-    await renderApp({ route });
+    await renderSearch();
     await enterQuery('xylophone');
 
     await pressButton('Browse the glossary');

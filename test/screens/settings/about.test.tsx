@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
 
 describe('About', () => {
   it('shows the content and Python versions', async () => {
@@ -14,7 +16,7 @@ describe('About', () => {
   });
 
   it('opens the text of a licence', async () => {
-    await renderApp({ route: { name: 'About' } });
+    await renderScreen(AboutScreen);
 
     await pressButton('Emscripten, MIT');
 

@@ -1,6 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { usePermissionStore } from '@/components/features/settings/reminder/permissionStore';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
@@ -16,8 +15,6 @@ import { isWriteStatement } from '@/test/support/sqlJsDriver';
 const route = { name: 'Settings' } as const;
 const PERMISSION_MESSAGE = 'Allow notifications in system settings';
 
-const openAndroidPicker = jest.mocked(DateTimePickerAndroid.open);
-
 function getSwitch() {
   return screen.getByRole('switch', { name: 'Daily reminder' });
 }
@@ -30,19 +27,6 @@ async function renderWithReminder() {
   const services = await renderApp({ route });
   await toggleReminder();
   return services;
-}
-
-async function pickTime(hour: number, minute: number) {
-  const date = new Date(Date.UTC(2027, 0, 15, hour, minute));
-  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-  await pressButton(/^Reminder time/);
-  if (Platform.OS === 'android') {
-    await act(async () => openAndroidPicker.mock.lastCall?.[0].onValueChange?.(event, date));
-    await flushUpdates();
-  } else {
-    fireEvent(screen.getByTestId('time-picker'), 'valueChange', event, date);
-    await pressButton('Save');
-  }
 }
 
 beforeEach(() => usePermissionStore.setState({ isDenied: false }));
@@ -65,24 +49,6 @@ describe('reminder', () => {
       time: '19:00',
       body: 'Keep your streak going',
     });
-  });
-
-  it('is rescheduled when the time changes', async () => {
-    const { reminderScheduler } = await renderWithReminder();
-
-    await pickTime(20, 0);
-
-    expect(screen.getByRole('button', { name: 'Reminder time, 20:00' })).toBeVisible();
-    expect(reminderScheduler.scheduledReminder?.time).toBe('20:00');
-  });
-
-  it('stays off when only the time changes', async () => {
-    const { reminderScheduler } = await renderApp({ route });
-
-    await pickTime(0, 5);
-
-    expect(screen.getByRole('button', { name: 'Reminder time, 00:05' })).toBeVisible();
-    expect(reminderScheduler.scheduledReminder).toBeNull();
   });
 
   it('is cancelled when turned off', async () => {

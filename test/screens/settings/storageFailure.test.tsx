@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton } from '@/test/support/interactions';
-import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { createTestServices, renderApp, unmountApp } from '@/test/support/renderApp';
+import { renderComponent } from '@/test/support/renderScreen';
 import { advanceTime } from '@/test/support/time';
 
 const PAGE_SIZE = 4096;
 
 /** Starts the app on a learner's database file that has 100 bytes overwritten at `byteOffset`. */
 async function renderWithCorruptFile(byteOffset = 0) {
-  const services = await renderApp({ scenario: 'lastLessonOfModule' });
-  screen.unmount();
-  await flushUpdates();
+  const services = await renderComponent(null, { scenario: 'lastLessonOfModule' });
+  await unmountApp();
   const intactBytes = services.databaseDriver.fileBytes!;
   const corruptBytes = intactBytes.slice().fill(0xff, byteOffset, byteOffset + 100);
   services.databaseDriver.fileBytes = corruptBytes.slice();

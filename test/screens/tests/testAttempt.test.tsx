@@ -1,17 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { TestAttemptScreen } from '@/components/features/tests/attempt/TestAttemptScreen';
 import { replaceFirstQuestion } from '@/dev/scenarios/tests';
 import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { openRoute, renderApp, restartApp } from '@/test/support/renderApp';
+import { openRoute, renderApp } from '@/test/support/renderApp';
+import { renderComponent, renderScreen, restartScreen } from '@/test/support/renderScreen';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
-const route = { name: 'TestAttempt', params: { testId: 'first-steps' } } as const;
+const params = { testId: 'first-steps' };
+const route = { name: 'TestAttempt', params } as const;
 
 describe('TestAttemptScreen', () => {
   it('keeps an answer after Next and Back', async () => {
-    await renderApp({ route });
+    await renderScreen(TestAttemptScreen, { params });
 
     await pressByRole('radio', /^B:/);
     await pressButton('Next');
@@ -21,24 +24,24 @@ describe('TestAttemptScreen', () => {
   });
 
   it('resumes at the same question after a restart', async () => {
-    const services = await renderApp({ route });
+    const services = await renderScreen(TestAttemptScreen, { params });
     await pressButton('Next');
     await pressByRole('radio', /^C:/);
 
-    await restartApp(services, route);
+    await restartScreen(TestAttemptScreen, { services, params });
 
     expect(screen.getByText('2/20')).toBeVisible();
     expect(screen.getByRole('radio', { name: /^C:/ })).toBeChecked();
   });
 
   it('disables Submit while questions are unanswered', async () => {
-    await renderApp({ scenario: 'skippedQuestions', route });
+    await renderScreen(TestAttemptScreen, { scenario: 'skippedQuestions', params });
 
     expect(screen.getByRole('button', { name: 'Submit · 3 left' })).toBeDisabled();
   });
 
   it('links from the last question to the first skipped one', async () => {
-    await renderApp({ scenario: 'skippedQuestions', route });
+    await renderScreen(TestAttemptScreen, { scenario: 'skippedQuestions', params });
 
     await pressButton('Go to question 18');
 
@@ -46,7 +49,7 @@ describe('TestAttemptScreen', () => {
   });
 
   it('jumps to an unanswered question from the grid', async () => {
-    await renderApp({ scenario: 'skippedQuestions', route });
+    await renderScreen(TestAttemptScreen, { scenario: 'skippedQuestions', params });
 
     await pressButton('20/20, show all questions');
     await pressByRole('radio', 'Question 19, not answered');
@@ -55,7 +58,7 @@ describe('TestAttemptScreen', () => {
   });
 
   it('offers Submit on an earlier question once all are answered', async () => {
-    await renderApp({ scenario: 'passingAnswers', route });
+    await renderScreen(TestAttemptScreen, { scenario: 'passingAnswers', params });
 
     await pressButton('Back');
 
@@ -63,9 +66,10 @@ describe('TestAttemptScreen', () => {
   });
 
   it('asks only the question that a newer bundle replaced', async () => {
-    const services = await renderApp({ scenario: 'passingAnswers' });
+    const services = await renderComponent(null, { scenario: 'passingAnswers' });
+    const catalog = replaceFirstQuestion(services.catalog);
 
-    await restartApp({ ...services, catalog: replaceFirstQuestion(services.catalog) }, route);
+    await restartScreen(TestAttemptScreen, { services: { ...services, catalog }, params });
 
     expect(screen.getByRole('button', { name: 'Submit · 1 left' })).toBeDisabled();
   });
@@ -73,7 +77,7 @@ describe('TestAttemptScreen', () => {
 
 describe('a failed write in an attempt', () => {
   it('leaves the option unselected', async () => {
-    const { databaseDriver } = await renderApp({ route });
+    const { databaseDriver } = await renderScreen(TestAttemptScreen, { params });
     databaseDriver.shouldFail = isWriteStatement;
 
     await pressByRole('radio', /^B:/);

@@ -1,36 +1,36 @@
 import { screen } from '@testing-library/react-native';
 
-import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
+import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
+import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
 import { createCatalog } from '@/src/content/catalog';
 import { pressButton } from '@/test/support/interactions';
-import { renderApp, restartApp } from '@/test/support/renderApp';
-
-const route = TESTS_TAB_ROUTE;
+import { renderApp } from '@/test/support/renderApp';
+import { renderComponent, renderScreen, restartScreen } from '@/test/support/renderScreen';
 
 describe('Tests tab', () => {
   it('offers to start 10 tests on first use', async () => {
-    await renderApp({ route });
+    await renderScreen(TestsScreen);
 
     expect(screen.getAllByRole('button', { name: /^Start Test/ })).toHaveLength(10);
   });
 
   it('shows the best score and the attempt count', async () => {
-    await renderApp({ scenario: 'learner', route });
+    await renderScreen(TestsScreen, { scenario: 'learner' });
 
     expect(screen.getByText('Best 18/20 · 2 attempts')).toBeVisible();
   });
 
   it('shows the position of an attempt in progress', async () => {
-    await renderApp({ scenario: 'learner', route });
+    await renderScreen(TestsScreen, { scenario: 'learner' });
 
     expect(screen.getByText('In progress · question 8 of 20')).toBeVisible();
   });
 
   it('counts the passed tests that the bundle has', async () => {
-    const services = await renderApp({ scenario: 'learner' });
+    const services = await renderComponent(null, { scenario: 'learner' });
     const catalog = createCatalog({ ...services.catalog, tests: services.catalog.tests.slice(1) });
 
-    await restartApp({ ...services, catalog }, route);
+    await restartScreen(TestsScreen, { services: { ...services, catalog } });
 
     expect(screen.getByText('1 of 9 passed')).toBeVisible();
   });
@@ -48,7 +48,7 @@ describe('test offer', () => {
   });
 
   it('appears in Modules only under a completed module', async () => {
-    await renderApp({ scenario: 'learner', route: { name: 'Modules' } });
+    await renderScreen(ModulesScreen, { scenario: 'learner' });
 
     await pressButton(/^Loops, Module 6/);
 

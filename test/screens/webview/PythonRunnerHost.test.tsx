@@ -5,9 +5,6 @@ import { renderRunnerHost } from '@/test/support/python/renderRunnerHost';
 
 const FIRST_RESULT = { type: 'result', runId: 1 } as const;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('starting', () => {
   it('mounts nothing until Python is needed', () => {
     const { runner, mountedPages } = renderRunnerHost();
@@ -146,8 +143,8 @@ describe('running', () => {
   });
 });
 
-describe('remounting with the output kept', () => {
-  it('follows a stop', async () => {
+describe('the page is remounted, and the output kept,', () => {
+  it('after a stop', async () => {
     const { mountedPages, startFirstRun } = renderRunnerHost();
     const controller = new AbortController();
     const result = startFirstRun({ signal: controller.signal });
@@ -158,7 +155,7 @@ describe('remounting with the output kept', () => {
     expect(mountedPages).toHaveLength(2);
   });
 
-  it('follows a timeout', async () => {
+  it('after a timeout', async () => {
     const { mountedPages, postFromPage, startFirstRun } = renderRunnerHost();
     const result = startFirstRun();
 
@@ -168,7 +165,7 @@ describe('remounting with the output kept', () => {
     expect(mountedPages).toHaveLength(2);
   });
 
-  it('follows 6 seconds without a result', async () => {
+  it('after 6 seconds without a result', async () => {
     const { mountedPages, startFirstRun } = renderRunnerHost();
     const result = startFirstRun();
 
@@ -178,7 +175,7 @@ describe('remounting with the output kept', () => {
     expect(mountedPages).toHaveLength(2);
   });
 
-  it('follows the end of the process', async () => {
+  it('after the end of the process', async () => {
     const { mountedPages, startFirstRun } = renderRunnerHost();
     const result = startFirstRun();
 
@@ -187,14 +184,14 @@ describe('remounting with the output kept', () => {
     expect(await result).toMatchObject({ status: 'error', stdout: 'a' });
     expect(mountedPages).toHaveLength(2);
   });
+});
 
-  it('ignores a late event from the replaced page', () => {
-    const { runner, mountedPages, postFromPage, startFirstRun } = renderRunnerHost();
-    startFirstRun();
-    postFromPage({ ...FIRST_RESULT, status: 'timeout' });
+it('ignores a late event from the replaced page', () => {
+  const { runner, mountedPages, postFromPage, startFirstRun } = renderRunnerHost();
+  startFirstRun();
+  postFromPage({ ...FIRST_RESULT, status: 'timeout' });
 
-    act(() => mountedPages[0]?.onProcessGone());
+  act(() => mountedPages[0]?.onProcessGone());
 
-    expect(runner.getState()).toBe('preparing');
-  });
+  expect(runner.getState()).toBe('preparing');
 });

@@ -11,6 +11,7 @@ import {
   COVER_PATH,
   createContentDirectory,
   LESSON_PATH,
+  SAMPLE_LESSON,
   writeContentFile,
 } from '@/test/unit/content/fixtures';
 
@@ -51,17 +52,16 @@ describe('buildContent', () => {
 
   it('bundles a task with its lesson, its solution and its block', async () => {
     const { lessons, tasks } = await buildBundle();
-    expect(lessons[0].blocks[1]).toEqual({ type: 'task', taskId: 'first-program-show-a-greeting' });
+    expect(lessons[0].blocks[1]).toEqual({ type: 'task', taskId: 'sample-blanks' });
     expect(tasks[0]).toMatchObject({
-      id: 'first-program-show-a-greeting',
+      id: 'sample-blanks',
       lessonId: 'first-program',
-      solutionCode: 'print("Good morning!")',
+      solutionCode: 'print(1)',
     });
   });
 
   it('rejects an id that a task and an exercise share', async () => {
-    const text = readFileSync(path.join(contentDirectory, LESSON_PATH, 'lesson.md'), 'utf8');
-    const lessonText = text.replace('first-program-show-a-greeting', 'start-the-race');
+    const lessonText = SAMPLE_LESSON.replace('sample-blanks', 'start-the-race');
     writeContentFile(contentDirectory, `${LESSON_PATH}/lesson.md`, lessonText);
     await expect(buildBundle()).rejects.toThrow('Duplicate id "start-the-race"');
   });

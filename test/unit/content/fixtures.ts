@@ -1,4 +1,4 @@
-import { cpSync, mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,6 +13,7 @@ import type { RunRequest, RunResult } from '@/src/python/types';
 export const LOCATION = { file: 'sample.yaml', field: '' };
 export const COVER_PATH = 'modules/getting-started/cover.svg';
 export const LESSON_PATH = 'modules/getting-started/first-program';
+export const SAMPLE_LESSON = readFileSync(path.join(__dirname, 'sampleLesson.md'), 'utf8');
 
 export function formatViolations(violations: Violation[]): string {
   return violations.map(({ field, message }) => `${field}: ${message}`).join('\n');
@@ -84,12 +85,13 @@ export function writeContentFile(contentDirectory: string, file: string, text: s
   writeFileSync(path.join(contentDirectory, file), text);
 }
 
-/** Returns the content/ of a new temporary directory, which holds the course's first lesson. */
+/** Returns the content/ of a new temporary directory, which holds one module with SAMPLE_LESSON. */
 export function createContentDirectory(): string {
   const directory = path.join(mkdtempSync(path.join(tmpdir(), 'snakelet-')), 'content');
   cpSync(path.join(CONTENT_DIRECTORY, LESSON_PATH), path.join(directory, LESSON_PATH), {
     recursive: true,
   });
+  writeContentFile(directory, `${LESSON_PATH}/lesson.md`, SAMPLE_LESSON);
   writeContentFile(
     directory,
     'modules/getting-started/module.yaml',

@@ -1,15 +1,12 @@
 import { seedAttemptInProgress } from '@/dev/scenarios/tests';
-import { contentBundle } from '@/src/content/bundle';
-import { createCatalog } from '@/src/content/catalog';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { listSolvedExerciseIds } from '@/src/database/repositories/exerciseProgress';
 import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import { deleteAttempt, submitAttempt } from '@/src/database/repositories/testAttempts';
 import { answerEvents } from '@/src/database/schema/answerEvents';
-import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
+import { catalog, openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
 
-const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8, 12);
 const question = { id: 'question', lessonId: 'lesson', correctIndex: 2 };
 const check = { source: 'check', itemId: 'question', lessonId: 'lesson' };

@@ -26,6 +26,12 @@ describe('a quick check', () => {
     expect(await getItemProgress()).toMatchObject({ isDone: true, isFirstAnswerCorrect: false });
   });
 
+  it('gets no practice card after a correct answer', async () => {
+    await recordAnswer('check', 2, true);
+
+    expect(await database.read(listPracticeCards)).toEqual([]);
+  });
+
   it('ignores a later answer in Practice', async () => {
     const question = { id: 'item', lessonId: 'lesson', correctIndex: 2 };
     await recordAnswer('check', 1, false);

@@ -1,6 +1,4 @@
 import { createAnswers, seedAttemptInProgress } from '@/dev/scenarios/tests';
-import { contentBundle } from '@/src/content/bundle';
-import { createCatalog } from '@/src/content/catalog';
 import {
   deleteAttempt,
   openAttempt,
@@ -9,9 +7,13 @@ import {
 } from '@/src/database/repositories/testAttempts';
 import { practiceCards } from '@/src/database/schema/practiceCards';
 import { testAttempts } from '@/src/database/schema/testAttempts';
-import { matchSqliteError, openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
+import {
+  catalog,
+  matchSqliteError,
+  openTestDatabase,
+  type TestDatabase,
+} from '@/test/support/testDatabase';
 
-const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8);
 const attemptId = 'first';
 let database: TestDatabase;

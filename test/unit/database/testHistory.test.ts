@@ -1,10 +1,7 @@
 import { seedSubmittedAttempts } from '@/dev/scenarios/tests';
-import { contentBundle } from '@/src/content/bundle';
-import { createCatalog } from '@/src/content/catalog';
 import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
-import { openTestDatabase } from '@/test/support/testDatabase';
+import { catalog, openTestDatabase } from '@/test/support/testDatabase';
 
-const catalog = createCatalog(contentBundle);
 const now = new Date(2027, 0, 8);
 const services = { catalog, clock: { getNow: () => now } };
 const testId = 'first-steps';

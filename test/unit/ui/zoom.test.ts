@@ -2,7 +2,7 @@ import { INITIAL_ZOOM, panZoom, scaleZoom } from '@/components/ui/zoom/zoom';
 
 const VIEWPORT = { width: 400, height: 200 };
 
-it('keeps the content under the pinch in place', () => {
+it('keeps the content at the focal point fixed', () => {
   expect(scaleZoom(INITIAL_ZOOM, 2, { x: 300, y: 50 }, VIEWPORT)).toEqual({
     scale: 2,
     x: 50,
