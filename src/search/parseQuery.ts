@@ -43,7 +43,14 @@ function listCandidateQueries(
 ): Query[] {
   const exactQuery = { ...WORD_OPTIONS, queries: [term] };
   if (!/^[a-z_]./.test(term) || AMBIGUOUS_KEYWORDS.has(term)) return [exactQuery];
-  const prefixQuery = { ...exactQuery, prefix: true, weights: { prefix: 0.25, fuzzy: 0 } };
+  // The stem of an incomplete word may not be a prefix: "poly" becomes "poli".
+  const prefixes = word.toLowerCase().startsWith(term) ? [term] : [term, word.toLowerCase()];
+  const prefixQuery = {
+    ...WORD_OPTIONS,
+    queries: prefixes,
+    prefix: true,
+    weights: { prefix: 0.25, fuzzy: 0 },
+  };
   if (miniSearch.search(exactQuery).length > 0) return [isLastToken ? prefixQuery : exactQuery];
   if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
     return [prefixQuery];
