@@ -1,14 +1,17 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import type { StubRunResult } from '@/dev/fakes/fakePythonRunner';
 import { updateSettings } from '@/src/database/repositories/settings';
 import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
+import { renderScreen } from '@/test/support/renderScreen';
 import { advanceTime } from '@/test/support/time';
 
 const CODE = 'x = 1\nprint(x)';
-const route = { name: 'Trace', params: { code: CODE, stdin: 'Ada' } } as const;
+const params = { code: CODE, stdin: 'Ada' };
+const route = { name: 'Trace', params } as const;
 
 function createStep(event: TraceStep['event'], lineNumber: number, outputLength = 0): TraceStep {
   const entries = lineNumber === 1 ? [] : [{ label: 'x', value: { typeName: 'int', text: '1' } }];
@@ -34,7 +37,10 @@ function moveSlider(stepNumber: number) {
 
 describe('Step through', () => {
   it('records the program with its input', async () => {
-    const { pythonRunner } = await renderApp({ services: createServices(), route });
+    const { pythonRunner } = await renderScreen(TraceScreen, {
+      services: createServices(),
+      params,
+    });
 
     expect(pythonRunner.requests).toEqual([
       { code: CODE, stdin: 'Ada', isInteractive: true, maxStepCount: 1000 },
@@ -42,14 +48,14 @@ describe('Step through', () => {
   });
 
   it('opens before the first line', async () => {
-    await renderApp({ services: createServices(), route });
+    await renderScreen(TraceScreen, { services: createServices(), params });
 
     expect(screen.getByLabelText('Next line: x = 1')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Back one step' })).toBeDisabled();
   });
 
   it('shows what the next step changed', async () => {
-    await renderApp({ services: createServices(), route });
+    await renderScreen(TraceScreen, { services: createServices(), params });
 
     await pressButton('Next step');
 
@@ -58,12 +64,12 @@ describe('Step through', () => {
   });
 
   it('sizes the memory diagram by the stored codeFontSize', async () => {
-    await renderApp({
+    await renderScreen(TraceScreen, {
       services: createServices(),
       scenario: {
         seedDatabase: (transaction) => updateSettings(transaction, { codeFontSize: 20 }),
       },
-      route,
+      params,
     });
 
     await pressButton('Next step');
@@ -72,7 +78,7 @@ describe('Step through', () => {
   });
 
   it('moves to the end with the slider', async () => {
-    await renderApp({ services: createServices(), route });
+    await renderScreen(TraceScreen, { services: createServices(), params });
 
     moveSlider(3);
 
@@ -81,7 +87,7 @@ describe('Step through', () => {
   });
 
   it('removes later output on a step back', async () => {
-    await renderApp({ services: createServices(), route });
+    await renderScreen(TraceScreen, { services: createServices(), params });
     moveSlider(3);
 
     await pressButton('Back one step');
@@ -90,9 +96,9 @@ describe('Step through', () => {
   });
 
   it('offers the steps before a timeout', async () => {
-    await renderApp({
+    await renderScreen(TraceScreen, {
       services: createServices({ steps: STEPS.slice(0, 2), neverReturns: true }),
-      route,
+      params,
     });
     await advanceTime(5000);
 
@@ -116,7 +122,7 @@ describe('Step through', () => {
   it('records after a retry of a failed start', async () => {
     const services = createServices();
     services.pythonRunner.setStartBehavior('fail');
-    await renderApp({ services, route });
+    await renderScreen(TraceScreen, { services, params });
     services.pythonRunner.setStartBehavior('succeed');
 
     await pressButton('Retry');
