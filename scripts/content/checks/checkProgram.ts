@@ -76,16 +76,19 @@ export async function checkProgram(
     return [{ field: 'code', message: describeFailure(result) }];
   }
 
+  // A successful run can write variable text to stderr, as unittest.main() does.
+  const isStderrInPattern = outputPattern !== undefined && expectedTraceback === undefined;
   const violations = [
     ...checkCondition(!result.isTruncated, 'output', 'Output exceeds the limit and is truncated'),
-    ...compareText(expectedTraceback ?? '', result.stderr, 'traceback'),
+    ...(isStderrInPattern ? [] : compareText(expectedTraceback ?? '', result.stderr, 'traceback')),
   ];
   if (outputPattern === undefined) {
     violations.push(...compareText(expectedOutput ?? '', result.stdout, 'output'));
     violations.push(...(await checkDeterminism({ code, stdin }, result.stdout, interpreter)));
     return violations;
   }
-  violations.push(...comparePattern(outputPattern, result.stdout, 'The actual output'));
+  const actualOutput = isStderrInPattern ? result.stdout + result.stderr : result.stdout;
+  violations.push(...comparePattern(outputPattern, actualOutput, 'The actual output'));
   if (expectedOutput !== undefined) {
     violations.push(...comparePattern(outputPattern, expectedOutput, 'The stated output'));
   }

@@ -36,6 +36,31 @@ describe('checkProgram', () => {
     );
   });
 
+  it('matches the pattern against stdout followed by stderr when the program succeeds', async () => {
+    const interpreter = createFakeInterpreter(() => ({ stdout: '4\n', stderr: 'Ran in 7s\n' }));
+    const program = { code: '', outputPattern: '4\\nRan in \\ds' };
+    expect(await checkProgram(program, interpreter)).toEqual([]);
+  });
+
+  it.each([
+    ['outputPattern', { outputPattern: '\\d' }],
+    ['traceback', { expectedOutput: '4' }],
+  ])('reports unexpected stderr under the field %s', async (field, expectation) => {
+    const interpreter = createFakeInterpreter(() => ({ stdout: '4\n', stderr: 'SyntaxWarning\n' }));
+    expect(await checkProgram({ code: '', ...expectation }, interpreter)).toMatchObject([
+      { field },
+    ]);
+  });
+
+  it('compares a stated traceback exactly when the output has a pattern', async () => {
+    const interpreter = createFakeInterpreter(() => ({
+      ...createErrorResult('NameError'),
+      stdout: '4\n',
+    }));
+    const program = { code: '', outputPattern: '\\d', expectedTraceback: 'TypeError' };
+    expect(await checkProgram(program, interpreter)).toMatchObject([{ field: 'traceback' }]);
+  });
+
   it.each([
     ['a memory address', '<Dog object at 0x1a2b>', []],
     ['the clock', '2027', ['.today()']],
