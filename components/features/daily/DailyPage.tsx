@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
 import { useRecordDailyAnswer } from '@/src/queries/daily';
 import { playResultHaptic } from '@/src/services/haptics';
@@ -104,6 +106,19 @@ export function DailyPage({
             currentStreak={currentStreak}
           />
         </View>
+      )}
+      {/* It appears without a tap, so it comes last, where it causes no layout shift. */}
+      {!isToday && (
+        <NewDayNotice
+          action={
+            <TextButton
+              icon={ArrowRight}
+              color="info"
+              label={t('daily.newDay.showToday')}
+              onPress={page.showToday}
+            />
+          }
+        />
       )}
     </ScreenScrollView>
   );

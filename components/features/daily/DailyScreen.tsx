@@ -1,21 +1,17 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/layout/Column';
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { TextButton } from '@/components/ui/TextButton';
 import { getBestStreak, getCurrentStreak, isStreakMilestone } from '@/src/domain/streak';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 
 import { DailyPage } from './DailyPage';
-import { NewDayNotice } from './NewDayNotice';
 import { useDailyPage } from './useDailyPage';
 
 export function DailyScreen(): ReactNode {
@@ -39,20 +35,6 @@ export function DailyScreen(): ReactNode {
           onPress={() => navigation.navigate('DailyHistory')}
         />
       </TabHeader>
-      {!isToday && (
-        <Column className="pb-2">
-          <NewDayNotice
-            action={
-              <TextButton
-                icon={ArrowRight}
-                color="info"
-                label={t('daily.newDay.showToday')}
-                onPress={page.showToday}
-              />
-            }
-          />
-        </Column>
-      )}
       <DailyPage
         key={page.date}
         page={page}

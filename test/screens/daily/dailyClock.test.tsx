@@ -19,7 +19,7 @@ describe('Daily at midnight', () => {
     expect(screen.getByText('Saturday question')).toBeVisible();
   });
 
-  it('keeps an open result under a notice of the new date', async () => {
+  it('keeps an open result with a notice of the new date', async () => {
     const services = await renderDaily();
     await answerDaily('A: Right');
 
@@ -27,6 +27,16 @@ describe('Daily at midnight', () => {
 
     expect(screen.getByText('Friday explanation')).toBeVisible();
     expect(screen.getByText('A new day has started')).toBeVisible();
+  });
+
+  it('adds the notice after Check answer, where it causes no layout shift', async () => {
+    const services = await renderDaily();
+    await pressByRole('radio', 'B: Wrong');
+
+    await changeClock(services, SATURDAY_MIDNIGHT);
+
+    const texts = screen.getAllByText(/^(Check answer|A new day has started)$/);
+    expect(texts[1]).toHaveTextContent('A new day has started');
   });
 
   it('shows the new question without the selection on request', async () => {
