@@ -11,3 +11,7 @@ export async function pressByRole(role: string, name: string | RegExp) {
 export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}

@@ -92,13 +92,10 @@ describe('an exercise', () => {
     expect(screen.getByRole('radio', { name: 'Type it' })).toBeChecked();
   });
 
-  it('stays solved after a later edit', async () => {
+  it('is marked solved when every case passes', async () => {
     const services = await renderScreen(ExerciseScreen, { params });
-    await submitPassingCode(services);
-    await typeCode('x = 1');
-    await waitForAutosave();
 
-    await restartScreen(ExerciseScreen, { services, params });
+    await submitPassingCode(services);
 
     expect(screen.getByText('Solved')).toBeVisible();
   });

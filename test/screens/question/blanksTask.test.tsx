@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressButton } from '@/test/support/interactions';
+import { pressButton, pressButtons } from '@/test/support/interactions';
 import { flushUpdates } from '@/test/support/renderApp';
 import { onNavigate } from '@/test/support/renderScreen';
 import { blanksTask, renderTasks } from '@/test/support/sampleTasks';
@@ -12,10 +12,6 @@ async function renderBlanksTask(storedAnswer?) {
   services.pythonRunner.setResult('print(2 + 1)', { stdout: '3\n' });
   services.pythonRunner.setResult('print(2 + 5)', { stdout: '7\n' });
   return services;
-}
-
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
 }
 
 describe('Fill the gaps', () => {

@@ -6,6 +6,7 @@ import { createCatalog } from '@/src/content/catalog';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { renderComponent, renderScreen, restartScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 
 describe('Tests tab', () => {
   it('offers to start 10 tests on first use', async () => {
@@ -38,7 +39,7 @@ describe('Tests tab', () => {
 
 describe('test offer', () => {
   it('opens the test from the dialog of a completed module', async () => {
-    await renderApp({ scenario: 'lastLessonOfModule' });
+    await renderApp({ services: createSampleLessonServices(), scenario: 'lastLessonOfModule' });
     await pressButton(/^Continue:/);
     await pressButton('Mark complete');
 

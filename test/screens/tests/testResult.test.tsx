@@ -5,6 +5,7 @@ import { createLastQuestionScenario } from '@/dev/scenarios/tests';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, openRoute, renderApp } from '@/test/support/renderApp';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
+import { createSampleLessonServices } from '@/test/support/sampleLesson';
 
 const params = { attemptId: 'attempt-0' };
 
@@ -55,7 +56,11 @@ describe('Result', () => {
   });
 
   it('links to the next lesson after a test that was opened from the course', async () => {
-    await renderApp({ scenario: 'passingAnswers', route: { name: 'Modules' } });
+    await renderApp({
+      services: createSampleLessonServices(),
+      scenario: 'passingAnswers',
+      route: { name: 'Modules' },
+    });
     await openRoute({ name: 'TestAttempt', params: { testId: 'first-steps' } });
     await pressButton('Submit');
 
