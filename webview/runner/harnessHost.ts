@@ -4,7 +4,7 @@ import type { InputMode } from './execution/inputReader';
 import { runStatement } from './pyodide/internals';
 
 /**
- * `Host` of `harness/host.py`. Only strings and numbers may cross it: the table of JavaScript
+ * `Host` of `harness/host.py`. Only primitive values may cross it: the table of JavaScript
  * objects that Python refers to is outside the restored memory.
  */
 interface HarnessHost {
@@ -13,6 +13,8 @@ interface HarnessHost {
   report_case_result: (caseResultJson: string) => void;
   report_step: (stepJson: string) => void;
   report_drawing: (commandJson: string) => void;
+  /** Takes the elements of a command that has no nested value. `None` arrives as `undefined`. */
+  report_flat_drawing: (...values: (string | number | undefined)[]) => void;
   report_failure: (exceptionName: string) => void;
   print_error: (text: string) => void;
   flush_output: () => void;

@@ -78,6 +78,8 @@ export async function startInterpreter(
     report_step: (json) =>
       execution?.reporter.reportEvent({ type: 'step', step: JSON.parse(json) as EncodedStep }),
     report_drawing: (json) => execution?.reporter.writeDrawing(JSON.parse(json) as DrawingCommand),
+    report_flat_drawing: (...values) =>
+      execution?.reporter.writeDrawing(values.map((value) => value ?? null) as DrawingCommand),
     report_failure: (exceptionName) => reportCrash(exceptionName, ''),
     print_error: (text) => execution?.reporter.writeFinalError(text),
     flush_output: () => execution?.reporter.flushEvents(),

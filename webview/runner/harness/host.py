@@ -12,6 +12,7 @@ class Host:
     report_case_result: Callable[[str], None]
     report_step: Callable[[str], None]
     report_drawing: Callable[[str], None]
+    report_flat_drawing: Callable[[*tuple[str | float | None, ...]], None]
     report_failure: Callable[[str], None]
     print_error: Callable[[str], None]
     flush_output: Callable[[], None]

@@ -35,11 +35,12 @@ def read_turtle(turtle: object) -> ObjectContents:
     attributes = read_attributes(turtle)
     cursor = cast("Cursor", attributes.pop("_cursor"))
     attributes.pop("screen", None)
-    position, direction, _rotation = cursor.pose
+    x, y = cursor.pose.position
+    heading = cursor.measure_heading(cursor.pose.direction)
     state = {
-        "xcor": _round_number(position[0]),
-        "ycor": _round_number(position[1]),
-        "heading": _round_number(cursor.measure_heading(direction)),
+        "xcor": _round_number(x),
+        "ycor": _round_number(y),
+        "heading": _round_number(heading),
         "pencolor": cursor.pen.pencolor,
         "isdown": cursor.pen.pendown,
     }

@@ -1,6 +1,7 @@
 """Colours. A colour string is a Tk name, a hex code, or "" for transparent."""
 
 import re
+from functools import lru_cache
 from typing import cast
 
 from .color_names import HEX_DIGITS_BY_NAME
@@ -15,6 +16,7 @@ _HEX_PATTERN = re.compile(r"#(?:[0-9a-fA-F]{3}){1,4}")
 _HEX_FORMAT = "#%02x%02x%02x"
 
 
+@lru_cache
 def encode_color(color: str) -> str | None:
     """Return `color` as #rrggbb, or None if it is transparent or unknown."""
     if not _HEX_PATTERN.fullmatch(color):
@@ -36,15 +38,16 @@ def parse_color(*arguments: object) -> str:
             raise TurtleGraphicsError(f"bad color string: {color}")
         return color
     try:
-        red, green, blue = cast(tuple[float, ...], color)
+        red, green, blue = cast("tuple[float, ...]", color)
     except TypeError, ValueError:
         raise TurtleGraphicsError(f"bad color arguments: {color}") from None
-    channels = [red, green, blue]
-    if settings.color_mode == 1:
-        channels = [round(255.0 * channel) for channel in channels]
-    if not all(0 <= channel <= 255 for channel in channels):
+    if settings.color_mode == 1.0:
+        red = round(255.0 * red)
+        green = round(255.0 * green)
+        blue = round(255.0 * blue)
+    if not (0 <= red <= 255 and 0 <= green <= 255 and 0 <= blue <= 255):
         raise TurtleGraphicsError(f"bad color sequence: {color}")
-    return _HEX_FORMAT % tuple(channels)
+    return _HEX_FORMAT % (red, green, blue)
 
 
 def describe_color(color: str) -> Color:

@@ -8,19 +8,13 @@ from collections import deque
 from itertools import count
 from typing import NamedTuple
 
-from .canvas import (
-    Point,
-    canvas,
-    encode_number,
-    project_point,
-    project_rotation,
-)
+from .canvas import canvas, encode_number, project_point, project_rotation
 from .colors import encode_color
 from .pen_state import PenState, get_shape_style
 from .settings import settings
 from .shape_encoding import encode_shape
 from .timing import get_move_duration, get_turn_duration
-from .vector import Pose, Vec2D
+from .vector import Point, Pose
 
 _turtle_indexes = count()
 
@@ -31,11 +25,8 @@ class _Fill(NamedTuple):
     points: list[Point]
 
 
-class _UndoEntry(NamedTuple):
-    pose: Pose
-    pen: PenState
-    mark_count: int
-    was_filling: bool
+# The pose, the pen, the mark count, and whether a fill was open.
+type _UndoEntry = tuple[Pose, PenState, int, bool]
 
 
 class Cursor:
@@ -45,7 +36,7 @@ class Cursor:
         self.shape_name = shape_name
         self.full_circle = 360.0
         self.fill: _Fill | None = None
-        self.vertices: list[Vec2D] | None = None
+        self.vertices: list[Point] | None = None
         self.is_recording_vertices = False
         self.marks_by_stamp_id: dict[int, list[int]] = {}
         self.undo_entries: deque[_UndoEntry] = deque(maxlen=0)
@@ -81,8 +72,10 @@ class Cursor:
 
     def move_to(self, pose: Pose) -> None:
         """Travel to `pose`, with a line if the pen is down."""
-        x, y = pose.position - self.pose.position
-        distance = math.hypot(x * settings.scale[0], y * settings.scale[1])
+        start_x, start_y = self.pose.position
+        x, y = pose.position
+        x_scale, y_scale = settings.scale
+        distance = math.hypot((x - start_x) * x_scale, (y - start_y) * y_scale)
         duration = get_move_duration(distance, self.pen.speed)
         self._set_pose(pose, duration, has_line=self.pen.pendown)
         if self.fill:
@@ -106,20 +99,23 @@ class Cursor:
         self._report_pose(duration, has_line)
 
     def _report_pose(self, duration: float, has_line: bool = False) -> None:
+        name = "line" if has_line else "move"
+        x, y = self._point
         rotation = project_rotation(self.pose)
-        arguments = self._index, *self._point, rotation, duration
+        command = name, self._index, x, y, rotation, duration
+        canvas.report_flat_command(command)
         if has_line:
-            self.add_mark("line", *arguments)
-        else:
-            canvas.report_command("move", *arguments)
+            self._mark_indexes.append(canvas.allocate_mark_index())
 
     def set_pen(self, pen: PenState) -> None:
         """Also reports a change of `shape_name` or `is_removed`."""
         pen_key = pen.pencolor, pen.fillcolor, pen.pensize
         if pen_key != self._reported_pen:
-            colors = encode_color(pen.pencolor), encode_color(pen.fillcolor)
-            width = max(1, encode_number(pen.pensize))
-            canvas.report_command("pen", self._index, *colors, width)
+            stroke = encode_color(pen.pencolor)
+            fill = encode_color(pen.fillcolor)
+            width = max(1.0, encode_number(pen.pensize))
+            command = "pen", self._index, stroke, fill, width
+            canvas.report_flat_command(command)
         is_shown = pen.shown and not self.is_removed
         shape_key = is_shown and (self.shape_name, get_shape_style(pen))
         if shape_key != self._reported_shape:
@@ -134,7 +130,9 @@ class Cursor:
         self.set_pen(pen)
 
     def add_mark(self, name: str, *arguments: object) -> int:
-        self._mark_indexes.append(canvas.add_mark(name, *arguments))
+        """Report a command that leaves a mark, and return the mark's index."""
+        canvas.report_command(name, *arguments)
+        self._mark_indexes.append(canvas.allocate_mark_index())
         return self._mark_indexes[-1]
 
     def begin_fill(self) -> None:
@@ -153,21 +151,21 @@ class Cursor:
         self.fill = None
 
     def save_undo_entry(self) -> None:
-        mark_count, is_filling = len(self._mark_indexes), bool(self.fill)
-        entry = _UndoEntry(self.pose, self.pen, mark_count, is_filling)
-        self.undo_entries.append(entry)
+        mark_count = len(self._mark_indexes)
+        is_filling = self.fill is not None
+        self.undo_entries.append((self.pose, self.pen, mark_count, is_filling))
 
     def undo_action(self) -> None:
         if not self.undo_entries:
             return
-        entry = self.undo_entries.pop()
-        canvas.erase_marks(self._mark_indexes[entry.mark_count :])
-        del self._mark_indexes[entry.mark_count :]
-        if not entry.was_filling:
+        pose, pen, mark_count, was_filling = self.undo_entries.pop()
+        canvas.erase_marks(self._mark_indexes[mark_count:])
+        del self._mark_indexes[mark_count:]
+        if not was_filling:
             self.fill = None
-        self.set_pen(entry.pen)
-        distance = math.dist(self._point, project_point(entry.pose.position))
-        self._set_pose(entry.pose, get_move_duration(distance, self.pen.speed))
+        self.set_pen(pen)
+        distance = math.dist(self._point, project_point(pose.position))
+        self._set_pose(pose, get_move_duration(distance, pen.speed))
 
     def erase_marks(self) -> None:
         canvas.erase_marks(self._mark_indexes)

@@ -3,16 +3,15 @@
 import math
 from typing import cast
 
-from .canvas import Point
 from .cursor import Cursor
 from .settings import settings
-from .vector import Pose, Vec2D
+from .vector import Point, Pose, Vec2D
 
 
-def _parse_position(x: object, y: float | None) -> Vec2D:
+def _parse_position(x: object, y: float | None) -> Point:
     if y is None:
         return Vec2D(*cast(Point, x))
-    return Vec2D(cast(float, x), y)
+    return cast(float, x), y
 
 
 def _count_arc_steps(radius: float, turn_count: float) -> int:
@@ -27,7 +26,7 @@ class TNavigator:
         self._cursor.save_undo_entry()
         self._cursor.move_to(pose)
 
-    def _move_to_position(self, position: Vec2D) -> None:
+    def _move_to_position(self, position: Point) -> None:
         self._move_to_pose(self._cursor.pose.move_to(position))
 
     def _turn_cursor(self, angle: float) -> None:
@@ -36,7 +35,7 @@ class TNavigator:
 
     def _measure_offset(self, x: object, y: float | None) -> Vec2D:
         target = x._cursor.pose.position if isinstance(x, TNavigator) else x
-        return _parse_position(target, y) - self._cursor.pose.position
+        return Vec2D(*_parse_position(target, y)) - self._cursor.pose.position
 
     def forward(self, distance: float) -> None:
         self._move_to_pose(self._cursor.pose.move_by(distance))
@@ -54,10 +53,10 @@ class TNavigator:
         self._move_to_position(_parse_position(x, y))
 
     def setx(self, x: float) -> None:
-        self._move_to_position(Vec2D(x, self._cursor.pose.position[1]))
+        self._move_to_position((x, self._cursor.pose.position[1]))
 
     def sety(self, y: float) -> None:
-        self._move_to_position(Vec2D(self._cursor.pose.position[0], y))
+        self._move_to_position((self._cursor.pose.position[0], y))
 
     def teleport(
         self,
@@ -68,7 +67,7 @@ class TNavigator:
     ) -> None:
         cursor = self._cursor
         old_x, old_y = cursor.pose.position
-        position = Vec2D(old_x if x is None else x, old_y if y is None else y)
+        position = (old_x if x is None else x, old_y if y is None else y)
         restarts_fill = cursor.fill is not None and not fill_gap
         cursor.save_undo_entry()
         if restarts_fill:
@@ -85,7 +84,7 @@ class TNavigator:
         self._turn_cursor((angle + half_turn) % (2 * half_turn) - half_turn)
 
     def home(self) -> None:
-        self._move_to_position(Vec2D(0, 0))
+        self._move_to_position((0, 0))
         self.setheading(0)
 
     def circle(
@@ -117,7 +116,7 @@ class TNavigator:
         self._cursor.full_circle = math.tau
 
     def pos(self) -> Vec2D:
-        return self._cursor.pose.position
+        return Vec2D(*self._cursor.pose.position)
 
     def xcor(self) -> float:
         return self._cursor.pose.position[0]

@@ -19,7 +19,7 @@ class TPen:
     _cursor: Cursor
 
     def _change_pen(self, **attributes: object) -> None:
-        changes = cast(dict[str, Any], attributes)
+        changes = cast("dict[str, Any]", attributes)
         self._cursor.change_pen(self._cursor.pen._replace(**changes))
 
     def _change_pen_if_different(self, name: str, value: object) -> None:

@@ -4,8 +4,8 @@ import math
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from .canvas import Point
 from .errors import TurtleGraphicsError
+from .vector import Point
 
 type Matrix = tuple[float, float, float, float]
 

@@ -104,7 +104,7 @@ class RawTurtle(TNavigator, ShapeControl, UnavailableTurtleMethods):
         for label in labels:
             cursor.add_mark("text", label | {"fill": color})
         if move:
-            end = Vec2D(round(right_x) / settings.scale[0], pose.position[1])
+            end = round(right_x) / settings.scale[0], pose.position[1]
             cursor.move_to(pose.move_to(end))
 
     def begin_poly(self) -> None:
@@ -116,7 +116,7 @@ class RawTurtle(TNavigator, ShapeControl, UnavailableTurtleMethods):
 
     def get_poly(self) -> tuple[Vec2D, ...] | None:
         vertices = self._cursor.vertices
-        return tuple(vertices) if vertices else None
+        return tuple(Vec2D(x, y) for x, y in vertices) if vertices else None
 
     @contextmanager
     def poly(self) -> Iterator[None]:

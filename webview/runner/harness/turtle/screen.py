@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from typing import Protocol
 
-from .canvas import Point, canvas, project_point
+from .canvas import canvas, project_point
 from .colors import Color, describe_color, encode_color, parse_color
 from .cursor import Cursor
 from .errors import TurtleGraphicsError, reject_image_file
@@ -13,6 +13,7 @@ from .settings import settings
 from .shapes import Shape, shapes_by_name
 from .timing import FRAME_DURATION_MS
 from .unavailable import UnavailableScreenMethods
+from .vector import Point
 from .window import Window
 
 # World coordinates span the window less this many pixels.

@@ -3,7 +3,7 @@
 import math
 from itertools import count
 
-from .canvas import Point, canvas
+from .canvas import canvas
 from .errors import TurtleGraphicsError
 from .pen_control import TPen
 from .pen_state import (
@@ -15,6 +15,7 @@ from .pen_state import (
 from .settings import settings
 from .shape_encoding import encode_stamp
 from .shapes import shapes_by_name
+from .vector import Point
 
 # On a desktop, the first stamp is the fifth item of the Tk canvas.
 _stamp_ids = count(5)

@@ -9,7 +9,7 @@ from .canvas import (
 from .colors import encode_color
 from .pen_state import PenState, get_shape_style
 from .shapes import ShapePart, shapes_by_name
-from .vector import Pose, Vec2D
+from .vector import Point, Pose, Vec2D
 
 type Polygon = dict[str, object]
 
@@ -17,14 +17,14 @@ type Polygon = dict[str, object]
 def encode_shape(shape_name: str, pen: PenState) -> list[Polygon]:
     """Return the shape at the origin, facing east."""
     return [
-        _encode_part(part, pen, Vec2D(0, 0), 0)
+        _encode_part(part, pen, (0, 0), 0)
         for part in shapes_by_name[shape_name].parts
     ]
 
 
 def encode_stamp(shape_name: str, pen: PenState, pose: Pose) -> list[Polygon]:
     """Return the shape at `pose`, with the colours of every part."""
-    origin = Vec2D(*project_point(pose.position))
+    origin = project_point(pose.position)
     pen_colors = pen.fillcolor, pen.pencolor
     parts = [
         ShapePart(points, colors or pen_colors)
@@ -35,7 +35,7 @@ def encode_stamp(shape_name: str, pen: PenState, pose: Pose) -> list[Polygon]:
 
 
 def _encode_part(
-    part: ShapePart, pen: PenState, origin: Vec2D, rotation: float
+    part: ShapePart, pen: PenState, origin: Point, rotation: float
 ) -> Polygon:
     style = get_shape_style(pen)
     points = style.transform_points(part.points)

@@ -3,10 +3,9 @@
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from .canvas import Point
 from .colors import parse_color
 from .errors import TurtleGraphicsError, reject_image_file
-from .vector import Vec2D
+from .vector import Point, Vec2D
 
 
 class ShapePart(NamedTuple):

@@ -3,8 +3,9 @@
 import re
 from typing import NamedTuple
 
-from .canvas import Point, encode_number
+from .canvas import encode_number
 from .errors import TurtleGraphicsError
+from .vector import Point
 
 _MAX_TEXT_LENGTH = 1_000
 _DEFAULT_POINT_SIZE = 10

@@ -1,7 +1,10 @@
 """Plane geometry."""
 
 import math
-from typing import NamedTuple, Self
+from dataclasses import dataclass
+from typing import Self
+
+type Point = tuple[float, float]
 
 
 class Vec2D(tuple[float, float]):
@@ -29,10 +32,13 @@ class Vec2D(tuple[float, float]):
 
     def rotate(self, angle: float) -> Vec2D:
         """Return the vector turned anticlockwise by `angle` degrees."""
-        x, y = self
-        radians = math.radians(angle)
-        cosine, sine = math.cos(radians), math.sin(radians)
-        return Vec2D(x * cosine - y * sine, y * cosine + x * sine)
+        return Vec2D(*_rotate_point(self[0], self[1], angle))
+
+
+def _rotate_point(x: float, y: float, degrees: float) -> Point:
+    radians = math.radians(degrees)
+    cosine, sine = math.cos(radians), math.sin(radians)
+    return x * cosine - y * sine, y * cosine + x * sine
 
 
 def _add_vectors(left: Vec2D, right: tuple[float, float]) -> Vec2D:
@@ -59,27 +65,32 @@ for _name, _operator in (
     setattr(Vec2D, _name, _operator)
 
 
-class Pose(NamedTuple):
-    position: Vec2D
+@dataclass
+class Pose:
+    """Never mutated. A frozen class or a NamedTuple is slower to create."""
+
+    position: Point
     # A unit vector.
-    direction: Vec2D
+    direction: Point
     # Degrees anticlockwise from east, including whole turns.
     rotation: float
 
-    def move_to(self, position: Vec2D) -> Pose:
+    def move_to(self, position: Point) -> Pose:
         return Pose(position, self.direction, self.rotation)
 
     def move_by(self, distance: float) -> Pose:
-        (x, y), (x_step, y_step) = self.position, self.direction
-        position = Vec2D(x + x_step * distance, y + y_step * distance)
+        x, y = self.position
+        x_step, y_step = self.direction
+        position = x + x_step * distance, y + y_step * distance
         return Pose(position, self.direction, self.rotation)
 
     def rotate_by(self, degrees: float) -> Pose:
-        direction = self.direction.rotate(degrees)
+        x_step, y_step = self.direction
+        direction = _rotate_point(x_step, y_step, degrees)
         return Pose(self.position, direction, self.rotation + degrees)
 
 
 def create_home_pose(mode: str) -> Pose:
     if mode == "logo":
-        return Pose(Vec2D(0.0, 0.0), Vec2D(0.0, 1.0), 90)
-    return Pose(Vec2D(0.0, 0.0), Vec2D(1.0, 0.0), 0)
+        return Pose((0.0, 0.0), (0.0, 1.0), 90.0)
+    return Pose((0.0, 0.0), (1.0, 0.0), 0.0)
