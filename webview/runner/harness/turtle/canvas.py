@@ -28,7 +28,7 @@ def encode_number(value: float) -> float:
     """Round `value`, and make it finite, as JSON requires."""
     number = float(value)
     if -_MAX_MAGNITUDE < number < _MAX_MAGNITUDE:
-        # Several times as fast as `round(number, 2)`.
+        # `round(number, 2)` is slower: it converts to a decimal string.
         return math.floor(number * 100.0 + 0.5) / 100
     return 0 if math.isnan(number) else math.copysign(_MAX_MAGNITUDE, number)
 

@@ -1,10 +1,11 @@
 """The methods that set and query a turtle's pen."""
 
 from collections.abc import Mapping
-from typing import Any, cast
+from typing import cast
 
 from .colors import Color, describe_color, parse_color
 from .cursor import Cursor
+from .pen_state import replace_fields
 
 _SPEEDS_BY_NAME: dict[object, int] = {
     "slowest": 1,
@@ -19,13 +20,13 @@ class TPen:
     _cursor: Cursor
 
     def _change_pen(self, **attributes: object) -> None:
-        changes = cast("dict[str, Any]", attributes)
-        self._cursor.change_pen(self._cursor.pen._replace(**changes))
+        self._cursor.change_pen(replace_fields(self._cursor.pen, attributes))
 
     def _change_pen_if_different(self, name: str, value: object) -> None:
         """Add no undo entry when the attribute `name` already has `value`."""
-        if getattr(self._cursor.pen, name) != value:
-            self._change_pen(**{name: value})
+        pen = self._cursor.pen
+        if getattr(pen, name) != value:
+            self._cursor.change_pen(replace_fields(pen, {name: value}))
 
     def pen(
         self, pen: Mapping[str, object] | None = None, **pendict: object

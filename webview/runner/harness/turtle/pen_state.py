@@ -27,6 +27,17 @@ class PenState(NamedTuple):
     tilt: float = 0.0
 
 
+_FIELD_INDEXES = {name: index for index, name in enumerate(PenState._fields)}
+
+
+def replace_fields(pen: PenState, changes: dict[str, object]) -> PenState:
+    """Return a copy of `pen` with `changes`, faster than `_replace` does."""
+    values: list[object] = list(pen)
+    for name, value in changes.items():
+        values[_FIELD_INDEXES[name]] = value
+    return PenState._make(values)
+
+
 def compose_matrix(pen: PenState) -> Matrix:
     """Return the matrix that stretches, then shears, then tilts a shape."""
     width, length = pen.stretchfactor

@@ -1,7 +1,6 @@
 """Plane geometry."""
 
 import math
-from dataclasses import dataclass
 from typing import Self
 
 type Point = tuple[float, float]
@@ -65,15 +64,17 @@ for _name, _operator in (
     setattr(Vec2D, _name, _operator)
 
 
-@dataclass
 class Pose:
-    """Never mutated. A frozen class or a NamedTuple is slower to create."""
+    """Never mutated. A NamedTuple is several times as slow to create."""
 
-    position: Point
-    # A unit vector.
-    direction: Point
-    # Degrees anticlockwise from east, including whole turns.
-    rotation: float
+    def __init__(
+        self, position: Point, direction: Point, rotation: float
+    ) -> None:
+        self.position = position
+        # A unit vector.
+        self.direction = direction
+        # Degrees anticlockwise from east, including whole turns.
+        self.rotation = rotation
 
     def move_to(self, position: Point) -> Pose:
         return Pose(position, self.direction, self.rotation)
