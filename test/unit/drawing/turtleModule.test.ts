@@ -43,6 +43,14 @@ it('loads no turtle code until it is imported', async () => {
   expect(stdout).toBe('[]\n');
 });
 
+it('names the class of the screen as CPython does', async () => {
+  const { error } = await runCode(`${PRELUDE}Screen().bgcolour("red")`);
+
+  expect(error?.message).toBe(
+    "'_Screen' object has no attribute 'bgcolour'. Did you mean: 'bgcolor'?",
+  );
+});
+
 describe('drawing', () => {
   it.each([
     ['draws upwards as negative y', 'fd(10); lt(90); fd(20)', ['M0 0L10 0L10 -20']],

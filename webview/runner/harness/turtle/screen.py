@@ -154,7 +154,13 @@ class TurtleScreen(Window, Prompts, UnavailableScreenMethods):
     resetscreen = reset
 
 
-_screen = TurtleScreen()
+class _Screen(TurtleScreen):
+    """The class that a desktop names in an AttributeError of the screen."""
+
+    __module__ = "turtle"
+
+
+_screen = _Screen()
 
 
 def _get_screen() -> TurtleScreen:
