@@ -35,7 +35,8 @@ export function createLineElement(
 }
 
 function createPolygonElement({ points, fill, stroke, width }: Polygon): PathElement {
-  const pathData = `M${points.map((point) => point.join(' ')).join('L')}Z`;
+  // Android's path parser throws for a command without coordinates.
+  const pathData = points.length > 0 ? `M${points.map((point) => point.join(' ')).join('L')}Z` : '';
   return { kind: 'path', pathData, fill, stroke, width };
 }
 

@@ -24,6 +24,12 @@ function listPaths(commands: DrawingCommand[]) {
   return elements.filter((element) => element.kind === 'path');
 }
 
+it('gives a polygon without points an empty path', () => {
+  const polygon = { points: [], fill: '#ff0000', stroke: null, width: 1 };
+
+  expect(listPaths([['polygon', polygon, 0]])).toMatchObject([{ pathData: '' }]);
+});
+
 describe('bounds', () => {
   it('fits a drawing with a margin, and pads a narrow side', () => {
     const { bounds } = createTimeline([...RED_TURTLE, ['line', 0, 998, 0, 0, 1]]);
