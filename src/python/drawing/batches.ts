@@ -67,7 +67,7 @@ function batchSimilarLines(
 
 /**
  * Groups `allMarks` into batches, from the bottom up. The result is exact if its lines need at most
- * `maxLineBatchCount` batches. Otherwise lines are grouped by ever less similar styles until they do.
+ * `maxLineBatchCount` batches. Otherwise their styles are quantised more coarsely until they do.
  */
 export function batchMarks(allMarks: Mark[], maxLineBatchCount: number): Batch[] {
   const marks = allMarks.filter((mark) => mark.kind !== 'line' || mark.stroke);

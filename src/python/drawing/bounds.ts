@@ -7,7 +7,7 @@ const MARGIN_RATIO = 0.06;
 /** The device's font can be this much wider than a label's estimate. */
 const MAX_LABEL_WIDTH_RATIO = 1.15;
 
-/** The window of a program that sets none. It keeps one stray line from shrinking the rest away. */
+/** The window of a program that sets none. It limits the effect of an outlier on the scale. */
 export const DEFAULT_WINDOW: Bounds = { left: -2500, top: -2500, right: 2500, bottom: 2500 };
 
 export function createEmptyBounds(): Bounds {
@@ -54,9 +54,9 @@ function intersectBounds(first: Bounds, second: Bounds): Bounds | undefined {
   return left <= right && top <= bottom ? { left, top, right, bottom } : undefined;
 }
 
-/** Returns the area to show: the part of `content` that is inside `window`, with a margin. */
-export function computeViewBounds(content: Bounds, window: Bounds): Bounds {
-  const bounds = intersectBounds(content, window) ?? { left: 0, top: 0, right: 0, bottom: 0 };
+/** Returns the part of `content` that is inside `windowBounds`, with a margin. */
+export function computeViewBounds(content: Bounds, windowBounds: Bounds): Bounds {
+  const bounds = intersectBounds(content, windowBounds) ?? { left: 0, top: 0, right: 0, bottom: 0 };
   const { left, top, right, bottom } = bounds;
   const margin = getLongestSide(bounds) * MARGIN_RATIO;
   const xMargin = Math.max(margin, (MIN_VIEW_SIZE - (right - left)) / 2);

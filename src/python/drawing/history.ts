@@ -1,4 +1,4 @@
-/** The values of something that changes, each with the command count from which it applies. */
+/** The successive values of a property, each with the command count from which it applies. */
 export interface History<Value> {
   commandCounts: number[];
   values: Value[];

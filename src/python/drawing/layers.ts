@@ -18,7 +18,7 @@ const MIN_LAYER_MARK_COUNT = 250;
 /** Shared by all layers. */
 const MAX_LINE_ELEMENT_COUNT = 1_000;
 
-/** As a share of the drawing's size. Keeps the lines of a very large drawing visible. */
+/** A fraction of the drawing's size. Keeps the lines of a very large drawing visible. */
 const MIN_LINE_WIDTH_RATIO = 1 / 600;
 
 export interface Layer {

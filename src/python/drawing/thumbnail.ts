@@ -16,11 +16,11 @@ const MAX_LABEL_LENGTH = 40;
 /** Shared by all polygons. */
 const MAX_POLYGON_POINT_COUNT = 800;
 
-/** Shares of the drawing's size. */
+/** Fractions of the drawing's size. */
 const MIN_LINE_LENGTH_RATIO = 1 / 40;
 const MIN_LINE_WIDTH_RATIO = 1 / 80;
 
-/** Sampling by an irrational step cannot fall in step with a cycle of colours or directions. */
+/** An irrational sampling step avoids aliasing with a cycle of colours or directions. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 function sampleMarks(marks: Mark[], approximateCount: number): Mark[] {

@@ -68,7 +68,7 @@ export function createTimeline(commands: DrawingCommand[]): Timeline {
     durationMs: 0,
   };
   const { marks, turtles } = timeline;
-  let window = DEFAULT_WINDOW;
+  let windowBounds = DEFAULT_WINDOW;
   let commandCount = 0;
 
   function addMark(graphic: Graphic, zIndex = marks.length): void {
@@ -126,7 +126,7 @@ export function createTimeline(commands: DrawingCommand[]): Timeline {
         break;
       case 'window': {
         const [, [left, top], [right, bottom]] = command;
-        window = { left, top, right, bottom };
+        windowBounds = { left, top, right, bottom };
         break;
       }
       case 'title':
@@ -147,5 +147,5 @@ export function createTimeline(commands: DrawingCommand[]): Timeline {
     timeline.endTimesMs.push(timeline.durationMs);
   }
   marks.sort((first, second) => first.zIndex - second.zIndex || first.shownAt - second.shownAt);
-  return { ...timeline, bounds: computeViewBounds(computeContentBounds(timeline), window) };
+  return { ...timeline, bounds: computeViewBounds(computeContentBounds(timeline), windowBounds) };
 }

@@ -28,7 +28,7 @@ export interface Label {
   y: number;
   /** An estimate. */
   width: number;
-  /** The share of the width that lies left of `x`. */
+  /** The fraction of the width that lies left of `x`. */
   alignment: 0 | 0.5 | 1;
   fill: Color;
   fontFamily: 'sans-serif' | 'serif' | 'monospace';

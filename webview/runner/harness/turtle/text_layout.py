@@ -15,7 +15,7 @@ _PIXELS_PER_POINT = 96 / 72
 _LINE_HEIGHT = 1.15
 _DESCENT = 0.22
 
-# The share of the text's width that lies left of the turtle.
+# The fraction of the text's width that lies left of the turtle.
 _ALIGNMENTS = {"left": 0, "center": 0.5, "right": 1}
 
 _STYLES = {"normal", "bold", "roman", "italic", "underline", "overstrike"}

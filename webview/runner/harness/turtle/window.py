@@ -10,7 +10,7 @@ _MAX_TITLE_LENGTH = 60
 
 
 def _convert_to_pixels(size: float, monitor_size: int) -> int:
-    """A float `size` of at most 1 is a share of `monitor_size`."""
+    """A float `size` of at most 1 is a fraction of `monitor_size`."""
     is_ratio = isinstance(size, float) and 0 <= size <= 1
     return int(size * monitor_size if is_ratio else size)
 
