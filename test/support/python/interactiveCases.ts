@@ -101,6 +101,11 @@ export const INTERACTIVE_CASES: InteractiveCase[] = [
     expectedScreen: `${'a'.repeat(10_000)}\n…\nName?`,
   },
   {
+    name: 'shows a prompt of several writes after truncated output',
+    code: 'print("a" * 20000)\nprint("Your", end=" ")\ninput("name?")',
+    expectedScreen: `${'a'.repeat(10_000)}\n…\nYour name?`,
+  },
+  {
     name: 'does not count overwritten text towards the output limit',
     code: 'for number in range(20000): print(f"\\r{number}", end="")\nprint(" done")',
     expectedScreen: '19999 done',
@@ -135,6 +140,7 @@ export const REPLAYED_EXPRESSIONS = [
   'sqlite3.connect("").execute("select random()").fetchone()',
   'datetime.datetime.now()',
   'time.perf_counter_ns()',
+  'time.sleep(0.001), time.process_time_ns()',
   'time.monotonic(), sum(time.time_ns() for _ in range(10000))',
   'os.stat("main.py").st_mtime',
   'builtins.list(set("abcdefgh"))',

@@ -20,6 +20,14 @@ interface OutputLimiter {
   takeEvents: () => RunEvent[];
 }
 
+/** Returns the last MAX_PROMPT_LENGTH code points of the unfinished last line of `text`. */
+function extractPrompt(text: string): string {
+  const lastLine = text.slice(text.lastIndexOf('\n') + 1);
+  // A code point has up to two UTF-16 units.
+  const codePoints = Array.from(lastLine.slice(-2 * MAX_PROMPT_LENGTH));
+  return codePoints.slice(-MAX_PROMPT_LENGTH).join('');
+}
+
 /** Limiting inside the worker keeps an endless `print` loop from filling the message queue. */
 export function createOutputLimiter(): OutputLimiter {
   const terminal = createTerminal();
@@ -54,8 +62,11 @@ export function createOutputLimiter(): OutputLimiter {
   }
 
   function writeChunk(chunk: OutputChunk): void {
-    if (droppedChunk) droppedChunk = chunk;
-    else writeUpToLimit(chunk);
+    if (droppedChunk) {
+      droppedChunk = { ...chunk, text: extractPrompt(droppedChunk.text) + chunk.text };
+    } else {
+      writeUpToLimit(chunk);
+    }
     if (droppedChunk) resumeAtLastClear(droppedChunk);
   }
 
@@ -67,9 +78,8 @@ export function createOutputLimiter(): OutputLimiter {
   function restorePrompt(): void {
     if (!droppedChunk) return;
     const { stream, text } = droppedChunk;
-    const lastLine = Array.from(text.slice(text.lastIndexOf('\n') + 1));
     resetLimit();
-    writeUpToLimit({ stream, text: lastLine.slice(-MAX_PROMPT_LENGTH).join('') });
+    writeUpToLimit({ stream, text: extractPrompt(text) });
   }
 
   function takeEvents(): RunEvent[] {
