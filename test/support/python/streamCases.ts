@@ -82,6 +82,11 @@ export const STREAM_CASES: ProgramCase[] = [
     expected: createSuccessResult('<built-in function input>\n'),
   },
   {
+    name: 'documents input as the built-in function',
+    code: 'import pydoc\nprint(pydoc.plaintext.document(input).split(".")[0])',
+    expected: createSuccessResult("input(prompt='', /)\n    Read a string from standard input\n"),
+  },
+  {
     name: 'keeps exactly 10,000 characters whole',
     code: 'print("x" * 9999)',
     expected: { stdout: `${'x'.repeat(9999)}\n`, isTruncated: false },

@@ -6,7 +6,8 @@ import io
 import sys
 from collections.abc import Callable
 from contextlib import redirect_stdout
-from typing import BinaryIO
+from functools import update_wrapper
+from typing import BinaryIO, Self
 
 from .host import InputMode, host
 
@@ -19,7 +20,12 @@ class _Input:
     """Replaces `input`, and prints like it when a program omits the call."""
 
     def __init__(self, read_line: _LineReader) -> None:
+        update_wrapper(self, _builtin_input)
         self._read_line = read_line
+
+    def __get__(self, instance: object, owner: object = None) -> Self:
+        """Make `help` document this object as a function."""
+        return self
 
     def __call__(self, *args: object, **kwargs: object) -> str:
         return self._read_line(
