@@ -29,6 +29,17 @@ export const DESKTOP_CASES: ProgramCase[] = [
     expected: createSuccessResult('awake\n'),
   },
   {
+    name: 'excludes a sleep from process_time',
+    code: joinLines(
+      'from time import monotonic, process_time, sleep',
+      'start_time, start_cpu_time = monotonic(), process_time()',
+      'sleep(0.02)',
+      'cpu_duration = process_time() - start_cpu_time',
+      'print(monotonic() - start_time - cpu_duration > 0.019)',
+    ),
+    expected: createSuccessResult('True\n'),
+  },
+  {
     name: 'runs exit handlers, then finalizers',
     code: joinLines(
       'import atexit',

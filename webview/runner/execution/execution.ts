@@ -16,7 +16,7 @@ import { createReporter, type Reporter } from './reporter';
 /** A loop of shorter sleeps would post more messages than the app can show. */
 const MIN_FLUSHING_SLEEP_MS = 10;
 
-/** The outside world of one execution of a program: first as recorded, then live. */
+/** The system calls of one execution of a program. They replay its recording, then run live. */
 export interface Execution extends SystemCalls {
   reporter: Reporter;
   setInputMode: (mode: InputMode) => void;
@@ -33,6 +33,7 @@ export function createExecution(
   const startTime = clock.readTime();
   let deadline = performance.now() + timeLimitMs;
   let totalSleepMs = 0;
+  let blockedMicroseconds = 0;
 
   function createCheckpoint(writeCount: number): Checkpoint | undefined {
     const newReadings = clock.takeNewReadings();
@@ -57,20 +58,22 @@ export function createExecution(
   }
 
   function sleep(durationMs: number): void {
+    const sleepStartTime = clock.readTime();
     if (!clock.isReplaying()) {
       if (durationMs >= MIN_FLUSHING_SLEEP_MS) reporter.flushEvents();
       countSleep(durationMs);
       blockThread(durationMs);
     }
     // This reading marks the sleep as finished, so that a replay skips it.
-    clock.readTime();
+    blockedMicroseconds += clock.readTime() - sleepStartTime;
     reporter.flushIfDue();
   }
 
   function readInput(bytes: Uint8Array): number {
+    const readStartTime = clock.readTime();
     const byteCount = inputReader.readInput(bytes);
     // Files that are written from here on get a time after the wait for the answer.
-    clock.readTime();
+    blockedMicroseconds += clock.readTime() - readStartTime;
     return byteCount;
   }
 
@@ -81,6 +84,7 @@ export function createExecution(
     setInputMode: inputReader.setInputMode,
     readWallClock: clock.readTime,
     readMonotonicClock: () => clock.readTime() - startTime,
+    readProcessClock: () => clock.readTime() - startTime - blockedMicroseconds,
     getLastTime: clock.getLastTime,
     fillRandomBytes: createRandomSource(seed),
     writeOutput: reporter.writeOutput,

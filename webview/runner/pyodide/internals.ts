@@ -1,9 +1,10 @@
 /** The private members of Pyodide's Emscripten module. Check them when the pinned version changes. */
 import type { PyodideAPI, PyodideConfig } from 'pyodide';
 
-import type { GetSystemCalls } from './systemCalls';
+import type { GetSystemCalls, SystemCalls } from './systemCalls';
 
 const CLOCK_REALTIME = 0;
+const CLOCK_MONOTONIC = 1;
 
 interface EmscriptenModule {
   /** Growing the memory replaces this view. */
@@ -30,6 +31,12 @@ function getModule(pyodide: PyodideAPI): EmscriptenModule {
   return (pyodide as PyodideAPI & { _module: EmscriptenModule })._module;
 }
 
+function readClock(systemCalls: SystemCalls, clockId: number): number {
+  if (clockId === CLOCK_REALTIME) return systemCalls.readWallClock();
+  if (clockId === CLOCK_MONOTONIC) return systemCalls.readMonotonicClock();
+  return systemCalls.readProcessClock();
+}
+
 function redirectImports(
   imports: WasmImports,
   module: EmscriptenModule,
@@ -39,8 +46,7 @@ function redirectImports(
   imports.clock_time_get = (clockId, precision, address) => {
     const systemCalls = getSystemCalls();
     if (!systemCalls) return clock_time_get(clockId, precision, address);
-    const microseconds =
-      clockId === CLOCK_REALTIME ? systemCalls.readWallClock() : systemCalls.readMonotonicClock();
+    const microseconds = readClock(systemCalls, clockId);
     module.HEAP64[address / BigInt64Array.BYTES_PER_ELEMENT] = BigInt(microseconds) * 1000n;
     return 0;
   };

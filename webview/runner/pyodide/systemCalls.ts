@@ -1,4 +1,4 @@
-/** Routes everything that Python exchanges with the outside through one replaceable object. */
+/** Routes Python's standard streams, clocks and random bytes through one replaceable object. */
 import type { PyodideAPI } from 'pyodide';
 
 import type { OutputChunk } from '@/src/python/types';
@@ -8,13 +8,15 @@ export interface SystemCalls {
   readWallClock: () => number;
   /** Returns microseconds since the start of the program. */
   readMonotonicClock: () => number;
+  /** Like `readMonotonicClock`, without the time spent in sleeps and input requests. */
+  readProcessClock: () => number;
   /** Returns the latest result of `readWallClock`, without a new reading. */
   getLastTime: () => number;
   fillRandomBytes: (bytes: Uint8Array) => void;
   /** Returns the number of bytes copied to `bytes`, which is 0 at the end of the input. */
   readInput: (bytes: Uint8Array) => number;
   writeOutput: (stream: OutputChunk['stream'], bytes: Uint8Array) => void;
-  /** Called every few dozen loop iterations or calls of Python code. */
+  /** Called every few dozen loop iterations or calls, and whenever C code checks for signals. */
   handleTick: () => void;
 }
 
@@ -31,7 +33,10 @@ export function connectDevices({ FS }: PyodideAPI, getSystemCalls: GetSystemCall
     FS.registerDevice(FS.stat(path).rdev, {
       read: (_file, heap, offset, length) => readBytes(new Uint8Array(heap.buffer, offset, length)),
       write: (_file, heap, offset, length) => {
-        if (stream) getSystemCalls()?.writeOutput(stream, heap.subarray(offset, offset + length));
+        // `print(text, end="")` also writes its empty `end`.
+        if (stream && length > 0) {
+          getSystemCalls()?.writeOutput(stream, heap.subarray(offset, offset + length));
+        }
         return length;
       },
     });
