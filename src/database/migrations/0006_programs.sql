@@ -26,7 +26,7 @@ FROM (
 	SELECT history_id AS id, code, stdin, updated_at FROM draft_history
 	UNION ALL
 	SELECT program_id, code, stdin, updated_at FROM playground_draft, tab_program
-	WHERE program_id NOT IN (SELECT history_id FROM draft_history)
+	WHERE program_id NOT IN (SELECT history_id FROM draft_history) AND (code <> '' OR stdin <> '')
 );
 --> statement-breakpoint
 DROP TABLE `draft_history`;

@@ -72,6 +72,15 @@ describe('the drafts of version 2', () => {
     });
   });
 
+  it('gain no program for a cleared tab', async () => {
+    const { programs, tabProgram } = await migrateVersion2(
+      `UPDATE playground_draft SET history_id = 'new', code = '', stdin = ''`,
+    );
+
+    expect(programs).toHaveLength(4);
+    expect(tabProgram).toEqual({ id: 'new', code: '', stdin: '' });
+  });
+
   it('open the newest program in a tab that had no draft', async () => {
     const { tabProgram } = await migrateVersion2('DELETE FROM playground_draft');
 
