@@ -34,12 +34,19 @@ const STEPS: BuildStep[] = [
   },
   {
     name: 'code-editor',
-    inputPaths: ['webview', 'scripts/editor', 'scripts/webview', 'src/editor', 'src/theme'],
+    inputPaths: [
+      'webview',
+      'scripts/editor',
+      'scripts/webview',
+      'src/editor',
+      'src/python',
+      'src/theme',
+    ],
     buildOutput: buildEditorPage,
   },
   {
     name: 'content',
-    inputPaths: ['content', 'scripts/content', 'src/theme'],
+    inputPaths: ['content', 'scripts/content', 'src/content', 'src/theme'],
     buildOutput: buildContent,
   },
 ];
