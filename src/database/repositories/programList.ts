@@ -7,10 +7,10 @@ import type { ProgramFile } from '@/src/python/files';
 
 import type { Reader, Transaction } from '../database';
 import { listProgramFiles, replaceProgramFiles } from './programFiles';
-import { getProgram, selectTabProgram } from './programs';
+import { findTabSelection, getProgram, selectTabProgram } from './programs';
 import { addVersion, listVersions } from './programVersions';
 import { programFiles } from '../schema/programFiles';
-import { programs, tabProgram } from '../schema/programs';
+import { programs } from '../schema/programs';
 import { programVersions } from '../schema/programVersions';
 
 const CODE_PREFIX_LENGTH = 400;
@@ -104,7 +104,7 @@ export async function deleteProgram(
   const program = await getProgram(transaction, programId);
   const versions = await listVersions(transaction, documentKey);
   const files = await listProgramFiles(transaction, programId);
-  const wasOpen = (await transaction.select().from(tabProgram).get())?.programId === programId;
+  const wasOpen = (await findTabSelection(transaction))?.programId === programId;
 
   await transaction.delete(programs).where(eq(programs.id, programId));
   await transaction.delete(programVersions).where(eq(programVersions.documentKey, documentKey));

@@ -26,18 +26,25 @@ export async function findProgramName(reader: Reader, programId: string): Promis
   return row?.name ?? null;
 }
 
-/** Returns the tab's program or, before the tab has opened one, the last edited program. */
+/** Until the tab has selected a program, its selection is the last edited one. */
+export async function findTabSelection(reader: Reader): Promise<TabSelection | undefined> {
+  const selection = await reader.select().from(tabProgram).get();
+  if (selection) return selection;
+  const { id, updatedAt } = programs;
+  return reader
+    .select({ programId: id })
+    .from(programs)
+    .orderBy(desc(updatedAt), id)
+    .limit(1)
+    .get();
+}
+
 export async function findTabProgram(
   reader: Reader,
   examples: PlaygroundExample[],
 ): Promise<Program | null> {
-  const [lastEdited] = await reader
-    .select()
-    .from(programs)
-    .orderBy(desc(programs.updatedAt), programs.id)
-    .limit(1);
-  const tab = await reader.select().from(tabProgram).get();
-  if (!tab) return lastEdited ?? null;
+  const tab = await findTabSelection(reader);
+  if (!tab) return null;
 
   const saved = await reader.select().from(programs).where(eq(programs.id, tab.programId)).get();
   if (saved) return saved;
@@ -80,7 +87,7 @@ export async function saveProgram(
 
 export interface TabSelection {
   programId: string;
-  exampleId?: string;
+  exampleId?: string | null;
 }
 
 export async function selectTabProgram(

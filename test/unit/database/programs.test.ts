@@ -1,4 +1,4 @@
-import { listPrograms } from '@/src/database/repositories/programList';
+import { deleteProgram, listPrograms } from '@/src/database/repositories/programList';
 import {
   findTabProgram,
   saveProgram,
@@ -64,6 +64,14 @@ describe('findTabProgram', () => {
       code: 'race()',
       stdin: '3',
     });
+  });
+
+  it('returns a blank program once the last edited one that it fell back to is deleted', async () => {
+    await savePrograms({ id: 'older' }, { id: 'newer' });
+
+    await database.write(deleteProgram, { programId: 'newer', replacementId: 'blank' });
+
+    expect(await database.read(findTabProgram, EXAMPLES)).toMatchObject({ id: 'blank', code: '' });
   });
 
   it('returns empty code and stdin for a new program', async () => {

@@ -39,6 +39,13 @@ const saveInputs = fc.record({
   isTab: fc.boolean(),
 });
 
+function getTabProgramId({ tabProgramId, programs }: Model['expected']) {
+  const [lastEdited] = [...programs.values()].sort(
+    (left, right) => right.updatedAt.getTime() - left.updatedAt.getTime(),
+  );
+  return tabProgramId ?? lastEdited?.id;
+}
+
 function selectProgram({ expected }: Model, index: number) {
   return selectItem([...expected.programs.values()], index);
 }
@@ -68,9 +75,11 @@ const LIST_COMMANDS = [
     async (model, database, [index, shouldUndo]) => {
       const programId = selectProgram(model, index).id;
       const deletion = await database.write(deleteProgram, { programId, replacementId: 'new' });
+      if (getTabProgramId(model.expected) === programId) {
+        model.expected.tabProgramId = shouldUndo ? programId : 'new';
+      }
       if (shouldUndo) return database.write(restoreProgram, deletion);
       model.expected.programs.delete(programId);
-      if (model.expected.tabProgramId === programId) model.expected.tabProgramId = 'new';
     },
   ),
   defineCommand('delete file', 2, itemIndexes, async (model, database, index) => {
@@ -146,7 +155,7 @@ export const programModel: FeatureModel = {
       expect(files.map(({ path }) => path)).toEqual(filePaths);
     }
 
-    const expectedId = expected.tabProgramId ?? listed[0]?.id;
+    const expectedId = getTabProgramId(expected);
     const expectedProgram = expected.programs.get(expectedId);
     const tabProgram = await database.read(findTabProgram, []);
     expect(tabProgram?.id).toBe(expectedId);
