@@ -1,11 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +10,6 @@ import { MAX_CODE_LENGTH } from '@/src/python/limits';
 import { useServices } from '@/src/services/ServicesContext';
 import { showToast } from '@/src/stores/toastStore';
 import { useColors } from '@/src/theme/ThemeContext';
-import type { LocalWebViewHandle } from '@/src/webview/bridge';
 
 import type { EditorSession } from './useEditorSession';
 
@@ -44,7 +36,7 @@ interface EditorPageProps extends EditorDocumentProps {
 
 /** One mount of the CodeMirror page, synchronised with its props. */
 export function EditorPage({
-  session: { attachPage, callPage, completionStore, startTyping },
+  session: { pageRef, callPage, completionStore, startTyping },
   code,
   revision,
   errorLineNumber,
@@ -58,18 +50,11 @@ export function EditorPage({
   const { t } = useTranslation();
   const { WebView } = useServices();
   const colors = useColors();
-  const webViewRef = useRef<LocalWebViewHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const label = t('editor.label');
   const placeholder = t('editor.placeholder');
 
-  // Until the page is attached, callPage does nothing; so each effect below also runs on isReady.
-  // A layout effect detaches the page before the cleanup of an unmounting screen can call it.
-  useLayoutEffect(() => {
-    attachPage(isReady ? webViewRef.current : null);
-    return () => attachPage(null);
-  }, [attachPage, isReady]);
-
+  // callPage does nothing while pageRef is null, so each effect below also runs on isReady.
   useEffect(
     () => callPage('setOptions', { colors, fontSize, lineHeight, label, placeholder }),
     [callPage, isReady, colors, fontSize, lineHeight, label, placeholder],
@@ -101,7 +86,7 @@ export function EditorPage({
   return (
     <>
       <WebView
-        ref={webViewRef}
+        ref={isReady ? pageRef : null}
         assetModule={editorPageAsset}
         testID="code-editor"
         nestedScrollEnabled={isScrollable}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -33,7 +33,8 @@ export interface EditorSession {
   toggleExtraKeys: () => void;
   startTyping: (field: EditorField) => void;
   stopTyping: () => void;
-  attachPage: (page: LocalWebViewHandle | null) => void;
+  /** Null until the page is ready. */
+  pageRef: RefObject<LocalWebViewHandle | null>;
   callPage: <Name extends keyof EditorPageApi>(
     name: Name,
     ...args: Parameters<EditorPageApi[Name]>
@@ -55,10 +56,6 @@ export function useEditorSession(): EditorSession {
   const availableHeight = heightAboveKeyboard - (hasExtraKeys ? EXTRA_KEYS_HEIGHT : 0);
 
   const toggleExtraKeys = useCallback(() => setAreExtraKeysOpen((areOpen) => !areOpen), []);
-
-  const attachPage = useCallback<EditorSession['attachPage']>((page) => {
-    pageRef.current = page;
-  }, []);
 
   const callPage = useCallback<EditorSession['callPage']>(
     (name, ...args) => pageRef.current?.injectJavaScript(createCallScript(name, ...args)),
@@ -93,7 +90,7 @@ export function useEditorSession(): EditorSession {
     toggleExtraKeys,
     startTyping: setActiveField,
     stopTyping,
-    attachPage,
+    pageRef,
     callPage,
   };
 }

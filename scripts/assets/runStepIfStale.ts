@@ -9,7 +9,7 @@ export interface BuildStep {
   buildOutput: (outputDirectory: string) => Promise<void>;
 }
 
-function hashInputs(inputPaths: string[]): string {
+export function hashInputs(inputPaths: string[]): string {
   const filePaths = inputPaths
     .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())

@@ -24,8 +24,6 @@ html { -webkit-text-size-adjust: 100%; -webkit-tap-highlight-color: transparent;
 body { position: fixed; inset: 0; margin: 0; }
 </style>`,
     extraDirectives: ["style-src 'unsafe-inline'", 'font-src data:'],
-    // iOS otherwise zooms in on focus when the font size is under 16.
-    extraViewportOptions: ['maximum-scale=1'],
   });
   await writeFile(path.join(outputDirectory, EDITOR_PAGE_FILENAME), html);
 }

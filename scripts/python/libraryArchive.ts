@@ -1,38 +1,24 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { CompileOptions } from './compileLibraryWorker';
 import { startWorkerThread } from './startWorkerThread';
+import { hashInputs } from '../assets/runStepIfStale';
 
 const CACHE_DIRECTORY = path.join(__dirname, '../../node_modules/.cache/snakelet');
 const HARNESS_DIRECTORY = path.join(__dirname, '../../webview/runner/harness');
 const COMPILER_PATH = path.join(__dirname, 'compile_library.py');
-
-async function hashInputs(): Promise<string> {
-  const harnessPaths = (await readdir(HARNESS_DIRECTORY, { recursive: true }))
-    .filter((filename) => filename.endsWith('.py'))
-    .sort()
-    .map((filename) => path.join(HARNESS_DIRECTORY, filename));
-  const hash = createHash('sha256');
-  for (const inputPath of [
-    require.resolve('pyodide/package.json'),
-    COMPILER_PATH,
-    ...harnessPaths,
-  ]) {
-    hash.update(await readFile(inputPath));
-  }
-  return hash.digest('hex').slice(0, 16);
-}
 
 /**
  * Returns the path of the zip archive that holds the standard library and the harness as bytecode.
  * The archive is cached by the hash of its inputs.
  */
 export async function buildLibraryArchive(): Promise<string> {
-  const archivePath = path.join(CACHE_DIRECTORY, `python-library-${await hashInputs()}.zip`);
+  const inputHash = hashInputs([HARNESS_DIRECTORY, __dirname]);
+  const archivePath = path.join(CACHE_DIRECTORY, `python-library-${inputHash}.zip`);
   if (existsSync(archivePath)) return archivePath;
 
   const workerData: CompileOptions = {

@@ -11,7 +11,6 @@ export interface PageSource {
   extraScriptSources?: string[];
   /** Directives that relax `default-src 'none'`, such as `font-src data:`. */
   extraDirectives?: string[];
-  extraViewportOptions?: string[];
 }
 
 /** Returns a self-contained page whose Content Security Policy blocks every request. */
@@ -22,7 +21,6 @@ export function renderPage({
   trailingHtml = '',
   extraScriptSources = [],
   extraDirectives = [],
-  extraViewportOptions = [],
 }: PageSource): string {
   const scriptHash = createHash('sha256').update(script).digest('base64');
   const policy = [
@@ -32,14 +30,14 @@ export function renderPage({
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
-  const viewport = ['width=device-width', 'initial-scale=1', ...extraViewportOptions].join(', ');
 
+  // Without maximum-scale, iOS zooms in on a focused field whose font size is under 16.
   return `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
-<meta name="viewport" content="${viewport}">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <title>${title}</title>
 </head>
 <body>${bodyHtml}<script>${script}</script>${trailingHtml}</body>

@@ -52,7 +52,7 @@ export function usePagedQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<
   return useQuery({ ...options, gcTime: 0, placeholderData: keepPreviousData });
 }
 
-/** Like useDatabaseQuery, but each caller reads for itself, and no mutation makes it read again. */
+/** Like useDatabaseQuery, but with a cache entry for each caller, which no mutation invalidates. */
 export function useOneTimeQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   return useQuery({ ...useQueryOptions(query), queryKey: [useId(), ...query.key], gcTime: 0 });
 }

@@ -6,7 +6,7 @@ import { MAX_CODE_LENGTH } from '@/src/python/limits';
 
 const pasteRefusal = StateEffect.define();
 
-/** Goes by size, because an Android keyboard's clipboard sends no paste event. */
+/** Detects a paste by its length, because an Android keyboard's clipboard sends no paste event. */
 const sizeFilter = EditorState.transactionFilter.of((transaction) => {
   const { changes } = transaction;
   let insertedLength = 0;

@@ -53,7 +53,7 @@ export function useExerciseAttempt(
 
   return {
     ...workDocument,
-    // Failures stay in view as a guide while editing, but a pass says nothing about edited code.
+    // After an edit, a failed run stays visible, and a passed run is hidden as stale.
     run: hasPassedAllCases(run?.result) && !isPassed ? undefined : run,
     isRunning,
     isPassed,

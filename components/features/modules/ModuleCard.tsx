@@ -7,21 +7,18 @@ import { TestOffer } from '@/components/course/TestOffer';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
-import { countCompletedLessons, type CourseProgress } from '@/src/domain/progress';
+import { countCompletedLessons } from '@/src/domain/progress';
 import { findModuleTest } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ModuleHeader } from './ModuleHeader';
 
-interface ModuleCardProps {
-  module: Module;
-  progress: CourseProgress;
-}
-
-export function ModuleCard({ module, progress }: ModuleCardProps): ReactNode {
+export function ModuleCard({ module }: { module: Module }): ReactNode {
   const navigation = useRootNavigation();
   const catalog = useCatalog();
+  const progress = useCourseProgress();
   const lessons = catalog.getModuleLessons(module.id);
   const moduleTest = findModuleTest(catalog.tests, module.id);
   const currentLesson = progress.remainingLessons[0];

@@ -41,7 +41,7 @@ export function ModulesScreen(): ReactNode {
             {module.level !== modules[index - 1]?.level && (
               <SectionLabel label={t(`common.difficulty.${module.level}`)} />
             )}
-            <ModuleCard module={module} progress={progress} />
+            <ModuleCard module={module} />
           </View>
         ))}
       </ScreenScrollView>

@@ -32,7 +32,7 @@ function CodeThumbnail({ code }: { code: string }): ReactNode {
     ));
 }
 
-/** Reads for itself, so that only the pictures of rendered rows are in memory. */
+/** Has its own query, so that only the pictures of rendered rows are in memory. */
 function DrawingThumbnail({ programId }: { programId: string }): ReactNode {
   const { data: picture } = useThumbnail(programId);
   return picture && <StaticDrawing picture={picture} />;

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ContentIconTile } from '@/components/course/ContentIconTile';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +12,7 @@ import type { Project } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 import { ProjectBadges } from './ProjectBadges';
+import { ProjectIconTile } from './ProjectIconTile';
 
 export function ProjectCard({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     >
       <Card className="gap-2.5">
-        <ListRow leading={<ContentIconTile item={project} />} title={title} detail={summary} />
+        <ListRow leading={<ProjectIconTile project={project} />} title={title} detail={summary} />
         <View className="flex-row items-center gap-1.5 rounded-tile bg-code-background px-3 py-2.5">
           <Icon icon={ChevronRight} color="primary" size={12} strokeWidth={2.6} />
           <Text variant="caption" font="mono" color="codeText" numberOfLines={1} className="flex-1">

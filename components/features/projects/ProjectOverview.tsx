@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ContentIconTile } from '@/components/course/ContentIconTile';
 import { LessonLink } from '@/components/course/LessonLink';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Card } from '@/components/ui/Card';
@@ -10,13 +9,14 @@ import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
 
 import { ProjectBadges } from './ProjectBadges';
+import { ProjectIconTile } from './ProjectIconTile';
 
 export function ProjectOverview({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="gap-3 pb-2">
       <View className="flex-row items-center gap-3">
-        <ContentIconTile item={project} />
+        <ProjectIconTile project={project} />
         <ProjectBadges project={project} />
       </View>
       <MarkdownText source={project.overview} />

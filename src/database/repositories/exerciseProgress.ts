@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
 import { getExerciseKey, type WithVersions } from '@/src/editor/versions';
@@ -55,10 +55,6 @@ export async function markExerciseSolved(
   // An existing row can be newer than `work`, because editing continues during grading.
   await transaction
     .insert(exerciseProgress)
-    .values({ ...work, startedAt: now })
-    .onConflictDoNothing();
-  await transaction
-    .update(exerciseProgress)
-    .set({ solvedAt: now })
-    .where(and(eq(exerciseId, work.exerciseId), isNull(solvedAt)));
+    .values({ ...work, startedAt: now, solvedAt: now })
+    .onConflictDoUpdate({ target: exerciseId, set: { solvedAt: now }, setWhere: isNull(solvedAt) });
 }

@@ -85,7 +85,7 @@ function listCandidates(state: EditorState, from: number, textBefore: string): s
   return [...COMMON_STATEMENT_STARTS, ...names, ...STATEMENT_KEYWORDS, ...EXPRESSION_STARTS];
 }
 
-/** Returns the completions of the word that ends at the cursor. Case is ignored, to save Shift. */
+/** Returns the completions of the word that ends at the cursor. Matching is case-insensitive. */
 export function findCompletions(state: EditorState): CompletionList {
   const { head, empty: isCursor } = state.selection.main;
   const isInsideWord = getTrailingWord(state.sliceDoc(head, head + 1)) !== '';

@@ -94,7 +94,7 @@ export function listMembers(state: EditorState, receiver: string): string[] {
   const programMethods = listCaptures(code, /^[ \t]+def (?!__)([\p{L}\d_]+)/gmu)
     .filter((name) => !programMembers.includes(name))
     .map((name) => `${name}()`);
-  // The type is a guess, so the members of other types follow.
+  // The type is inferred heuristically, so the members of other types follow.
   const otherMembers = receiver === 'self' ? [] : ALL_TYPE_MEMBERS;
   return [...typeMembers, ...programMembers, ...programMethods, ...otherMembers];
 }

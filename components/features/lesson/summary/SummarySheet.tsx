@@ -1,7 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TestOffer } from '@/components/course/TestOffer';
+import { Button } from '@/components/ui/Button';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { Lesson } from '@/src/content/types';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
@@ -11,8 +14,8 @@ import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import type { CompletionController } from '../useLessonCompletion';
+import { ContinueButton } from './ContinueButton';
 import { SkippedActivitiesRow } from './SkippedActivitiesRow';
-import { ContinueButton, OfferButtons } from './SummaryButtons';
 import { SummaryHeading } from './SummaryHeading';
 import { SummaryStatistics } from './SummaryStatistics';
 
@@ -31,11 +34,12 @@ export function SummarySheet({
   mode,
   lesson,
   activities,
-  completion,
+  completion: { acceptOffer, openNextLesson },
   onSelectBlock,
   onOpenLesson,
   onDismiss,
 }: SummarySheetProps): ReactNode {
+  const { t } = useTranslation();
   const { tests, getModule } = useCatalog();
   const { remainingLessons } = useCourseProgress();
   const module = getModule(lesson.moduleId);
@@ -64,7 +68,14 @@ export function SummarySheet({
       </SheetScrollView>
       <View className="gap-1 px-5 pb-3">
         {isOffer ? (
-          <OfferButtons onAccept={completion.acceptOffer} onDecline={completion.openNextLesson} />
+          <>
+            <Button label={t('learn.summary.acceptOffer')} icon={Check} onPress={acceptOffer} />
+            <Button
+              variant="ghost"
+              label={t('learn.summary.declineOffer')}
+              onPress={openNextLesson}
+            />
+          </>
         ) : (
           <ContinueButton
             nextLesson={remainingLessons[0]}

@@ -1,26 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { Lesson } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-
-interface OfferButtonsProps {
-  onAccept: () => void;
-  onDecline: () => void;
-}
-
-export function OfferButtons({ onAccept, onDecline }: OfferButtonsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Button label={t('learn.summary.acceptOffer')} icon={Check} onPress={onAccept} />
-      <Button variant="ghost" label={t('learn.summary.declineOffer')} onPress={onDecline} />
-    </>
-  );
-}
 
 interface ContinueButtonProps {
   /** `undefined` when the course is complete. */
