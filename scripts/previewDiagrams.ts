@@ -1,25 +1,37 @@
 /** Usage: npm run content:diagrams -- [PATH…] */
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import sharp from 'sharp';
 
-import { renderDiagramPreview } from '@/scripts/content/diagrams/renderDiagram';
-import { CONTENT_DIRECTORY, listFiles, ROOT_DIRECTORY } from '@/scripts/content/paths';
+import { DIAGRAM_WIDTH, renderDiagram } from '@/scripts/content/diagrams/renderDiagram';
+import { THEME_NAMES, type ThemeName } from '@/scripts/content/diagrams/stylesheet';
+import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
+import { formatProblem } from '@/scripts/content/problems';
+import { loadContent } from '@/scripts/content/source/loadContent';
+import tokens from '@/src/theme/tokens.json';
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/diagrams');
+const OUTPUT_DIRECTORY = 'build/diagrams';
+const PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 
-const paths = process.argv.slice(2);
-const diagramFiles = listFiles(paths.length > 0 ? paths : [CONTENT_DIRECTORY]).filter(
-  (file) => path.basename(file) === 'diagram.svg',
-);
-
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const file of diagramFiles) {
-  const outputFile = path.join(OUTPUT_DIRECTORY, `${path.basename(path.dirname(file))}.png`);
-  try {
-    writeFileSync(outputFile, renderDiagramPreview(readFileSync(file, 'utf8')));
-    console.log(path.relative(ROOT_DIRECTORY, outputFile));
-  } catch (error) {
-    console.error(`${path.relative(ROOT_DIRECTORY, file)}: ${String(error)}`);
-    process.exitCode = 1;
-  }
+/** Returns a PNG of the diagram on its card's surface colour. */
+function renderCard(svg: string, themeName: ThemeName): Promise<Buffer> {
+  const background = tokens[themeName].surface;
+  return sharp(renderDiagram(svg, themeName, 2 * DIAGRAM_WIDTH).asPng())
+    .flatten({ background })
+    .extend({ ...PADDING, background })
+    .toBuffer();
 }
+
+async function writePreviews(paths: string[]): Promise<void> {
+  const { source, problems } = loadContent(CONTENT_DIRECTORY, paths.length > 0 ? paths : undefined);
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const { lessonId, svg } of source.diagrams) {
+    const cards = await Promise.all(THEME_NAMES.map((themeName) => renderCard(svg, themeName)));
+    const outputFile = path.join(OUTPUT_DIRECTORY, `${lessonId}.png`);
+    await sharp(cards, { join: { across: cards.length } }).toFile(outputFile);
+    console.log(outputFile);
+  }
+  if (problems.length > 0) throw new Error(problems.map(formatProblem).join('\n'));
+}
+
+void writePreviews(process.argv.slice(2));

@@ -5,7 +5,7 @@ import { checkDuplicateQuestions, measureBalance } from '@/scripts/content/check
 import { checkReferences } from '@/scripts/content/checks/checkReferences';
 import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
-import { formatProblem, getErrorMessage, type Problem } from '@/scripts/content/problems';
+import { formatProblem } from '@/scripts/content/problems';
 import { createInterpreter } from '@/scripts/content/python/interpreter';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
@@ -16,25 +16,10 @@ import { createNodeRunner } from '@/scripts/python/nodeRunner';
 
 const FULL_RUN_RUNNER_COUNT = 2;
 
-async function runRecordChecks(source: ContentSource, runnerCount: number): Promise<Problem[][]> {
-  const runners = await Promise.all(Array.from({ length: runnerCount }, () => createNodeRunner()));
-  try {
-    return await verifyRecords(source, runners.map(createInterpreter));
-  } finally {
-    await Promise.all(runners.map((runner) => runner.close()));
-  }
-}
-
 function printBalance(source: ContentSource): void {
   for (const [pool, questions] of Object.entries(getQuestionPools(source))) {
     if (questions.length === 0) continue;
-    const { indexPercents, longestPercent, mostSimilarPercent, proofPercent } =
-      measureBalance(questions);
-    console.log(
-      `${pool} pool, ${questions.length} questions: correctIndex 0 to 3 ` +
-        `${indexPercents.join('% / ')}%, longest option correct ${longestPercent}%, ` +
-        `most similar option correct ${mostSimilarPercent}%, with a proof ${proofPercent}%`,
-    );
+    console.log(`${pool} pool, ${questions.length} questions:`, measureBalance(questions));
   }
 }
 
@@ -50,12 +35,19 @@ async function verifyContent(paths: string[]): Promise<void> {
   const { source, problems } = loadContent(CONTENT_DIRECTORY, isFullRun ? undefined : paths);
   // Ids and programs must be unique in the whole course, whichever paths are verified.
   const course = isFullRun ? source : loadContent(CONTENT_DIRECTORY).source;
+  const runnerCount = isFullRun ? FULL_RUN_RUNNER_COUNT : 1;
+  const runners = await Promise.all(Array.from({ length: runnerCount }, createNodeRunner));
+  const contexts = runners
+    .map(createInterpreter)
+    .map((interpreter) => ({ interpreter, source: course }));
+  const recordResults = await verifyRecords(source, contexts);
+  await Promise.all(runners.map((runner) => runner.close()));
   const results = [
     ...problems.map((problem) => [problem]),
     checkReferences(course),
     checkDuplicateQuestions(listQuestions(course)),
     checkDuplicateTasks(listTasks(course), listQuestions(course)),
-    ...(await runRecordChecks(source, isFullRun ? FULL_RUN_RUNNER_COUNT : 1)),
+    ...recordResults,
     ...(isFullRun ? [checkCourse(source)] : []),
   ];
 
@@ -67,7 +59,4 @@ async function verifyContent(paths: string[]): Promise<void> {
   if (failedCount > 0) process.exitCode = 1;
 }
 
-verifyContent(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
-});
+void verifyContent(process.argv.slice(2));

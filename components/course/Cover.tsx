@@ -3,9 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COVER_IMAGES } from '@/assets/generated/covers';
+import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
 import { Text } from '@/components/ui/Text';
-import type { Difficulty } from '@/src/content/types';
+import type { Difficulty, Module } from '@/src/content/types';
 import { COVER_GRADIENTS } from '@/src/theme/coverGradients';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
@@ -23,12 +23,6 @@ const BANNER_SPACING = 36;
 /** The width in ems of the longest word in a title, "Comprehensions". */
 const MIN_TITLE_WIDTH_EM = 8.4;
 
-/** What a cover belongs to, such as a module. */
-interface CoverOwner {
-  id: string;
-  level: Difficulty;
-}
-
 function CoverGradient({ level }: { level: Difficulty }): ReactNode {
   return (
     <LinearGradient
@@ -41,15 +35,16 @@ function CoverGradient({ level }: { level: Difficulty }): ReactNode {
 }
 
 function CoverMotif({ id, width }: { id: string; width: number }): ReactNode {
+  const height = width / MOTIF_ASPECT_RATIO;
   return (
     <View aria-hidden>
-      <Image source={COVER_IMAGES[id]} style={{ width, height: width / MOTIF_ASPECT_RATIO }} />
+      <Image source={CONTENT_IMAGES[`${id}-cover`]} style={{ width, height }} />
     </View>
   );
 }
 
 /** Decorative, so it leaves its width to the text beside it when system text is large. */
-export function CoverTile({ owner, size = 48 }: { owner: CoverOwner; size?: number }): ReactNode {
+export function CoverTile({ module, size = 48 }: { module: Module; size?: number }): ReactNode {
   const isLargeText = useIsLargeText();
   if (isLargeText) return null;
   return (
@@ -57,17 +52,17 @@ export function CoverTile({ owner, size = 48 }: { owner: CoverOwner; size?: numb
       className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
     >
-      <CoverGradient level={owner.level} />
-      <CoverMotif id={owner.id} width={size * TILE_MOTIF_RATIO} />
+      <CoverGradient level={module.level} />
+      <CoverMotif id={module.id} width={size * TILE_MOTIF_RATIO} />
     </View>
   );
 }
 
 interface CoverBannerProps {
-  owner: CoverOwner;
+  module: Module;
   overline: string;
   title: string;
-  /** Leave it out inside a button. */
+  /** Omitted inside a button, which cannot contain a heading. */
   titleRole?: 'heading';
   /** Sets the corner radii. */
   className: string;
@@ -77,7 +72,7 @@ interface CoverBannerProps {
 
 /** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
 export function CoverBanner({
-  owner,
+  module,
   overline,
   title,
   titleRole,
@@ -96,7 +91,7 @@ export function CoverBanner({
         className,
       )}
     >
-      <CoverGradient level={owner.level} />
+      <CoverGradient level={module.level} />
       <View className="absolute -right-12 -top-24 h-[212px] w-[212px] rounded-full bg-on-hero/[0.07]" />
       <View className="flex-1 gap-1">
         <Text variant="overline" color="onHero">
@@ -113,7 +108,7 @@ export function CoverBanner({
         {children}
       </View>
       {freeWidth >= MIN_BANNER_MOTIF_WIDTH && (
-        <CoverMotif id={owner.id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
+        <CoverMotif id={module.id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type DimensionValue } from 'react-native';
 
-import { DIAGRAM_IMAGES } from '@/assets/generated/diagrams';
+import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -23,7 +23,7 @@ function DiagramImage({ block, width }: { block: ImageBlock; width: DimensionVal
   return (
     <View aria-hidden style={{ width, aspectRatio: block.aspectRatio }}>
       <Image
-        source={DIAGRAM_IMAGES[block.imageAsset]?.[scheme]}
+        source={CONTENT_IMAGES[`${block.imageAsset}-${scheme}`]}
         contentFit="contain"
         style={{ flex: 1 }}
       />

@@ -1,8 +1,7 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const CONTENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'content');
+export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 
 /** Returns the sorted absolute paths of the files at or under `paths`, without dotfiles. */
 export function listFiles(paths: string[]): string[] {

@@ -4,7 +4,7 @@ export interface Location {
   field: string;
 }
 
-/** A broken rule. `field` is relative to the record that was checked. */
+/** A failed check. `field` is relative to the record that was checked. */
 export interface Violation {
   field: string;
   message: string;
@@ -16,6 +16,11 @@ type Range = readonly [minimum: number, maximum: number];
 
 export function checkCondition(condition: boolean, field: string, message: string): Violation[] {
   return condition ? [] : [{ field, message }];
+}
+
+/** Returns a violation for each of `invalidValues`, with the quoted value after `message`. */
+export function reportValues(invalidValues: string[], field: string, message: string): Violation[] {
+  return invalidValues.map((value) => ({ field, message: `${message} ${JSON.stringify(value)}` }));
 }
 
 export function checkRange(
@@ -46,9 +51,5 @@ export function formatComparison(expected: string, actual: string): string {
 }
 
 export function formatProblem({ file, field, message }: Problem): string {
-  return [file, field, message.replaceAll('\n', '\n    ')].filter(Boolean).join(': ');
-}
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  return [file, field, message.trim().replaceAll('\n', '\n    ')].filter(Boolean).join(': ');
 }

@@ -10,13 +10,11 @@ import { checkQuestion } from '@/scripts/content/checks/checkQuestion';
 import { checkTask } from '@/scripts/content/checks/checkTask';
 import { listLessonIds, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import {
-  getErrorMessage,
   locateViolations,
   type Location,
   type Problem,
   type Violation,
 } from '@/scripts/content/problems';
-import type { Interpreter } from '@/scripts/content/python/interpreter';
 import type {
   ContentSource,
   SourceDailyQuestion,
@@ -35,7 +33,7 @@ function createJobs<Entry extends { location: Location }>(
     try {
       return locateViolations(record.location, await checkRecord(record, context));
     } catch (error) {
-      return [{ ...record.location, message: `Cannot be checked: ${getErrorMessage(error)}` }];
+      return [{ ...record.location, message: `Cannot be checked: ${String(error)}` }];
     }
   });
 }
@@ -69,10 +67,10 @@ function checkDailyQuestion(
   return checkQuestion(question, listLessonIds(modules.slice(0, lastIndex + 1)), context);
 }
 
-/** Returns one list of problems for each record checked. The interpreters work concurrently. */
+/** Returns one list of problems for each record checked. The `contexts` run concurrently. */
 export async function verifyRecords(
   source: ContentSource,
-  interpreters: Interpreter[],
+  contexts: CheckContext[],
 ): Promise<Problem[][]> {
   const jobs = [
     ...source.lessons.flatMap(createLessonJobs),
@@ -90,8 +88,8 @@ export async function verifyRecords(
   // The loops share one iterator, so each job goes to the first idle interpreter.
   const queue = jobs.entries();
   await Promise.all(
-    interpreters.map(async (interpreter) => {
-      for (const [index, job] of queue) results[index] = await job({ interpreter, source });
+    contexts.map(async (context) => {
+      for (const [index, job] of queue) results[index] = await job(context);
     }),
   );
   return results;

@@ -27,7 +27,7 @@ function UpNextRow({ lesson }: { lesson: Lesson }): ReactNode {
   const module = useCatalog().getModule(lesson.moduleId);
   return (
     <LinkRow
-      leading={<CoverTile owner={module} />}
+      leading={<CoverTile module={module} />}
       title={lesson.title}
       detail={t('learn.home.upNextDetail', { order: module.order, minutes: lesson.estMinutes })}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}

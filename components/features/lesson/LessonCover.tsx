@@ -17,7 +17,7 @@ export function LessonCover({ lesson, activityCount }: LessonCoverProps): ReactN
   const lessonCount = catalog.getModuleLessons(lesson.moduleId).length;
   return (
     <CoverBanner
-      owner={catalog.getModule(lesson.moduleId)}
+      module={catalog.getModule(lesson.moduleId)}
       overline={t('learn.lessonPosition', { order: lesson.order, total: lessonCount })}
       title={lesson.title}
       titleRole="heading"

@@ -54,7 +54,7 @@ export function ModuleHeader({
       {isExpanded ? (
         // The radius is the card's, less its border.
         <CoverBanner
-          owner={module}
+          module={module}
           overline={detail}
           title={module.title}
           className="rounded-t-[27px]"
@@ -63,7 +63,7 @@ export function ModuleHeader({
         </CoverBanner>
       ) : (
         <View className="flex-row items-center py-3 pl-3 pr-4">
-          <CoverTile owner={module} size={64} />
+          <CoverTile module={module} size={64} />
           <View className="flex-1 px-3">
             <Text variant="label">{module.title}</Text>
             <Text variant="caption">{detail}</Text>

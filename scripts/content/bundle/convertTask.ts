@@ -1,4 +1,5 @@
 import { hashText } from '@/scripts/content/bundle/hashText';
+import { omitFields } from '@/scripts/content/bundle/omitFields';
 import { getSolutionCode } from '@/scripts/content/source/tasks';
 import type { SourceBlanksTask, SourceTask } from '@/scripts/content/source/types';
 import type { Task } from '@/src/content/taskTypes';
@@ -18,29 +19,18 @@ function shuffleTokens({ id, answers, distractors }: SourceBlanksTask): string[]
 }
 
 export function convertTask(task: SourceTask): Task {
-  const { id, lessonId, goal, code, stdin, expectedOutput, hint, explanation } = task;
   const solutionCode = getSolutionCode(task);
-  const fields = {
-    id,
-    lessonId,
-    goal,
-    code,
-    solutionCode,
-    stdin,
-    expectedOutput,
-    hint,
-    explanation,
-  };
   switch (task.kind) {
-    case 'blanks':
-      return { ...fields, kind: task.kind, tokens: shuffleTokens(task), answers: task.answers };
+    case 'blanks': {
+      const fields = omitFields(task, ['location', 'distractors']);
+      return { ...fields, solutionCode, tokens: shuffleTokens(task) };
+    }
     case 'faultyLine': {
-      const { kind, lineNumber, actualOutput, actualError } = task;
-      const repairs = shuffleItems([task.repair, ...task.distractors], id);
-      const correctIndex = repairs.indexOf(task.repair);
-      return { ...fields, kind, lineNumber, repairs, correctIndex, actualOutput, actualError };
+      const fields = omitFields(task, ['location', 'repair', 'distractors']);
+      const repairs = shuffleItems([task.repair, ...task.distractors], task.id);
+      return { ...fields, solutionCode, repairs, correctIndex: repairs.indexOf(task.repair) };
     }
     case 'prediction':
-      return { ...fields, kind: task.kind };
+      return { ...omitFields(task, ['location']), solutionCode };
   }
 }

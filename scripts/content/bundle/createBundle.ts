@@ -2,6 +2,7 @@
 import { convertTask } from '@/scripts/content/bundle/convertTask';
 import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
 import { hashText } from '@/scripts/content/bundle/hashText';
+import { omitFields } from '@/scripts/content/bundle/omitFields';
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
 import { getCompletedCode, getQuestionPools } from '@/scripts/content/source/questions';
 import { listTasks } from '@/scripts/content/source/tasks';
@@ -14,15 +15,6 @@ import type {
   SourceQuestion,
 } from '@/scripts/content/source/types';
 import type { ContentBlock, ContentBundle, Lesson, Project, Question } from '@/src/content/types';
-
-function omitFields<Entry extends object, Field extends keyof Entry>(
-  record: Entry,
-  fields: Field[],
-): Omit<Entry, Field> {
-  const copy = { ...record };
-  for (const field of fields) Reflect.deleteProperty(copy, field);
-  return copy;
-}
 
 function sortByOrder<Entry extends { order: number }>(records: Entry[]): Entry[] {
   return records.toSorted((first, second) => first.order - second.order);

@@ -28,26 +28,24 @@ function splitAtActions(blocks: SourceBlock[]): ProseSegment[] {
   return [...segments, { words, nextAction: 'the closing exercise' }];
 }
 
-function checkSpacing(blocks: SourceBlock[]): Violation[] {
-  return splitAtActions(blocks).flatMap(({ words, nextAction }, index) => {
-    const maxCount = index === 0 ? MAX_WORDS_BEFORE_FIRST_ACTION : MAX_WORDS_BETWEEN_ACTIONS;
-    const start = words.slice(0, EXCERPT_WORD_COUNT).join(' ');
-    const end = words.slice(-EXCERPT_WORD_COUNT).join(' ');
-    const message =
-      `Expected at most ${maxCount} words before ${nextAction}, ` +
-      `found ${words.length}: "${start} … ${end}"`;
-    return checkCondition(words.length <= maxCount, 'spacing', message);
-  });
+function checkWordCount({ words, nextAction }: ProseSegment, index: number): Violation[] {
+  const maxCount = index === 0 ? MAX_WORDS_BEFORE_FIRST_ACTION : MAX_WORDS_BETWEEN_ACTIONS;
+  const start = words.slice(0, EXCERPT_WORD_COUNT).join(' ');
+  const end = words.slice(-EXCERPT_WORD_COUNT).join(' ');
+  const message =
+    `Expected at most ${maxCount} words before ${nextAction}, ` +
+    `found ${words.length}: "${start} … ${end}"`;
+  return checkCondition(words.length <= maxCount, 'spacing', message);
 }
 
 export function checkActions({ blocks, checks, tasks }: SourceLesson): Violation[] {
   const kindCount = new Set(tasks.map(({ kind }) => kind)).size;
-  const hasOutputCheck = checks.some(({ category }) => category === 'output');
+  const outputChecks = checks.filter(({ category }) => category === 'output');
   return [
     ...checkRange(checks.length, [2, Infinity], 'checks', 'quick checks'),
-    ...checkCondition(hasOutputCheck, 'checks', 'No quick check has the category "output"'),
+    ...checkRange(outputChecks.length, [1, Infinity], 'checks', 'of category "output"'),
     ...checkRange(tasks.length, [4, Infinity], 'tasks', 'tasks'),
     ...checkRange(kindCount, [2, Infinity], 'tasks', 'kinds of task'),
-    ...checkSpacing(blocks),
+    ...splitAtActions(blocks).flatMap(checkWordCount),
   ];
 }

@@ -1,16 +1,12 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
 import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
-import {
-  findOverflowingEdges,
-  hasGlyph,
-  type FontName,
-} from '@/scripts/content/diagrams/measureDiagram';
+import { findOverflowingEdges, hasGlyph } from '@/scripts/content/diagrams/measureDiagram';
 import { CODE_CLASSES, DIAGRAM_CLASSES } from '@/scripts/content/diagrams/stylesheet';
 import {
-  checkRange,
   checkCondition,
-  getErrorMessage,
+  checkRange,
+  reportValues,
   type Violation,
 } from '@/scripts/content/problems';
 import type { SourceDiagram } from '@/scripts/content/source/types';
@@ -27,12 +23,11 @@ function listClasses({ attributes }: SaxesTagPlain): string[] {
 }
 
 function checkElement(tag: SaxesTagPlain, field: string): Violation[] {
+  const unknownClasses = listClasses(tag).filter((name) => !DIAGRAM_CLASSES.has(name));
   const fontSize = tag.attributes['font-size'];
   return [
     ...checkCondition(ELEMENT_PATTERN.test(tag.name), field, `Unsupported element <${tag.name}>`),
-    ...listClasses(tag).flatMap((name) =>
-      checkCondition(DIAGRAM_CLASSES.has(name), field, `Unknown class "${name}"`),
-    ),
+    ...reportValues(unknownClasses, field, 'Unknown class'),
     ...Object.entries(tag.attributes)
       .filter(([name, value]) => THEME_ATTRIBUTE_PATTERN.test(name) && value !== 'none')
       .map(([name]) => ({ field, message: `Attribute "${name}" is not allowed; use a class` })),
@@ -46,15 +41,10 @@ function checkElement(tag: SaxesTagPlain, field: string): Violation[] {
 
 function checkGlyphs(text: string, ancestors: SaxesTagPlain[], field: string): Violation[] {
   const isCode = ancestors.flatMap(listClasses).some((name) => CODE_CLASSES.includes(name));
-  const fontName: FontName = isCode ? 'code' : 'text';
-  const nonAsciiCharacters = new Set(text.match(/[^\s!-~]/gu));
-  return [...nonAsciiCharacters].flatMap((character) =>
-    checkCondition(
-      hasGlyph(fontName, character),
-      field,
-      `The ${fontName} font lacks "${character}"`,
-    ),
-  );
+  const fontName = isCode ? 'code' : 'text';
+  const nonAsciiCharacters = [...new Set(text.match(/[^\s!-~]/gu))];
+  const missingGlyphs = nonAsciiCharacters.filter((character) => !hasGlyph(fontName, character));
+  return reportValues(missingGlyphs, field, `The ${fontName} font lacks`);
 }
 
 /** Throws when `svg` is not well-formed XML. */
@@ -76,16 +66,9 @@ function checkMarkup(svg: string): Violation[] {
 }
 
 export function checkDiagram({ svg, height }: SourceDiagram): Violation[] {
-  try {
-    return [
-      ...checkRange(height, [1, MAX_HEIGHT], 'viewBox', 'units of height'),
-      ...checkMarkup(svg),
-      ...findOverflowingEdges(svg, height).map((edge) => ({
-        field: 'viewBox',
-        message: `The drawing crosses the ${edge} edge`,
-      })),
-    ];
-  } catch (error) {
-    return [{ field: '', message: `Invalid SVG: ${getErrorMessage(error)}` }];
-  }
+  return [
+    ...checkRange(height, [1, MAX_HEIGHT], 'viewBox', 'units of height'),
+    ...checkMarkup(svg),
+    ...reportValues(findOverflowingEdges(svg, height), 'viewBox', 'Content overflows the edge'),
+  ];
 }

@@ -1,6 +1,6 @@
 import { parser } from '@lezer/python';
 
-import { checkUniqueKeys } from '@/scripts/content/checks/checkReferences';
+import { checkUniqueField } from '@/scripts/content/checks/checkReferences';
 import type { Problem } from '@/scripts/content/problems';
 import { getCompletedCode } from '@/scripts/content/source/questions';
 import { getSolutionCode } from '@/scripts/content/source/tasks';
@@ -30,23 +30,15 @@ function normalizeProgram(code: string): string {
 
 /** Reports each task whose solution equals another task's or a question's, names and numbers aside. */
 export function checkDuplicateTasks(tasks: SourceTask[], questions: SourceQuestion[]): Problem[] {
-  // The map keeps one question for each key, so only tasks are reported.
-  const questionLocations = new Map(
-    questions.map((question) => [
-      normalizeProgram(getCompletedCode(question) ?? question.code ?? ''),
-      question.location,
-    ]),
-  );
-  const programs = [
-    ...[...questionLocations].map(([key, location]) => ({ key, location })),
-    ...tasks.map((task) => ({
-      key: normalizeProgram(getSolutionCode(task)),
-      location: task.location,
-    })),
-  ];
-  return checkUniqueKeys(
-    programs,
-    ({ key }) => key,
-    () => 'Duplicates another task or a question, or differs only in its names and numbers',
-  );
+  const taskPrograms = tasks.map((task) => ({
+    normalizedCode: normalizeProgram(getSolutionCode(task)),
+    location: task.location,
+  }));
+  const questionPrograms = questions.map((question) => ({
+    normalizedCode: normalizeProgram(getCompletedCode(question) ?? question.code ?? ''),
+    location: question.location,
+  }));
+  // The map keeps one question for each normalizedCode, so only tasks are reported.
+  const programsByCode = new Map(questionPrograms.map((entry) => [entry.normalizedCode, entry]));
+  return checkUniqueField([...programsByCode.values(), ...taskPrograms], 'normalizedCode');
 }

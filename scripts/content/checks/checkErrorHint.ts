@@ -1,6 +1,6 @@
 import { checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import type { CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
+import { formatComparison, reportValues, type Violation } from '@/scripts/content/problems';
 import type { SourceErrorHint } from '@/scripts/content/source/types';
 import {
   matchErrorHint,
@@ -12,29 +12,23 @@ import { TIME_LIMIT_ERROR } from '@/src/python/errors';
 
 function checkPlaceholders(hint: SourceErrorHint, query: HintQuery): Violation[] {
   const groups = matchErrorHint(hint, query) ?? [];
-  return [...hint.hintTemplate.matchAll(PLACEHOLDER_PATTERN)].flatMap(
-    ([placeholder, groupNumber]) =>
-      checkCondition(
-        Number(groupNumber) >= 1 && Number(groupNumber) <= groups.length,
-        'hintTemplate',
-        `No pattern has a group for ${placeholder}`,
-      ),
-  );
+  const unboundPlaceholders = [...hint.hintTemplate.matchAll(PLACEHOLDER_PATTERN)]
+    .filter(([, groupNumber]) => Number(groupNumber) < 1 || Number(groupNumber) > groups.length)
+    .map(([placeholder]) => placeholder);
+  return reportValues(unboundPlaceholders, 'hintTemplate', 'No pattern has a group for');
 }
 
-/** Checks that the hint's sample selects it from all the loaded hints. */
+/** Checks that the hint's sample selects it from all the hints of the course. */
 export async function checkErrorHint(
   hint: SourceErrorHint,
   { interpreter, source }: CheckContext,
 ): Promise<Violation[]> {
-  const result = await interpreter.runCode({
-    code: hint.sampleCode,
-    stdin: hint.sampleStdin ?? '',
-  });
+  const { sampleCode: code, sampleStdin: stdin = '' } = hint;
+  const result = await interpreter.runCode({ code, stdin });
   const error = result.status === 'timeout' ? TIME_LIMIT_ERROR : result.error;
-  if (!error) return [{ field: 'sampleCode', message: 'The sample raises no exception' }];
+  if (!error) return reportValues([code], 'sampleCode', 'The sample raises no exception:');
 
-  const query = { ...error, code: hint.sampleCode };
+  const query = { ...error, code };
   const selectedHint = selectErrorHint(source.errorHints, query);
   if (selectedHint !== hint) {
     const expected = `${hint.exceptionType}: ${hint.messagePattern ?? '(fallback)'}`;

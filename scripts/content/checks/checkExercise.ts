@@ -6,9 +6,10 @@ import {
   type CheckContext,
 } from '@/scripts/content/checks/teachingOrder';
 import {
-  checkRange,
   checkCondition,
+  checkRange,
   formatComparison,
+  reportValues,
   type Violation,
 } from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
@@ -26,16 +27,11 @@ function formatActual({ actualOutput, actualValue, traceback }: CaseResult): str
 
 function checkLineOrdering({ solutionCode, distractorLines }: SourceExercise): Violation[] {
   const lines = solutionCode.split('\n').filter((line) => line.trim());
+  const invalidLines = distractorLines.filter((line) => lines.includes(line) || /\n/.test(line));
   return [
     ...checkRange(lines.length, [3, 12], 'solutionCode', 'non-blank lines'),
     ...checkRange(distractorLines.length, [1, 2], 'distractorLines', 'lines'),
-    ...distractorLines.flatMap((line, index) =>
-      checkCondition(
-        !lines.includes(line) && !line.includes('\n'),
-        `distractorLines[${index}]`,
-        'A distractor must be one line that is not in the solution',
-      ),
-    ),
+    ...reportValues(invalidLines, 'distractorLines', 'Expected one non-solution line, found'),
   ];
 }
 
@@ -73,38 +69,33 @@ async function checkRejection(
 ): Promise<Violation[]> {
   const { cases } = exercise;
   const { caseResults } = await runner.runCode({ code: exercise[field], stdin: '', cases });
-  const hasFailedCase = cases.some((_, index) => !caseResults?.[index]?.passed);
-  return checkCondition(hasFailedCase, field, 'Passes every case, but must fail at least one');
+  const failedCases = cases.filter((_, index) => !caseResults?.[index]?.passed);
+  return checkRange(failedCases.length, [1, Infinity], field, 'failed case');
 }
 
 export async function checkExercise(
   exercise: SourceExercise,
   context: CheckContext,
 ): Promise<Violation[]> {
+  const { starterCode, solutionCode, cases, lessonId } = exercise;
   const violations = [
     ...checkRange(exercise.estMinutes, [2, 5], 'estMinutes', 'minutes'),
     ...checkProseStyle(exercise.task, 'task'),
     ...checkProseStyle(exercise.hints.join('\n'), 'hints'),
-    ...checkCodeStyle(exercise.starterCode, 'starterCode'),
-    ...checkCodeStyle(exercise.solutionCode, 'solutionCode'),
+    ...checkCodeStyle(starterCode, 'starterCode'),
+    ...checkCodeStyle(solutionCode, 'solutionCode'),
     ...checkCodeStyle(exercise.distractorLines.join('\n'), 'distractorLines'),
     ...checkLineOrdering(exercise),
     ...checkCaseVariety(exercise, context.source.modules),
     ...(await checkSolution(exercise, context.interpreter)),
     ...(await checkRejection(exercise, 'starterCode', context.interpreter)),
     ...(await checkRejection(exercise, 'wrongAnswerCode', context.interpreter)),
+    ...(await checkTeachingOrder(starterCode, 'starterCode', lessonId, context)),
+    ...(await checkTeachingOrder(solutionCode, 'solutionCode', lessonId, context)),
   ];
-  const visibleCode = [
-    { field: 'starterCode', code: exercise.starterCode },
-    { field: 'solutionCode', code: exercise.solutionCode },
-    ...exercise.cases.map(({ testCode }, index) => ({
-      field: `cases[${index}].testCode`,
-      code: testCode,
-    })),
-  ];
-  for (const { field, code } of visibleCode) {
-    if (!code) continue;
-    violations.push(...(await checkTeachingOrder(code, field, exercise.lessonId, context)));
+  for (const [index, { testCode = '' }] of cases.entries()) {
+    const field = `cases[${index}].testCode`;
+    violations.push(...(await checkTeachingOrder(testCode, field, lessonId, context)));
   }
   return violations;
 }

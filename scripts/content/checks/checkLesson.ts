@@ -20,17 +20,18 @@ function checkFirstParagraph([block]: SourceBlock[]): Violation[] {
 
 function checkCallouts(blocks: SourceBlock[]): Violation[] {
   const blockTypes = blocks.map(getCalloutType);
+  const lastType = blockTypes.at(-1) ?? blocks.at(-1)?.type;
   const callouts = blockTypes.filter((type, index) => type !== blockTypes[index - 1]);
   const recap = joinProse(blocks.filter((block) => getCalloutType(block) === 'recap'));
-  const hasMistakeCode = blocks.some(
+  const mistakeCodeBlocks = blocks.filter(
     (block) => block.type === 'code' && block.calloutType === 'mistake',
   );
   return [
     ...CALLOUT_TYPES.flatMap((type) =>
       checkRange(callouts.filter((callout) => callout === type).length, [1, 1], type, 'callout'),
     ),
-    ...checkCondition(hasMistakeCode, 'mistake', 'The callout must show the mistake in code'),
-    ...checkCondition(blockTypes.at(-1) === 'recap', 'recap', 'The recap must come last'),
+    ...checkRange(mistakeCodeBlocks.length, [1, Infinity], 'mistake', 'code block'),
+    ...checkCondition(lastType === 'recap', 'recap', `Expected as last block, found "${lastType}"`),
     ...checkRange(recap.match(/^([-*+]|\d+\.) /gm)?.length ?? 0, [2, 4], 'recap', 'points'),
   ];
 }
@@ -82,15 +83,13 @@ export function checkLessonStructure(lesson: SourceLesson): Violation[] {
 }
 
 function checkDrawing(block: SourceCodeBlock, features: string[]): Violation[] {
+  const { drawingAltText, expectedTraceback } = block;
   if (!features.includes('module:turtle')) {
-    const message = 'Fence "drawing" follows a program that does not import turtle';
-    return checkCondition(block.drawingAltText === undefined, 'drawing', message);
+    const message = `Drawing "${drawingAltText}" follows a program that does not import turtle`;
+    return checkCondition(drawingAltText === undefined, 'drawing', message);
   }
-  return checkCondition(
-    Boolean(block.drawingAltText) || block.expectedTraceback !== undefined,
-    'drawing',
-    'A program that imports turtle needs a "drawing" fence with alt text',
-  );
+  const message = `A program that imports turtle needs a "drawing" fence:\n${block.code}`;
+  return checkCondition(Boolean(drawingAltText || expectedTraceback), 'drawing', message);
 }
 
 export async function checkCodeBlock(

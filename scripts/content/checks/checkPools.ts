@@ -1,13 +1,8 @@
 /** Rules over groups of questions. */
 import { repeatsPreviousTopic, WEEK_DIFFICULTIES } from '@/scripts/content/bundle/dailyOrder';
-import { checkUniqueKeys } from '@/scripts/content/checks/checkReferences';
+import { checkUniqueField } from '@/scripts/content/checks/checkReferences';
 import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
-import {
-  checkRange,
-  checkCondition,
-  type Problem,
-  type Violation,
-} from '@/scripts/content/problems';
+import { checkRange, reportValues, type Problem, type Violation } from '@/scripts/content/problems';
 import { getCorrectOption } from '@/scripts/content/source/questions';
 import { CATEGORIES, OPTION_COUNT } from '@/scripts/content/source/schemas';
 import type {
@@ -19,7 +14,7 @@ import type {
 
 const OPTION_INDEXES = [...Array(OPTION_COUNT).keys()];
 const MAX_PERIOD = 8;
-/** Chance alone gives 25%, and strays further in one test than in a whole pool. */
+/** A random order gives 25%, with a higher variance in one test than in a whole pool. */
 const MAX_PREDICTABLE_PERCENT = { pool: 50, test: 85 };
 
 export interface Balance {
@@ -101,37 +96,30 @@ export function checkTest({ questions }: SourceTest): Violation[] {
 }
 
 /** Code alone identifies a question that asks for its output, however the stem is worded. */
-function getDuplicateKey(question: SourceQuestion): string {
+function normalizeQuestion(question: SourceQuestion): string {
   const { stem, code, proof } = question;
   const parts = proof?.kind === 'output' ? [code] : [stem, code, getCorrectOption(question)];
   return parts.join('\n').replace(/\d+/g, '0');
 }
 
 export function checkDuplicateQuestions(questions: SourceQuestion[]): Problem[] {
-  return checkUniqueKeys(
-    questions,
-    getDuplicateKey,
-    () => 'Duplicates another question, or differs only in its numbers',
-  );
+  const records = questions.map((entry) => ({
+    ...entry,
+    normalizedText: normalizeQuestion(entry),
+  }));
+  return checkUniqueField(records, 'normalizedText');
 }
 
 /** `days` is the daily pool in rotation order. */
 export function checkDailyOrder(days: SourceDailyQuestion[], modules: SourceModule[]): Violation[] {
-  const mismatchIndex = days.findIndex(
+  const mismatches = days.filter(
     ({ difficulty }, index) => difficulty !== WEEK_DIFFICULTIES[index % WEEK_DIFFICULTIES.length],
   );
+  const repeats = days.filter((_, index) => repeatsPreviousTopic(days, index, modules));
+  const firstMismatchIds = mismatches.slice(0, 1).map(({ id }) => id);
+  const repeatIds = repeats.map(({ id }) => id);
   return [
-    ...checkCondition(
-      mismatchIndex < 0,
-      'difficulty',
-      `The week pattern breaks at day ${mismatchIndex}`,
-    ),
-    ...days.flatMap(({ id }, index) =>
-      checkCondition(
-        !repeatsPreviousTopic(days, index, modules),
-        id,
-        `Day ${index} has the topic of the previous day`,
-      ),
-    ),
+    ...reportValues(firstMismatchIds, 'difficulty', 'Differs from WEEK_DIFFICULTIES at question'),
+    ...reportValues(repeatIds, 'topic', 'Equals that of the previous day at question'),
   ];
 }

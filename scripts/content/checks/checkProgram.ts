@@ -1,6 +1,7 @@
 import { checkCondition, formatComparison, type Violation } from '@/scripts/content/problems';
 import type { Interpreter } from '@/scripts/content/python/interpreter';
 import { normalizeOutput } from '@/src/content/normalizeOutput';
+import { MAX_OUTPUT_LENGTH } from '@/src/python/limits';
 import type { RunRequest, RunResult } from '@/src/python/types';
 
 const ADDRESS_PATTERN = / at 0x[0-9a-f]+/;
@@ -50,7 +51,7 @@ export async function checkDeterminism(
   interpreter: Interpreter,
 ): Promise<Violation[]> {
   const cause = await findVariationCause(request, stdout, interpreter);
-  return cause ? [{ field: 'output', message: `Output depends on ${cause}` }] : [];
+  return checkCondition(!cause, 'output', `${JSON.stringify(stdout)} depends on ${cause}`);
 }
 
 export function compareText(expected: string, actual: string, field: string): Violation[] {
@@ -79,7 +80,7 @@ export async function checkProgram(
   // A successful run can write variable text to stderr, as unittest.main() does.
   const isStderrInPattern = outputPattern !== undefined && expectedTraceback === undefined;
   const violations = [
-    ...checkCondition(!result.isTruncated, 'output', 'Output exceeds the limit and is truncated'),
+    ...checkCondition(!result.isTruncated, 'output', `Exceeds ${MAX_OUTPUT_LENGTH} characters`),
     ...(isStderrInPattern ? [] : compareText(expectedTraceback ?? '', result.stderr, 'traceback')),
   ];
   if (outputPattern === undefined) {

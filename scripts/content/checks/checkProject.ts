@@ -1,4 +1,4 @@
-import { checkProgram, describeFailure } from '@/scripts/content/checks/checkProgram';
+import { checkProgram, compareText, describeFailure } from '@/scripts/content/checks/checkProgram';
 import {
   checkCodeStyle,
   checkPlaygroundLength,
@@ -23,26 +23,13 @@ function getExpectedLevel(order: number): Difficulty {
 }
 
 function checkDescription(project: SourceProject): Violation[] {
-  const { order, level, runnable, steps, outputPreview } = project;
-  const expectedLevel = getExpectedLevel(order);
-  const outputLines = project.expectedOutput.split('\n').map((line) => line.trim());
+  const { order, level, runnable, steps, outputPreview, expectedOutput } = project;
+  const hasPreview = expectedOutput.split('\n').some((line) => line.trim() === outputPreview);
   return [
-    ...checkCondition(
-      level === expectedLevel,
-      'level',
-      `Project ${order} must be ${expectedLevel}`,
-    ),
-    ...checkCondition(
-      runnable || level === 'advanced',
-      'runnable',
-      `Must be true at level ${level}`,
-    ),
+    ...compareText(getExpectedLevel(order), level, 'level'),
+    ...checkCondition(runnable || level === 'advanced', 'runnable', `Is false at level "${level}"`),
     ...checkRange(steps.length, [5, 8], 'steps', 'steps'),
-    ...checkCondition(
-      outputLines.includes(outputPreview),
-      'outputPreview',
-      'Not a line of expectedOutput',
-    ),
+    ...checkCondition(hasPreview, 'outputPreview', `expectedOutput has no line "${outputPreview}"`),
     ...checkProseStyle(project.overview, 'overview'),
     ...checkProseStyle(project.explanation, 'explanation'),
     ...steps.flatMap(({ text }, index) => checkProseStyle(text, `steps[${index}].text`)),
@@ -58,11 +45,7 @@ async function checkStarter(
   const result = await runner.runCode({ code: starterCode, stdin: sampleStdin });
   return [
     ...checkCodeStyle(starterCode, 'starter.py', MAX_LINE_LENGTH),
-    ...checkCondition(
-      actual === expected,
-      'starter.py',
-      `Step comments do not match steps${formatComparison(expected, actual)}`,
-    ),
+    ...compareText(expected, actual, 'starter.py'),
     ...checkCondition(result.status === 'ok', 'starter.py', describeFailure(result)),
   ];
 }
@@ -71,11 +54,9 @@ async function checkInvalidInput(
   { solutionCode, invalidInputCases, sampleStdin }: SourceProject,
   runner: CodeRunner,
 ): Promise<Violation[]> {
-  const violations = checkCondition(
-    !sampleStdin || invalidInputCases.length > 0,
-    'invalidInputCases',
-    'A project that reads input needs at least one case',
-  );
+  const violations = sampleStdin
+    ? checkRange(invalidInputCases.length, [1, Infinity], 'invalidInputCases', 'case')
+    : [];
   for (const [index, { stdin, expectedMessage }] of invalidInputCases.entries()) {
     const field = `invalidInputCases[${index}]`;
     const result = await runner.runCode({ code: solutionCode, stdin });

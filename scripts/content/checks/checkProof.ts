@@ -20,15 +20,15 @@ function getAnswer(result: RunResult, output: string): string {
 }
 
 function checkOption(
-  question: SourceQuestion,
+  { options, correctIndex }: SourceQuestion,
   index: number,
   isSatisfied: boolean,
   comparison: string,
 ): Violation[] {
   const field = `options[${index}]`;
-  return index === question.correctIndex
-    ? checkCondition(isSatisfied, field, `The correct option does not hold${comparison}`)
-    : checkCondition(!isSatisfied, field, 'An incorrect option holds');
+  return index === correctIndex
+    ? checkCondition(isSatisfied, field, `Correct option fails the proof${comparison}`)
+    : checkCondition(!isSatisfied, field, `Incorrect option "${options[index]}" passes the proof`);
 }
 
 function checkAnswer(question: SourceQuestion, answer: string): Violation[] {
@@ -74,7 +74,7 @@ async function checkCompletion(
 ): Promise<Violation[]> {
   const template = proof.template ?? question.code;
   if (!template?.includes(BLANK)) {
-    return [{ field: 'proof', message: `A completion proof needs ${BLANK} in code or template` }];
+    return [{ field: 'proof', message: `Expected ${BLANK} in the template, found "${template}"` }];
   }
   const expected = proof.expectedError ?? proof.expectedOutput ?? '(no exception)';
   const violations: Violation[] = [];
@@ -92,7 +92,7 @@ async function checkCompletion(
   return violations;
 }
 
-/** Executes the question: the correct option must hold, and no other option may. */
+/** Executes the question: only the correct option may pass its proof, and it must. */
 export async function checkProof(
   question: SourceQuestion,
   interpreter: Interpreter,
@@ -102,7 +102,7 @@ export async function checkProof(
     case undefined:
       return [];
     case 'output':
-      if (!code) return [{ field: 'proof', message: 'An output proof needs code' }];
+      if (!code) return [{ field: 'proof', message: 'Kind "output" needs code, found none' }];
       return checkPrintedAnswer(question, code, interpreter);
     case 'value': {
       const statement = `print("${VALUE_DELIMITER}" + repr((${proof.expression})))`;

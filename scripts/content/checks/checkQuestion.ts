@@ -1,12 +1,12 @@
 import { checkProof } from '@/scripts/content/checks/checkProof';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkCondition, type Violation } from '@/scripts/content/problems';
+import { checkCondition, reportValues, type Violation } from '@/scripts/content/problems';
 import { getCompletedCode, getCorrectOption } from '@/scripts/content/source/questions';
 import type { SourceQuestion } from '@/scripts/content/source/types';
 import { normalizeOutput } from '@/src/content/normalizeOutput';
 
-const OPTION_REFERENCE_PATTERNS = [
+const REFERENCE_PATTERNS = [
   /\b([Oo]ptions?|[Aa]nswers?|[Cc]hoices?)( is)? \(?[A-D]\b/,
   /\b[A-D] is (correct|right|wrong|incorrect)\b/,
   /\boption [1-4]\b/i,
@@ -26,29 +26,22 @@ function getStemEnding({ stem, proof, options }: SourceQuestion): string {
   return proof?.kind === 'value' && hasExceptionOption ? VALUE_STEM_ENDING : '';
 }
 
-function checkStemEnding(question: SourceQuestion): Violation[] {
+function checkWording(question: SourceQuestion): Violation[] {
+  const { stem, code = '', options, optionFormat, explanation } = question;
   const ending = getStemEnding(question);
-  return checkCondition(question.stem.endsWith(ending), 'stem', `Must end with "${ending}"`);
-}
-
-function checkWording({
-  stem,
-  code = '',
-  options,
-  optionFormat,
-  explanation,
-}: SourceQuestion): Violation[] {
-  const hasDistinctOptions = new Set(options.map(normalizeOutput)).size === options.length;
-  const hasCatchAll = options.some((option) => CATCH_ALL_OPTION_PATTERN.test(option));
-  const hasReference = OPTION_REFERENCE_PATTERNS.some((pattern) => pattern.test(explanation));
+  const texts = options.map(normalizeOutput);
+  const duplicates = texts.filter((text, index) => texts.indexOf(text) < index);
+  const catchAllOptions = options.filter((option) => CATCH_ALL_OPTION_PATTERN.test(option));
+  const references = REFERENCE_PATTERNS.flatMap((pattern) => pattern.exec(explanation)?.[0] ?? []);
   return [
     ...checkProseStyle(stem, 'stem'),
+    ...checkCondition(stem.endsWith(ending), 'stem', `Must end with "${ending}", found "${stem}"`),
     ...checkCodeStyle(code, 'code'),
     ...(optionFormat === 'code' ? checkCodeStyle(options.join('\n'), 'options') : []),
-    ...checkCondition(hasDistinctOptions, 'options', 'Options are not distinct'),
-    ...checkCondition(!hasCatchAll, 'options', 'An option refers to the other options'),
+    ...reportValues(duplicates, 'options', 'Duplicate option'),
+    ...reportValues(catchAllOptions, 'options', 'An option refers to the other options:'),
     ...checkProseStyle(explanation, 'explanation'),
-    ...checkCondition(!hasReference, 'explanation', 'Names an option by letter or position'),
+    ...reportValues(references, 'explanation', 'Names an option by letter or position:'),
   ];
 }
 
@@ -70,14 +63,10 @@ export async function checkQuestion(
   context: CheckContext,
 ): Promise<Violation[]> {
   const { lessonId } = question;
+  const scopeMessage = `Lesson "${lessonId}" is outside the modules of this test or difficulty`;
   const violations = [
     ...checkWording(question),
-    ...checkStemEnding(question),
-    ...checkCondition(
-      lessonIds.includes(lessonId),
-      'lessonId',
-      `Lesson "${lessonId}" is outside the modules of this test or difficulty`,
-    ),
+    ...checkCondition(lessonIds.includes(lessonId), 'lessonId', scopeMessage),
     ...(await checkProof(question, context.interpreter)),
   ];
   const lastLessonId = lessonIds.at(-1) ?? lessonId;

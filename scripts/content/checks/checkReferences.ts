@@ -1,6 +1,6 @@
 import {
-  checkCondition,
   locateViolations,
+  reportValues,
   type Location,
   type Problem,
 } from '@/scripts/content/problems';
@@ -9,31 +9,23 @@ import { SLUG_PATTERN } from '@/scripts/content/source/schemas';
 import { listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 
-/** Reports each record whose key an earlier record has. */
-export function checkUniqueKeys<Entry extends { location: Location }>(
+/** Reports each record whose `field` has the same value as that of an earlier record. */
+export function checkUniqueField<Entry extends { location: Location }>(
   records: Entry[],
-  getKey: (record: Entry) => string | number,
-  describeDuplicate: (record: Entry) => string,
+  field: keyof Entry & string,
 ): Problem[] {
-  const locationsByKey = new Map<string | number, Location>();
-  return records.flatMap((record) => {
-    const key = getKey(record);
-    const firstLocation = locationsByKey.get(key);
-    locationsByKey.set(key, firstLocation ?? record.location);
-    if (!firstLocation) return [];
-    const message =
-      `${describeDuplicate(record)}; see ${firstLocation.file} ${firstLocation.field}`.trim();
+  return records.flatMap((record, index) => {
+    const original = records.slice(0, index).find((other) => other[field] === record[field]);
+    if (!original) return [];
+    const reference = `${original.location.file} ${original.location.field}`.trim();
+    const message = `Duplicate ${field} ${JSON.stringify(record[field])}; see ${reference}`;
     return [{ ...record.location, message }];
   });
 }
 
 function checkIds(records: { id: string; location: Location }[]): Problem[] {
   return [
-    ...checkUniqueKeys(
-      records,
-      ({ id }) => id,
-      ({ id }) => `Duplicate id "${id}"`,
-    ),
+    ...checkUniqueField(records, 'id'),
     ...records
       .filter(({ id }) => !SLUG_PATTERN.test(id))
       .map(({ id, location }) => ({ ...location, message: `Id "${id}" is not a kebab-case slug` })),
@@ -41,11 +33,7 @@ function checkIds(records: { id: string; location: Location }[]): Problem[] {
 }
 
 function checkOrders(records: { order: number; location: Location }[]): Problem[] {
-  return checkUniqueKeys(
-    records,
-    ({ order }) => order,
-    ({ order }) => `Duplicate order ${order}`,
-  );
+  return checkUniqueField(records, 'order');
 }
 
 function checkTargets(
@@ -54,14 +42,8 @@ function checkTargets(
   ids: string[],
   targets: { id: string }[],
 ): Problem[] {
-  const violations = ids.flatMap((id) =>
-    checkCondition(
-      targets.some((target) => target.id === id),
-      field,
-      `Unknown id "${id}"`,
-    ),
-  );
-  return locateViolations(location, violations);
+  const unknownIds = ids.filter((id) => !targets.some((target) => target.id === id));
+  return locateViolations(location, reportValues(unknownIds, field, 'Unknown id'));
 }
 
 /** Checks that ids and orders are unique, and that each referenced lesson and module exists. */

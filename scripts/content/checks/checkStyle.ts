@@ -1,4 +1,4 @@
-import { checkCondition, type Violation } from '@/scripts/content/problems';
+import { checkCondition, reportValues, type Violation } from '@/scripts/content/problems';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 
 const MAX_LINE_LENGTH = 60;
@@ -24,7 +24,7 @@ export function checkCodeStyle(
 
 export function checkPlaygroundLength(code: string, field: string): Violation[] {
   const length = countCodePoints(code);
-  const message = `Code has ${length} characters; the playground takes ${MAX_CODE_LENGTH}`;
+  const message = `Code has ${length} characters; MAX_CODE_LENGTH is ${MAX_CODE_LENGTH}`;
   return checkCondition(length <= MAX_CODE_LENGTH, field, message);
 }
 
@@ -42,7 +42,7 @@ function checkBracketTerms(paragraph: string, field: string): Violation[] {
 export function checkProseStyle(prose: string, field: string): Violation[] {
   const matches = prose.match(FORBIDDEN_PROSE_PATTERN) ?? [];
   return [
-    ...matches.map((match) => ({ field, message: `Prose contains "${match}"` })),
+    ...reportValues(matches, field, 'Prose contains'),
     ...prose.split('\n\n').flatMap((paragraph) => checkBracketTerms(paragraph, field)),
   ];
 }

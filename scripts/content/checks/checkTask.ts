@@ -2,7 +2,12 @@ import { checkDeterminism, checkProgram, compareText } from '@/scripts/content/c
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { countSentences, listWords } from '@/scripts/content/checks/prose';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
-import { checkCondition, checkRange, type Violation } from '@/scripts/content/problems';
+import {
+  checkCondition,
+  checkRange,
+  reportValues,
+  type Violation,
+} from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
 import { getSolutionCode, listFillings } from '@/scripts/content/source/tasks';
 import type {
@@ -88,7 +93,7 @@ async function checkFaultyProgram(
   const errorLine = [result.error?.type, result.error?.message].filter(Boolean).join(': ');
   return [
     ...checkCodeStyle(code, 'code'),
-    ...checkCondition(!reachesGoal(result, task), 'code', 'Prints expectedOutput without a repair'),
+    ...checkCondition(!reachesGoal(result, task), 'code', `Passes without a repair:\n${code}`),
     ...compareText(task.actualOutput, result.stdout, 'actualOutput'),
     ...compareText(task.actualError ?? '', errorLine, 'actualError'),
     ...(await checkDeterminism({ code, stdin }, result.stdout, context.interpreter)),
@@ -101,20 +106,20 @@ async function checkWrongRepairs(
   runner: CodeRunner,
 ): Promise<Violation[]> {
   const { code, lineNumber, distractors, actualError = '' } = task;
-  const programs = distractors.map((line) => replaceLine(code, lineNumber, line));
-  const isDistinct = new Set([code, ...programs]).size === programs.length + 1;
+  const lines = [code.split('\n')[lineNumber - 1], ...distractors];
+  const duplicates = distractors.filter((line, index) => lines.indexOf(line) <= index);
   const violations = [
     ...checkCodeStyle(distractors.join('\n'), 'distractors'),
-    ...checkCondition(isDistinct, 'distractors', 'Repeats a distractor or the faulty line'),
+    ...reportValues(duplicates, 'distractors', 'Repeats a distractor or the faulty line:'),
   ];
-  for (const [index, program] of programs.entries()) {
+  for (const [index, line] of distractors.entries()) {
     const field = `distractors[${index}]`;
-    const result = await runWithStepLimit(program, task, runner);
+    const result = await runWithStepLimit(replaceLine(code, lineNumber, line), task, runner);
     const isMisindented =
       result.error?.type === 'IndentationError' && !actualError.startsWith('IndentationError');
     violations.push(
-      ...checkCondition(!reachesGoal(result, task), field, 'Also prints expectedOutput'),
-      ...checkCondition(!isMisindented, field, 'Raises IndentationError; include its indentation'),
+      ...checkCondition(!reachesGoal(result, task), field, `"${line}" also prints expectedOutput`),
+      ...checkCondition(!isMisindented, field, `"${line}" raises IndentationError`),
     );
   }
   return violations;

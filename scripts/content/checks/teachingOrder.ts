@@ -4,6 +4,7 @@ import type { ContentSource, SourceModule } from '@/scripts/content/source/types
 
 export interface CheckContext {
   interpreter: Interpreter;
+  /** The whole course, whichever records are checked. */
   source: ContentSource;
 }
 
@@ -21,7 +22,10 @@ export async function checkTeachingOrder(
   const lessons = source.modules.flatMap((module) => module.lessons);
   const availableFeatures = lessons
     .slice(0, lessons.findIndex(({ id }) => id === lastLessonId) + 1)
-    .flatMap(({ id, introduces }) => [...introduces, ...(source.previews[id] ?? [])]);
+    .flatMap(({ id, introduces }) => {
+      const previews = source.lessons.find((lesson) => lesson.id === id)?.previews ?? {};
+      return [...introduces, ...Object.keys(previews)];
+    });
 
   return (await interpreter.listFeatures(code)).flatMap((feature) => {
     const lesson = lessons.find(({ introduces }) => introduces.includes(feature));

@@ -1,12 +1,12 @@
 /** Measurements of rendered pixels, which include strokes, arrowheads and real glyph widths. */
+import { Resvg } from '@resvg/resvg-js';
+
 import {
-  createRenderer,
+  createRenderOptions,
   DIAGRAM_WIDTH,
   FONT_FILES,
   renderDiagram,
 } from '@/scripts/content/diagrams/renderDiagram';
-
-export type FontName = keyof typeof FONT_FILES;
 
 const OVERFLOW_MARGIN = 160;
 const BYTES_PER_PIXEL = 4;
@@ -15,13 +15,13 @@ const ALPHA_OFFSET = 3;
 const MIN_VISIBLE_ALPHA = 64;
 
 /** resvg draws nothing for a character that the loaded font lacks. */
-export function hasGlyph(fontName: FontName, character: string): boolean {
+export function hasGlyph(fontName: keyof typeof FONT_FILES, character: string): boolean {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><text x="8" y="20">${character}</text></svg>`;
-  const { pixels } = createRenderer(svg, 32, FONT_FILES[fontName]).render();
+  const { pixels } = new Resvg(svg, createRenderOptions(32, FONT_FILES[fontName])).render();
   return pixels.some((value) => value > 0);
 }
 
-/** Returns the edges of the viewBox that the drawing crosses. */
+/** Returns the edges of the viewBox that the content overflows. */
 export function findOverflowingEdges(svg: string, height: number): string[] {
   const paddedWidth = DIAGRAM_WIDTH + 2 * OVERFLOW_MARGIN;
   const viewBox = [-OVERFLOW_MARGIN, -OVERFLOW_MARGIN, paddedWidth, height + 2 * OVERFLOW_MARGIN];

@@ -5,10 +5,10 @@ import type { z } from 'zod';
 
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
 import type { Location, Problem } from '@/scripts/content/problems';
-import { parseLesson } from '@/scripts/content/source/parseLesson';
+import { parseLesson, type LessonIdentity } from '@/scripts/content/source/parseLesson';
 import { parseYaml } from '@/scripts/content/source/parseYaml';
 import * as schemas from '@/scripts/content/source/schemas';
-import type { ContentSource, SourceModule } from '@/scripts/content/source/types';
+import type { ContentSource } from '@/scripts/content/source/types';
 
 interface LoaderContext {
   absolutePath: string;
@@ -39,18 +39,15 @@ function locateEntries<Entry extends { id: string }>(
   return entries.map((entry) => ({ ...entry, location: { ...location, field: entry.id } }));
 }
 
-/** Returns the lesson whose directory holds the file, and its module. */
-function resolveLesson({ absolutePath, source }: LoaderContext): {
-  lessonId: string;
-  module: SourceModule;
-} {
+/** Returns the lesson whose directory contains the file. */
+function resolveLesson({ absolutePath, location, source }: LoaderContext): LessonIdentity {
   const lessonId = getParentName(absolutePath);
   const moduleId = getParentName(path.dirname(absolutePath));
   const module = source.modules.find(({ id }) => id === moduleId);
   if (!module?.lessons.some(({ id }) => id === lessonId)) {
     throw new Error(`Lesson "${lessonId}" is not listed in a valid ${moduleId}/module.yaml`);
   }
-  return { lessonId, module };
+  return { id: lessonId, file: location.file, difficulty: module.level };
 }
 
 function loadModule(context: LoaderContext): void {
@@ -60,17 +57,17 @@ function loadModule(context: LoaderContext): void {
 }
 
 function loadLesson(context: LoaderContext): void {
-  const { lessonId, module } = resolveLesson(context);
-  const identity = { id: lessonId, file: context.location.file, difficulty: module.level };
+  const identity = resolveLesson(context);
   const lesson = parseLesson(readText(context.absolutePath), identity, context.problems);
   if (lesson) context.source.lessons.push(lesson);
 }
 
 function loadDiagram(context: LoaderContext): void {
-  const { lessonId } = resolveLesson(context);
+  const lessonId = resolveLesson(context).id;
   const svg = readText(context.absolutePath);
-  const height = Number(new RegExp(`viewBox="0 0 ${DIAGRAM_WIDTH} (\\d+)"`).exec(svg)?.[1]);
-  if (!height) throw new Error(`Expected viewBox="0 0 ${DIAGRAM_WIDTH} HEIGHT"`);
+  const [, viewBox = ''] = /viewBox="([^"]*)"/.exec(svg) ?? [];
+  const height = Number(new RegExp(`^0 0 ${DIAGRAM_WIDTH} (\\d+)$`).exec(viewBox)?.[1]);
+  if (!height) throw new Error(`viewBox "${viewBox}" is not "0 0 ${DIAGRAM_WIDTH} HEIGHT"`);
   context.source.diagrams.push({ lessonId, svg, height, location: context.location });
 }
 
@@ -80,7 +77,7 @@ function loadCover({ absolutePath, location, source }: LoaderContext): void {
 
 function loadExercise(context: LoaderContext): void {
   const { location, source } = context;
-  const { lessonId } = resolveLesson(context);
+  const lessonId = resolveLesson(context).id;
   const exercise = readYaml(context, schemas.exerciseSchema);
   if (exercise) source.exercises.push({ ...exercise, lessonId, location });
 }
@@ -143,10 +140,6 @@ function loadErrorHints(context: LoaderContext): void {
   context.source.errorHints.push(...locateEntries(context, hints));
 }
 
-function rejectFile(): never {
-  throw new Error('Unexpected file; docs/content.md lists the layout of content/');
-}
-
 const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/module\.yaml$/, loadModule],
   [/^modules\/[^/]+\/cover\.svg$/, loadCover],
@@ -164,5 +157,6 @@ const FILE_LOADERS: [RegExp, FileLoader][] = [
 /** `relativePath` is relative to the content directory. */
 export function getFileLoader(relativePath: string): FileLoader {
   const posixPath = relativePath.replaceAll(path.sep, '/');
-  return FILE_LOADERS.find(([pattern]) => pattern.test(posixPath))?.[1] ?? rejectFile;
+  for (const [pattern, loader] of FILE_LOADERS) if (pattern.test(posixPath)) return loader;
+  throw new Error(`Unexpected path "${posixPath}"; docs/content.md lists the layout of content/`);
 }

@@ -2,9 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { listFiles } from '@/scripts/content/paths';
-import { getErrorMessage, type Problem } from '@/scripts/content/problems';
-import { getFileLoader, readText } from '@/scripts/content/source/fileLoaders';
-import { parseFrontMatter } from '@/scripts/content/source/parseLesson';
+import type { Problem } from '@/scripts/content/problems';
+import { getFileLoader } from '@/scripts/content/source/fileLoaders';
 import type { ContentSource } from '@/scripts/content/source/types';
 
 const LESSON_FILE_NAMES = ['lesson.md', 'diagram.svg'];
@@ -18,7 +17,6 @@ export interface LoadedContent {
 export function createEmptySource(): ContentSource {
   return {
     modules: [],
-    previews: {},
     lessons: [],
     diagrams: [],
     covers: [],
@@ -34,11 +32,11 @@ export function createEmptySource(): ContentSource {
 
 function loadFile(absolutePath: string, contentDirectory: string, content: LoadedContent): void {
   const location = { file: path.relative(path.dirname(contentDirectory), absolutePath), field: '' };
-  const loader = getFileLoader(path.relative(contentDirectory, absolutePath));
   try {
+    const loader = getFileLoader(path.relative(contentDirectory, absolutePath));
     loader({ absolutePath, location, ...content });
   } catch (error) {
-    const message = existsSync(absolutePath) ? getErrorMessage(error) : 'File is missing';
+    const message = existsSync(absolutePath) ? String(error) : 'File is missing';
     content.problems.push({ ...location, message });
   }
 }
@@ -47,15 +45,6 @@ function listModuleFiles(modulesDirectory: string): string[] {
   return readdirSync(modulesDirectory, { withFileTypes: true })
     .filter((entry) => entry.isDirectory())
     .map(({ name }) => path.join(modulesDirectory, name, 'module.yaml'));
-}
-
-/** A missing or invalid lesson has no previews. Its errors are reported when it is loaded. */
-function readPreviews(lessonFile: string): string[] {
-  try {
-    return Object.keys(parseFrontMatter(readText(lessonFile), lessonFile, [])?.previews ?? {});
-  } catch {
-    return [];
-  }
 }
 
 function isUnderPaths(file: string, paths: string[]): boolean {
@@ -67,7 +56,7 @@ function compareFileNames(first: string, second: string): number {
   return path.parse(first).name.localeCompare(path.parse(second).name, 'en', { numeric: true });
 }
 
-/** Loads the files under `paths`, plus every module.yaml and every lesson's previews. */
+/** Loads the files under `paths`, plus every module.yaml. */
 export function loadContent(
   contentDirectory: string,
   paths: string[] = [contentDirectory],
@@ -83,9 +72,6 @@ export function loadContent(
   const lessonDirectories = source.modules.flatMap((module) =>
     module.lessons.map((lesson) => path.join(modulesDirectory, module.id, lesson.id)),
   );
-  for (const directory of lessonDirectories) {
-    source.previews[path.basename(directory)] = readPreviews(path.join(directory, 'lesson.md'));
-  }
 
   const existingFiles = listFiles(paths)
     .filter((file) => SOURCE_EXTENSION_PATTERN.test(file) && !moduleFiles.includes(file))

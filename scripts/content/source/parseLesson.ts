@@ -80,7 +80,7 @@ function addProgramField(state: ParserState, node: MarkdownNode, fenceName: stri
   } else if (field === 'outputPattern' && program.expectedOutput === undefined) {
     reportProblem(state, node, 'Fence "output-pattern" must follow an "output" fence');
   } else if (field === 'outputPattern' && !patternSchema.safeParse(content).success) {
-    reportProblem(state, node, 'Invalid regular expression');
+    reportProblem(state, node, `Invalid regular expression "${content.trimEnd()}"`);
   } else {
     // A trailing blank line of stdin is an empty answer.
     program[field] = field === 'stdin' ? content : content.trimEnd();
@@ -96,7 +96,7 @@ function addFence(state: ParserState, node: MarkdownNode): void {
   } else if (name !== 'check' && name !== 'task') {
     addProgramField(state, node, name);
   } else if (calloutType) {
-    reportProblem(state, node, 'A callout cannot hold a quick check or a task');
+    reportProblem(state, node, `Callout "${calloutType}" cannot contain a "${name}" fence`);
   } else if (name === 'task') {
     addTask(state, node);
   } else {
@@ -109,10 +109,10 @@ function addImage(state: ParserState, node: MarkdownNode, image: Token): void {
   const isAlone =
     node.token.type === 'paragraph_open' && node.descendants[0]?.children?.length === 1;
   if (!isAlone || node.calloutType) {
-    reportProblem(state, node, 'An image must be a paragraph of its own, outside callouts');
+    reportProblem(state, node, `Expected an image alone and outside callouts, found ${node.text}`);
   }
   if (image.attrGet('src') !== 'diagram.svg' || !image.content || !caption) {
-    reportProblem(state, node, 'Expected ![alt text](diagram.svg "Caption")');
+    reportProblem(state, node, `Expected ![alt text](diagram.svg "Caption"), found ${node.text}`);
   }
   state.blocks.push({ type: 'image', altText: image.content, caption });
 }
@@ -123,15 +123,6 @@ function addText(state: ParserState, node: MarkdownNode): void {
   state.blocks.push({ type: 'text', text: node.text, calloutType: node.calloutType });
 }
 
-export function parseFrontMatter(
-  lessonText: string,
-  file: string,
-  problems: Problem[],
-): Pick<SourceLesson, 'title' | 'estMinutes' | 'previews'> | undefined {
-  const yamlText = FRONT_MATTER_PATTERN.exec(lessonText)?.[1] ?? '';
-  return parseYaml(yamlText, frontMatterSchema, { file, field: 'front matter' }, problems);
-}
-
 /** Returns the valid parts of a lesson.md, and appends its errors to `problems`. */
 export function parseLesson(
   lessonText: string,
@@ -139,7 +130,9 @@ export function parseLesson(
   problems: Problem[],
 ): SourceLesson | undefined {
   const { id, file } = identity;
-  const frontMatter = parseFrontMatter(lessonText, file, problems);
+  const yamlText = FRONT_MATTER_PATTERN.exec(lessonText)?.[1] ?? '';
+  const yamlLocation = { file, field: 'front matter' };
+  const frontMatter = parseYaml(yamlText, frontMatterSchema, yamlLocation, problems);
   // Blank lines replace the front matter, so that token line numbers are the file's.
   const body = lessonText.replace(FRONT_MATTER_PATTERN, (match) => match.replace(/.+/g, ''));
   const state: ParserState = { identity, blocks: [], checks: [], tasks: [], problems };

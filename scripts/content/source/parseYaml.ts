@@ -12,15 +12,14 @@ export function parseYaml<Value>(
 ): Value | undefined {
   const document = parseDocument(yamlText, { logLevel: 'error' });
   if (document.errors.length > 0) {
-    problems.push(
-      ...document.errors.map(({ message }) => ({ ...location, message: message.trim() })),
-    );
+    for (const { message } of document.errors) problems.push({ ...location, message });
     return undefined;
   }
   const { data, error } = schema.safeParse(document.toJS());
   const violations = (error?.issues ?? []).map(({ path, message }) => ({
     field: z.core.toDotPath(path),
-    message,
+    message:
+      path.length > 0 ? `${message}; found ${JSON.stringify(document.getIn(path))}` : message,
   }));
   problems.push(...locateViolations(location, violations));
   return data;

@@ -64,8 +64,6 @@ export type SourcePlaygroundExample = SourceRecord<
 export interface ContentSource {
   /** Every module in course order, whichever paths were loaded. */
   modules: SourceModule[];
-  /** Previewed features by lesson id, whichever paths were loaded. */
-  previews: Record<string, string[]>;
   lessons: SourceLesson[];
   diagrams: SourceDiagram[];
   covers: SourceCover[];

@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -16,7 +16,6 @@ import {
 } from '@/test/unit/content/fixtures';
 
 const GLOSSARY_PATH = 'modules/getting-started/glossary.yaml';
-const IMAGE_PATH = 'diagrams/first-program-dark.webp';
 const EMPTY_DIAGRAM = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 320 160"></svg>';
 
 let contentDirectory: string;
@@ -24,6 +23,12 @@ let outputDirectory: string;
 
 function readOutput(file: string): Buffer {
   return readFileSync(path.join(outputDirectory, file));
+}
+
+function findImagePath(name: string): string {
+  const directory = path.join(outputDirectory, 'images');
+  const fileName = readdirSync(directory).find((entry) => entry.startsWith(name));
+  return path.join(directory, fileName);
 }
 
 async function buildBundle(): Promise<ContentBundle> {
@@ -89,17 +94,17 @@ describe('buildContent', () => {
 
   it('does not render an unchanged diagram again', async () => {
     await buildBundle();
-    writeFileSync(path.join(outputDirectory, IMAGE_PATH), 'cached');
+    writeFileSync(findImagePath('first-program-dark'), 'cached');
     await buildBundle();
-    expect(readOutput(IMAGE_PATH).toString()).toBe('cached');
+    expect(readFileSync(findImagePath('first-program-dark'), 'utf8')).toBe('cached');
   });
 
   it('renders a changed diagram 960 pixels wide', async () => {
     await buildBundle();
-    writeFileSync(path.join(outputDirectory, IMAGE_PATH), 'cached');
     writeContentFile(contentDirectory, `${LESSON_PATH}/diagram.svg`, EMPTY_DIAGRAM);
     await buildBundle();
-    expect(await sharp(readOutput(IMAGE_PATH)).metadata()).toMatchObject({ width: 960 });
+    const metadata = await sharp(findImagePath('first-program-dark')).metadata();
+    expect(metadata).toMatchObject({ width: 960, height: 480 });
   });
 
   it.each([
@@ -123,7 +128,7 @@ describe('buildContent', () => {
 
   it("renders a module's cover 480 pixels wide", async () => {
     await buildBundle();
-    expect(await sharp(readOutput('covers/getting-started.png')).metadata()).toMatchObject({
+    expect(await sharp(findImagePath('getting-started-cover')).metadata()).toMatchObject({
       width: 480,
     });
   });

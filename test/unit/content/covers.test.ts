@@ -7,13 +7,16 @@ describe('checkCover', () => {
     expect(checkCover(COVER)).toEqual([]);
   });
 
+  it('throws on malformed XML', () => {
+    expect(() => checkCover('<svg>')).toThrow('unclosed tag: svg');
+  });
+
   it.each([
-    ['Expected viewBox="0 0 160 120"', '160 120', '160 160'],
+    ['found viewBox="0 0 160 160"', '160 120', '160 160'],
     ['Expected an accent in #FCD34D', '#FCD34D', '#fff'],
     ['Unsupported element <text>', 'rect', 'text'],
-    ['Colour "red" is not one of', '#fff', 'red'],
-    ['Attribute "style" is not allowed', 'fill="#fff"', 'style="fill: red"'],
-    ['Invalid SVG', '</svg>', ''],
+    ['found "red"', '#fff', 'red'],
+    ['Attribute style="fill: red" is not allowed', 'fill="#fff"', 'style="fill: red"'],
   ])('reports: %s', (message, original, replacement) => {
     expect(checkCover(COVER.replace(original, replacement))).toMatchObject([
       { message: expect.stringContaining(message) },

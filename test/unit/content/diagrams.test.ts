@@ -21,6 +21,10 @@ describe('checkDiagram', () => {
     expect(reportDiagram('<text x="9" y="20">£ × <tspan class="code">é …</tspan></text>')).toBe('');
   });
 
+  it('throws on malformed XML', () => {
+    expect(() => reportDiagram('<text>')).toThrow('unexpected close tag');
+  });
+
   it.each([
     ['Unknown class "box"', '<rect class="box"/>'],
     ['Attribute "fill" is not allowed', '<rect fill="#ff0000"/>'],
@@ -28,9 +32,8 @@ describe('checkDiagram', () => {
     ['font-size must be a number of at least 12', '<text y="20" font-size="11">Small</text>'],
     ['The text font lacks "✓"', '<text y="20">✓</text>'],
     ['The code font lacks "→"', '<text class="code" y="20">→</text>'],
-    ['crosses the right edge', '<text x="300" y="20">Overflowing</text>'],
-    ['crosses the top edge', '<path class="arrow" d="M10 2H50"/>'],
-    ['Invalid SVG', '<text>'],
+    ['overflows the edge "right"', '<text x="300" y="20">Overflowing</text>'],
+    ['overflows the edge "top"', '<path class="arrow" d="M10 2H50"/>'],
   ])('reports "%s"', (expected, body) => {
     expect(reportDiagram(body)).toContain(expected);
   });

@@ -97,6 +97,6 @@ describe('checkErrorHint', () => {
       hint,
       createContext(interpreter, { errorHints: [hint] }),
     );
-    expect(formatViolations(violations)).toBe('hintTemplate: No pattern has a group for $2');
+    expect(formatViolations(violations)).toBe('hintTemplate: No pattern has a group for "$2"');
   });
 });

@@ -40,7 +40,7 @@ describe('parseLesson', () => {
 
   it.each([
     ['answers: Expected one answer for each ____', 'answers: [print]', 'answers: [print, say]'],
-    ['lineNumber: Expected the 1-based number', 'lineNumber: 1', 'lineNumber: 2'],
+    ['non-blank line of code; found 2', 'lineNumber: 1', 'lineNumber: 2'],
   ])('reports for a task "%s"', (expected, validField, invalidField) => {
     expect(reportLesson(SAMPLE_LESSON.replace(validField, invalidField))).toContain(expected);
   });
@@ -57,9 +57,9 @@ describe('checkLessonStructure', () => {
     'examples: Expected at least 3 programs',
     'diagram: Expected 1 image, found 0',
     'checks: Expected at least 2 quick checks',
-    'checks: No quick check has the category "output"',
+    'checks: Expected at least 1 of category "output", found 0',
     'why: Expected 1 callout, found 0',
-    'recap: The recap must come last',
+    'recap: Expected as last block, found "text"',
     'recap: Expected 2 to 4 points, found 0',
   ])('reports "%s"', (expected) => {
     expect(reportLesson(`${FRONT_MATTER}Simply run it.`)).toContain(expected);
@@ -91,8 +91,8 @@ describe('checkCodeBlock', () => {
 
   async function reportExample(body, features) {
     const [block] = parseLesson(FRONT_MATTER + body, IDENTITY, []).blocks;
-    const previews = { printing: ['module:turtle'] };
-    const context = createContext(createFakeInterpreter(undefined, features), { previews });
+    const lessons = [{ id: 'printing', previews: { 'module:turtle': 'It draws.' } }];
+    const context = createContext(createFakeInterpreter(undefined, features), { lessons });
     return formatViolations(await checkCodeBlock(block, 'printing', context));
   }
 

@@ -64,7 +64,7 @@ describe('orderDailyQuestions', () => {
 });
 
 describe('checkDailyOrder', () => {
-  it.each(['The week pattern breaks at day 2', 'Day 1 has the topic of the previous day'])(
+  it.each(['WEEK_DIFFICULTIES at question "beginner-2"', 'previous day at question "beginner-1"'])(
     'reports "%s"',
     (expected) => {
       const days = createDailyQuestions('beginner', 3, [1]);

@@ -68,7 +68,7 @@ describe('checkProgram', () => {
   ])('reports output that depends on %s', async (cause, stdout, features) => {
     const interpreter = createFakeInterpreter(() => ({ stdout }), features);
     const violations = await checkProgram({ code: '', expectedOutput: stdout }, interpreter);
-    expect(formatViolations(violations)).toBe(`output: Output depends on ${cause}`);
+    expect(formatViolations(violations)).toBe(`output: "${stdout}" depends on ${cause}`);
   });
 
   it('reports random output that matches only once', async () => {
@@ -101,7 +101,7 @@ describe('checkTeachingOrder', () => {
 
   it('accepts a feature that an earlier lesson previews', async () => {
     const context = createContext(createFakeInterpreter(undefined, ['if']), {
-      previews: { printing: ['if'] },
+      lessons: [{ id: 'printing', previews: { if: 'It chooses.' } }],
     });
     expect(await checkTeachingOrder('', 'code', 'input', context)).toEqual([]);
   });

@@ -76,10 +76,10 @@ describe('checkTask', () => {
   it.each([
     ['actualOutput: Mismatch', { actualOutput: 'one' }],
     ['actualError: Mismatch', { actualError: undefined }],
-    ['Prints expectedOutput without a repair', { code: 'print("1")' }],
+    ['Passes without a repair', { code: 'print("1")' }],
     ['The faulty program does not end within 1000 steps', { code: 'while True: pass' }],
-    ['distractors[0]: Also prints expectedOutput', { distractors: ['print("1")'] }],
-    ['distractors[0]: Raises IndentationError', { distractors: ['  print(2)'] }],
+    ['distractors[0]: "print("1")" also prints expectedOutput', { distractors: ['print("1")'] }],
+    ['distractors[0]: "  print(2)" raises IndentationError', { distractors: ['  print(2)'] }],
     ['Repeats a distractor or the faulty line', { distractors: ['print(one)'] }],
   ])('reports for a faulty line: %s', async (expected, overrides) => {
     expect(await reportTask({ ...FAULTY_LINE, ...overrides })).toContain(expected);

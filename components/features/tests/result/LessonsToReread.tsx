@@ -30,7 +30,7 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
           return (
             <LinkRow
               key={lessonId}
-              leading={<CoverTile owner={module} />}
+              leading={<CoverTile module={module} />}
               title={lesson.title}
               detail={t('tests.result.mistakeCount', { order: module.order, count: mistakeCount })}
               onPress={() => navigation.navigate('Lesson', { lessonId, isLookup: true })}
