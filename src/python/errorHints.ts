@@ -13,6 +13,7 @@ export interface HintQuery extends Omit<PythonError, 'lineNumber'> {
 
 export const PLACEHOLDER_PATTERN = /\$(\d)/g;
 const CODE_SPAN_OR_TEXT_PATTERN = /`([^`]+)`|[^`]+/g;
+const FIRST_SENTENCE_PATTERN = /^(?:`[^`]+`|[^`])+?\.(?= )/;
 const MARKDOWN_SYNTAX_PATTERN = /[\\`*_~[\]<>&#|!+-]/g;
 
 function readsCode({ linePattern, statementPattern, matchesKeywordTypo }: ErrorHint): boolean {
@@ -62,6 +63,12 @@ export function selectErrorHint<Hint extends ErrorHint>(
     candidates.find(({ messagePattern }) => messagePattern) ??
     candidates[0]
   );
+}
+
+/** Returns `hint` with only the first sentence of its hintTemplate, which states the cause. */
+export function shortenHint(hint: ErrorHint): ErrorHint {
+  const firstSentence = FIRST_SENTENCE_PATTERN.exec(hint.hintTemplate)?.[0];
+  return { ...hint, hintTemplate: firstSentence ?? hint.hintTemplate };
 }
 
 function fillPlaceholders(template: string, values: string[]): string {

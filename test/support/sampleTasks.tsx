@@ -13,7 +13,9 @@ const fields = {
   explanation: 'The explanation.',
 };
 
-const errorHints = [{ exceptionType: 'ZeroDivisionError', hintTemplate: 'The error hint.' }];
+const errorHints = [
+  { exceptionType: 'ZeroDivisionError', hintTemplate: 'The error hint. General advice.' },
+];
 
 export const blanksTask = {
   ...fields,

@@ -15,8 +15,10 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Task } from '@/src/content/taskTypes';
 import type { ErrorHint } from '@/src/content/types';
 import type { AnswerResponse } from '@/src/domain/answerEvents';
-import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
+import { fillHintTemplate, selectErrorHint, shortenHint } from '@/src/python/errorHints';
 import { formatErrorSummary } from '@/src/python/errors';
+import { removeImplausibleGuess } from '@/src/python/spelling';
+import type { PythonError } from '@/src/python/types';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ScrollTarget } from './ScrollTarget';
@@ -36,6 +38,10 @@ function PreparingStatus(): ReactNode {
   );
 }
 
+function summarizeError(error: PythonError): string {
+  return formatErrorSummary({ ...error, message: removeImplausibleGuess(error.message) });
+}
+
 function GoalPanel({ task, run: { result, isRunning } }: { task: Task; run: TaskRun }): ReactNode {
   const { t } = useTranslation();
   const isExecuting = useRunnerState() === 'running' && isRunning;
@@ -48,7 +54,7 @@ function GoalPanel({ task, run: { result, isRunning } }: { task: Task; run: Task
           expectedOutput={task.expectedOutput}
           actualLabel={t('tasks.output.attempt')}
           actualOutput={result.stdout}
-          errorSummary={result.error && formatErrorSummary(result.error)}
+          errorSummary={result.error && summarizeError(result.error)}
           hasDivider={false}
         />
       ) : (
@@ -63,7 +69,7 @@ function GoalPanel({ task, run: { result, isRunning } }: { task: Task; run: Task
   );
 }
 
-/** Returns inline Markdown that explains why a run did not end normally. */
+/** Returns the cause of a failed run as inline Markdown. The task's own hint gives the advice. */
 function explainFailure(
   { code, status, error }: TaskRunResult,
   errorHints: readonly ErrorHint[],
@@ -73,7 +79,7 @@ function explainFailure(
   if (!error) return undefined;
   const query = { ...error, code };
   const hint = selectErrorHint(errorHints, query);
-  return hint && fillHintTemplate(hint, query);
+  return hint && fillHintTemplate(shortenHint(hint), query);
 }
 
 interface RunFeedbackProps<Response> extends TaskProps {

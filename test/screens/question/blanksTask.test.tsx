@@ -42,6 +42,17 @@ describe('Fill the gaps', () => {
     expect(screen.getByText('The error hint.')).toBeVisible();
   });
 
+  it('omits an implausible suggestion from the exception', async () => {
+    const { pythonRunner } = await renderBlanksTask();
+    const message = "name 'Paris' is not defined. Did you mean: 'vars'?";
+    const error = { type: 'NameError', message, lineNumber: 1 };
+    pythonRunner.setResult('print(5 + 1)', { status: 'error', error });
+
+    await pressButtons('5', '1');
+
+    expect(screen.getByText("NameError: name 'Paris' is not defined.")).toBeVisible();
+  });
+
   it('announces each incorrect answer', async () => {
     await renderBlanksTask();
 

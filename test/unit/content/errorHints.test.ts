@@ -1,7 +1,7 @@
 import MarkdownIt from 'markdown-it';
 
 import { checkErrorHint } from '@/scripts/content/checks/checkErrorHint';
-import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
+import { fillHintTemplate, selectErrorHint, shortenHint } from '@/src/python/errorHints';
 import type { RunResult } from '@/src/python/types';
 import {
   createContext,
@@ -98,5 +98,13 @@ describe('checkErrorHint', () => {
       createContext(interpreter, { errorHints: [hint] }),
     );
     expect(formatViolations(violations)).toBe('hintTemplate: No pattern has a group for "$2"');
+  });
+});
+
+describe('shortenHint', () => {
+  it('does not end the sentence inside a code span', () => {
+    const hint = { ...SPECIFIC_HINT, hintTemplate: 'No `from ... import` ran. Add one.' };
+
+    expect(shortenHint(hint).hintTemplate).toBe('No `from ... import` ran.');
   });
 });
