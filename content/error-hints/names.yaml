@@ -107,13 +107,21 @@
     total = 12
     print(totl)
 
+- id: undefined-capitalised-name
+  exceptionType: NameError
+  messagePattern: ^name '([A-Z][a-z]+)' is not defined
+  hintTemplate: Python does not know the name `$1`. If it is text, put quotation marks around it, as in `"$1"`. Otherwise check its spelling, and that an earlier line defines it.
+  lessonId: first-program
+  sampleCode: |
+    print(Hello)
+
 - id: undefined-name
   exceptionType: NameError
   messagePattern: ^name '([^']+)' is not defined
   hintTemplate: Python does not know the name `$1` here. If it is text, put quotation marks around it; otherwise check its spelling, and define or import it before this line runs. A name created inside a function exists only in that function.
   lessonId: variables
   sampleCode: |
-    print(Hello)
+    print(score)
 
 - id: unbound-free-variable
   exceptionType: NameError

@@ -58,6 +58,7 @@ describe('hints that read the code', () => {
     ['while True:\n  brake', '`brake`, which looks like the keyword `break`'],
     ['try:\n  pass\nexept KeyError:\n  pass', '`exept`, which looks like the keyword `except`'],
     ['x = 1 adn 2', '`adn`, which looks like the keyword `and`'],
+    ['print(Steady)', 'as in `"Steady"`'],
     ['Hello world', 'write `print("Hello world")`'],
   ])('explains %j', async (code, expected) => {
     expect(await explainProgram(code)).toContain(expected);
