@@ -12,11 +12,22 @@ export interface Filling {
   selectedGapIndex: number;
 }
 
+/** Selects the first empty gap, else one with an unintended token, preferring the selected gap. */
+function selectNextGap(task: TaskTokens, filling: Filling): Filling {
+  const { tokenIndexes, selectedGapIndex } = filling;
+  const emptyGapIndex = tokenIndexes.indexOf(null);
+  if (emptyGapIndex !== -1) return { tokenIndexes, selectedGapIndex: emptyGapIndex };
+
+  const gapTokens = listGapTokens(task, filling);
+  const unintendedGapIndex = [selectedGapIndex, ...gapTokens.keys()].find(
+    (gapIndex) => gapTokens[gapIndex] !== task.answers[gapIndex],
+  );
+  return { tokenIndexes, selectedGapIndex: unintendedGapIndex ?? selectedGapIndex };
+}
+
 /** Restores `response`. A gap stays empty when the task no longer has its token. */
-export function createFilling(
-  { tokens, answers }: TaskTokens,
-  response?: AnswerResponse | null,
-): Filling {
+export function createFilling(task: TaskTokens, response?: AnswerResponse | null): Filling {
+  const { tokens, answers } = task;
   const storedTokens = Array.isArray(response) ? response : [];
   const tokenIndexes: Filling['tokenIndexes'] = [];
   for (const gapIndex of answers.keys()) {
@@ -25,7 +36,7 @@ export function createFilling(
     );
     tokenIndexes.push(tokenIndex === -1 ? null : tokenIndex);
   }
-  return { tokenIndexes, selectedGapIndex: Math.max(0, tokenIndexes.indexOf(null)) };
+  return selectNextGap(task, { tokenIndexes, selectedGapIndex: 0 });
 }
 
 function setGap(filling: Filling, gapIndex: number, tokenIndex: number | null): Filling {
@@ -34,11 +45,9 @@ function setGap(filling: Filling, gapIndex: number, tokenIndex: number | null): 
   return { tokenIndexes, selectedGapIndex: gapIndex };
 }
 
-/** Replaces the content of the selected gap, then selects the first empty gap, if any. */
-export function insertToken(filling: Filling, tokenIndex: number): Filling {
-  const nextFilling = setGap(filling, filling.selectedGapIndex, tokenIndex);
-  const emptyGapIndex = nextFilling.tokenIndexes.indexOf(null);
-  return emptyGapIndex === -1 ? nextFilling : { ...nextFilling, selectedGapIndex: emptyGapIndex };
+/** Replaces the content of the selected gap, then selects the next gap that needs a token. */
+export function insertToken(task: TaskTokens, filling: Filling, tokenIndex: number): Filling {
+  return selectNextGap(task, setGap(filling, filling.selectedGapIndex, tokenIndex));
 }
 
 /** Empties the gap at `gapIndex` and selects it. */

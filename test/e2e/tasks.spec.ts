@@ -27,6 +27,16 @@ test('explains a filling that loops for ever', async ({ page }) => {
   await expect(card.getByText(/^Your version kept running/)).toBeVisible();
 });
 
+test('scrolls the filled gaps back into view after Show me', async ({ page }) => {
+  await openApp(page, { route });
+  const card = page.getByTestId(TASK_IDS.twoGaps);
+  await card.getByRole('group').evaluate((element) => element.scrollIntoView());
+
+  await tapInTask(page, TASK_IDS.twoGaps, ['Show me']);
+
+  await expect(card.getByRole('button', { name: /^Gap 1:/ })).toBeInViewport();
+});
+
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -17,6 +17,7 @@ import {
 
 import { GappedCode } from './GappedCode';
 import { RunFeedback } from './RunFeedback';
+import { ScrollTarget } from './ScrollTarget';
 import { isTaskFinished, type TaskProps } from './taskAnswerState';
 import { TaskFeedback } from './TaskFeedback';
 import { TaskInput } from './TaskInput';
@@ -40,7 +41,7 @@ export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
   }
 
   function handleTokenPress(tokenIndex: number): void {
-    const nextFilling = insertToken(filling, tokenIndex);
+    const nextFilling = insertToken(task, filling, tokenIndex);
     setDraftFilling(nextFilling);
     const tokens = getFillingResponse(task, nextFilling);
     if (tokens) checkTokens(tokens);
@@ -53,17 +54,19 @@ export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
 
   return (
     <>
-      <CodePanel className="pt-3.5">
-        <GappedCode
-          code={task.code}
-          gapTokens={listGapTokens(task, filling)}
-          selectedGapIndex={filling.selectedGapIndex}
-          isFinished={isFinished}
-          isDisabled={isDisabled}
-          onGapPress={handleGapPress}
-        />
-        <TaskInput task={task} />
-      </CodePanel>
+      <ScrollTarget isActive={isFinished && answerState.isNewAnswer}>
+        <CodePanel className="pt-3.5">
+          <GappedCode
+            code={task.code}
+            gapTokens={listGapTokens(task, filling)}
+            selectedGapIndex={filling.selectedGapIndex}
+            isFinished={isFinished}
+            isDisabled={isDisabled}
+            onGapPress={handleGapPress}
+          />
+          <TaskInput task={task} />
+        </CodePanel>
+      </ScrollTarget>
       <TokenList
         tokens={task.tokens}
         filling={filling}
