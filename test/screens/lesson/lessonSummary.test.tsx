@@ -4,6 +4,7 @@ import ConfettiCannon from 'react-native-confetti-cannon';
 import { ExerciseFooter } from '@/components/features/exercises/ExerciseFooter';
 import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { seedDoneActivities } from '@/dev/scenarios/learn';
+import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { onNavigate, renderComponent, renderScreen } from '@/test/support/renderScreen';
@@ -34,8 +35,12 @@ describe('the lesson summary', () => {
     expect(screen.getByText('2 things left to try')).toBeVisible();
   });
 
-  it('leaves out the score when no item is answered', async () => {
-    await renderLesson('lastLessonOfModule', { lessonId, summaryMode: 'review' });
+  it('leaves out the score when no first answer is correct', async () => {
+    const check = { source: 'check', itemId: 'sample-check', lessonId };
+    const seedDatabase = (transaction) =>
+      recordItemAnswer(transaction, { ...check, response: 0, isCorrect: false }, new Date(0));
+
+    await renderLesson({ seedDatabase }, { lessonId, summaryMode: 'review' });
 
     expect(screen.queryByText('right first time')).toBeNull();
   });

@@ -7,7 +7,7 @@ import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
 
-/** Below this window height, a smaller mascot leaves room for the rows under it. */
+/** Below this window height, the mascot is smaller, so that the rows fit in the viewport. */
 const SHORT_WINDOW_HEIGHT = 740;
 
 interface SummaryHeadingProps {

@@ -12,7 +12,7 @@ interface SummaryStatisticsProps {
   hasLessonCount: boolean;
 }
 
-/** Leaves out the tile of a kind of activity that the learner skipped entirely. */
+/** Omits the tile of correctItemCount or solvedExerciseCount when that count is 0. */
 export function SummaryStatistics({
   activities,
   hasLessonCount,
@@ -23,7 +23,7 @@ export function SummaryStatistics({
   const { answeredItemCount, correctItemCount, solvedExerciseCount } = getLessonScore(activities);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {answeredItemCount > 0 && (
+      {correctItemCount > 0 && (
         <StatisticTile
           tone="primary"
           value={`${correctItemCount}/${answeredItemCount}`}
