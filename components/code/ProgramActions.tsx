@@ -10,8 +10,17 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { CodeActionBar } from './CodeActionBar';
 import { CopyButton } from './CopyButton';
 
+interface ProgramActionsProps extends PlaygroundParams {
+  isRunDisabled?: boolean;
+}
+
 /** The action bar of a complete, runnable program. */
-export function ProgramActions({ name, code, stdin }: PlaygroundParams): ReactNode {
+export function ProgramActions({
+  name,
+  code,
+  stdin,
+  isRunDisabled,
+}: ProgramActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
@@ -20,12 +29,14 @@ export function ProgramActions({ name, code, stdin }: PlaygroundParams): ReactNo
         icon={Play}
         label={t('content.code.tryInPlayground')}
         className="shrink"
+        disabled={isRunDisabled}
         onPress={() => navigation.navigate('Playground', { name, code, stdin })}
       />
       <TextButton
         icon={StepForward}
         label={t('content.code.step')}
         aria-label={t('content.code.stepThrough')}
+        disabled={isRunDisabled}
         onPress={() => navigation.navigate('Trace', { code, stdin })}
       />
       <CopyButton code={code} />

@@ -18,7 +18,9 @@ interface QuestionCardProps {
   chosenOptionRef?: Ref<View>;
   /** Locks the options, marks the correct one and offers to run the code. */
   isRevealed: boolean;
-  /** Leaves out the options that are neither chosen nor correct. */
+  /** Shows the code's actions, disabled, before the reveal, so the pressed option does not shift. */
+  isRevealedOnChoice?: boolean;
+  /** Omits the options that are neither chosen nor correct. */
   isCondensed?: boolean;
   stemVariant?: TextVariant;
   onChoose?: (index: number) => void;
@@ -30,6 +32,7 @@ export function QuestionCard({
   chosenIndex,
   chosenOptionRef,
   isRevealed,
+  isRevealedOnChoice = false,
   isCondensed = false,
   stemVariant = 'heading',
   onChoose,
@@ -46,8 +49,13 @@ export function QuestionCard({
       {code !== undefined && (
         <CodeBlock code={code}>
           {stdin !== undefined && <CodeOutput label={t('content.code.input')} text={stdin} />}
-          {isRevealed && (
-            <ProgramActions name={lesson?.title} code={completedCode ?? code} stdin={stdin} />
+          {(isRevealed || isRevealedOnChoice) && (
+            <ProgramActions
+              name={lesson?.title}
+              code={isRevealed ? (completedCode ?? code) : code}
+              stdin={stdin}
+              isRunDisabled={!isRevealed}
+            />
           )}
         </CodeBlock>
       )}

@@ -16,6 +16,8 @@ export interface ItemAnswerState {
   isFirstAnswerCorrect: boolean;
   /** While true, submitAnswer and showSolution do nothing. */
   isSaving: boolean;
+  /** The submitted response, until its write has succeeded or failed. */
+  pendingResponse: AnswerResponse | undefined;
   submitAnswer: (response: AnswerResponse, isCorrect: boolean) => void;
   /** Stores a task's "Show me", which counts as done and never as correct. */
   showSolution: () => void;
@@ -31,6 +33,7 @@ export function useItemAnswer(
   const progress = useLessonAnswers(lessonId).data?.[itemId];
   const { mutate: recordAnswer, isPending, isSuccess } = useRecordItemAnswer();
   const [hiddenAnswerId, setHiddenAnswerId] = useState<number>();
+  const [pendingResponse, setPendingResponse] = useState<AnswerResponse>();
   const storedAnswer = progress?.latestAnswer;
   const latestAnswer = storedAnswer?.id === hiddenAnswerId ? undefined : storedAnswer;
 
@@ -41,11 +44,16 @@ export function useItemAnswer(
     isDone: progress?.isDone ?? false,
     isFirstAnswerCorrect: progress?.isFirstAnswerCorrect ?? false,
     isSaving: isPending,
+    pendingResponse,
     submitAnswer: (response, isCorrect) => {
       if (isPending) return;
+      setPendingResponse(response);
       recordAnswer(
         { source, itemId, lessonId, response, isCorrect },
-        { onSuccess: () => playResultHaptic(isCorrect) },
+        {
+          onSuccess: () => playResultHaptic(isCorrect),
+          onSettled: () => setPendingResponse(undefined),
+        },
       );
     },
     showSolution: () => {

@@ -21,7 +21,7 @@ test('steps through a lesson example', async ({ page }) => {
 
 test('steps through the code of an answered question', async ({ page }) => {
   await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } });
-  const stepButtons = page.getByRole('button', { name: 'Step through' });
+  const stepButtons = page.getByRole('button', { name: 'Step through', disabled: false });
   const firstOption = page.getByLabel(/^A: /).first();
   await firstOption.waitFor();
   const exampleCount = await stepButtons.count();

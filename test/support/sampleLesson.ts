@@ -11,6 +11,7 @@ const question = {
   id: 'sample-check',
   lessonId: firstLesson.id,
   stem: 'What is one plus one?',
+  code: 'print(1 + 1)',
   optionFormat: 'text',
   options: ['One', 'Two', 'Three', 'Four'],
   correctIndex: 1,

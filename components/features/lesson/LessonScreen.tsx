@@ -26,7 +26,7 @@ import { useLessonCompletion } from './useLessonCompletion';
 import { useLessonScroll } from './useLessonScroll';
 import { useLessonVisit } from './useLessonVisit';
 
-/** Enough to fill a screen. */
+/** The number of sections in the first render, which must fill the viewport. */
 const INITIAL_SECTION_COUNT = 6;
 
 interface LessonPageProps {

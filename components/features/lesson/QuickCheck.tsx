@@ -14,9 +14,14 @@ import { useCatalog } from '@/src/services/useCatalog';
 export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
   const { t } = useTranslation();
   const question = useCatalog().getQuestion(questionId);
-  const { latestAnswer, isNewAnswer, submitAnswer, startRetry } = useItemAnswer('check', question);
+  const { latestAnswer, pendingResponse, isNewAnswer, submitAnswer, startRetry } = useItemAnswer(
+    'check',
+    question,
+  );
   const feedbackRef = useScrollIntoView(isNewAnswer);
-  const chosenIndex = typeof latestAnswer?.response === 'number' ? latestAnswer.response : null;
+  const response = latestAnswer?.response ?? pendingResponse;
+  const chosenIndex = typeof response === 'number' ? response : null;
+  const isRevealed = typeof latestAnswer?.response === 'number';
   const isCorrect = chosenIndex === question.correctIndex;
 
   return (
@@ -25,10 +30,11 @@ export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
       <QuestionCard
         question={question}
         chosenIndex={chosenIndex}
-        isRevealed={chosenIndex !== null}
+        isRevealed={isRevealed}
+        isRevealedOnChoice
         onChoose={(index) => submitAnswer(index, index === question.correctIndex)}
       />
-      {chosenIndex !== null && (
+      {isRevealed && (
         <View ref={feedbackRef}>
           <AnswerFeedback
             isCorrect={isCorrect}

@@ -58,6 +58,7 @@ export function PracticeQuestion({
         question={question}
         chosenIndex={chosenIndex}
         isRevealed={answer !== undefined}
+        isRevealedOnChoice
         onChoose={chooseOption}
       />
       {answer && (

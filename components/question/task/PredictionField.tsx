@@ -17,7 +17,7 @@ import { useScrollIntoView } from '../useScrollIntoView';
 /** Five times the longest expected output. */
 const MAX_PREDICTION_LENGTH = 100;
 
-/** Fits the placeholder and the padding. With less room, the button wraps under the field. */
+/** Fits the placeholder and the padding. In a narrower row, the button wraps. */
 const MIN_COLUMN_COUNT = 18;
 
 interface PredictionFieldProps {

@@ -4,7 +4,7 @@ import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { revealOuterWhitespace } from '@/components/code/whitespace';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 
-/** Keywords stay plain, because their colour would tell `elif` from the distractor `elseif`. */
+/** Keywords are not highlighted, which would distinguish `elif` from the distractor `elseif`. */
 function highlightToken(token: string): CodeSpan[] {
   return highlightPython(revealOuterWhitespace(token))
     .flat()

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { QuickCheck } from '@/components/features/lesson/QuickCheck';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderScreen';
 import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
@@ -30,12 +31,36 @@ describe('QuickCheck', () => {
     );
   });
 
+  it('reserves the space of its program actions before an answer', async () => {
+    await renderCheck();
+
+    expect(screen.getByRole('button', { name: 'Try in playground' })).toBeDisabled();
+  });
+
   it('marks the correct option after an incorrect answer', async () => {
     await renderCheck();
 
     await pressByRole('radio', 'A: One');
 
     expect(screen.getByRole('radio', { name: 'B: Two, correct answer' })).toBeDisabled();
+  });
+
+  it('selects the pressed option before the answer is stored', async () => {
+    await renderCheck();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'B: Two' }));
+
+    expect(screen.getByRole('radio', { name: 'B: Two' })).toBeChecked();
+    await flushUpdates();
+  });
+
+  it('clears the selection when the write fails', async () => {
+    const { databaseDriver } = await renderCheck();
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await pressByRole('radio', 'B: Two');
+
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
   it('shows no result when the write fails', async () => {
