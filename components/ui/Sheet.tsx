@@ -44,7 +44,7 @@ export function Sheet({ title, hasConfetti = false, onDismiss, children }: Sheet
               <Text role="heading" variant="title" className="flex-1 pl-1">
                 {title}
               </Text>
-              {closeButton}{' '}
+              {closeButton}
             </View>
           )}
           {children}
