@@ -1,10 +1,8 @@
 import { defineConfig, devices } from '@playwright/test';
 
 import { ANDROID_PHONE } from './dev/playwright/androidPhone';
-import { LAUNCH_OPTIONS } from './dev/playwright/launchOptions';
+import { TEST_LAUNCH_OPTIONS } from './dev/playwright/launchOptions';
 import { PREVIEW_SERVER, PREVIEW_URL } from './dev/playwright/previewServer';
-
-const EDITOR_SPECS = 'editor*.spec.ts';
 
 export default defineConfig({
   outputDir: 'build/playwright',
@@ -16,19 +14,24 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 30_000,
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: TEST_LAUNCH_OPTIONS,
     screenshot: 'only-on-failure',
   },
   webServer: PREVIEW_SERVER,
   projects: [
     // The WebView pages alone, loaded from file:// as a phone loads them.
-    { name: 'pages', testDir: 'test/pages', testIgnore: EDITOR_SPECS },
+    { name: 'runner', testDir: 'test/pages', testMatch: 'runner*.spec.ts' },
     // CodeMirror handles input differently on each system.
     ...(['Pixel 7', 'iPhone 15'] as const).map((deviceName) => ({
       name: `editor on ${deviceName}`,
       testDir: 'test/pages',
-      testMatch: EDITOR_SPECS,
-      use: { ...devices[deviceName], browserName: 'chromium' as const, deviceScaleFactor: 1 },
+      testMatch: 'editor*.spec.ts',
+      use: {
+        ...devices[deviceName],
+        browserName: 'chromium' as const,
+        deviceScaleFactor: 1,
+        reuseContext: true,
+      },
     })),
     // The whole app, in its browser preview.
     {

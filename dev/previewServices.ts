@@ -4,6 +4,7 @@ import { navigationRef } from '@/src/navigation/navigationRef';
 import type { Services } from '@/src/services/services';
 
 import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
+import { maintainBrowserAttributes } from './maintainBrowserAttributes';
 import { navigateToRoute } from './navigateToRoute';
 import { parsePreviewQuery } from './previewUrl';
 import { applyScenario } from './scenarios/applyScenario';
@@ -16,6 +17,7 @@ export function createPreviewServices(): Services {
   // Without the query, a reload is an ordinary restart that keeps the data.
   history.replaceState(null, '', location.pathname);
   if (route) navigationRef.addListener('ready', () => navigateToRoute(route));
+  maintainBrowserAttributes();
 
   const services: Services = {
     ...createDeviceServices(),
@@ -23,6 +25,9 @@ export function createPreviewServices(): Services {
     reminderScheduler: createFakeReminderScheduler(),
     TimePicker: BrowserTimePicker,
   };
+  // Python then starts on the first run, so a test that runs no code does not start it.
+  if ('isPythonWarmUpDisabled' in window)
+    services.pythonRunner.prepareInterpreter = () => undefined;
   const previewServices = scenario ? applyScenario(scenario, services) : services;
   // Lets the browser console and end-to-end tests inspect the fakes.
   Object.assign(window, { previewServices });

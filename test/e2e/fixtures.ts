@@ -18,8 +18,10 @@ interface Fixtures {
 /** Fails a test in which the app requests an external URL or throws an uncaught error. */
 export const test = baseTest.extend<Fixtures>({
   shouldSeparateTaps: [true, { option: true }],
-  context: async ({ context, shouldSeparateTaps }, runTest) => {
+  context: async ({ context, shouldSeparateTaps }, runTest, { tags }) => {
     if (shouldSeparateTaps) await separateTaps(context);
+    const isAcceptanceCheck = tags.some((tag) => tag.startsWith('@acceptance'));
+    if (!isAcceptanceCheck) await context.addInitScript('window.isPythonWarmUpDisabled = true');
     await runTest(context);
   },
   externalUrls: [
