@@ -1,5 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** Returns the program output on the top screen. */
+export function getOutput(page: Page): Locator {
+  return page.getByTestId('program-output').filter({ visible: true });
+}
+
 export function getAnswerField(page: Page): Locator {
   return page.getByLabel(/^Your (hidden )?answer$/);
 }

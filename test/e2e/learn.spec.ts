@@ -1,4 +1,4 @@
-import { tapButton } from '@/dev/playwright/controls';
+import { getButton, tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -27,7 +27,9 @@ test('restores the same block after the blocks above it change height', async ({
   const getHeadingTop = async () => (await heading.boundingBox()).y;
   await openApp(page, { route });
   await page.getByRole('radio', { name: /^A: / }).first().tap();
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  // The feedback scrolls into view. A trial tap waits until that animation has ended.
+  await expect(getButton(page, 'Try again')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Try again').tap({ trial: true });
   await heading.evaluate((element) => element.scrollIntoView());
   const topBeforeRestart = await getHeadingTop();
   await tapButton(page, 'Back');

@@ -1,15 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { sendAnswers } from '@/dev/playwright/console';
+import { getOutput, sendAnswers } from '@/dev/playwright/console';
 import { tapButton } from '@/dev/playwright/controls';
 import { runInPlayground } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
 import { goToLastStep } from '@/dev/playwright/trace';
-import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { PLAYGROUND_TAB_ROUTE as route } from '@/dev/tabRoutes';
 
 import { expect, test } from './fixtures';
-
-const route = PLAYGROUND_TAB_ROUTE;
 
 const GUESSING_GAME = `import random
 secret = random.randint(1, 100)
@@ -17,10 +15,6 @@ guess = None
 while guess != secret:
     guess = int(input("Guess: "))
     print("Too low" if guess < secret else "Too high" if guess > secret else "Correct")`;
-
-function getOutput(page: Page) {
-  return page.getByTestId('program-output').filter({ visible: true });
-}
 
 /** Plays GUESSING_GAME by binary search, until it prints "Correct" or no number is left. */
 async function playGuessingGame(page: Page) {
@@ -37,7 +31,7 @@ async function playGuessingGame(page: Page) {
   }
 }
 
-test('plays a guessing game to its end, and again at once', async ({ page }) => {
+test('plays a guessing game twice in succession', async ({ page }) => {
   await openApp(page, { route });
   await runInPlayground(page, GUESSING_GAME);
   await playGuessingGame(page);

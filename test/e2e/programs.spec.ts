@@ -1,16 +1,13 @@
+import { getOutput } from '@/dev/playwright/console';
 import { tapButton } from '@/dev/playwright/controls';
 import { getEditor, pasteCode, typeCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
-import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
+import { PLAYGROUND_TAB_ROUTE as route } from '@/dev/tabRoutes';
 
 import { expect, test } from './fixtures';
 
-const route = PLAYGROUND_TAB_ROUTE;
-
-test('a program that adds a line to a file has three after three runs and a restart', async ({
-  page,
-}) => {
-  const output = page.getByTestId('program-output');
+test('keeps the files of a program across runs and a restart', async ({ page }) => {
+  const output = getOutput(page);
   await openApp(page, { route });
   await pasteCode(
     getEditor(page),
@@ -29,7 +26,7 @@ test('a program that adds a line to a file has three after three runs and a rest
   await expect(output).toHaveText('line\nline\nline');
 });
 
-test('code that was pasted over comes back after a restart', async ({ page }) => {
+test('restores code that a paste replaced before a restart', async ({ page }) => {
   await openApp(page, { route });
   await tapButton(page, 'My programs');
   await tapButton(page, 'New');

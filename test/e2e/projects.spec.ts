@@ -1,3 +1,4 @@
+import { getOutput } from '@/dev/playwright/console';
 import { tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
@@ -22,7 +23,7 @@ test(
   },
 );
 
-test('a chip jumps to its section after the solution has moved it', async ({ page }) => {
+test('a chip scrolls to its section after the solution has moved it', async ({ page }) => {
   await openApp(page, { route });
   await page.getByRole('button', { name: 'Show solution' }).tap();
 
@@ -31,7 +32,7 @@ test('a chip jumps to its section after the solution has moved it', async ({ pag
   await expect(page.getByRole('heading', { name: 'Explanation' })).toBeInViewport();
 });
 
-test('the chips follow the scroll', async ({ page }) => {
+test('selects the chip of the section in the viewport', async ({ page }) => {
   await openApp(page, { route });
 
   await page.getByRole('heading', { name: 'Step 4' }).scrollIntoViewIfNeeded();
@@ -45,6 +46,6 @@ test('Run example runs the solution on its sample input', async ({ page }) => {
   await tapButton(page, 'Run example');
   await tapButton(page, 'Run');
 
-  await expect(page.getByTestId('program-output')).toContainText('350.00 °F is 176.67 °C');
-  await expect(page.getByTestId('program-output')).toContainText('Goodbye!');
+  await expect(getOutput(page)).toContainText('350.00 °F is 176.67 °C');
+  await expect(getOutput(page)).toContainText('Goodbye!');
 });

@@ -7,14 +7,12 @@ import { expect, test } from './fixtures';
 test('a lesson result opens at its passage', async ({ page }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Search' }).tap();
-  await page.getByRole('searchbox').pressSequentially('how do I revrese a string');
+  await page.getByRole('searchbox').pressSequentially('what is a shalow copy');
 
-  await tapButton(page, /^Slicing, Lesson/);
+  await tapButton(page, /^Aliases and copies, Lesson/);
 
   await page.getByRole('button', { name: 'Mark complete' }).waitFor();
-  await expect(
-    page.getByText('the usual way to reverse a string').filter({ visible: true }),
-  ).toBeInViewport();
+  await expect(page.getByText('the outer list is new').filter({ visible: true })).toBeInViewport();
 });
 
 test('Back from a result keeps the query', async ({ page }) => {
@@ -48,9 +46,9 @@ test('an example result opens in the playground', async ({ page }) => {
 
 test('a glossary link opens at the passage that introduces its term', async ({ page }) => {
   await openApp(page, { route: { name: 'Search' } });
-  await tapButton(page, /^Absolute value:/);
+  await tapButton(page, /^Alias:/);
 
-  await page.getByRole('link', { name: 'Lesson: Floats and rounding' }).tap();
+  await page.getByRole('link', { name: 'Lesson: Aliases and copies' }).tap();
 
-  await expect(page.getByText(/^To see how far out the total is/)).toBeInViewport();
+  await expect(page.getByText('a second name, called an alias')).toBeInViewport();
 });

@@ -19,7 +19,7 @@ test('makes Python print with one tap after Start Module 1, without scrolling', 
   await expect(page.getByRole('heading', { name: 'Correct' })).toBeInViewport();
 });
 
-test('explains a filling that loops for ever', async ({ page }) => {
+test('explains an answer that causes an infinite loop', async ({ page }) => {
   await openApp(page, { route, scenario: 'countdownTask' });
 
   const card = await tapInTask(page, TASK_IDS.oneGap, [/^quote 1 space/, /^hash/]);

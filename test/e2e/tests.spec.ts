@@ -4,7 +4,7 @@ import { tapButton } from '@/dev/playwright/controls';
 import { dragByTouch } from '@/dev/playwright/dragByTouch';
 import { openApp } from '@/dev/playwright/openApp';
 import { createAnswers } from '@/dev/scenarios/tests';
-import { TESTS_TAB_ROUTE } from '@/dev/tabRoutes';
+import { TESTS_TAB_ROUTE as route } from '@/dev/tabRoutes';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
@@ -12,10 +12,9 @@ import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import { expect, test } from './fixtures';
 
 const catalog = createCatalog(contentBundle);
-const route = TESTS_TAB_ROUTE;
 
-function waitForQuestion(page: Page, number: number) {
-  return page.getByRole('button', { name: new RegExp(`^${number}/20,`) }).waitFor();
+function waitForQuestion(page: Page, questionNumber: number) {
+  return page.getByRole('button', { name: new RegExp(`^${questionNumber}/20,`) }).waitFor();
 }
 
 /** Chooses each of `answers` from question 1 on, and presses Next after all but question 20. */

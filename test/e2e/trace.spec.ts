@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getOutput } from '@/dev/playwright/console';
 import { openApp } from '@/dev/playwright/openApp';
 import { goToLastStep, stepBack, stepForward } from '@/dev/playwright/trace';
 
@@ -29,7 +30,7 @@ test('steps through the code of an answered question', async ({ page }) => {
 
   await stepButtons.nth(exampleCount).tap();
 
-  await expect(page.getByText('Ready to start')).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('Ready to start')).toBeVisible();
 });
 
 test('steps through a playground program with its input', async ({ page }) => {
@@ -55,7 +56,7 @@ test('undoes a change to a shared list on a step back', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('stops an endless loop after 1,000 steps', async ({ page }) => {
+test('stops an infinite loop after 1,000 steps', async ({ page }) => {
   await openTrace(page, 'n = 0\nwhile True:\n    n += 1');
 
   await goToLastStep(page);
@@ -71,9 +72,7 @@ test('steps up to an error and explains it', async ({ page }) => {
 
   await stepForward(page, 1);
 
-  await expect(page.getByTestId('program-output')).toContainText(
-    'ZeroDivisionError: division by zero',
-  );
+  await expect(getOutput(page)).toContainText('ZeroDivisionError: division by zero');
   await expect(page.getByText('What went wrong')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from '@/dev/playwright/controls';
+import { getButton, tapButton } from '@/dev/playwright/controls';
 import { doubleTap } from '@/dev/playwright/doubleTaps';
 import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
@@ -30,10 +30,6 @@ e«else:»
 «print()»"Lower")
 ⌫«guess» = i«int()»i«input()»"Guess: "))
 ⌫«print()»"Correct`;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openEmptyEditor(page: Page) {
   await openApp(page, {
@@ -78,7 +74,7 @@ test('refuses a paste of 1,000,000 characters, and keeps the code', async ({ pag
   await expect(getEditor(page)).toHaveText('kept');
 });
 
-test('opens a stored program of 1,000,000 characters whole', async ({ page }) => {
+test('opens a stored program of 1,000,000 characters without truncation', async ({ page }) => {
   await openApp(page, { route: PLAYGROUND_TAB_ROUTE, scenario: 'oversizedProgram' });
   await expect(getEditor(page)).toContainText('x=input()');
 

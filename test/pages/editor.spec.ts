@@ -156,7 +156,7 @@ test('marks the error line until the next edit', async ({ page }) => {
   await expect(page.locator('.cm-errorLine')).toHaveCount(0);
 });
 
-test('applies new colours and a new font size', async ({ page }) => {
+test('restyles the code on setOptions', async ({ page }) => {
   await callPage(page, 'loadDocument', 'pass', 1);
   await callPage(page, 'setOptions', { ...OPTIONS, colors: COLORS.dark, fontSize: 20 });
 

@@ -59,7 +59,7 @@ test('comments and uncomments the line that is being composed', async ({ page })
   await expect.poll(() => getReportedCode(page)).toBe('pass');
 });
 
-test('keeps the text and the cursor when a keyboard inserts too much', async ({ page }) => {
+test('keeps the text and the cursor when a keyboard inserts oversized text', async ({ page }) => {
   await page.keyboard.type('a');
   await page.keyboard.insertText('x'.repeat(60_000));
   await expect.poll(() => getLastMessage(page, 'pasteRefused')).toBeDefined();
