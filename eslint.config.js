@@ -124,7 +124,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
   },
   {
-    files: ['test/e2e/**', 'dev/{playwright,screenshots}/**'],
+    files: ['test/e2e/**', 'dev/{playwright,screenshots,states}/**'],
     rules: {
       'no-restricted-properties': [
         'error',

@@ -63,7 +63,7 @@ const api: EditorPageApi = {
     optionsExtension = [
       createTheme(options),
       placeholder(options.placeholder),
-      EditorView.contentAttributes.of({ 'aria-label': options.label }),
+      EditorView.contentAttributes.of({ 'aria-label': options.label, tabindex: '0' }),
     ];
     view.dispatch({ effects: optionsCompartment.reconfigure(optionsExtension) });
   },

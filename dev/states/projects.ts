@@ -1,0 +1,35 @@
+import type { ProjectSection } from '@/src/navigation/projectSections';
+import { expect } from '@playwright/test';
+
+import { PROJECTS_TAB_ROUTE } from '../tabRoutes';
+import type { AppState, AppStates, Step } from './appState';
+
+function createSectionState(section: ProjectSection, name: string, ...steps: Step[]): AppState {
+  return {
+    route: { name: 'ProjectDetail', params: { projectId: 'temperature-converter', section } },
+    steps: [(page) => expect(page.getByRole('heading', { name })).toBeInViewport(), ...steps],
+  };
+}
+
+export const PROJECT_STATES: AppStates = {
+  projects: { route: PROJECTS_TAB_ROUTE, isAudited: true },
+  'project-overview': createSectionState('overview', 'Overview'),
+  'project-guidance': createSectionState('guidance', 'Guidance steps'),
+  'project-code-20': {
+    ...createSectionState('starterCode', 'Starter code'),
+    scenario: 'largestCodeFont',
+  },
+  'project-solution-hidden': createSectionState('solution', 'Solution'),
+  'project-solution-shown': {
+    ...createSectionState('solution', 'Solution', 'Show solution'),
+    expectedText: 'lines added',
+    isAudited: true,
+  },
+  'project-expected-output': createSectionState('expectedOutput', 'Expected output'),
+  'project-not-runnable': {
+    route: {
+      name: 'ProjectDetail',
+      params: { projectId: 'inventory-and-sales-management-system' },
+    },
+  },
+};
