@@ -95,7 +95,7 @@
 - id: bug
   term: Bug
   definition: A mistake in a program, which makes it stop with an error or do the wrong thing.
-  lessonId: reading-error-messages
+  lessonId: first-program
   aliases: [mistake, fault, defect]
 - id: name-error
   term: NameError
