@@ -30,7 +30,7 @@ export async function checkErrorHint(
 
   const query = { ...error, code };
   const selectedHint = selectErrorHint(source.errorHints, query);
-  if (selectedHint !== hint) {
+  if (selectedHint?.id !== hint.id) {
     const expected = `${hint.exceptionType}: ${hint.messagePattern ?? '(fallback)'}`;
     const comparison = formatComparison(expected, `${error.type}: ${error.message}`);
     const message = `The sample selects ${selectedHint?.id ?? 'no hint'}${comparison}`;

@@ -90,6 +90,13 @@ describe('checkErrorHint', () => {
     );
   });
 
+  it('accepts a hint that was loaded separately from the course', async () => {
+    const interpreter = createFakeInterpreter(() => createErrorResult('KeyError', "'tea'"));
+    const context = createContext(interpreter, { errorHints: HINTS });
+
+    expect(await checkErrorHint({ ...SPECIFIC_HINT }, context)).toEqual([]);
+  });
+
   it('reports a placeholder without a group', async () => {
     const hint = { ...SPECIFIC_HINT, hintTemplate: 'No key $1 in $2.' };
     const interpreter = createFakeInterpreter(() => createErrorResult('KeyError', "'tea'"));
