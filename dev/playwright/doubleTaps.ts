@@ -1,6 +1,8 @@
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/doubleTap';
 import type { BrowserContext, Locator } from '@playwright/test';
 
+import { getTouchPoint } from './gestures';
+
 const TAP_DURATION_MS = 40;
 const TAP_GAP_MS = 300;
 
@@ -27,11 +29,7 @@ export async function separateTaps(context: BrowserContext): Promise<void> {
  * The touches carry timestamps that are TAP_GAP_MS apart, however long the wait takes.
  */
 export async function doubleTap(target: Locator, firstTapResult: Locator): Promise<void> {
-  await target.tap({ trial: true });
-  const touchPoint = await target.evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  const touchPoint = await getTouchPoint(target);
   const page = target.page();
   const session = await page.context().newCDPSession(page);
 

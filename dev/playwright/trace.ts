@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { dragByTouch } from './dragByTouch';
+import { dragByTouch } from './gestures';
 
 async function tapRepeatedly(page: Page, name: string, tapCount: number): Promise<void> {
   for (let index = 0; index < tapCount; index++) await page.getByRole('button', { name }).tap();
@@ -18,5 +18,5 @@ export function stepBack(page: Page, stepCount: number): Promise<void> {
 export async function goToLastStep(page: Page): Promise<void> {
   const slider = page.getByRole('slider');
   const sliderWidth = await slider.evaluate(({ clientWidth }) => clientWidth);
-  await dragByTouch(slider, { deltaX: sliderWidth / 2 + 1 });
+  await dragByTouch(slider, { x: sliderWidth / 2 + 1 });
 }

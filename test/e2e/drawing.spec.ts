@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '@/dev/playwright/controls';
+import { pinchByTouch } from '@/dev/playwright/gestures';
 import { openApp } from '@/dev/playwright/openApp';
-import { pinchByTouch } from '@/dev/playwright/pinchByTouch';
 
 import { expect, test } from './fixtures';
 

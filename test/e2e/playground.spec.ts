@@ -34,61 +34,59 @@ test('runs a lesson example after an edit', async ({ page }) => {
   await expect(getOutput(page)).toHaveText(/^Hello.*\s42$/);
 });
 
-test('keeps the streamed output after Stop', async ({ page }) => {
-  await openApp(page, { route });
-  await runInPlayground(page, 'import time\nprint("started")\ntime.sleep(60)');
-  await getOutput(page).getByText('started').waitFor();
+test.describe('in the tab', () => {
+  test.beforeEach(({ page }) => openApp(page, { route }));
 
-  await tapButton(page, 'Stop');
+  test('keeps the streamed output after Stop', async ({ page }) => {
+    await runInPlayground(page, 'import time\nprint("started")\ntime.sleep(60)');
+    await getOutput(page).getByText('started').waitFor();
 
-  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
-  await expect(getOutput(page)).toHaveText('started');
-});
+    await tapButton(page, 'Stop');
 
-test('feeds the input field to input()', async ({ page }) => {
-  await openApp(page, { route });
-  await pasteCode(getEditor(page), 'print("Hi", input("Name: "))');
-  await page.getByRole('textbox', { name: 'Input' }).fill('Ada');
-  await tapButton(page, 'Run');
+    await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
+    await expect(getOutput(page)).toHaveText('started');
+  });
 
-  await expect(getOutput(page)).toHaveText('Name: Ada\nHi Ada');
-});
+  test('feeds the input field to input()', async ({ page }) => {
+    await pasteCode(getEditor(page), 'print("Hi", input("Name: "))');
+    await page.getByRole('textbox', { name: 'Input' }).fill('Ada');
+    await tapButton(page, 'Run');
 
-test('marks the line of an error in the editor', async ({ page }) => {
-  await openApp(page, { route });
-  await runInPlayground(page, 'total = 5\nprint("Total: " + total)');
+    await expect(getOutput(page)).toHaveText('Name: Ada\nHi Ada');
+  });
 
-  await expect(getEditor(page).locator('.cm-errorLine')).toHaveText('print("Total: " + total)');
-});
+  test('marks the line of an error in the editor', async ({ page }) => {
+    await runInPlayground(page, 'total = 5\nprint("Total: " + total)');
 
-test('opens the lesson that explains an error', async ({ page }) => {
-  await openApp(page, { route });
-  await runInPlayground(page, 'total = 5\nprint("Total: " + total)');
-  await page.getByRole('heading', { name: 'What went wrong' }).waitFor();
+    await expect(getEditor(page).locator('.cm-errorLine')).toHaveText('print("Total: " + total)');
+  });
 
-  await page.getByRole('link', { name: /^Lesson: / }).tap();
+  test('opens the lesson that explains an error', async ({ page }) => {
+    await runInPlayground(page, 'total = 5\nprint("Total: " + total)');
+    await page.getByRole('heading', { name: 'What went wrong' }).waitFor();
 
-  await expect(page.getByRole('button', { name: 'Mark complete' })).toBeVisible();
-});
+    await page.getByRole('link', { name: /^Lesson: / }).tap();
 
-test('fixes curly quotes and an invisible character in one tap', async ({ page }) => {
-  await openApp(page, { route });
-  await runInPlayground(page, 'print(“It’s”,\u00A0‘fine’)');
-  await tapButton(page, 'Fix the curly quotes');
+    await expect(page.getByRole('button', { name: 'Mark complete' })).toBeVisible();
+  });
 
-  await expect(getOutput(page)).toHaveText('It’s fine');
-});
+  test('fixes curly quotes and an invisible character in one tap', async ({ page }) => {
+    await runInPlayground(page, 'print(“It’s”,\u00A0‘fine’)');
+    await tapButton(page, 'Fix the curly quotes');
 
-test('keeps the draft and its input after a restart', async ({ page }) => {
-  await openApp(page, { route });
-  await pasteCode(getEditor(page), 'age = input()');
-  await page.getByRole('textbox', { name: 'Input' }).fill('12');
-  await page.getByText('· saved').waitFor();
+    await expect(getOutput(page)).toHaveText('It’s fine');
+  });
 
-  await openApp(page, { route });
+  test('keeps the draft and its input after a restart', async ({ page }) => {
+    await pasteCode(getEditor(page), 'age = input()');
+    await page.getByRole('textbox', { name: 'Input' }).fill('12');
+    await page.getByText('· saved').waitFor();
 
-  await expect(getEditor(page)).toHaveText('age = input()');
-  await expect(page.getByRole('textbox', { name: 'Input' })).toHaveValue('12');
+    await openApp(page, { route });
+
+    await expect(getEditor(page)).toHaveText('age = input()');
+    await expect(page.getByRole('textbox', { name: 'Input' })).toHaveValue('12');
+  });
 });
 
 test.describe('with a long program and the keyboard open on a small phone', () => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '@/dev/playwright/controls';
-import { dragByTouch } from '@/dev/playwright/dragByTouch';
+import { dragByTouch } from '@/dev/playwright/gestures';
 import { openApp } from '@/dev/playwright/openApp';
 import { createAnswers } from '@/dev/scenarios/tests';
 import { TESTS_TAB_ROUTE as route } from '@/dev/tabRoutes';
@@ -103,7 +103,7 @@ test('loads older attempts as History scrolls', async ({ page }) => {
 
   // The first query's 30 attempts reach back only to December.
   await expect(async () => {
-    await dragByTouch(page.getByRole('main'), { deltaY: -400 });
+    await dragByTouch(page.getByRole('main'), { y: -400 });
     expect(await page.getByRole('button', { name: 'Nov 2026' }).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [0] });
 });
