@@ -48,6 +48,9 @@ export async function createNodeRunner(): Promise<NodeRunner> {
 
   function handleMessage(message: PageMessage): void {
     switch (message.type) {
+      case 'ready':
+      case 'started':
+        return;
       case 'startFailed':
         return activeRun?.reject(new Error(`Cannot start Python: ${message.message}`));
       case 'output':

@@ -70,6 +70,8 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
       case 'step':
         steps.push(decodeStep(event.step));
         break;
+      case 'checkpoint':
+        break;
     }
   }
 
