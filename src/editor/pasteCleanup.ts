@@ -39,8 +39,10 @@ function alignBlock(block: string, { textBefore, textAfter }: Paste): string {
 
 /** Returns the text that should replace `pastedText`: its code, aligned with the cursor's line. */
 export function cleanPaste(paste: Paste): string {
-  if (isInsideLiteral(paste)) return paste.pastedText;
-  const { textBefore, pastedText, textAfter } = paste;
+  const { textBefore, textAfter } = paste;
+  // Python rejects a NUL character, and expo-sqlite on iOS ends a bound string at the first one.
+  const pastedText = paste.pastedText.replaceAll('\0', '');
+  if (isInsideLiteral(paste)) return pastedText;
   // `In [1]: x = 1` is valid Python, so it is left for `findCodeFix`.
   const isInvalid =
     hasSyntaxError(pastedText) && hasSyntaxError(textBefore + pastedText + textAfter);

@@ -6,6 +6,10 @@ function pasteText(pastedText: string, textBefore = '', textAfter = '') {
   return textBefore + cleanPaste({ textBefore, pastedText, textAfter }) + textAfter;
 }
 
+it('removes NUL characters', () => {
+  expect(pasteText('x = "a\0b"\0')).toBe('x = "ab"');
+});
+
 describe('prompts', () => {
   it.each([
     ['a shell session', '>>> x = 2\n>>> print(x)\n2', 'x = 2\nprint(x)\n# 2'],
