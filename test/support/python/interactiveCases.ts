@@ -84,6 +84,17 @@ export const INTERACTIVE_CASES: InteractiveCase[] = [
     ].join('\n'),
   },
   {
+    name: 'prints the header of breakpoint()',
+    code: 'breakpoint(header="Paused")',
+    answers: ['continue'],
+    expectedScreen: [
+      'Paused',
+      '> /home/learner/main.py(1)<module>()',
+      '-> breakpoint(header="Paused")',
+      '(Pdb) continue',
+    ].join('\n'),
+  },
+  {
     name: 'evaluates lines in code.interact()',
     code: 'import code\ncode.interact(banner="", exitmsg="")',
     answers: ['total = 6', 'total * 7', null],

@@ -46,13 +46,15 @@ def _sleep(*args: object, **kwargs: object) -> None:
             _builtin_sleep(*args, **kwargs)
 
 
-def _start_debugger() -> None:
+def _start_debugger(*, header: str | None = None) -> None:
     """Start pdb in the caller of `breakpoint`. It skips the harness."""
     import pdb
 
     debugger = pdb.Pdb(
         skip=[f"{__package__}.*"], mode="inline", backend="monitoring"
     )
+    if header is not None:
+        debugger.message(header)
     debugger.set_trace(sys._getframe(1))
 
 
