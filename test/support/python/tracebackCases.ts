@@ -105,6 +105,18 @@ export const TRACEBACK_CASES: ProgramCase[] = [
     expected: createErrorResult('KeyError', '', 3),
   },
   {
+    name: 'shortens a message to 40 lines',
+    code: 'raise ValueError("x\\n" * 100000)',
+    expected: {
+      stderr: joinLines(
+        'Traceback (most recent call last):',
+        '  File "main.py", line 1, in <module>',
+        '    raise ValueError("x\\n" * 100000)',
+        `ValueError: ${'x\n'.repeat(40)}…`,
+      ),
+    },
+  },
+  {
     name: 'marks the innermost line',
     code: 'def f():\n    return f()\nf()',
     expected: createErrorResult('RecursionError', 'maximum recursion depth exceeded', 2),

@@ -9,6 +9,7 @@ from .workspace import MAIN_FILENAME, WORKING_DIRECTORY
 
 _WORKSPACE_PREFIX = f"{WORKING_DIRECTORY}/"
 _SYNTAX_ERROR_METADATA = vars(SyntaxError)["_metadata"]
+_MAX_MESSAGE_LINE_COUNT = 40
 
 
 class _MemoizedStack(StackSummary):
@@ -41,7 +42,7 @@ def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
         _discard_source(exception)
     report = TracebackException.from_exception(exception, compact=True)
     _keep_learner_frames(report)
-    traceback_text = "".join(report.format())
+    traceback_text = "".join(map(_limit_lines, report.format()))
     error: PythonError = {
         "type": type(exception).__name__,
         "baseTypes": [base.__name__ for base in type(exception).__mro__[1:-1]],
@@ -93,7 +94,15 @@ def _get_message(report: TracebackException) -> str:
     # The indented entries are the location and source of a SyntaxError.
     entries = report.format_exception_only()
     summary = next(entry for entry in entries if not entry.startswith(" "))
-    return summary.partition(": ")[2].removesuffix("\n")
+    return _limit_lines(summary).partition(": ")[2].removesuffix("\n")
+
+
+def _limit_lines(entry: str) -> str:
+    """Shorten a message that would scroll the traceback out of reach."""
+    lines = entry.splitlines(keepends=True)
+    if len(lines) <= _MAX_MESSAGE_LINE_COUNT:
+        return entry
+    return "".join(lines[:_MAX_MESSAGE_LINE_COUNT]) + "…\n"
 
 
 def _get_line_number(
