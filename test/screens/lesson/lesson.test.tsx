@@ -1,9 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { updateSettings } from '@/src/database/repositories/settings';
 import { pressButton, pressByRole } from '@/test/support/interactions';
+import { flushUpdates } from '@/test/support/renderApp';
 import { renderLesson } from '@/test/support/sampleLesson';
+
+async function copyFirstExample() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
+  await flushUpdates();
+}
 
 describe('Lesson', () => {
   it('shows the output under an example', async () => {
@@ -34,7 +40,7 @@ describe('Lesson', () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync');
     await renderLesson();
 
-    await pressButton('Copy');
+    await copyFirstExample();
 
     expect(setString).toHaveBeenCalledWith('print("Hello, world!")');
   });
@@ -46,7 +52,7 @@ describe('Lesson', () => {
     jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValueOnce(isCopied);
     await renderLesson();
 
-    await pressButton('Copy');
+    await copyFirstExample();
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
