@@ -35,12 +35,12 @@ function advanceFrame(frame: Frame, command: DrawingCommand, progress: number): 
   const [name, turtleIndex, x, y, rotation] = command;
   const turtle = frame.turtles[turtleIndex];
   if (!turtle) return frame;
-  const interpolate = (start: number, end: number): number => start + (end - start) * progress;
+  const interpolateValue = (start: number, end: number): number => start + (end - start) * progress;
   const { position: start, stroke, width } = turtle;
   const movedTurtle: TurtleState = {
     ...turtle,
-    position: [interpolate(start[0], x), interpolate(start[1], y)],
-    rotation: interpolate(turtle.rotation, rotation),
+    position: [interpolateValue(start[0], x), interpolateValue(start[1], y)],
+    rotation: interpolateValue(turtle.rotation, rotation),
   };
   const line: Line = { kind: 'line', start, end: movedTurtle.position, stroke, width };
   return {
