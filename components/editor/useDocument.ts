@@ -12,6 +12,7 @@ import {
   queueVersion,
   saveDocument,
   storesByScreenId,
+  type DocumentStore,
   type SaveStatus,
 } from './documentStore';
 
@@ -36,7 +37,7 @@ export interface OpenDocument<Value> {
   /** Always keeps the code as a version first. */
   replaceCode: (code: string) => void;
   keepVersion: (version: NewVersion) => void;
-  /** Resolves to false, and keeps the current document open, when its edits cannot be saved. */
+  /** Opens `value` at once. Reopens the previous document and resolves to false if its save fails. */
   openValue: (value: Value) => Promise<boolean>;
   /** Saves every edit now. Resolves to false when that fails. */
   flushSave: () => Promise<boolean>;
@@ -117,13 +118,18 @@ export function useDocument<Value extends { code: string }>({
     reloadEditor();
   }
 
-  async function openValue(nextValue: Value): Promise<boolean> {
-    if (!(await flushSave())) return false;
-    if (getKey(nextValue) === storeRef.current.getState().key) return true;
-    storeRef.current = getDocumentStore(getKey(nextValue), nextValue);
-    setStore(storeRef.current);
+  function openStore(nextStore: DocumentStore<Value>): void {
+    storeRef.current = nextStore;
+    setStore(nextStore);
     reloadEditor();
-    return true;
+  }
+
+  async function openValue(nextValue: Value): Promise<boolean> {
+    const previousStore = storeRef.current;
+    openStore(getDocumentStore(getKey(nextValue), nextValue));
+    const isSaved = await saveDocument(previousStore, saveValue);
+    if (!isSaved) openStore(previousStore);
+    return isSaved;
   }
 
   return {

@@ -1,21 +1,16 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { toProgramSource, type Program, type ProgramSource } from '@/src/editor/programs';
+import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
 import type { RootScreenProps } from '@/src/navigation/routes';
-import { toStdinFieldText } from '@/src/python/inputLines';
 import { useSelectTabProgram, useTabProgram } from '@/src/queries/programs';
 import { useCatalog } from '@/src/services/useCatalog';
 
+import { createProgram } from './createProgram';
 import { PlaygroundWorkspace } from './PlaygroundWorkspace';
-
-function createProgram({ name, code, stdin }: ProgramSource): Program {
-  return { id: randomUUID(), name, code, stdin: toStdinFieldText(stdin) };
-}
 
 /** Its selection is stored, so My programs can change it and a restart keeps it. */
 export function PlaygroundTabScreen(): ReactNode {
@@ -38,8 +33,8 @@ export function PlaygroundTabScreen(): ReactNode {
             <PlaygroundWorkspace
               isTab
               selectedProgram={tabProgram ?? defaultProgram}
-              onStartProgram={({ exampleId }, onSuccess) =>
-                selectTabProgram({ programId: randomUUID(), exampleId }, { onSuccess })
+              onProgramStarted={(programId, exampleId) =>
+                selectTabProgram({ programId, exampleId })
               }
             />
           )}
@@ -50,17 +45,8 @@ export function PlaygroundTabScreen(): ReactNode {
 }
 
 function PushedPlayground({ initialSource }: { initialSource: ProgramSource }): ReactNode {
-  const [selectedProgram, setSelectedProgram] = useState(() => createProgram(initialSource));
-  return (
-    <PlaygroundWorkspace
-      isTab={false}
-      selectedProgram={selectedProgram}
-      onStartProgram={(source, onSuccess) => {
-        setSelectedProgram(createProgram(source));
-        onSuccess();
-      }}
-    />
-  );
+  const [selectedProgram] = useState(() => createProgram(initialSource));
+  return <PlaygroundWorkspace isTab={false} selectedProgram={selectedProgram} />;
 }
 
 /** Always starts a new program. Only the tab opens saved ones. */

@@ -9,11 +9,12 @@ import { useResultScroll } from '@/components/editor/useResultScroll';
 import { AnswerButton } from '@/components/python/console/AnswerButton';
 import { ConsoleHost } from '@/components/python/console/ConsoleHost';
 import { useRunConsole } from '@/components/python/console/useRunConsole';
-import { readsStdin, type Program } from '@/src/editor/programs';
+import { readsStdin, type Program, type ProgramSource } from '@/src/editor/programs';
 
+import { createProgram } from './createProgram';
 import { FileNotice } from './files/FileNotice';
 import { PlaygroundHeader } from './PlaygroundHeader';
-import { ProgramActionBar, type StartProgram } from './ProgramActionBar';
+import { ProgramActionBar } from './ProgramActionBar';
 import { RunActions, RunButton } from './RunActions';
 import { RunOutput } from './RunOutput';
 import { StdinField } from './StdinField';
@@ -25,13 +26,14 @@ interface PlaygroundWorkspaceProps {
   isTab: boolean;
   /** Opened whenever its id changes. */
   selectedProgram: Program;
-  onStartProgram: StartProgram;
+  /** Called after Clear or Examples has opened a new program and saved the previous one. */
+  onProgramStarted?: (programId: string, exampleId: string | undefined) => void;
 }
 
 export function PlaygroundWorkspace({
   isTab,
   selectedProgram,
-  onStartProgram,
+  onProgramStarted,
 }: PlaygroundWorkspaceProps): ReactNode {
   const session = useEditorSession();
   const resultScroll = useResultScroll();
@@ -48,12 +50,23 @@ export function PlaygroundWorkspace({
   const isStdinActive = session.activeField === 'stdin';
   const isStdinVisible = isStdinActive || (session.canFitSecondPanel && isStdinRead);
 
-  const openSelectedProgram = useEffectEvent(async () => {
-    if (!(await program.openValue(selectedProgram))) return;
+  function openProgram(nextProgram: Program): Promise<boolean> {
     clearRun();
     resultScroll.disableAutoScroll();
+    return program.openValue(nextProgram);
+  }
+
+  async function startProgram(source: ProgramSource): Promise<boolean> {
+    const newProgram = createProgram(source);
+    const isOpen = await openProgram(newProgram);
+    if (isOpen) onProgramStarted?.(newProgram.id, source.exampleId);
+    return isOpen;
+  }
+
+  const openSelectedProgram = useEffectEvent(() => {
+    if (selectedProgram.id !== program.value.id) void openProgram(selectedProgram);
   });
-  useEffect(() => void openSelectedProgram(), [selectedProgram.id]);
+  useEffect(() => openSelectedProgram(), [selectedProgram.id]);
 
   function revealResult(): void {
     session.stopTyping();
@@ -98,7 +111,7 @@ export function PlaygroundWorkspace({
             program={program}
             runController={runController}
             onOpenSheet={session.stopTyping}
-            onStartProgram={onStartProgram}
+            onStartProgram={startProgram}
           />
         </CodeEditor>
         {isStdinVisible && (

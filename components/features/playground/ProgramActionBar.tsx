@@ -20,16 +20,14 @@ import type { ProgramRunController } from './useProgramRun';
 const MIN_WIDTH_FOR_VERSIONS_LABEL = 385;
 const MIN_WIDTH_FOR_FILES_LABEL = 320;
 
-/** Selects a new program, and calls `onSuccess` unless the selection cannot be stored. */
-export type StartProgram = (source: ProgramSource, onSuccess: () => void) => void;
-
 type SheetName = 'examples' | 'files';
 
 interface ProgramActionBarProps {
   program: OpenProgram;
   runController: ProgramRunController;
   onOpenSheet: () => void;
-  onStartProgram: StartProgram;
+  /** Resolves to false when `program` cannot be saved, and so stays open. */
+  onStartProgram: (source: ProgramSource) => Promise<boolean>;
 }
 
 export function ProgramActionBar({
@@ -51,12 +49,14 @@ export function ProgramActionBar({
     setSheetName(undefined);
   }
 
-  async function startProgram(source: ProgramSource, onSuccess: () => void): Promise<void> {
-    if (await program.flushSave()) onStartProgram(source, onSuccess);
+  function openExample(source: ProgramSource): void {
+    closeSheet();
+    void onStartProgram(source);
   }
 
-  function showClearedToast(): void {
-    if (program.isEdited && program.value.code.trim())
+  async function clearProgram(): Promise<void> {
+    const isCleared = await onStartProgram({ code: '' });
+    if (isCleared && program.isEdited && program.value.code.trim())
       showToast(t('playground.cleared'), 'success');
   }
 
@@ -85,15 +85,10 @@ export function ProgramActionBar({
           label={t('playground.clear')}
           className="ml-auto"
           disabled={program.value.code === ''}
-          onPress={() => void startProgram({ code: '' }, showClearedToast)}
+          onPress={() => void clearProgram()}
         />
       </CodeActionBar>
-      {sheetName === 'examples' && (
-        <ExamplesSheet
-          onSelect={(source) => void startProgram(source, closeSheet)}
-          onDismiss={closeSheet}
-        />
-      )}
+      {sheetName === 'examples' && <ExamplesSheet onSelect={openExample} onDismiss={closeSheet} />}
       {sheetName === 'files' && (
         <FilesSheet
           programId={program.value.id}

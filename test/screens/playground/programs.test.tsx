@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   PlaygroundScreen,
@@ -7,7 +7,7 @@ import {
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
-import { emitAppState, renderApp } from '@/test/support/renderApp';
+import { emitAppState, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
@@ -31,6 +31,16 @@ describe("the Playground's program", () => {
     await waitForAutosave();
 
     expect(getCaption()).toHaveTextContent('Program 2 · saved');
+  });
+
+  it('is cleared before the previous program has been saved', async () => {
+    await renderScreen(PlaygroundTabScreen);
+    await typeCode('x = 1');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+    expect(getEditor()).toHaveDisplayValue('');
+    await flushUpdates();
   });
 
   it('is not cleared when it could not be saved', async () => {
