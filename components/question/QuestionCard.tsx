@@ -14,6 +14,8 @@ import { QuestionOption } from './QuestionOption';
 
 interface QuestionCardProps {
   question: Question;
+  /** The indexes of `question.options` in display order. chosenIndex and onChoose ignore it. */
+  optionOrder?: number[];
   chosenIndex: number | null;
   chosenOptionRef?: Ref<View>;
   /** Locks the options, marks the correct one and offers to run the code. */
@@ -29,6 +31,7 @@ interface QuestionCardProps {
 /** The stem, code and options of any question: a quick check, a test, the daily or practice. */
 export function QuestionCard({
   question,
+  optionOrder,
   chosenIndex,
   chosenOptionRef,
   isRevealed,
@@ -40,9 +43,10 @@ export function QuestionCard({
   const { t } = useTranslation();
   const lesson = useCatalog().findLesson(question.lessonId);
   const { code, completedCode, stdin } = question;
-  const visibleIndexes = question.options
-    .map((_, index) => index)
-    .filter((index) => !isCondensed || index === chosenIndex || index === question.correctIndex);
+  const orderedIndexes = optionOrder ?? [...question.options.keys()];
+  const visibleIndexes = orderedIndexes.filter(
+    (index) => !isCondensed || index === chosenIndex || index === question.correctIndex,
+  );
   return (
     <View className="gap-3">
       <InlineMarkdown source={question.stem} role="heading" variant={stemVariant} />
@@ -66,6 +70,7 @@ export function QuestionCard({
             ref={index === chosenIndex ? chosenOptionRef : undefined}
             question={question}
             index={index}
+            displayIndex={orderedIndexes.indexOf(index)}
             isChosen={index === chosenIndex}
             isRevealed={isRevealed}
             onPress={() => onChoose?.(index)}

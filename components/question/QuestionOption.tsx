@@ -46,6 +46,8 @@ interface QuestionOptionProps {
   ref?: Ref<View>;
   question: Pick<Question, 'options' | 'optionFormat' | 'correctIndex'>;
   index: number;
+  /** Selects the letter. The default is `index`. */
+  displayIndex?: number;
   /** What a screen reader says in place of the option's text. */
   accessibleText?: string;
   isChosen: boolean;
@@ -72,7 +74,7 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const [textWidth, setTextWidth] = useState(Infinity);
   const state = getOptionState(props);
   const { card, marker, color, icon } = APPEARANCES[state];
-  const letter = OPTION_LETTERS.charAt(index);
+  const letter = OPTION_LETTERS.charAt(props.displayIndex ?? index);
   const option = (question.options[index] ?? '').replace(/\n$/, '');
   const isCode = question.optionFormat === 'code';
 

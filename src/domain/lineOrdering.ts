@@ -1,15 +1,6 @@
 import type { Exercise } from '@/src/content/types';
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-/** 32-bit FNV-1a. */
-function hashString(text: string): number {
-  return Array.from(text).reduce(
-    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), FNV_PRIME),
-    FNV_OFFSET_BASIS,
-  );
-}
+import { shuffleItems } from './shuffle';
 
 /** Removes one occurrence from `lines` for each entry of `usedLines`. */
 export function listRemainingLines(lines: string[], usedLines: string[]): string[] {
@@ -22,10 +13,7 @@ export function listRemainingLines(lines: string[], usedLines: string[]): string
 /** Shuffles the solution's lines and the distractors, deterministically and never into solved order. */
 export function shuffleLines({ id, solutionCode, distractorLines }: Exercise): string[] {
   const solutionLines = solutionCode.split('\n').filter((line) => line.trim());
-  const lines = [...solutionLines, ...distractorLines]
-    .map((line, index) => ({ line, sortKey: hashString(`${index}${line}${id}`) }))
-    .sort((left, right) => left.sortKey - right.sortKey)
-    .map(({ line }) => line);
+  const lines = shuffleItems([...solutionLines, ...distractorLines], id);
   const isSolved = listRemainingLines(lines, distractorLines).every(
     (line, index) => line === solutionLines[index],
   );

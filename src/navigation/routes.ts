@@ -55,6 +55,7 @@ export type RootStackParamList = {
   /** `isNewResult` is set directly after Submit, and animates and announces the score. */
   TestResult: { attemptId: string; isNewResult?: boolean };
   TestHistory: undefined;
+  Placement: undefined;
   DailyHistory: undefined;
   /** Opens at `section`, and within it at the guidance step or explanation topic `blockIndex`. */
   ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
