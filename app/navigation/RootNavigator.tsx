@@ -56,6 +56,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="PracticeRound" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -42,6 +42,12 @@ export interface LessonParams {
   summaryMode?: SummaryMode;
 }
 
+/** `review` is what is due, and `level` is what the learner has reached. itemCount defaults to 10. */
+export type PracticeRoundParams =
+  | { type: 'review' }
+  | { type: 'level'; itemCount?: number }
+  | { type: 'lessons'; lessonIds: string[]; itemCount?: number };
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Modules: undefined;
@@ -60,6 +66,7 @@ export type RootStackParamList = {
   /** Opens at `section`, and within it at the guidance step or explanation topic `blockIndex`. */
   ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
   Practice: undefined;
+  PracticeRound: PracticeRoundParams;
   Search: undefined;
   Settings: undefined;
   About: undefined;

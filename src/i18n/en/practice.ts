@@ -1,5 +1,13 @@
 export const practice = {
   title: 'Practice',
+  mastery: {
+    levels: {
+      new: 'New',
+      needsWork: 'Needs work',
+      gettingThere: 'Getting there',
+      strong: 'Strong',
+    },
+  },
   card: {
     title: 'Practise your mistakes',
     due_one: '{{count}} question is due',

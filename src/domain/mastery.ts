@@ -1,0 +1,76 @@
+import type { AnswerEvent } from './answerEvents';
+
+/** The number of most recent counted answers that decide a mastery. */
+export const MASTERY_WINDOW_SIZE = 20;
+
+/** The weight of an answer relative to the next newer one. */
+const RECENCY_DECAY = 0.9;
+const MIN_GETTING_THERE_SCORE = 0.55;
+const MIN_STRONG_SCORE = 0.85;
+const MIN_STRONG_ITEM_COUNT = 4;
+
+export type MasteryLevel = 'new' | 'needsWork' | 'gettingThere' | 'strong';
+
+export type MasteryAnswer = Pick<
+  AnswerEvent,
+  'itemId' | 'lessonId' | 'source' | 'isCorrect' | 'localDate'
+>;
+
+export interface Mastery {
+  level: MasteryLevel;
+  /** The recency-weighted fraction of correct answers, in the range [0, 1]. */
+  score: number;
+  /** At most MASTERY_WINDOW_SIZE. */
+  answerCount: number;
+  correctCount: number;
+}
+
+/**
+ * Keeps the first answer to each item on each date. "Show me" is stored as an incorrect answer.
+ * Exercises are omitted, because failed checks are a normal part of writing a program.
+ */
+function listCountedAnswers(answers: MasteryAnswer[]): MasteryAnswer[] {
+  const firstAnswers = new Map<string, MasteryAnswer>();
+  for (const answer of answers) {
+    const key = `${answer.localDate} ${answer.itemId}`;
+    if (answer.source !== 'exercise' && !firstAnswers.has(key)) firstAnswers.set(key, answer);
+  }
+  return [...firstAnswers.values()];
+}
+
+function getWeightedScore(answers: MasteryAnswer[]): number {
+  let correctWeight = 0;
+  let totalWeight = 0;
+  for (const { isCorrect } of answers) {
+    correctWeight = correctWeight * RECENCY_DECAY + Number(isCorrect);
+    totalWeight = totalWeight * RECENCY_DECAY + 1;
+  }
+  return correctWeight / totalWeight;
+}
+
+function hasStrongCoverage(answers: MasteryAnswer[], lessonCount: number): boolean {
+  const correctAnswers = answers.filter(({ isCorrect }) => isCorrect);
+  return (
+    new Set(correctAnswers.map(({ itemId }) => itemId)).size >= MIN_STRONG_ITEM_COUNT &&
+    new Set(correctAnswers.map(({ lessonId }) => lessonId)).size >= lessonCount
+  );
+}
+
+/**
+ * Returns the mastery of a lesson, or of a module of `lessonCount` lessons, from its `answers`,
+ * oldest first. `strong` requires correct answers to several items, and in every lesson.
+ */
+export function getMastery(answers: MasteryAnswer[], lessonCount = 1): Mastery {
+  const countedAnswers = listCountedAnswers(answers);
+  const recentAnswers = countedAnswers.slice(-MASTERY_WINDOW_SIZE);
+  const counts = {
+    answerCount: recentAnswers.length,
+    correctCount: recentAnswers.filter(({ isCorrect }) => isCorrect).length,
+  };
+  if (recentAnswers.length === 0) return { level: 'new', score: 0, ...counts };
+
+  const score = getWeightedScore(recentAnswers);
+  if (score < MIN_GETTING_THERE_SCORE) return { level: 'needsWork', score, ...counts };
+  const isStrong = score >= MIN_STRONG_SCORE && hasStrongCoverage(countedAnswers, lessonCount);
+  return { level: isStrong ? 'strong' : 'gettingThere', score, ...counts };
+}
