@@ -9,7 +9,7 @@ import { formatProblem } from '@/scripts/content/problems';
 import { createInterpreter } from '@/scripts/content/python/interpreter';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
-import { listTasks } from '@/scripts/content/source/tasks';
+import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 import { verifyRecords } from '@/scripts/content/verifyRecords';
 import { createNodeRunner } from '@/scripts/python/nodeRunner';
@@ -46,7 +46,7 @@ async function verifyContent(paths: string[]): Promise<void> {
     ...problems.map((problem) => [problem]),
     checkReferences(course),
     checkDuplicateQuestions(listQuestions(course)),
-    checkDuplicateTasks(listTasks(course), listQuestions(course)),
+    checkDuplicateTasks([...listTasks(course), ...listGuideTasks(course)], listQuestions(course)),
     ...recordResults,
     ...(isFullRun ? [checkCourse(source)] : []),
   ];

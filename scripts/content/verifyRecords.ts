@@ -1,8 +1,10 @@
+import { checkRow, checkSheetStructure, checkTrap } from '@/scripts/content/checks/checkCheatSheet';
 import { checkCover } from '@/scripts/content/checks/checkCover';
 import { checkDiagram } from '@/scripts/content/checks/checkDiagram';
 import { checkErrorHint } from '@/scripts/content/checks/checkErrorHint';
 import { checkGlossaryEntry, checkPlaygroundExample } from '@/scripts/content/checks/checkExamples';
 import { checkExercise } from '@/scripts/content/checks/checkExercise';
+import { checkGuideStructure, createGuideContext } from '@/scripts/content/checks/checkGuide';
 import { checkCodeBlock, checkLessonStructure } from '@/scripts/content/checks/checkLesson';
 import { checkTest } from '@/scripts/content/checks/checkPools';
 import { checkProject } from '@/scripts/content/checks/checkProject';
@@ -15,9 +17,11 @@ import {
   type Problem,
   type Violation,
 } from '@/scripts/content/problems';
+import { listRows, listTraps } from '@/scripts/content/source/cheatSheets';
 import type {
   ContentSource,
   SourceDailyQuestion,
+  SourceGuide,
   SourceLesson,
   SourceModule,
   SourceTest,
@@ -38,14 +42,22 @@ function createJobs<Entry extends { location: Location }>(
   });
 }
 
-function createLessonJobs(lesson: SourceLesson): Job[] {
+function createBlockJobs(lesson: SourceLesson): Job[] {
   const codeBlocks = lesson.blocks.filter((block) => block.type === 'code');
   return [
-    ...createJobs([lesson], checkLessonStructure),
     ...createJobs(codeBlocks, (block, context) => checkCodeBlock(block, lesson.id, context)),
     ...createJobs(lesson.checks, (check, context) => checkQuestion(check, [lesson.id], context)),
     ...createJobs(lesson.tasks, checkTask),
   ];
+}
+
+function createLessonJobs(lesson: SourceLesson): Job[] {
+  return [...createJobs([lesson], () => checkLessonStructure(lesson)), ...createBlockJobs(lesson)];
+}
+
+function createGuideJobs(guide: SourceGuide): Job[] {
+  const jobs = [...createJobs([guide], checkGuideStructure), ...createBlockJobs(guide)];
+  return jobs.map((job) => (context) => job(createGuideContext(guide, context)));
 }
 
 function createTestJobs(test: SourceTest, modules: SourceModule[]): Job[] {
@@ -78,6 +90,10 @@ export async function verifyRecords(
     ...createJobs(source.covers, ({ svg }) => checkCover(svg)),
     ...createJobs(source.exercises, checkExercise),
     ...createJobs(source.glossary, checkGlossaryEntry),
+    ...createJobs(source.cheatSheets, checkSheetStructure),
+    ...createJobs(source.cheatSheets.flatMap(listRows), checkRow),
+    ...createJobs(source.cheatSheets.flatMap(listTraps), checkTrap),
+    ...source.guides.flatMap(createGuideJobs),
     ...source.tests.flatMap((test) => createTestJobs(test, source.modules)),
     ...createJobs(source.dailyQuestions, checkDailyQuestion),
     ...createJobs(source.projects, checkProject),

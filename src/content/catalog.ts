@@ -1,10 +1,20 @@
+import type { CheatSheet } from './cheatSheetTypes';
 import type { Task } from './taskTypes';
-import type { ContentBundle, Exercise, Lesson, Module, Project, Question, Test } from './types';
+import type {
+  ContentBundle,
+  Exercise,
+  Guide,
+  Lesson,
+  Module,
+  Project,
+  Question,
+  Test,
+} from './types';
 
 /**
  * A content bundle with its look-ups. A `find` function returns `undefined` for an unknown id and
  * is for stored ids, which a newer bundle may lack. A `get` function throws and is for ids that
- * come from the bundle itself.
+ * come from the bundle itself. Only getQuestion and getTask include the items of guides.
  */
 export interface Catalog extends ContentBundle {
   /** The daily questions in rotation order. */
@@ -20,6 +30,8 @@ export interface Catalog extends ContentBundle {
   getTest: (testId: string) => Test;
   getProject: (projectId: string) => Project;
   getExercise: (exerciseId: string) => Exercise;
+  getGuide: (guideId: string) => Guide;
+  getCheatSheet: (moduleId: string) => CheatSheet;
   getModuleLessons: (moduleId: string) => Lesson[];
   getLessonExercises: (lessonId: string) => Exercise[];
 }
@@ -46,6 +58,15 @@ export function createCatalog(bundle: ContentBundle): Catalog {
   const questions = indexById('question', bundle.questions);
   const tasks = indexById('task', bundle.tasks);
   const tests = indexById('test', bundle.tests);
+  const guideChecks = indexById(
+    'question',
+    bundle.guides.flatMap((guide) => guide.checks),
+  );
+  const guideTasks = indexById(
+    'task',
+    bundle.guides.flatMap((guide) => guide.tasks),
+  );
+  const cheatSheets = bundle.cheatSheets.map((sheet) => ({ ...sheet, id: sheet.moduleId }));
   return {
     ...bundle,
     dailyPool: bundle.questions.filter((question) => question.pool === 'daily'),
@@ -55,11 +76,13 @@ export function createCatalog(bundle: ContentBundle): Catalog {
     findTest: tests.findItem,
     getModule: indexById('module', bundle.modules).getItem,
     getLesson: lessons.getItem,
-    getQuestion: questions.getItem,
-    getTask: tasks.getItem,
+    getQuestion: (questionId) => questions.findItem(questionId) ?? guideChecks.getItem(questionId),
+    getTask: (taskId) => tasks.findItem(taskId) ?? guideTasks.getItem(taskId),
     getTest: tests.getItem,
     getProject: indexById('project', bundle.projects).getItem,
     getExercise: indexById('exercise', bundle.exercises).getItem,
+    getGuide: indexById('guide', bundle.guides).getItem,
+    getCheatSheet: indexById('cheat sheet', cheatSheets).getItem,
     getModuleLessons: (moduleId) => bundle.lessons.filter((lesson) => lesson.moduleId === moduleId),
     getLessonExercises: (lessonId) =>
       bundle.exercises.filter((exercise) => exercise.lessonId === lessonId),

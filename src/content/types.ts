@@ -1,4 +1,5 @@
 /** Types of the generated content bundle. `docs/content.md` describes the source format. */
+import type { CheatSheet } from './cheatSheetTypes';
 import type { Task } from './taskTypes';
 
 export type Difficulty = 'beginner' | 'intermediate' | 'advanced' | 'expert';
@@ -67,6 +68,22 @@ export interface Lesson {
   title: string;
   blocks: ContentBlock[];
   estMinutes: number;
+}
+
+export interface Guide {
+  /** Differs from every lesson's id, and is the `lessonId` of the guide's checks and tasks. */
+  id: string;
+  order: number;
+  title: string;
+  summary: string;
+  /** Kebab-case Lucide icon name. */
+  icon: string;
+  /** The last module that the guide depends on. */
+  afterModuleId: string;
+  estMinutes: number;
+  blocks: ContentBlock[];
+  checks: Question[];
+  tasks: Task[];
 }
 
 export type QuestionCategory = 'syntax' | 'output' | 'logic' | 'concept' | 'problem-solving';
@@ -219,4 +236,7 @@ export interface ContentBundle {
   errorHints: ErrorHint[];
   exercises: Exercise[];
   glossary: GlossaryEntry[];
+  /** In course order. */
+  cheatSheets: CheatSheet[];
+  guides: Guide[];
 }

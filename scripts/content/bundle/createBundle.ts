@@ -1,4 +1,5 @@
 /** Converts source records to the bundle's, leaving out locations and verification fields. */
+import { convertCheatSheets } from '@/scripts/content/bundle/convertCheatSheets';
 import { convertTask } from '@/scripts/content/bundle/convertTask';
 import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
 import { hashText } from '@/scripts/content/bundle/hashText';
@@ -10,11 +11,19 @@ import type {
   ContentSource,
   SourceBlock,
   SourceDiagram,
+  SourceGuide,
   SourceLesson,
   SourceProject,
   SourceQuestion,
 } from '@/scripts/content/source/types';
-import type { ContentBlock, ContentBundle, Lesson, Project, Question } from '@/src/content/types';
+import type {
+  ContentBlock,
+  ContentBundle,
+  Guide,
+  Lesson,
+  Project,
+  Question,
+} from '@/src/content/types';
 
 function sortByOrder<Entry extends { order: number }>(records: Entry[]): Entry[] {
   return records.toSorted((first, second) => first.order - second.order);
@@ -75,6 +84,17 @@ function convertProject(project: SourceProject): Project {
   };
 }
 
+function convertGuide(guide: SourceGuide, { diagrams }: ContentSource): Guide {
+  const diagram = diagrams.find(({ lessonId }) => lessonId === guide.id);
+  if (!diagram) throw new Error(`Guide ${guide.id} has no diagram`);
+  return {
+    ...omitFields(guide, ['location', 'introduces', 'previews']),
+    blocks: guide.blocks.map((block) => convertBlock(block, diagram)),
+    checks: convertQuestions(guide.checks, 'check'),
+    tasks: guide.tasks.map(convertTask),
+  };
+}
+
 export function createBundle(source: ContentSource): ContentBundle {
   const tests = sortByOrder(source.tests);
   const pools = getQuestionPools({ ...source, tests });
@@ -107,5 +127,7 @@ export function createBundle(source: ContentSource): ContentBundle {
     glossary: source.glossary
       .map((entry) => omitFields(entry, ['location']))
       .sort((first, second) => first.term.localeCompare(second.term, 'en')),
+    cheatSheets: convertCheatSheets(source),
+    guides: sortByOrder(source.guides).map((guide) => convertGuide(guide, source)),
   };
 }

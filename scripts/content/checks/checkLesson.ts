@@ -9,6 +9,8 @@ import { CALLOUT_TYPES } from '@/scripts/content/source/markdownNodes';
 import type { SourceBlock, SourceCodeBlock, SourceLesson } from '@/scripts/content/source/types';
 import type { CalloutType } from '@/src/content/types';
 
+const LESSON_LIMITS = { maxMinutes: 10, maxWordCount: 700 };
+
 function getCalloutType(block: SourceBlock | undefined): CalloutType | undefined {
   return block?.type === 'text' || block?.type === 'code' ? block.calloutType : undefined;
 }
@@ -59,7 +61,10 @@ function isSuccessfulExample(block: SourceBlock): boolean {
   return Boolean(block.expectedOutput) || Boolean(block.drawingAltText);
 }
 
-export function checkLessonStructure(lesson: SourceLesson): Violation[] {
+export function checkLessonStructure(
+  lesson: SourceLesson,
+  { maxMinutes, maxWordCount } = LESSON_LIMITS,
+): Violation[] {
   const { blocks, checks, estMinutes, previews } = lesson;
   const prose = joinProse(blocks);
   const images = blocks.filter(({ type }) => type === 'image');
@@ -68,8 +73,8 @@ export function checkLessonStructure(lesson: SourceLesson): Violation[] {
     check.optionFormat === 'text' ? check.options : [],
   );
   return [
-    ...checkRange(estMinutes, [5, 10], 'estMinutes', 'minutes'),
-    ...checkRange(listWords(prose).length, [300, 700], 'prose', 'words'),
+    ...checkRange(estMinutes, [5, maxMinutes], 'estMinutes', 'minutes'),
+    ...checkRange(listWords(prose).length, [300, maxWordCount], 'prose', 'words'),
     ...checkProseStyle(prose, 'prose'),
     ...listAltTexts(blocks).flatMap((altText) => checkProseStyle(altText, 'alt text')),
     ...textOptions.flatMap((option) => checkProseStyle(option, 'options')),

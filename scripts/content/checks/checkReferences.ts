@@ -4,9 +4,10 @@ import {
   type Location,
   type Problem,
 } from '@/scripts/content/problems';
-import { listQuestions } from '@/scripts/content/source/questions';
+import { listRows, type SourceCheatSheet } from '@/scripts/content/source/cheatSheets';
+import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
 import { SLUG_PATTERN } from '@/scripts/content/source/schemas';
-import { listTasks } from '@/scripts/content/source/tasks';
+import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
 
 /** Reports each record whose `field` has the same value as that of an earlier record. */
@@ -46,17 +47,35 @@ function checkTargets(
   return locateViolations(location, reportValues(unknownIds, field, 'Unknown id'));
 }
 
+function checkSheetReferences(sheet: SourceCheatSheet, lessons: { id: string }[]): Problem[] {
+  const rows = listRows(sheet);
+  return [
+    ...checkIds(sheet.sections.map(({ id }) => ({ id, location: sheet.location }))),
+    ...checkIds(rows),
+    ...rows.flatMap((row) => checkTargets(row.location, 'lessonId', [row.lessonId], lessons)),
+  ];
+}
+
 /** Checks that ids and orders are unique, and that each referenced lesson and module exists. */
 export function checkReferences(source: ContentSource): Problem[] {
   const { modules, tests, projects, exercises, glossary, playgroundExamples, errorHints } = source;
-  const questions = listQuestions(source);
+  const questions = Object.values(getQuestionPools(source)).flat();
   // Their answers are stored under one `itemId` column.
-  const gradedItems = [...questions, ...listTasks(source), ...exercises];
+  const gradedItems = [
+    ...listQuestions(source),
+    ...listTasks(source),
+    ...listGuideTasks(source),
+    ...exercises,
+  ];
   const lessons = modules.flatMap((module) =>
     module.lessons.map(({ id }) => ({ id, location: module.location })),
   );
   return [
-    ...[modules, lessons, gradedItems, tests, projects].flatMap(checkIds),
+    // A guide's id is stored in the `lessonId` columns.
+    ...checkIds([...lessons, ...source.guides]),
+    ...checkOrders(source.guides),
+    ...source.cheatSheets.flatMap((sheet) => checkSheetReferences(sheet, lessons)),
+    ...[modules, gradedItems, tests, projects].flatMap(checkIds),
     ...[glossary, playgroundExamples, errorHints].flatMap(checkIds),
     ...[modules, tests, projects].flatMap(checkOrders),
     ...[...questions, ...glossary, ...errorHints].flatMap(({ location, lessonId }) =>

@@ -13,6 +13,8 @@ export interface Interpreter extends CodeRunner {
   /** Returns feature names such as `for`, `len()`, `.append()` and `module:math`. */
   listFeatures: (code: string) => Promise<string[]>;
   dependsOnSetOrder: (request: RunRequest) => Promise<boolean>;
+  /** Returns the names that `setupCode` defines whose objects `request` then mutates. */
+  listMutatedNames: (setupCode: string, request: RunRequest) => Promise<string[]>;
 }
 
 /** Returns a program that defines everything in `fileName`, then calls `functionName`. */
@@ -46,5 +48,19 @@ export function createInterpreter(runner: CodeRunner): Interpreter {
     return ascendingOutput !== (await runWithSetOrder(request, 'descending'));
   }
 
-  return { runCode: (request) => runner.runCode(request), listFeatures, dependsOnSetOrder };
+  async function listMutatedNames(setupCode: string, request: RunRequest): Promise<string[]> {
+    const values = [setupCode, request.code];
+    const code = createCallProgram('list_mutations.py', 'print_mutated_names', values);
+    const { status, stdout, stderr } = await runner.runCode({ ...request, code });
+    if (status !== 'ok') throw new Error(`list_mutations.py ended with ${status}: ${stderr}`);
+    // Earlier lines hold the output of setupCode and request.code.
+    return JSON.parse(stdout.trimEnd().split('\n').at(-1) ?? '') as string[];
+  }
+
+  return {
+    runCode: (request) => runner.runCode(request),
+    listFeatures,
+    dependsOnSetOrder,
+    listMutatedNames,
+  };
 }

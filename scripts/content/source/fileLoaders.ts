@@ -5,6 +5,8 @@ import type { z } from 'zod';
 
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
 import type { Location, Problem } from '@/scripts/content/problems';
+import { cheatSheetSchema } from '@/scripts/content/source/cheatSheets';
+import { parseGuide } from '@/scripts/content/source/parseGuide';
 import { parseLesson, type LessonIdentity } from '@/scripts/content/source/parseLesson';
 import { parseYaml } from '@/scripts/content/source/parseYaml';
 import * as schemas from '@/scripts/content/source/schemas';
@@ -62,8 +64,7 @@ function loadLesson(context: LoaderContext): void {
   if (lesson) context.source.lessons.push(lesson);
 }
 
-function loadDiagram(context: LoaderContext): void {
-  const lessonId = resolveLesson(context).id;
+function loadDiagram(context: LoaderContext, lessonId = resolveLesson(context).id): void {
   const svg = readText(context.absolutePath);
   const [, viewBox = ''] = /viewBox="([^"]*)"/.exec(svg) ?? [];
   const height = Number(new RegExp(`^0 0 ${DIAGRAM_WIDTH} (\\d+)$`).exec(viewBox)?.[1]);
@@ -85,6 +86,22 @@ function loadExercise(context: LoaderContext): void {
 function loadGlossary(context: LoaderContext): void {
   const entries = readYaml(context, schemas.glossaryEntrySchema.array());
   context.source.glossary.push(...locateEntries(context, entries));
+}
+
+function loadCheatSheet(context: LoaderContext): void {
+  const { absolutePath, location, source } = context;
+  const sheet = readYaml(context, cheatSheetSchema);
+  if (sheet) source.cheatSheets.push({ ...sheet, moduleId: getParentName(absolutePath), location });
+}
+
+function loadGuide({ absolutePath, location, source, problems }: LoaderContext): void {
+  const identity = { id: getParentName(absolutePath), file: location.file };
+  const guide = parseGuide(readText(absolutePath), identity, source.modules, problems);
+  if (guide) source.guides.push(guide);
+}
+
+function loadGuideDiagram(context: LoaderContext): void {
+  loadDiagram(context, getParentName(context.absolutePath));
 }
 
 function loadTest(context: LoaderContext): void {
@@ -147,6 +164,9 @@ const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/[^/]+\/lesson\.md$/, loadLesson],
   [/^modules\/[^/]+\/[^/]+\/diagram\.svg$/, loadDiagram],
   [/^modules\/[^/]+\/[^/]+\/exercise(-\d+)?\.yaml$/, loadExercise],
+  [/^modules\/[^/]+\/cheat-sheet\.yaml$/, loadCheatSheet],
+  [/^guides\/[^/]+\/guide\.md$/, loadGuide],
+  [/^guides\/[^/]+\/diagram\.svg$/, loadGuideDiagram],
   [/^tests\/[^/]+\.yaml$/, loadTest],
   [/^daily\/[^/]+\/[^/]+\.yaml$/, loadDailyQuestions],
   [/^projects\/[^/]+\/project\.yaml$/, loadProject],

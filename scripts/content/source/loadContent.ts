@@ -22,6 +22,8 @@ export function createEmptySource(): ContentSource {
     covers: [],
     exercises: [],
     glossary: [],
+    cheatSheets: [],
+    guides: [],
     tests: [],
     dailyQuestions: [],
     projects: [],

@@ -1,4 +1,5 @@
 import type { Token } from 'markdown-it';
+import type { z } from 'zod';
 
 import type { Problem } from '@/scripts/content/problems';
 import {
@@ -123,18 +124,24 @@ function addText(state: ParserState, node: MarkdownNode): void {
   state.blocks.push({ type: 'text', text: node.text, calloutType: node.calloutType });
 }
 
-/** Returns the valid parts of a lesson.md, and appends its errors to `problems`. */
-export function parseLesson(
-  lessonText: string,
+export function parseFrontMatter<Value>(
+  markdown: string,
+  schema: z.ZodType<Value>,
+  file: string,
+  problems: Problem[],
+): Value | undefined {
+  const yamlText = FRONT_MATTER_PATTERN.exec(markdown)?.[1] ?? '';
+  return parseYaml(yamlText, schema, { file, field: 'front matter' }, problems);
+}
+
+export function parseBody(
+  markdown: string,
   identity: LessonIdentity,
   problems: Problem[],
-): SourceLesson | undefined {
+): Pick<SourceLesson, 'id' | 'blocks' | 'checks' | 'tasks' | 'location'> {
   const { id, file } = identity;
-  const yamlText = FRONT_MATTER_PATTERN.exec(lessonText)?.[1] ?? '';
-  const yamlLocation = { file, field: 'front matter' };
-  const frontMatter = parseYaml(yamlText, frontMatterSchema, yamlLocation, problems);
   // Blank lines replace the front matter, so that token line numbers are the file's.
-  const body = lessonText.replace(FRONT_MATTER_PATTERN, (match) => match.replace(/.+/g, ''));
+  const body = markdown.replace(FRONT_MATTER_PATTERN, (match) => match.replace(/.+/g, ''));
   const state: ParserState = { identity, blocks: [], checks: [], tasks: [], problems };
   for (const node of listNodes(body, file)) {
     const image = node.descendants.find(({ type }) => type === 'image');
@@ -143,7 +150,16 @@ export function parseLesson(
     else addText(state, node);
   }
   const { blocks, checks, tasks } = state;
-  return (
-    frontMatter && { ...frontMatter, id, blocks, checks, tasks, location: { file, field: '' } }
-  );
+  return { id, blocks, checks, tasks, location: { file, field: '' } };
+}
+
+/** Returns the valid parts of a lesson.md, and appends its errors to `problems`. */
+export function parseLesson(
+  lessonText: string,
+  identity: LessonIdentity,
+  problems: Problem[],
+): SourceLesson | undefined {
+  const frontMatter = parseFrontMatter(lessonText, frontMatterSchema, identity.file, problems);
+  const body = parseBody(lessonText, identity, problems);
+  return frontMatter && { ...frontMatter, ...body };
 }

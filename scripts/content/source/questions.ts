@@ -34,6 +34,8 @@ export function getQuestionPools(
   };
 }
 
+/** Includes the guides' quick checks, which belong to no pool. */
 export function listQuestions(source: ContentSource): SourceQuestion[] {
-  return Object.values(getQuestionPools(source)).flat();
+  const guideChecks = source.guides.flatMap((guide) => guide.checks);
+  return [...Object.values(getQuestionPools(source)).flat(), ...guideChecks];
 }

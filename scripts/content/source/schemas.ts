@@ -22,7 +22,7 @@ export const literal = z.string().overwrite((value) => value.replace(/\n+$/, '')
 export const code = literal.min(1);
 const positiveInteger = z.int().positive();
 const difficulty = z.enum(DIFFICULTIES);
-const icon = slug.refine(
+export const icon = slug.refine(
   (name) => runsWithoutError(() => require.resolve(`lucide-react-native/icons/${name}`)),
   'Unknown Lucide icon',
 );

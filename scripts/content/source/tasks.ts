@@ -6,6 +6,10 @@ export function listTasks(source: ContentSource): SourceTask[] {
   return source.lessons.flatMap((lesson) => lesson.tasks);
 }
 
+export function listGuideTasks(source: ContentSource): SourceTask[] {
+  return source.guides.flatMap((guide) => guide.tasks);
+}
+
 export function getSolutionCode(task: SourceTask): string {
   switch (task.kind) {
     case 'blanks':

@@ -2,6 +2,8 @@
 import type { z } from 'zod';
 
 import type { Location } from '@/scripts/content/problems';
+import type { SourceCheatSheet } from '@/scripts/content/source/cheatSheets';
+import type { guideSchema } from '@/scripts/content/source/guideSchema';
 import type * as schemas from '@/scripts/content/source/schemas';
 import type { taskSchema } from '@/scripts/content/source/taskSchema';
 import type {
@@ -39,6 +41,9 @@ export type SourceLesson = SourceRecord<
   { id: string; blocks: SourceBlock[]; checks: SourceQuestion[]; tasks: SourceTask[] }
 >;
 
+export type SourceGuide = SourceLesson & z.output<typeof guideSchema>;
+
+/** `lessonId` is the id of a lesson or a guide. */
 export type SourceDiagram = Located<{ lessonId: string; svg: string; height: number }>;
 
 /** `id` is that of the cover's module. */
@@ -69,6 +74,8 @@ export interface ContentSource {
   covers: SourceCover[];
   exercises: SourceExercise[];
   glossary: SourceGlossaryEntry[];
+  cheatSheets: SourceCheatSheet[];
+  guides: SourceGuide[];
   tests: SourceTest[];
   dailyQuestions: SourceDailyQuestion[];
   projects: SourceProject[];

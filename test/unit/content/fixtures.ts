@@ -34,6 +34,7 @@ export function createFakeInterpreter(
       }),
     listFeatures: () => Promise.resolve(features),
     dependsOnSetOrder: () => Promise.resolve(features.includes('set')),
+    listMutatedNames: () => Promise.resolve([]),
   };
 }
 

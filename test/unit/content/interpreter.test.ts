@@ -36,3 +36,19 @@ describe('dependsOnSetOrder', () => {
     expect(await interpreter.dependsOnSetOrder({ code, stdin: '' })).toBe(expected);
   });
 });
+
+describe('listMutatedNames', () => {
+  it.each([
+    ['a = [1]', 'a.append(2)', ['a']],
+    ['a = [1]', 'a = a + [2]', []],
+    ['a = [1]', 'print(a, end="")', []],
+    ['a = [1]', 'a.pop(); a.pop()', ['a']],
+    ['class Pet: pass\npet = Pet()', 'pet.age = 1', ['pet']],
+    ['class Pet: count = 0', 'Pet.count += 1', ['Pet']],
+    ['items = iter([1, 1])', 'next(items)', ['items']],
+    ['items = (n for n in [1, 1])', 'next(items)', ['items']],
+    ['import random', 'random.random()', []],
+  ])('after %j finds in %j: %j', async (setupCode, code, expected) => {
+    expect(await interpreter.listMutatedNames(setupCode, { code, stdin: '' })).toEqual(expected);
+  });
+});
