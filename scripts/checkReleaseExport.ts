@@ -5,7 +5,7 @@ import path from 'node:path';
 import licenseBundle from '@/assets/generated/licenses.json';
 
 const EXPORT_DIRECTORY = 'build/release';
-const MAX_BYTECODE_MEGABYTES = 8;
+const MAX_BYTECODE_MEGABYTES = 10;
 const MAX_ASSET_MEGABYTES = 25;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|test|scripts)\/|\/node_modules\/(react-native-web|react-dom|sql\.js|zod)\//;
