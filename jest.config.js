@@ -36,7 +36,13 @@ function createTransform(platform) {
     'babel-jest',
     {
       configFile: require.resolve('./test/support/babel.config.js'),
-      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      caller: {
+        name: 'metro',
+        bundler: 'jest',
+        engine: 'hermes',
+        platform,
+        supportsReactCompiler: true,
+      },
     },
   ];
   return { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform };

@@ -6,5 +6,6 @@ module.exports = {
   version: expo.version,
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
 };

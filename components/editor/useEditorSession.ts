@@ -4,7 +4,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 import { NO_COMPLETIONS, type CompletionList, type EditorPageApi } from '@/src/editor/pageProtocol';
-import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 import { useFontScale } from '@/src/theme/useFontScale';
 import { createCallScript, type LocalWebViewHandle } from '@/src/webview/bridge';
 
@@ -42,7 +42,6 @@ export interface EditorSession {
 }
 
 export function useEditorSession(): EditorSession {
-  const { useKeyboardHeight } = useServices();
   const keyboardHeight = useKeyboardHeight();
   const { height: windowHeight } = useWindowDimensions();
   const fontScale = useFontScale();

@@ -10,7 +10,7 @@ import { MAX_NAME_LENGTH, normalizeName } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
 import { countCodePoints } from '@/src/python/limits';
 import { useRenameProgram } from '@/src/queries/programList';
-import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
@@ -27,7 +27,6 @@ export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
   const colors = useColors();
   const scheme = useThemeScheme();
   const insets = useSafeAreaInsets();
-  const { useKeyboardHeight } = useServices();
   const keyboardHeight = useKeyboardHeight();
   const { mutate: renameProgram } = useRenameProgram();
   const [text, setText] = useState(program.name);

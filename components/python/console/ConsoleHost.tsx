@@ -9,7 +9,7 @@ import { Column } from '@/components/layout/Column';
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 
 import { StopButton } from '../StopButton';
 import type { PythonRun } from '../usePythonRun';
@@ -27,7 +27,6 @@ interface ConsoleProps {
 function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }): ReactNode {
   const { isOpen, closeConsole, sendInput, stopRun } = runConsole;
   const { t } = useTranslation();
-  const { useKeyboardHeight } = useServices();
   const keyboardHeight = useKeyboardHeight();
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();

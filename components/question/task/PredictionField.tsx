@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { CODE_INPUT_PROPS } from '@/components/code/codeInputProps';
 import { Button } from '@/components/ui/Button';
 import { useSettings } from '@/src/queries/settings';
-import { useServices } from '@/src/services/ServicesContext';
+import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
@@ -32,7 +32,6 @@ export function PredictionField({ value, onChange, onSubmit }: PredictionFieldPr
   const colors = useColors();
   const { codeFontSize } = useSettings();
   const characterWidth = useCharacterWidth(codeFontSize);
-  const { useKeyboardHeight } = useServices();
   const keyboardHeight = useKeyboardHeight();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
