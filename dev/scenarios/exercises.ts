@@ -1,4 +1,4 @@
-import type { Exercise } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import type { Transaction } from '@/src/database/database';
 import { recordExerciseAnswer } from '@/src/database/repositories/lessonAnswers';
 import { restoreWork } from '@/src/domain/exercises';

@@ -1,15 +1,8 @@
 import type { CheatSheet } from './cheatSheetTypes';
+import { isChallenge } from './exercises';
+import type { Challenge, Exercise, LessonExercise } from './exerciseTypes';
 import type { Task } from './taskTypes';
-import type {
-  ContentBundle,
-  Exercise,
-  Guide,
-  Lesson,
-  Module,
-  Project,
-  Question,
-  Test,
-} from './types';
+import type { ContentBundle, Guide, Lesson, Module, Project, Question, Test } from './types';
 
 /**
  * A content bundle with its look-ups. A `find` function returns `undefined` for an unknown id and
@@ -19,6 +12,9 @@ import type {
 export interface Catalog extends ContentBundle {
   /** The daily questions in rotation order. */
   dailyPool: Question[];
+  /** In course order, and from easy to hard within a lesson. */
+  challenges: Challenge[];
+  findExercise: (exerciseId: string) => Exercise | undefined;
   findLesson: (lessonId: string) => Lesson | undefined;
   findQuestion: (questionId: string) => Question | undefined;
   findTask: (taskId: string) => Task | undefined;
@@ -33,7 +29,8 @@ export interface Catalog extends ContentBundle {
   getGuide: (guideId: string) => Guide;
   getCheatSheet: (moduleId: string) => CheatSheet;
   getModuleLessons: (moduleId: string) => Lesson[];
-  getLessonExercises: (lessonId: string) => Exercise[];
+  getLessonExercises: (lessonId: string) => LessonExercise[];
+  getModuleChallenges: (moduleId: string) => Challenge[];
 }
 
 interface RecordIndex<Item> {
@@ -67,9 +64,14 @@ export function createCatalog(bundle: ContentBundle): Catalog {
     bundle.guides.flatMap((guide) => guide.tasks),
   );
   const cheatSheets = bundle.cheatSheets.map((sheet) => ({ ...sheet, id: sheet.moduleId }));
+  const exercises = indexById('exercise', bundle.exercises);
+  const lessonExercises = bundle.exercises.filter((exercise) => exercise.kind === 'lesson');
+  const challenges = bundle.exercises.filter(isChallenge);
   return {
     ...bundle,
     dailyPool: bundle.questions.filter((question) => question.pool === 'daily'),
+    challenges,
+    findExercise: exercises.findItem,
     findLesson: lessons.findItem,
     findQuestion: questions.findItem,
     findTask: tasks.findItem,
@@ -80,11 +82,13 @@ export function createCatalog(bundle: ContentBundle): Catalog {
     getTask: (taskId) => tasks.findItem(taskId) ?? guideTasks.getItem(taskId),
     getTest: tests.getItem,
     getProject: indexById('project', bundle.projects).getItem,
-    getExercise: indexById('exercise', bundle.exercises).getItem,
+    getExercise: exercises.getItem,
     getGuide: indexById('guide', bundle.guides).getItem,
     getCheatSheet: indexById('cheat sheet', cheatSheets).getItem,
     getModuleLessons: (moduleId) => bundle.lessons.filter((lesson) => lesson.moduleId === moduleId),
     getLessonExercises: (lessonId) =>
-      bundle.exercises.filter((exercise) => exercise.lessonId === lessonId),
+      lessonExercises.filter((exercise) => exercise.lessonId === lessonId),
+    getModuleChallenges: (moduleId) =>
+      challenges.filter((challenge) => challenge.moduleId === moduleId),
   };
 }

@@ -1,5 +1,6 @@
 /** Types of the generated content bundle. `docs/content.md` describes the source format. */
 import type { CheatSheet } from './cheatSheetTypes';
+import type { Exercise } from './exerciseTypes';
 import type { Task } from './taskTypes';
 
 export type Difficulty = 'beginner' | 'intermediate' | 'advanced' | 'expert';
@@ -178,36 +179,6 @@ export interface ErrorHint {
   lessonId: string;
 }
 
-export interface ExerciseCase {
-  stdin?: string;
-  /** Text files, by name, that exist in the working directory before the program runs. */
-  files?: Record<string, string>;
-  /** Statements that run after the program, in its namespace. */
-  testCode?: string;
-  /** What testCode prints or, without testCode, what the program prints. */
-  expectedOutput?: string;
-  /** Python literal that equals the last expression of testCode. */
-  expectedValue?: string;
-  /** Name of the exception class that testCode raises. */
-  expectedError?: string;
-}
-
-export interface Exercise {
-  id: string;
-  lessonId: string;
-  title: string;
-  /** Markdown. */
-  task: string;
-  estMinutes: number;
-  starterCode: string;
-  solutionCode: string;
-  /** Incorrect lines, with their indentation, that line ordering mixes into the solution's. */
-  distractorLines: string[];
-  /** Inline Markdown, from the gentlest to the most explicit. */
-  hints: string[];
-  cases: ExerciseCase[];
-}
-
 export interface GlossaryEntry {
   id: string;
   term: string;
@@ -234,6 +205,7 @@ export interface ContentBundle {
   projects: Project[];
   playgroundExamples: PlaygroundExample[];
   errorHints: ErrorHint[];
+  /** The lessons' exercises in course order, then the challenges by lesson and difficulty. */
   exercises: Exercise[];
   glossary: GlossaryEntry[];
   /** In course order. */

@@ -36,7 +36,7 @@ async function listDailyEvents(reader: Reader, catalog: Catalog): Promise<Answer
 async function listExerciseEvents(reader: Reader, catalog: Catalog): Promise<AnswerEvent[]> {
   const rows = await reader.select().from(exerciseProgress);
   return rows.flatMap(({ exerciseId, solvedAt }) => {
-    const exercise = catalog.exercises.find(({ id }) => id === exerciseId);
+    const exercise = catalog.findExercise(exerciseId);
     if (!exercise || !solvedAt) return [];
     // The stored code may have been edited since solvedAt, so the submitted code is unknown.
     return createExerciseEvent({ exercise, code: null, isCorrect: true }, solvedAt);

@@ -1,4 +1,5 @@
-import type { Exercise, Question } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
+import type { Question } from '@/src/content/types';
 import { toLocalDate, type LocalDate } from '@/src/time/localDate';
 import { toWallClock } from '@/src/time/wallClock';
 
@@ -29,7 +30,7 @@ export interface QuestionAnswer {
 }
 
 export interface ExerciseAnswer {
-  exercise: Pick<Exercise, 'id' | 'lessonId'>;
+  exercise: Pick<Exercise, 'id' | 'lessonId' | 'kind'>;
   code: string | null;
   isCorrect: boolean;
 }

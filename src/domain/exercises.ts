@@ -1,4 +1,5 @@
-import type { Exercise } from '@/src/content/types';
+import { isChallenge } from '@/src/content/exercises';
+import type { Exercise } from '@/src/content/exerciseTypes';
 
 import { listRemainingLines, shuffleLines } from './lineOrdering';
 
@@ -22,7 +23,7 @@ export interface SavedExerciseState {
 
 /** Ends with an empty line, so that a tap under the starter code is ready for typing. */
 export function getInitialCode({ starterCode }: Exercise): string {
-  return `${starterCode}\n`;
+  return starterCode && `${starterCode}\n`;
 }
 
 export function restoreWork(
@@ -32,12 +33,13 @@ export function restoreWork(
   if (!work) {
     return {
       exerciseId: exercise.id,
-      mode: lastMode,
+      mode: isChallenge(exercise) ? 'editor' : lastMode,
       code: getInitialCode(exercise),
       orderedLines: [],
       revealedHintCount: 0,
     };
   }
+  if (isChallenge(exercise)) return work;
   // A new bundle may no longer offer some of the saved lines.
   const removedLines = listRemainingLines(work.orderedLines, shuffleLines(exercise));
   return { ...work, orderedLines: listRemainingLines(work.orderedLines, removedLines) };

@@ -1,4 +1,5 @@
-import type { ContentBlock, Exercise } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
+import type { ContentBlock } from '@/src/content/types';
 
 import type { LessonAnswers } from './lessonAnswers';
 

@@ -1,4 +1,4 @@
-import type { Exercise } from '@/src/content/types';
+import type { LessonExercise } from '@/src/content/exerciseTypes';
 
 import { shuffleItems } from './shuffle';
 
@@ -11,7 +11,7 @@ export function listRemainingLines(lines: string[], usedLines: string[]): string
 }
 
 /** Shuffles the solution's lines and the distractors, deterministically and never into solved order. */
-export function shuffleLines({ id, solutionCode, distractorLines }: Exercise): string[] {
+export function shuffleLines({ id, solutionCode, distractorLines }: LessonExercise): string[] {
   const solutionLines = solutionCode.split('\n').filter((line) => line.trim());
   const lines = shuffleItems([...solutionLines, ...distractorLines], id);
   const isSolved = listRemainingLines(lines, distractorLines).every(

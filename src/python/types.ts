@@ -1,4 +1,4 @@
-import type { ExerciseCase } from '@/src/content/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 
 import type { DrawingCommand } from './drawing/types';
 import type { FileChanges, ProgramFile } from './files';

@@ -1,6 +1,6 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
-import type { ExerciseCase } from '@/src/content/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import type { DrawingCommand } from '@/src/python/drawing/types';
 import type { ProgramFile } from '@/src/python/files';
 import { getRecording, type ResumableRequest } from '@/src/python/recording';

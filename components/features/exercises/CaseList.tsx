@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import type { ExerciseCase } from '@/src/content/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import type { CaseResult } from '@/src/python/types';
 
 import { getCaseStatus, listCaseFields, listStartedResults, type CaseField } from './caseFields';

@@ -10,7 +10,7 @@ import { VersionsButton } from '@/components/editor/VersionsButton';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextButton } from '@/components/ui/TextButton';
-import type { Exercise } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import { getInitialCode } from '@/src/domain/exercises';
 
 import type { ExerciseAttempt } from './useExerciseAttempt';

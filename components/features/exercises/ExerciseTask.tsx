@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import type { Exercise } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
 
 interface ExerciseTaskProps {
   exercise: Exercise;

@@ -14,7 +14,8 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { Exercise } from '@/src/content/types';
+import { isChallenge } from '@/src/content/exercises';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import {
   getSubmittedCode,
   type ExerciseMode,
@@ -106,7 +107,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
         {session.canFitSecondPanel && (
           <ExerciseTask exercise={exercise} isSolved={isSolved} isCompact={session.isExpanded} />
         )}
-        {!session.isExpanded && (
+        {!session.isExpanded && !isChallenge(exercise) && (
           <SegmentedControl
             label={t('exercises.modes.label')}
             segments={[
@@ -117,7 +118,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
             onChange={selectMode}
           />
         )}
-        {work.mode === 'editor' ? (
+        {work.mode === 'editor' || isChallenge(exercise) ? (
           <ExerciseEditor exercise={exercise} attempt={attempt} session={session} />
         ) : (
           <LineOrdering

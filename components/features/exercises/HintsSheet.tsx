@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
-import type { Exercise } from '@/src/content/types';
 
 interface HintsSheetProps {
   exercise: Exercise;

@@ -7,7 +7,7 @@ import { CodePanel } from '@/components/code/CodePanel';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import type { Exercise } from '@/src/content/types';
+import type { LessonExercise } from '@/src/content/exerciseTypes';
 import { listRemainingLines, moveLine, removeLine, shuffleLines } from '@/src/domain/lineOrdering';
 
 import { formatLineName, getIndentLevel, LineText } from './LineText';
@@ -32,7 +32,7 @@ function LineChip({ line, onPress }: { line: string; onPress: () => void }): Rea
 }
 
 interface LineOrderingProps {
-  exercise: Exercise;
+  exercise: LessonExercise;
   orderedLines: string[];
   errorLineNumber: number | null;
   /** Called on every tap that changes the layout. */

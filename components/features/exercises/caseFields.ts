@@ -1,4 +1,4 @@
-import type { ExerciseCase } from '@/src/content/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import { formatErrorSummary, TIME_LIMIT_ERROR } from '@/src/python/errors';
 import type { CaseResult } from '@/src/python/types';
 

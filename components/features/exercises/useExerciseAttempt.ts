@@ -1,6 +1,6 @@
 import { useDocument, type OpenDocument } from '@/components/editor/useDocument';
 import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
-import type { Exercise } from '@/src/content/types';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import {
   getSubmittedCode,
   restoreWork,

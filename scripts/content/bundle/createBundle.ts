@@ -1,5 +1,6 @@
 /** Converts source records to the bundle's, leaving out locations and verification fields. */
 import { convertCheatSheets } from '@/scripts/content/bundle/convertCheatSheets';
+import { convertExercises } from '@/scripts/content/bundle/convertExercises';
 import { convertTask } from '@/scripts/content/bundle/convertTask';
 import { orderDailyQuestions } from '@/scripts/content/bundle/dailyOrder';
 import { hashText } from '@/scripts/content/bundle/hashText';
@@ -121,9 +122,7 @@ export function createBundle(source: ContentSource): ContentBundle {
     errorHints: source.errorHints.map((hint) =>
       omitFields(hint, ['location', 'sampleCode', 'sampleStdin']),
     ),
-    exercises: source.exercises.map((exercise) =>
-      omitFields(exercise, ['location', 'wrongAnswerCode']),
-    ),
+    exercises: convertExercises(source),
     glossary: source.glossary
       .map((entry) => omitFields(entry, ['location']))
       .sort((first, second) => first.term.localeCompare(second.term, 'en')),

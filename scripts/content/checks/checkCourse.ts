@@ -23,13 +23,14 @@ function checkMinimumCount(records: unknown[], count: number, unit: string): Vio
 }
 
 function checkCounts(source: ContentSource): Violation[] {
+  const lessonExercises = source.exercises.filter(({ kind }) => kind === 'lesson');
   const runnableProjects = source.projects.filter(({ runnable }) => runnable);
   const specificHints = source.errorHints.filter(({ messagePattern }) => messagePattern);
   return [
     ...checkExactCount(source.modules, 18, 'modules'),
     ...checkExactCount(source.lessons, 91, 'lessons'),
     ...checkMinimumCount(listTasks(source), 364, 'tasks'),
-    ...checkMinimumCount(source.exercises, 91, 'exercises'),
+    ...checkMinimumCount(lessonExercises, 91, 'lesson exercises'),
     ...checkExactCount(source.tests, 10, 'tests'),
     ...source.tests.flatMap(({ id, questions }) =>
       checkExactCount(questions, 20, `questions in test "${id}"`),

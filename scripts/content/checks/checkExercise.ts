@@ -13,8 +13,12 @@ import {
   type Violation,
 } from '@/scripts/content/problems';
 import type { CodeRunner } from '@/scripts/content/python/interpreter';
-import type { SourceExercise, SourceModule } from '@/scripts/content/source/types';
-import type { ExerciseCase } from '@/src/content/types';
+import type {
+  SourceExercise,
+  SourceLessonExercise,
+  SourceModule,
+} from '@/scripts/content/source/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import type { CaseResult } from '@/src/python/types';
 
 function formatExpected({ expectedOutput, expectedValue, expectedError }: ExerciseCase): string {
@@ -25,10 +29,11 @@ function formatActual({ actualOutput, actualValue, traceback }: CaseResult): str
   return [actualOutput.trimEnd(), actualValue, traceback].filter(Boolean).join('\n');
 }
 
-function checkLineOrdering({ solutionCode, distractorLines }: SourceExercise): Violation[] {
+function checkLineOrdering({ solutionCode, distractorLines }: SourceLessonExercise): Violation[] {
   const lines = solutionCode.split('\n').filter((line) => line.trim());
   const invalidLines = distractorLines.filter((line) => lines.includes(line) || /\n/.test(line));
   return [
+    ...checkCodeStyle(distractorLines.join('\n'), 'distractorLines'),
     ...checkRange(lines.length, [3, 12], 'solutionCode', 'non-blank lines'),
     ...checkRange(distractorLines.length, [1, 2], 'distractorLines', 'lines'),
     ...reportValues(invalidLines, 'distractorLines', 'Expected one non-solution line, found'),
@@ -64,11 +69,12 @@ async function checkSolution(
 
 async function checkRejection(
   exercise: SourceExercise,
-  field: 'starterCode' | 'wrongAnswerCode',
+  code: string,
+  field: string,
   runner: CodeRunner,
 ): Promise<Violation[]> {
   const { cases } = exercise;
-  const { caseResults } = await runner.runCode({ code: exercise[field], stdin: '', cases });
+  const { caseResults } = await runner.runCode({ code, stdin: '', cases });
   const failedCases = cases.filter((_, index) => !caseResults?.[index]?.passed);
   return checkRange(failedCases.length, [1, Infinity], field, 'failed case');
 }
@@ -79,20 +85,27 @@ export async function checkExercise(
 ): Promise<Violation[]> {
   const { starterCode, solutionCode, cases, lessonId } = exercise;
   const violations = [
-    ...checkRange(exercise.estMinutes, [2, 5], 'estMinutes', 'minutes'),
+    ...checkRange(
+      exercise.estMinutes,
+      [2, exercise.kind === 'lesson' ? 5 : 30],
+      'estMinutes',
+      'minutes',
+    ),
     ...checkProseStyle(exercise.task, 'task'),
     ...checkProseStyle(exercise.hints.join('\n'), 'hints'),
     ...checkCodeStyle(starterCode, 'starterCode'),
     ...checkCodeStyle(solutionCode, 'solutionCode'),
-    ...checkCodeStyle(exercise.distractorLines.join('\n'), 'distractorLines'),
-    ...checkLineOrdering(exercise),
+    ...(exercise.kind === 'lesson' ? checkLineOrdering(exercise) : []),
     ...checkCaseVariety(exercise, context.source.modules),
     ...(await checkSolution(exercise, context.interpreter)),
-    ...(await checkRejection(exercise, 'starterCode', context.interpreter)),
-    ...(await checkRejection(exercise, 'wrongAnswerCode', context.interpreter)),
+    ...(await checkRejection(exercise, starterCode, 'starterCode', context.interpreter)),
     ...(await checkTeachingOrder(starterCode, 'starterCode', lessonId, context)),
     ...(await checkTeachingOrder(solutionCode, 'solutionCode', lessonId, context)),
   ];
+  for (const [index, { code }] of exercise.wrongAnswers.entries()) {
+    const field = `wrongAnswers[${index}]`;
+    violations.push(...(await checkRejection(exercise, code, field, context.interpreter)));
+  }
   for (const [index, { testCode = '' }] of cases.entries()) {
     const field = `cases[${index}].testCode`;
     violations.push(...(await checkTeachingOrder(testCode, field, lessonId, context)));

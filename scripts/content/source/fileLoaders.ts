@@ -6,11 +6,12 @@ import type { z } from 'zod';
 import { DIAGRAM_WIDTH } from '@/scripts/content/diagrams/renderDiagram';
 import type { Location, Problem } from '@/scripts/content/problems';
 import { cheatSheetSchema } from '@/scripts/content/source/cheatSheets';
+import { challengeSchema, lessonExerciseSchema } from '@/scripts/content/source/exerciseSchemas';
 import { parseGuide } from '@/scripts/content/source/parseGuide';
 import { parseLesson, type LessonIdentity } from '@/scripts/content/source/parseLesson';
 import { parseYaml } from '@/scripts/content/source/parseYaml';
 import * as schemas from '@/scripts/content/source/schemas';
-import type { ContentSource } from '@/scripts/content/source/types';
+import type { ContentSource, SourceModule } from '@/scripts/content/source/types';
 
 interface LoaderContext {
   absolutePath: string;
@@ -41,14 +42,19 @@ function locateEntries<Entry extends { id: string }>(
   return entries.map((entry) => ({ ...entry, location: { ...location, field: entry.id } }));
 }
 
-/** Returns the lesson whose directory contains the file. */
-function resolveLesson({ absolutePath, location, source }: LoaderContext): LessonIdentity {
-  const lessonId = getParentName(absolutePath);
-  const moduleId = getParentName(path.dirname(absolutePath));
+/** Returns the module `moduleId`, and throws unless it lists `lessonId`. */
+function getLessonModule(source: ContentSource, moduleId: string, lessonId: string): SourceModule {
   const module = source.modules.find(({ id }) => id === moduleId);
   if (!module?.lessons.some(({ id }) => id === lessonId)) {
     throw new Error(`Lesson "${lessonId}" is not listed in a valid ${moduleId}/module.yaml`);
   }
+  return module;
+}
+
+/** Returns the lesson whose directory contains the file. */
+function resolveLesson({ absolutePath, location, source }: LoaderContext): LessonIdentity {
+  const lessonId = getParentName(absolutePath);
+  const module = getLessonModule(source, getParentName(path.dirname(absolutePath)), lessonId);
   return { id: lessonId, file: location.file, difficulty: module.level };
 }
 
@@ -79,8 +85,16 @@ function loadCover({ absolutePath, location, source }: LoaderContext): void {
 function loadExercise(context: LoaderContext): void {
   const { location, source } = context;
   const lessonId = resolveLesson(context).id;
-  const exercise = readYaml(context, schemas.exerciseSchema);
-  if (exercise) source.exercises.push({ ...exercise, lessonId, location });
+  const exercise = readYaml(context, lessonExerciseSchema);
+  if (exercise) source.exercises.push({ ...exercise, kind: 'lesson', lessonId, location });
+}
+
+function loadChallenge(context: LoaderContext): void {
+  const { absolutePath, location, source } = context;
+  const challenge = readYaml(context, challengeSchema);
+  if (!challenge) return;
+  const moduleId = getLessonModule(source, getParentName(absolutePath), challenge.lessonId).id;
+  source.exercises.push({ ...challenge, id: path.parse(absolutePath).name, moduleId, location });
 }
 
 function loadGlossary(context: LoaderContext): void {
@@ -167,6 +181,7 @@ const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/cheat-sheet\.yaml$/, loadCheatSheet],
   [/^guides\/[^/]+\/guide\.md$/, loadGuide],
   [/^guides\/[^/]+\/diagram\.svg$/, loadGuideDiagram],
+  [/^challenges\/[^/]+\/[^/]+\.yaml$/, loadChallenge],
   [/^tests\/[^/]+\.yaml$/, loadTest],
   [/^daily\/[^/]+\/[^/]+\.yaml$/, loadDailyQuestions],
   [/^projects\/[^/]+\/project\.yaml$/, loadProject],

@@ -83,38 +83,6 @@ export const testSchema = z.strictObject({
   questions: z.array(questionSchema).min(1),
 });
 
-const exerciseCaseSchema = z
-  .strictObject({
-    stdin: z.string().optional(),
-    files: z.record(z.string(), z.string()).optional(),
-    testCode: code.optional(),
-    expectedOutput: literal.optional(),
-    expectedValue: text.optional(),
-    expectedError: text.optional(),
-  })
-  .refine(
-    (entry) => (entry.expectedOutput ?? entry.expectedValue ?? entry.expectedError) !== undefined,
-    'A case needs expectedOutput, expectedValue or expectedError',
-  )
-  .refine(
-    (entry) =>
-      entry.testCode !== undefined || (entry.expectedValue ?? entry.expectedError) === undefined,
-    'expectedValue and expectedError need testCode',
-  );
-
-export const exerciseSchema = z.strictObject({
-  id: slug,
-  title: text,
-  estMinutes: positiveInteger,
-  task: text,
-  starterCode: literal,
-  solutionCode: code,
-  wrongAnswerCode: code,
-  distractorLines: z.array(code),
-  hints: z.array(text).min(1),
-  cases: z.array(exerciseCaseSchema).min(1),
-});
-
 export const glossaryEntrySchema = z
   .strictObject({
     id: slug,

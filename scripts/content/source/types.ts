@@ -3,6 +3,10 @@ import type { z } from 'zod';
 
 import type { Location } from '@/scripts/content/problems';
 import type { SourceCheatSheet } from '@/scripts/content/source/cheatSheets';
+import type {
+  challengeSchema,
+  lessonExerciseSchema,
+} from '@/scripts/content/source/exerciseSchemas';
 import type { guideSchema } from '@/scripts/content/source/guideSchema';
 import type * as schemas from '@/scripts/content/source/schemas';
 import type { taskSchema } from '@/scripts/content/source/taskSchema';
@@ -24,9 +28,18 @@ export type SourceQuestion = SourceRecord<
   { difficulty: Difficulty }
 >;
 export type SourceDailyQuestion = SourceQuestion & { topic: string };
-export type SourceExercise = SourceRecord<typeof schemas.exerciseSchema, { lessonId: string }>;
 export type SourceGlossaryEntry = SourceRecord<typeof schemas.glossaryEntrySchema>;
 export type SourceErrorHint = SourceRecord<typeof schemas.errorHintSchema>;
+
+export type SourceLessonExercise = SourceRecord<
+  typeof lessonExerciseSchema,
+  { kind: 'lesson'; lessonId: string }
+>;
+export type SourceChallenge = SourceRecord<
+  typeof challengeSchema,
+  { id: string; moduleId: string }
+>;
+export type SourceExercise = SourceLessonExercise | SourceChallenge;
 
 export type SourceTask = SourceRecord<typeof taskSchema, { lessonId: string }>;
 export type SourceBlanksTask = Extract<SourceTask, { kind: 'blanks' }>;

@@ -49,6 +49,7 @@ export async function recordExerciseAnswer(
 ): Promise<void> {
   const event = createExerciseEvent({ exercise, code: getSubmittedCode(work), isCorrect }, now);
   await insertAnswerEvents(transaction, [event]);
-  await recordLessonOpened(transaction, event.lessonId, now);
+  // A challenge is outside its lesson, so it does not move Continue.
+  if (exercise.kind === 'lesson') await recordLessonOpened(transaction, event.lessonId, now);
   if (isCorrect) await markExerciseSolved(transaction, work, now);
 }

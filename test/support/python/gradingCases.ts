@@ -1,4 +1,4 @@
-import type { ExerciseCase } from '@/src/content/types';
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import type { CaseResult } from '@/src/python/types';
 
 import { joinLines, SHORT_TIME_LIMIT_MS } from './programCases';

@@ -6,6 +6,7 @@ import { buildContent } from '@/scripts/content/buildContent';
 import { writeBundle } from '@/scripts/content/bundle/writeBundle';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { loadContent } from '@/scripts/content/source/loadContent';
+import { createCatalog } from '@/src/content/catalog';
 import type { ContentBundle } from '@/src/content/types';
 import {
   COVER_PATH,
@@ -72,7 +73,9 @@ describe('buildContent', () => {
   });
 
   it('leaves verification fields out of the bundle', async () => {
-    expect(JSON.stringify(await buildBundle())).not.toMatch(/"(proof|location|wrongAnswerCode)":/);
+    expect(JSON.stringify(await buildBundle())).not.toMatch(
+      /"(proof|location|equivalentMutants)":/,
+    );
   });
 
   it('imports each icon by its own path', async () => {
@@ -141,6 +144,49 @@ describe('buildContent', () => {
   it('rejects a lesson without a diagram', async () => {
     rmSync(path.join(contentDirectory, LESSON_PATH, 'diagram.svg'));
     await expect(buildBundle()).rejects.toThrow('diagram.svg: File is missing');
+  });
+});
+
+describe('a challenge', () => {
+  function writeChallenge(id: string, overrides = {}) {
+    const challenge = {
+      title: 'Count',
+      kind: 'write',
+      difficulty: 'easy',
+      lessonId: 'first-program',
+      estMinutes: 2,
+      task: 'Print 1.',
+      solutionCode: 'print(1)',
+      solutionNote: 'It is short.',
+      wrongAnswers: [{ code: 'print(2)', message: 'That is 2.' }],
+      hints: ['Print.', 'Print 1.'],
+      cases: [{ expectedOutput: '1' }],
+      ...overrides,
+    };
+    const file = `challenges/getting-started/${id}.yaml`;
+    writeContentFile(contentDirectory, file, JSON.stringify(challenge));
+  }
+
+  it('is listed in its module from easy to hard', async () => {
+    writeChallenge('first', { difficulty: 'hard' });
+    writeChallenge('second');
+    const challenges = createCatalog(await buildBundle()).getModuleChallenges('getting-started');
+    expect(challenges.map(({ id }) => id)).toEqual(['second', 'first']);
+  });
+
+  it("is not one of its lesson's exercises", async () => {
+    writeChallenge('count');
+    const exercises = createCatalog(await buildBundle()).getLessonExercises('first-program');
+    expect(exercises.map(({ id }) => id)).toEqual(['start-the-race']);
+  });
+
+  it.each([
+    ['Lesson "slicing" is not listed in a valid getting-started', { lessonId: 'slicing' }],
+    ['Unrecognized key: "distractorLines"', { distractorLines: ['print(2)'] }],
+    ['requiresAnyOf and forbids need a description', { cases: [{ forbids: ['for'] }] }],
+  ])('is rejected with "%s"', async (expected, overrides) => {
+    writeChallenge('count', overrides);
+    await expect(buildBundle()).rejects.toThrow(expected);
   });
 });
 

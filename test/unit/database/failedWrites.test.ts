@@ -88,7 +88,11 @@ const WRITES = [
     { source: 'check', itemId: 'question', lessonId: 'lesson', response: 1, isCorrect: false },
     now,
   ],
-  [recordExerciseAnswer, { exercise: { id: 'new', lessonId }, work, isCorrect: true }, now],
+  [
+    recordExerciseAnswer,
+    { exercise: { id: 'new', lessonId, kind: 'lesson' }, work, isCorrect: true },
+    now,
+  ],
   [insertAnswerEvents, [createQuestionEvent('check', { question, chosenIndex: 0 }, now)]],
   [saveProgram, program, now],
   [saveTabProgram, program, now],

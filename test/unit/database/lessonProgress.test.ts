@@ -37,7 +37,7 @@ describe('lesson progress repository', () => {
       'an exercise',
       recordExerciseAnswer,
       {
-        exercise: { id: 'exercise', lessonId: 'first' },
+        exercise: { id: 'exercise', lessonId: 'first', kind: 'lesson' },
         work: { mode: 'editor', code: '' },
         isCorrect: false,
       },
@@ -49,6 +49,23 @@ describe('lesson progress repository', () => {
     });
 
     expect(rows).toMatchObject([{ lastOpenedAt: new Date(5000) }]);
+  });
+
+  it('is unchanged by a solved challenge', async () => {
+    const exercise = { id: 'challenge', lessonId: 'first', kind: 'write' };
+    const work = {
+      exerciseId: 'challenge',
+      mode: 'editor',
+      code: '',
+      orderedLines: [],
+      revealedHintCount: 0,
+    };
+
+    const rows = await listRowsAfter((transaction) =>
+      recordExerciseAnswer(transaction, { exercise, work, isCorrect: true }, new Date(5000)),
+    );
+
+    expect(rows).toEqual([]);
   });
 
   it('stores a block with a negative scrollOffset', async () => {

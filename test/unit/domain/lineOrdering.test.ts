@@ -7,8 +7,9 @@ describe('line ordering', () => {
   it('offers no bundled solution in its own order', () => {
     const solvedExercises = contentBundle.exercises.filter(
       (exercise) =>
+        exercise.kind === 'lesson' &&
         listRemainingLines(shuffleLines(exercise), exercise.distractorLines).join('\n') ===
-        exercise.solutionCode.replace(/\n+/g, '\n'),
+          exercise.solutionCode.replace(/\n+/g, '\n'),
     );
 
     expect(solvedExercises).toEqual([]);

@@ -2,6 +2,8 @@ id: cook-everything-at-once
 title: Cook everything at once
 estMinutes: 5
 task: |
+  Cook all the dishes concurrently, and return the results.
+
   `cook_meal` receives a dictionary that maps each dish to its cooking time. Right now it finishes one dish before it starts the next.
 
   Change it to cook all the dishes concurrently, so that the quickest is announced first. It must still return the list of results in the dictionary's order. Leave `cook_dish` as it is.
@@ -37,22 +39,25 @@ solutionCode: |
           job = cook_dish(name, time)
           jobs.append(job)
       return await asyncio.gather(*jobs)
-wrongAnswerCode: |
-  import asyncio
+solutionNote: '`gather` runs all the dishes together, and still returns their results in the order given.'
+wrongAnswers:
+  - code: |
+      import asyncio
 
 
-  async def cook_dish(name, seconds):
-      await asyncio.sleep(seconds)
-      print(name, "ready")
-      return f"hot {name}"
+      async def cook_dish(name, seconds):
+          await asyncio.sleep(seconds)
+          print(name, "ready")
+          return f"hot {name}"
 
 
-  async def cook_meal(dishes):
-      jobs = []
-      for name, time in dishes.items():
-          job = cook_dish(name, time)
-          jobs.append(job)
-      await asyncio.gather(*jobs)
+      async def cook_meal(dishes):
+          jobs = []
+          for name, time in dishes.items():
+              job = cook_dish(name, time)
+              jobs.append(job)
+          await asyncio.gather(*jobs)
+    message: The dishes now cook together, but `cook_meal` gives back `None`. Awaiting the results doesn't pass them on to the caller.
 distractorLines:
   - '    return await asyncio.gather(jobs)'
 hints:

@@ -2,6 +2,8 @@ id: never-below-zero
 title: Never below zero
 estMinutes: 5
 task: |
+  Write a decorator that turns a negative result into 0.
+
   Even a big discount should never make a price negative. Finish the decorator `prevent_negative`. A function decorated with it returns its usual result, or `0` if that result is below zero.
 
   It must work whatever positional and keyword arguments the function takes.
@@ -25,18 +27,21 @@ solutionCode: |
   @prevent_negative
   def apply_voucher(price, voucher):
       return price - voucher
-wrongAnswerCode: |
-  def prevent_negative(func):
-      def wrap_call(*args, **kwargs):
-          if func(*args, **kwargs) < 0:
-              return 0
+solutionNote: The wrapper passes on all its arguments and calls the function once, so it fits any function.
+wrongAnswers:
+  - code: |
+      def prevent_negative(func):
+          def wrap_call(*args, **kwargs):
+              if func(*args, **kwargs) < 0:
+                  return 0
 
-      return wrap_call
+          return wrap_call
 
 
-  @prevent_negative
-  def apply_voucher(price, voucher):
-      return price - voucher
+      @prevent_negative
+      def apply_voucher(price, voucher):
+          return price - voucher
+    message: A result that isn't negative turns into `None`. The caller gets only what the wrapper returns.
 distractorLines:
   - '    return wrap_call()'
 hints:

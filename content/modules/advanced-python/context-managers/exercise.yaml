@@ -2,6 +2,8 @@ id: borrow-a-tool
 title: Borrow a tool
 estMinutes: 5
 task: |
+  Write a context manager that always puts a tool back.
+
   Make a context manager for a shared shed, a small building for tools, to be used as `with borrow_tool(shed, "saw") as tool:`.
 
   Before the block, it removes the tool from the set `shed` and gives it to the name after `as`. After the block, it puts the tool back, even if the block raises an exception. It must not stop that exception.
@@ -22,15 +24,18 @@ solutionCode: |
           yield tool
       finally:
           shed.add(tool)
-wrongAnswerCode: |
-  from contextlib import contextmanager
+solutionNote: '`finally` puts the tool back however the block ends, and lets any exception carry on.'
+wrongAnswers:
+  - code: |
+      from contextlib import contextmanager
 
 
-  @contextmanager
-  def borrow_tool(shed, tool):
-      shed.remove(tool)
-      yield tool
-      shed.add(tool)
+      @contextmanager
+      def borrow_tool(shed, tool):
+          shed.remove(tool)
+          yield tool
+          shed.add(tool)
+    message: The tool isn't put back when the block fails. The exception is raised at your `yield`, so the ordinary lines after it are skipped.
 distractorLines:
   - '        return tool'
   - '    except ValueError:'

@@ -2,6 +2,8 @@ id: keep-a-running-total
 title: Keep a running total
 estMinutes: 3
 task: |
+  Write a generator that yields a running total.
+
   A shop's checkout shows the total so far each time an item is scanned. Write `generate_totals` as a generator function that yields the running total after each price.
 
   The prices 2, 5 and 1 give 2, 7 and 8. It should take each price only when the next total is asked for.
@@ -14,12 +16,15 @@ solutionCode: |
       for price in prices:
           total += price
           yield total
-wrongAnswerCode: |
-  def generate_totals(prices):
-      total = 0
-      for price in prices:
-          total += price
-      yield total
+solutionNote: The generator pauses after each price and remembers its total, so it needs no list.
+wrongAnswers:
+  - code: |
+      def generate_totals(prices):
+          total = 0
+          for price in prices:
+              total += price
+          yield total
+    message: Only the final total comes out. A generator gives one value each time it reaches `yield`, and yours reaches it once.
 distractorLines:
   - '        return total'
   - '    yield total'

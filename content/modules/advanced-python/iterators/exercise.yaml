@@ -2,6 +2,8 @@ id: fill-the-lift
 title: Fill the lift
 estMinutes: 5
 task: |
+  Take only the first few names from any iterable.
+
   People are waiting for a lift (an elevator). `queue` is an iterable of their names, which may be a list or an iterator.
 
   Finish `fill_lift` so that it returns a list of the first `spaces` names, or all of them if there are fewer. Take no more names than you need, so that an iterator still has the rest for the next trip.
@@ -20,9 +22,12 @@ solutionCode: |
               break
           names.append(name)
       return names
-wrongAnswerCode: |
-  def fill_lift(queue, spaces):
-      return list(queue)[:spaces]
+solutionNote: It checks for space before it calls `next`, so no name is taken and then lost.
+wrongAnswers:
+  - code: |
+      def fill_lift(queue, spaces):
+          return list(queue)[:spaces]
+    message: The right people get in, but the rest of the queue has gone. Reading an iterator to its end uses up every name.
 distractorLines:
   - '            name = next(iter(queue))'
   - '        except IndexError:'

@@ -2,6 +2,8 @@ id: number-the-raffle-tickets
 title: Number the tickets
 estMinutes: 3
 task: |
+  Give each new ticket the next number.
+
   Tickets for a prize game are numbered 1, 2, 3 and so on, in the order in which they are sold.
 
   Give `Ticket` a class attribute `sold` that starts at `0` and counts the tickets created. Give each new ticket an attribute `number` that keeps its own number.
@@ -17,14 +19,17 @@ solutionCode: |
           self.buyer = buyer
           Ticket.sold += 1
           self.number = Ticket.sold
-wrongAnswerCode: |
-  class Ticket:
-      sold = 0
+solutionNote: The count belongs to the class and the number belongs to the ticket, so each is stored where it's needed.
+wrongAnswers:
+  - code: |
+      class Ticket:
+          sold = 0
 
-      def __init__(self, buyer):
-          self.buyer = buyer
-          self.sold += 1
-          self.number = self.sold
+          def __init__(self, buyer):
+              self.buyer = buyer
+              self.sold += 1
+              self.number = self.sold
+    message: Every ticket gets the same number, and the shared count never moves. Assigning through `self` creates an attribute on that one ticket.
 distractorLines:
   - '        self.sold += 1'
 hints:

@@ -2,6 +2,8 @@ id: create-a-parcel
 title: Create a parcel
 estMinutes: 3
 task: |
+  Define a `Parcel` class, and a function that makes parcels.
+
   A post office needs a type for its parcels. Define a class called `Parcel`. Then finish `create_parcel` so that each call returns a new instance, with the two arguments stored in attributes called `town` and `grams`.
 starterCode: |
   # Define the Parcel class here.
@@ -19,16 +21,19 @@ solutionCode: |
       parcel.town = town
       parcel.grams = grams
       return parcel
-wrongAnswerCode: |
-  class Parcel:
-      pass
+solutionNote: Each call creates a new instance, so every parcel keeps its own town and weight.
+wrongAnswers:
+  - code: |
+      class Parcel:
+          pass
 
 
-  def create_parcel(town, grams):
-      parcel = Parcel
-      parcel.town = town
-      parcel.grams = grams
-      return parcel
+      def create_parcel(town, grams):
+          parcel = Parcel
+          parcel.town = town
+          parcel.grams = grams
+          return parcel
+    message: "Every parcel is the same object: the class itself. A class's name alone doesn't create an instance."
 distractorLines:
   - '    parcel = Parcel'
 hints:

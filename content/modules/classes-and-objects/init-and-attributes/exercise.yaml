@@ -2,6 +2,8 @@ id: register-a-runner
 title: Register a runner
 estMinutes: 3
 task: |
+  Give `Runner` an initialiser that sets three attributes.
+
   Give `Runner` an initialiser that takes a `name` and a `distance`, and stores them in attributes with the same names. If no distance is given, it is `5`.
 
   Every runner also starts with an empty list of their own, in an attribute called `laps`.
@@ -14,12 +16,15 @@ solutionCode: |
           self.name = name
           self.distance = distance
           self.laps = []
-wrongAnswerCode: |
-  class Runner:
-      def __init__(self, name, distance=5):
-          self.name = name
-          self.distance = distance
-          laps = []
+solutionNote: The list is created inside `__init__`, so no two runners share their laps.
+wrongAnswers:
+  - code: |
+      class Runner:
+          def __init__(self, name, distance=5):
+              self.name = name
+              self.distance = distance
+              laps = []
+    message: A runner has no `laps` attribute. A plain name inside `__init__` is a local variable, and it's gone when the call ends.
 distractorLines:
   - '        laps = []'
   - '        return self'

@@ -2,6 +2,8 @@ id: pay-the-bus-fare
 title: Pay the bus fare
 estMinutes: 4
 task: |
+  Give a bus pass methods to add credit and pay a fare.
+
   Add two methods to `BusPass`.
 
   `add_credit(amount)` adds the amount to the pass's `credit`.
@@ -24,17 +26,20 @@ solutionCode: |
               return False
           self.credit -= fare
           return True
-wrongAnswerCode: |
-  class BusPass:
-      def __init__(self, credit):
-          self.credit = credit
+solutionNote: It checks before it subtracts, so a refused fare changes nothing.
+wrongAnswers:
+  - code: |
+      class BusPass:
+          def __init__(self, credit):
+              self.credit = credit
 
-      def add_credit(self, amount):
-          self.credit += amount
+          def add_credit(self, amount):
+              self.credit += amount
 
-      def pay_fare(self, fare):
-          self.credit -= fare
-          return self.credit >= 0
+          def pay_fare(self, fare):
+              self.credit -= fare
+              return self.credit >= 0
+    message: A fare that is refused still comes off the credit. By the time you find that there's too little, it has already been taken.
 distractorLines:
   - '    def pay_fare(fare):'
   - '        credit += amount'

@@ -2,6 +2,8 @@ id: guard-the-star-rating
 title: Guard the star rating
 estMinutes: 5
 task: |
+  Use a property to keep a rating from 1 to 5.
+
   A review has from 1 to 5 stars. Turn `stars` into a property that raises `ValueError` for a number outside that range, both when a review is created and when it is changed later. A refused change must leave the old rating as it was.
 starterCode: |
   class Review:
@@ -21,12 +23,15 @@ solutionCode: |
           if not 1 <= value <= 5:
               raise ValueError("1 to 5")
           self._stars = value
-wrongAnswerCode: |
-  class Review:
-      def __init__(self, stars):
-          if not 1 <= stars <= 5:
-              raise ValueError("1 to 5")
-          self.stars = stars
+solutionNote: '`__init__` assigns through the setter, so the rule is written once and always applies.'
+wrongAnswers:
+  - code: |
+      class Review:
+          def __init__(self, stars):
+              if not 1 <= stars <= 5:
+                  raise ValueError("1 to 5")
+              self.stars = stars
+    message: A new review is checked, but a later change isn't. `__init__` runs only once, when the review is created.
 distractorLines:
   - '    @property.setter'
 hints:

@@ -2,6 +2,8 @@ id: price-the-sale
 title: Price the sale
 estMinutes: 3
 task: |
+  Return the reduced items with their sale prices.
+
   A shop takes £5 off everything that costs **£20 or more**. `prices` is a dictionary of items and their prices.
 
   Finish `get_offers` with a dict comprehension. It must return a new dictionary of only the reduced items, each with its sale price. For example, `{"coat": 60, "hat": 12}` gives `{"coat": 55}`.
@@ -16,13 +18,16 @@ solutionCode: |
           for item, price in pairs
           if price >= 20
       }
-wrongAnswerCode: |
-  def get_offers(prices):
-      return {
-          item: price - 5
-          for item, price in prices
-          if price >= 20
-      }
+solutionNote: The comprehension builds a new dictionary, so the original prices are safe.
+wrongAnswers:
+  - code: |
+      def get_offers(prices):
+          return {
+              item: price - 5
+              for item, price in prices
+              if price >= 20
+          }
+    message: Looping over a dictionary gives only its keys. Python then tries to unpack the letters of a key into your two names.
 distractorLines:
   - '        for item, price in prices'
   - '        price - 5'

@@ -2,6 +2,8 @@ id: stack-the-offers
 title: Stack the offers
 estMinutes: 4
 task: |
+  Pass a price through a list of functions, in order.
+
   A customer has several offers to use on one purchase. `rules` is a list of functions, each of which takes a price and returns a new one.
 
   Finish `apply_rules` so that it passes `price` through each function in order, and returns the final price. With no rules, the price is unchanged. Keep the two offers as they are.
@@ -29,19 +31,22 @@ solutionCode: |
       for rule in rules:
           price = rule(price)
       return price
-wrongAnswerCode: |
-  def halve_price(price):
-      return price / 2
+solutionNote: The loop knows nothing about the offers, so a new offer works without any change to it.
+wrongAnswers:
+  - code: |
+      def halve_price(price):
+          return price / 2
 
 
-  def use_voucher(price):
-      return price - 3
+      def use_voucher(price):
+          return price - 3
 
 
-  def apply_rules(price, rules):
-      for rule in rules:
-          rule(price)
-      return price
+      def apply_rules(price, rules):
+          for rule in rules:
+              rule(price)
+          return price
+    message: The price comes back unchanged. A rule returns a new price, and that result is lost unless you keep it.
 distractorLines:
   - '        price = rule'
   - '        price = rules(price)'

@@ -2,6 +2,8 @@ id: rank-the-hotels
 title: Rank the hotels
 estMinutes: 4
 task: |
+  Sort hotels by most stars, and then by lowest price.
+
   Each hotel is a tuple of its name, stars and price, such as `("Crown", 4, 90)`.
 
   Change `rank_hotels` so that it returns a list of the same tuples with the **most stars first**. Among hotels with the same number of stars, the **cheapest** comes first.
@@ -14,13 +16,16 @@ solutionCode: |
           hotels,
           key=lambda h: (-h[1], h[2]),
       )
-wrongAnswerCode: |
-  def rank_hotels(hotels):
-      return sorted(
-          hotels,
-          key=lambda h: (h[1], h[2]),
-          reverse=True,
-      )
+solutionNote: The minus sign reverses only the stars, so one sort follows both rules.
+wrongAnswers:
+  - code: |
+      def rank_hotels(hotels):
+          return sorted(
+              hotels,
+              key=lambda h: (h[1], h[2]),
+              reverse=True,
+          )
+    message: The stars are in the right order, but the most expensive hotel comes first among equals. Reversing a sort reverses every part of its key.
 distractorLines:
   - '        key=lambda h: (h[2], -h[1]),'
   - '        key=(-h[1], h[2]),'

@@ -2,6 +2,8 @@ id: make-hashtags
 title: Make hashtags
 estMinutes: 3
 task: |
+  Return a hashtag for each long word of a caption.
+
   Finish `make_tags` with a list comprehension. It must return a list with one hashtag for each word of `caption` that has **more than three** letters, in order. A hashtag is `#` followed by the word in lower case.
 
   For example, `make_tags("Sunset at the Pier")` returns `["#sunset", "#pier"]`.
@@ -17,13 +19,16 @@ solutionCode: |
           for word in words
           if len(word) > 3
       ]
-wrongAnswerCode: |
-  def make_tags(caption):
-      words = caption.split()
-      return [
-          "#" + word.lower()
-          for word in words
-      ]
+solutionNote: One comprehension both chooses the words and changes them, with each part on its own line.
+wrongAnswers:
+  - code: |
+      def make_tags(caption):
+          words = caption.split()
+          return [
+              "#" + word.lower()
+              for word in words
+          ]
+    message: Short words get a hashtag too. Nothing leaves out the words of three letters or fewer.
 distractorLines:
   - '        for word in words:'
   - '        if len(words) > 3'

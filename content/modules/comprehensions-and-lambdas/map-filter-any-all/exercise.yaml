@@ -2,6 +2,8 @@ id: award-the-prize
 title: Award the prize
 estMinutes: 4
 task: |
+  Decide whether a student's marks win a prize.
+
   A student's marks arrive as one string of whole numbers with spaces between them, such as `"55 92 70"`. The student wins a prize if **every** mark is 50 or more and **at least one** is 90 or more.
 
   Finish `wins_prize` so that it returns `True` or `False`. Try it with `map`, `all` and `any`.
@@ -16,12 +18,15 @@ solutionCode: |
       high = any(m >= 90 for m in marks)
       safe = all(m >= 50 for m in marks)
       return high and safe
-wrongAnswerCode: |
-  def wins_prize(text):
-      marks = map(int, text.split())
-      safe = all(m >= 50 for m in marks)
-      high = any(m >= 90 for m in marks)
-      return high and safe
+solutionNote: The marks are kept in a list, so both `any` and `all` can read them.
+wrongAnswers:
+  - code: |
+      def wins_prize(text):
+          marks = map(int, text.split())
+          safe = all(m >= 50 for m in marks)
+          high = any(m >= 90 for m in marks)
+          return high and safe
+    message: 'Nobody wins, even with good marks. If you used `map`, remember that its result can be read only once: a second look finds it empty.'
 distractorLines:
   - '    marks = map(int, parts)'
   - '    return high or safe'

@@ -2,6 +2,8 @@ id: who-can-use-the-pool
 title: Who can use the pool?
 estMinutes: 4
 task: |
+  Decide whether a visitor may use the deep pool.
+
   A visitor may use the deep pool if they **can swim**, and they are also **at least 12** or **with an adult** (or both). Someone who cannot swim is never allowed in it.
 
   The program reads an age, whether the visitor can swim, and whether they are with an adult. The last two answers are `yes` or `no`.
@@ -20,14 +22,17 @@ solutionCode: |
       print("Deep pool")
   else:
       print("Shallow pool")
-wrongAnswerCode: |
-  age = int(input("Age: "))
-  can_swim = input("Swims? ") == "yes"
-  has_adult = input("Adult? ") == "yes"
-  if can_swim and age >= 12 or has_adult:
-      print("Deep pool")
-  else:
-      print("Shallow pool")
+solutionNote: Giving the `or` part a name keeps it together, and makes the `if` read like the rule.
+wrongAnswers:
+  - code: |
+      age = int(input("Age: "))
+      can_swim = input("Swims? ") == "yes"
+      has_adult = input("Adult? ") == "yes"
+      if can_swim and age >= 12 or has_adult:
+          print("Deep pool")
+      else:
+          print("Shallow pool")
+    message: Someone who can't swim got into the deep pool with an adult. Python works out `and` before `or`, so having an adult was enough alone.
 distractorLines:
   - "if can_swim or is_eligible:"
 hints:

@@ -2,6 +2,8 @@ id: check-the-fridge
 title: Check the fridge
 estMinutes: 3
 task: |
+  Answer three questions about a temperature with `True` or `False`.
+
   The program reads a fridge's temperature in degrees. Print three lines, each `True` or `False`, that answer these questions in order.
 
   Is it **below 0**? Is it **from 1 to 5**, including both 1 and 5? Is it **exactly 4**?
@@ -15,11 +17,14 @@ solutionCode: |
   print(degrees < 0)
   print(1 <= degrees <= 5)
   print(degrees == 4)
-wrongAnswerCode: |
-  degrees = float(input("Degrees: "))
-  print(degrees < 0)
-  print(1 < degrees < 5)
-  print(degrees == 4)
+solutionNote: A comparison is already `True` or `False`, and the chained one reads like the range that it tests.
+wrongAnswers:
+  - code: |
+      degrees = float(input("Degrees: "))
+      print(degrees < 0)
+      print(1 < degrees < 5)
+      print(degrees == 4)
+    message: Your second line is `False` for exactly 1 and exactly 5. The task counts both of those as inside the range.
 distractorLines:
   - print(1 < degrees < 5)
   - print(degrees <= 0)

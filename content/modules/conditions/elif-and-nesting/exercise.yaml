@@ -2,6 +2,8 @@ id: sort-the-post
 title: Label the mail
 estMinutes: 4
 task: |
+  Print the right label for an item's weight.
+
   The program reads an item's weight in grams. Print the one label that fits it.
 
   Up to and including 100 g, print `Letter`. Above that, up to and including 750 g, print `Packet`. Above that, up to and including 2000 g, print `Parcel`. For anything more, print `Too heavy`.
@@ -19,16 +21,19 @@ solutionCode: |
       print("Parcel")
   else:
       print("Too heavy")
-wrongAnswerCode: |
-  grams = int(input("Grams: "))
-  if grams <= 100:
-      print("Letter")
-  if grams <= 750:
-      print("Packet")
-  if grams <= 2000:
-      print("Parcel")
-  else:
-      print("Too heavy")
+solutionNote: The limits go upwards, so each `elif` needs to test only its upper limit.
+wrongAnswers:
+  - code: |
+      grams = int(input("Grams: "))
+      if grams <= 100:
+          print("Letter")
+      if grams <= 750:
+          print("Packet")
+      if grams <= 2000:
+          print("Parcel")
+      else:
+          print("Too heavy")
+    message: A light item gets several labels. Python tests every separate `if`, even when an earlier one was true.
 distractorLines:
   - "if grams <= 750:"
 hints:

@@ -2,6 +2,8 @@ id: tap-a-travel-card
 title: Tap a travel card
 estMinutes: 3
 task: |
+  Take a tram fare from a card, if it has enough credits.
+
   A tram ride costs 3 credits. The program reads how many credits are on a travel card.
 
   If there are enough, take 3 off and print `Welcome aboard`. Otherwise, take nothing and print `Please top up`.
@@ -18,14 +20,17 @@ solutionCode: |
   else:
       print("Please top up")
   print(f"Balance: {balance}")
-wrongAnswerCode: |
-  balance = int(input("Credits: "))
-  if balance > 3:
-      balance -= 3
-      print("Welcome aboard")
-  else:
-      print("Please top up")
-  print(f"Balance: {balance}")
+solutionNote: The balance is printed after both branches, so that line is written only once.
+wrongAnswers:
+  - code: |
+      balance = int(input("Credits: "))
+      if balance > 3:
+          balance -= 3
+          print("Welcome aboard")
+      else:
+          print("Please top up")
+      print(f"Balance: {balance}")
+    message: A card with exactly 3 credits was refused, but that's enough for one ride. Look at what your comparison does at the boundary.
 distractorLines:
   - "if balance > 3:"
 hints:

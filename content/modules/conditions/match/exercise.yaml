@@ -2,6 +2,8 @@ id: choose-the-right-bin
 title: Choose the right bin
 estMinutes: 4
 task: |
+  Print which bin an item belongs in.
+
   The program reads the name of something to throw away, in small letters. Finish the `match` so that it prints which bin to use.
 
   For `paper` or `card`, print `Blue bin`. For `bottle`, `jar` or `tin`, print `Green bin`. For `peel`, print `Compost`. For anything else, print `Black bin`.
@@ -21,17 +23,20 @@ solutionCode: |
           print("Compost")
       case _:
           print("Black bin")
-wrongAnswerCode: |
-  item = input("Item: ")
-  match item:
-      case "paper" | "card":
-          print("Blue bin")
-      case "bottle" | "jar" | "tin":
-          print("Green bin")
-      case "peel":
-          print("Compost")
-      case "_":
-          print("Black bin")
+solutionNote: There's one case for each bin, and the last one catches everything else.
+wrongAnswers:
+  - code: |
+      item = input("Item: ")
+      match item:
+          case "paper" | "card":
+              print("Blue bin")
+          case "bottle" | "jar" | "tin":
+              print("Green bin")
+          case "peel":
+              print("Compost")
+          case "_":
+              print("Black bin")
+    message: Nothing is printed for an item that isn't on the list. None of your cases matches everything else, and a pattern in quotation marks matches only that exact text.
 distractorLines:
   - '    case "paper" or "card":'
 hints:

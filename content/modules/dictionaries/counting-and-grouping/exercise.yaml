@@ -2,6 +2,8 @@ id: take-the-drinks-order
 title: Take the drinks order
 estMinutes: 4
 task: |
+  Count how many of each drink the table wants.
+
   Everyone at the table orders a drink, and it could be anything. The program reads the drinks as one line of words.
 
   Print each different drink once, in the order in which it was first mentioned, with how many are needed.
@@ -17,13 +19,16 @@ solutionCode: |
       tally[drink] = previous + 1
   for drink, count in tally.items():
       print(f"{count} x {drink}")
-wrongAnswerCode: |
-  drinks = input("Drinks: ").split()
-  tally = {}
-  for drink in drinks:
-      previous = tally.get(drink, 0)
-      tally[drink] = previous + 1
-      print(f"{tally[drink]} x {drink}")
+solutionNote: One loop counts and another prints, so each drink appears once with its final count.
+wrongAnswers:
+  - code: |
+      drinks = input("Drinks: ").split()
+      tally = {}
+      for drink in drinks:
+          previous = tally.get(drink, 0)
+          tally[drink] = previous + 1
+          print(f"{tally[drink]} x {drink}")
+    message: A drink is printed every time it's mentioned. Its count isn't final until you've been through the whole order.
 distractorLines:
   - '    previous = tally[drink]'
   - '    tally[drink] = 1'

@@ -2,6 +2,8 @@ id: expand-the-text-message
 title: Expand the text message
 estMinutes: 4
 task: |
+  Replace the short words in a message with their meanings.
+
   Your uncle's messages are hard to read. Fill the dictionary `meanings` so that the key `u` gives `you`, `r` gives `are` and `gr8` gives `great`.
 
   The program reads a message. Print it on one line with each of those short words replaced by its meaning. Leave all other words as they are.
@@ -24,16 +26,19 @@ solutionCode: |
       meaning = meanings.get(word, word)
       words.append(meaning)
   print(" ".join(words))
-wrongAnswerCode: |
-  meanings = {
-      "u": "you",
-      "r": "are",
-      "gr8": "great",
-  }
-  words = []
-  for word in input().split():
-      words.append(meanings[word])
-  print(" ".join(words))
+solutionNote: Using the word as its own default means that ordinary words need no `if`.
+wrongAnswers:
+  - code: |
+      meanings = {
+          "u": "you",
+          "r": "are",
+          "gr8": "great",
+      }
+      words = []
+      for word in input().split():
+          words.append(meanings[word])
+      print(" ".join(words))
+    message: An ordinary word isn't a key in the dictionary, so looking it up raises a `KeyError`. Your program needs a plan for those words.
 distractorLines:
   - '    meaning = meanings[word]'
 hints:

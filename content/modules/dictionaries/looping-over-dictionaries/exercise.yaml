@@ -2,6 +2,8 @@ id: find-a-day-out
 title: Find a day out
 estMinutes: 4
 task: |
+  Print every trip that you can afford.
+
   The dictionary `trips` holds the price of each trip, and the program reads your budget.
 
   For every trip that costs no more than the budget, print its name, a colon, a space and its price, as in `pool: 6`. Keep the dictionary's order.
@@ -22,16 +24,19 @@ solutionCode: |
           print(f"{name}: {price}")
   if budget < min(trips.values()):
       print("Stay at home")
-wrongAnswerCode: |
-  trips = {
-      "zoo": 24, "pool": 6, "castle": 15
-  }
-  budget = int(input("Budget: "))
-  for name, price in trips.items():
-      if price <= budget:
-          print(f"{name}: {price}")
-      else:
-          print("Stay at home")
+solutionNote: The question about staying at home is asked once, outside the loop.
+wrongAnswers:
+  - code: |
+      trips = {
+          "zoo": 24, "pool": 6, "castle": 15
+      }
+      budget = int(input("Budget: "))
+      for name, price in trips.items():
+          if price <= budget:
+              print(f"{name}: {price}")
+          else:
+              print("Stay at home")
+    message: "`Stay at home` is printed for each trip that costs too much. You can't know that nothing fits the budget from one trip alone."
 distractorLines:
   - 'for name, price in trips:'
   - 'if budget < min(trips):'

@@ -2,6 +2,8 @@ id: total-a-diners-bill
 title: Total a diner's bill
 estMinutes: 4
 task: |
+  Print the total cost of one diner's dishes.
+
   The dictionary `orders` holds a list of records for each diner. In each record, `"dish"` is a number on the menu and `"cost"` is the price.
 
   The program reads the name of one of the diners. Print the total cost of their dishes, as a number on its own. A diner who has ordered nothing owes `0`.
@@ -25,15 +27,18 @@ solutionCode: |
   for item in orders[diner]:
       total += item["cost"]
   print(total)
-wrongAnswerCode: |
-  orders = {
-      "Jo": [{"dish": 4, "cost": 8},
-             {"dish": 17, "cost": 3}],
-      "Al": [{"dish": 12, "cost": 9}],
-      "Vi": [],
-  }
-  diner = input("Diner: ")
-  print(orders[diner][0]["cost"])
+solutionNote: The total starts at 0, so a diner with no dishes needs no special code.
+wrongAnswers:
+  - code: |
+      orders = {
+          "Jo": [{"dish": 4, "cost": 8},
+                 {"dish": 17, "cost": 3}],
+          "Al": [{"dish": 12, "cost": 9}],
+          "Vi": [],
+      }
+      diner = input("Diner: ")
+      print(orders[diner][0]["cost"])
+    message: Only the first dish is counted. A diner's list can hold several records, or none at all.
 distractorLines:
   - 'for item in orders:'
   - '    total += item[1]'

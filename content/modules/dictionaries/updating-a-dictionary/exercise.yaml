@@ -2,6 +2,8 @@ id: hand-over-the-points
 title: Give away the points
 estMinutes: 4
 task: |
+  Move all of one player's points to another player.
+
   A player is leaving a board game and giving all their points to someone else. The program reads the name of the player who is leaving, then the name of the receiver.
 
   Update `points`. Remove the leaving player's pair, and add their points to whatever the receiver has. The receiver may be a new player who is not in the dictionary yet.
@@ -18,11 +20,14 @@ solutionCode: |
   amount = points.pop(leaver)
   current = points.get(receiver, 0)
   points[receiver] = current + amount
-wrongAnswerCode: |
-  points = {"Ali": 8, "Bo": 5, "Cy": 2}
-  leaver = input("Leaver: ")
-  receiver = input("Receiver: ")
-  points[receiver] += points.pop(leaver)
+solutionNote: '`get` with a default of 0 treats new and old players in the same way.'
+wrongAnswers:
+  - code: |
+      points = {"Ali": 8, "Bo": 5, "Cy": 2}
+      leaver = input("Leaver: ")
+      receiver = input("Receiver: ")
+      points[receiver] += points.pop(leaver)
+    message: This fails when the receiver is a new player. Adding to a value means reading it first, and their key isn't there yet.
 distractorLines:
   - current = points[receiver]
   - amount = points.get(leaver)

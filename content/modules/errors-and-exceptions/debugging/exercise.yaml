@@ -2,6 +2,8 @@ id: debug-the-diving-score
 title: Debug the diving score
 estMinutes: 5
 task: |
+  Find and fix two bugs in a diving score.
+
   `score_dive(text)` takes three or more whole-number marks, separated by spaces. It should drop one lowest and one highest mark, and return the average of the rest.
 
   `"7 9 8 2 6"` should give `7.0`, the average of 6, 7 and 8, but it does not. Print values along the way to find the **two** bugs, and fix them.
@@ -21,14 +23,17 @@ solutionCode: |
       kept = marks[1:-1]
       total = sum(kept)
       return total / len(kept)
-wrongAnswerCode: |
-  def score_dive(text):
-      parts = text.split()
-      marks = list(map(int, parts))
-      sorted(marks)
-      kept = marks[1:-1]
-      total = sum(kept)
-      return total / len(kept)
+solutionNote: 'Both repairs are small: the list is really sorted, and the average counts only the marks that were kept.'
+wrongAnswers:
+  - code: |
+      def score_dive(text):
+          parts = text.split()
+          marks = list(map(int, parts))
+          sorted(marks)
+          kept = marks[1:-1]
+          total = sum(kept)
+          return total / len(kept)
+    message: One bug is left. You're dropping the first and last marks, which aren't always the lowest and the highest.
 distractorLines:
   - '    sorted(marks)'
   - '    return total / len(marks)'

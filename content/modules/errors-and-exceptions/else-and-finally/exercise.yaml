@@ -2,6 +2,8 @@ id: always-lock-the-pump
 title: Always lock the pump
 estMinutes: 4
 task: |
+  Lock the fuel pump, whatever happens during a sale.
+
   Finish `sell_fuel(text)`, which converts `text` with `float()`.
 
   - If that works, print the number as in `Pumping 12.5 litres`.
@@ -24,14 +26,17 @@ solutionCode: |
           print(f"Pumping {litres} litres")
       finally:
           print("Pump locked")
-wrongAnswerCode: |
-  def sell_fuel(text):
-      try:
-          litres = float(text)
-          print(f"Pumping {litres} litres")
-      except ValueError:
-          print("Invalid amount")
-      print("Pump locked")
+solutionNote: Each block has one job, and `finally` locks the pump however the function ends.
+wrongAnswers:
+  - code: |
+      def sell_fuel(text):
+          try:
+              litres = float(text)
+              print(f"Pumping {litres} litres")
+          except ValueError:
+              print("Invalid amount")
+          print("Pump locked")
+    message: The pump stays unlocked after an unexpected exception. That exception leaves the function at once, so an ordinary last line never runs.
 distractorLines:
   - '    except:'
 hints:

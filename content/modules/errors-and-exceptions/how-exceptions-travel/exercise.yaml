@@ -2,6 +2,8 @@ id: trace-the-missing-fare
 title: Trace the missing fare
 estMinutes: 3
 task: |
+  Find where a `KeyError` really starts, and fix it there.
+
   The ticket code `"2x3"` means zone 2, for 3 passengers. `price_ticket("2x3")` should return `15`, but it ends in a `KeyError` inside `get_fare`.
 
   Follow the bad value back and repair the line that passes it on. Leave `fares` and `get_fare` as they are: a zone that does not exist must still give a `KeyError`.
@@ -29,18 +31,21 @@ solutionCode: |
       zone, count = code.split("x")
       fare = get_fare(int(zone))
       return fare * int(count)
-wrongAnswerCode: |
-  fares = {1: 3, 2: 5, 3: 8}
+solutionNote: It repairs the value where it goes wrong, so a zone that doesn't exist still raises an error.
+wrongAnswers:
+  - code: |
+      fares = {1: 3, 2: 5, 3: 8}
 
 
-  def get_fare(zone):
-      return fares.get(zone, 0)
+      def get_fare(zone):
+          return fares.get(zone, 0)
 
 
-  def price_ticket(code):
-      zone, count = code.split("x")
-      fare = get_fare(zone)
-      return fare * int(count)
+      def price_ticket(code):
+          zone, count = code.split("x")
+          fare = get_fare(zone)
+          return fare * int(count)
+    message: "The error has gone, but now every ticket is free. A default only hides the problem: the zone still doesn't match any key."
 distractorLines:
   - '    fare = int(get_fare(zone))'
 hints:

@@ -2,6 +2,8 @@ id: validate-gift-card-payment
 title: Guard the gift card
 estMinutes: 4
 task: |
+  Raise a `ValueError` for a payment that isn't allowed.
+
   `charge_card(balance, amount)` returns what is left on a gift card after a payment. At the moment it accepts anything.
 
   Make it raise a `ValueError`, with a message of your choice, when `amount` is zero or less, or is more than `balance`. Spending the whole balance is allowed.
@@ -14,11 +16,14 @@ solutionCode: |
           message = f"refused {amount}"
           raise ValueError(message)
       return balance - amount
-wrongAnswerCode: |
-  def charge_card(balance, amount):
-      if not 0 < amount <= balance:
-          print("amount out of range")
-      return balance - amount
+solutionNote: It checks before it subtracts, and the message says which amount was refused.
+wrongAnswers:
+  - code: |
+      def charge_card(balance, amount):
+          if not 0 < amount <= balance:
+              print("amount out of range")
+          return balance - amount
+    message: A bad payment still goes through. A printed warning doesn't stop the function, and the caller never finds out about it.
 distractorLines:
   - '        return ValueError(message)'
 hints:

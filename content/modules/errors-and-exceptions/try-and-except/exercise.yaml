@@ -2,6 +2,8 @@ id: skip-unreadable-temperatures
 title: Skip the bad readings
 estMinutes: 4
 task: |
+  Convert the good readings to floats, and skip the rest.
+
   A garden thermometer sends its readings as strings, and some arrive damaged.
 
   Change `parse_readings(texts)` so that it returns a list of the readings that `float()` can convert, as floats and in their original order. It should skip the others.
@@ -20,15 +22,18 @@ solutionCode: |
           except ValueError:
               continue
       return values
-wrongAnswerCode: |
-  def parse_readings(texts):
-      values = []
-      try:
-          for text in texts:
-              values.append(float(text))
-      except ValueError:
-          pass
-      return values
+solutionNote: The `try` covers one reading at a time, so a damaged one can't stop the others.
+wrongAnswers:
+  - code: |
+      def parse_readings(texts):
+          values = []
+          try:
+              for text in texts:
+                  values.append(float(text))
+          except ValueError:
+              pass
+          return values
+    message: The good readings after a damaged one are lost. An exception leaves the whole `try` block, and that ends any loop inside it.
 distractorLines:
   - '        except TypeError:'
   - '            break'

@@ -2,6 +2,8 @@ id: total-the-bank-statement
 title: Total the statement
 estMinutes: 4
 task: |
+  Return the total of the `amount` column of a CSV file.
+
   Your bank exports your spending as a CSV file with a header row. Finish `sum_spending(path)` so that it returns the total of the `amount` column as a number, or `0` if there are no payments.
 
   Amounts may have decimals, the columns can come in any order, and a shop's name may contain a comma.
@@ -25,15 +27,18 @@ solutionCode: |
       for row in rows:
           total += float(row["amount"])
       return total
-wrongAnswerCode: |
-  def sum_spending(path):
-      total = 0
-      with open(path) as file:
-          file.readline()
-          for line in file:
-              fields = line.split(",")
-              total += float(fields[1])
-      return total
+solutionNote: '`DictReader` finds the column by its name, and understands a comma inside quotation marks.'
+wrongAnswers:
+  - code: |
+      def sum_spending(path):
+          total = 0
+          with open(path) as file:
+              file.readline()
+              for line in file:
+                  fields = line.split(",")
+                  total += float(fields[1])
+          return total
+    message: You read the second column, but the amount isn't always there. Only the header row says which column is which.
 distractorLines:
   - '        total += row["amount"]'
   - '        reader = csv.reader(file)'

@@ -2,6 +2,8 @@ id: keep-the-high-scores
 title: Keep the high scores
 estMinutes: 5
 task: |
+  Save a player's best score in a JSON file.
+
   A JSON file holds each player's best score, such as `{"Mina": 40}`.
 
   Finish `save_score(path, name, score)`. It should update the file at `path` when the player is new or has beaten their best, and keep every other score as it was. The file always exists, and scores are never negative.
@@ -23,13 +25,16 @@ solutionCode: |
       scores[name] = max(best, score)
       with open(path, "w") as file:
           json.dump(scores, file)
-wrongAnswerCode: |
-  import json
+solutionNote: It loads, changes and saves, and `max` keeps the better score without an `if`.
+wrongAnswers:
+  - code: |
+      import json
 
 
-  def save_score(path, name, score):
-      with open(path, "w") as file:
-          json.dump({name: score}, file)
+      def save_score(path, name, score):
+          with open(path, "w") as file:
+              json.dump({name: score}, file)
+    message: The file now holds only the latest score. Writing replaces everything, so you need to know what was in the file first.
 distractorLines:
   - '    with open(path, "a") as file:'
   - '        scores = json.loads(file)'

@@ -2,6 +2,8 @@ id: build-the-backup-path
 title: Name the backup
 estMinutes: 4
 task: |
+  Return the path for a file's backup copy.
+
   Finish `get_backup_path(path)`. It receives a `Path` and returns the path for a backup copy: inside a directory called `backup` beside the original, with `-old` added before the suffix.
 
   So `trips/plan.txt` gives `trips/backup/plan-old.txt`. You do not need to create any files.
@@ -20,13 +22,16 @@ solutionCode: |
       stem = path.stem + "-old"
       name = stem + path.suffix
       return directory / name
-wrongAnswerCode: |
-  from pathlib import Path
+solutionNote: The path's own parts do the splitting, so extra dots or a missing suffix cause no trouble.
+wrongAnswers:
+  - code: |
+      from pathlib import Path
 
 
-  def get_backup_path(path):
-      name = path.name + "-old"
-      return Path("backup") / name
+      def get_backup_path(path):
+          name = path.name + "-old"
+          return Path("backup") / name
+    message: The original directory is missing, and `-old` comes after the suffix. A path's `name` includes its suffix, but none of its directories.
 distractorLines:
   - '    stem = path.name + "-old"'
   - '    return directory + name'

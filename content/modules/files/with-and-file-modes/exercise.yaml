@@ -2,6 +2,8 @@ id: sign-the-guest-book
 title: Sign the guest book
 estMinutes: 4
 task: |
+  Add a name to a file, and return how many names it holds.
+
   Finish `sign_book(name)`. It should add `name` and a newline to the end of `book.txt`, keeping any earlier names, and return how many names the file now holds.
 
   The file has one name on each line. It may not exist yet.
@@ -17,14 +19,17 @@ solutionCode: |
       with open(path) as file:
           text = file.read()
       return len(text.splitlines())
-wrongAnswerCode: |
-  def sign_book(name):
-      path = "book.txt"
-      with open(path, "w") as file:
-          file.write(f"{name}\n")
-      with open(path) as file:
-          text = file.read()
-      return len(text.splitlines())
+solutionNote: Mode `"a"` keeps the old names or creates the file, and `with` closes it before it's read.
+wrongAnswers:
+  - code: |
+      def sign_book(name):
+          path = "book.txt"
+          with open(path, "w") as file:
+              file.write(f"{name}\n")
+          with open(path) as file:
+              text = file.read()
+          return len(text.splitlines())
+    message: The earlier names have gone. Opening a file in mode `"w"` empties it before anything is written.
 distractorLines:
   - '    with open(path, "w") as file:'
 hints:

@@ -2,6 +2,8 @@ id: total-the-step-counts
 title: Total the steps
 estMinutes: 4
 task: |
+  Add up the numbers in one file, and save the total in another.
+
   The file `steps.txt` is ready for you. It has one whole number on each line: the steps walked on one day.
 
   Write a program that adds them up and saves the total, as digits only, in a new file called `total.txt`. Remember to close it.
@@ -19,13 +21,16 @@ solutionCode: |
   target = open("total.txt", "w")
   target.write(f"{total}\n")
   target.close()
-wrongAnswerCode: |
-  source = open("steps.txt")
-  total = int(source.readline())
-  source.close()
-  target = open("total.txt", "w")
-  target.write(f"{total}\n")
-  target.close()
+solutionNote: Looping over the file works for any number of days, and both files are closed afterwards.
+wrongAnswers:
+  - code: |
+      source = open("steps.txt")
+      total = int(source.readline())
+      source.close()
+      target = open("total.txt", "w")
+      target.write(f"{total}\n")
+      target.close()
+    message: Only the first day's steps were saved. The file can have many lines, and all of them count.
 distractorLines:
   - target.write(total)
   - '    total += line'

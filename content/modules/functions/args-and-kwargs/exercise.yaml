@@ -2,6 +2,8 @@ id: total-the-takeaway
 title: Total the takeaway
 estMinutes: 4
 task: |
+  Return the total of any number of prices and named fees.
+
   A food order has any number of dishes, and any number of named fees.
 
   Change `total_order` so that it takes the prices of the dishes as positional arguments and the fees as keyword arguments with any names, and returns the sum of them all.
@@ -16,9 +18,12 @@ solutionCode: |
       for fee in fees.values():
           total += fee
       return total
-wrongAnswerCode: |
-  def total_order(*prices, delivery=0):
-      return sum(prices) + delivery
+solutionNote: The two starred parameters accept any order, even an empty one.
+wrongAnswers:
+  - code: |
+      def total_order(*prices, delivery=0):
+          return sum(prices) + delivery
+    message: Your function accepts only a fee called `delivery`. The fees can have any names, so you can't list them in the definition.
 distractorLines:
   - 'def total_order(**fees, *prices):'
   - '    for fee in fees:'

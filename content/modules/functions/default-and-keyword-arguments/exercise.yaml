@@ -2,6 +2,8 @@ id: hire-a-bike
 title: Hire a bike
 estMinutes: 3
 task: |
+  Return the price of renting a bike, with two optional parameters.
+
   A bike costs `rate` pounds a day to rent. A helmet adds £4 to the total, for any number of days.
 
   Change `get_price` so that it returns the total, and has these parameters in this order:
@@ -20,12 +22,15 @@ solutionCode: |
       if helmet:
           price += 4
       return price
-wrongAnswerCode: |
-  def get_price(rate, days, helmet):
-      price = rate * days
-      if helmet:
-          price += 4
-      return price
+solutionNote: The defaults cover the usual rental, so a caller gives only what is different.
+wrongAnswers:
+  - code: |
+      def get_price(rate, days, helmet):
+          price = rate * days
+          if helmet:
+              price += 4
+          return price
+    message: A call that leaves out `days` or `helmet` fails. Every parameter is required unless the definition gives it a value to use.
 distractorLines:
   - '    days=1, helmet=False, rate'
 hints:

@@ -2,6 +2,8 @@ id: sing-the-chorus
 title: Sing the chorus
 estMinutes: 3
 task: |
+  Define a chorus function, and call it after each verse.
+
   This rowing song has two verses and no chorus yet. Define a function `sing_chorus` that prints `Heave ho!` and then, on the next line, `Away we go!`.
 
   Call it after each of the two verse lines, so that the program prints six lines in all.
@@ -21,16 +23,19 @@ solutionCode: |
   sing_chorus()
   print("The shore is near")
   sing_chorus()
-wrongAnswerCode: |
-  def sing_chorus():
-      print("Heave ho!")
-      print("Away we go!")
+solutionNote: The chorus is written once, so a change to its words reaches both places.
+wrongAnswers:
+  - code: |
+      def sing_chorus():
+          print("Heave ho!")
+          print("Away we go!")
 
 
-  print("The tide is high")
-  sing_chorus
-  print("The shore is near")
-  sing_chorus
+      print("The tide is high")
+      sing_chorus
+      print("The shore is near")
+      sing_chorus
+    message: Your function is right, but the song never runs it. A function runs only when it's called, and its name alone isn't a call.
 distractorLines:
   - 'def sing_chorus:'
   - sing_chorus

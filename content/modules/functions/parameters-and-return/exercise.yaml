@@ -2,6 +2,8 @@ id: pay-for-parking
 title: Pay for parking
 estMinutes: 3
 task: |
+  Return the charge for a stay in a car park.
+
   A car park charges by the hour, but never more than £12 for a stay.
 
   Define `get_charge` with two parameters: the number of `hours`, then the hourly `rate`. It must **return** the charge as a number. For example, `get_charge(3, 2)` returns `6` and `get_charge(9, 2)` returns `12`.
@@ -14,9 +16,12 @@ solutionCode: |
       if charge > 12:
           return 12
       return charge
-wrongAnswerCode: |
-  def get_charge(hours, rate):
-      print(min(hours * rate, 12))
+solutionNote: It returns the charge, so the caller can print it, add it up or compare it.
+wrongAnswers:
+  - code: |
+      def get_charge(hours, rate):
+          print(min(hours * rate, 12))
+    message: Your function prints the charge, so the caller gets `None`. Printing shows a value on the screen, but doesn't hand it back.
 distractorLines:
   - '    print(charge)'
   - 'def get_charge():'

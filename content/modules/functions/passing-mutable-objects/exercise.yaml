@@ -2,6 +2,8 @@ id: restock-the-shelf
 title: Restock the shelf
 estMinutes: 4
 task: |
+  Make `refill_stock` change the caller's dictionary.
+
   A shop keeps its stock in a dictionary, such as `{"jam": 1, "tea": 8}`. The function `refill_stock` should raise every count that is below `minimum` up to `minimum`. It runs without an error, but the shop's dictionary never changes.
 
   Fix it so that it changes **the caller's own dictionary**. It does not need to return anything.
@@ -17,13 +19,16 @@ solutionCode: |
       for item, count in stock.items():
           if count < minimum:
               stock[item] = minimum
-wrongAnswerCode: |
-  def refill_stock(stock, minimum):
-      filled = {}
-      for item, count in stock.items():
-          count = max(count, minimum)
-          filled[item] = count
-      return filled
+solutionNote: It changes the dictionary that it was given, so there's nothing to copy or return.
+wrongAnswers:
+  - code: |
+      def refill_stock(stock, minimum):
+          filled = {}
+          for item, count in stock.items():
+              count = max(count, minimum)
+              filled[item] = count
+          return filled
+    message: The caller's dictionary hasn't changed. Building a new dictionary leaves the old one as it was, even if you return the new one.
 distractorLines:
   - '            count = minimum'
   - '    stock = stock.copy()'

@@ -2,6 +2,8 @@ id: mend-the-step-counter
 title: Mend the step counter
 estMinutes: 3
 task: |
+  Make `log_walk` update two global variables.
+
   `log_walk` should add `steps` to the global variable `total_steps`, and add 1 to the global variable `walk_count`. At the moment, calling it causes an `UnboundLocalError`.
 
   Fix the function so that both global variables keep count from one call to the next. Leave them both starting at `0`, and leave no calls of your own in the program.
@@ -23,16 +25,19 @@ solutionCode: |
       global walk_count
       total_steps += steps
       walk_count += 1
-wrongAnswerCode: |
-  total_steps = 0
-  walk_count = 0
-
-
-  def log_walk(steps):
+solutionNote: The `global` lines tell Python, and the reader, which outside names the function changes.
+wrongAnswers:
+  - code: |
       total_steps = 0
       walk_count = 0
-      total_steps += steps
-      walk_count += 1
+
+
+      def log_walk(steps):
+          total_steps = 0
+          walk_count = 0
+          total_steps += steps
+          walk_count += 1
+    message: The error has gone, but the global counts stay at 0. A name that you assign to inside a function is local, unless you say otherwise.
 distractorLines:
   - '    global steps'
   - '    total_steps = steps'

@@ -2,6 +2,8 @@ id: change-the-menu
 title: Change the menu
 estMinutes: 2
 task: |
+  Use comments to swap the soup for the pie.
+
   The café has no soup today, but it has pie again. Comment out the soup so that its line is kept for tomorrow, and switch the pie's line on again.
 
   The program should print `Menu`, `Leek pie` and `Apple tart`, in that order, each on its own line.
@@ -15,11 +17,14 @@ solutionCode: |
   # print("Pea soup")
   print("Leek pie")
   print("Apple tart")  # best seller
-wrongAnswerCode: |
-  print("Menu")
-  print("# Pea soup")
-  print("Leek pie")
-  print("Apple tart")  # best seller
+solutionNote: The soup's line is still there, so removing one `#` brings it back tomorrow.
+wrongAnswers:
+  - code: |
+      print("Menu")
+      print("# Pea soup")
+      print("Leek pie")
+      print("Apple tart")  # best seller
+    message: The soup's line still runs, and now it prints a `#` too. Inside quotation marks, `#` is ordinary text and doesn't start a comment.
 distractorLines:
   - 'print("# Pea soup")'
   - 'print("Pea soup")  # sold out'

@@ -2,6 +2,8 @@ id: start-the-race
 title: Start the race
 estMinutes: 2
 task: |
+  Print the three words that start a race.
+
   The runners are waiting. Finish the program so that it prints `Ready`, `Steady` and `Go!`, in that order, each on its own line.
 starterCode: |
   print("Ready")
@@ -9,9 +11,12 @@ solutionCode: |
   print("Ready")
   print("Steady")
   print("Go!")
-wrongAnswerCode: |
-  print("Ready")
-  print("Steady Go!")
+solutionNote: Each `print` makes one line, so the program reads in the same order as its output.
+wrongAnswers:
+  - code: |
+      print("Ready")
+      print("Steady Go!")
+    message: '`Steady` and `Go!` came out on the same line. One `print` makes one line, however many words it holds.'
 distractorLines:
   - Print("Steady")
 hints:

@@ -2,6 +2,8 @@ id: tidy-the-ticket
 title: Tidy the ticket
 estMinutes: 3
 task: |
+  Print the ticket's date and time on two tidy lines.
+
   This concert ticket has the right values in the wrong layout. Add `sep` and `end` settings so that it prints exactly two lines.
 
   The first line is `Date: 21/11/2030` and the second is `Doors: 19:30`.
@@ -15,9 +17,12 @@ solutionCode: |
   print(21, 11, 2030, sep="/")
   print("Doors:", end=" ")
   print(19, 30, sep=":")
-wrongAnswerCode: |
-  print("Date:", 21, 11, 2030, sep="/")
-  print("Doors:", 19, 30, sep=":")
+solutionNote: Each label has a `print` of its own, so `sep` goes only between the numbers.
+wrongAnswers:
+  - code: |
+      print("Date:", 21, 11, 2030, sep="/")
+      print("Doors:", 19, 30, sep=":")
+    message: There's an extra `/` or `:` straight after each label. `sep` goes between all the arguments of a call, and the label is one of them.
 distractorLines:
   - print("Date:", sep=" ")
   - print(19, 30, end=":")

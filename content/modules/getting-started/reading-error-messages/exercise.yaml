@@ -2,6 +2,8 @@ id: repair-the-parcel-tracker
 title: Repair the parcel tracker
 estMinutes: 3
 task: |
+  Read the error messages and fix three bugs.
+
   This program has three bugs. Run it, read the error, fix that one bug and run it again.
 
   When it works, it prints `Packed`, `Posted`, `Days left: 2` and `Delivered`, in that order, each on its own line.
@@ -15,11 +17,14 @@ solutionCode: |
   print("Posted")
   print("Days left:", 2)
   print("Delivered")
-wrongAnswerCode: |
-  print("Packed")
-  print("Posted")
-  print("Days left:", 2)
-  print(Delivered)
+solutionNote: Each repair changes only the thing that its error message pointed to.
+wrongAnswers:
+  - code: |
+      print("Packed")
+      print("Posted")
+      print("Days left:", 2)
+      print(Delivered)
+    message: Only the last bug is left. Python reads `Delivered` as a name to look up, because nothing marks it as text.
 distractorLines:
   - print("Days left:" 2)
   - print(Delivered)

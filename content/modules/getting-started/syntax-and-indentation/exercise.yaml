@@ -2,6 +2,8 @@ id: dress-for-a-dry-day
 title: Dress for a dry day
 estMinutes: 3
 task: |
+  Fix the indentation of a morning routine.
+
   The indentation of this morning routine has gone wrong. The boots and the umbrella belong in the `if` block, which is skipped today. The other two steps happen every day.
 
   Fix the spaces so that the program prints only `Eat breakfast` and then `Catch the bus`.
@@ -17,12 +19,15 @@ solutionCode: |
       print("Put on boots")
       print("Take an umbrella")
   print("Catch the bus")
-wrongAnswerCode: |
-  print("Eat breakfast")
-  if False:  # it is not raining
-      print("Put on boots")
-      print("Take an umbrella")
-      print("Catch the bus")
+solutionNote: The indentation shows at once which steps are only for rainy days.
+wrongAnswers:
+  - code: |
+      print("Eat breakfast")
+      if False:  # it is not raining
+          print("Put on boots")
+          print("Take an umbrella")
+          print("Catch the bus")
+    message: '`Catch the bus` was never printed. An indented line under the `if` belongs to its block, and is skipped with it.'
 distractorLines:
   - 'if False  # it is not raining'
   - print("Take an umbrella")

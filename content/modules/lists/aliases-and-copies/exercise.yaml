@@ -2,6 +2,8 @@ id: keep-the-original-safe
 title: Keep the original safe
 estMinutes: 2
 task: |
+  Change a trial recipe without changing the original.
+
   You are trying out a variation on a family recipe. This program reads an ingredient to use instead of the butter, then an extra one to add at the end. Unfortunately, it changes the family recipe too.
 
   Fix it so that `trial` gets both changes and `recipe` stays as it was.
@@ -19,14 +21,17 @@ solutionCode: |
   trial.append(input("Extra: "))
   print(recipe)
   print(trial)
-wrongAnswerCode: |
-  recipe = ["oats", "butter", "syrup"]
-  trial = recipe
-  trial.copy()
-  trial[1] = input("Swap in: ")
-  trial.append(input("Extra: "))
-  print(recipe)
-  print(trial)
+solutionNote: The copy is made before any change, so the two names never share a list.
+wrongAnswers:
+  - code: |
+      recipe = ["oats", "butter", "syrup"]
+      trial = recipe
+      trial.copy()
+      trial[1] = input("Swap in: ")
+      trial.append(input("Extra: "))
+      print(recipe)
+      print(trial)
+    message: '`recipe` changed too, so both names still refer to one list. A copy helps only when a name refers to it.'
 distractorLines:
   - trial = recipe
 hints:

@@ -2,6 +2,8 @@ id: run-the-waiting-room
 title: Run the waiting room
 estMinutes: 3
 task: |
+  Update the list of pets that are waiting for the vet.
+
   Two pets are waiting for the vet. The program reads the names of two more: a routine visit, then an emergency. Change the list `waiting` in this order:
 
   - Take the first pet out of the list, and keep its name in `seen`.
@@ -20,13 +22,16 @@ solutionCode: |
   seen = waiting.pop(0)
   waiting.append(routine)
   waiting.insert(0, urgent)
-wrongAnswerCode: |
-  waiting = ["Rex", "Tibbs"]
-  routine = input("Routine: ")
-  urgent = input("Emergency: ")
-  seen = waiting.pop(0)
-  waiting.append(routine)
-  waiting[0] = urgent
+solutionNote: Each step is one list method, and `pop` both removes the first pet and gives you its name.
+wrongAnswers:
+  - code: |
+      waiting = ["Rex", "Tibbs"]
+      routine = input("Routine: ")
+      urgent = input("Emergency: ")
+      seen = waiting.pop(0)
+      waiting.append(routine)
+      waiting[0] = urgent
+    message: Tibbs has disappeared from the list. Assigning to an index replaces the item that is there, and doesn't make room for a new one.
 distractorLines:
   - seen = waiting.pop()
   - waiting = waiting.append(routine)

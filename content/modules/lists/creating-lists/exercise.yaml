@@ -2,6 +2,8 @@ id: name-the-planet
 title: Name the planet
 estMinutes: 3
 task: |
+  Print the planet at a position, and the ones before it.
+
   The five planets nearest the Sun are, in order, `Mercury`, `Venus`, `Earth`, `Mars` and `Jupiter`. Put those names in the list `planets`.
 
   The program reads a position from 1 to 5, where 1 means Mercury. Print the planet at that position. On the next line, print a list of the planets that come before it.
@@ -19,14 +21,17 @@ solutionCode: |
   index = position - 1
   print(planets[index])
   print(planets[:index])
-wrongAnswerCode: |
-  planets = [
-      "Mercury", "Venus", "Earth",
-      "Mars", "Jupiter",
-  ]
-  position = int(input("Position: "))
-  print(planets[position])
-  print(planets[:position])
+solutionNote: The position is turned into an index once, and both the look-up and the slice use it.
+wrongAnswers:
+  - code: |
+      planets = [
+          "Mercury", "Venus", "Earth",
+          "Mars", "Jupiter",
+      ]
+      position = int(input("Position: "))
+      print(planets[position])
+      print(planets[:position])
+    message: You're one planet too far from the Sun. The positions start at 1, but a list's indexes start at 0.
 distractorLines:
   - index = position
   - print(planets[index:])

@@ -2,6 +2,8 @@ id: mark-the-quiz
 title: Check the quiz answers
 estMinutes: 4
 task: |
+  Mark three quiz answers, in order.
+
   The list `correct` holds the answers to a quiz on capital cities. The program reads a player's three answers into `given`.
 
   Check them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`.
@@ -16,14 +18,17 @@ solutionCode: |
           print("Right")
       else:
           print("No, it is", city)
-wrongAnswerCode: |
-  correct = ["Oslo", "Lima", "Cairo"]
-  given = [input(), input(), input()]
-  for city in correct:
-      if city in given:
-          print("Right")
-      else:
-          print("No, it is", city)
+solutionNote: '`zip` pairs each answer with its own question, so no index is needed.'
+wrongAnswers:
+  - code: |
+      correct = ["Oslo", "Lima", "Cairo"]
+      given = [input(), input(), input()]
+      for city in correct:
+          if city in given:
+              print("Right")
+          else:
+              print("No, it is", city)
+    message: A city counts as right even when it answers a different question. Each answer has to match the city at the same position.
 distractorLines:
   - 'for city, said in enumerate(given):'
   - '    if said in correct:'

@@ -2,6 +2,8 @@ id: order-the-festival-poster
 title: Order the festival poster
 estMinutes: 3
 task: |
+  Print a line of band names in alphabetical order.
+
   A festival lists its bands alphabetically. The program reads one line of band names, separated by commas with no spaces around them. A name may have more than one word.
 
   Print the names on one line in alphabetical order, with a space, a `*` and another space between them.
@@ -14,11 +16,14 @@ solutionCode: |
   bands = line.split(",")
   bands.sort()
   print(" * ".join(bands))
-wrongAnswerCode: |
-  line = input("Bands: ")
-  bands = line.split(",")
-  sorted(bands)
-  print(" * ".join(bands))
+solutionNote: It splits, sorts and joins, and `join` puts the stars only between the names.
+wrongAnswers:
+  - code: |
+      line = input("Bands: ")
+      bands = line.split(",")
+      sorted(bands)
+      print(" * ".join(bands))
+    message: The bands are still in their original order. If you used `sorted`, remember that it returns a new list and leaves the old one alone.
 distractorLines:
   - bands = bands.sort()
   - bands = line.split()

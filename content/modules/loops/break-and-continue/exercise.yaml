@@ -2,6 +2,8 @@ id: call-the-register
 title: Greet the class
 estMinutes: 4
 task: |
+  Greet each name that you read, until the word `end`.
+
   Keep reading names, one at a time, and greet each person on a line such as `Hello, Asha`.
 
   A single dash, `-`, marks an empty seat: print nothing for it, and read the next name. The word `end` is not a name: when you read it, stop reading and print `Register closed`.
@@ -18,13 +20,16 @@ solutionCode: |
           continue
       print(f"Hello, {name}")
   print("Register closed")
-wrongAnswerCode: |
-  while True:
-      name = input("Name: ")
-      if name == "end" or name == "-":
-          break
-      print(f"Hello, {name}")
-  print("Register closed")
+solutionNote: The two special answers are dealt with first, so the greeting needs no condition.
+wrongAnswers:
+  - code: |
+      while True:
+          name = input("Name: ")
+          if name == "end" or name == "-":
+              break
+          print(f"Hello, {name}")
+      print("Register closed")
+    message: The register closed at the first empty seat. A dash should skip only one turn of the loop, not end the whole loop.
 distractorLines:
   - "        pass"
 hints:

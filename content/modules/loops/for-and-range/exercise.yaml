@@ -2,6 +2,8 @@ id: print-the-ferry-times
 title: Print the ferry times
 estMinutes: 3
 task: |
+  Print the time of every ferry in a day.
+
   The program reads three whole numbers: the hour of the first ferry, the latest hour at which one may leave, and the gap in hours between ferries.
 
   Print each departure on its own line, as the hour followed by `:00`, with no zero in front. A ferry **may** leave at the latest hour itself.
@@ -19,12 +21,15 @@ solutionCode: |
   stop = latest + 1
   for hour in range(first, stop, gap):
       print(f"{hour}:00")
-wrongAnswerCode: |
-  first = int(input("First hour: "))
-  latest = int(input("Latest hour: "))
-  gap = int(input("Gap: "))
-  for hour in range(first, latest, gap):
-      print(f"{hour}:00")
+solutionNote: The step of the range does the counting, and `latest + 1` lets the last ferry in.
+wrongAnswers:
+  - code: |
+      first = int(input("First hour: "))
+      latest = int(input("Latest hour: "))
+      gap = int(input("Gap: "))
+      for hour in range(first, latest, gap):
+          print(f"{hour}:00")
+    message: The ferry at the latest hour is missing. A range ends just before its stop value.
 distractorLines:
   - stop = latest
   - '    print(f"{first}:00")'

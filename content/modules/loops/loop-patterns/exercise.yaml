@@ -2,6 +2,8 @@ id: summarise-the-rainfall
 title: Summarise the rainfall
 estMinutes: 5
 task: |
+  Print the total rainfall, and the most in one day.
+
   The program reads a number of days, and then each day's rainfall in whole millimetres.
 
   After the last day, print two lines: the total rainfall, and the most that fell in one day.
@@ -22,17 +24,20 @@ solutionCode: |
           maximum = rain
   print("Total:", total)
   print("Most:", maximum)
-wrongAnswerCode: |
-  day_count = int(input("Days: "))
-  for day in range(day_count):
-      total = 0
-      maximum = 0
-      rain = int(input("Rain: "))
-      total += rain
-      if rain > maximum:
-          maximum = rain
-  print("Total:", total)
-  print("Most:", maximum)
+solutionNote: Both accumulators start before the loop, so one pass through the days updates them together.
+wrongAnswers:
+  - code: |
+      day_count = int(input("Days: "))
+      for day in range(day_count):
+          total = 0
+          maximum = 0
+          rain = int(input("Rain: "))
+          total += rain
+          if rain > maximum:
+              maximum = rain
+      print("Total:", total)
+      print("Most:", maximum)
+    message: Both answers are only the last day's rain. A variable that starts afresh inside the loop forgets all the earlier days.
 distractorLines:
   - "    total = rain"
   - "        maximum += rain"

@@ -2,6 +2,8 @@ id: build-a-times-table-grid
 title: Build a times-table grid
 estMinutes: 4
 task: |
+  Print a times table with the given rows and columns.
+
   The program reads a number of rows and then a number of columns. Print a grid in which each entry is its row number times its column number, counting both from 1.
 
   Put each row on its own line, with one space between entries.
@@ -19,13 +21,16 @@ solutionCode: |
       for column in range(1, width + 1):
           print(row * column, end=" ")
       print()
-wrongAnswerCode: |
-  height = int(input("Rows: "))
-  width = int(input("Columns: "))
-  for row in range(1, height + 1):
-      for column in range(1, width + 1):
-          print(row * column, end=" ")
-  print()
+solutionNote: The inner loop prints one row, and the empty `print()` ends it before the next begins.
+wrongAnswers:
+  - code: |
+      height = int(input("Rows: "))
+      width = int(input("Columns: "))
+      for row in range(1, height + 1):
+          for column in range(1, width + 1):
+              print(row * column, end=" ")
+      print()
+    message: The numbers are right, but they're all on one line. Something has to end the line after each row, not only after the whole grid.
 distractorLines:
   - "        print()"
   - "for row in range(height):"

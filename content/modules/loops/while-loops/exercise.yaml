@@ -2,6 +2,8 @@ id: cover-the-pond
 title: Cover the pond
 estMinutes: 3
 task: |
+  Count the days until a doubling patch covers a pond.
+
   A patch of water plants on a pond doubles in area every day. The program reads the area of the patch and then the area of the pond, both whole numbers of at least 1.
 
   Print the number of days until the patch is **at least** as big as the pond, and nothing else. If it is that big already, print `0`.
@@ -20,14 +22,17 @@ solutionCode: |
       patch_area *= 2
       days += 1
   print(days)
-wrongAnswerCode: |
-  patch_area = int(input("Patch: "))
-  pond_area = int(input("Pond: "))
-  days = 0
-  while patch_area <= pond_area:
-      patch_area *= 2
-      days += 1
-  print(days)
+solutionNote: The condition is tested before the first day, so a pond that's already covered needs no special code.
+wrongAnswers:
+  - code: |
+      patch_area = int(input("Patch: "))
+      pond_area = int(input("Pond: "))
+      days = 0
+      while patch_area <= pond_area:
+          patch_area *= 2
+          days += 1
+      print(days)
+    message: You count one day too many when the patch is exactly as big as the pond. By then, the loop should already have stopped.
 distractorLines:
   - "if patch_area < pond_area:"
   - "while patch_area <= pond_area:"

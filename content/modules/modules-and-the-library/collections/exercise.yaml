@@ -2,6 +2,8 @@ id: find-the-trending-drink
 title: What is trending?
 estMinutes: 4
 task: |
+  Return the most common drink among the latest orders.
+
   A café's screen shows what is popular right now. `orders` is a list of drinks, oldest first.
 
   Finish `find_trend(orders, size)`. Looking only at the last `size` orders, it should return a tuple of the most common drink and its count, such as `("mocha", 2)`. There is always at least one order to look at, and never a tie for first place.
@@ -19,13 +21,16 @@ solutionCode: |
       last = deque(orders, maxlen=size)
       counts = Counter(last)
       return counts.most_common(1)[0]
-wrongAnswerCode: |
-  from collections import Counter
+solutionNote: The deque keeps only the latest orders and the counter counts them, so no loop is needed.
+wrongAnswers:
+  - code: |
+      from collections import Counter
 
 
-  def find_trend(orders, size):
-      counts = Counter(orders)
-      return counts.most_common(1)[0]
+      def find_trend(orders, size):
+          counts = Counter(orders)
+          return counts.most_common(1)[0]
+    message: You counted every order. Only the last `size` of them show what is popular right now.
 distractorLines:
   - '    return counts.most_common(1)'
   - '    counts = Counter(orders)'

@@ -2,6 +2,8 @@ id: print-the-use-by-date
 title: Calculate the use-by date
 estMinutes: 4
 task: |
+  Return the date that comes some days after another.
+
   A milk factory needs labels. Finish `get_use_by(packed, days)`, where `packed` is a date in ISO format and `days` is how long the milk stays fresh.
 
   Return the date that many days later, as a string with a two-digit day, a two-digit month and the year. `get_use_by("2027-01-28", 7)` should return `"04/02/2027"`.
@@ -19,14 +21,17 @@ solutionCode: |
       start = date.fromisoformat(packed)
       end = start + timedelta(days=days)
       return end.strftime("%d/%m/%Y")
-wrongAnswerCode: |
-  from datetime import date, timedelta
+solutionNote: "`timedelta` knows about month lengths and leap years, so your code doesn't have to."
+wrongAnswers:
+  - code: |
+      from datetime import date, timedelta
 
 
-  def get_use_by(packed, days):
-      start = date.fromisoformat(packed)
-      end = start + timedelta(days=days)
-      return end.strftime("%d/%M/%Y")
+      def get_use_by(packed, days):
+          start = date.fromisoformat(packed)
+          end = start + timedelta(days=days)
+          return end.strftime("%d/%M/%Y")
+    message: The month is always `00`. Capital letters matter in a date format, and `%M` means minutes.
 distractorLines:
   - '    end = start + days'
   - '    return end.strftime("%d/%M/%Y")'

@@ -2,6 +2,8 @@ id: compare-two-couriers
 title: Compare delivery prices
 estMinutes: 3
 task: |
+  Import two modules, and return the lower of their prices.
+
   Two modules, `van.py` and `bike.py`, are already saved beside your program. Each has a function `get_price(kilos)` that returns that delivery company's price for a parcel.
 
   Import them, and finish `find_best_price(kilos)` so that it returns the lower of the two prices. The companies change their prices, so don't copy their formulas.
@@ -20,15 +22,18 @@ solutionCode: |
       bike_price = bike.get_price(kilos)
       van_price = van.get_price(kilos)
       return min(bike_price, van_price)
-wrongAnswerCode: |
-  from bike import get_price
-  from van import get_price
+solutionNote: Importing the modules whole keeps the two functions apart, and shows whose price is whose.
+wrongAnswers:
+  - code: |
+      from bike import get_price
+      from van import get_price
 
 
-  def find_best_price(kilos):
-      bike_price = get_price(kilos)
-      van_price = get_price(kilos)
-      return min(bike_price, van_price)
+      def find_best_price(kilos):
+          bike_price = get_price(kilos)
+          van_price = get_price(kilos)
+          return min(bike_price, van_price)
+    message: You always get the van's price. Both functions are called `get_price`, and one name can refer to only one of them.
 distractorLines:
   - import van.py
   - '    van_price = get_price(kilos)'

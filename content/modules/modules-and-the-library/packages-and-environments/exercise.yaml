@@ -2,6 +2,8 @@ id: check-the-requirements
 title: Check the requirements
 estMinutes: 5
 task: |
+  List the packages that are missing or have the wrong version.
+
   Do a little of pip's job. A package called `album` is saved beside your program. Its module `installed` has a dictionary, `VERSIONS`, that maps the name of each installed package to its version, as a string.
 
   Import it, and finish `list_needed(path)`. Each line of the file at `path` looks like `pillow==12.0.0`. Return the names that are missing or have a different version, as a list in the file's order.
@@ -27,19 +29,22 @@ solutionCode: |
           if current != version:
               needed.append(name)
       return needed
-wrongAnswerCode: |
-  from album.installed import VERSIONS
+solutionNote: '`get` gives `None` for a missing package, so one comparison finds both kinds of problem.'
+wrongAnswers:
+  - code: |
+      from album.installed import VERSIONS
 
 
-  def list_needed(path):
-      needed = []
-      with open(path) as file:
-          text = file.read()
-      for line in text.splitlines():
-          name = line.split("==")[0]
-          if name not in VERSIONS:
-              needed.append(name)
-      return needed
+      def list_needed(path):
+          needed = []
+          with open(path) as file:
+              text = file.read()
+          for line in text.splitlines():
+              name = line.split("==")[0]
+              if name not in VERSIONS:
+                  needed.append(name)
+          return needed
+    message: You find the missing packages, but not one that is installed with a different version.
 distractorLines:
   - from installed import VERSIONS
   - '        current = VERSIONS[name]'

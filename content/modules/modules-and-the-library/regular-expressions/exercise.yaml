@@ -2,6 +2,8 @@ id: find-the-order-numbers
 title: Find the order numbers
 estMinutes: 3
 task: |
+  Return all the order numbers in a message.
+
   A shop's order numbers are two capital letters from A to Z, a hyphen, and one or more digits, such as `UK-204`.
 
   Finish `find_orders(text)` so that it returns a list of all the order numbers in a customer's message, in the order in which they appear.
@@ -18,13 +20,16 @@ solutionCode: |
   def find_orders(text):
       pattern = r"[A-Z]{2}-\d+"
       return re.findall(pattern, text)
-wrongAnswerCode: |
-  import re
+solutionNote: The pattern has one piece for each part of the rule, and `findall` already returns a list.
+wrongAnswers:
+  - code: |
+      import re
 
 
-  def find_orders(text):
-      pattern = r"\w+-\d+"
-      return re.findall(pattern, text)
+      def find_orders(text):
+          pattern = r"\w+-\d+"
+          return re.findall(pattern, text)
+    message: Your pattern also finds things like `10-12` and `no-1`. The part before the hyphen accepts more than the task allows.
 distractorLines:
   - '    pattern = r"[A-Z]{2}-\d"'
   - '    return re.search(pattern, text)'

@@ -2,6 +2,8 @@ id: share-the-carpet
 title: Share the cost of a carpet
 estMinutes: 4
 task: |
+  Print the cost of a carpet, and each person's share.
+
   Some friends are buying carpet for a square room. The program asks for the length of one side in metres, and then for the number of people.
 
   The room's area is its side squared. Carpet costs £12 a square metre, and delivery adds £30 to the bill. Print the whole bill as an integer, then each person's equal share as a float.
@@ -18,14 +20,17 @@ solutionCode: |
   total += 30
   print("Total:", total)
   print("Each:", total / people)
-wrongAnswerCode: |
-  side = int(input("Side? "))
-  people = int(input("People? "))
-  area = side * 2
-  total = area * 12
-  total += 30
-  print("Total:", total)
-  print("Each:", total / people)
+solutionNote: Each line does one step of the sum, and its name says what the result means.
+wrongAnswers:
+  - code: |
+      side = int(input("Side? "))
+      people = int(input("People? "))
+      area = side * 2
+      total = area * 12
+      total += 30
+      print("Total:", total)
+      print("Each:", total / people)
+    message: The side was doubled, not squared. A room with sides of 4 metres has an area of 16 square metres, not 8.
 distractorLines:
   - area = side * 2
   - total + 30

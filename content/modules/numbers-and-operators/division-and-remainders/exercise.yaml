@@ -2,6 +2,8 @@ id: count-down-to-the-holiday
 title: Count down to the holiday
 estMinutes: 3
 task: |
+  Split a number of days into weeks and days.
+
   The program asks how many days there are until your holiday. Split that into full weeks and the days left over, and print both as integers.
 
   For `45`, print `Weeks: 6` and, on the next line, `Days: 3`.
@@ -13,12 +15,15 @@ solutionCode: |
   days = total_days % 7
   print("Weeks:", weeks)
   print("Days:", days)
-wrongAnswerCode: |
-  total_days = int(input("Days? "))
-  weeks = total_days / 7
-  days = total_days % 7
-  print("Weeks:", weeks)
-  print("Days:", days)
+solutionNote: '`//` and `%` use the same 7, so the weeks and the days always add up to the total.'
+wrongAnswers:
+  - code: |
+      total_days = int(input("Days? "))
+      weeks = total_days / 7
+      days = total_days % 7
+      print("Weeks:", weeks)
+      print("Days:", days)
+    message: The weeks came out as a float. `/` keeps the fraction, but here only full weeks count.
 distractorLines:
   - weeks = total_days / 7
   - days = 7 % total_days

@@ -2,6 +2,8 @@ id: guess-the-weight-of-the-cake
 title: Guess the weight of the cake
 estMinutes: 3
 task: |
+  Print how far a guess is from the cake's weight.
+
   The cake in a guessing game weighs 2.4 kg. The program asks for a guess. Print how far the guess is from that weight, rounded to two decimal places. The answer is never negative, whether the guess is too high or too low.
 
   For `2.15`, print `Out by 0.25 kg`.
@@ -14,11 +16,14 @@ solutionCode: |
   difference = abs(guess - weight)
   rounded = round(difference, 2)
   print("Out by", rounded, "kg")
-wrongAnswerCode: |
-  weight = 2.4
-  guess = float(input("Your guess? "))
-  difference = abs(guess - weight)
-  print("Out by", difference, "kg")
+solutionNote: '`abs` deals with high and low guesses alike, and the rounding happens once, at the end.'
+wrongAnswers:
+  - code: |
+      weight = 2.4
+      guess = float(input("Your guess? "))
+      difference = abs(guess - weight)
+      print("Out by", difference, "kg")
+    message: The difference is right, but it has too many decimal places. Python prints every digit of a float that hasn't been rounded.
 distractorLines:
   - difference = guess - weight
   - rounded = round(difference)

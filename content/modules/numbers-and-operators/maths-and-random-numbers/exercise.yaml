@@ -2,6 +2,8 @@ id: sow-a-round-lawn
 title: Plant a circle of grass
 estMinutes: 4
 task: |
+  Print how many boxes of seed a round garden needs.
+
   The program asks for the radius of a round garden: the distance in metres from its centre to its edge. The garden's area is pi multiplied by the square of the radius.
 
   One box of grass seed covers 10 square metres, and the shop sells only whole boxes. Use the `math` module to calculate how many you need to cover all of the garden.
@@ -16,13 +18,16 @@ solutionCode: |
   area = math.pi * radius ** 2
   boxes = math.ceil(area / 10)
   print("Boxes:", boxes)
-wrongAnswerCode: |
-  import math
+solutionNote: '`math.ceil` always rounds up, so even a small piece of garden gets its box.'
+wrongAnswers:
+  - code: |
+      import math
 
-  radius = float(input("Radius? "))
-  area = math.pi * radius ** 2
-  boxes = round(area / 10)
-  print("Boxes:", boxes)
+      radius = float(input("Radius? "))
+      area = math.pi * radius ** 2
+      boxes = round(area / 10)
+      print("Boxes:", boxes)
+    message: Some of the garden gets no seed. Rounding to the nearest whole number sometimes goes down, and then you buy too few boxes.
 distractorLines:
   - boxes = round(area / 10)
   - area = pi * radius ** 2

@@ -2,6 +2,8 @@ id: convert-the-oven-temperature
 title: Convert the oven temperature
 estMinutes: 3
 task: |
+  Convert a temperature from Fahrenheit to Celsius.
+
   An American recipe gives its temperatures in Fahrenheit. To get Celsius, subtract 32, then multiply the result by 5, then divide by 9. Try to write that as one expression, with the steps in that order.
 
   Print the answer as a float. For `356`, print `Celsius: 180.0`.
@@ -11,10 +13,13 @@ solutionCode: |
   fahrenheit = int(input("Degrees F? "))
   celsius = (fahrenheit - 32) * 5 / 9
   print("Celsius:", celsius)
-wrongAnswerCode: |
-  fahrenheit = int(input("Degrees F? "))
-  celsius = fahrenheit - 32 * 5 / 9
-  print("Celsius:", celsius)
+solutionNote: One pair of parentheses makes the subtraction happen first, and the rest runs from left to right.
+wrongAnswers:
+  - code: |
+      fahrenheit = int(input("Degrees F? "))
+      celsius = fahrenheit - 32 * 5 / 9
+      print("Celsius:", celsius)
+    message: Only the 32 was multiplied and divided. Python does `*` and `/` before `-`, unless you tell it otherwise.
 distractorLines:
   - celsius = fahrenheit - 32 * 5 / 9
   - celsius = (fahrenheit - 32 * 5) / 9

@@ -2,6 +2,8 @@ id: pack-a-hamper
 title: Pack a hamper
 estMinutes: 4
 task: |
+  Write a class that prices a basket of any items.
+
   A hamper is a basket of gifts. Write a class `Hamper` that is created from a list of items, each of which has a `get_price()` method.
 
   Give the hamper a `get_price()` method too. It returns the total price of the items, plus `5` for the basket. Since a hamper has the same interface as its items, one hamper can go inside another.
@@ -24,18 +26,21 @@ solutionCode: |
           for item in self.items:
               total += item.get_price()
           return total
-wrongAnswerCode: |
-  class Jam:
-      def get_price(self):
-          return 3
+solutionNote: It asks each item for its price, so any class with `get_price` fits, even another hamper.
+wrongAnswers:
+  - code: |
+      class Jam:
+          def get_price(self):
+              return 3
 
 
-  class Hamper:
-      def __init__(self, items):
-          self.items = items
+      class Hamper:
+          def __init__(self, items):
+              self.items = items
 
-      def get_price(self):
-          return 5 + 3 * len(self.items)
+          def get_price(self):
+              return 5 + 3 * len(self.items)
+    message: Every item is priced as a jar of jam. Other items have other prices, and only each item knows its own.
 distractorLines:
   - '            total += item.price'
 hints:

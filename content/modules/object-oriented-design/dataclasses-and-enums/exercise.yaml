@@ -2,6 +2,8 @@ id: model-a-to-do-list
 title: Model a to-do list
 estMinutes: 4
 task: |
+  Define an enum of priorities and a dataclass of tasks.
+
   Define an enum `Priority` with the members `LOW` and `HIGH`, whose values are `1` and `2`.
 
   Then define a dataclass `Task` with two fields, in this order: `title`, a string, and `priority`, which is `Priority.LOW` unless another is given.
@@ -22,20 +24,23 @@ solutionCode: |
   class Task:
       title: str
       priority: Priority = Priority.LOW
-wrongAnswerCode: |
-  from dataclasses import dataclass
-  from enum import Enum
+solutionNote: The dataclass writes `__init__` and `==` for you, and the enum gives each priority a clear name.
+wrongAnswers:
+  - code: |
+      from dataclasses import dataclass
+      from enum import Enum
 
 
-  class Priority(Enum):
-      LOW = 1
-      HIGH = 2
+      class Priority(Enum):
+          LOW = 1
+          HIGH = 2
 
 
-  @dataclass
-  class Task:
-      title: str
-      priority = Priority.LOW
+      @dataclass
+      class Task:
+          title: str
+          priority = Priority.LOW
+    message: "`Task` doesn't accept a priority. A dataclass makes a field only from a name that has an annotation."
 distractorLines:
   - '    priority = Priority.LOW'
 hints:

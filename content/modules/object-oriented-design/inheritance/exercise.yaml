@@ -2,6 +2,8 @@ id: extend-the-wallet
 title: A wallet that can pay
 estMinutes: 4
 task: |
+  Define your own exception, and a wallet that raises it.
+
   Define an exception called `FundsError` that is a subclass of `ValueError`.
 
   Then define `PhoneWallet`, a subclass of `Wallet`, with a method `pay_bill(amount)` that subtracts the amount from `balance`. If the amount is more than the balance, it raises `FundsError` instead.
@@ -24,21 +26,24 @@ solutionCode: |
           if amount > self.balance:
               raise FundsError("top up")
           self.balance -= amount
-wrongAnswerCode: |
-  class Wallet:
-      def __init__(self, balance):
-          self.balance = balance
+solutionNote: Both classes inherit almost everything, and add only what is new.
+wrongAnswers:
+  - code: |
+      class Wallet:
+          def __init__(self, balance):
+              self.balance = balance
 
 
-  class FundsError:
-      pass
+      class FundsError:
+          pass
 
 
-  class PhoneWallet(Wallet):
-      def pay_bill(self, amount):
-          if amount > self.balance:
-              raise FundsError()
-          self.balance -= amount
+      class PhoneWallet(Wallet):
+          def pay_bill(self, amount):
+              if amount > self.balance:
+                  raise FundsError()
+              self.balance -= amount
+    message: "Python doesn't see `FundsError` as an exception. Its name isn't enough: that depends on the class that it inherits from."
 distractorLines:
   - 'class FundsError:'
   - 'class Wallet(PhoneWallet):'

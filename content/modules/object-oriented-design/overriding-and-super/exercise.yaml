@@ -2,6 +2,8 @@ id: add-a-delivery-fee
 title: Add a delivery fee
 estMinutes: 4
 task: |
+  Write a subclass that adds a fee to an order's total.
+
   A restaurant charges extra to deliver. Finish the subclass so that `Delivery(prices, fee)` creates an order with a delivery fee.
 
   Its `get_total()` returns the total of an ordinary order plus the fee, without changing the `prices` attribute. Let `Order` add up the prices, so that a delivery stays right if `Order` later changes its rule.
@@ -33,22 +35,25 @@ solutionCode: |
       def get_total(self):
           total = super().get_total()
           return total + self.fee
-wrongAnswerCode: |
-  class Order:
-      def __init__(self, prices):
-          self.prices = prices
+solutionNote: Both methods leave the shared work to `super()`, so the rule for adding prices stays in one place.
+wrongAnswers:
+  - code: |
+      class Order:
+          def __init__(self, prices):
+              self.prices = prices
 
-      def get_total(self):
-          return sum(self.prices)
+          def get_total(self):
+              return sum(self.prices)
 
 
-  class Delivery(Order):
-      def __init__(self, prices, fee):
-          self.fee = fee
+      class Delivery(Order):
+          def __init__(self, prices, fee):
+              self.fee = fee
 
-      def get_total(self):
-          total = super().get_total()
-          return total + self.fee
+          def get_total(self):
+              total = super().get_total()
+              return total + self.fee
+    message: A delivery has no `prices`. When a subclass has its own `__init__`, Python doesn't run the parent's one for you.
 distractorLines:
   - '        super().__init__(self, prices)'
 hints:

@@ -25,18 +25,21 @@ solutionCode: |
           total = self.seconds
           total += other.seconds
           return Duration(total)
-wrongAnswerCode: |
-  class Duration:
-      def __init__(self, seconds):
-          self.seconds = seconds
+solutionNote: '`__add__` returns a new `Duration`, so a sum can be printed or added to again.'
+wrongAnswers:
+  - code: |
+      class Duration:
+          def __init__(self, seconds):
+              self.seconds = seconds
 
-      def __str__(self):
-          minutes = self.seconds // 60
-          seconds = self.seconds % 60
-          return f"{minutes}:{seconds:02}"
+          def __str__(self):
+              minutes = self.seconds // 60
+              seconds = self.seconds % 60
+              return f"{minutes}:{seconds:02}"
 
-      def __add__(self, other):
-          return self.seconds + other.seconds
+          def __add__(self, other):
+              return self.seconds + other.seconds
+    message: Adding two durations gives a plain number. A number doesn't print as minutes and seconds, and has no `seconds` attribute.
 distractorLines:
   - '        return total'
 hints:

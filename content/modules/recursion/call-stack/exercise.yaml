@@ -2,6 +2,8 @@ id: mark-the-ruler
 title: Mark the ruler
 estMinutes: 4
 task: |
+  Print the marks of a ruler, with the longest in the middle.
+
   A ruler has its longest mark in the middle, and a smaller copy of the same pattern on each side of it.
 
   Finish `draw_ruler` so that it prints the ruler for `size - 1`, then a line of `size` hyphens, then the smaller ruler again. A ruler of size 0 prints nothing, so `draw_ruler(2)` prints three lines: `-`, `--` and `-`.
@@ -15,13 +17,16 @@ solutionCode: |
       draw_ruler(size - 1)
       print("-" * size)
       draw_ruler(size - 1)
-wrongAnswerCode: |
-  def draw_ruler(size):
-      if size == 0:
-          return
-      print("-" * size)
-      draw_ruler(size - 1)
-      draw_ruler(size - 1)
+solutionNote: 'The last three lines have the same order as the ruler: smaller ruler, mark, smaller ruler.'
+wrongAnswers:
+  - code: |
+      def draw_ruler(size):
+          if size == 0:
+              return
+          print("-" * size)
+          draw_ruler(size - 1)
+          draw_ruler(size - 1)
+    message: The longest mark comes first, not in the middle. Each call prints its own mark before either of the smaller rulers is drawn.
 distractorLines:
   - '    draw_ruler(size)'
 hints:

@@ -2,6 +2,8 @@ id: count-routes-across-town
 title: Count routes across town
 estMinutes: 4
 task: |
+  Make a slow recursive function remember its answers.
+
   In a town laid out as a grid, `count_paths` returns the number of shortest routes to a café that is `east` streets across and `north` streets up. It is correct, but `count_paths(8, 8)` runs its body more than 25,000 times.
 
   Memoise it, so that it gives the same answers and that call runs the body fewer than 200 times. Keep the `calls` list and the line that appends to it, because they measure the work.
@@ -32,20 +34,23 @@ solutionCode: |
           count_paths(east - 1, north)
           + count_paths(east, north - 1)
       )
-wrongAnswerCode: |
-  from functools import cache
+solutionNote: One decorator removes the repeated work, and the function's body stays as it was.
+wrongAnswers:
+  - code: |
+      from functools import cache
 
-  calls = []
+      calls = []
 
 
-  def count_paths(east, north):
-      calls.append((east, north))
-      if east == 0 or north == 0:
-          return 1
-      return (
-          count_paths(east - 1, north)
-          + count_paths(east, north - 1)
-      )
+      def count_paths(east, north):
+          calls.append((east, north))
+          if east == 0 or north == 0:
+              return 1
+          return (
+              count_paths(east - 1, north)
+              + count_paths(east, north - 1)
+          )
+    message: The answers are right, but the same routes are still counted again and again. Nothing is remembering the results, and an import alone doesn't change a function.
 distractorLines:
   - '@cache()'
 hints:

@@ -2,6 +2,8 @@ id: find-the-kettle
 title: Find the kettle
 estMinutes: 5
 task: |
+  Search for an item in boxes inside boxes.
+
   You're in your new home, and you need to find one thing in all the boxes. A box is a list that holds strings and other boxes, to any depth.
 
   At the moment, `has_item` looks only at the top level. Change it so that it returns `True` if a string equal to `target` is anywhere in `box`, and `False` if not.
@@ -20,14 +22,17 @@ solutionCode: |
           elif item == target:
               return True
       return False
-wrongAnswerCode: |
-  def has_item(box, target):
-      for item in box:
-          if isinstance(item, list):
-              return has_item(item, target)
-          if item == target:
-              return True
-      return False
+solutionNote: It returns early only when it finds the item, so `False` means that every box was searched.
+wrongAnswers:
+  - code: |
+      def has_item(box, target):
+          for item in box:
+              if isinstance(item, list):
+                  return has_item(item, target)
+              if item == target:
+                  return True
+          return False
+    message: The search gives up after the first inner box. When the item isn't in that box, it could still be in a later one.
 distractorLines:
   - '            if target in item:'
 hints:

@@ -2,6 +2,8 @@ id: stack-the-oranges
 title: Stack the oranges
 estMinutes: 3
 task: |
+  Use recursion to count the oranges in a pyramid.
+
   Oranges are stacked in a square pyramid. The top layer has 1 × 1 oranges, the next has 2 × 2, the next 3 × 3, and so on.
 
   Finish `count_fruit` so that it returns the number of oranges in a pyramid of `layers` layers. Have it call itself instead of using a loop. Three layers hold `14` oranges, and no layers hold `0`.
@@ -18,12 +20,15 @@ solutionCode: |
           return 0
       above = count_fruit(layers - 1)
       return layers * layers + above
-wrongAnswerCode: |
-  def count_fruit(layers):
-      if layers == 0:
-          return 0
-      count_fruit(layers - 1)
-      return layers * layers
+solutionNote: Each call counts one layer and leaves the rest to a smaller call, until no layers are left.
+wrongAnswers:
+  - code: |
+      def count_fruit(layers):
+          if layers == 0:
+              return 0
+          count_fruit(layers - 1)
+          return layers * layers
+    message: Only the bottom layer is counted. The answer for the smaller pyramid is lost unless it becomes part of what you return.
 distractorLines:
   - '    above = count_fruit(layers)'
   - '        return 1'

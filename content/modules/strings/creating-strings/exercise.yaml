@@ -2,6 +2,8 @@ id: frame-a-name-badge
 title: Frame a name badge
 estMinutes: 3
 task: |
+  Print a name inside a frame of stars.
+
   The program reads a name. Make it print the name in a frame of stars, on three lines.
 
   The middle line is a star, a space, the name, a space and a star. The lines above and below are all stars, and exactly as long as the middle line.
@@ -17,12 +19,15 @@ solutionCode: |
   print(border)
   print(middle)
   print(border)
-wrongAnswerCode: |
-  name = input("Name: ")
-  border = "*" * len(name)
-  print(border)
-  print("* " + name + " *")
-  print(border)
+solutionNote: The border is measured from the middle line, so the two always have the same length.
+wrongAnswers:
+  - code: |
+      name = input("Name: ")
+      border = "*" * len(name)
+      print(border)
+      print("* " + name + " *")
+      print(border)
+    message: The top and bottom lines are only as long as the name. The middle line also has a star and a space at each end.
 distractorLines:
   - border = "*" * len(name)
 hints:

@@ -2,6 +2,8 @@ id: print-a-receipt-line
 title: Print a receipt line
 estMinutes: 4
 task: |
+  Print one line of a receipt in two neat columns.
+
   The program reads an item, its price and a quantity. Print one line of a receipt in two columns, with nothing extra between them.
 
   First comes the item, on the **left** of a width of **10**. Then comes the total cost, on the **right** of a width of **8**, with two decimal places and no pound sign.
@@ -18,12 +20,15 @@ solutionCode: |
   quantity = int(input("Quantity: "))
   total = price * quantity
   print(f"{item:<10}{total:>8.2f}")
-wrongAnswerCode: |
-  item = input("Item: ")
-  price = float(input("Price: "))
-  quantity = int(input("Quantity: "))
-  total = round(price * quantity, 2)
-  print(f"{item:<10}{total:>8}")
+solutionNote: One f-string sets the widths and the decimal places, so you never count spaces.
+wrongAnswers:
+  - code: |
+      item = input("Item: ")
+      price = float(input("Price: "))
+      quantity = int(input("Quantity: "))
+      total = round(price * quantity, 2)
+      print(f"{item:<10}{total:>8}")
+    message: The total has lost its last zero. A rounded number doesn't remember how many decimal places to show, so the format has to say it.
 distractorLines:
   - print("{item:<10}{total:>8.2f}")
   - print(f"{item:>10}{total:<8.2f}")

@@ -2,6 +2,8 @@ id: title-from-a-file-name
 title: Find the song's title
 estMinutes: 4
 task: |
+  Turn a file name into a song's title.
+
   A music player makes a song's title from its file name. The program reads a file name that contains exactly one dot.
 
   Print the part before the dot, with every underscore turned into a space. Leave the letters as they are.
@@ -16,10 +18,13 @@ solutionCode: |
   title = file_name[:dot_index]
   title = title.replace("_", " ")
   print(title)
-wrongAnswerCode: |
-  file_name = input("File: ")
-  title = file_name[:-4]
-  print(title.replace("_", " "))
+solutionNote: It searches for the dot, so the length of the ending doesn't matter.
+wrongAnswers:
+  - code: |
+      file_name = input("File: ")
+      title = file_name[:-4]
+      print(title.replace("_", " "))
+    message: You always cut off four characters. That suits `.mp3`, but the part after the dot can be longer or shorter.
 distractorLines:
   - dot_index = file_name.count(".")
   - title = title.replace(" ", "_")

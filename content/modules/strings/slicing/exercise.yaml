@@ -2,6 +2,8 @@ id: mask-a-phone-number
 title: Hide a phone number
 estMinutes: 3
 task: |
+  Hide the middle digits of a phone number with stars.
+
   A sign-in screen shows just enough of your phone number for you to recognise it.
 
   The program reads a number of at least six digits. Print its **first two** digits, then one `*` for each hidden digit, then its **last three** digits.
@@ -16,9 +18,12 @@ solutionCode: |
   suffix = phone[-3:]
   stars = "*" * (len(phone) - 5)
   print(prefix + stars + suffix)
-wrongAnswerCode: |
-  phone = input("Phone number: ")
-  print(phone[:2] + "******" + phone[8:])
+solutionNote: One slice counts from the start and the other from the end, so any length of number works.
+wrongAnswers:
+  - code: |
+      phone = input("Phone number: ")
+      print(phone[:2] + "******" + phone[8:])
+    message: This works only for a number with 11 digits. The number of stars, and where the last three digits start, both depend on its length.
 distractorLines:
   - prefix = phone[:1]
   - suffix = phone[:-3]

@@ -2,6 +2,8 @@ id: make-a-locker-code
 title: Make a locker code
 estMinutes: 2
 task: |
+  Print the first, third and last characters of a name.
+
   A swimming club labels each locker with three characters from the member's name: the **first**, the **third** and the **last**.
 
   The program reads a name of at least three letters. Print its code with no spaces, keeping capital and small letters as they are. For `Matilda`, print `Mta`.
@@ -14,9 +16,12 @@ solutionCode: |
   third = name[2]
   last = name[-1]
   print(first + third + last)
-wrongAnswerCode: |
-  name = input("Name: ")
-  print(name[1] + name[3] + name[-1])
+solutionNote: Index `-1` finds the last character without needing the length of the name.
+wrongAnswers:
+  - code: |
+      name = input("Name: ")
+      print(name[1] + name[3] + name[-1])
+    message: You took the second and the fourth characters. Python doesn't start counting at 1.
 distractorLines:
   - third = name[3]
   - last = name[len(name)]

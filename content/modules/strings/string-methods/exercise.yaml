@@ -2,6 +2,8 @@ id: tidy-a-parcel-label
 title: Tidy a parcel label
 estMinutes: 3
 task: |
+  Tidy the spaces and capitals of a name and a postcode.
+
   The program reads a name and then a postcode. Both were typed quickly, with capitals in the wrong places and perhaps spaces at either end.
 
   Remove those spaces. Then print one line: the name with only the first letter of each word a capital, a comma and a space, and the postcode all in capitals.
@@ -17,12 +19,15 @@ solutionCode: |
   name = name.strip().title()
   postcode = postcode.strip().upper()
   print(name + ", " + postcode)
-wrongAnswerCode: |
-  name = input("Name: ")
-  postcode = input("Postcode: ")
-  name.strip().title()
-  postcode.strip().upper()
-  print(name + ", " + postcode)
+solutionNote: Each line chains two methods and keeps the result under the same name.
+wrongAnswers:
+  - code: |
+      name = input("Name: ")
+      postcode = input("Postcode: ")
+      name.strip().title()
+      postcode.strip().upper()
+      print(name + ", " + postcode)
+    message: 'The text came out just as it was typed. A string method never changes its string: it returns a new one, which is lost unless you keep it.'
 distractorLines:
   - name.strip().title()
 hints:

@@ -2,6 +2,8 @@ id: write-the-shopping-list
 title: Write the shopping list
 estMinutes: 3
 task: |
+  Make three sets from a recipe and a cupboard.
+
   The program reads two lines of words: the ingredients that a recipe needs, then what is in your cupboard.
 
   Make three sets:
@@ -20,12 +22,15 @@ solutionCode: |
   ready = recipe & cupboard
   to_buy = recipe - cupboard
   spare = cupboard - recipe
-wrongAnswerCode: |
-  recipe = set(input().split())
-  cupboard = set(input().split())
-  ready = recipe and cupboard
-  to_buy = recipe - cupboard
-  spare = cupboard - recipe
+solutionNote: Each set is one operation, with no loop to get wrong.
+wrongAnswers:
+  - code: |
+      recipe = set(input().split())
+      cupboard = set(input().split())
+      ready = recipe and cupboard
+      to_buy = recipe - cupboard
+      spare = cupboard - recipe
+    message: "`ready` holds everything in the cupboard. The word `and` doesn't combine two sets: it only chooses one of them."
 distractorLines:
   - ready = recipe and cupboard
   - to_buy = recipe ^ cupboard

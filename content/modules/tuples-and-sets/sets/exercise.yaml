@@ -2,6 +2,8 @@ id: spot-the-reused-ticket
 title: Find the reused ticket
 estMinutes: 4
 task: |
+  Welcome each new ticket, and spot the ones used before.
+
   Each concert ticket may be used once. The program reads the ticket codes scanned at the door, separated by spaces.
 
   For each code in turn, print a line such as `A1 welcome` the first time it appears, and `A1 already used` every time after that.
@@ -18,14 +20,17 @@ solutionCode: |
       else:
           print(code, "welcome")
           used.add(code)
-wrongAnswerCode: |
-  codes = input("Codes: ").split()
-  used = set(codes)
-  for code in codes:
-      if code in used:
-          print(code, "already used")
-      else:
-          print(code, "welcome")
+solutionNote: Each code is tested before it's added, so the set holds only the tickets seen so far.
+wrongAnswers:
+  - code: |
+      codes = input("Codes: ").split()
+      used = set(codes)
+      for code in codes:
+          if code in used:
+              print(code, "already used")
+          else:
+              print(code, "welcome")
+    message: Every ticket counts as used the first time it's scanned. Its code is already in the set when you test it.
 distractorLines:
   - used = set(codes)
   - '        used.append(code)'

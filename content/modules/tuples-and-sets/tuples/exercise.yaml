@@ -2,6 +2,8 @@ id: check-the-use-by-date
 title: Check the use-by date
 estMinutes: 3
 task: |
+  Compare today's date with a use-by date.
+
   A food's use-by date is the last day on which it's safe to eat. It's stored in `use_by` as a tuple of year, month and day. The program reads today's day, month and year.
 
   Make a tuple called `today` with its parts in the same order as `use_by`. Print `Out of date` if today is later than the use-by date, and `Still good` otherwise.
@@ -20,16 +22,19 @@ solutionCode: |
       print("Out of date")
   else:
       print("Still good")
-wrongAnswerCode: |
-  use_by = (2030, 6, 15)
-  day = int(input("Day: "))
-  month = int(input("Month: "))
-  year = int(input("Year: "))
-  today = (day, month, year)
-  if today > use_by:
-      print("Out of date")
-  else:
-      print("Still good")
+solutionNote: With the year first, one comparison of tuples does the work of three.
+wrongAnswers:
+  - code: |
+      use_by = (2030, 6, 15)
+      day = int(input("Day: "))
+      month = int(input("Month: "))
+      year = int(input("Year: "))
+      today = (day, month, year)
+      if today > use_by:
+          print("Out of date")
+      else:
+          print("Still good")
+    message: Your tuple starts with the day, but `use_by` starts with the year. Tuples are compared item by item, so a day is being compared with a year.
 distractorLines:
   - today = (day, month, year)
   - today = [year, month, day]

@@ -2,6 +2,8 @@ id: fill-in-the-passport-form
 title: Fill in the passport form
 estMinutes: 3
 task: |
+  Split a full name into its first, middle and last parts.
+
   The program reads a full name of two or more words. Give its parts these names:
 
   - `first`: the first word
@@ -15,10 +17,13 @@ solutionCode: |
   words = input("Full name: ").split()
   first, *middle, last = words
   print(f"{last}, {first}")
-wrongAnswerCode: |
-  words = input("Full name: ").split()
-  first, middle, last = words
-  print(f"{last}, {first}")
+solutionNote: The starred name takes whatever is left, so one line fits names of any length.
+wrongAnswers:
+  - code: |
+      words = input("Full name: ").split()
+      first, middle, last = words
+      print(f"{last}, {first}")
+    message: This works only for a name of exactly three words. Each plain name takes one word, but the middle can be any number of them.
 distractorLines:
   - first, middle, last = words
   - first, middle, *last = words

@@ -2,6 +2,8 @@ id: count-the-candles
 title: Count the candles
 estMinutes: 3
 task: |
+  Print how many candles someone needs on their next birthday.
+
   Ask for a person's name, and then for their age as a whole number. Print how many candles they need on their **next** birthday.
 
   For the answers `Maya` and `29`, print `Maya needs 30 candles`. Ask each question in the prompt of an `input` call, worded however you like.
@@ -12,11 +14,14 @@ solutionCode: |
   age = int(input("Age? "))
   count = age + 1
   print(name, "needs", count, "candles")
-wrongAnswerCode: |
-  name = input("Name? ")
-  age = input("Age? ")
-  count = age + "1"
-  print(name, "needs", count, "candles")
+solutionNote: The age becomes an integer as soon as it's read, so every later line can use it as a number.
+wrongAnswers:
+  - code: |
+      name = input("Name? ")
+      age = input("Age? ")
+      count = age + "1"
+      print(name, "needs", count, "candles")
+    message: The `1` was joined to the end of the age, not added to it. `input` always gives a string, even when you type digits.
 distractorLines:
   - age = input("Age? ")
   - count = age + "1"

@@ -2,6 +2,8 @@ id: correct-the-pet-record
 title: Correct the pet record
 estMinutes: 3
 task: |
+  Give each value in a pet's record the right type.
+
   Someone at an animal hospital has written every value as a string. Keep the four names, and rewrite the values so that each has the right type:
 
   - `name` is the string `Biscuit`
@@ -18,11 +20,14 @@ solutionCode: |
   age = 4
   weight = 12.0
   is_vaccinated = True
-wrongAnswerCode: |
-  name = "Biscuit"
-  age = 4
-  weight = 12
-  is_vaccinated = "True"
+solutionNote: The way that each value is written tells Python, and the reader, what type it is.
+wrongAnswers:
+  - code: |
+      name = "Biscuit"
+      age = 4
+      weight = 12
+      is_vaccinated = "True"
+    message: Two values still have the wrong type. `12` with no decimal point is an integer, and anything in quotation marks is a string, even `"True"`.
 distractorLines:
   - weight = 12
   - is_vaccinated = "True"

@@ -2,6 +2,8 @@ id: weigh-the-delivery
 title: Weigh the delivery
 estMinutes: 4
 task: |
+  Convert two strings to numbers, and make a weight label.
+
   A delivery note gives the number of boxes, and the weight of each, as strings. Convert them to make three more variables:
 
   - `boxes`, the number of boxes as an integer
@@ -19,13 +21,16 @@ solutionCode: |
   weight = float(weight_text)
   total = boxes * weight
   label = str(total) + "kg"
-wrongAnswerCode: |
-  boxes_text = "3"
-  weight_text = "2.5"
-  boxes = int(boxes_text)
-  weight = float(weight_text)
-  total = boxes * weight
-  label = total + "kg"
+solutionNote: It converts to numbers for the sum, and back to a string only for the label.
+wrongAnswers:
+  - code: |
+      boxes_text = "3"
+      weight_text = "2.5"
+      boxes = int(boxes_text)
+      weight = float(weight_text)
+      total = boxes * weight
+      label = total + "kg"
+    message: The total is a number and `"kg"` is a string. `+` can add two numbers or join two strings, but it can't mix them.
 distractorLines:
   - weight = int(weight_text)
   - label = total + "kg"

@@ -2,6 +2,8 @@ id: swap-the-drivers
 title: Swap the drivers
 estMinutes: 4
 task: |
+  Swap the values of `driver` and `passenger`.
+
   Halfway to the coast, Priya and Ben change seats. Reassign the variables so that `driver` refers to `"Ben"` and `passenger` refers to `"Priya"`. Try to do it without typing either string again: a third variable will help.
 
   The last line should then print `Ben drives Priya`.
@@ -18,12 +20,15 @@ solutionCode: |
   driver = passenger
   passenger = previous_driver
   print(driver, "drives", passenger)
-wrongAnswerCode: |
-  driver = "Priya"
-  passenger = "Ben"
-  driver = passenger
-  passenger = driver
-  print(driver, "drives", passenger)
+solutionNote: The third variable keeps the old driver safe, so the swap works for any two names.
+wrongAnswers:
+  - code: |
+      driver = "Priya"
+      passenger = "Ben"
+      driver = passenger
+      passenger = driver
+      print(driver, "drives", passenger)
+    message: Both names ended up with the passenger's value. Once `driver` is reassigned, nothing refers to its old value, so you can't get it back.
 distractorLines:
   - passenger = driver
 hints:

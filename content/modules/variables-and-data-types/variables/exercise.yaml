@@ -2,6 +2,8 @@ id: book-the-campsite
 title: Book the campsite
 estMinutes: 3
 task: |
+  Use variables to work out the cost of a camping trip.
+
   A campsite charges £14 a night, and you are staying for 5 nights. The variable `price` is ready.
 
   Create a variable `nights` for the number of nights, and a variable `total` for the price multiplied by the nights. Then use `total` to print `Total: 70`.
@@ -12,11 +14,14 @@ solutionCode: |
   nights = 5
   total = price * nights
   print("Total:", total)
-wrongAnswerCode: |
-  price = 14
-  nights = 5
-  total = price * nights
-  print("Total:", "total")
+solutionNote: Each number is written once, so a new price or a longer stay needs only one change.
+wrongAnswers:
+  - code: |
+      price = 14
+      nights = 5
+      total = price * nights
+      print("Total:", "total")
+    message: You printed the word `total`, not the number that it refers to. Python never looks up a name that is inside quotation marks.
 distractorLines:
   - price * nights = total
   - print("Total:", "total")
