@@ -10,6 +10,8 @@ const SHIPPED_PATHS = ['./index.ts', './app', './components', './src', './webvie
 const LAYERS = [
   'app',
   'components/features',
+  'components/glossary',
+  'components/lesson',
   'components/question',
   'components/editor',
   'components/python',

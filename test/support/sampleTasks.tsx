@@ -1,4 +1,4 @@
-import { LessonTask } from '@/components/features/lesson/LessonTask';
+import { LessonTask } from '@/components/lesson/LessonTask';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';

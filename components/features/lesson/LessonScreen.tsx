@@ -1,13 +1,14 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
-import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
-import { groupBlocksIntoSections } from '@/src/content/lessonSections';
+import { ContentsSheet } from '@/components/lesson/ContentsSheet';
+import { LessonBody } from '@/components/lesson/LessonBody';
+import { LessonHeader } from '@/components/lesson/LessonHeader';
+import { useLessonScroll } from '@/components/lesson/useLessonScroll';
+import { useLessonVisit } from '@/components/lesson/useLessonVisit';
 import { listLessonActivities } from '@/src/domain/lessonActivities';
 import type { LessonAnswers } from '@/src/domain/lessonAnswers';
 import type { LessonParams, RootScreenProps, SummaryMode } from '@/src/navigation/routes';
@@ -15,19 +16,12 @@ import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useLessonAnswers } from '@/src/queries/lessonAnswers';
 import { useCatalog } from '@/src/services/useCatalog';
 
-import { ContentsSheet } from './ContentsSheet';
 import { ExerciseCard } from './ExerciseCard';
 import { LessonCover } from './LessonCover';
 import { LessonFooter } from './LessonFooter';
-import { LessonHeader } from './LessonHeader';
-import { LessonSectionView } from './LessonSectionView';
+import { ModuleLessons } from './ModuleLessons';
 import { SummarySheet } from './summary/SummarySheet';
 import { useLessonCompletion } from './useLessonCompletion';
-import { useLessonScroll } from './useLessonScroll';
-import { useLessonVisit } from './useLessonVisit';
-
-/** The number of sections in the first render, which must fill the viewport. */
-const INITIAL_SECTION_COUNT = 6;
 
 interface LessonPageProps {
   params: LessonParams;
@@ -36,6 +30,7 @@ interface LessonPageProps {
 }
 
 function LessonPage({ params, answers, onChangeParams }: LessonPageProps): ReactNode {
+  const { t } = useTranslation();
   const { lessonId, summaryMode } = params;
   const catalog = useCatalog();
   const lesson = catalog.getLesson(lessonId);
@@ -45,25 +40,12 @@ function LessonPage({ params, answers, onChangeParams }: LessonPageProps): React
     answers,
     solvedExerciseIds: useSolvedExerciseIds(),
   });
-  const sections = useMemo(() => groupBlocksIntoSections(lesson.blocks), [lesson]);
-  const { isStudying, initialPosition, handlePositionChange } = useLessonVisit(params);
-  const {
-    scrollViewRef,
-    contentRef,
-    registerBlock,
-    handleViewportLayout,
-    handleContentLayout,
-    handleScroll,
-    handleTouchStart,
-    scrollToBlock,
-    scrollIntoView,
-  } = useLessonScroll(initialPosition, handlePositionChange);
-  const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
-  // A lesson that opens at its top renders the sections below the screen after the first paint.
-  const isFullyRendered = useDeferredValue(true, !opensAtTop);
-  const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
+  const { isStudying, initialPosition, handlePositionChange } = useLessonVisit(
+    params,
+    lesson.blocks.length,
+  );
+  const scroll = useLessonScroll(initialPosition, handlePositionChange);
   const [isContentsVisible, setIsContentsVisible] = useState(false);
-  usePythonWarmUp();
 
   function openLesson(nextLessonId: string): void {
     if (nextLessonId !== lessonId)
@@ -82,32 +64,20 @@ function LessonPage({ params, answers, onChangeParams }: LessonPageProps): React
   });
 
   return (
-    <ScrollIntoViewContext value={scrollIntoView}>
+    <>
       <LessonHeader
-        lesson={lesson}
+        title={catalog.getModule(lesson.moduleId).title}
         activities={activities}
         onOpenContents={() => setIsContentsVisible(true)}
       />
-      <ScreenScrollView
-        ref={scrollViewRef}
-        scrollEventThrottle={16}
-        onLayout={handleViewportLayout}
-        onScroll={handleScroll}
-        onTouchStart={handleTouchStart}
+      <LessonBody
+        lesson={lesson}
+        initialPosition={initialPosition}
+        scroll={scroll}
+        cover={<LessonCover lesson={lesson} activityCount={activities.length} />}
       >
-        <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
-          <LessonCover lesson={lesson} activityCount={activities.length} />
-          {renderedSections.map((section) => (
-            <LessonSectionView
-              key={section.startIndex}
-              section={section}
-              lessonTitle={lesson.title}
-              registerBlock={registerBlock}
-            />
-          ))}
-          {isFullyRendered && <ExerciseCard lessonId={lessonId} />}
-        </View>
-      </ScreenScrollView>
+        <ExerciseCard lessonId={lessonId} />
+      </LessonBody>
       <LessonFooter lesson={lesson} completion={completion} onOpenLesson={openLesson} />
       {summaryMode && (
         <SummarySheet
@@ -115,20 +85,28 @@ function LessonPage({ params, answers, onChangeParams }: LessonPageProps): React
           lesson={lesson}
           activities={activities}
           completion={completion}
-          onSelectBlock={scrollToBlock}
+          onSelectBlock={scroll.scrollToBlock}
           onOpenLesson={openLesson}
           onDismiss={() => setSummaryMode(undefined)}
         />
       )}
       {isContentsVisible && (
         <ContentsSheet
-          lesson={lesson}
-          onSelectBlock={scrollToBlock}
-          onOpenLesson={openLesson}
+          label={t('learn.lesson.inThisLesson')}
+          blocks={lesson.blocks}
+          onSelectBlock={scroll.scrollToBlock}
           onDismiss={() => setIsContentsVisible(false)}
-        />
+        >
+          <ModuleLessons
+            currentLesson={lesson}
+            onOpenLesson={(nextLessonId) => {
+              setIsContentsVisible(false);
+              openLesson(nextLessonId);
+            }}
+          />
+        </ContentsSheet>
       )}
-    </ScrollIntoViewContext>
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GlossaryCard } from '@/components/glossary/GlossaryCard';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -14,7 +15,6 @@ import { createPreview, type SearchResult } from '@/src/search/searchContent';
 import { useCatalog } from '@/src/services/useCatalog';
 import type { ColorToken } from '@/src/theme/colors';
 
-import { GlossaryCard } from './GlossaryCard';
 import { MarkedText, MatchedAlias } from './MarkedText';
 
 const KIND_COLORS: Record<SearchSource['kind'], ColorToken> = {

@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { GlossaryBrowser } from '@/components/glossary/GlossaryBrowser';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -10,7 +11,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useSearchIndex } from '@/src/queries/searchIndex';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 
-import { GlossaryBrowser } from './GlossaryBrowser';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { CodeExample } from '@/components/features/lesson/CodeExample';
+import { CodeExample } from '@/components/lesson/CodeExample';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderScreen';

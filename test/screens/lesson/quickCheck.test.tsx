@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { QuickCheck } from '@/components/features/lesson/QuickCheck';
+import { QuickCheck } from '@/components/lesson/QuickCheck';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates } from '@/test/support/renderApp';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TestOffer } from '@/components/course/TestOffer';
+import { ContinueButton } from '@/components/lesson/ContinueButton';
 import { Button } from '@/components/ui/Button';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { Lesson } from '@/src/content/types';
@@ -14,7 +15,6 @@ import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import type { CompletionController } from '../useLessonCompletion';
-import { ContinueButton } from './ContinueButton';
 import { SkippedActivitiesRow } from './SkippedActivitiesRow';
 import { SummaryHeading } from './SummaryHeading';
 import { SummaryStatistics } from './SummaryStatistics';

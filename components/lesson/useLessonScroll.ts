@@ -17,7 +17,7 @@ const OFFSET_TOLERANCE = 1;
 /** The space between the footer and a view that has been scrolled into view. */
 const BOTTOM_MARGIN = 28;
 
-interface LessonScroll {
+export interface LessonScroll {
   scrollViewRef: RefObject<ScrollView | null>;
   /** The view that holds all the content of the scroll view. */
   contentRef: RefObject<View | null>;

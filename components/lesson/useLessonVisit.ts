@@ -10,7 +10,6 @@ import {
   useSaveScrollPosition,
 } from '@/src/queries/lessonProgress';
 import { useAppStateChange } from '@/src/services/useAppStateChange';
-import { useCatalog } from '@/src/services/useCatalog';
 
 const SAVE_DELAY_MS = 400;
 
@@ -21,9 +20,14 @@ interface LessonVisit {
   handlePositionChange: (position: ReadingPosition) => void;
 }
 
-/** Records a lesson that is open for study, and saves its position after scrolling and on exit. */
-export function useLessonVisit({ lessonId, blockIndex, isLookup }: LessonParams): LessonVisit {
-  const blockCount = useCatalog().getLesson(lessonId).blocks.length;
+/**
+ * Records a lesson that is open for study, and saves its position after scrolling and on exit.
+ * `lessonId` can be the id of a guide, whose record getCourseProgress ignores.
+ */
+export function useLessonVisit(
+  { lessonId, blockIndex, isLookup }: LessonParams,
+  blockCount: number,
+): LessonVisit {
   const progress = useLessonProgress(lessonId);
   const [initialProgress] = useState(progress);
   const { mutate: recordLessonOpened } = useRecordLessonOpened();

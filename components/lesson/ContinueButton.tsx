@@ -11,7 +11,7 @@ interface ContinueButtonProps {
   nextLesson: Lesson | undefined;
   onOpenLesson: (lessonId: string) => void;
   /** Called before the Projects tab opens. */
-  onLeave: () => void;
+  onLeave?: () => void;
 }
 
 export function ContinueButton({
@@ -23,7 +23,7 @@ export function ContinueButton({
   const navigation = useRootNavigation();
 
   function openProjects(): void {
-    onLeave();
+    onLeave?.();
     navigation.popTo('Tabs', { screen: 'ProjectsTab' });
   }
 

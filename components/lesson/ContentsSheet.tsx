@@ -2,36 +2,36 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LessonRow } from '@/components/course/LessonRow';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { listHeadings } from '@/src/content/lessonSections';
-import type { Lesson } from '@/src/content/types';
-import { useCatalog } from '@/src/services/useCatalog';
+import type { ContentBlock } from '@/src/content/types';
 
 interface ContentsSheetProps {
-  lesson: Lesson;
+  /** The label above the headings of `blocks`. */
+  label: string;
+  blocks: ContentBlock[];
   onSelectBlock: (blockIndex: number) => void;
-  onOpenLesson: (lessonId: string) => void;
   onDismiss: () => void;
+  children?: ReactNode;
 }
 
 export function ContentsSheet({
-  lesson,
+  label,
+  blocks,
   onSelectBlock,
-  onOpenLesson,
   onDismiss,
+  children,
 }: ContentsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const catalog = useCatalog();
   const headings = [
     { blockIndex: 0, text: t('learn.lesson.introduction') },
-    ...listHeadings(lesson.blocks),
+    ...listHeadings(blocks),
     {
-      blockIndex: lesson.blocks.findIndex(
+      blockIndex: blocks.findIndex(
         (block) => block.type === 'text' && block.calloutType === 'recap',
       ),
       text: t('learn.lesson.callouts.recap'),
@@ -40,7 +40,7 @@ export function ContentsSheet({
   return (
     <Sheet title={t('learn.lesson.contents')} onDismiss={onDismiss}>
       <SheetScrollView>
-        <SectionLabel label={t('learn.lesson.inThisLesson')} />
+        <SectionLabel label={label} />
         <Card className="py-2">
           {headings.map(({ blockIndex, text }) => (
             <PressableScale
@@ -58,20 +58,7 @@ export function ContentsSheet({
             </PressableScale>
           ))}
         </Card>
-        <SectionLabel label={catalog.getModule(lesson.moduleId).title} />
-        <Card className="py-3">
-          {catalog.getModuleLessons(lesson.moduleId).map((moduleLesson) => (
-            <LessonRow
-              key={moduleLesson.id}
-              lesson={moduleLesson}
-              isCurrent={moduleLesson === lesson}
-              onPress={() => {
-                onDismiss();
-                onOpenLesson(moduleLesson.id);
-              }}
-            />
-          ))}
-        </Card>
+        {children}
       </SheetScrollView>
     </Sheet>
   );

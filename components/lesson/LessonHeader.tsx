@@ -7,20 +7,24 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { Lesson } from '@/src/content/types';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
-import { useCatalog } from '@/src/services/useCatalog';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 interface LessonHeaderProps {
-  lesson: Lesson;
+  title: string;
   activities: LessonActivity[];
   onOpenContents: () => void;
+  /** Buttons after the contents button. */
+  children?: ReactNode;
 }
 
-export function LessonHeader({ lesson, activities, onOpenContents }: LessonHeaderProps): ReactNode {
+export function LessonHeader({
+  title,
+  activities,
+  onOpenContents,
+  children,
+}: LessonHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const module = useCatalog().getModule(lesson.moduleId);
   const progressLabel = t('learn.lesson.progress', {
     doneCount: activities.filter(({ isDone }) => isDone).length,
     total: activities.length,
@@ -35,7 +39,7 @@ export function LessonHeader({ lesson, activities, onOpenContents }: LessonHeade
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             className="shrink"
           >
-            {module.title}
+            {title}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {progressLabel}
@@ -54,6 +58,7 @@ export function LessonHeader({ lesson, activities, onOpenContents }: LessonHeade
         </View>
       </View>
       <IconButton icon={List} label={t('learn.lesson.contents')} onPress={onOpenContents} />
+      {children}
     </StackHeader>
   );
 }

@@ -1,0 +1,75 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
+import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
+import { groupBlocksIntoSections } from '@/src/content/lessonSections';
+import type { Guide, Lesson } from '@/src/content/types';
+import type { ReadingPosition } from '@/src/domain/readingPosition';
+
+import { LessonSectionView } from './LessonSectionView';
+import type { LessonScroll } from './useLessonScroll';
+
+/** The number of sections in the first render, which must fill the viewport. */
+const INITIAL_SECTION_COUNT = 6;
+
+interface LessonBodyProps {
+  /** Must not change while the component is mounted. */
+  lesson: Lesson | Guide;
+  initialPosition: ReadingPosition;
+  scroll: LessonScroll;
+  cover: ReactNode;
+  /** Follows the last block. */
+  children: ReactNode;
+}
+
+/** The scrolling content of a lesson or a guide. */
+export function LessonBody({
+  lesson,
+  initialPosition,
+  scroll: {
+    scrollViewRef,
+    contentRef,
+    registerBlock,
+    handleViewportLayout,
+    handleContentLayout,
+    handleScroll,
+    handleTouchStart,
+    scrollIntoView,
+  },
+  cover,
+  children,
+}: LessonBodyProps): ReactNode {
+  const [sections] = useState(() => groupBlocksIntoSections(lesson.blocks));
+  const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
+  // A lesson that opens at its top renders the sections below the screen after the first paint.
+  const isFullyRendered = useDeferredValue(true, !opensAtTop);
+  const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
+  usePythonWarmUp();
+
+  return (
+    <ScrollIntoViewContext value={scrollIntoView}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={16}
+        onLayout={handleViewportLayout}
+        onScroll={handleScroll}
+        onTouchStart={handleTouchStart}
+      >
+        <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
+          {cover}
+          {renderedSections.map((section) => (
+            <LessonSectionView
+              key={section.startIndex}
+              section={section}
+              lessonTitle={lesson.title}
+              registerBlock={registerBlock}
+            />
+          ))}
+          {isFullyRendered && children}
+        </View>
+      </ScreenScrollView>
+    </ScrollIntoViewContext>
+  );
+}
