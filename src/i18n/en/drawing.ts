@@ -16,6 +16,73 @@ export const drawing = {
     turtle_one: '1 turtle',
     turtle_other: '{{count, number}} turtles',
   },
+  comparison: {
+    target: 'Target',
+    yours: 'Yours',
+    placeholder: 'Run your code to see your picture.',
+    panelLabel: '{{title}}: {{description}}',
+    enlargeHint: 'Enlarges the picture',
+  },
+  difference: {
+    empty: 'There’s nothing to compare yet. Move the turtle with its pen down.',
+    mirrored: 'Your picture is a mirror image of the target. Check which way you turn and move.',
+    rotated:
+      'Your picture has the right shape, but it’s turned. Check which way the turtle faces when it starts.',
+    enlarged: 'Your picture has the right shape, but it’s bigger than the target.',
+    shrunk: 'Your picture has the right shape, but it’s smaller than the target.',
+    extraFill: 'You’ve filled an area that is empty in the target.',
+    lineColors: 'The shape is right, but not every line has the right colour.',
+    complete: 'You’ve drawn all of the target, and something extra.',
+    incomplete: 'The rest is missing or unfinished.',
+    unfilled: 'Check the size and position of each one, and that it’s filled.',
+    matches: {
+      only: 'Your picture doesn’t match the target’s {{noun}}.',
+      none: 'None of the {{total, number}} {{noun}} matches the target.',
+      some_one: '1 of the {{total, number}} {{noun}} matches the target.',
+      some_other: '{{count, number}} of the {{total, number}} {{noun}} match the target.',
+    },
+    colorMatches: {
+      only: 'The shape is right, but its colour isn’t.',
+      none: 'The shape is right, but none of the {{total, number}} {{noun}} has the right colour.',
+      some_one:
+        'The shape is right, but only 1 of the {{total, number}} {{noun}} has the right colour.',
+      some_other:
+        'The shape is right, but only {{count, number}} of the {{total, number}} {{noun}} have the right colour.',
+    },
+    nouns: {
+      lines_one: 'line',
+      lines_other: 'lines',
+      curves_one: 'curve',
+      curves_other: 'curves',
+      strokes_one: 'line',
+      strokes_other: 'lines and curves',
+      fills_one: 'filled shape',
+      fills_other: 'filled shapes',
+    },
+    firstDifference: {
+      line: 'Your {{position}} line is the first to differ.',
+      curve: 'Your {{position}} curve is the first to differ.',
+    },
+    initialDifference: {
+      line: 'Your first line isn’t in the target.',
+      curve: 'Your first curve isn’t in the target.',
+    },
+    lateDifference: {
+      line: 'Your first {{count, number}} lines are right, and the next one differs.',
+      curve: 'Your first {{count, number}} curves are right, and the next one differs.',
+    },
+    ordinals: {
+      second: 'second',
+      third: 'third',
+      fourth: 'fourth',
+      fifth: 'fifth',
+      sixth: 'sixth',
+      seventh: 'seventh',
+      eighth: 'eighth',
+      ninth: 'ninth',
+      tenth: 'tenth',
+    },
+  },
   truncated: {
     lines: 'Drawing cut short: the limit is {{limit, number}} lines and dots.',
     shapes: 'Drawing cut short: the limit is {{limit, number}} fills, stamps, labels and turtles.',

@@ -18,6 +18,10 @@ export function getLongestSide({ left, top, right, bottom }: Bounds): number {
   return Math.max(right - left, bottom - top);
 }
 
+export function getCenter({ left, top, right, bottom }: Bounds): Point {
+  return [(left + right) / 2, (top + bottom) / 2];
+}
+
 /** Grows `bounds` in place to hold a circle. */
 export function includeCircle(bounds: Bounds, [x, y]: Point, radius: number): void {
   bounds.left = Math.min(bounds.left, x - radius);

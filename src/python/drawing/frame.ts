@@ -2,7 +2,7 @@ import { countUpTo, getValueAt } from './history';
 import type { Timeline } from './timeline';
 import type { DrawingCommand, Line, Mark, TurtleState } from './types';
 
-const DEFAULT_BACKGROUND = '#ffffff';
+export const DEFAULT_BACKGROUND = '#ffffff';
 
 /** One moment of a drawing. */
 export interface Frame {

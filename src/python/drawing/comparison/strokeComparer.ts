@@ -1,0 +1,68 @@
+import { isStroke } from '../shapes';
+import type { Point } from '../types';
+import type { Alignment } from './alignments';
+import { measureDistance, sampleSegment, type Segment, TOLERANCE } from './geometry';
+import { type IndexedFigure, type IndexedShape, isStrokeVisibleAt } from './indexedFigure';
+import type { ShapeComparer } from './shapeComparer';
+
+/** A stroke this close to earlier ones retraces them. Targets are rounded to 0.1. */
+const RETRACE_TOLERANCE = 0.2;
+
+/** Bounds the work for an edge that is far longer than any target. */
+const MAX_EDGE_SAMPLE_COUNT = 1_000;
+
+function sampleEdge(edge: Segment): Point[] {
+  return sampleSegment(edge, Math.max(TOLERANCE, measureDistance(...edge) / MAX_EDGE_SAMPLE_COUNT));
+}
+
+function isRetraced(figure: IndexedFigure, stroke: IndexedShape, point: Point): boolean {
+  const isEarlierStroke = (shape: IndexedShape): boolean =>
+    isStroke(shape) && shape.zIndex < stroke.zIndex;
+  return figure.findShapeNear(point, RETRACE_TOLERANCE, isEarlierStroke) !== undefined;
+}
+
+/** Lists an edge that a loop draws many times only once. */
+function listUniqueEdges(strokes: IndexedShape[]): { stroke: IndexedShape; edge: Segment }[] {
+  const entries = new Map<string, { stroke: IndexedShape; edge: Segment }>();
+  for (const stroke of strokes) {
+    for (const edge of stroke.edges) {
+      const key = stroke.color + edge.join();
+      if (!entries.has(key)) entries.set(key, { stroke, edge });
+    }
+  }
+  return [...entries.values()];
+}
+
+/** Compares lines and curves as sets of points, so their order, direction and pieces do not count. */
+export function createStrokeComparer(
+  actual: IndexedFigure,
+  expected: IndexedFigure,
+): ShapeComparer {
+  const actualEdges = listUniqueEdges(actual.strokes);
+  const findActualStroke = (point: Point, alignment: Alignment): IndexedShape | undefined =>
+    actual.findShapeNear(alignment.mapToActual(point), TOLERANCE, isStroke);
+
+  return {
+    samplesByShape: expected.strokes.flatMap((stroke) => {
+      const samples = stroke.edges
+        .flatMap(sampleEdge)
+        .filter((point) => isStrokeVisibleAt(expected, stroke, point));
+      return samples.every((point) => isRetraced(expected, stroke, point)) ? [] : [samples];
+    }),
+    isDrawnAt: (point, alignment) => findActualStroke(point, alignment) !== undefined,
+    hasExpectedColorAt: (point, alignment) => {
+      const color = findActualStroke(point, alignment)?.color;
+      // Where strokes meet, either one may be on top.
+      const hasColor = (shape: IndexedShape): boolean => shape.color === color;
+      return expected.findShapeNear(point, 2 * TOLERANCE, hasColor) !== undefined;
+    },
+    findExtraShape: ({ mapToExpected }) =>
+      actualEdges.find(({ stroke, edge }) =>
+        sampleEdge(edge).some(
+          (point) =>
+            !expected.findShapeNear(mapToExpected(point), TOLERANCE) &&
+            isStrokeVisibleAt(actual, stroke, point),
+        ),
+      )?.stroke,
+  };
+}
