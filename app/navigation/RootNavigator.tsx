@@ -10,6 +10,9 @@ import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScr
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { ProgramsScreen } from '@/components/features/programs/ProgramsScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
+import { GuideScreen } from '@/components/features/reference/guide/GuideScreen';
+import { ReferenceScreen } from '@/components/features/reference/ReferenceScreen';
+import { CheatSheetScreen } from '@/components/features/reference/sheet/CheatSheetScreen';
 import { SearchScreen } from '@/components/features/search/SearchScreen';
 import { AboutScreen } from '@/components/features/settings/about/AboutScreen';
 import { SettingsScreen } from '@/components/features/settings/SettingsScreen';
@@ -58,6 +61,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="PracticeRound" component={PracticeScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen name="Reference" component={ReferenceScreen} />
+        <Stack.Screen name="CheatSheet" component={CheatSheetScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

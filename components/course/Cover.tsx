@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Difficulty, Module } from '@/src/content/types';
 import { COVER_GRADIENTS } from '@/src/theme/coverGradients';
@@ -16,6 +18,7 @@ import { useIsLargeText } from '@/src/theme/useIsLargeText';
 const MOTIF_ASPECT_RATIO = 160 / 120;
 const TILE_MOTIF_RATIO = 0.9;
 const TILE_RADIUS_RATIO = 0.32;
+const IMAGE_MOTIF_WIDTH = 112;
 const MIN_BANNER_MOTIF_WIDTH = 64;
 const MAX_BANNER_MOTIF_WIDTH = 128;
 /** The sum of the banner's horizontal padding and gap. */
@@ -58,8 +61,20 @@ export function CoverTile({ module, size = 48 }: { module: Module; size?: number
   );
 }
 
+/** Fills the width of a card. */
+export function CoverImage({ module }: { module: Module }): ReactNode {
+  return (
+    <View className="items-center overflow-hidden rounded-[22px] py-1">
+      <CoverGradient level={module.level} />
+      <CoverMotif id={module.id} width={IMAGE_MOTIF_WIDTH} />
+    </View>
+  );
+}
+
 interface CoverBannerProps {
   module: Module;
+  /** Replaces the motif. */
+  icon?: LucideIcon;
   overline: string;
   title: string;
   /** Omitted inside a button, which cannot contain a heading. */
@@ -73,6 +88,7 @@ interface CoverBannerProps {
 /** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
 export function CoverBanner({
   module,
+  icon,
   overline,
   title,
   titleRole,
@@ -107,7 +123,12 @@ export function CoverBanner({
         </Text>
         {children}
       </View>
-      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && (
+      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && icon && (
+        <View className="h-16 w-16 items-center justify-center rounded-panel bg-on-hero/20">
+          <Icon icon={icon} color="onHero" size={32} />
+        </View>
+      )}
+      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && !icon && (
         <CoverMotif id={module.id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
       )}
     </View>

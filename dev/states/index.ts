@@ -8,6 +8,7 @@ import { PLAYGROUND_STATES } from './playground';
 import { PRACTICE_STATES } from './practice';
 import { PROGRAM_STATES } from './programs';
 import { PROJECT_STATES } from './projects';
+import { REFERENCE_STATES } from './reference';
 import { SEARCH_STATES } from './search';
 import { SETTINGS_STATES } from './settings';
 import { TASK_STATES } from './tasks';
@@ -25,6 +26,7 @@ export const APP_STATES = {
   ...PRACTICE_STATES,
   ...PROGRAM_STATES,
   ...PROJECT_STATES,
+  ...REFERENCE_STATES,
   ...SEARCH_STATES,
   ...SETTINGS_STATES,
   ...TASK_STATES,

@@ -48,6 +48,18 @@ export type PracticeRoundParams =
   | { type: 'level'; itemCount?: number }
   | { type: 'lessons'; lessonIds: string[]; itemCount?: number };
 
+export interface CheatSheetParams {
+  moduleId: string;
+  /** Opens at this row, and marks it. */
+  rowId?: string;
+}
+
+export interface GuideParams {
+  guideId: string;
+  /** Opens at this block, as a look-up, instead of at the saved position. */
+  blockIndex?: number;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Modules: undefined;
@@ -67,6 +79,9 @@ export type RootStackParamList = {
   ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
   Practice: undefined;
   PracticeRound: PracticeRoundParams;
+  Reference: undefined;
+  CheatSheet: CheatSheetParams;
+  Guide: GuideParams;
   Search: undefined;
   Settings: undefined;
   About: undefined;

@@ -10,6 +10,7 @@ export { playground } from './playground';
 export { practice } from './practice';
 export { programs } from './programs';
 export { projects } from './projects';
+export { reference } from './reference';
 export { search } from './search';
 export { settings } from './settings';
 export { tasks } from './tasks';

@@ -1,0 +1,35 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CONTENT_ICONS } from '@/assets/generated/contentIcons';
+import { DIFFICULTY_TONES } from '@/components/course/difficultyTones';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { PressableRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { Guide } from '@/src/content/types';
+import { useCatalog } from '@/src/services/useCatalog';
+
+/** A row of a `ListCard`. */
+export function GuideRow({ guide, onPress }: { guide: Guide; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { order, level } = useCatalog().getModule(guide.afterModuleId);
+  const detail = t('reference.guide.detail', { minutes: guide.estMinutes, order });
+  const icon = CONTENT_ICONS[guide.icon];
+  if (!icon) throw new Error(`CONTENT_ICONS has no icon "${guide.icon}"`);
+  return (
+    <PressableRow aria-label={`${guide.title}. ${guide.summary} ${detail}`} onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone={DIFFICULTY_TONES[level]} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label">{guide.title}</Text>
+          <Text variant="bodySmall">{guide.summary}</Text>
+          <Text variant="caption">{detail}</Text>
+        </View>
+        <Icon icon={ChevronRight} color="textMuted" />
+      </View>
+    </PressableRow>
+  );
+}

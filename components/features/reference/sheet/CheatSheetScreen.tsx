@@ -1,0 +1,131 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { CoverBanner } from '@/components/course/Cover';
+import { Column } from '@/components/layout/Column';
+import { Screen } from '@/components/layout/Screen';
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { SearchButton } from '@/components/layout/SearchButton';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Text } from '@/components/ui/Text';
+import type { CheatSheetParams, RootScreenProps } from '@/src/navigation/routes';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { SetupCode } from './SetupCode';
+import { SheetRow } from './SheetRow';
+import { useSheetScroll } from './useSheetScroll';
+
+function CheatSheetPage({ moduleId, rowId }: CheatSheetParams): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const module = catalog.getModule(moduleId);
+  const { sections } = catalog.getCheatSheet(moduleId);
+  const linkedSection = sections.find(({ rows }) => rows.some(({ id }) => id === rowId));
+  const [sectionId, setSectionId] = useState(linkedSection?.id);
+  const [revealedRowId, setRevealedRowId] = useState(rowId);
+  const contentStyle = useScrollContentStyle();
+  const {
+    scrollViewRef,
+    sectionRef,
+    revealedRowRef,
+    visibleHeight,
+    handleLayout,
+    handleScroll,
+    scrollToSectionStart,
+  } = useSheetScroll(revealedRowId);
+  const section = sections.find(({ id }) => id === sectionId) ?? sections[0];
+  if (!section) throw new Error(`Cheat sheet "${moduleId}" has no sections`);
+  const nextSection = sections[sections.indexOf(section) + 1];
+  const rowCount = sections.flatMap(({ rows }) => rows).length;
+
+  function selectSection(id: string): void {
+    setSectionId(id);
+    setRevealedRowId(undefined);
+    scrollToSectionStart();
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      stickyHeaderIndices={[1]}
+      scrollEventThrottle={16}
+      onLayout={(event) => handleLayout('viewport', event)}
+      onScroll={handleScroll}
+    >
+      <Column className="py-1" onLayout={(event) => handleLayout('cover', event)}>
+        <CoverBanner
+          module={module}
+          overline={t('reference.sheet.overline')}
+          title={module.title}
+          titleRole="heading"
+          className="rounded-card"
+        >
+          <Text variant="caption" color="onHero">
+            {t('reference.sheet.detail', { order: module.order, count: rowCount })}
+          </Text>
+        </CoverBanner>
+      </Column>
+      <View className="bg-background" onLayout={(event) => handleLayout('chips', event)}>
+        <ChipRow
+          label={t('reference.sheet.sections')}
+          chips={sections.map(({ id, title }) => ({ value: id, label: title }))}
+          value={section.id}
+          onChange={selectSection}
+        />
+      </View>
+      {/* Without minHeight, a short section would clamp the offset and move the chips. */}
+      <View ref={sectionRef} style={[contentStyle, { minHeight: visibleHeight }]}>
+        <Card className="px-1.5 py-1.5">
+          {section.setupCode !== undefined && <SetupCode code={section.setupCode} />}
+          {section.rows.map((row, index) => (
+            <SheetRow
+              key={row.id}
+              ref={row.id === revealedRowId ? revealedRowRef : undefined}
+              row={row}
+              setupCode={section.setupCode}
+              programName={t('reference.sheet.programName', { title: module.title })}
+              hasDivider={index > 0 || section.setupCode !== undefined}
+              isMarked={row.id === rowId}
+              onToggle={(isExpanded) => setRevealedRowId(isExpanded ? row.id : undefined)}
+            />
+          ))}
+        </Card>
+        {section.traps.length > 0 && (
+          <Callout title={t('reference.sheet.traps')} icon={TriangleAlert} tone="warning">
+            {section.traps.map((trap) => (
+              <InlineMarkdown key={trap} source={trap} variant="bodySmall" />
+            ))}
+          </Callout>
+        )}
+        {nextSection && (
+          <Button
+            label={t('reference.sheet.nextSection', { title: nextSection.title })}
+            variant="outline"
+            trailingIcon={ArrowRight}
+            onPress={() => selectSection(nextSection.id)}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+export function CheatSheetScreen({ route: { params } }: RootScreenProps<'CheatSheet'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('reference.title')}>
+        <SearchButton />
+      </StackHeader>
+      <CheatSheetPage key={`${params.moduleId} ${params.rowId}`} {...params} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { ProgramActions } from '@/components/code/ProgramActions';
+import { LessonLink } from '@/components/course/LessonLink';
+import { PressableScale } from '@/components/ui/PressableScale';
+import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
+import { createSnippetProgram } from '@/src/content/createSnippetProgram';
+import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { describeRow, RowSummary } from './RowSummary';
+
+/** The first function or method that is called, other than `print`. */
+const CALLEE_PATTERN = /\b(?!print\b)\w+(?=\()/;
+
+function RowLessonLink({ row: { code, lessonId } }: { row: CheatSheetRow }): ReactNode {
+  const { blocks } = useCatalog().getLesson(lessonId);
+  const callee = CALLEE_PATTERN.exec(code)?.[0];
+  const blockIndex = callee === undefined ? undefined : findTermBlockIndex(blocks, callee);
+  return <LessonLink lessonId={lessonId} blockIndex={blockIndex} />;
+}
+
+interface SheetRowProps {
+  ref?: Ref<View>;
+  row: CheatSheetRow;
+  setupCode: string | undefined;
+  programName: string;
+  hasDivider: boolean;
+  /** Outlines the row, which then starts expanded. */
+  isMarked: boolean;
+  onToggle: (isExpanded: boolean) => void;
+}
+
+/** Expands to the row's complete program and its lesson link. */
+export function SheetRow({
+  ref,
+  row,
+  setupCode,
+  programName,
+  hasDivider,
+  isMarked,
+  onToggle,
+}: SheetRowProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(isMarked);
+  const program = createSnippetProgram(row, setupCode);
+
+  function toggleExpanded(): void {
+    setIsExpanded(!isExpanded);
+    onToggle(!isExpanded);
+  }
+
+  return (
+    <View ref={ref}>
+      {hasDivider && <View className="mx-3 h-px bg-border" />}
+      {isMarked && (
+        <View className="absolute inset-x-0 -bottom-px top-0 rounded-xl border-2 border-primary-graphic" />
+      )}
+      <PressableScale
+        aria-label={describeRow(row, t)}
+        aria-expanded={isExpanded}
+        className="p-3"
+        pressedScale={0.98}
+        onPress={toggleExpanded}
+      >
+        <RowSummary row={row} isExpanded={isExpanded} />
+      </PressableScale>
+      {isExpanded && (
+        <View className="px-1.5">
+          <CodeBlock code={program}>
+            {row.stdin !== undefined && (
+              <CodeOutput label={t('content.code.input')} text={row.stdin} />
+            )}
+            <ProgramActions name={programName} code={program} stdin={row.stdin} />
+          </CodeBlock>
+          <View className="px-1.5">
+            <RowLessonLink row={row} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

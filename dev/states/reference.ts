@@ -1,0 +1,21 @@
+import type { AppStates } from './appState';
+
+const referenceRoute = { name: 'Reference' } as const;
+const guideRoute = { name: 'Guide', params: { guideId: 'planning-a-program' } } as const;
+const sheetRoute = { name: 'CheatSheet', params: { moduleId: 'lists' } } as const;
+
+export const REFERENCE_STATES: AppStates = {
+  'reference-sheets': { route: referenceRoute, expectedText: 'Module 7', isAudited: true },
+  'reference-guides': { route: referenceRoute, steps: ['Guides'] },
+  'reference-glossary': { route: referenceRoute, steps: ['Glossary'] },
+  'cheat-sheet': { route: sheetRoute, steps: ['Add and remove'] },
+  'cheat-sheet-traps': { route: sheetRoute, steps: ['Copy', 'Next: Loop', 'Next: Split and join'] },
+  'cheat-sheet-marked-row': {
+    route: { name: 'CheatSheet', params: { moduleId: 'lists', rowId: 'update-each' } },
+    expectedText: 'Lesson:',
+    isAudited: true,
+  },
+  guide: { route: guideRoute, expectedText: 'Back to the course', isAudited: true },
+  'guide-contents': { route: guideRoute, steps: ['Contents'], expectedText: 'In this guide' },
+  'guide-ending': { route: guideRoute, steps: ['Contents', 'Recap'] },
+};

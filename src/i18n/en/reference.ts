@@ -1,0 +1,27 @@
+export const reference = {
+  title: 'Reference',
+  tabs: { sheets: 'Cheat sheets', guides: 'Guides', glossary: 'Glossary' },
+  sheet: {
+    overline: 'Cheat sheet',
+    module: 'Module {{order}}',
+    detail_one: 'Module {{order}} · {{count}}\u00A0example',
+    detail_other: 'Module {{order}} · {{count}}\u00A0examples',
+    sections: 'Topics',
+    setup: 'Each line starts from',
+    changes: 'Changes {{name}}',
+    variable: '{{name}} is {{value}}',
+    result: 'Result: {{result}}',
+    variableResult: 'Differs each run',
+    traps: 'Watch out',
+    programName: '{{title}} cheat sheet',
+    nextSection: 'Next: {{title}}',
+  },
+  guide: {
+    overline: 'Guide',
+    bestAfter: 'Best after Module\u00A0{{order}}',
+    detail: '{{minutes}} min · Best after Module\u00A0{{order}}',
+    inThisGuide: 'In this guide',
+    nextGuide: 'Next guide',
+    backToCourse: 'Back to the course',
+  },
+} as const;
