@@ -6,6 +6,7 @@ import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHis
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
+import { PlacementScreen } from '@/components/features/placement/PlacementScreen';
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
 import { ProgramsScreen } from '@/components/features/programs/ProgramsScreen';
@@ -70,6 +71,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="TestAttempt" component={TestAttemptScreen} />
         <Stack.Screen name="TestResult" component={TestResultScreen} />
         <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
+        <Stack.Screen name="Placement" component={PlacementScreen} />
         <Stack.Screen name="Trace" component={TraceScreen} options={EDGE_SWIPE_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import type { Test } from '@/src/content/types';
-import { getTestAction } from '@/src/domain/testAttempts';
+import { getModuleRange, getTestAction } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -17,22 +17,17 @@ interface TestOfferProps {
   onOpen?: () => void;
 }
 
-/** Opens `test`. It names the modules covered, because the learner may not have finished them all. */
+/** Opens `test`, for which `isTestReady` must hold. */
 export function TestOffer({ test, onOpen }: TestOfferProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const status = useTestStatus(test);
   const { isPassed } = status;
-  const moduleOrders = test.moduleIds.map((moduleId) => catalog.getModule(moduleId).order);
   const title = t(`tests.offer.${getTestAction(status)}`, { order: test.order });
   const detail = isPassed
     ? t('tests.passed')
-    : t('tests.offer.coverage', {
-        count: moduleOrders.length,
-        first: Math.min(...moduleOrders),
-        last: Math.max(...moduleOrders),
-      });
+    : t('tests.offer.coverage', getModuleRange(catalog, test));
   return (
     <OutlinedLinkRow
       leading={<IconTile icon={isPassed ? Trophy : ClipboardCheck} tone="warning" />}

@@ -7,7 +7,7 @@ import type { Lesson } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 interface ContinueButtonProps {
-  /** `undefined` when the course is complete. */
+  /** `undefined` when every lesson is complete or known. */
   nextLesson: Lesson | undefined;
   onOpenLesson: (lessonId: string) => void;
   /** Called before the Projects tab opens. */

@@ -12,10 +12,12 @@ export {
   courseComplete,
   lastLessonOfCourse,
   lastLessonOfModule,
+  lastLessonOfSecondModule,
   longestLessonTitle,
 } from './learn';
 export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
+export { beginnerPlacement, expertPlacement, listsPlacement, placedAtLists } from './placement';
 export { keyboardOpen, oversizedProgram, pythonStartFails, pythonStartHangs } from './playground';
 export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
 export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
@@ -28,6 +30,7 @@ export {
 } from './settings';
 export { countdownTask, countdownTaskInLargestFont } from './tasks';
 export {
+  answeredRetake,
   failingAnswers,
   longQuestion,
   longTestHistory,
@@ -36,6 +39,7 @@ export {
   oneAttempt,
   passingAnswers,
   perfectAttempt,
+  perfectFinalTest,
   removedQuestion,
   skippedQuestions,
   unfinishedRetake,

@@ -55,6 +55,10 @@ export const lastLessonOfModule: Scenario = {
   seedDatabase: (transaction, services) => seedLessonProgress(transaction, services, 4),
 };
 
+export const lastLessonOfSecondModule: Scenario = {
+  seedDatabase: (transaction, services) => seedLessonProgress(transaction, services, 9),
+};
+
 export const lastLessonOfCourse: Scenario = {
   seedDatabase: (transaction, services) =>
     seedLessonProgress(transaction, services, services.catalog.lessons.length - 1),

@@ -1,5 +1,6 @@
 import { backfillAnswerEvents } from '@/src/database/backfillAnswerEvents';
 import { updateSettings } from '@/src/database/repositories/settings';
+import { placements } from '@/src/database/schema/placements';
 
 import { seedLearnerDailyHistory } from './daily';
 import { seedSolvedExercises } from './exercises';
@@ -22,6 +23,9 @@ export const learner: Scenario = {
     await seedLessonProgress(transaction, services, 33);
     await seedPrograms(transaction, services);
     await seedReminder(transaction);
+    await transaction
+      .insert(placements)
+      .values({ answers: [], level: 1, updatedAt: services.clock.getNow() });
   },
 };
 

@@ -2,6 +2,7 @@ import { createCatalog, type Catalog } from '@/src/content/catalog';
 import type { Transaction } from '@/src/database/database';
 import { testAttempts } from '@/src/database/schema/testAttempts';
 import type { Services } from '@/src/services/services';
+import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { seedLessonProgress } from './learn';
@@ -65,15 +66,22 @@ export function seedAttemptHistory(
 export async function seedAttemptInProgress(
   transaction: Transaction,
   { catalog, clock }: SeedServices,
-  progress: { testId: string; score: number; answeredCount: number; currentIndex: number },
+  progress: {
+    testId: string;
+    score: number;
+    answeredCount: number;
+    currentIndex: number;
+    hasShuffledOptions?: boolean;
+  },
 ): Promise<void> {
-  const { testId, score, answeredCount, currentIndex } = progress;
+  const { testId, score, answeredCount, currentIndex, hasShuffledOptions } = progress;
   await transaction.insert(testAttempts).values({
     id: `in-progress-${testId}`,
     testId,
     status: 'in_progress',
     startedAt: clock.getNow(),
     currentIndex,
+    hasShuffledOptions,
     questionIds: catalog.getTest(testId).questionIds,
     answers: createAnswers(catalog, testId, score).map((answer, index) =>
       index < answeredCount ? answer : null,
@@ -132,6 +140,20 @@ export const passingAnswers = createLastQuestionScenario(15);
 export const failingAnswers = createLastQuestionScenario(13);
 export const skippedQuestions = createLastQuestionScenario(15, 17);
 
+/** A retake of Test 1 is ready to submit, and is at its first question. */
+export const answeredRetake: Scenario = {
+  async seedDatabase(transaction, services) {
+    await oneAttempt.seedDatabase?.(transaction, services);
+    await seedAttemptInProgress(transaction, services, {
+      testId: 'first-steps',
+      score: 20,
+      answeredCount: 20,
+      currentIndex: 0,
+      hasShuffledOptions: true,
+    });
+  },
+};
+
 export const unfinishedRetake: Scenario = {
   async seedDatabase(transaction, services) {
     const result = { testId: 'first-steps', score: 15 };
@@ -144,11 +166,20 @@ export const unfinishedRetake: Scenario = {
   },
 };
 
-/** One lesson of Module 1 remains, and Test 1 is ready to submit. */
+/** One lesson of Module 2 remains, and Test 1 is ready to submit. */
 export const moduleTestAnswered: Scenario = {
   async seedDatabase(transaction, services) {
-    await seedLessonProgress(transaction, services, 4);
+    await seedLessonProgress(transaction, services, 9);
     await passingAnswers.seedDatabase?.(transaction, services);
+  },
+};
+
+/** Lesson 2 was opened yesterday, and the final test has since been answered perfectly. */
+export const perfectFinalTest: Scenario = {
+  async seedDatabase(transaction, services) {
+    const yesterday = subDays(services.clock.getNow(), 1);
+    await seedLessonProgress(transaction, { ...services, clock: { getNow: () => yesterday } }, 1);
+    await seedSubmittedAttempts(transaction, services, [{ testId: 'final-challenge', score: 20 }]);
   },
 };
 

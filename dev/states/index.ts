@@ -4,6 +4,7 @@ import { DRAWING_STATES } from './drawing';
 import { EXERCISE_STATES } from './exercises';
 import { FAILURE_STATES } from './failures';
 import { LEARN_STATES } from './learn';
+import { PLACEMENT_STATES } from './placement';
 import { PLAYGROUND_STATES } from './playground';
 import { PRACTICE_STATES } from './practice';
 import { PROGRAM_STATES } from './programs';
@@ -22,6 +23,7 @@ export const APP_STATES = {
   ...EXERCISE_STATES,
   ...FAILURE_STATES,
   ...LEARN_STATES,
+  ...PLACEMENT_STATES,
   ...PLAYGROUND_STATES,
   ...PRACTICE_STATES,
   ...PROGRAM_STATES,

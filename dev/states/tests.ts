@@ -34,7 +34,7 @@ export const TEST_STATES: AppStates = {
     scenario: 'failingAnswers',
     route: FIRST_TEST,
     steps: ['Submit'],
-    expectedText: 'Lessons to reread',
+    expectedText: 'Lessons to read',
     isAudited: true,
   },
   'tests-result-from-course': {
@@ -42,7 +42,7 @@ export const TEST_STATES: AppStates = {
     steps: ['Continue:', 'Mark complete', 'Resume Test 1', 'Submit'],
     expectedText: 'Back to the course',
   },
-  'tests-result-lessons-to-reread': {
+  'tests-result-lessons-to-read': {
     scenario: 'lowScore',
     route: REVIEW,
     steps: [(page) => page.getByRole('button', { name: 'Show all' }).scrollIntoViewIfNeeded()],

@@ -15,7 +15,7 @@ export interface AnswerEvent {
   itemId: string;
   lessonId: string;
   source: AnswerSource;
-  /** Null for a task's "Show me". With any other `source`, null means unknown. */
+  /** Null for a task's "Show me" and placement's "I don't know". Otherwise null means unknown. */
   response: AnswerResponse | null;
   isCorrect: boolean;
   answeredAt: Date;

@@ -10,8 +10,10 @@ export interface LessonProgress extends ReadingPosition {
 }
 
 export interface CourseProgress {
+  openedLessonIds: ReadonlySet<string>;
   completedLessonIds: ReadonlySet<string>;
   lastOpenedLesson: Lesson | undefined;
+  lastOpenedAt: Date | undefined;
   /** Incomplete lessons in course order from lastOpenedLesson on, then those before it. */
   remainingLessons: Lesson[];
 }
@@ -22,6 +24,7 @@ export function getCourseProgress(lessons: Lesson[], records: LessonProgress[]):
   const newestFirst = records
     .filter((record) => lessonIds.has(record.lessonId))
     .sort((left, right) => right.lastOpenedAt.getTime() - left.lastOpenedAt.getTime());
+  const openedLessonIds = new Set(newestFirst.map((record) => record.lessonId));
   const completedLessonIds = new Set(
     newestFirst.filter((record) => record.completed).map((record) => record.lessonId),
   );
@@ -30,7 +33,8 @@ export function getCourseProgress(lessons: Lesson[], records: LessonProgress[]):
   const remainingLessons = [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)].filter(
     (lesson) => !completedLessonIds.has(lesson.id),
   );
-  return { completedLessonIds, lastOpenedLesson, remainingLessons };
+  const lastOpenedAt = newestFirst[0]?.lastOpenedAt;
+  return { openedLessonIds, completedLessonIds, lastOpenedLesson, lastOpenedAt, remainingLessons };
 }
 
 export function countCompletedLessons(lessons: Lesson[], progress: CourseProgress): number {

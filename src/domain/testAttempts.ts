@@ -1,4 +1,6 @@
-import type { Question, Test } from '@/src/content/types';
+import type { Question } from '@/src/content/types';
+
+import { getOptionOrder } from './shuffle';
 
 export const QUESTION_COUNT = 20;
 
@@ -15,8 +17,13 @@ export interface AttemptProgress extends AttemptAnswers {
   currentIndex: number;
 }
 
-export interface AttemptInProgress extends AttemptProgress {
+interface AttemptShuffle {
   id: string;
+  /** True for a retake. */
+  hasShuffledOptions: boolean;
+}
+
+export interface AttemptInProgress extends AttemptProgress, AttemptShuffle {
   testId: string;
 }
 
@@ -28,7 +35,7 @@ export interface AttemptScore {
 }
 
 export interface AttemptResult {
-  attempt: AttemptScore & AttemptAnswers;
+  attempt: AttemptScore & AttemptAnswers & AttemptShuffle;
   isBestScore: boolean;
 }
 
@@ -78,6 +85,14 @@ export function getCurrentQuestionId({ questionIds, currentIndex }: AttemptProgr
   return questionId;
 }
 
+/** Returns `undefined` for the source order. */
+export function getAttemptOptionOrder(
+  attempt: AttemptShuffle,
+  question: Question,
+): number[] | undefined {
+  return attempt.hasShuffledOptions ? getOptionOrder(question, attempt.id) : undefined;
+}
+
 /** Omits the questions that `findQuestion` does not know, which a newer bundle has removed. */
 export function gradeAnswers(
   { questionIds, answers }: AttemptAnswers,
@@ -117,46 +132,7 @@ export function countMistakesByLesson(gradedAnswers: GradedAnswer[]): LessonMist
     .sort((first, second) => second.mistakeCount - first.mistakeCount);
 }
 
-export interface TestStatus {
-  test: Test;
-  summary?: TestSummary;
-  attemptInProgress?: AttemptInProgress;
-  isPassed: boolean;
-}
-
 export interface TestsOverview {
   summaries: TestSummary[];
   attemptsInProgress: AttemptInProgress[];
-}
-
-export function getTestStatus(test: Test, overview: TestsOverview): TestStatus {
-  const summary = overview.summaries.find(({ testId }) => testId === test.id);
-  return {
-    test,
-    summary,
-    attemptInProgress: overview.attemptsInProgress.find(({ testId }) => testId === test.id),
-    isPassed: summary !== undefined && isPassingScore(summary.bestScore),
-  };
-}
-
-/** Returns what opening the test does. */
-export function getTestAction({
-  summary,
-  attemptInProgress,
-}: TestStatus): 'start' | 'resume' | 'retake' {
-  if (attemptInProgress) return 'resume';
-  return summary ? 'retake' : 'start';
-}
-
-/** Returns the first test in progress, or else the first that has not been passed. */
-export function findSuggestedTest(statuses: TestStatus[]): Test | undefined {
-  const status =
-    statuses.find(({ attemptInProgress }) => attemptInProgress) ??
-    statuses.find(({ isPassed }) => !isPassed);
-  return status?.test;
-}
-
-/** Returns the first of `tests` that covers `moduleId`. */
-export function findModuleTest(tests: Test[], moduleId: string): Test | undefined {
-  return tests.find(({ moduleIds }) => moduleIds.includes(moduleId));
 }

@@ -4,6 +4,7 @@ export const RESOURCES = [
   'lessonProgress',
   'lessonAnswers',
   'testAttempts',
+  'levelEvidence',
   'daily',
   'programs',
   'programVersions',

@@ -1,6 +1,7 @@
 import { dailyStatusQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
 import { solvedExerciseIdsQuery } from './exerciseProgress';
+import { levelEvidenceQuery } from './learnerLevel';
 import { lessonProgressQuery } from './lessonProgress';
 import { practiceCardsQuery } from './practiceCards';
 import { settingsQuery } from './settings';
@@ -10,6 +11,7 @@ import { testsOverviewQuery } from './testAttempts';
 export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   settingsQuery,
   lessonProgressQuery,
+  levelEvidenceQuery,
   solvedExerciseIdsQuery,
   dailyStatusQuery,
   practiceCardsQuery,

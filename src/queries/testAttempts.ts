@@ -13,13 +13,8 @@ import {
   type AttemptPosition,
 } from '@/src/database/repositories/testAttempts';
 import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
-import {
-  getTestStatus,
-  type AttemptResult,
-  type AttemptScore,
-  type TestsOverview,
-  type TestStatus,
-} from '@/src/domain/testAttempts';
+import type { AttemptResult, AttemptScore, TestsOverview } from '@/src/domain/testAttempts';
+import { getTestStatus, type TestStatus } from '@/src/domain/testStatus';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
@@ -90,10 +85,10 @@ export function useSubmitAttempt(): DatabaseMutation<string> {
   const { findQuestion } = useCatalog();
   return useDatabaseMutation(
     (transaction, attemptId, now) => submitAttempt(transaction, { attemptId, findQuestion }, now),
-    ['testAttempts', 'practiceCards'],
+    ['testAttempts', 'levelEvidence', 'practiceCards'],
   );
 }
 
 export function useDeleteAttempt(): DatabaseMutation<string> {
-  return useDatabaseMutation(deleteAttempt, ['testAttempts']);
+  return useDatabaseMutation(deleteAttempt, ['testAttempts', 'levelEvidence']);
 }

@@ -87,6 +87,20 @@ test.describe('on a small phone', () => {
     await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
   });
 
+  test('shows the midnight notice in the viewport, and does not move Check answer', async ({
+    page,
+  }) => {
+    const checkButton = page.getByRole('button', { name: 'Check answer' });
+    await page.getByRole('radio').last().tap();
+    await expect(checkButton).toBeInViewport({ ratio: 1 });
+    const initialBox = await checkButton.boundingBox();
+
+    await page.clock.setSystemTime(await page.evaluate(() => new Date().setHours(24, 0)));
+
+    await expect(page.getByText('A new day has started')).toBeInViewport({ ratio: 1 });
+    expect(await checkButton.boundingBox()).toEqual(initialBox);
+  });
+
   test('scrolls Check answer into view after a tap on the last option', async ({ page }) => {
     await page.getByRole('radio').last().tap();
 

@@ -17,11 +17,23 @@ function waitForQuestion(page: Page, questionNumber: number) {
   return page.getByRole('button', { name: new RegExp(`^${questionNumber}/20,`) }).waitFor();
 }
 
+/** Finds an option of Test 1 by its text, because a retake shuffles the options. */
+function getOption(page: Page, questionIndex: number, optionIndex: number) {
+  const { options, optionFormat } = catalog.getQuestion(
+    catalog.getTest('first-steps').questionIds[questionIndex],
+  );
+  const text =
+    optionFormat === 'code' ? options[optionIndex] : stripInlineMarkdown(options[optionIndex]);
+  return ['A', 'B', 'C', 'D']
+    .map((letter) => page.getByRole('radio', { name: `${letter}: ${text}`, exact: true }))
+    .reduce((union, locator) => union.or(locator));
+}
+
 /** Chooses each of `answers` from question 1 on, and presses Next after all but question 20. */
 async function chooseAnswers(page: Page, answers: number[]) {
   for (const [index, answer] of answers.entries()) {
     await waitForQuestion(page, index + 1);
-    await page.getByRole('radio').nth(answer).tap();
+    await getOption(page, index, answer).tap();
     if (index < 19) await tapButton(page, 'Next');
   }
 }
@@ -43,7 +55,9 @@ test(
     await expect(page.getByText('Passed', { exact: true }).filter({ visible: true })).toBeVisible();
     for (const questionId of catalog.getTest('first-steps').questionIds) {
       const { explanation } = catalog.getQuestion(questionId);
-      await expect(page.getByText(stripInlineMarkdown(explanation))).toBeVisible();
+      const explanationText = page.getByText(stripInlineMarkdown(explanation));
+      await explanationText.scrollIntoViewIfNeeded();
+      await expect(explanationText).toBeInViewport();
     }
   },
 );

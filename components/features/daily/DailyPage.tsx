@@ -1,5 +1,4 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,14 +10,14 @@ import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
 import { useRecordDailyAnswer } from '@/src/queries/daily';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { DailyResult } from './DailyResult';
-import { NewDayNotice } from './NewDayNotice';
+import { DiscardedSelectionNotice } from './DiscardedSelectionNotice';
+import { LessonRecap } from './LessonRecap';
 import type { DailyPageController } from './useDailyPage';
 
 interface DailyPageProps {
@@ -43,6 +42,8 @@ export function DailyPage({
   const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
   const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
   const { containerRef, chosenOptionRef } = useChosenOptionScroll(scrollViewRef, selectedIndex);
+  // The recap stays after the answer, because removing it would shift the options.
+  const [wasUnanswered] = useState(entry === undefined);
   const catalog = useCatalog();
   const question = entry
     ? catalog.findQuestion(entry.questionId)
@@ -68,15 +69,12 @@ export function DailyPage({
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <View ref={containerRef} className="gap-3">
-        {isSelectionDiscarded && (
-          <NewDayNotice>
-            <Text variant="bodySmall">{t('daily.newDay.discardedSelection')}</Text>
-          </NewDayNotice>
-        )}
+        {isSelectionDiscarded && <DiscardedSelectionNotice />}
         <SectionLabel
           label={t(isToday ? 'daily.todaysQuestion' : 'daily.yesterdaysQuestion')}
           trailing={<DifficultyBadge difficulty={question.difficulty} />}
         />
+        {(wasUnanswered || !entry) && <LessonRecap lessonId={question.lessonId} />}
         <QuestionCard
           question={question}
           chosenIndex={entry?.chosenIndex ?? selectedIndex}
@@ -106,19 +104,6 @@ export function DailyPage({
             currentStreak={currentStreak}
           />
         </View>
-      )}
-      {/* It appears without a tap, so it comes last, where it causes no layout shift. */}
-      {!isToday && (
-        <NewDayNotice
-          action={
-            <TextButton
-              icon={ArrowRight}
-              color="info"
-              label={t('daily.newDay.showToday')}
-              onPress={page.showToday}
-            />
-          }
-        />
       )}
     </ScreenScrollView>
   );

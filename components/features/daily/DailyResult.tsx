@@ -1,10 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Flame from 'lucide-react-native/icons/flame';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { Callout } from '@/components/ui/Callout';
+import { IconTile } from '@/components/ui/IconTile';
+import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
@@ -12,6 +15,8 @@ import { countHoursUntilNextQuestion } from '@/src/domain/daily';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSettings } from '@/src/queries/settings';
 import { useClockValue } from '@/src/services/useClockValue';
+
+const PRACTICE_ITEM_COUNT = 3;
 
 interface DailyResultProps {
   question: Question;
@@ -36,6 +41,14 @@ export function DailyResult({
         isCorrect={isCorrect}
         explanation={question.explanation}
         lessonId={question.lessonId}
+      />
+      <OutlinedLinkRow
+        leading={<IconTile icon={Repeat} tone="accent" />}
+        title={t('daily.practice.title')}
+        detail={t('daily.practice.detail')}
+        onPress={() =>
+          navigation.navigate('PracticeRound', { type: 'level', itemCount: PRACTICE_ITEM_COUNT })
+        }
       />
       <Callout
         icon={Flame}

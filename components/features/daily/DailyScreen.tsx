@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
@@ -12,6 +13,7 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 
 import { DailyPage } from './DailyPage';
+import { NewDayBanner } from './NewDayBanner';
 import { useDailyPage } from './useDailyPage';
 
 export function DailyScreen(): ReactNode {
@@ -35,14 +37,17 @@ export function DailyScreen(): ReactNode {
           onPress={() => navigation.navigate('DailyHistory')}
         />
       </TabHeader>
-      <DailyPage
-        key={page.date}
-        page={page}
-        entry={status.recentEntries.find((entry) => entry.date === page.date)}
-        isToday={isToday}
-        currentStreak={currentStreak}
-        onAnswered={(streak) => setMilestone(isStreakMilestone(streak) ? streak : null)}
-      />
+      <View className="flex-1">
+        <DailyPage
+          key={page.date}
+          page={page}
+          entry={status.recentEntries.find((entry) => entry.date === page.date)}
+          isToday={isToday}
+          currentStreak={currentStreak}
+          onAnswered={(streak) => setMilestone(isStreakMilestone(streak) ? streak : null)}
+        />
+        {!isToday && <NewDayBanner onPress={page.showToday} />}
+      </View>
       {milestone !== null && (
         <Dialog
           isCelebration

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -11,8 +12,21 @@ export function ContinueCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
-  const { lastOpenedLesson, remainingLessons } = useCourseProgress();
-  const lesson = remainingLessons[0];
+  const { lastOpenedLesson, remainingLessons, completedLessonIds } = useCourseProgress();
+  const lesson = useLearnerLevel().nextLesson;
+
+  if (!lesson && remainingLessons.length > 0) {
+    return (
+      <HeroCard
+        pose="success"
+        overline={t('learn.continueCard.knownOverline')}
+        title={t('learn.continueCard.finishedTitle')}
+        detail={t('learn.continueCard.knownDetail')}
+        actionLabel={t('learn.continueCard.openProjects')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'ProjectsTab' })}
+      />
+    );
+  }
 
   if (!lesson) {
     return (
@@ -33,13 +47,16 @@ export function ContinueCard(): ReactNode {
     onPress: () => navigation.navigate('Lesson', { lessonId: lesson.id }),
   };
 
-  if (!lastOpenedLesson) {
+  if (
+    !lastOpenedLesson ||
+    (lesson !== lastOpenedLesson && !completedLessonIds.has(lastOpenedLesson.id))
+  ) {
     return (
       <HeroCard
         {...lessonProps}
         overline={module.title}
-        detail={t('learn.continueCard.startDetail')}
-        actionLabel={t('learn.continueCard.start')}
+        detail={t(`learn.continueCard.${module.order === 1 ? 'startDetail' : 'levelDetail'}`)}
+        actionLabel={t('learn.continueCard.start', { order: module.order })}
       />
     );
   }

@@ -11,6 +11,7 @@ import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Lesson } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useClockValue } from '@/src/services/useClockValue';
@@ -41,8 +42,11 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
   const dateLabel = useClockValue(formatWeekdayDate);
   const dayPeriod = useClockValue(getDayPeriod);
   const { lastOpenedLesson, remainingLessons } = useCourseProgress();
-  // The first remaining lesson is on the Continue card.
-  const upNextLessons = remainingLessons.slice(1, 1 + UP_NEXT_COUNT);
+  const { nextLesson } = useLearnerLevel();
+  // nextLesson is on the Continue card.
+  const upNextLessons = nextLesson
+    ? remainingLessons.slice(remainingLessons.indexOf(nextLesson) + 1).slice(0, UP_NEXT_COUNT)
+    : [];
 
   return (
     <Screen hasHeaderGradient>

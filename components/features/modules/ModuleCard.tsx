@@ -8,8 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
 import { countCompletedLessons } from '@/src/domain/progress';
-import { findModuleTest } from '@/src/domain/testAttempts';
+import { findReadyTest } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -20,8 +21,9 @@ export function ModuleCard({ module }: { module: Module }): ReactNode {
   const catalog = useCatalog();
   const progress = useCourseProgress();
   const lessons = catalog.getModuleLessons(module.id);
-  const moduleTest = findModuleTest(catalog.tests, module.id);
-  const currentLesson = progress.remainingLessons[0];
+  const level = useLearnerLevel();
+  const moduleTest = findReadyTest(catalog.tests, module.id, level);
+  const currentLesson = level.nextLesson;
   const [isExpanded, setIsExpanded] = useState(module.id === currentLesson?.moduleId);
   const completedCount = countCompletedLessons(lessons, progress);
 

@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ModuleCard } from './ModuleCard';
@@ -16,9 +16,9 @@ import { ModuleCard } from './ModuleCard';
 export function ModulesScreen(): ReactNode {
   const { t } = useTranslation();
   const { modules } = useCatalog();
-  const progress = useCourseProgress();
+  const { nextLesson } = useLearnerLevel();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollTargetIdRef = useRef(progress.remainingLessons[0]?.moduleId);
+  const scrollTargetIdRef = useRef(nextLesson?.moduleId);
 
   function handleModuleLayout(moduleId: string, y: number): void {
     if (moduleId !== scrollTargetIdRef.current) return;

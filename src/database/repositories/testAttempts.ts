@@ -57,6 +57,11 @@ export async function openAttempt(
       .where(eq(testAttempts.id, attempt.id));
     return;
   }
+  const earlierAttempts = await transaction
+    .select({ id: testAttempts.id })
+    .from(testAttempts)
+    .where(eq(testAttempts.testId, test.id))
+    .limit(1);
   await transaction.insert(testAttempts).values({
     id: newAttemptId,
     testId: test.id,
@@ -65,6 +70,7 @@ export async function openAttempt(
     currentIndex: 0,
     questionIds: test.questionIds,
     answers: test.questionIds.map(() => null),
+    hasShuffledOptions: earlierAttempts.length > 0,
   });
 }
 

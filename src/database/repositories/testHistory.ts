@@ -30,9 +30,9 @@ export async function listAttemptScores(
 }
 
 export async function getAttemptResult(reader: Reader, attemptId: string): Promise<AttemptResult> {
-  const { questionIds, answers } = testAttempts;
+  const { questionIds, answers, hasShuffledOptions } = testAttempts;
   const [attempt] = await reader
-    .select({ ...SCORE_COLUMNS, questionIds, answers })
+    .select({ ...SCORE_COLUMNS, questionIds, answers, hasShuffledOptions })
     .from(testAttempts)
     .where(and(eq(testAttempts.id, attemptId), IS_SUBMITTED));
   if (!attempt) throw new Error(`attemptId "${attemptId}" matches no submitted attempt`);

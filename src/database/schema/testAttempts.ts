@@ -14,6 +14,7 @@ export const testAttempts = sqliteTable(
     currentIndex: integer().notNull(),
     answers: text({ mode: 'json' }).$type<(number | null)[]>().notNull(),
     questionIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    hasShuffledOptions: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('test_attempts_in_progress')

@@ -9,6 +9,14 @@ export const daily = {
   nextQuestion_one: 'A new question arrives in about an hour.',
   nextQuestion_other: 'A new question arrives in about {{count}} hours.',
   setReminder: 'Set a daily reminder',
+  recap: {
+    title: 'New to you? Here is the idea',
+    collapsedTitle: 'New to you?',
+    expand: 'Show the idea first',
+    readLesson: 'Read “{{title}}”',
+    streakNote: 'Any answer keeps your streak.',
+  },
+  practice: { title: 'Try three more', detail: 'Questions at your level' },
   newDay: {
     title: 'A new day has started',
     showToday: 'Show today’s question',

@@ -6,6 +6,7 @@ export { drawing } from './drawing';
 export { editor } from './editor';
 export { exercises } from './exercises';
 export { learn } from './learn';
+export { placement } from './placement';
 export { playground } from './playground';
 export { practice } from './practice';
 export { programs } from './programs';

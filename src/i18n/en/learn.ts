@@ -12,7 +12,8 @@ export const learn = {
   },
   continueCard: {
     startDetail: 'No experience needed',
-    start: 'Start Module 1',
+    levelDetail: 'Suggested for your level',
+    start: 'Start Module {{order}}',
     continueOverline: 'Continue · Module {{order}}',
     continueDetail: 'Lesson {{order}} of {{total}} · {{minutes}} min',
     continue: 'Continue',
@@ -23,6 +24,9 @@ export const learn = {
     finishedTitle: 'You know Python',
     finishedDetail: 'All {{count}} lessons done',
     review: 'Review',
+    knownOverline: 'Ahead of the course',
+    knownDetail: 'Now build something',
+    openProjects: 'See projects',
   },
   modules: {
     title: 'Modules',

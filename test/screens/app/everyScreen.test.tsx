@@ -35,6 +35,7 @@ const ROUTES: Record<ScreenName, AppRoute> = {
   TestAttempt: { name: 'TestAttempt', params: { testId: 'first-steps' } },
   TestResult: { name: 'TestResult', params: { attemptId: 'attempt-0' } },
   TestHistory: { name: 'TestHistory' },
+  Placement: { name: 'Placement' },
   DailyHistory: { name: 'DailyHistory' },
   ProjectDetail: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } },
   Practice: { name: 'Practice' },

@@ -35,6 +35,38 @@ describe('Daily', () => {
     expect(screen.getByRole('link', { name: 'Lesson: Comments' })).toBeVisible();
   });
 
+  it('shows the recap of an incomplete lesson, with a look-up link', async () => {
+    await renderDaily();
+
+    // Jest's window has a font scale of 2, so the recap starts collapsed.
+    await pressButton('Show the idea first');
+    await pressByRole('link', 'Read “Comments”');
+
+    expect(screen.getByText('Any answer keeps your streak.')).toBeVisible();
+    expect(onNavigate).toHaveBeenLastCalledWith({
+      name: 'Lesson',
+      params: { lessonId: 'comments', isLookup: true },
+    });
+  });
+
+  it('shows no recap of a completed lesson', async () => {
+    await renderDaily('lastLessonOfModule');
+
+    expect(screen.queryByText(/^New to you/)).toBeNull();
+  });
+
+  it('offers three more questions after the answer', async () => {
+    await renderDaily();
+    await answerDaily('A: Right');
+
+    await pressButton(/^Try three more/);
+
+    expect(onNavigate).toHaveBeenLastCalledWith({
+      name: 'PracticeRound',
+      params: { type: 'level', itemCount: 3 },
+    });
+  });
+
   it('shows the extended streak after an answer', async () => {
     await renderDaily('activeStreak');
 

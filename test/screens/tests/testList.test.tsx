@@ -27,6 +27,13 @@ describe('Tests tab', () => {
     expect(screen.getByText('In progress · question 8 of 20')).toBeVisible();
   });
 
+  it('shows how many modules of each test are done', async () => {
+    await renderScreen(TestsScreen, { scenario: 'learner' });
+
+    expect(screen.getByText('Modules 5–6 done')).toBeVisible();
+    expect(screen.getByText('Modules 1–18 · 6/18 done')).toBeVisible();
+  });
+
   it('counts the passed tests that the bundle has', async () => {
     const services = await renderComponent(null, { scenario: 'learner' });
     const catalog = createCatalog({ ...services.catalog, tests: services.catalog.tests.slice(1) });
@@ -38,8 +45,11 @@ describe('Tests tab', () => {
 });
 
 describe('test offer', () => {
-  it('opens the test from the dialog of a completed module', async () => {
-    await renderApp({ services: createSampleLessonServices(), scenario: 'lastLessonOfModule' });
+  it('opens the test from the summary of its last module', async () => {
+    await renderApp({
+      services: createSampleLessonServices(),
+      scenario: 'lastLessonOfSecondModule',
+    });
     await pressButton(/^Continue:/);
     await pressButton('Mark complete');
 

@@ -11,6 +11,7 @@ import {
   saveScrollPosition,
   setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
+import { recordPlacementAnswer } from '@/src/database/repositories/placements';
 import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import { deleteProgramFile, replaceProgramFiles } from '@/src/database/repositories/programFiles';
 import {
@@ -80,6 +81,11 @@ const WRITES = [
   [submitAttempt, { attemptId, findQuestion: catalog.findQuestion }, now],
   [deleteAttempt, attemptId],
   [deleteAttempt, 'attempt-1'],
+  [
+    recordPlacementAnswer,
+    { placement: { id: 2, answers: [], level: 1 }, answer: { question, chosenIndex: null } },
+    now,
+  ],
   [recordDailyAnswer, { date: '2027-01-08', question, chosenIndex: 1 }, now],
   [recordMistakes, ['first', 'second'], now],
   [recordPracticeAnswer, { question, chosenIndex: 0 }, now],

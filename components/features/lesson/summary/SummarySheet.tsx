@@ -9,8 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { Lesson } from '@/src/content/types';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
-import { findModuleTest } from '@/src/domain/testAttempts';
+import { findReadyTest } from '@/src/domain/testStatus';
 import type { SummaryMode } from '@/src/navigation/routes';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -42,12 +43,13 @@ export function SummarySheet({
   const { t } = useTranslation();
   const { tests, getModule } = useCatalog();
   const { remainingLessons } = useCourseProgress();
+  const level = useLearnerLevel();
   const module = getModule(lesson.moduleId);
   const remainingCount = remainingLessons.filter(({ moduleId }) => moduleId === module.id).length;
   const isOffer = mode === 'offer';
   const isModuleComplete = remainingCount === 0;
   const isCourseComplete = remainingLessons.length === 0;
-  const test = isCourseComplete ? tests.at(-1) : findModuleTest(tests, module.id);
+  const test = isCourseComplete ? tests.at(-1) : findReadyTest(tests, module.id, level);
 
   return (
     <Sheet hasConfetti={mode === 'completion' && isModuleComplete} onDismiss={onDismiss}>
@@ -78,7 +80,7 @@ export function SummarySheet({
           </>
         ) : (
           <ContinueButton
-            nextLesson={remainingLessons[0]}
+            nextLesson={level.nextLesson}
             onOpenLesson={onOpenLesson}
             onLeave={onDismiss}
           />

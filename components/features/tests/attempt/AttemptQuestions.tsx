@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Test } from '@/src/content/types';
 import {
+  getAttemptOptionOrder,
   getCurrentQuestionId,
   QUESTION_COUNT,
   type AttemptInProgress,
@@ -60,6 +61,7 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
         </Text>
         <QuestionCard
           question={question}
+          optionOrder={getAttemptOptionOrder(attempt, question)}
           chosenIndex={attempt.answers[currentIndex] ?? null}
           isRevealed={false}
           onChoose={(chosenIndex) =>

@@ -1,22 +1,35 @@
+import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DifficultyBadge } from '@/components/course/DifficultyBadge';
-import { DIFFICULTY_TONES } from '@/components/course/difficultyTones';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { TintedView } from '@/components/ui/TintedView';
-import { getTestAction, QUESTION_COUNT, type TestStatus } from '@/src/domain/testAttempts';
+import { QUESTION_COUNT } from '@/src/domain/testAttempts';
+import { getTestAction, type TestStatus } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { TONES } from '@/src/theme/tones';
+import { useCatalog } from '@/src/services/useCatalog';
 
 import { formatTestSummary } from '../formatters';
 import { PassedBadge } from '../PassedBadge';
+import { TestCover } from './TestCover';
+
+function ReadinessBadge({ unknownModuleId }: { unknownModuleId: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  if (unknownModuleId === undefined) {
+    return <Badge icon={Check} tone="primary" label={t('tests.list.ready')} />;
+  }
+  const { order } = catalog.getModule(unknownModuleId);
+  return <Badge tone="neutral" label={t('tests.list.notReady', { order })} />;
+}
 
 interface TestCardProps extends TestStatus {
+  completedModuleCount: number;
+  /** The last module of the test that the learner does not know yet. */
+  unknownModuleId: string | undefined;
   /** Gives this card the screen's one filled button. */
   isSuggested: boolean;
 }
@@ -26,7 +39,6 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
   const { test, summary, attemptInProgress, isPassed, isSuggested } = props;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const tone = DIFFICULTY_TONES[test.difficulty];
   const action = t(`tests.actions.${getTestAction(props)}`);
 
   const detailLines: string[] = [];
@@ -37,22 +49,14 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
   if (summary) detailLines.push(formatTestSummary(t, summary));
 
   return (
-    <Card className="gap-2">
-      <ListRow
-        leading={
-          <TintedView tone={tone} className="h-11 w-11 items-center justify-center rounded-tile">
-            <Text variant="label" font="extrabold" color={TONES[tone].foreground} isScaleLimited>
-              {test.order}
-            </Text>
-          </TintedView>
-        }
-        title={test.title}
-        detail={detailLines.join('\n') || t('tests.list.noAttempts', { total: QUESTION_COUNT })}
-      />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
-          <DifficultyBadge difficulty={test.difficulty} />
-          {isPassed && <PassedBadge />}
+    <Card className="px-0 py-0">
+      <TestCover test={test} completedModuleCount={props.completedModuleCount} />
+      <View className="flex-row items-center gap-2 py-3.5 pl-[18px] pr-3.5">
+        <View className="flex-1 items-start gap-1.5">
+          <Text variant="bodySmall">
+            {detailLines.join('\n') || t('tests.list.noAttempts', { total: QUESTION_COUNT })}
+          </Text>
+          {isPassed ? <PassedBadge /> : <ReadinessBadge unknownModuleId={props.unknownModuleId} />}
         </View>
         <Button
           size="small"

@@ -6,8 +6,9 @@ import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { findSuggestedTest } from '@/src/domain/testAttempts';
+import { findLastUnknownModuleId, findSuggestedTest } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useTestStatuses } from '@/src/queries/testAttempts';
 
 import { TestCard } from './TestCard';
@@ -16,7 +17,8 @@ export function TestsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const statuses = useTestStatuses();
-  const suggestedTest = findSuggestedTest(statuses);
+  const level = useLearnerLevel();
+  const suggestedTest = findSuggestedTest(statuses, level);
   const passedCount = statuses.filter(({ isPassed }) => isPassed).length;
   return (
     <Screen hasHeaderGradient>
@@ -32,7 +34,15 @@ export function TestsScreen(): ReactNode {
       </TabHeader>
       <ScreenScrollView>
         {statuses.map((status) => (
-          <TestCard key={status.test.id} {...status} isSuggested={status.test === suggestedTest} />
+          <TestCard
+            key={status.test.id}
+            {...status}
+            completedModuleCount={
+              status.test.moduleIds.filter((id) => level.completedModuleIds.has(id)).length
+            }
+            unknownModuleId={findLastUnknownModuleId(status.test, level)}
+            isSuggested={status.test === suggestedTest}
+          />
         ))}
       </ScreenScrollView>
     </Screen>

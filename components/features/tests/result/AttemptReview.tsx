@@ -1,36 +1,41 @@
 import Info from 'lucide-react-native/icons/info';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { Callout } from '@/components/ui/Callout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { gradeAnswers, isPassingScore, QUESTION_COUNT } from '@/src/domain/testAttempts';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { BackToCourseCard } from './BackToCourseCard';
-import { LessonsToReread } from './LessonsToReread';
+import { LessonsToRead } from './LessonsToRead';
 import { ReviewCard } from './ReviewCard';
 import { ScoreCard, type ScoreCardProps } from './ScoreCard';
 
-/** The cards in the first frame. The others follow in a background render. */
-const INITIAL_CARD_COUNT = 2;
-
-export function AttemptReview(props: ScoreCardProps): ReactNode {
+export function AttemptReview(props: Omit<ScoreCardProps, 'readingVerb'>): ReactNode {
   const { attempt } = props;
   const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const { openedLessonIds } = useCourseProgress();
   const [filter, setFilter] = useState<'all' | 'incorrect'>('all');
-  const cardLimit = useDeferredValue(QUESTION_COUNT, INITIAL_CARD_COUNT);
   const gradedAnswers = gradeAnswers(attempt, useCatalog().findQuestion);
   const mistakes = gradedAnswers.filter(({ isCorrect }) => !isCorrect);
   const removedCount = QUESTION_COUNT - gradedAnswers.length;
   const hasMistakes = mistakes.length > 0;
-  return (
-    <ScreenScrollView>
-      <ScoreCard {...props} />
+  const areLessonsOpened = mistakes.every(({ question }) => openedLessonIds.has(question.lessonId));
+  const readingVerb = areLessonsOpened ? 'reread' : 'read';
+
+  const header = (
+    <View className="gap-3">
+      <ScoreCard {...props} readingVerb={readingVerb} />
       <BackToCourseCard />
-      {hasMistakes && !isPassingScore(attempt.score) && <LessonsToReread mistakes={mistakes} />}
+      {hasMistakes && !isPassingScore(attempt.score) && (
+        <LessonsToRead mistakes={mistakes} readingVerb={readingVerb} />
+      )}
       {removedCount > 0 && (
         <Callout icon={Info} tone="info" title={t('tests.result.removedTitle')}>
           <Text variant="bodySmall">{t('tests.result.removed', { count: removedCount })}</Text>
@@ -50,9 +55,20 @@ export function AttemptReview(props: ScoreCardProps): ReactNode {
           onChange={setFilter}
         />
       )}
-      {(filter === 'all' ? gradedAnswers : mistakes).slice(0, cardLimit).map((answer) => (
-        <ReviewCard key={answer.index} {...answer} />
-      ))}
-    </ScreenScrollView>
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={filter === 'all' ? gradedAnswers : mistakes}
+      keyExtractor={({ question }) => question.id}
+      renderItem={({ item }) => <ReviewCard attempt={attempt} {...item} />}
+      ListHeaderComponent={header}
+      contentContainerStyle={contentStyle}
+      // A card is over half as tall as a phone's screen.
+      initialNumToRender={1}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 
 function usePreviousRouteName(): string | undefined {
   const { key } = useRoute();
@@ -21,7 +21,7 @@ export function BackToCourseCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const previousRouteName = usePreviousRouteName();
-  const [nextLesson] = useCourseProgress().remainingLessons;
+  const { nextLesson } = useLearnerLevel();
   if (previousRouteName !== 'Lesson' && previousRouteName !== 'Modules') return null;
 
   function openCourse(): void {

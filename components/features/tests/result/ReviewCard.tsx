@@ -10,14 +10,21 @@ import { QuestionCard } from '@/components/question/QuestionCard';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { GradedAnswer } from '@/src/domain/testAttempts';
+import {
+  getAttemptOptionOrder,
+  type AttemptResult,
+  type GradedAnswer,
+} from '@/src/domain/testAttempts';
+
+type ReviewCardProps = GradedAnswer & Pick<AttemptResult, 'attempt'>;
 
 export const ReviewCard = memo(function ReviewCard({
+  attempt,
   index,
   question,
   chosenIndex,
   isCorrect,
-}: GradedAnswer): ReactNode {
+}: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="gap-3 pb-2">
@@ -33,6 +40,7 @@ export const ReviewCard = memo(function ReviewCard({
         isRevealed
         isCondensed
         question={question}
+        optionOrder={getAttemptOptionOrder(attempt, question)}
         chosenIndex={chosenIndex}
         stemVariant="label"
       />

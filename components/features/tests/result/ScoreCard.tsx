@@ -18,6 +18,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { PassedBadge } from '../PassedBadge';
+import type { ReadingVerb } from './LessonsToRead';
 import { ScoreRing } from './ScoreRing';
 import { useCountUp } from './useCountUp';
 
@@ -26,6 +27,7 @@ const NEAR_PASS_SCORE = PASS_SCORE - 2;
 export interface ScoreCardProps extends AttemptResult {
   /** True directly after Submit, and false for an attempt opened from History. */
   isNewResult: boolean;
+  readingVerb: ReadingVerb;
 }
 
 function getOutcome(score: number): 'perfect' | 'passed' | 'nearPass' | 'failed' {
@@ -38,6 +40,7 @@ export function ScoreCard({
   attempt: { testId, score },
   isBestScore,
   isNewResult,
+  readingVerb,
 }: ScoreCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
@@ -52,7 +55,10 @@ export function ScoreCard({
   });
   const outcomeText = isPassed
     ? t('tests.passed')
-    : t('tests.result.toPass', { count: PASS_SCORE - score });
+    : t('tests.result.toPass', {
+        count: PASS_SCORE - score,
+        advice: t(`tests.result.${readingVerb}.advice`),
+      });
 
   useAnnouncement(isNewResult ? `${scoreLabel}. ${outcomeText}` : undefined);
   useEffect(() => {

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import type { Catalog } from '@/src/content/catalog';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { ExerciseWork } from '@/src/domain/exercises';
+import type { Placement } from '@/src/domain/placement';
 import type { Settings } from '@/src/domain/settings';
 import type { TestDatabase } from '@/test/support/testDatabase';
 
@@ -42,6 +43,7 @@ export function createExpectedProgress() {
     /** By test id. */
     attemptsInProgress: new Map<string, ExpectedAttempt>(),
     submittedAttempts: [] as (ExpectedAttempt & { score: number; submittedAt: Date })[],
+    placements: [] as Placement[],
     /** By dayIndex. */
     dailyAnswers: new Map<number, DailyEntry>(),
     /** By question id. */

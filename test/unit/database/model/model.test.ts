@@ -8,6 +8,7 @@ import { createExpectedProgress, type FeatureModel, type Model } from './command
 import { dailyModel } from './daily';
 import { exerciseModel } from './exercises';
 import { lessonModel } from './lessons';
+import { placementModel } from './placements';
 import { practiceModel } from './practice';
 import { programModel } from './programs';
 import { settingsModel } from './settings';
@@ -20,6 +21,7 @@ const FEATURES = [
   programModel,
   exerciseModel,
   lessonModel,
+  placementModel,
   practiceModel,
   settingsModel,
 ];

@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
-export function NewDayNotice(props: { action?: ReactNode; children?: ReactNode }): ReactNode {
+export function DiscardedSelectionNotice(): ReactNode {
   const { t } = useTranslation();
   const title = t('daily.newDay.title');
   useAnnouncement(title);
-  return <Callout icon={Sunrise} tone="info" title={title} {...props} />;
+  return (
+    <Callout icon={Sunrise} tone="info" title={title}>
+      <Text variant="bodySmall">{t('daily.newDay.discardedSelection')}</Text>
+    </Callout>
+  );
 }

@@ -13,7 +13,15 @@ import { useCatalog } from '@/src/services/useCatalog';
 
 const COLLAPSED_LESSON_COUNT = 4;
 
-export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): ReactNode {
+/** `reread` applies only when the learner has opened the lesson of every mistake. */
+export type ReadingVerb = 'read' | 'reread';
+
+interface LessonsToReadProps {
+  mistakes: GradedAnswer[];
+  readingVerb: ReadingVerb;
+}
+
+export function LessonsToRead({ mistakes, readingVerb }: LessonsToReadProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
@@ -22,7 +30,7 @@ export function LessonsToReread({ mistakes }: { mistakes: GradedAnswer[] }): Rea
   const visibleCount = isExpanded ? lessonMistakes.length : COLLAPSED_LESSON_COUNT;
   return (
     <>
-      <SectionLabel label={t('tests.result.lessonsToReread')} />
+      <SectionLabel label={t(`tests.result.${readingVerb}.title`)} />
       <ListCard>
         {lessonMistakes.slice(0, visibleCount).map(({ lessonId, mistakeCount }) => {
           const lesson = catalog.getLesson(lessonId);

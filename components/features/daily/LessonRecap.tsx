@@ -1,0 +1,60 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Telescope from 'lucide-react-native/icons/telescope';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { getRecapText } from './getRecapText';
+
+/** In a shorter window, at a font scale of 1, the recap would push the question out of view. */
+const MIN_EXPANDED_WINDOW_HEIGHT = 700;
+
+/** The recap of a lesson, unless it is complete. */
+export function LessonRecap({ lessonId }: { lessonId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { title, blocks } = useCatalog().getLesson(lessonId);
+  const { completedLessonIds } = useCourseProgress();
+  const { height, fontScale } = useWindowDimensions();
+  const [isExpanded, setIsExpanded] = useState(height / fontScale >= MIN_EXPANDED_WINDOW_HEIGHT);
+  if (completedLessonIds.has(lessonId)) return null;
+  return (
+    <Callout
+      icon={Telescope}
+      tone="info"
+      title={t(isExpanded ? 'daily.recap.title' : 'daily.recap.collapsedTitle')}
+      action={
+        isExpanded ? (
+          <TextButton
+            role="link"
+            icon={BookOpen}
+            color="info"
+            label={t('daily.recap.readLesson', { title })}
+            onPress={() => navigation.navigate('Lesson', { lessonId, isLookup: true })}
+          />
+        ) : (
+          <TextButton
+            icon={ChevronDown}
+            color="info"
+            label={t('daily.recap.expand')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )
+      }
+    >
+      {isExpanded && <InlineMarkdown source={getRecapText(blocks)} variant="bodySmall" />}
+      <Text variant="bodySmall" font="medium">
+        {t('daily.recap.streakNote')}
+      </Text>
+    </Callout>
+  );
+}

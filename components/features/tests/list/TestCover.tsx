@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoverBanner } from '@/components/course/Cover';
+import { Text } from '@/components/ui/Text';
+import type { Test } from '@/src/content/types';
+import { getModuleRange } from '@/src/domain/testStatus';
+import { useCatalog } from '@/src/services/useCatalog';
+
+interface TestCoverProps {
+  test: Test;
+  completedModuleCount: number;
+}
+
+/** The motif of the test's first module, on the gradient of the test's difficulty. */
+export function TestCover({ test, completedModuleCount }: TestCoverProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const [module] = test.moduleIds.map(catalog.getModule);
+  if (!module) throw new Error(`Test "${test.id}" has no moduleIds`);
+  const range = getModuleRange(catalog, test);
+  const difficulty = t(`common.difficulty.${test.difficulty}`);
+  return (
+    // The radius is the card's, less its border.
+    <CoverBanner
+      module={{ ...module, level: test.difficulty }}
+      overline={t('tests.list.overline', { order: test.order, difficulty })}
+      title={test.title}
+      titleRole="heading"
+      className="rounded-t-[27px]"
+    >
+      <Text variant="caption" color="onHero">
+        {completedModuleCount === range.count
+          ? t('tests.list.modulesDone', range)
+          : t('tests.list.modulesRemaining', { ...range, completedModuleCount })}
+      </Text>
+    </CoverBanner>
+  );
+}
