@@ -23,6 +23,19 @@ export const TRACE_STATES: AppStates = {
   'trace-recording': { ...createState('import time\ntime.sleep(4)'), expectedText: 'Recording' },
   'trace-start': { ...createState(ALIASES), expectedText: 'Ready to start' },
   'trace-aliases': { ...createState(ALIASES, (page) => stepForward(page, 3)), isAudited: true },
+  'trace-check': {
+    route: {
+      name: 'Trace',
+      params: {
+        code: FUNCTION_CALL,
+        caseRun: {
+          exerciseCase: { testCode: 'scores = [7]\nadd(scores, 9)' },
+          shouldSkipTrialCalls: true,
+        },
+      },
+    },
+    steps: [extendViewport, (page) => stepForward(page, 3)],
+  },
   'trace-finished': createState(ALIASES, goToLastStep),
   'trace-error': createState('total = sum([7, 9, 10])\nprint("Total: " + total)', goToLastStep),
   'trace-syntax-error': {

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { RunRequest } from '@/src/python/types';
+import type { CaseRun, RunRequest } from '@/src/python/types';
 
 import type { ProjectSection } from './projectSections';
 
@@ -27,6 +27,8 @@ interface TraceParams
   extends ProgramParams, Pick<RunRequest, 'files' | 'recording' | 'timeLimitMs'> {
   /** Replaces `files` with the stored files of that program. */
   programId?: string;
+  /** Traces this case of an exercise, with its own input and files. */
+  caseRun?: CaseRun;
 }
 
 /** `offer` asks to complete the lesson, `completion` directly follows that, and `review` is later. */

@@ -22,6 +22,9 @@ export const MAX_CODE_LENGTH = 5_000;
 /** Steps of a traced run. */
 export const MAX_STEP_COUNT = 1_000;
 
+/** Jumps and calls in one case of a bundled wrong answer. */
+export const MAX_ITERATION_COUNT = 50_000;
+
 /** Returns the length of `text` as Python's `len` counts it. */
 export function countCodePoints(text: string): number {
   const surrogatePairCount = text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0;

@@ -51,7 +51,7 @@ export function createPendingRun(
         else recorder.recordEvent(event);
       }
       const chunks = events.flatMap(listEventChunks);
-      if (chunks.length > 0) onOutput?.(chunks);
+      if (chunks.length > 0 && !request.cases) onOutput?.(chunks);
       const commands = events.flatMap((event) => (event.type === 'drawing' ? event.commands : []));
       if (commands.length > 0) onDrawing?.(commands);
     },

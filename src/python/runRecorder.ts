@@ -2,7 +2,7 @@ import type { DrawingCommand } from './drawing/types';
 import { getRunError } from './errors';
 import type { Checkpoint } from './recording';
 import type { EncodedStep, TraceStep } from './trace/types';
-import type { CaseResult, OutputChunk, RunRequest, RunResult } from './types';
+import type { CaseResult, OutputChunk, RunRequest, RunResult, TrialCall } from './types';
 
 /** Progress of a run. It is reported as the run goes, so it survives the end of the interpreter. */
 export type RunEvent =
@@ -11,6 +11,11 @@ export type RunEvent =
   | { type: 'drawing'; commands: DrawingCommand[] }
   /** The program has begun to change its files. */
   | { type: 'fileWrite' }
+  /** A case starts, or starts again without its trial calls. */
+  | { type: 'caseStart' }
+  /** `null` when the top level has left the call. */
+  | { type: 'trialCall'; trialCall: TrialCall | null }
+  | { type: 'listing'; code: string }
   | { type: 'caseResult'; caseResult: CaseResult }
   | { type: 'step'; step: EncodedStep }
   | { type: 'checkpoint'; checkpoint: Checkpoint };
@@ -38,6 +43,14 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   let outputLength = 0;
   let drawing: DrawingCommand[] | undefined;
   let hasWrittenFile = false;
+  let unfinishedCall: TrialCall | undefined;
+  let listing: string | undefined;
+
+  function clearCaseProgress(): void {
+    Object.assign(output, { stdout: '', stderr: '', isTruncated: false });
+    drawing = undefined;
+    unfinishedCall = undefined;
+  }
 
   function decodeStep(step: EncodedStep): TraceStep {
     const objects: TraceStep['objects'] = {};
@@ -65,7 +78,16 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
         break;
       case 'caseResult':
         finishedCases.push({ ...event.caseResult, drawing });
-        drawing = undefined;
+        clearCaseProgress();
+        break;
+      case 'caseStart':
+        clearCaseProgress();
+        break;
+      case 'trialCall':
+        unfinishedCall = event.trialCall ?? undefined;
+        break;
+      case 'listing':
+        listing = event.code;
         break;
       case 'step':
         steps.push(decodeStep(event.step));
@@ -79,9 +101,10 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
   function getCaseResult(caseIndex: number, outcome: RunOutcome): CaseResult {
     const error = getRunError(outcome);
     if (error && caseIndex === finishedCases.length) {
-      return { passed: false, actualOutput: '', error };
+      const { stdout } = output;
+      return { passed: false, actualOutput: stdout, programOutput: stdout, error, unfinishedCall };
     }
-    return finishedCases[caseIndex] ?? { passed: false, actualOutput: '' };
+    return finishedCases[caseIndex] ?? { passed: false, actualOutput: '', programOutput: '' };
   }
 
   function createResult(outcome: RunOutcome): RunResult {
@@ -93,6 +116,7 @@ export function createRunRecorder(request: RunRequest): RunRecorder {
       result.caseResults = request.cases.map((_, caseIndex) => getCaseResult(caseIndex, outcome));
     }
     if (request.maxStepCount !== undefined) result.steps = steps;
+    if (listing !== undefined) result.listing = listing;
     return result;
   }
 

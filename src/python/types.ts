@@ -17,6 +17,12 @@ export interface RunRecording {
   answers: (string | null)[];
 }
 
+export interface CaseRun {
+  exerciseCase: ExerciseCase;
+  /** Comments out the top-level statements that the case's testCode does not need. */
+  shouldSkipTrialCalls?: boolean;
+}
+
 export interface RunRequest {
   code: string;
   stdin: string;
@@ -24,6 +30,10 @@ export interface RunRequest {
   files?: ProgramFile[];
   /** When present, the run grades `code` against each case and the result has `caseResults`. */
   cases?: ExerciseCase[];
+  /** A case with more jumps and calls fails as at the time limit, but the status stays `ok`. */
+  maxIterationCount?: number;
+  /** With maxStepCount, traces this case. `checkComment` precedes its testCode in `listing`. */
+  tracedCase?: CaseRun & { checkComment: string };
   /** When present, the result has `steps`. A program with more steps ends with status `stopped`. */
   maxStepCount?: number;
   /** When `stdin` is used up, the run requests input instead of raising EOFError. */
@@ -61,14 +71,39 @@ export interface PythonError {
   lineNumber: number | null;
 }
 
+/** A top-level call with which the learner tries out a function or class. */
+export interface TrialCall {
+  lineNumber: number;
+  /** The first line of the call, or of a statement that only supports one. */
+  code: string;
+}
+
+export interface MissingName {
+  name: string;
+  /** The program's global names. */
+  definedNames: string[];
+}
+
 export interface CaseResult {
   passed: boolean;
-  /** The output that is compared with the case's expectedOutput. */
+  /** What was printed while testCode ran or, without testCode, programOutput. */
   actualOutput: string;
+  /** What the top level printed. After a timeout or crash, both have all of the case's output. */
+  programOutput: string;
   /** `repr` of the last expression of the case's testCode. */
   actualValue?: string;
   error?: PythonError;
   traceback?: string;
+  /** A name that testCode reads and the program does not define. */
+  missingName?: MissingName;
+  /** A key of startingValues that has no top-level assignment. The program did not run. */
+  missingVariable?: string;
+  /** The case failed with these calls. All but programOutput is from a second run without them. */
+  skippedCalls?: TrialCall[];
+  /** The call that was running at a timeout or crash. */
+  unfinishedCall?: TrialCall;
+  /** Present if the request has maxIterationCount. */
+  iterationCount?: number;
   /** Present if the case used a turtle. */
   drawing?: DrawingCommand[];
 }
@@ -84,6 +119,8 @@ export interface RunResult {
   caseResults?: CaseResult[];
   /** The steps of a traced run, up to its end, timeout or crash. Empty after a syntax error. */
   steps?: TraceStep[];
+  /** The source that the steps of a tracedCase refer to: the program as it ran, then testCode. */
+  listing?: string;
   /** What turtles drew, up to the end, timeout or crash. Absent if the program used none. */
   drawing?: DrawingCommand[];
   /** Absent when the run was interrupted before it wrote to any file. */
@@ -99,7 +136,7 @@ export interface RunResult {
 export type RunnerState = 'idle' | 'preparing' | 'ready' | 'running' | 'failed';
 
 export interface RunOptions {
-  /** Receives output in the order in which it was printed. */
+  /** Receives output in the order in which it was printed. A graded run has it in `caseResults`. */
   onOutput?: (chunks: OutputChunk[]) => void;
   /** Receives each drawing command once, in order. */
   onDrawing?: (commands: DrawingCommand[]) => void;

@@ -11,6 +11,8 @@ interface HarnessHost {
   get_request: () => string;
   report_outcome: (outcomeJson: string) => void;
   report_case_result: (caseResultJson: string) => void;
+  report_trial_call: (trialCallJson: string) => void;
+  report_listing: (code: string) => void;
   report_step: (stepJson: string) => void;
   report_drawing: (commandJson: string) => void;
   /** Takes the elements of a command that has no nested value. `None` arrives as `undefined`. */

@@ -1,17 +1,17 @@
 import { loadPyodide, type PyodideConfig } from 'pyodide';
 
-import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import type { DrawingCommand } from '@/src/python/drawing/types';
 import type { ProgramFile } from '@/src/python/files';
 import { getRecording, type ResumableRequest } from '@/src/python/recording';
 import type { RunOutcome } from '@/src/python/runRecorder';
 import type { EncodedStep } from '@/src/python/trace/types';
-import type { CaseResult } from '@/src/python/types';
+import type { CaseRun, TrialCall } from '@/src/python/types';
 
 import { createCrashReport } from './crashReport';
 import { createExecution, type Execution } from './execution/execution';
 import { InputRequiredError } from './execution/inputReader';
 import { parseLimitedJson } from './execution/outputLimiter';
+import { gradeCases, type HarnessCaseResult } from './gradeCases';
 import { loadHarness } from './harnessHost';
 import { collectFileChanges, loadFiles, watchFileWrites, WORKING_DIRECTORY } from './programFiles';
 import { snapshotFileSystem } from './pyodide/fileSystemSnapshot';
@@ -45,6 +45,8 @@ export async function startInterpreter(
   let execution: Execution | undefined;
   let requestJson: string;
   let end: ExecutionEnd;
+  let caseResult: HarnessCaseResult | undefined;
+  let needsRestore = false;
   /** The initial files of an execution that reports its changes to them. */
   let trackedFiles: ProgramFile[] | undefined;
   let shouldReportFileWrite = false;
@@ -72,9 +74,13 @@ export async function startInterpreter(
       end = { outcome: { ...parseLimitedJson<RunOutcome>(json), fileChanges } };
     },
     report_case_result: (json) => {
-      const caseResult = parseLimitedJson<CaseResult>(json);
-      execution?.reporter.reportEvent({ type: 'caseResult', caseResult });
+      caseResult = parseLimitedJson<HarnessCaseResult>(json);
     },
+    report_trial_call: (json) => {
+      const trialCall = JSON.parse(json) as TrialCall | null;
+      execution?.reporter.reportEvent({ type: 'trialCall', trialCall });
+    },
+    report_listing: (code) => execution?.reporter.reportEvent({ type: 'listing', code }),
     report_step: (json) =>
       execution?.reporter.reportEvent({ type: 'step', step: JSON.parse(json) as EncodedStep }),
     report_drawing: (json) => execution?.reporter.writeDrawing(JSON.parse(json) as DrawingCommand),
@@ -90,8 +96,10 @@ export async function startInterpreter(
   const restoreFileSystem = snapshotFileSystem(pyodide);
 
   function restoreInterpreter(): void {
+    if (!needsRestore) return;
     restoreFileSystem();
     restoreMemory();
+    needsRestore = false;
   }
 
   function reportCrash(cause: unknown, crashDump: string): void {
@@ -101,10 +109,15 @@ export async function startInterpreter(
   }
 
   /** Sets `end`, and leaves the interpreter to be restored. */
-  function executeProgram(request: ResumableRequest, exerciseCase?: ExerciseCase): void {
-    const { code, maxStepCount, files } = request;
-    requestJson = JSON.stringify({ code, maxStepCount, case: exerciseCase });
-    execution = createExecution(request, postMessage);
+  function executeProgram(request: ResumableRequest, caseRun: Partial<CaseRun> = {}): void {
+    const { code, maxStepCount, maxIterationCount, files } = request;
+    const { exerciseCase, ...caseOptions } = caseRun;
+    const limits = { maxStepCount, maxIterationCount };
+    requestJson = JSON.stringify({ code, ...limits, case: exerciseCase, ...caseOptions });
+    const stdin = exerciseCase ? (exerciseCase.stdin ?? '') : request.stdin;
+    execution = createExecution({ ...request, stdin }, postMessage);
+    caseResult = undefined;
+    needsRestore = true;
     loadFiles(pyodide, files ?? []);
     trackedFiles = maxStepCount === undefined ? files : undefined;
     shouldReportFileWrite = trackedFiles !== undefined;
@@ -124,20 +137,23 @@ export async function startInterpreter(
     shouldReportFileWrite = false;
   }
 
-  /** Stops at the first case that crashes the interpreter. */
-  function gradeCases(code: string, cases: ExerciseCase[]): void {
-    end = { outcome: { status: 'ok' } };
-    for (const [index, exerciseCase] of cases.entries()) {
-      if (index > 0) restoreInterpreter();
-      executeProgram({ code, stdin: exerciseCase.stdin ?? '' }, exerciseCase);
-      if (end.outcome.status !== 'ok') return;
+  function gradeRequest({ code, cases = [], maxIterationCount }: ResumableRequest): void {
+    function runCase(caseRun: CaseRun): HarnessCaseResult | undefined {
+      postMessage({ type: 'events', events: [{ type: 'caseStart' }] });
+      restoreInterpreter();
+      executeProgram({ code, stdin: '', maxIterationCount }, caseRun);
+      return caseResult;
     }
+    end = { outcome: { status: 'ok' } };
+    gradeCases(cases, runCase, (result) =>
+      postMessage({ type: 'events', events: [{ type: 'caseResult', caseResult: result }] }),
+    );
   }
 
   function runRequest(request: ResumableRequest): void {
     if (getRecording(request).answers.length === 0) postMessage({ type: 'started' });
-    if (request.cases) gradeCases(request.code, request.cases);
-    else executeProgram(request);
+    if (request.cases) gradeRequest(request);
+    else executeProgram(request, request.tracedCase);
     postMessage({ type: 'ended', end, memoryByteCount: getMemoryByteCount(pyodide) });
     restoreInterpreter();
   }

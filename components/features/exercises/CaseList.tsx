@@ -7,11 +7,13 @@ import { View } from 'react-native';
 
 import { CodeScrollView } from '@/components/code/CodeScrollView';
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
+import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { isCaseVisible } from '@/src/python/grading';
 import type { CaseResult } from '@/src/python/types';
 
 import { getCaseStatus, listCaseFields, listStartedResults, type CaseField } from './caseFields';
@@ -75,6 +77,9 @@ function CaseRow({ index, exerciseCase, caseResult }: CaseRowProps): ReactNode {
           </Text>
         )}
       </View>
+      {exerciseCase.description !== undefined && (
+        <MarkdownText variant="bodySmall" source={exerciseCase.description} />
+      )}
       {exerciseCase.testCode !== undefined && (
         <View className="-mx-3.5 -mb-3">
           <CodeScrollView>
@@ -107,14 +112,17 @@ export const CaseList = memo(function CaseList({
     <>
       <SectionLabel label={t('exercises.cases.title')} />
       <ListCard>
-        {cases.map((exerciseCase, index) => (
-          <CaseRow
-            key={index}
-            index={index}
-            exerciseCase={exerciseCase}
-            caseResult={startedResults[index]}
-          />
-        ))}
+        {cases.map(
+          (exerciseCase, index) =>
+            isCaseVisible(cases, caseResults, index) && (
+              <CaseRow
+                key={index}
+                index={index}
+                exerciseCase={exerciseCase}
+                caseResult={startedResults[index]}
+              />
+            ),
+        )}
       </ListCard>
     </>
   );

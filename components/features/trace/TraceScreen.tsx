@@ -17,7 +17,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
-import type { RunRequest } from '@/src/python/types';
+import type { CaseRun, RunRequest } from '@/src/python/types';
 import { useProgramFiles } from '@/src/queries/programFiles';
 
 import { TraceCode } from './TraceCode';
@@ -54,15 +54,24 @@ function PromptNotice({ runConsole }: { runConsole: RunConsole }): ReactNode {
   );
 }
 
-function TraceRecording({ code, stdin, files, recording, timeLimitMs }: RunRequest): ReactNode {
+function TraceRecording({
+  code,
+  stdin,
+  files,
+  recording,
+  timeLimitMs,
+  caseRun,
+}: RunRequest & { caseRun?: CaseRun }): ReactNode {
   const { t } = useTranslation();
   const controller = usePythonRun();
   const runConsole = useRunConsole(controller);
   const { run, startRun } = controller;
+  const checkComment = t('trace.checkComment');
   useEffect(() => {
-    const request = { code, stdin, files, recording, timeLimitMs };
-    void startRun({ ...request, isInteractive: true, maxStepCount: MAX_STEP_COUNT });
-  }, [startRun, code, stdin, files, recording, timeLimitMs]);
+    const tracedCase = caseRun && { ...caseRun, checkComment };
+    const request = { code, stdin, files, recording, timeLimitMs, tracedCase };
+    void startRun({ ...request, isInteractive: !caseRun, maxStepCount: MAX_STEP_COUNT });
+  }, [startRun, code, stdin, files, recording, timeLimitMs, caseRun, checkComment]);
 
   function renderNotice(): ReactNode {
     if (run?.phase === 'startFailed') {
@@ -75,7 +84,7 @@ function TraceRecording({ code, stdin, files, recording, timeLimitMs }: RunReque
     <ConsoleHost title={t('trace.prompt.title')} runConsole={runConsole}>
       <StackHeader title={t('trace.title')} />
       {run?.result ? (
-        <TracePlayer code={code} result={run.result} chunks={run.chunks} />
+        <TracePlayer code={run.result.listing ?? code} result={run.result} chunks={run.chunks} />
       ) : (
         <>
           <TraceCode code={code} />

@@ -4,6 +4,7 @@ summary: Solve a problem by solving a smaller copy of it.
 level: intermediate
 lessons:
   - id: thinking-recursively
+    introduces: [recursion]
   - id: call-stack
   - id: recursion-on-nested-data
     introduces: [isinstance()]

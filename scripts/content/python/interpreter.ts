@@ -30,9 +30,12 @@ export function createInterpreter(runner: CodeRunner): Interpreter {
   async function listFeatures(code: string): Promise<string[]> {
     const cachedFeatures = featuresByCode.get(code);
     if (cachedFeatures) return cachedFeatures;
-    const program = createCallProgram('list_features.py', 'print_features', [code]);
+    const program = [
+      'from _snakelet.features import find_features',
+      `print(*sorted(set(find_features(${JSON.stringify(code)}))))`,
+    ].join('\n');
     const { status, stdout, stderr } = await runner.runCode({ code: program, stdin: '' });
-    if (status !== 'ok') throw new Error(`list_features.py ended with ${status}: ${stderr}`);
+    if (status !== 'ok') throw new Error(`find_features ended with ${status}: ${stderr}`);
     const features = stdout.split(/\s+/).filter(Boolean);
     featuresByCode.set(code, features);
     return features;

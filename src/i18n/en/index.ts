@@ -5,6 +5,7 @@ export { daily } from './daily';
 export { drawing } from './drawing';
 export { editor } from './editor';
 export { exercises } from './exercises';
+export { grading } from './grading';
 export { learn } from './learn';
 export { placement } from './placement';
 export { playground } from './playground';

@@ -1,5 +1,6 @@
 export const trace = {
   title: 'Step through',
+  checkComment: 'The check tries this:',
   prompt: {
     title: 'Answer first',
     message: 'The program is waiting for your answer. Its steps appear when it ends.',
@@ -93,6 +94,7 @@ export const trace = {
     functionFrame: '{{name}}()',
     classFrame: 'class {{name}}',
     comprehensionFrame: 'comprehension',
+    checkFrame: 'the check',
     running: 'Running',
     waiting: 'Waiting on line {{lineNumber}}',
     noNames: 'No names yet',

@@ -46,9 +46,11 @@ export interface TraceFrame {
   /** The key of the record in the step's `objects` that holds the frame's variables. */
   id: number;
   /** A `comprehension` has the `name` and `lineNumber` of the frame that contains it. */
-  kind: 'module' | 'class' | 'function' | 'comprehension';
+  kind: 'module' | 'class' | 'function' | 'comprehension' | 'check';
   name: string;
   lineNumber: number;
+  /** True for the `module` frame under a `check`, which is the testCode of a traced case. */
+  hasEnded?: boolean;
 }
 
 export interface TraceStep {

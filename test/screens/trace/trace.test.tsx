@@ -47,6 +47,20 @@ describe('Step through', () => {
     ]);
   });
 
+  it('records a case without live input', async () => {
+    const caseRun = { exerciseCase: { testCode: 'x' } };
+    const { pythonRunner } = await renderScreen(TraceScreen, { params: { code: CODE, caseRun } });
+
+    expect(pythonRunner.requests).toMatchObject([{ tracedCase: caseRun, isInteractive: false }]);
+  });
+
+  it('shows the listing of a case in place of the code', async () => {
+    const services = createServices({ steps: STEPS, listing: 'x = 5\nprint(x)' });
+    await renderScreen(TraceScreen, { services, params });
+
+    expect(screen.getByLabelText('Next line: x = 5')).toBeOnTheScreen();
+  });
+
   it('opens before the first line', async () => {
     await renderScreen(TraceScreen, { services: createServices(), params });
 

@@ -3,6 +3,7 @@
 from inspect import CO_OPTIMIZED
 from types import FrameType
 
+from .check_namespace import CHECK_CODE_NAME
 from .comprehensions import ComprehensionsByFrame
 from .frames import list_traced_frames
 from .heap import HeapEncoder, JsonObject
@@ -17,12 +18,18 @@ _INNER_FRAME_COUNT = 3
 
 def encode_call_stack(
     innermost_frame: FrameType,
+    ended_frame: FrameType | None,
     comprehensions: ComprehensionsByFrame,
     heap_encoder: HeapEncoder,
     extra_root: object,
 ) -> JsonObject:
-    """Return the `frames`, `frameOmission` and `objects` of a step."""
+    """Return the `frames`, `frameOmission` and `objects` of a step.
+
+    While a check runs, `ended_frame` holds the program's global variables.
+    """
     frames = list_traced_frames(innermost_frame)
+    if ended_frame:
+        frames.append(ended_frame)
     omitted_count = 0
     if len(frames) > _MAX_FRAME_COUNT:
         omitted_count = len(frames) - _OUTER_FRAME_COUNT - _INNER_FRAME_COUNT
@@ -36,6 +43,8 @@ def encode_call_stack(
             omission = {"index": len(encoded_frames), "count": omitted_count}
             fields["frameOmission"] = omission
         encoded_frame = _encode_frame(frame)
+        if frame is ended_frame:
+            encoded_frame["hasEnded"] = True
         if comprehension := comprehensions.get(frame):
             # Objects are aligned, so none has this address.
             comprehension_id = id(frame) + 1
@@ -57,6 +66,8 @@ def _encode_frame(frame: FrameType) -> JsonObject:
     code = frame.f_code
     if code.co_flags & CO_OPTIMIZED:
         kind = "function"
+    elif code.co_name == CHECK_CODE_NAME:
+        kind = "check"
     else:
         kind = "module" if code.co_name == "<module>" else "class"
     return {

@@ -4,7 +4,7 @@ import random
 from collections.abc import Callable
 from json import dumps, loads
 
-from .execution import run_main
+from .execution import execute_main, run_program
 from .grading import grade_case
 from .host import connect_host, host
 from .process_exit import record_startup_modules, simulate_process_exit
@@ -36,21 +36,30 @@ def _handle_request() -> None:
 def _run_request(request: RunRequest) -> RunOutcome:
     # The restored memory has the same generator state for every run.
     random.seed()
-    code = request["code"]
-    if "case" in request:
-        case_result = grade_case(code, request["case"])
+    if "maxStepCount" in request:
+        outcome = _trace_request(request)
+    elif "case" in request:
+        case_result = grade_case(request)
         reset_recursion_limit()
         host.report_case_result(dumps(case_result))
         return {"status": "ok"}
-
-    run_code = run_main
-    if "maxStepCount" in request:
-        # Imported here, so that the tracer adds nothing to the startup.
-        from .tracer import Tracer
-
-        run_code = Tracer(request["maxStepCount"], host.report_step).trace_main
-
-    write_files({MAIN_FILENAME: code})
-    outcome = run_code(code, host.print_error)
+    else:
+        outcome = _run_main(request["code"])
     simulate_process_exit()
     return outcome
+
+
+def _run_main(code: str) -> RunOutcome:
+    write_files({MAIN_FILENAME: code})
+    return run_program(lambda: execute_main(code))
+
+
+def _trace_request(request: RunRequest) -> RunOutcome:
+    # Imported here, so that the tracer adds nothing to the startup.
+    from .case_trace import trace_case
+    from .tracer import Tracer
+
+    tracer = Tracer(request["maxStepCount"], host.report_step)
+    if "case" in request:
+        return trace_case(request, tracer)
+    return tracer.trace_run(lambda: _run_main(request["code"]))

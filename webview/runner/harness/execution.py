@@ -19,11 +19,14 @@ _MISSING_BLOCK_MESSAGES = ("expected an indented block", "expected 'except'")
 # Not used by the tracer, debuggers, coverage tools or profilers.
 _FLUSH_TOOL_ID = 3
 
-type ErrorPrinter = Callable[[str], None]
+type _LineHandler = Callable[[int], None]
 
 
-def execute_main(code: str) -> None:
-    """Execute `code` in a new `__main__` module. Its exceptions propagate."""
+def execute_main(code: str, on_line: _LineHandler | None = None) -> None:
+    """Execute `code` in a new `__main__` module. Its exceptions propagate.
+
+    `on_line` receives the number of each top-level line before it first runs.
+    """
     module = ModuleType("__main__")
     module.__file__ = MAIN_FILENAME
     module.__loader__ = SourceFileLoader("__main__", MAIN_FILENAME)
@@ -33,8 +36,8 @@ def execute_main(code: str) -> None:
     # Freed when the program ends, so that a full heap can still be reported.
     reserved_memory = bytes(_RESERVED_BYTE_COUNT)
     try:
-        module_code = _compile_main(code)
-        _flush_before_each_line(module_code)
+        module_code = compile_main(code)
+        _flush_before_each_line(module_code, on_line)
         exec(module_code, vars(module))
     finally:
         del reserved_memory
@@ -43,20 +46,20 @@ def execute_main(code: str) -> None:
         monitoring.clear_tool_id(monitoring.DEBUGGER_ID)
 
 
-def run_main(code: str, print_error: ErrorPrinter) -> RunOutcome:
-    """Run `code`, and pass a traceback or exit message to `print_error`."""
+def run_program(execute_program: Callable[[], None]) -> RunOutcome:
+    """Call `execute_program`, and print its traceback or exit message."""
     try:
-        execute_main(code)
+        execute_program()
     except SystemExit as exit_request:
-        return _handle_exit(exit_request.code, print_error)
+        return _handle_exit(exit_request.code)
     except BaseException as exception:
         error, traceback_text = describe_exception(exception)
-        print_error(traceback_text)
+        host.print_error(traceback_text)
         return {"status": "error", "error": error}
     return {"status": "ok"}
 
 
-def _compile_main(code: str) -> CodeType:
+def compile_main(code: str) -> CodeType:
     try:
         return compile(code, MAIN_FILENAME, "exec")
     except SyntaxError as error:
@@ -68,7 +71,9 @@ def _compile_main(code: str) -> CodeType:
         raise
 
 
-def _flush_before_each_line(module_code: CodeType) -> None:
+def _flush_before_each_line(
+    module_code: CodeType, on_line: _LineHandler | None
+) -> None:
     """Flush output the first time that each top-level line runs.
 
     The host buffers a burst of output, and cannot flush it during a call of C
@@ -76,6 +81,8 @@ def _flush_before_each_line(module_code: CodeType) -> None:
     """
 
     def flush_once(code: CodeType, line_number: int) -> object:
+        if on_line:
+            on_line(line_number)
         host.flush_output()
         return monitoring.DISABLE
 
@@ -85,9 +92,9 @@ def _flush_before_each_line(module_code: CodeType) -> None:
     monitoring.set_local_events(_FLUSH_TOOL_ID, module_code, line_event)
 
 
-def _handle_exit(exit_code: object, print_error: ErrorPrinter) -> RunOutcome:
+def _handle_exit(exit_code: object) -> RunOutcome:
     if exit_code is None or exit_code == 0:
         return {"status": "ok"}
     if not isinstance(exit_code, int):
-        print_error(f"{exit_code}\n")
+        host.print_error(f"{exit_code}\n")
     return {"status": "error"}

@@ -1,49 +1,122 @@
 """Grades a program against one exercise case."""
 
 import ast
-import sys
 from contextlib import suppress
+from json import dumps
 
+from .case_program import CaseProgram, create_case_program
+from .check_namespace import create_check_namespace, find_missing_name
 from .comparison import (
     is_expected_error,
     is_expected_output,
     is_expected_value,
 )
-from .execution import execute_main
-from .protocol import CaseResult, ExerciseCase
+from .execution import compile_main, execute_main
+from .host import host
+from .iteration_limit import IterationCounter
+from .protocol import CaseResult, ExerciseCase, PythonError, RunRequest
 from .streams import capture_output
 from .tracebacks import describe_exception
 from .workspace import MAIN_FILENAME, write_files
 
 _TEST_FILENAME = "<test>"
 
+# TIME_LIMIT_ERROR of `src/python/errors.ts`.
+_TIME_LIMIT_ERROR: PythonError = {
+    "type": "TimeLimit",
+    "baseTypes": [],
+    "message": "",
+    "lineNumber": None,
+}
 
-def grade_case(code: str, case: ExerciseCase) -> CaseResult:
-    write_files({**case.get("files", {}), MAIN_FILENAME: code})
+
+def grade_case(request: RunRequest) -> CaseResult:
+    case = request["case"]
+    program = create_case_program(request)
+    write_files({**case.get("files", {}), MAIN_FILENAME: program.code})
+    if "description" in case:
+        return _check_constructs(program.code, case)
+    if program.missing_variable:
+        result = _create_result(passed=False)
+        result["missingVariable"] = program.missing_variable
+        return result
+    if "maxIterationCount" in request:
+        return _run_limited_case(program, case, request["maxIterationCount"])
+    return _run_case(program, case)
+
+
+def _check_constructs(code: str, case: ExerciseCase) -> CaseResult:
+    # Imported here, so that it adds nothing to the startup.
+    from .features import find_features
+
+    try:
+        compile_main(code)
+    except Exception as exception:
+        return _create_error_result(exception, passed=False)
+    features = set(find_features(code))
+    passed = features.isdisjoint(case.get("forbids", []))
+    if "requiresAnyOf" in case:
+        passed &= not features.isdisjoint(case["requiresAnyOf"])
+    return _create_result(passed=passed)
+
+
+def _run_limited_case(
+    program: CaseProgram, case: ExerciseCase, max_iteration_count: int
+) -> CaseResult:
+    counter = IterationCounter(max_iteration_count)
+    result = _run_case(program, case)
+    result["iterationCount"] = counter.count
+    if counter.count > max_iteration_count:
+        result["passed"] = False
+        result["error"] = _TIME_LIMIT_ERROR
+        result.pop("traceback", None)
+    return result
+
+
+def _run_case(program: CaseProgram, case: ExerciseCase) -> CaseResult:
     stdout = capture_output()
-    output_offset = 0
+    error_result = _run_top_level(program)
+    program_output = stdout.getvalue()
+    result = error_result or _run_test_code(case)
+
+    output_offset = len(program_output) if "testCode" in case else 0
+    output = stdout.getvalue()[output_offset:].decode(errors="replace")
+    result["actualOutput"] = output
+    result["programOutput"] = program_output.decode(errors="replace")
+    if "expectedOutput" in case:
+        result["passed"] &= is_expected_output(output, case["expectedOutput"])
+    if program.trial_calls_by_line:
+        result["trialCalls"] = [
+            call
+            for line_number, call in program.trial_calls_by_line.items()
+            if call["lineNumber"] == line_number
+        ]
+    return result
+
+
+def _run_top_level(program: CaseProgram) -> CaseResult | None:
+    """Execute `program`, and return a result if it raises an exception."""
+    calls_by_line = program.trial_calls_by_line
+
+    def report_line(line_number: int) -> None:
+        # Reported in advance, because a timeout terminates the worker.
+        if calls_by_line:
+            host.report_trial_call(dumps(calls_by_line.get(line_number)))
+
     try:
         # Exiting is a valid way to end a program, whatever the exit code.
         with suppress(SystemExit):
-            execute_main(code)
+            execute_main(program.code, report_line)
     except BaseException as exception:
-        result = _create_error_result(exception, passed=False)
-    else:
-        if "testCode" in case:
-            output_offset = stdout.tell()
-        result = _run_test_code(case)
-
-    output = stdout.getvalue()[output_offset:].decode(errors="replace")
-    result["actualOutput"] = output
-    if "expectedOutput" in case:
-        result["passed"] &= is_expected_output(output, case["expectedOutput"])
-    return result
+        return _create_error_result(exception, passed=False)
+    if calls_by_line:
+        host.report_trial_call(dumps(None))
+    return None
 
 
 def _run_test_code(case: ExerciseCase) -> CaseResult:
     """Check the expectedValue and expectedError of `case`."""
-    passed = "expectedError" not in case
-    result: CaseResult = {"passed": passed, "actualOutput": ""}
+    result = _create_result(passed="expectedError" not in case)
     try:
         value = _evaluate_statements(case.get("testCode", ""))
         if value is not None or "expectedValue" in case:
@@ -52,16 +125,19 @@ def _run_test_code(case: ExerciseCase) -> CaseResult:
             expected_value = ast.literal_eval(case["expectedValue"])
             result["passed"] &= is_expected_value(value, expected_value)
     except BaseException as exception:
+        missing_name = find_missing_name(exception)
         passed = "expectedError" in case and is_expected_error(
             exception, case["expectedError"]
         )
-        return _create_error_result(exception, passed=passed)
+        result = _create_error_result(exception, passed=passed)
+        if missing_name and not passed:
+            result["missingName"] = missing_name
     return result
 
 
 def _evaluate_statements(test_code: str) -> object:
-    """Run `test_code` in `__main__` and return its last expression, if any."""
-    namespace = vars(sys.modules["__main__"])
+    """Run `test_code` and return its last expression, if any."""
+    namespace = create_check_namespace()
     module = ast.parse(test_code, _TEST_FILENAME)
     last_expression = ast.parse("None", mode="eval")
     if module.body and isinstance(module.body[-1], ast.Expr):
@@ -71,13 +147,13 @@ def _evaluate_statements(test_code: str) -> object:
     return eval(compile(last_expression, _TEST_FILENAME, "eval"), namespace)
 
 
+def _create_result(*, passed: bool) -> CaseResult:
+    return {"passed": passed, "actualOutput": "", "programOutput": ""}
+
+
 def _create_error_result(
     exception: BaseException, *, passed: bool
 ) -> CaseResult:
-    error, traceback_text = describe_exception(exception)
-    return {
-        "passed": passed,
-        "actualOutput": "",
-        "error": error,
-        "traceback": traceback_text,
-    }
+    result = _create_result(passed=passed)
+    result["error"], result["traceback"] = describe_exception(exception)
+    return result

@@ -10,6 +10,8 @@ class Host:
     get_request: Callable[[], str]
     report_outcome: Callable[[str], None]
     report_case_result: Callable[[str], None]
+    report_trial_call: Callable[[str], None]
+    report_listing: Callable[[str], None]
     report_step: Callable[[str], None]
     report_drawing: Callable[[str], None]
     report_flat_drawing: Callable[[*tuple[str | float | None, ...]], None]

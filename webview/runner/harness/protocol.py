@@ -5,15 +5,22 @@ from typing import Literal, NotRequired, TypedDict
 
 class ExerciseCase(TypedDict, total=False):
     files: dict[str, str]
+    startingValues: dict[str, str]
     testCode: str
     expectedOutput: str
     expectedValue: str
     expectedError: str
+    description: str
+    requiresAnyOf: list[str]
+    forbids: list[str]
 
 
 class RunRequest(TypedDict):
     code: str
     case: NotRequired[ExerciseCase]
+    shouldSkipTrialCalls: NotRequired[bool]
+    checkComment: NotRequired[str]
+    maxIterationCount: NotRequired[int]
     maxStepCount: NotRequired[int]
 
 
@@ -29,9 +36,24 @@ class RunOutcome(TypedDict):
     error: NotRequired[PythonError]
 
 
+class TrialCall(TypedDict):
+    lineNumber: int
+    code: str
+
+
+class MissingName(TypedDict):
+    name: str
+    definedNames: list[str]
+
+
 class CaseResult(TypedDict):
     passed: bool
     actualOutput: str
+    programOutput: str
     actualValue: NotRequired[str]
     error: NotRequired[PythonError]
     traceback: NotRequired[str]
+    missingName: NotRequired[MissingName]
+    missingVariable: NotRequired[str]
+    trialCalls: NotRequired[list[TrialCall]]
+    iterationCount: NotRequired[int]

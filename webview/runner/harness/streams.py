@@ -3,8 +3,9 @@
 import builtins
 import getpass
 import io
+import os
 import sys
-from collections.abc import Callable
+from collections.abc import Buffer, Callable
 from contextlib import redirect_stdout
 from functools import update_wrapper
 from typing import BinaryIO, Self
@@ -12,6 +13,9 @@ from typing import BinaryIO, Self
 from .host import InputMode, host
 
 _builtin_input = input
+
+# Holds MAX_OUTPUT_LENGTH code points.
+_MAX_FORWARDED_BYTE_COUNT = 40_000
 
 type _LineReader = Callable[[InputMode, Callable[[], str]], str]
 
@@ -44,6 +48,15 @@ class CaptureBuffer(io.BytesIO):
         """Stay readable after the text stream around this buffer closes."""
 
 
+class _ForwardingBuffer(CaptureBuffer):
+    """Also writes to the host, whose copy survives a timeout or a crash."""
+
+    def write(self, data: Buffer, /) -> int:
+        if self.tell() < _MAX_FORWARDED_BYTE_COUNT:
+            os.write(1, data)
+        return super().write(data)
+
+
 def install_terminal_streams() -> None:
     """Connect the standard streams to the devices of `systemCalls.ts`."""
     stdin = io.BufferedReader(io.FileIO(0, closefd=False))
@@ -56,7 +69,7 @@ def install_terminal_streams() -> None:
 
 def capture_output() -> CaptureBuffer:
     """Return a buffer that receives stdout, without prompts or answers."""
-    stdout = CaptureBuffer()
+    stdout = _ForwardingBuffer()
     _install_output_streams(stdout, CaptureBuffer())
     _install_prompt_functions(_read_without_prompt)
     return stdout

@@ -15,12 +15,12 @@ from types import CodeType, FrameType
 from typing import cast
 
 from .call_stack import encode_call_stack
+from .check_namespace import CHECK_CODE_NAME
 from .comprehensions import (
     ComprehensionsByFrame,
     find_comprehension_boundaries,
     update_comprehensions,
 )
-from .execution import ErrorPrinter, run_main
 from .frames import (
     get_stack_depth,
     is_awaiting,
@@ -76,16 +76,21 @@ class Tracer:
         self._comprehensions: ComprehensionsByFrame = {}
         self._module_code: CodeType | None = None
         self._harness_depth = 0
+        self._has_check = False
+        self._ended_frame: FrameType | None = None
 
-    def trace_main(self, code: str, print_error: ErrorPrinter) -> RunOutcome:
+    def trace_run(
+        self, run_main: Callable[[], RunOutcome], *, has_check: bool = False
+    ) -> RunOutcome:
         """Call `run_main`, and end the program after `max_step_count`."""
+        self._has_check = has_check
         monitoring.use_tool_id(_TOOL_ID, "tracer")
         for event, name in _EVENT_NAMES.items():
             callback = partial(self._handle_event, name)
             monitoring.register_callback(_TOOL_ID, event, callback)
         monitoring.set_events(_TOOL_ID, _GLOBAL_EVENTS)
         try:
-            outcome = run_main(code, print_error)
+            outcome = run_main()
         finally:
             has_ended = monitoring.get_events(_TOOL_ID) == _EVENTS.NO_EVENTS
             monitoring.set_events(_TOOL_ID, _EVENTS.NO_EVENTS)
@@ -144,13 +149,22 @@ class Tracer:
                     raise RecursionError("maximum recursion depth exceeded")
                 self._record_step(event, frame)
             case "return" | "unwind" if code is self._module_code:
-                self._record_step("end", frame)
-                monitoring.set_events(_TOOL_ID, _EVENTS.NO_EVENTS)
+                is_exit = issubclass(type(argument), SystemExit)
+                if self._has_check and (event == "return" or is_exit):
+                    self._ended_frame = frame
+                else:
+                    self._record_end(frame)
+            case "return" | "unwind" if code.co_name == CHECK_CODE_NAME:
+                self._record_end(frame)
             case "return" | "yield" if is_function:
                 self._record_result(event, frame, argument)
             case "exception":
                 exception = cast(BaseException, argument)
                 self._record_exception(frame, offset, exception)
+
+    def _record_end(self, frame: FrameType) -> None:
+        self._record_step("end", frame)
+        monitoring.set_events(_TOOL_ID, _EVENTS.NO_EVENTS)
 
     def _exceeds_recursion_limit(self, frame: FrameType) -> bool:
         depth = get_stack_depth(frame) - self._harness_depth
@@ -191,7 +205,11 @@ class Tracer:
     ) -> None:
         fields["event"] = event
         fields |= encode_call_stack(
-            frame, self._comprehensions, self._heap_encoder, extra_root
+            frame,
+            self._ended_frame,
+            self._comprehensions,
+            self._heap_encoder,
+            extra_root,
         )
         self._report_step(_encode_json(fields))
         self._remaining_step_count -= 1

@@ -12,7 +12,7 @@ import { DiagramText } from './DiagramText';
 function FrameHeading({ frame, isRunning }: { frame: TraceFrame; isRunning: boolean }): ReactNode {
   const { t } = useTranslation();
   const { kind, name, lineNumber } = frame;
-  if (kind === 'module' && isRunning) {
+  if (kind === 'module' && (isRunning || frame.hasEnded)) {
     return (
       <Text variant="caption" className="px-1">
         {t('trace.memory.globalNames')}

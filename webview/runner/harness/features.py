@@ -7,6 +7,9 @@ import sys
 import tokenize
 from collections.abc import Iterator
 
+from .call_graph import has_recursion
+from .scopes import get_defined_name
+
 NODE_TYPES: dict[str, tuple[type[ast.AST], ...]] = {
     "annotation": (ast.AnnAssign,),
     "arithmetic": (ast.Add, ast.Sub, ast.Mult, ast.Div),
@@ -127,21 +130,6 @@ def detect_variants(node: ast.AST) -> dict[str, bool]:
     return {}
 
 
-def get_defined_name(node: ast.AST) -> str | None:
-    match node:
-        case ast.Name(ctx=ast.Store()):
-            return node.id
-        case ast.arg():
-            return node.arg
-        case ast.alias():
-            return node.asname or node.name
-        case ast.FunctionDef() | ast.AsyncFunctionDef() | ast.ClassDef():
-            return node.name
-        case ast.ExceptHandler() | ast.MatchAs() | ast.MatchStar():
-            return node.name
-    return None
-
-
 def is_checked_builtin(name: str) -> bool:
     value = getattr(builtins, name, None)
     is_exception = isinstance(value, type) and issubclass(value, BaseException)
@@ -176,9 +164,12 @@ def find_library_features(
 def find_features(source: str) -> Iterator[str]:
     """Yield the features of `source`, or nothing on a syntax error."""
     try:
-        nodes = list(ast.walk(ast.parse(source)))
+        module = ast.parse(source)
     except SyntaxError:
         return
+    if has_recursion(module):
+        yield "recursion"
+    nodes = list(ast.walk(module))
     defined_names = {name for name in map(get_defined_name, nodes) if name}
     for node in nodes:
         yield from (
@@ -193,7 +184,3 @@ def find_features(source: str) -> Iterator[str]:
     tokens = tokenize.generate_tokens(io.StringIO(source).readline)
     if any(token.type == tokenize.COMMENT for token in tokens):
         yield "comment"
-
-
-def print_features(source: str) -> None:
-    print(*sorted(set(find_features(source))))

@@ -1,0 +1,102 @@
+/** Explains a failed case to the learner, in inline Markdown. */
+import { diffChars } from 'diff/lib/diff/character.js';
+
+import type { Exercise, WrongAnswer } from '@/src/content/exerciseTypes';
+import { formatCodeSpan } from '@/src/content/formatCodeSpan';
+import { normalizeOutput } from '@/src/content/normalizeOutput';
+import { t } from '@/src/i18n/i18n';
+
+import type { CaseFailure } from '../grading';
+import type { CaseResult, MissingName } from '../types';
+
+type ExerciseCode = Pick<Exercise, 'starterCode' | 'solutionCode'>;
+
+const MIN_NAME_SIMILARITY = 0.6;
+const NONE_PATTERN = /\bNone\b/;
+
+/** Returns the share of the two names' characters that they have in common, from 0 to 1. */
+function measureSimilarity(name: string, otherName: string): number {
+  const commonLength = diffChars(name, otherName, { ignoreCase: true })
+    .filter(({ added, removed }) => !added && !removed)
+    .reduce((length, { value }) => length + value.length, 0);
+  return (2 * commonLength) / (name.length + otherName.length);
+}
+
+function describeMissingName(
+  { name, definedNames }: MissingName,
+  { starterCode, solutionCode }: ExerciseCode,
+): string {
+  // Such a name has a purpose of its own, as `Wallet` has beside `PhoneWallet`.
+  const isExpectedName = (other: string): boolean =>
+    new RegExp(`^((async )?def |class )?${other}\\b`, 'm').test(`${starterCode}\n${solutionCode}`);
+  const similarName = definedNames.find(
+    (other) => measureSimilarity(name, other) >= MIN_NAME_SIMILARITY && !isExpectedName(other),
+  );
+  const keyword = (['def', 'class'] as const).find((candidate) =>
+    new RegExp(`\\b${candidate} ${name}\\b`).test(solutionCode),
+  );
+  const kind = t(`grading.nameKinds.${keyword ?? 'variable'}`);
+  return similarName
+    ? t('grading.misnamed', { kind, name, similarName })
+    : t('grading.missingName', { kind, name });
+}
+
+function printsInsteadOfReturning({ exerciseCase, caseResult }: CaseFailure): boolean {
+  const { testCode = '', expectedValue, expectedOutput = '' } = exerciseCase;
+  const output = normalizeOutput(caseResult.actualOutput);
+  if (!testCode.endsWith(')')) return false;
+  // A check such as `print(f())` prints the function's output, and then its result.
+  if (expectedValue === undefined) return output === `${normalizeOutput(expectedOutput)}\nNone`;
+  return (
+    output !== '' &&
+    NONE_PATTERN.test(caseResult.actualValue ?? '') &&
+    !NONE_PATTERN.test(expectedValue)
+  );
+}
+
+function returnsInsteadOfPrinting({ exerciseCase, caseResult }: CaseFailure): boolean {
+  return (
+    Boolean(exerciseCase.expectedOutput) &&
+    exerciseCase.expectedValue === undefined &&
+    caseResult.actualOutput === '' &&
+    caseResult.actualValue !== undefined
+  );
+}
+
+function returnsNothing({ exerciseCase, caseResult }: CaseFailure): boolean {
+  const { testCode = '', expectedValue = 'None' } = exerciseCase;
+  return testCode.endsWith(')') && expectedValue !== 'None' && caseResult.actualValue === 'None';
+}
+
+/**
+ * Returns `undefined` when no cause is known beyond the case's own values or error. `wrongAnswer`
+ * is the result of `findWrongAnswer`.
+ */
+export function getFailureMessage(
+  exercise: ExerciseCode,
+  failure: CaseFailure,
+  wrongAnswer?: WrongAnswer,
+): string | undefined {
+  const { unfinishedCall, missingVariable, missingName } = failure.caseResult;
+  if (unfinishedCall) {
+    const { lineNumber, code } = unfinishedCall;
+    return t('grading.unfinishedCall', { lineNumber, call: formatCodeSpan(code) });
+  }
+  if (missingVariable) return t('grading.missingVariable', { name: missingVariable });
+  if (missingName) return describeMissingName(missingName, exercise);
+  if (wrongAnswer) return wrongAnswer.message;
+  if (printsInsteadOfReturning(failure)) return t('grading.printedValue');
+  if (returnsInsteadOfPrinting(failure)) return t('grading.returnedOutput');
+  return returnsNothing(failure) ? t('grading.returnedNone') : undefined;
+}
+
+/** Names the top-level lines that the case left out, if any. */
+export function getSkippedCallsNote({ skippedCalls = [] }: CaseResult): string | undefined {
+  const [firstCall] = skippedCalls;
+  if (!firstCall) return undefined;
+  return t('grading.skippedCalls', {
+    count: skippedCalls.length,
+    lineNumber: firstCall.lineNumber,
+    call: formatCodeSpan(firstCall.code),
+  });
+}

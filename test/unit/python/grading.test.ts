@@ -1,0 +1,202 @@
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { MAX_STEP_COUNT } from '@/src/python/limits';
+import { SHORT_TIME_LIMIT_MS } from '@/test/support/python/programCases';
+import { setUpNodeRunner } from '@/test/support/python/setUpNodeRunner';
+
+const { runRequest } = setUpNodeRunner();
+
+const COUNTER = 'total = 0\ndef add(n):\n    global total\n    total += n\n';
+const COUNTER_CASE = { testCode: 'add(2)\ntotal', expectedValue: '2' };
+
+async function gradeCase(code: string, exerciseCase: ExerciseCase, options = {}) {
+  const { caseResults } = await runRequest({ code, stdin: '', cases: [exerciseCase], ...options });
+  return caseResults[0];
+}
+
+describe('startingValues', () => {
+  it.each([
+    ['only the first assignment', 'x = 1\nx = x + 2\nprint(x)'],
+    ['an annotated assignment', 'x: int\nx: int = 1\nprint(x + 2)'],
+    ['one name of a tuple', 'x, y = 1, 2\nprint(x + y)'],
+    ['one name of a chain', 'x = y = 2\nprint(x + y)'],
+    ['a value after non-ASCII text', 'sign = "£"; x = 1\nprint(x + 2)'],
+    ['the global and not a local', 'def f():\n    x = 2\n    return x\nx = 1\nprint(x + f())'],
+  ])('replaces %s', async (_name, code) => {
+    const result = await gradeCase(code, { startingValues: { x: '5' }, expectedOutput: '7' });
+    expect(result.passed).toBe(true);
+  });
+
+  it('keeps the line numbers after a value of several lines', async () => {
+    const result = await gradeCase('x = [\n  1,\n]\nx[0]', {
+      startingValues: { x: '[]' },
+      expectedOutput: '',
+    });
+    expect(result.error).toMatchObject({ type: 'IndexError', lineNumber: 4 });
+  });
+});
+
+describe('a construct case', () => {
+  it.each([
+    ['def f(n): return f(n - 1)', true],
+    ['def f(n):\n    def go(): go()\n    go()', true],
+    ['def f(): g()\ndef g(): f()', true],
+    ['def f(items): return sum(map(f, items))', true],
+    ['class A:\n    def size(self): return self.next.size()', true],
+    ['f = lambda n: f(n - 1)', true],
+    ['def f(): g()\ndef g(): pass\nf()', false],
+    ['def total():\n    total = 0\n    return total', false],
+    ['def count(text): return text.count("a")', false],
+    ['class B(A):\n    def size(self): return super().size()', false],
+  ])('finds recursion in %j: %s', async (code, expected) => {
+    const result = await gradeCase(code, { description: '', requiresAnyOf: ['recursion'] });
+    expect(result.passed).toBe(expected);
+  });
+
+  it.each([
+    ['items.sort()', false],
+    ['order = sorted', false],
+    ['print("sorted(items)")  # items.sort()', true],
+  ])('that forbids sorting passes %j: %s', async (code, expected) => {
+    const result = await gradeCase(code, { description: '', forbids: ['sorted()', '.sort()'] });
+    expect(result.passed).toBe(expected);
+  });
+
+  it('fails with a syntax error', async () => {
+    const result = await gradeCase('print(', { description: '', forbids: ['for'] });
+    expect(result).toMatchObject({ passed: false, error: { type: 'SyntaxError' } });
+  });
+});
+
+describe('testCode', () => {
+  it.each([
+    ['variable', 'def f(): return rate', 'rate = 1', 'NameError'],
+    ['import', 'def f(): return json', 'import json', 'NameError'],
+    [
+      'submodule',
+      'import xml\ndef f(): return xml.dom',
+      'import xml.dom\nxml.dom',
+      'AttributeError',
+    ],
+  ])('hides its %s from the program', async (_name, code, setup, type) => {
+    const result = await gradeCase(code, { testCode: `${setup}\nf()`, expectedOutput: '' });
+    expect(result.error).toMatchObject({ type, lineNumber: expect.any(Number) });
+  });
+
+  it.each([
+    ['a global that its call changed', COUNTER, 'add(2)\ntotal'],
+    ['a built-in that the program shadows', 'sum = 0', 'sum([1, 1])'],
+    ['both namespaces from a function', 'a = 1', 'b = 1\n(lambda: a + b)()'],
+    ['a global from a class body', 'a = 2', 'class A:\n    b = a\nA.b'],
+    ['a name imported from a submodule', '', 'from os.path import split\nlen(split("a/b"))'],
+  ])('reads %s', async (_name, code, testCode) => {
+    expect((await gradeCase(code, { testCode, expectedValue: '2' })).passed).toBe(true);
+  });
+});
+
+describe('a trial call', () => {
+  it.each([
+    ['reads input', 'n = int(input())\nprint(add(n))'],
+    ['raises an exception', 'add("a")'],
+    ['changes a checked global', 'result = add(5)\nprint(result, total)'],
+    ['is under a main guard', 'if __name__ == "__main__":\n    add(\n        5)'],
+  ])('does not fail the case when it %s', async (_name, trialCode) => {
+    expect((await gradeCase(COUNTER + trialCode, COUNTER_CASE)).passed).toBe(true);
+  });
+
+  it('does not fail the case when it writes a checked file', async () => {
+    const result = await gradeCase(
+      'def log(text): open("log", "a").write(text)\nopen("log", "w").close()\nlog("x")',
+      { files: { log: 'a' }, testCode: 'log("b")\nopen("log").read()', expectedValue: '"ab"' },
+    );
+    expect(result.passed).toBe(true);
+  });
+
+  it('is named when skipped, and keeps its output', async () => {
+    expect(await gradeCase(`${COUNTER}print(add(5), total)`, COUNTER_CASE)).toMatchObject({
+      skippedCalls: [{ lineNumber: 5, code: 'add(5)' }],
+      programOutput: 'None 5\n',
+      actualOutput: '',
+    });
+  });
+
+  it.each([
+    ['a loop', 'for n in range(3): table.append(n)\nget(int(input()))'],
+    ['a call', 'def fill(): table.extend(range(3))\nfill()'],
+  ])('is not confused with %s that sets up a global', async (_name, setup) => {
+    const code = `table = []\ndef get(index): return table[index]\n${setup}`;
+    expect((await gradeCase(code, { testCode: 'get(2)', expectedValue: '2' })).passed).toBe(true);
+  });
+
+  it.each([
+    ['output', { expectedOutput: '' }],
+    ['variable', { testCode: 'total', expectedValue: '0' }],
+  ])("counts when the case checks the top level's %s", async (_name, exerciseCase) => {
+    expect((await gradeCase(`${COUNTER}print(add(5))`, exerciseCase)).passed).toBe(false);
+  });
+
+  it('is named, with the output so far, when it never ends', async () => {
+    const result = await gradeCase(
+      'def wait(n):\n    while n: pass\nprint(wait(0))\nwait(1)',
+      { testCode: 'wait(0)', expectedValue: 'None' },
+      { timeLimitMs: SHORT_TIME_LIMIT_MS },
+    );
+    expect(result).toMatchObject({
+      unfinishedCall: { lineNumber: 4, code: 'wait(1)' },
+      programOutput: 'None\n',
+    });
+  });
+});
+
+it('ends a loop that catches every exception at maxIterationCount', async () => {
+  const result = await runRequest({
+    code: 'while True:\n    try: input()\n    except: pass',
+    stdin: '',
+    cases: [{ expectedOutput: '' }],
+    maxIterationCount: 10,
+  });
+  expect(result).toMatchObject({
+    status: 'ok',
+    caseResults: [{ passed: false, error: { type: 'TimeLimit' } }],
+  });
+});
+
+describe('a traced case', () => {
+  function traceCase(code: string, exerciseCase: ExerciseCase, shouldSkipTrialCalls = false) {
+    const tracedCase = { exerciseCase, shouldSkipTrialCalls, checkComment: 'Check' };
+    return runRequest({ code, stdin: '', tracedCase, maxStepCount: MAX_STEP_COUNT });
+  }
+
+  it('has the input, files and starting values of the case', async () => {
+    const exerciseCase = { stdin: 'a', files: { f: 'b' }, startingValues: { x: '2' } };
+    const { stdout } = await traceCase('x = 1\nprint(input(), open("f").read(), x)', exerciseCase);
+    expect(stdout).toBe('a\na b 2\n');
+  });
+
+  it('lists the program as it ran, and then the check', async () => {
+    const exerciseCase = { startingValues: { x: '2' }, testCode: 'f()' };
+    const { listing } = await traceCase('x = 1\ndef f(): x\nprint(f())\n', exerciseCase, true);
+    expect(listing).toBe('x = 2\ndef f(): x\n# print(f())\n\n# Check\nf()');
+  });
+
+  it('continues from the program into a frame for the check', async () => {
+    const { steps } = await traceCase('def f(): return 1', { testCode: 'f()' });
+    expect(
+      steps.map(
+        ({ event, frames }) =>
+          `${event} ${frames[0].lineNumber} ${frames.map(({ kind }) => kind).join()}`,
+      ),
+    ).toEqual([
+      'line 1 module',
+      'line 4 check,module',
+      'call 1 function,check,module',
+      'line 1 function,check,module',
+      'return 1 function,check,module',
+      'end 4 check,module',
+    ]);
+  });
+
+  it("hides the check's names from the program", async () => {
+    const { error } = await traceCase('def f(): json', { testCode: 'import json\nf()' });
+    expect(error).toMatchObject({ type: 'NameError', lineNumber: 1 });
+  });
+});

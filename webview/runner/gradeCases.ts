@@ -1,0 +1,38 @@
+import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { hasTimedOut } from '@/src/python/grading';
+import type { CaseResult, CaseRun } from '@/src/python/types';
+
+/** `CaseResult` of `harness/protocol.py`. */
+export interface HarnessCaseResult extends CaseResult {
+  trialCalls?: CaseResult['skippedCalls'];
+}
+
+/** Runs one case on a restored interpreter. Returns `undefined` after a crash. */
+type RunCase = (caseRun: CaseRun) => HarnessCaseResult | undefined;
+
+/** Runs the whole program first, because a top-level call can also be setup that the check needs. */
+function gradeCase(exerciseCase: ExerciseCase, runCase: RunCase): CaseResult | undefined {
+  const firstResult = runCase({ exerciseCase });
+  if (!firstResult) return undefined;
+  const { trialCalls, ...result } = firstResult;
+  if (result.passed || !trialCalls || hasTimedOut(result)) return result;
+
+  const secondResult = runCase({ exerciseCase, shouldSkipTrialCalls: true });
+  if (!secondResult) return undefined;
+  const { trialCalls: skippedCalls, ...finalResult } = secondResult;
+  return { ...finalResult, skippedCalls, programOutput: result.programOutput };
+}
+
+/** Stops at the first case that crashes the interpreter or exceeds maxIterationCount. */
+export function gradeCases(
+  cases: ExerciseCase[],
+  runCase: RunCase,
+  onResult: (caseResult: CaseResult) => void,
+): void {
+  for (const exerciseCase of cases) {
+    const caseResult = gradeCase(exerciseCase, runCase);
+    if (!caseResult) return;
+    onResult(caseResult);
+    if (hasTimedOut(caseResult)) return;
+  }
+}
