@@ -1,17 +1,22 @@
-/** Usage: npm run content:verify -- [PATH…] */
+/** Usage: npm run content:verify -- [--skip-mutants | --only-mutants] [PATH…] */
+import { parseArgs } from 'node:util';
+
 import { checkCourse } from '@/scripts/content/checks/checkCourse';
-import { checkDuplicateTasks } from '@/scripts/content/checks/checkDuplicateTasks';
+import {
+  checkDuplicateSolutions,
+  checkDuplicateTasks,
+} from '@/scripts/content/checks/checkDuplicatePrograms';
 import { checkDuplicateQuestions, measureBalance } from '@/scripts/content/checks/checkPools';
 import { checkReferences } from '@/scripts/content/checks/checkReferences';
 import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarity';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
-import { formatProblem } from '@/scripts/content/problems';
+import { formatProblem, type Problem } from '@/scripts/content/problems';
 import { createInterpreter } from '@/scripts/content/python/interpreter';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
 import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
-import { verifyRecords } from '@/scripts/content/verifyRecords';
+import { verifyMutants, verifyRecords } from '@/scripts/content/verifyRecords';
 import { createNodeRunner } from '@/scripts/python/nodeRunner';
 
 const FULL_RUN_RUNNER_COUNT = 2;
@@ -30,26 +35,42 @@ function printGuessableQuestions(source: ContentSource): void {
   }
 }
 
-async function verifyContent(paths: string[]): Promise<void> {
+/** Compares the whole `course`, but only the kinds of record that `source` has. */
+function checkUniqueness(source: ContentSource, course: ContentSource): Problem[][] {
+  const results = [checkReferences(course)];
+  if (source.exercises.length > 0) results.push(checkDuplicateSolutions(course.exercises));
+  if (listQuestions(source).length + listTasks(source).length + listGuideTasks(source).length > 0) {
+    results.push(
+      checkDuplicateQuestions(listQuestions(course)),
+      checkDuplicateTasks([...listTasks(course), ...listGuideTasks(course)], listQuestions(course)),
+    );
+  }
+  return results;
+}
+
+async function verifyContent(): Promise<void> {
+  const { values: flags, positionals: paths } = parseArgs({
+    options: { 'skip-mutants': { type: 'boolean' }, 'only-mutants': { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const isFullRun = paths.length === 0;
+  // The interpreters start in their own threads while the content loads.
+  const runnerCount = isFullRun ? FULL_RUN_RUNNER_COUNT : 1;
+  const runners = await Promise.all(Array.from({ length: runnerCount }, createNodeRunner));
   const { source, problems } = loadContent(CONTENT_DIRECTORY, isFullRun ? undefined : paths);
   // Ids and programs must be unique in the whole course, whichever paths are verified.
   const course = isFullRun ? source : loadContent(CONTENT_DIRECTORY).source;
-  const runnerCount = isFullRun ? FULL_RUN_RUNNER_COUNT : 1;
-  const runners = await Promise.all(Array.from({ length: runnerCount }, createNodeRunner));
   const contexts = runners
     .map(createInterpreter)
     .map((interpreter) => ({ interpreter, source: course }));
-  const recordResults = await verifyRecords(source, contexts);
+
+  const results = problems.map((problem) => [problem]);
+  if (!flags['only-mutants']) {
+    results.push(...checkUniqueness(source, course), ...(await verifyRecords(source, contexts)));
+    if (isFullRun) results.push(checkCourse(source));
+  }
+  if (!flags['skip-mutants']) results.push(...(await verifyMutants(source, contexts)));
   await Promise.all(runners.map((runner) => runner.close()));
-  const results = [
-    ...problems.map((problem) => [problem]),
-    checkReferences(course),
-    checkDuplicateQuestions(listQuestions(course)),
-    checkDuplicateTasks([...listTasks(course), ...listGuideTasks(course)], listQuestions(course)),
-    ...recordResults,
-    ...(isFullRun ? [checkCourse(source)] : []),
-  ];
 
   for (const problem of results.flat()) console.log(formatProblem(problem));
   printBalance(source);
@@ -59,4 +80,4 @@ async function verifyContent(paths: string[]): Promise<void> {
   if (failedCount > 0) process.exitCode = 1;
 }
 
-void verifyContent(process.argv.slice(2));
+void verifyContent();

@@ -6,6 +6,7 @@ import { checkGlossaryEntry, checkPlaygroundExample } from '@/scripts/content/ch
 import { checkExercise } from '@/scripts/content/checks/checkExercise';
 import { checkGuideStructure, createGuideContext } from '@/scripts/content/checks/checkGuide';
 import { checkCodeBlock, checkLessonStructure } from '@/scripts/content/checks/checkLesson';
+import { checkMutants } from '@/scripts/content/checks/checkMutants';
 import { checkTest } from '@/scripts/content/checks/checkPools';
 import { checkProject } from '@/scripts/content/checks/checkProject';
 import { checkQuestion } from '@/scripts/content/checks/checkQuestion';
@@ -79,8 +80,21 @@ function checkDailyQuestion(
   return checkQuestion(question, listLessonIds(modules.slice(0, lastIndex + 1)), context);
 }
 
-/** Returns one list of problems for each record checked. The `contexts` run concurrently. */
-export async function verifyRecords(
+/** The `contexts` run concurrently. */
+async function runJobs(jobs: Job[], contexts: CheckContext[]): Promise<Problem[][]> {
+  const results: Problem[][] = [];
+  // The loops share one iterator, so each job goes to the first idle interpreter.
+  const queue = jobs.entries();
+  await Promise.all(
+    contexts.map(async (context) => {
+      for (const [index, job] of queue) results[index] = await job(context);
+    }),
+  );
+  return results;
+}
+
+/** Returns one list of problems for each record checked. */
+export function verifyRecords(
   source: ContentSource,
   contexts: CheckContext[],
 ): Promise<Problem[][]> {
@@ -100,13 +114,13 @@ export async function verifyRecords(
     ...createJobs(source.playgroundExamples, checkPlaygroundExample),
     ...createJobs(source.errorHints, checkErrorHint),
   ];
-  const results: Problem[][] = [];
-  // The loops share one iterator, so each job goes to the first idle interpreter.
-  const queue = jobs.entries();
-  await Promise.all(
-    contexts.map(async (context) => {
-      for (const [index, job] of queue) results[index] = await job(context);
-    }),
-  );
-  return results;
+  return runJobs(jobs, contexts);
+}
+
+/** Returns one list of problems for each exercise. */
+export function verifyMutants(
+  source: ContentSource,
+  contexts: CheckContext[],
+): Promise<Problem[][]> {
+  return runJobs(createJobs(source.exercises, checkMutants), contexts);
 }

@@ -1,5 +1,5 @@
 import { convertTask } from '@/scripts/content/bundle/convertTask';
-import { checkDuplicateTasks } from '@/scripts/content/checks/checkDuplicateTasks';
+import { checkDuplicateTasks } from '@/scripts/content/checks/checkDuplicatePrograms';
 import { checkTask } from '@/scripts/content/checks/checkTask';
 import { listFillings } from '@/scripts/content/source/tasks';
 import { fillGaps } from '@/src/content/gaps';

@@ -4,7 +4,7 @@ import { checkUniqueField } from '@/scripts/content/checks/checkReferences';
 import type { Problem } from '@/scripts/content/problems';
 import { getCompletedCode } from '@/scripts/content/source/questions';
 import { getSolutionCode } from '@/scripts/content/source/tasks';
-import type { SourceQuestion, SourceTask } from '@/scripts/content/source/types';
+import type { SourceExercise, SourceQuestion, SourceTask } from '@/scripts/content/source/types';
 
 /** Returns the variable names of `code` in order, except those that it only calls, such as `len`. */
 function listVariableNames(code: string): string[] {
@@ -41,4 +41,13 @@ export function checkDuplicateTasks(tasks: SourceTask[], questions: SourceQuesti
   // The map keeps one question for each normalizedCode, so only tasks are reported.
   const programsByCode = new Map(questionPrograms.map((entry) => [entry.normalizedCode, entry]));
   return checkUniqueField([...programsByCode.values(), ...taskPrograms], 'normalizedCode');
+}
+
+/** Reports each exercise whose solution equals an earlier one's, names and numbers aside. */
+export function checkDuplicateSolutions(exercises: SourceExercise[]): Problem[] {
+  const programs = exercises.map(({ solutionCode, location }) => ({
+    normalizedCode: normalizeProgram(solutionCode),
+    location,
+  }));
+  return checkUniqueField(programs, 'normalizedCode');
 }
