@@ -65,6 +65,7 @@ hints:
   - After the loop, unpack the list into `asyncio.gather` with `*`. Await that, and return the result.
 cases:
   - testCode: |
+      import asyncio
       menu = {"pie": 0.3, "peas": 0.05}
       print(asyncio.run(cook_meal(menu)))
     expectedOutput: |
@@ -72,6 +73,7 @@ cases:
       pie ready
       ['hot pie', 'hot peas']
   - testCode: |
+      import asyncio
       menu = {
           "rice": 0.2,
           "dal": 0.4,

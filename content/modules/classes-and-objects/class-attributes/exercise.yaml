@@ -30,6 +30,15 @@ wrongAnswers:
               self.sold += 1
               self.number = self.sold
     message: Every ticket gets the same number, and the shared count never moves. Assigning through `self` creates an attribute on that one ticket.
+  - code: |
+      class Ticket:
+          sold = 1
+
+          def __init__(self, buyer):
+              self.buyer = buyer
+              Ticket.sold += 1
+              self.number = Ticket.sold
+    message: The count says that one ticket is sold before any has been created. That would make the first ticket number 2.
 distractorLines:
   - '        self.sold += 1'
 hints:
@@ -37,6 +46,7 @@ hints:
   - In `__init__`, add 1 to `Ticket.sold`. Assigning to `self.sold` would leave the shared count at 0.
   - After you've added to the count, store it in `self.number`.
 cases:
+  - { testCode: Ticket.sold, expectedValue: '0' }
   - testCode: |
       before = Ticket.sold
       Ticket("Ana")

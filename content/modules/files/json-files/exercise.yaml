@@ -35,6 +35,15 @@ wrongAnswers:
           with open(path, "w") as file:
               json.dump({name: score}, file)
     message: The file now holds only the latest score. Writing replaces everything, so you need to know what was in the file first.
+  - code: |
+      def save_score(path, name, score):
+          with open(path) as file:
+              scores = json.load(file)
+          best = scores.get(name, 0)
+          scores[name] = max(best, score)
+          with open(path, "w") as file:
+              json.dump(scores, file)
+    message: Your program uses `json` without importing it. The import that you see in the check belongs only to the check.
 distractorLines:
   - '    with open(path, "a") as file:'
   - '        scores = json.loads(file)'

@@ -6,7 +6,7 @@ task: |
 
   `log_walk` should add `steps` to the global variable `total_steps`, and add 1 to the global variable `walk_count`. At the moment, calling it causes an `UnboundLocalError`.
 
-  Fix the function so that both global variables keep count from one call to the next. Leave them both starting at `0`, and leave no calls of your own in the program.
+  Fix the function so that both global variables keep count from one call to the next. Leave them both starting at `0`.
 starterCode: |
   total_steps = 0
   walk_count = 0

@@ -29,6 +29,13 @@ wrongAnswers:
           count_fruit(layers - 1)
           return layers * layers
     message: Only the bottom layer is counted. The answer for the smaller pyramid is lost unless it becomes part of what you return.
+  - code: |
+      def count_fruit(layers):
+          total = 0
+          for size in range(layers + 1):
+              total += size * size
+          return total
+    message: The answers are right, but a loop is doing the work. This time, let a smaller pyramid do it for you.
 distractorLines:
   - '    above = count_fruit(layers)'
   - '        return 1'
@@ -40,3 +47,5 @@ cases:
   - { testCode: 'count_fruit(1)', expectedValue: '1' }
   - { testCode: 'count_fruit(3)', expectedValue: '14' }
   - { testCode: 'count_fruit(10)', expectedValue: '385' }
+  - { description: Has a function that calls itself, requiresAnyOf: [recursion] }
+  - { description: Has no `for` or `while` loop, forbids: [for, while] }
