@@ -38,7 +38,14 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
         return { status: 'failed', reason: getStorageFailureReason(error) };
       },
     );
-    void nextState.then(setState);
+    void nextState.then(async (result) => {
+      setState(result);
+      if (result.status !== 'open') return;
+      await result.storage.database.waitForCorruption();
+      setState({ status: 'failed', reason: 'corrupt' });
+      // An open file cannot be deleted.
+      await result.storage.database.close();
+    });
     return () => {
       void nextState.then(async (result) => {
         if (result.status === 'open') await result.storage.database.close();

@@ -3,6 +3,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { logError } from '@/src/logging/logError';
 import type { DatabaseConnection, SqlValue } from '@/src/services/databaseDriver';
 
+import { getStorageFailureReason } from './storageFailure';
+
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
 
 /** Only `Database.runTransaction` provides one, so no write can run outside a transaction. */
@@ -13,6 +15,9 @@ export interface Database {
   runQuery: <Result>(read: (reader: Reader) => PromiseLike<Result>) => Promise<Result>;
   /** Commits when `write` resolves, and rolls back when it rejects. */
   runTransaction: <Result>(write: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  /** Resolves when an operation fails because the file is corrupt. */
+  waitForCorruption: () => Promise<void>;
+  /** Idempotent. */
   close: () => Promise<void>;
 }
 
@@ -33,6 +38,11 @@ export function createDatabase(connection: DatabaseConnection): Database {
   );
   let queueTail: Promise<unknown> = Promise.resolve();
   let isRollbackPending = false;
+  let closing: Promise<void> | undefined;
+  let reportCorruption: () => void;
+  const corruption = new Promise<void>((resolve) => {
+    reportCorruption = resolve;
+  });
 
   async function retryRollback(): Promise<void> {
     // SQLite can roll back by itself on a full disk. SAVEPOINT makes ROLLBACK valid either way.
@@ -66,13 +76,16 @@ export function createDatabase(connection: DatabaseConnection): Database {
       return operation();
     });
     // The caller receives the rejection; the next operation must still run.
-    queueTail = result.catch(() => undefined);
+    queueTail = result.catch((error: unknown) => {
+      if (getStorageFailureReason(error) === 'corrupt') reportCorruption();
+    });
     return result;
   }
 
   return {
     runQuery: (read) => enqueueOperation(() => read(client)),
     runTransaction: (write) => enqueueOperation(() => executeTransaction(write)),
-    close: () => enqueueOperation(connection.close),
+    waitForCorruption: () => corruption,
+    close: () => (closing ??= enqueueOperation(connection.close)),
   };
 }

@@ -10,10 +10,17 @@ import { migrateDatabase } from './migrateDatabase';
 /** The only released schema that has no answer_events table. */
 const VERSION_WITHOUT_ANSWER_EVENTS = 2;
 
-/** SQLite opens a corrupt file without an error, so the pages have to be read. */
+/**
+ * SQLite opens a corrupt file without an error, so the pages have to be read. Tables that grow with
+ * use are left out, because checking them would slow every start.
+ */
 async function checkIntegrity(connection: DatabaseConnection): Promise<void> {
-  const report = (await connection.executeStatement('PRAGMA quick_check')).join('\n');
-  if (report !== 'ok') throw new Error(`PRAGMA quick_check failed: ${report}`);
+  const problems = await connection.executeStatement(`
+    SELECT quick_check FROM sqlite_schema CROSS JOIN pragma_quick_check(name)
+    WHERE name IN ('settings', 'lesson_progress', 'exercise_progress', 'practice_cards')
+      AND quick_check != 'ok'
+  `);
+  if (problems.length > 0) throw new Error(`PRAGMA quick_check failed: ${problems.join('\n')}`);
 }
 
 /** Opens, checks and migrates the database. The connection is closed when any step fails. */

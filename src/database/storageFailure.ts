@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
 import { listErrorChain } from '@/src/logging/logError';
 
 export type StorageFailureReason = 'corrupt' | 'diskFull' | 'unknown';
@@ -9,13 +11,17 @@ export interface StorageFailure {
   onRetry: () => void;
 }
 
-const CORRUPTION_PATTERN = /quick_check failed|malformed|not a database|unsupported file format/i;
+const CORRUPTION_PATTERN =
+  /quick_check failed|image is malformed|malformed database|not a database|unsupported file format/i;
 const DISK_FULL_PATTERN = /disk is full|no space left/i;
 
 /** Classifies by SQLite's message, because expo-sqlite does not expose the result code. */
 export function getStorageFailureReason(error: unknown): StorageFailureReason {
-  // Drizzle wraps the driver's error in `cause`.
-  const messages = listErrorChain(error).map(String).join('\n');
+  const messages = listErrorChain(error)
+    // Drizzle's wrapper quotes the statement's parameters, which can be a learner's text.
+    .filter((cause) => !(cause instanceof DrizzleQueryError))
+    .map(String)
+    .join('\n');
   if (CORRUPTION_PATTERN.test(messages)) return 'corrupt';
   return DISK_FULL_PATTERN.test(messages) ? 'diskFull' : 'unknown';
 }

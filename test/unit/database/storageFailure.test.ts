@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { getStorageFailureReason } from '@/src/database/storageFailure';
 import { createSqlJsDriver } from '@/test/support/sqlJsDriver';
 import { openTestDatabase } from '@/test/support/testDatabase';
@@ -15,6 +17,15 @@ async function getReasonAfterPragma(pragma: string) {
 describe('getStorageFailureReason', () => {
   it('returns diskFull when SQLite runs out of pages during a migration', async () => {
     expect(await getReasonAfterPragma('max_page_count = 3')).toBe('diskFull');
+  });
+
+  it('ignores the text of the parameters of a failed statement', async () => {
+    const database = await openTestDatabase();
+    database.driver.shouldFail = () => true;
+
+    const query = database.read((reader) => reader.values(sql`SELECT ${'file is not a database'}`));
+
+    expect(await query.catch(getStorageFailureReason)).toBe('diskFull');
   });
 
   it('returns unknown for a schema from a newer app version', async () => {
