@@ -9,7 +9,9 @@ import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { PlacementScreen } from '@/components/features/placement/PlacementScreen';
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PracticeScreen } from '@/components/features/practice/PracticeScreen';
+import { PracticeRoundScreen } from '@/components/features/practice/round/PracticeRoundScreen';
 import { ProgramsScreen } from '@/components/features/programs/ProgramsScreen';
+import { ProgressScreen } from '@/components/features/progress/ProgressScreen';
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { GuideScreen } from '@/components/features/reference/guide/GuideScreen';
 import { ReferenceScreen } from '@/components/features/reference/ReferenceScreen';
@@ -60,7 +62,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
-        <Stack.Screen name="PracticeRound" component={PracticeScreen} />
+        <Stack.Screen name="PracticeRound" component={PracticeRoundScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
         <Stack.Screen name="Reference" component={ReferenceScreen} />
         <Stack.Screen name="CheatSheet" component={CheatSheetScreen} />

@@ -1,34 +1,18 @@
-import { useCallback, useRef, type RefObject } from 'react';
-import {
-  Dimensions,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  type ScrollView,
-  type View,
-} from 'react-native';
+import { useCallback, useRef } from 'react';
+import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { ScrollIntoView } from '@/components/question/useScrollIntoView';
+import { useScrollContainer, type ScrollContainer } from '@/components/question/useScrollContainer';
 import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
 
 /** A scroll view rounds its offset to a whole pixel. */
 const OFFSET_TOLERANCE = 1;
-/** The space between the footer and a view that has been scrolled into view. */
-const BOTTOM_MARGIN = 28;
 
-export interface LessonScroll {
-  scrollViewRef: RefObject<ScrollView | null>;
-  /** The view that holds all the content of the scroll view. */
-  contentRef: RefObject<View | null>;
+export interface LessonScroll extends ScrollContainer {
   registerBlock: (blockIndex: number, view: View | null) => void;
-  handleViewportLayout: (event: LayoutChangeEvent) => void;
   handleContentLayout: () => void;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleTouchStart: () => void;
   scrollToBlock: (blockIndex: number) => void;
-  /** Scrolls by the least distance that shows `view`, or the top of one that is too tall. */
-  scrollIntoView: ScrollIntoView;
 }
 
 /** Converts between the scroll view's offset and a ReadingPosition. */
@@ -36,11 +20,10 @@ export function useLessonScroll(
   initialPosition: ReadingPosition,
   onPositionChange: (position: ReadingPosition) => void,
 ): LessonScroll {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const container = useScrollContainer();
+  const { scrollViewRef, contentRef } = container;
   const blockViewsRef = useRef(new Map<number, View | null>());
   const blockTopsRef = useRef(new Map<number, number>());
-  const viewportRef = useRef({ offset: 0, top: 0, height: 0 });
   const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
@@ -62,15 +45,10 @@ export function useLessonScroll(
   }
 
   return {
-    scrollViewRef,
-    contentRef,
+    ...container,
     registerBlock: useCallback((blockIndex, view) => {
       blockViewsRef.current.set(blockIndex, view);
     }, []),
-    handleViewportLayout: ({ nativeEvent: { layout } }) => {
-      viewportRef.current.top = layout.y;
-      viewportRef.current.height = layout.height;
-    },
     handleContentLayout: () => {
       const content = contentRef.current;
       if (!content) return;
@@ -80,8 +58,9 @@ export function useLessonScroll(
         else view?.measureLayout(content, (_left, top) => setBlockTop(blockIndex, top));
       }
     },
-    handleScroll: ({ nativeEvent: { contentOffset } }) => {
-      viewportRef.current.offset = contentOffset.y;
+    handleScroll: (event) => {
+      container.handleScroll(event);
+      const { contentOffset } = event.nativeEvent;
       const distance = Math.abs(contentOffset.y - (getTargetOffset() ?? contentOffset.y));
       if (distance > OFFSET_TOLERANCE) targetRef.current = null;
       onPositionChange(getReadingPosition(blockTopsRef.current, contentOffset.y));
@@ -93,25 +72,5 @@ export function useLessonScroll(
       targetRef.current = { blockIndex, scrollOffset: 0 };
       scrollToTarget(isAnimated);
     },
-    scrollIntoView: useCallback(
-      (view, keyboardHeight) => {
-        if (!contentRef.current) return;
-        view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-          const viewport = viewportRef.current;
-          // The keyboard covers the footer and part of the viewport, and resizes neither.
-          const heightAboveKeyboard = keyboardHeight
-            ? Dimensions.get('window').height - keyboardHeight - viewport.top
-            : Infinity;
-          const visibleHeight = Math.min(viewport.height, heightAboveKeyboard);
-          const minOffset = top + height + BOTTOM_MARGIN - visibleHeight;
-          const y = Math.min(top, Math.max(minOffset, viewport.offset));
-          if (y === viewport.offset) return;
-          // A second call in the same commit continues from this offset.
-          viewport.offset = y;
-          scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
-        });
-      },
-      [isAnimated],
-    ),
   };
 }

@@ -5,7 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '@/src/theme/ThemeContext';
 
 /** Fills its parent, which needs `overflow-hidden` to round it. */
-export function GradientFill({ name = 'primary' }: { name?: 'primary' | 'hero' }): ReactNode {
+export function GradientFill({
+  name = 'primary',
+}: {
+  name?: 'primary' | 'hero' | 'review';
+}): ReactNode {
   const colors = useColors();
   return (
     <LinearGradient

@@ -1,3 +1,4 @@
+export { hundredThousandAnswers, practisedLearner, tenThousandAnswers } from './answerHistory';
 export {
   activeStreak,
   brokenStreak,
@@ -19,7 +20,7 @@ export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
 export { beginnerPlacement, expertPlacement, listsPlacement, placedAtLists } from './placement';
 export { keyboardOpen, oversizedProgram, pythonStartFails, pythonStartHangs } from './playground';
-export { mistakeDueTomorrow, twelveMistakes, twoMistakes } from './practice';
+export { missedTask, mistakeDueTomorrow, twoMistakes } from './practice';
 export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
 export {
   corruptStorage,

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/src/database/database';
+import { recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
-import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import type { Services } from '@/src/services/services';
 
 import type { Scenario } from './scenario';
@@ -32,15 +32,22 @@ export const twoMistakes: Scenario = {
   seedDatabase: (transaction, services) => seedMistakes(transaction, services, 2),
 };
 
-export const twelveMistakes: Scenario = {
-  seedDatabase: (transaction, services) => seedMistakes(transaction, services, 12),
+const MISS = { lessonId: 'first-program', response: null, isCorrect: false };
+
+export const missedTask: Scenario = {
+  seedDatabase: (transaction, { clock }) =>
+    recordItemAnswer(
+      transaction,
+      { ...MISS, source: 'task', itemId: 'first-program-untrue-string' },
+      clock.getNow(),
+    ),
 };
 
 export const mistakeDueTomorrow: Scenario = {
-  seedDatabase: (transaction, { catalog, clock }) =>
+  seedDatabase: (transaction, { clock }) =>
     recordPracticeAnswer(
       transaction,
-      { question: catalog.getQuestion('first-program-quotes-not-printed'), chosenIndex: 0 },
+      { ...MISS, source: 'practice', itemId: 'first-program-quotes-not-printed' },
       clock.getNow(),
     ),
 };

@@ -1,27 +1,59 @@
-import type { AppState, AppStates } from './appState';
+import type { AppState, AppStates, Step } from './appState';
 
-const route = { name: 'Practice' } as const;
-const ROUND: AppState = { scenario: 'twelveMistakes', route };
+const HUB: AppState = { scenario: 'practisedLearner', route: { name: 'Practice' } };
+const REVIEW_ROUTE = { name: 'PracticeRound', params: { type: 'review' } } as const;
+const REVIEW: AppState = { scenario: 'twoMistakes', route: REVIEW_ROUTE };
+const TASK: AppState = { scenario: 'missedTask', route: REVIEW_ROUTE };
+const SHORT_ROUND: AppState = {
+  route: {
+    name: 'PracticeRound',
+    params: { type: 'lessons', lessonIds: ['while-loops'], itemCount: 2 },
+  },
+};
+
+const ANSWER_STEP = /^(A: |Show me$)/;
+const SUMMARY_STEPS = [ANSWER_STEP, /^Next$/, ANSWER_STEP, 'See summary'];
+
+function scrollToText(text: string): Step {
+  return (page) =>
+    page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .evaluate((element) => element.scrollIntoView());
+}
 
 export const PRACTICE_STATES: AppStates = {
-  'practice-home-card': {
-    scenario: 'learner',
+  practice: { ...HUB, isAudited: true },
+  'practice-first-use': { route: HUB.route },
+  'practice-nothing-due': { ...HUB, scenario: 'mistakeDueTomorrow' },
+  'practice-modules': { ...HUB, steps: [scrollToText('By module')] },
+  'practice-topics': {
+    ...HUB,
     steps: [
-      (page) =>
-        page
-          .getByText('Practise your mistakes')
-          .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+      /^Choose topics/,
+      'Lessons of Getting started',
+      (page) => page.getByRole('checkbox', { name: /^Your first program/ }).tap(),
     ],
+    expectedText: 'Practise 1 lesson',
+    isAudited: true,
   },
-  'practice-empty': { route },
-  'practice-nothing-due': { scenario: 'mistakeDueTomorrow', route },
-  'practice-question': ROUND,
-  'practice-feedback': { ...ROUND, steps: [/^A: /], expectedText: 'Your answer', isAudited: true },
+  'practice-round-empty': { route: REVIEW_ROUTE },
+  'practice-question': REVIEW,
+  'practice-feedback': { ...REVIEW, steps: [/^A: /], expectedText: 'Your answer', isAudited: true },
+  'practice-task': TASK,
   'practice-summary': {
-    scenario: 'twoMistakes',
-    route,
-    steps: [/^A: /, /^Next$/, /^A: /, 'See summary'],
+    ...SHORT_ROUND,
+    steps: SUMMARY_STEPS,
     expectedText: 'of 2 correct',
     isAudited: true,
   },
+  'practice-review-summary': { ...REVIEW, steps: SUMMARY_STEPS, expectedText: 'of 2 correct' },
+  'practice-explanation': {
+    ...TASK,
+    steps: ['Show me', 'See summary', /print\?$/],
+    expectedText: 'Python prints',
+    isAudited: true,
+  },
+  progress: { ...HUB, route: { name: 'Progress' }, expectedText: 'of study', isAudited: true },
+  'progress-first-use': { route: { name: 'Progress' }, expectedText: 'of study' },
 };

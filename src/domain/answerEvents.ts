@@ -3,8 +3,9 @@ import type { Question } from '@/src/content/types';
 import { toLocalDate, type LocalDate } from '@/src/time/localDate';
 import { toWallClock } from '@/src/time/wallClock';
 
+/** `review` is the due review, and `practice` any other round. */
 export type AnswerSource =
-  'check' | 'task' | 'test' | 'daily' | 'practice' | 'placement' | 'exercise';
+  'check' | 'task' | 'test' | 'daily' | 'practice' | 'review' | 'placement' | 'exercise';
 
 /** An option index, typed text or code, or the choices of a task that has several. */
 export type AnswerResponse = number | string | (number | string)[];

@@ -35,7 +35,7 @@ function isConclusive(answer: StoredAnswer): boolean {
   return answer.source === 'check' || answer.isCorrect || isSolutionRequest(answer);
 }
 
-/** `answers` must be in ascending order of id. */
+/** The `answers` to each item must be in ascending order of id. */
 export function summarizeAnswers(answers: StoredAnswer[]): LessonAnswers {
   const progressByItemId = new Map<string, ItemProgress>();
   for (const answer of answers) {

@@ -6,7 +6,7 @@ export const MASTERY_WINDOW_SIZE = 20;
 /** The weight of an answer relative to the next newer one. */
 const RECENCY_DECAY = 0.9;
 const MIN_GETTING_THERE_SCORE = 0.55;
-const MIN_STRONG_SCORE = 0.85;
+export const MIN_STRONG_SCORE = 0.85;
 const MIN_STRONG_ITEM_COUNT = 4;
 
 export type MasteryLevel = 'new' | 'needsWork' | 'gettingThere' | 'strong';

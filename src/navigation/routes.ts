@@ -81,6 +81,7 @@ export type RootStackParamList = {
   ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
   Practice: undefined;
   PracticeRound: PracticeRoundParams;
+  Progress: undefined;
   Reference: undefined;
   CheatSheet: CheatSheetParams;
   Guide: GuideParams;

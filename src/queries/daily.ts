@@ -16,6 +16,7 @@ import { toWallClock } from '@/src/time/wallClock';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { usePagedQuery, useStartupQuery, type DatabaseQuery } from './databaseQuery';
+import { ANSWER_RESOURCES } from './queryKeys';
 
 /** The date is not in the key, so the previous status stays on screen while a new date loads. */
 export const dailyStatusQuery: DatabaseQuery<DailyStatus> = {
@@ -44,5 +45,5 @@ export function useMonthEntries(month: LocalMonth): UseQueryResult<MonthEntries>
 }
 
 export function useRecordDailyAnswer(): DatabaseMutation<DailyAnswer, number> {
-  return useDatabaseMutation(recordDailyAnswer, ['daily', 'practiceCards']);
+  return useDatabaseMutation(recordDailyAnswer, ['daily', ...ANSWER_RESOURCES]);
 }

@@ -10,6 +10,7 @@ import type { ItemAnswer, LessonAnswers } from '@/src/domain/lessonAnswers';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { usePagedQuery } from './databaseQuery';
+import { ANSWER_RESOURCES } from './queryKeys';
 
 /** While a new lessonId loads, `data` is that of the previous one and isPlaceholderData is true. */
 export function useLessonAnswers(lessonId: string): UseQueryResult<LessonAnswers> {
@@ -23,10 +24,14 @@ export function useRecordItemAnswer(): DatabaseMutation<ItemAnswer> {
   return useDatabaseMutation(recordItemAnswer, [
     'lessonAnswers',
     'lessonProgress',
-    'practiceCards',
+    ...ANSWER_RESOURCES,
   ]);
 }
 
 export function useRecordExerciseAnswer(): DatabaseMutation<GradedWork> {
-  return useDatabaseMutation(recordExerciseAnswer, ['lessonProgress', 'exerciseProgress']);
+  return useDatabaseMutation(recordExerciseAnswer, [
+    'lessonProgress',
+    'exerciseProgress',
+    ...ANSWER_RESOURCES,
+  ]);
 }

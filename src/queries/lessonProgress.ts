@@ -34,7 +34,7 @@ export function useRecordLessonOpened(): DatabaseMutation<string> {
 }
 
 export function useSetLessonCompletion(): DatabaseMutation<LessonCompletion> {
-  return useDatabaseMutation(setLessonCompletion, ['lessonProgress']);
+  return useDatabaseMutation(setLessonCompletion, ['lessonProgress', 'practiceCards']);
 }
 
 export function useSaveScrollPosition(): DatabaseMutation<ScrollPosition> {

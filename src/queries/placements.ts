@@ -10,6 +10,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
 import { useOneTimeQuery } from './databaseQuery';
+import { ANSWER_RESOURCES } from './queryKeys';
 
 export function usePlacementSession(): UseQueryResult<PlacementSession> {
   const catalog = useCatalog();
@@ -20,5 +21,5 @@ export function usePlacementSession(): UseQueryResult<PlacementSession> {
 }
 
 export function useRecordPlacementAnswer(): DatabaseMutation<PlacementUpdate> {
-  return useDatabaseMutation(recordPlacementAnswer, ['levelEvidence']);
+  return useDatabaseMutation(recordPlacementAnswer, ['levelEvidence', ...ANSWER_RESOURCES]);
 }

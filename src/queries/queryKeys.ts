@@ -12,8 +12,12 @@ export const RESOURCES = [
   'tabProgram',
   'exerciseProgress',
   'practiceCards',
+  'answerEvents',
 ] as const;
 
 export type Resource = (typeof RESOURCES)[number];
+
+/** What a mutation that calls `recordAnswers` must invalidate. */
+export const ANSWER_RESOURCES: Resource[] = ['answerEvents', 'practiceCards'];
 
 export type DatabaseQueryKey = readonly [Resource, ...unknown[]];

@@ -3,7 +3,8 @@ import type { DatabaseQuery } from './databaseQuery';
 import { solvedExerciseIdsQuery } from './exerciseProgress';
 import { levelEvidenceQuery } from './learnerLevel';
 import { lessonProgressQuery } from './lessonProgress';
-import { practiceCardsQuery } from './practiceCards';
+import { masteryAnswersQuery } from './mastery';
+import { reviewStateQuery } from './practice';
 import { settingsQuery } from './settings';
 import { testsOverviewQuery } from './testAttempts';
 
@@ -14,6 +15,7 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   levelEvidenceQuery,
   solvedExerciseIdsQuery,
   dailyStatusQuery,
-  practiceCardsQuery,
+  reviewStateQuery,
+  masteryAnswersQuery,
   testsOverviewQuery,
 ];

@@ -24,6 +24,7 @@ import {
   useStartupQuery,
   type DatabaseQuery,
 } from './databaseQuery';
+import { ANSWER_RESOURCES } from './queryKeys';
 
 export const testsOverviewQuery: DatabaseQuery<TestsOverview> = {
   key: ['testAttempts', 'overview'],
@@ -85,10 +86,10 @@ export function useSubmitAttempt(): DatabaseMutation<string> {
   const { findQuestion } = useCatalog();
   return useDatabaseMutation(
     (transaction, attemptId, now) => submitAttempt(transaction, { attemptId, findQuestion }, now),
-    ['testAttempts', 'levelEvidence', 'practiceCards'],
+    ['testAttempts', 'levelEvidence', ...ANSWER_RESOURCES],
   );
 }
 
 export function useDeleteAttempt(): DatabaseMutation<string> {
-  return useDatabaseMutation(deleteAttempt, ['testAttempts', 'levelEvidence']);
+  return useDatabaseMutation(deleteAttempt, ['testAttempts', 'levelEvidence', 'answerEvents']);
 }

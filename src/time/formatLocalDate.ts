@@ -15,6 +15,11 @@ export function formatLocalMonth(month: LocalMonth): string {
   return format(parseISO(month), 'MMMM yyyy');
 }
 
+/** Returns, for example, "Jan". */
+export function formatShortMonth(month: LocalMonth): string {
+  return format(parseISO(month), 'MMM');
+}
+
 export function formatWeekday(date: LocalDate): string {
   return format(parseISO(date), 'EEEE');
 }

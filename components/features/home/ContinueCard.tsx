@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeroCard } from '@/components/ui/HeroCard';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
-
-import { HeroCard } from './HeroCard';
 
 export function ContinueCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,36 +1,111 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 
+import { CoverTile } from '@/components/course/Cover';
+import { formatMasteryScore, MasteryRow } from '@/components/course/MasteryRow';
+import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
+import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { selectRoundQuestions } from '@/src/domain/practice';
-import { usePracticeQueue } from '@/src/queries/practiceCards';
+import { PressableRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import type { Module } from '@/src/content/types';
+import type { Mastery } from '@/src/domain/mastery';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useCourseMastery } from '@/src/queries/mastery';
+import { useCatalog } from '@/src/services/useCatalog';
+import { mergeClasses } from '@/src/theme/mergeClasses';
 
-import { PracticeEmptyState } from './PracticeEmptyState';
-import { PracticeRound } from './PracticeRound';
+import { ReviewCard } from './ReviewCard';
+import { TopicSheet } from './TopicSheet';
+import { TopicTiles } from './TopicTiles';
 
-export function PracticeScreen(): ReactNode {
+interface ModuleRowProps {
+  module: Module;
+  mastery: Mastery;
+  onPress: () => void;
+}
+
+/** Draws its own segment of a `ListCard`, because the rows are virtualised. */
+function ModuleRow({ module, mastery, onPress }: ModuleRowProps): ReactNode {
   const { t } = useTranslation();
-  const queue = usePracticeQueue();
-  // A round keeps its own list, because each answer removes a question from `queue`.
-  const [round, setRound] = useState({ index: 0, questions: selectRoundQuestions(queue) });
+  const { modules } = useCatalog();
+  const isFirst = module === modules[0];
+  const label = t('practice.moduleLabel', {
+    title: module.title,
+    score: formatMasteryScore(mastery, t),
+    level: t(`practice.mastery.levels.${mastery.level}`),
+  });
+  return (
+    <View
+      className={mergeClasses(
+        'border-x border-border bg-surface px-[18px]',
+        isFirst && 'rounded-t-card border-t pt-1',
+        module === modules.at(-1) && 'rounded-b-card border-b pb-1',
+      )}
+    >
+      <View className={mergeClasses('border-border py-3', !isFirst && 'border-t')}>
+        <PressableRow aria-label={label} onPress={onPress}>
+          <MasteryRow
+            title={module.title}
+            mastery={mastery}
+            leading={<CoverTile module={module} />}
+          />
+        </PressableRow>
+      </View>
+    </View>
+  );
+}
 
-  function startRound(): void {
-    setRound({ index: round.index + 1, questions: selectRoundQuestions(queue) });
+export function PracticeScreen({ navigation }: RootScreenProps<'Practice'>): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const contentStyle = useScrollContentStyle();
+  const { getModuleMastery } = useCourseMastery();
+  const [isTopicSheetVisible, setIsTopicSheetVisible] = useState(false);
+
+  function startRound(lessonIds: string[]): void {
+    setIsTopicSheetVisible(false);
+    navigation.navigate('PracticeRound', { type: 'lessons', lessonIds });
   }
-
-  // Cards become due when the date changes while the empty state is showing.
-  if (round.questions.length === 0 && queue.dueQuestions.length > 0) startRound();
 
   return (
     <Screen>
-      {round.questions.length > 0 ? (
-        <PracticeRound key={round.index} questions={round.questions} onStartRound={startRound} />
-      ) : (
-        <>
-          <StackHeader title={t('practice.title')} />
-          <PracticeEmptyState daysUntilNextDue={queue.daysUntilNextDue} />
-        </>
+      <StackHeader title={t('practice.title')}>
+        <HeaderButton
+          icon={ChartNoAxesColumn}
+          label={t('progress.open')}
+          onPress={() => navigation.navigate('Progress')}
+        />
+      </StackHeader>
+      <FlatList
+        data={catalog.modules}
+        initialNumToRender={5}
+        windowSize={5}
+        contentContainerStyle={{ ...contentStyle, gap: 0 }}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <ReviewCard />
+            <TopicTiles onChooseTopics={() => setIsTopicSheetVisible(true)} />
+            <SectionLabel label={t('practice.byModule')} />
+            <Text variant="caption" className="-mt-1.5 px-1">
+              {t('practice.mastery.explanation')}
+            </Text>
+          </View>
+        }
+        renderItem={({ item: module }) => (
+          <ModuleRow
+            module={module}
+            mastery={getModuleMastery(module.id)}
+            onPress={() => startRound(catalog.getModuleLessons(module.id).map(({ id }) => id))}
+          />
+        )}
+      />
+      {isTopicSheetVisible && (
+        <TopicSheet onStart={startRound} onDismiss={() => setIsTopicSheetVisible(false)} />
       )}
     </Screen>
   );

@@ -6,8 +6,7 @@ import { getCurrentStreak, type Streak } from '@/src/domain/streak';
 import { addLocalDays, type DateRange, type LocalDate } from '@/src/time/localDate';
 
 import type { Reader, Transaction } from '../database';
-import { insertAnswerEvents } from './answerEvents';
-import { recordMistakes } from './practiceCards';
+import { recordAnswers } from './answerEvents';
 import { dailyEntries } from '../schema/dailyEntries';
 
 export async function listDailyEntries(
@@ -67,8 +66,7 @@ export async function recordDailyAnswer(
     .returning();
   if (insertedEntries.length > 0) {
     const event = createQuestionEvent('daily', { question, chosenIndex }, now);
-    await insertAnswerEvents(transaction, [{ ...event, localDate: date }]);
-    if (!correct) await recordMistakes(transaction, [question.id], now);
+    await recordAnswers(transaction, [{ ...event, localDate: date }]);
   }
   return getCurrentStreak(await listStreaks(transaction), date);
 }

@@ -9,10 +9,9 @@ import { getSubmittedCode, type ExerciseWork } from '@/src/domain/exercises';
 import { summarizeAnswers, type ItemAnswer, type LessonAnswers } from '@/src/domain/lessonAnswers';
 
 import type { Reader, Transaction } from '../database';
-import { insertAnswerEvents } from './answerEvents';
+import { recordAnswers } from './answerEvents';
 import { markExerciseSolved } from './exerciseProgress';
 import { recordLessonOpened } from './lessonProgress';
-import { recordMistakes } from './practiceCards';
 import { answerEvents } from '../schema/answerEvents';
 
 /** Reads only answers given in the lesson, so Practice does not change what it shows. */
@@ -22,7 +21,7 @@ export async function getLessonAnswers(reader: Reader, lessonId: string): Promis
     .select({ id, itemId, source, response, isCorrect })
     .from(answerEvents)
     .where(and(eq(answerEvents.lessonId, lessonId), inArray(source, ['check', 'task'])))
-    .orderBy(id);
+    .orderBy(source, id);
   return summarizeAnswers(answers);
 }
 
@@ -31,11 +30,8 @@ export async function recordItemAnswer(
   answer: ItemAnswer,
   now: Date,
 ): Promise<void> {
-  await insertAnswerEvents(transaction, [createAnswerEvent(answer, now)]);
+  await recordAnswers(transaction, [createAnswerEvent(answer, now)]);
   await recordLessonOpened(transaction, answer.lessonId, now);
-  if (answer.source === 'check' && !answer.isCorrect) {
-    await recordMistakes(transaction, [answer.itemId], now);
-  }
 }
 
 export interface GradedWork extends Omit<ExerciseAnswer, 'code'> {
@@ -48,7 +44,7 @@ export async function recordExerciseAnswer(
   now: Date,
 ): Promise<void> {
   const event = createExerciseEvent({ exercise, code: getSubmittedCode(work), isCorrect }, now);
-  await insertAnswerEvents(transaction, [event]);
+  await recordAnswers(transaction, [event]);
   // A challenge is outside its lesson, so it does not move Continue.
   if (exercise.kind === 'lesson') await recordLessonOpened(transaction, event.lessonId, now);
   if (isCorrect) await markExerciseSolved(transaction, work, now);

@@ -4,6 +4,7 @@ import type { LessonProgress } from '@/src/domain/progress';
 import type { ReadingPosition } from '@/src/domain/readingPosition';
 
 import type { Reader, Transaction } from '../database';
+import { scheduleLessonReview } from './practiceCards';
 import { lessonProgress } from '../schema/lessonProgress';
 
 export async function listLessonProgress(reader: Reader): Promise<LessonProgress[]> {
@@ -42,6 +43,7 @@ export async function setLessonCompletion(
     .update(lessonProgress)
     .set({ completed, completedAt: completed ? now : null })
     .where(eq(lessonProgress.lessonId, lessonId));
+  if (completed) await scheduleLessonReview(transaction, lessonId, now);
 }
 
 export interface ScrollPosition extends ReadingPosition {

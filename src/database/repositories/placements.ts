@@ -2,7 +2,7 @@ import { createQuestionEvent, type QuestionAnswer } from '@/src/domain/answerEve
 import type { Placement } from '@/src/domain/placement';
 
 import type { Reader, Transaction } from '../database';
-import { insertAnswerEvents } from './answerEvents';
+import { recordAnswers } from './answerEvents';
 import { placements } from '../schema/placements';
 
 /** Oldest first. */
@@ -16,7 +16,7 @@ export interface PlacementUpdate {
   answer: QuestionAnswer;
 }
 
-/** Schedules no review, because most incorrect answers are to lessons not yet studied. */
+/** A miss schedules no review, because most misses are in lessons not yet studied. */
 export async function recordPlacementAnswer(
   transaction: Transaction,
   { placement, answer }: PlacementUpdate,
@@ -27,5 +27,5 @@ export async function recordPlacementAnswer(
     .insert(placements)
     .values(row)
     .onConflictDoUpdate({ target: placements.id, set: row });
-  await insertAnswerEvents(transaction, [createQuestionEvent('placement', answer, now)]);
+  await recordAnswers(transaction, [createQuestionEvent('placement', answer, now)]);
 }

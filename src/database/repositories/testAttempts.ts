@@ -11,8 +11,7 @@ import {
 } from '@/src/domain/testAttempts';
 
 import type { Reader, Transaction } from '../database';
-import { insertAnswerEvents } from './answerEvents';
-import { recordMistakes } from './practiceCards';
+import { recordAnswers } from './answerEvents';
 import { answerEvents } from '../schema/answerEvents';
 import { testAttempts } from '../schema/testAttempts';
 
@@ -128,14 +127,9 @@ export async function submitAttempt(
     .update(testAttempts)
     .set({ status: 'submitted', submittedAt: now, score: gradedAnswers.length - mistakes.length })
     .where(eq(testAttempts.id, attemptId));
-  await insertAnswerEvents(
+  await recordAnswers(
     transaction,
     gradedAnswers.map((answer) => ({ ...createQuestionEvent('test', answer, now), attemptId })),
-  );
-  await recordMistakes(
-    transaction,
-    mistakes.map(({ question }) => question.id),
-    now,
   );
 }
 

@@ -20,9 +20,12 @@ export const answerEvents = sqliteTable(
   },
   (table) => [
     index('answer_events_by_lesson').on(table.lessonId),
+    index('answer_events_by_lesson_and_source').on(table.lessonId, table.source),
+    index('answer_events_by_item').on(table.itemId),
+    index('answer_events_by_date_and_item').on(table.localDate, table.itemId),
     check(
       'answer_events_source',
-      sql`source IN ('check', 'task', 'test', 'daily', 'practice', 'placement', 'exercise')`,
+      sql`source IN ('check', 'task', 'test', 'daily', 'practice', 'review', 'placement', 'exercise')`,
     ),
     check('answer_events_local_date', sql`local_date GLOB '????-??-??'`),
     check('answer_events_attempt_id', sql`(source = 'test') = (attempt_id IS NOT NULL)`),

@@ -4,7 +4,7 @@ import { check, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const practiceCards = sqliteTable(
   'practice_cards',
   {
-    questionId: text().primaryKey(),
+    id: text().primaryKey(),
     stability: real().notNull(),
     difficulty: real().notNull(),
     reviewedDate: text().notNull(),

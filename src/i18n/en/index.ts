@@ -11,6 +11,7 @@ export { placement } from './placement';
 export { playground } from './playground';
 export { practice } from './practice';
 export { programs } from './programs';
+export { progress } from './progress';
 export { projects } from './projects';
 export { reference } from './reference';
 export { search } from './search';

@@ -39,6 +39,8 @@ const ROUTES: Record<ScreenName, AppRoute> = {
   DailyHistory: { name: 'DailyHistory' },
   ProjectDetail: { name: 'ProjectDetail', params: { projectId: 'temperature-converter' } },
   Practice: { name: 'Practice' },
+  PracticeRound: { name: 'PracticeRound', params: { type: 'review' } },
+  Progress: { name: 'Progress' },
   Search: { name: 'Search' },
   Settings: { name: 'Settings' },
   About: { name: 'About' },

@@ -185,8 +185,9 @@ describe('a look-up', () => {
 
   it('opens at the quick check whose link is pressed', async () => {
     const seedDatabase = (transaction, services) => seedMistakes(transaction, services, 1);
-    await renderSampleApp({ scenario: { seedDatabase }, route: { name: 'Practice' } });
-    await pressByRole('radio', 'B: Two');
+    const reviewRoute = { name: 'PracticeRound', params: { type: 'review' } };
+    await renderSampleApp({ scenario: { seedDatabase }, route: reviewRoute });
+    await pressByRole('radio', /: Two/);
 
     await pressByRole('link', /^Lesson: /);
     emitLayout();

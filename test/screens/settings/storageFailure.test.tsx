@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import { CONFIRMATION_DELAY_MS } from '@/components/features/settings/ConfirmDeletionButton';
 import { pressButton } from '@/test/support/interactions';
-import { createTestServices, renderApp, unmountApp } from '@/test/support/renderApp';
+import { createTestServices, openRoute, renderApp, unmountApp } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderScreen';
+import { openTestDatabase } from '@/test/support/testDatabase';
 import { advanceTime } from '@/test/support/time';
 
 const PAGE_SIZE = 4096;
@@ -33,6 +35,20 @@ describe('corrupt storage', () => {
     await renderWithCorruptFile(byteOffset);
     expect(screen.getByRole('heading', { name: 'Your saved data is damaged' })).toBeVisible();
 
+    await resetLocalData();
+
+    expect(await screen.findByText('0/91 lessons')).toBeVisible();
+  });
+
+  it('recovers from a bad page that is first read after the start', async () => {
+    const database = await openTestDatabase();
+    const [[rootPage]] = await database.read((reader) =>
+      reader.values(sql`SELECT rootpage FROM sqlite_schema WHERE name = 'answer_events_by_item'`),
+    );
+    await renderWithCorruptFile((rootPage - 1) * PAGE_SIZE);
+    expect(screen.getByText('4/91 lessons')).toBeVisible();
+
+    await openRoute({ name: 'PracticeRound', params: { type: 'level' } });
     await resetLocalData();
 
     expect(await screen.findByText('0/91 lessons')).toBeVisible();

@@ -1,8 +1,8 @@
 import { seedAttemptInProgress } from '@/dev/scenarios/tests';
+import { recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { listSolvedExerciseIds } from '@/src/database/repositories/exerciseProgress';
 import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
-import { recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import { deleteAttempt, submitAttempt } from '@/src/database/repositories/testAttempts';
 import { answerEvents } from '@/src/database/schema/answerEvents';
 import { catalog, openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
@@ -68,8 +68,9 @@ describe('a quick check', () => {
 
 describe('a practice question', () => {
   it('logs each answer', async () => {
-    await database.write(recordPracticeAnswer, { question, chosenIndex: 1 }, now);
-    await database.write(recordPracticeAnswer, { question, chosenIndex: 2 }, now);
+    const answer = { ...check, source: 'practice' };
+    await database.write(recordPracticeAnswer, { ...answer, response: 1, isCorrect: false }, now);
+    await database.write(recordPracticeAnswer, { ...answer, response: 2, isCorrect: true }, now);
 
     expect(await listEvents()).toMatchObject([
       { source: 'practice', response: 1, isCorrect: false },

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { learner } from '@/dev/scenarios/learner';
 import { seedAttemptInProgress } from '@/dev/scenarios/tests';
-import { insertAnswerEvents } from '@/src/database/repositories/answerEvents';
+import { insertAnswerEvents, recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { recordDailyAnswer } from '@/src/database/repositories/dailyEntries';
 import { markExerciseSolved, saveExerciseWork } from '@/src/database/repositories/exerciseProgress';
 import { recordExerciseAnswer, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
@@ -12,7 +12,6 @@ import {
   setLessonCompletion,
 } from '@/src/database/repositories/lessonProgress';
 import { recordPlacementAnswer } from '@/src/database/repositories/placements';
-import { recordMistakes, recordPracticeAnswer } from '@/src/database/repositories/practiceCards';
 import { deleteProgramFile, replaceProgramFiles } from '@/src/database/repositories/programFiles';
 import {
   deleteProgram,
@@ -65,7 +64,7 @@ const work = {
 /** Each repository function that writes, with arguments that change the seeded database. */
 const WRITES = [
   [recordLessonOpened, lessonId, now],
-  [setLessonCompletion, { lessonId, completed: false }, now],
+  [setLessonCompletion, { lessonId: 'new', completed: true }, now],
   [saveScrollPosition, { lessonId, blockIndex: 4, scrollOffset: -20 }],
   [openAttempt, { test: catalog.getTest('numbers-and-strings'), newAttemptId: 'new' }, now],
   [
@@ -87,8 +86,11 @@ const WRITES = [
     now,
   ],
   [recordDailyAnswer, { date: '2027-01-08', question, chosenIndex: 1 }, now],
-  [recordMistakes, ['first', 'second'], now],
-  [recordPracticeAnswer, { question, chosenIndex: 0 }, now],
+  [
+    recordPracticeAnswer,
+    { source: 'review', itemId: 'question', lessonId, response: 1, isCorrect: false },
+    now,
+  ],
   [
     recordItemAnswer,
     { source: 'check', itemId: 'question', lessonId: 'lesson', response: 1, isCorrect: false },

@@ -5,7 +5,6 @@ import { createDatabase } from '@/src/database/database';
 import { listDailyEntries } from '@/src/database/repositories/dailyEntries';
 import { getSavedExerciseState } from '@/src/database/repositories/exerciseProgress';
 import { listLessonProgress } from '@/src/database/repositories/lessonProgress';
-import { listPracticeCards } from '@/src/database/repositories/practiceCards';
 import { getSettings } from '@/src/database/repositories/settings';
 import { getTestsOverview } from '@/src/database/repositories/testAttempts';
 import { getAttemptResult } from '@/src/database/repositories/testHistory';
@@ -43,16 +42,27 @@ describe.each(fileNames)('the fixture %s', (fileName) => {
       streaks,
       draft_history,
       playground_draft,
+      practice_cards,
       ...keptTables
     } = tables;
 
     expect(await database.read(readAllTables)).toMatchObject(keptTables);
   });
 
+  it('keeps every practice card, with question_id renamed to id', async () => {
+    const cards = tables.practice_cards.map(({ question_id, ...card }) => ({
+      id: question_id,
+      ...card,
+    }));
+
+    const migratedTables = await database.read(readAllTables);
+
+    expect(migratedTables.practice_cards).toEqual(expect.arrayContaining(cards));
+  });
+
   it.each([
     ['lesson_progress', listLessonProgress],
     ['daily_entries', (reader) => listDailyEntries(reader, ALL_DATES)],
-    ['practice_cards', listPracticeCards],
   ])('lists every row of %s', async (tableName, listRows) => {
     expect(await database.read(listRows)).toHaveLength(tables[tableName].length);
   });

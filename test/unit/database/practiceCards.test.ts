@@ -1,81 +1,131 @@
 import * as fc from 'fast-check';
 
-import type { Transaction } from '@/src/database/database';
-import {
-  listPracticeCards,
-  recordMistakes,
-  recordPracticeAnswer,
-} from '@/src/database/repositories/practiceCards';
+import { recordAnswers } from '@/src/database/repositories/answerEvents';
+import { setLessonCompletion } from '@/src/database/repositories/lessonProgress';
+import { listPracticeCards } from '@/src/database/repositories/practiceCards';
+import { createAnswerEvent, type AnswerSource } from '@/src/domain/answerEvents';
 import { addLocalDays } from '@/src/time/localDate';
-import { openTestDatabase } from '@/test/support/testDatabase';
+import { createFixtureDriver } from '@/test/support/fixtureDriver';
+import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
 
-type AnswerEvent = [kind: 'mistake' | 'correct' | 'incorrect', date: string];
+type Answer = [source: AnswerSource, isCorrect: boolean, date: string];
 
-const question = { id: 'question', lessonId: 'lesson', correctIndex: 0 };
+let database: TestDatabase;
 
-function recordEvent(transaction: Transaction, [kind, date]: AnswerEvent) {
-  const now = new Date(`${date}T12:00`);
-  return kind === 'mistake'
-    ? recordMistakes(transaction, [question.id], now)
-    : recordPracticeAnswer(transaction, { question, chosenIndex: kind === 'correct' ? 0 : 1 }, now);
+async function getDueDate(cardId: string) {
+  return (await database.read(listPracticeCards)).find(({ id }) => id === cardId)?.dueDate;
 }
 
-/** Returns the card's dueDate after each of `events`. */
-async function listDueDates(events: AnswerEvent[]) {
-  const database = await openTestDatabase();
-  const dueDates: string[] = [];
-  for (const event of events) {
-    await database.write(recordEvent, event);
-    dueDates.push(...(await database.read(listPracticeCards)).map((card) => card.dueDate));
+/** Returns the dueDate of the card `cardId` after each of `answers`. */
+async function listDueDates(answers: Answer[], cardId = 'item') {
+  const dueDates = [];
+  for (const [source, isCorrect, date] of answers) {
+    const attemptId = source === 'test' ? 'attempt' : null;
+    const answer = { itemId: 'item', lessonId: 'loops', response: 0, source, isCorrect, attemptId };
+    await database.write(recordAnswers, [createAnswerEvent(answer, new Date(`${date}T12:00`))]);
+    dueDates.push(await getDueDate(cardId));
   }
-  await database.close();
   return dueDates;
 }
 
-const LEARNED_CARD_EVENTS: AnswerEvent[] = [
-  ['mistake', '2027-01-01'],
-  ['correct', '2027-01-02'],
-  ['correct', '2027-01-04'],
-  ['correct', '2027-01-10'],
+const MISS: Answer = ['check', false, '2027-01-01'];
+const REVIEWS: Answer[] = [
+  ['review', true, '2027-01-02'],
+  ['review', true, '2027-01-04'],
+  ['review', true, '2027-01-10'],
 ];
 
-describe('practice card repository', () => {
-  it('makes a new mistake due at once', async () => {
-    expect(await listDueDates([['mistake', '2027-01-01']])).toEqual(['2027-01-01']);
+beforeEach(async () => {
+  database = await openTestDatabase();
+});
+
+describe('the card of an item', () => {
+  it.each([
+    ['check', '2027-01-01'],
+    ['task', '2027-01-01'],
+    ['practice', '2027-01-02'],
+    ['review', '2027-01-02'],
+    ['placement', undefined],
+    ['exercise', undefined],
+  ])('after a miss with source %s has the dueDate %s', async (source, expectedDate) => {
+    expect(await listDueDates([[source, false, '2027-01-01']])).toEqual([expectedDate]);
   });
 
   it('lengthens the interval with each correct answer', async () => {
-    const dueDates = await listDueDates(LEARNED_CARD_EVENTS);
+    const dueDates = await listDueDates([MISS, ...REVIEWS]);
 
     expect(dueDates.slice(1)).toEqual(['2027-01-04', '2027-01-10', '2027-01-27']);
   });
 
-  it('schedules a new card for tomorrow after an incorrect practice answer', async () => {
-    const dueDates = await listDueDates([
-      ['mistake', '2027-01-01'],
-      ['incorrect', '2027-01-01'],
-    ]);
+  it('counts several misses on one date once', async () => {
+    const dueDates = await listDueDates([MISS, MISS, MISS, ...REVIEWS]);
 
-    expect(dueDates.at(-1)).toBe('2027-01-02');
+    expect(dueDates.slice(3)).toEqual(['2027-01-04', '2027-01-10', '2027-01-27']);
   });
 
-  it('makes a learned card due at once when the mistake is repeated', async () => {
-    const dueDates = await listDueDates([...LEARNED_CARD_EVENTS, ['mistake', '2027-01-12']]);
+  it('is no longer due after a correct answer in a retake on the same date', async () => {
+    const dueDates = await listDueDates([
+      ['test', false, '2027-01-01'],
+      ['test', true, '2027-01-01'],
+    ]);
+
+    expect(dueDates).toEqual(['2027-01-01', '2027-01-02']);
+  });
+
+  it('is due at once when a learned item is missed again', async () => {
+    const dueDates = await listDueDates([MISS, ...REVIEWS, ['daily', false, '2027-01-12']]);
 
     expect(dueDates.at(-1)).toBe('2027-01-12');
   });
 
-  it('schedules a practised card after its answer date, for dates in any order', async () => {
+  it('is due after the date of a practice answer, for dates in any order', async () => {
+    await listDueDates([MISS]);
     const dates = fc
       .integer({ min: -2000, max: 2000 })
       .map((offset) => addLocalDays('2027-01-01', offset));
-    const events = fc.array(fc.tuple(fc.constantFrom('correct', 'incorrect'), dates));
     await fc.assert(
-      fc.asyncProperty(events, async (answerEvents) => {
-        const dueDates = await listDueDates(answerEvents);
-        return answerEvents.every(([, date], index) => (dueDates[index] ?? '') > date);
-      }),
+      fc.asyncProperty(
+        fc.array(fc.tuple(fc.constant('practice'), fc.boolean(), dates)),
+        async (answers) => {
+          const dueDates = await listDueDates(answers);
+          return answers.every(([, , date], index) => dueDates[index] > date);
+        },
+      ),
       { seed: 1, numRuns: 30 },
     );
+  });
+});
+
+describe('the card of a completed lesson', () => {
+  beforeEach(() => {
+    const completion = { lessonId: 'loops', completed: true };
+    return database.write(setLessonCompletion, completion, new Date(2027, 0, 1, 12));
+  });
+
+  it('is due on the next date', async () => {
+    expect(await getDueDate('lesson/loops')).toBe('2027-01-02');
+  });
+
+  it('is not postponed by an answer on the date of completion', async () => {
+    const dueDates = await listDueDates([['practice', true, '2027-01-01']], 'lesson/loops');
+
+    expect(dueDates).toEqual(['2027-01-02']);
+  });
+
+  it('is postponed by a correct answer outside Practice', async () => {
+    const dueDates = await listDueDates([['test', true, '2027-01-02']], 'lesson/loops');
+
+    expect(dueDates).toEqual(['2027-01-09']);
+  });
+});
+
+describe('the migration from schema version 2', () => {
+  it('schedules a review of each completed lesson', async () => {
+    database = await openTestDatabase(await createFixtureDriver('version-2.sql'));
+
+    const cards = await database.read(listPracticeCards);
+
+    expect(cards.filter(({ id }) => id.startsWith('lesson/'))).toHaveLength(33);
+    expect(await getDueDate('lesson/first-program')).toBe('2027-01-09');
   });
 });

@@ -94,7 +94,7 @@ describe('submitAttempt', () => {
 
     const cards = await database.read((reader) => reader.select().from(practiceCards));
 
-    expect(cards).toMatchObject([{ questionId: 'blank-line-in-a-letter' }]);
+    expect(cards).toMatchObject([{ id: 'blank-line-in-a-letter' }]);
   });
 });
 

@@ -20,7 +20,7 @@ import {
   type FeatureModel,
   type Model,
 } from './command';
-import { addExpectedMistake } from './practice';
+import { addExpectedAnswer } from './practice';
 
 /** Starts an attempt, or aligns the one in progress with the bundle's questionIds. */
 async function openTest(model: Model, database, testIndex: number) {
@@ -137,9 +137,8 @@ export const attemptModel: FeatureModel = {
       }
       await submitAnswers(model, database, attempt);
       for (const [questionId, chosenIndex] of attempt.answers) {
-        if (chosenIndex !== model.catalog.getQuestion(questionId).correctIndex) {
-          addExpectedMistake(model, questionId);
-        }
+        const { correctIndex } = model.catalog.getQuestion(questionId);
+        addExpectedAnswer(model, questionId, chosenIndex === correctIndex);
       }
     }),
     {

@@ -19,9 +19,9 @@ export interface ExpectedAttempt {
 export interface ExpectedCard {
   /** The day of the last answer. */
   dayIndex: number;
-  /** False when the last answer was given outside a practice round. */
-  isPractised: boolean;
-  hasCorrectAnswer: boolean;
+  /** True when the last answer was a miss outside a practice round. */
+  isDueAtOnce: boolean;
+  isCorrect: boolean;
 }
 
 export interface ExpectedProgram {
@@ -48,6 +48,8 @@ export function createExpectedProgress() {
     dailyAnswers: new Map<number, DailyEntry>(),
     /** By question id. */
     practiceCards: new Map<string, ExpectedCard>(),
+    /** The lessons that have been completed at some time. */
+    scheduledLessonIds: new Set<string>(),
     tabProgramId: undefined as string | undefined,
     programs: new Map<string, ExpectedProgram>(),
     exerciseWork: new Map<string, { work: ExerciseWork; startedAt: Date }>(),

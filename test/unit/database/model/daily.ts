@@ -16,7 +16,7 @@ import {
   type FeatureModel,
   type Model,
 } from './command';
-import { addExpectedMistake } from './practice';
+import { addExpectedAnswer } from './practice';
 
 const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
@@ -52,7 +52,7 @@ async function answerDailyQuestion(model: Model, database, chosenIndex: number) 
       correct,
       answeredAt,
     });
-    if (!correct) addExpectedMistake(model, questionId);
+    addExpectedAnswer(model, questionId, correct);
   }
   expect(currentStreak).toBe(getExpectedStreak(model));
 }

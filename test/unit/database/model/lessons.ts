@@ -51,6 +51,7 @@ export const lessonModel: FeatureModel = {
           await database.write(setLessonCompletion, { lessonId, completed }, getNow(model));
           setExpectedLastOpened(model, lessonId);
           model.expected.lessons.get(lessonId).completed = completed;
+          if (completed) model.expected.scheduledLessonIds.add(lessonId);
         },
       ),
     },

@@ -1,11 +1,9 @@
 import * as fc from 'fast-check';
 
-import {
-  listPracticeCards,
-  recordMistakes,
-  recordPracticeAnswer,
-} from '@/src/database/repositories/practiceCards';
-import { getPracticeQueue } from '@/src/domain/practice';
+import { recordAnswers } from '@/src/database/repositories/answerEvents';
+import { listPracticeCards } from '@/src/database/repositories/practiceCards';
+import { createAnswerEvent } from '@/src/domain/answerEvents';
+import { getReviewQueue } from '@/src/domain/reviewQueue';
 
 import {
   defineCommand,
@@ -17,68 +15,75 @@ import {
   type Model,
 } from './command';
 
-export function addExpectedMistake({ expected, dayIndex }: Model, questionId: string) {
-  const hasCorrectAnswer = expected.practiceCards.get(questionId)?.hasCorrectAnswer ?? false;
-  expected.practiceCards.set(questionId, { dayIndex, isPractised: false, hasCorrectAnswer });
+export function addExpectedAnswer(
+  { expected, dayIndex }: Model,
+  questionId: string,
+  isCorrect: boolean,
+  isInRound = false,
+) {
+  const card = expected.practiceCards.get(questionId);
+  if (isCorrect && !card) return;
+  expected.practiceCards.set(questionId, {
+    dayIndex,
+    isDueAtOnce: !isCorrect && !isInRound,
+    isCorrect,
+  });
 }
 
 /** After a correct answer the interval comes from FSRS, which practiceCards.test.ts covers. */
 function dependsOnInterval({ expected, dayIndex: today }: Model, questionId: string) {
-  const { dayIndex, isPractised, hasCorrectAnswer } = expected.practiceCards.get(questionId);
-  return isPractised && hasCorrectAnswer && dayIndex < today;
+  const { dayIndex, isCorrect } = expected.practiceCards.get(questionId);
+  return isCorrect && dayIndex < today;
 }
 
-function isExpectedDue({ catalog, expected, dayIndex: today }: Model, questionId: string) {
-  const { dayIndex, isPractised } = expected.practiceCards.get(questionId);
-  if (!catalog.findQuestion(questionId)) return false;
+function isExpectedDue({ expected, dayIndex: today }: Model, questionId: string) {
+  const { dayIndex, isDueAtOnce } = expected.practiceCards.get(questionId);
   if (dayIndex > today) return dayIndex > today + 1;
-  return !isPractised || dayIndex < today;
+  return isDueAtOnce || dayIndex < today;
+}
+
+/** Queues `card` alone, so that the daily limit does not apply. */
+function isQueued({ dayIndex }: Model, card) {
+  const items = [{ id: card.id, lessonId: 'lesson' }];
+  const context = { items, reviewedCount: 0, today: formatDayIndex(dayIndex) };
+  return getReviewQueue([card], context).dueCount === 1;
+}
+
+async function recordAnswer(model: Model, database, { itemId, source, isCorrect }) {
+  const answer = { itemId, lessonId: 'lesson', source, response: 0, isCorrect };
+  await database.write(recordAnswers, [createAnswerEvent(answer, getNow(model))]);
+  addExpectedAnswer(model, itemId, isCorrect, source === 'review');
 }
 
 const answerInputs = fc.record({ index: itemIndexes, isCorrect: fc.boolean() });
 
 export const practiceModel: FeatureModel = {
   commands: [
-    defineCommand('record mistake', 1, itemIndexes, async (model, database, index) => {
-      const { id } = selectItem(model.catalog.questions, index);
-      await database.write(recordMistakes, [id], getNow(model));
-      addExpectedMistake(model, id);
+    defineCommand('record mistake', 1, itemIndexes, (model, database, index) => {
+      const itemId = selectItem(model.catalog.questions, index).id;
+      return recordAnswer(model, database, { itemId, source: 'check', isCorrect: false });
     }),
     {
       check: ({ expected }) => expected.practiceCards.size > 0,
-      ...defineCommand(
-        'answer practice question',
-        3,
-        answerInputs,
-        async (model, database, input) => {
-          const { expected, dayIndex } = model;
-          const questionId = selectItem([...expected.practiceCards.keys()], input.index);
-          const question = { id: questionId, lessonId: 'lesson', correctIndex: 0 };
-          const answer = { question, chosenIndex: input.isCorrect ? 0 : 1 };
-          await database.write(recordPracticeAnswer, answer, getNow(model));
-          const hasCorrectAnswer =
-            input.isCorrect || expected.practiceCards.get(questionId).hasCorrectAnswer;
-          expected.practiceCards.set(questionId, { dayIndex, isPractised: true, hasCorrectAnswer });
-        },
-      ),
+      ...defineCommand('answer practice question', 3, answerInputs, (model, database, input) => {
+        const itemId = selectItem([...model.expected.practiceCards.keys()], input.index);
+        return recordAnswer(model, database, { ...input, itemId, source: 'review' });
+      }),
     },
   ],
 
   async assertState(model, database) {
-    const { catalog, expected, dayIndex } = model;
-    const expectedIds = [...expected.practiceCards.keys()].sort();
+    const { practiceCards, scheduledLessonIds } = model.expected;
+    const questionIds = [...practiceCards.keys()];
     const cards = await database.read(listPracticeCards);
-    expect(cards.map(({ questionId }) => questionId).sort()).toEqual(expectedIds);
+    expect(new Set(cards.map(({ id }) => id))).toEqual(
+      new Set([...questionIds, ...[...scheduledLessonIds].map((id) => `lesson/${id}`)]),
+    );
 
-    const modelledIds = expectedIds.filter((id) => !dependsOnInterval(model, id));
-    const modelledCards = cards.filter(({ questionId }) => modelledIds.includes(questionId));
-    const { dueQuestions } = getPracticeQueue(modelledCards, {
-      catalog,
-      completedLessonIds: new Set(catalog.dailyPool.map(({ lessonId }) => lessonId)),
-      today: formatDayIndex(dayIndex),
-    });
-    expect(dueQuestions.map(({ id }) => id).sort()).toEqual(
-      modelledIds.filter((id) => isExpectedDue(model, id)),
+    const modelledIds = questionIds.filter((id) => !dependsOnInterval(model, id));
+    const dueCards = cards.filter((card) => modelledIds.includes(card.id) && isQueued(model, card));
+    expect(new Set(dueCards.map(({ id }) => id))).toEqual(
+      new Set(modelledIds.filter((id) => isExpectedDue(model, id))),
     );
   },
 };

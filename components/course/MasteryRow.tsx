@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import type { Mastery } from '@/src/domain/mastery';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+
+import { MasteryMeter } from './MasteryMeter';
+
+export function formatMasteryScore({ answerCount, correctCount }: Mastery, t: TFunction): string {
+  return t('practice.mastery.score', { count: answerCount, correctCount });
+}
+
+/** `detail` defaults to the score. A compact width omits `leading`, so that no word breaks. */
+export function MasteryRow({
+  mastery,
+  title,
+  detail,
+  leading,
+}: Pick<ListRowProps, 'title' | 'detail' | 'leading'> & { mastery: Mastery }): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
+  return (
+    <ListRow
+      title={title}
+      detail={detail ?? formatMasteryScore(mastery, t)}
+      leading={!isCompact && leading}
+      trailing={<MasteryMeter level={mastery.level} />}
+    />
+  );
+}

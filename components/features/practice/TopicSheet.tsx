@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { TopicCard } from './TopicCard';
+
+interface TopicSheetProps {
+  onStart: (lessonIds: string[]) => void;
+  onDismiss: () => void;
+}
+
+export function TopicSheet({ onStart, onDismiss }: TopicSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { modules } = useCatalog();
+  const [chosenLessonIds, setChosenLessonIds] = useState<string[]>([]);
+
+  function setLessonsChosen(lessonIds: string[], isChosen: boolean): void {
+    const otherIds = chosenLessonIds.filter((id) => !lessonIds.includes(id));
+    setChosenLessonIds(isChosen ? [...otherIds, ...lessonIds] : otherIds);
+  }
+
+  return (
+    <Sheet title={t('practice.chooseTopics.title')} onDismiss={onDismiss}>
+      <FlatList
+        data={modules}
+        windowSize={5}
+        contentContainerClassName="gap-2 px-5 pb-3"
+        renderItem={({ item: module }) => (
+          <TopicCard
+            module={module}
+            chosenLessonIds={chosenLessonIds}
+            onChange={setLessonsChosen}
+          />
+        )}
+      />
+      <View className="border-t border-border px-5 py-3">
+        <Button
+          label={t('practice.chooseTopics.start', { count: chosenLessonIds.length })}
+          disabled={chosenLessonIds.length === 0}
+          onPress={() => onStart(chosenLessonIds)}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeBlock } from '@/components/code/CodeBlock';
+import { CodeOutput } from '@/components/code/CodeOutput';
+import { ProgramActions } from '@/components/code/ProgramActions';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { AnswerFeedback } from '@/components/question/AnswerFeedback';
+import { QuestionCard } from '@/components/question/QuestionCard';
+import { TaskInput } from '@/components/question/task/TaskInput';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import type { Task } from '@/src/content/taskTypes';
+import { isTask } from '@/src/domain/practiceItems';
+import type { ItemResult } from '@/src/domain/practiceRound';
+import { getOptionOrder } from '@/src/domain/shuffle';
+
+function TaskSolution({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <InlineMarkdown source={task.goal} role="heading" variant="heading" />
+      <SectionLabel label={t('tasks.feedback.solution')} />
+      <CodeBlock code={task.solutionCode}>
+        <TaskInput task={task} />
+        <CodeOutput label={t('tasks.output.final')} text={task.expectedOutput} />
+        <ProgramActions code={task.solutionCode} stdin={task.stdin} />
+      </CodeBlock>
+    </>
+  );
+}
+
+interface ExplanationSheetProps {
+  result: ItemResult;
+  seed: string;
+  onDismiss: () => void;
+}
+
+export function ExplanationSheet({ result, seed, onDismiss }: ExplanationSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  // A modal would cover the lesson or the playground that its links open.
+  if (!isFocused) return null;
+
+  const { item, response, isCorrect } = result;
+  return (
+    <Sheet title={t('practice.summary.explanation')} onDismiss={onDismiss}>
+      <SheetScrollView>
+        {isTask(item) ? (
+          <TaskSolution task={item} />
+        ) : (
+          <QuestionCard
+            question={item}
+            optionOrder={getOptionOrder(item, seed)}
+            chosenIndex={typeof response === 'number' ? response : null}
+            isRevealed
+            isCondensed
+          />
+        )}
+        <AnswerFeedback
+          isCorrect={isCorrect}
+          explanation={item.explanation}
+          lessonId={item.lessonId}
+          questionId={item.id}
+        />
+      </SheetScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Mascot } from '@/components/ui/Mascot';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { gradeRound, type ItemResult } from '@/src/domain/practiceRound';
+import { useReviewQueue } from '@/src/queries/practice';
+
+import { formatNextReview } from '../formatNextReview';
+import { ExplanationSheet } from './ExplanationSheet';
+import { ResultSection } from './ResultSection';
+
+function NextReviewText(): ReactNode {
+  const { t } = useTranslation();
+  const queue = useReviewQueue();
+  return (
+    <Text variant="caption" className="text-center">
+      {queue.dueCount > 0
+        ? t('practice.dueCount', { count: queue.dueCount })
+        : formatNextReview(queue, t)}
+    </Text>
+  );
+}
+
+interface PracticeSummaryProps {
+  results: ItemResult[];
+  /** The seed of the option order in which the questions were asked. */
+  seed: string;
+  isRetry: boolean;
+  isReview: boolean;
+  isPoolExhausted: boolean;
+  /** The section between the score and the results. */
+  children: ReactNode;
+}
+
+export function PracticeSummary({
+  results,
+  seed,
+  isRetry,
+  isReview,
+  isPoolExhausted,
+  children,
+}: PracticeSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const [openResult, setOpenResult] = useState<ItemResult>();
+  const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
+  const grade = gradeRound(correctCount, results.length);
+  const title = t(
+    `practice.summary.titles.${isRetry && grade === 'perfect' ? 'corrected' : grade}`,
+  );
+  const scoreText = t('practice.summary.score', { correctCount, total: results.length });
+  useAnnouncement(scoreText);
+  return (
+    <>
+      <ScreenScrollView>
+        <View className="items-center gap-1">
+          <Mascot
+            pose={grade === 'perfect' || grade === 'good' ? 'success' : 'default'}
+            size={104}
+          />
+          <Text role="heading" variant="title" className="text-center">
+            {title}
+          </Text>
+          <Text className="text-center">{scoreText}</Text>
+          {isReview && <NextReviewText />}
+          {isPoolExhausted && (
+            <Text variant="caption" className="text-center">
+              {t('practice.summary.poolExhausted')}
+            </Text>
+          )}
+        </View>
+        {children}
+        <ResultSection results={results} isCorrect={false} onOpen={setOpenResult} />
+        <ResultSection results={results} isCorrect onOpen={setOpenResult} />
+      </ScreenScrollView>
+      {openResult && (
+        <ExplanationSheet
+          result={openResult}
+          seed={seed}
+          onDismiss={() => setOpenResult(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { groupBy } from '@/src/domain/groupBy';
+import { STUDY_WEEK_COUNT, type StudyDay } from '@/src/domain/studyCalendar';
+import { addAlpha } from '@/src/theme/colors';
+import { useColors } from '@/src/theme/ThemeContext';
+import { DAYS_PER_WEEK, toLocalMonth } from '@/src/time/calendar';
+import { formatLocalMonth, formatShortMonth } from '@/src/time/formatLocalDate';
+
+/** In viewBox units. */
+const CELL_PITCH = 20;
+const CELL_GAP = 4;
+const GRID_WIDTH = STUDY_WEEK_COUNT * CELL_PITCH - CELL_GAP;
+const GRID_HEIGHT = DAYS_PER_WEEK * CELL_PITCH - CELL_GAP;
+/** A square of 16 units with a corner radius of 5, relative to its top left corner. */
+const CELL_PATH = 'm5 0h6a5 5 0 0 1 5 5v6a5 5 0 0 1 -5 5h-6a5 5 0 0 1 -5 -5v-6a5 5 0 0 1 5 -5z';
+
+/** One path for all days of an intensity, because a view for each day is slow to mount. */
+function createCellsPath(days: StudyDay[], intensity: number): string {
+  return days
+    .map((day, index) => {
+      if (day.intensity !== intensity) return '';
+      const x = Math.floor(index / DAYS_PER_WEEK) * CELL_PITCH;
+      return `M${x} ${(index % DAYS_PER_WEEK) * CELL_PITCH}${CELL_PATH}`;
+    })
+    .join('');
+}
+
+function countStudyDays(days: StudyDay[]): number {
+  return days.filter(({ intensity }) => intensity > 0).length;
+}
+
+/** Labels a month under its first Monday. One column is too narrow for a label. */
+function MonthAxis({ days }: { days: StudyDay[] }): ReactNode {
+  const mondays = days.filter((_, index) => index % DAYS_PER_WEEK === 0);
+  const mondaysByMonth = groupBy(mondays, ({ date }) => toLocalMonth(date));
+  return (
+    <View aria-hidden className="mt-2 flex-row">
+      {[...mondaysByMonth].map(([month, { length: weekCount }]) => (
+        <Text key={month} variant="caption" maxFontSizeMultiplier={1} style={{ flex: weekCount }}>
+          {weekCount > 1 && formatShortMonth(month)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** One column a week. `days` must start on a Monday. */
+export function StudyCalendar({ days }: { days: StudyDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const { surfaceMuted, primaryGraphic } = useColors();
+  const fills = [
+    surfaceMuted,
+    addAlpha(primaryGraphic, 0.35),
+    addAlpha(primaryGraphic, 0.65),
+    primaryGraphic,
+  ];
+  const description = [...groupBy(days, ({ date }) => toLocalMonth(date))]
+    .map(([month, monthDays]) =>
+      t('progress.calendar.month', {
+        month: formatLocalMonth(month),
+        count: countStudyDays(monthDays),
+      }),
+    )
+    .join(', ');
+  return (
+    <Card>
+      <Text role="heading" variant="label">
+        {t('progress.calendar.title', { count: countStudyDays(days) })}
+      </Text>
+      <Text variant="caption">{t('progress.calendar.range', { count: STUDY_WEEK_COUNT })}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        className="mt-3"
+        style={{ width: '100%', aspectRatio: GRID_WIDTH / GRID_HEIGHT }}
+      >
+        <Svg width="100%" height="100%" viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}>
+          {fills.map((fill, intensity) => (
+            <Path key={intensity} d={createCellsPath(days, intensity)} fill={fill} />
+          ))}
+        </Svg>
+      </View>
+      <MonthAxis days={days} />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Catalog } from '@/src/content/catalog';
+import type { Task } from '@/src/content/taskTypes';
+import type { Question } from '@/src/content/types';
+import type { LocalDate } from '@/src/time/localDate';
+
+import { getDailyQuestionIndex } from './daily';
+
+/** Today and the next 30 days. */
+const RESERVED_DAILY_COUNT = 31;
+
+export type PracticeItem = Question | Task;
+
+export function isTask(item: PracticeItem): item is Task {
+  return 'kind' in item;
+}
+
+/**
+ * Returns the items of the course's lessons that Practice may ask on `today`, which excludes the
+ * coming daily questions and the questions of every test that is not in takenTestIds.
+ */
+export function listPracticeItems(
+  catalog: Pick<Catalog, 'lessons' | 'questions' | 'tasks' | 'tests' | 'dailyPool'>,
+  takenTestIds: string[],
+  today: LocalDate,
+): PracticeItem[] {
+  const { lessons, questions, tasks, tests, dailyPool } = catalog;
+  const todayIndex = getDailyQuestionIndex(today, dailyPool.length);
+  const dailyRotation = [...dailyPool.slice(todayIndex), ...dailyPool.slice(0, todayIndex)];
+  const reservedIds = new Set([
+    ...dailyRotation.slice(0, RESERVED_DAILY_COUNT).map(({ id }) => id),
+    ...tests.flatMap(({ id, questionIds }) => (takenTestIds.includes(id) ? [] : questionIds)),
+  ]);
+  const lessonIds = new Set(lessons.map(({ id }) => id));
+  return [...questions, ...tasks].filter(
+    ({ id, lessonId }) => lessonIds.has(lessonId) && !reservedIds.has(id),
+  );
+}
