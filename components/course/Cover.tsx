@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { Difficulty, Module } from '@/src/content/types';
+import type { Difficulty, Module, Project } from '@/src/content/types';
 import { COVER_GRADIENTS } from '@/src/theme/coverGradients';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
@@ -25,6 +25,12 @@ const MAX_BANNER_MOTIF_WIDTH = 128;
 const BANNER_SPACING = 36;
 /** The width in ems of the longest word in a title, "Comprehensions". */
 const MIN_TITLE_WIDTH_EM = 8.4;
+
+type CoverOwnerProps = { module: Module } | { project: Project };
+
+function getCoverOwner(props: CoverOwnerProps): Module | Project {
+  return 'module' in props ? props.module : props.project;
+}
 
 function CoverGradient({ level }: { level: Difficulty }): ReactNode {
   return (
@@ -47,7 +53,11 @@ function CoverMotif({ id, width }: { id: string; width: number }): ReactNode {
 }
 
 /** Decorative, so it leaves its width to the text beside it when system text is large. */
-export function CoverTile({ module, size = 48 }: { module: Module; size?: number }): ReactNode {
+export function CoverTile({
+  size = 48,
+  ...ownerProps
+}: CoverOwnerProps & { size?: number }): ReactNode {
+  const { id, level } = getCoverOwner(ownerProps);
   const isLargeText = useIsLargeText();
   if (isLargeText) return null;
   return (
@@ -55,24 +65,24 @@ export function CoverTile({ module, size = 48 }: { module: Module; size?: number
       className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
     >
-      <CoverGradient level={module.level} />
-      <CoverMotif id={module.id} width={size * TILE_MOTIF_RATIO} />
+      <CoverGradient level={level} />
+      <CoverMotif id={id} width={size * TILE_MOTIF_RATIO} />
     </View>
   );
 }
 
 /** Fills the width of a card. */
-export function CoverImage({ module }: { module: Module }): ReactNode {
+export function CoverImage(ownerProps: CoverOwnerProps): ReactNode {
+  const { id, level } = getCoverOwner(ownerProps);
   return (
     <View className="items-center overflow-hidden rounded-[22px] py-1">
-      <CoverGradient level={module.level} />
-      <CoverMotif id={module.id} width={IMAGE_MOTIF_WIDTH} />
+      <CoverGradient level={level} />
+      <CoverMotif id={id} width={IMAGE_MOTIF_WIDTH} />
     </View>
   );
 }
 
 interface CoverBannerProps {
-  module: Module;
   /** Replaces the motif. */
   icon?: LucideIcon;
   overline: string;
@@ -82,19 +92,20 @@ interface CoverBannerProps {
   /** Sets the corner radii. */
   className: string;
   /** The row under the title, in the `onHero` colour. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
 export function CoverBanner({
-  module,
   icon,
   overline,
   title,
   titleRole,
   className,
   children,
-}: CoverBannerProps): ReactNode {
+  ...ownerProps
+}: CoverOwnerProps & CoverBannerProps): ReactNode {
+  const { id, level } = getCoverOwner(ownerProps);
   const { width, fontScale } = useWindowDimensions();
   const titleVariant = useIsCompactWidth() ? 'heading' : 'title';
   const { maxFontScale } = TEXT_VARIANTS.title;
@@ -107,7 +118,7 @@ export function CoverBanner({
         className,
       )}
     >
-      <CoverGradient level={module.level} />
+      <CoverGradient level={level} />
       <View className="absolute -right-12 -top-24 h-[212px] w-[212px] rounded-full bg-on-hero/[0.07]" />
       <View className="flex-1 gap-1">
         <Text variant="overline" color="onHero">
@@ -129,7 +140,7 @@ export function CoverBanner({
         </View>
       )}
       {freeWidth >= MIN_BANNER_MOTIF_WIDTH && !icon && (
-        <CoverMotif id={module.id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
+        <CoverMotif id={id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
       )}
     </View>
   );

@@ -12,9 +12,10 @@ function createSectionState(section: ProjectSection, name: string, ...steps: Ste
 }
 
 export const PROJECT_STATES: AppStates = {
-  projects: { route: PROJECTS_TAB_ROUTE, isAudited: true },
+  projects: { route: PROJECTS_TAB_ROUTE, scenario: 'activitiesDone', isAudited: true },
   'project-overview': createSectionState('overview', 'Overview'),
   'project-guidance': createSectionState('guidance', 'Guidance steps'),
+  'project-starter': createSectionState('starterCode', 'Starter code'),
   'project-code-20': {
     ...createSectionState('starterCode', 'Starter code'),
     scenario: 'largestCodeFont',
@@ -25,8 +26,18 @@ export const PROJECT_STATES: AppStates = {
     expectedText: 'lines added',
     isAudited: true,
   },
+  'project-switch-pinned': createSectionState(
+    'solution',
+    'Solution',
+    'Show solution',
+    async (page) => {
+      await page.getByText('"Nothing is that cold!"').scrollIntoViewIfNeeded();
+      await page.getByTestId('pinned-switch').waitFor();
+    },
+  ),
   'project-expected-output': createSectionState('expectedOutput', 'Expected output'),
-  'project-not-runnable': {
+  'project-extensions': createSectionState('extensions', 'Take it further'),
+  'project-longest-title': {
     route: {
       name: 'ProjectDetail',
       params: { projectId: 'inventory-and-sales-management-system' },

@@ -124,16 +124,23 @@ export interface ProjectStepDetail {
   lessonIds: string[];
 }
 
+/** An idea of "Take it further". */
+export interface ProjectExtension {
+  title: string;
+  /** Markdown. */
+  text: string;
+  lessonIds: string[];
+  example?: { code: string; stdin?: string; expectedOutput: string };
+}
+
 export interface Project {
   id: string;
   order: number;
   title: string;
   level: Difficulty;
-  /** Kebab-case Lucide icon name. */
-  icon: string;
+  /** The last module that the starter and the solution use. */
+  afterModuleId: string;
   summary: string;
-  /** One line of expectedOutput, shown on the project's card. */
-  outputPreview: string;
   /** Markdown. */
   overview: string;
   /** Lessons that the project builds on. */
@@ -148,6 +155,7 @@ export interface Project {
   explanation: string;
   expectedOutput: string;
   isOutputVariable?: boolean;
+  extensions: ProjectExtension[];
   runnable: boolean;
   sampleStdin?: string;
 }

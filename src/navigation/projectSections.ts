@@ -6,6 +6,7 @@ export const PROJECT_SECTIONS = [
   'solution',
   'explanation',
   'expectedOutput',
+  'extensions',
 ] as const;
 
 export type ProjectSection = (typeof PROJECT_SECTIONS)[number];

@@ -66,7 +66,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Modules: undefined;
   Lesson: LessonParams;
-  Playground: PlaygroundParams;
+  /** Starts a new program, or opens the saved program `programId`. */
+  Playground: PlaygroundParams | { programId: string };
   Programs: { openProgramId: string } | undefined;
   Trace: TraceParams;
   Exercise: { exerciseId: string };
@@ -77,7 +78,7 @@ export type RootStackParamList = {
   TestHistory: undefined;
   Placement: undefined;
   DailyHistory: undefined;
-  /** Opens at `section`, and within it at the guidance step or explanation topic `blockIndex`. */
+  /** Opens at `section`, and within it at the step, explanation topic or extension `blockIndex`. */
   ProjectDetail: { projectId: string; section?: ProjectSection; blockIndex?: number };
   Practice: undefined;
   PracticeRound: PracticeRoundParams;

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   findProgramName,
   findTabProgram,
+  getProgram,
   saveProgram,
   saveTabProgram,
   selectTabProgram,
@@ -14,7 +15,7 @@ import type { Version, WithVersions } from '@/src/editor/versions';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { useDatabaseMutation, type DatabaseMutation } from './databaseMutation';
-import { useDatabaseQuery } from './databaseQuery';
+import { useDatabaseQuery, useOneTimeQuery } from './databaseQuery';
 
 /** Reads again when the tab's selection changes, but not after a save. */
 export function useTabProgram(): UseQueryResult<Program | null> {
@@ -22,6 +23,14 @@ export function useTabProgram(): UseQueryResult<Program | null> {
   return useDatabaseQuery({
     key: ['tabProgram'],
     read: (reader) => findTabProgram(reader, playgroundExamples),
+  });
+}
+
+/** Reads once, when the caller mounts. */
+export function useSavedProgram(programId: string): UseQueryResult<Program> {
+  return useOneTimeQuery<Program>({
+    key: ['programs', programId],
+    read: (reader) => getProgram(reader, programId),
   });
 }
 

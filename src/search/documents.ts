@@ -58,6 +58,9 @@ function splitProject(project: Project): Passage[] {
     ...splitExplanation(project.explanation).flatMap((topic, blockIndex) =>
       splitMarkdown(topic, { section: 'explanation', blockIndex }),
     ),
+    ...project.extensions.flatMap(({ title, text }, blockIndex) =>
+      splitMarkdown(`${title}. ${text}`, { section: 'extensions', blockIndex }),
+    ),
   ];
 }
 

@@ -32,7 +32,7 @@ test('a project result opens at its guidance step', async ({ page }) => {
 
   await tapButton(page, /^Temperature converter, Project/);
 
-  await expect(page.getByRole('heading', { name: 'Step 5' })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Step 4' })).toBeInViewport();
 });
 
 test('an example result opens in the playground', async ({ page }) => {

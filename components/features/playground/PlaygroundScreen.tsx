@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
 import type { RootScreenProps } from '@/src/navigation/routes';
-import { useSelectTabProgram, useTabProgram } from '@/src/queries/programs';
+import { useSavedProgram, useSelectTabProgram, useTabProgram } from '@/src/queries/programs';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { createProgram } from './createProgram';
@@ -49,11 +50,27 @@ function PushedPlayground({ initialSource }: { initialSource: ProgramSource }): 
   return <PlaygroundWorkspace isTab={false} selectedProgram={selectedProgram} />;
 }
 
-/** Always starts a new program. Only the tab opens saved ones. */
+function SavedProgramPlayground({ programId }: { programId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useSavedProgram(programId);
+  return (
+    <>
+      {query.data === undefined && <StackHeader title={t('playground.title')} />}
+      <QueryBoundary query={query}>
+        {(program) => <PlaygroundWorkspace isTab={false} selectedProgram={program} />}
+      </QueryBoundary>
+    </>
+  );
+}
+
 export function PlaygroundScreen({ route }: RootScreenProps<'Playground'>): ReactNode {
   return (
     <Screen>
-      <PushedPlayground key={route.params.code} initialSource={route.params} />
+      {'programId' in route.params ? (
+        <SavedProgramPlayground key={route.params.programId} programId={route.params.programId} />
+      ) : (
+        <PushedPlayground key={route.params.code} initialSource={route.params} />
+      )}
     </Screen>
   );
 }

@@ -3,39 +3,45 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
-import { ProjectBadges } from './ProjectBadges';
-import { ProjectIconTile } from './ProjectIconTile';
+import { ProjectCover } from './ProjectCover';
+import { useReadinessBadge } from './useReadinessBadge';
 
 export function ProjectCard({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const readinessBadge = useReadinessBadge(project);
   const { title, summary } = project;
-  const level = t(`common.difficulty.${project.level}`);
+  const label = t('projects.card', {
+    title,
+    level: t(`common.difficulty.${project.level}`),
+    count: project.steps.length,
+    summary,
+    readiness: readinessBadge.label,
+  });
   return (
     <PressableScale
-      aria-label={t('projects.card', { title, level, summary, count: project.steps.length })}
+      aria-label={label}
       pressedScale={0.98}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     >
-      <Card className="gap-2.5">
-        <ListRow leading={<ProjectIconTile project={project} />} title={title} detail={summary} />
-        <View className="flex-row items-center gap-1.5 rounded-tile bg-code-background px-3 py-2.5">
-          <Icon icon={ChevronRight} color="primary" size={12} strokeWidth={2.6} />
-          <Text variant="caption" font="mono" color="codeText" numberOfLines={1} className="flex-1">
-            {project.outputPreview}
-          </Text>
-        </View>
-        <View className="flex-row items-center gap-3">
-          <ProjectBadges project={project} />
-          <Icon icon={ChevronRight} color="textMuted" />
+      <Card className="px-0 py-0">
+        <ProjectCover project={project} title={title} />
+        <View className="gap-2 px-[18px] pb-3.5 pt-3">
+          <Text variant="bodySmall">{summary}</Text>
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1 items-start">
+              <Badge {...readinessBadge} />
+            </View>
+            <Icon icon={ChevronRight} color="textMuted" />
+          </View>
         </View>
       </Card>
     </PressableScale>

@@ -1,5 +1,6 @@
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,42 +8,65 @@ import { CodeListing, type LineMark } from '@/components/code/CodeListing';
 import { CodePanel } from '@/components/code/CodePanel';
 import { CopyButton } from '@/components/code/CopyButton';
 import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import type { Project } from '@/src/content/types';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useEnsureProjectProgram } from '@/src/queries/projectPrograms';
 
 import { listAddedLineNumbers } from './addedLines';
 
-interface ProjectCodeProps {
+interface ProjectListingProps {
   code: string;
-  /** When given, the lines that `code` adds to it are marked. */
-  baseCode?: string;
+  marks?: ReadonlyMap<number, LineMark>;
+  /** Goes before Copy in the action bar. */
+  children: ReactNode;
 }
 
 /** A whole program. Its action bar is at the top, because the listing is several screens long. */
-export function ProjectCode({ code, baseCode }: ProjectCodeProps): ReactNode {
-  const { t } = useTranslation();
-  const marks = useMemo(() => {
-    if (baseCode === undefined) return undefined;
-    const mark: LineMark = { tone: 'primary', symbol: '+', label: t('projects.solution.added') };
-    return new Map(listAddedLineNumbers(baseCode, code).map((lineNumber) => [lineNumber, mark]));
-  }, [baseCode, code, t]);
-
+function ProjectListing({ code, marks, children }: ProjectListingProps): ReactNode {
   return (
     <CodePanel>
       <View className="mb-3 flex-row flex-wrap items-center gap-x-2.5 border-b border-border bg-surface px-3.5">
-        {marks ? (
-          <Badge
-            icon={Plus}
-            tone="primary"
-            label={t('projects.solution.addedLineCount', { count: marks.size })}
-          />
-        ) : (
-          <Text variant="caption">
-            {t('projects.lineCount', { count: code.split('\n').length })}
-          </Text>
-        )}
+        {children}
         <CopyButton code={code} />
       </View>
       <CodeListing code={code} marks={marks} />
     </CodePanel>
+  );
+}
+
+export function StarterCode({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { mutate: ensureProgram } = useEnsureProjectProgram();
+
+  function openProgram(): void {
+    ensureProgram(project, {
+      onSuccess: (programId) => navigation.navigate('Playground', { programId }),
+    });
+  }
+
+  return (
+    <ProjectListing code={project.starterCode}>
+      <TextButton icon={Play} label={t('content.code.tryInPlayground')} onPress={openProgram} />
+    </ProjectListing>
+  );
+}
+
+export function SolutionCode({ project }: { project: Project }): ReactNode {
+  const { t } = useTranslation();
+  const mark: LineMark = { tone: 'primary', symbol: '+', label: t('projects.solution.added') };
+  const lineNumbers = listAddedLineNumbers(project.starterCode, project.solutionCode);
+  return (
+    <ProjectListing
+      code={project.solutionCode}
+      marks={new Map(lineNumbers.map((lineNumber) => [lineNumber, mark]))}
+    >
+      <Badge
+        icon={Plus}
+        tone="primary"
+        label={t('projects.solution.addedLineCount', { count: lineNumbers.length })}
+      />
+    </ProjectListing>
   );
 }

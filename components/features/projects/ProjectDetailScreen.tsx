@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -10,8 +12,11 @@ import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ProjectSections } from './ProjectSections';
+import { ProjectSolution } from './ProjectSolution';
 import { RunExampleFooter } from './RunExampleFooter';
+import { usePinnedSwitch } from './usePinnedSwitch';
 import { useSectionScroll } from './useSectionScroll';
+import { VersionSwitch, type CodeVersion } from './VersionSwitch';
 
 export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +25,23 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
     scrollViewRef,
     activeSection,
     selectSection,
+    getSectionTop,
+    scrollToOffset,
     handleScroll,
     handleSectionLayout,
     handleBlockLayout,
   } = useSectionScroll(route.params.section, route.params.blockIndex);
+  const { isPinned, handleScrollOffset, handleLayout, keepScrollFraction } = usePinnedSwitch(
+    getSectionTop,
+    scrollToOffset,
+  );
+  const [version, setVersion] = useState<CodeVersion | null>(null);
+
+  function changePinnedVersion(nextVersion: CodeVersion | null): void {
+    if (nextVersion === null) selectSection('solution');
+    else if (nextVersion !== version) keepScrollFraction();
+    setVersion(nextVersion);
+  }
 
   return (
     <Screen>
@@ -34,13 +52,40 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
         value={activeSection}
         onChange={selectSection}
       />
-      <ScreenScrollView ref={scrollViewRef} scrollEventThrottle={16} onScroll={handleScroll}>
-        <ProjectSections
-          project={project}
-          onSectionLayout={handleSectionLayout}
-          onBlockLayout={handleBlockLayout}
-        />
-      </ScreenScrollView>
+      <View className="flex-1">
+        <ScreenScrollView
+          ref={scrollViewRef}
+          scrollEventThrottle={16}
+          onScroll={(event) => {
+            handleScroll(event);
+            handleScrollOffset(event.nativeEvent.contentOffset.y);
+          }}
+        >
+          <ProjectSections
+            project={project}
+            solution={
+              <ProjectSolution
+                project={project}
+                version={version}
+                onChangeVersion={setVersion}
+                onCodeLayout={handleLayout}
+              />
+            }
+            onSectionLayout={handleSectionLayout}
+            onBlockLayout={handleBlockLayout}
+          />
+        </ScreenScrollView>
+        {version && isPinned && (
+          <View
+            testID="pinned-switch"
+            className="absolute inset-x-0 top-0 border-b border-border bg-background pb-2"
+          >
+            <Column>
+              <VersionSwitch version={version} onChange={changePinnedVersion} />
+            </Column>
+          </View>
+        )}
+      </View>
       {project.runnable && <RunExampleFooter project={project} />}
     </Screen>
   );

@@ -4,27 +4,32 @@ import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
 
-import { ProjectBadges } from './ProjectBadges';
-import { ProjectIconTile } from './ProjectIconTile';
+import { ProjectCover } from './ProjectCover';
+import { useReadinessBadge } from './useReadinessBadge';
 
 export function ProjectOverview({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
+  const readinessBadge = useReadinessBadge(project);
   return (
-    <Card className="gap-3 pb-2">
-      <View className="flex-row items-center gap-3">
-        <ProjectIconTile project={project} />
-        <ProjectBadges project={project} />
-      </View>
-      <MarkdownText source={project.overview} />
-      <View className="border-t border-border pt-3">
-        <Text variant="overline">{t('projects.prerequisites')}</Text>
-        {project.lessonIds.map((lessonId) => (
-          <LessonLink key={lessonId} lessonId={lessonId} />
-        ))}
+    <Card className="px-0 py-0">
+      {/* The screen's header already shows the title. */}
+      <ProjectCover project={project} title={project.summary} />
+      <View className="gap-3 px-[18px] pb-2 pt-4">
+        <View className="items-start">
+          <Badge {...readinessBadge} />
+        </View>
+        <MarkdownText source={project.overview} />
+        <View className="border-t border-border pt-3">
+          <Text variant="overline">{t('projects.prerequisites')}</Text>
+          {project.lessonIds.map((lessonId) => (
+            <LessonLink key={lessonId} lessonId={lessonId} />
+          ))}
+        </View>
       </View>
     </Card>
   );

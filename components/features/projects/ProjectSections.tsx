@@ -1,28 +1,31 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { splitExplanation } from '@/src/content/splitExplanation';
 import type { Project } from '@/src/content/types';
 import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
 
 import { ExpectedOutput } from './ExpectedOutput';
+import { ExtensionCard } from './ExtensionCard';
 import { GuidanceStep } from './GuidanceStep';
-import { ProjectCode } from './ProjectCode';
+import { StarterCode } from './ProjectCode';
 import { ProjectOverview } from './ProjectOverview';
-import { ProjectSolution } from './ProjectSolution';
 
 interface ProjectSectionsProps {
   project: Project;
+  /** The content of the solution section. */
+  solution: ReactNode;
   onSectionLayout: (section: ProjectSection, height: number) => void;
   onBlockLayout: (section: ProjectSection, blockIndex: number, y: number) => void;
 }
 
-/** Memoised, because the screen renders again whenever a scroll changes the active chip. */
-export const ProjectSections = memo(function ProjectSections({
+export function ProjectSections({
   project,
+  solution,
   onSectionLayout,
   onBlockLayout,
 }: ProjectSectionsProps): ReactNode {
@@ -42,8 +45,15 @@ export const ProjectSections = memo(function ProjectSections({
         onLayout={(event) => onBlockLayout('guidance', index, event.nativeEvent.layout.y)}
       />
     )),
-    starterCode: <ProjectCode code={project.starterCode} />,
-    solution: <ProjectSolution project={project} />,
+    starterCode: (
+      <>
+        <Text variant="bodySmall" className="px-1">
+          {t('projects.starterNote')}
+        </Text>
+        <StarterCode project={project} />
+      </>
+    ),
+    solution,
     explanation: splitExplanation(project.explanation).map((topic, index) => (
       <View
         key={index}
@@ -53,6 +63,13 @@ export const ProjectSections = memo(function ProjectSections({
       </View>
     )),
     expectedOutput: <ExpectedOutput project={project} />,
+    extensions: project.extensions.map((extension, index) => (
+      <ExtensionCard
+        key={index}
+        {...extension}
+        onLayout={(event) => onBlockLayout('extensions', index, event.nativeEvent.layout.y)}
+      />
+    )),
   };
 
   // There is no gap between sections, so a section's offset is the sum of the preceding heights.
@@ -70,4 +87,4 @@ export const ProjectSections = memo(function ProjectSections({
       ))}
     </View>
   );
-});
+}

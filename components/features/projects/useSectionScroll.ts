@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
 import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
@@ -17,7 +17,7 @@ function getSectionOffset(heights: SectionHeights, section: ProjectSection): num
 
 function findActiveSection(heights: SectionHeights, event: NativeScrollEvent): ProjectSection {
   const { contentOffset, contentSize, layoutMeasurement } = event;
-  if (contentOffset.y + layoutMeasurement.height >= contentSize.height - 1) return 'expectedOutput';
+  if (contentOffset.y + layoutMeasurement.height >= contentSize.height - 1) return 'extensions';
   const threshold = contentOffset.y + layoutMeasurement.height * ACTIVATION_RATIO;
   return (
     PROJECT_SECTIONS.findLast((section) => getSectionOffset(heights, section) <= threshold) ??
@@ -25,10 +25,12 @@ function findActiveSection(heights: SectionHeights, event: NativeScrollEvent): P
   );
 }
 
-interface SectionScroll {
+export interface SectionScroll {
   scrollViewRef: RefObject<ScrollView | null>;
   activeSection: ProjectSection;
   selectSection: (section: ProjectSection) => void;
+  getSectionTop: (section: ProjectSection) => number;
+  scrollToOffset: (y: number) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleSectionLayout: (section: ProjectSection, height: number) => void;
   /** `y` is relative to `section`. */
@@ -50,21 +52,30 @@ export function useSectionScroll(
   const shouldSkipScrollEventRef = useRef(false);
   const lastOffsetRef = useRef<number>(undefined);
 
+  function getSectionTop(section: ProjectSection): number {
+    return getSectionOffset(heightsRef.current, section);
+  }
+
+  function scrollToOffset(y: number): void {
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
+
   // A scroll waits for every section's layout. Those events arrive in no fixed order.
-  const applyPendingScroll = useCallback(() => {
+  function applyPendingScroll(): void {
     const section = pendingSectionRef.current;
     const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
     if (section === null || !isMeasured || blockOffsetRef.current === null) return;
     pendingSectionRef.current = null;
     // The jump may be clamped at the end of the content, which would activate the last section.
     shouldSkipScrollEventRef.current = true;
-    const y = getSectionOffset(heightsRef.current, section) + blockOffsetRef.current;
-    scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, []);
+    scrollToOffset(getSectionTop(section) + blockOffsetRef.current);
+  }
 
   return {
     scrollViewRef,
     activeSection,
+    getSectionTop,
+    scrollToOffset,
     selectSection: (section) => {
       setActiveSection(section);
       pendingSectionRef.current = section;
@@ -79,20 +90,14 @@ export function useSectionScroll(
       if (shouldSkipScrollEventRef.current) shouldSkipScrollEventRef.current = false;
       else if (hasMoved) setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
     },
-    handleSectionLayout: useCallback(
-      (section, height) => {
-        heightsRef.current.set(section, height);
-        applyPendingScroll();
-      },
-      [applyPendingScroll],
-    ),
-    handleBlockLayout: useCallback(
-      (section, blockIndex, y) => {
-        if (section !== initialSection || blockIndex !== initialBlockIndex) return;
-        blockOffsetRef.current = y;
-        applyPendingScroll();
-      },
-      [applyPendingScroll, initialSection, initialBlockIndex],
-    ),
+    handleSectionLayout: (section, height) => {
+      heightsRef.current.set(section, height);
+      applyPendingScroll();
+    },
+    handleBlockLayout: (section, blockIndex, y) => {
+      if (section !== initialSection || blockIndex !== initialBlockIndex) return;
+      blockOffsetRef.current = y;
+      applyPendingScroll();
+    },
   };
 }

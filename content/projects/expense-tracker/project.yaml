@@ -1,112 +1,154 @@
 order: 7
 title: Expense tracker
 level: intermediate
-icon: wallet
+afterModuleId: modules-and-the-library
 summary: Find out where your money goes.
-outputPreview: You spent £80.00 in all.
+lessonIds: [raising-exceptions, json-files, collections, regular-expressions]
 overview: |
-  Type what you spent, one line at a time, and get a total for each category with the largest first.
+  You had £30 on Monday, and now it's gone. Where did it go? You'll write a tracker that records each **expense**, which is an amount that you spent, and draws a chart of your spending.
 
-  These totals must be right to the penny, and with floats `0.1 + 0.2` is not quite `0.3`. The design idea is to **choose types that fit the data**. Two from the standard library do the work:
-
-  - `Decimal` stores decimal digits exactly, and has the usual arithmetic operators.
-  - `NamedTuple` makes a tuple whose items have names, so you write `expense.amount` instead of `expense[0]`. The starter defines this one for you.
-lessonIds: [floats-and-rounding, tuples, counting-and-grouping, regular-expressions]
+  It saves everything in a JSON file. Once it's one of your own programs, your expenses will still be there the next time that you run it.
 steps:
-  - title: Read an exact amount
+  - title: Read an amount
     text: |
-      Make a `Decimal` from a string. One made from a float inherits the float's error.
+      Floats aren't exact, so keep all money as a whole number of pence. `parse_pence` should turn `"4.50"` into `450`.
 
-      ```python
-      Decimal("0.1") + Decimal("0.2")
-      ```
-
-      That is exactly 0.3. But `Decimal` also accepts `nan`, `1e9` and `0.001`, none of which is a price. Listing every bad input is hopeless, so describe the good ones. `re.compile` has made `AMOUNT_PATTERN` into an object with its own `fullmatch` method. Require a match, then drop the commas, convert, and check the range.
-    lessonIds: [floats-and-rounding, regular-expressions]
-  - title: Turn a line into a record
+      Check the text with `re.fullmatch` first: one or more digits, then perhaps a dot and up to two more. If it doesn't match, raise a `ValueError` with a helpful message. If it does, multiply by 100 and `round`.
+    lessonIds: [regular-expressions, raising-exceptions]
+  - title: Add an expense
     text: |
-      The first word is the amount, and the rest is the category, so that `eating out` works. Think ahead to the report: `Food` and `food` must land in the same row, so lower the case now. Drop a leading `£` and a final full stop before you split.
+      In `add_expense`, make a dictionary with the keys `"date"`, `"category"` and `"pence"`, and append it to the list. Then tell the user what you added.
 
-      Then look for slips that would still parse. `1 200 rent` would be £1 spent on "200 rent". Requiring a letter at the start of the category turns that wrong answer into a message.
-    lessonIds: [sort-split-and-join, tuples, raising-exceptions]
-  - title: Collect the expenses
+      JSON can't store a `date` object, so convert today's date with `str`.
+    lessonIds: [nested-data, dates-and-times]
+  - title: List the expenses
     text: |
-      One mistyped line should not cost someone the twenty before it. Where you put `try` decides how much work an error throws away, so put it **inside** the loop.
-
-      Check for `done` and `undo` first, and treat anything else as an expense. The end of input should act like `done`, and still lead to a report.
-    lessonIds: [break-and-continue, try-and-except]
-  - title: Undo the last one
+      Print one line for each expense: its date, its category and its amount. `format_money` is already written, and returns a string. Put that on the right of a fixed width, so that the amounts line up.
+    lessonIds: [f-strings]
+  - title: Draw the report
     text: |
-      Validation cannot tell that `450` was meant to be `4.50`, so people need a way back. The list is in the order of entry, which makes undo a single `pop`.
+      A `Counter` can add up pence as well as votes. Add each expense to its category, then loop over `most_common()` to get the biggest first.
 
-      Ask what happens when the list is empty. Otherwise, use the record that `pop` returns to say exactly what was removed.
-    lessonIds: [changing-a-list, passing-mutable-objects]
-  - title: Total each category
+      Give each category its share of 10 `#` signs: its pence, divided by the total, times 10. If the total is 0, return before you divide.
+    lessonIds: [collections]
+  - title: Save to a file
     text: |
-      This is the word counter's tally again, adding an amount instead of 1. Spotting a problem that you have already solved is a large part of programming.
+      `json.dumps` turns the whole list into text, and `FILE.write_text` stores it. Add `indent=2`, so that a person can read the file too.
 
-      `defaultdict(Decimal)` calls `Decimal()` for a missing key, which gives zero. Return a plain dictionary, so that looking up a misspelt category later cannot create it.
-    lessonIds: [counting-and-grouping, collections]
-  - title: Put the biggest first
+      Run your program, add an expense and quit. Then look at `expenses.json` under **Files** in the playground.
+    lessonIds: [json-files, paths-with-pathlib]
+  - title: Load the file
     text: |
-      A report should answer its reader's question, which here is "where did it go?" Sort the pairs by amount, in reverse, and show each as a share of the whole.
+      `load_expenses` does the opposite: it reads the text, and passes it to `json.loads`. On the very first run there's no file, so return an empty list.
 
-      The `%` format multiplies by 100 for you. Before dividing, ask whether the total can be zero: there is a row only when something was spent, and step 1 made every amount positive.
-    lessonIds: [lambda-and-sort-keys, f-strings]
+      Run the program again, and type `list`. Your expense is still there!
+    lessonIds: [json-files, paths-with-pathlib]
 explanation: |
-  **Text is checked once, on the way in.** After `parse_expense`, the program holds records that are known to be valid and cannot be changed. The functions that add and print them need no checks of their own.
+  **Pence inside, pounds outside.** `parse_pence` converts money on the way in, and `format_money` converts it on the way out. Everything between them adds integers, so the totals are exact.
 
-  **Facts are stored, and totals are calculated.** With running totals, undo would also have to subtract the amount and perhaps delete the category. With one list as the **single source of truth**, nothing can fall out of step.
+  **It uses `round`, not `int`.** As a float, `1.15 * 100` is a tiny bit less than 115. `int` would cut that down to 114, and you'd lose a penny.
 
-  **Money is never rounded.** Amounts come in with at most two decimal places and are added exactly. Python even refuses to add a float to a `Decimal`, so one cannot slip in. Only the percentages are rounded, which is why they may not add up to exactly 100.
+  **It saves after every change.** If it saved only at `quit`, an error in a later command would lose everything that you had typed.
 
-  **Take it further**
+  **The error is handled where it can be.** `parse_pence` knows what's wrong, but not what to do next. Its exception travels up to `main`, which prints the message and asks again. Nothing has been appended by then.
 
-  - Give each category a budget, and mark those that exceed it.
-  - Add a date to `Expense`, and total by month.
-  - Save the records as CSV, writing each amount with `str` so that it stays exact.
+  **Totals are never stored.** The report calculates them from the list each time, so they can't be out of date.
+extensions:
+  - title: Survive a damaged file
+    text: |
+      If the file isn't valid JSON, `json.loads` raises an exception. Catch it, and keep a copy of the text before you start a new list.
+    lessonIds: [try-and-except, json-files]
+    example:
+      code: |
+        import json
+        from pathlib import Path
+
+        text = '[{"pence": 45'
+        try:
+            expenses = json.loads(text)
+        except json.JSONDecodeError:
+            Path("damaged.txt").write_text(text)
+            expenses = []
+            print("Kept a copy in damaged.txt")
+      expectedOutput: |
+        Kept a copy in damaged.txt
+  - title: Report on one month
+    text: |
+      Each date starts with its year and month. Add a command such as `report 2027-03`, which passes only that month's expenses to `show_report`.
+    lessonIds: [dates-and-times]
+    example:
+      code: |
+        expenses = [
+            {"date": "2027-02-27", "pence": 450},
+            {"date": "2027-03-02", "pence": 280},
+        ]
+        for expense in expenses:
+            if expense["date"].startswith("2027-03"):
+                print(expense["pence"])
+      expectedOutput: |
+        280
+  - title: Undo a mistake
+    text: |
+      Add an `undo` command that removes the last expense and saves the file. Decide what it should say when the list is empty.
+    lessonIds: [changing-a-list]
 runnable: true
 sampleStdin: |
-  £32.40 food
-  12,5 travel
-  12.50 travel
-  7.60 Food
-  275 eating out
-  undo
-  27.50 eating out
-  done
+  add 4.50 food
+  add 2.80 bus
+  add 12 games
+  add 6.20 food
+  report
+  quit
 expectedOutput: |
-  Add expenses, like: 4.50 food
-  Commands: undo, done
-  > £32.40 food
-  > 12,5 travel
-  Start with an amount, like 12.50.
-  > 12.50 travel
-  > 7.60 Food
-  > 275 eating out
-  > undo
-  Removed £275.00 eating out.
-  > 27.50 eating out
-  > done
+  You can type:
+  add 4.50 food
+  list, report or quit
 
-  Food                 £40.00  50%
-  Eating out           £27.50  34%
-  Travel               £12.50  16%
+  > add 4.50 food
+  Added £4.50 on 2027-01-09.
 
-  You spent £80.00 in all.
+  > add 2.80 bus
+  Added £2.80 on 2027-01-09.
+
+  > add 12 games
+  Added £12.00 on 2027-01-09.
+
+  > add 6.20 food
+  Added £6.20 on 2027-01-09.
+
+  > report
+  games       £12.00 #####
+  food        £10.70 ####
+  bus          £2.80 #
+  Total: £25.50
+
+  > quit
+  Goodbye!
+outputPattern: |
+  You can type:
+  add 4\.50 food
+  list, report or quit
+
+  > add 4\.50 food
+  Added £4\.50 on \d{4}-\d\d-\d\d\.
+
+  > add 2\.80 bus
+  Added £2\.80 on \d{4}-\d\d-\d\d\.
+
+  > add 12 games
+  Added £12\.00 on \d{4}-\d\d-\d\d\.
+
+  > add 6\.20 food
+  Added £6\.20 on \d{4}-\d\d-\d\d\.
+
+  > report
+  games       £12\.00 #####
+  food        £10\.70 ####
+  bus          £2\.80 #
+  Total: £25\.50
+
+  > quit
+  Goodbye!
 invalidInputCases:
-  - { stdin: "\n", expectedMessage: 'Type an amount, then a category.' }
-  - { stdin: "ten food\n", expectedMessage: Start with an amount }
-  - { stdin: "nan food\n", expectedMessage: Start with an amount }
-  - { stdin: "inf food\n", expectedMessage: Start with an amount }
-  - { stdin: "-5 food\n", expectedMessage: Start with an amount }
-  - { stdin: "12,5 food\n", expectedMessage: Start with an amount }
-  - { stdin: "1.200 rent\n", expectedMessage: Start with an amount }
-  - { stdin: "1 200 rent\n", expectedMessage: Start the category with a letter. }
-  - { stdin: "0 food\n", expectedMessage: Amounts go from 0.01 }
-  - { stdin: "999999999999999999999999999999 food\n", expectedMessage: Amounts go from 0.01 }
-  - { stdin: "5 birthday present for Sam\n", expectedMessage: Keep categories to 16 characters. }
-  - { stdin: "  £1,200   RENT \n0.10 rent\n", expectedMessage: '£1,200.10 100%' }
-  - { stdin: "UNDO\n", expectedMessage: There is nothing to undo. }
-  - { stdin: "£ 4.50 food.\n3 Food\n", expectedMessage: '£7.50 100%' }
-  - { stdin: "food 4.50\n", expectedMessage: 'Start with an amount' }
+  - { stdin: "add -3 food\nadd 1.234 food\nquit\n", expectedMessage: Write the amount like 4.50. }
+  - { stdin: "\nadd 0 food\nlist\nreport\nquit\n", expectedMessage: You haven't spent anything. }

@@ -1,77 +1,73 @@
-"""Record expenses and total them by category."""
-
+# Expense tracker
+import json
 import re
-from collections import defaultdict
-from decimal import Decimal
-from typing import NamedTuple
+from collections import Counter
+from datetime import date
+from pathlib import Path
 
-MAX_AMOUNT = Decimal("99999.99")
-MAX_CATEGORY_LENGTH = 16
-AMOUNT_PATTERN = re.compile(
-    r"(\d+|[1-9]\d{0,2}(,\d{3})+)"  # 1200 or 1,200
-    r"(\.\d{1,2})?"  # optional pence
-)
+FILE = Path("expenses.json")
+HELP = """You can type:
+add 4.50 food
+list, report or quit"""
 
 
-class Expense(NamedTuple):
-    """An immutable record of one payment."""
-
-    amount: Decimal
-    category: str
+def format_money(pence):
+    return f"£{pence / 100:,.2f}"
 
 
-def parse_amount(text: str) -> Decimal:
-    """Convert text to pounds, or raise ValueError."""
-    # Step 1: validate, then convert.
-    return Decimal("1.00")
+def parse_pence(text):
+    # Step 1: read an amount.
+    return 0
 
 
-def parse_expense(line: str) -> Expense:
-    """Convert line to an Expense, or raise ValueError."""
-    # Step 2: build a valid record.
-    return Expense(Decimal("1.00"), "other")
+def add_expense(expenses, amount, category):
+    pence = parse_pence(amount)
+    # Step 2: add an expense.
 
 
-def read_expenses() -> list[Expense]:
-    """Read expenses until "done" or the end of input."""
-    expenses: list[Expense] = []
-    # Step 3: collect records, with undo.
-    return expenses
+def show_expenses(expenses):
+    print("Expenses:", len(expenses))
+    # Step 3: list the expenses.
 
 
-def undo_expense(expenses: list[Expense]) -> str:
-    """Remove the last of expenses and return the reply."""
-    # Step 4: pop the latest record.
-    return "There is nothing to undo."
+def show_report(expenses):
+    totals = Counter()
+    # Step 4: draw the report.
+    total = sum(totals.values())
+    print("Total:", format_money(total))
 
 
-def sum_by_category(expenses: list[Expense]) -> dict[str, Decimal]:
-    """Map each category in expenses to its total."""
-    # Step 5: group and add.
-    return {}
+def save_expenses(expenses):
+    # Step 5: save to a file.
+    pass
 
 
-def format_row(label: str, amount: Decimal) -> str:
-    """Align label on the left and amount on the right."""
-    money = f"£{amount:,.2f}"
-    return f"{label.capitalize():<{MAX_CATEGORY_LENGTH}} {money:>10}"
+def load_expenses():
+    # Step 6: load the file.
+    return []
 
 
-def print_report(totals: dict[str, Decimal]) -> None:
-    """Print totals in descending order, with percentages."""
-    # Step 6: sort and print the rows.
-
-
-def main() -> None:
-    """Read the expenses and print the report."""
-    print("Add expenses, like: 4.50 food")
-    print("Commands: undo, done")
-    expenses = read_expenses()
-    print()
-    if expenses:
-        print_report(sum_by_category(expenses))
-    else:
-        print("No expenses to report.")
+def main():
+    expenses = load_expenses()
+    print(HELP)
+    while True:
+        match input("\n> ").lower().split():
+            case ["add", amount, category]:
+                try:
+                    add_expense(expenses, amount, category)
+                except ValueError as error:
+                    print(error)
+                else:
+                    save_expenses(expenses)
+            case ["list"]:
+                show_expenses(expenses)
+            case ["report"]:
+                show_report(expenses)
+            case ["quit"]:
+                break
+            case _:
+                print(HELP)
+    print("Goodbye!")
 
 
 if __name__ == "__main__":

@@ -1,94 +1,114 @@
 order: 1
 title: Interest calculator
 level: beginner
-icon: percent
+afterModuleId: loops
 summary: See how savings grow year by year.
-outputPreview: 'Year 2: 1,102.50'
+lessonIds: [asking-for-input, f-strings, for-and-range]
 overview: |
-  Put £1,000 in an account that pays 5% a year. The first year earns £50, but the second earns £52.50, because the interest earns interest too. This program asks for a deposit, a rate and a number of years, and shows that **compound interest** at work.
+  A bank pays you for keeping your money there. That payment is called **interest**. Next year you earn interest on the interest too, so your savings grow faster and faster.
 
-  The design idea is to **keep input, calculation and output apart**. Each job gets a function: a named piece of code, made with `def`, that you can understand and try by itself. Start reading at `main`, which calls the others in order.
-
-  In `def parse_number(text: str) -> float`, the `: str` and `-> float` are **type hints**, or annotations: notes that tell a reader what goes in and what comes out without changing how the code runs.
-
-  If functions or `try` are new to you, each step links to the lessons that it needs.
-lessonIds: [asking-for-input, arithmetic, f-strings, for-and-range, defining-functions]
+  You'll write a program that asks three questions, then prints a table with one row for each year. How long does it take to double your money?
 steps:
-  - title: Solve one year
+  - title: Ask three questions
     text: |
-      Begin with the smallest piece that you can check on paper. Five per cent of 1,000 is `1000 * 5 / 100`, so this should print `1050.0`:
+      The starter always uses £500, 5% and 3 years. Replace each of those numbers with a question.
 
-      ```python
-      print(add_interest(1000, 5))
-      ```
-
-      Round to two decimal places, as an account holds whole pennies. **Return** the result instead of printing it, because next year's calculation needs it.
-    lessonIds: [arithmetic, floats-and-rounding, parameters-and-return]
-  - title: Repeat it for each year
+      `input` gives you a string, so convert each answer. The savings and the rate can have a decimal point, so they need `float`. The years need `int`, because `range` accepts only whole numbers.
+    lessonIds: [asking-for-input]
+  - title: Print the headings
     text: |
-      Before writing a loop, ask what has to survive from one iteration to the next. Here it is the balance. Set it **before** the loop and replace it **inside**.
+      Print an empty line, then the headings `Year`, `Interest` and `Balance` on one line. The **balance** is all the money that you have in the bank.
 
-      People count years from 1, and `range` stops one short of its end, so check the first and last lines that you print. The format `:,.2f` adds commas and two decimal places. The total interest needs no running sum: it is whatever the deposit has gained.
-    lessonIds: [for-and-range, loop-patterns, f-strings]
-  - title: Read numbers as people write them
+      Put a row of 26 dashes under them. You don't have to type them all: `*` repeats a string.
+    lessonIds: [creating-strings]
+  - title: Add one year's interest
     text: |
-      People type `£1,200` and `5%`, and `float` refuses both. Given an argument, `strip` removes those characters from both ends, which is safe. Deleting every comma is not: someone who types `12,5` means twelve and a half, and would get 125.
+      Try it on paper first. 5% of £500 is 500 × 5 ÷ 100, which is £25.
 
-      `text.partition(".")` gives the part before the point, the point, and the rest. Take the commas out of the first part, then let the `:,` format put them back. If that differs from what was typed, raise `ValueError`.
-    lessonIds: [converting-types, searching-and-replacing, raising-exceptions]
-  - title: Ask until the answer makes sense
+      Inside the loop, do the same with `balance` and `rate`. Round the result to two decimal places, because a bank can't pay part of a penny. Then add it to `balance`.
+    lessonIds: [arithmetic, floats-and-rounding]
+  - title: Print the year's row
     text: |
-      An answer can be wrong in two ways: it is not a number, or it is a number that you cannot use. Give each its own message, saying what to type instead.
+      Still inside the loop, print the year, the interest and the balance. Give them widths of 4, 10 and 12, so that they line up under the headings.
 
-      You cannot know how many tries someone will need, so use `while True` and let `return` be the way out. With the prompt and the limits as parameters, one function serves all three questions.
-    lessonIds: [while-loops, comparisons-and-booleans, try-and-except]
-  - title: Insist on whole years
+      `{interest:>10,.2f}` means: on the right, 10 characters wide, with commas and two decimal places. With `end=""`, three short calls to `print` can share one row.
+    lessonIds: [f-strings]
+  - title: Say how much it grew
     text: |
-      `range` needs an integer, but `int(2.5)` would drop half a year without a word. Look for what you already have: `read_number` does everything except this one check.
+      After the loop, subtract `start` from `balance`, and print what you earned. If that's more than you started with, add a line to say so.
 
-      Call it in a new loop, and convert the result only when its `.is_integer()` method says that nothing will be lost.
-    lessonIds: [converting-types, if-and-else]
+      Test it with £500 at 5% for 3 years. You should earn £78.81.
+    lessonIds: [if-and-else]
 explanation: |
-  **The calculation knows nothing about the screen.** `add_interest` takes numbers and returns a number. You could move it to a website unchanged, and test it without typing any answers.
+  **Two names for the money.** `start` never changes, and `balance` changes every year. With only one name, the program would forget the first amount, and couldn't say how much you earned.
 
-  **The range check says what is allowed.** `float` accepts `nan`, short for "not a number", which is neither smaller nor larger than anything. A test for "too small or too large" would let it through. `minimum <= number <= maximum` does not.
+  **Each year builds on the last.** The interest is calculated from `balance`, which already includes all the earlier interest. This is called **compound interest**, and it's why the middle column keeps growing.
 
-  **A loop suits this better than a formula.** `deposit * (1 + rate / 100) ** year_count` jumps to the end. The loop shows every year and rounds each one, so the two can differ slightly. With floats, half a penny may round either way, which is fine for a forecast. The expense tracker shows how to count money exactly.
+  **The range needs a `+ 1`.** `range` stops before its second number. `range(1, years)` would miss the last year.
 
-  **The program starts and ends tidily.** The last two lines call `main` when you run the file, but not when another program imports it. If the input runs out, `input` raises `EOFError`, and one handler covers all three questions.
-
-  **Take it further**
-
-  - Add a fixed payment at the start of each year.
-  - Report the first year in which the deposit has doubled.
-  - Pay interest monthly, and compare the totals.
+  **The program trusts you.** If you type `ten`, `float` stops it with a `ValueError`. "Take it further" shows how to ask again.
+extensions:
+  - title: Ask again after a typing mistake
+    text: |
+      Check the answer before you convert it. This loop keeps asking until the answer has only digits.
+    lessonIds: [while-loops, string-methods]
+    example:
+      code: |
+        text = input("Years: ").strip()
+        while not text.isdigit():
+            print("Use digits, like 5.")
+            text = input("Years: ").strip()
+        years = int(text)
+        print(f"Saving for {years} years")
+      stdin: |
+        ten
+        10
+      expectedOutput: |
+        Years: ten
+        Use digits, like 5.
+        Years: 10
+        Saving for 10 years
+  - title: Accept pound signs and commas
+    text: |
+      People write money as `£1,200`, but `float` doesn't understand that. Remove the extra characters first.
+    lessonIds: [searching-and-replacing]
+    example:
+      code: |
+        text = input("Savings: ")
+        text = text.replace("£", "")
+        text = text.replace(",", "")
+        print(float(text))
+      stdin: |
+        £1,200
+      expectedOutput: |
+        Savings: £1,200
+        1200.0
+  - title: Save for something
+    text: |
+      Ask for the price of something that you want, and how much you can add each year. Use a `while` loop to count the years until you have enough.
+    lessonIds: [while-loops]
 runnable: true
 sampleStdin: |
-  £1,000
-  five
-  5%
-  4
+  500
+  8
+  10
 expectedOutput: |
-  Deposit: £1,000
-  Yearly rate (%): five
-  Type a number, like 12.5 or 1,200.
-  Yearly rate (%): 5%
-  Years: 4
+  Savings: £500
+  Rate in %: 8
+  Years: 10
 
-  Year 1: 1,050.00
-  Year 2: 1,102.50
-  Year 3: 1,157.62
-  Year 4: 1,215.50
-  Interest: 215.50
-invalidInputCases:
-  - { stdin: "\n", expectedMessage: Type a number }
-  - { stdin: "lots\n", expectedMessage: Type a number }
-  - { stdin: "12,5\n", expectedMessage: Type a number }
-  - { stdin: "1.200,50\n", expectedMessage: Type a number }
-  - { stdin: "nan\n", expectedMessage: 'Choose from 1 to 1,000,000.' }
-  - { stdin: "-50\n", expectedMessage: 'Choose from 1 to 1,000,000.' }
-  - { stdin: "100\ninf\n", expectedMessage: Choose from 0 to 25. }
-  - { stdin: "100\n5\n99999999999\n", expectedMessage: Choose from 1 to 50. }
-  - { stdin: "100\n5\n2.5\n", expectedMessage: Use a whole number of years. }
-  - { stdin: " £1,200 \n 10 % \n1\n", expectedMessage: 'Year 1: 1,320.00' }
-  - { stdin: "100\n", expectedMessage: Three answers are needed. }
+  Year  Interest     Balance
+  --------------------------
+     1     40.00      540.00
+     2     43.20      583.20
+     3     46.66      629.86
+     4     50.39      680.25
+     5     54.42      734.67
+     6     58.77      793.44
+     7     63.48      856.92
+     8     68.55      925.47
+     9     74.04      999.51
+    10     79.96    1,079.47
+  --------------------------
+  You earn £579.47.
+  It more than doubled!

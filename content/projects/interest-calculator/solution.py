@@ -1,75 +1,30 @@
-"""Show how savings grow each year."""
+# Interest calculator
 
-MAX_DEPOSIT = 1_000_000
-MAX_RATE = 25
-MAX_YEARS = 50
+# Step 1: ask three questions.
+start = float(input("Savings: £"))
+rate = float(input("Rate in %: "))
+years = int(input("Years: "))
 
+# Step 2: print the headings.
+print()
+print("Year  Interest     Balance")
+print("-" * 26)
 
-def add_interest(balance: float, rate: float) -> float:
-    """Return balance after one year at rate per cent."""
-    # Step 1: add one year's interest.
+balance = start
+for year in range(1, years + 1):
+    # Step 3: add the interest.
     interest = balance * rate / 100
-    return round(balance + interest, 2)
+    interest = round(interest, 2)
+    balance += interest
 
+    # Step 4: print the row.
+    print(f"{year:>4}", end="")
+    print(f"{interest:>10,.2f}", end="")
+    print(f"{balance:>12,.2f}")
 
-def print_growth(deposit: float, rate: float, year_count: int) -> None:
-    """Print each year's balance, then the total interest."""
-    # Step 2: repeat it for each year.
-    balance = deposit
-    for year in range(1, year_count + 1):
-        balance = add_interest(balance, rate)
-        print(f"Year {year}: {balance:,.2f}")
-    interest = balance - deposit
-    print(f"Interest: {interest:,.2f}")
-
-
-def parse_number(text: str) -> float:
-    """Convert text such as "£1,200", or raise ValueError."""
-    # Step 3: handle symbols and commas.
-    text = text.strip("£$€% ")
-    whole, point, fraction = text.partition(".")
-    digits = whole.replace(",", "")
-    if "," in whole and whole != f"{int(digits):,}":
-        raise ValueError(f"misplaced comma in {text}")
-    return float(digits + point + fraction)
-
-
-def read_number(prompt: str, minimum: int, maximum: int) -> float:
-    """Prompt until the input is from minimum to maximum."""
-    # Step 4: validate in a loop.
-    while True:
-        try:
-            number = parse_number(input(prompt))
-        except ValueError:
-            print("Type a number, like 12.5 or 1,200.")
-            continue
-        if minimum <= number <= maximum:
-            return number
-        print(f"Choose from {minimum} to {maximum:,}.")
-
-
-def read_year_count() -> int:
-    """Prompt until the input is a whole number of years."""
-    # Step 5: reject fractions.
-    while True:
-        number = read_number("Years: ", 1, MAX_YEARS)
-        if number.is_integer():
-            return int(number)
-        print("Use a whole number of years.")
-
-
-def main() -> None:
-    """Read the three inputs and print the result."""
-    try:
-        deposit = read_number("Deposit: ", 1, MAX_DEPOSIT)
-        rate = read_number("Yearly rate (%): ", 0, MAX_RATE)
-        year_count = read_year_count()
-    except EOFError:
-        print("\nThree answers are needed.")
-        return
-    print()
-    print_growth(round(deposit, 2), rate, year_count)
-
-
-if __name__ == "__main__":
-    main()
+# Step 5: say how much it grew.
+earned = balance - start
+print("-" * 26)
+print(f"You earn £{earned:,.2f}.")
+if earned > start:
+    print("It more than doubled!")

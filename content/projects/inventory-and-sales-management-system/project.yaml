@@ -1,140 +1,154 @@
 order: 11
 title: Inventory and sales management system
 level: advanced
-icon: warehouse
-summary: Run a shop's stock, till and reports.
-outputPreview: 'mug: 2 in stock (reorder)'
+afterModuleId: advanced-python
+summary: Run a shop's stock, sales and reports.
+lessonIds: [dataclasses-and-enums, closures-and-decorators, context-managers, type-hints-and-tests]
 overview: |
-  Run a shop that sells tea, mugs and jam. The program records deliveries, prints receipts, takes 10% off five or more of a product, and warns when stock is low. Every change goes into a **ledger**, a list of what happened.
+  You're in charge of the school shop. You need to know your **inventory**, or **stock**: how many of each product you have. You also need to print receipts, and see what sells best.
 
-  Suppose that an order is for tea and jam, and there is no jam. By the time you find out, the tea has been recorded as sold. The design idea is a **transaction**: a group of changes that either all happen or leave no trace.
-
-  This solution is longer than the playground's 5,000 characters. To run it, copy it into `shop.py` on a computer and type `python3 shop.py`, or `py shop.py` on Windows.
-lessonIds: [dataclasses-and-enums, properties, composition-and-interfaces, context-managers]
+  One rule makes it interesting. If a customer asks for three things and one is sold out, the whole sale must be cancelled, with nothing missing from the stock. You'll write a context manager for that, and a decorator that turns any function into a command.
 steps:
-  - title: Price one line of a receipt
+  - title: Register the commands
     text: |
-      A discount makes fractions of a penny, so you must decide when and how to round. Five teas at £3.25, less 10%, come to £14.625. Rounding each tea first would give £14.65, so round once, at the end of the line.
+      `COMMANDS` is a dictionary from a word to a function. `@command("stock")` first calls `command`, and then applies the function that it returns, `register`, as the decorator.
 
-      `quantize(PENNY)` rounds a `Decimal` to two places. By default a half goes to the even digit, giving £14.62. Pass `rounding=ROUND_HALF_UP` for the £14.63 that people expect.
-    lessonIds: [floats-and-rounding, default-and-keyword-arguments]
-  - title: Work out the stock
+      In `register`, store the function under `word`, which the closure remembers. Return the function unchanged. Run the program, and the four commands will appear in its first message.
+    lessonIds: [closures-and-decorators, functions-as-values]
+  - title: Show the stock
     text: |
-      The shop stores no stock levels. Think of a bank statement: the balance is whatever the entries add up to.
-
-      `dict.fromkeys` starts every product at zero, so that one which has never been delivered still appears. Then add each movement's `stock_change`. That property supplies the sign, so this loop does not need to know what kinds of movement exist. Only their names matter, so the enum lets `auto()` choose the values.
-    lessonIds: [counting-and-grouping, properties]
-  - title: Make changes reversible
+      A product is low when its stock is `LOW_STOCK` or less. Finish the `is_low` property, and make `show_stock` print `low` after those products.
+    lessonIds: [properties, f-strings]
+  - title: Take from the stock
     text: |
-      What is the least that you must remember in order to go back? Entries are only ever added at the end, so the ledger's length is enough.
+      In `take_stock`, raise a `ShopError` if there aren't enough of the product. Say how many are left. Otherwise, subtract the quantity.
 
-      Note the length, then `yield` to let the `with` block run. An exception in that block appears at your `yield`. Delete the new entries and **raise it again**, or the caller would believe that all went well. Catch `BaseException` here, so that even Ctrl+C cannot leave half an order.
-    lessonIds: [context-managers, raising-exceptions, slicing]
+      The method returns a `SaleLine`, which records what was sold and what it cost.
+    lessonIds: [raising-exceptions]
+  - title: Undo a failed sale
+    text: |
+      Before the `yield` in `undo_on_error`, save every product's stock in a dictionary.
+
+      Put the `yield` inside `try`. If a `ShopError` arrives, put each saved number back. Then use `raise` on its own, so that `main` still hears about the problem.
+    lessonIds: [context-managers, dict-and-set-comprehensions]
+  - title: Sell a basket
+    text: |
+      `sell pen pen mug` becomes a `Counter` with two pens and one mug. In `sell_basket`, call `take_stock` for each product, inside `with self.undo_on_error()`.
+
+      Add the lines to `self.sales` only after the block. To test it, type `sell pen mug mug mug mug`, then check that no pen has gone.
+    lessonIds: [context-managers, collections]
   - title: Receive a delivery
     text: |
-      Imagine that the last product in a long delivery is misspelt. If the others were kept, typing the corrected command would count them twice.
-
-      Validate and record each item in a loop, and think about where `with` goes. Inside the loop, it would protect one item at a time. Around the loop, it protects the order.
-    lessonIds: [context-managers, dataclasses-and-enums]
-  - title: Sell one item
+      `add mug 5` should add five mugs. Use `match` to check that there are exactly two words, and that the second has only digits. For anything else, raise a `ShopError` that shows an example.
+    lessonIds: [unpacking, raising-exceptions]
+  - title: Report the sales
     text: |
-      `sell_order` already opens a transaction, so you can think about a single item and raise as soon as anything is wrong. Say how many are left, so that the customer can change the order.
-
-      Store the amount charged in the movement. Prices and discounts change, and last week's takings must not change with them.
-    lessonIds: [methods-and-self, how-exceptions-travel]
-  - title: Parse an order
-    text: |
-      In `2 tea 1 mug`, quantities are at the even indexes and products at the odd ones. Drop any `x` or `and` that was typed between them, and two slices and `zip` pair them up. Check the length first, since `zip` would silently drop a spare word.
-
-      A product may appear twice. Add the quantities with a `Counter`, so that `3 tea 2 tea` earns the discount. Validate each one before adding, or a negative could hide inside a sensible total.
-    lessonIds: [slicing, looping-over-lists, collections]
-  - title: Print receipts and takings
-    text: |
-      A receipt lists the sales in one order. The sales report lists all of them. When two features differ only in their data, write one function and pass the data in.
-
-      Build every row as a label and an amount, including the total, and then format them together so that the columns must line up. Add the rounded amounts, and the total always agrees with the rows above it.
-    lessonIds: [list-comprehensions, f-strings]
-  - title: Show what to reorder
-    text: |
-      A shopkeeper reads this report to decide what to buy. Sort by quantity so that the urgent products come first, and mark those at or below `REORDER_LEVEL`.
-
-      Then use it to test the whole system. Show the stock, try a sale whose **second** item fails, and show the stock again. The two reports should be identical.
-    lessonIds: [lambda-and-sort-keys, type-hints-and-tests]
+      Add up the money for each product in a `Counter`. Print the products with the highest first, and then the total.
+    lessonIds: [collections]
 explanation: |
-  **An order is all or nothing.** In the sample, `sell 2 tea 1 jam` records the tea, fails on the jam and rolls back, so five teas remain. Databases call this **atomicity**. Any rule that you add to `_sell_item` later gets the same protection.
+  **A sale happens completely, or not at all.** Programmers call this a **transaction**. Banks use the same idea, so that money can't leave one account without reaching the other.
 
-  **One ledger answers every question.** Stock and takings come from the same entries, so they cannot disagree, and you can always see how a figure came about. Entries are frozen: you would correct a mistake by adding another.
+  **The decorator doesn't wrap anything.** It records the function, and returns it as it was. The list of commands and the help message both come from `COMMANDS`, so a new command never needs a change to `main`.
 
-  **That choice has a cost.** `count_stock` reads the whole ledger for each item sold. For a small shop it is instant. With millions of entries, you would save the levels each night and replay only what came after.
+  **Every command has the same parameters.** Some of them don't use `words`. But because they all accept it, `main` can call any of them in the same way.
 
-  **There are two layers.** `Shop` knows the rules, and never reads or prints. The functions below it know about text, and never touch `_ledger`. A website could replace that second half and keep the first.
+  **A sale remembers its own price.** `SaleLine` is frozen, and stores what the customer paid. If pens cost more tomorrow, today's report is still right.
 
-  **Earlier ideas come back.** Look for the to-do list's command loop, the expense tracker's exact money, and the library's own exception type. Large programs are mostly small ideas put together.
+  **Money is in pence.** Integers add up exactly. Only `format_row` turns them into pounds.
+extensions:
+  - title: Refuse an impossible product
+    text: |
+      Nothing stops a product from having a negative price. If a dataclass has a method called `__post_init__`, Python calls it straight after `__init__`, so it's a good place for checks.
+    lessonIds: [dataclasses-and-enums, raising-exceptions]
+    example:
+      code: |
+        from dataclasses import dataclass
 
-  **Take it further**
 
-  - Add refunds as a third `MovementKind`.
-  - Rank the products by revenue.
-  - Save the ledger as JSON, and load it at the start.
-  - Write a `unittest` case that proves a failed order changes nothing.
-runnable: false
+        @dataclass
+        class Product:
+            pence: int
+            stock: int
+
+            def __post_init__(self) -> None:
+                if self.pence <= 0:
+                    raise ValueError("The price is too low.")
+
+
+        try:
+            Product(-50, 3)
+        except ValueError as error:
+            print(error)
+      expectedOutput: |
+        The price is too low.
+  - title: Open again tomorrow
+    text: |
+      Save the products after each command, and load them at the start. `asdict`, from `dataclasses`, turns an object into a dictionary that JSON can store.
+    lessonIds: [json-files]
+    example:
+      code: |
+        import json
+        from dataclasses import asdict, dataclass
+
+
+        @dataclass
+        class Product:
+            pence: int
+            stock: int
+
+
+        text = json.dumps(asdict(Product(120, 20)))
+        print(text)
+        print(Product(**json.loads(text)))
+      expectedOutput: |
+        {"pence": 120, "stock": 20}
+        Product(pence=120, stock=20)
+  - title: Add a command of your own
+    text: |
+      Write `price pen 150` to change a price, or `refund mug` to take a product back. Each needs only one new function with `@command` above it.
+    lessonIds: [closures-and-decorators]
+runnable: true
 sampleStdin: |
-  receive 10 tea 4 mug
-  sell 5 tea 1 mug
-  sell 2 tea 1 jam
-  sell 1 mug
+  sell pen pen mug
+  sell pen mug mug mug
   stock
-  sales
+  add mug 5
+  sell mug notebook
+  report
   quit
 expectedOutput: |
-  Commands:
-    receive 10 tea 4 mug
-    sell 2 tea 1 mug
-    stock, sales, quit
+  You can type:
+  stock, sell, add, report, quit
 
-  > receive 10 tea 4 mug
-  Delivery recorded.
+  > sell pen pen mug
+  2 x pen         £2.40
+  1 x mug         £6.00
+  To pay          £8.40
 
-  > sell 5 tea 1 mug
-  5 x tea          14.63
-  1 x mug           7.50
-  Total (£)        22.13
-
-  > sell 2 tea 1 jam
-  Not enough stock: 0 x jam left.
-  Nothing was changed.
-
-  > sell 1 mug
-  1 x mug           7.50
-  Total (£)         7.50
+  > sell pen mug mug mug
+  Only 2 x mug left.
 
   > stock
-  jam: 0 in stock (reorder)
-  mug: 2 in stock (reorder)
-  tea: 5 in stock
+  pen             £1.20   18
+  notebook        £2.50    8
+  mug             £6.00    2 low
 
-  > sales
-  5 x tea          14.63
-  1 x mug           7.50
-  1 x mug           7.50
-  Total (£)        29.63
+  > add mug 5
+  Now in stock: 7
+
+  > sell mug notebook
+  1 x mug         £6.00
+  1 x notebook    £2.50
+  To pay          £8.50
+
+  > report
+  mug            £12.00
+  notebook        £2.50
+  pen             £2.40
+  All sales      £16.90
 
   > quit
-
   Goodbye!
 invalidInputCases:
-  - { stdin: "\nsales\n", expectedMessage: No sales yet. }
-  - { stdin: "sell\n", expectedMessage: Give pairs }
-  - { stdin: "sell 2 tea mug\n", expectedMessage: Give pairs }
-  - { stdin: "sell two tea\n", expectedMessage: Use whole numbers }
-  - { stdin: "sell nan tea\n", expectedMessage: Use whole numbers }
-  - { stdin: "receive inf tea\n", expectedMessage: Use whole numbers }
-  - { stdin: "receive 12,5 tea\n", expectedMessage: Use whole numbers }
-  - { stdin: "receive £1,200 tea\n", expectedMessage: Use whole numbers }
-  - { stdin: "receive 5 tea -2 tea\n", expectedMessage: Quantities go from 1 to 999. }
-  - { stdin: "receive 99999999999999 tea\n", expectedMessage: Quantities go from 1 to 999. }
-  - { stdin: "sell 1 cake\n", expectedMessage: No product is called cake. }
-  - { stdin: "receive 5 tea 1 cake\nstock\n", expectedMessage: 'tea: 0 in stock' }
-  - { stdin: "receive 5 tea\nsell 2 tea 1 jam\nsales\n", expectedMessage: No sales yet. }
-  - { stdin: "  RECEIVE  9  Tea \nsell 3 tea, 2 TEA\n", expectedMessage: '14.63' }
-  - { stdin: "receive 2 x tea and 4 mug\nstock\n", expectedMessage: 'mug: 4 in stock' }
+  - { stdin: "sell pen hat\nstock\nquit\n", expectedMessage: '£1.20   20' }
+  - { stdin: "\nsell\nadd mug -1\nadd\nquit\n", expectedMessage: 'Try: add mug 5' }

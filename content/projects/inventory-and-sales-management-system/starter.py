@@ -1,175 +1,134 @@
-"""Track stock and sales in an append-only ledger."""
-
+# Inventory and sales management system
 from collections import Counter
-from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
-from enum import Enum, auto
 
-PENNY = Decimal("0.01")
-BULK_QUANTITY = 5
-BULK_DISCOUNT = Decimal("0.10")
-REORDER_LEVEL = 3
-MAX_QUANTITY = 999
-PRICES = {
-    "tea": Decimal("3.25"),
-    "mug": Decimal("7.50"),
-    "jam": Decimal("2.80"),
-}
-HELP = """Commands:
-  receive 10 tea 4 mug
-  sell 2 tea 1 mug
-  stock, sales, quit"""
+LOW_STOCK = 2
+COMMANDS = {}
 
 
-# Domain layer: no input or output.
+def command(word: str):
+    """Make a decorator that registers a command."""
+
+    def register(function):
+        # Step 1: register the command.
+        return function
+
+    return register
 
 
 class ShopError(Exception):
-    """A rejected request, with a message for the user."""
+    """A request that the shop must refuse."""
 
 
-class MovementKind(Enum):
-    """The cause of a change in stock."""
+@dataclass
+class Product:
+    pence: int
+    stock: int
 
-    DELIVERY = auto()
-    SALE = auto()
+    @property
+    def is_low(self) -> bool:
+        # Step 2: compare with LOW_STOCK.
+        return False
 
 
 @dataclass(frozen=True)
-class Movement:
-    """A ledger entry. quantity is always positive."""
-
-    kind: MovementKind
-    product: str
+class SaleLine:
+    name: str
     quantity: int
-    revenue: Decimal = Decimal(0)
-
-    @property
-    def stock_change(self) -> int:
-        """The quantity, negated for a sale."""
-        if self.kind is MovementKind.SALE:
-            return -self.quantity
-        return self.quantity
-
-
-def calculate_total(price: Decimal, quantity: int) -> Decimal:
-    """Return price times quantity, less any discount."""
-    # Step 1: discount, then round once.
-    return price
+    pence: int
 
 
 class Shop:
-    """A price list and a ledger of stock movements."""
+    def __init__(self, products: dict[str, Product]):
+        self.products = products
+        self.sales: list[SaleLine] = []
 
-    def __init__(self, prices: dict[str, Decimal]) -> None:
-        """Start with a copy of prices and no stock."""
-        self._prices = dict(prices)
-        self._ledger: list[Movement] = []
+    def find_product(self, name: str) -> Product:
+        if name not in self.products:
+            raise ShopError(f"We don't sell {name}.")
+        return self.products[name]
 
-    def count_stock(self) -> dict[str, int]:
-        """Map each product to its quantity in stock."""
-        stock = dict.fromkeys(self._prices, 0)
-        # Step 2: replay the ledger.
-        return stock
+    def take_stock(self, name: str, count: int) -> SaleLine:
+        product = self.find_product(name)
+        # Step 3: take from the stock.
+        return SaleLine(name, count, product.pence * count)
 
     @contextmanager
-    def _open_transaction(self) -> Iterator[None]:
-        """Roll back new entries if the with block raises."""
-        # Step 3: roll back on any exception.
+    def undo_on_error(self):
+        # Step 4: undo a failed sale.
         yield
 
-    def _validate_item(self, product: str, quantity: int) -> None:
-        """Raise ShopError if product or quantity is invalid."""
-        if product not in self._prices:
-            raise ShopError(f"No product is called {product}.\nTry stock.")
-        validate_quantity(quantity)
-
-    def receive_order(self, order: dict[str, int]) -> None:
-        """Add all of order to the stock, or none of it."""
-        # Step 4: record each delivery.
-
-    def _sell_item(self, product: str, quantity: int) -> Movement:
-        """Record and return a sale of quantity of product."""
-        # Step 5: check stock, then record.
-        return Movement(MovementKind.SALE, product, quantity)
-
-    def sell_order(self, order: dict[str, int]) -> list[Movement]:
-        """Sell all of order, or none of it."""
-        sales = []
-        with self._open_transaction():
-            for product, quantity in order.items():
-                sales.append(self._sell_item(product, quantity))
-        return sales
-
-    def list_sales(self) -> list[Movement]:
-        """Return every sale, oldest first."""
-        return [
-            movement
-            for movement in self._ledger
-            if movement.kind is MovementKind.SALE
-        ]
+    def sell_basket(self, basket: dict) -> list[SaleLine]:
+        lines = []
+        # Step 5: sell a basket.
+        return lines
 
 
-def validate_quantity(quantity: int) -> None:
-    """Raise ShopError if quantity is out of range."""
-    if not 1 <= quantity <= MAX_QUANTITY:
-        raise ShopError(f"Quantities go from 1 to {MAX_QUANTITY}.")
+def format_row(label: str, pence: int) -> str:
+    money = f"£{pence / 100:,.2f}"
+    return f"{label:<13}{money:>8}"
 
 
-# Interface layer: parsing and formatting.
+@command("stock")
+def show_stock(shop: Shop, words: list[str]) -> None:
+    for name, product in shop.products.items():
+        row = format_row(name, product.pence)
+        # Step 2: mark the low products.
+        note = ""
+        print(f"{row}{product.stock:>5}{note}")
 
 
-def parse_order(words: list[str]) -> dict[str, int]:
-    """Parse words as alternating quantities and products."""
-    # Step 6: pair words and merge repeats.
-    return {}
+@command("sell")
+def sell_products(shop: Shop, words: list[str]) -> None:
+    if not words:
+        raise ShopError("Try: sell pen pen mug")
+    lines = shop.sell_basket(Counter(words))
+    for line in lines:
+        label = f"{line.quantity} x {line.name}"
+        print(format_row(label, line.pence))
+    total = sum(line.pence for line in lines)
+    print(format_row("To pay", total))
 
 
-def format_sales(sales: list[Movement]) -> str:
-    """Return a row for each of sales, then their total."""
-    # Step 7: format the rows and total.
-    return "No sales yet."
+@command("add")
+def add_stock(shop: Shop, words: list[str]) -> None:
+    # Step 6: receive a delivery.
+    pass
 
 
-def format_stock(stock: dict[str, int]) -> str:
-    """Return a row per product in stock, lowest first."""
-    # Step 8: sort and flag low stock.
-    return str(stock)
+@command("report")
+def show_report(shop: Shop, words: list[str]) -> None:
+    totals = Counter()
+    # Step 7: report the sales.
+    print(format_row("All sales", sum(totals.values())))
 
 
-def run_command(shop: Shop, line: str) -> str:
-    """Apply the command in line to shop; return the reply."""
-    match line.lower().split():
-        case ["receive", *words]:
-            shop.receive_order(parse_order(words))
-            return "Delivery recorded."
-        case ["sell", *words]:
-            return format_sales(shop.sell_order(parse_order(words)))
-        case ["stock"]:
-            return format_stock(shop.count_stock())
-        case ["sales"]:
-            return format_sales(shop.list_sales())
-        case _:
-            return HELP
+def show_help() -> None:
+    print("You can type:")
+    print(*COMMANDS, "quit", sep=", ")
 
 
 def main() -> None:
-    """Run commands until quit or the end of input."""
-    shop = Shop(PRICES)
-    print(HELP)
+    products = {
+        "pen": Product(pence=120, stock=20),
+        "notebook": Product(pence=250, stock=8),
+        "mug": Product(pence=600, stock=3),
+    }
+    shop = Shop(products)
+    show_help()
     while True:
-        try:
-            line = input("\n> ")
-            if line.strip().lower() == "quit":
+        match input("\n> ").lower().split():
+            case ["quit"]:
                 break
-            print(run_command(shop, line))
-        except ShopError as error:
-            print(f"{error}\nNothing was changed.")
-        except EOFError:
-            break
-    print("\nGoodbye!")
+            case [word, *words] if word in COMMANDS:
+                try:
+                    COMMANDS[word](shop, words)
+                except ShopError as error:
+                    print(error)
+            case _:
+                show_help()
+    print("Goodbye!")
 
 
 if __name__ == "__main__":

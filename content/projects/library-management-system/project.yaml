@@ -1,120 +1,131 @@
 order: 9
 title: Library management system
 level: advanced
-icon: library-big
+afterModuleId: object-oriented-design
 summary: Lend books and work out late fines.
-outputPreview: Lent to Ada until 15 Mar.
+lessonIds: [dates-and-times, inheritance, composition-and-interfaces, dataclasses-and-enums]
 overview: |
-  Run the desk of a small library, with commands such as `lend Ada Dune`. Members go by a one-word name, and there are three rules:
+  Your school library needs to know who has each book, and when it's due back. It lends films too, for a shorter time. Anyone who is late pays a **fine**: a small amount for each extra day.
 
-  - A book can be with only one member at a time.
-  - A member can have at most two books.
-  - A loan lasts 14 days, and each extra day costs 20p.
-
-  The design idea is **encapsulation**: one object owns the data, and every change goes through methods that enforce the rules. The `date` command moves the calendar on, so you can see a fine without waiting a fortnight.
-lessonIds: [methods-and-self, dataclasses-and-enums, raising-exceptions, dates-and-times]
+  You'll build it from small classes that work together. The library has its own calendar, so you can type `wait 10` to see what happens ten days later.
 steps:
-  - title: Let a loan work out its fine
+  - title: Add a second kind of item
     text: |
-      To decide where a method belongs, ask which object has the facts. A fine depends on the due date, and `Loan` has that.
+      `Item` sets the usual rules: a loan of 14 days, and a fine of 10p a day. `Book` inherits both.
 
-      Subtracting two dates gives a `timedelta`, whose `.days` takes care of month ends and leap years. Try three cases: late, on the day, and early. The last gives a negative number, and the library should not be paying the borrower.
-    lessonIds: [dates-and-times, dataclasses-and-enums]
-  - title: Find a book
+      A film can be kept for only 7 days, and costs 50p for each late day. Give `Film` its own values for those two class attributes. It needs no methods.
+    lessonIds: [inheritance, class-attributes]
+  - title: Describe an item
     text: |
-      People type `the hobbit`, but should read `The Hobbit`. `_titles` maps the form that you compare to the form that you show. Its keys are made with `casefold`, a more thorough `lower`.
-
-      Decide what a failed search does. If it returned `None`, every caller would have to remember to check. Raise `LibraryError`, and the line after a call can assume that the book exists.
-    lessonIds: [keys-and-values, raising-exceptions, inheritance]
-  - title: Check first, then lend
+      Finish `__str__`, so that printing an item gives its title and its kind, like `Matilda (book)`. Write it once, in `Item`. `self.kind` finds the right word for each subclass.
+    lessonIds: [special-methods]
+  - title: Calculate the fine
     text: |
-      List every reason to refuse: no such book, already out, too many loans. Test them all **before** you change `_loans`, so that a refusal leaves nothing to tidy up.
+      A `Loan` connects an item, a member and a due date. Subtract the due date from `today`, and read `days` from the result.
 
-      Could anyone get round a rule? If `ada` and `Ada` counted as two members, they could, so normalise the name here. Check the boundary as well: someone with exactly two books is refused a third.
-    lessonIds: [methods-and-self, updating-a-dictionary]
-  - title: Take a book back
+      An early return gives a negative number, so use `max` to keep it at 0 or more. Multiply by the item's `daily_fine`.
+    lessonIds: [dataclasses-and-enums, dates-and-times]
+  - title: Find an item
     text: |
-      Returning is the mirror of lending: the loan must exist, and afterwards it must not. A real book that nobody borrowed is a different mistake from an unknown title, so give it a different message.
-
-      `pop` removes the loan and hands it to you, ready to be asked for its fine. Return the amount and leave the wording to the caller.
-    lessonIds: [updating-a-dictionary, composition-and-interfaces]
-  - title: Describe the shelves
+      `self.items` is a dictionary from a code, such as `"b1"`, to an item. If the code isn't there, `find_item` should raise a `LibraryError` with a clear message. `main` already catches these and prints them.
+    lessonIds: [inheritance, raising-exceptions]
+  - title: Lend it
     text: |
-      You might expect each book to have an `is_available` flag. Before storing a fact, ask whether you can work it out. A book is available exactly when it has no loan.
+      Check two rules before you change anything. The item mustn't be on loan already, and the member must have fewer than `MAX_LOANS` items. Raise a `LibraryError` if either is broken.
 
-      Build a line for each title, using `.get` to look for its loan. Because this method is `__str__`, `print(library)` will call it.
-    lessonIds: [special-methods, looping-over-dictionaries]
-  - title: Move the calendar
+      Then add the item's `loan_days` to today's date, and store a new `Loan` under the item's code.
+    lessonIds: [composition-and-interfaces, list-comprehensions]
+  - title: Take it back
     text: |
-      Let `date.fromisoformat` judge whether a date exists. It knows that 30 February does not.
+      In `return_item`, refuse an item that isn't on loan. Otherwise, `pop` its loan from the dictionary, and return the fine.
 
-      Your part is whether the date makes sense here. Going backwards would let a book be returned before it was lent, and a jump of decades is probably a typing slip. Raise `LibraryError` for each, so that the caller has one type to catch.
-    lessonIds: [dates-and-times, try-and-except]
-  - title: Connect the commands
-    text: |
-      This loop only translates: words into a method call, and the result into a sentence. If you are writing a lending rule here, move it into `Library`.
-
-      The pattern `["lend", member, *title]` gathers the remaining words into a list, and the guard `if title` requires at least one. Put one `try` around the whole `match`.
-    lessonIds: [match, unpacking, how-exceptions-travel]
+      Test the boundary. A film that comes back after 7 days is free, and after 8 days it costs 50p.
+    lessonIds: [updating-a-dictionary]
 explanation: |
-  **The rules live beside the data.** A statement that must always hold, such as "nobody has more than two books", is an **invariant**. The underscore in `_loans` asks other code to keep out, so you need to read only two methods to be sure of it.
+  **A film is an item, and a loan has an item.** "Is a" suggests inheritance, and "has a" suggests composition. The library has items and loans, so it inherits from nothing.
 
-  **The structure enforces a rule by itself.** Loans are keyed by title, and a key has one value. A book with two borrowers cannot even be written down.
+  **No `if` asks which kind it is.** `Loan` reads `item.daily_fine`, and Python finds the value in the item's own class. You can add magazines without changing `Loan` or `Library`.
 
-  **Today is a parameter.** No method calls `date.today()`. A test can lend in March and return in April within a millisecond, and get the same result next year. Passing in what code depends on is called **dependency injection**.
+  **Each fact is stored once.** An item has no `is_on_loan` attribute. It's on loan exactly when its code is in `self.loans`, so two records can never disagree.
 
-  **Refusals have their own exception.** The loop catches only `LibraryError`, so a real bug still gives a traceback instead of posing as a library rule.
+  **The library never prints.** Its methods return a value or raise a `LibraryError`. Only the functions below it talk to the user. Because `main` catches only that exception, a real bug still shows its traceback.
 
-  **Take it further**
+  **Today is an attribute.** With `date.today()` inside the methods, you'd have to wait two weeks to test a fine.
+extensions:
+  - title: Limit the wait
+    text: |
+      Dates end at the year 9999, so `wait 9999999` stops the program. Refuse more than 365 days, or catch the exception.
+    lessonIds: [try-and-except, dates-and-times]
+    example:
+      code: |
+        from datetime import date, timedelta
 
-  - Add `renew`, allowed once and only before the due date.
-  - List overdue loans, with the largest fine first.
-  - Stock several copies of a title. What should the key of `_loans` become?
+        today = date(2027, 3, 1)
+        try:
+            today += timedelta(days=9999999)
+        except OverflowError:
+            print("That's too far ahead.")
+        print(today)
+      expectedOutput: |
+        That's too far ahead.
+        2027-03-01
+  - title: Add a waiting list
+    text: |
+      Let members reserve an item that's on loan. Keep a queue for each code, and say who's next when the item comes back.
+    lessonIds: [collections]
+    example:
+      code: |
+        from collections import defaultdict, deque
+
+        waiting = defaultdict(deque)
+        waiting["b1"].append("Ben")
+        waiting["b1"].append("Mei")
+        print("Next:", waiting["b1"].popleft())
+      expectedOutput: |
+        Next: Ben
+  - title: List the late items
+    text: |
+      Add a `late` command that shows every loan whose due date has passed, with the biggest fine first.
+    lessonIds: [lambda-and-sort-keys]
 runnable: true
 sampleStdin: |
-  lend Ada Dune
-  lend Sam dune
+  lend b1 ada
+  lend f1 ada
+  lend b1 ben
+  wait 10
+  return f1
   list
-  date 2027-03-20
-  return Dune
   quit
 expectedOutput: |
-  Today is 2027-03-01.
-  Commands: lend NAME TITLE,
-  return TITLE, date YYYY-MM-DD,
-  list, quit
+  You can type:
+  lend b1 Ada, return b1,
+  wait 10, list or quit
 
-  > lend Ada Dune
-  Lent to Ada until 15 Mar.
+  > lend b1 ada
+  Due back on 2027-03-15.
 
-  > lend Sam dune
-  Dune is already on loan.
+  > lend f1 ada
+  Due back on 2027-03-08.
+
+  > lend b1 ben
+  Matilda (book) is on loan.
+
+  > wait 10
+  Today is 2027-03-11.
+
+  > return f1
+  Thank you!
+  The fine is £1.50.
 
   > list
-  Dune: with Ada
-  Emma: available
-  The Hobbit: available
-
-  > date 2027-03-20
-  Today is 2027-03-20.
-
-  > return Dune
-  Returned. To pay: £1.00
+  b1 Matilda (book)
+     Ada, due 2027-03-15
+  b2 The Hobbit (book)
+  f1 Paddington (film)
 
   > quit
   Goodbye!
 invalidInputCases:
-  - { stdin: "\nlist\n", expectedMessage: 'Dune: available' }
-  - { stdin: "lend Dune\n", expectedMessage: "lend Dune\nCommands:" }
-  - { stdin: "lend Ada Dracula\n", expectedMessage: 'No such book: dracula' }
-  - { stdin: "return -1\n", expectedMessage: No such book }
-  - { stdin: "return Emma\n", expectedMessage: Emma is not on loan. }
-  - { stdin: "lend ada dune\nlend ADA emma\nlend Ada the hobbit\n", expectedMessage: Ada already has 2 books. }
-  - { stdin: "  LEND  ada  THE   HOBBIT \nlist\n", expectedMessage: 'The Hobbit: with Ada' }
-  - { stdin: "lend Ada Dune\nreturn Dune\n", expectedMessage: 'To pay: £0.00' }
-  - { stdin: "date tomorrow\n", expectedMessage: Use a real date }
-  - { stdin: "date nan\n", expectedMessage: Use a real date }
-  - { stdin: "date 2027-02-30\n", expectedMessage: Use a real date }
-  - { stdin: "date 2020-01-01\n", expectedMessage: Go forwards }
-  - { stdin: "date 9999-12-31\nlend Ada Dune\n", expectedMessage: by a year at most }
-  - { stdin: "lend Ada Lovelace Dune\n", expectedMessage: 'No such book: lovelace dune' }
+  - { stdin: "lend x9 ada\nquit\n", expectedMessage: No item has the code x9. }
+  - { stdin: "\nwait x\nreturn B1\nquit\n", expectedMessage: isn't on loan. }
+  - { stdin: "lend b1 ada\nlend b2 Ada\nlend f1 ADA\nquit\n", expectedMessage: Ada has too many items. }

@@ -1,136 +1,137 @@
-"""Lend books and charge for late returns."""
-
+# Library management system
 from dataclasses import dataclass
 from datetime import date, timedelta
-from decimal import Decimal
 
-LOAN_PERIOD = timedelta(days=14)
 MAX_LOANS = 2
-DAILY_FINE = Decimal("0.20")
-TITLES = ["Dune", "Emma", "The Hobbit"]
-HELP = """Commands: lend NAME TITLE,
-return TITLE, date YYYY-MM-DD,
-list, quit"""
+HELP = """You can type:
+lend b1 Ada, return b1,
+wait 10, list or quit"""
 
 
 class LibraryError(Exception):
-    """A rejected request, with a message for the user."""
+    """A request that breaks a library rule."""
 
 
-@dataclass(frozen=True)
+class Item:
+    kind = "item"
+    loan_days = 14
+    daily_fine = 10  # In pence.
+
+    def __init__(self, title):
+        self.title = title
+
+    def __str__(self):
+        # Step 2: describe an item.
+        return f"{self.title} ({self.kind})"
+
+
+class Book(Item):
+    kind = "book"
+
+
+class Film(Item):
+    kind = "film"
+    # Step 1: give films their own rules.
+    loan_days = 7
+    daily_fine = 50
+
+
+@dataclass
 class Loan:
-    """The borrower and due date of one book."""
-
+    item: Item
     member: str
-    due_date: date
+    due: date
 
-    def calculate_fine(self, today: date) -> Decimal:
-        """Return the fine from due_date to today."""
-        # Step 1: charge for overdue days.
-        overdue_days = (today - self.due_date).days
-        return DAILY_FINE * max(0, overdue_days)
+    def get_fine(self, today):
+        # Step 3: calculate the fine.
+        days_late = max(0, (today - self.due).days)
+        return days_late * self.item.daily_fine
 
 
 class Library:
-    """A catalogue that enforces the lending rules."""
+    def __init__(self, items, today):
+        self.items = items
+        self.today = today
+        self.loans = {}
 
-    def __init__(self, titles: list[str]) -> None:
-        """Start with one available copy of each of titles."""
-        self._titles = {title.casefold(): title for title in titles}
-        self._loans: dict[str, Loan] = {}
+    def find_item(self, code):
+        # Step 4: refuse an unknown code.
+        if code not in self.items:
+            message = f"No item has the code {code}."
+            raise LibraryError(message)
+        return self.items[code]
 
-    def find_title(self, query: str) -> str:
-        """Return the title matching query, ignoring case."""
-        # Step 2: look up, or raise.
-        try:
-            return self._titles[query.casefold()]
-        except KeyError:
-            raise LibraryError(f"No such book: {query}\nTry list.") from None
+    def lend_item(self, code, member):
+        """Record a loan, and return its due date."""
+        item = self.find_item(code)
+        # Step 5: check the rules, then lend it.
+        if code in self.loans:
+            raise LibraryError(f"{item} is on loan.")
+        their_loans = [
+            loan
+            for loan in self.loans.values()
+            if loan.member == member
+        ]
+        if len(their_loans) >= MAX_LOANS:
+            message = f"{member} has too many items."
+            raise LibraryError(message)
+        due = self.today + timedelta(days=item.loan_days)
+        self.loans[code] = Loan(item, member, due)
+        return due
 
-    def count_loans(self, member: str) -> int:
-        """Return the number of active loans of member."""
-        return sum(loan.member == member for loan in self._loans.values())
-
-    def lend_book(self, query: str, member: str, today: date) -> Loan:
-        """Lend the book matching query to member."""
-        # Step 3: validate, then record.
-        title = self.find_title(query)
-        member = member.title()
-        if title in self._loans:
-            raise LibraryError(f"{title} is already on loan.")
-        if self.count_loans(member) >= MAX_LOANS:
-            raise LibraryError(f"{member} already has {MAX_LOANS} books.")
-        loan = Loan(member, today + LOAN_PERIOD)
-        self._loans[title] = loan
-        return loan
-
-    def return_book(self, query: str, today: date) -> Decimal:
-        """End the loan matching query and return its fine."""
-        # Step 4: remove the loan.
-        title = self.find_title(query)
-        if title not in self._loans:
-            raise LibraryError(f"{title} is not on loan.")
-        return self._loans.pop(title).calculate_fine(today)
-
-    def __str__(self) -> str:
-        """Return one status line per title."""
-        # Step 5: derive each status.
-        lines = []
-        for title in self._titles.values():
-            loan = self._loans.get(title)
-            status = f"with {loan.member}" if loan else "available"
-            lines.append(f"{title}: {status}")
-        return "\n".join(lines)
+    def return_item(self, code):
+        """End a loan, and return its fine in pence."""
+        item = self.find_item(code)
+        # Step 6: take it back.
+        if code not in self.loans:
+            raise LibraryError(f"{item} isn't on loan.")
+        loan = self.loans.pop(code)
+        return loan.get_fine(self.today)
 
 
-def parse_date(text: str, today: date) -> date:
-    """Parse text as a date up to 365 days after today."""
-    # Step 6: parse and check the range.
-    try:
-        new_date = date.fromisoformat(text)
-    except ValueError:
-        raise LibraryError(f"Use a real date, like {today}.") from None
-    if not 0 <= (new_date - today).days <= 365:
-        raise LibraryError("Go forwards, by a year at most.")
-    return new_date
+def show_items(library):
+    for code, item in library.items.items():
+        print(code, item)
+        loan = library.loans.get(code)
+        if loan is not None:
+            print(f"   {loan.member}, due {loan.due}")
 
 
-def run_commands(library: Library, today: date) -> None:
-    """Apply commands to library until quit."""
+def run_command(library, words):
+    match words:
+        case ["list"]:
+            show_items(library)
+        case ["lend", code, name]:
+            due = library.lend_item(code, name.title())
+            print(f"Due back on {due}.")
+        case ["return", code]:
+            fine = library.return_item(code)
+            print("Thank you!")
+            if fine > 0:
+                print(f"The fine is £{fine / 100:.2f}.")
+        case ["wait", days] if days.isdigit():
+            library.today += timedelta(days=int(days))
+            print(f"Today is {library.today}.")
+        case _:
+            print(HELP)
+
+
+def main():
+    items = {
+        "b1": Book("Matilda"),
+        "b2": Book("The Hobbit"),
+        "f1": Film("Paddington"),
+    }
+    library = Library(items, date(2027, 3, 1))
+    print(HELP)
     while True:
         words = input("\n> ").lower().split()
         if words == ["quit"]:
-            return
-        # Step 7: dispatch and report errors.
+            break
         try:
-            match words:
-                case ["lend", member, *title] if title:
-                    loan = library.lend_book(" ".join(title), member, today)
-                    print(
-                        f"Lent to {loan.member} until {loan.due_date:%d %b}."
-                    )
-                case ["return", *title] if title:
-                    fine = library.return_book(" ".join(title), today)
-                    print(f"Returned. To pay: £{fine:.2f}")
-                case ["date", text]:
-                    today = parse_date(text, today)
-                    print(f"Today is {today}.")
-                case ["list"]:
-                    print(library)
-                case _:
-                    print(HELP)
+            run_command(library, words)
         except LibraryError as error:
             print(error)
-
-
-def main() -> None:
-    """Run the library from a fixed start date."""
-    today = date(2027, 3, 1)
-    print(f"Today is {today}.\n{HELP}")
-    try:
-        run_commands(Library(TITLES), today)
-    except EOFError:
-        print()
     print("Goodbye!")
 
 

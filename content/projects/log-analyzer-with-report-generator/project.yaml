@@ -1,112 +1,110 @@
 order: 10
 title: Log analyzer with report generator
 level: advanced
-icon: scroll-text
+afterModuleId: advanced-python
 summary: Turn a server log into a report.
-outputPreview: 'Errors: 2 of 8 (25%)'
+lessonIds: [regular-expressions, collections, generators, type-hints-and-tests]
 overview: |
-  A web server writes a line for every request, such as `09:02 GET /home 200 45ms`. That is the time, the method, the page, a status code and how long the reply took. A status of 400 or more means that something went wrong.
+  Customers say that a shop's website was broken this morning. The computer that runs it keeps a **log**: a file with one line for every page that someone asked for.
 
-  This program reads such a log from its input, and writes a report on errors, speed and busy times. The sample log has eight requests and one stray line.
-
-  Real logs can be larger than a computer's memory. The design idea is **streaming**: take one line, add it to the totals, and let it go before reading the next.
-lessonIds: [regular-expressions, collections, generators, dataclasses-and-enums]
+  Each line has the time, the page, a **status code** and the milliseconds that it took. A status of 200 means success, 404 means "not found", and 500 or more means that the website failed. You'll turn those lines into a report that shows what went wrong, and when.
 steps:
-  - title: Understand one line
+  - title: Describe a line
     text: |
-      Get one line right before you think about a million. Read `LINE_PATTERN` beside an example: `re.VERBOSE` lets it give each field a row, and `(?P<hour>...)` names a group, so that you can ask for `match["hour"]`.
+      A line looks like `09:15 /shop 200 120`. Write `PATTERN` with four groups: the hour, the page, the status and the milliseconds. Match the minutes too, but leave them outside the groups.
 
-      Use `fullmatch`, so that a line with rubbish at the end is not half believed. Groups are always strings, so convert the numbers now. As text, `"90"` would count as slower than `"1200"`.
-    lessonIds: [regular-expressions, dataclasses-and-enums]
-  - title: Stream the requests
+      A page is a `/` followed by any number of letters or digits. A status has exactly three digits.
+    lessonIds: [regular-expressions]
+  - title: Turn a line into an entry
     text: |
-      Write the loop as if you were building a list, then put `yield` where you would have appended. The function now pauses after each request until the next is needed.
+      In `parse_line`, strip the newline, and try `re.fullmatch`. If the line doesn't match, return `None`, as the hint `Entry | None` promises.
 
-      Decide what to do about damage. Stopping wastes a million good lines, and skipping silently hides a problem. Skip the line, but give its number so that someone can look. Blank lines need no warning.
-    lessonIds: [iterators, generators]
-  - title: Keep running totals
+      Otherwise, build an `Entry` from the four groups. Every group is a string, and a type hint converts nothing, so call `int` where you need a number.
+    lessonIds: [dataclasses-and-enums, type-hints-and-tests]
+  - title: Read one line at a time
     text: |
-      You see each request only once. For each figure in the report, ask what is the least that you must remember.
-
-      An average needs a sum and a count. A maximum needs only the largest so far. The busiest pages need a count for each page, and a `Counter` starts every new key at zero for you.
-    lessonIds: [loop-patterns, collections, methods-and-self]
-  - title: Chart the hours
+      Make `read_entries` a generator. Open the file, loop over its lines, and `yield` the result of `parse_line` for each one.
+    lessonIds: [generators, with-and-file-modes]
+  - title: Count as you go
     text: |
-      Looping over the counter would show only the hours that had requests. An hour with none may be the most important thing in the log, because the server could have been down.
+      `Summary.add_entry` receives each entry once. Add 1 to its page in `pages`. If its status is 500 or more, add 1 to its hour in `errors`.
 
-      Loop from the earliest hour to the latest instead, and let the `Counter` give 0 for the gaps. Scale the bars against the busiest hour, as in the word counter, and give any hour with a request at least one mark.
-    lessonIds: [for-and-range, collections, f-strings]
-  - title: Generate the report
+      Keep the slowest entry too. Replace `self.slowest` if it's still `None`, or if this entry took longer.
+    lessonIds: [collections, methods-and-self]
+  - title: Draw a chart
     text: |
-      Sketch the report by hand, with the most urgent figure first. Then `yield` each line instead of printing it, and the caller can choose where it goes.
-
-      `most_common` does the ranking. To include the chart, use `yield from`, which passes on everything that another generator yields.
-    lessonIds: [generators, collections]
-  - title: Save a copy
+      `make_chart` yields lines of text: an empty line, the title, and a bar for each of the three most common keys. It works with any `Counter`, so the report can use it twice.
+    lessonIds: [generators, f-strings]
+  - title: Put the report together
     text: |
-      Writing can fail for reasons that are not bugs, such as a full disk or a read-only directory. All of them are kinds of `OSError`.
+      In `make_report`, use `yield from` to include one chart of the pages and one of the errors. Finish with the slowest page, if there is one.
 
-      Keep only the write inside `try`, and announce success in `else`, so that the program never claims to have saved when it has not. In the Playground, tap **Files** to read the saved report.
-    lessonIds: [paths-with-pathlib, else-and-finally]
+      `main` saves the lines in `report.txt`. Read the report: at what time did the trouble start, and which page would you check first?
+    lessonIds: [generators]
 explanation: |
-  **Memory does not grow with the number of lines.** `Summary` holds four numbers, at most 24 hours, and one count for each different page. The expense tracker kept every record so that it could undo. This program gives that up in return for handling any length of log.
+  **The log is never all in memory.** A real log can have millions of lines. The generator reads one, the summary counts it, and then it's forgotten.
 
-  **Any source of lines will do.** `parse_log` asks only for an `Iterable[str]`. It gets `sys.stdin`, the stream that `input` reads from, but an open file or a list works as well:
+  **One pass collects everything.** A generator can be read only once. That's why `add_entry` updates all the counts together, instead of using a separate loop for each.
 
-  ```python
-  lines = ["09:02 GET /home 200 45ms"]
-  print(list(parse_log(lines)))
-  ```
+  **Bad lines are counted.** One damaged line shouldn't stop the report. But if the program skipped lines silently, a wrong pattern could hide half of the log, and you'd never know.
 
-  There is no `EOFError` to catch, because a `for` loop ends when its input does. On a computer, run `python3 main.py < server.log`.
+  **The report is made, not printed.** `make_report` only yields text. `main` decides where it goes, so the same lines reach the screen and the file.
 
-  **An average can mislead.** In the sample, one request of 1,200 ms lifts the average above all seven others, which is why the slowest is shown beside it. A median would be fairer, but a sum and a count cannot give you one.
+  **Each summary gets its own counters.** `default_factory` calls `Counter` for every new `Summary`, so two summaries never share one.
+extensions:
+  - title: Keep long bars on the screen
+    text: |
+      With 5,000 visits, one `#` for each is far too many. Make the longest bar 15 characters, and shrink the others to match.
+    lessonIds: [floats-and-rounding]
+    example:
+      code: |
+        visits = {"/shop": 5000, "/pay": 1300}
+        most = max(visits.values())
+        for page, count in visits.items():
+            bar = "#" * round(count / most * 15)
+            print(f"{page:<6}{bar} {count}")
+      expectedOutput: |
+        /shop ############### 5000
+        /pay  #### 1300
+  - title: Refuse impossible times
+    text: |
+      The pattern accepts `99:99`, because it checks only the shape. `strptime` knows which times exist.
+    lessonIds: [dates-and-times, try-and-except]
+    example:
+      code: |
+        from datetime import datetime
 
-  **Take it further**
 
-  - Show which pages cause the most errors.
-  - Add a generator between parsing and counting that keeps only a range of hours.
-  - Write the same `Summary` as CSV, without changing the parser.
+        def is_time(text: str) -> bool:
+            try:
+                datetime.strptime(text, "%H:%M")
+            except ValueError:
+                return False
+            return True
+
+
+        print(is_time("09:15"), is_time("99:99"))
+      expectedOutput: |
+        True False
+  - title: Test the parser
+    text: |
+      Write `unittest` tests for `parse_line`: a good line, an empty line, and a line with no status. Then add one for the page `/shop/hats`, watch it fail, and improve the pattern.
+    lessonIds: [type-hints-and-tests]
 runnable: true
-sampleStdin: |
-  09:02 GET /home 200 45ms
-  09:15 GET /shop 200 120ms
-  09:40 GET /home 200 38ms
-  10:05 POST /pay 500 1200ms
-  server restarting
-  12:01 GET /home 200 52ms
-  12:10 GET /shop 200 95ms
-  12:31 GET /sale 404 10ms
-  12:48 GET /home 200 40ms
 expectedOutput: |
-  Reading the log...
-  Skipped line 5: not a log entry.
+  WEBSITE REPORT
+  Requests: 10
+  Errors: 3
+  Lines skipped: 1
 
-  TRAFFIC REPORT
-  Errors: 2 of 8 (25%)
-  Average: 200 ms
-  Slowest: 1,200 ms
+  Top pages
+    /shop  #### 4
+    /pay   ### 3
+    /home  ## 2
 
-  Busiest pages
-    4 /home
-    2 /shop
-    1 /pay
+  Errors by hour
+    10:00  ## 2
+    09:00  # 1
 
-  Requests by hour
-  09:00   3 ###
-  10:00   1 #
-  11:00   0
-  12:00   4 ####
-
-  Saved as report.txt.
-invalidInputCases:
-  - { stdin: "\n   \n", expectedMessage: No entries found. }
-  - { stdin: "\nhello\n", expectedMessage: Skipped line 2 }
-  - { stdin: "25:61 GET /home 200 45ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home OK 45ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home 200 nan ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home 200 inf ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home 200 -45ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home 200 12,5ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "09:02 GET /home 200 99999999999999ms\n", expectedMessage: Skipped line 1 }
-  - { stdin: "  9:02  get  /home  404  45 MS \n", expectedMessage: 'Errors: 1 of 1 (100%)' }
+  Slowest page
+    /pay, 3,100 ms

@@ -1,96 +1,87 @@
-"""Summarise a web server log in one pass."""
-
+# Log analyzer with report generator
 import re
-import sys
 from collections import Counter
-from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from pathlib import Path
 
-REPORT_PATH = Path("report.txt")
-TOP_PATH_COUNT = 3
-MAX_BAR_WIDTH = 12
-MIN_ERROR_STATUS = 400
-LINE_PATTERN = re.compile(
-    r"""
-    (?P<hour>[01]?\d|2[0-3]):[0-5]\d \s+
-    [A-Z]+ \s+  # HTTP method
-    (?P<path>/\S*) \s+
-    (?P<status>[1-5]\d\d) \s+
-    (?P<duration>\d{1,6}) \s* ms
-    """,
-    re.VERBOSE | re.IGNORECASE,
-)
+SAMPLE_LOG = """08:55 /home 200 40
+09:02 /shop 200 95
+09:15 /shop 200 120
+09:31 /hats 404 15
+09:58 /pay 500 1900
+10:01 /pay 500 2400
+connection lost
+10:04 /shop 200 310
+10:06 /pay 503 3100
+10:40 /home 200 45
+11:12 /shop 200 88
+"""
+
+# Step 1: describe a line.
+PATTERN = r""
 
 
 @dataclass(frozen=True)
-class Request:
-    """The fields of one valid log line."""
-
-    hour: int
-    path: str
+class Entry:
+    hour: str
+    page: str
     status: int
-    duration_ms: int
+    milliseconds: int
 
 
-def parse_request(line: str) -> Request | None:
-    """Parse line, or return None if it is malformed."""
-    # Step 1: convert the named groups.
+def parse_line(line: str) -> Entry | None:
+    # Step 2: turn a line into an entry.
     return None
 
 
-def parse_log(lines: Iterable[str]) -> Iterator[Request]:
-    """Yield requests from lines, reporting malformed ones."""
-    # Step 2: yield one request at a time.
-    yield from ()
+def read_entries(path: Path):
+    """Yield an Entry, or None, for each line."""
+    # Step 3: read one line at a time.
+    yield None
 
 
 @dataclass
 class Summary:
-    """Running totals for a stream of requests."""
+    pages: Counter = field(default_factory=Counter)
+    errors: Counter = field(default_factory=Counter)
+    slowest: Entry | None = None
+    skipped_count: int = 0
 
-    path_counts: Counter[str] = field(default_factory=Counter)
-    hour_counts: Counter[int] = field(default_factory=Counter)
-    request_count: int = 0
-    error_count: int = 0
-    total_ms: int = 0
-    max_ms: int = 0
-
-    def add_request(self, request: Request) -> None:
-        """Include request in every total."""
-        # Step 3: update the totals.
+    def add_entry(self, entry: Entry) -> None:
+        # Step 4: count as you go.
+        pass
 
 
-def generate_chart(hour_counts: Counter[int]) -> Iterator[str]:
-    """Yield a bar per hour. hour_counts must not be empty."""
-    # Step 4: include hours with count 0.
-    yield from ()
+def make_chart(title: str, counts: Counter):
+    """Yield the lines of a bar chart."""
+    yield ""
+    yield title
+    # Step 5: draw a chart.
 
 
-def generate_report(summary: Summary) -> Iterator[str]:
-    """Yield report lines. summary must not be empty."""
-    yield "TRAFFIC REPORT"
-    # Step 5: yield each section.
-
-
-def save_report(report: str, path: Path) -> None:
-    """Write report to path and print the outcome."""
-    # Step 6: write, handling OSError.
+def make_report(summary: Summary):
+    """Yield the lines of the report."""
+    yield "WEBSITE REPORT"
+    yield f"Requests: {sum(summary.pages.values())}"
+    yield f"Errors: {sum(summary.errors.values())}"
+    yield f"Lines skipped: {summary.skipped_count}"
+    # Step 6: put the report together.
 
 
 def main() -> None:
-    """Report on the log supplied as standard input."""
-    print("Reading the log...")
+    log_path = Path("server.log")
+    log_path.write_text(SAMPLE_LOG, encoding="utf-8")
+
     summary = Summary()
-    for request in parse_log(sys.stdin):
-        summary.add_request(request)
-    if summary.request_count == 0:
-        print("No entries found. One looks like:")
-        print("09:02 GET /home 200 45ms")
-        return
-    report = "\n".join(generate_report(summary))
-    print(f"\n{report}\n")
-    save_report(report, REPORT_PATH)
+    for entry in read_entries(log_path):
+        if entry is None:
+            summary.skipped_count += 1
+        else:
+            summary.add_entry(entry)
+
+    report = "\n".join(make_report(summary))
+    Path("report.txt").write_text(report, encoding="utf-8")
+    print(report)
 
 
 if __name__ == "__main__":

@@ -1,75 +1,106 @@
 order: 4
 title: Number guessing game
 level: beginner
-icon: dices
+afterModuleId: loops
 summary: Give hints until the player wins.
-outputPreview: Too low. It is from 26 to 49.
+lessonIds: [maths-and-random-numbers, elif-and-nesting, while-loops]
 overview: |
-  The computer picks a number from 1 to 100, and you have seven guesses. After each miss, it tells you which numbers are still possible.
+  The computer picks a secret number from 1 to 100, and you have seven tries to find it. After each guess, it tells you whether you were too low or too high.
 
-  A program that behaves differently on every run is hard to fix, because the bug may be gone when you look again. The design idea is **repeatable randomness**. Each game has a number, called a **seed**, and the same seed always gives the same secret.
-
-  To try it, tap **Play it yourself** and then **Run**. Choose game 0 for a secret that nobody knows.
-lessonIds: [maths-and-random-numbers, if-and-else, while-loops, for-and-range]
+  Play it first: tap **Run example**, then **Run**. Each game picks a new number, so even the person who wrote the program has to guess. Then build your own from the starter code.
 steps:
-  - title: Pick a secret that you can pick again
+  - title: Pick the secret
     text: |
-      The numbers from `random` are calculated from a starting value, the seed. `random.Random(seed)` makes a random number generator of your own, whose methods match the module's functions.
+      The starter's secret is always 50, which isn't much of a secret. Use `random.randint` to pick a number from 1 to 100.
 
-      ```python
-      generator = random.Random(7)
-      print(generator.randint(1, 100))
-      ```
-
-      This prints `42` every time, so you can test the rest of the game knowing the answer. Unlike `range`, `randint` includes both ends.
+      While you build the game, print `secret` on the next line, so that you can test your hints. Delete that line before a friend plays!
     lessonIds: [maths-and-random-numbers]
-  - title: Make typing slips free
+  - title: Ask for a guess
     text: |
-      Should `forty` cost a guess? It seems unfair, so keep asking again separate from counting turns.
+      The starter's player always answers `"25"`. Replace that with `input`, and `strip` the answer, because phone keyboards often add a space.
 
-      Write a loop that returns only when it has a whole number within the limits. Whatever calls this function can then trust the result, and never learns how many tries it took.
-    lessonIds: [while-loops, try-and-except]
-  - title: Let the player choose the game
+      Show the number of the try in the prompt. `tries` starts at 0, so you need `tries + 1`.
+    lessonIds: [asking-for-input, f-strings]
+  - title: Check the answer
     text: |
-      You want a repeatable game, and the player wants a surprise. You can have both: when they type 0, choose the **seed** at random.
+      `int("forty")` would stop the game with an error. Before the answer is converted, test it with `isdigit`. If it isn't a number, print a message and `continue`.
 
-      `main` prints the seed, so even a surprise game can be replayed, or passed to a friend. Reuse `read_integer` with different limits.
-    lessonIds: [if-and-else, parameters-and-return]
-  - title: Work out what a miss tells you
+      That skips `tries += 1`, so a typing mistake doesn't use a try.
+    lessonIds: [string-methods, break-and-continue]
+  - title: Give a hint
     text: |
-      Try one case by hand. The range is 1 to 100, and 50 is too high. The bottom stays at 1, and the top becomes 49, because 50 itself has been ruled out.
+      A guess can be too low, too high or exactly right. Write one branch for each.
 
-      Only one end ever moves, and it moves one **past** the guess. Return both ends, so that the caller does not need to know which changed.
-    lessonIds: [comparisons-and-booleans, unpacking]
-  - title: Play the turns
+      The first two print a hint. In the third, the game is over, so leave the loop with `break`.
+    lessonIds: [elif-and-nesting, break-and-continue]
+  - title: End the game
     text: |
-      List what the game must remember between turns: the lowest possible number, the highest, and the guesses used. That is its **state**. The number of turns has a limit, so a `for` loop can do the counting.
+      The loop can end in two ways: the player found the number, or used every try. Compare the last `guess` with `secret` to see which one happened.
 
-      There are two ways out. A win returns from inside the loop. Reaching the line after the loop can only mean that every guess missed, so you need no `has_won` variable.
-    lessonIds: [for-and-range, loop-patterns]
-  - title: Announce the result
-    text: |
-      The annotation `int | None` means "an integer, or nothing". Deal with `None` first, and the rest of the function can rely on having a number.
-
-      Read each message with its smallest value in place. "You took 1 guesses" is the kind of slip that players notice, so give a first-time win its own line.
-    lessonIds: [if-and-else, f-strings]
+      Tell a winner which try it was. Tell anyone else the secret, because they'll want to know.
+    lessonIds: [if-and-else]
 explanation: |
-  **Chance stays outside the rules.** `play_game` receives the secret as a parameter and uses nothing random. To see what happens at the edge of the range, call `play_game(100)`.
+  **The secret is picked once.** `randint` is above the loop. Inside the loop, it would pick a new number for every guess, and the hints would be useless.
 
-  **Two loops do two jobs.** `for` counts turns, which have a limit. `while` waits for a valid answer, which has none. Passing the current range to `read_integer` also refuses repeated guesses, with no list of earlier ones.
+  **`while` is fairer than `for` here.** A `for` loop over `range(7)` would count every answer, even a typing mistake. With `while`, the program decides when a try counts.
 
-  **`None` means that there was no winning guess.** Returning 0 for a loss would work until someone looked for the best score and found that losing had won.
+  **The last branch needs no test.** A guess that is neither too low nor too high must be right, so `else` is enough.
 
-  **Seven guesses are always enough.** Guess the middle each time, and 100 possibilities shrink to at most 50, 25, 12, 6, 3 and then 1. This is **binary search**, and it needs only 20 guesses for a million numbers.
-
-  **Take it further**
-
-  - Add easy and hard levels with different ranges.
-  - Play several rounds and keep the best score.
-  - Let the computer guess, using `(low + high) // 2`.
+  **Seven tries are always enough.** Guess the middle each time, and 100 possible numbers become at most 50, 25, 12, 6, 3 and then 1. This method is called **binary search**. For a million numbers, it needs only 20 tries.
+extensions:
+  - title: Refuse impossible guesses
+    text: |
+      A guess of 500 can't be right, but it still uses a try. Check the limits before you count it.
+    lessonIds: [comparisons-and-booleans]
+    example:
+      code: |
+        while True:
+            guess = int(input("Guess: "))
+            if 1 <= guess <= 100:
+                break
+            print("Choose from 1 to 100.")
+        print("That one counts.")
+      stdin: |
+        500
+        50
+      expectedOutput: |
+        Guess: 500
+        Choose from 1 to 100.
+        Guess: 50
+        That one counts.
+  - title: Say when it's close
+    text: |
+      `abs(guess - secret)` is the distance between the two numbers. Print "Very close!" when it's 3 or less.
+    lessonIds: [floats-and-rounding]
+  - title: Let the computer guess
+    text: |
+      Think of a number, and answer `low`, `high` or `yes`. Can you make the program count its tries?
+    lessonIds: [while-loops, division-and-remainders]
+    example:
+      code: |
+        low = 1
+        high = 100
+        while low <= high:
+            guess = (low + high) // 2
+            reply = input(f"Is it {guess}? ")
+            if reply == "low":
+                low = guess + 1
+            elif reply == "high":
+                high = guess - 1
+            elif reply == "yes":
+                print("I found it!")
+                break
+      stdin: |
+        low
+        high
+        yes
+      expectedOutput: |
+        Is it 50? low
+        Is it 75? high
+        Is it 62? yes
+        I found it!
 runnable: true
 sampleStdin: |
-  7
   50
   25
   forty
@@ -77,27 +108,21 @@ sampleStdin: |
   43
   42
 expectedOutput: |
-  Game number (0 for any): 7
-  Game 7: find my number, 1 to 100.
-
-  Guess 1/7: 50
-  Too high. It is from 1 to 49.
-  Guess 2/7: 25
-  Too low. It is from 26 to 49.
-  Guess 3/7: forty
-  Type a whole number in digits.
-  Guess 3/7: 37
-  Too low. It is from 38 to 49.
-  Guess 4/7: 43
-  Too high. It is from 38 to 42.
-  Guess 5/7: 42
-  Yes, 42! You took 5 guesses.
+  Guess my number, 1 to 100.
+  You have 7 tries.
+  Try 1: 50
+  Too high.
+  Try 2: 25
+  Too low.
+  Try 3: forty
+  Use digits, like 50.
+  Try 3: 37
+  Too low.
+  Try 4: 43
+  Too high.
+  Try 5: 42
+  You won on try 5!
+sampleSeed: 7
 invalidInputCases:
-  - { stdin: "\n", expectedMessage: Type a whole number in digits. }
-  - { stdin: "7\nnan\ninf\n12,5\n£1,200\n 42 \n", expectedMessage: 'Yes, 42! First time!' }
-  - { stdin: "7\nTEN\n", expectedMessage: Type a whole number in digits. }
-  - { stdin: "7\n-3\n", expectedMessage: Choose from 1 to 100. }
-  - { stdin: "99999999999999999999\n", expectedMessage: Choose from 0 to 9999. }
-  - { stdin: "7\n50\n50\n", expectedMessage: Choose from 1 to 49. }
-  - { stdin: "7\n1\n2\n3\n4\n5\n6\n7\n", expectedMessage: Out of guesses. It was 42. }
-  - { stdin: "0\n", expectedMessage: 'No more input, so the game ends.' }
+  - { stdin: "\n-3\n4.5\n 42 \n", expectedMessage: You won on try 1! }
+  - { stdin: "1\n2\n3\n4\n5\n6\n500\n", expectedMessage: It was 42. }

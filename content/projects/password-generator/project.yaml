@@ -1,108 +1,115 @@
 order: 6
 title: Password generator
 level: intermediate
-icon: lock-keyhole
+afterModuleId: comprehensions-and-lambdas
+previews:
+  module:secrets: The `secrets` module picks at random too, but in a way that nobody can predict.
 summary: Make passwords that are hard to guess.
-outputPreview: 'Strength: strong, ~99 bits'
+lessonIds: [parameters-and-return, list-comprehensions, map-filter-any-all]
 overview: |
-  People are poor at being random. This program asks how long a password should be and which kinds of character it needs, then offers three and estimates their strength. They are different on every run.
+  People choose passwords that are easy to guess, such as a pet's name and a year. You'll write a program that makes much better ones, and says how strong they are.
 
-  The guessing game wanted randomness that could be repeated. A password needs the opposite, so it uses the `secrets` module, which draws on the operating system and has no seed to discover.
-
-  The design idea is **generate and test**: one function says what a good result is, and another makes candidates until one passes.
-lessonIds: [maths-and-random-numbers, set-operations, map-filter-any-all, imports-and-modules]
+  You need one new tool. The numbers from `random` can be predicted, which is fine for a game but not for a password. The `secrets` module picks at random too, but in a way that nobody can predict.
 steps:
-  - title: Offer a good default
+  - title: Collect the characters
     text: |
-      Many people press Enter at every question, so make that the safe choice. By convention, a prompt shows its default in square brackets.
+      `GROUPS` holds four strings: small letters, capitals, digits and symbols. Join them into one long string, `ALPHABET`, with nothing between them.
 
-      Check for an empty answer **before** converting, since `int("")` raises an error. Set an upper limit as well as a lower one: a few extra zeros should not keep the program busy for minutes.
-    lessonIds: [if-and-else, try-and-except]
-  - title: Ask a yes or no question
+      Some characters are missing on purpose. It's too easy to confuse `l` with `1`, or `O` with `0`.
+    lessonIds: [sort-split-and-join]
+  - title: Pick at random
     text: |
-      `return answer == "y"` looks enough, but it turns `Yes` and every typing slip into a no, and so into a weaker password.
+      `secrets.choice(ALPHABET)` returns one character, as `random.choice` would.
 
-      There are three outcomes: yes, no, and not understood. Normalise the answer, look for it in a set of spellings for each of the first two, and ask again for the third.
-    lessonIds: [string-methods, sets, while-loops]
-  - title: Collect the character groups
+      In `pick_characters`, use a list comprehension to call it `length` times. Join the list into a string, and return that.
+    lessonIds: [list-comprehensions]
+  - title: Check for every group
     text: |
-      Three almost identical `if` statements are a sign that the differences belong in data. Loop over `OPTIONAL_GROUPS`, using each key as a question and each value as the characters to add.
+      Many websites want a character from each group. Write that rule as two small questions.
 
-      Keep the groups as a list of separate strings. Joining them now would lose the boundaries that the next step needs.
-    lessonIds: [looping-over-dictionaries, changing-a-list]
-  - title: Say what makes a password valid
+      `uses_group` asks whether **any** character of the password is in one group. `uses_every_group` asks whether that's true for **all** the groups. `"aB3!"` should pass, and `"aB33"` shouldn't.
+    lessonIds: [map-filter-any-all]
+  - title: Try until one passes
     text: |
-      Put the rule into a sentence: for **all** the groups, the password has something **in common** with the group. Those words lead you to `all` and to set intersection.
+      A random password may have no digit. If that happens, pick a whole new one.
 
-      ```python
-      set("cat7") & set("0123456789")
-      ```
-
-      This gives `{'7'}`. With nothing in common it gives an empty set, which is falsy.
-    lessonIds: [set-operations, map-filter-any-all]
-  - title: Generate until one passes
+      In `make_password`, use a `while True` loop, and return as soon as a password uses every group. `return` ends the loop as well as the function.
+    lessonIds: [while-loops, parameters-and-return]
+  - title: Rate the strength
     text: |
-      Join the groups into one alphabet, and pick each character with `secrets.choice(alphabet)`. A loop variable that you never use is named `_` by convention. By chance, the result may have no digit.
+      Each position can hold any character, so there are about `len(ALPHABET) ** length` possible passwords. Divide by `GUESSES_PER_DAY` to see how many days a very fast computer needs to try them all.
 
-      Resist repairing it. Always putting a digit at the end is a pattern, and patterns help people who guess. Throw the candidate away and make another. Whenever you write such a loop, ask whether it can succeed: that is why the length is checked above it.
-    lessonIds: [sort-split-and-join, while-loops]
-  - title: Estimate the strength
+      Return `"weak"` for less than a year, `"good"` for less than 1,000 years, and `"excellent"` for anything longer.
+    lessonIds: [arithmetic, elif-and-nesting]
+  - title: Ask for the length
     text: |
-      Strength comes from how many passwords you **could** have made. With 74 characters and 16 positions, that is nearly `74 ** 16`, which is too large to picture.
+      In `ask_length`, keep asking until the answer is a whole number from 8 to 30.
 
-      **Bits** count the doublings instead: one more bit means twice as many possibilities. Each character adds `math.log2(alphabet_size)` bits. Multiply by the length, then test the thresholds from lowest to highest.
-    lessonIds: [maths-and-random-numbers, elif-and-nesting]
+      The lower limit matters. Three characters can never include all four groups, so `make_password` would never finish.
+    lessonIds: [break-and-continue]
 explanation: |
-  **`secrets` is for anything that must not be guessed.** The output of `random` looks just as jumbled, but someone who sees enough of it can calculate what comes next.
+  **Starting again keeps it random.** You could add a digit and a symbol to the end of every password, but then an attacker would know where they are. Picking again gives every allowed password the same chance.
 
-  **Starting again keeps it fair.** Discarding failures is called **rejection sampling**, and it leaves every valid password equally likely. It is cheap, too: even with eight characters and four groups, nearly half of the candidates pass.
+  **`any` and `all` read like the rule.** "For all the groups, any character is in the group" becomes two lines, with no counters. Both functions stop as soon as they know the answer.
 
-  **Length matters more than symbols.** Eight characters from all four groups give about 50 bits. Sixteen lower-case letters give about 75.
+  **Length matters most.** There are 64 characters to choose from, so each extra one makes a password 64 times harder to guess.
 
-  **The rating is a rough guide.** It slightly overstates the strength, because it counts rejected candidates, and the thresholds are our own choice. It holds only for random passwords: `Password123!` uses every group and is guessed at once.
-
-  **Take it further**
-
-  - Leave out characters that look alike, such as `O` and `0`.
-  - Reject a character that appears three times in a row.
-  - Make passphrases from a list of words, and work out their bits.
+  **The groups are data.** Add a fifth string to `GROUPS`, and both the alphabet and the check will include it. No function has to change.
+extensions:
+  - title: Make one that you can remember
+    text: |
+      A **passphrase** is a password made of random words. Use `secrets.choice` to pick four from a list, and join them with dashes. To be safe, the list needs thousands of words. This program counts the possible passphrases for three sizes of list.
+    lessonIds: [list-comprehensions]
+    example:
+      code: |
+        for word_count in [10, 100, 7000]:
+            total = word_count**4
+            print(f"{word_count}: {total:,}")
+      expectedOutput: |
+        10: 10,000
+        100: 100,000,000
+        7000: 2,401,000,000,000,000
+  - title: Say what a password is missing
+    text: |
+      Give each group a name, and you can explain why a password is weak. Test it with invented passwords, never with your real ones.
+    lessonIds: [map-filter-any-all]
+    example:
+      code: |
+        groups = {
+            "a digit": "0123456789",
+            "a symbol": "!?#$%&*+@",
+        }
+        password = "fluffy2012"
+        for name, group in groups.items():
+            found = [mark in group for mark in password]
+            if not any(found):
+                print("It needs", name)
+      expectedOutput: |
+        It needs a symbol
+  - title: Let the user choose the groups
+    text: |
+      Some websites don't allow symbols. Ask whether to use them, and pass the chosen groups to each function as an argument.
+    lessonIds: [default-and-keyword-arguments]
 runnable: true
 sampleStdin: |
-  6
-  16
-  y
-  YES
-  y
+  4
+  14
 expectedOutput: |
-  Length [16]: 6
-  Choose from 8 to 36.
-  Length [16]: 16
-  Capitals? [Y/n]: y
-  Digits? [Y/n]: YES
-  Symbols? [Y/n]: y
+  Length: 4
+  Choose from 8 to 30.
+  Length: 14
 
-  U?I3PkMvkwZ9#S@U
-  2ab?rw9Pev5_V@wU
-  DUqFI5*QN53inorU
+  1. zXC4$W8Qrt%ggn
+  2. &!W3ggf4h4zxTX
+  3. wxPY6R%K%eGcGJ
 
-  Strength: strong, ~99 bits
+  Strength: excellent
 outputPattern: |
-  Length \[16\]: 6
-  Choose from 8 to 36\.
-  Length \[16\]: 16
-  Capitals\? \[Y/n\]: y
-  Digits\? \[Y/n\]: YES
-  Symbols\? \[Y/n\]: y
+  Length: 4
+  Choose from 8 to 30\.
+  Length: 14
 
-  (?:(?=.*[a-z])(?=.*[A-Z])(?=.*\d)(?=.*[!#$%&*+=?@_-])[\w!#$%&*+=?@-]{16}\n){3}
-  Strength: strong, ~99 bits
+  (?:[1-3]\. (?=\S*[a-z])(?=\S*[A-Z])(?=\S*\d)(?=\S*[^\w\s])\S{14}\n){3}
+  Strength: excellent
 invalidInputCases:
-  - { stdin: "\n\n\n\n", expectedMessage: 'Strength: strong, ~99 bits' }
-  - { stdin: "twelve\n", expectedMessage: Type a whole number in digits. }
-  - { stdin: "12,5\n", expectedMessage: Type a whole number in digits. }
-  - { stdin: "nan\ninf\n£1,200\n", expectedMessage: Type a whole number in digits. }
-  - { stdin: "-12\n", expectedMessage: Choose from 8 to 36. }
-  - { stdin: "99999999999999\n", expectedMessage: Choose from 8 to 36. }
-  - { stdin: "12\nmaybe\n", expectedMessage: Answer y or n. }
-  - { stdin: " 8 \n NO \nN\nn\n", expectedMessage: 'Strength: weak, ~38 bits' }
-  - { stdin: "12\ny\n", expectedMessage: Some answers are missing. }
+  - { stdin: "ten\n\n31\n 8 \n", expectedMessage: 'Strength: weak' }

@@ -1,124 +1,137 @@
 order: 8
 title: Quiz application
 level: intermediate
-icon: message-circle-question-mark
+afterModuleId: classes-and-objects
 summary: Ask, mark and review questions.
-outputPreview: 'Score: 3/4 (75%)'
+lessonIds: [init-and-attributes, methods-and-self, properties]
 overview: |
-  Build a quiz with three kinds of question: multiple choice, a number, and a typed word. It marks each answer, gives a score and goes over the mistakes.
+  You've answered a lot of questions in this course. Now it's your turn to ask them! You'll write a quiz that marks each answer, gives a score, and shows the player what they got wrong.
 
-  Each kind is marked differently, which could lead to an ever longer chain of `elif`. The design idea is a **dispatch table**: a dictionary whose values are functions. The quiz looks up the right marking function, called a grader, and calls it without knowing which one it has.
-lessonIds: [keys-and-values, functions-as-values, looping-over-lists, raising-exceptions]
+  It has two classes. A `Question` knows its own options and its answer. A `Quiz` holds the questions, and remembers the mistakes.
 steps:
-  - title: Agree what a grader does
+  - title: Store a question
     text: |
-      Functions can stand in for one another only if they keep the same promise. Settle it before writing any of them. A grader takes a question and a response, and then:
+      A question has its text, a list of options and the right answer. `__init__` already stores the text. Store the other two in the same way.
 
-      - returns `True` if the response is right;
-      - returns `False` if it is wrong;
-      - raises `ValueError` if it is not a usable answer.
-
-      For text, only a blank is unusable. Compare both sides after `casefold`, a more thorough `lower` that is meant for comparisons.
-    lessonIds: [parameters-and-return, string-methods, raising-exceptions]
-  - title: Compare numbers by value
+      Then store `letters`, which has one letter for each option. Slice `LETTERS`, so that three options give `["A", "B", "C"]`.
+    lessonIds: [init-and-attributes]
+  - title: Show the options
     text: |
-      `3.5` and `3.50` are different strings but the same answer, so convert both sides before you compare them. `Decimal`, from the expense tracker, does that exactly.
-
-      Find out how a tool fails before you rely on it. `Decimal("three")` raises `InvalidOperation`, which is not a `ValueError`. Translate it, so that this grader keeps the promise. Refuse `nan` and `inf` too, using `.is_finite()`.
-    lessonIds: [converting-types, try-and-except]
-  - title: Accept a letter or the option
+      In `show_options`, use `zip` to pair each letter with its option. Print each pair on its own line, like `A) Venus`.
+    lessonIds: [methods-and-self, looping-over-lists]
+  - title: Ask for a choice
     text: |
-      Shown `b) tuple`, people type `b`, `b)`, `tuple` or the whole line. All of them know the answer.
+      `ask_choice` keeps asking until the player types one of this question's letters. Accept a small letter too.
 
-      Split the job into two questions: which option did they mean, and is it the right one? `label_options` pairs letters with options. If you get through all of them without a match, the response was not an option, so raise an error that lists the letters.
-    lessonIds: [looping-over-dictionaries, loop-patterns]
-  - title: Put the graders in a table
+      Return the option, not the letter. `index` tells you where the letter is in `self.letters`, and the option has the same position in `self.options`.
+    lessonIds: [while-loops, string-methods]
+  - title: Mark the answer
     text: |
-      A function is a value, so a dictionary can hold it. Map each `kind` to its grader's name, with **no parentheses**. Parentheses would call it now, and you want to call it later, like this:
+      Now move to `Quiz`. In `mark_answer`, compare the choice with the question's answer, and tell the player the result.
 
-      ```python
-      grade_response = GRADERS["text"]
-      grade_response(QUESTIONS[2], "def")
-      ```
-
-      The type alias `Grader` describes what fits in the table: something callable with a question and a string, which returns a boolean.
-    lessonIds: [functions-as-values, keys-and-values]
-  - title: Ask any kind of question
+      If it's wrong, append the whole `Question` object to `self.mistakes`. You'll need its text and its answer later.
+    lessonIds: [methods-and-self]
+  - title: Calculate the score
     text: |
-      Try to write this without one `if`. A question with no options has an empty tuple, so the loop that prints options runs zero times.
+      The score is the number of questions minus the number of mistakes. The percentage is the score, divided by the number of questions, times 100. Round it to a whole number.
 
-      Look up the grader once, then keep asking until it returns instead of raising. If you feel the need to test `question.kind` here, that logic probably belongs in a grader.
-    lessonIds: [functions-as-values, while-loops, try-and-except]
-  - title: Score and review
+      Both are properties, so you read them without parentheses: `self.score`.
+    lessonIds: [properties]
+  - title: Review the mistakes
     text: |
-      `True` counts as 1, so `sum(results)` is the score. Pair questions with results using `zip`, and show the answer for each miss.
+      Finish `show_result`. With no mistakes, congratulate the player. Otherwise, print each question that they got wrong, with its answer.
 
-      Now think about someone who leaves early. There are fewer results than questions, which suits `zip`, as it stops at the shorter list. There may be no results at all, so deal with that before dividing.
-    lessonIds: [looping-over-lists, comparisons-and-booleans, f-strings]
+      Now replace the questions with your own, and test a friend.
+    lessonIds: [if-and-else]
 explanation: |
-  **Questions are data.** No function mentions a particular question. Replace `QUESTIONS` and you have a geography quiz, with the numbering, letters and score all following.
+  **Each class has its own job.** `Question` knows nothing about scores, and `Quiz` knows nothing about letters. You could change from letters to numbers without touching `Quiz`.
 
-  **New behaviour is added without editing the old.** A new kind of question needs one grader and one line in `GRADERS`. Choosing between interchangeable functions like this is known as the **strategy pattern**.
+  **The answer is text, not a letter.** If the answer were `"B"`, moving the options would make it wrong. `"Mercury"` stays right in any order.
 
-  **Wrong and invalid are different.** Answering `6` to `2 ** 3` shows a misunderstanding, and loses the mark. Typing `3,5` is only a different way of writing, and gets another try. Return values carry one, and exceptions the other.
+  **The letters are a list.** With the string `"ABC"`, the test `letter in self.letters` would also accept `"AB"`, and even an empty answer. In a list, only a whole item matches.
 
-  **The answer is stored as text.** If it were stored as `b`, reordering the options would silently make another one correct. Letters are only labels, made when they are needed.
+  **The score is calculated, not stored.** A separate counter could disagree with the list of mistakes. A property works it out from that list each time.
 
-  **Take it further**
+  **Each quiz has its own mistakes.** The list is made in `__init__`. As a class attribute, it would be shared by every quiz.
+extensions:
+  - title: Catch a badly written question
+    text: |
+      If you misspell an answer, nobody can ever get it right. Make `__init__` refuse an answer that isn't one of the options.
+    lessonIds: [raising-exceptions, init-and-attributes]
+    example:
+      code: |
+        class Question:
+            def __init__(self, options, answer):
+                if answer not in options:
+                    raise ValueError(f"{answer} isn't an option")
+                self.options = options
+                self.answer = answer
 
-  - Add a true or false kind, without touching `ask_question`.
-  - Shuffle the questions and their options.
-  - Load the questions from JSON, checking that each kind has a grader.
+
+        try:
+            Question(["Venus", "Mars"], "Marz")
+        except ValueError as error:
+            print(error)
+      expectedOutput: |
+        Marz isn't an option
+  - title: Play the mistakes again
+    text: |
+      `quiz.mistakes` is a list of questions, so `Quiz(quiz.mistakes)` is a new quiz. Repeat until there are no mistakes left. Use `random.shuffle` on each question's options, so that remembering the letter doesn't help.
+    lessonIds: [changing-a-list]
+  - title: Keep the questions in a file
+    text: |
+      With the questions in JSON, a friend can add more without reading your code. Two stars pass a dictionary's values as keyword arguments.
+    lessonIds: [json-files, args-and-kwargs]
+    example:
+      code: |
+        import json
+
+
+        class Question:
+            def __init__(self, text, answer):
+                self.text = text
+                self.answer = answer
+
+
+        saved = '[{"text": "2 + 2?", "answer": "4"}]'
+        for record in json.loads(saved):
+            question = Question(**record)
+            print(question.text, question.answer)
+      expectedOutput: |
+        2 + 2? 4
 runnable: true
 sampleStdin: |
-  B
-  3,5
-  3.50
-  def
-  6
+  b
+  x
+  a
+  c
 expectedOutput: |
-  Python quiz
-
-  Question 1 of 4
-  Which type is immutable?
-    a) list
-    b) tuple
-    c) set
-  > B
+  Which planet is the smallest?
+    A) Venus
+    B) Mercury
+    C) Mars
+  Answer: b
   Correct!
 
-  Question 2 of 4
-  What is 7 / 2?
-  > 3,5
-  Type a number, like 12.5.
-  > 3.50
+  How many legs do spiders have?
+    A) Six
+    B) Eight
+    C) Ten
+  Answer: x
+  Choose from A, B, C
+  Answer: a
+  Not this time.
+
+  Which ocean is the largest?
+    A) Atlantic
+    B) Indian
+    C) Pacific
+  Answer: c
   Correct!
 
-  Question 3 of 4
-  Which keyword defines a function?
-  > def
-  Correct!
+  Score: 2/3 (67%)
 
-  Question 4 of 4
-  What is 2 ** 3?
-  > 6
-  Not quite.
-
-  Score: 3/4 (75%)
-
-  What is 2 ** 3?
-  The answer is 8.
+  How many legs do spiders have?
+  The answer is Eight
 invalidInputCases:
-  - { stdin: '', expectedMessage: No questions were answered. }
-  - { stdin: "\n", expectedMessage: 'Choose one of a, b, c.' }
-  - { stdin: "ab\n", expectedMessage: 'Choose one of a, b, c.' }
-  - { stdin: "  TUPLE \n", expectedMessage: 'Score: 1/1 (100%)' }
-  - { stdin: "b\nthree\n", expectedMessage: Type a number }
-  - { stdin: "b\n12,5\n£1,200\n3.5\n", expectedMessage: 'Score: 2/2 (100%)' }
-  - { stdin: "b\nnan\n", expectedMessage: Type a finite number }
-  - { stdin: "b\ninf\n", expectedMessage: Type a finite number }
-  - { stdin: "b\n-3.5\n", expectedMessage: The answer is 3.5. }
-  - { stdin: "b\n1e999\n", expectedMessage: The answer is 3.5. }
-  - { stdin: "b\n3.5\n   \n", expectedMessage: 'Type an answer, even a guess.' }
-  - { stdin: "B)\n", expectedMessage: 'Score: 1/1 (100%)' }
-  - { stdin: "b) tuple\n", expectedMessage: 'Score: 1/1 (100%)' }
+  - { stdin: "\nAB\nd\n b \nb\nc\n", expectedMessage: 'Score: 3/3 (100%)' }

@@ -1,102 +1,114 @@
 order: 2
 title: Temperature converter
 level: beginner
-icon: thermometer
+afterModuleId: loops
 summary: Switch between °C, °F and kelvin.
-outputPreview: 100.00 °C is 212.00 °F
+lessonIds: [slicing, elif-and-nesting, break-and-continue]
 overview: |
-  The recipe says 350 °F, and your oven is marked in Celsius. Type a temperature such as `350F` or `20 celsius`, and this program gives it on the other two scales.
+  An American recipe says to heat the oven to 350 °F, but your oven shows °C. Scientists use a third unit, the kelvin, written K.
 
-  Three scales make six possible conversions, but you will not write six formulas. The design idea is to **convert through one common form**: everything becomes Celsius on the way in, and is made from Celsius on the way out.
-lessonIds: [order-of-operations, string-methods, if-and-else, match, parameters-and-return]
+  You'll write a converter that understands all three. Type a temperature such as `350F`, and it answers in every unit. It keeps asking until you type `Q`.
 steps:
-  - title: Bring everything to Celsius
+  - title: Keep asking
     text: |
-      For Fahrenheit, subtract 32 and then multiply by 5/9. Python multiplies before it subtracts, so you need parentheses. Kelvin has steps of the same size as Celsius, but starts at absolute zero, -273.15 °C.
+      Ask for a temperature at the top of the loop. Clean the answer with `strip` and `upper`, so that `21c` works as well as `21C`.
 
-      Test with facts that you already know: water freezes at 32 °F and boils at 212 °F. A value that is already in Celsius passes through unchanged.
-    lessonIds: [order-of-operations, if-and-else]
-  - title: Go back the other way
+      The starter's loop always ends at its last line. Delete that `break`, and use one only when the answer is `Q` or empty.
+    lessonIds: [break-and-continue, string-methods]
+  - title: Find the unit and the number
     text: |
-      To reverse a formula, undo its operations in the opposite order. The last thing that you did was multiply by 5/9, so first multiply by 9/5, and then add 32.
+      In `350F`, the unit is the last character, and the number is everything before it. Index `-1` gives you one, and a slice that stops at `-1` gives you the other.
 
-      A pair of opposite functions can check each other. This round trip should print `50.0`:
-
-      ```python
-      celsius = convert_to_celsius(50, "°F")
-      print(
-          convert_from_celsius(celsius, "°F")
-      )
-      ```
-    lessonIds: [arithmetic, parameters-and-return]
-  - title: Give each unit one spelling
+      If the unit isn't in `"CFK"`, print a message, and use `continue` to ask again. Otherwise, convert the number with `float`.
+    lessonIds: [string-indexing, slicing]
+  - title: Change it to Celsius
     text: |
-      `c` and `celsius` mean the same thing. If both spellings travel through the program, every comparison has to know about both. Turn them into one symbol here, as early as you can.
+      Write one branch for each unit. From Fahrenheit, subtract 32, then multiply by 5 and divide by 9. From kelvin, subtract 273.15. A Celsius value stays as it is.
 
-      `match` suits a short list of choices, with `|` between alternatives. For anything else, raise `ValueError` with a helpful message. Guessing a unit would give a wrong answer that looks right.
-    lessonIds: [match, raising-exceptions]
-  - title: Separate the number from the unit
-    text: |
-      Write down some real inputs first: `20 C`, `20c`, `-4°F`. Splitting at a space fails on two of them. What they share is that the unit is the letters at the end.
-
-      Lower the case, and remove a final full stop and each way of writing "degrees". `ascii_lowercase` holds the letters a to z, so `rstrip(ascii_lowercase)` strips the unit from the right and leaves the number, whose length tells you where to slice for the unit. Refuse commas, which mean different things in different countries.
-    lessonIds: [string-methods, slicing, try-and-except]
+      The subtraction must happen first, so it needs parentheses. Test with `212F`, which is exactly 100 °C.
+    lessonIds: [elif-and-nesting, order-of-operations]
   - title: Refuse the impossible
     text: |
-      Is -300 a valid temperature? In Fahrenheit it is; in Celsius it is colder than anything can be. Check **after** converting, and one pair of limits covers every scale.
+      Nothing can be colder than -273.15 °C. That temperature is called **absolute zero**.
 
-      Think about the boundary too. Float arithmetic can land a tiny way from the true answer, so round before you compare with absolute zero.
-    lessonIds: [comparisons-and-booleans, floats-and-rounding]
-  - title: Join the two halves
+      If `celsius` is below it, print a message and go back to the question.
+    lessonIds: [break-and-continue]
+  - title: Print all three
     text: |
-      Convert to Celsius once, validate it, and then loop over `UNITS`, skipping the one that was typed. Validate before the first `print`, so that nobody sees half an answer followed by an error.
+      Now go the other way. For Fahrenheit, multiply `celsius` by 9, divide by 5 and add 32. For kelvin, add 273.15.
 
-      Round only for display. In the format `z.2f`, the `z` stops a tiny negative value from appearing as `-0.00`.
-    lessonIds: [for-and-range, f-strings]
+      Print each result with the spec `>8.2f`, so that the decimal points line up. Then try `-40C`. What do you notice?
+    lessonIds: [f-strings]
 explanation: |
-  **A common form keeps the program small.** Converting directly between five scales would take 20 formulas. Going through Celsius takes eight. Messaging apps do the same when they store times in one time zone and show them in yours.
+  **Everything goes through Celsius.** Three units make six possible conversions. This program needs only four formulas: two into Celsius, and two out of it. Another unit would add only two more.
 
-  **Functions raise, and `main` reports.** The function that finds a problem knows best how to describe it, but not what should happen next. It raises `ValueError`, and one handler prints the message and asks again.
+  **One check covers every unit.** The test for absolute zero comes after the change to Celsius, so it catches `-500F` and `-5K` too.
 
-  **Python's message is replaced with ours.** "could not convert string to float" is written for programmers. `parse_temperature` catches it and raises a friendlier one, and `from None` says that the replacement is deliberate.
+  **The order of the checks matters.** An empty string has no last character, so `text[-1]` would fail with an `IndexError`. The program leaves the loop before that can happen.
 
-  **A function can return two things.** `return value, parse_unit(unit_name)` makes a tuple, which `main` unpacks into two names. The annotation `tuple[float, str]` gives the type of each.
-
-  **Take it further**
-
-  - Add the Rankine scale, which is kelvin multiplied by 9/5.
-  - Say whether water would be ice, liquid or steam.
-  - Use the same design for lengths, with metres in the middle.
+  **`continue` keeps the code flat.** Each problem sends Python back to the question. The lines below can trust the answer, and don't need to be inside an `else`.
+extensions:
+  - title: Check the number too
+    text: |
+      `hotC` ends with a unit, but `float("hot")` stops the program. To check a number, remove its minus sign and its dot, and see whether only digits are left.
+    lessonIds: [string-methods, slicing]
+    example:
+      code: |
+        text = input("Number: ")
+        if text.startswith("-"):
+            text = text[1:]
+        dots = text.count(".")
+        digits = text.replace(".", "")
+        if dots <= 1 and digits.isdigit():
+            print("That's a number.")
+        else:
+            print("Try one like -3.5.")
+      stdin: |
+        hot
+      expectedOutput: |
+        Number: hot
+        Try one like -3.5.
+  - title: Print a table for the kitchen
+    text: |
+      A `range` with a step gives you the usual oven settings. Add headings, and a column for kelvin.
+    lessonIds: [for-and-range]
+    example:
+      code: |
+        for oven in range(160, 221, 20):
+            result = round(oven * 9 / 5 + 32)
+            print(f"{oven} °C is {result} °F")
+      expectedOutput: |
+        160 °C is 320 °F
+        180 °C is 356 °F
+        200 °C is 392 °F
+        220 °C is 428 °F
+  - title: Say what to wear
+    text: |
+      Add some advice after the results: a coat below 10 °C, a jumper below 18 °C, and a T-shirt for anything warmer.
+    lessonIds: [elif-and-nesting]
 runnable: true
-sampleStdin: "100 C\n350°f\n-5 kelvin\n\n"
+sampleStdin: |
+  100C
+  350f
+  -5K
+  q
 expectedOutput: |
-  Try 20 C. A blank line quits.
+  Try 21C, 70F or 300K. Q quits.
 
-  Temperature: 100 C
-  100.00 °C is 212.00 °F
-  100.00 °C is 373.15 K
+  Temperature: 100C
+    100.00 °C
+    212.00 °F
+    373.15 K
 
-  Temperature: 350°f
-  350.00 °F is 176.67 °C
-  350.00 °F is 449.82 K
+  Temperature: 350f
+    176.67 °C
+    350.00 °F
+    449.82 K
 
-  Temperature: -5 kelvin
-  That is below absolute zero.
+  Temperature: -5K
+  Nothing is that cold!
 
-  Temperature:
-
-  Goodbye!
+  Temperature: q
 invalidInputCases:
-  - { stdin: "\n", expectedMessage: Goodbye! }
-  - { stdin: "twenty C\n", expectedMessage: Type a number and unit }
-  - { stdin: "20\n", expectedMessage: 'End with C, F or K' }
-  - { stdin: "12,5 C\n", expectedMessage: No commas }
-  - { stdin: "£1,200\n", expectedMessage: No commas }
-  - { stdin: "nan C\n", expectedMessage: Use a number up to }
-  - { stdin: "inf F\n", expectedMessage: Use a number up to }
-  - { stdin: "99999999999 K\n", expectedMessage: Use a number up to }
-  - { stdin: "-300 C\n", expectedMessage: That is below absolute zero. }
-  - { stdin: "-459.67 F\n", expectedMessage: '-459.67 °F is 0.00 K' }
-  - { stdin: "  -40   CELSIUS \n", expectedMessage: '-40.00 °C is -40.00 °F' }
-  - { stdin: "20 Degrees C.\n", expectedMessage: '20.00 °C is 68.00 °F' }
-  - { stdin: "−5ºC\n", expectedMessage: '-5.00 °C is 23.00 °F' }
+  - { stdin: "21\n\n", expectedMessage: 'End with C, F or K.' }
+  - { stdin: " 70 f \nq\n", expectedMessage: 21.11 °C }

@@ -1,112 +1,138 @@
 order: 5
 title: To-do list manager
 level: intermediate
-icon: list-todo
-summary: Add, tick off and save your tasks.
-outputPreview: 1. [x] Buy milk
+afterModuleId: functions
+summary: Add tasks and mark them as done.
+lessonIds: [unpacking, nested-data, parameters-and-return, passing-mutable-objects]
 overview: |
-  Keep a list of jobs with commands such as `add Buy milk` and `done 1`. The program shows the list after each change.
+  You have homework to finish, milk to buy and a call to make. You'll write a list that you control with short commands, such as `add Buy milk` and `done 1`.
 
-  The earlier projects forgot everything when they ended. The design idea here is **persistent state**: load the data once, change it in memory, and save it after every command.
-
-  Your tasks are still in `tasks.json` next time. In the Playground, the example starts each run with an empty list until you edit it or save it to My programs.
-lessonIds: [updating-a-dictionary, match, passing-mutable-objects, json-files]
+  This is your first project with functions. Each one does a single job, so you can write it, test it, and then think about the next. "Take it further" shows how to save the list in a file.
 steps:
-  - title: Show the list first
+  - title: Show the list
     text: |
-      Write the display before anything that changes the data, and you can see whether each later step works. The data looks like this:
+      Each task is a dictionary, such as `{"title": "Buy milk", "done": False}`. In `show_tasks`, print one line for each: its number, `[x]` or `[ ]`, and its title. People count from 1, so start `enumerate` there.
 
-      ```python
-      {"Buy milk": True, "Call Sam": False}
-      ```
-
-      A dictionary keeps its keys in the order that they were added, so `enumerate` can number them. Decide what an empty list should say, because printing nothing looks like a fault.
-    lessonIds: [looping-over-lists, looping-over-dictionaries]
+      If the list is empty, say so. A program that prints nothing looks broken.
+    lessonIds: [looping-over-lists, nested-data]
   - title: Add a task
     text: |
-      Ask what could go wrong before you change anything. The title might be empty. It might also be there already, and assigning to that key would quietly untick a finished task.
+      `add_task` receives the words that came after `add`. Join them with spaces to make the title, and append a new dictionary to `tasks`. If there are no words, show an example instead.
 
-      Compare in lower case, but store the title as it was typed. There is nothing to return: `tasks` is the caller's own dictionary, so the caller sees the change.
-    lessonIds: [updating-a-dictionary, passing-mutable-objects, map-filter-any-all]
+      You don't need to return the list. The parameter refers to the same list that `main` has.
+    lessonIds: [passing-mutable-objects, sort-split-and-join]
   - title: Find a task by its number
     text: |
-      Both `done` and `remove` need this, so it deserves a function. The tempting version is `list(tasks)[int(number_text) - 1]`. Try it with 0: index -1 is valid, and the **last** task would be removed.
+      The user types `done 2`, but that task is at index 1. `find_index` turns the words after the command into an index.
 
-      Number the tasks exactly as the display does, and look for a label that equals what was typed, allowing for `1.` and `#1`. Zero, negatives and words then all fail in the same safe way.
-    lessonIds: [looping-over-lists, raising-exceptions]
-  - title: Understand a command
+      Return the index only if the text is made of digits, and the number is from 1 to the length of the list. Otherwise, print a message and return `None`.
+    lessonIds: [parameters-and-return]
+  - title: Finish a task
     text: |
-      Every command is one word followed by its arguments, and `command, *arguments` separates them. Lower the case of the command only, so that titles keep their capitals.
+      In `finish_task`, call `find_index`. If it found one, set that task's `"done"` to `True`.
 
-      `match` can test a shape as well as a value. `case "done", [number_text]` fits only when there is exactly one argument, and gives it a name. Anything that fits no case gets the help text.
-    lessonIds: [unpacking, match]
-  - title: Save the list
+      Test the result with `is not None`. A plain `if index:` would ignore the first task, because 0 counts as false.
+    lessonIds: [aliases-and-copies, updating-a-dictionary]
+  - title: Remove a task
     text: |
-      You could invent a format, such as a title, a comma and a flag. Then a title with a comma in it would break your file. JSON has already solved such problems for dictionaries, strings and booleans.
-
-      The list is small, so write all of it each time. Take the path as a parameter, so that a test can use a spare file instead of your real list.
-    lessonIds: [json-files, paths-with-pathlib]
-  - title: Load it again
+      `remove_task` starts in the same way. `pop` takes the task out of the list and returns it, so you can tell the user which one has gone.
+    lessonIds: [changing-a-list]
+  - title: Connect the commands
     text: |
-      A file can be fine, missing or damaged. Missing is normal on the first run, so return an empty dictionary.
+      `main` already splits each line into a command and the other words. Add a `case` for `add`, `done` and `remove`, and call the right function in each.
 
-      Damaged is different. If you treated it as empty, the next save would overwrite tasks that could have been rescued. Let the error reach `main`, which stops. Valid JSON can still have the wrong shape, so check for a dictionary of booleans.
-    lessonIds: [json-files, try-and-except, how-exceptions-travel]
+      Then try to confuse your program. What happens with `done 0`, `done 99` and `done milk`?
+    lessonIds: [match, unpacking]
 explanation: |
-  **Saving happens in one place.** `main` saves after each command, so a new command cannot forget to, and closing the program without `quit` loses nothing.
+  **One dictionary holds one task.** Two lists, one of titles and one of `True` and `False`, would have to be changed together every time. A dictionary keeps the two facts in one place.
 
-  **Numbers are not stored.** They are worked out whenever the list is shown. Remove task 1 and the rest move up, with no renumbering code. That is also why every change shows the list again.
+  **The check is written once.** Both `done` and `remove` need a task's number, and both ask `find_index`. It refuses 0, which would become index `-1` and change the last task by mistake.
 
-  **Commands are text in, text out.** `run_command` neither reads the keyboard nor touches a file. `run_command({}, "add Tea")` is a complete test, and a chat bot could use it unchanged.
+  **There are no global variables to change.** `main` makes the list and passes it to each function. You can test a function with any small list of your own.
 
-  **The data is as plain as it can be.** One fact per task fits a dictionary of booleans. `Tasks` is a **type alias**, a short name for that type. With more facts per task, you would want a record for each, as the expense tracker has.
+  **`main` only directs the work.** It reads a command, chooses a function and shows the result. A new command needs one function and one `case`.
+extensions:
+  - title: Save the list in a file
+    text: |
+      Your tasks disappear when the program ends. These two functions keep them in a file, using tools from modules 13 and 14.
 
-  **Take it further**
+      Copy them and the `import` into your program. Start `main` with `tasks = load_tasks()`, and call `save_tasks(tasks)` after each command.
+    lessonIds: [with-and-file-modes, json-files]
+    example:
+      code: |
+        import json
 
-  - Add `clear`, to remove every finished task.
-  - Add `undo`, by keeping a copy from before each change.
-  - Save to a temporary file and then call `Path.replace`, so that a crash cannot leave half a file.
+
+        def save_tasks(tasks):
+            with open("tasks.json", "w") as file:
+                json.dump(tasks, file)
+
+
+        def load_tasks():
+            try:
+                with open("tasks.json") as file:
+                    return json.load(file)
+            except FileNotFoundError:
+                return []
+
+
+        save_tasks([{"title": "Swim", "done": False}])
+        print(load_tasks()[0]["title"])
+      expectedOutput: |
+        Swim
+  - title: Refuse a task that's already there
+    text: |
+      Call a function like this from `add_task`, before you append anything.
+    lessonIds: [parameters-and-return]
+    example:
+      code: |
+        def has_task(tasks, title):
+            for task in tasks:
+                known = task["title"].lower()
+                if known == title.lower():
+                    return True
+            return False
+
+
+        tasks = [{"title": "Swim", "done": False}]
+        print(has_task(tasks, "SWIM"))
+      expectedOutput: |
+        True
+  - title: Clear the finished tasks
+    text: |
+      Add a `clear` command that removes every finished task. Loop over a copy of the list, because removing items from the list that you're looping over makes Python skip some.
+    lessonIds: [looping-over-lists]
 runnable: true
 sampleStdin: |
   add Buy milk
-  add Call Sam
+  add Call Gran
   done 1
-  remove 5
   remove 1
   quit
 expectedOutput: |
-  Commands: add TEXT, done NUMBER,
-  remove NUMBER, list, quit
+  You can type:
+  add Buy milk
+  done 1
+  remove 1
+  quit
 
   > add Buy milk
   1. [ ] Buy milk
 
-  > add Call Sam
+  > add Call Gran
   1. [ ] Buy milk
-  2. [ ] Call Sam
+  2. [ ] Call Gran
 
   > done 1
   1. [x] Buy milk
-  2. [ ] Call Sam
-
-  > remove 5
-  No task has that number. Try list.
+  2. [ ] Call Gran
 
   > remove 1
-  1. [ ] Call Sam
+  Removed: Buy milk
+  1. [ ] Call Gran
 
   > quit
-
   Goodbye!
 invalidInputCases:
-  - { stdin: "\n   \nlist\n", expectedMessage: Your list is empty. }
-  - { stdin: "add   \n", expectedMessage: Say what to add }
-  - { stdin: "add Tea\nadd TEA\n", expectedMessage: That is already on your list. }
-  - { stdin: "add Tea\ndone one\n", expectedMessage: No task has that number. }
-  - { stdin: "add Tea\nremove 0\n", expectedMessage: No task has that number. }
-  - { stdin: "add Tea\nremove -1\n", expectedMessage: No task has that number. }
-  - { stdin: "add Tea\ndone nan\n", expectedMessage: No task has that number. }
-  - { stdin: "done 99999999999999999999\n", expectedMessage: No task has that number. }
-  - { stdin: "done\n", expectedMessage: "done\nCommands:" }
-  - { stdin: "  ADD  Pay   £1,200 \nDone 1\n", expectedMessage: '1. [x] Pay £1,200' }
-  - { stdin: "add Tea\nDone 1.\n", expectedMessage: '1. [x] Tea' }
+  - { stdin: "\nadd\nquit\n", expectedMessage: 'Try: add Buy milk' }
+  - { stdin: "Add Swim\ndone 0\nremove 2\ndone x\ndone\nquit\n", expectedMessage: No task has that number. }

@@ -1,102 +1,102 @@
 order: 3
 title: Word counter
 level: beginner
-icon: whole-word
+afterModuleId: dictionaries
 summary: Find the most common words.
-outputPreview: 'the   ###### 6'
+lessonIds: [sort-split-and-join, looping-over-dictionaries, counting-and-grouping]
 overview: |
-  Which words do you lean on when you write? Give this program some text, and it counts the words and draws a bar chart of the five most common.
+  Which word does your favourite song repeat the most? Do you write "really" too often in your homework?
 
-  The design idea is a **pipeline**: a row of functions, each taking what the last one returned.
-
-  1. Lines become one string.
-  2. The string becomes a list of words.
-  3. The list becomes a dictionary of counts.
-  4. The dictionary becomes a chart.
-
-  Decide on the shape of the data at each stage, and each function is left with one small question to answer.
-lessonIds: [string-methods, creating-lists, sort-split-and-join, counting-and-grouping]
+  You'll write a program that reads some lines of text, counts every word, and draws a bar chart of the top five.
 steps:
-  - title: Collect the text
+  - title: Read the lines
     text: |
-      How will you know that the text has finished? A blank line is a poor signal, because it also separates paragraphs. Choose a **sentinel**, a value that will not turn up in real data, such as a line holding only `/end`.
+      The starter has one fixed sentence. Begin with an empty string instead, and ask for lines in a `while True` loop. Stop at an empty line.
 
-      Append each line to a list and join them afterwards. Running out of input is another way to finish, so keep what you have when `EOFError` arrives.
-    lessonIds: [break-and-continue, changing-a-list, try-and-except]
-  - title: Decide what a word is
+      Add each line to `text` in lower case, so that `Rain` and `rain` are the same word. Put a space after it, or its last word will join the first word of the next line.
+    lessonIds: [break-and-continue, loop-patterns]
+  - title: Remove the punctuation
     text: |
-      To Python, `Rain`, `rain` and `rain,` are three different strings. Making equal things look equal is called **normalising**, and it has to happen before you count.
+      To Python, `"rain"` and `"rain,"` are different strings. Loop over a string of punctuation marks, and replace each mark with a space.
 
-      Lower the case, straighten the curly apostrophes that phones type, and turn long dashes and ellipses into spaces. After splitting, strip punctuation from the **ends** only, so that `don't` survives. A lone `?` strips down to nothing, so leave out empty strings.
-    lessonIds: [string-methods, searching-and-replacing, sort-split-and-join]
-  - title: Keep a tally
+      Remember that `replace` returns a new string, so assign the result to `text`. Leave apostrophes alone, because `don't` is one word.
+    lessonIds: [searching-and-replacing, sort-split-and-join]
+  - title: Count each word
     text: |
-      On paper, you would write each new word down and add a mark whenever it came up again. That is a dictionary, with words as keys and counts as values.
+      In `counts`, each key will be a word, and its value will be how often that word appears.
 
-      The awkward moment is the first sighting, when there is no count to add to. `counts.get(word, 0)` treats a missing word as zero, so new and old words need the same line of code.
-    lessonIds: [keys-and-values, counting-and-grouping]
+      Loop over `words`, and add 1 to each word's count. A new word has no count yet, so read it with `get` and a default of 0.
+    lessonIds: [counting-and-grouping]
   - title: Rank the words
     text: |
-      Say the order aloud first: highest count first, and alphabetical for a tie. Then describe it to `sorted` with a **key function**, which gives the value to sort by.
+      Sorting `counts` would put the words in alphabetical order, which isn't what you need. So make a second dictionary, `groups`, in which each key is a count, and its value is a list of the words with that count.
 
-      ```python
-      lambda word: (-counts[word], word)
-      ```
-
-      Tuples compare by their first items, and use the second to break a tie. The minus sign reverses the counts without reversing the alphabet.
-    lessonIds: [tuples, lambda-and-sort-keys]
-  - title: Make the bars fit
-    text: |
-      `"#" * count` works for a poem, but a novel would run off the screen. Work out the scale at which the largest count fills `MAX_BAR_WIDTH`, and use it for every bar.
-
-      Now try the extremes. Short bars need no stretching, so cap the scale at 1 with `min`. A rare word could round down to nothing, so use `max` to give it at least one mark.
-    lessonIds: [floats-and-rounding, maths-and-random-numbers]
+      Now sort those keys from largest to smallest, and extend `ranking` with each group.
+    lessonIds: [counting-and-grouping, sort-split-and-join]
   - title: Draw the chart
     text: |
-      Slice the ranking to get the top five. A slice is content with fewer, so a two-word text needs no special case.
-
-      Bars are only easy to compare when they start in the same column. Measure the longest word, and pad the rest to match. A format can take its width from a variable: `{word:<{width}}`.
-    lessonIds: [slicing, looping-over-lists, f-strings]
+      Take the first five words of `ranking` with a slice. For each one, print the word in a width of 10, then a bar with one `#` for each time that it appears, then the count.
+    lessonIds: [f-strings, creating-lists]
 explanation: |
-  **The annotations describe the pipeline.** `split_words` returns `list[str]`, a list of strings, which is what `count_words` takes. If the chart looks wrong, print the value between two stages to see which is at fault.
+  **Clean first, then count.** Capitals and punctuation are gone before the counting starts, so the counting loop needs only two lines.
 
-  **The list is read once.** Calling `words.count(word)` for every word would search the whole list each time. For 10,000 words that is 100 million comparisons, against 10,000 dictionary updates.
+  **`split` ignores extra spaces.** Replacing a comma can leave two spaces together. With no argument, `split` treats them as one gap, so you never get an empty word.
 
-  **The empty case is handled early.** `main` returns as soon as it finds no words. This **guard clause** lets `print_chart` use `top_words[0]` without checking again.
+  **A dictionary answers two questions.** `counts[word]` says how often one word appears. `len(counts)` says how many different words there are, because each key is stored once.
 
-  **"Word" is a decision.** Here `well-known` and `£1,200` are one word each. The price is that `red,green`, with no space, is one word too. The rule lives in one function, so it is easy to change.
-
-  **Take it further**
-
-  - Skip very common words, such as "the" and "and".
-  - Show the longest word and the average length.
-  - Rewrite `count_words` with `collections.Counter`.
+  **A slice is safe on a short list.** With only two words, `ranking[:5]` gives those two. With none, it gives an empty list, and the loop doesn't run.
+extensions:
+  - title: Skip the small words
+    text: |
+      In most English text, the winner is `the`. Keep a set of words to ignore, and the chart will show what the text is really about.
+    lessonIds: [sets]
+    example:
+      code: |
+        small = {"the", "a", "on", "and"}
+        text = "the rain on the roof"
+        for word in text.split():
+            if word not in small:
+                print(word)
+      expectedOutput: |
+        rain
+        roof
+  - title: Remove every kind of mark
+    text: |
+      Pasted text can have marks that aren't in your string, such as stars. The string method `isalpha` is `True` for letters, so you can keep those and replace everything else.
+    lessonIds: [loop-patterns]
+    example:
+      code: |
+        clean = ""
+        for mark in "*wow* it's [great]":
+            if mark.isalpha() or mark in "'’":
+                clean += mark
+            else:
+                clean += " "
+        print(clean.split())
+      expectedOutput: |
+        ['wow', "it's", 'great']
+  - title: Add more facts
+    text: |
+      Print the longest word, and the average length of a word. Check that there's at least one word before you divide.
+    lessonIds: [loop-patterns]
 runnable: true
-sampleStdin: |
-  The rain fell on the roof,
-  the rain fell on the road.
-  "Rain!" said the cat to the dog.
-  /end
+sampleStdin: |+
+  Rain on the roof,
+  rain on the tree.
+  Rain, rain, but not on me!
+
 expectedOutput: |
-  Type some text, then a line: /end
-  > The rain fell on the roof,
-  > the rain fell on the road.
-  > "Rain!" said the cat to the dog.
-  > /end
-
-  Words: 19
-  Different words: 10
-
-  the   ###### 6
-  rain  ### 3
-  fell  ## 2
-  on    ## 2
-  cat   # 1
+  End with an empty line.
+  > Rain on the roof,
+  > rain on the tree.
+  > Rain, rain, but not on me!
+  >
+  Words: 14
+  Different: 8
+  rain       #### 4
+  on         ### 3
+  the        ## 2
+  but        # 1
+  me         # 1
 invalidInputCases:
-  - { stdin: '', expectedMessage: There are no words to count. }
-  - { stdin: "   \n\n /END \n", expectedMessage: There are no words to count. }
-  - { stdin: "?! ... —\n", expectedMessage: There are no words to count. }
-  - { stdin: "  TEA   tea,\n\n“Tea!”\n", expectedMessage: 'tea  ### 3' }
-  - { stdin: "don’t Don't\n", expectedMessage: "don't  ## 2" }
-  - { stdin: "£1,200 12,5 nan inf\n", expectedMessage: 'Words: 4' }
-  - { stdin: "tea--tea\n", expectedMessage: 'tea  ## 2' }
+  - { stdin: "?!\n\n", expectedMessage: 'Words: 0' }

@@ -1,61 +1,18 @@
-"""Chart the most common words in a text."""
+# Word counter
+print("End with an empty line.")
+# Step 1: read the lines.
+text = "rain, rain, go away!"
 
-import string
+# Step 2: remove the punctuation.
+words = text.split()
 
-END_MARKER = "/end"
-PUNCTUATION = string.punctuation + "‘“”–"
-ROW_COUNT = 5
-MAX_BAR_WIDTH = 12
+# Step 3: count each word.
+counts = {}
 
+# Step 4: rank the words.
+groups = {}
+ranking = []
 
-def read_text() -> str:
-    """Read lines until END_MARKER or the end of input."""
-    # Step 1: collect the lines.
-    return ""
-
-
-def split_words(text: str) -> list[str]:
-    """Return the words of text, normalised to lower case."""
-    # Step 2: normalise and split.
-    return text.split()
-
-
-def count_words(words: list[str]) -> dict[str, int]:
-    """Map each of words to its number of occurrences."""
-    counts: dict[str, int] = {}
-    # Step 3: count in one pass.
-    return counts
-
-
-def rank_words(counts: dict[str, int]) -> list[str]:
-    """Sort words by descending count, then alphabetically."""
-    # Step 4: sort with a two-part key.
-    return list(counts)
-
-
-def format_bar(count: int, max_count: int) -> str:
-    """Return a bar for count, scaled so max_count fits."""
-    # Step 5: scale the bar.
-    return "#"
-
-
-def print_chart(counts: dict[str, int]) -> None:
-    """Print the top words. counts must not be empty."""
-    # Step 6: print aligned rows.
-
-
-def main() -> None:
-    """Read a text and print its statistics."""
-    print(f"Type some text, then a line: {END_MARKER}")
-    words = split_words(read_text())
-    if not words:
-        print("\nThere are no words to count.")
-        return
-    counts = count_words(words)
-    print(f"\nWords: {len(words)}")
-    print(f"Different words: {len(counts)}\n")
-    print_chart(counts)
-
-
-if __name__ == "__main__":
-    main()
+print("Words:", len(words))
+print("Different:", len(counts))
+# Step 5: draw the chart.

@@ -77,11 +77,20 @@ function convertQuestions(
 }
 
 function convertProject(project: SourceProject): Project {
+  const isSeeded = project.sampleSeed !== undefined;
   return {
-    ...omitFields(project, ['location', 'outputPattern', 'invalidInputCases']),
+    ...omitFields(project, [
+      'location',
+      'previews',
+      'sampleSeed',
+      'outputPattern',
+      'invalidInputCases',
+    ]),
+    // The app runs without sampleSeed, so the sample's answers would not fit.
+    sampleStdin: isSeeded ? undefined : project.sampleStdin,
     steps: project.steps.map(({ text }) => text),
     stepDetails: project.steps.map(({ title, lessonIds }) => ({ title, lessonIds })),
-    isOutputVariable: project.outputPattern ? true : undefined,
+    isOutputVariable: isSeeded || project.outputPattern ? true : undefined,
   };
 }
 

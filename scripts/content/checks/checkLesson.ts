@@ -38,7 +38,7 @@ function checkCallouts(blocks: SourceBlock[]): Violation[] {
   ];
 }
 
-function checkPreviews(previews: SourceLesson['previews'], prose: string): Violation[] {
+export function checkPreviews(previews: SourceLesson['previews'], prose: string): Violation[] {
   const normalizeProse = (text: string): string => text.replaceAll('*', '').replace(/\s+/g, ' ');
   return Object.entries(previews).flatMap(([feature, sentence]) =>
     checkCondition(

@@ -82,10 +82,13 @@ export function checkReferences(source: ContentSource): Problem[] {
       checkTargets(location, 'lessonId', [lessonId], lessons),
     ),
     ...tests.flatMap((test) => checkTargets(test.location, 'moduleIds', test.moduleIds, modules)),
-    ...projects.flatMap(({ location, lessonIds, steps }) => [
+    ...projects.flatMap(({ location, lessonIds, steps, extensions }) => [
       ...checkTargets(location, 'lessonIds', lessonIds, lessons),
       ...steps.flatMap((step, index) =>
         checkTargets(location, `steps[${index}].lessonIds`, step.lessonIds, lessons),
+      ),
+      ...extensions.flatMap((extension, index) =>
+        checkTargets(location, `extensions[${index}].lessonIds`, extension.lessonIds, lessons),
       ),
     ]),
   ];

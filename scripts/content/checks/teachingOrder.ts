@@ -18,6 +18,7 @@ export async function checkTeachingOrder(
   field: string,
   lastLessonId: string,
   { interpreter, source }: CheckContext,
+  ownPreviews: string[] = [],
 ): Promise<Violation[]> {
   const lessons = source.modules.flatMap((module) => module.lessons);
   const availableFeatures = lessons
@@ -32,7 +33,7 @@ export async function checkTeachingOrder(
     const isUnlistedMethod = feature.startsWith('.') && !lesson;
     const reason = lesson ? `lesson "${lesson.id}" introduces later` : 'no lesson introduces';
     return checkCondition(
-      isUnlistedMethod || availableFeatures.includes(feature),
+      isUnlistedMethod || availableFeatures.includes(feature) || ownPreviews.includes(feature),
       field,
       `Uses "${feature}", which ${reason}, without a preview`,
     );

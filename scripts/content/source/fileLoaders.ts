@@ -173,7 +173,7 @@ function loadErrorHints(context: LoaderContext): void {
 
 const FILE_LOADERS: [RegExp, FileLoader][] = [
   [/^modules\/[^/]+\/module\.yaml$/, loadModule],
-  [/^modules\/[^/]+\/cover\.svg$/, loadCover],
+  [/^(modules|projects)\/[^/]+\/cover\.svg$/, loadCover],
   [/^modules\/[^/]+\/glossary\.yaml$/, loadGlossary],
   [/^modules\/[^/]+\/[^/]+\/lesson\.md$/, loadLesson],
   [/^modules\/[^/]+\/[^/]+\/diagram\.svg$/, loadDiagram],

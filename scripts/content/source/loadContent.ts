@@ -85,8 +85,9 @@ export function loadContent(
       ...existingFiles.filter((file) => path.dirname(file) === directory).sort(compareFileNames),
     ])
     .filter((file) => isUnderPaths(file, paths));
-  const coverFiles = source.modules
-    .map(({ id }) => path.join(modulesDirectory, id, 'cover.svg'))
+  const projectFiles = existingFiles.filter((file) => path.basename(file) === 'project.yaml');
+  const coverFiles = [...moduleFiles, ...projectFiles]
+    .map((file) => path.join(path.dirname(file), 'cover.svg'))
     .filter((file) => isUnderPaths(file, paths));
   for (const file of new Set([...lessonFiles, ...coverFiles, ...existingFiles])) {
     loadFile(file, contentDirectory, content);

@@ -102,15 +102,26 @@ export const projectSchema = z.strictObject({
   order: positiveInteger,
   title: text,
   level: difficulty,
-  icon,
+  afterModuleId: slug,
+  previews: z.record(z.string(), text).default({}),
   summary: text,
-  outputPreview: text,
   overview: text,
   lessonIds: z.array(slug).min(1),
   steps: z.array(z.strictObject({ title: text, text, lessonIds: z.array(slug).default([]) })),
   explanation: text,
+  extensions: z.array(
+    z.strictObject({
+      title: text,
+      text,
+      lessonIds: z.array(slug).min(1),
+      example: z
+        .strictObject({ code, stdin: z.string().optional(), expectedOutput: code })
+        .optional(),
+    }),
+  ),
   runnable: z.boolean(),
   sampleStdin: z.string().optional(),
+  sampleSeed: z.int().optional(),
   expectedOutput: code,
   outputPattern: patternSchema.optional(),
   invalidInputCases: z

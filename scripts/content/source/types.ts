@@ -59,7 +59,7 @@ export type SourceGuide = SourceLesson & z.output<typeof guideSchema>;
 /** `lessonId` is the id of a lesson or a guide. */
 export type SourceDiagram = Located<{ lessonId: string; svg: string; height: number }>;
 
-/** `id` is that of the cover's module. */
+/** `id` is that of the cover's module or project. */
 export type SourceCover = Located<{ id: string; svg: string }>;
 
 export type SourceTest = Located<

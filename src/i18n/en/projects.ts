@@ -1,8 +1,10 @@
 export const projects = {
   title: 'Projects',
   caption: '{{count}} guided programs',
-  stepCount: '{{count}} steps',
-  card: '{{title}}, {{level}}, {{count}} steps. {{summary}}',
+  coverOverline: '{{level}} · {{count}}\u00A0steps',
+  card: '{{title}}, {{level}}, {{count}} steps. {{summary}} {{readiness}}',
+  ready: 'You are ready',
+  bestAfter: 'Best after Module {{order}}',
   sectionsLabel: 'Sections',
   sections: {
     overview: 'Overview',
@@ -11,10 +13,12 @@ export const projects = {
     solution: 'Solution',
     explanation: 'Explanation',
     expectedOutput: 'Expected output',
+    extensions: 'Take it further',
   },
   prerequisites: 'Builds on',
   step: 'Step {{number}}: {{title}}',
-  lineCount: '{{count}} lines',
+  starterNote:
+    'Try it, and it becomes one of your programs. Next time, it opens with your changes.',
   solution: {
     prompt: 'Think it through first, then compare.',
     show: 'Show solution',

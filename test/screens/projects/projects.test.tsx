@@ -4,7 +4,11 @@ import { ScrollView } from 'react-native';
 
 import { ProjectDetailScreen } from '@/components/features/projects/ProjectDetailScreen';
 import { ProjectsScreen } from '@/components/features/projects/ProjectsScreen';
+import { activitiesDone } from '@/dev/scenarios/learn';
+import { contentBundle } from '@/src/content/bundle';
+import { createCatalog } from '@/src/content/catalog';
 import { pressButton, pressByRole } from '@/test/support/interactions';
+import { createTestServices, flushUpdates } from '@/test/support/renderApp';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
 
 const params = { projectId: 'temperature-converter' };
@@ -16,6 +20,7 @@ const SECTION_TITLES = [
   'Solution',
   'Explanation',
   'Expected output',
+  'Take it further',
 ];
 
 function emitLayout(name: string | RegExp, layout: { y?: number; height?: number }) {
@@ -44,6 +49,15 @@ describe('Projects', () => {
       screen.getAllByRole('button', { name: /, (Beginner|Intermediate|Advanced|Expert), / }),
     ).toHaveLength(11);
   });
+
+  it('labels each project by readiness after Module 6', async () => {
+    await renderScreen(ProjectsScreen, { scenario: activitiesDone });
+
+    expect(screen.getAllByText('You are ready')).toHaveLength(3);
+    expect(
+      screen.getByRole('button', { name: /^Word counter.*Best after Module 9$/ }),
+    ).toBeVisible();
+  });
 });
 
 describe('Project Detail', () => {
@@ -68,39 +82,55 @@ describe('Project Detail', () => {
     await pressByRole('radio', 'Starter');
 
     expect(screen.queryByText(SOLUTION_LINE)).toBeNull();
-    expect(screen.getAllByText(/# Step 2: invert each formula/)).toHaveLength(2);
+    expect(screen.getAllByText(/# Step 3: change it to Celsius/)).toHaveLength(2);
   });
 
   it('copies the code without line numbers', async () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync');
     await renderScreen(ProjectDetailScreen, { params });
 
-    await pressButton('Copy');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
+    await flushUpdates();
 
-    expect(setString).toHaveBeenLastCalledWith(expect.stringMatching(/^"""Convert between/));
+    expect(setString).toHaveBeenLastCalledWith(expect.stringMatching(/^# Temperature converter/));
   });
 
   it('shows the sample input with its blank line', async () => {
-    await renderScreen(ProjectDetailScreen, { params });
+    await renderScreen(ProjectDetailScreen, { params: { projectId: 'word-counter' } });
 
-    expect(screen.getByText(/-5 kelvin\s+\(blank line\)$/)).toBeVisible();
+    expect(screen.getByText(/on me!\s+\(blank line\)$/)).toBeVisible();
   });
 
   it('links a step to its lesson', async () => {
     await renderScreen(ProjectDetailScreen, { params });
 
-    await pressByRole('link', 'Lesson: Slicing');
+    await pressByRole('link', 'Lesson: Order of operations');
 
-    expect(onNavigate.mock.lastCall).toMatchObject([{ params: { lessonId: 'slicing' } }]);
+    expect(onNavigate.mock.lastCall).toMatchObject([
+      { params: { lessonId: 'order-of-operations' } },
+    ]);
   });
 
   it('has no Run example for a project that is not runnable', async () => {
+    const projects = contentBundle.projects.map((project) => ({ ...project, runnable: false }));
+    const catalog = createCatalog({ ...contentBundle, projects });
     await renderScreen(ProjectDetailScreen, {
-      params: { projectId: 'inventory-and-sales-management-system' },
+      params,
+      services: { ...createTestServices(), catalog },
     });
 
     expect(screen.getByRole('heading', { name: 'Overview' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Run example' })).toBeNull();
+  });
+
+  it('runs the guessing game without sample input', async () => {
+    await renderScreen(ProjectDetailScreen, { params: { projectId: 'number-guessing-game' } });
+
+    await pressButton('Run example');
+
+    expect(onNavigate.mock.lastCall).toMatchObject([
+      { name: 'Playground', params: { stdin: undefined } },
+    ]);
   });
 
   it('starts at the step of blockIndex', async () => {
@@ -128,7 +158,7 @@ describe('Project Detail', () => {
 
     emitScroll(1800);
 
-    expect(screen.getByRole('radio', { name: 'Expected output' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Take it further' })).toBeChecked();
   });
 
   it('keeps the pressed chip selected when a clamped scroll is reported twice', async () => {

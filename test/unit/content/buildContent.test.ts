@@ -79,13 +79,16 @@ describe('buildContent', () => {
   });
 
   it('imports each icon by its own path', async () => {
-    const projectPath = 'projects/temperature-converter';
-    cpSync(path.join(CONTENT_DIRECTORY, projectPath), path.join(contentDirectory, projectPath), {
+    const guidePath = 'guides/planning-a-program';
+    cpSync(path.join(CONTENT_DIRECTORY, guidePath), path.join(contentDirectory, guidePath), {
       recursive: true,
     });
+    const guideFile = path.join(contentDirectory, guidePath, 'guide.md');
+    const guide = readFileSync(guideFile, 'utf8');
+    writeFileSync(guideFile, guide.replace(/afterModuleId: .*/, 'afterModuleId: getting-started'));
     await writeBundle(loadContent(contentDirectory).source, outputDirectory);
     expect(readOutput('contentIcons.ts').toString()).toContain(
-      "import ThermometerIcon from 'lucide-react-native/icons/thermometer';",
+      "import PencilRulerIcon from 'lucide-react-native/icons/pencil-ruler';",
     );
   });
 

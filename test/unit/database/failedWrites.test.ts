@@ -26,6 +26,7 @@ import {
 } from '@/src/database/repositories/programs';
 import { setThumbnail } from '@/src/database/repositories/programThumbnails';
 import { addVersion } from '@/src/database/repositories/programVersions';
+import { ensureProjectProgram } from '@/src/database/repositories/projectPrograms';
 import { adjustCodeFontSize, updateSettings } from '@/src/database/repositories/settings';
 import {
   deleteAttempt,
@@ -104,6 +105,7 @@ const WRITES = [
   [insertAnswerEvents, [createQuestionEvent('check', { question, chosenIndex: 0 }, now)]],
   [saveProgram, program, now],
   [saveTabProgram, program, now],
+  [ensureProjectProgram, { id: 'quiz', title: 'Quiz', starterCode: 'ask()' }, now],
   [selectTabProgram, { programId: program.id }],
   [renameProgram, { programId: program.id, name: 'Dice' }],
   [duplicateProgram, { programId: 'program-0', copyId: 'copy', name: 'Copy' }, now],

@@ -65,7 +65,7 @@ describe('searchContent', () => {
   );
 
   it('does not search the solution of a project', () => {
-    expect(listTopIds('print_conversions')).toEqual([]);
+    expect(listTopIds('their_loans')).toEqual([]);
   });
 
   it('accepts any text', () => {

@@ -14,6 +14,7 @@ import {
 } from '@/src/database/repositories/programList';
 import { findTabProgram, saveProgram, saveTabProgram } from '@/src/database/repositories/programs';
 import { listVersions } from '@/src/database/repositories/programVersions';
+import { ensureProjectProgram } from '@/src/database/repositories/projectPrograms';
 
 import {
   defineCommand,
@@ -26,7 +27,7 @@ import {
 
 const FILE_PATHS = ['a.txt', 'data/b.db'];
 
-const programIds = fc.constantFrom('first', 'second', 'third');
+const programIds = fc.constantFrom('first', 'second', 'project-quiz');
 const names = fc.constantFrom('Dice game', 'Quiz');
 const saveInputs = fc.record({
   program: fc.record({
@@ -114,6 +115,22 @@ export const programModel: FeatureModel = {
           });
         }
         if (isTab) model.expected.tabProgramId = program.id;
+      },
+    ),
+    defineCommand(
+      'open project starter',
+      1,
+      fc.constant('ask()'),
+      async (model, database, code) => {
+        const [id, name, updatedAt] = ['project-quiz', 'Quiz', getNow(model)];
+        await database.write(
+          ensureProjectProgram,
+          { id: 'quiz', title: name, starterCode: code },
+          updatedAt,
+        );
+        if (model.expected.programs.has(id)) return;
+        const program = { id, name, code, stdin: '', updatedAt, versionCodes: [], filePaths: [] };
+        model.expected.programs.set(id, program);
       },
     ),
     defineCommand(
