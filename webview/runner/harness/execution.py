@@ -5,7 +5,8 @@ import sys
 from collections.abc import Callable
 from importlib.machinery import SourceFileLoader
 from sys import monitoring
-from types import CodeType, ModuleType
+from traceback import walk_tb
+from types import CodeType, FrameType, ModuleType, TracebackType
 
 from .host import host
 from .protocol import RunOutcome
@@ -35,12 +36,18 @@ def execute_main(code: str, on_line: _LineHandler | None = None) -> None:
     offset_recursion_limit()
     # Freed when the program ends, so that a full heap can still be reported.
     reserved_memory = bytes(_RESERVED_BYTE_COUNT)
+    main_frames: set[FrameType] = set()
     try:
         module_code = compile_main(code)
-        _flush_before_each_line(module_code, on_line)
+        _flush_before_each_line(module_code, on_line, main_frames)
         exec(module_code, vars(module))
+    except MemoryError as error:
+        reserved_memory = b""
+        _complete_traceback(error, main_frames)
+        raise
     finally:
         del reserved_memory
+        main_frames.clear()
         sys.settrace(None)
         sys.setprofile(None)
         monitoring.clear_tool_id(monitoring.DEBUGGER_ID)
@@ -71,16 +78,28 @@ def compile_main(code: str) -> CodeType:
         raise
 
 
+def _complete_traceback(error: MemoryError, frames: set[FrameType]) -> None:
+    """Add the entries for `frames` that did not fit in the full heap."""
+    recorded_frames = {frame for frame, _ in walk_tb(error.__traceback__)}
+    for frame in frames - recorded_frames:
+        error.__traceback__ = TracebackType(
+            error.__traceback__, frame, frame.f_lasti, frame.f_lineno
+        )
+
+
 def _flush_before_each_line(
-    module_code: CodeType, on_line: _LineHandler | None
+    module_code: CodeType, on_line: _LineHandler | None, frames: set[FrameType]
 ) -> None:
     """Flush output the first time that each top-level line runs.
 
     The host buffers a burst of output, and cannot flush it during a call of C
     code that never returns, such as `sum(range(10**15))`.
+
+    The frame of `module_code` is added to `frames`.
     """
 
     def flush_once(code: CodeType, line_number: int) -> object:
+        frames.add(sys._getframe(1))
         if on_line:
             on_line(line_number)
         host.flush_output()
