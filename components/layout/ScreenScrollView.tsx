@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GAP, SCREEN_GUTTER } from '@/src/theme/metrics';
 
 import { COLUMN_STYLE } from './Column';
+import { HEADER_FADE_HEIGHT, HeaderFade } from './HeaderGradient';
 
 /** Returns the contentContainerStyle of a screen's list, clear of the tab bar and the home bar. */
 export function useScrollContentStyle(): ViewStyle {
@@ -16,7 +17,7 @@ export function useScrollContentStyle(): ViewStyle {
     ...COLUMN_STYLE,
     flexGrow: 1,
     gap: SCREEN_GAP,
-    paddingTop: 4,
+    paddingTop: tabBarHeight === undefined ? 4 : HEADER_FADE_HEIGHT,
     paddingBottom: (tabBarHeight ?? insets.bottom) + SCREEN_GUTTER,
   };
 }
@@ -29,7 +30,7 @@ function TabPressListener({ scrollViewRef }: { scrollViewRef: ScrollViewRef }): 
   return null;
 }
 
-/** In a tab, it scrolls to the top when the active tab is pressed. */
+/** In a tab, it fades out under the header, and scrolls to the top when the active tab is pressed. */
 export function ScreenScrollView({
   ref,
   ...props
@@ -40,6 +41,7 @@ export function ScreenScrollView({
   const scrollViewRef = ref ?? defaultRef;
   return (
     <>
+      {isInTab && props.scrollEnabled !== false && <HeaderFade />}
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={contentStyle}

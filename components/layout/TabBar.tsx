@@ -1,29 +1,23 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
-import { BlurView } from 'expo-blur';
 import Blocks from 'lucide-react-native/icons/blocks';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Flame from 'lucide-react-native/icons/flame';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import { useContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type LayoutRectangle, type ViewProps } from 'react-native';
+import { Platform, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
-import { PassThroughView } from '@/components/ui/PassThroughView';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { TabParamList } from '@/src/navigation/routes';
-import { SCREEN_GAP, SPRING_CONFIG } from '@/src/theme/metrics';
-import { useShadow } from '@/src/theme/shadows';
-import { useThemeScheme } from '@/src/theme/ThemeContext';
-import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { SPRING_CONFIG } from '@/src/theme/metrics';
+
+import { TabBarCapsule } from './TabBarCapsule';
 
 const TAB_ICONS = {
   LearnTab: BookOpen,
@@ -51,13 +45,8 @@ function SelectionPill({ layout: { x, width } }: { layout: LayoutRectangle }): R
   );
 }
 
-/** The floating capsule. It reports its height so that screens can scroll clear of it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const scheme = useThemeScheme();
-  const isCompact = useIsCompactWidth();
-  const shadow = useShadow('floating');
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedLayout = tabLayouts[state.index];
 
@@ -67,57 +56,43 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <PassThroughView
-      className="absolute inset-x-0 bottom-0 items-center"
-      style={{
-        paddingHorizontal: isCompact ? 8 : 14,
-        paddingBottom: Math.max(insets.bottom, SCREEN_GAP),
-      }}
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-    >
-      <View className="w-full max-w-[480px] rounded-full" style={shadow}>
-        <View className="overflow-hidden rounded-full border border-border p-1.5">
-          <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />
-          {/* BlurView does not blur on Android, so the fill is nearly opaque. */}
-          <View className="absolute inset-0 bg-surface/95" />
-          <View {...TAB_LIST_PROPS} collapsable={false} className="flex-row">
-            {selectedLayout && <SelectionPill layout={selectedLayout} />}
-            {state.routes.map((route, index) => {
-              const routeName = route.name as keyof TabParamList;
-              const label = t(`common.tabs.${routeName}`);
-              const isSelected = index === state.index;
-              const color = isSelected ? 'onPrimary' : 'textMuted';
-              return (
-                <PressableScale
-                  key={route.key}
-                  role="tab"
-                  aria-label={label}
-                  aria-selected={isSelected}
-                  // No minimum width: Yoga would add it to the flex basis, and pad short labels more.
-                  className="grow"
-                  onLayout={({ nativeEvent: { layout } }) =>
-                    setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
-                  }
-                  onPress={() => selectTab(route)}
+    <TabBarCapsule bottomInset={insets.bottom}>
+      <View {...TAB_LIST_PROPS} collapsable={false} className="flex-row">
+        {selectedLayout && <SelectionPill layout={selectedLayout} />}
+        {state.routes.map((route, index) => {
+          const routeName = route.name as keyof TabParamList;
+          const label = t(`common.tabs.${routeName}`);
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onPrimary' : 'textBody';
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              // No minimum width: Yoga would add it to the flex basis, and pad short labels more.
+              className="grow"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
+              }
+              onPress={() => selectTab(route)}
+            >
+              <View className="h-14 items-center justify-center gap-0.5">
+                <Icon icon={TAB_ICONS[routeName]} color={color} size={22} />
+                <Text
+                  variant="badge"
+                  font="semibold"
+                  color={color}
+                  maxFontSizeMultiplier={1.1}
+                  style={{ fontSize: 11 }}
                 >
-                  <View className="h-14 items-center justify-center gap-0.5">
-                    <Icon icon={TAB_ICONS[routeName]} color={color} size={22} />
-                    <Text
-                      variant="badge"
-                      font="semibold"
-                      color={color}
-                      maxFontSizeMultiplier={1.1}
-                      style={{ fontSize: 11 }}
-                    >
-                      {label}
-                    </Text>
-                  </View>
-                </PressableScale>
-              );
-            })}
-          </View>
-        </View>
+                  {label}
+                </Text>
+              </View>
+            </PressableScale>
+          );
+        })}
       </View>
-    </PassThroughView>
+    </TabBarCapsule>
   );
 }
