@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { listHeadings } from '@/src/content/lessonSections';
 import type { ContentBlock } from '@/src/content/types';
 
@@ -27,6 +27,7 @@ export function ContentsSheet({
   children,
 }: ContentsSheetProps): ReactNode {
   const { t } = useTranslation();
+  const sheetRef = useRef<SheetHandle>(null);
   const headings = [
     { blockIndex: 0, text: t('learn.lesson.introduction') },
     ...listHeadings(blocks),
@@ -38,7 +39,7 @@ export function ContentsSheet({
     },
   ];
   return (
-    <Sheet title={t('learn.lesson.contents')} onDismiss={onDismiss}>
+    <Sheet ref={sheetRef} title={t('learn.lesson.contents')} onDismiss={onDismiss}>
       <SheetScrollView>
         <SectionLabel label={label} />
         <Card className="py-2">
@@ -47,7 +48,7 @@ export function ContentsSheet({
               key={blockIndex}
               pressedScale={0.98}
               onPress={() => {
-                onDismiss();
+                sheetRef.current?.closeSheet();
                 onSelectBlock(blockIndex);
               }}
             >

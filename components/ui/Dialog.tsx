@@ -7,7 +7,7 @@ import { SCREEN_GUTTER } from '@/src/theme/metrics';
 
 import { Confetti } from './Confetti';
 import { Mascot } from './Mascot';
-import { Overlay } from './Overlay';
+import { Overlay, OverlaySurface } from './Overlay';
 import { PassThroughView } from './PassThroughView';
 import { Text } from './Text';
 
@@ -44,8 +44,8 @@ export function Dialog({
           paddingBottom: insets.bottom + SCREEN_GUTTER,
         }}
       >
-        <View
-          className="w-full max-w-[400px] shrink overflow-hidden rounded-hero border border-border bg-surface"
+        <OverlaySurface
+          className="w-full max-w-[400px] rounded-hero"
           onAccessibilityEscape={onDismiss}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
@@ -63,7 +63,7 @@ export function Dialog({
             <Text className={textClassName}>{message}</Text>
             <View className="mt-2 gap-2.5">{children}</View>
           </ScrollView>
-        </View>
+        </OverlaySurface>
       </PassThroughView>
       {isCelebration && <Confetti />}
     </Overlay>

@@ -10,6 +10,16 @@ import { LOG_TAG } from '@/src/logging/logError';
 import { dismissToast } from '@/src/stores/toastStore';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// A timing animation ends at once, so that no test has to wait for a sheet to slide out.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    withTiming: (toValue: unknown, config: object, callback: unknown) =>
+      reanimated.withTiming(toValue, { ...config, reduceMotion: 'always' }, callback),
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

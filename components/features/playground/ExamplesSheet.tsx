@@ -1,10 +1,10 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -16,9 +16,10 @@ interface ExamplesSheetProps {
 export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): ReactNode {
   const { t } = useTranslation();
   const { playgroundExamples } = useCatalog();
+  const sheetRef = useRef<SheetHandle>(null);
   const topics = new Set(playgroundExamples.map((example) => example.topic));
   return (
-    <Sheet title={t('playground.examples')} onDismiss={onDismiss}>
+    <Sheet ref={sheetRef} title={t('playground.examples')} onDismiss={onDismiss}>
       <SheetScrollView>
         {Array.from(topics, (topic) => (
           <Fragment key={topic}>
@@ -31,7 +32,10 @@ export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): Reac
                     key={example.id}
                     title={example.title}
                     detail={example.summary}
-                    onPress={() => onSelect(toProgramSource(example))}
+                    onPress={() => {
+                      sheetRef.current?.closeSheet();
+                      onSelect(toProgramSource(example));
+                    }}
                   />
                 ))}
             </ListCard>

@@ -49,11 +49,6 @@ export function ProgramActionBar({
     setSheetName(undefined);
   }
 
-  function openExample(source: ProgramSource): void {
-    closeSheet();
-    void onStartProgram(source);
-  }
-
   async function clearProgram(): Promise<void> {
     const isCleared = await onStartProgram({ code: '' });
     if (isCleared && program.isEdited && program.value.code.trim())
@@ -88,7 +83,9 @@ export function ProgramActionBar({
           onPress={() => void clearProgram()}
         />
       </CodeActionBar>
-      {sheetName === 'examples' && <ExamplesSheet onSelect={openExample} onDismiss={closeSheet} />}
+      {sheetName === 'examples' && (
+        <ExamplesSheet onSelect={(source) => void onStartProgram(source)} onDismiss={closeSheet} />
+      )}
       {sheetName === 'files' && (
         <FilesSheet
           programId={program.value.id}

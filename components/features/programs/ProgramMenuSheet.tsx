@@ -3,14 +3,14 @@ import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { copyCode } from '@/components/code/copyCode';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { MAX_NAME_LENGTH } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
 import { truncateText } from '@/src/python/limits';
@@ -18,6 +18,13 @@ import { useDuplicateProgram, useReadProgram } from '@/src/queries/programList';
 import { showToast } from '@/src/stores/toastStore';
 
 import { RenameForm } from './RenameForm';
+
+const ACTIONS = [
+  { name: 'rename', icon: Pencil, tone: 'primary' },
+  { name: 'duplicate', icon: CopyPlus, tone: 'info' },
+  { name: 'copyAll', icon: ClipboardCopy, tone: 'accent' },
+  { name: 'delete', icon: Trash, tone: 'danger' },
+] as const;
 
 interface ProgramMenuSheetProps {
   program: ProgramSummary;
@@ -34,9 +41,14 @@ export function ProgramMenuSheet({
   onDismiss,
 }: ProgramMenuSheetProps): ReactNode {
   const { t } = useTranslation();
+  const sheetRef = useRef<SheetHandle>(null);
   const [isRenaming, setIsRenaming] = useState(false);
   const duplicateMutation = useDuplicateProgram();
   const readProgram = useReadProgram();
+
+  function closeSheet(): void {
+    sheetRef.current?.closeSheet();
+  }
 
   function duplicateProgram(): void {
     if (duplicateMutation.isPending) return;
@@ -46,7 +58,7 @@ export function ProgramMenuSheet({
       { programId: program.id, copyId: randomUUID(), name },
       {
         onSuccess() {
-          onDismiss();
+          closeSheet();
           onDuplicated();
           showToast(t('programs.duplicated', { name }), 'success');
         },
@@ -57,31 +69,35 @@ export function ProgramMenuSheet({
   async function copyProgram(): Promise<void> {
     const storedProgram = await readProgram(program.id);
     if (storedProgram) await copyCode(t, storedProgram.code);
-    onDismiss();
+    closeSheet();
   }
 
-  const actions = [
-    { name: 'rename', icon: Pencil, tone: 'primary', onPress: () => setIsRenaming(true) },
-    { name: 'duplicate', icon: CopyPlus, tone: 'info', onPress: duplicateProgram },
-    { name: 'copyAll', icon: ClipboardCopy, tone: 'accent', onPress: () => void copyProgram() },
-    { name: 'delete', icon: Trash, tone: 'danger', onPress: onDelete },
-  ] as const;
+  const actionHandlers = {
+    rename: () => setIsRenaming(true),
+    duplicate: duplicateProgram,
+    copyAll: () => void copyProgram(),
+    delete: onDelete,
+  };
 
   return (
-    <Sheet title={isRenaming ? t('programs.menu.rename') : program.name} onDismiss={onDismiss}>
+    <Sheet
+      ref={sheetRef}
+      title={isRenaming ? t('programs.menu.rename') : program.name}
+      onDismiss={onDismiss}
+    >
       {isRenaming ? (
-        <RenameForm program={program} onRenamed={onDismiss} />
+        <RenameForm program={program} onRenamed={closeSheet} />
       ) : (
         <SheetScrollView>
           <ListCard>
-            {actions.map(({ name, icon, tone, onPress }) => (
+            {ACTIONS.map(({ name, icon, tone }) => (
               <LinkRow
                 key={name}
                 leading={<IconTile icon={icon} tone={tone} />}
                 title={t(`programs.menu.${name}`)}
                 titleColor={tone === 'danger' ? 'danger' : undefined}
                 trailing={null}
-                onPress={onPress}
+                onPress={() => actionHandlers[name]()}
               />
             ))}
           </ListCard>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +9,6 @@ import { MAX_NAME_LENGTH, normalizeName } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
 import { countCodePoints } from '@/src/python/limits';
 import { useRenameProgram } from '@/src/queries/programList';
-import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
@@ -21,13 +19,10 @@ interface RenameFormProps {
   onRenamed: () => void;
 }
 
-/** The content of a sheet, which it keeps above the keyboard. */
 export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const scheme = useThemeScheme();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
   const { mutate: renameProgram } = useRenameProgram();
   const [text, setText] = useState(program.name);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -49,10 +44,7 @@ export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
   }
 
   return (
-    <View
-      className="gap-1.5 px-5 pb-3"
-      style={{ marginBottom: Math.max(0, keyboardHeight - insets.bottom) }}
-    >
+    <View className="gap-1.5 px-5 pb-3">
       <Text variant="overline" isScaleLimited className="px-1">
         {t('programs.rename.label')}
       </Text>

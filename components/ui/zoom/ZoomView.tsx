@@ -3,7 +3,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -57,8 +57,7 @@ export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
   const inverseTransform = [{ translateX: x }, { translateY: y }, { scale: 1 / scale }];
 
   return (
-    // On Android, a Modal is outside the app's gesture root.
-    <GestureHandlerRootView>
+    <View className="flex-1">
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
         <View
           collapsable={false}
@@ -102,6 +101,6 @@ export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
           onPress={() => zoomAtCenter(BUTTON_ZOOM_FACTOR)}
         />
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -58,9 +58,10 @@ export function QuestionGridSheet({
   onDismiss,
 }: QuestionGridSheetProps): ReactNode {
   const { t } = useTranslation();
+  const sheetRef = useRef<SheetHandle>(null);
   const answeredCount = countAnswered(attempt);
   return (
-    <Sheet title={t('tests.grid.title')} onDismiss={onDismiss}>
+    <Sheet ref={sheetRef} title={t('tests.grid.title')} onDismiss={onDismiss}>
       <SheetScrollView>
         <Text variant="caption" className="pl-1">
           {t('tests.attempt.answeredCount', { answeredCount, total: QUESTION_COUNT })}
@@ -78,7 +79,7 @@ export function QuestionGridSheet({
               isCurrent={index === attempt.currentIndex}
               onPress={() => {
                 onOpenQuestion(index);
-                onDismiss();
+                sheetRef.current?.closeSheet();
               }}
             />
           ))}
