@@ -2,37 +2,69 @@ import { Image } from 'expo-image';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type DimensionValue } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { ZoomView } from '@/components/ui/zoom/ZoomView';
 import type { ImageBlock } from '@/src/content/types';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 
 import { InlineMarkdown } from './InlineMarkdown';
 
-/** 1.75 times the 320 units in which diagrams are drawn. */
-const ENLARGED_WIDTH = 560;
+/** Share of the window's height at which the description stops growing and scrolls. */
+const DESCRIPTION_HEIGHT_RATIO = 0.2;
 
-function DiagramImage({ block, width }: { block: ImageBlock; width: DimensionValue }): ReactNode {
+function useImageSource({ imageAsset }: ImageBlock): number | undefined {
   const scheme = useThemeScheme();
+  return CONTENT_IMAGES[`${imageAsset}-${scheme}`];
+}
+
+function DiagramSheet({
+  block,
+  onDismiss,
+}: {
+  block: ImageBlock;
+  onDismiss: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const source = useImageSource(block);
   return (
-    <View aria-hidden style={{ width, aspectRatio: block.aspectRatio }}>
-      <Image
-        source={CONTENT_IMAGES[`${block.imageAsset}-${scheme}`]}
-        contentFit="contain"
-        style={{ flex: 1 }}
-      />
-    </View>
+    <Sheet title={t('content.diagram.title')} onDismiss={onDismiss}>
+      <View className="shrink gap-3 px-5 pb-3" style={{ height }}>
+        <ZoomView>
+          <View aria-hidden className="flex-1 bg-surface p-2">
+            {/* A bitmap that is downscaled to the view would blur when zoomed. */}
+            <Image
+              source={source}
+              allowDownscaling={false}
+              contentFit="contain"
+              style={{ flex: 1 }}
+            />
+          </View>
+        </ZoomView>
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          style={{ flexGrow: 0, maxHeight: height * DESCRIPTION_HEIGHT_RATIO }}
+        >
+          <Text variant="bodySmall" className="px-1">
+            {block.altText}
+          </Text>
+        </ScrollView>
+      </View>
+    </Sheet>
   );
 }
 
 export function Diagram({ block }: { block: ImageBlock }): ReactNode {
   const { t } = useTranslation();
+  const source = useImageSource(block);
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
@@ -42,8 +74,12 @@ export function Diagram({ block }: { block: ImageBlock }): ReactNode {
         onPress={() => setIsEnlarged(true)}
       >
         <Card className="items-center gap-3 px-3.5">
-          <View className="w-full max-w-[400px]">
-            <DiagramImage block={block} width="100%" />
+          <View aria-hidden className="w-full max-w-[400px]">
+            <Image
+              source={source}
+              contentFit="contain"
+              style={{ width: '100%', aspectRatio: block.aspectRatio }}
+            />
           </View>
           <View className="w-full flex-row items-center gap-2 pl-6 pr-1">
             <InlineMarkdown
@@ -55,18 +91,7 @@ export function Diagram({ block }: { block: ImageBlock }): ReactNode {
           </View>
         </Card>
       </PressableScale>
-      {isEnlarged && (
-        <Sheet title={t('content.diagram.title')} onDismiss={() => setIsEnlarged(false)}>
-          <SheetScrollView>
-            <Card className="overflow-hidden px-0 py-0">
-              <ScrollView horizontal persistentScrollbar contentContainerClassName="p-4">
-                <DiagramImage block={block} width={ENLARGED_WIDTH} />
-              </ScrollView>
-            </Card>
-            <Text variant="bodySmall">{block.altText}</Text>
-          </SheetScrollView>
-        </Sheet>
-      )}
+      {isEnlarged && <DiagramSheet block={block} onDismiss={() => setIsEnlarged(false)} />}
     </>
   );
 }
