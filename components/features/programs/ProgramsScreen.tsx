@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type FlatList } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
+import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { SearchList } from '@/components/layout/SearchList';
@@ -89,7 +90,7 @@ export function ProgramsScreen({ route, navigation }: RootScreenProps<'Programs'
           onChange={setSearchText}
         />
       </Column>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowHeight={64} tileWidth={64} />}>
         {(programs) => (
           <SearchList
             ref={listRef}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { GlossaryBrowser } from '@/components/glossary/GlossaryBrowser';
+import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -35,7 +36,7 @@ export function SearchScreen(): ReactNode {
       {normalizedQuery === '' ? (
         <GlossaryBrowser />
       ) : (
-        <QueryBoundary query={indexQuery}>
+        <QueryBoundary query={indexQuery} skeleton={<ListSkeleton hasLabel rowHeight={88} />}>
           {(index) => (
             <SearchResults index={index} normalizedQuery={normalizedQuery} onClear={clearText} />
           )}

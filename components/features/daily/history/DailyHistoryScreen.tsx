@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -40,7 +41,7 @@ function MonthlyHistory({ status: { streaks, today } }: { status: DailyStatus })
   const months = useMemo(() => listHistoryMonths(periods), [periods]);
   const query = useMonthEntries(months.includes(requestedMonth) ? requestedMonth : currentMonth);
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} skeleton={<ListSkeleton headerHeight={320} rowHeight={86} />}>
       {(monthEntries) => (
         <HistoryMonthList
           month={monthEntries.month}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -41,7 +42,12 @@ function FilteredHistory({ attemptedTests }: { attemptedTests: Test[] }): ReactN
           setLimit(MAX_CHART_ATTEMPT_COUNT);
         }}
       />
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={
+          <ListSkeleton hasLabel isGrouped headerHeight={256} rowHeight={44} tileWidth={60} />
+        }
+      >
         {(history) => (
           <AttemptList
             key={history.testId}
