@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { StackHeader } from '@/components/layout/StackHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressSegment } from '@/components/ui/ProgressSegment';
 import { Text } from '@/components/ui/Text';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
@@ -47,13 +47,7 @@ export function LessonHeader({
         </View>
         <View aria-hidden className="flex-row gap-[3px]">
           {activities.map(({ isDone }, index) => (
-            <ProgressBar
-              key={index}
-              value={isDone ? 1 : 0}
-              maxValue={1}
-              label={progressLabel}
-              className="flex-1"
-            />
+            <ProgressSegment key={index} isFilled={isDone} />
           ))}
         </View>
       </View>

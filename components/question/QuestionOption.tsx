@@ -6,6 +6,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 
 import { WrappedCode } from '@/components/code/WrappedCode';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -72,8 +73,11 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const { ref, question, index, isChosen, isRevealed, hasCaption = true, onPress } = props;
   const { t } = useTranslation();
   const [textWidth, setTextWidth] = useState(Infinity);
+  const [wasPressed, setWasPressed] = useState(false);
   const state = getOptionState(props);
   const { card, marker, color, icon } = APPEARANCES[state];
+  const isNewAnswer = wasPressed && isChosen && isRevealed;
+  const motionName = state === 'correct' ? 'correct' : 'incorrect';
   const letter = OPTION_LETTERS.charAt(props.displayIndex ?? index);
   const option = (question.options[index] ?? '').replace(/\n$/, '');
   const isCode = question.optionFormat === 'code';
@@ -93,40 +97,47 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
       aria-checked={isChosen}
       disabled={isRevealed}
       pressedScale={0.98}
-      onPress={onPress}
+      onPress={() => {
+        setWasPressed(true);
+        onPress();
+      }}
     >
-      <View
-        ref={ref}
-        className={mergeClasses(
-          'min-h-[58px] flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2.5',
-          card,
-        )}
-      >
-        <View className={mergeClasses('h-8 w-8 items-center justify-center rounded-full', marker)}>
-          {icon ? (
-            <Icon icon={icon} color={color} size={18} strokeWidth={2.4} />
-          ) : (
-            <Text variant="labelSmall" color={color} isScaleLimited>
-              {letter}
-            </Text>
-          )}
-        </View>
+      <FeedbackMotion name={isNewAnswer ? motionName : undefined}>
         <View
-          className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3"
-          onLayout={isCode ? handleTextLayout : undefined}
+          ref={ref}
+          className={mergeClasses(
+            'min-h-[58px] flex-row items-center gap-3 rounded-panel border-2 px-3.5 py-2.5',
+            card,
+          )}
         >
-          {isCode ? (
-            <WrappedCode code={option} width={textWidth} />
-          ) : (
-            <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
-          )}
-          {icon && hasCaption && (
-            <Text variant="caption">
-              {t(isChosen ? 'content.question.yourAnswer' : 'content.question.correctAnswer')}
-            </Text>
-          )}
+          <View
+            className={mergeClasses('h-8 w-8 items-center justify-center rounded-full', marker)}
+          >
+            {icon ? (
+              <Icon icon={icon} color={color} size={18} strokeWidth={2.4} />
+            ) : (
+              <Text variant="labelSmall" color={color} isScaleLimited>
+                {letter}
+              </Text>
+            )}
+          </View>
+          <View
+            className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3"
+            onLayout={isCode ? handleTextLayout : undefined}
+          >
+            {isCode ? (
+              <WrappedCode code={option} width={textWidth} />
+            ) : (
+              <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
+            )}
+            {icon && hasCaption && (
+              <Text variant="caption">
+                {t(isChosen ? 'content.question.yourAnswer' : 'content.question.correctAnswer')}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
+      </FeedbackMotion>
     </PressableScale>
   );
 }

@@ -9,6 +9,7 @@ import { Pressable, type PressableProps } from './Pressable';
 export interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style'> {
   children: ReactNode;
   pressedScale?: number;
+  playHaptic?: () => void;
 }
 
 /** A button that shrinks while pressed. `className` positions it; `children` draw it. */
@@ -16,6 +17,7 @@ export function PressableScale({
   children,
   onPress,
   pressedScale = 0.96,
+  playHaptic = playTapHaptic,
   ...props
 }: PressableScaleProps): ReactNode {
   const scale = useSharedValue(1);
@@ -26,7 +28,7 @@ export function PressableScale({
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
       onPress={() => {
-        playTapHaptic();
+        playHaptic();
         onPress();
       }}
       {...props}

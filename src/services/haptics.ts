@@ -1,11 +1,24 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
-export function playTapHaptic(): void {
+function playImpact(
+  androidType: Haptics.AndroidHaptics,
+  iosStyle: Haptics.ImpactFeedbackStyle,
+): void {
   // On Android, impactAsync runs the vibrator and ignores the system's touch feedback setting.
   void (Platform.OS === 'android'
-    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
-    : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
+    ? Haptics.performAndroidHapticsAsync(androidType)
+    : Haptics.impactAsync(iosStyle));
+}
+
+export function playTapHaptic(): void {
+  playImpact(Haptics.AndroidHaptics.Virtual_Key, Haptics.ImpactFeedbackStyle.Light);
+}
+
+/** For a gap or a progress segment that is filled. */
+export function playSnapHaptic(): void {
+  // Segment_Tick rejects below Android 14, whereas every version has Context_Click.
+  playImpact(Haptics.AndroidHaptics.Context_Click, Haptics.ImpactFeedbackStyle.Rigid);
 }
 
 export function playResultHaptic(isSuccess: boolean): void {

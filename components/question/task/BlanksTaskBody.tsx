@@ -31,6 +31,7 @@ export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
   const run = useTaskRun(props);
   const storedFilling = createFilling(task, answerState.latestAnswer?.response);
   const [draftFilling = storedFilling, setDraftFilling] = useState<Filling>();
+  const [insertedGapIndex, setInsertedGapIndex] = useState<number>();
   const isFinished = isTaskFinished(answerState);
   const isDisabled = isFinished || answerState.isSaving;
   const finalTokens = getFillingResponse(task, storedFilling) ?? task.answers;
@@ -43,6 +44,7 @@ export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
   function handleTokenPress(tokenIndex: number): void {
     const nextFilling = insertToken(task, filling, tokenIndex);
     setDraftFilling(nextFilling);
+    setInsertedGapIndex(filling.selectedGapIndex);
     const tokens = getFillingResponse(task, nextFilling);
     if (tokens) checkTokens(tokens);
   }
@@ -60,6 +62,7 @@ export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
             code={task.code}
             gapTokens={listGapTokens(task, filling)}
             selectedGapIndex={filling.selectedGapIndex}
+            insertedGapIndex={insertedGapIndex}
             isFinished={isFinished}
             isDisabled={isDisabled}
             onGapPress={handleGapPress}

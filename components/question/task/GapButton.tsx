@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeCode } from '@/components/code/describeCode';
+import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { PressableScale, type PressableScaleProps } from '@/components/ui/PressableScale';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -14,6 +15,8 @@ const INITIAL_PLACEHOLDER = '___';
 interface GapButtonProps extends Pick<PressableScaleProps, 'disabled' | 'onLayout' | 'onPress'> {
   gapNumber: number;
   token: string | undefined;
+  /** True when the learner has just inserted `token`. */
+  isTokenNew: boolean;
   isSelected: boolean;
   isCorrect: boolean;
 }
@@ -21,6 +24,7 @@ interface GapButtonProps extends Pick<PressableScaleProps, 'disabled' | 'onLayou
 export function GapButton({
   gapNumber,
   token,
+  isTokenNew,
   isSelected,
   isCorrect,
   onPress,
@@ -54,7 +58,9 @@ export function GapButton({
         )}
       >
         <View className={isEmpty ? 'opacity-0' : 'opacity-100'}>
-          <TokenText token={token ?? placeholder} />
+          <FeedbackMotion key={token} name={isTokenNew && !isEmpty ? 'insert' : undefined}>
+            <TokenText token={token ?? placeholder} />
+          </FeedbackMotion>
         </View>
       </View>
     </PressableScale>

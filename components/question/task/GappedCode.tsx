@@ -11,6 +11,8 @@ interface GappedCodeProps {
   code: string;
   gapTokens: (string | undefined)[];
   selectedGapIndex: number;
+  /** The gap that received the latest token. */
+  insertedGapIndex: number | undefined;
   isFinished: boolean;
   isDisabled: boolean;
   onGapPress: (gapIndex: number) => void;
@@ -21,6 +23,7 @@ export function GappedCode({
   code,
   gapTokens,
   selectedGapIndex,
+  insertedGapIndex,
   isFinished,
   isDisabled,
   onGapPress,
@@ -43,6 +46,7 @@ export function GappedCode({
                   <GapButton
                     gapNumber={gapIndex + 1}
                     token={gapTokens[gapIndex]}
+                    isTokenNew={gapIndex === insertedGapIndex}
                     isSelected={!isFinished && gapIndex === selectedGapIndex}
                     isCorrect={isFinished}
                     disabled={isDisabled}

@@ -2,13 +2,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
@@ -17,10 +18,10 @@ import { ScrollTarget } from './ScrollTarget';
 import type { TaskProps } from './taskAnswerState';
 
 const CALLOUT_STYLES = {
-  correct: { icon: CircleCheck, tone: 'primary' },
-  repaired: { icon: CircleCheck, tone: 'primary' },
-  incorrect: { icon: CircleX, tone: 'danger' },
-  solution: { icon: Lightbulb, tone: 'info' },
+  correct: { icon: CircleCheck, tone: 'primary', motionName: 'correct' },
+  repaired: { icon: CircleCheck, tone: 'primary', motionName: 'correct' },
+  incorrect: { icon: CircleX, tone: 'danger', motionName: 'incorrect' },
+  solution: { icon: Lightbulb, tone: 'info', motionName: undefined },
 } as const;
 
 interface FeedbackCalloutProps extends TaskProps {
@@ -44,7 +45,9 @@ function getOutcome({ task, answerState }: TaskProps): keyof typeof CALLOUT_STYL
 function FeedbackCallout({ task, answerState, note }: FeedbackCalloutProps): ReactNode {
   const { t } = useTranslation();
   const outcome = getOutcome({ task, answerState });
-  const { icon, tone } = CALLOUT_STYLES[outcome];
+  const { icon, tone, motionName } = CALLOUT_STYLES[outcome];
+  // A new answer is rendered before its mutation succeeds.
+  const [isAnimated] = useState(answerState.isNewAnswer || answerState.isSaving);
   const title = t(`tasks.feedback.${outcome}`);
   const text = outcome === 'incorrect' ? task.hint : task.explanation;
   const paragraphs = note === undefined ? [text] : [note, text];
@@ -52,33 +55,35 @@ function FeedbackCallout({ task, answerState, note }: FeedbackCalloutProps): Rea
     answerState.isNewAnswer ? `${title}. ${stripInlineMarkdown(paragraphs.join(' '))}` : undefined,
   );
   return (
-    <Callout
-      title={title}
-      icon={icon}
-      tone={tone}
-      action={
-        <View className="flex-row flex-wrap justify-between gap-x-4">
-          <TextButton
-            label={t('common.tryAgain')}
-            icon={RotateCcw}
-            color={tone}
-            onPress={answerState.startRetry}
-          />
-          {outcome === 'incorrect' && (
+    <FeedbackMotion name={isAnimated ? motionName : undefined}>
+      <Callout
+        title={title}
+        icon={icon}
+        tone={tone}
+        action={
+          <View className="flex-row flex-wrap justify-between gap-x-4">
             <TextButton
-              label={t('tasks.showSolution')}
-              icon={Lightbulb}
+              label={t('common.tryAgain')}
+              icon={RotateCcw}
               color={tone}
-              onPress={answerState.showSolution}
+              onPress={answerState.startRetry}
             />
-          )}
-        </View>
-      }
-    >
-      {paragraphs.map((paragraph) => (
-        <InlineMarkdown key={paragraph} source={paragraph} variant="bodySmall" />
-      ))}
-    </Callout>
+            {outcome === 'incorrect' && (
+              <TextButton
+                label={t('tasks.showSolution')}
+                icon={Lightbulb}
+                color={tone}
+                onPress={answerState.showSolution}
+              />
+            )}
+          </View>
+        }
+      >
+        {paragraphs.map((paragraph) => (
+          <InlineMarkdown key={paragraph} source={paragraph} variant="bodySmall" />
+        ))}
+      </Callout>
+    </FeedbackMotion>
   );
 }
 

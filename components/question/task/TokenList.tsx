@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { describeCode } from '@/components/code/describeCode';
 import { PressableScale } from '@/components/ui/PressableScale';
 import type { Filling } from '@/src/domain/filling';
+import { playSnapHaptic } from '@/src/services/haptics';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { TokenText } from './TokenText';
@@ -42,6 +43,7 @@ export function TokenList({
             aria-label={isUsed ? t('tasks.blanks.usedToken', { token: label, gapNumber }) : label}
             disabled={isUsed || isDisabled}
             className="max-w-full"
+            playHaptic={playSnapHaptic}
             onPress={() => onTokenPress(tokenIndex)}
           >
             <View

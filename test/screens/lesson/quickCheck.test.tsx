@@ -31,6 +31,23 @@ describe('QuickCheck', () => {
     );
   });
 
+  it.each([
+    ['B: Two', 'motion-correct'],
+    ['A: One', 'motion-incorrect'],
+  ])('animates only the chosen option after the answer "%s"', async (name, testId) => {
+    await renderCheck();
+
+    await pressByRole('radio', name);
+
+    expect(screen.getByTestId(/^motion-/)).toHaveProp('testID', testId);
+  });
+
+  it('does not animate a stored answer', async () => {
+    await renderCheck(incorrectAnswerScenario);
+
+    expect(screen.queryByTestId(/^motion-/)).toBeNull();
+  });
+
   it('reserves the space of its program actions before an answer', async () => {
     await renderCheck();
 

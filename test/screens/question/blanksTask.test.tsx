@@ -23,6 +23,28 @@ describe('Fill the gaps', () => {
     expect(screen.getByRole('heading', { name: 'Correct' })).toBeVisible();
   });
 
+  it('animates a token that enters its gap', async () => {
+    await renderBlanksTask();
+
+    await pressButton('2');
+
+    expect(screen.getByTestId('motion-insert')).toHaveTextContent('2');
+  });
+
+  it('animates the feedback on a new answer', async () => {
+    await renderBlanksTask();
+
+    await pressButtons('2', '5');
+
+    expect(screen.getByTestId('motion-incorrect')).toBeVisible();
+  });
+
+  it('does not animate a stored answer', async () => {
+    await renderBlanksTask({ response: ['1', '2'], isCorrect: true });
+
+    expect(screen.queryByTestId(/^motion-/)).toBeNull();
+  });
+
   it('shows the output of an incorrect filling', async () => {
     await renderBlanksTask();
 
