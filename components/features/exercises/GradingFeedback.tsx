@@ -63,6 +63,8 @@ export function GradingFeedback({ run, work, onFix, onRetry }: GradingFeedbackPr
   return (
     <>
       <GradingResult results={results} mode={work.mode} />
+      {error && <ErrorHintCard error={error} code={run.request.code} />}
+      {error && <CodeFixButton code={getSubmittedCode(work)} error={error} onFix={onFix} />}
       {traceback !== undefined && (
         <OutputPanel
           label={t('exercises.result.error')}
@@ -73,8 +75,6 @@ export function GradingFeedback({ run, work, onFix, onRetry }: GradingFeedbackPr
           }
         />
       )}
-      {error && <CodeFixButton code={getSubmittedCode(work)} error={error} onFix={onFix} />}
-      {error && <ErrorHintCard error={error} code={run.request.code} />}
     </>
   );
 }

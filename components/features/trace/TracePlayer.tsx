@@ -59,6 +59,7 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
         {narrations.map((narration, index) => (
           <NarrationCard key={index} {...narration} />
         ))}
+        {isLastStep && error && <ErrorHintCard error={error} code={code} />}
         {step && (
           <>
             <SectionLabel label={t('trace.memory.title')} />
@@ -76,7 +77,6 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
             </Text>
           )}
         </OutputPanel>
-        {isLastStep && error && <ErrorHintCard error={error} code={code} />}
       </ScreenScrollView>
       {steps.length > 1 && (
         <TraceControls

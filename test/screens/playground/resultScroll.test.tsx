@@ -47,10 +47,33 @@ it('scrolls the end of long output above the home indicator', async () => {
   expect(getScrollOffset()).toBe(166);
 });
 
-it('keeps the code in view when a long hint follows short output', async () => {
+it('keeps the code in view when the result section is tall', async () => {
   await renderScreen(PlaygroundScreen, { params: { code: 'pass' } });
 
   await runWithLayout({ output: 100, result: 900 });
 
   expect(getScrollOffset()).toBe(134);
+});
+
+describe('after an error', () => {
+  beforeEach(async () => {
+    await renderScreen(PlaygroundScreen, { params: { code: 'print(1 / 0)' } });
+    await pressButton('Run');
+  });
+
+  it('shows the hint before the traceback', () => {
+    const [firstHeading] = screen.getAllByRole('heading', { name: /^(Output|What went wrong)$/ });
+
+    expect(firstHeading).toHaveTextContent('What went wrong');
+  });
+
+  it('scrolls the end of a long hint above the home indicator', async () => {
+    emitLayout(getEditor(), { y: 0, height: 700 });
+    emitLayout(screen.getByRole('button', { name: 'Run' }), { y: 400, height: 900 });
+    emitLayout(screen.getByRole('heading', { name: 'What went wrong' }), { y: 56, height: 364 });
+
+    await pressButton('Run');
+
+    expect(getScrollOffset()).toBe(166);
+  });
 });
