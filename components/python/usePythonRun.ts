@@ -20,8 +20,14 @@ export interface PythonRunController {
   /** The latest run. */
   run: PythonRun | undefined;
   isRunning: boolean;
-  /** Resolves to `undefined` when a run is in progress, or this one is cleared or cannot start. */
-  startRun: (request: RunRequest) => Promise<RunResult | undefined>;
+  /**
+   * Resolves to `undefined` when a run is in progress, or this one is cleared or cannot start.
+   * `onCleared` receives the result of a run that clearRun stopped.
+   */
+  startRun: (
+    request: RunRequest,
+    onCleared?: (result: RunResult) => void,
+  ) => Promise<RunResult | undefined>;
   /** Answers `run.inputRequest` with one line, or ends the input with `null`. */
   sendInput: (text: string | null) => void;
   stopRun: () => void;
@@ -40,7 +46,7 @@ export function usePythonRun(): PythonRunController {
   usePythonWarmUp();
 
   const startRun = useCallback(
-    async (request: RunRequest) => {
+    async (request: RunRequest, onCleared?: (result: RunResult) => void) => {
       if (sessionRef.current) return undefined;
       const session = startRunSession(pythonRunner, request, (progress) =>
         setRun({ ...progress, request, phase: 'running' }),
@@ -50,7 +56,10 @@ export function usePythonRun(): PythonRunController {
         logError('Cannot run the program', error);
         return undefined;
       });
-      if (sessionRef.current !== session) return undefined;
+      if (sessionRef.current !== session) {
+        if (result) onCleared?.(result);
+        return undefined;
+      }
       sessionRef.current = null;
       const phase = result ? 'finished' : 'startFailed';
       setRun({ ...session.getProgress(), inputRequest: undefined, request, phase, result });

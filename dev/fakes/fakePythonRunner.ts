@@ -126,7 +126,8 @@ export function createFakePythonRunner(): FakePythonRunner {
   }
 
   function startRun(run: PendingRun): void {
-    const { prompts = [] } = getStubResult(run);
+    const { prompts = [], fileChanges } = getStubResult(run);
+    if (fileChanges) run.recordEvents([{ type: 'fileWrite' }]);
     unansweredPrompts = run.getRequest().isInteractive ? [...prompts] : [];
     setState('running');
     continueRun(run);

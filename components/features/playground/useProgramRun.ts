@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
 import { createThumbnail } from '@/src/python/drawing/thumbnail';
 import type { ProgramFile } from '@/src/python/files';
@@ -10,6 +12,8 @@ import type { OpenProgram } from './useProgram';
 export interface ProgramRunController extends PythonRunController {
   /** The files that the latest run of an untouched example wrote. They are not stored. */
   exampleFiles: ProgramFile[] | undefined;
+  /** True when a new run or another program ended a run that had written files. */
+  hasClearedFileChanges: boolean;
   /** Adds the untouched example to My programs, with `exampleFiles`. */
   saveExample: () => Promise<void>;
 }
@@ -20,20 +24,29 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
   const readFiles = useReadProgramFiles();
   const { mutate: replaceFiles } = useReplaceProgramFiles();
   const { mutate: setThumbnail } = useSetThumbnail();
+  const [hasClearedFileChanges, setHasClearedFileChanges] = useState(false);
   const programId = program.value.id;
   const fileChanges = controller.run?.result?.fileChanges;
   const exampleFiles =
     !program.isEdited && fileChanges?.status === 'changed' ? fileChanges.files : undefined;
 
+  function clearRun(): void {
+    setHasClearedFileChanges(false);
+    controller.clearRun();
+  }
+
   async function startRun(request: RunRequest): Promise<RunResult | undefined> {
     const isAtPrompt = controller.run?.inputRequest !== undefined;
     // Files that are read during a run would lack its changes.
     if (controller.isRunning && !isAtPrompt) return undefined;
+    setHasClearedFileChanges(false);
     if (isAtPrompt) controller.clearRun();
     const files = await readFiles(programId);
     if (!files) return undefined;
 
-    const pendingResult = controller.startRun({ ...request, files });
+    const pendingResult = controller.startRun({ ...request, files }, (clearedResult) =>
+      setHasClearedFileChanges(clearedResult.fileChanges?.status === 'discarded'),
+    );
     if (program.isEdited && request.code !== controller.run?.request.code) {
       program.keepVersion({ kind: 'run', code: request.code });
     }
@@ -59,5 +72,5 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
     if (await program.flushSave()) replaceFiles({ programId, files: exampleFiles ?? [] });
   }
 
-  return { ...controller, startRun, exampleFiles, saveExample };
+  return { ...controller, startRun, clearRun, exampleFiles, hasClearedFileChanges, saveExample };
 }

@@ -61,6 +61,10 @@ export const playground = {
         message:
           'The program did not reach its end, so your files are as they were before this run.',
       },
+      cleared: {
+        title: 'File changes not kept',
+        message: 'The previous run did not reach its end, so its changes to files were not kept.',
+      },
       example: {
         title: 'Examples start with no files',
         message: 'Edit or save this example, and from then on its files are kept between runs.',

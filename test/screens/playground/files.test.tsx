@@ -73,3 +73,18 @@ describe("a saved program's files", () => {
     expect(listLastRequestPaths(services)).toEqual(['backup/scores.db', 'scores.txt']);
   });
 });
+
+it.each(['Run', 'Clear'])('reports the file changes that %s discards at a prompt', async (name) => {
+  const { pythonRunner } = await renderScreen(PlaygroundScreen, { params: { code: 'input()' } });
+  pythonRunner.setResult('input()', {
+    prompts: [{ text: 'Name? ' }],
+    fileChanges: { status: 'changed', files },
+  });
+  await pressButton('Run');
+  await pressButton('Back to the code');
+  await typeCode('pass');
+
+  await pressButton(name);
+
+  expect(screen.getByRole('heading', { name: 'File changes not kept' })).toBeVisible();
+});

@@ -12,15 +12,20 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ProgramRunController } from '../useProgramRun';
 import { formatFileLimits } from './formatters';
 
-type NoticeKind = 'example' | 'overLimit' | 'discarded';
+type NoticeKind = 'example' | 'overLimit' | 'discarded' | 'cleared';
 
-function getNoticeKind({ run, exampleFiles }: ProgramRunController): NoticeKind | undefined {
+function getNoticeKind({
+  run,
+  exampleFiles,
+  hasClearedFileChanges,
+}: ProgramRunController): NoticeKind | undefined {
   if (exampleFiles) return 'example';
   const status = run?.result?.fileChanges?.status;
-  return status === 'overLimit' || status === 'discarded' ? status : undefined;
+  if (status === 'overLimit' || status === 'discarded') return status;
+  return hasClearedFileChanges ? 'cleared' : undefined;
 }
 
-/** Renders nothing unless the latest run wrote files that were not stored. */
+/** Renders nothing unless the latest run, or one that was cleared, wrote files that were not stored. */
 export function FileNotice({ runController }: { runController: ProgramRunController }): ReactNode {
   const { t } = useTranslation();
   const kind = getNoticeKind(runController);
