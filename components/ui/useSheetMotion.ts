@@ -75,7 +75,8 @@ export function useSheetMotion(onClosed: () => void): SheetMotion {
     });
 
   const sheetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: hiddenFraction.get() * sheetHeight.get() }],
+    // The easing is negative in a frame whose timestamp precedes the start of the animation.
+    transform: [{ translateY: Math.max(0, hiddenFraction.get()) * sheetHeight.get() }],
   }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - hiddenFraction.get() }));
 

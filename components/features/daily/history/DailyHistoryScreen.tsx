@@ -41,7 +41,7 @@ function MonthlyHistory({ status: { streaks, today } }: { status: DailyStatus })
   const months = useMemo(() => listHistoryMonths(periods), [periods]);
   const query = useMonthEntries(months.includes(requestedMonth) ? requestedMonth : currentMonth);
   return (
-    <QueryBoundary query={query} skeleton={<ListSkeleton headerHeight={320} rowHeight={86} />}>
+    <QueryBoundary query={query} skeleton={<ListSkeleton headerHeight={316} rowHeight={107} />}>
       {(monthEntries) => (
         <HistoryMonthList
           month={monthEntries.month}

@@ -45,7 +45,7 @@ function FilteredHistory({ attemptedTests }: { attemptedTests: Test[] }): ReactN
       <QueryBoundary
         query={query}
         skeleton={
-          <ListSkeleton hasLabel isGrouped headerHeight={256} rowHeight={44} tileWidth={60} />
+          <ListSkeleton hasLabel isGrouped headerHeight={242} rowHeight={44} tileWidth={60} />
         }
       >
         {(history) => (
