@@ -1,4 +1,5 @@
 /** Types of the bundle's graded programs. `docs/exercise-format.md` describes the source format. */
+import type { ExpectedDrawing } from './drawingTypes';
 
 /** A case with a `description` reads the program's syntax. Any other runs the program. */
 export interface ExerciseCase {
@@ -17,6 +18,8 @@ export interface ExerciseCase {
   expectedValue?: string;
   /** Name of the exception class that testCode raises. */
   expectedError?: string;
+  /** What testCode draws or, without testCode, what the program draws. */
+  expectedDrawing?: ExpectedDrawing;
   /** Inline Markdown that states requiresAnyOf and forbids to the learner. */
   description?: string;
   /** Feature names, such as `recursion`, `for` and `sorted()`. The program must use at least one. */

@@ -1,5 +1,6 @@
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
 
+import type { DrawingDifference } from './drawing/comparison/types';
 import type { DrawingCommand } from './drawing/types';
 import type { FileChanges, ProgramFile } from './files';
 import type { TextStyle } from './terminal/textStyle';
@@ -106,6 +107,8 @@ export interface CaseResult {
   iterationCount?: number;
   /** Present if the case used a turtle. */
   drawing?: DrawingCommand[];
+  /** Present if the case ended without an error, and did not draw its expectedDrawing. */
+  drawingDifference?: DrawingDifference;
 }
 
 export interface RunResult {

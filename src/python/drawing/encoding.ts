@@ -1,12 +1,12 @@
 /**
- * The compact text in which the bundle holds a target. Each row has a kind, a colour, a diameter and
- * points: `line #000000 0 0,0 150,0 28.7,88.2`. Connected lines of one colour share a row.
+ * The compact text in which the bundle holds a target. Each row has a kind, a colour, a width and
+ * points: `line #000000 1 0,0 150,0 28.7,88.2`. Connected lines of one colour share a row.
  */
 import { isSamePoint } from './elements';
 import { createFigure, type Shape } from './shapes';
 import type { DrawingCommand, Point } from './types';
 
-const PEN_WIDTH = 2;
+const MIN_PEN_WIDTH = 2;
 
 function joinLines(shapes: Shape[]): Shape[] {
   const rows: Shape[] = [];
@@ -33,23 +33,24 @@ function parsePoint(text: string): Point {
 
 export function encodeDrawing(commands: DrawingCommand[]): string {
   return joinLines(createFigure(commands).shapes)
-    .map(({ kind, color, diameter, points }) =>
-      [kind, color, diameter, ...points.map(formatPoint)].join(' '),
+    .map(({ kind, color, width, points }) =>
+      [kind, color, width, ...points.map(formatPoint)].join(' '),
     )
     .join('\n');
 }
 
 function decodeRow(row: string, markCount: number): DrawingCommand[] {
-  const [kind, color = null, diameter, ...pointTexts] = row.split(' ');
+  const [kind, color = null, widthText, ...pointTexts] = row.split(' ');
+  const width = Number(widthText);
   const points = pointTexts.map(parsePoint);
-  if (kind === 'dot') return points.map(([x, y]) => ['dot', x, y, color, Number(diameter)]);
+  if (kind === 'dot') return points.map(([x, y]) => ['dot', x, y, color, width]);
   if (kind === 'fill') {
     return [['polygon', { points, fill: color, stroke: null, width: 0 }, markCount]];
   }
   // As with `circle`, the rotation changes at each chord of a curve.
   const turn = kind === 'curve' ? 1 : 0;
   return [
-    ['pen', 0, color, null, PEN_WIDTH],
+    ['pen', 0, color, null, Math.max(width, MIN_PEN_WIDTH)],
     ...points.map(([x, y], index): DrawingCommand => [
       index === 0 ? 'move' : 'line',
       0,

@@ -12,11 +12,11 @@ export interface Shape {
   color: string;
   /** For a dot, its centre. */
   points: [Point, ...Point[]];
-  /** 0 except for a dot. */
-  diameter: number;
+  /** The diameter of a dot, or the pen width of a stroke, which is only displayed. */
+  width: number;
 }
 
-/** A finished drawing without its turtles, stamps, labels and pen widths. */
+/** A finished drawing without its turtles, stamps and labels. */
 export interface Figure {
   background: string;
   /** From the bottom up. */
@@ -42,15 +42,15 @@ function convertMark(mark: Mark, commands: DrawingCommand[]): Shape | undefined 
     const [first, ...rest] = mark.points;
     const isStamp = mark.width > 0 || mark.stroke !== null;
     if (isStamp || !mark.fill || !first) return undefined;
-    return { kind: 'fill', color: mark.fill, points: [first, ...rest], diameter: 0 };
+    return { kind: 'fill', color: mark.fill, points: [first, ...rest], width: 0 };
   }
   const { start, end, stroke: color, width, shownAt } = mark;
   const command = commands[shownAt - 1];
   if (!color) return undefined;
-  if (command?.[0] === 'dot') return { kind: 'dot', color, points: [start], diameter: width };
+  if (command?.[0] === 'dot') return { kind: 'dot', color, points: [start], width };
   if (isSamePoint(start, end)) return undefined;
   const kind = isChord(command, commands[shownAt - 2]) ? 'curve' : 'line';
-  return { kind, color, points: [start, end], diameter: 0 };
+  return { kind, color, points: [start, end], width };
 }
 
 function measureLastAngle({ points }: Shape): number {

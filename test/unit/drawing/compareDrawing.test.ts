@@ -181,6 +181,12 @@ describe('fills', () => {
     });
   });
 
+  it('rejects a fill with 10,000 edges', async () => {
+    const code = 'begin_fill()\nfor n in range(10_000): forward(n / 20); left(179.3)\nend_fill()';
+
+    expect(await findDifference(FLAG, code, ['fills'])).toMatchObject({ kind: 'fills' });
+  });
+
   it('rejects outlines without their fills', async () => {
     expect(await findDifference(FLAG, `begin_fill = pendown; ${FLAG}`, ['fills'])).toEqual({
       kind: 'fills',

@@ -78,7 +78,7 @@ export function compareDrawing(
   const strokeOptions = { comparesColors: aspects.includes('lineColors') };
   const fillOptions = { comparesColors: aspects.includes('fillColors') };
   const isMatch = (alignment: Alignment): boolean =>
-    isExactMatch(strokes, alignment, strokeOptions) && isExactMatch(fills, alignment, fillOptions);
+    isExactMatch(fills, alignment, fillOptions) && isExactMatch(strokes, alignment, strokeOptions);
 
   const translations = listTranslations(actual, expected);
   if (translations.some(isMatch)) return undefined;

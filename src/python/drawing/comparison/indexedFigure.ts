@@ -32,11 +32,11 @@ export interface IndexedFigure {
   findFillAt: (point: Point) => IndexedShape | undefined;
 }
 
-function listOutlinePoints({ kind, points, diameter }: Shape): Point[] {
+function listOutlinePoints({ kind, points, width }: Shape): Point[] {
   if (kind === 'fill') return [...points, points[0]];
   if (kind !== 'dot') return points;
   const [[x, y]] = points;
-  const radius = diameter / 2;
+  const radius = width / 2;
   const edgeCount = Math.max(
     MIN_DOT_EDGE_COUNT,
     Math.ceil(DOT_EDGE_COUNT_FACTOR * Math.sqrt(Math.min(radius, MAX_EXACT_DOT_RADIUS))),

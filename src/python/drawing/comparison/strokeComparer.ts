@@ -11,6 +11,11 @@ const RETRACE_TOLERANCE = 0.2;
 /** Bounds the work for an edge that is far longer than any target. */
 const MAX_EDGE_SAMPLE_COUNT = 1_000;
 
+interface StrokeEdge {
+  stroke: IndexedShape;
+  edge: Segment;
+}
+
 function sampleEdge(edge: Segment): Point[] {
   return sampleSegment(edge, Math.max(TOLERANCE, measureDistance(...edge) / MAX_EDGE_SAMPLE_COUNT));
 }
@@ -21,14 +26,18 @@ function isRetraced(figure: IndexedFigure, stroke: IndexedShape, point: Point): 
   return figure.findShapeNear(point, RETRACE_TOLERANCE, isEarlierStroke) !== undefined;
 }
 
-/** Lists an edge that a loop draws many times only once. */
-function listUniqueEdges(strokes: IndexedShape[]): { stroke: IndexedShape; edge: Segment }[] {
-  const entries = new Map<string, { stroke: IndexedShape; edge: Segment }>();
+/** Leaves out repeated edges, and the outline of a fill in its own colour, which is invisible. */
+function listStrokeEdges({ strokes, fills }: IndexedFigure): StrokeEdge[] {
+  const getKey = ({ color }: IndexedShape, edge: Segment): string => `${color} ${edge.join()}`;
+  const entries = new Map<string, StrokeEdge>();
   for (const stroke of strokes) {
     for (const edge of stroke.edges) {
-      const key = stroke.color + edge.join();
+      const key = getKey(stroke, edge);
       if (!entries.has(key)) entries.set(key, { stroke, edge });
     }
+  }
+  for (const fill of fills.filter(({ kind }) => kind === 'fill')) {
+    for (const edge of fill.edges) entries.delete(getKey(fill, edge));
   }
   return [...entries.values()];
 }
@@ -38,7 +47,7 @@ export function createStrokeComparer(
   actual: IndexedFigure,
   expected: IndexedFigure,
 ): ShapeComparer {
-  const actualEdges = listUniqueEdges(actual.strokes);
+  const actualEdges = listStrokeEdges(actual);
   const findActualStroke = (point: Point, alignment: Alignment): IndexedShape | undefined =>
     actual.findShapeNear(alignment.mapToActual(point), TOLERANCE, isStroke);
 
