@@ -5,6 +5,7 @@ import { buildBrandImages } from './assets/buildBrandImages';
 import { buildMigrations } from './assets/buildMigrations';
 import { runStepIfStale, type BuildStep } from './assets/runStepIfStale';
 import { buildContent } from './content/buildContent';
+import { TARGET_INPUT_PATHS } from './content/python/targetDrawings';
 import { buildEditorPage } from './editor/buildEditorPage';
 import { buildLicenses } from './licenses/buildLicenses';
 import { buildRunnerPage } from './runner/buildRunnerPage';
@@ -46,7 +47,7 @@ const STEPS: BuildStep[] = [
   },
   {
     name: 'content',
-    inputPaths: ['content', 'scripts/content', 'src/content', 'src/theme'],
+    inputPaths: ['content', 'scripts/content', 'src/content', 'src/theme', ...TARGET_INPUT_PATHS],
     buildOutput: buildContent,
   },
 ];

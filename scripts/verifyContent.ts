@@ -12,6 +12,7 @@ import { scoreMostSimilarOption } from '@/scripts/content/checks/optionSimilarit
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { formatProblem, type Problem } from '@/scripts/content/problems';
 import { createInterpreter } from '@/scripts/content/python/interpreter';
+import { fillTargetDrawings } from '@/scripts/content/python/targetDrawings';
 import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
 import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
@@ -64,6 +65,7 @@ async function verifyContent(): Promise<void> {
     .map(createInterpreter)
     .map((interpreter) => ({ interpreter, source: course }));
 
+  if (runners[0]) problems.push(...(await fillTargetDrawings(source.exercises, runners[0])));
   const results = problems.map((problem) => [problem]);
   if (!flags['only-mutants']) {
     results.push(...checkUniqueness(source, course), ...(await verifyRecords(source, contexts)));

@@ -1,4 +1,6 @@
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { compareDrawing } from '@/src/python/drawing/comparison/compareDrawing';
+import type { DrawingCommand } from '@/src/python/drawing/types';
 import { hasTimedOut } from '@/src/python/grading';
 import type { CaseResult, CaseRun } from '@/src/python/types';
 
@@ -9,6 +11,17 @@ export interface HarnessCaseResult extends CaseResult {
 
 /** Runs one case on a restored interpreter. Returns `undefined` after a crash. */
 type RunCase = (caseRun: CaseRun) => HarnessCaseResult | undefined;
+
+/** Fails `result` unless `drawing` is the expectedDrawing of its case, if that has one. */
+export function gradeDrawing(
+  { expectedDrawing }: ExerciseCase,
+  result: HarnessCaseResult,
+  drawing: DrawingCommand[],
+): HarnessCaseResult {
+  if (!expectedDrawing || result.error || result.missingVariable) return result;
+  const drawingDifference = compareDrawing(drawing, expectedDrawing);
+  return drawingDifference ? { ...result, passed: false, drawingDifference } : result;
+}
 
 /** Runs the whole program first, because a top-level call can also be setup that the check needs. */
 function gradeCase(exerciseCase: ExerciseCase, runCase: RunCase): CaseResult | undefined {

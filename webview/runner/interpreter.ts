@@ -11,7 +11,7 @@ import { createCrashReport } from './crashReport';
 import { createExecution, type Execution } from './execution/execution';
 import { InputRequiredError } from './execution/inputReader';
 import { parseLimitedJson } from './execution/outputLimiter';
-import { gradeCases, type HarnessCaseResult } from './gradeCases';
+import { gradeCases, gradeDrawing, type HarnessCaseResult } from './gradeCases';
 import { loadHarness } from './harnessHost';
 import { collectFileChanges, loadFiles, watchFileWrites, WORKING_DIRECTORY } from './programFiles';
 import { snapshotFileSystem } from './pyodide/fileSystemSnapshot';
@@ -46,6 +46,8 @@ export async function startInterpreter(
   let requestJson: string;
   let end: ExecutionEnd;
   let caseResult: HarnessCaseResult | undefined;
+  /** What the case in progress has drawn. Absent unless it has an expectedDrawing. */
+  let caseDrawing: DrawingCommand[] | undefined;
   let needsRestore = false;
   /** The initial files of an execution that reports its changes to them. */
   let trackedFiles: ProgramFile[] | undefined;
@@ -83,9 +85,9 @@ export async function startInterpreter(
     report_listing: (code) => execution?.reporter.reportEvent({ type: 'listing', code }),
     report_step: (json) =>
       execution?.reporter.reportEvent({ type: 'step', step: JSON.parse(json) as EncodedStep }),
-    report_drawing: (json) => execution?.reporter.writeDrawing(JSON.parse(json) as DrawingCommand),
+    report_drawing: (json) => reportDrawing(JSON.parse(json) as DrawingCommand),
     report_flat_drawing: (...values) =>
-      execution?.reporter.writeDrawing(values.map((value) => value ?? null) as DrawingCommand),
+      reportDrawing(values.map((value) => value ?? null) as DrawingCommand),
     report_failure: (exceptionName) => reportCrash(exceptionName, ''),
     print_error: (text) => execution?.reporter.writeFinalError(text),
     flush_output: () => execution?.reporter.flushEvents(),
@@ -100,6 +102,11 @@ export async function startInterpreter(
     restoreFileSystem();
     restoreMemory();
     needsRestore = false;
+  }
+
+  function reportDrawing(command: DrawingCommand): void {
+    caseDrawing?.push(command);
+    execution?.reporter.writeDrawing(command);
   }
 
   function reportCrash(cause: unknown, crashDump: string): void {
@@ -117,6 +124,7 @@ export async function startInterpreter(
     const stdin = exerciseCase ? (exerciseCase.stdin ?? '') : request.stdin;
     execution = createExecution({ ...request, stdin }, postMessage);
     caseResult = undefined;
+    caseDrawing = exerciseCase?.expectedDrawing && [];
     needsRestore = true;
     loadFiles(pyodide, files ?? []);
     trackedFiles = maxStepCount === undefined ? files : undefined;
@@ -142,7 +150,7 @@ export async function startInterpreter(
       postMessage({ type: 'events', events: [{ type: 'caseStart' }] });
       restoreInterpreter();
       executeProgram({ code, stdin: '', maxIterationCount }, caseRun);
-      return caseResult;
+      return caseResult && gradeDrawing(caseRun.exerciseCase, caseResult, caseDrawing ?? []);
     }
     end = { outcome: { status: 'ok' } };
     gradeCases(cases, runCase, (result) =>

@@ -11,7 +11,7 @@ export function convertExercises({ exercises, lessons }: ContentSource): Exercis
     .map((exercise) => omitFields(exercise, ['location', 'equivalentMutants']));
   const challenges = exercises
     .filter((exercise) => exercise.kind !== 'lesson')
-    .map((challenge) => omitFields(challenge, ['location', 'equivalentMutants']))
+    .map((challenge) => omitFields(challenge, ['location', 'previews', 'equivalentMutants']))
     .sort(
       (first, second) =>
         lessonIds.indexOf(first.lessonId) - lessonIds.indexOf(second.lessonId) ||

@@ -1,5 +1,6 @@
 import { checkCases } from '@/scripts/content/checks/checkCases';
 import { checkGrading } from '@/scripts/content/checks/checkGrading';
+import { checkPreviews } from '@/scripts/content/checks/checkLesson';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { countSentences } from '@/scripts/content/checks/prose';
 import { checkTeachingOrder, type CheckContext } from '@/scripts/content/checks/teachingOrder';
@@ -23,7 +24,7 @@ const STARTER_RULES = {
   write: EMPTY_STARTER,
   build: EMPTY_STARTER,
   debug: { pattern: /\S/, expected: 'a program' },
-  drawing: { pattern: /^((import|from) .*)?$/, expected: 'no code or one import line' },
+  drawing: { pattern: /^from turtle import \*/, expected: 'the import of turtle' },
 };
 
 function listNonBlankLines(code: string): string[] {
@@ -48,6 +49,8 @@ function checkChallenge({
   estMinutes,
   starterCode,
   solutionCode,
+  previews,
+  task,
 }: SourceChallenge): Violation[] {
   const { pattern, expected } = STARTER_RULES[kind];
   const lineCount = listNonBlankLines(solutionCode).length;
@@ -58,6 +61,7 @@ function checkChallenge({
       'starterCode',
       `Expected ${expected} for kind "${kind}"`,
     ),
+    ...checkPreviews(previews, task),
     ...checkRange(lineCount, [kind === 'build' ? 15 : 1, 40], 'solutionCode', 'non-blank lines'),
   ];
 }
@@ -82,10 +86,22 @@ function checkProse(exercise: SourceExercise): Violation[] {
   ];
 }
 
+/** Returns a context in which the lesson of a challenge also has the challenge's previews. */
+function addPreviews(exercise: SourceExercise, context: CheckContext): CheckContext {
+  if (exercise.kind === 'lesson') return context;
+  const lessons = context.source.lessons.map((lesson) =>
+    lesson.id === exercise.lessonId
+      ? { ...lesson, previews: { ...lesson.previews, ...exercise.previews } }
+      : lesson,
+  );
+  return { ...context, source: { ...context.source, lessons } };
+}
+
 export async function checkExercise(
   exercise: SourceExercise,
-  context: CheckContext,
+  courseContext: CheckContext,
 ): Promise<Violation[]> {
+  const context = addPreviews(exercise, courseContext);
   const { starterCode, solutionCode, lessonId } = exercise;
   return [
     ...(exercise.kind === 'lesson' ? checkLessonExercise(exercise) : checkChallenge(exercise)),

@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from itertools import accumulate, pairwise
 from typing import cast
 
-from unobservable_nodes import find_unobservable_nodes
+from unobservable_nodes import find_unobservable_nodes, get_function_name
 
 # A start offset and an end offset in UTF-8 bytes, and the replacement.
 type Edit = tuple[int, int, str]
@@ -40,11 +40,16 @@ OPERATORS: dict[type[ast.AST], tuple[str, str]] = {
 OPENING_QUOTE_PATTERN = re.compile(r"""[rRuU]?("{3}|'{3}|"|')""")
 FIRST_CHARACTER_PATTERN = re.compile(r"^(\\.|.)?")
 
+# A drawing passes within rounding error, so its lengths need a larger change.
+DRAWING_STEP = 10
+POSITION_FUNCTIONS = {"goto", "teleport"}
+
 
 class Mutator:
     def __init__(self, code: str, starter_code: str) -> None:
         self.source = code.encode()
         self.module = ast.parse(code)
+        self.is_drawing = starter_code.startswith("from turtle import")
         self.skipped_nodes = find_unobservable_nodes(self.module, starter_code)
         line_lengths = map(len, self.source.splitlines(keepends=True))
         self.line_offsets = [0, *accumulate(line_lengths)]
@@ -101,6 +106,14 @@ class Mutator:
             start = self.source.index(symbol.encode(), *gap)
             yield start, start + len(symbol), new_symbol
 
+    def get_step(self, number: float, parent: ast.AST) -> int:
+        is_coordinate = (
+            isinstance(parent, ast.Call)
+            and get_function_name(parent) in POSITION_FUNCTIONS
+        )
+        is_length = is_coordinate or number >= DRAWING_STEP
+        return DRAWING_STEP if self.is_drawing and is_length else 1
+
     def mutate_constant(
         self, node: ast.Constant, parent: ast.AST
     ) -> Iterator[str]:
@@ -108,10 +121,11 @@ class Mutator:
             case bool(value):
                 yield str(not value)
             case int(number) | float(number):
-                yield str(number + 1)
+                step = self.get_step(number, parent)
+                yield str(number + step)
                 # An initial value of -1 usually works as well as 0.
                 if number != 0 or isinstance(parent, ast.Compare):
-                    yield str(round(number - 1, 9))
+                    yield str(round(number - step, 9))
             case str(text):
                 start, end = self.get_span(node)
                 literal = self.source[start:end].decode()

@@ -6,13 +6,14 @@ from collections.abc import Iterator
 # Their arguments are prompts or durations.
 FREE_ARGUMENT_FUNCTIONS = {"input", "getpass", "sleep"}
 
-# They change neither the output nor the finished drawing.
+# They change neither the output nor what a drawing case compares.
 NEUTRAL_FUNCTIONS = {
     "close",
     "done",
     "exitonclick",
     "hideturtle",
     "mainloop",
+    "pensize",
     "sleep",
     "speed",
 }

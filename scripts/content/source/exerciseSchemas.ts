@@ -1,12 +1,12 @@
 /** Schemas of the source files that `docs/exercise-format.md` describes. */
 import { z } from 'zod';
 
-import { code, literal, slug, text } from '@/scripts/content/source/schemas';
+import { code, frontMatterSchema, literal, slug, text } from '@/scripts/content/source/schemas';
 
 export const CHALLENGE_KINDS = ['write', 'debug', 'build', 'drawing'] as const;
 export const CHALLENGE_DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 
-const EXPECTATION_FIELDS = ['expectedOutput', 'expectedValue', 'expectedError'];
+const EXPECTATION_FIELDS = ['expectedOutput', 'expectedValue', 'expectedError', 'expectedDrawing'];
 const FEATURE_FIELDS = ['requiresAnyOf', 'forbids'];
 const CONSTRUCT_FIELDS = ['description', ...FEATURE_FIELDS];
 
@@ -16,6 +16,18 @@ const expression = text.regex(/^.*$/, 'Expected an expression on one line');
 function hasAnyField(entry: object, fields: string[]): boolean {
   return fields.some((field) => field in entry);
 }
+
+const drawingSchema = z
+  .strictObject({
+    altText: text,
+    aspects: z.array(z.enum(['lineColors', 'fills', 'fillColors'])).optional(),
+  })
+  .refine(
+    ({ aspects = [] }) => aspects.includes('fills') || !aspects.includes('fillColors'),
+    'The aspect fillColors needs fills',
+  )
+  // `fillTargetDrawings` sets it.
+  .transform((drawing) => ({ ...drawing, encodedDrawing: '' }));
 
 const caseSchema = z
   .strictObject({
@@ -27,6 +39,7 @@ const caseSchema = z
     expectedOutput: literal.optional(),
     expectedValue: text.optional(),
     expectedError: text.optional(),
+    expectedDrawing: drawingSchema.optional(),
     description: text.optional(),
     requiresAnyOf: z.array(text).min(1).optional(),
     forbids: z.array(text).min(1).optional(),
@@ -74,6 +87,7 @@ export const challengeSchema = z.strictObject({
   kind: z.enum(CHALLENGE_KINDS),
   difficulty: z.enum(CHALLENGE_DIFFICULTIES),
   lessonId: slug,
+  previews: frontMatterSchema.shape.previews,
   isClassic: z.boolean().default(false),
   starterCode: literal.default(''),
 });

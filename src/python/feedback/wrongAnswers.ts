@@ -3,6 +3,7 @@ import { isConstructCase } from '@/src/content/exercises';
 import type { Exercise, ExerciseCase, WrongAnswer } from '@/src/content/exerciseTypes';
 import { normalizeOutput } from '@/src/content/normalizeOutput';
 
+import { createFigure } from '../drawing/shapes';
 import { findFirstFailure, hasTimedOut } from '../grading';
 import { MAX_ITERATION_COUNT } from '../limits';
 import type { CaseResult, PythonError, RunRequest, RunResult } from '../types';
@@ -36,13 +37,23 @@ function getComparedOutput(exerciseCase: ExerciseCase, result: CaseResult): stri
 /** Returns a string that is equal for two results with the same behaviour. */
 function getBehaviorKey(exerciseCase: ExerciseCase, result: CaseResult | undefined): string {
   if (!result || result.passed) return String(result?.passed);
-  const { error, actualValue, missingVariable } = result;
+  const { error, actualValue, missingVariable, drawingDifference } = result;
   return JSON.stringify([
     getComparedOutput(exerciseCase, result),
     actualValue && normalizeValue(actualValue),
     error && normalizeError(error),
     missingVariable,
+    drawingDifference,
   ]).replace(/ at 0x[0-9a-f]+/g, '');
+}
+
+/** Many pictures have the same drawingDifference, and their vertices tell them apart. */
+function getDrawingKey(result: CaseResult | undefined): string {
+  if (!result?.drawingDifference) return '';
+  const vertices = createFigure(result.drawing ?? []).shapes.flatMap(({ kind, points, width }) =>
+    points.map((point) => [kind, ...point.map(Math.round), kind === 'dot' && width].join()),
+  );
+  return [...new Set(vertices)].sort().join(' ');
 }
 
 /** Compares every case that runs the program and, if all of those pass, the construct cases. */
@@ -57,7 +68,8 @@ export function hasSameResults(
   return cases.every(
     (entry, index) =>
       (hasFailedRun && isConstructCase(entry)) ||
-      getBehaviorKey(entry, results[index]) === getBehaviorKey(entry, otherResults[index]),
+      (getBehaviorKey(entry, results[index]) === getBehaviorKey(entry, otherResults[index]) &&
+        getDrawingKey(results[index]) === getDrawingKey(otherResults[index])),
   );
 }
 

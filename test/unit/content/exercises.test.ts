@@ -57,11 +57,11 @@ describe('checkExercise', () => {
       { cases: [{ description: 'No loop', forbids: ['loop'] }] },
     ],
     ['cases[0].testCode: Uses "len()"', { cases: [{ testCode: 'len("")', expectedValue: '0' }] }],
+    ['previews.import: The prose', { kind: 'debug', previews: { import: 'It loads a module.' } }],
     ['80 characters in the first paragraph', { task: 'Count. '.repeat(12) }],
   ])('reports "%s"', async (expected, overrides) => {
-    expect(formatViolations(await checkExercise({ ...EXERCISE, ...overrides }, context))).toContain(
-      expected,
-    );
+    const exercise = { ...EXERCISE, previews: {}, ...overrides };
+    expect(formatViolations(await checkExercise(exercise, context))).toContain(expected);
   });
 });
 

@@ -116,6 +116,11 @@ def _run_top_level(program: CaseProgram) -> CaseResult | None:
 
 def _run_test_code(case: ExerciseCase) -> CaseResult:
     """Check the expectedValue and expectedError of `case`."""
+    if "expectedDrawing" in case and "testCode" in case:
+        # Imported here, so that other programs load no turtle code.
+        from .turtle.case_canvas import clear_canvas
+
+        clear_canvas()
     result = _create_result(passed="expectedError" not in case)
     try:
         value = _evaluate_statements(case.get("testCode", ""))

@@ -10,6 +10,7 @@ class ExerciseCase(TypedDict, total=False):
     expectedOutput: str
     expectedValue: str
     expectedError: str
+    expectedDrawing: object
     description: str
     requiresAnyOf: list[str]
     forbids: list[str]

@@ -17,13 +17,15 @@ export function interpolatePoint([start, end]: Segment, fraction: number): Point
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
-export function measureDistanceToSegment(point: Point, segment: Segment): number {
-  const [start, end] = segment;
-  const dx = end[0] - start[0];
-  const dy = end[1] - start[1];
-  const dotProduct = (point[0] - start[0]) * dx + (point[1] - start[1]) * dy;
+export function isNearSegment(point: Point, segment: Segment, radius: number): boolean {
+  const start = segment[0];
+  const dx = segment[1][0] - start[0];
+  const dy = segment[1][1] - start[1];
+  const x = point[0] - start[0];
+  const y = point[1] - start[1];
+  const dotProduct = x * dx + y * dy;
   const fraction = dotProduct > 0 ? Math.min(1, dotProduct / (dx * dx + dy * dy)) : 0;
-  return measureDistance(point, interpolatePoint(segment, fraction));
+  return (x - dx * fraction) ** 2 + (y - dy * fraction) ** 2 <= radius ** 2;
 }
 
 /** Returns points at most `spacing` apart along `segment`, both ends included. */

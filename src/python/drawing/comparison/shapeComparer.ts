@@ -45,5 +45,5 @@ export function isExactMatch(
   { comparesColors = false } = {},
 ): boolean {
   const isMatched = createShapePredicate(comparer, alignment, comparesColors);
-  return comparer.samplesByShape.every(isMatched) && !comparer.findExtraShape(alignment);
+  return !comparer.findExtraShape(alignment) && comparer.samplesByShape.every(isMatched);
 }

@@ -1,6 +1,5 @@
 import { isStroke } from '../shapes';
 import type { Point } from '../types';
-import type { Alignment } from './alignments';
 import { measureDistance, sampleSegment, type Segment, TOLERANCE } from './geometry';
 import { type IndexedFigure, type IndexedShape, isStrokeVisibleAt } from './indexedFigure';
 import type { ShapeComparer } from './shapeComparer';
@@ -26,6 +25,17 @@ function isRetraced(figure: IndexedFigure, stroke: IndexedShape, point: Point): 
   return figure.findShapeNear(point, RETRACE_TOLERANCE, isEarlierStroke) !== undefined;
 }
 
+function findTopStroke(figure: IndexedFigure, point: Point): IndexedShape | undefined {
+  let topStroke: IndexedShape | undefined;
+  const isAboveTop = (shape: IndexedShape): boolean =>
+    isStroke(shape) && shape.zIndex > (topStroke?.zIndex ?? -1);
+  for (;;) {
+    const stroke = figure.findShapeNear(point, TOLERANCE, isAboveTop);
+    if (!stroke) return topStroke;
+    topStroke = stroke;
+  }
+}
+
 /** Leaves out repeated edges, and the outline of a fill in its own colour, which is invisible. */
 function listStrokeEdges({ strokes, fills }: IndexedFigure): StrokeEdge[] {
   const getKey = ({ color }: IndexedShape, edge: Segment): string => `${color} ${edge.join()}`;
@@ -48,9 +58,6 @@ export function createStrokeComparer(
   expected: IndexedFigure,
 ): ShapeComparer {
   const actualEdges = listStrokeEdges(actual);
-  const findActualStroke = (point: Point, alignment: Alignment): IndexedShape | undefined =>
-    actual.findShapeNear(alignment.mapToActual(point), TOLERANCE, isStroke);
-
   return {
     samplesByShape: expected.strokes.flatMap((stroke) => {
       const samples = stroke.edges
@@ -58,9 +65,10 @@ export function createStrokeComparer(
         .filter((point) => isStrokeVisibleAt(expected, stroke, point));
       return samples.every((point) => isRetraced(expected, stroke, point)) ? [] : [samples];
     }),
-    isDrawnAt: (point, alignment) => findActualStroke(point, alignment) !== undefined,
-    hasExpectedColorAt: (point, alignment) => {
-      const color = findActualStroke(point, alignment)?.color;
+    isDrawnAt: (point, { mapToActual }) =>
+      actual.findShapeNear(mapToActual(point), TOLERANCE, isStroke) !== undefined,
+    hasExpectedColorAt: (point, { mapToActual }) => {
+      const color = findTopStroke(actual, mapToActual(point))?.color;
       // Where strokes meet, either one may be on top.
       const hasColor = (shape: IndexedShape): boolean => shape.color === color;
       return expected.findShapeNear(point, 2 * TOLERANCE, hasColor) !== undefined;
