@@ -9,7 +9,15 @@ export const REFERENCE_STATES: AppStates = {
   'reference-guides': { route: referenceRoute, steps: ['Guides'] },
   'reference-glossary': { route: referenceRoute, steps: ['Glossary'] },
   'cheat-sheet': { route: sheetRoute, steps: ['Add and remove'] },
-  'cheat-sheet-traps': { route: sheetRoute, steps: ['Copy', 'Next: Loop', 'Next: Split and join'] },
+  'cheat-sheet-traps': {
+    route: { name: 'CheatSheet', params: { moduleId: 'lists', rowId: 'split' } },
+    steps: [/into a list of words/],
+  },
+  'cheat-sheet-largest-font': {
+    scenario: 'largestCodeFont',
+    route: { name: 'CheatSheet', params: { moduleId: 'lists', rowId: 'zip' } },
+    expectedText: 'Lesson:',
+  },
   'cheat-sheet-marked-row': {
     route: { name: 'CheatSheet', params: { moduleId: 'lists', rowId: 'update-each' } },
     expectedText: 'Lesson:',

@@ -11,6 +11,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { GuideRow } from './guide/GuideRow';
 import { CheatSheetList } from './sheet/CheatSheetList';
@@ -38,6 +39,7 @@ function GuideList(): ReactNode {
 export function ReferenceScreen(): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('sheets');
+  const labelsKey = useIsCompactWidth() ? 'reference.compactTabs' : 'reference.tabs';
   return (
     <Screen>
       <StackHeader title={t('reference.title')}>
@@ -46,7 +48,7 @@ export function ReferenceScreen(): ReactNode {
       <Column className="pb-2 pt-1">
         <SegmentedControl
           label={t('reference.title')}
-          segments={TABS.map((value) => ({ value, label: t(`reference.tabs.${value}`) }))}
+          segments={TABS.map((value) => ({ value, label: t(`${labelsKey}.${value}`) }))}
           value={tab}
           onChange={setTab}
         />

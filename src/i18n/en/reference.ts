@@ -1,6 +1,7 @@
 export const reference = {
   title: 'Reference',
   tabs: { sheets: 'Cheat sheets', guides: 'Guides', glossary: 'Glossary' },
+  compactTabs: { sheets: 'Sheets', guides: 'Guides', glossary: 'Glossary' },
   sheet: {
     overline: 'Cheat sheet',
     module: 'Module {{order}}',
