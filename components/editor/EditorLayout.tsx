@@ -22,8 +22,8 @@ interface EditorLayoutProps {
   header: ReactNode;
   footer?: ReactNode;
   /** While the editor is expanded, these two replace `header` and `footer`. */
-  title: string;
-  runButton: ReactNode;
+  title?: string;
+  actions: ReactNode;
   children: ReactNode;
 }
 
@@ -37,7 +37,7 @@ export function EditorLayout({
   header,
   footer,
   title,
-  runButton,
+  actions,
   children,
 }: EditorLayoutProps): ReactNode {
   const { activeField, isExpanded, canFitBars, keyboardHeight, stopTyping } = session;
@@ -60,16 +60,18 @@ export function EditorLayout({
       {isExpanded && canFitBars && (
         <HeaderBar>
           <IconButton icon={ChevronDown} label={t('editor.hideKeyboard')} onPress={stopTyping} />
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            isScaleLimited
-            className="flex-1"
-          >
-            {title}
-          </Text>
-          {runButton}
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              isScaleLimited
+              className="flex-1"
+            >
+              {title}
+            </Text>
+          )}
+          {actions}
         </HeaderBar>
       )}
       <ScreenScrollView

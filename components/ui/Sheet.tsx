@@ -111,9 +111,15 @@ export function Sheet({
   );
 }
 
-export function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
+interface SheetScrollViewProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function SheetScrollView({ ref, children }: SheetScrollViewProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-3 px-5 pb-5"

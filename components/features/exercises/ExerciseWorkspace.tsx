@@ -84,7 +84,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
             <IconButton icon={Lightbulb} label={t('exercises.hints.title')} onPress={openHints} />
           </StackHeader>
         }
-        runButton={
+        actions={
           <Button
             size="small"
             label={t('exercises.checkShort')}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CodeEditor } from '@/components/editor/CodeEditor';
 import { EditorLayout } from '@/components/editor/EditorLayout';
+import { RunOutput } from '@/components/editor/RunOutput';
 import { UnsavedCodeGuard } from '@/components/editor/UnsavedCodeGuard';
 import { useEditorSession } from '@/components/editor/useEditorSession';
 import { useResultScroll } from '@/components/editor/useResultScroll';
@@ -16,7 +17,6 @@ import { FileNotice } from './files/FileNotice';
 import { PlaygroundHeader } from './PlaygroundHeader';
 import { ProgramActionBar } from './ProgramActionBar';
 import { RunActions, RunButton } from './RunActions';
-import { RunOutput } from './RunOutput';
 import { StdinField } from './StdinField';
 import { useProgram } from './useProgram';
 import { useProgramRun } from './useProgramRun';
@@ -98,7 +98,7 @@ export function PlaygroundWorkspace({
         resultScroll={resultScroll}
         title={program.name}
         header={<PlaygroundHeader isTab={isTab} program={program} />}
-        runButton={runButton}
+        actions={runButton}
       >
         <CodeEditor
           session={session}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RunOutputCommands } from '@/components/editor/RunOutput';
 import { useCodeValidation } from '@/components/editor/useCodeValidation';
 import { readsStdin } from '@/src/editor/programs';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -15,16 +16,11 @@ import type { ProgramRunController } from './useProgramRun';
 
 const TOAST_SOURCE = 'stdinValidation';
 
-export interface RunCommands {
-  runCode: (code: string) => void;
+export interface RunCommands extends RunOutputCommands {
   /** Ignores the stdin field, and leaves its text. */
   runWithoutStdin: () => void;
-  /** Later runs keep the extended limit until the code changes. */
-  runWithExtendedLimit: () => void;
   /** Replays the latest run, unless the code or the stdin field was edited since. */
   openTrace: () => void;
-  /** Present when the latest run has live answers that the stdin field lacks. */
-  keepAnswers: (() => void) | undefined;
 }
 
 /** Builds and validates the requests of a Playground screen. `onStart` precedes each run. */

@@ -24,12 +24,6 @@ export const playground = {
     kept: 'Your answers are now in Input.',
     keptUntilMasked: 'Kept the answers before the hidden one.',
   },
-  output: {
-    idle: 'Tap Run, and what your program prints appears here.',
-    empty: 'The program printed nothing. Use `print()` to see a value.',
-    interrupted: 'Nothing was printed.',
-    waiting: 'Nothing printed yet',
-  },
   examples: 'Examples',
   files: {
     title: 'Files',

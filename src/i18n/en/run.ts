@@ -17,6 +17,12 @@ export const run = {
     timeout: 'Stopped: time limit',
     stopped: 'Stopped',
   },
+  output: {
+    idle: 'Tap Run, and what your program prints appears here.',
+    empty: 'The program printed nothing. Use `print()` to see a value.',
+    interrupted: 'Nothing was printed.',
+    waiting: 'Nothing printed yet',
+  },
   errorOnLine: 'Error on line {{lineNumber}}',
   truncated: '…truncated',
   hintTitle: 'What went wrong',
