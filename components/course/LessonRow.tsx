@@ -9,11 +9,25 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
-import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
+
+/** Returns the status text of a lesson's exercises, or `undefined` before any is started. */
+function useExerciseMark(lessonId: string): string | undefined {
+  const { t } = useTranslation();
+  const exercises = useCatalog().getLessonExercises(lessonId);
+  const solvedIds = useSolvedExerciseIds();
+  const inProgressIds = useInProgressExerciseIds();
+  const solvedCount = exercises.filter(({ id }) => solvedIds.includes(id)).length;
+  if (solvedCount > 0) {
+    return t('exercises.lessonProgress', { solvedCount, count: exercises.length });
+  }
+  const isInProgress = exercises.some(({ id }) => inProgressIds.includes(id));
+  return isInProgress ? t('exercises.inProgressMark') : undefined;
+}
 
 interface LessonRowProps {
   lesson: Lesson;
@@ -27,17 +41,11 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
   const isLargeText = useIsLargeText();
   const duration = t('learn.minutes', { count: lesson.estMinutes });
   const status = t(isCompleted ? 'learn.modules.completed' : 'learn.modules.notCompleted');
-  const exercises = useCatalog().getLessonExercises(lesson.id);
-  const solvedIds = useSolvedExerciseIds();
-  const solvedCount = exercises.filter(({ id }) => solvedIds.includes(id)).length;
-  const solvedMark =
-    solvedCount > 0
-      ? t('exercises.lessonProgress', { solvedCount, count: exercises.length })
-      : undefined;
+  const exerciseMark = useExerciseMark(lesson.id);
   const durationText = <Text variant="caption">{duration}</Text>;
   return (
     <PressableScale
-      aria-label={[lesson.title, duration, status, solvedMark].filter(Boolean).join(', ')}
+      aria-label={[lesson.title, duration, status, exerciseMark].filter(Boolean).join(', ')}
       pressedScale={0.98}
       onPress={onPress}
     >
@@ -64,11 +72,11 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
           >
             {lesson.title}
           </Text>
-          {solvedMark !== undefined && (
+          {exerciseMark !== undefined && (
             <View className="flex-row items-center gap-1">
               <Icon icon={CodeXml} color="accent" size={13} strokeWidth={2.4} />
               <Text variant="badge" font="medium" color="accent" className="shrink">
-                {solvedMark}
+                {exerciseMark}
               </Text>
             </View>
           )}

@@ -17,13 +17,19 @@ export interface ExerciseWork {
 
 export interface SavedExerciseState {
   work: ExerciseWork | undefined;
-  /** The mode of the exercise that was started last. */
+  /** The mode of the lesson exercise that was started last. */
   lastMode: ExerciseMode | undefined;
 }
 
 /** Ends with an empty line, so that a tap under the starter code is ready for typing. */
 export function getInitialCode({ starterCode }: Exercise): string {
   return starterCode && `${starterCode}\n`;
+}
+
+/** True when the answer of either mode is edited. A mode switch or a revealed hint is no start. */
+export function isStarted(exercise: Exercise, work: ExerciseWork | undefined): boolean {
+  if (!work) return false;
+  return work.orderedLines.length > 0 || work.code.trim() !== exercise.starterCode.trim();
 }
 
 export function restoreWork(

@@ -1,6 +1,6 @@
 import { dailyStatusQuery } from './daily';
 import type { DatabaseQuery } from './databaseQuery';
-import { solvedExerciseIdsQuery } from './exerciseProgress';
+import { solvedExerciseIdsQuery, unsolvedWorkQuery } from './exerciseProgress';
 import { levelEvidenceQuery } from './learnerLevel';
 import { lessonProgressQuery } from './lessonProgress';
 import { masteryAnswersQuery } from './mastery';
@@ -14,6 +14,7 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   lessonProgressQuery,
   levelEvidenceQuery,
   solvedExerciseIdsQuery,
+  unsolvedWorkQuery,
   dailyStatusQuery,
   reviewStateQuery,
   masteryAnswersQuery,

@@ -30,7 +30,7 @@ export function useExerciseAttempt(
   const workDocument = useDocument({
     getInitialValue: () => restoreWork(exercise, savedState),
     getKey: ({ exerciseId }) => getExerciseKey(exerciseId),
-    saveValue: useSaveExerciseWork().mutateAsync,
+    saveValue: useSaveExerciseWork(),
   });
   const { value: work, editValue, replaceCode, keepVersion, flushSave } = workDocument;
   const { run, isRunning, startRun, stopRun, clearRun } = usePythonRun();

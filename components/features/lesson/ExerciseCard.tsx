@@ -1,14 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import CodeXml from 'lucide-react-native/icons/code-xml';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { LinkRow } from '@/components/ui/ListRow';
+import { LinkRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { Exercise } from '@/src/content/exerciseTypes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function ExerciseCard({ lessonId }: { lessonId: string }): ReactNode {
@@ -16,33 +18,40 @@ export function ExerciseCard({ lessonId }: { lessonId: string }): ReactNode {
   const navigation = useRootNavigation();
   const exercises = useCatalog().getLessonExercises(lessonId);
   const solvedIds = useSolvedExerciseIds();
+  const inProgressIds = useInProgressExerciseIds();
   if (exercises.length === 0) return null;
+
+  function getStatusProps({ id, estMinutes }: Exercise): Pick<ListRowProps, 'leading' | 'detail'> {
+    if (solvedIds.includes(id)) {
+      return {
+        leading: <IconTile icon={Check} tone="primary" />,
+        detail: t('exercises.solvedMark'),
+      };
+    }
+    if (inProgressIds.includes(id)) {
+      return {
+        leading: <IconTile icon={Pencil} tone="info" />,
+        detail: t('exercises.inProgressMark'),
+      };
+    }
+    return {
+      leading: <IconTile icon={CodeXml} tone="accent" />,
+      detail: t('exercises.duration', { count: estMinutes }),
+    };
+  }
 
   return (
     <>
       <SectionLabel label={t('exercises.title')} />
       <ListCard>
-        {exercises.map((exercise) => {
-          const isSolved = solvedIds.includes(exercise.id);
-          return (
-            <LinkRow
-              key={exercise.id}
-              leading={
-                <IconTile
-                  icon={isSolved ? Check : CodeXml}
-                  tone={isSolved ? 'primary' : 'accent'}
-                />
-              }
-              title={exercise.title}
-              detail={
-                isSolved
-                  ? t('exercises.solvedMark')
-                  : t('exercises.duration', { count: exercise.estMinutes })
-              }
-              onPress={() => navigation.navigate('Exercise', { exerciseId: exercise.id })}
-            />
-          );
-        })}
+        {exercises.map((exercise) => (
+          <LinkRow
+            key={exercise.id}
+            title={exercise.title}
+            {...getStatusProps(exercise)}
+            onPress={() => navigation.navigate('Exercise', { exerciseId: exercise.id })}
+          />
+        ))}
       </ListCard>
     </>
   );

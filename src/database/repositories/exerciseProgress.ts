@@ -1,4 +1,4 @@
-import { desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { desc, eq, isNotNull, isNull, notInArray } from 'drizzle-orm';
 
 import type { ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
 import { getExerciseKey, type WithVersions } from '@/src/editor/versions';
@@ -8,6 +8,7 @@ import { addVersion } from './programVersions';
 import { exerciseProgress } from '../schema/exerciseProgress';
 
 const { exerciseId, mode, code, orderedLines, revealedHintCount, solvedAt } = exerciseProgress;
+const WORK_COLUMNS = { exerciseId, mode, code, orderedLines, revealedHintCount };
 
 export async function listSolvedExerciseIds(reader: Reader): Promise<string[]> {
   const rows = await reader
@@ -17,17 +18,21 @@ export async function listSolvedExerciseIds(reader: Reader): Promise<string[]> {
   return rows.map((row) => row.exerciseId);
 }
 
+export function listUnsolvedWork(reader: Reader): Promise<ExerciseWork[]> {
+  return reader.select(WORK_COLUMNS).from(exerciseProgress).where(isNull(solvedAt));
+}
+
+/** A challenge has only one mode, so lastMode ignores the rows of `challengeIds`. */
 export async function getSavedExerciseState(
   reader: Reader,
   id: string,
+  challengeIds: string[] = [],
 ): Promise<SavedExerciseState> {
-  const [work] = await reader
-    .select({ exerciseId, mode, code, orderedLines, revealedHintCount })
-    .from(exerciseProgress)
-    .where(eq(exerciseId, id));
+  const [work] = await reader.select(WORK_COLUMNS).from(exerciseProgress).where(eq(exerciseId, id));
   const [lastStarted] = await reader
     .select({ mode })
     .from(exerciseProgress)
+    .where(notInArray(exerciseId, challengeIds))
     .orderBy(desc(exerciseProgress.startedAt), exerciseId)
     .limit(1);
   return { work, lastMode: lastStarted?.mode };

@@ -2,6 +2,8 @@ export const exercises = {
   title: 'Your turn',
   duration: 'Exercise · about {{count}} min',
   solved: 'Solved',
+  inProgress: 'In progress',
+  inProgressMark: 'Exercise in progress',
   solvedMark: 'Exercise solved',
   lessonProgress_one: 'Exercise solved',
   lessonProgress_other: '{{solvedCount}} of {{count}} exercises solved',

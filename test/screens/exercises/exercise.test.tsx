@@ -68,8 +68,10 @@ describe('an exercise', () => {
     expect(screen.getByRole('button', { name: 'Line 1: print("Go!")' })).toBeVisible();
   });
 
-  it('autosaves with one statement and no refetch', async () => {
+  it('autosaves with one statement and no refetch once it is started', async () => {
     const { databaseDriver } = await renderScreen(ExerciseScreen, { params });
+    await pressButton('Add print("Ready")');
+    await waitForAutosave();
     const statementSpy = jest.spyOn(databaseDriver, 'shouldFail');
 
     await pressButton('Add print("Go!")');
