@@ -58,7 +58,7 @@ export function SheetRow({
     <View ref={ref}>
       {hasDivider && <View className="mx-3 h-px bg-border" />}
       {isMarked && (
-        <View className="absolute inset-x-0 -bottom-px top-0 rounded-panel border-2 border-primary-graphic" />
+        <View className="absolute inset-0 rounded-panel border-2 border-primary-graphic" />
       )}
       <PressableScale
         aria-label={describeRow(row, t)}
