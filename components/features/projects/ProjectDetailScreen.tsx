@@ -24,6 +24,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
   const {
     scrollViewRef,
     activeSection,
+    mountedSections,
     selectSection,
     getSectionTop,
     scrollToOffset,
@@ -63,6 +64,8 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
         >
           <ProjectSections
             project={project}
+            sections={mountedSections}
+            startsAtOverview={(route.params.section ?? 'overview') === 'overview'}
             solution={
               <ProjectSolution
                 project={project}

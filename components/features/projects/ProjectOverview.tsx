@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,16 @@ import type { Project } from '@/src/content/types';
 import { ProjectCover } from './ProjectCover';
 import { useReadinessBadge } from './useReadinessBadge';
 
-export function ProjectOverview({ project }: { project: Project }): ReactNode {
+interface ProjectOverviewProps {
+  project: Project;
+  /** Renders the lesson links, which are below a phone's first screen, after the first paint. */
+  shouldDeferLinks: boolean;
+}
+
+export function ProjectOverview({ project, shouldDeferLinks }: ProjectOverviewProps): ReactNode {
   const { t } = useTranslation();
   const readinessBadge = useReadinessBadge(project);
+  const lessonIds = useDeferredValue(project.lessonIds, shouldDeferLinks ? [] : undefined);
   return (
     <Card className="px-0 py-0">
       {/* The screen's header already shows the title. */}
@@ -26,7 +33,7 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
         <MarkdownText source={project.overview} />
         <View className="border-t border-border pt-3">
           <Text variant="overline">{t('projects.prerequisites')}</Text>
-          {project.lessonIds.map((lessonId) => (
+          {lessonIds.map((lessonId) => (
             <LessonLink key={lessonId} lessonId={lessonId} />
           ))}
         </View>

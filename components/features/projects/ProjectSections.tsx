@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { splitExplanation } from '@/src/content/splitExplanation';
 import type { Project } from '@/src/content/types';
-import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
+import type { ProjectSection } from '@/src/navigation/projectSections';
 
 import { ExpectedOutput } from './ExpectedOutput';
 import { ExtensionCard } from './ExtensionCard';
@@ -17,6 +17,8 @@ import { ProjectOverview } from './ProjectOverview';
 
 interface ProjectSectionsProps {
   project: Project;
+  sections: readonly ProjectSection[];
+  startsAtOverview: boolean;
   /** The content of the solution section. */
   solution: ReactNode;
   onSectionLayout: (section: ProjectSection, height: number) => void;
@@ -25,17 +27,18 @@ interface ProjectSectionsProps {
 
 export function ProjectSections({
   project,
+  sections,
+  startsAtOverview,
   solution,
   onSectionLayout,
   onBlockLayout,
 }: ProjectSectionsProps): ReactNode {
   const { t } = useTranslation();
   // The overview fills the first screen, so the other sections render after the first paint.
-  const renderedSections = useDeferredValue<readonly ProjectSection[]>(PROJECT_SECTIONS, [
-    'overview',
-  ]);
+  const renderedSections = useDeferredValue<readonly ProjectSection[]>(sections, ['overview']);
   const contentBySection: Record<ProjectSection, ReactNode> = {
-    overview: <ProjectOverview project={project} />,
+    // A jump to another section needs the overview's final height from its first layout.
+    overview: <ProjectOverview project={project} shouldDeferLinks={startsAtOverview} />,
     guidance: project.stepDetails.map((detail, index) => (
       <GuidanceStep
         key={index}

@@ -15,6 +15,12 @@ function getSectionOffset(heights: SectionHeights, section: ProjectSection): num
   );
 }
 
+/** The extensions are costly to render, so they are left out until `section` is close to them. */
+function listRequiredSections(section: ProjectSection): readonly ProjectSection[] {
+  const isNearEnd = PROJECT_SECTIONS.indexOf(section) >= PROJECT_SECTIONS.indexOf('explanation');
+  return isNearEnd ? PROJECT_SECTIONS : PROJECT_SECTIONS.filter((other) => other !== 'extensions');
+}
+
 function findActiveSection(heights: SectionHeights, event: NativeScrollEvent): ProjectSection {
   const { contentOffset, contentSize, layoutMeasurement } = event;
   if (contentOffset.y + layoutMeasurement.height >= contentSize.height - 1) return 'extensions';
@@ -28,6 +34,7 @@ function findActiveSection(heights: SectionHeights, event: NativeScrollEvent): P
 export interface SectionScroll {
   scrollViewRef: RefObject<ScrollView | null>;
   activeSection: ProjectSection;
+  mountedSections: readonly ProjectSection[];
   selectSection: (section: ProjectSection) => void;
   getSectionTop: (section: ProjectSection) => number;
   scrollToOffset: (y: number) => void;
@@ -43,6 +50,7 @@ export function useSectionScroll(
   initialBlockIndex?: number,
 ): SectionScroll {
   const [activeSection, setActiveSection] = useState(initialSection);
+  const [mountedSections, setMountedSections] = useState(listRequiredSections(initialSection));
   const scrollViewRef = useRef<ScrollView>(null);
   const heightsRef = useRef<SectionHeights>(new Map());
   const blockOffsetRef = useRef(initialBlockIndex === undefined ? 0 : null);
@@ -52,6 +60,16 @@ export function useSectionScroll(
   const shouldSkipScrollEventRef = useRef(false);
   const lastOffsetRef = useRef<number>(undefined);
 
+  function activateSection(section: ProjectSection): void {
+    setActiveSection(section);
+    const requiredSections = listRequiredSections(section);
+    if (requiredSections.length > mountedSections.length) setMountedSections(requiredSections);
+  }
+
+  function isMeasured(section: ProjectSection): boolean {
+    return listRequiredSections(section).every((required) => heightsRef.current.has(required));
+  }
+
   function getSectionTop(section: ProjectSection): number {
     return getSectionOffset(heightsRef.current, section);
   }
@@ -60,11 +78,10 @@ export function useSectionScroll(
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
-  // A scroll waits for every section's layout. Those events arrive in no fixed order.
+  // A scroll waits for the sections' layouts. Those events arrive in no fixed order.
   function applyPendingScroll(): void {
     const section = pendingSectionRef.current;
-    const isMeasured = heightsRef.current.size === PROJECT_SECTIONS.length;
-    if (section === null || !isMeasured || blockOffsetRef.current === null) return;
+    if (section === null || !isMeasured(section) || blockOffsetRef.current === null) return;
     pendingSectionRef.current = null;
     // The jump may be clamped at the end of the content, which would activate the last section.
     shouldSkipScrollEventRef.current = true;
@@ -74,21 +91,22 @@ export function useSectionScroll(
   return {
     scrollViewRef,
     activeSection,
+    mountedSections,
     getSectionTop,
     scrollToOffset,
     selectSection: (section) => {
-      setActiveSection(section);
+      activateSection(section);
       pendingSectionRef.current = section;
       blockOffsetRef.current = 0;
       applyPendingScroll();
     },
     handleScroll: ({ nativeEvent }) => {
-      if (heightsRef.current.size < PROJECT_SECTIONS.length) return;
+      if (!isMeasured(activeSection)) return;
       // iOS reports the offset of a jump twice.
       const hasMoved = nativeEvent.contentOffset.y !== lastOffsetRef.current;
       lastOffsetRef.current = nativeEvent.contentOffset.y;
       if (shouldSkipScrollEventRef.current) shouldSkipScrollEventRef.current = false;
-      else if (hasMoved) setActiveSection(findActiveSection(heightsRef.current, nativeEvent));
+      else if (hasMoved) activateSection(findActiveSection(heightsRef.current, nativeEvent));
     },
     handleSectionLayout: (section, height) => {
       heightsRef.current.set(section, height);

@@ -8,7 +8,7 @@ import { activitiesDone } from '@/dev/scenarios/learn';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { pressButton, pressByRole } from '@/test/support/interactions';
-import { createTestServices, flushUpdates } from '@/test/support/renderApp';
+import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
 
 const params = { projectId: 'temperature-converter' };
@@ -20,7 +20,6 @@ const SECTION_TITLES = [
   'Solution',
   'Explanation',
   'Expected output',
-  'Take it further',
 ];
 
 function emitLayout(name: string | RegExp, layout: { y?: number; height?: number }) {
@@ -89,8 +88,7 @@ describe('Project Detail', () => {
     const setString = jest.spyOn(Clipboard, 'setStringAsync');
     await renderScreen(ProjectDetailScreen, { params });
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'Copy' })[0]);
-    await flushUpdates();
+    await pressButton('Copy');
 
     expect(setString).toHaveBeenLastCalledWith(expect.stringMatching(/^# Temperature converter/));
   });
@@ -144,6 +142,17 @@ describe('Project Detail', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 620, animated: false });
   });
 
+  it('mounts Take it further on demand, and then scrolls to it', async () => {
+    await renderScreen(ProjectDetailScreen, { params });
+    emitSectionLayouts();
+    expect(screen.queryByRole('heading', { name: 'Take it further' })).toBeNull();
+
+    await pressByRole('radio', 'Take it further');
+    emitLayout('Take it further', { height: 500 });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 3000, animated: false });
+  });
+
   it('ignores a scroll before the sections are measured', async () => {
     await renderScreen(ProjectDetailScreen, { params });
 
@@ -166,6 +175,7 @@ describe('Project Detail', () => {
     emitSectionLayouts();
 
     await pressByRole('radio', 'Explanation');
+    emitLayout('Take it further', { height: 100 });
     emitScroll(1800);
     emitScroll(1800);
 
