@@ -1,8 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
 import { OutputPanel } from '@/components/code/OutputPanel';
+import { useResultScroll } from '@/components/editor/useResultScroll';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ErrorHintCard } from '@/components/python/ErrorHintCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -32,6 +34,8 @@ interface TracePlayerProps {
 export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNode {
   const { t } = useTranslation();
   const [stepIndex, setStepIndex] = useState(0);
+  const { scrollViewRef, setViewportHeight, handleResultLayout, enableAutoScroll } =
+    useResultScroll();
   const mergedChunks = useMemo(() => mergeChunks(chunks), [chunks]);
   const timeline = useMemo(() => result.drawing && createTimeline(result.drawing), [result]);
 
@@ -45,10 +49,18 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
     narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
   );
 
+  function revealHint(event: LayoutChangeEvent): void {
+    handleResultLayout(event);
+    enableAutoScroll();
+  }
+
   return (
     <>
       <TraceCode code={code} markedLine={getMarkedLine(step, result.error)} />
-      <ScreenScrollView>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
         {timeline && (
           <DrawingPanel
             size="compact"
@@ -59,7 +71,11 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
         {narrations.map((narration, index) => (
           <NarrationCard key={index} {...narration} />
         ))}
-        {isLastStep && error && <ErrorHintCard error={error} code={code} />}
+        {isLastStep && error && (
+          <View onLayout={revealHint}>
+            <ErrorHintCard error={error} code={code} />
+          </View>
+        )}
         {step && (
           <>
             <SectionLabel label={t('trace.memory.title')} />
