@@ -11,20 +11,31 @@ starterCode: |
   print("Menu")
   print("Pea soup")
   # print("Leek pie")
-  print("Apple tart")  # best seller
+  print("Apple tart")
 solutionCode: |
   print("Menu")
   # print("Pea soup")
   print("Leek pie")
-  print("Apple tart")  # best seller
+  print("Apple tart")
 solutionNote: The soup's line is still there, so removing one `#` brings it back tomorrow.
 wrongAnswers:
   - code: |
       print("Menu")
       print("# Pea soup")
       print("Leek pie")
-      print("Apple tart")  # best seller
+      print("Apple tart")
     message: The soup's line still runs, and now it prints a `#` too. Inside quotation marks, `#` is ordinary text and doesn't start a comment.
+  - code: |
+      print("Menu")
+      print("Leek pie")
+      print("Apple tart")
+    message: The menu is right, but the soup's line has gone. The café needs it again tomorrow, so keep it as a comment.
+  - code: |
+      print("Menu")
+      # print("Pea soup")
+       print("Leek pie")
+      print("Apple tart")
+    message: A line starts with a space, so Python thinks that it's indented. When you remove a `#`, remove the space after it too.
 distractorLines:
   - 'print("# Pea soup")'
   - 'print("Pea soup")  # sold out'
@@ -36,3 +47,4 @@ cases:
       Menu
       Leek pie
       Apple tart
+  - { description: Keeps the soup's line as a comment, requiresAnyOf: [comment] }

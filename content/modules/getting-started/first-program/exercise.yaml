@@ -17,6 +17,16 @@ wrongAnswers:
       print("Ready")
       print("Steady Go!")
     message: '`Steady` and `Go!` came out on the same line. One `print` makes one line, however many words it holds.'
+  - code: |
+      print("Ready")
+      print("Steady")
+      print("Go")
+    message: The last line has no `!`. Python prints exactly what is between the quotation marks, and nothing more.
+  - code: |
+      print("Ready")
+      print(Steady)
+      print("Go!")
+    message: Python reads `Steady` as a name to look up. Text that you want to print needs quotation marks around it.
 distractorLines:
   - Print("Steady")
 hints:

@@ -23,6 +23,18 @@ wrongAnswers:
       print("Date:", 21, 11, 2030, sep="/")
       print("Doors:", 19, 30, sep=":")
     message: There's an extra `/` or `:` straight after each label. `sep` goes between all the arguments of a call, and the label is one of them.
+  - code: |
+      print("Date:")
+      print(21, 11, 2030, sep="/")
+      print("Doors:")
+      print(19, 30, sep=":")
+    message: The numbers are right, but each label is still on a line of its own. A `print` finishes with a newline, unless you choose another ending.
+  - code: |
+      print("Date:", end="")
+      print(21, 11, 2030, sep="/")
+      print("Doors:", end="")
+      print(19, 30, sep=":")
+    message: Each label touches its numbers. The ticket needs a space between them.
 distractorLines:
   - print("Date:", sep=" ")
   - print(19, 30, end=":")
@@ -33,3 +45,4 @@ cases:
   - expectedOutput: |
       Date: 21/11/2030
       Doors: 19:30
+  - { description: Uses `sep` or `end`, requiresAnyOf: [keyword-argument] }

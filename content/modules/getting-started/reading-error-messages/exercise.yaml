@@ -25,6 +25,12 @@ wrongAnswers:
       print("Days left:", 2)
       print(Delivered)
     message: Only the last bug is left. Python reads `Delivered` as a name to look up, because nothing marks it as text.
+  - code: |
+      print("Packed")
+      pirnt("Posted")
+      print("Days left:", 2)
+      print("Delivered")
+    message: 'The syntax error has gone, so the program starts. Now it stops at a name that Python doesn''t know: check its spelling.'
 distractorLines:
   - print("Days left:" 2)
   - print(Delivered)

@@ -28,6 +28,17 @@ wrongAnswers:
           print("Take an umbrella")
           print("Catch the bus")
     message: '`Catch the bus` was never printed. An indented line under the `if` belongs to its block, and is skipped with it.'
+  - code: |
+      print("Eat breakfast")
+      if False:  # it is not raining
+          print("Put on boots")
+      print("Take an umbrella")
+      print("Catch the bus")
+    message: You take an umbrella on a dry day. A block ends at the first line that isn't indented.
+  - code: |
+      print("Eat breakfast")
+      print("Catch the bus")
+    message: The output is right, but the `if` has gone. Keep its block for a rainy day, and change only the spaces.
 distractorLines:
   - 'if False  # it is not raining'
   - print("Take an umbrella")
@@ -38,3 +49,17 @@ cases:
   - expectedOutput: |
       Eat breakfast
       Catch the bus
+  - { description: Keeps the `if` block, requiresAnyOf: [if] }
+equivalentMutants:
+  - from: print("Put on boots")
+    to: pass
+    reason: The `if False` block never runs.
+  - from: print("Put on boots")
+    to: print("Xut on boots")
+    reason: The `if False` block never runs.
+  - from: print("Take an umbrella")
+    to: pass
+    reason: The `if False` block never runs.
+  - from: print("Take an umbrella")
+    to: print("Xake an umbrella")
+    reason: The `if False` block never runs.
