@@ -22,6 +22,18 @@ wrongAnswers:
       count = age + "1"
       print(name, "needs", count, "candles")
     message: The `1` was joined to the end of the age, not added to it. `input` always gives a string, even when you type digits.
+  - code: |
+      name = input("Name? ")
+      age = input("Age? ")
+      count = age + 1
+      print(name, "needs", count, "candles")
+    message: The age is still a string, so Python can't add a number to it. `input` always gives text.
+  - code: |
+      name = input("Name? ")
+      age = int(input("Age? "))
+      count = age
+      print(name, "needs", count, "candles")
+    message: That's their age today. On their next birthday, they'll be a year older.
 distractorLines:
   - age = input("Age? ")
   - count = age + "1"
@@ -32,3 +44,4 @@ cases:
   - { stdin: "Maya\n29\n", expectedOutput: Maya needs 30 candles }
   - { stdin: "Leo\n6\n", expectedOutput: Leo needs 7 candles }
   - { stdin: "Aunt Flo\n99\n", expectedOutput: Aunt Flo needs 100 candles }
+  - { stdin: "Baby Kai\n1\n", expectedOutput: Baby Kai needs 2 candles, isHidden: true }

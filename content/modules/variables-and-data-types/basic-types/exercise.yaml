@@ -28,6 +28,18 @@ wrongAnswers:
       weight = 12
       is_vaccinated = "True"
     message: Two values still have the wrong type. `12` with no decimal point is an integer, and anything in quotation marks is a string, even `"True"`.
+  - code: |
+      name = "Biscuit"
+      age = 4
+      weight = 12
+      is_vaccinated = True
+    message: '`weight` is an integer. A number is a float only when it has a decimal point.'
+  - code: |
+      name = "Biscuit"
+      age = 4
+      weight = 12.0
+      is_vaccinated = true
+    message: Python reads `true` as a name to look up. The two booleans start with a capital letter.
 distractorLines:
   - weight = 12
   - is_vaccinated = "True"

@@ -10,7 +10,7 @@ task: |
   - `weight`, the weight of one box as a float
   - `label`, a string that joins the total weight to `kg`, with no space: `"7.5kg"`
 
-  You do not need to print anything.
+  You don't need to print anything. We'll also try other values for `boxes_text` and `weight_text`.
 starterCode: |
   boxes_text = "3"
   weight_text = "2.5"
@@ -31,6 +31,21 @@ wrongAnswers:
       total = boxes * weight
       label = total + "kg"
     message: The total is a number and `"kg"` is a string. `+` can add two numbers or join two strings, but it can't mix them.
+  - code: |
+      boxes_text = "3"
+      weight_text = "2.5"
+      boxes = 3
+      weight = 2.5
+      total = boxes * weight
+      label = str(total) + "kg"
+    message: The variables keep the same values when the delivery note changes. Make them by converting the two strings.
+  - code: |
+      boxes_text = "3"
+      weight_text = "2.5"
+      boxes = int(boxes_text)
+      weight = float(weight_text)
+      label = "7.5kg"
+    message: The label always says `7.5kg`. Build it from `boxes` and `weight`, so that it suits any delivery.
 distractorLines:
   - weight = int(weight_text)
   - label = total + "kg"
@@ -41,3 +56,10 @@ cases:
   - { testCode: 'print(boxes, type(boxes))', expectedOutput: "3 <class 'int'>" }
   - { testCode: weight, expectedValue: '2.5' }
   - { testCode: label, expectedValue: "'7.5kg'" }
+  - startingValues: { boxes_text: '"5"', weight_text: '"1.25"' }
+    testCode: print(boxes, weight, label)
+    expectedOutput: 5 1.25 6.25kg
+  - startingValues: { boxes_text: '"12"', weight_text: '"4"' }
+    testCode: print(boxes, weight, label)
+    expectedOutput: 12 4.0 48.0kg
+    isHidden: true

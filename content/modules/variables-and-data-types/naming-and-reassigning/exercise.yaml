@@ -4,9 +4,9 @@ estMinutes: 4
 task: |
   Swap the values of `driver` and `passenger`.
 
-  Halfway to the coast, Priya and Ben change seats. Reassign the variables so that `driver` refers to `"Ben"` and `passenger` refers to `"Priya"`. Try to do it without typing either string again: a third variable will help.
+  Halfway to the coast, Priya and Ben change seats. Reassign the variables so that `driver` refers to `"Ben"` and `passenger` refers to `"Priya"`. Do it without typing either string again: a third variable will help.
 
-  The last line should then print `Ben drives Priya`.
+  The last line should then print `Ben drives Priya`. Keep the first two lines as they are, because we'll also try other names in them.
 starterCode: |
   driver = "Priya"
   passenger = "Ben"
@@ -29,6 +29,13 @@ wrongAnswers:
       passenger = driver
       print(driver, "drives", passenger)
     message: Both names ended up with the passenger's value. Once `driver` is reassigned, nothing refers to its old value, so you can't get it back.
+  - code: |
+      driver = "Priya"
+      passenger = "Ben"
+      driver = "Ben"
+      passenger = "Priya"
+      print(driver, "drives", passenger)
+    message: This works only for Priya and Ben. Take each new value from a variable, without typing the names again.
 distractorLines:
   - passenger = driver
 hints:
@@ -39,3 +46,8 @@ cases:
       Ben drives Priya
   - { testCode: driver, expectedValue: "'Ben'" }
   - { testCode: passenger, expectedValue: "'Priya'" }
+  - startingValues: { driver: '"Omar"', passenger: '"Lucy"' }
+    expectedOutput: Lucy drives Omar
+  - startingValues: { driver: '"Ben"', passenger: '"Priya"' }
+    expectedOutput: Priya drives Ben
+    isHidden: true

@@ -40,3 +40,4 @@ cases:
   - { testCode: nights, expectedValue: '5' }
   - { testCode: total, expectedValue: '70' }
   - { startingValues: { price: '20', nights: '3' }, expectedOutput: 'Total: 60' }
+  - { startingValues: { price: '9', nights: '14' }, expectedOutput: 'Total: 126', isHidden: true }
