@@ -31,6 +31,23 @@ wrongAnswers:
       print("Total:", total)
       print("Each:", total / people)
     message: The side was doubled, not squared. A room with sides of 4 metres has an area of 16 square metres, not 8.
+  - code: |
+      side = int(input("Side? "))
+      people = int(input("People? "))
+      area = side ** 2
+      total = area * 12
+      print("Total:", total)
+      print("Each:", total / people)
+    message: The bill is £30 too small. The delivery never becomes part of the total.
+  - code: |
+      side = int(input("Side? "))
+      people = int(input("People? "))
+      area = side ^ 2
+      total = area * 12
+      total += 30
+      print("Total:", total)
+      print("Each:", total / people)
+    message: The area is wrong. A calculator uses `^` for a power, but in Python it does a different job.
 distractorLines:
   - area = side * 2
   - total + 30
@@ -41,3 +58,4 @@ cases:
   - { stdin: "4\n3\n", expectedOutput: "Total: 222\nEach: 74.0" }
   - { stdin: "5\n4\n", expectedOutput: "Total: 330\nEach: 82.5" }
   - { stdin: "3\n1\n", expectedOutput: "Total: 138\nEach: 138.0" }
+  - { stdin: "10\n8\n", expectedOutput: "Total: 1230\nEach: 153.75", isHidden: true }

@@ -24,6 +24,13 @@ wrongAnswers:
       print("Weeks:", weeks)
       print("Days:", days)
     message: The weeks came out as a float. `/` keeps the fraction, but here only full weeks count.
+  - code: |
+      total_days = int(input("Days? "))
+      weeks = total_days % 7
+      days = total_days // 7
+      print("Weeks:", weeks)
+      print("Days:", days)
+    message: The weeks and the days have changed places. One operator counts the full groups, and the other gives what is left over.
 distractorLines:
   - weeks = total_days / 7
   - days = 7 % total_days
@@ -34,3 +41,5 @@ cases:
   - { stdin: "45\n", expectedOutput: "Weeks: 6\nDays: 3" }
   - { stdin: "28\n", expectedOutput: "Weeks: 4\nDays: 0" }
   - { stdin: "6\n", expectedOutput: "Weeks: 0\nDays: 6" }
+  - { stdin: "7\n", expectedOutput: "Weeks: 1\nDays: 0", isHidden: true }
+  - { stdin: "365\n", expectedOutput: "Weeks: 52\nDays: 1", isHidden: true }

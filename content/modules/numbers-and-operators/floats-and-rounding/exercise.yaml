@@ -24,6 +24,20 @@ wrongAnswers:
       difference = abs(guess - weight)
       print("Out by", difference, "kg")
     message: The difference is right, but it has too many decimal places. Python prints every digit of a float that hasn't been rounded.
+  - code: |
+      weight = 2.4
+      guess = float(input("Your guess? "))
+      difference = weight - guess
+      rounded = round(difference, 2)
+      print("Out by", rounded, "kg")
+    message: A guess that is too high gives a negative answer. You need the size of the difference, without its sign.
+  - code: |
+      weight = 2.4
+      guess = float(input("Your guess? "))
+      difference = abs(guess - weight)
+      rounded = round(difference)
+      print("Out by", rounded, "kg")
+    message: The answer is rounded to a whole number. `round` keeps no decimal places unless you ask for them.
 distractorLines:
   - difference = guess - weight
   - rounded = round(difference)
@@ -34,3 +48,5 @@ cases:
   - { stdin: "2.15\n", expectedOutput: Out by 0.25 kg }
   - { stdin: "3.11\n", expectedOutput: Out by 0.71 kg }
   - { stdin: "1.234\n", expectedOutput: Out by 1.17 kg }
+  - { stdin: "2.41\n", expectedOutput: Out by 0.01 kg, isHidden: true }
+  - { stdin: "12.678\n", expectedOutput: Out by 10.28 kg, isHidden: true }

@@ -28,6 +28,22 @@ wrongAnswers:
       boxes = round(area / 10)
       print("Boxes:", boxes)
     message: Some of the garden gets no seed. Rounding to the nearest whole number sometimes goes down, and then you buy too few boxes.
+  - code: |
+      import math
+
+      radius = float(input("Radius? "))
+      area = 3.14 * radius ** 2
+      boxes = math.ceil(area / 10)
+      print("Boxes:", boxes)
+    message: A very large garden gets too few boxes. `3.14` is a little less than pi, and the `math` module has a more exact value.
+  - code: |
+      import math
+
+      radius = float(input("Radius? "))
+      area = math.pi * radius * 2
+      boxes = math.ceil(area / 10)
+      print("Boxes:", boxes)
+    message: The radius was doubled, not squared. One star multiplies, and a power needs two.
 distractorLines:
   - boxes = round(area / 10)
   - area = pi * radius ** 2
@@ -38,4 +54,6 @@ cases:
   - { stdin: "2\n", expectedOutput: 'Boxes: 2' }
   - { stdin: "0.5\n", expectedOutput: 'Boxes: 1' }
   - { stdin: "6\n", expectedOutput: 'Boxes: 12' }
-  - { stdin: "10\n", expectedOutput: 'Boxes: 32' }
+  - { stdin: "10\n", expectedOutput: 'Boxes: 32', isHidden: true }
+  - { stdin: "100\n", expectedOutput: 'Boxes: 3142', isHidden: true }
+  - { description: Uses the `math` module, requiresAnyOf: ['module:math'] }

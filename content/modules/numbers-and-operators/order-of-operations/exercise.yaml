@@ -20,6 +20,11 @@ wrongAnswers:
       celsius = fahrenheit - 32 * 5 / 9
       print("Celsius:", celsius)
     message: Only the 32 was multiplied and divided. Python does `*` and `/` before `-`, unless you tell it otherwise.
+  - code: |
+      fahrenheit = int(input("Degrees F? "))
+      celsius = (fahrenheit - 32) * 5 // 9
+      print("Celsius:", celsius)
+    message: The answer came out as an integer, but the task asks for a float. Only one kind of division always gives a float.
 distractorLines:
   - celsius = fahrenheit - 32 * 5 / 9
   - celsius = (fahrenheit - 32 * 5) / 9
@@ -30,3 +35,5 @@ cases:
   - { stdin: "356\n", expectedOutput: 'Celsius: 180.0' }
   - { stdin: "212\n", expectedOutput: 'Celsius: 100.0' }
   - { stdin: "32\n", expectedOutput: 'Celsius: 0.0' }
+  - { stdin: "455\n", expectedOutput: 'Celsius: 235.0', isHidden: true }
+  - { stdin: "14\n", expectedOutput: 'Celsius: -10.0', isHidden: true }
