@@ -28,6 +28,14 @@ wrongAnswers:
       print("* " + name + " *")
       print(border)
     message: The top and bottom lines are only as long as the name. The middle line also has a star and a space at each end.
+  - code: |
+      name = input("Name: ")
+      middle = "* " + name + " *"
+      border = "******"
+      print(border)
+      print(middle)
+      print(border)
+    message: The top and bottom lines always have six stars. Their length depends on the name.
 distractorLines:
   - border = "*" * len(name)
 hints:
@@ -49,3 +57,4 @@ cases:
       ***********
       * O'Neill *
       ***********
+  - { stdin: "A\n", expectedOutput: "*****\n* A *\n*****", isHidden: true }

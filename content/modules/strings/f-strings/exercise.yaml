@@ -29,6 +29,20 @@ wrongAnswers:
       total = round(price * quantity, 2)
       print(f"{item:<10}{total:>8}")
     message: The total has lost its last zero. A rounded number doesn't remember how many decimal places to show, so the format has to say it.
+  - code: |
+      item = input("Item: ")
+      price = float(input("Price: "))
+      quantity = int(input("Quantity: "))
+      total = price * quantity
+      print(f"{item:<10} {total:>8.2f}")
+    message: The line is one character too long. The two widths already make all the spaces that it needs.
+  - code: |
+      item = input("Item: ")
+      price = float(input("Price: "))
+      quantity = int(input("Quantity: "))
+      total = price
+      print(f"{item:<10}{total:>8.2f}")
+    message: The line shows the price of one item. The receipt needs the cost of them all.
 distractorLines:
   - print("{item:<10}{total:>8.2f}")
   - print(f"{item:>10}{total:<8.2f}")
@@ -39,3 +53,4 @@ cases:
   - { stdin: "Scone\n2.5\n3\n", expectedOutput: "Scone         7.50" }
   - { stdin: "Fish pie\n12\n10\n", expectedOutput: "Fish pie    120.00" }
   - { stdin: "Tea\n1.1\n3\n", expectedOutput: "Tea           3.30" }
+  - { stdin: "Party cake\n45.5\n30\n", expectedOutput: Party cake 1365.00, isHidden: true }

@@ -25,6 +25,13 @@ wrongAnswers:
       title = file_name[:-4]
       print(title.replace("_", " "))
     message: You always cut off four characters. That suits `.mp3`, but the part after the dot can be longer or shorter.
+  - code: |
+      file_name = input("File: ")
+      dot_index = file_name.find(".")
+      title = file_name[:dot_index]
+      title.replace("_", " ")
+      print(title)
+    message: The underscores are still there. `replace` can swap them, but it returns a new string, which you need to keep.
 distractorLines:
   - dot_index = file_name.count(".")
   - title = title.replace(" ", "_")
@@ -35,3 +42,4 @@ cases:
   - { stdin: "rain_on_the_roof.mp3\n", expectedOutput: rain on the roof }
   - { stdin: "Last_Bus_Home.flac\n", expectedOutput: Last Bus Home }
   - { stdin: "lullaby.au\n", expectedOutput: lullaby }
+  - { stdin: "3_am_mp3_mix.mp3\n", expectedOutput: '3 am mp3 mix', isHidden: true }

@@ -24,6 +24,13 @@ wrongAnswers:
       phone = input("Phone number: ")
       print(phone[:2] + "******" + phone[8:])
     message: This works only for a number with 11 digits. The number of stars, and where the last three digits start, both depend on its length.
+  - code: |
+      phone = input("Phone number: ")
+      prefix = phone[:2]
+      suffix = phone[-3:]
+      stars = "******"
+      print(prefix + stars + suffix)
+    message: You always print six stars. A shorter or longer number has a different number of hidden digits.
 distractorLines:
   - prefix = phone[:1]
   - suffix = phone[:-3]
@@ -34,3 +41,4 @@ cases:
   - { stdin: "07700900461\n", expectedOutput: "07******461" }
   - { stdin: "4960823\n", expectedOutput: "49**823" }
   - { stdin: "960157\n", expectedOutput: "96*157" }
+  - { stdin: "00447700900123\n", expectedOutput: '00*********123', isHidden: true }

@@ -22,6 +22,20 @@ wrongAnswers:
       name = input("Name: ")
       print(name[1] + name[3] + name[-1])
     message: You took the second and the fourth characters. Python doesn't start counting at 1.
+  - code: |
+      name = input("Name: ")
+      first = name[0]
+      third = name[2]
+      last = name[-1]
+      print(first, third, last)
+    message: The characters are right, but there are spaces between them. `print` puts one between its arguments.
+  - code: |
+      name = input("Name: ")
+      first = name[0]
+      third = name[2]
+      last = name[6]
+      print(first + third + last)
+    message: Your index for the last character suits only a name of seven letters. Names have different lengths.
 distractorLines:
   - third = name[3]
   - last = name[len(name)]
@@ -32,3 +46,4 @@ cases:
   - { stdin: "Matilda\n", expectedOutput: Mta }
   - { stdin: "Kofi\n", expectedOutput: Kfi }
   - { stdin: "Ben\n", expectedOutput: Bnn }
+  - { stdin: "McAllister\n", expectedOutput: MAr, isHidden: true }

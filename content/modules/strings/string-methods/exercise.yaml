@@ -28,6 +28,20 @@ wrongAnswers:
       postcode.strip().upper()
       print(name + ", " + postcode)
     message: 'The text came out just as it was typed. A string method never changes its string: it returns a new one, which is lost unless you keep it.'
+  - code: |
+      name = input("Name: ")
+      postcode = input("Postcode: ")
+      name = name.title()
+      postcode = postcode.upper()
+      print(name + ", " + postcode)
+    message: The capitals are right, but the spaces at the ends of the answers are still there.
+  - code: |
+      name = input("Name: ")
+      postcode = input("Postcode: ")
+      name = name.strip().title()
+      postcode = postcode.upper()
+      print(name + ", " + postcode)
+    message: The name is tidy, but the spaces at the start of the postcode are still there.
 distractorLines:
   - name.strip().title()
 hints:
@@ -37,3 +51,4 @@ cases:
   - { stdin: "pRIYA shah\nls1 4dy\n", expectedOutput: "Priya Shah, LS1 4DY" }
   - { stdin: "  tom reed  \n  cf10 1ep\n", expectedOutput: "Tom Reed, CF10 1EP" }
   - { stdin: "MEI LIN WU \nEh1 2nG\n", expectedOutput: "Mei Lin Wu, EH1 2NG" }
+  - { stdin: " ana \n b1 1aa \n", expectedOutput: 'Ana, B1 1AA', isHidden: true }
