@@ -33,6 +33,26 @@ wrongAnswers:
       else:
           print("Shallow pool")
     message: Someone who can't swim got into the deep pool with an adult. Python works out `and` before `or`, so having an adult was enough alone.
+  - code: |
+      age = int(input("Age: "))
+      can_swim = input("Swims? ") == "yes"
+      has_adult = input("Adult? ") == "yes"
+      is_eligible = age > 12 or has_adult
+      if can_swim and is_eligible:
+          print("Deep pool")
+      else:
+          print("Shallow pool")
+    message: A swimmer who is exactly 12 is sent to the shallow pool. "At least 12" includes 12.
+  - code: |
+      age = int(input("Age: "))
+      can_swim = input("Swims? ") == "yes"
+      has_adult = input("Adult? ") == "yes"
+      is_eligible = age >= 12 and has_adult
+      if can_swim and is_eligible:
+          print("Deep pool")
+      else:
+          print("Shallow pool")
+    message: You ask for both the age and an adult. For someone who can swim, either one is enough.
 distractorLines:
   - "if can_swim or is_eligible:"
 hints:
@@ -42,6 +62,7 @@ cases:
   - { stdin: "12\nyes\nno\n", expectedOutput: Deep pool }
   - { stdin: "11\nyes\nno\n", expectedOutput: Shallow pool }
   - { stdin: "8\nyes\nyes\n", expectedOutput: Deep pool }
-  - { stdin: "8\nno\nyes\n", expectedOutput: Shallow pool }
-  - { stdin: "30\nno\nno\n", expectedOutput: Shallow pool }
-  - { stdin: "15\nyes\nyes\n", expectedOutput: Deep pool }
+  - { stdin: "8\nno\nyes\n", expectedOutput: Shallow pool, isHidden: true }
+  - { stdin: "30\nno\nno\n", expectedOutput: Shallow pool, isHidden: true }
+  - { stdin: "15\nyes\nyes\n", expectedOutput: Deep pool, isHidden: true }
+  - { stdin: "40\nno\nyes\n", expectedOutput: Shallow pool, isHidden: true }

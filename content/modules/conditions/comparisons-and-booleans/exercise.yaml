@@ -25,6 +25,12 @@ wrongAnswers:
       print(1 < degrees < 5)
       print(degrees == 4)
     message: Your second line is `False` for exactly 1 and exactly 5. The task counts both of those as inside the range.
+  - code: |
+      degrees = float(input("Degrees: "))
+      print(degrees <= 0)
+      print(1 <= degrees <= 5)
+      print(degrees == 4)
+    message: Your first line is `True` for exactly 0, but 0 isn't below 0.
 distractorLines:
   - print(1 < degrees < 5)
   - print(degrees <= 0)
@@ -35,7 +41,9 @@ cases:
   - { stdin: "4\n", expectedOutput: "False\nTrue\nTrue\n" }
   - { stdin: "-2.5\n", expectedOutput: "True\nFalse\nFalse\n" }
   - { stdin: "0\n", expectedOutput: "False\nFalse\nFalse\n" }
-  - { stdin: "1\n", expectedOutput: "False\nTrue\nFalse\n" }
-  - { stdin: "4.5\n", expectedOutput: "False\nTrue\nFalse\n" }
-  - { stdin: "5\n", expectedOutput: "False\nTrue\nFalse\n" }
-  - { stdin: "5.5\n", expectedOutput: "False\nFalse\nFalse\n" }
+  - { stdin: "1\n", expectedOutput: "False\nTrue\nFalse\n", isHidden: true }
+  - { stdin: "4.5\n", expectedOutput: "False\nTrue\nFalse\n", isHidden: true }
+  - { stdin: "5\n", expectedOutput: "False\nTrue\nFalse\n", isHidden: true }
+  - { stdin: "5.5\n", expectedOutput: "False\nFalse\nFalse\n", isHidden: true }
+  - { stdin: "-0.5\n", expectedOutput: "True\nFalse\nFalse", isHidden: true }
+  - { stdin: "0.5\n", expectedOutput: "False\nFalse\nFalse", isHidden: true }

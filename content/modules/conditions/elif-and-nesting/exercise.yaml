@@ -34,6 +34,17 @@ wrongAnswers:
       else:
           print("Too heavy")
     message: A light item gets several labels. Python tests every separate `if`, even when an earlier one was true.
+  - code: |
+      grams = int(input("Grams: "))
+      if grams < 100:
+          print("Letter")
+      elif grams < 750:
+          print("Packet")
+      elif grams < 2000:
+          print("Parcel")
+      else:
+          print("Too heavy")
+    message: An item that is exactly on a limit gets the next label. "Up to and including" counts the limit too.
 distractorLines:
   - "if grams <= 750:"
 hints:
@@ -43,6 +54,8 @@ cases:
   - { stdin: "100\n", expectedOutput: Letter }
   - { stdin: "101\n", expectedOutput: Packet }
   - { stdin: "750\n", expectedOutput: Packet }
-  - { stdin: "751\n", expectedOutput: Parcel }
-  - { stdin: "2000\n", expectedOutput: Parcel }
-  - { stdin: "2001\n", expectedOutput: Too heavy }
+  - { stdin: "751\n", expectedOutput: Parcel, isHidden: true }
+  - { stdin: "2000\n", expectedOutput: Parcel, isHidden: true }
+  - { stdin: "2001\n", expectedOutput: Too heavy, isHidden: true }
+  - { stdin: "20\n", expectedOutput: Letter, isHidden: true }
+  - { stdin: "1200\n", expectedOutput: Parcel, isHidden: true }

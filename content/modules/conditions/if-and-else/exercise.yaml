@@ -31,6 +31,23 @@ wrongAnswers:
           print("Please top up")
       print(f"Balance: {balance}")
     message: A card with exactly 3 credits was refused, but that's enough for one ride. Look at what your comparison does at the boundary.
+  - code: |
+      balance = int(input("Credits: "))
+      if balance >= 3:
+          print("Welcome aboard")
+      else:
+          print("Please top up")
+      print(f"Balance: {balance}")
+    message: 'The ride is free: the balance is the same afterwards. The result of the subtraction has to be stored in the variable.'
+  - code: |
+      balance = int(input("Credits: "))
+      if balance >= 3:
+          balance -= 3
+          print("Welcome aboard")
+      else:
+          print("Please top up")
+          print(f"Balance: {balance}")
+    message: The balance is printed only when the card is refused. An indented line belongs to the branch above it.
 distractorLines:
   - "if balance > 3:"
 hints:

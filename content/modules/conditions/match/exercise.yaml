@@ -37,6 +37,17 @@ wrongAnswers:
           case "_":
               print("Black bin")
     message: Nothing is printed for an item that isn't on the list. None of your cases matches everything else, and a pattern in quotation marks matches only that exact text.
+  - code: |
+      item = input("Item: ")
+      match item:
+          case "paper" | "card":
+              print("Blue bin")
+          case "bottle" | "jar" | "tin":
+              print("Green bin")
+          case "peel":
+              print("Compost")
+      print("Black bin")
+    message: '`Black bin` is printed for every item. A line after the `match` always runs, whichever case was chosen.'
 distractorLines:
   - '    case "paper" or "card":'
 hints:
@@ -46,7 +57,9 @@ cases:
   - { stdin: "card\n", expectedOutput: Blue bin }
   - { stdin: "paper\n", expectedOutput: Blue bin }
   - { stdin: "bottle\n", expectedOutput: Green bin }
-  - { stdin: "jar\n", expectedOutput: Green bin }
-  - { stdin: "tin\n", expectedOutput: Green bin }
-  - { stdin: "peel\n", expectedOutput: Compost }
-  - { stdin: "sandpaper\n", expectedOutput: Black bin }
+  - { stdin: "jar\n", expectedOutput: Green bin, isHidden: true }
+  - { stdin: "tin\n", expectedOutput: Green bin, isHidden: true }
+  - { stdin: "peel\n", expectedOutput: Compost, isHidden: true }
+  - { stdin: "sandpaper\n", expectedOutput: Black bin, isHidden: true }
+  - { stdin: "car\n", expectedOutput: Black bin, isHidden: true }
+  - { description: Uses `match`, requiresAnyOf: [match] }
