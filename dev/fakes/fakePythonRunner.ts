@@ -60,6 +60,7 @@ function listEvents({
   caseResults = [],
   steps = [],
   drawing,
+  listing,
 }: StubRunResult): RunEvent[] {
   const events: RunEvent[] = caseResults.map((caseResult) => ({ type: 'caseResult', caseResult }));
   let printedLength = 0;
@@ -74,6 +75,7 @@ function listEvents({
   }
   printUpTo(stdout.length);
   if (drawing) events.push({ type: 'drawing', commands: drawing });
+  if (listing) events.push({ type: 'listing', code: listing });
   if (isTruncated) events.push({ type: 'truncated' });
   if (stderr) events.push({ type: 'output', chunk: { stream: 'stderr', text: stderr } });
   return events;
