@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
@@ -47,12 +47,12 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 
 export function RootNavigator(): ReactNode {
   const scheme = useThemeScheme();
-  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const theme = createNavigationTheme(scheme);
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
         layout={(props) => <StackLimiter {...props} />}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Modules" component={ModulesScreen} />

@@ -24,10 +24,14 @@ function LearnTab(): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="LearnTab" component={LearnTab} />
       <Tab.Screen name="TestsTab" component={TestsScreen} />
-      <Tab.Screen name="DailyTab" component={DailyScreen} />
+      {/* useDailyPage must render at midnight while its tab is hidden, to drop the old date. */}
+      <Tab.Screen name="DailyTab" component={DailyScreen} options={{ freezeOnBlur: false }} />
       <Tab.Screen name="ProjectsTab" component={ProjectsScreen} />
       <Tab.Screen name="PlaygroundTab" component={PlaygroundTabScreen} />
     </Tab.Navigator>
