@@ -1,43 +1,31 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import { FlatList } from 'react-native';
 
 import licenseBundle from '@/assets/generated/licenses.json';
 import { Screen } from '@/components/layout/Screen';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { LinkRow } from '@/components/ui/ListRow';
 import type { LicenseNotice } from '@/src/content/licenses';
 
 import { AboutSummary } from './AboutSummary';
+import { LicenseRow } from './LicenseRow';
 import { LicenseSheet } from './LicenseSheet';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const [selectedNotice, setSelectedNotice] = useState<LicenseNotice | null>(null);
-  const renderNotice = useCallback<ListRenderItem<LicenseNotice>>(
-    ({ item: notice }) => (
-      <View className="mx-1 border-b border-border py-3">
-        <LinkRow
-          title={notice.name}
-          detail={notice.license}
-          onPress={() => setSelectedNotice(notice)}
-        />
-      </View>
-    ),
-    [],
-  );
   return (
     <Screen hasHeaderGradient>
       <StackHeader title={t('settings.about.title')} />
       <FlatList
         data={licenseBundle.notices}
         keyExtractor={(notice) => notice.name}
-        renderItem={renderNotice}
+        renderItem={({ item }) => <LicenseRow notice={item} onSelect={setSelectedNotice} />}
         ListHeaderComponent={AboutSummary}
         contentContainerStyle={{ ...contentStyle, gap: 0 }}
-        windowSize={7}
+        windowSize={3}
       />
       {selectedNotice && (
         <LicenseSheet notice={selectedNotice} onDismiss={() => setSelectedNotice(null)} />
