@@ -1,7 +1,7 @@
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+import { highlightFirstLines, type CodeSpan } from '@/src/content/highlightPython';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES, type Tone } from '@/src/theme/tones';
 
@@ -18,6 +18,8 @@ export interface LineMark {
 
 /** Consecutive lines with the same mark. One native text view draws them all. */
 interface LineGroup {
+  /** Stays the same when a mark moves to a nearby line, so that the text view is reused. */
+  key: number;
   firstLineNumber: number;
   mark: LineMark | undefined;
   lines: CodeSpan[][];
@@ -30,11 +32,12 @@ function groupLines(lines: CodeSpan[][], marks?: ReadonlyMap<number, LineMark>):
   const groups: LineGroup[] = [];
   lines.forEach((spans, index) => {
     const mark = marks?.get(index + 1);
-    const group = groups.at(-1);
-    if (group && group.mark === mark && group.lines.length < MAX_GROUP_LINE_COUNT) {
+    const group = index % MAX_GROUP_LINE_COUNT === 0 ? undefined : groups.at(-1);
+    if (group && group.mark === mark) {
       group.lines.push(spans);
     } else {
-      groups.push({ firstLineNumber: index + 1, mark, lines: [spans] });
+      const key = group ? group.key + 1 : index;
+      groups.push({ key, firstLineNumber: index + 1, mark, lines: [spans] });
     }
   });
   return groups;
@@ -46,25 +49,38 @@ function formatGutter({ firstLineNumber, mark, lines }: LineGroup, digitCount: n
     .join('\n');
 }
 
+function joinSpans(spans: CodeSpan[]): string {
+  return spans.map((span) => span.text).join('');
+}
+
 function formatMarkedLines({ mark, lines }: LineGroup): string | undefined {
   if (!mark) return undefined;
-  const code = lines.map((spans) => spans.map((span) => span.text).join('')).join('\n');
+  const code = lines.map(joinSpans).join('\n');
   return `${mark.label}: ${code}`;
 }
 
-interface CodeListingProps {
-  code: string;
+function CodeLines({ group: { lines, firstLineNumber } }: { group: LineGroup }): ReactNode {
+  return lines.map((spans, index) => {
+    const separator = index > 0 ? '\n' : '';
+    // An empty last line of a text view has no height.
+    if (spans.every(({ token }) => !token)) return separator + (joinSpans(spans) || ' ');
+    return (
+      <Fragment key={firstLineNumber + index}>
+        {index > 0 && separator}
+        <CodeSpans spans={spans} />
+      </Fragment>
+    );
+  });
+}
+
+interface NumberedLinesProps {
+  lines: CodeSpan[][];
   /** Marks by 1-based line number. */
   marks?: ReadonlyMap<number, LineMark>;
 }
 
-/**
- * Numbered Python for a `CodePanel`. The numbers stay fixed while the code scrolls sideways, and
- * all lines have the same height.
- */
-export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
+function NumberedLines({ lines, marks }: NumberedLinesProps): ReactNode {
   const colors = useColors();
-  const lines = useMemo(() => highlightPython(code.trimEnd()), [code]);
   const groups = groupLines(lines, marks);
   const digitCount = String(lines.length).length;
 
@@ -76,7 +92,7 @@ export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
     <View className="flex-row">
       <View aria-hidden>
         {groups.map((group) => (
-          <View key={group.firstLineNumber} className="pl-2.5 pr-1" style={getTintStyle(group)}>
+          <View key={group.key} className="pl-2.5 pr-1" style={getTintStyle(group)}>
             <CodeText color={group.mark ? TONES[group.mark.tone].foreground : 'codeComment'}>
               {formatGutter(group, digitCount)}
             </CodeText>
@@ -86,15 +102,9 @@ export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
       <CodeScrollView className="flex-1" contentContainerClassName="grow pb-3.5">
         <View className="grow">
           {groups.map((group) => (
-            <View key={group.firstLineNumber} className="pr-3.5" style={getTintStyle(group)}>
+            <View key={group.key} className="pr-3.5" style={getTintStyle(group)}>
               <CodeText aria-label={formatMarkedLines(group)}>
-                {group.lines.map((spans, index) => (
-                  <Fragment key={index}>
-                    {index > 0 && '\n'}
-                    {/* An empty last line of a text view has no height. */}
-                    {spans.length > 0 ? <CodeSpans spans={spans} /> : ' '}
-                  </Fragment>
-                ))}
+                <CodeLines group={group} />
               </CodeText>
             </View>
           ))}
@@ -102,4 +112,23 @@ export function CodeListing({ code, marks }: CodeListingProps): ReactNode {
       </CodeScrollView>
     </View>
   );
+}
+
+interface CodeListingProps extends Omit<NumberedLinesProps, 'lines'> {
+  code: string;
+  /** Later lines are plain text, which is much cheaper to draw. */
+  highlightedLineCount?: number;
+}
+
+/**
+ * Numbered Python for a `CodePanel`. The numbers stay fixed while the code scrolls sideways, and
+ * all lines have the same height.
+ */
+export function CodeListing({
+  code,
+  marks,
+  highlightedLineCount = Infinity,
+}: CodeListingProps): ReactNode {
+  const lines = highlightFirstLines(code.trimEnd(), highlightedLineCount);
+  return <NumberedLines lines={lines} marks={marks} />;
 }

@@ -1,4 +1,4 @@
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
@@ -25,6 +25,8 @@ export function CodeText({
 
 /** One line of `highlightPython`, for use inside a `CodeText`. */
 export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
+  // The React Compiler does not detect a component whose JSX is all inside callbacks.
+  'use memo';
   return spans.map(({ text, token }, index) =>
     token ? (
       <TextSpan key={index} color={token}>
@@ -38,8 +40,8 @@ export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
 
 /** The coloured lines of `code`, for use inside a `CodeText`. */
 export function HighlightedCode({ code }: { code: string }): ReactNode {
-  const lines = useMemo(() => highlightPython(code), [code]);
-  return lines.map((spans, index) => (
+  'use memo';
+  return highlightPython(code).map((spans, index) => (
     <Fragment key={index}>
       {index > 0 && '\n'}
       <CodeSpans spans={spans} />

@@ -26,3 +26,12 @@ export function highlightPython(code: string): CodeSpan[][] {
   );
   return lines;
 }
+
+/** Like highlightPython, but parses only the first `lineCount` lines. The others are plain text. */
+export function highlightFirstLines(code: string, lineCount: number): CodeSpan[][] {
+  const lines = code.split('\n');
+  return [
+    ...highlightPython(lines.slice(0, lineCount).join('\n')),
+    ...lines.slice(lineCount).map((text) => (text ? [{ text }] : [])),
+  ];
+}

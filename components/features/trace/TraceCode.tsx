@@ -11,6 +11,9 @@ const MIN_HEIGHT_LIMIT = 96;
 /** The approximate height of the header, the controls and the safe areas. */
 const RESERVED_HEIGHT = 300;
 
+/** Parsing is slow, so highlighting extends by this many lines as the panel scrolls. */
+const HIGHLIGHT_BATCH_SIZE = 15;
+
 export interface MarkedLine {
   lineNumber: number;
   mark: LineMark;
@@ -27,12 +30,21 @@ export function TraceCode({
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const lineHeight = contentHeight / code.trimEnd().split('\n').length;
+  const lineCount = code.trimEnd().split('\n').length;
+  const lineHeight = contentHeight / lineCount;
   const maxHeight = Math.max(
     MIN_HEIGHT_LIMIT,
     (useWindowDimensions().height - RESERVED_HEIGHT) * MAX_HEIGHT_RATIO,
   );
   const lineNumber = markedLine?.lineNumber;
+  const [highlightedLineCount, setHighlightedLineCount] = useState(HIGHLIGHT_BATCH_SIZE);
+
+  function highlightVisibleLines(height: number): void {
+    if (height === 0) return;
+    const lastLineNumber = ((scrollOffsetRef.current + maxHeight) / height) * lineCount;
+    const batchCount = Math.ceil((lastLineNumber + 1) / HIGHLIGHT_BATCH_SIZE);
+    setHighlightedLineCount((count) => Math.max(count, batchCount * HIGHLIGHT_BATCH_SIZE));
+  }
 
   useEffect(() => {
     if (lineNumber === undefined) return;
@@ -44,6 +56,7 @@ export function TraceCode({
       0,
       Math.min(lineTop - (maxHeight - lineHeight) / 2, contentHeight - maxHeight),
     );
+    if (y === scrollOffsetRef.current) return;
     scrollOffsetRef.current = y;
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }, [lineNumber, lineHeight, contentHeight, maxHeight]);
@@ -55,15 +68,20 @@ export function TraceCode({
           ref={scrollViewRef}
           persistentScrollbar
           alwaysBounceVertical={false}
-          scrollEventThrottle={100}
+          scrollEventThrottle={16}
           style={{ maxHeight }}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onContentSizeChange={(_width, height) => {
+            setContentHeight(height);
+            highlightVisibleLines(height);
+          }}
           onScroll={({ nativeEvent }) => {
             scrollOffsetRef.current = nativeEvent.contentOffset.y;
+            highlightVisibleLines(contentHeight);
           }}
         >
           <CodeListing
             code={code}
+            highlightedLineCount={highlightedLineCount}
             marks={markedLine && new Map([[markedLine.lineNumber, markedLine.mark]])}
           />
         </ScrollView>

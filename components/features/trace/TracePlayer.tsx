@@ -1,53 +1,31 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
-import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
-import { OutputPanel } from '@/components/code/OutputPanel';
 import { useResultScroll } from '@/components/editor/useResultScroll';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { ErrorHintCard } from '@/components/python/ErrorHintCard';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import type { PythonRun } from '@/components/python/usePythonRun';
 import { mergeChunks } from '@/src/python/chunks';
-import { createTimeline } from '@/src/python/drawing/timeline';
-import { getRunError } from '@/src/python/errors';
-import type { OutputChunk, RunResult } from '@/src/python/types';
 
 import { getMarkedLine } from './getMarkedLine';
-import { MemoryCard } from './memory/MemoryCard';
-import { listNarrations } from './narration/listNarrations';
-import { NarrationCard } from './narration/NarrationCard';
-import { getStepOutput } from './stepOutput';
+import { StepDetails } from './StepDetails';
 import { TraceCode } from './TraceCode';
 import { TraceControls } from './TraceControls';
 
 interface TracePlayerProps {
   code: string;
-  result: RunResult;
-  /** The whole output of the run. */
-  chunks: OutputChunk[];
+  run: PythonRun | undefined;
+  /** Shown under the code until `run` has a result. */
+  notice: ReactNode;
 }
 
-export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNode {
-  const { t } = useTranslation();
-  const [stepIndex, setStepIndex] = useState(0);
+export function TracePlayer({ code, run, notice }: TracePlayerProps): ReactNode {
+  const result = run?.result;
+  const chunks = result ? mergeChunks(run.chunks) : [];
+  const [position, setPosition] = useState({ result, stepIndex: 0 });
+  const stepIndex = position.result === result ? position.stepIndex : 0;
+  const stepCount = result?.steps?.length ?? 0;
   const { scrollViewRef, setViewportHeight, handleResultLayout, enableAutoScroll } =
     useResultScroll();
-  const mergedChunks = useMemo(() => mergeChunks(chunks), [chunks]);
-  const timeline = useMemo(() => result.drawing && createTimeline(result.drawing), [result]);
-
-  const { steps = [] } = result;
-  const step = steps[stepIndex];
-  const isLastStep = stepIndex >= steps.length - 1;
-  const error = getRunError(result);
-  const output = getStepOutput(result, mergedChunks, stepIndex);
-  const narrations = listNarrations({ code, result, stepIndex, printedText: output.printedText });
-  useAnnouncement(
-    narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
-  );
 
   function revealHint(event: LayoutChangeEvent): void {
     handleResultLayout(event);
@@ -56,49 +34,31 @@ export function TracePlayer({ code, result, chunks }: TracePlayerProps): ReactNo
 
   return (
     <>
-      <TraceCode code={code} markedLine={getMarkedLine(step, result.error)} />
+      <TraceCode
+        code={code}
+        markedLine={getMarkedLine(result?.steps?.[stepIndex], result?.error)}
+      />
       <ScreenScrollView
         ref={scrollViewRef}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
-        {timeline && (
-          <DrawingPanel
-            size="compact"
-            timeline={timeline}
-            commandCount={step?.drawingLength ?? 0}
+        {result ? (
+          <StepDetails
+            code={code}
+            result={result}
+            chunks={chunks}
+            stepIndex={stepIndex}
+            onHintLayout={revealHint}
           />
+        ) : (
+          notice
         )}
-        {narrations.map((narration, index) => (
-          <NarrationCard key={index} {...narration} />
-        ))}
-        {isLastStep && error && (
-          <View onLayout={revealHint}>
-            <ErrorHintCard error={error} code={code} />
-          </View>
-        )}
-        {step && (
-          <>
-            <SectionLabel label={t('trace.memory.title')} />
-            <MemoryCard step={step} previousStep={steps[stepIndex - 1]} />
-          </>
-        )}
-        <OutputPanel
-          label={t('trace.output.title')}
-          chunks={output.chunks}
-          error={isLastStep ? result.error : undefined}
-        >
-          {output.chunks.length === 0 && (
-            <Text variant="bodySmall" color="textMuted">
-              {t('trace.output.empty')}
-            </Text>
-          )}
-        </OutputPanel>
       </ScreenScrollView>
-      {steps.length > 1 && (
+      {stepCount > 1 && (
         <TraceControls
           stepIndex={stepIndex}
-          stepCount={steps.length}
-          onStepIndexChange={setStepIndex}
+          stepCount={stepCount}
+          onStepIndexChange={(nextIndex) => setPosition({ result, stepIndex: nextIndex })}
         />
       )}
     </>

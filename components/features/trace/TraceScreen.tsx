@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { AnswerButton } from '@/components/python/console/AnswerButton';
 import { ConsoleHost } from '@/components/python/console/ConsoleHost';
@@ -20,7 +19,6 @@ import { MAX_STEP_COUNT } from '@/src/python/limits';
 import type { CaseRun, RunRequest } from '@/src/python/types';
 import { useProgramFiles } from '@/src/queries/programFiles';
 
-import { TraceCode } from './TraceCode';
 import { TracePlayer } from './TracePlayer';
 
 function RecordingNotice(): ReactNode {
@@ -73,24 +71,17 @@ function TraceRecording({
     void startRun({ ...request, isInteractive: !caseRun, maxStepCount: MAX_STEP_COUNT });
   }, [startRun, code, stdin, files, recording, timeLimitMs, caseRun, checkComment]);
 
-  function renderNotice(): ReactNode {
-    if (run?.phase === 'startFailed') {
-      return <StartFailureNotice onRetry={() => void startRun(run.request)} />;
-    }
-    return runConsole.liveRun ? <PromptNotice runConsole={runConsole} /> : <RecordingNotice />;
+  let notice = <RecordingNotice />;
+  if (run?.phase === 'startFailed') {
+    notice = <StartFailureNotice onRetry={() => void startRun(run.request)} />;
+  } else if (runConsole.liveRun) {
+    notice = <PromptNotice runConsole={runConsole} />;
   }
 
   return (
     <ConsoleHost title={t('trace.prompt.title')} runConsole={runConsole}>
       <StackHeader title={t('trace.title')} />
-      {run?.result ? (
-        <TracePlayer code={run.result.listing ?? code} result={run.result} chunks={run.chunks} />
-      ) : (
-        <>
-          <TraceCode code={code} />
-          <ScreenScrollView>{renderNotice()}</ScreenScrollView>
-        </>
-      )}
+      <TracePlayer code={run?.result?.listing ?? code} run={run} notice={notice} />
     </ConsoleHost>
   );
 }

@@ -38,7 +38,7 @@ export interface MemoryDiagram {
   /** Ordered from the rows outwards. No two cross. */
   connectors: Connector[];
   /** The number that an object shares with the links to it, by the object's id. */
-  tagsById: ReadonlyMap<number, number>;
+  tagsById: Record<number, number>;
 }
 
 interface Binding {
@@ -178,5 +178,5 @@ export function buildMemoryDiagram(
       if (step.objects[id] && !tagsById.has(id)) tagsById.set(id, tagsById.size + 1);
     }
   });
-  return { rows, connectors, tagsById };
+  return { rows, connectors, tagsById: Object.fromEntries(tagsById) };
 }

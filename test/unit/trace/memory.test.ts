@@ -48,7 +48,7 @@ describe('values', () => {
   it('leaves the objects beyond the limit unexpanded', async () => {
     const { tagsById, rows } = await buildDiagram('x = None\nfor n in range(200): x = [x]');
 
-    expect([tagsById.size, rows.length]).toEqual([16, 20]);
+    expect([Object.keys(tagsById).length, rows.length]).toEqual([16, 20]);
   });
 });
 

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
-import { buildMemoryDiagram } from '@/src/python/trace/memoryDiagram';
 import type { TraceStep } from '@/src/python/trace/types';
 import { useSettings } from '@/src/queries/settings';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
@@ -15,6 +14,7 @@ import { HeadingRow } from './HeadingRow';
 import { CONNECTOR_SPACING, estimateNamesWidth, getUnusedWidth } from './metrics';
 import { CodeScaleContext } from './textScale';
 import { TagContext } from './TypeLabel';
+import { useMemoryDiagram } from './useMemoryDiagram';
 import { ValueRowView } from './ValueRowView';
 
 /** The padding and border of the card, on one side. */
@@ -32,7 +32,7 @@ export function MemoryCard({ step, previousStep }: MemoryCardProps): ReactNode {
   const { width } = useWindowDimensions();
   const codeScale = useSettings().codeFontSize / DEFAULT_SETTINGS.codeFontSize;
   const textScale = codeScale * useFontScale();
-  const diagram = buildMemoryDiagram(step, previousStep);
+  const diagram = useMemoryDiagram(step, previousStep);
   const { rows, connectors } = diagram;
 
   const cardWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_GUTTER;

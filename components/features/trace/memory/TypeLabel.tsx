@@ -9,12 +9,12 @@ import type { TraceReference } from '@/src/python/trace/types';
 
 import { DiagramText } from './DiagramText';
 
-export const TagContext = createContext<MemoryDiagram['tagsById']>(new Map());
+export const TagContext = createContext<MemoryDiagram['tagsById']>({});
 
 /** The type of a value, after the tag of the object `id` if it has one. */
 export function TypeLabel({ typeName, id }: { typeName: string; id?: number }): ReactNode {
   const tagsById = useContext(TagContext);
-  const tag = id === undefined ? undefined : tagsById.get(id);
+  const tag = id === undefined ? undefined : tagsById[id];
   return (
     <View className="max-w-full shrink flex-row items-center gap-1">
       {tag !== undefined && (
@@ -33,7 +33,7 @@ export function TypeLabel({ typeName, id }: { typeName: string; id?: number }): 
 
 /** References the object with the same tag. An object that was not recorded has no tag. */
 export function LinkLabel({ typeName, id }: TraceReference): ReactNode {
-  const isRecorded = useContext(TagContext).has(id);
+  const isRecorded = id in useContext(TagContext);
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
       {isRecorded && <Icon icon={ArrowRight} color="primaryGraphic" size={15} strokeWidth={2.8} />}

@@ -22,7 +22,7 @@ function listContents(node: ObjectNode, diagram: MemoryDiagram): string[] {
 function describeNode(node: ValueNode, diagram: MemoryDiagram): string {
   if (node.type === 'scalar') return node.text;
   const { typeName } = node;
-  const tag = diagram.tagsById.get(node.id);
+  const tag = diagram.tagsById[node.id];
   const title = tag ? t('trace.memory.description.tagged', { typeName, tag }) : typeName;
   if (node.type === 'link') return title;
   const contents = listContents(node, diagram).join(', ');

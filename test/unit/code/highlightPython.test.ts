@@ -1,0 +1,17 @@
+import { highlightFirstLines } from '@/src/content/highlightPython';
+
+describe('highlightFirstLines', () => {
+  it('returns the lines after lineCount as plain text', () => {
+    expect(highlightFirstLines('# a\n\n# b', 1)).toEqual([
+      [{ text: '# a', token: 'codeComment' }],
+      [],
+      [{ text: '# b' }],
+    ]);
+  });
+
+  it('highlights a string that continues past lineCount', () => {
+    expect(highlightFirstLines('"""a\nif b\n"""', 2)[1]).toEqual([
+      { text: 'if b', token: 'codeString' },
+    ]);
+  });
+});
