@@ -29,7 +29,7 @@ const TEST_V8_FLAGS = [
   '--single-threaded-gc --min-semi-space-size=32 --initial-old-space-size=256',
 ].join(' ');
 
-/** Not for benchmarks, which must measure the engine's defaults. */
+/** Not for benchmarks, which must include garbage collection. */
 export const TEST_LAUNCH_OPTIONS: LaunchOptions = {
   ...LAUNCH_OPTIONS,
   args: [...LAUNCH_OPTIONS.args, '--disable-gpu', `--js-flags=${TEST_V8_FLAGS}`],
