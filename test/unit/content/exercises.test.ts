@@ -128,6 +128,15 @@ describe('checkMutants', () => {
     expect(await checkMutants({ ...exercise, equivalentMutants }, context)).toEqual([]);
   });
 
+  it('accepts a survivor in a starting value that the task gives', async () => {
+    const overrides = {
+      task: 'Start with `prices = [5]`.',
+      solutionCode: 'prices = [5]\nprint(len(prices))',
+      cases: [{ startingValues: { prices: '[]' }, expectedOutput: '0' }],
+    };
+    expect(await checkMutants({ ...exercise, ...overrides }, context)).toEqual([]);
+  });
+
   it('reports a declared mutant that a case rejects', async () => {
     const cases = [{ stdin: 'a\na', expectedOutput: 'False' }];
     const violations = await checkMutants({ ...exercise, cases, equivalentMutants }, context);
