@@ -30,6 +30,16 @@ wrongAnswers:
           print(f"Hello, {name}")
       print("Register closed")
     message: The register closed at the first empty seat. A dash should skip only one turn of the loop, not end the whole loop.
+  - code: |
+      while True:
+          name = input("Name: ")
+          if name == "end":
+              break
+          if name == "-":
+              pass
+          print(f"Hello, {name}")
+      print("Register closed")
+    message: You greet the empty seats too. After a dash, the loop should skip the greeting and read the next name.
 distractorLines:
   - "        pass"
 hints:
@@ -39,3 +49,4 @@ cases:
   - { stdin: "Asha\nBen\nend\n", expectedOutput: "Hello, Asha\nHello, Ben\nRegister closed\n" }
   - { stdin: "Brenda\n-\n-\nJean-Luc\nend\n", expectedOutput: "Hello, Brenda\nHello, Jean-Luc\nRegister closed\n" }
   - { stdin: "end\n", expectedOutput: "Register closed\n" }
+  - { stdin: "-\nOmar\n-\nend\n", expectedOutput: "Hello, Omar\nRegister closed\n", isHidden: true }

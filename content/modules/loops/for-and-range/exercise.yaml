@@ -30,6 +30,14 @@ wrongAnswers:
       for hour in range(first, latest, gap):
           print(f"{hour}:00")
     message: The ferry at the latest hour is missing. A range ends just before its stop value.
+  - code: |
+      first = int(input("First hour: "))
+      latest = int(input("Latest hour: "))
+      gap = int(input("Gap: "))
+      stop = latest + gap
+      for hour in range(first, stop, gap):
+          print(f"{hour}:00")
+    message: A ferry leaves after the latest hour. The stop should be only just past that hour.
 distractorLines:
   - stop = latest
   - '    print(f"{first}:00")'
@@ -40,3 +48,5 @@ cases:
   - { stdin: "9\n15\n3\n", expectedOutput: "9:00\n12:00\n15:00\n" }
   - { stdin: "6\n21\n4\n", expectedOutput: "6:00\n10:00\n14:00\n18:00\n" }
   - { stdin: "11\n11\n1\n", expectedOutput: "11:00\n" }
+  - { stdin: "7\n10\n1\n", expectedOutput: "7:00\n8:00\n9:00\n10:00\n", isHidden: true }
+  - { stdin: "8\n12\n5\n", expectedOutput: "8:00\n", isHidden: true }

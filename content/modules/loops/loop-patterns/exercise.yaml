@@ -38,6 +38,17 @@ wrongAnswers:
       print("Total:", total)
       print("Most:", maximum)
     message: Both answers are only the last day's rain. A variable that starts afresh inside the loop forgets all the earlier days.
+  - code: |
+      day_count = int(input("Days: "))
+      total = 0
+      maximum = 0
+      for day in range(day_count):
+          rain = int(input("Rain: "))
+          total += rain
+          maximum = rain
+      print("Total:", total)
+      print("Most:", maximum)
+    message: Your second answer is always the last day's rain. The largest so far should change only when a day beats it.
 distractorLines:
   - "    total = rain"
   - "        maximum += rain"
@@ -49,3 +60,4 @@ cases:
   - { stdin: "5\n12\n0\n3\n9\n1\n", expectedOutput: "Total: 25\nMost: 12\n" }
   - { stdin: "2\n5\n6\n", expectedOutput: "Total: 11\nMost: 6\n" }
   - { stdin: "1\n0\n", expectedOutput: "Total: 0\nMost: 0\n" }
+  - { stdin: "4\n8\n8\n1\n3\n", expectedOutput: "Total: 20\nMost: 8\n", isHidden: true }

@@ -33,6 +33,15 @@ wrongAnswers:
           days += 1
       print(days)
     message: You count one day too many when the patch is exactly as big as the pond. By then, the loop should already have stopped.
+  - code: |
+      patch_area = int(input("Patch: "))
+      pond_area = int(input("Pond: "))
+      days = 0
+      if patch_area < pond_area:
+          patch_area *= 2
+          days += 1
+      print(days)
+    message: You never count more than one day. The patch has to keep doubling until it covers the pond.
 distractorLines:
   - "if patch_area < pond_area:"
   - "while patch_area <= pond_area:"
@@ -44,3 +53,5 @@ cases:
   - { stdin: "1\n16\n", expectedOutput: "4" }
   - { stdin: "5\n5000\n", expectedOutput: "10" }
   - { stdin: "9\n9\n", expectedOutput: "0" }
+  - { stdin: "30\n7\n", expectedOutput: "0", isHidden: true }
+  - { stdin: "1\n17\n", expectedOutput: "5", isHidden: true }
