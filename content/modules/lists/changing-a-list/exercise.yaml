@@ -10,7 +10,7 @@ task: |
   - Add `routine` at the back.
   - Put `urgent` at the front.
 
-  You do not need to print anything.
+  You do not need to print anything. We also try other pets in `waiting`, and there is always at least one.
 starterCode: |
   waiting = ["Rex", "Tibbs"]
   routine = input("Routine: ")
@@ -32,6 +32,14 @@ wrongAnswers:
       waiting.append(routine)
       waiting[0] = urgent
     message: Tibbs has disappeared from the list. Assigning to an index replaces the item that is there, and doesn't make room for a new one.
+  - code: |
+      waiting = ["Rex", "Tibbs"]
+      routine = input("Routine: ")
+      urgent = input("Emergency: ")
+      seen = waiting.pop()
+      waiting.append(routine)
+      waiting.insert(0, urgent)
+    message: The vet saw the last pet, not the first. With no index, `pop` takes the item at the end.
 distractorLines:
   - seen = waiting.pop()
   - waiting = waiting.append(routine)
@@ -48,3 +56,13 @@ cases:
   - stdin: "Pip\nLuna"
     testCode: seen
     expectedValue: "'Rex'"
+  - stdin: "Pip\nLuna"
+    startingValues: { waiting: '["Bo", "Kiwi", "Rex", "Bo"]' }
+    testCode: '[seen, waiting]'
+    expectedValue: "['Bo', ['Luna', 'Kiwi', 'Rex', 'Bo', 'Pip']]"
+    isHidden: true
+  - stdin: "Mango\nOtto"
+    startingValues: { waiting: '["Kiwi"]' }
+    testCode: '[seen, waiting]'
+    expectedValue: "['Kiwi', ['Otto', 'Mango']]"
+    isHidden: true

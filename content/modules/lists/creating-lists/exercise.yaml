@@ -32,6 +32,16 @@ wrongAnswers:
       print(planets[position])
       print(planets[:position])
     message: You're one planet too far from the Sun. The positions start at 1, but a list's indexes start at 0.
+  - code: |
+      planets = [
+          "Mercury", "Venus", "Earth",
+          "Mars", "Jupiter",
+      ]
+      position = int(input("Position: "))
+      index = position - 1
+      print(planets[index])
+      print(planets[:position])
+    message: Your list includes the planet itself. It should hold only the planets before that one.
 distractorLines:
   - index = position
   - print(planets[index:])
@@ -54,3 +64,8 @@ cases:
   - stdin: '2'
     testCode: planets
     expectedValue: "['Mercury', 'Venus', 'Earth', 'Mars', 'Jupiter']"
+  - stdin: '4'
+    expectedOutput: |
+      Mars
+      ['Mercury', 'Venus', 'Earth']
+    isHidden: true

@@ -6,7 +6,7 @@ task: |
 
   The list `correct` holds the answers to a quiz on capital cities. The program reads a player's three answers into `given`.
 
-  Check them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`.
+  Check them in order, one line each. Print `Right` when an answer is exactly the correct one for that question. Otherwise print `No, it is` and the correct answer, as in `No, it is Lima`. We also try other cities in `correct`.
 starterCode: |
   correct = ["Oslo", "Lima", "Cairo"]
   given = [input(), input(), input()]
@@ -29,6 +29,15 @@ wrongAnswers:
           else:
               print("No, it is", city)
     message: A city counts as right even when it answers a different question. Each answer has to match the city at the same position.
+  - code: |
+      correct = ["Oslo", "Lima", "Cairo"]
+      given = [input(), input(), input()]
+      for city, said in zip(correct, given):
+          if said == city:
+              print("Right")
+          else:
+              print("No, it is", said)
+    message: After a wrong answer, you repeat what the player said. They need to see the correct city.
 distractorLines:
   - 'for city, said in enumerate(given):'
   - '    if said in correct:'
@@ -51,3 +60,10 @@ cases:
       Right
       Right
       Right
+  - stdin: "rome\nBern\nDelhi"
+    startingValues: { correct: '["Rome", "Bern", "New Delhi"]' }
+    expectedOutput: |
+      No, it is Rome
+      Right
+      No, it is New Delhi
+    isHidden: true

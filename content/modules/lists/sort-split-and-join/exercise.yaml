@@ -24,6 +24,12 @@ wrongAnswers:
       sorted(bands)
       print(" * ".join(bands))
     message: The bands are still in their original order. If you used `sorted`, remember that it returns a new list and leaves the old one alone.
+  - code: |
+      line = input("Bands: ")
+      bands = line.split()
+      bands.sort()
+      print(" * ".join(bands))
+    message: You cut the line at its spaces, so names break apart and the commas stay. `split` needs to know the separator.
 distractorLines:
   - bands = bands.sort()
   - bands = line.split()
@@ -37,3 +43,6 @@ cases:
     expectedOutput: Amber * Low Tide * Tin Owl * Velvet
   - stdin: Paper Kite
     expectedOutput: Paper Kite
+  - stdin: Red Sky,Zinc,Red Ant
+    expectedOutput: Red Ant * Red Sky * Zinc
+    isHidden: true
