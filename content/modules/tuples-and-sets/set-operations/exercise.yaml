@@ -31,6 +31,13 @@ wrongAnswers:
       to_buy = recipe - cupboard
       spare = cupboard - recipe
     message: "`ready` holds everything in the cupboard. The word `and` doesn't combine two sets: it only chooses one of them."
+  - code: |
+      recipe = set(input().split())
+      cupboard = set(input().split())
+      ready = recipe & cupboard
+      to_buy = recipe ^ cupboard
+      spare = cupboard - recipe
+    message: Your shopping list includes things that are only in the cupboard. It should hold only what the recipe needs and you don't have.
 distractorLines:
   - ready = recipe and cupboard
   - to_buy = recipe ^ cupboard
@@ -53,3 +60,7 @@ cases:
   - stdin: "rice peas\njam"
     testCode: sorted(to_buy), sorted(spare)
     expectedValue: "(['peas', 'rice'], ['jam'])"
+  - stdin: "jam bread jam\nbread jam"
+    testCode: sorted(ready), sorted(to_buy), sorted(spare)
+    expectedValue: "(['bread', 'jam'], [], [])"
+    isHidden: true

@@ -31,6 +31,15 @@ wrongAnswers:
           else:
               print(code, "welcome")
     message: Every ticket counts as used the first time it's scanned. Its code is already in the set when you test it.
+  - code: |
+      codes = input("Codes: ").split()
+      used = set()
+      for code in codes:
+          if code in used:
+              print(code, "already used")
+          else:
+              print(code, "welcome")
+    message: Every ticket is welcome, because `used` stays empty. Each new code has to be remembered.
 distractorLines:
   - used = set(codes)
   - '        used.append(code)'
@@ -52,3 +61,11 @@ cases:
   - stdin: D5 E6 D5 F7
     testCode: used
     expectedValue: "{'D5', 'E6', 'F7'}"
+  - stdin: A12 A1 B2 A1 A12
+    expectedOutput: |
+      A12 welcome
+      A1 welcome
+      B2 welcome
+      A1 already used
+      A12 already used
+    isHidden: true

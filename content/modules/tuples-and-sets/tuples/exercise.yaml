@@ -6,7 +6,7 @@ task: |
 
   A food's use-by date is the last day on which it's safe to eat. It's stored in `use_by` as a tuple of year, month and day. The program reads today's day, month and year.
 
-  Make a tuple called `today` with its parts in the same order as `use_by`. Print `Out of date` if today is later than the use-by date, and `Still good` otherwise.
+  Make a tuple called `today` with its parts in the same order as `use_by`. Print `Out of date` if today is later than the use-by date, and `Still good` otherwise. We also try other dates in `use_by`.
 starterCode: |
   use_by = (2030, 6, 15)
   day = int(input("Day: "))
@@ -35,6 +35,17 @@ wrongAnswers:
       else:
           print("Still good")
     message: Your tuple starts with the day, but `use_by` starts with the year. Tuples are compared item by item, so a day is being compared with a year.
+  - code: |
+      use_by = (2030, 6, 15)
+      day = int(input("Day: "))
+      month = int(input("Month: "))
+      year = int(input("Year: "))
+      today = (year, month, day)
+      if today >= use_by:
+          print("Out of date")
+      else:
+          print("Still good")
+    message: You call the food out of date on the use-by date itself. On that day, it is still good.
 distractorLines:
   - today = (day, month, year)
   - today = [year, month, day]
@@ -48,12 +59,23 @@ cases:
     expectedOutput: Still good
   - stdin: "20\n5\n2030"
     expectedOutput: Still good
+    isHidden: true
   - stdin: "1\n2\n2032"
     expectedOutput: Out of date
+    isHidden: true
   - stdin: "15\n6\n2030"
     expectedOutput: Still good
   - stdin: "16\n6\n2030"
     expectedOutput: Out of date
+    isHidden: true
   - stdin: "9\n1\n2031"
     testCode: today
     expectedValue: (2031, 1, 9)
+  - stdin: "1\n3\n2028"
+    startingValues: { use_by: '(2028, 2, 29)' }
+    expectedOutput: Out of date
+    isHidden: true
+  - stdin: "31\n12\n2033"
+    startingValues: { use_by: '(2034, 1, 1)' }
+    expectedOutput: Still good
+    isHidden: true

@@ -24,6 +24,11 @@ wrongAnswers:
       first, middle, last = words
       print(f"{last}, {first}")
     message: This works only for a name of exactly three words. Each plain name takes one word, but the middle can be any number of them.
+  - code: |
+      words = input("Full name: ").split()
+      first, *middle, last = words
+      print(last, ",", first)
+    message: There's a space before your comma. `print` puts a space between its arguments.
 distractorLines:
   - first, middle, last = words
   - first, middle, *last = words
@@ -41,3 +46,10 @@ cases:
   - stdin: Luis Vega
     testCode: middle
     expectedValue: '[]'
+  - stdin: Amy Rose Okafor
+    testCode: middle
+    expectedValue: "['Rose']"
+    isHidden: true
+  - stdin: Ana Maria de la Cruz
+    expectedOutput: Cruz, Ana
+    isHidden: true
