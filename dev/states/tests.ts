@@ -13,6 +13,10 @@ const HISTORY: AppState = { scenario: 'learner', route: { name: 'TestHistory' } 
 export const TEST_STATES: AppStates = {
   'tests-first-use': { route: TESTS_TAB_ROUTE },
   'tests-list': { scenario: 'learner', route: TESTS_TAB_ROUTE, isAudited: true },
+  'tests-list-end': {
+    route: TESTS_TAB_ROUTE,
+    steps: [(page) => page.getByRole('button', { name: 'Start Test 10' }).scrollIntoViewIfNeeded()],
+  },
   'tests-attempt': { ...ATTEMPT, isAudited: true },
   'tests-attempt-code-20': { ...ATTEMPT, scenario: 'largestCodeFont' },
   'tests-attempt-more-below': {

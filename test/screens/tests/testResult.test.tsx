@@ -19,7 +19,7 @@ async function submitWithScore(score: number) {
 }
 
 function listReviewItems() {
-  return screen.UNSAFE_getByType(FlatList).props.data;
+  return screen.UNSAFE_getByType(FlatList).props.data.filter((item) => item !== 'summary');
 }
 
 describe('Result', () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
@@ -13,7 +13,6 @@ import {
   QUESTION_COUNT,
   type AttemptInProgress,
 } from '@/src/domain/testAttempts';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSaveAnswer, useSaveCurrentIndex, useSubmitAttempt } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -21,6 +20,7 @@ import { AttemptFooter } from './AttemptFooter';
 import { AttemptHeader } from './AttemptHeader';
 import { LeaveGuard } from './LeaveGuard';
 import { QuestionGridSheet } from './QuestionGridSheet';
+import { ResultRedirect } from './ResultRedirect';
 
 interface AttemptQuestionsProps {
   test: Test;
@@ -29,7 +29,6 @@ interface AttemptQuestionsProps {
 
 export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const { id: attemptId, currentIndex } = attempt;
   const question = useCatalog().getQuestion(getCurrentQuestionId(attempt));
   const [isGridVisible, setIsGridVisible] = useState(false);
@@ -39,11 +38,6 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
 
   const position = t('tests.attempt.position', { number: currentIndex + 1, total: QUESTION_COUNT });
   useAnnouncement(`${position}. ${stripInlineMarkdown(question.stem)}`);
-
-  // An effect, so that LeaveGuard has unmounted before the route is replaced.
-  useEffect(() => {
-    if (isSubmitted) navigation.replace('TestResult', { attemptId, isNewResult: true });
-  }, [isSubmitted, navigation, attemptId]);
 
   function openQuestion(questionIndex: number): void {
     saveCurrentIndex({ attemptId, questionIndex });
@@ -81,7 +75,11 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
           onDismiss={() => setIsGridVisible(false)}
         />
       )}
-      {!isSubmitted && <LeaveGuard attempt={attempt} isSheetOpen={isGridVisible} />}
+      {isSubmitted ? (
+        <ResultRedirect attemptId={attemptId} />
+      ) : (
+        <LeaveGuard attempt={attempt} isSheetOpen={isGridVisible} />
+      )}
     </>
   );
 }

@@ -27,7 +27,8 @@ export function AttemptList({ history, onEndReached }: AttemptListProps): ReactN
       <FlatList
         data={history.attempts}
         contentContainerStyle={{ ...contentStyle, gap: 0 }}
-        windowSize={7}
+        initialNumToRender={6}
+        windowSize={3}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ScoreChartCard history={history} />
@@ -43,7 +44,7 @@ export function AttemptList({ history, onEndReached }: AttemptListProps): ReactN
             onDelete={setAttemptToDelete}
           />
         )}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={1}
         onEndReached={onEndReached}
       />
       {attemptToDelete && (

@@ -53,7 +53,7 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
       <TestCover test={test} completedModuleCount={props.completedModuleCount} />
       <View className="flex-row items-center gap-2 py-3.5 pl-[18px] pr-3.5">
         <View className="flex-1 items-start gap-1.5">
-          <Text variant="bodySmall">
+          <Text variant="caption">
             {detailLines.join('\n') || t('tests.list.noAttempts', { total: QUESTION_COUNT })}
           </Text>
           {isPassed ? <PassedBadge /> : <ReadinessBadge unknownModuleId={props.unknownModuleId} />}

@@ -22,20 +22,20 @@ export function AttemptReview(props: Omit<ScoreCardProps, 'readingVerb'>): React
   const contentStyle = useScrollContentStyle();
   const { openedLessonIds } = useCourseProgress();
   const [filter, setFilter] = useState<'all' | 'incorrect'>('all');
+  const [hasScrolled, setHasScrolled] = useState(false);
   const gradedAnswers = gradeAnswers(attempt, useCatalog().findQuestion);
   const mistakes = gradedAnswers.filter(({ isCorrect }) => !isCorrect);
   const removedCount = QUESTION_COUNT - gradedAnswers.length;
   const hasMistakes = mistakes.length > 0;
+  const hasLessonList = hasMistakes && !isPassingScore(attempt.score);
   const areLessonsOpened = mistakes.every(({ question }) => openedLessonIds.has(question.lessonId));
   const readingVerb = areLessonsOpened ? 'reread' : 'read';
 
-  const header = (
+  const summary = (
     <View className="gap-3">
       <ScoreCard {...props} readingVerb={readingVerb} />
       <BackToCourseCard />
-      {hasMistakes && !isPassingScore(attempt.score) && (
-        <LessonsToRead mistakes={mistakes} readingVerb={readingVerb} />
-      )}
+      {hasLessonList && <LessonsToRead mistakes={mistakes} readingVerb={readingVerb} />}
       {removedCount > 0 && (
         <Callout icon={Info} tone="info" title={t('tests.result.removedTitle')}>
           <Text variant="bodySmall">{t('tests.result.removed', { count: removedCount })}</Text>
@@ -58,17 +58,26 @@ export function AttemptReview(props: Omit<ScoreCardProps, 'readingVerb'>): React
     </View>
   );
 
+  // FlatList mounts every row when its window ends outside a row, so it has no header and no gap.
   return (
     <FlatList
-      data={filter === 'all' ? gradedAnswers : mistakes}
-      keyExtractor={({ question }) => question.id}
-      renderItem={({ item }) => <ReviewCard attempt={attempt} {...item} />}
-      ListHeaderComponent={header}
-      contentContainerStyle={contentStyle}
-      // A card is over half as tall as a phone's screen.
-      initialNumToRender={1}
+      data={['summary' as const, ...(filter === 'all' ? gradedAnswers : mistakes)]}
+      keyExtractor={(item) => (item === 'summary' ? item : String(item.index))}
+      renderItem={({ item }) =>
+        item === 'summary' ? (
+          summary
+        ) : (
+          <View className="pt-3">
+            <ReviewCard attempt={attempt} {...item} />
+          </View>
+        )
+      }
+      contentContainerStyle={{ ...contentStyle, gap: 0 }}
+      initialNumToRender={hasLessonList ? 1 : 2}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      // Cards below the viewport wait for the first scroll, which keeps Submit fast.
+      windowSize={hasScrolled ? 5 : 1}
+      onScroll={() => setHasScrolled(true)}
     />
   );
 }
