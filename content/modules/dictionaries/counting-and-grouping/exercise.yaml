@@ -29,6 +29,14 @@ wrongAnswers:
           tally[drink] = previous + 1
           print(f"{tally[drink]} x {drink}")
     message: A drink is printed every time it's mentioned. Its count isn't final until you've been through the whole order.
+  - code: |
+      drinks = input("Drinks: ").split()
+      tally = {}
+      for drink in drinks:
+          tally[drink] = 1
+      for drink, count in tally.items():
+          print(f"{count} x {drink}")
+    message: Every drink has a count of 1. When a drink is mentioned again, add to the count that it already has.
 distractorLines:
   - '    previous = tally[drink]'
   - '    tally[drink] = 1'
@@ -47,3 +55,4 @@ cases:
       2 x juice
   - stdin: lassi
     expectedOutput: 1 x lassi
+  - { stdin: icetea tea icetea, expectedOutput: "2 x icetea\n1 x tea", isHidden: true }

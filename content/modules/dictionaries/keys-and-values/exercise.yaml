@@ -39,6 +39,20 @@ wrongAnswers:
           words.append(meanings[word])
       print(" ".join(words))
     message: An ordinary word isn't a key in the dictionary, so looking it up raises a `KeyError`. Your program needs a plan for those words.
+  - code: |
+      meanings = {
+          "u": "you",
+          "r": "are",
+          "gr8": "great",
+      }
+      words = []
+      for word in input().split():
+          meaning = word.replace("gr8", "great")
+          meaning = meaning.replace("r", "are")
+          meaning = meaning.replace("u", "you")
+          words.append(meaning)
+      print(" ".join(words))
+    message: Letters inside longer words are replaced too. Look up each whole word instead.
 distractorLines:
   - '    meaning = meanings[word]'
 hints:
@@ -52,3 +66,4 @@ cases:
   - stdin: hello
     testCode: meanings["r"]
     expectedValue: "'are'"
+  - { stdin: r u sure u r gr8, expectedOutput: are you sure you are great, isHidden: true }

@@ -8,7 +8,7 @@ task: |
 
   For every trip that costs no more than the budget, print its name, a colon, a space and its price, as in `pool: 6`. Keep the dictionary's order.
 
-  If you cannot afford any, print `Stay at home`.
+  If you cannot afford any, print `Stay at home`. We also try other values of `trips`, with at least one trip.
 starterCode: |
   trips = {
       "zoo": 24, "pool": 6, "castle": 15
@@ -37,6 +37,17 @@ wrongAnswers:
           else:
               print("Stay at home")
     message: "`Stay at home` is printed for each trip that costs too much. You can't know that nothing fits the budget from one trip alone."
+  - code: |
+      trips = {
+          "zoo": 24, "pool": 6, "castle": 15
+      }
+      budget = int(input("Budget: "))
+      for name, price in trips.items():
+          if price < budget:
+              print(f"{name}: {price}")
+      if budget < min(trips.values()):
+          print("Stay at home")
+    message: A trip that costs exactly your budget is left out. You can still afford it.
 distractorLines:
   - 'for name, price in trips:'
   - 'if budget < min(trips):'
@@ -57,3 +68,15 @@ cases:
     expectedOutput: 'pool: 6'
   - stdin: '5'
     expectedOutput: Stay at home
+  - startingValues:
+      trips: '{"park": 0, "show": 30, "farm": 4}'
+    stdin: '4'
+    expectedOutput: |
+      park: 0
+      farm: 4
+    isHidden: true
+  - startingValues:
+      trips: '{"boat": 18}'
+    stdin: '17'
+    expectedOutput: Stay at home
+    isHidden: true

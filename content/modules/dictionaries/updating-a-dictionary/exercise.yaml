@@ -8,7 +8,7 @@ task: |
 
   Update `points`. Remove the leaving player's pair, and add their points to whatever the receiver has. The receiver may be a new player who is not in the dictionary yet.
 
-  You do not need to print anything.
+  You do not need to print anything. We also try other values of `points`.
 starterCode: |
   points = {"Ali": 8, "Bo": 5, "Cy": 2}
   leaver = input("Leaver: ")
@@ -28,6 +28,21 @@ wrongAnswers:
       receiver = input("Receiver: ")
       points[receiver] += points.pop(leaver)
     message: This fails when the receiver is a new player. Adding to a value means reading it first, and their key isn't there yet.
+  - code: |
+      points = {"Ali": 8, "Bo": 5, "Cy": 2}
+      leaver = input("Leaver: ")
+      receiver = input("Receiver: ")
+      amount = points.pop(leaver)
+      points[receiver] = amount
+    message: The receiver loses the points that they already had. Assigning to a key replaces its old value.
+  - code: |
+      points = {"Ali": 8, "Bo": 5, "Cy": 2}
+      leaver = input("Leaver: ")
+      receiver = input("Receiver: ")
+      amount = points[leaver]
+      current = points.get(receiver, 0)
+      points[receiver] = current + amount
+    message: The leaving player is still in the dictionary. Reading a value doesn't remove its pair.
 distractorLines:
   - current = points[receiver]
   - amount = points.get(leaver)
@@ -44,3 +59,9 @@ cases:
   - stdin: "Cy\nAli"
     testCode: points
     expectedValue: "{'Ali': 10, 'Bo': 5}"
+  - startingValues:
+      points: '{"Mo": 0, "Vi": 7, "Ed": 3}'
+    stdin: "Vi\nMo"
+    testCode: points
+    expectedValue: '{"Mo": 7, "Ed": 3}'
+    isHidden: true
