@@ -24,6 +24,17 @@ wrongAnswers:
       def total_order(*prices, delivery=0):
           return sum(prices) + delivery
     message: Your function accepts only a fee called `delivery`. The fees can have any names, so you can't list them in the definition.
+  - code: |
+      def total_order(*prices, **fees):
+          total = sum(prices)
+          for fee in fees:
+              total += fee
+          return total
+    message: A fee causes a `TypeError`. Looping over a dictionary, or adding it up, uses its keys, and those are the fees' names.
+  - code: |
+      def total_order(*prices, **fees):
+          return sum(prices)
+    message: The fees are accepted, but they aren't added to the total.
 distractorLines:
   - 'def total_order(**fees, *prices):'
   - '    for fee in fees:'
@@ -35,3 +46,4 @@ cases:
   - { testCode: 'total_order(4, 6, 7, 2)', expectedValue: '19' }
   - { testCode: 'total_order(9, tip=2, bag=1)', expectedValue: '12' }
   - { testCode: 'total_order()', expectedValue: '0' }
+  - { testCode: 'total_order(service=2, box=2)', expectedValue: '4', isHidden: true }

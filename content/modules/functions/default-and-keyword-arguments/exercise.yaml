@@ -31,6 +31,15 @@ wrongAnswers:
               price += 4
           return price
     message: A call that leaves out `days` or `helmet` fails. Every parameter is required unless the definition gives it a value to use.
+  - code: |
+      def get_price(
+          rate, days=1, helmet=False
+      ):
+          price = rate * days
+          if helmet:
+              price += 4 * days
+          return price
+    message: The helmet is charged for every day. It adds £4 only once.
 distractorLines:
   - '    days=1, helmet=False, rate'
 hints:
@@ -42,3 +51,4 @@ cases:
   - { testCode: 'get_price(8, helmet=True)', expectedValue: '12' }
   - { testCode: 'get_price(days=2, rate=7)', expectedValue: '14' }
   - { testCode: 'get_price(9, 2, True)', expectedValue: '22' }
+  - { testCode: 'get_price(5, 4, helmet=False)', expectedValue: '20', isHidden: true }

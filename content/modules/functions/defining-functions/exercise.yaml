@@ -36,6 +36,16 @@ wrongAnswers:
       print("The shore is near")
       sing_chorus
     message: Your function is right, but the song never runs it. A function runs only when it's called, and its name alone isn't a call.
+  - code: |
+      def sing_chorus():
+          print("Heave ho!")
+          print("Away we go!")
+
+
+      print("The tide is high")
+      print("The shore is near")
+      sing_chorus()
+    message: The chorus is sung only once, at the end. Each verse needs its own call.
 distractorLines:
   - 'def sing_chorus:'
   - sing_chorus

@@ -22,6 +22,10 @@ wrongAnswers:
       def get_charge(hours, rate):
           print(min(hours * rate, 12))
     message: Your function prints the charge, so the caller gets `None`. Printing shows a value on the screen, but doesn't hand it back.
+  - code: |
+      def get_charge(hours, rate):
+          return hours * rate
+    message: A long stay costs more than £12. Compare the charge with the limit before you return it.
 distractorLines:
   - '    print(charge)'
   - 'def get_charge():'
@@ -33,3 +37,9 @@ cases:
   - { testCode: 'get_charge(9, 2)', expectedValue: '12' }
   - { testCode: 'get_charge(5, 1.5)', expectedValue: '7.5' }
   - { testCode: 'get_charge(0, 4)', expectedValue: '0' }
+  - { testCode: 'get_charge(5, 2.5)', expectedValue: '12', isHidden: true }
+  - { testCode: 'get_charge(23, 0.5)', expectedValue: '11.5', isHidden: true }
+equivalentMutants:
+  - from: 'if charge > 12:'
+    to: 'if charge >= 12:'
+    reason: A charge of exactly 12 is returned as 12 either way.

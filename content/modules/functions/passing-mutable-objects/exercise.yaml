@@ -29,6 +29,11 @@ wrongAnswers:
               filled[item] = count
           return filled
     message: The caller's dictionary hasn't changed. Building a new dictionary leaves the old one as it was, even if you return the new one.
+  - code: |
+      def refill_stock(stock, minimum):
+          for item in stock:
+              stock[item] = minimum
+    message: Counts that were already high enough are lowered. Change only those below the minimum.
 distractorLines:
   - '            count = minimum'
   - '    stock = stock.copy()'
@@ -51,3 +56,13 @@ cases:
       refill_stock(shelf, 4)
       shelf
     expectedValue: '{"rice": 9}'
+  - testCode: |
+      shelf = {"oil": 6, "salt": 5, "nuts": 7}
+      refill_stock(shelf, 6)
+      shelf
+    expectedValue: '{"oil": 6, "salt": 6, "nuts": 7}'
+    isHidden: true
+equivalentMutants:
+  - from: 'if count < minimum:'
+    to: 'if count <= minimum:'
+    reason: A count that equals the minimum is replaced with the same number.

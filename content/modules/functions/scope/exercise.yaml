@@ -38,6 +38,16 @@ wrongAnswers:
           total_steps += steps
           walk_count += 1
     message: The error has gone, but the global counts stay at 0. A name that you assign to inside a function is local, unless you say otherwise.
+  - code: |
+      total_steps = 0
+      walk_count = 0
+
+
+      def log_walk(steps):
+          global total_steps
+          total_steps += steps
+          walk_count += 1
+    message: There's still an `UnboundLocalError`. Every global name that the function assigns to has to be declared.
 distractorLines:
   - '    global steps'
   - '    total_steps = steps'
@@ -59,3 +69,4 @@ cases:
       log_walk(40)
       walk_count
     expectedValue: '2'
+  - { testCode: 'total_steps, walk_count', expectedValue: '(0, 0)', isHidden: true }
