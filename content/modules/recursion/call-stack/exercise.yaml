@@ -27,6 +27,22 @@ wrongAnswers:
           draw_ruler(size - 1)
           draw_ruler(size - 1)
     message: The longest mark comes first, not in the middle. Each call prints its own mark before either of the smaller rulers is drawn.
+  - code: |
+      def draw_ruler(size):
+          if size == 0:
+              return
+          draw_ruler(size - 1)
+          print("-" * size)
+    message: The ruler ends at its longest mark. The smaller ruler is needed on both sides of it.
+  - code: |
+      def draw_ruler(size):
+          if size == 1:
+              print("-")
+              return
+          draw_ruler(size - 1)
+          print("-" * size)
+          draw_ruler(size - 1)
+    message: The calls never stop for a ruler of size 0. That size should print nothing, and make no more calls.
 distractorLines:
   - '    draw_ruler(size)'
 hints:
@@ -39,3 +55,22 @@ cases:
     expectedOutput: "-\n--\n-"
   - testCode: draw_ruler(3)
     expectedOutput: "-\n--\n-\n---\n-\n--\n-"
+  - { testCode: draw_ruler(0), expectedOutput: '', isHidden: true }
+  - testCode: draw_ruler(4)
+    expectedOutput: |
+      -
+      --
+      -
+      ---
+      -
+      --
+      -
+      ----
+      -
+      --
+      -
+      ---
+      -
+      --
+      -
+    isHidden: true

@@ -51,6 +51,22 @@ wrongAnswers:
               + count_paths(east, north - 1)
           )
     message: The answers are right, but the same routes are still counted again and again. Nothing is remembering the results, and an import alone doesn't change a function.
+  - code: |
+      from functools import cache
+
+      calls = []
+
+
+      @cache()
+      def count_paths(east, north):
+          calls.append((east, north))
+          if east == 0 or north == 0:
+              return 1
+          return (
+              count_paths(east - 1, north)
+              + count_paths(east, north - 1)
+          )
+    message: There's a `TypeError` before any route is counted. If you used `cache`, it goes above the function without parentheses.
 distractorLines:
   - '@cache()'
 hints:
@@ -64,3 +80,4 @@ cases:
       count_paths(8, 8)
       0 < len(calls) < 200
     expectedValue: 'True'
+  - { testCode: 'count_paths(0, 4)', expectedValue: '1', isHidden: true }

@@ -33,6 +33,16 @@ wrongAnswers:
                   return True
           return False
     message: The search gives up after the first inner box. When the item isn't in that box, it could still be in a later one.
+  - code: |
+      def has_item(box, target):
+          for item in box:
+              if isinstance(item, list):
+                  if target in item:
+                      return True
+              elif item == target:
+                  return True
+          return False
+    message: You look inside the first level of boxes, but not inside the boxes that they hold. Let the function search each inner box in the same way.
 distractorLines:
   - '            if target in item:'
 hints:
@@ -55,3 +65,5 @@ cases:
     expectedValue: 'True'
   - testCode: has_item([], "kettle")
     expectedValue: 'False'
+  - { testCode: 'has_item([[[[[["cup"], "key"]]]]], "key")', expectedValue: 'True', isHidden: true }
+  - { testCode: 'has_item([["red mug"], "mugs"], "mug")', expectedValue: 'False', isHidden: true }

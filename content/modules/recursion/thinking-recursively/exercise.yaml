@@ -47,5 +47,10 @@ cases:
   - { testCode: 'count_fruit(1)', expectedValue: '1' }
   - { testCode: 'count_fruit(3)', expectedValue: '14' }
   - { testCode: 'count_fruit(10)', expectedValue: '385' }
+  - { testCode: 'count_fruit(25)', expectedValue: '5525', isHidden: true }
   - { description: Has a function that calls itself, requiresAnyOf: [recursion] }
   - { description: Has no `for` or `while` loop, forbids: [for, while] }
+equivalentMutants:
+  - from: 'if layers == 0:'
+    to: 'if layers == -1:'
+    reason: The extra call adds a layer of 0 oranges.
