@@ -28,6 +28,15 @@ wrongAnswers:
               if price >= 20
           }
     message: Looping over a dictionary gives only its keys. Python then tries to unpack the letters of a key into your two names.
+  - code: |
+      def get_offers(prices):
+          pairs = prices.items()
+          return {
+              item: price - 5
+              for item, price in pairs
+              if price > 20
+          }
+    message: An item that costs exactly £20 is left out. It's in the sale too.
 distractorLines:
   - '        for item, price in prices'
   - '        price - 5'
@@ -38,3 +47,10 @@ cases:
   - { testCode: 'get_offers({"coat": 60, "hat": 12})', expectedValue: '{"coat": 55}' }
   - { testCode: 'get_offers({"bag": 20, "belt": 24})', expectedValue: '{"bag": 15, "belt": 19}' }
   - { testCode: 'get_offers({"socks": 19})', expectedValue: '{}' }
+  - testCode: |
+      shop = {"boots": 45, "cap": 8}
+      get_offers(shop)
+      shop
+    expectedValue: '{"boots": 45, "cap": 8}'
+    isHidden: true
+  - { description: Uses a dict comprehension, requiresAnyOf: [dict-comprehension] }

@@ -47,6 +47,20 @@ wrongAnswers:
               rule(price)
           return price
     message: The price comes back unchanged. A rule returns a new price, and that result is lost unless you keep it.
+  - code: |
+      def halve_price(price):
+          return price / 2
+
+
+      def use_voucher(price):
+          return price - 3
+
+
+      def apply_rules(price, rules):
+          for rule in rules:
+              return rule(price)
+          return price
+    message: Only the first rule is used. A `return` inside the loop ends the function on the first turn.
 distractorLines:
   - '        price = rule'
   - '        price = rules(price)'
@@ -68,3 +82,8 @@ cases:
     expectedValue: '7'
   - testCode: apply_rules(12, [])
     expectedValue: '12'
+  - testCode: |
+      rules = [use_voucher, use_voucher, halve_price]
+      apply_rules(30, rules)
+    expectedValue: '12'
+    isHidden: true

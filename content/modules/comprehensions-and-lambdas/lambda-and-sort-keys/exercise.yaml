@@ -26,6 +26,13 @@ wrongAnswers:
               reverse=True,
           )
     message: The stars are in the right order, but the most expensive hotel comes first among equals. Reversing a sort reverses every part of its key.
+  - code: |
+      def rank_hotels(hotels):
+          return sorted(
+              hotels,
+              key=lambda h: -h[1],
+          )
+    message: Hotels with the same stars stay in their old order. The key needs a second part for the price.
 distractorLines:
   - '        key=lambda h: (h[2], -h[1]),'
   - '        key=(-h[1], h[2]),'
@@ -49,3 +56,11 @@ cases:
     expectedValue: '[("Park", 5, 150), ("Swan", 4, 70), ("Vine", 4, 80), ("Mill", 4, 95)]'
   - testCode: rank_hotels([])
     expectedValue: '[]'
+  - testCode: |
+      rank_hotels([
+          ("Dune", 2, 120),
+          ("Lake", 5, 80),
+          ("Fern", 3, 40),
+      ])
+    expectedValue: '[("Lake", 5, 80), ("Fern", 3, 40), ("Dune", 2, 120)]'
+    isHidden: true

@@ -29,6 +29,24 @@ wrongAnswers:
               for word in words
           ]
     message: Short words get a hashtag too. Nothing leaves out the words of three letters or fewer.
+  - code: |
+      def make_tags(caption):
+          words = caption.split()
+          return [
+              "#" + word
+              for word in words
+              if len(word) > 3
+          ]
+    message: Some hashtags still have capital letters. Each word should be in lower case.
+  - code: |
+      def make_tags(caption):
+          words = caption.split()
+          return [
+              "#" + word.lower()
+              for word in words
+              if len(word) >= 3
+          ]
+    message: Words of exactly three letters get a hashtag. A word needs more than three.
 distractorLines:
   - '        for word in words:'
   - '        if len(words) > 3'
@@ -39,3 +57,7 @@ cases:
   - { testCode: 'make_tags("Sunset at the Pier")', expectedValue: '["#sunset", "#pier"]' }
   - { testCode: 'make_tags("BEST cake ever")', expectedValue: '["#best", "#cake", "#ever"]' }
   - { testCode: 'make_tags("me and my dog")', expectedValue: '[]' }
+  - testCode: make_tags("Rain rain go away")
+    expectedValue: '["#rain", "#rain", "#away"]'
+    isHidden: true
+  - { description: Uses a list comprehension, requiresAnyOf: [list-comprehension] }

@@ -27,6 +27,22 @@ wrongAnswers:
           high = any(m >= 90 for m in marks)
           return high and safe
     message: 'Nobody wins, even with good marks. If you used `map`, remember that its result can be read only once: a second look finds it empty.'
+  - code: |
+      def wins_prize(text):
+          parts = text.split()
+          marks = list(map(int, parts))
+          high = any(m >= 90 for m in marks)
+          safe = all(m >= 50 for m in marks)
+          return high or safe
+    message: A student wins by meeting only one of the two rules. The prize needs both.
+  - code: |
+      def wins_prize(text):
+          parts = text.split()
+          marks = list(map(int, parts))
+          high = any(m > 90 for m in marks)
+          safe = all(m > 50 for m in marks)
+          return high and safe
+    message: A mark of exactly 50 or exactly 90 isn't accepted. Both limits count as enough.
 distractorLines:
   - '    marks = map(int, parts)'
   - '    return high or safe'
@@ -39,3 +55,5 @@ cases:
   - { testCode: 'wins_prize("60 89")', expectedValue: 'False' }
   - { testCode: 'wins_prize("90 50")', expectedValue: 'True' }
   - { testCode: 'wins_prize("100 75")', expectedValue: 'True' }
+  - { testCode: wins_prize("95 80 49"), expectedValue: 'False', isHidden: true }
+  - { testCode: wins_prize("90"), expectedValue: 'True', isHidden: true }
