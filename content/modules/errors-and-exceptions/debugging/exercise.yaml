@@ -34,6 +34,15 @@ wrongAnswers:
           total = sum(kept)
           return total / len(kept)
     message: One bug is left. You're dropping the first and last marks, which aren't always the lowest and the highest.
+  - code: |
+      def score_dive(text):
+          parts = text.split()
+          marks = list(map(int, parts))
+          marks.sort()
+          kept = marks[1:-1]
+          total = sum(kept)
+          return total / len(marks)
+    message: One bug is left. The right marks are added up, but the average still counts the two that were dropped.
 distractorLines:
   - '    sorted(marks)'
   - '    return total / len(marks)'
@@ -45,3 +54,4 @@ cases:
   - { testCode: 'score_dive("7 9 8 2 6")', expectedValue: '7.0' }
   - { testCode: 'score_dive("10 4 9 8")', expectedValue: '8.5' }
   - { testCode: 'score_dive("5 5 5")', expectedValue: '5.0' }
+  - { testCode: 'score_dive("9 1 9 1 2 4")', expectedValue: '4.0', isHidden: true }

@@ -6,7 +6,7 @@ task: |
 
   Finish `sell_fuel(text)`, which converts `text` with `float()`.
 
-  - If that works, print the number as in `Pumping 12.5 litres`.
+  - If that works, print the float as in `Pumping 12.5 litres`.
   - If it raises a `ValueError`, print `Invalid amount`.
   - Let any other exception propagate to the caller.
 
@@ -37,6 +37,17 @@ wrongAnswers:
               print("Invalid amount")
           print("Pump locked")
     message: The pump stays unlocked after an unexpected exception. That exception leaves the function at once, so an ordinary last line never runs.
+  - code: |
+      def sell_fuel(text):
+          try:
+              litres = float(text)
+          except:
+              print("Invalid amount")
+          else:
+              print(f"Pumping {litres} litres")
+          finally:
+              print("Pump locked")
+    message: Every exception is reported as `Invalid amount`, so the caller never hears about an unexpected one.
 distractorLines:
   - '    except:'
 hints:
@@ -59,3 +70,6 @@ cases:
     expectedOutput: |
       Pump locked
       Engineer called
+  - testCode: sell_fuel("30")
+    expectedOutput: "Pumping 30.0 litres\nPump locked"
+    isHidden: true

@@ -46,6 +46,19 @@ wrongAnswers:
           fare = get_fare(zone)
           return fare * int(count)
     message: "The error has gone, but now every ticket is free. A default only hides the problem: the zone still doesn't match any key."
+  - code: |
+      fares = {1: 3, 2: 5, 3: 8}
+
+
+      def get_fare(zone):
+          return fares[int(zone)]
+
+
+      def price_ticket(code):
+          zone, count = code.split("x")
+          fare = get_fare(zone)
+          return fare * int(count)
+    message: The price is right, but `get_fare` now accepts a string. Leave it as it was, and repair the line that passes the string on.
 distractorLines:
   - '    fare = int(get_fare(zone))'
 hints:
@@ -56,3 +69,5 @@ cases:
   - { testCode: 'price_ticket("3x10")', expectedValue: '80' }
   - { testCode: 'get_fare(1)', expectedValue: '3' }
   - { testCode: 'price_ticket("9x1")', expectedError: KeyError }
+  - { testCode: 'price_ticket("1x2")', expectedValue: '6', isHidden: true }
+  - { testCode: 'get_fare("1")', expectedError: KeyError, isHidden: true }

@@ -24,6 +24,20 @@ wrongAnswers:
               print("amount out of range")
           return balance - amount
     message: A bad payment still goes through. A printed warning doesn't stop the function, and the caller never finds out about it.
+  - code: |
+      def charge_card(balance, amount):
+          if not 0 <= amount <= balance:
+              message = f"refused {amount}"
+              raise ValueError(message)
+          return balance - amount
+    message: A payment of exactly 0 is accepted. The task refuses zero as well as negative amounts.
+  - code: |
+      def charge_card(balance, amount):
+          if not 0 < amount < balance:
+              message = f"refused {amount}"
+              raise ValueError(message)
+          return balance - amount
+    message: Spending the whole balance is refused. Only an amount above the balance is too much.
 distractorLines:
   - '        return ValueError(message)'
 hints:
@@ -35,3 +49,5 @@ cases:
   - { testCode: 'charge_card(15, 16)', expectedError: ValueError }
   - { testCode: 'charge_card(50, 0)', expectedError: ValueError }
   - { testCode: 'charge_card(50, -5)', expectedError: ValueError }
+  - { testCode: 'charge_card(50, 1)', expectedValue: '49', isHidden: true }
+  - { testCode: 'charge_card(5, 0.5)', expectedValue: '4.5', isHidden: true }

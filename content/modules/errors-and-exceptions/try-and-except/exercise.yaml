@@ -34,6 +34,16 @@ wrongAnswers:
               pass
           return values
     message: The good readings after a damaged one are lost. An exception leaves the whole `try` block, and that ends any loop inside it.
+  - code: |
+      def parse_readings(texts):
+          values = []
+          for text in texts:
+              try:
+                  values.append(float(text))
+              except ValueError:
+                  values.append(0.0)
+          return values
+    message: A damaged reading turns into 0, which looks like a real temperature. It should be left out.
 distractorLines:
   - '        except TypeError:'
   - '            break'
@@ -44,3 +54,7 @@ cases:
   - { testCode: 'parse_readings(["4.5", "err", "7"])', expectedValue: '[4.5, 7.0]' }
   - { testCode: 'parse_readings(["", "1.2.3", "-2.5"])', expectedValue: '[-2.5]' }
   - { testCode: 'parse_readings(["??"])', expectedValue: '[]' }
+  - testCode: parse_readings(["3", "0", "-", "3"])
+    expectedValue: '[3.0, 0.0, 3.0]'
+    isHidden: true
+  - { testCode: 'parse_readings([])', expectedValue: '[]', isHidden: true }
