@@ -39,6 +39,19 @@ wrongAnswers:
                   total += float(fields[1])
           return total
     message: You read the second column, but the amount isn't always there. Only the header row says which column is which.
+  - code: |
+      import csv
+
+
+      def sum_spending(path):
+          total = 0
+          with open(path, newline="") as file:
+              reader = csv.DictReader(file)
+              rows = list(reader)
+          for row in rows:
+              total += int(row["amount"])
+          return total
+    message: An amount such as `4.50` can't be converted to an integer. Amounts may have decimals.
 distractorLines:
   - '        total += row["amount"]'
   - '        reader = csv.reader(file)'
@@ -55,3 +68,8 @@ cases:
   - files: { july.csv: "amount,shop\n" }
     testCode: sum_spending("july.csv")
     expectedValue: '0'
+  - files:
+      aug.csv: "amount,shop\n2.75,Bus\n2.75,Bus\n"
+    testCode: sum_spending("aug.csv")
+    expectedValue: '5.5'
+    isHidden: true

@@ -44,6 +44,29 @@ wrongAnswers:
           with open(path, "w") as file:
               json.dump(scores, file)
     message: Your program uses `json` without importing it. The import that you see in the check belongs only to the check.
+  - code: |
+      import json
+
+
+      def save_score(path, name, score):
+          with open(path) as file:
+              scores = json.load(file)
+          scores[name] = score
+          with open(path, "w") as file:
+              json.dump(scores, file)
+    message: A lower score replaces a player's best. The old score should stay unless it has been beaten.
+  - code: |
+      import json
+
+
+      def save_score(path, name, score):
+          with open(path) as file:
+              scores = json.load(file)
+          best = scores[name]
+          scores[name] = max(best, score)
+          with open(path, "w") as file:
+              json.dump(scores, file)
+    message: A new player causes a `KeyError`, because they don't have a best score yet.
 distractorLines:
   - '    with open(path, "a") as file:'
   - '        scores = json.loads(file)'
@@ -69,3 +92,11 @@ cases:
       save_score("quiz.json", "Mina", 9)
       json.load(open("quiz.json"))
     expectedValue: '{"Mina": 40, "Joe": 12}'
+  - files:
+      new.json: '{}'
+    testCode: |
+      import json
+      save_score("new.json", "Kai", 0)
+      json.load(open("new.json"))
+    expectedValue: '{"Kai": 0}'
+    isHidden: true

@@ -32,6 +32,16 @@ wrongAnswers:
           name = path.name + "-old"
           return Path("backup") / name
     message: The original directory is missing, and `-old` comes after the suffix. A path's `name` includes its suffix, but none of its directories.
+  - code: |
+      from pathlib import Path
+
+
+      def get_backup_path(path):
+          directory = path.parent / "backup"
+          stem = path.name + "-old"
+          name = stem + path.suffix
+          return directory / name
+    message: The suffix appears twice. A path's `name` already includes it.
 distractorLines:
   - '    stem = path.name + "-old"'
   - '    return directory + name'
@@ -53,3 +63,9 @@ cases:
       from pathlib import Path
       print(get_backup_path(Path("notes")))
     expectedOutput: backup/notes-old
+  - testCode: |
+      from pathlib import Path
+      path = Path("a.txt/a.txt")
+      print(get_backup_path(path))
+    expectedOutput: a.txt/backup/a-old.txt
+    isHidden: true

@@ -30,6 +30,24 @@ wrongAnswers:
               text = file.read()
           return len(text.splitlines())
     message: The earlier names have gone. Opening a file in mode `"w"` empties it before anything is written.
+  - code: |
+      def sign_book(name):
+          path = "book.txt"
+          with open(path, "a") as file:
+              file.write(name)
+          with open(path) as file:
+              text = file.read()
+          return len(text.splitlines())
+    message: The new names are joined together on one line. `write()` doesn't add a newline for you.
+  - code: |
+      def sign_book(name):
+          path = "book.txt"
+          with open(path, "a") as file:
+              file.write(f"{name}\n")
+          with open(path) as file:
+              text = file.read()
+          return len(text.split())
+    message: You're counting words, so a name with a space in it counts twice.
 distractorLines:
   - '    with open(path, "w") as file:'
 hints:
@@ -46,3 +64,8 @@ cases:
       sign_book("Eli")
       open("book.txt").read()
     expectedValue: '"Ana\nDev\nEli\n"'
+  - files:
+      book.txt: "Mary Jane\nBen\n"
+    testCode: sign_book("Mary Jane")
+    expectedValue: '3'
+    isHidden: true

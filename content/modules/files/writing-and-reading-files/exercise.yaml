@@ -31,6 +31,16 @@ wrongAnswers:
       target.write(f"{total}\n")
       target.close()
     message: Only the first day's steps were saved. The file can have many lines, and all of them count.
+  - code: |
+      total = 0
+      source = open("steps.txt")
+      for line in source:
+          total = int(line)
+      source.close()
+      target = open("total.txt", "w")
+      target.write(f"{total}\n")
+      target.close()
+    message: Only the last day's steps were saved. Each line replaces the total instead of adding to it.
 distractorLines:
   - target.write(total)
   - '    total += line'
@@ -47,3 +57,8 @@ cases:
   - files: { steps.txt: "7315\n" }
     testCode: print(open("total.txt").read())
     expectedOutput: '7315'
+  - files:
+      steps.txt: "600\n0\n600\n5"
+    testCode: print(open("total.txt").read())
+    expectedOutput: '1205'
+    isHidden: true
