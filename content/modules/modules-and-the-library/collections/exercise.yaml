@@ -31,6 +31,15 @@ wrongAnswers:
           counts = Counter(orders)
           return counts.most_common(1)[0]
     message: You counted every order. Only the last `size` of them show what is popular right now.
+  - code: |
+      from collections import Counter, deque
+
+
+      def find_trend(orders, size):
+          last = deque(orders, maxlen=size)
+          counts = Counter(last)
+          return counts.most_common(1)
+    message: You return a list with the tuple inside it. `most_common()` gives a list, even for one item.
 distractorLines:
   - '    return counts.most_common(1)'
   - '    counts = Counter(orders)'
@@ -47,3 +56,17 @@ cases:
       find_trend(orders, 5)
     expectedValue: '("tea", 3)'
   - { testCode: 'find_trend(["chai"], 10)', expectedValue: '("chai", 1)' }
+  - testCode: |
+      orders = ["tea", "tea", "cola"]
+      find_trend(orders, 4)
+    expectedValue: '("tea", 2)'
+    isHidden: true
+  - testCode: |
+      orders = ["chai", "tea", "tea", "cola"]
+      find_trend(orders, 4)
+    expectedValue: '("tea", 2)'
+    isHidden: true
+equivalentMutants:
+  - from: return counts.most_common(1)[0]
+    to: return counts.most_common(2)[0]
+    reason: The first entry is the same however many are listed.

@@ -32,6 +32,24 @@ wrongAnswers:
           end = start + timedelta(days=days)
           return end.strftime("%d/%M/%Y")
     message: The month is always `00`. Capital letters matter in a date format, and `%M` means minutes.
+  - code: |
+      from datetime import date, timedelta
+
+
+      def get_use_by(packed, days):
+          start = date.fromisoformat(packed)
+          end = start + timedelta(days=days)
+          return str(end)
+    message: The date is right, but it is still in ISO format. The label starts with the day, and uses slashes.
+  - code: |
+      from datetime import date, timedelta
+
+
+      def get_use_by(packed, days):
+          start = date.fromisoformat(packed)
+          end = start + timedelta(days=days)
+          return end.strftime("%d/%m/%y")
+    message: The year has only two digits. Capital letters matter in a date format.
 distractorLines:
   - '    end = start + days'
   - '    return end.strftime("%d/%M/%Y")'
@@ -42,3 +60,4 @@ cases:
   - { testCode: 'get_use_by("2027-01-28", 7)', expectedValue: '"04/02/2027"' }
   - { testCode: 'get_use_by("2027-12-20", 30)', expectedValue: '"19/01/2028"' }
   - { testCode: 'get_use_by("2028-02-27", 2)', expectedValue: '"29/02/2028"' }
+  - { testCode: 'get_use_by("2027-02-27", 2)', expectedValue: '"01/03/2027"', isHidden: true }

@@ -34,6 +34,16 @@ wrongAnswers:
           van_price = get_price(kilos)
           return min(bike_price, van_price)
     message: You always get the van's price. Both functions are called `get_price`, and one name can refer to only one of them.
+  - code: |
+      import bike
+      import van
+
+
+      def find_best_price(kilos):
+          bike_price = bike.get_price(kilos)
+          van_price = van.get_price(kilos)
+          return max(bike_price, van_price)
+    message: You return the higher of the two prices. The best price is the lower one.
 distractorLines:
   - import van.py
   - '    van_price = get_price(kilos)'

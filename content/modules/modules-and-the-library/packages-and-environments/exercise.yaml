@@ -45,6 +45,36 @@ wrongAnswers:
                   needed.append(name)
           return needed
     message: You find the missing packages, but not one that is installed with a different version.
+  - code: |
+      from album.installed import VERSIONS
+
+
+      def list_needed(path):
+          needed = []
+          with open(path) as file:
+              text = file.read()
+          for line in text.splitlines():
+              name, version = line.split("==")
+              current = VERSIONS[name]
+              if current != version:
+                  needed.append(name)
+          return needed
+    message: A package that isn't installed causes a `KeyError`. It should go into your list instead.
+  - code: |
+      from album.installed import VERSIONS
+
+
+      def list_needed(path):
+          needed = []
+          with open(path) as file:
+              lines = list(file)
+          for line in lines:
+              name, version = line.split("==")
+              current = VERSIONS.get(name)
+              if current != version:
+                  needed.append(name)
+          return needed
+    message: Packages with the right version are listed too. Check whether the version from the file still ends with a newline.
 distractorLines:
   - from installed import VERSIONS
   - '        current = VERSIONS[name]'
@@ -71,3 +101,10 @@ cases:
       album/installed.py: 'VERSIONS = {"qrcode": "8.2", "pip": "25.2"}'
     testCode: list_needed("requirements.txt")
     expectedValue: '[]'
+  - files:
+      tools.txt: "pip==25.2\nrich==14.0.0"
+      album/__init__.py: ''
+      album/installed.py: 'VERSIONS = {"rich": "14.1.0", "pip": "25.2"}'
+    testCode: list_needed("tools.txt")
+    expectedValue: '["rich"]'
+    isHidden: true

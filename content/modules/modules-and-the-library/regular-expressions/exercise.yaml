@@ -30,6 +30,22 @@ wrongAnswers:
           pattern = r"\w+-\d+"
           return re.findall(pattern, text)
     message: Your pattern also finds things like `10-12` and `no-1`. The part before the hyphen accepts more than the task allows.
+  - code: |
+      import re
+
+
+      def find_orders(text):
+          pattern = r"[A-Z]{2}-\d"
+          return re.findall(pattern, text)
+    message: Each order number stops after its first digit. The last piece of the pattern has to repeat.
+  - code: |
+      import re
+
+
+      def find_orders(text):
+          pattern = r"[A-Z]{2}-\d*"
+          return re.findall(pattern, text)
+    message: Your pattern also finds `UK-` with no digits after it. An order number has at least one.
 distractorLines:
   - '    pattern = r"[A-Z]{2}-\d"'
   - '    return re.search(pattern, text)'
@@ -40,3 +56,6 @@ cases:
   - { testCode: 'find_orders("Where is UK-204?")', expectedValue: '["UK-204"]' }
   - { testCode: 'find_orders("Cancel FR-7,DE-31850.")', expectedValue: '["FR-7", "DE-31850"]' }
   - { testCode: 'find_orders("UK-made, 10-12, B-4, no-1")', expectedValue: '[]' }
+  - testCode: find_orders("UK204, Uk-5, ES-, IT-09")
+    expectedValue: '["IT-09"]'
+    isHidden: true
