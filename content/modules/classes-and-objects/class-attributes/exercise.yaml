@@ -39,6 +39,15 @@ wrongAnswers:
               Ticket.sold += 1
               self.number = Ticket.sold
     message: The count says that one ticket is sold before any has been created. That would make the first ticket number 2.
+  - code: |
+      class Ticket:
+          sold = 0
+
+          def __init__(self, buyer):
+              self.buyer = buyer
+              self.number = Ticket.sold
+              Ticket.sold += 1
+    message: The count is right, but every number is 1 too small. The first ticket should be number 1.
 distractorLines:
   - '        self.sold += 1'
 hints:

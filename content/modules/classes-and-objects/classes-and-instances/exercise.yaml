@@ -34,6 +34,17 @@ wrongAnswers:
           parcel.grams = grams
           return parcel
     message: "Every parcel is the same object: the class itself. A class's name alone doesn't create an instance."
+  - code: |
+      class Parcel:
+          pass
+
+
+      def create_parcel(town, grams):
+          parcel = Parcel()
+          Parcel.town = town
+          Parcel.grams = grams
+          return parcel
+    message: Creating a second parcel changes the first one. Each town and weight has to be stored on an instance of its own.
 distractorLines:
   - '    parcel = Parcel'
 hints:
@@ -54,3 +65,9 @@ cases:
       tube = create_parcel("Ely", 45)
       (box.grams, tube.grams)
     expectedValue: (200, 45)
+  - testCode: |
+      box = create_parcel("Ayr", 200)
+      tube = create_parcel("Ely", 45)
+      (box.town, tube.town)
+    expectedValue: '("Ayr", "Ely")'
+    isHidden: true

@@ -25,6 +25,20 @@ wrongAnswers:
               self.distance = distance
               laps = []
     message: A runner has no `laps` attribute. A plain name inside `__init__` is a local variable, and it's gone when the call ends.
+  - code: |
+      class Runner:
+          def __init__(self, name, distance=5, laps=[]):
+              self.name = name
+              self.distance = distance
+              self.laps = laps
+    message: All the runners share one list of laps. A new list has to be created each time `__init__` runs.
+  - code: |
+      class Runner:
+          def __init__(self, name, distance):
+              self.name = name
+              self.distance = distance
+              self.laps = []
+    message: A runner can't be created from a name alone. The distance needs a default.
 distractorLines:
   - '        laps = []'
   - '        return self'
@@ -44,3 +58,8 @@ cases:
       mo.laps.append(92)
       (mo.laps, tess.laps)
     expectedValue: ([92], [])
+  - testCode: |
+      runner = Runner("Ivy", distance=21)
+      (runner.name, runner.distance, runner.laps)
+    expectedValue: '("Ivy", 21, [])'
+    isHidden: true

@@ -40,6 +40,20 @@ wrongAnswers:
               self.credit -= fare
               return self.credit >= 0
     message: A fare that is refused still comes off the credit. By the time you find that there's too little, it has already been taken.
+  - code: |
+      class BusPass:
+          def __init__(self, credit):
+              self.credit = credit
+
+          def add_credit(self, amount):
+              self.credit += amount
+
+          def pay_fare(self, fare):
+              if fare >= self.credit:
+                  return False
+              self.credit -= fare
+              return True
+    message: A fare that equals the credit is refused. Exactly enough credit is not too little.
 distractorLines:
   - '    def pay_fare(fare):'
   - '        credit += amount'
@@ -64,3 +78,10 @@ cases:
       card = BusPass(4)
       (card.pay_fare(4), card.credit)
     expectedValue: (True, 0)
+  - testCode: |
+      card = BusPass(0)
+      card.add_credit(4)
+      card.add_credit(3)
+      (card.pay_fare(5), card.pay_fare(5), card.credit)
+    expectedValue: '(True, False, 2)'
+    isHidden: true

@@ -32,6 +32,36 @@ wrongAnswers:
                   raise ValueError("1 to 5")
               self.stars = stars
     message: A new review is checked, but a later change isn't. `__init__` runs only once, when the review is created.
+  - code: |
+      class Review:
+          def __init__(self, stars):
+              self._stars = stars
+
+          @property
+          def stars(self):
+              return self._stars
+
+          @stars.setter
+          def stars(self, value):
+              if not 1 <= value <= 5:
+                  raise ValueError("1 to 5")
+              self._stars = value
+    message: A later change is checked, but a new review isn't. `__init__` stores its value without going through the setter.
+  - code: |
+      class Review:
+          def __init__(self, stars):
+              self.stars = stars
+
+          @property
+          def stars(self):
+              return self._stars
+
+          @stars.setter
+          def stars(self, value):
+              self._stars = value
+              if not 1 <= value <= 5:
+                  raise ValueError("1 to 5")
+    message: A refused rating is stored anyway. The old one has gone before the exception is raised.
 distractorLines:
   - '    @property.setter'
 hints:
@@ -58,3 +88,16 @@ cases:
           pass
       review.stars
     expectedValue: '3'
+  - { testCode: '(Review(1).stars, Review(5).stars)', expectedValue: '(1, 5)', isHidden: true }
+  - { testCode: 'Review(6)', expectedError: ValueError, isHidden: true }
+  - testCode: |
+      review = Review(2)
+      review.stars = 0
+    expectedError: ValueError
+    isHidden: true
+  - testCode: |
+      good, poor = Review(4), Review(2)
+      (good.stars, poor.stars)
+    expectedValue: '(4, 2)'
+    isHidden: true
+  - { description: 'Uses a property', requiresAnyOf: [property()] }
