@@ -41,6 +41,22 @@ wrongAnswers:
           def get_price(self):
               return 5 + 3 * len(self.items)
     message: Every item is priced as a jar of jam. Other items have other prices, and only each item knows its own.
+  - code: |
+      class Jam:
+          def get_price(self):
+              return 3
+
+
+      class Hamper:
+          def __init__(self, items):
+              self.items = items
+
+          def get_price(self):
+              total = 0
+              for item in self.items:
+                  total += item.get_price()
+              return total
+    message: The items are added up, but the basket itself is free.
 distractorLines:
   - '            total += item.price'
 hints:
@@ -62,3 +78,8 @@ cases:
       small = Hamper([Jam()])
       Hamper([small, Jam()]).get_price()
     expectedValue: '16'
+  - testCode: |
+      hamper = Hamper([Jam()])
+      (hamper.get_price(), hamper.get_price())
+    expectedValue: '(8, 8)'
+    isHidden: true

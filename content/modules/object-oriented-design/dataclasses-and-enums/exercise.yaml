@@ -41,6 +41,20 @@ wrongAnswers:
           title: str
           priority = Priority.LOW
     message: "`Task` doesn't accept a priority. A dataclass makes a field only from a name that has an annotation."
+  - code: |
+      from dataclasses import dataclass
+      from enum import Enum
+
+
+      class Priority(Enum):
+          LOW = 1
+          HIGH = 2
+
+
+      class Task:
+          title: str
+          priority: Priority = Priority.LOW
+    message: "`Task` doesn't accept any arguments. Annotations alone don't make a class into a dataclass."
 distractorLines:
   - '    priority = Priority.LOW'
 hints:
@@ -59,3 +73,8 @@ cases:
     expectedValue: '2'
   - testCode: Task("Shop") == Task("Shop")
     expectedValue: 'True'
+  - testCode: |
+      from dataclasses import fields
+      [field.name for field in fields(Task)]
+    expectedValue: '["title", "priority"]'
+    isHidden: true

@@ -44,6 +44,38 @@ wrongAnswers:
                   raise FundsError()
               self.balance -= amount
     message: "Python doesn't see `FundsError` as an exception. Its name isn't enough: that depends on the class that it inherits from."
+  - code: |
+      class Wallet:
+          def __init__(self, balance):
+              self.balance = balance
+
+
+      class FundsError(Exception):
+          pass
+
+
+      class PhoneWallet(Wallet):
+          def pay_bill(self, amount):
+              if amount > self.balance:
+                  raise FundsError("top up")
+              self.balance -= amount
+    message: "`FundsError` is an exception, but a handler for `ValueError` wouldn't catch it."
+  - code: |
+      class Wallet:
+          def __init__(self, balance):
+              self.balance = balance
+
+
+      class FundsError(ValueError):
+          pass
+
+
+      class PhoneWallet(Wallet):
+          def pay_bill(self, amount):
+              if amount >= self.balance:
+                  raise FundsError("top up")
+              self.balance -= amount
+    message: Paying the whole balance is refused. Only an amount above the balance is too much.
 distractorLines:
   - 'class FundsError:'
   - 'class Wallet(PhoneWallet):'
@@ -68,3 +100,4 @@ cases:
     expectedValue: 'True'
   - testCode: issubclass(FundsError, ValueError)
     expectedValue: 'True'
+  - { testCode: 'PhoneWallet(10).pay_bill(11)', expectedError: FundsError, isHidden: true }

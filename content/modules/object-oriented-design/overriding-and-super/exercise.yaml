@@ -54,6 +54,24 @@ wrongAnswers:
               total = super().get_total()
               return total + self.fee
     message: A delivery has no `prices`. When a subclass has its own `__init__`, Python doesn't run the parent's one for you.
+  - code: |
+      class Order:
+          def __init__(self, prices):
+              self.prices = prices
+
+          def get_total(self):
+              return sum(self.prices)
+
+
+      class Delivery(Order):
+          def __init__(self, prices, fee):
+              super().__init__(prices)
+              self.fee = fee
+
+          def get_total(self):
+              total = sum(self.prices)
+              return total + self.fee
+    message: "`Delivery` adds up the prices itself, so it doesn't follow when `Order` changes its rule."
 distractorLines:
   - '        super().__init__(self, prices)'
 hints:
@@ -75,3 +93,8 @@ cases:
     expectedValue: '53'
   - testCode: issubclass(Delivery, Order)
     expectedValue: 'True'
+  - testCode: |
+      order = Delivery([5], 1)
+      (order.get_total(), order.get_total())
+    expectedValue: '(6, 6)'
+    isHidden: true

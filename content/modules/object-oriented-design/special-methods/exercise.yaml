@@ -40,6 +40,35 @@ wrongAnswers:
           def __add__(self, other):
               return self.seconds + other.seconds
     message: Adding two durations gives a plain number. A number doesn't print as minutes and seconds, and has no `seconds` attribute.
+  - code: |
+      class Duration:
+          def __init__(self, seconds):
+              self.seconds = seconds
+
+          def __str__(self):
+              minutes = self.seconds // 60
+              seconds = self.seconds % 60
+              return f"{minutes}:{seconds}"
+
+          def __add__(self, other):
+              total = self.seconds
+              total += other.seconds
+              return Duration(total)
+    message: Seconds below 10 have lost their leading zero, so `3:05` shows as `3:5`.
+  - code: |
+      class Duration:
+          def __init__(self, seconds):
+              self.seconds = seconds
+
+          def __str__(self):
+              minutes = self.seconds // 60
+              seconds = self.seconds % 60
+              return f"{minutes}:{seconds:02}"
+
+          def __add__(self, other):
+              self.seconds += other.seconds
+              return self
+    message: Adding changes the duration on the left of the `+`. The sum should be a new object.
 distractorLines:
   - '        return total'
 hints:
@@ -57,3 +86,6 @@ cases:
       both = intro + song
       print(intro, song, both.seconds)
     expectedOutput: '0:40 1:20 120'
+  - testCode: print(Duration(59), Duration(60), Duration(0))
+    expectedOutput: '0:59 1:00 0:00'
+    isHidden: true
