@@ -58,6 +58,23 @@ wrongAnswers:
               jobs.append(job)
           await asyncio.gather(*jobs)
     message: The dishes now cook together, but `cook_meal` gives back `None`. Awaiting the results doesn't pass them on to the caller.
+  - code: |
+      import asyncio
+
+
+      async def cook_dish(name, seconds):
+          await asyncio.sleep(seconds)
+          print(name, "ready")
+          return f"hot {name}"
+
+
+      async def cook_meal(dishes):
+          jobs = []
+          for name, time in dishes.items():
+              job = cook_dish(name, time)
+              jobs.append(await job)
+          return jobs
+    message: The dishes are still cooked one after another. Each one is awaited before the next has started.
 distractorLines:
   - '    return await asyncio.gather(jobs)'
 hints:
@@ -85,3 +102,8 @@ cases:
       rice ready
       dal ready
       ['hot rice', 'hot dal', 'hot naan']
+  - testCode: |
+      import asyncio
+      asyncio.run(cook_meal({}))
+    expectedValue: '[]'
+    isHidden: true

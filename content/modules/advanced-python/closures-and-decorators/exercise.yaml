@@ -42,6 +42,32 @@ wrongAnswers:
       def apply_voucher(price, voucher):
           return price - voucher
     message: A result that isn't negative turns into `None`. The caller gets only what the wrapper returns.
+  - code: |
+      def prevent_negative(func):
+          def wrap_call(*args):
+              result = func(*args)
+              return max(result, 0)
+
+          return wrap_call
+
+
+      @prevent_negative
+      def apply_voucher(price, voucher):
+          return price - voucher
+    message: The wrapper doesn't accept keyword arguments, such as `voucher=10`.
+  - code: |
+      def prevent_negative(func):
+          def wrap_call(*args, **kwargs):
+              result = func(*args, **kwargs)
+              return abs(result)
+
+          return wrap_call
+
+
+      @prevent_negative
+      def apply_voucher(price, voucher):
+          return price - voucher
+    message: A negative result turns positive. It should become 0.
 distractorLines:
   - '    return wrap_call()'
 hints:
@@ -59,3 +85,11 @@ cases:
 
       (count_seats(42), count_seats(60))
     expectedValue: (8, 0)
+  - testCode: |
+      @prevent_negative
+      def add_all(a, b, c, extra=0):
+          return a + b + c + extra
+
+      add_all(1, 2, -4, extra=1.5)
+    expectedValue: '0.5'
+    isHidden: true

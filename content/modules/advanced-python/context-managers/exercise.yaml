@@ -36,6 +36,18 @@ wrongAnswers:
           yield tool
           shed.add(tool)
     message: The tool isn't put back when the block fails. The exception is raised at your `yield`, so the ordinary lines after it are skipped.
+  - code: |
+      from contextlib import contextmanager
+
+
+      @contextmanager
+      def borrow_tool(shed, tool):
+          shed.remove(tool)
+          try:
+              yield
+          finally:
+              shed.add(tool)
+    message: The name after `as` gets `None`. It receives whatever the generator yields.
 distractorLines:
   - '        return tool'
   - '    except ValueError:'
@@ -60,3 +72,13 @@ cases:
           print(error, sorted(shed))
     expectedOutput: |
       rain ['hoe']
+  - testCode: |
+      shed = {"axe", "rake"}
+      try:
+          with borrow_tool(shed, "rake") as tool:
+              print(tool, sorted(shed))
+              raise KeyError(tool)
+      except KeyError:
+          print(sorted(shed))
+    expectedOutput: "rake ['axe']\n['axe', 'rake']"
+    isHidden: true

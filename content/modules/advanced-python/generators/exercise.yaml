@@ -25,9 +25,18 @@ wrongAnswers:
               total += price
           yield total
     message: Only the final total comes out. A generator gives one value each time it reaches `yield`, and yours reaches it once.
+  - code: |
+      def generate_totals(prices):
+          totals = []
+          total = 0
+          for price in prices:
+              total += price
+              totals.append(total)
+          return totals
+    message: The totals are right, but they come all at once in a list. `next()` needs them one at a time, from a generator.
 distractorLines:
   - '        return total'
-  - '    yield total'
+  - '        yield price'
 hints:
   - Start a total at 0 before the loop. The generator remembers it between pauses.
   - Put `yield` inside the loop, right after you add each price.
@@ -41,3 +50,5 @@ cases:
       till = generate_totals(belt)
       (next(till), next(till), list(belt))
     expectedValue: (4, 10, [9])
+  - { testCode: 'list(generate_totals([3, 0, 3]))', expectedValue: '[3, 3, 6]', isHidden: true }
+  - { description: 'Has a generator function', requiresAnyOf: [yield] }

@@ -28,6 +28,15 @@ wrongAnswers:
       def fill_lift(queue, spaces):
           return list(queue)[:spaces]
     message: The right people get in, but the rest of the queue has gone. Reading an iterator to its end uses up every name.
+  - code: |
+      def fill_lift(queue, spaces):
+          names = []
+          for name in queue:
+              if len(names) == spaces:
+                  break
+              names.append(name)
+          return names
+    message: One person disappears from the queue. Their name is taken before you find that the lift is full.
 distractorLines:
   - '            name = next(iter(queue))'
   - '        except IndexError:'
@@ -45,3 +54,9 @@ cases:
       first = fill_lift(queue, 1)
       (first, list(queue))
     expectedValue: '(["Al"], ["Bo", "Cy"])'
+  - testCode: |
+      queue = iter(["Al", "Bo"])
+      (fill_lift(queue, 0), list(queue))
+    expectedValue: '([], ["Al", "Bo"])'
+    isHidden: true
+  - { testCode: 'fill_lift([], 3)', expectedValue: '[]', isHidden: true }

@@ -24,6 +24,11 @@ wrongAnswers:
           assert can_ride(150)
           assert not can_ride(200)
     message: A gate that is wrong by 1 cm still passes your test. Heights that are far from a limit can't show exactly where it is.
+  - code: |
+      def test_gate(can_ride) -> None:
+          assert can_ride(120)
+          assert can_ride(190)
+    message: A gate that lets too many people in still passes. Your test also needs heights that are only just refused.
 distractorLines:
   - '    assert not can_ride(190)'
 hints:
@@ -42,3 +47,4 @@ cases:
     expectedError: AssertionError
   - testCode: 'test_gate(lambda cm: 120 <= cm <= 191)'
     expectedError: AssertionError
+  - { testCode: 'test_gate(lambda cm: cm >= 120)', expectedError: AssertionError, isHidden: true }
