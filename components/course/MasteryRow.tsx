@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { Mastery } from '@/src/domain/mastery';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { MasteryMeter } from './MasteryMeter';
 
@@ -21,12 +23,22 @@ export function MasteryRow({
 }: Pick<ListRowProps, 'title' | 'detail' | 'leading'> & { mastery: Mastery }): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
+  const meter = (
+    // The overlap with the row's gap fits "Comprehensions" at 360 pt.
+    <View className="-ml-2">
+      <MasteryMeter level={mastery.level} />
+    </View>
+  );
   return (
-    <ListRow
-      title={title}
-      detail={detail ?? formatMasteryScore(mastery, t)}
-      leading={!isCompact && leading}
-      trailing={<MasteryMeter level={mastery.level} />}
-    />
+    <View className="gap-1">
+      <ListRow
+        title={title}
+        detail={detail ?? formatMasteryScore(mastery, t)}
+        leading={!isCompact && leading}
+        trailing={!isLargeText && meter}
+      />
+      {isLargeText && meter}
+    </View>
   );
 }

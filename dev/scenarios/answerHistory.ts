@@ -46,6 +46,8 @@ async function seedAnswerHistory(
 ): Promise<void> {
   const items = [...catalog.questions, ...catalog.tasks].map(({ id, lessonId }) => [id, lessonId]);
   const today = toLocalDate(clock.getNow());
+  // With the default 2 MB cache, the preview takes minutes to seed. The app opens a new connection.
+  await transaction.run(sql`PRAGMA cache_size = -65536`);
   await transaction.run(sql`
     WITH RECURSIVE
       cycles(first_index) AS (

@@ -4,6 +4,7 @@ import type { Question } from '@/src/content/types';
 import type { LocalDate } from '@/src/time/localDate';
 
 import { getDailyQuestionIndex } from './daily';
+import { getOptionOrder, shuffleItems } from './shuffle';
 
 /** Today and the next 30 days. */
 const RESERVED_DAILY_COUNT = 31;
@@ -12,6 +13,24 @@ export type PracticeItem = Question | Task;
 
 export function isTask(item: PracticeItem): item is Task {
   return 'kind' in item;
+}
+
+/** A task's responses are texts, so the order of its choices does not affect them. */
+export function shuffleTaskChoices(task: Task, seed: string): Task {
+  switch (task.kind) {
+    case 'blanks':
+      return { ...task, tokens: shuffleItems(task.tokens, `${seed}:${task.id}`) };
+    case 'faultyLine': {
+      const order = getOptionOrder({ id: task.id, options: task.repairs }, seed);
+      return {
+        ...task,
+        repairs: order.flatMap((index) => task.repairs[index] ?? []),
+        correctIndex: order.indexOf(task.correctIndex),
+      };
+    }
+    case 'prediction':
+      return task;
+  }
 }
 
 /**

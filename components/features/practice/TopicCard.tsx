@@ -17,6 +17,7 @@ import { useCourseMastery } from '@/src/queries/mastery';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 interface CheckboxRowProps {
   state: boolean | 'mixed';
@@ -65,6 +66,7 @@ interface TopicCardProps {
 function LessonRows({ module, chosenLessonIds, onChange }: TopicCardProps): ReactNode {
   const lessons = useCatalog().getModuleLessons(module.id);
   const { getLessonMastery } = useCourseMastery();
+  const isLargeText = useIsLargeText();
   return (
     <View className="border-t border-border py-1 pr-3.5">
       {lessons.map(({ id, title }) => (
@@ -76,7 +78,7 @@ function LessonRows({ module, chosenLessonIds, onChange }: TopicCardProps): Reac
           <Text variant="labelSmall" font="medium" className="flex-1">
             {title}
           </Text>
-          <MasteryMeter level={getLessonMastery(id).level} />
+          {!isLargeText && <MasteryMeter level={getLessonMastery(id).level} />}
         </CheckboxRow>
       ))}
     </View>

@@ -35,21 +35,6 @@ function countStudyDays(days: StudyDay[]): number {
   return days.filter(({ intensity }) => intensity > 0).length;
 }
 
-/** Labels a month under its first Monday. One column is too narrow for a label. */
-function MonthAxis({ days }: { days: StudyDay[] }): ReactNode {
-  const mondays = days.filter((_, index) => index % DAYS_PER_WEEK === 0);
-  const mondaysByMonth = groupBy(mondays, ({ date }) => toLocalMonth(date));
-  return (
-    <View aria-hidden className="mt-2 flex-row">
-      {[...mondaysByMonth].map(([month, { length: weekCount }]) => (
-        <Text key={month} variant="caption" maxFontSizeMultiplier={1} style={{ flex: weekCount }}>
-          {weekCount > 1 && formatShortMonth(month)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 /** One column a week. `days` must start on a Monday. */
 export function StudyCalendar({ days }: { days: StudyDay[] }): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +45,8 @@ export function StudyCalendar({ days }: { days: StudyDay[] }): ReactNode {
     addAlpha(primaryGraphic, 0.65),
     primaryGraphic,
   ];
-  const description = [...groupBy(days, ({ date }) => toLocalMonth(date))]
+  const months = [...groupBy(days, ({ date }) => toLocalMonth(date))];
+  const description = months
     .map(([month, monthDays]) =>
       t('progress.calendar.month', {
         month: formatLocalMonth(month),
@@ -87,7 +73,19 @@ export function StudyCalendar({ days }: { days: StudyDay[] }): ReactNode {
           ))}
         </Svg>
       </View>
-      <MonthAxis days={days} />
+      <View aria-hidden className="mt-2 flex-row">
+        {months.map(([month, { length: dayCount }]) => (
+          <Text
+            key={month}
+            variant="caption"
+            maxFontSizeMultiplier={1}
+            className="min-w-8 text-center"
+            style={{ flex: dayCount }}
+          >
+            {formatShortMonth(month)}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { formatMasteryScore } from '@/components/course/MasteryRow';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +9,35 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow, ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { WeakLesson } from '@/src/domain/courseMastery';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useWeakestLessons } from '@/src/queries/mastery';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
+
+function WeakLessonRow({ lesson: { id, title }, mastery }: WeakLesson): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isLargeText = useIsLargeText();
+  const button = (
+    <Button
+      variant="soft"
+      size="small"
+      label={t('progress.weakLessons.practise')}
+      aria-label={t('progress.weakLessons.practiseLabel', { title })}
+      onPress={() => navigation.navigate('PracticeRound', { type: 'lessons', lessonIds: [id] })}
+    />
+  );
+  return (
+    <View className="gap-2">
+      <ListRow
+        title={title}
+        detail={formatMasteryScore(mastery, t)}
+        trailing={!isLargeText && button}
+      />
+      {isLargeText && button}
+    </View>
+  );
+}
 
 export function WeakLessons(): ReactNode {
   const { t } = useTranslation();
@@ -19,23 +47,8 @@ export function WeakLessons(): ReactNode {
     <>
       <SectionLabel label={t('progress.weakLessons.title')} />
       <ListCard>
-        {weakLessons.map(({ lesson: { id, title }, mastery }) => (
-          <ListRow
-            key={id}
-            title={title}
-            detail={formatMasteryScore(mastery, t)}
-            trailing={
-              <Button
-                variant="soft"
-                size="small"
-                label={t('progress.weakLessons.practise')}
-                aria-label={t('progress.weakLessons.practiseLabel', { title })}
-                onPress={() =>
-                  navigation.navigate('PracticeRound', { type: 'lessons', lessonIds: [id] })
-                }
-              />
-            }
-          />
+        {weakLessons.map((weakLesson) => (
+          <WeakLessonRow key={weakLesson.lesson.id} {...weakLesson} />
         ))}
         {weakLessons.length === 0 && (
           <LinkRow

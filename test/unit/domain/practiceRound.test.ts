@@ -1,4 +1,4 @@
-import { listPracticeItems } from '@/src/domain/practiceItems';
+import { listPracticeItems, shuffleTaskChoices } from '@/src/domain/practiceItems';
 import { createReviewRound, createTopicRound, gradeRound } from '@/src/domain/practiceRound';
 
 const today = '2024-01-11';
@@ -44,6 +44,17 @@ describe('listPracticeItems', () => {
     const tasks = [...createItems('a', 1), ...createItems('guide', 1)];
 
     expect(listIds(listPracticeItems({ ...catalog, tasks }, [], today))).toEqual(['a0']);
+  });
+});
+
+describe('shuffleTaskChoices', () => {
+  it('moves correctIndex with the correct repair', () => {
+    const task = { id: 'q', kind: 'faultyLine', repairs: ['a', 'b', 'c', 'd'], correctIndex: 0 };
+
+    expect(shuffleTaskChoices(task, 'seed')).toMatchObject({
+      repairs: ['c', 'a', 'd', 'b'],
+      correctIndex: 1,
+    });
   });
 });
 

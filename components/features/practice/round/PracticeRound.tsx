@@ -82,7 +82,7 @@ export function PracticeRound({ round, source, onStartRound }: PracticeRoundProp
         </Text>
       </StackHeader>
       {isTask(item) ? (
-        <PracticeTask key={item.id} item={item} source={source} onAnswer={addResult} />
+        <PracticeTask key={item.id} item={item} seed={seed} source={source} onAnswer={addResult} />
       ) : (
         <PracticeQuestion
           key={item.id}

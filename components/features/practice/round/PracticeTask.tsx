@@ -9,13 +9,17 @@ import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Task } from '@/src/content/taskTypes';
+import { shuffleTaskChoices } from '@/src/domain/practiceItems';
 import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 
 import { TopicLabel } from './TopicLabel';
 import { usePracticeAnswer, type PracticeItemProps } from './usePracticeAnswer';
 
-export function PracticeTask(props: PracticeItemProps<Task>): ReactNode {
-  const task = props.item;
+export function PracticeTask({
+  seed,
+  ...props
+}: PracticeItemProps<Task> & { seed: string }): ReactNode {
+  const task = shuffleTaskChoices(props.item, seed);
   const answerState = usePracticeAnswer(props);
   const keyboardHeight = useKeyboardHeight();
   const { scrollViewRef, contentRef, handleViewportLayout, handleScroll, scrollIntoView } =
