@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { countReviewedItems, listLatestAnswers } from '@/src/database/repositories/answerHistory';
@@ -92,6 +92,12 @@ export function usePracticeRound(params: PracticeRoundParams): UseQueryResult<Ro
   });
 }
 
+/** Succeeds at the commit, because the feedback needs none of the data that is then refetched. */
 export function useRecordPracticeAnswer(): DatabaseMutation<PracticeAnswer> {
-  return useDatabaseMutation(recordPracticeAnswer, ANSWER_RESOURCES);
+  const queryClient = useQueryClient();
+  return useDatabaseMutation(recordPracticeAnswer, [], () => {
+    for (const resource of ANSWER_RESOURCES) {
+      void queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'all' });
+    }
+  });
 }
