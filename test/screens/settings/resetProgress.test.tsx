@@ -18,6 +18,7 @@ const ALL_TABLES = [
   'daily_entries',
   'exercise_progress',
   'lesson_progress',
+  'placements',
   'practice_cards',
   'program_files',
   'program_versions',
