@@ -60,17 +60,16 @@ function formatMarkedLines({ mark, lines }: LineGroup): string | undefined {
 }
 
 function CodeLines({ group: { lines, firstLineNumber } }: { group: LineGroup }): ReactNode {
-  return lines.map((spans, index) => {
-    const separator = index > 0 ? '\n' : '';
-    // An empty last line of a text view has no height.
-    if (spans.every(({ token }) => !token)) return separator + (joinSpans(spans) || ' ');
-    return (
-      <Fragment key={firstLineNumber + index}>
-        {index > 0 && separator}
-        <CodeSpans spans={spans} />
-      </Fragment>
-    );
-  });
+  // Empty lines become spaces, because an empty last line of a text view has no height.
+  if (lines.flat().every(({ token }) => !token)) {
+    return lines.map((spans) => joinSpans(spans) || ' ').join('\n');
+  }
+  return lines.map((spans, index) => (
+    <Fragment key={firstLineNumber + index}>
+      {index > 0 && '\n'}
+      {spans.length > 0 ? <CodeSpans spans={spans} /> : ' '}
+    </Fragment>
+  ));
 }
 
 interface NumberedLinesProps {

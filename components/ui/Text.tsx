@@ -60,6 +60,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const colors = useColors();
   const variantStyle: TextVariantStyle = TEXT_VARIANTS[variant];
   const {
     color: variantColor,
@@ -69,13 +70,13 @@ export function Text({
     ...metrics
   } = variantStyle;
   const fontScaleLimit = maxFontSizeMultiplier ?? maxFontScale ?? MAX_FONT_SCALE;
+  const baseStyle = {
+    color: colors[color ?? variantColor],
+    fontFamily: FONT_FAMILIES[font ?? variantFont],
+    ...metrics,
+    ...getLineStyle(lineHeight, fontScaleLimit),
+  };
   return (
-    <TextSpan
-      color={color ?? variantColor}
-      font={font ?? variantFont}
-      maxFontSizeMultiplier={fontScaleLimit}
-      style={[metrics, getLineStyle(lineHeight, fontScaleLimit), style]}
-      {...props}
-    />
+    <NativeText maxFontSizeMultiplier={fontScaleLimit} style={[baseStyle, style]} {...props} />
   );
 }

@@ -12,7 +12,7 @@ const MIN_HEIGHT_LIMIT = 96;
 const RESERVED_HEIGHT = 300;
 
 /** Parsing is slow, so highlighting extends by this many lines as the panel scrolls. */
-const HIGHLIGHT_BATCH_SIZE = 15;
+const HIGHLIGHT_BATCH_SIZE = 12;
 
 export interface MarkedLine {
   lineNumber: number;
