@@ -17,7 +17,8 @@ export function createPreviewServices(): Services {
   // Without the query, a reload is an ordinary restart that keeps the data.
   history.replaceState(null, '', location.pathname);
   if (route) navigationRef.addListener('ready', () => navigateToRoute(route));
-  maintainBrowserAttributes();
+  // A phone does not do this work, so a benchmark must not count it.
+  if (!('areBrowserAttributesDisabled' in window)) maintainBrowserAttributes();
 
   const services: Services = {
     ...createDeviceServices(),

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HighlightingContext } from '@/components/code/CodeText';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
@@ -46,6 +47,8 @@ export function LessonBody({
   // A lesson that opens at its top renders the sections below the screen after the first paint.
   const isFullyRendered = useDeferredValue(true, !opensAtTop);
   const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
+  const [hasScrolled, setHasScrolled] = useState(!opensAtTop);
+  const isFullyHighlighted = useDeferredValue(hasScrolled);
   usePythonWarmUp();
 
   return (
@@ -54,18 +57,25 @@ export function LessonBody({
         ref={scrollViewRef}
         scrollEventThrottle={16}
         onLayout={handleViewportLayout}
-        onScroll={handleScroll}
+        onScroll={(event) => {
+          setHasScrolled(true);
+          handleScroll(event);
+        }}
         onTouchStart={handleTouchStart}
       >
         <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
           {cover}
-          {renderedSections.map((section) => (
-            <LessonSectionView
+          {renderedSections.map((section, index) => (
+            <HighlightingContext
               key={section.startIndex}
-              section={section}
-              lessonTitle={lesson.title}
-              registerBlock={registerBlock}
-            />
+              value={isFullyHighlighted || index < INITIAL_SECTION_COUNT}
+            >
+              <LessonSectionView
+                section={section}
+                lessonTitle={lesson.title}
+                registerBlock={registerBlock}
+              />
+            </HighlightingContext>
           ))}
           {isFullyRendered && children}
         </View>

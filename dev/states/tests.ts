@@ -15,7 +15,14 @@ export const TEST_STATES: AppStates = {
   'tests-list': { scenario: 'learner', route: TESTS_TAB_ROUTE, isAudited: true },
   'tests-list-end': {
     route: TESTS_TAB_ROUTE,
-    steps: [(page) => page.getByRole('button', { name: 'Start Test 10' }).scrollIntoViewIfNeeded()],
+    steps: [
+      (page) =>
+        page
+          .getByRole('button', { name: /Test \d/ })
+          .last()
+          .scrollIntoViewIfNeeded(),
+      (page) => page.getByRole('button', { name: 'Start Test 10' }).scrollIntoViewIfNeeded(),
+    ],
   },
   'tests-attempt': { ...ATTEMPT, isAudited: true },
   'tests-attempt-code-20': { ...ATTEMPT, scenario: 'largestCodeFont' },

@@ -6,11 +6,14 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { useRowLimit } from '@/components/layout/useRowLimit';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ModuleCard } from './ModuleCard';
+
+const MIN_ROW_HEIGHT = 100;
 
 /** Opens with the learner's current module expanded and scrolled into view. */
 export function ModulesScreen(): ReactNode {
@@ -19,11 +22,19 @@ export function ModulesScreen(): ReactNode {
   const { nextLesson } = useLearnerLevel();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollTargetIdRef = useRef(nextLesson?.moduleId);
+  const initialOffsetRef = useRef(0);
+  const currentIndex = modules.findIndex(({ id }) => id === nextLesson?.moduleId);
+  const { maxRowCount, showAllRows } = useRowLimit(MIN_ROW_HEIGHT, Math.max(0, currentIndex));
 
   function handleModuleLayout(moduleId: string, y: number): void {
     if (moduleId !== scrollTargetIdRef.current) return;
     scrollTargetIdRef.current = undefined;
+    initialOffsetRef.current = y;
     scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
+
+  function handleScroll(y: number): void {
+    if (Math.abs(y - initialOffsetRef.current) > 1) showAllRows();
   }
 
   return (
@@ -31,8 +42,12 @@ export function ModulesScreen(): ReactNode {
       <StackHeader title={t('learn.modules.title')}>
         <SearchButton />
       </StackHeader>
-      <ScreenScrollView ref={scrollViewRef}>
-        {modules.map((module, index) => (
+      <ScreenScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={16}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+      >
+        {modules.slice(0, maxRowCount).map((module, index) => (
           <View
             key={module.id}
             className="gap-3"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
@@ -8,9 +8,15 @@ import { renderApp } from '@/test/support/renderApp';
 import { renderComponent, renderScreen, restartScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices } from '@/test/support/sampleLesson';
 
+function scrollList() {
+  fireEvent.scroll(screen.getByText('First steps'));
+}
+
 describe('Tests tab', () => {
   it('offers to start 10 tests on first use', async () => {
     await renderScreen(TestsScreen);
+
+    scrollList();
 
     expect(screen.getAllByRole('button', { name: /^Start Test/ })).toHaveLength(10);
   });
@@ -29,6 +35,8 @@ describe('Tests tab', () => {
 
   it('shows how many modules of each test are done', async () => {
     await renderScreen(TestsScreen, { scenario: 'learner' });
+
+    scrollList();
 
     expect(screen.getByText('Modules 5–6 done')).toBeVisible();
     expect(screen.getByText('Modules 1–18 · 6/18 done')).toBeVisible();

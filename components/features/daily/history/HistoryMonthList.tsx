@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { stepMonth, type HistoryDay } from '@/src/domain/dailyHistory';
@@ -34,7 +34,6 @@ export function HistoryMonthList({
   onChangeMonth,
 }: HistoryMonthListProps): ReactNode {
   const { t } = useTranslation();
-  const contentStyle = useScrollContentStyle();
   const listRef = useRef<FlatList<HistoryDay>>(null);
   const [openedDay, setOpenedDay] = useState<HistoryDay | null>(null);
   const previousMonth = stepMonth(months, month, -1);
@@ -46,12 +45,11 @@ export function HistoryMonthList({
 
   return (
     <>
-      <FlatList
+      <ScreenList
         ref={listRef}
         data={days}
         keyExtractor={(day) => day.date}
         initialNumToRender={INITIAL_ROW_COUNT}
-        contentContainerStyle={contentStyle}
         renderItem={({ item }) => (
           <HistoryDayCard day={item} today={today} onOpenDay={setOpenedDay} />
         )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CoverImage, CoverTile } from '@/components/course/Cover';
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { Card } from '@/components/ui/Card';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -50,17 +50,15 @@ function CheatSheetCard({ moduleId, isRow }: { moduleId: string; isRow: boolean 
 /** A grid of covers, or rows at a width where two columns would break a title's word. */
 export function CheatSheetList(): ReactNode {
   const { cheatSheets } = useCatalog();
-  const contentStyle = useScrollContentStyle();
   const isCompact = useIsCompactWidth();
   const columnCount = isCompact ? 1 : 2;
   return (
-    <FlatList
+    <ScreenList
       // FlatList throws when numColumns changes.
       key={columnCount}
       data={cheatSheets}
       numColumns={columnCount}
       initialNumToRender={8 / columnCount}
-      contentContainerStyle={contentStyle}
       columnWrapperStyle={isCompact ? undefined : { gap: SCREEN_GAP }}
       keyExtractor={({ moduleId }) => moduleId}
       renderItem={({ item }) => <CheatSheetCard moduleId={item.moduleId} isRow={isCompact} />}

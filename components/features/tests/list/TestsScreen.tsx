@@ -6,6 +6,7 @@ import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { useRowLimit } from '@/components/layout/useRowLimit';
 import { findLastUnknownModuleId, findSuggestedTest } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
@@ -13,11 +14,14 @@ import { useTestStatuses } from '@/src/queries/testAttempts';
 
 import { TestCard } from './TestCard';
 
+const MIN_CARD_HEIGHT = 200;
+
 export function TestsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const statuses = useTestStatuses();
   const level = useLearnerLevel();
+  const { maxRowCount, showAllRows } = useRowLimit(MIN_CARD_HEIGHT);
   const suggestedTest = findSuggestedTest(statuses, level);
   const passedCount = statuses.filter(({ isPassed }) => isPassed).length;
   return (
@@ -32,8 +36,8 @@ export function TestsScreen(): ReactNode {
           onPress={() => navigation.navigate('TestHistory')}
         />
       </TabHeader>
-      <ScreenScrollView>
-        {statuses.map((status) => (
+      <ScreenScrollView scrollEventThrottle={16} onScroll={showAllRows}>
+        {statuses.slice(0, maxRowCount).map((status) => (
           <TestCard
             key={status.test.id}
             {...status}
