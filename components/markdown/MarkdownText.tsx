@@ -40,14 +40,14 @@ function renderBlocks(nodes: MarkdownNode[], variant: BodyVariant): ReactNode[] 
       case 'table':
         return <MarkdownTable key={index} node={node} />;
       case 'fence':
-        return <CodeBlock key={index} code={node.text} />;
+        return <CodeBlock key={index} code={node.text} isPython={node.language !== 'text'} />;
       default:
         return <InlineNodes key={index} nodes={node.children} variant={variant} />;
     }
   });
 }
 
-/** Headings, paragraphs, lists, tables and fenced Python. */
+/** Headings, paragraphs, lists, tables and fences, which are Python unless marked `text`. */
 export function MarkdownText({
   source,
   variant = 'body',

@@ -5,6 +5,8 @@ export interface MarkdownNode {
   /** The token type without `_open`, such as `paragraph`, `strong` or `code_inline`. */
   type: string;
   text: string;
+  /** The info string of a `fence`, if it has one. */
+  language?: string;
   children: MarkdownNode[];
 }
 
@@ -23,7 +25,12 @@ function nestTokens(tokens: Token[]): MarkdownNode[] {
     } else if (token.children) {
       siblings.push(...nestTokens(token.children));
     } else {
-      const node = { type: token.type.replace(/_open$/, ''), text: token.content, children: [] };
+      const node: MarkdownNode = {
+        type: token.type.replace(/_open$/, ''),
+        text: token.content,
+        children: [],
+      };
+      if (token.type === 'fence' && token.info) node.language = token.info;
       siblings.push(node);
       if (token.nesting === 1) openNodes.push(node);
     }
