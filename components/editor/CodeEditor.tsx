@@ -23,10 +23,16 @@ const MAX_COUNTED_LINE_COUNT = 50;
 interface CodeEditorProps extends EditorDocumentProps {
   /** A `CodeActionBar`. It is hidden while the editor is expanded. */
   children: ReactNode;
+  /** Replaces MAX_HEIGHT_RATIO. */
+  maxHeightRatio?: number;
 }
 
 /** A Python editor in a panel that grows with its code, or fills the space above the keyboard. */
-export function CodeEditor({ children, ...documentProps }: CodeEditorProps): ReactNode {
+export function CodeEditor({
+  children,
+  maxHeightRatio = MAX_HEIGHT_RATIO,
+  ...documentProps
+}: CodeEditorProps): ReactNode {
   const { code, session } = documentProps;
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
@@ -38,7 +44,7 @@ export function CodeEditor({ children, ...documentProps }: CodeEditorProps): Rea
   const lineHeight = getCodeLineHeight(fontSize);
   const lineCount = code.split('\n', MAX_COUNTED_LINE_COUNT).length;
   const contentHeight = lineCount * lineHeight + 2 * EDITOR_VERTICAL_PADDING;
-  const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * MAX_HEIGHT_RATIO));
+  const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * maxHeightRatio));
 
   return (
     <CodePanel style={session.isExpanded && { flex: 1 }}>

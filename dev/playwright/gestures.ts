@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 8;
+const REST_DURATION_MS = 150;
 const INITIAL_PINCH_RADIUS = 30;
 
 type Point = Record<'x' | 'y', number>;
@@ -17,6 +18,7 @@ export async function getTouchPoint(target: Locator): Promise<Point> {
 async function moveTouches(
   target: Locator,
   getOffsets: (progress: number) => Point[],
+  releaseDelayMs = 0,
 ): Promise<void> {
   const center = await getTouchPoint(target);
   // Playwright's touchscreen can only tap.
@@ -28,11 +30,20 @@ async function moveTouches(
       touchPoints: offsets.map(({ x, y }, id) => ({ id, x: center.x + x, y: center.y + y })),
     });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: (Date.now() + releaseDelayMs) / 1000,
+  });
 }
 
 export function dragByTouch(target: Locator, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
   return moveTouches(target, (progress) => [{ x: x * progress, y: y * progress }]);
+}
+
+/** Rests before the release. Otherwise Chromium starts a fling, and the next tap only stops it. */
+export function dragAndDropByTouch(target: Locator, offsetY: number): Promise<void> {
+  return moveTouches(target, (progress) => [{ x: 0, y: offsetY * progress }], REST_DURATION_MS);
 }
 
 /** Moves two touches apart, to `scale` times their initial distance. */

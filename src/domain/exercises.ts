@@ -1,7 +1,7 @@
 import { isChallenge } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 
-import { listRemainingLines, shuffleLines } from './lineOrdering';
+import { shuffleLines, trimLines } from './lineOrdering';
 
 export type ExerciseMode = 'lineOrdering' | 'editor';
 
@@ -47,8 +47,9 @@ export function restoreWork(
   }
   if (isChallenge(exercise)) return work;
   // A new bundle may no longer offer some of the saved lines.
-  const removedLines = listRemainingLines(work.orderedLines, shuffleLines(exercise));
-  return { ...work, orderedLines: listRemainingLines(work.orderedLines, removedLines) };
+  const offeredTexts = trimLines(shuffleLines(exercise));
+  const orderedLines = work.orderedLines.filter((line) => offeredTexts.includes(line.trim()));
+  return { ...work, orderedLines };
 }
 
 export function getSubmittedCode({ mode, code, orderedLines }: ExerciseWork): string {

@@ -23,6 +23,11 @@ export type FileChanges =
   /** The run began to write, and then was stopped, timed out or crashed the interpreter. */
   | { status: 'discarded' };
 
+export function createTextFile(path: string, text: string): ProgramFile {
+  const bytes = new TextEncoder().encode(text);
+  return { path, base64: btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')) };
+}
+
 export function isDirectory({ path }: ProgramFile): boolean {
   return path.endsWith('/');
 }

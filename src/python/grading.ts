@@ -42,6 +42,8 @@ export function isCaseVisible(
 
 /** Returns how to run `failure` again for a trace, or `undefined` if it did not run the program. */
 export function getCaseRun({ exerciseCase, caseResult }: CaseFailure): CaseRun | undefined {
-  if (isConstructCase(exerciseCase) || caseResult.missingVariable) return undefined;
+  const { error, missingVariable } = caseResult;
+  const isSyntaxError = error && [error.type, ...(error.baseTypes ?? [])].includes('SyntaxError');
+  if (isConstructCase(exerciseCase) || missingVariable || isSyntaxError) return undefined;
   return { exerciseCase, shouldSkipTrialCalls: caseResult.skippedCalls !== undefined };
 }

@@ -1,67 +1,65 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCompleteLesson } from '@/components/course/useCompleteLesson';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import type { SummaryMode } from '@/src/navigation/routes';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { isChallenge } from '@/src/content/exercises';
+import type { Exercise } from '@/src/content/exerciseTypes';
+import { getSubmittedCode } from '@/src/domain/exercises';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
+import { NextStepButton } from './NextStepButton';
+import type { ExerciseAttempt } from './useExerciseAttempt';
+
+type RunAction = Pick<ComponentProps<typeof IconButton>, 'icon' | 'label' | 'onPress'>;
+
 interface ExerciseFooterProps {
-  lessonId: string;
-  isRunning: boolean;
-  /** True when a pass of any code is stored. */
-  isSolved: boolean;
-  /** True when the current code has passed. */
-  isPassed: boolean;
-  onCheck: () => void;
-  onStop: () => void;
+  exercise: Exercise;
+  attempt: ExerciseAttempt;
 }
 
-export function ExerciseFooter({
-  lessonId,
-  isRunning,
-  isSolved,
-  isPassed,
-  onCheck,
-  onStop,
-}: ExerciseFooterProps): ReactNode {
+export function ExerciseFooter({ exercise, attempt }: ExerciseFooterProps): ReactNode {
+  const { value: work, runConsole, isRunning, isGrading } = attempt;
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const completeLesson = useCompleteLesson(lessonId);
-  const isLessonCompleted = useCourseProgress().completedLessonIds.has(lessonId);
-  // In a completed lesson the exercise is practice, so checking stays the main action until a pass.
-  const hasSummaryButton = isSolved && !isRunning && (isPassed || !isLessonCompleted);
+  const isSolved = useSolvedExerciseIds().includes(exercise.id);
+  const isLessonCompleted = useCourseProgress().completedLessonIds.has(exercise.lessonId);
+  const isPassed = attempt.currentResult?.isPassed ?? false;
+  // Otherwise a solved exercise is practice, and checking stays the main action until a pass.
+  const canCompleteLesson = isSolved && !isGrading && !isChallenge(exercise) && !isLessonCompleted;
+  const hasThreeButtons = canCompleteLesson && !isPassed;
 
-  function openSummary(summaryMode: SummaryMode): void {
-    navigation.popTo('Lesson', { lessonId, summaryMode });
+  function getRunAction(): RunAction {
+    if (runConsole.liveRun?.request.code === getSubmittedCode(work)) {
+      return { icon: Keyboard, label: t('run.console.open'), onPress: runConsole.openConsole };
+    }
+    return isRunning && !attempt.run?.inputRequest
+      ? { icon: Square, label: t('run.stop'), onPress: attempt.stopRun }
+      : { icon: Play, label: t('run.start'), onPress: () => attempt.runWork(work) };
   }
 
   return (
-    <ScreenFooter>
-      {isRunning && <IconButton icon={Square} label={t('run.stop')} onPress={onStop} />}
-      <Button
-        variant={hasSummaryButton ? 'outline' : 'filled'}
-        label={t(hasSummaryButton ? 'exercises.checkShort' : 'exercises.check')}
-        aria-label={t('exercises.check')}
-        isBusy={isRunning}
-        className={hasSummaryButton ? 'shrink-0' : 'flex-1'}
-        onPress={onCheck}
-      />
-      {hasSummaryButton && (
+    <ScreenFooter className="gap-2">
+      {hasThreeButtons ? (
+        <IconButton {...getRunAction()} />
+      ) : (
+        <Button variant="outline" className="min-w-[100px]" {...getRunAction()} />
+      )}
+      {!isPassed && (
         <Button
-          label={t(isLessonCompleted ? 'learn.summary.open' : 'learn.lesson.complete')}
-          className="flex-1"
-          onPress={() =>
-            isLessonCompleted
-              ? openSummary('review')
-              : completeLesson(() => openSummary('completion'))
-          }
+          variant={hasThreeButtons ? 'outline' : 'filled'}
+          label={t(hasThreeButtons ? 'exercises.checkShort' : 'exercises.check')}
+          aria-label={t('exercises.check')}
+          isBusy={isGrading}
+          className={hasThreeButtons ? 'shrink-0' : 'flex-1'}
+          onPress={() => attempt.checkWork(work)}
         />
       )}
+      {(isPassed || canCompleteLesson) && <NextStepButton exercise={exercise} />}
     </ScreenFooter>
   );
 }

@@ -1,39 +1,51 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { getTaskSummary } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 
 interface ExerciseTaskProps {
   exercise: Exercise;
-  isSolved: boolean;
-  /** Shows only a few scrolling lines, to leave room for the editor and the keyboard. */
-  isCompact: boolean;
+  /** Shows only the task's summary. */
+  isCollapsed: boolean;
+  onToggle: () => void;
 }
 
-export function ExerciseTask({ exercise, isSolved, isCompact }: ExerciseTaskProps): ReactNode {
+export function ExerciseTask({ exercise, isCollapsed, onToggle }: ExerciseTaskProps): ReactNode {
   const { t } = useTranslation();
-  const task = <MarkdownText variant="bodySmall" source={exercise.task} />;
-  if (isCompact) {
-    return (
-      <ScrollView nestedScrollEnabled persistentScrollbar className="max-h-[100px] grow-0">
-        {task}
-      </ScrollView>
-    );
-  }
+  const isSolved = useSolvedExerciseIds().includes(exercise.id);
+  const summary = getTaskSummary(exercise);
   return (
-    <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" variant="heading" className="shrink">
-          {exercise.title}
-        </Text>
-        {isSolved && <Badge label={t('exercises.solved')} tone="primary" icon={Check} />}
-      </View>
-      {task}
-    </View>
+    <Card className="rounded-panel px-0 py-0">
+      <PressableScale aria-expanded={!isCollapsed} pressedScale={0.98} onPress={onToggle}>
+        <View className="min-h-[52px] flex-row items-center gap-2.5 px-4 py-2">
+          <InlineMarkdown
+            variant="bodySmall"
+            font="semibold"
+            color="text"
+            className="flex-1"
+            source={summary}
+          />
+          {isSolved && <Badge label={t('exercises.solved')} tone="primary" icon={Check} />}
+          <Icon icon={isCollapsed ? ChevronDown : ChevronUp} color="textMuted" />
+        </View>
+      </PressableScale>
+      {!isCollapsed && (
+        <View className="px-4 pb-3.5">
+          <MarkdownText variant="bodySmall" source={exercise.task.slice(summary.length)} />
+        </View>
+      )}
+    </Card>
   );
 }

@@ -1,36 +1,31 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { UnsavedCodeGuard } from '@/components/editor/UnsavedCodeGuard';
-import { useCodeValidation } from '@/components/editor/useCodeValidation';
 import { useEditorSession } from '@/components/editor/useEditorSession';
 import { useResultScroll } from '@/components/editor/useResultScroll';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { Button } from '@/components/ui/Button';
+import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
+import { ConsoleHost } from '@/components/python/console/ConsoleHost';
 import { IconButton } from '@/components/ui/IconButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { isChallenge } from '@/src/content/exercises';
+import { getTaskSummary } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
-import {
-  getSubmittedCode,
-  type ExerciseMode,
-  type ExerciseWork,
-  type SavedExerciseState,
-} from '@/src/domain/exercises';
-import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+import type { ExerciseMode, ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
 
-import { CaseList } from './CaseList';
-import { ExerciseEditor } from './ExerciseEditor';
+import { ExerciseAnswer } from './ExerciseAnswer';
 import { ExerciseFooter } from './ExerciseFooter';
 import { ExerciseTask } from './ExerciseTask';
-import { GradingFeedback } from './GradingFeedback';
 import { HintsSheet } from './HintsSheet';
-import { LineOrdering } from './LineOrdering';
+import { LineToolbar } from './lines/LineToolbar';
+import { useLineOrdering } from './lines/useLineOrdering';
+import { CaseList } from './results/CaseList';
+import { ExerciseResult } from './results/ExerciseResult';
+import { ResultSection } from './results/ResultSection';
+import { TargetComparison } from './results/TargetComparison';
+import { TaskPanel } from './TaskPanel';
+import { TypingActions } from './TypingActions';
 import { useExerciseAttempt } from './useExerciseAttempt';
 
 interface ExerciseWorkspaceProps {
@@ -42,116 +37,132 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   const { t } = useTranslation();
   const session = useEditorSession();
   const resultScroll = useResultScroll();
-  const validateCode = useCodeValidation();
-  const isSolved = useSolvedExerciseIds().includes(exercise.id);
-  const attempt = useExerciseAttempt(exercise, savedState);
-  const { value: work, run, isRunning, editValue: updateWork } = attempt;
+  const [isTaskCollapsed, setIsTaskCollapsed] = useState(false);
+  const [isTaskPanelOpen, setIsTaskPanelOpen] = useState(false);
   const [areHintsVisible, setAreHintsVisible] = useState(false);
+  const [selectedIndex, selectLine] = useState<number>();
+  if (isTaskPanelOpen && !session.isExpanded) setIsTaskPanelOpen(false);
 
-  function submitWork(submittedWork: ExerciseWork): void {
-    if (!validateCode(getSubmittedCode(submittedWork))) return;
+  function revealResult(): void {
     session.stopTyping();
+    setIsTaskCollapsed(true);
+    selectLine(undefined);
     resultScroll.enableAutoScroll();
-    void attempt.gradeWork(submittedWork);
   }
+
+  const attempt = useExerciseAttempt(exercise, savedState, revealResult);
+  const work = attempt.value;
+
+  function editAnswer(changes: Partial<ExerciseWork>): void {
+    setIsTaskPanelOpen(false);
+    attempt.editValue(changes);
+  }
+
+  const ordering = useLineOrdering(exercise, {
+    lines: work.orderedLines,
+    selectedIndex,
+    selectLine,
+    onChange: (orderedLines) => {
+      resultScroll.disableAutoScroll();
+      editAnswer({ orderedLines });
+    },
+  });
 
   function fixCode(code: string): void {
     attempt.keepVersion({ kind: 'edit', code: work.code });
     session.callPage('replaceText', code);
-    submitWork({ ...work, code });
+    if (attempt.run?.request.cases) attempt.checkWork({ ...work, code });
+    else attempt.runWork({ ...work, code });
   }
 
-  function selectMode(mode: ExerciseMode): void {
+  function changeMode(mode: ExerciseMode): void {
     session.stopTyping();
     resultScroll.disableAutoScroll();
+    selectLine(undefined);
     attempt.selectMode(mode);
+  }
+
+  function toggleTask(): void {
+    resultScroll.disableAutoScroll();
+    setIsTaskCollapsed(!isTaskCollapsed);
+  }
+
+  function revealHint(): void {
+    attempt.editValue({ revealedHintCount: work.revealedHintCount + 1 });
   }
 
   function openHints(): void {
     session.stopTyping();
-    if (work.revealedHintCount === 0) updateWork({ revealedHintCount: 1 });
+    if (work.revealedHintCount === 0) revealHint();
     setAreHintsVisible(true);
   }
 
   return (
-    <>
+    <ConsoleHost title={exercise.title} runConsole={attempt.runConsole}>
       <EditorLayout
         session={session}
         resultScroll={resultScroll}
-        title={exercise.title}
         header={
-          <StackHeader title={t('exercises.title')}>
+          <StackHeader title={exercise.title}>
             <IconButton icon={Lightbulb} label={t('exercises.hints.title')} onPress={openHints} />
           </StackHeader>
         }
         actions={
-          <Button
-            size="small"
-            label={t('exercises.checkShort')}
-            aria-label={t('exercises.check')}
-            isBusy={isRunning}
-            onPress={() => submitWork(work)}
+          <TypingActions
+            attempt={attempt}
+            isTaskPanelOpen={isTaskPanelOpen}
+            onToggleTaskPanel={() => setIsTaskPanelOpen(!isTaskPanelOpen)}
           />
         }
         footer={
-          <ExerciseFooter
-            lessonId={exercise.lessonId}
-            isSolved={isSolved}
-            isRunning={isRunning}
-            isPassed={attempt.isPassed}
-            onCheck={() => submitWork(work)}
-            onStop={attempt.stopRun}
-          />
+          <>
+            {selectedIndex !== undefined && selectedIndex < work.orderedLines.length && (
+              <LineToolbar ordering={ordering} index={selectedIndex} />
+            )}
+            <ExerciseFooter exercise={exercise} attempt={attempt} />
+          </>
         }
       >
-        {session.canFitSecondPanel && (
-          <ExerciseTask exercise={exercise} isSolved={isSolved} isCompact={session.isExpanded} />
-        )}
-        {!session.isExpanded && !isChallenge(exercise) && (
-          <SegmentedControl
-            label={t('exercises.modes.label')}
-            segments={[
-              { value: 'lineOrdering', label: t('exercises.modes.lineOrdering'), icon: Rows3 },
-              { value: 'editor', label: t('exercises.modes.editor'), icon: Keyboard },
-            ]}
-            value={work.mode}
-            onChange={selectMode}
-          />
-        )}
-        {work.mode === 'editor' || isChallenge(exercise) ? (
-          <ExerciseEditor exercise={exercise} attempt={attempt} session={session} />
-        ) : (
-          <LineOrdering
-            exercise={exercise}
-            orderedLines={work.orderedLines}
-            errorLineNumber={attempt.errorLineNumber}
-            onInteract={resultScroll.disableAutoScroll}
-            onChange={(orderedLines) => updateWork({ orderedLines })}
-          />
-        )}
         {!session.isExpanded && (
-          <View className="gap-3" onLayout={resultScroll.handleResultLayout}>
-            {run && (
-              <GradingFeedback
-                run={run}
-                work={work}
-                onFix={fixCode}
-                onRetry={() => submitWork(work)}
-              />
-            )}
-            <CaseList cases={exercise.cases} caseResults={run?.result?.caseResults} />
-          </View>
+          <>
+            <ExerciseTask exercise={exercise} isCollapsed={isTaskCollapsed} onToggle={toggleTask} />
+            <TargetComparison exercise={exercise} attempt={attempt} />
+          </>
         )}
+        {session.isExpanded && session.canFitSecondPanel && (
+          <InlineMarkdown variant="bodySmall" source={getTaskSummary(exercise)} />
+        )}
+        <ExerciseAnswer
+          exercise={exercise}
+          attempt={attempt}
+          session={session}
+          ordering={ordering}
+          onChangeCode={(code) => editAnswer({ code })}
+          onChangeMode={changeMode}
+        />
+        {!session.isExpanded && !attempt.runConsole.isOpen && (
+          <>
+            <ResultSection attempt={attempt} resultScroll={resultScroll}>
+              <ExerciseResult exercise={exercise} attempt={attempt} onFix={fixCode} />
+            </ResultSection>
+            <CaseList
+              cases={exercise.cases}
+              latestResults={attempt.latestResult?.caseResults}
+              isStale={!attempt.currentResult}
+            />
+          </>
+        )}
+        {isTaskPanelOpen && <TaskPanel exercise={exercise} attempt={attempt} />}
       </EditorLayout>
       <UnsavedCodeGuard saveStatus={attempt.saveStatus} onSave={attempt.flushSave} />
       {areHintsVisible && (
         <HintsSheet
           exercise={exercise}
           revealedCount={work.revealedHintCount}
-          onReveal={() => updateWork({ revealedHintCount: work.revealedHintCount + 1 })}
+          onReveal={revealHint}
           onDismiss={() => setAreHintsVisible(false)}
         />
       )}
-    </>
+    </ConsoleHost>
   );
 }

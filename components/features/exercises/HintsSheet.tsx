@@ -1,16 +1,16 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { CodeActionBar } from '@/components/code/CodeActionBar';
-import { CodeBlock } from '@/components/code/CodeBlock';
-import { CopyButton } from '@/components/code/CopyButton';
 import { HintCallout } from '@/components/python/HintCallout';
 import { Button } from '@/components/ui/Button';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+
+import { SolutionCode } from './SolutionCode';
 
 interface HintsSheetProps {
   exercise: Exercise;
@@ -20,39 +20,48 @@ interface HintsSheetProps {
 }
 
 export function HintsSheet({
-  exercise: { hints, solutionCode },
+  exercise,
   revealedCount,
   onReveal,
   onDismiss,
 }: HintsSheetProps): ReactNode {
+  const { hints } = exercise;
   const { t } = useTranslation();
-  const hasMoreHints = revealedCount < hints.length;
+  const animated = !useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const itemCount = Math.min(revealedCount, hints.length + 1);
   useAnnouncement(stripInlineMarkdown(hints[revealedCount - 1] ?? t('exercises.hints.solution')));
+
+  function scrollToItem({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The native scroll view clamps the offset, and has its new content size a frame later.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y: layout.y, animated }));
+  }
+
+  function renderItem(index: number): ReactNode {
+    const hint = hints[index];
+    if (hint === undefined)
+      return <SolutionCode label={t('exercises.hints.solution')} exercise={exercise} />;
+    const title = t('exercises.hints.name', { number: index + 1, total: hints.length });
+    return <HintCallout title={title} text={hint} />;
+  }
 
   return (
     <Sheet title={t('exercises.hints.title')} onDismiss={onDismiss}>
-      <SheetScrollView>
-        {hints.slice(0, revealedCount).map((hint, index) => (
-          <HintCallout
+      <SheetScrollView ref={scrollViewRef}>
+        {Array.from({ length: itemCount }, (_, index) => (
+          <View
             key={index}
-            title={t('exercises.hints.name', { number: index + 1, total: hints.length })}
-            text={hint}
-          />
+            className="gap-3"
+            onLayout={index === itemCount - 1 ? scrollToItem : undefined}
+          >
+            {renderItem(index)}
+          </View>
         ))}
-        {revealedCount > hints.length ? (
-          <>
-            <SectionLabel label={t('exercises.hints.solution')} />
-            <CodeBlock code={solutionCode}>
-              <CodeActionBar>
-                <CopyButton code={solutionCode} />
-              </CodeActionBar>
-            </CodeBlock>
-          </>
-        ) : (
+        {revealedCount <= hints.length && (
           <Button
             variant="soft"
             size="small"
-            label={t(hasMoreHints ? 'exercises.hints.next' : 'exercises.hints.showSolution')}
+            label={t(`exercises.hints.${revealedCount < hints.length ? 'next' : 'showSolution'}`)}
             onPress={onReveal}
           />
         )}

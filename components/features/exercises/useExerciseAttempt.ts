@@ -1,7 +1,10 @@
+import { useCodeValidation } from '@/components/editor/useCodeValidation';
 import { useDocument, type OpenDocument } from '@/components/editor/useDocument';
+import { useRunConsole, type RunConsole } from '@/components/python/console/useRunConsole';
 import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import {
+  getInitialCode,
   getSubmittedCode,
   restoreWork,
   type ExerciseMode,
@@ -9,60 +12,96 @@ import {
   type SavedExerciseState,
 } from '@/src/domain/exercises';
 import { getExerciseKey } from '@/src/editor/versions';
-import { hasPassedAllCases } from '@/src/python/grading';
+import { findFirstFailure } from '@/src/python/grading';
 import { useSaveExerciseWork } from '@/src/queries/exerciseProgress';
-import { useRecordExerciseAnswer } from '@/src/queries/lessonAnswers';
-import { playResultHaptic } from '@/src/services/haptics';
+
+import { listRunFiles } from './trialRun';
+import { useGrading, type GradingResult } from './useGrading';
 
 export interface ExerciseAttempt
   extends OpenDocument<ExerciseWork>, Pick<PythonRunController, 'run' | 'isRunning' | 'stopRun'> {
+  runConsole: RunConsole;
+  isGrading: boolean;
+  /** The result of the latest Check, whatever was edited since. */
+  latestResult: GradingResult | undefined;
   /** These two describe the current answer, and reset when it is edited. */
-  isPassed: boolean;
+  currentResult: GradingResult | undefined;
   errorLineNumber: number | null;
   selectMode: (mode: ExerciseMode) => void;
-  gradeWork: (submittedWork: ExerciseWork) => Promise<void>;
+  /** Resets the answer of the current mode, and the hints. */
+  startOver: () => void;
+  runWork: (work: ExerciseWork, timeLimitMs?: number) => void;
+  checkWork: (work: ExerciseWork) => void;
 }
 
+/** `onStart` precedes each Run and each Check. */
 export function useExerciseAttempt(
   exercise: Exercise,
   savedState: SavedExerciseState,
+  onStart: () => void,
 ): ExerciseAttempt {
   const workDocument = useDocument({
     getInitialValue: () => restoreWork(exercise, savedState),
     getKey: ({ exerciseId }) => getExerciseKey(exerciseId),
     saveValue: useSaveExerciseWork(),
   });
-  const { value: work, editValue, replaceCode, keepVersion, flushSave } = workDocument;
-  const { run, isRunning, startRun, stopRun, clearRun } = usePythonRun();
-  const { mutate: recordAnswer } = useRecordExerciseAnswer();
+  const { value, editValue, replaceCode, keepVersion, flushSave } = workDocument;
+  const validateCode = useCodeValidation();
+  const controller = usePythonRun();
+  const runConsole = useRunConsole(controller);
+  const { latestResult, isGrading, gradeWork } = useGrading(exercise, controller);
+  const { run, isRunning, startRun, stopRun, clearRun } = controller;
 
-  const currentResult = run?.request.code === getSubmittedCode(work) ? run.result : undefined;
-  const failedCase = currentResult?.caseResults?.find(({ passed, error }) => !passed && error);
-  const isPassed = hasPassedAllCases(currentResult);
+  const currentCode = getSubmittedCode(value);
+  const currentResult = latestResult?.request.code === currentCode ? latestResult : undefined;
+  const failure = findFirstFailure(exercise.cases, currentResult?.caseResults ?? []);
+  const error = run?.request.cases ? failure?.caseResult.error : run?.result?.error;
 
-  async function gradeWork(submittedWork: ExerciseWork): Promise<void> {
-    const code = getSubmittedCode(submittedWork);
-    if (submittedWork.mode === 'editor') keepVersion({ kind: 'run', code });
+  /** Returns false when `work` cannot run now. A run that waits for input is replaced. */
+  function prepareRun(work: ExerciseWork): boolean {
+    const code = getSubmittedCode(work);
+    if (isGrading || (isRunning && !run?.inputRequest) || !validateCode(code)) return false;
+    clearRun();
+    if (work.mode === 'editor') keepVersion({ kind: 'run', code });
     void flushSave();
-    const result = await startRun({ code, stdin: '', cases: exercise.cases });
-    if (!result) return;
-    if (result.status === 'stopped') return clearRun();
-    playResultHaptic(hasPassedAllCases(result));
-    recordAnswer({ exercise, work: submittedWork, isCorrect: hasPassedAllCases(result) });
+    onStart();
+    return true;
+  }
+
+  function runWork(work: ExerciseWork, timeLimitMs?: number): void {
+    if (!prepareRun(work)) return;
+    const code = getSubmittedCode(work);
+    void startRun({
+      code,
+      stdin: '',
+      files: listRunFiles(exercise),
+      isInteractive: true,
+      timeLimitMs:
+        timeLimitMs ?? (run?.request.code === code ? run.request.timeLimitMs : undefined),
+    });
+  }
+
+  function startOver(): void {
+    clearRun();
+    if (value.mode === 'editor') replaceCode(getInitialCode(exercise));
+    else editValue({ orderedLines: [] });
+    editValue({ revealedHintCount: 0 });
   }
 
   return {
     ...workDocument,
-    // After an edit, a failed run stays visible, and a passed run is hidden as stale.
-    run: hasPassedAllCases(run?.result) && !isPassed ? undefined : run,
+    run,
+    runConsole,
     isRunning,
-    isPassed,
-    errorLineNumber: failedCase?.error?.lineNumber ?? null,
+    isGrading,
+    latestResult,
+    currentResult,
+    errorLineNumber: run?.request.code === currentCode ? (error?.lineNumber ?? null) : null,
     stopRun,
-    gradeWork,
-    replaceCode: (code) => {
-      clearRun();
-      replaceCode(code);
+    startOver,
+    runWork,
+    checkWork: (work) => {
+      if (prepareRun(work)) void gradeWork(work);
     },
     selectMode: (mode) => {
       clearRun();

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import {
   getSavedExerciseState,
   listSolvedExerciseIds,
+  listUnsolvedWork,
   markExerciseSolved,
   saveExerciseWork,
 } from '@/src/database/repositories/exerciseProgress';
@@ -39,6 +40,10 @@ export const exerciseModel: FeatureModel = {
 
   async assertState({ expected }, database) {
     expect(new Set(await database.read(listSolvedExerciseIds))).toEqual(expected.solvedExerciseIds);
+    const unsolvedWork = [...expected.exerciseWork.values()]
+      .map(({ work }) => work)
+      .filter(({ exerciseId }) => !expected.solvedExerciseIds.has(exerciseId));
+    expect(new Set(await database.read(listUnsolvedWork))).toEqual(new Set(unsolvedWork));
     const [lastStarted] = [...expected.exerciseWork.values()].sort(
       (left, right) => right.startedAt.getTime() - left.startedAt.getTime(),
     );

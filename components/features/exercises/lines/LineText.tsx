@@ -1,13 +1,10 @@
 import type { TFunction } from 'i18next';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
-import { INDENT_WIDTH } from '@/src/editor/indentation';
 
-export function getIndentLevel(line: string): number {
-  return Math.ceil(line.search(/\S/) / INDENT_WIDTH);
-}
+import { getIndentLevel } from './indentLevels';
 
 /** Returns the accessible name of `line`, which states its indentation. */
 export function formatLineName(t: TFunction, line: string): string {
@@ -21,10 +18,7 @@ function addBreakOpportunities(span: CodeSpan): CodeSpan {
 
 /** One line without its indentation. It wraps, because a control cannot also scroll sideways. */
 export function LineText({ line }: { line: string }): ReactNode {
-  const spans = useMemo(
-    () => highlightPython(line.trim()).flat().map(addBreakOpportunities),
-    [line],
-  );
+  const spans = highlightPython(line.trim()).flat().map(addBreakOpportunities);
   return (
     <CodeText className="shrink">
       <CodeSpans spans={spans} />

@@ -1,12 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeScrollView } from '@/components/code/CodeScrollView';
-import { CodeText, HighlightedCode } from '@/components/code/CodeText';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
@@ -16,9 +14,14 @@ import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import { isCaseVisible } from '@/src/python/grading';
 import type { CaseResult } from '@/src/python/types';
 
-import { getCaseStatus, listCaseFields, listStartedResults, type CaseField } from './caseFields';
-
-const MAX_FIELD_LINE_COUNT = 20;
+import { CaseFieldList } from './CaseFieldList';
+import {
+  getCaseStatus,
+  listActualFields,
+  listExpectedFields,
+  listInputFields,
+  listStartedResults,
+} from './caseFields';
 
 const STATUS_STYLES = {
   pending: { icon: CircleDashed, color: 'textMuted' },
@@ -26,32 +29,6 @@ const STATUS_STYLES = {
   failed: { icon: CircleX, color: 'danger' },
   timeout: { icon: CircleX, color: 'danger' },
 } as const;
-
-function FieldRow({ field: { kind, fileName = '', text } }: { field: CaseField }): ReactNode {
-  const { t } = useTranslation();
-  const isActual = kind.startsWith('actual');
-  const visibleText = text.trimEnd();
-  return (
-    <View className="flex-row flex-wrap gap-x-2">
-      <Text variant="caption" className="min-w-[92px] pt-0.5">
-        {t(`exercises.cases.${kind}`, { name: fileName })}
-      </Text>
-      {visibleText === '' ? (
-        <Text variant="bodySmall" font="italic" color={isActual ? 'danger' : 'textMuted'}>
-          {t('exercises.cases.nothing')}
-        </Text>
-      ) : (
-        <CodeText
-          color={isActual ? 'danger' : 'codeText'}
-          numberOfLines={MAX_FIELD_LINE_COUNT}
-          className="max-w-full"
-        >
-          {visibleText}
-        </CodeText>
-      )}
-    </View>
-  );
-}
 
 interface CaseRowProps {
   index: number;
@@ -80,50 +57,47 @@ function CaseRow({ index, exerciseCase, caseResult }: CaseRowProps): ReactNode {
       {exerciseCase.description !== undefined && (
         <MarkdownText variant="bodySmall" source={exerciseCase.description} />
       )}
-      {exerciseCase.testCode !== undefined && (
-        <View className="-mx-3.5 -mb-3">
-          <CodeScrollView>
-            <CodeText>
-              <HighlightedCode code={exerciseCase.testCode} />
-            </CodeText>
-          </CodeScrollView>
-        </View>
-      )}
-      {listCaseFields(exerciseCase, caseResult).map((field) => (
-        <FieldRow key={field.fileName ?? field.kind} field={field} />
-      ))}
+      <CaseFieldList
+        fields={[
+          ...listInputFields(exerciseCase),
+          ...listExpectedFields(exerciseCase),
+          ...listActualFields(exerciseCase, caseResult),
+        ]}
+      />
     </View>
   );
 }
 
 interface CaseListProps {
   cases: ExerciseCase[];
-  caseResults: CaseResult[] | undefined;
+  latestResults: CaseResult[] | undefined;
+  /** Hides latestResults, but keeps the hidden case that they revealed. */
+  isStale: boolean;
 }
 
-/** Memoised, because its screen renders on every keystroke. */
-export const CaseList = memo(function CaseList({
-  cases,
-  caseResults = [],
-}: CaseListProps): ReactNode {
+export function CaseList({ cases, latestResults = [], isStale }: CaseListProps): ReactNode {
   const { t } = useTranslation();
-  const startedResults = listStartedResults(caseResults);
+  const results = isStale ? [] : listStartedResults(latestResults);
+  const visibleEntries = [...cases.entries()].filter(([index]) =>
+    isCaseVisible(cases, latestResults, index),
+  );
+  const hiddenCount = cases.length - visibleEntries.length;
   return (
     <>
       <SectionLabel label={t('exercises.cases.title')} />
       <ListCard>
-        {cases.map(
-          (exerciseCase, index) =>
-            isCaseVisible(cases, caseResults, index) && (
-              <CaseRow
-                key={index}
-                index={index}
-                exerciseCase={exerciseCase}
-                caseResult={startedResults[index]}
-              />
-            ),
+        {visibleEntries.map(([index, exerciseCase]) => (
+          <CaseRow
+            key={index}
+            index={index}
+            exerciseCase={exerciseCase}
+            caseResult={results[index]}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Text variant="caption">{t('exercises.cases.hidden', { count: hiddenCount })}</Text>
         )}
       </ListCard>
     </>
   );
-});
+}

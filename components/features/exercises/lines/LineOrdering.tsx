@@ -1,0 +1,95 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodePanel } from '@/components/code/CodePanel';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import type { LessonExercise } from '@/src/content/exerciseTypes';
+import { listSolutionLines, listUnusedLines } from '@/src/domain/lineOrdering';
+
+import { DraggableList } from './DraggableList';
+import { getIndentLevel } from './indentLevels';
+import { formatLineName, LineText } from './LineText';
+import { OrderedLineRow } from './OrderedLineRow';
+import type { LineOrderingState } from './useLineOrdering';
+
+function LineChip({ line, onPress }: { line: string; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PressableScale
+      aria-label={t('exercises.lines.add', { name: formatLineName(t, line) })}
+      className="max-w-full"
+      onPress={onPress}
+    >
+      <View className="min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-tile border border-b-[3px] border-border bg-surface px-3 py-1.5">
+        {Array.from({ length: getIndentLevel(line) }, (_, level) => (
+          <Icon key={level} icon={ArrowRightToLine} color="primaryGraphic" size={14} />
+        ))}
+        <LineText line={line} />
+      </View>
+    </PressableScale>
+  );
+}
+
+interface LineOrderingProps {
+  exercise: LessonExercise;
+  ordering: LineOrderingState;
+  errorLineNumber: number | null;
+  /** A `CodeActionBar`. */
+  children: ReactNode;
+}
+
+export function LineOrdering({
+  exercise,
+  ordering,
+  errorLineNumber,
+  children,
+}: LineOrderingProps): ReactNode {
+  const { t } = useTranslation();
+  const { lines, isIndentationEditable } = ordering;
+  const unusedLines = listUnusedLines(exercise, lines, isIndentationEditable);
+  const solutionLineCount = listSolutionLines(exercise).length;
+  const distractorCount = lines.length + unusedLines.length - solutionLineCount;
+
+  return (
+    <>
+      <CodePanel>
+        <View className="px-2 py-1.5">
+          <DraggableList
+            lines={lines}
+            renderRow={(line, index, handle) => (
+              <OrderedLineRow
+                line={line}
+                index={index}
+                ordering={ordering}
+                hasError={index + 1 === errorLineNumber}
+                handle={handle}
+              />
+            )}
+            onDrop={ordering.dropLine}
+          />
+          {lines.length < solutionLineCount && (
+            <View className="my-0.5 min-h-[46px] items-center justify-center rounded-xl border-2 border-dashed border-border px-3">
+              <Text variant="caption">
+                {t(lines.length === 0 ? 'exercises.lines.first' : 'exercises.lines.next')}
+              </Text>
+            </View>
+          )}
+        </View>
+        {children}
+      </CodePanel>
+      <View className="flex-row flex-wrap gap-2">
+        {unusedLines.map((line, index) => (
+          <LineChip key={`${index}:${line}`} line={line} onPress={() => ordering.addLine(line)} />
+        ))}
+      </View>
+      <Text variant="caption" className="px-1">
+        {t('exercises.lines.distractors', { count: distractorCount })}{' '}
+        {t(isIndentationEditable ? 'exercises.lines.indentHelp' : 'exercises.lines.help')}
+      </Text>
+    </>
+  );
+}

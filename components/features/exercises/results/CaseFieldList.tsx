@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeScrollView } from '@/components/code/CodeScrollView';
+import { CodeText, HighlightedCode } from '@/components/code/CodeText';
+import { Text } from '@/components/ui/Text';
+
+import type { CaseField } from './caseFields';
+
+const MAX_FIELD_LINE_COUNT = 20;
+
+/** `children` go under the label when they do not fit beside it. */
+export function LabelledRow({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text variant="caption" className="min-w-[82px] pt-0.5">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function FieldValue({ kind, text }: CaseField): ReactNode {
+  const { t } = useTranslation();
+  const isActual = kind.startsWith('actual');
+  const visibleText = text.trimEnd();
+  if (visibleText === '') {
+    return (
+      <Text variant="bodySmall" font="italic" color={isActual ? 'danger' : 'textMuted'}>
+        {t('exercises.cases.nothing')}
+      </Text>
+    );
+  }
+  if (kind === 'expectedDrawing') {
+    return (
+      <Text variant="bodySmall" className="max-w-full">
+        {visibleText}
+      </Text>
+    );
+  }
+  if (kind === 'testCode' || kind === 'startingValues') {
+    return (
+      <CodeScrollView className="max-w-full grow-0" contentContainerClassName="p-0">
+        <CodeText>
+          <HighlightedCode code={visibleText} />
+        </CodeText>
+      </CodeScrollView>
+    );
+  }
+  return (
+    <CodeText
+      color={isActual ? 'danger' : 'codeText'}
+      numberOfLines={MAX_FIELD_LINE_COUNT}
+      className="max-w-full"
+    >
+      {visibleText}
+    </CodeText>
+  );
+}
+
+interface CaseFieldListProps {
+  fields: CaseField[];
+  testCodeLabel?: string;
+}
+
+export function CaseFieldList({ fields, testCodeLabel }: CaseFieldListProps): ReactNode {
+  const { t } = useTranslation();
+  return fields.map(({ kind, fileName = '', text }) => {
+    const label = kind === 'testCode' ? testCodeLabel : undefined;
+    return (
+      <LabelledRow
+        key={`${kind}:${fileName}`}
+        label={label ?? t(`exercises.cases.${kind}`, { name: fileName })}
+      >
+        <FieldValue kind={kind} text={text} />
+      </LabelledRow>
+    );
+  });
+}
