@@ -8,7 +8,7 @@ task: |
 
   The program should print `Mix the flour and eggs`, `Add the milk` and `Fry for 2 minutes`, each on its own line. At the moment, it only shows an error.
 
-  The cook's note about cold milk is for people who read the code. Keep it in the program, but don't print it.
+  The cook's note about cold milk is for people who read the code. Keep it as a comment, and don't print it.
 starterCode: |
   print("Mix the flour and eggs")
   Cold milk works best
@@ -37,11 +37,11 @@ wrongAnswers:
       print("Mix the flour and eggs")
       print("Add the milk")
       print("Fry for 2 minutes")
-    message: The steps are right, but the cook's note isn't there as a comment. Keep it for the next person who reads the code.
+    message: The steps are right, but the cook's note isn't there as a comment. Keep its words for the next person who reads the code.
 hints:
   - There are two bugs. Which line isn't Python at all, and which line starts in a different place from the others?
   - One character at the start of a line tells Python to skip that line.
   - This program has no blocks, so no line should start with spaces.
 cases:
   - { expectedOutput: "Mix the flour and eggs\nAdd the milk\nFry for 2 minutes" }
-  - { description: Keeps the note as a comment, requiresAnyOf: [comment] }
+  - { description: Keeps the note as a comment, requiresAnyOf: ['comment:cold', 'comment:milk'] }

@@ -16,7 +16,7 @@ import type { SourceExercise, SourceModule } from '@/scripts/content/source/type
 import { isConstructCase } from '@/src/content/exercises';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
 
-const LIBRARY_FEATURE_PATTERN = /^(\.?\w+\(\)|module:\w+)$/;
+const FEATURE_NAME_PATTERN = /^(\.?\w+\(\)|module:\w+|comment:[a-z]+)$/;
 const CALL_WITH_ARGUMENT_PATTERN = /\b(?!print\b|type\b)\w+\([^)]/;
 
 /** Once `input()` is taught, printing the answer of one case must not pass. */
@@ -58,7 +58,7 @@ function checkFeatureNames(
     .flatMap(({ lessons }) => lessons)
     .flatMap(({ introduces }) => introduces);
   const unknownNames = [...requiresAnyOf, ...forbids].filter(
-    (name) => !knownNames.includes(name) && !LIBRARY_FEATURE_PATTERN.test(name),
+    (name) => !knownNames.includes(name) && !FEATURE_NAME_PATTERN.test(name),
   );
   return reportValues(unknownNames, field, 'Unknown feature');
 }

@@ -61,6 +61,15 @@ describe('a construct case', () => {
     expect(result.passed).toBe(expected);
   });
 
+  it.each([
+    ['#print("Pea Soup")', true],
+    ['# print("Leek pie")', false],
+    ['print("# Pea soup")', false],
+  ])('finds a word in the comments of %j: %s', async (code, expected) => {
+    const result = await gradeCase(code, { description: '', requiresAnyOf: ['comment:soup'] });
+    expect(result.passed).toBe(expected);
+  });
+
   it('fails with a syntax error', async () => {
     const result = await gradeCase('print(', { description: '', forbids: ['for'] });
     expect(result).toMatchObject({ passed: false, error: { type: 'SyntaxError' } });

@@ -3,6 +3,7 @@
 import ast
 import builtins
 import io
+import re
 import sys
 import tokenize
 from collections.abc import Iterator
@@ -161,6 +162,17 @@ def find_library_features(
             yield from find_standard_modules([module_name])
 
 
+def list_comments(source: str) -> list[str]:
+    tokens = tokenize.generate_tokens(io.StringIO(source).readline)
+    return [token.string for token in tokens if token.type == tokenize.COMMENT]
+
+
+def find_comment_features(source: str) -> Iterator[str]:
+    """Yield `comment:word`, in lower case, for each word of each comment."""
+    for word in re.findall(r"\w+", " ".join(list_comments(source))):
+        yield f"comment:{word.lower()}"
+
+
 def find_features(source: str) -> Iterator[str]:
     """Yield the features of `source`, or nothing on a syntax error."""
     try:
@@ -181,6 +193,5 @@ def find_features(source: str) -> Iterator[str]:
             name for name, is_used in detect_variants(node).items() if is_used
         )
         yield from find_library_features(node, defined_names)
-    tokens = tokenize.generate_tokens(io.StringIO(source).readline)
-    if any(token.type == tokenize.COMMENT for token in tokens):
+    if list_comments(source):
         yield "comment"

@@ -47,13 +47,13 @@ def grade_case(request: RunRequest) -> CaseResult:
 
 def _check_constructs(code: str, case: ExerciseCase) -> CaseResult:
     # Imported here, so that it adds nothing to the startup.
-    from .features import find_features
+    from .features import find_comment_features, find_features
 
     try:
         compile_main(code)
     except Exception as exception:
         return _create_error_result(exception, passed=False)
-    features = set(find_features(code))
+    features = {*find_features(code), *find_comment_features(code)}
     passed = features.isdisjoint(case.get("forbids", []))
     if "requiresAnyOf" in case:
         passed &= not features.isdisjoint(case["requiresAnyOf"])

@@ -47,4 +47,4 @@ cases:
       Menu
       Leek pie
       Apple tart
-  - { description: Keeps the soup's line as a comment, requiresAnyOf: [comment] }
+  - { description: Keeps the soup's line as a comment, requiresAnyOf: ['comment:soup'] }
