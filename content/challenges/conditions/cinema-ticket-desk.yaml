@@ -127,3 +127,5 @@ cases:
   - { stdin: "64\nSun\nno", expectedOutput: 'Adult: 12.00', isHidden: true }
   - { stdin: "65\nTue\nyes", expectedOutput: 'Senior: 8.50', isHidden: true }
   - { stdin: "40\nTue\nyes", expectedOutput: 'Adult: 8.50', isHidden: true }
+  - { stdin: "80\nSun\nno", expectedOutput: 'Senior: 9.00', isHidden: true }
+  - { stdin: "25\nFri\nyes", expectedOutput: 'Adult: 11.50', isHidden: true }

@@ -33,6 +33,18 @@ wrongAnswers:
               print("31 days")
           case _:
               print("No such month")
+    message: The month is still a string, so Python can't compare it with a number. `input` always gives text.
+  - code: |
+      month = input("Month: ")
+      match month:
+          case 2:
+              print("28 days")
+          case 4 | 6 | 9 | 11:
+              print("30 days")
+          case 1 | 3 | 5 | 7 | 8 | 10 | 12:
+              print("31 days")
+          case _:
+              print("No such month")
     message: No month ever matches. The string `"9"` and the number `9` are different values, so the input and the patterns need the same type.
   - code: |
       month = int(input("Month: "))
@@ -59,4 +71,8 @@ cases:
   - { stdin: '11', expectedOutput: '30 days', isHidden: true }
   - { stdin: '12', expectedOutput: '31 days', isHidden: true }
   - { stdin: '0', expectedOutput: No such month, isHidden: true }
+  - { stdin: '3', expectedOutput: '31 days', isHidden: true }
+  - { stdin: '5', expectedOutput: '31 days', isHidden: true }
+  - { stdin: '7', expectedOutput: '31 days', isHidden: true }
+  - { stdin: '10', expectedOutput: '31 days', isHidden: true }
   - { description: Uses `match`, requiresAnyOf: [match] }

@@ -70,6 +70,8 @@ cases:
   - { stdin: '91', expectedOutput: '91st', isHidden: true }
   - { stdin: '40', expectedOutput: '40th', isHidden: true }
   - { stdin: '1012', expectedOutput: '1012th', isHidden: true }
+  - { stdin: '121', expectedOutput: '121st', isHidden: true }
+  - { stdin: '213', expectedOutput: '213th', isHidden: true }
 equivalentMutants:
   - from: 'if 11 <= position % 100 <= 13:'
     to: 'if 10 <= position % 100 <= 13:'

@@ -65,7 +65,7 @@ wrongAnswers:
               print(f"{left / right:.2f}")
           case _:
               print("Unknown sign")
-    message: You refuse every sum whose second number is 0. That is a problem only for division.
+    message: An unknown sign gives `Cannot divide by 0` when the second number is 0. That message is only for `/`.
   - code: |
       left = float(input("Number: "))
       sign = input("Sign: ")
@@ -84,6 +84,24 @@ wrongAnswers:
           case _:
               print("Unknown sign")
     message: 'You refuse to divide 0 by another number, but that has an answer: 0. Only the second number can cause a problem.'
+  - code: |
+      left = float(input("Number: "))
+      sign = input("Sign: ")
+      right = float(input("Number: "))
+      match sign:
+          case _ if right == 0:
+              print("Cannot divide by 0")
+          case "+":
+              print(f"{left + right:.2f}")
+          case "-":
+              print(f"{left - right:.2f}")
+          case "*":
+              print(f"{left * right:.2f}")
+          case "/":
+              print(f"{left / right:.2f}")
+          case _:
+              print("Unknown sign")
+    message: You refuse every calculation whose second number is 0. That is a problem only for division.
 hints:
   - Start with `+` alone, and run it. Which type can hold a number with decimals?
   - Give each sign a `case`, and finish with `case _:`. The format spec `.2f` shows two decimal places.

@@ -4,7 +4,7 @@ difficulty: easy
 lessonId: elif-and-nesting
 estMinutes: 4
 task: |
-  Fix a fan's button so that each press moves it one setting on.
+  Fix a fan's button so that each press moves it to the next setting.
 
   One press changes `off` to `low`, `low` to `high`, or `high` to `off`. The program reads the setting now, and should print the setting after one press.
 
@@ -49,6 +49,16 @@ wrongAnswers:
           setting = "off"
       print("Fan:", setting)
     message: From `off`, the fan jumps straight to `high`. The setting is tested again after it has been changed to `low`.
+  - code: |
+      setting = input("Setting: ")
+      if setting == "off":
+          setting = "low"
+      elif setting == "low":
+          setting = "high"
+      if setting == "high":
+          setting = "off"
+      print("Fan:", setting)
+    message: From `low`, the fan jumps straight to `off`. The setting is tested again after it has been changed to `high`.
 hints:
   - Follow the program for `off`. What is `setting` when Python reaches the second `if`?
   - Only one of the three changes should happen. Which word joins several tests into one chain?

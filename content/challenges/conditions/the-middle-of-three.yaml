@@ -64,6 +64,9 @@ cases:
   - { stdin: "10\n6\n2", expectedOutput: '6', isHidden: true }
   - { stdin: "4\n4\n9", expectedOutput: '4', isHidden: true }
   - { stdin: "5\n5\n5", expectedOutput: '5', isHidden: true }
+  - { stdin: "1\n8\n3", expectedOutput: '3', isHidden: true }
+  - { stdin: "9\n2\n2", expectedOutput: '2', isHidden: true }
+  - { stdin: "7\n7\n1", expectedOutput: '7', isHidden: true }
 equivalentMutants:
   - from: 'if third < low:'
     to: 'if third <= low:'

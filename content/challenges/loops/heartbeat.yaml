@@ -8,9 +8,9 @@ task: |
 
   The turtle starts at the left end, facing right. There's a flat line of 40 steps before the first beat, between the beats and after the last one. This is one beat:
 
-  - Turn left by 80 degrees, and go 80 steps up.
-  - Turn right by 160 degrees, and go 120 steps down.
-  - Turn left by 160 degrees, and go 40 steps up.
+  - Turn left by 80 degrees, and go forward 80 steps.
+  - Turn right by 160 degrees, and go forward 120 steps.
+  - Turn left by 160 degrees, and go forward 40 steps.
   - Turn to face right again.
 
   We also try other numbers of beats.

@@ -6,9 +6,9 @@ estMinutes: 3
 task: |
   Fix the program so that everyone in a group gets a seat.
 
-  A group walks into a theatre row, so the highest seat number must go in first. The program reads the group's lowest seat number, and then its highest.
+  A group has seats side by side in a theatre. The program reads their lowest seat number, and then their highest. It should list all their seats, from the highest to the lowest.
 
-  For `4` and `6`, it should print `Seat 6`, `Seat 5` and `Seat 4`. At the moment, one person is always left standing.
+  For `4` and `6`, it should print `Seat 6`, `Seat 5` and `Seat 4`. At the moment, one seat is always missing.
 starterCode: |
   lowest = int(input("Lowest: "))
   highest = int(input("Highest: "))

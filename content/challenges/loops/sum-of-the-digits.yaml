@@ -34,6 +34,14 @@ wrongAnswers:
           total += 1
       print(total)
     message: You're counting the digits, not adding up their values.
+  - code: |
+      ticket = int(input("Ticket: "))
+      total = 0
+      while ticket > 0:
+          total += ticket % 10
+          ticket = int(ticket / 10)
+      print(total)
+    message: A very long number gives the wrong total. `/` makes a float, which keeps only about 16 digits, but `//` keeps them all.
 hints:
   - '`input` gives you a string. What does a `for` loop visit in a string?'
   - Start a total at 0 before the loop. Convert each character with `int` before you add it.
@@ -43,3 +51,4 @@ cases:
   - { stdin: '9090909', expectedOutput: '36', isHidden: true }
   - { stdin: '100', expectedOutput: '1', isHidden: true }
   - { stdin: '0', expectedOutput: '0', isHidden: true }
+  - { stdin: '98765432109876543219', expectedOutput: '99', isHidden: true }

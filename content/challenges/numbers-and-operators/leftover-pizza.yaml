@@ -9,7 +9,7 @@ previews:
 task: |
   Draw what is left of a pizza after some of its equal slices have been eaten.
 
-  The turtle starts at the centre, facing right. Go 100 steps to the edge and turn left by 90 degrees. Follow the edge past the slices that are left, then return to the centre. A whole pizza is 360 degrees.
+  The turtle starts at the centre, facing right. Go 100 steps to the edge and turn left by 90 degrees. Follow the curved edge of all the slices that remain, then return to the centre. A whole pizza is 360 degrees.
 
   Fill the shape with any colour. We also try other values for `slices` and `eaten`.
 

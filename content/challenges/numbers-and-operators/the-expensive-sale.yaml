@@ -32,7 +32,7 @@ wrongAnswers:
       percent = int(input("Percent off? "))
       cost = price * (100 - percent) / 100
       print("Pay:", round(cost))
-    message: The sum is right now, but the result is a whole number. `round` keeps no decimal places unless you ask for them.
+    message: The calculation is right now, but the result is a whole number. `round` keeps no decimal places unless you ask for them.
   - code: |
       price = float(input("Price? "))
       percent = int(input("Percent off? "))
@@ -40,7 +40,7 @@ wrongAnswers:
       print("Pay:", round(cost, 2))
     message: The decimal places are there now, but the price is still multiplied by 100 before the discount is subtracted.
 hints:
-  - There are two bugs. First, in what order does Python do the three operations in the sum?
+  - There are two bugs. First, in what order does Python do the three operations that give `cost`?
   - The subtraction has to happen first. Parentheses can change the order.
   - '`round` takes a second argument: the number of decimal places to keep.'
 cases:

@@ -4,7 +4,7 @@ difficulty: easy
 lessonId: arithmetic
 estMinutes: 3
 task: |
-  Fix the sums that measure a cube of ice.
+  Fix the calculations that measure a cube of ice.
 
   The program reads the length of a cube's side, as a whole number. The area of one face is the side squared. The volume is the side to the power of 3.
 
@@ -45,7 +45,7 @@ wrongAnswers:
       print("Volume:", volume)
     message: The volume is right, but for the face the side is doubled. To square a number, you multiply it by itself.
 hints:
-  - Python shows no error, so it understands both sums. Are they the sums that the task describes?
+  - Python shows no error, so it understands both calculations. Are they the ones that the task describes?
   - '`5 * 2` is two fives added together, not two fives multiplied. Which operator makes a power?'
   - In `a ** b`, `a` is the number that is multiplied by itself, and `b` says how many of them there are.
 cases:

@@ -20,7 +20,7 @@ task: |
   ====================
   ```
 
-  - The pass is 20 characters wide. The name and the route are centred, with any odd space on the right.
+  - The pass is 20 characters wide. The name and the route are centred. If the spaces can't be shared equally, the extra one goes on the right.
   - In the name, only the first letter of each word is a capital.
   - The route uses the first three letters of each city. Those and the seat are in capitals.
   - The bag costs £2.50 a kg. Show two decimal places.

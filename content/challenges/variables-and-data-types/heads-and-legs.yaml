@@ -39,7 +39,7 @@ wrongAnswers:
       print("Legs:", legs)
     message: The totals end in `.0`, so they are floats. Animals are counted in whole numbers.
 hints:
-  - What type of value does `input` give you, and what type do you need for a sum?
+  - What type of value does `input` give you, and what type do you need for a calculation?
   - Convert each answer with `int`. Every animal has one head, so the heads need only an addition.
   - Multiply to find the hens' legs and the sheep's legs, and add those two results.
 cases:

@@ -50,3 +50,4 @@ cases:
   - { stdin: "Brenda\n-\n-\nJean-Luc\nend\n", expectedOutput: "Hello, Brenda\nHello, Jean-Luc\nRegister closed\n" }
   - { stdin: "end\n", expectedOutput: "Register closed\n" }
   - { stdin: "-\nOmar\n-\nend\n", expectedOutput: "Hello, Omar\nRegister closed\n", isHidden: true }
+  - { stdin: "endre\nen\nend\n", expectedOutput: "Hello, endre\nHello, en\nRegister closed\n", isHidden: true }

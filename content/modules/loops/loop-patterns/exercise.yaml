@@ -61,3 +61,4 @@ cases:
   - { stdin: "2\n5\n6\n", expectedOutput: "Total: 11\nMost: 6\n" }
   - { stdin: "1\n0\n", expectedOutput: "Total: 0\nMost: 0\n" }
   - { stdin: "4\n8\n8\n1\n3\n", expectedOutput: "Total: 20\nMost: 8\n", isHidden: true }
+  - { stdin: "4\n2\n5\n1\n14\n", expectedOutput: "Total: 22\nMost: 14\n", isHidden: true }

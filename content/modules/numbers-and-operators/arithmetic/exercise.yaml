@@ -20,7 +20,7 @@ solutionCode: |
   total += 30
   print("Total:", total)
   print("Each:", total / people)
-solutionNote: Each line does one step of the sum, and its name says what the result means.
+solutionNote: Each line does one step of the calculation, and its name says what the result means.
 wrongAnswers:
   - code: |
       side = int(input("Side? "))

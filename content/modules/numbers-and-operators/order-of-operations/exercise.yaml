@@ -6,7 +6,7 @@ task: |
 
   An American recipe gives its temperatures in Fahrenheit. To get Celsius, subtract 32, then multiply the result by 5, then divide by 9. Try to write that as one expression, with the steps in that order.
 
-  Print the answer as a float. For `356`, print `Celsius: 180.0`.
+  Print the answer as a float, without rounding it. For `356`, print `Celsius: 180.0`.
 starterCode: |
   fahrenheit = int(input("Degrees F? "))
 solutionCode: |
@@ -37,3 +37,4 @@ cases:
   - { stdin: "32\n", expectedOutput: 'Celsius: 0.0' }
   - { stdin: "455\n", expectedOutput: 'Celsius: 235.0', isHidden: true }
   - { stdin: "14\n", expectedOutput: 'Celsius: -10.0', isHidden: true }
+  - { stdin: "450\n", expectedOutput: 'Celsius: 232.22222222222223', isHidden: true }

@@ -54,3 +54,4 @@ cases:
   - { stdin: "Fish pie\n12\n10\n", expectedOutput: "Fish pie    120.00" }
   - { stdin: "Tea\n1.1\n3\n", expectedOutput: "Tea           3.30" }
   - { stdin: "Party cake\n45.5\n30\n", expectedOutput: Party cake 1365.00, isHidden: true }
+  - { stdin: "Pizza oven\n5250\n2\n", expectedOutput: 'Pizza oven10500.00', isHidden: true }

@@ -43,3 +43,4 @@ cases:
   - { stdin: "Last_Bus_Home.flac\n", expectedOutput: Last Bus Home }
   - { stdin: "lullaby.au\n", expectedOutput: lullaby }
   - { stdin: "3_am_mp3_mix.mp3\n", expectedOutput: '3 am mp3 mix', isHidden: true }
+  - { stdin: "night_song.ogg\n", expectedOutput: 'night song', isHidden: true }

@@ -42,3 +42,4 @@ cases:
   - { stdin: "4960823\n", expectedOutput: "49**823" }
   - { stdin: "960157\n", expectedOutput: "96*157" }
   - { stdin: "00447700900123\n", expectedOutput: '00*********123', isHidden: true }
+  - { stdin: "5555555\n", expectedOutput: '55**555', isHidden: true }

@@ -47,3 +47,4 @@ cases:
   - { stdin: "Kofi\n", expectedOutput: Kfi }
   - { stdin: "Ben\n", expectedOutput: Bnn }
   - { stdin: "McAllister\n", expectedOutput: MAr, isHidden: true }
+  - { stdin: "aisha\n", expectedOutput: 'asa', isHidden: true }

@@ -21,7 +21,7 @@ solutionCode: |
   weight = float(weight_text)
   total = boxes * weight
   label = str(total) + "kg"
-solutionNote: It converts to numbers for the sum, and back to a string only for the label.
+solutionNote: It converts to numbers for the calculation, and back to a string only for the label.
 wrongAnswers:
   - code: |
       boxes_text = "3"
