@@ -122,6 +122,20 @@ export const GRADING_CASES: GradingCase[] = [
     expected: [PASSED, PASSED],
   },
   {
+    name: 'orders asyncio timers by their delays, however long the thread stalls',
+    code: joinLines(
+      'import asyncio, time',
+      'async def print_delay(delay):',
+      '    time.sleep(0.02)',
+      '    print(await asyncio.sleep(delay, delay))',
+      'async def main():',
+      '    await asyncio.gather(print_delay(0.02), print_delay(0.01))',
+      'asyncio.run(main())',
+    ),
+    cases: [{ expectedOutput: '0.01\n0.02' }],
+    expected: [PASSED],
+  },
+  {
     name: 'truncates the actual output',
     code: 'print("x" * 20000)',
     cases: [{ expectedOutput: 'x' }],

@@ -4,6 +4,7 @@ import random
 from collections.abc import Callable
 from json import dumps, loads
 
+from .event_loop import use_virtual_clock
 from .execution import execute_main, run_program
 from .grading import grade_case
 from .host import connect_host, host
@@ -36,6 +37,8 @@ def _handle_request() -> None:
 def _run_request(request: RunRequest) -> RunOutcome:
     # The restored memory has the same generator state for every run.
     random.seed()
+    if "case" in request:
+        use_virtual_clock()
     if "maxStepCount" in request:
         outcome = _trace_request(request)
     elif "case" in request:

@@ -10,18 +10,41 @@ import warnings
 
 _IDLE_SLEEP_SECONDS = 1.0
 _MIN_CLOCK_STEP_SECONDS = 1e-6
+# Lets a timer expire while a task polls with `asyncio.sleep(0)`.
+_MIN_VIRTUAL_ITERATION_SECONDS = 1e-4
 
 
 class _SleepingSelector:
+    def read_clock(self) -> float:
+        return time.monotonic()
+
     def select(self, timeout: float | None) -> list[object]:
         time.sleep(_IDLE_SLEEP_SECONDS if timeout is None else timeout)
         return []
 
 
+class _VirtualClockSelector(_SleepingSelector):
+    """Sleeps as usual, but its clock counts only the requested timeouts."""
+
+    def __init__(self) -> None:
+        self._elapsed_seconds = 0.0
+
+    def read_clock(self) -> float:
+        return self._elapsed_seconds
+
+    def select(self, timeout: float | None) -> list[object]:
+        self._elapsed_seconds += max(
+            timeout or 0.0, _MIN_VIRTUAL_ITERATION_SECONDS
+        )
+        return super().select(timeout)
+
+
 class _BlockingEventLoop(asyncio.BaseEventLoop):
+    selector_class: type[_SleepingSelector] = _SleepingSelector
+
     def __init__(self) -> None:
         super().__init__()
-        self._selector = _SleepingSelector()
+        self._selector = self.selector_class()
         self._last_time = 0.0
 
     def time(self) -> float:
@@ -31,7 +54,7 @@ class _BlockingEventLoop(asyncio.BaseEventLoop):
         timers with equal deadlines in an undefined order.
         """
         next_time = self._last_time + _MIN_CLOCK_STEP_SECONDS
-        self._last_time = max(time.monotonic(), next_time)
+        self._last_time = max(self._selector.read_clock(), next_time)
         return self._last_time
 
     def _process_events(self, event_list: list[object]) -> None:
@@ -49,3 +72,8 @@ def install_event_loop() -> None:
     asyncio.run = asyncio.runners.run
     asyncio.new_event_loop = _BlockingEventLoop
     asyncio.events.new_event_loop = _BlockingEventLoop
+
+
+def use_virtual_clock() -> None:
+    """Make the order of timers in new loops independent of processor speed."""
+    _BlockingEventLoop.selector_class = _VirtualClockSelector
