@@ -71,7 +71,7 @@ cases:
   - testCode: |
       from asyncio import run, sleep
       async def reply_late():
-          await sleep(1)
+          await sleep(0.3)
           print("Waited too long")
 
       jobs = [sleep(0, "here"), reply_late()]

@@ -87,3 +87,10 @@ cases:
       [next(one), next(two), next(one)]
     expectedValue: '[1, 7, 2]'
     isHidden: true
+  - testCode: |
+      guard = Patrol(1, 4)
+      next(guard)
+      pairs = zip("ab", guard)
+      [position for _, position in pairs]
+    expectedValue: '[2, 3]'
+    isHidden: true

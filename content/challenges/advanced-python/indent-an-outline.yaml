@@ -91,3 +91,16 @@ cases:
           one.show_line("One")
     expectedOutput: "Two\n  One"
     isHidden: true
+  - testCode: |
+      plan = Outline()
+      plan.show_line("Pets")
+      with plan:
+          try:
+              with plan:
+                  raise ValueError("stop")
+          except ValueError:
+              plan.show_line("Caught")
+    expectedOutput: |
+      Pets
+        Caught
+    isHidden: true

@@ -8,13 +8,13 @@ task: |
 
   Define the generator `seeds()`. It yields a tuple `(angle, radius)` for each seed, and draws nothing itself. The seeds are numbered from 1. Seed `n` has an angle of `n * 137.5` degrees and a radius of `10 * n ** 0.5` steps.
 
-  To draw a seed, start at the centre, face its angle and move forward by its radius. Paint a dot 14 steps wide there, in any colour. Draw no lines.
+  To draw a seed, start at the centre, facing right. Turn left by its angle, and move forward by its radius. Paint a dot 14 steps wide there, in any colour. Draw no lines.
 
   The first line gives you the turtle's commands:
 
   - `penup()` stops the turtle from drawing lines. Dots still appear.
   - `home()` goes back to the centre, and faces right.
-  - `left(90)` turns 90 degrees, and `forward(50)` moves 50 steps.
+  - `left(90)` turns 90 degrees to the left, and `forward(50)` moves 50 steps.
   - `dot(14, "chocolate")` paints a dot 14 steps wide.
 starterCode: |
   from turtle import *

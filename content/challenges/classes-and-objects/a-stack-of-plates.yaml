@@ -118,3 +118,10 @@ cases:
       (stack.pop_item(), stack.is_empty())
     expectedValue: '(7, True)'
     isHidden: true
+  - testCode: |
+      stack = Stack()
+      for item in [1, 2, 1]:
+          stack.push_item(item)
+      (stack.pop_item(), stack.pop_item())
+    expectedValue: '(1, 2)'
+    isHidden: true

@@ -138,3 +138,11 @@ cases:
       (tab.page, other.page)
     expectedValue: '("news", "mail")'
     isHidden: true
+  - testCode: |
+      tab = Browser("home")
+      for page in ["news", "map", "news"]:
+          tab.open_page(page)
+      tab.go_back()
+      tab.page
+    expectedValue: '"map"'
+    isHidden: true

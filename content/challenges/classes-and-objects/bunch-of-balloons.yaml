@@ -94,7 +94,7 @@ hints:
 cases:
   - expectedDrawing:
       altText: Three balloons on strings that meet at the bottom. The gold one is the biggest, then the red, then the teal.
-      aspects: [fills, fillColors]
+      aspects: [lineColors, fills, fillColors]
   - isHidden: true
     testCode: |
       big = Balloon(60, 160, "purple")
@@ -104,7 +104,7 @@ cases:
       Balloon(-70, 90, "orange").draw()
     expectedDrawing:
       altText: A small orange balloon and a very big purple one, on strings that meet at the bottom.
-      aspects: [fills, fillColors]
+      aspects: [lineColors, fills, fillColors]
 equivalentMutants:
   - from: gold = Balloon(0, 190, "gold")
     to: gold = Balloon(1, 190, "gold")

@@ -75,3 +75,9 @@ cases:
       (wide.height, tall.height)
     expectedValue: '(2, 4)'
     isHidden: true
+  - testCode: |
+      photo = Photo(10, 20)
+      photo.height = 5
+      (photo.width, photo.height)
+    expectedValue: '(2.5, 5)'
+    isHidden: true

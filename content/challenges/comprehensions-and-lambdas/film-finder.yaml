@@ -148,3 +148,10 @@ cases:
       2. Mud (7)
       3. Yak (7)
     isHidden: true
+  - stdin: |
+      Best Friends,comedy,90,6
+      end
+      comedy
+      100
+    expectedOutput: '1. Best Friends (6)'
+    isHidden: true

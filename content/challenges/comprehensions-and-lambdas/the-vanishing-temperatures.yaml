@@ -48,3 +48,8 @@ cases:
   - { stdin: '21 19 30 22', expectedOutput: "Frost: False\nWarm days: 3" }
   - { stdin: '0 20', expectedOutput: "Frost: False\nWarm days: 1", isHidden: true }
   - { stdin: '-1', expectedOutput: "Frost: True\nWarm days: 0", isHidden: true }
+  - stdin: '22 22 -3 22'
+    expectedOutput: |
+      Frost: True
+      Warm days: 3
+    isHidden: true

@@ -73,4 +73,7 @@ cases:
       )
     expectedValue: '{"left": (1, 2), "right": (2, 1)}'
     isHidden: true
+  - testCode: 'find_changes({"alarm": 7}, {})'
+    expectedValue: '{"alarm": (7, None)}'
+    isHidden: true
   - { description: Uses a dict comprehension, requiresAnyOf: [dict-comprehension] }

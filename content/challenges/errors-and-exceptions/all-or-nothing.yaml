@@ -112,3 +112,15 @@ cases:
           print(bank["Al"], bank["Bo"])
     expectedOutput: '10 2'
     isHidden: true
+  - testCode: |
+      bank = {"Al": 10, "Bo": 2}
+      batch = [
+          ("Bo", "Al", 5),
+          ("Al", "Bo", 9),
+      ]
+      try:
+          pay_all(bank, batch)
+      except ValueError:
+          print(bank["Al"], bank["Bo"])
+    expectedOutput: '10 2'
+    isHidden: true

@@ -9,7 +9,7 @@ task: |
   A swimming pool has lockers numbered from 1 to 20. Read one answer at a time:
 
   - If it isn't a whole number, print `Whole numbers only` and ask again.
-  - If no locker has that number, print `No such locker` and ask again.
+  - If no locker has that number, as with `40` or `-3`, print `No such locker` and ask again.
   - Otherwise, print a line such as `Opening 7`, and stop.
 
   The answers `six`, `40` and `7` print those three lines, in that order.

@@ -76,3 +76,6 @@ cases:
     expectedValue: '0'
     isHidden: true
   - { testCode: 'get_nested([4, 5], [], "?")', expectedValue: '[4, 5]', isHidden: true }
+  - testCode: 'get_nested({"wind": None}, ["wind"], 0)'
+    expectedValue: 'None'
+    isHidden: true

@@ -58,3 +58,6 @@ cases:
   - { testCode: 'get_cost("kiwi", 2)', expectedValue: '"Not sold"' }
   - { testCode: 'get_cost("pear", None)', expectedError: TypeError }
   - { testCode: 'get_cost("mango", 3)', expectedValue: '15', isHidden: true }
+  - testCode: 'get_cost("pear", 0)'
+    expectedValue: '0'
+    isHidden: true

@@ -1,6 +1,7 @@
 title: Reverse Polish calculator
 kind: build
 difficulty: hard
+isClassic: true
 lessonId: raising-exceptions
 estMinutes: 20
 task: |
@@ -197,3 +198,10 @@ cases:
     expectedOutput: too few numbers
     isHidden: true
   - { testCode: 'evaluate_rpn("1 0 /")', expectedError: ZeroDivisionError, isHidden: true }
+  - testCode: |
+      try:
+          evaluate_rpn("2 3 +-")
+      except ValueError as error:
+          print(error)
+    expectedOutput: 'unknown: +-'
+    isHidden: true

@@ -8,7 +8,7 @@ task: |
 
   A chat app saves one message on each line, and shows only the latest ones when it opens.
 
-  Define `read_last(path, count)`. It returns a list of the file's last `count` lines, in their original order and without newlines. If the file has fewer, return them all. Return an empty list if `count` is `0`, or if the file doesn't exist.
+  Define `read_last(path, count)`. It returns a list of the file's last `count` lines, in their original order and without newlines. Keep empty lines and all spaces. If the file has fewer lines, return them all. Return an empty list if `count` is `0`, or if the file doesn't exist.
 
   For the lines `Hi`, `Lunch?` and `Yes please`, a count of `2` gives `["Lunch?", "Yes please"]`.
 solutionCode: |
@@ -54,6 +54,18 @@ wrongAnswers:
               return []
           return text[-count:]
     message: Each message still has its newline at the end.
+  - code: |
+      def read_last(path, count):
+          if count == 0:
+              return []
+          try:
+              with open(path) as file:
+                  text = file.read()
+          except FileNotFoundError:
+              return []
+          lines = text.splitlines()[-count:]
+          return [line.strip() for line in lines]
+    message: A message loses the spaces at its start. `strip()` removes all the white space from both ends, not only the newline.
 hints:
   - If you had all the lines in a list, which slice would give the last two?
   - '`splitlines()` gives the lines without their newlines. Catch `FileNotFoundError` around the code that opens the file.'
@@ -83,4 +95,9 @@ cases:
       mum.txt: ''
     testCode: read_last("mum.txt", 3)
     expectedValue: '[]'
+    isHidden: true
+  - files:
+      art.txt: "Hi\nLook\n\n  o_o\n"
+    testCode: 'read_last("art.txt", 3)'
+    expectedValue: '["Look", "", "  o_o"]'
     isHidden: true

@@ -10,7 +10,7 @@ task: |
 
   `source` is a CSV file whose header has `dish`, `price` and `vegan`, in any order. A dish's name may contain a comma.
 
-  Save a JSON list in `target`, with one dictionary for each row. The price becomes a number, and `yes` or `no` becomes a boolean. With no rows, save an empty list.
+  Save a JSON list in `target`, with one dictionary for each row. The price becomes a number, and `yes` or `no` becomes a boolean. With no rows, save an empty list. If `target` exists already, replace it.
 
   So the row `Soup,4.5,yes` is loaded later as `{"dish": "Soup", "price": 4.5, "vegan": True}`.
 solutionCode: |
@@ -89,4 +89,13 @@ cases:
       convert_menu("menu.csv", "menu.json")
       json.load(open("menu.json"))
     expectedValue: '[]'
+    isHidden: true
+  - files:
+      a.csv: "dish,price,vegan\nTea,2,yes\n"
+      b.json: "[]"
+    testCode: |
+      import json
+      convert_menu("a.csv", "b.json")
+      json.load(open("b.json"))
+    expectedValue: '[{"dish": "Tea", "price": 2.0, "vegan": True}]'
     isHidden: true

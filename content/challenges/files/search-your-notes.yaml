@@ -8,7 +8,7 @@ task: |
 
   You wrote something about a tent, but in which note?
 
-  Define `find_notes(directory, word)`, which takes two strings. It searches only the `.txt` files directly inside that directory, and returns a sorted list of the names of those that contain `word`.
+  Define `find_notes(directory, word)`, which takes two strings. It searches only the `.txt` files directly inside that directory, and returns a sorted list of the names of the files whose text contains `word`.
 
   Capital letters make no difference, and the word may be part of a longer one.
 

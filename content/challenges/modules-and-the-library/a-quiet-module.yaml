@@ -52,3 +52,6 @@ cases:
       print(main.count_hours(2))
     expectedOutput: '48'
   - { testCode: 'count_hours(30)', expectedValue: '720', isHidden: true }
+  - testCode: 'count_hours(1.5)'
+    expectedValue: '36'
+    isHidden: true

@@ -49,3 +49,6 @@ cases:
   - { testCode: 'convert_name("GameOverText")', expectedValue: '"game_over_text"', isHidden: true }
   - { testCode: 'convert_name("level2Boss")', expectedValue: '"level2_boss"', isHidden: true }
   - { testCode: 'convert_name("max_lives")', expectedValue: '"max_lives"', isHidden: true }
+  - testCode: 'convert_name("MAX_SPEED")'
+    expectedValue: '"max_speed"'
+    isHidden: true

@@ -40,7 +40,7 @@ wrongAnswers:
       def find_stickers(text):
           pattern = r":(.+?):"
           return re.findall(pattern, text)
-    message: Ordinary text between two colons is taken for a sticker. A name never has a space in it.
+    message: Ordinary text between two colons is taken for a sticker. A name has only letters, digits and underscores.
   - code: |
       import re
 
@@ -57,3 +57,6 @@ cases:
   - { testCode: 'find_stickers("Look :cat:")', expectedValue: '["cat"]' }
   - { testCode: 'find_stickers(":Top_10::x:")', expectedValue: '["Top_10", "x"]', isHidden: true }
   - { testCode: 'find_stickers("9:30 or 10:15 ::")', expectedValue: '[]', isHidden: true }
+  - testCode: 'find_stickers("Yes :-):-) :ok:")'
+    expectedValue: '["ok"]'
+    isHidden: true

@@ -92,3 +92,6 @@ cases:
   - { testCode: 'check_photo("sea.jpg", 11)', expectedError: LimitError, isHidden: true }
   - { testCode: 'check_photo("a.jpg.zip", 99)', expectedError: FormatError, isHidden: true }
   - { testCode: 'issubclass(FormatError, UploadError)', expectedValue: 'True', isHidden: true }
+  - testCode: 'check_photo("catjpg", 2)'
+    expectedError: FormatError
+    isHidden: true

@@ -93,3 +93,13 @@ cases:
       CameraDrone("Bee").battery
     expectedValue: '200'
     isHidden: true
+  - testCode: |
+      # Give Drone a new attribute.
+      def set_up(self, name):
+          self.name = name
+          self.battery = 100
+          self.speed = 8
+      Drone.__init__ = set_up
+      CameraDrone("Bee").speed
+    expectedValue: '8'
+    isHidden: true

@@ -1,6 +1,7 @@
 title: A 2D vector
 kind: write
 difficulty: medium
+isClassic: true
 lessonId: special-methods
 estMinutes: 10
 task: |
@@ -103,4 +104,7 @@ cases:
       a, b = Vector(0, 1), Vector(4, 5)
       print(a + b * 2, a, b)
     expectedOutput: Vector(8, 11) Vector(0, 1) Vector(4, 5)
+    isHidden: true
+  - testCode: 'Vector(1, 2) == "Vector(1, 2)"'
+    expectedValue: 'False'
     isHidden: true

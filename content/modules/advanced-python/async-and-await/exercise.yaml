@@ -6,7 +6,7 @@ task: |
 
   `cook_meal` receives a dictionary that maps each dish to its cooking time. Right now it finishes one dish before it starts the next.
 
-  Change it to cook all the dishes concurrently, so that the quickest is announced first. It must still return the list of results in the dictionary's order. Leave `cook_dish` as it is.
+  Change it to cook all the dishes concurrently, so that the meal takes only as long as its slowest dish, and the quickest is announced first. It must still return the list of results in the dictionary's order. Leave `cook_dish` as it is.
 starterCode: |
   import asyncio
 
@@ -83,7 +83,7 @@ hints:
 cases:
   - testCode: |
       import asyncio
-      menu = {"pie": 0.3, "peas": 0.05}
+      menu = {"pie": 0.03, "peas": 0.01}
       print(asyncio.run(cook_meal(menu)))
     expectedOutput: |
       peas ready
@@ -92,8 +92,8 @@ cases:
   - testCode: |
       import asyncio
       menu = {
-          "rice": 0.2,
-          "dal": 0.4,
+          "rice": 0.02,
+          "dal": 0.04,
           "naan": 0,
       }
       print(asyncio.run(cook_meal(menu)))
@@ -106,4 +106,11 @@ cases:
       import asyncio
       asyncio.run(cook_meal({}))
     expectedValue: '[]'
+    isHidden: true
+  - testCode: |
+      from asyncio import run, wait_for
+      menu = {"egg": 0.03, "bun": 0.04}
+      # Allow 0.06 seconds for the meal.
+      run(wait_for(cook_meal(menu), 0.06))
+    expectedValue: '["hot egg", "hot bun"]'
     isHidden: true

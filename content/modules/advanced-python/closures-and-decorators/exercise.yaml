@@ -6,7 +6,7 @@ task: |
 
   Even a big discount should never make a price negative. Finish the decorator `prevent_negative`. A function decorated with it returns its usual result, or `0` if that result is below zero.
 
-  It must work whatever positional and keyword arguments the function takes.
+  It must work whatever positional and keyword arguments the function takes, and run the function only once for each call.
 starterCode: |
   def prevent_negative(func):
       return func
@@ -68,6 +68,20 @@ wrongAnswers:
       def apply_voucher(price, voucher):
           return price - voucher
     message: A negative result turns positive. It should become 0.
+  - code: |
+      def prevent_negative(func):
+          def wrap_call(*args, **kwargs):
+              if func(*args, **kwargs) < 0:
+                  return 0
+              return func(*args, **kwargs)
+
+          return wrap_call
+
+
+      @prevent_negative
+      def apply_voucher(price, voucher):
+          return price - voucher
+    message: The wrapper calls the function twice, so everything that the function does happens twice.
 distractorLines:
   - '    return wrap_call()'
 hints:
@@ -92,4 +106,14 @@ cases:
 
       add_all(1, 2, -4, extra=1.5)
     expectedValue: '0.5'
+    isHidden: true
+  - testCode: |
+      prices = [9, 4]
+
+      @prevent_negative
+      def take_price():
+          return prices.pop()
+
+      (take_price(), prices)
+    expectedValue: '(4, [9])'
     isHidden: true

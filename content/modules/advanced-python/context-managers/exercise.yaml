@@ -82,3 +82,10 @@ cases:
           print(sorted(shed))
     expectedOutput: "rake ['axe']\n['axe', 'rake']"
     isHidden: true
+  - testCode: |
+      shed = {"saw"}
+      with borrow_tool(shed, "saw"):
+          shed.add("axe")
+      sorted(shed)
+    expectedValue: '["axe", "saw"]'
+    isHidden: true

@@ -48,3 +48,6 @@ cases:
   - testCode: 'test_gate(lambda cm: 120 <= cm <= 191)'
     expectedError: AssertionError
   - { testCode: 'test_gate(lambda cm: cm >= 120)', expectedError: AssertionError, isHidden: true }
+  - testCode: 'test_gate(lambda cm: 121 <= cm <= 191)'
+    expectedError: AssertionError
+    isHidden: true

@@ -63,3 +63,9 @@ cases:
       (runner.name, runner.distance, runner.laps)
     expectedValue: '("Ivy", 21, [])'
     isHidden: true
+  - testCode: |
+      mo = Runner("Mo", 10)
+      tess = Runner("Tess")
+      (mo.name, mo.distance, tess.distance)
+    expectedValue: '("Mo", 10, 5)'
+    isHidden: true

@@ -53,4 +53,7 @@ cases:
       shop
     expectedValue: '{"boots": 45, "cap": 8}'
     isHidden: true
+  - testCode: 'get_offers({"scarf": 19.99})'
+    expectedValue: '{}'
+    isHidden: true
   - { description: Uses a dict comprehension, requiresAnyOf: [dict-comprehension] }

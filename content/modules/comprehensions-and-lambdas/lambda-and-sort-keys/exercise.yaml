@@ -64,3 +64,10 @@ cases:
       ])
     expectedValue: '[("Lake", 5, 80), ("Fern", 3, 40), ("Dune", 2, 120)]'
     isHidden: true
+  - testCode: |
+      rank_hotels([
+          ("Barn", 4, 35),
+          ("Royal", 5, 1200),
+      ])
+    expectedValue: '[("Royal", 5, 1200), ("Barn", 4, 35)]'
+    isHidden: true

@@ -57,3 +57,6 @@ cases:
   - { testCode: 'wins_prize("100 75")', expectedValue: 'True' }
   - { testCode: wins_prize("95 80 49"), expectedValue: 'False', isHidden: true }
   - { testCode: wins_prize("90"), expectedValue: 'True', isHidden: true }
+  - testCode: 'wins_prize("60 40 95")'
+    expectedValue: 'False'
+    isHidden: true

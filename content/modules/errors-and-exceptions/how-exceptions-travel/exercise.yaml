@@ -71,3 +71,6 @@ cases:
   - { testCode: 'price_ticket("9x1")', expectedError: KeyError }
   - { testCode: 'price_ticket("1x2")', expectedValue: '6', isHidden: true }
   - { testCode: 'get_fare("1")', expectedError: KeyError, isHidden: true }
+  - testCode: 'price_ticket("12x1")'
+    expectedError: KeyError
+    isHidden: true

@@ -69,3 +69,8 @@ cases:
       print(get_backup_path(path))
     expectedOutput: a.txt/backup/a-old.txt
     isHidden: true
+  - testCode: |
+      from pathlib import Path
+      print(get_backup_path(Path("t.txt")))
+    expectedOutput: 'backup/t-old.txt'
+    isHidden: true

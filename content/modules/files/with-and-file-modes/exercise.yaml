@@ -69,3 +69,8 @@ cases:
     testCode: sign_book("Mary Jane")
     expectedValue: '3'
     isHidden: true
+  - files:
+      book.txt: "Ben\nBen\nBen\n"
+    testCode: 'sign_book("Ben")'
+    expectedValue: '4'
+    isHidden: true

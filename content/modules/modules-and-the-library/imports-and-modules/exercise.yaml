@@ -66,3 +66,9 @@ cases:
       van.py: "def get_price(kilos):\n    return 7\n"
     testCode: find_best_price(2)
     expectedValue: '7'
+  - files:
+      bike.py: "def get_price(kilos):\n    return 4\n"
+      van.py: "def get_price(kilos):\n    return kilos * 2\n"
+    testCode: 'find_best_price(5)'
+    expectedValue: '4'
+    isHidden: true

@@ -98,3 +98,10 @@ cases:
       (order.get_total(), order.get_total())
     expectedValue: '(6, 6)'
     isHidden: true
+  - testCode: |
+      order = Delivery([8, 4], 3)
+      # Order changes its rule afterwards.
+      Order.get_total = lambda self: 20
+      order.get_total()
+    expectedValue: '23'
+    isHidden: true

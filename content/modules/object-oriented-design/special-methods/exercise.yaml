@@ -89,3 +89,6 @@ cases:
   - testCode: print(Duration(59), Duration(60), Duration(0))
     expectedOutput: '0:59 1:00 0:00'
     isHidden: true
+  - testCode: 'print(Duration(3725))'
+    expectedOutput: '62:05'
+    isHidden: true
