@@ -1,5 +1,6 @@
 /** Rules that hold only for the complete course. */
 import { orderDailyQuestions, WEEK_DIFFICULTIES } from '@/scripts/content/bundle/dailyOrder';
+import { checkChallengeCounts } from '@/scripts/content/checks/checkChallengeCounts';
 import { checkDailyOrder, checkPoolBalance } from '@/scripts/content/checks/checkPools';
 import {
   checkRange,
@@ -31,6 +32,7 @@ function checkCounts(source: ContentSource): Violation[] {
     ...checkExactCount(source.lessons, 91, 'lessons'),
     ...checkMinimumCount(listTasks(source), 364, 'tasks'),
     ...checkMinimumCount(lessonExercises, 91, 'lesson exercises'),
+    ...checkChallengeCounts(source),
     ...checkExactCount(source.tests, 10, 'tests'),
     ...source.tests.flatMap(({ id, questions }) =>
       checkExactCount(questions, 20, `questions in test "${id}"`),
