@@ -1,6 +1,7 @@
 /** Rules that hold only for the complete course. */
 import { orderDailyQuestions, WEEK_DIFFICULTIES } from '@/scripts/content/bundle/dailyOrder';
 import { checkChallengeCounts } from '@/scripts/content/checks/checkChallengeCounts';
+import { checkMethodCoverage } from '@/scripts/content/checks/checkMethodCoverage';
 import { checkDailyOrder, checkPoolBalance } from '@/scripts/content/checks/checkPools';
 import {
   checkRange,
@@ -49,6 +50,8 @@ function checkCounts(source: ContentSource): Violation[] {
     ...checkMinimumCount(source.playgroundExamples, 24, 'playground examples'),
     ...checkMinimumCount(specificHints, 70, 'hints with a messagePattern'),
     ...checkMinimumCount(source.glossary, 120, 'glossary terms'),
+    ...checkExactCount(source.cheatSheets, 18, 'cheat sheets'),
+    ...checkExactCount(source.guides, 11, 'guides'),
   ];
 }
 
@@ -58,6 +61,7 @@ export function checkCourse(source: ContentSource): Problem[] {
   return [
     ...locateViolations({ file, field: '' }, checkCounts(source)),
     ...locateViolations({ file, field: 'daily pool' }, checkDailyOrder(daily, source.modules)),
+    ...locateViolations({ file, field: 'cheat sheets' }, checkMethodCoverage(source.cheatSheets)),
     ...Object.entries({ ...getQuestionPools(source), daily }).flatMap(([pool, questions]) =>
       locateViolations({ file, field: `${pool} pool` }, checkPoolBalance(questions)),
     ),

@@ -1,4 +1,5 @@
 import { checkRow, checkTrap } from '@/scripts/content/checks/checkCheatSheet';
+import { checkMethodCoverage } from '@/scripts/content/checks/checkMethodCoverage';
 import type { SourceRow } from '@/scripts/content/source/cheatSheets';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
 import {
@@ -82,6 +83,15 @@ describe('checkRow', () => {
   ])('applies the teaching order up to the lesson "%s"', async (lessonId, expected) => {
     const interpreter = createFakeInterpreter(() => ({ stdout: '2\n' }), ['.strip()']);
     expect(await reportRow({ lessonId }, interpreter)).toBe(expected);
+  });
+});
+
+describe('checkMethodCoverage', () => {
+  it("counts a method only for the type of its own module's sheet", () => {
+    const sections = [{ id: 'remove', title: 'Remove', rows: [ROW], traps: [] }];
+    const violations = checkMethodCoverage([{ moduleId: 'lists', sections, location: LOCATION }]);
+    const popViolations = violations.filter(({ message }) => message.endsWith('"pop"'));
+    expect(popViolations.map(({ field }) => field)).toEqual(['tuples-and-sets', 'dictionaries']);
   });
 });
 
