@@ -61,3 +61,4 @@ cases:
       Male
     isHidden: true
   - { stdin: "Doha-Pune\nRiga", expectedOutput: Riga, isHidden: true }
+  - { stdin: "Rio-Nairobi Paris-Rio\nParis", expectedOutput: "Paris\nRio\nNairobi", isHidden: true }

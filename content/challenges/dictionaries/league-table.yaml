@@ -117,3 +117,6 @@ cases:
       Rye 6 -7
       Ayr 3 7
     isHidden: true
+  - stdin: "Ely 0 York 0\nAyr 1 Rye 1\nend"
+    expectedOutput: "Ayr 1 0\nEly 1 0\nRye 1 0\nYork 1 0"
+    isHidden: true

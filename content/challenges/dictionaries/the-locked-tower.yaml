@@ -142,3 +142,6 @@ cases:
       yard
       No way
     isHidden: true
+  - stdin: "n\ntake\ntake\ns\ne\ne"
+    expectedOutput: "shed\nGot key\nNothing\nhall\nyard\nYou win"
+    isHidden: true

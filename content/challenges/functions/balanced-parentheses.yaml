@@ -78,3 +78,4 @@ cases:
   - { testCode: 'is_balanced("}{")', expectedValue: 'False', isHidden: true }
   - { testCode: 'is_balanced("[1}")', expectedValue: 'False', isHidden: true }
   - { testCode: is_balanced(""), expectedValue: 'True', isHidden: true }
+  - { testCode: 'is_balanced("())")', expectedValue: 'False', isHidden: true }

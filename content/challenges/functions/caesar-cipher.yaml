@@ -68,3 +68,4 @@ cases:
   - { testCode: 'shift_text("{lazy}", 54)', expectedValue: '"{ncba}"', isHidden: true }
   - { testCode: 'shift_text("same", 0)', expectedValue: '"same"', isHidden: true }
   - { testCode: shift_text(""), expectedValue: '""', isHidden: true }
+  - { testCode: 'shift_text("café", 1)', expectedValue: '"dbgé"', isHidden: true }

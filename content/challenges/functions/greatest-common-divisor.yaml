@@ -7,7 +7,7 @@ estMinutes: 6
 task: |
   Return the largest whole number that divides two numbers exactly.
 
-  The biggest square tile that fits a floor of 48 by 18 has sides of 6. That's their greatest common divisor, or GCD.
+  The biggest square tiles that cover a floor of 48 by 18, with no cutting, have sides of 6. So 6 is the greatest common divisor, or GCD, of 48 and 18.
 
   Euclid's algorithm finds it quickly, even for huge numbers. Replace `a` and `b` with `b` and `a % b`, again and again, until `b` is 0. Then `a` is the answer.
 

@@ -60,3 +60,4 @@ cases:
   - { testCode: 'find_longest_dry([2, 0, 0])', expectedValue: '2', isHidden: true }
   - { testCode: 'find_longest_dry([0, 3, 0, 0, 7])', expectedValue: '2', isHidden: true }
   - { testCode: 'find_longest_dry([])', expectedValue: '0', isHidden: true }
+  - { testCode: 'find_longest_dry([0, 0, 1, 0, 1, 0, 0])', expectedValue: '2', isHidden: true }

@@ -8,7 +8,7 @@ task: |
 
   Web pages are written in HTML, where text sits between two tags: `<b>Hi</b>`. The first tag can hold settings, which are called attributes.
 
-  Define `make_tag`. It takes the `tag`, the `text`, and then any keyword arguments. Each keyword argument adds a space and `name="value"` inside the first tag, in the order given.
+  Define `make_tag`. It takes the `tag`, the `text`, and then any keyword arguments. Each keyword argument adds a space and `name="value"` inside the first tag, in the order given. A value may be a string or a number.
 
   `make_tag("p", "Hi", id="top")` returns the string `<p id="top">Hi</p>`.
 solutionCode: |

@@ -127,3 +127,4 @@ cases:
           print(say_number(number), end=" ")
     expectedOutput: twenty thirty forty fifty sixty seventy eighty ninety
     isHidden: true
+  - { testCode: 'say_number(730)', expectedValue: '"seven hundred and thirty"', isHidden: true }

@@ -57,6 +57,9 @@ cases:
     expectedOutput: '[1, 7, 7, 10]'
     isHidden: true
   - { startingValues: { left: '[]', right: '[]' }, expectedOutput: '[]', isHidden: true }
+  - startingValues: { left: '[1, 2, 3, 8]', right: '[5, 6, 7]' }
+    expectedOutput: '[1, 2, 3, 5, 6, 7, 8]'
+    isHidden: true
   - { description: "Doesn't use `sort` or `sorted`", forbids: [sorted(), .sort()] }
 equivalentMutants:
   - from: 'if left[0] <= right[0]:'

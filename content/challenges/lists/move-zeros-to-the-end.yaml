@@ -42,3 +42,6 @@ cases:
   - { startingValues: { row: '[2, 0, 0, 0, 16, 2]' }, expectedOutput: '[2, 16, 2, 0, 0, 0]' }
   - { startingValues: { row: '[4, 1, 8]' }, expectedOutput: '[4, 1, 8]', isHidden: true }
   - { startingValues: { row: '[0, 0]' }, expectedOutput: '[0, 0]', isHidden: true }
+  - startingValues: { row: '[0, 0, 0, 0, 0, 2, 4]' }
+    expectedOutput: '[2, 4, 0, 0, 0, 0, 0]'
+    isHidden: true

@@ -7,7 +7,7 @@ estMinutes: 14
 task: |
   List all the prime numbers up to a limit.
 
-  A prime divides exactly only by 1 and by itself. This way to find them is over 2,000 years old:
+  A prime is a whole number above 1 that only 1 and itself divide exactly. This way to find them is over 2,000 years old:
 
   - Write down the numbers from 2 to the limit.
   - Take the next number that isn't crossed out. It's a prime.

@@ -1,6 +1,6 @@
 title: Dragon curve
 kind: drawing
-difficulty: hard
+difficulty: medium
 lessonId: call-stack
 estMinutes: 10
 task: |
@@ -67,5 +67,9 @@ cases:
     testCode: dragon(0, 90)
     expectedDrawing:
       altText: One short line.
+  - testCode: dragon(4, 45)
+    expectedDrawing:
+      altText: Two winding paths of eight short lines, joined end to end. The second is tilted.
+    isHidden: true
   - description: Has a function that calls itself
     requiresAnyOf: [recursion]

@@ -9,7 +9,7 @@ task: |
 
   A parcel holds things and smaller parcels. Opening an inner list replaces it with its items, in the same order.
 
-  Define `flatten_list(items, depth)`, which returns a new list. A `depth` of 1 opens the lists that are directly in `items`. A depth of 2 also opens the lists in those, and so on. A depth of 0 opens none. Anything that isn't a list stays as it is.
+  Define `flatten_list(items, depth)`, which always returns a new list. A `depth` of 1 opens the lists that are directly in `items`. A depth of 2 also opens the lists in those, and so on. A depth of 0 opens none. Anything that isn't a list stays as it is.
 
   `flatten_list([1, [2, [3]]], 1)` returns `[1, 2, [3]]`.
 solutionCode: |
@@ -53,6 +53,20 @@ wrongAnswers:
                   flat.append(item)
           return flat
     message: The inner lists are still there. The recursive call returns a list, and `append` adds that as one item.
+  - code: |
+      def flatten_list(items, depth):
+          if depth == 0:
+              return items
+          flat = []
+          for item in items:
+              if isinstance(item, list):
+                  flat += flatten_list(
+                      item, depth - 1
+                  )
+              else:
+                  flat.append(item)
+          return flat
+    message: With a depth of 0, you return the caller's own list. The result has to be a new list, even when nothing is opened.
 hints:
   - When you open an inner list, how many more levels may you open inside it?
   - With a depth of 0, there's nothing to open. Otherwise test each item with `isinstance(item, list)`.
@@ -68,3 +82,8 @@ cases:
     expectedValue: '["hat", "map", (1, 2)]'
     isHidden: true
   - { testCode: 'flatten_list([], 2)', expectedValue: '[]', isHidden: true }
+  - testCode: |
+      parcel = [[1], 2]
+      flatten_list(parcel, 0) is parcel
+    expectedValue: 'False'
+    isHidden: true

@@ -48,6 +48,15 @@ wrongAnswers:
                   paths.append(path)
           return paths
     message: An empty folder is listed as if it were a file. Decide by the type of the value, not by whether it holds anything.
+  - code: |
+      def list_paths(tree, prefix="", paths=[]):
+          for name, value in tree.items():
+              if isinstance(value, dict):
+                  list_paths(value, f"{prefix}{name}/")
+              else:
+                  paths.append(prefix + name)
+          return paths
+    message: A second call also returns the paths from the first. A global list or a default list is made only once, so every call shares it.
 hints:
   - Suppose that you already have the paths inside the folder `art`. What must you add to each of them?
   - Loop over `tree.items()`. `isinstance(value, dict)` tells a folder from a file.
@@ -70,3 +79,8 @@ cases:
     expectedValue: '["v2.0/z", "v2.0/old/z", "v2.0/a", "maps/uk"]'
     isHidden: true
   - { testCode: 'list_paths({})', expectedValue: '[]', isHidden: true }
+  - testCode: |
+      list_paths({"cv": 2})
+      list_paths({"map": 5})
+    expectedValue: '["map"]'
+    isHidden: true

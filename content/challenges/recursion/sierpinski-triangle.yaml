@@ -1,6 +1,6 @@
 title: Sierpinski's triangle
 kind: drawing
-difficulty: medium
+difficulty: hard
 lessonId: call-stack
 estMinutes: 10
 task: |

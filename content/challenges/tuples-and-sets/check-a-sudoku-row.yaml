@@ -42,6 +42,13 @@ wrongAnswers:
       else:
           print("Not yet")
     message: You only count the different characters. It also matters which ones they are, and that none repeats.
+  - code: |
+      row = input("Row: ")
+      if len(row) == len(set(row)) == 9 and row.isdigit():
+          print("Complete")
+      else:
+          print("Not yet")
+    message: A row with a 0 in it counts as complete. Only the digits from 1 to 9 are allowed.
 hints:
   - The order of the digits doesn't matter. Which kind of collection ignores order when you compare it with `==`?
   - Compare the set of the row's characters with the set of the nine digits. A set hides duplicates, so check the row's length too.
@@ -52,3 +59,4 @@ cases:
   - { stdin: '023456789', expectedOutput: Not yet, isHidden: true }
   - { stdin: '4321', expectedOutput: Not yet, isHidden: true }
   - { stdin: '987654321', expectedOutput: Complete, isHidden: true }
+  - { stdin: '1234?6789', expectedOutput: Not yet, isHidden: true }

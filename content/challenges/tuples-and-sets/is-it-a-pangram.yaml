@@ -42,7 +42,7 @@ wrongAnswers:
     message: Spaces and punctuation appear in your answer. You need only what's in the alphabet and not in the sentence.
 hints:
   - Imagine one set for the alphabet, and one for the sentence. Which operation gives the missing letters?
-  - Make the sentence small with `lower`, and subtract its set from the alphabet's. Then use `sorted` and `join` on what's left.
+  - Change the sentence to small letters with `lower`, and subtract its set from the alphabet's. Then use `sorted` and `join` on what's left.
 cases:
   - { stdin: The quick brown fox jumps over the dog, expectedOutput: alyz }
   - { stdin: The quick brown fox jumps over the lazy dog, expectedOutput: Pangram }

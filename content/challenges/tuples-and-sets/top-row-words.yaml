@@ -8,7 +8,7 @@ task: |
 
   The letters of the top row are `qwertyuiop`, and you may use each as often as you like.
 
-  Read a line of words in small letters, separated by spaces. Print each word that needs no other letters, on its own line, in the order that you read them. There's always at least one.
+  Read a line of words in small letters, separated by spaces. Print each word that needs no other letters, on its own line, in the order that you read them. If it repeats, print it again. There's always at least one such word.
 
   For `write a pretty poem`, print `write` and `pretty`.
 solutionCode: |

@@ -67,3 +67,4 @@ cases:
     testCode: meanings["r"]
     expectedValue: "'are'"
   - { stdin: r u sure u r gr8, expectedOutput: are you sure you are great, isHidden: true }
+  - { stdin: Sam r u OK, expectedOutput: Sam are you OK, isHidden: true }

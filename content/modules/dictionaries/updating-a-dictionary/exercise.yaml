@@ -65,3 +65,8 @@ cases:
     testCode: points
     expectedValue: '{"Mo": 7, "Ed": 3}'
     isHidden: true
+  - startingValues: { points: '{"Mo": 0, "Vi": 7, "Ed": 3}' }
+    stdin: "Ed\nVi"
+    testCode: points
+    expectedValue: "{'Mo': 0, 'Vi': 10}"
+    isHidden: true

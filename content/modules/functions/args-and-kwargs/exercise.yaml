@@ -47,3 +47,4 @@ cases:
   - { testCode: 'total_order(9, tip=2, bag=1)', expectedValue: '12' }
   - { testCode: 'total_order()', expectedValue: '0' }
   - { testCode: 'total_order(service=2, box=2)', expectedValue: '4', isHidden: true }
+  - { testCode: 'total_order(5, 5)', expectedValue: '10', isHidden: true }

@@ -69,4 +69,9 @@ cases:
       log_walk(40)
       walk_count
     expectedValue: '2'
-  - { testCode: 'total_steps, walk_count', expectedValue: '(0, 0)', isHidden: true }
+  - testCode: |
+      before = total_steps, walk_count
+      log_walk(60)
+      before, (total_steps, walk_count)
+    expectedValue: '((0, 0), (60, 1))'
+    isHidden: true

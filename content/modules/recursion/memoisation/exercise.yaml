@@ -81,3 +81,8 @@ cases:
       0 < len(calls) < 200
     expectedValue: 'True'
   - { testCode: 'count_paths(0, 4)', expectedValue: '1', isHidden: true }
+  - testCode: |
+      count_paths(1, 12)
+      count_paths(11, 2)
+    expectedValue: '78'
+    isHidden: true

@@ -6,7 +6,7 @@ task: |
 
   Oranges are stacked in a square pyramid. The top layer has 1 × 1 oranges, the next has 2 × 2, the next 3 × 3, and so on.
 
-  Finish `count_fruit` so that it returns the number of oranges in a pyramid of `layers` layers. Have it call itself instead of using a loop. Three layers hold `14` oranges, and no layers hold `0`.
+  Finish `count_fruit` so that it returns the number of oranges in a pyramid of `layers` layers. Have it call itself, and use no loop anywhere in your program. Three layers hold `14` oranges, and no layers hold `0`.
 starterCode: |
   def count_fruit(layers):
       # Base case: no layers.
