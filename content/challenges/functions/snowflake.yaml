@@ -71,8 +71,8 @@ hints:
 cases:
   - expectedDrawing:
       altText: A snowflake with six arms. Each arm has two pairs of short twigs.
-  - description: Defines a function
-    requiresAnyOf: [def]
+  - description: Defines a function and calls it
+    requiresAnyOf: [def-call]
 equivalentMutants:
   - from: 'for arm in range(6):'
     to: 'for arm in range(7):'

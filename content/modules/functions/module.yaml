@@ -4,7 +4,7 @@ summary: Name a piece of work once and use it anywhere.
 level: intermediate
 lessons:
   - id: defining-functions
-    introduces: [def]
+    introduces: [def, def-call]
   - id: parameters-and-return
     introduces: [parameter, return]
   - id: default-and-keyword-arguments

@@ -53,6 +53,15 @@ describe('a construct case', () => {
   });
 
   it.each([
+    ['def f(): pass\nf()', true],
+    ['def f(): pass\nf', false],
+    ['def f(): pass\nprint("f()")', false],
+  ])('finds a call of a defined function in %j: %s', async (code, expected) => {
+    const result = await gradeCase(code, { description: '', requiresAnyOf: ['def-call'] });
+    expect(result.passed).toBe(expected);
+  });
+
+  it.each([
     ['items.sort()', false],
     ['order = sorted', false],
     ['print("sorted(items)")  # items.sort()', true],

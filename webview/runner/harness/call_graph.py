@@ -1,4 +1,4 @@
-"""Detects recursion in a syntax tree."""
+"""Detects calls of the functions that a syntax tree defines."""
 
 import ast
 from collections.abc import Iterator
@@ -18,6 +18,17 @@ def has_recursion(module: ast.Module) -> bool:
     except CycleError:
         return True
     return False
+
+
+def has_def_call(module: ast.Module) -> bool:
+    """Return whether `module` calls a name that a `def` statement binds."""
+    nodes = list(ast.walk(module))
+    names = {node.name for node in nodes if isinstance(node, ast.FunctionDef)}
+    return any(
+        node.func.id in names
+        for node in nodes
+        if isinstance(node, ast.Call) and isinstance(node.func, ast.Name)
+    )
 
 
 def _find_functions(parent: ast.AST) -> Iterator[tuple[str, ast.AST]]:

@@ -8,7 +8,7 @@ import sys
 import tokenize
 from collections.abc import Iterator
 
-from .call_graph import has_recursion
+from .call_graph import has_def_call, has_recursion
 from .scopes import get_defined_name
 
 NODE_TYPES: dict[str, tuple[type[ast.AST], ...]] = {
@@ -179,6 +179,8 @@ def find_features(source: str) -> Iterator[str]:
         module = ast.parse(source)
     except SyntaxError:
         return
+    if has_def_call(module):
+        yield "def-call"
     if has_recursion(module):
         yield "recursion"
     nodes = list(ast.walk(module))

@@ -46,6 +46,19 @@ wrongAnswers:
       print("The shore is near")
       sing_chorus()
     message: The chorus is sung only once, at the end. Each verse needs its own call.
+  - code: |
+      def sing_chorus():
+          print("Heave ho!")
+          print("Away we go!")
+
+
+      print("The tide is high")
+      print("Heave ho!")
+      print("Away we go!")
+      print("The shore is near")
+      print("Heave ho!")
+      print("Away we go!")
+    message: The song is right, but it never uses your function. Let a call print each chorus.
 distractorLines:
   - 'def sing_chorus:'
   - sing_chorus
@@ -64,3 +77,4 @@ cases:
       The shore is near
       Heave ho!
       Away we go!
+  - { description: Calls your function, requiresAnyOf: [def-call] }
