@@ -1,21 +1,17 @@
 import type { Catalog } from '@/src/content/catalog';
 import type { Project } from '@/src/content/types';
 
-import type { CourseProgress } from './progress';
+import type { LearnerLevel } from './learnerLevel';
 
 /**
- * True once the module `afterModuleId`, or a later one, is complete. Earlier modules do not count,
+ * True once the module `afterModuleId`, or a later one, is known. Earlier modules do not count,
  * because a learner may start in the middle of the course.
  */
 export function isReadyForProject(
   { afterModuleId }: Project,
   catalog: Catalog,
-  { completedLessonIds }: CourseProgress,
+  { knownModuleIds }: Pick<LearnerLevel, 'knownModuleIds'>,
 ): boolean {
   const minimumOrder = catalog.getModule(afterModuleId).order;
-  return catalog.modules.some(
-    (module) =>
-      module.order >= minimumOrder &&
-      catalog.getModuleLessons(module.id).every(({ id }) => completedLessonIds.has(id)),
-  );
+  return catalog.modules.some(({ id, order }) => order >= minimumOrder && knownModuleIds.has(id));
 }
