@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { ChallengeSearchScreen } from '@/components/features/challenges/ChallengeSearchScreen';
+import { ChallengesScreen } from '@/components/features/challenges/ChallengesScreen';
 import { DailyHistoryScreen } from '@/components/features/daily/history/DailyHistoryScreen';
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { LessonScreen } from '@/components/features/lesson/LessonScreen';
@@ -60,6 +62,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Playground" component={PlaygroundScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Programs" component={ProgramsScreen} />
         <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Challenges" component={ChallengesScreen} />
+        <Stack.Screen name="ChallengeSearch" component={ChallengeSearchScreen} />
         <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="PracticeRound" component={PracticeRoundScreen} />

@@ -15,3 +15,24 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
     </Card>
   );
 }
+
+interface ListCardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a virtualised list, with its part of a `ListCard`'s border. */
+export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentProps): ReactNode {
+  return (
+    <View
+      className={mergeClasses(
+        'border-x border-border bg-surface px-[18px]',
+        isFirst && 'rounded-t-card border-t pt-1',
+        isLast && 'rounded-b-card border-b pb-1',
+      )}
+    >
+      <View className={mergeClasses('border-border py-3', !isFirst && 'border-t')}>{children}</View>
+    </View>
+  );
+}

@@ -1,4 +1,5 @@
 export { hundredThousandAnswers, practisedLearner, tenThousandAnswers } from './answerHistory';
+export { allChallengesSolved, challengeInProgress } from './challenges';
 export {
   activeStreak,
   brokenStreak,

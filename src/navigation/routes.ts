@@ -71,6 +71,9 @@ export type RootStackParamList = {
   Programs: { openProgramId: string } | undefined;
   Trace: TraceParams;
   Exercise: { exerciseId: string };
+  /** Opens at the challenges of `moduleId`, or at For you without one. */
+  Challenges: { moduleId?: string } | undefined;
+  ChallengeSearch: undefined;
   /** Resumes the test's attempt in progress, or starts one. */
   TestAttempt: { testId: string };
   /** `isNewResult` is set directly after Submit, and animates and announces the score. */

@@ -9,6 +9,7 @@ import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { ListCardSegment } from '@/components/ui/ListCard';
 import { PressableRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,6 @@ import type { Mastery } from '@/src/domain/mastery';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCourseMastery } from '@/src/queries/mastery';
 import { useCatalog } from '@/src/services/useCatalog';
-import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { ReviewCard } from './ReviewCard';
 import { TopicSheet } from './TopicSheet';
@@ -29,34 +29,24 @@ interface ModuleRowProps {
   onPress: () => void;
 }
 
-/** Draws its own segment of a `ListCard`, because the rows are virtualised. */
 function ModuleRow({ module, mastery, onPress }: ModuleRowProps): ReactNode {
   const { t } = useTranslation();
   const { modules } = useCatalog();
-  const isFirst = module === modules[0];
   const label = t('practice.moduleLabel', {
     title: module.title,
     score: formatMasteryScore(mastery, t),
     level: t(`practice.mastery.levels.${mastery.level}`),
   });
   return (
-    <View
-      className={mergeClasses(
-        'border-x border-border bg-surface px-[18px]',
-        isFirst && 'rounded-t-card border-t pt-1',
-        module === modules.at(-1) && 'rounded-b-card border-b pb-1',
-      )}
-    >
-      <View className={mergeClasses('border-border py-3', !isFirst && 'border-t')}>
-        <PressableRow aria-label={label} onPress={onPress}>
-          <MasteryRow
-            title={module.title}
-            mastery={mastery}
-            leading={<CoverTile module={module} />}
-          />
-        </PressableRow>
-      </View>
-    </View>
+    <ListCardSegment isFirst={module === modules[0]} isLast={module === modules.at(-1)}>
+      <PressableRow aria-label={label} onPress={onPress}>
+        <MasteryRow
+          title={module.title}
+          mastery={mastery}
+          leading={<CoverTile module={module} />}
+        />
+      </PressableRow>
+    </ListCardSegment>
   );
 }
 

@@ -1,3 +1,4 @@
+export { challenges } from './challenges';
 export { code } from './code';
 export { common } from './common';
 export { content } from './content';

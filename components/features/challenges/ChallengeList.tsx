@@ -1,0 +1,87 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SearchList } from '@/components/layout/SearchList';
+import { ListCardSegment } from '@/components/ui/ListCard';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { Challenge } from '@/src/content/exerciseTypes';
+import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+
+import { ChallengeRow, type ChallengeStatus } from './ChallengeRow';
+
+export interface ChallengeSection {
+  label: string;
+  challenges: Challenge[];
+}
+
+type ListItem = { key: string } & (
+  | { type: 'banner' }
+  | { type: 'label'; label: string }
+  | { type: 'challenge'; challenge: Challenge; isFirst: boolean; isLast: boolean }
+);
+
+const BANNER_ITEM: ListItem = { key: 'banner', type: 'banner' };
+
+function listSectionItems({ label, challenges }: ChallengeSection): ListItem[] {
+  if (challenges.length === 0) return [];
+  const rows = challenges.map((challenge, index): ListItem => ({
+    key: `challenge:${challenge.id}`,
+    type: 'challenge',
+    challenge,
+    isFirst: index === 0,
+    isLast: index === challenges.length - 1,
+  }));
+  return [{ key: `label:${label}`, type: 'label', label }, ...rows];
+}
+
+interface ChallengeListProps {
+  banner?: ReactElement;
+  /** A section without challenges is omitted. */
+  sections: ChallengeSection[];
+  emptyState?: ReactElement;
+}
+
+export function ChallengeList({ banner, sections, emptyState }: ChallengeListProps): ReactNode {
+  const solvedIds = useSolvedExerciseIds();
+  const inProgressIds = useInProgressExerciseIds();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const sectionItems = sections.flatMap(listSectionItems);
+
+  function getStatus({ id }: Challenge): ChallengeStatus {
+    if (solvedIds.includes(id)) return 'solved';
+    return inProgressIds.includes(id) ? 'inProgress' : 'notStarted';
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item.type) {
+      case 'banner':
+        return <View className="pt-0.5">{banner}</View>;
+      case 'label':
+        return (
+          <View className="py-3">
+            <SectionLabel label={item.label} />
+          </View>
+        );
+      case 'challenge':
+        return (
+          <ListCardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            <ChallengeRow challenge={item.challenge} status={getStatus(item.challenge)} />
+          </ListCardSegment>
+        );
+    }
+  }
+
+  // FlatList mounts every row when its window ends in its header, so the banner is a row.
+  return (
+    <SearchList
+      data={banner ? [BANNER_ITEM, ...sectionItems] : sectionItems}
+      renderItem={renderItem}
+      ListEmptyComponent={emptyState}
+      ItemSeparatorComponent={undefined}
+      initialNumToRender={8}
+      // Rows below the viewport wait for the first scroll, which keeps opening and typing fast.
+      windowSize={hasScrolled ? 5 : 1}
+      onScroll={() => setHasScrolled(true)}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { getTaskSummary } from '@/src/content/exercises';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { normalizeQuery } from '@/src/search/normalizeQuery';
+import { searchChallenges } from '@/src/search/searchChallenges';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { ChallengeList } from './ChallengeList';
+
+interface MatchingChallengesProps {
+  normalizedQuery: string;
+  onClear: () => void;
+}
+
+function MatchingChallenges({ normalizedQuery, onClear }: MatchingChallengesProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const kindLabels = t('challenges.kinds', { returnObjects: true });
+  const difficultyLabels = t('challenges.difficulties', { returnObjects: true });
+  const challenges = searchChallenges(catalog.challenges, normalizedQuery, (challenge) =>
+    [
+      catalog.getModule(challenge.moduleId).title,
+      catalog.getLesson(challenge.lessonId).title,
+      kindLabels[challenge.kind],
+      difficultyLabels[challenge.difficulty],
+      getTaskSummary(challenge),
+    ].join(' '),
+  );
+  return (
+    <ChallengeList
+      key={normalizedQuery}
+      sections={[{ label: t('search.resultCount', { count: challenges.length }), challenges }]}
+      emptyState={
+        <EmptyState
+          pose="empty"
+          title={t('search.noResults.title')}
+          message={t('challenges.search.noResults')}
+        >
+          <Button variant="soft" label={t('challenges.search.showAll')} onPress={onClear} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function ChallengeSearchScreen({
+  navigation,
+}: RootScreenProps<'ChallengeSearch'>): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const normalizedQuery = useDeferredValue(normalizeQuery(text));
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+  return (
+    <Screen>
+      <StackHeader>
+        <SearchField
+          autoFocus
+          placeholder={t('challenges.search.placeholder')}
+          value={text}
+          onChange={setText}
+        />
+      </StackHeader>
+      <MatchingChallenges normalizedQuery={normalizedQuery} onClear={() => setText('')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoverBanner } from '@/components/course/Cover';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { countSolvedChallenges } from '@/src/domain/challenges';
+import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+import { useCatalog } from '@/src/services/useCatalog';
+
+import { ChallengeList } from './ChallengeList';
+
+export function ModuleChallenges({ moduleId }: { moduleId: string }): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const solvedIds = new Set(useSolvedExerciseIds());
+  const module = catalog.getModule(moduleId);
+  const challenges = catalog.getModuleChallenges(moduleId);
+  const { solvedCount, total } = countSolvedChallenges(challenges, solvedIds);
+  const label = t('challenges.solvedCount', { solvedCount, total });
+  return (
+    <ChallengeList
+      banner={
+        <CoverBanner
+          module={module}
+          overline={t('challenges.moduleOverline', { order: module.order })}
+          title={module.title}
+          titleRole="heading"
+          className="rounded-card"
+        >
+          <ProgressBar
+            value={solvedCount}
+            maxValue={total}
+            label={label}
+            isOnGradient
+            className="mr-2 mt-2"
+          />
+        </CoverBanner>
+      }
+      sections={[{ label, challenges }]}
+    />
+  );
+}
