@@ -5,7 +5,6 @@ import { DailyHomeCard } from '@/components/features/daily/DailyHomeCard';
 import { DailyScreen } from '@/components/features/daily/DailyScreen';
 import { HomeScreen } from '@/components/features/home/HomeScreen';
 import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
-import { PracticeHomeCard } from '@/components/features/practice/PracticeHomeCard';
 import { ProjectsScreen } from '@/components/features/projects/ProjectsScreen';
 import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
 import { TabBar } from '@/components/layout/TabBar';
@@ -17,7 +16,6 @@ function LearnTab(): ReactNode {
   return (
     <HomeScreen>
       <DailyHomeCard />
-      <PracticeHomeCard />
     </HomeScreen>
   );
 }

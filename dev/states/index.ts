@@ -1,3 +1,4 @@
+import { CHALLENGE_STATES } from './challenges';
 import { CONSOLE_STATES } from './console';
 import { DAILY_STATES } from './daily';
 import { DRAWING_STATES } from './drawing';
@@ -17,6 +18,7 @@ import { TEST_STATES } from './tests';
 import { TRACE_STATES } from './trace';
 
 export const APP_STATES = {
+  ...CHALLENGE_STATES,
   ...CONSOLE_STATES,
   ...DAILY_STATES,
   ...DRAWING_STATES,

@@ -23,6 +23,10 @@ function findFirstTable(): { lessonId: string; blockIndex: number } {
 export const LEARN_STATES: AppStates = {
   'home-first-start': {},
   home: { scenario: 'learner', isAudited: true },
+  'home-suggestions': {
+    scenario: 'learner',
+    steps: [(page) => scrollToTop(page.getByText('Suggested for you'))],
+  },
   'home-course-complete': { scenario: 'courseComplete' },
   'home-lesson-complete': {
     ...LESSON,
@@ -35,6 +39,11 @@ export const LEARN_STATES: AppStates = {
   },
   'home-longest-title': { scenario: 'longestLessonTitle' },
   modules: { scenario: 'learner', route: { name: 'Modules' }, isAudited: true },
+  'modules-actions': {
+    scenario: 'challengeInProgress',
+    route: { name: 'Modules' },
+    steps: [(page) => page.getByText('Cheat sheet', { exact: true }).tap({ trial: true })],
+  },
   'modules-longest-title': { scenario: 'longestLessonTitle', route: { name: 'Modules' } },
   lesson: LESSON,
   'lesson-code-20': { ...LESSON, scenario: 'largestCodeFont' },

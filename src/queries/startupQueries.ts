@@ -5,6 +5,7 @@ import { levelEvidenceQuery } from './learnerLevel';
 import { lessonProgressQuery } from './lessonProgress';
 import { masteryAnswersQuery } from './mastery';
 import { reviewStateQuery } from './practice';
+import { startedProjectIdsQuery } from './projectPrograms';
 import { settingsQuery } from './settings';
 import { testsOverviewQuery } from './testAttempts';
 
@@ -19,4 +20,5 @@ export const STARTUP_QUERIES: DatabaseQuery<unknown>[] = [
   reviewStateQuery,
   masteryAnswersQuery,
   testsOverviewQuery,
+  startedProjectIdsQuery,
 ];

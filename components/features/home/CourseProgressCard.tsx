@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
@@ -19,11 +20,13 @@ export function CourseProgressCard(): ReactNode {
     <ListCard>
       <LinkRow
         leading={
-          <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
-            <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
-              {Math.round(fraction * 100)}%
-            </Text>
-          </ProgressRing>
+          <View className="-my-1.5">
+            <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
+              <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
+                {Math.round(fraction * 100)}%
+              </Text>
+            </ProgressRing>
+          </View>
         }
         title={t('learn.home.lessonCount', { completedCount, total: lessons.length })}
         detail={t('learn.home.browseModules', { count: modules.length })}

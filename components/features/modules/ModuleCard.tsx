@@ -14,6 +14,7 @@ import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
+import { ModuleActions } from './ModuleActions';
 import { ModuleHeader } from './ModuleHeader';
 
 export function ModuleCard({ module }: { module: Module }): ReactNode {
@@ -51,10 +52,11 @@ export function ModuleCard({ module }: { module: Module }): ReactNode {
               />
             ))}
             {moduleTest && completedCount === lessons.length && (
-              <View className="mb-1 mt-2">
+              <View className="-mx-1.5 mt-2">
                 <TestOffer test={moduleTest} />
               </View>
             )}
+            <ModuleActions moduleId={module.id} />
           </View>
         </Animated.View>
       )}

@@ -18,8 +18,13 @@ export async function listSolvedExerciseIds(reader: Reader): Promise<string[]> {
   return rows.map((row) => row.exerciseId);
 }
 
+/** The most recently started first. */
 export function listUnsolvedWork(reader: Reader): Promise<ExerciseWork[]> {
-  return reader.select(WORK_COLUMNS).from(exerciseProgress).where(isNull(solvedAt));
+  return reader
+    .select(WORK_COLUMNS)
+    .from(exerciseProgress)
+    .where(isNull(solvedAt))
+    .orderBy(desc(exerciseProgress.startedAt), exerciseId);
 }
 
 /** A challenge has only one mode, so lastMode ignores the rows of `challengeIds`. */

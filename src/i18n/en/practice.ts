@@ -13,7 +13,6 @@ export const practice = {
       'Levels come from your first try at each question each day, and recent answers count most.',
   },
   dueCount: '{{count}} to review',
-  anyTopic: 'Any topic, ten questions at a time',
   nextReview_one: 'Your next review is tomorrow',
   nextReview_other: 'Your next review is in {{count}} days',
   noReviews: 'Mistakes and finished lessons come back here',

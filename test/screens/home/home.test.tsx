@@ -43,6 +43,40 @@ describe('Home', () => {
     ).toBeVisible();
   });
 
+  it.each([
+    ['Placement', /^Know some Python/],
+    ['Practice', 'Practice, Any topic'],
+    ['Challenges', /^Challenges, \d+ to solve/],
+    ['Reference', /^Reference/],
+    ['Progress', /^Your progress/],
+  ])('opens %s on a fresh install', async (name, buttonName) => {
+    await renderScreen(HomeScreen);
+
+    await pressButton(buttonName);
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ name }]);
+  });
+
+  it.each(['placedAtLists', 'lastLessonOfModule'])(
+    'offers no placement to %s',
+    async (scenario) => {
+      await renderScreen(HomeScreen, { scenario });
+
+      expect(screen.queryByText('Know some Python?')).toBeNull();
+    },
+  );
+
+  it('opens an unfinished challenge from its suggestion', async () => {
+    await renderScreen(HomeScreen, { scenario: 'challengeInProgress' });
+
+    await pressButton(/Finish this challenge$/);
+
+    expect(onNavigate).toHaveBeenCalledWith({
+      name: 'Exercise',
+      params: { exerciseId: 'fizzbuzz' },
+    });
+  });
+
   it('shows the completed course', async () => {
     await renderScreen(HomeScreen, { scenario: 'courseComplete' });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 
-import { ExerciseFooter } from '@/components/features/exercises/ExerciseFooter';
+import { NextStepButton } from '@/components/features/exercises/NextStepButton';
 import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { seedDoneActivities } from '@/dev/scenarios/learn';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
@@ -10,6 +10,7 @@ import { renderApp } from '@/test/support/renderApp';
 import { onNavigate, renderComponent, renderScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { catalog } from '@/test/support/testDatabase';
 
 const lessonId = 'first-program';
 const activitiesDone = {
@@ -52,6 +53,20 @@ describe('the lesson summary', () => {
     await pressButton('Next: Variables');
 
     expect(screen.getByRole('heading', { name: 'Variables' })).toBeVisible();
+  });
+
+  it('opens a challenge on the lesson', async () => {
+    await renderLesson(undefined, { lessonId: 'nested-loops', summaryMode: 'review' });
+
+    await pressButton(/A challenge on this lesson$/);
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Exercise' }]);
+  });
+
+  it('offers no solved challenge', async () => {
+    await renderLesson('allChallengesSolved', { lessonId: 'nested-loops', summaryMode: 'review' });
+
+    expect(screen.queryByText('A challenge on this lesson')).toBeNull();
   });
 
   it('opens Projects when the course is complete', async () => {
@@ -110,7 +125,7 @@ describe('Next', () => {
 });
 
 describe('a solved exercise', () => {
-  const footer = <ExerciseFooter lessonId={lessonId} isSolved isPassed />;
+  const button = <NextStepButton exercise={catalog.getLessonExercises(lessonId)[0]} />;
 
   it('opens the summary with Complete lesson', async () => {
     await renderApp({
@@ -126,7 +141,7 @@ describe('a solved exercise', () => {
   });
 
   it('stays open when the completion is not stored', async () => {
-    const { databaseDriver } = await renderComponent(footer);
+    const { databaseDriver } = await renderComponent(button);
     databaseDriver.shouldFail = isWriteStatement;
 
     await pressButton('Complete lesson');
@@ -135,7 +150,7 @@ describe('a solved exercise', () => {
   });
 
   it('opens the summary of a completed lesson for review', async () => {
-    await renderComponent(footer, { scenario: 'lastLessonOfModule' });
+    await renderComponent(button, { scenario: 'lastLessonOfModule' });
 
     await pressButton('See summary');
 

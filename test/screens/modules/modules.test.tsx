@@ -26,6 +26,22 @@ describe('Modules', () => {
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Lesson', params: { lessonId: 'slicing' } });
   });
 
+  it.each([
+    [
+      'PracticeRound',
+      'Practise',
+      { lessonIds: expect.arrayContaining(['first-program', 'comments']) },
+    ],
+    ['Challenges', /^Challenges, 0\/\d+ solved/, { moduleId: 'getting-started' }],
+    ['CheatSheet', 'Cheat sheet', { moduleId: 'getting-started' }],
+  ])('opens %s for the expanded module', async (name, buttonName, params) => {
+    await renderScreen(ModulesScreen);
+
+    await pressButton(buttonName);
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ name, params }]);
+  });
+
   it('collapses an expanded module', async () => {
     await renderScreen(ModulesScreen);
 

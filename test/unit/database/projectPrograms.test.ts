@@ -4,7 +4,10 @@ import {
   renameProgram,
 } from '@/src/database/repositories/programList';
 import { getProgram, saveProgram } from '@/src/database/repositories/programs';
-import { ensureProjectProgram } from '@/src/database/repositories/projectPrograms';
+import {
+  ensureProjectProgram,
+  listStartedProjectIds,
+} from '@/src/database/repositories/projectPrograms';
 import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
 
 const now = new Date(0);
@@ -45,5 +48,14 @@ describe('ensureProjectProgram', () => {
     await Promise.all([openProject('game'), openProject('game'), openProject('quiz')]);
 
     expect(await database.read(listPrograms, { searchText: '', limit: 9 })).toHaveLength(2);
+  });
+});
+
+describe('listStartedProjectIds', () => {
+  it('ignores programs that belong to no project', async () => {
+    await openProject('word-counter');
+    await database.write(saveProgram, { id: 'other', code: 'pass', stdin: '' }, now);
+
+    expect(await database.read(listStartedProjectIds)).toEqual(['word-counter']);
   });
 });

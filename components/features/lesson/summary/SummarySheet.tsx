@@ -16,6 +16,7 @@ import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import type { CompletionController } from '../useLessonCompletion';
+import { ChallengeOffer } from './ChallengeOffer';
 import { SkippedActivitiesRow } from './SkippedActivitiesRow';
 import { SummaryHeading } from './SummaryHeading';
 import { SummaryStatistics } from './SummaryStatistics';
@@ -67,6 +68,7 @@ export function SummarySheet({
           onOpen={onDismiss}
           onSelectBlock={onSelectBlock}
         />
+        {!isOffer && <ChallengeOffer lessonId={lesson.id} onOpen={onDismiss} />}
       </SheetScrollView>
       <View className="gap-1 px-5 pb-3">
         {isOffer ? (

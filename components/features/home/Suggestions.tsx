@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { LinkRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { listSuggestions, type Suggestion } from '@/src/domain/suggestions';
+import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useChallengeProgress } from '@/src/queries/challengeProgress';
+import { useInProgressExerciseIds } from '@/src/queries/exerciseProgress';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
+import { useMasteryAnswers } from '@/src/queries/mastery';
+import { useStartedProjectIds } from '@/src/queries/projectPrograms';
+import { useTestStatuses } from '@/src/queries/testAttempts';
+import { useCatalog } from '@/src/services/useCatalog';
+import { useToday } from '@/src/services/useToday';
+
+import { describeSuggestion } from './describeSuggestion';
+
+function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { icon, tone, ...rowProps } = describeSuggestion(suggestion, navigation, t);
+  return <LinkRow leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />;
+}
+
+export function Suggestions({ dueCount }: { dueCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const suggestions = listSuggestions({
+    catalog: useCatalog(),
+    today: useToday(),
+    level: useLearnerLevel(),
+    progress: useChallengeProgress(),
+    dueCount,
+    testStatuses: useTestStatuses(),
+    inProgressExerciseIds: useInProgressExerciseIds(),
+    startedProjectIds: useStartedProjectIds(),
+    answers: useMasteryAnswers(),
+  });
+  if (suggestions.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel label={t('learn.suggestions.title')} />
+      <ListCard>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow key={suggestion.type} suggestion={suggestion} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
