@@ -18,7 +18,7 @@ export interface LineMark {
 
 /** Consecutive lines with the same mark. One native text view draws them all. */
 interface LineGroup {
-  /** Stays the same when a mark moves to a nearby line, so that the text view is reused. */
+  /** Counts backwards, so that the lines after a new or moved mark stay mounted. */
   key: number;
   firstLineNumber: number;
   mark: LineMark | undefined;
@@ -30,16 +30,18 @@ const MAX_GROUP_LINE_COUNT = 20;
 
 function groupLines(lines: CodeSpan[][], marks?: ReadonlyMap<number, LineMark>): LineGroup[] {
   const groups: LineGroup[] = [];
-  lines.forEach((spans, index) => {
-    const mark = marks?.get(index + 1);
-    const group = index % MAX_GROUP_LINE_COUNT === 0 ? undefined : groups.at(-1);
-    if (group && group.mark === mark) {
-      group.lines.push(spans);
+  for (const [index, spans] of [...lines.entries()].reverse()) {
+    const lineNumber = index + 1;
+    const mark = marks?.get(lineNumber);
+    const nextGroup = lineNumber % MAX_GROUP_LINE_COUNT === 0 ? undefined : groups[0];
+    if (nextGroup && nextGroup.mark === mark) {
+      nextGroup.lines.unshift(spans);
+      nextGroup.firstLineNumber = lineNumber;
     } else {
-      const key = group ? group.key + 1 : index;
-      groups.push({ key, firstLineNumber: index + 1, mark, lines: [spans] });
+      const key = nextGroup ? nextGroup.key - 1 : lineNumber;
+      groups.unshift({ key, firstLineNumber: lineNumber, mark, lines: [spans] });
     }
-  });
+  }
   return groups;
 }
 

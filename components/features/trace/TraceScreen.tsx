@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { ErrorPage } from '@/components/layout/StatePage';
 import { AnswerButton } from '@/components/python/console/AnswerButton';
 import { ConsoleHost } from '@/components/python/console/ConsoleHost';
 import { useRunConsole, type RunConsole } from '@/components/python/console/useRunConsole';
@@ -59,17 +59,29 @@ function TraceRecording({
   recording,
   timeLimitMs,
   caseRun,
-}: RunRequest & { caseRun?: CaseRun }): ReactNode {
+  areFilesLoading = false,
+}: RunRequest & { caseRun?: CaseRun; areFilesLoading?: boolean }): ReactNode {
   const { t } = useTranslation();
   const controller = usePythonRun();
   const runConsole = useRunConsole(controller);
   const { run, startRun } = controller;
   const checkComment = t('trace.checkComment');
   useEffect(() => {
+    if (areFilesLoading) return;
     const tracedCase = caseRun && { ...caseRun, checkComment };
     const request = { code, stdin, files, recording, timeLimitMs, tracedCase };
     void startRun({ ...request, isInteractive: !caseRun, maxStepCount: MAX_STEP_COUNT });
-  }, [startRun, code, stdin, files, recording, timeLimitMs, caseRun, checkComment]);
+  }, [
+    startRun,
+    code,
+    stdin,
+    files,
+    recording,
+    timeLimitMs,
+    caseRun,
+    checkComment,
+    areFilesLoading,
+  ]);
 
   let notice = <RecordingNotice />;
   if (run?.phase === 'startFailed') {
@@ -92,14 +104,15 @@ function ProgramTraceRecording({
 }: RunRequest & { programId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useProgramFiles(programId);
-  return (
-    <>
-      {query.data === undefined && <StackHeader title={t('trace.title')} />}
-      <QueryBoundary query={query}>
-        {(files) => <TraceRecording {...request} files={files} />}
-      </QueryBoundary>
-    </>
-  );
+  if (query.isLoadingError) {
+    return (
+      <>
+        <StackHeader title={t('trace.title')} />
+        <ErrorPage textKey="common.loadFailed" onRetry={() => void query.refetch()} />
+      </>
+    );
+  }
+  return <TraceRecording {...request} files={query.data} areFilesLoading={query.isPending} />;
 }
 
 export function TraceScreen({ route }: RootScreenProps<'Trace'>): ReactNode {
