@@ -15,8 +15,9 @@ const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const componentSchema = z.strictObject({
   name: z.string(),
   license: z.string(),
-  copyright: z.string().optional(),
-  textName: z.string().optional(),
+  source: z.string(),
+  attributions: z.string().array().optional(),
+  textNames: z.string().array().optional(),
 });
 
 interface NoticeSource {
@@ -28,11 +29,13 @@ interface NoticeSource {
 function createStandardNotice({
   name,
   license,
-  copyright,
-  textName = license,
-}: z.infer<typeof componentSchema>): NoticeSource {
-  const text = readFileSync(path.join(SOURCE_DIRECTORY, 'texts', `${textName}.txt`), 'utf8');
-  return { name, license, text: copyright ? `Copyright (c) ${copyright}\n\n${text}` : text };
+  attributions = [],
+  textNames = [license],
+}: Omit<z.infer<typeof componentSchema>, 'source'>): NoticeSource {
+  const texts = textNames.map((textName) =>
+    readFileSync(path.join(SOURCE_DIRECTORY, 'texts', `${textName}.txt`), 'utf8'),
+  );
+  return { name, license, text: [...attributions, ...texts].join('\n\n') };
 }
 
 function readComponentNotices(): NoticeSource[] {
@@ -50,7 +53,12 @@ function readPackageNotice(
     .map((filename) => readFileSync(path.join(directory, filename), 'utf8'));
   if (texts.length > 0) return { name, license, text: texts.join('\n\n') };
   const authorName = typeof author === 'string' ? author : author?.name;
-  return createStandardNotice({ name, license, copyright: authorName || `the authors of ${name}` });
+  const copyrightHolder = authorName || `the authors of ${name}`;
+  return createStandardNotice({
+    name,
+    license,
+    attributions: [`Copyright (c) ${copyrightHolder}`],
+  });
 }
 
 /** Drops hard line breaks and horizontal rules, which do not fit a phone's width. */

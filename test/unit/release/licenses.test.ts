@@ -12,6 +12,8 @@ describe('licence notices', () => {
   it.each([
     ['Python', 'PYTHON SOFTWARE FOUNDATION LICENSE VERSION 2'],
     ["Python's incorporated software", 'Stefan Krah'],
+    ['Zstandard', 'Copyright (c) Meta Platforms, Inc. and affiliates. All rights reserved.'],
+    ['LLVM runtime libraries', 'LLVM Exceptions to the Apache 2.0 License'],
     ['pyodide', 'Mozilla Public License Version 2.0'],
     ['@expo-google-fonts/roboto-mono', 'SIL OPEN FONT LICENSE'],
     ['style-mod', 'Marijn Haverbeke'],
