@@ -71,10 +71,7 @@ export function createDatabase(connection: DatabaseConnection): Database {
   }
 
   function enqueueOperation<Result>(operation: () => PromiseLike<Result>): Promise<Result> {
-    const result = queueTail.then(async () => {
-      if (isRollbackPending) await retryRollback();
-      return operation();
-    });
+    const result = queueTail.then(operation);
     // The caller receives the rejection; the next operation must still run.
     queueTail = result.catch((error: unknown) => {
       if (getStorageFailureReason(error) === 'corrupt') reportCorruption();
@@ -82,10 +79,18 @@ export function createDatabase(connection: DatabaseConnection): Database {
     return result;
   }
 
+  function enqueueStatements<Result>(operation: () => PromiseLike<Result>): Promise<Result> {
+    return enqueueOperation(async () => {
+      if (isRollbackPending) await retryRollback();
+      return operation();
+    });
+  }
+
   return {
-    runQuery: (read) => enqueueOperation(() => read(client)),
-    runTransaction: (write) => enqueueOperation(() => executeTransaction(write)),
+    runQuery: (read) => enqueueStatements(() => read(client)),
+    runTransaction: (write) => enqueueStatements(() => executeTransaction(write)),
     waitForCorruption: () => corruption,
+    // SQLite rolls back on close, so a ROLLBACK that keeps failing must not prevent it.
     close: () => (closing ??= enqueueOperation(connection.close)),
   };
 }

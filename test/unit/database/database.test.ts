@@ -50,6 +50,19 @@ describe('createDatabase', () => {
     await expect(listItems(database)).rejects.toThrow('disk is full');
   });
 
+  it('closes the connection while a failed transaction cannot be rolled back', async () => {
+    const driver = createSqlJsDriver();
+    const connection = await driver.openConnection();
+    const closeSpy = jest.spyOn(connection, 'close');
+    const database = createDatabase(connection);
+    driver.shouldFail = (statement) => statement !== 'begin';
+    await expect(database.runTransaction(async () => {})).rejects.toThrow();
+
+    await database.close();
+
+    expect(closeSpy).toHaveBeenCalledTimes(1);
+  });
+
   it('hides uncommitted rows from a concurrent query', async () => {
     const database = await createItemsDatabase();
 
