@@ -1,61 +1,52 @@
+import { sql } from 'drizzle-orm';
+
 import type { Catalog } from '@/src/content/catalog';
-import {
-  createExerciseEvent,
-  createQuestionEvent,
-  type AnswerEvent,
-} from '@/src/domain/answerEvents';
-import { gradeAnswers } from '@/src/domain/testAttempts';
 
-import type { Reader, Transaction } from './database';
-import { insertAnswerEvents } from './repositories/answerEvents';
-import { dailyEntries } from './schema/dailyEntries';
-import { exerciseProgress } from './schema/exerciseProgress';
-import { testAttempts } from './schema/testAttempts';
-
-async function listTestEvents(reader: Reader, catalog: Catalog): Promise<AnswerEvent[]> {
-  const attempts = await reader.select().from(testAttempts);
-  return attempts.flatMap(({ id: attemptId, submittedAt, ...attempt }) => {
-    if (!submittedAt) return [];
-    return gradeAnswers(attempt, catalog.findQuestion).map((answer) => ({
-      ...createQuestionEvent('test', answer, submittedAt),
-      attemptId,
-    }));
-  });
-}
-
-async function listDailyEvents(reader: Reader, catalog: Catalog): Promise<AnswerEvent[]> {
-  const entries = await reader.select().from(dailyEntries);
-  return entries.flatMap(({ date, questionId, chosenIndex, correct, answeredAt }) => {
-    const question = catalog.findQuestion(questionId);
-    if (!question) return [];
-    const event = createQuestionEvent('daily', { question, chosenIndex }, answeredAt);
-    return { ...event, isCorrect: correct, localDate: date };
-  });
-}
-
-async function listExerciseEvents(reader: Reader, catalog: Catalog): Promise<AnswerEvent[]> {
-  const rows = await reader.select().from(exerciseProgress);
-  return rows.flatMap(({ exerciseId, solvedAt }) => {
-    const exercise = catalog.findExercise(exerciseId);
-    if (!exercise || !solvedAt) return [];
-    // The stored code may have been edited since solvedAt, so the submitted code is unknown.
-    return createExerciseEvent({ exercise, code: null, isCorrect: true }, solvedAt);
-  });
-}
+import type { Transaction } from './database';
 
 /**
  * Fills answer_events from the submitted tests, daily answers and solved exercises.
  * An item that `catalog` lacks has no known lesson, and gets no event.
+ * Ten years of use give over 40,000 events, so SQLite creates them without JavaScript.
  */
 export async function backfillAnswerEvents(
   transaction: Transaction,
   catalog: Catalog,
 ): Promise<void> {
-  const events = [
-    ...(await listTestEvents(transaction, catalog)),
-    ...(await listDailyEvents(transaction, catalog)),
-    ...(await listExerciseEvents(transaction, catalog)),
-  ];
-  events.sort((first, second) => first.answeredAt.getTime() - second.answeredAt.getTime());
-  await insertAnswerEvents(transaction, events);
+  const questions = catalog.questions.map(({ id, lessonId, correctIndex }) => [
+    id,
+    lessonId,
+    correctIndex,
+  ]);
+  const exercises = catalog.exercises.map(({ id, lessonId }) => [id, lessonId]);
+  // The response of an exercise is NULL, because its code may have been edited since solved_at.
+  await transaction.run(sql`
+    INSERT INTO answer_events
+      (item_id, lesson_id, source, response, is_correct, answered_at, local_date, attempt_id)
+    WITH
+      questions(item_id, lesson_id, correct_index) AS MATERIALIZED (
+        SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(${JSON.stringify(questions)})
+      ),
+      exercises(item_id, lesson_id) AS MATERIALIZED (
+        SELECT value ->> 0, value ->> 1 FROM json_each(${JSON.stringify(exercises)})
+      ),
+      events AS (
+        SELECT item_id, lesson_id, 'test' AS source, answers ->> key AS response,
+          answers ->> key = correct_index AS is_correct, submitted_at AS answered_at,
+          date(submitted_at / 1000, 'unixepoch', 'localtime') AS local_date,
+          test_attempts.id AS attempt_id, key AS question_index
+        FROM test_attempts CROSS JOIN json_each(question_ids) CROSS JOIN questions ON item_id = value
+        WHERE status = 'submitted'
+        UNION ALL
+        SELECT item_id, lesson_id, 'daily', chosen_index, correct, answered_at, date, NULL, 0
+        FROM daily_entries JOIN questions ON item_id = question_id
+        UNION ALL
+        SELECT item_id, lesson_id, 'exercise', NULL, TRUE, solved_at,
+          date(solved_at / 1000, 'unixepoch', 'localtime'), NULL, 0
+        FROM exercise_progress JOIN exercises ON item_id = exercise_id
+        WHERE solved_at IS NOT NULL
+      )
+    SELECT item_id, lesson_id, source, response, is_correct, answered_at, local_date, attempt_id
+    FROM events ORDER BY answered_at, attempt_id NULLS LAST, question_index
+  `);
 }

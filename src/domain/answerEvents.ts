@@ -32,7 +32,7 @@ export interface QuestionAnswer {
 
 export interface ExerciseAnswer {
   exercise: Pick<Exercise, 'id' | 'lessonId' | 'kind'>;
-  code: string | null;
+  code: string;
   isCorrect: boolean;
 }
 

@@ -72,6 +72,19 @@ describe('the answer events of version-2.sql', () => {
     expect(events[0]).toMatchObject({ source: 'daily', localDate: '2026-12-23' });
   });
 
+  it("date a test answer in the device's time zone", async () => {
+    setTimeZone('Asia/Tokyo');
+
+    const tokyoEvents = await listEvents(
+      await openTestDatabase(await createFixtureDriver('version-2.sql')),
+    );
+
+    expect(tokyoEvents.find(({ attemptId }) => attemptId === 'attempt-0')).toMatchObject({
+      answeredAt: new Date('2027-01-01T21:49Z'),
+      localDate: '2027-01-02',
+    });
+  });
+
   it('are not duplicated by a restart', async () => {
     await database.reopen();
 
@@ -80,7 +93,7 @@ describe('the answer events of version-2.sql', () => {
 
   it('are inserted on the next start after a failed insertion', async () => {
     const driver = await createFixtureDriver('version-2.sql');
-    driver.shouldFail = (statement) => statement.startsWith('insert into "answer_events"');
+    driver.shouldFail = (statement) => statement.includes('INSERT INTO answer_events');
     await expect(openTestDatabase(driver)).rejects.toThrow();
     driver.shouldFail = () => false;
 
