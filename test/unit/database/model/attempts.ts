@@ -10,6 +10,7 @@ import {
 } from '@/src/database/repositories/testAttempts';
 import { getAttemptResult, listAttemptScores } from '@/src/database/repositories/testHistory';
 
+import { addExpectedAnswer } from './answers';
 import {
   defineCommand,
   getNow,
@@ -20,7 +21,6 @@ import {
   type FeatureModel,
   type Model,
 } from './command';
-import { addExpectedAnswer } from './practice';
 
 /** Starts an attempt, or aligns the one in progress with the bundle's questionIds. */
 async function openTest(model: Model, database, testIndex: number) {
@@ -31,12 +31,14 @@ async function openTest(model: Model, database, testIndex: number) {
 
   const previous = model.expected.attemptsInProgress.get(testId);
   const movedIndex = questionIds.indexOf(previous?.questionIds[previous.currentIndex]);
+  const isRetake = model.expected.submittedAttempts.some((other) => other.testId === testId);
   const attempt: ExpectedAttempt = {
     id: previous?.id ?? newAttemptId,
     testId,
     questionIds,
     answers: new Map([...(previous?.answers ?? [])].filter(([id]) => questionIds.includes(id))),
     currentIndex: movedIndex >= 0 ? movedIndex : (previous?.currentIndex ?? 0),
+    hasShuffledOptions: previous?.hasShuffledOptions ?? isRetake,
   };
   model.expected.attemptsInProgress.set(testId, attempt);
   return attempt;
@@ -61,15 +63,26 @@ async function submitAnswers(model: Model, database, attempt: ExpectedAttempt) {
   const submission = submitById(model, database, attempt.id);
   if (attempt.answers.size < 20) return expect(submission).rejects.toThrow('answers are missing');
   await submission;
-  const score = [...attempt.answers].filter(
-    ([id, chosenIndex]) => model.catalog.getQuestion(id).correctIndex === chosenIndex,
-  ).length;
+  let score = 0;
+  for (const itemId of attempt.questionIds) {
+    const { lessonId, correctIndex } = model.catalog.getQuestion(itemId);
+    const isCorrect = attempt.answers.get(itemId) === correctIndex;
+    if (isCorrect) score += 1;
+    addExpectedAnswer(model, {
+      itemId,
+      lessonId,
+      source: 'test',
+      isCorrect,
+      attemptId: attempt.id,
+    });
+  }
   model.expected.attemptsInProgress.delete(attempt.testId);
   model.expected.submittedAttempts.push({ ...attempt, score, submittedAt: getNow(model) });
 }
 
-function toStoredAnswers({ id, questionIds, answers }: ExpectedAttempt) {
-  return { id, questionIds, answers: questionIds.map((key) => answers.get(key) ?? null) };
+function toStoredAnswers({ id, questionIds, answers, hasShuffledOptions }: ExpectedAttempt) {
+  const chosenIndexes = questionIds.map((key) => answers.get(key) ?? null);
+  return { id, questionIds, hasShuffledOptions, answers: chosenIndexes };
 }
 
 async function assertOverview({ expected }: Model, database) {
@@ -136,10 +149,6 @@ export const attemptModel: FeatureModel = {
         await answerQuestion(database, attempt, index, input.chosenIndexes[index]);
       }
       await submitAnswers(model, database, attempt);
-      for (const [questionId, chosenIndex] of attempt.answers) {
-        const { correctIndex } = model.catalog.getQuestion(questionId);
-        addExpectedAnswer(model, questionId, chosenIndex === correctIndex);
-      }
     }),
     {
       check: hasSubmittedAttempt,
@@ -166,6 +175,7 @@ export const attemptModel: FeatureModel = {
       ...defineCommand('delete attempt', 2, itemIndexes, async ({ expected }, database, index) => {
         const attempt = selectItem(expected.submittedAttempts, index);
         await database.write(deleteAttempt, attempt.id);
+        expected.answers = expected.answers.filter(({ attemptId }) => attemptId !== attempt.id);
         expected.submittedAttempts = expected.submittedAttempts.filter(
           (other) => other !== attempt,
         );

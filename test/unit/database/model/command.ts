@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 
 import type { Catalog } from '@/src/content/catalog';
+import type { AnswerEvent } from '@/src/domain/answerEvents';
 import type { DailyEntry } from '@/src/domain/daily';
 import type { ExerciseWork } from '@/src/domain/exercises';
 import type { Placement } from '@/src/domain/placement';
 import type { Settings } from '@/src/domain/settings';
+import type { Picture } from '@/src/python/drawing/types';
 import type { TestDatabase } from '@/test/support/testDatabase';
 
 export interface ExpectedAttempt {
@@ -14,9 +16,13 @@ export interface ExpectedAttempt {
   /** The chosen index by question id. */
   answers: Map<string, number>;
   currentIndex: number;
+  hasShuffledOptions: boolean;
 }
 
+export type ExpectedAnswer = Omit<AnswerEvent, 'response' | 'answeredAt'>;
+
 export interface ExpectedCard {
+  lessonId: string;
   /** The day of the last answer. */
   dayIndex: number;
   /** True when the last answer was a miss outside a practice round. */
@@ -33,6 +39,7 @@ export interface ExpectedProgram {
   /** Newest first. */
   versionCodes: string[];
   filePaths: string[];
+  thumbnail?: Picture | null;
 }
 
 /** The expected state of everything that Reset progress deletes. */
@@ -46,13 +53,17 @@ export function createExpectedProgress() {
     placements: [] as Placement[],
     /** By dayIndex. */
     dailyAnswers: new Map<number, DailyEntry>(),
-    /** By question id. */
+    /** Oldest first. */
+    answers: [] as ExpectedAnswer[],
+    /** By the id of the question or task. */
     practiceCards: new Map<string, ExpectedCard>(),
-    /** The lessons that have been completed at some time. */
-    scheduledLessonIds: new Set<string>(),
+    /** The dayIndex of the last review of each lesson that has been completed at some time. */
+    lessonReviewDays: new Map<string, number>(),
     tabProgramId: undefined as string | undefined,
     programs: new Map<string, ExpectedProgram>(),
     exerciseWork: new Map<string, { work: ExerciseWork; startedAt: Date }>(),
+    /** By exercise id, newest first. */
+    exerciseVersionCodes: new Map<string, string[]>(),
     solvedExerciseIds: new Set<string>(),
   };
 }
@@ -99,3 +110,4 @@ export interface FeatureModel {
 
 export const itemIndexes = fc.nat(99);
 export const optionIndexes = fc.nat(3);
+export const versionCodeLists = fc.subarray(['old = 1', 'old = 2'], { maxLength: 1 });

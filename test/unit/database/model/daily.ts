@@ -7,6 +7,7 @@ import { getDailyQuestion } from '@/src/domain/daily';
 import { getBestStreak, getCurrentStreak } from '@/src/domain/streak';
 import { toLocalDate } from '@/src/time/localDate';
 
+import { addExpectedAnswer } from './answers';
 import {
   defineCommand,
   formatDayIndex,
@@ -16,7 +17,6 @@ import {
   type FeatureModel,
   type Model,
 } from './command';
-import { addExpectedAnswer } from './practice';
 
 const ALL_DATES = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
@@ -43,7 +43,7 @@ async function answerDailyQuestion(model: Model, database, chosenIndex: number) 
   const currentStreak = await database.write(recordDailyAnswer, answer, answeredAt);
 
   if (!dailyAnswers.has(dayIndex)) {
-    const { id: questionId, correctIndex } = selectItem(catalog.dailyPool, dayIndex);
+    const { id: questionId, lessonId, correctIndex } = selectItem(catalog.dailyPool, dayIndex);
     const correct = chosenIndex === correctIndex;
     dailyAnswers.set(dayIndex, {
       date: formatDayIndex(dayIndex),
@@ -52,7 +52,7 @@ async function answerDailyQuestion(model: Model, database, chosenIndex: number) 
       correct,
       answeredAt,
     });
-    addExpectedAnswer(model, questionId, correct);
+    addExpectedAnswer(model, { itemId: questionId, lessonId, source: 'daily', isCorrect: correct });
   }
   expect(currentStreak).toBe(getExpectedStreak(model));
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { getLessonAnswers, recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
 import {
   listLessonProgress,
   recordLessonOpened,
@@ -8,6 +9,7 @@ import {
 } from '@/src/database/repositories/lessonProgress';
 import { getCourseProgress } from '@/src/domain/progress';
 
+import { addExpectedAnswer } from './answers';
 import {
   defineCommand,
   getNow,
@@ -17,6 +19,8 @@ import {
   type Model,
 } from './command';
 
+const ITEM_SOURCES = ['check', 'task'] as const;
+
 function listVisibleLessonIds({ catalog, expected }: Model) {
   return [...expected.lessons.keys()].filter((lessonId) => catalog.findLesson(lessonId));
 }
@@ -25,12 +29,29 @@ function hasOpenedLesson(model: Model) {
   return listVisibleLessonIds(model).length > 0;
 }
 
-function setExpectedLastOpened({ expected: { lessons } }: Model, lessonId: string) {
+export function setExpectedLastOpened({ expected: { lessons } }: Model, lessonId: string) {
   const lesson = lessons.get(lessonId) ?? { completed: false, scrollOffset: 0 };
   lessons.delete(lessonId);
   lessons.set(lessonId, lesson);
 }
 
+async function assertLessonAnswers({ expected }: Model, database, lessonId: string) {
+  const progress = await database.read(getLessonAnswers, lessonId);
+  for (const source of ITEM_SOURCES) {
+    const results = expected.answers
+      .filter((answer) => answer.lessonId === lessonId && answer.source === source)
+      .map(({ isCorrect }) => isCorrect);
+    const itemProgress = progress[`${lessonId}-${source}`];
+    expect(itemProgress?.isFirstAnswerCorrect).toBe(results.at(0));
+    expect(itemProgress?.latestAnswer.isCorrect).toBe(results.at(-1));
+  }
+}
+
+const answerInputs = fc.record({
+  index: itemIndexes,
+  source: fc.constantFrom(...ITEM_SOURCES),
+  isCorrect: fc.boolean(),
+});
 const scrollOffsets = fc.integer({ min: -50, max: 500 });
 
 export const lessonModel: FeatureModel = {
@@ -39,6 +60,14 @@ export const lessonModel: FeatureModel = {
       const { id } = selectItem(model.catalog.lessons, index);
       await database.write(recordLessonOpened, id, getNow(model));
       setExpectedLastOpened(model, id);
+    }),
+    defineCommand('answer lesson item', 3, answerInputs, async (model, database, input) => {
+      const { index, source, isCorrect } = input;
+      const lessonId = selectItem(model.catalog.lessons, index).id;
+      const answer = { itemId: `${lessonId}-${source}`, lessonId, source, isCorrect };
+      await database.write(recordItemAnswer, { ...answer, response: 0 }, getNow(model));
+      addExpectedAnswer(model, answer);
+      setExpectedLastOpened(model, lessonId);
     }),
     {
       check: hasOpenedLesson,
@@ -51,7 +80,10 @@ export const lessonModel: FeatureModel = {
           await database.write(setLessonCompletion, { lessonId, completed }, getNow(model));
           setExpectedLastOpened(model, lessonId);
           model.expected.lessons.get(lessonId).completed = completed;
-          if (completed) model.expected.scheduledLessonIds.add(lessonId);
+          const { lessonReviewDays } = model.expected;
+          if (completed && !lessonReviewDays.has(lessonId)) {
+            lessonReviewDays.set(lessonId, model.dayIndex);
+          }
         },
       ),
     },
@@ -83,5 +115,7 @@ export const lessonModel: FeatureModel = {
     expect(progress.completedLessonIds).toEqual(
       new Set(visibleIds.filter((id) => lessons.get(id).completed)),
     );
+
+    for (const lessonId of lessons.keys()) await assertLessonAnswers(model, database, lessonId);
   },
 };

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
 
+import { answerModel } from './answers';
 import { APP_COMMANDS, CATALOGS } from './app';
 import { attemptModel } from './attempts';
 import { createExpectedProgress, type FeatureModel, type Model } from './command';
@@ -12,10 +13,22 @@ import { placementModel } from './placements';
 import { practiceModel } from './practice';
 import { programModel } from './programs';
 import { settingsModel } from './settings';
+import { listWriteNames } from '../repositoryWrites';
 
 const MIN_RUNS_PER_COMMAND = 20;
 
+/** The app calls these only from other writes. */
+const NESTED_WRITE_NAMES = [
+  'addVersion',
+  'insertAnswerEvents',
+  'markExerciseSolved',
+  'recordAnswers',
+  'scheduleLessonReview',
+  'updatePracticeCards',
+];
+
 const FEATURES = [
+  answerModel,
   attemptModel,
   dailyModel,
   programModel,
@@ -68,6 +81,7 @@ function createArbitraries(
 describe('the repositories', () => {
   it('agree with an in-memory model through random command sequences', async () => {
     const runCounts: Record<string, number> = {};
+    const calledWriteNames = new Set(NESTED_WRITE_NAMES);
     const arbitraries = [...FEATURES, appModel].flatMap((feature) =>
       createArbitraries(feature, runCounts),
     );
@@ -77,15 +91,18 @@ describe('the repositories', () => {
       fc.asyncProperty(sequences, async (commands) => {
         const model = createModel();
         const database = await openTestDatabase();
+        const writeSpy = jest.spyOn(database, 'write');
         await fc.asyncModelRun(() => ({ model, real: database }), commands);
         await appModel.assertState(model, database);
         await database.close();
+        for (const [write] of writeSpy.mock.calls) calledWriteNames.add(write.name);
       }),
-      { seed: 1, numRuns: 30 },
+      { seed: 1, numRuns: 36 },
     );
 
     expect(Object.entries(runCounts).filter(([, count]) => count < MIN_RUNS_PER_COMMAND)).toEqual(
       [],
     );
+    expect(listWriteNames().filter((name) => !calledWriteNames.has(name))).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { getLevelEvidence } from '@/src/database/repositories/levelEvidence';
 import { listPlacements, recordPlacementAnswer } from '@/src/database/repositories/placements';
 
+import { addExpectedAnswer } from './answers';
 import { defineCommand, getNow, optionIndexes, type FeatureModel } from './command';
 
 const answerInputs = fc.record({
@@ -28,6 +29,9 @@ export const placementModel: FeatureModel = {
           getNow(model),
         );
         placements.push(placement);
+        const { id: itemId, lessonId, correctIndex } = question;
+        const isCorrect = chosenIndex === correctIndex;
+        addExpectedAnswer(model, { itemId, lessonId, source: 'placement', isCorrect });
       },
     ),
   ],

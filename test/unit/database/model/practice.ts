@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { recordAnswers } from '@/src/database/repositories/answerEvents';
+import { recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { listPracticeCards } from '@/src/database/repositories/practiceCards';
-import { createAnswerEvent } from '@/src/domain/answerEvents';
 import { getReviewQueue } from '@/src/domain/reviewQueue';
 
+import { addExpectedAnswer } from './answers';
 import {
   defineCommand,
   formatDayIndex,
@@ -14,21 +14,6 @@ import {
   type FeatureModel,
   type Model,
 } from './command';
-
-export function addExpectedAnswer(
-  { expected, dayIndex }: Model,
-  questionId: string,
-  isCorrect: boolean,
-  isInRound = false,
-) {
-  const card = expected.practiceCards.get(questionId);
-  if (isCorrect && !card) return;
-  expected.practiceCards.set(questionId, {
-    dayIndex,
-    isDueAtOnce: !isCorrect && !isInRound,
-    isCorrect,
-  });
-}
 
 /** After a correct answer the interval comes from FSRS, which practiceCards.test.ts covers. */
 function dependsOnInterval({ expected, dayIndex: today }: Model, questionId: string) {
@@ -49,36 +34,53 @@ function isQueued({ dayIndex }: Model, card) {
   return getReviewQueue([card], context).dueCount === 1;
 }
 
-async function recordAnswer(model: Model, database, { itemId, source, isCorrect }) {
-  const answer = { itemId, lessonId: 'lesson', source, response: 0, isCorrect };
-  await database.write(recordAnswers, [createAnswerEvent(answer, getNow(model))]);
-  addExpectedAnswer(model, itemId, isCorrect, source === 'review');
+async function recordAnswer(model: Model, database, answer) {
+  await database.write(recordPracticeAnswer, { ...answer, response: 0 }, getNow(model));
+  addExpectedAnswer(model, answer);
 }
 
 const answerInputs = fc.record({ index: itemIndexes, isCorrect: fc.boolean() });
 
 export const practiceModel: FeatureModel = {
   commands: [
-    defineCommand('record mistake', 1, itemIndexes, (model, database, index) => {
-      const itemId = selectItem(model.catalog.questions, index).id;
-      return recordAnswer(model, database, { itemId, source: 'check', isCorrect: false });
-    }),
+    defineCommand(
+      'answer topic question',
+      1,
+      answerInputs,
+      (model, database, { index, isCorrect }) => {
+        const { id: itemId, lessonId } = selectItem(model.catalog.questions, index);
+        return recordAnswer(model, database, { itemId, lessonId, source: 'practice', isCorrect });
+      },
+    ),
     {
       check: ({ expected }) => expected.practiceCards.size > 0,
-      ...defineCommand('answer practice question', 3, answerInputs, (model, database, input) => {
-        const itemId = selectItem([...model.expected.practiceCards.keys()], input.index);
-        return recordAnswer(model, database, { ...input, itemId, source: 'review' });
-      }),
+      ...defineCommand(
+        'review mistake',
+        3,
+        answerInputs,
+        (model, database, { index, isCorrect }) => {
+          const { practiceCards } = model.expected;
+          const itemId = selectItem([...practiceCards.keys()], index);
+          const { lessonId } = practiceCards.get(itemId);
+          return recordAnswer(model, database, { itemId, lessonId, source: 'review', isCorrect });
+        },
+      ),
     },
   ],
 
   async assertState(model, database) {
-    const { practiceCards, scheduledLessonIds } = model.expected;
+    const { practiceCards, lessonReviewDays } = model.expected;
     const questionIds = [...practiceCards.keys()];
     const cards = await database.read(listPracticeCards);
     expect(new Set(cards.map(({ id }) => id))).toEqual(
-      new Set([...questionIds, ...[...scheduledLessonIds].map((id) => `lesson/${id}`)]),
+      new Set([...questionIds, ...[...lessonReviewDays.keys()].map((id) => `lesson/${id}`)]),
     );
+
+    for (const [lessonId, dayIndex] of lessonReviewDays) {
+      const { reviewedDate, dueDate } = cards.find(({ id }) => id === `lesson/${lessonId}`);
+      expect(reviewedDate).toBe(formatDayIndex(dayIndex));
+      expect(dueDate > reviewedDate).toBe(true);
+    }
 
     const modelledIds = questionIds.filter((id) => !dependsOnInterval(model, id));
     const dueCards = cards.filter((card) => modelledIds.includes(card.id) && isQueued(model, card));

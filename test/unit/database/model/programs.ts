@@ -1,34 +1,18 @@
 import * as fc from 'fast-check';
 
-import {
-  deleteProgramFile,
-  listProgramFiles,
-  replaceProgramFiles,
-} from '@/src/database/repositories/programFiles';
-import {
-  deleteProgram,
-  duplicateProgram,
-  listPrograms,
-  renameProgram,
-  restoreProgram,
-} from '@/src/database/repositories/programList';
+import { listProgramFiles, replaceProgramFiles } from '@/src/database/repositories/programFiles';
+import { listPrograms } from '@/src/database/repositories/programList';
 import { findTabProgram, saveProgram, saveTabProgram } from '@/src/database/repositories/programs';
+import { findThumbnail } from '@/src/database/repositories/programThumbnails';
 import { listVersions } from '@/src/database/repositories/programVersions';
 import { ensureProjectProgram } from '@/src/database/repositories/projectPrograms';
 
-import {
-  defineCommand,
-  getNow,
-  itemIndexes,
-  selectItem,
-  type FeatureModel,
-  type Model,
-} from './command';
+import { defineCommand, getNow, versionCodeLists, type FeatureModel, type Model } from './command';
+import { getTabProgramId, LIST_COMMANDS, names } from './programList';
 
 const FILE_PATHS = ['a.txt', 'data/b.db'];
 
 const programIds = fc.constantFrom('first', 'second', 'project-quiz');
-const names = fc.constantFrom('Dice game', 'Quiz');
 const saveInputs = fc.record({
   program: fc.record({
     id: programIds,
@@ -36,59 +20,9 @@ const saveInputs = fc.record({
     code: fc.oneof(fc.constantFrom('', ' \n', 'print("🐍")\r\n'), fc.string()),
     stdin: fc.string(),
   }),
-  versionCodes: fc.subarray(['old = 1', 'old = 2'], { maxLength: 1 }),
+  versionCodes: versionCodeLists,
   isTab: fc.boolean(),
 });
-
-function getTabProgramId({ tabProgramId, programs }: Model['expected']) {
-  const [lastEdited] = [...programs.values()].sort(
-    (left, right) => right.updatedAt.getTime() - left.updatedAt.getTime(),
-  );
-  return tabProgramId ?? lastEdited?.id;
-}
-
-function selectProgram({ expected }: Model, index: number) {
-  return selectItem([...expected.programs.values()], index);
-}
-
-/** These need a stored program. */
-const LIST_COMMANDS = [
-  defineCommand(
-    'rename program',
-    2,
-    fc.tuple(itemIndexes, names),
-    async (model, database, [index, name]) => {
-      const program = selectProgram(model, index);
-      await database.write(renameProgram, { programId: program.id, name });
-      program.name = name;
-    },
-  ),
-  defineCommand('duplicate program', 2, itemIndexes, async (model, database, index) => {
-    const original = selectProgram(model, index);
-    const [id, name, updatedAt] = [`copy-${model.commandIndex}`, 'Copy', getNow(model)];
-    await database.write(duplicateProgram, { programId: original.id, copyId: id, name }, updatedAt);
-    model.expected.programs.set(id, { ...original, id, name, updatedAt, versionCodes: [] });
-  }),
-  defineCommand(
-    'delete program',
-    2,
-    fc.tuple(itemIndexes, fc.boolean()),
-    async (model, database, [index, shouldUndo]) => {
-      const programId = selectProgram(model, index).id;
-      const deletion = await database.write(deleteProgram, { programId, replacementId: 'new' });
-      if (getTabProgramId(model.expected) === programId) {
-        model.expected.tabProgramId = shouldUndo ? programId : 'new';
-      }
-      if (shouldUndo) return database.write(restoreProgram, deletion);
-      model.expected.programs.delete(programId);
-    },
-  ),
-  defineCommand('delete file', 2, itemIndexes, async (model, database, index) => {
-    const program = selectProgram(model, index);
-    await database.write(deleteProgramFile, { programId: program.id, path: 'a.txt' });
-    program.filePaths = program.filePaths.filter((path) => path !== 'a.txt');
-  }),
-];
 
 export const programModel: FeatureModel = {
   commands: [
@@ -112,6 +46,7 @@ export const programModel: FeatureModel = {
             name: stored?.name ?? program.name,
             versionCodes: [...new Set([...versionCodes, ...(stored?.versionCodes ?? [])])],
             filePaths: stored?.filePaths ?? [],
+            thumbnail: stored?.thumbnail,
           });
         }
         if (isTab) model.expected.tabProgramId = program.id;
@@ -153,23 +88,25 @@ export const programModel: FeatureModel = {
   async assertState({ expected }, database) {
     const listed = [...expected.programs.values()]
       .sort((left, right) => right.updatedAt.getTime() - left.updatedAt.getTime())
-      .map(({ id, name, code, updatedAt, filePaths }) => ({
+      .map(({ id, name, code, updatedAt, filePaths, thumbnail }) => ({
         id,
         name,
         updatedAt,
         codePrefix: code,
         fileCount: filePaths.length,
+        hasDrawing: Boolean(thumbnail),
       }));
     expect(await database.read(listPrograms, { searchText: '', limit: 99 })).toMatchObject(listed);
     expect(await database.read(listPrograms, { searchText: 'dice game', limit: 99 })).toMatchObject(
       listed.filter(({ name }) => name === 'Dice game'),
     );
 
-    for (const { id, versionCodes, filePaths } of expected.programs.values()) {
+    for (const { id, versionCodes, filePaths, thumbnail = null } of expected.programs.values()) {
       const versions = await database.read(listVersions, `program/${id}`);
       const files = await database.read(listProgramFiles, id);
       expect(versions.map(({ code }) => code)).toEqual(versionCodes);
       expect(files.map(({ path }) => path)).toEqual(filePaths);
+      expect(await database.read(findThumbnail, id)).toEqual(thumbnail);
     }
 
     const expectedId = getTabProgramId(expected);

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { getSettings, updateSettings } from '@/src/database/repositories/settings';
+import {
+  adjustCodeFontSize,
+  getSettings,
+  updateSettings,
+} from '@/src/database/repositories/settings';
 
 import { defineCommand, type FeatureModel } from './command';
 
@@ -16,6 +20,11 @@ export const settingsModel: FeatureModel = {
     defineCommand('change setting', 3, changeInputs, async (model, database, changes) => {
       await database.write(updateSettings, changes);
       Object.assign(model.expectedSettings, changes);
+    }),
+    defineCommand('adjust font size', 1, fc.constantFrom(-1, 1), async (model, database, delta) => {
+      await database.write(adjustCodeFontSize, delta);
+      const fontSize = (model.expectedSettings.codeFontSize ?? 14) + delta;
+      if (fontSize >= 12 && fontSize <= 20) model.expectedSettings.codeFontSize = fontSize;
     }),
   ],
 
