@@ -30,13 +30,16 @@ export async function backfillAnswerEvents(
       exercises(item_id, lesson_id) AS MATERIALIZED (
         SELECT value ->> 0, value ->> 1 FROM json_each(${JSON.stringify(exercises)})
       ),
+      attempts AS MATERIALIZED (
+        SELECT id AS attempt_id, question_ids, answers, submitted_at AS answered_at,
+          date(submitted_at / 1000, 'unixepoch', 'localtime') AS local_date
+        FROM test_attempts WHERE status = 'submitted'
+      ),
       events AS (
         SELECT item_id, lesson_id, 'test' AS source, answers ->> key AS response,
-          answers ->> key = correct_index AS is_correct, submitted_at AS answered_at,
-          date(submitted_at / 1000, 'unixepoch', 'localtime') AS local_date,
-          test_attempts.id AS attempt_id, key AS question_index
-        FROM test_attempts CROSS JOIN json_each(question_ids) CROSS JOIN questions ON item_id = value
-        WHERE status = 'submitted'
+          answers ->> key = correct_index AS is_correct, answered_at, local_date, attempt_id,
+          key AS question_index
+        FROM attempts CROSS JOIN json_each(question_ids) CROSS JOIN questions ON item_id = value
         UNION ALL
         SELECT item_id, lesson_id, 'daily', chosen_index, correct, answered_at, date, NULL, 0
         FROM daily_entries JOIN questions ON item_id = question_id
