@@ -3,6 +3,15 @@
   definition: A list of instructions for a computer. The text of those instructions is the program's source code.
   lessonId: first-program
   aliases: [source code, code, script]
+- id: python
+  term: Python
+  definition: A programming language that is designed to be easy to read. People use it for websites, games, science and everyday chores.
+  lessonId: first-program
+  aliases: [programming language, coding]
+  code: |
+    print("Hello, world!")
+  expectedOutput: |
+    Hello, world!
 - id: interpreter
   term: Interpreter
   definition: The program that reads your Python code and does what it says, one statement after another.

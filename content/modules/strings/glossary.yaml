@@ -99,7 +99,7 @@
   term: Format spec
   definition: The code after a colon in an f-string's braces. It sets how the value looks, such as its alignment, width and decimal places.
   lessonId: f-strings
-  aliases: [":.2f", format specifier, decimal places, padding, toFixed, sprintf]
+  aliases: [":.2f", format specifier, decimal places, padding, thousands separator, toFixed, sprintf]
   code: |
     price = 4.5
     print(f"£{price:.2f}")

@@ -93,7 +93,7 @@
   term: TypeError
   definition: The error caused by a value of the wrong type for the job, such as a number joined to a string with `+`.
   lessonId: basic-types
-  aliases: [wrong type, can only concatenate, unsupported operand]
+  aliases: [wrong type, can only concatenate, unsupported operand, object is not subscriptable, object is not callable]
 - id: value-error
   term: ValueError
   definition: The error caused by a value that has an acceptable type but still cannot be used, as in `int("twelve")`.
