@@ -9,8 +9,16 @@ import { TARGET_INPUT_PATHS } from './content/python/targetDrawings';
 import { buildEditorPage } from './editor/buildEditorPage';
 import { buildLicenses } from './licenses/buildLicenses';
 import { buildRunnerPage } from './runner/buildRunnerPage';
+import { buildSearchIndex } from './search/buildSearchIndex';
 
 const OUTPUT_DIRECTORY = path.resolve('assets/generated');
+const CONTENT_INPUT_PATHS = [
+  'content',
+  'scripts/content',
+  'src/content',
+  'src/theme',
+  ...TARGET_INPUT_PATHS,
+];
 
 const STEPS: BuildStep[] = [
   {
@@ -47,14 +55,22 @@ const STEPS: BuildStep[] = [
   },
   {
     name: 'content',
-    inputPaths: ['content', 'scripts/content', 'src/content', 'src/theme', ...TARGET_INPUT_PATHS],
+    inputPaths: CONTENT_INPUT_PATHS,
     buildOutput: buildContent,
   },
 ];
 
+/** Reads the output of the content step. */
+const SEARCH_STEP: BuildStep = {
+  name: 'search-index',
+  inputPaths: [...CONTENT_INPUT_PATHS, 'scripts/search', 'src/search', 'src/i18n'],
+  buildOutput: buildSearchIndex,
+};
+
 async function buildAssets(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await Promise.all(STEPS.map((step) => runStepIfStale(step, OUTPUT_DIRECTORY)));
+  await runStepIfStale(SEARCH_STEP, OUTPUT_DIRECTORY);
 }
 
 void buildAssets();

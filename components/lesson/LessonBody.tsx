@@ -19,6 +19,7 @@ interface LessonBodyProps {
   /** Must not change while the component is mounted. */
   lesson: Lesson | Guide;
   initialPosition: ReadingPosition;
+  markedBlockIndex: number | undefined;
   scroll: LessonScroll;
   cover: ReactNode;
   /** Follows the last block. */
@@ -29,6 +30,7 @@ interface LessonBodyProps {
 export function LessonBody({
   lesson,
   initialPosition,
+  markedBlockIndex,
   scroll: {
     scrollViewRef,
     contentRef,
@@ -73,6 +75,7 @@ export function LessonBody({
               <LessonSectionView
                 section={section}
                 lessonTitle={lesson.title}
+                markedBlockIndex={markedBlockIndex}
                 registerBlock={registerBlock}
               />
             </HighlightingContext>

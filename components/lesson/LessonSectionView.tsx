@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
+import { TargetOutline, type OutlineShape } from '@/components/ui/TargetOutline';
 import type { LessonSection } from '@/src/content/lessonSections';
+import type { ContentBlock } from '@/src/content/types';
 
 import { LessonBlock } from './LessonBlock';
 
@@ -16,9 +18,16 @@ const CALLOUT_STYLES = {
   recap: { icon: ListChecks, tone: 'primary' },
 } as const;
 
+function getOutlineShape(block: ContentBlock): OutlineShape {
+  if (block.type === 'image') return 'card';
+  // A listing in a callout extends beyond its parent, as far as the outline of a text does.
+  return block.type === 'code' && !block.calloutType ? 'panel' : 'text';
+}
+
 interface LessonSectionViewProps {
   section: LessonSection;
   lessonTitle: string;
+  markedBlockIndex: number | undefined;
   /** Receives the view at which each block starts. */
   registerBlock: (blockIndex: number, view: View | null) => void;
 }
@@ -27,12 +36,20 @@ interface LessonSectionViewProps {
 export const LessonSectionView = memo(function LessonSectionView({
   section: { startIndex, calloutType, blocks },
   lessonTitle,
+  markedBlockIndex,
   registerBlock,
 }: LessonSectionViewProps): ReactNode {
   const { t } = useTranslation();
-  const [firstBlock, ...otherBlocks] = blocks.map((block, index) => (
-    <LessonBlock key={index} block={block} lessonTitle={lessonTitle} />
-  ));
+  const [firstBlock, ...otherBlocks] = blocks.map((block, index) => {
+    const content = <LessonBlock key={index} block={block} lessonTitle={lessonTitle} />;
+    if (startIndex + index !== markedBlockIndex) return content;
+    return (
+      <View key={index}>
+        {content}
+        <TargetOutline shape={getOutlineShape(block)} />
+      </View>
+    );
+  });
   return (
     // The first block of a callout starts above the callout's title.
     <View ref={(view) => registerBlock(startIndex, view)}>

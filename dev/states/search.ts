@@ -20,7 +20,20 @@ export const SEARCH_STATES: AppStates = {
     isAudited: true,
   },
   'search-results': createQueryState('how do I reverse a string'),
-  'search-alias': { ...createQueryState('array'), isAudited: true },
+  'search-rows': { ...createQueryState('get'), isAudited: true },
+  'search-sheets': createQueryState('list methods'),
+  'search-guide-and-challenge': createQueryState('binary search'),
+  'search-alias': createQueryState('array'),
   'search-error-message': createQueryState("NameError: name 'total' is not defined"),
   'search-no-results': createQueryState('xylophone'),
+  'search-marked-passage': {
+    route: { name: 'Lesson', params: { lessonId: 'slicing', blockIndex: 3, isLookup: true } },
+  },
+  'search-marked-step': {
+    route: {
+      name: 'ProjectDetail',
+      params: { projectId: 'word-counter', section: 'guidance', blockIndex: 1 },
+    },
+  },
+  'search-marked-module': { route: { name: 'Modules', params: { moduleId: 'advanced-python' } } },
 };

@@ -50,6 +50,13 @@ export function getNodeText(node: MarkdownNode): string {
   return node.type === 'softbreak' ? ' ' : node.text + node.children.map(getNodeText).join('');
 }
 
+/** Returns the text of each node of `type`, at any depth. */
+export function listNodeTexts(nodes: MarkdownNode[], type: string): string[] {
+  return nodes.flatMap((node) =>
+    node.type === type ? getNodeText(node) : listNodeTexts(node.children, type),
+  );
+}
+
 /** Returns inline Markdown `source` without its markup, as an accessibility label needs it. */
 export function stripInlineMarkdown(source: string): string {
   return parseInlineMarkdown(source).map(getNodeText).join('');

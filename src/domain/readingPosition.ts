@@ -25,6 +25,9 @@ export function getReadingPosition(
   return position;
 }
 
+/** The space above a block that a link points to, which keeps its outline clear of the header. */
+export const LINKED_BLOCK_MARGIN = 8;
+
 interface LessonOpening {
   blockCount: number;
   /** The block that a link points to. */
@@ -34,7 +37,7 @@ interface LessonOpening {
 }
 
 function selectPosition({ blockIndex, isLookup, progress }: LessonOpening): ReadingPosition {
-  if (blockIndex !== undefined) return { blockIndex, scrollOffset: 0 };
+  if (blockIndex !== undefined) return { blockIndex, scrollOffset: -LINKED_BLOCK_MARGIN };
   if (isLookup || !progress || progress.completed) return TOP_POSITION;
   return { blockIndex: progress.blockIndex, scrollOffset: progress.scrollOffset };
 }

@@ -36,7 +36,7 @@ export type SummaryMode = 'offer' | 'completion' | 'review';
 
 export interface LessonParams {
   lessonId: string;
-  /** Opens at this block instead of at the saved position. */
+  /** Opens at this block instead of at the saved position, and marks it. */
   blockIndex?: number;
   /** Changes neither Continue nor the saved position, until the learner answers or completes. */
   isLookup?: boolean;
@@ -54,17 +54,20 @@ export interface CheatSheetParams {
   moduleId: string;
   /** Opens at this row, and marks it. */
   rowId?: string;
+  /** Opens at the "Watch out" of this section, and marks it. */
+  trapSectionId?: string;
 }
 
 export interface GuideParams {
   guideId: string;
-  /** Opens at this block, as a look-up, instead of at the saved position. */
+  /** Opens at this block, as a look-up, instead of at the saved position, and marks it. */
   blockIndex?: number;
 }
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Modules: undefined;
+  /** Opens at `moduleId` and marks it. The default is the learner's current module. */
+  Modules: { moduleId: string } | undefined;
   Lesson: LessonParams;
   /** Starts a new program, or opens the saved program `programId`. */
   Playground: PlaygroundParams | { programId: string };

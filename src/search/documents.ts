@@ -1,94 +1,110 @@
+import type { Catalog } from '@/src/content/catalog';
 import { splitExplanation } from '@/src/content/splitExplanation';
-import type {
-  ContentBundle,
-  GlossaryEntry,
-  Lesson,
-  PlaygroundExample,
-  Project,
-} from '@/src/content/types';
+import type { ContentBlock, GlossaryEntry, Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
+import type { ProjectSection } from '@/src/navigation/projectSections';
 
-import { splitCode, splitMarkdown, type Passage } from './passages';
+import type { Alias, SearchDocument } from './documentTypes';
+import type { SourceBlock } from './passages';
+import { createRowDocument, createSheetDocument } from './sheetDocuments';
+import type { SearchSource } from './sources';
 
-export type SearchSource =
-  | { kind: 'glossary'; item: GlossaryEntry }
-  | { kind: 'lesson'; item: Lesson }
-  | { kind: 'project'; item: Project }
-  | { kind: 'example'; item: PlaygroundExample };
-
-export interface Alias {
-  text: string;
-  /** The glossary term of the alias, such as "None" for "null". */
-  canonicalName?: string;
-}
-
-export interface SearchDocument {
-  source: SearchSource;
-  title: string;
-  /** Other names of the subject. A lesson has those of the glossary entries that it teaches. */
-  aliases: Alias[];
-  passages: Passage[];
-}
-
-export function listSources(bundle: ContentBundle): SearchSource[] {
-  return [
-    ...bundle.glossary.map((item) => ({ kind: 'glossary', item }) as const),
-    ...bundle.lessons.map((item) => ({ kind: 'lesson', item }) as const),
-    ...bundle.projects.map((item) => ({ kind: 'project', item }) as const),
-    ...bundle.playgroundExamples.map((item) => ({ kind: 'example', item }) as const),
-  ];
-}
-
-function splitLesson({ blocks }: Lesson): Passage[] {
-  return blocks.flatMap((block, blockIndex) => {
-    if (block.type === 'text') return splitMarkdown(block.text, { blockIndex });
-    if (block.type === 'image') return splitMarkdown(block.caption, { blockIndex });
+function listLessonBlocks(blocks: ContentBlock[]): SourceBlock[] {
+  return blocks.flatMap<SourceBlock>((block, blockIndex) => {
+    const anchor = { blockIndex };
+    if (block.type === 'text') return { format: 'markdown', text: block.text, anchor };
+    if (block.type === 'image') return { format: 'markdown', text: block.caption, anchor };
     if (block.type === 'check' || block.type === 'task') return [];
     const errorLine = block.expectedTraceback?.trimEnd().split('\n').at(-1) ?? '';
-    return splitCode(`${block.code}\n${errorLine}`, { blockIndex });
+    return { format: 'code', text: `${block.code}\n${errorLine}`, anchor };
   });
 }
 
 /** Omits the solution, which an excerpt must not reveal. */
-function splitProject(project: Project): Passage[] {
-  return [
-    ...splitMarkdown(`${project.summary}\n\n${project.overview}`),
-    ...project.stepDetails.flatMap(({ title }, blockIndex) =>
-      splitMarkdown(`${title}. ${project.steps[blockIndex]}`, { section: 'guidance', blockIndex }),
-    ),
-    ...splitExplanation(project.explanation).flatMap((topic, blockIndex) =>
-      splitMarkdown(topic, { section: 'explanation', blockIndex }),
-    ),
-    ...project.extensions.flatMap(({ title, text }, blockIndex) =>
-      splitMarkdown(`${title}. ${text}`, { section: 'extensions', blockIndex }),
-    ),
+function listProjectBlocks(project: Project): SourceBlock[] {
+  const sectionTexts: [ProjectSection, string[]][] = [
+    ['overview', [project.overview]],
+    [
+      'guidance',
+      project.stepDetails.map(({ title }, index) => `${title}. ${project.steps[index]}`),
+    ],
+    ['explanation', splitExplanation(project.explanation)],
+    ['extensions', project.extensions.map(({ title, text }) => `${title}. ${text}`)],
   ];
+  return sectionTexts.flatMap(([section, texts]) =>
+    texts.map<SourceBlock>((text, blockIndex) => ({
+      format: 'markdown',
+      text,
+      anchor: { section, blockIndex },
+    })),
+  );
 }
 
-export function createDocument(source: SearchSource, glossary: GlossaryEntry[]): SearchDocument {
+function listLessonAliases(lessonId: string, glossary: GlossaryEntry[]): Alias[] {
+  return glossary
+    .filter((entry) => entry.lessonId === lessonId)
+    .flatMap(({ term, aliases }) =>
+      [term, ...aliases].map((text) => ({ text, canonicalName: term })),
+    );
+}
+
+export function createDocument(source: SearchSource, catalog: Catalog): SearchDocument {
   const { kind, item } = source;
   switch (kind) {
-    case 'glossary': {
-      const passages = splitMarkdown(item.definition);
+    case 'glossary':
       return {
-        source,
+        label: t('search.kind.glossary'),
         title: item.term,
         aliases: item.aliases.map((text) => ({ text })),
-        passages,
+        summary: item.definition,
+        blocks: [],
       };
-    }
-    case 'lesson': {
-      const aliases = glossary
-        .filter((entry) => entry.lessonId === item.id)
-        .flatMap((entry) =>
-          [entry.term, ...entry.aliases].map((text) => ({ text, canonicalName: entry.term })),
-        );
-      return { source, title: item.title, aliases, passages: splitLesson(item) };
-    }
+    case 'lesson':
+      return {
+        label: t('search.kind.lesson', { module: catalog.getModule(item.moduleId).title }),
+        title: item.title,
+        aliases: listLessonAliases(item.id, catalog.glossary),
+        blocks: listLessonBlocks(item.blocks),
+      };
+    case 'module':
+      return {
+        label: t('search.kind.module', { order: item.order }),
+        title: item.title,
+        summary: item.summary,
+        blocks: [],
+      };
+    case 'sheet':
+      return createSheetDocument(item, catalog.getModule(item.moduleId));
+    case 'row':
+      return createRowDocument(source, catalog.getModule(source.moduleId));
+    case 'guide':
+      return {
+        label: t('search.kind.guide'),
+        title: item.title,
+        summary: item.summary,
+        blocks: listLessonBlocks(item.blocks),
+      };
+    case 'challenge':
+      // Only the task: an excerpt must not reveal the solution, a hint or a hidden case.
+      return {
+        label: t('search.kind.challenge', { module: catalog.getModule(item.moduleId).title }),
+        title: item.title,
+        blocks: [{ format: 'markdown', text: item.task }],
+      };
     case 'project':
-      return { source, title: item.title, aliases: [], passages: splitProject(item) };
-    case 'example': {
-      const passages = [...splitMarkdown(item.summary), ...splitCode(item.code)];
-      return { source, title: item.title, aliases: [{ text: item.topic }], passages };
-    }
+      return {
+        label: t('search.kind.project'),
+        title: item.title,
+        summary: item.summary,
+        blocks: listProjectBlocks(item),
+      };
+    case 'example':
+      return {
+        label: t('search.kind.example'),
+        title: item.title,
+        aliases: [{ text: item.topic }],
+        summary: item.summary,
+        blocks: [{ format: 'code', text: item.code }],
+      };
   }
 }

@@ -1,6 +1,6 @@
 import { sliceSpans } from '@/src/content/sliceSpans';
 
-import type { Passage, TextSegment } from './passages';
+import type { TextSegment } from './passages';
 import { listTokens } from './terms';
 
 export interface ExcerptSpan extends TextSegment {
@@ -11,21 +11,6 @@ export interface ExcerptSpan extends TextSegment {
 const MAX_CONTEXT_LENGTH = 50;
 const EXCERPT_LENGTH = 110;
 const ELLIPSIS: ExcerptSpan = { text: '…', isCode: false, isMatch: false };
-
-/** Below the weight of any term, so these only break ties. */
-const KIND_SCORES: Record<Passage['kind'], number> = { prose: 0.2, heading: 0.1, code: 0 };
-
-/** Returns the first of the passages that contain the most of `terms`. */
-export function findBestPassage(
-  passages: Passage[],
-  terms: ReadonlySet<string>,
-): Passage | undefined {
-  const scores = passages.map(
-    (passage) =>
-      new Set(passage.terms.filter((term) => terms.has(term))).size + KIND_SCORES[passage.kind],
-  );
-  return passages[scores.indexOf(Math.max(...scores))];
-}
 
 export function markMatches(segments: TextSegment[], terms: ReadonlySet<string>): ExcerptSpan[] {
   return segments.flatMap(({ text, isCode }) => {

@@ -1,13 +1,7 @@
-import { getNodeText, parseMarkdown, type MarkdownNode } from '@/src/content/parseMarkdown';
+import { listNodeTexts, parseMarkdown } from '@/src/content/parseMarkdown';
 import type { ContentBlock } from '@/src/content/types';
 
 import { createPhrase, listTerms } from './terms';
-
-function listNodeTexts(nodes: MarkdownNode[], type: string): string[] {
-  return nodes.flatMap((node) =>
-    node.type === type ? getNodeText(node) : listNodeTexts(node.children, type),
-  );
-}
 
 /** The whole term in bold is a definition. Otherwise each word scores 2 in bold or code, 1 in prose. */
 function scoreBlock(block: ContentBlock, term: string): number {
@@ -27,8 +21,9 @@ function scoreBlock(block: ContentBlock, term: string): number {
   return score;
 }
 
-/** Returns the index of the block that introduces the glossary `term`, or 0 if none mentions it. */
-export function findTermBlockIndex(blocks: ContentBlock[], term: string): number {
+/** Returns the index of the block that introduces the glossary `term`, if any mentions it. */
+export function findTermBlockIndex(blocks: ContentBlock[], term: string): number | undefined {
   const scores = blocks.map((block) => scoreBlock(block, term));
-  return scores.indexOf(Math.max(...scores));
+  const maxScore = Math.max(...scores);
+  return maxScore > 0 ? scores.indexOf(maxScore) : undefined;
 }

@@ -1,123 +1,130 @@
-import type { Query, SearchOptions } from 'minisearch';
+import { extractSubject, isGeneric, type ResolvedTerm } from './querySubject';
+import { countPostings, hasKey, listKeys, type SearchIndex } from './searchIndex';
+import { listCompletions, resolveToken } from './spelling';
+import { listSynonyms } from './synonyms';
+import {
+  AMBIGUOUS_KEYWORDS,
+  createPhrase,
+  listTokens,
+  stemWord,
+  type TermWeights,
+  type Token,
+} from './terms';
 
-import { PHRASE_FIELD_BOOSTS, WORD_FIELD_BOOSTS, type SearchIndex } from './searchIndex';
-import { AMBIGUOUS_KEYWORDS, createPhrase, listTokens, stemWord, type Token } from './terms';
-
-/** These bound the cost of a pasted page of text. */
+/** Bounds the cost of a pasted page of text. */
 const MAX_TERM_COUNT = 32;
-const MAX_CORRECTED_LENGTH = 24;
-
-const MIN_CORRECTED_LENGTH = 4;
-const MIN_TWO_EDIT_LENGTH = 8;
 
 /** In a query of more terms than this, "for", "in" and "is" are read as English. */
 const MAX_KEYWORD_QUERY_TERM_COUNT = 2;
 
-const QUESTION_PATTERN = /\b(?:(?:what|why|how) is|difference between|check if|in python)\b/gi;
+const GENERIC_TERM_WEIGHT = 0.25;
 
-const WORD_OPTIONS: SearchOptions = {
-  fields: Object.keys(WORD_FIELD_BOOSTS),
-  boost: WORD_FIELD_BOOSTS,
-};
+/** Keeps a rare word from outweighing the rest of a question. */
+const POSTING_COUNT_SMOOTHING = 20;
 
-const PHRASE_OPTIONS: SearchOptions = {
-  fields: Object.keys(PHRASE_FIELD_BOOSTS),
-  boost: PHRASE_FIELD_BOOSTS,
-  // b = 0: an alias counts the same however many others its document has.
-  bm25: { k: 1.2, b: 0, d: 0.5 },
-};
+const SYNONYM_WEIGHT = 0.85;
+const COMPLETION_WEIGHT = 0.5;
+const PHRASE_COMPLETION_WEIGHT = 0.15;
 
-function listTranspositions(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) =>
-      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
-  );
+export interface QueryWord {
+  /** The word's term and its synonyms. */
+  readings: TermWeights;
+  /** `readings`, and the terms that the word may be the start or a part of. */
+  alternatives: TermWeights;
+  /** The fraction of the query's meaning in this word. A rare word has more. */
+  share: number;
 }
 
-/** Returns the queries for `token`, from the exact match to the fuzziest. */
-function listCandidateQueries(
-  { miniSearch }: SearchIndex,
-  { word, term }: Token,
-  isLastToken: boolean,
-): Query[] {
-  const exactQuery = { ...WORD_OPTIONS, queries: [term] };
-  if (!/^[a-z_]./.test(term) || AMBIGUOUS_KEYWORDS.has(term)) return [exactQuery];
-  // The stem of an incomplete word may not be a prefix: "poly" becomes "poli".
-  const prefixes = word.toLowerCase().startsWith(term) ? [term] : [term, word.toLowerCase()];
-  const prefixQuery = {
-    ...WORD_OPTIONS,
-    queries: prefixes,
-    prefix: true,
-    weights: { prefix: 0.25, fuzzy: 0 },
-  };
-  if (miniSearch.search(exactQuery).length > 0) return [isLastToken ? prefixQuery : exactQuery];
-  if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
-    return [prefixQuery];
+export interface ParsedQuery {
+  words: QueryWord[];
+  /** Readings of the whole query, as keys of `SearchIndex.phrases`. */
+  phrases: TermWeights;
+}
+
+function assignWeight(terms: string[], weight: number): [string, number][] {
+  return terms.map((term) => [term, weight]);
+}
+
+function joinTerms(terms: ResolvedTerm[]): string {
+  return terms.map(({ term }) => term).join(' ');
+}
+
+function resolveTokens(searchIndex: SearchIndex, tokens: Token[]): ResolvedTerm[] {
+  return tokens.flatMap((token, index) => {
+    const neighbors = { previousTerm: tokens[index - 1]?.term, nextTerm: tokens[index + 1]?.term };
+    return resolveToken(searchIndex, token, neighbors).map((term) => ({ term, token }));
+  });
+}
+
+/** Drops repeated terms, and a sentence's keywords unless they start a name, such as "for loop". */
+function selectTerms({ phrases }: SearchIndex, terms: ResolvedTerm[]): ResolvedTerm[] {
+  const isSentence =
+    terms.length > MAX_KEYWORD_QUERY_TERM_COUNT &&
+    terms.some(({ term }) => !AMBIGUOUS_KEYWORDS.has(term));
+  return terms
+    .filter(
+      ({ term }, index) =>
+        !isSentence ||
+        !AMBIGUOUS_KEYWORDS.has(term) ||
+        hasKey(phrases, `${term} ${terms[index + 1]?.term}`),
+    )
+    .filter(
+      ({ term }, index, selection) => selection.findIndex((other) => other.term === term) === index,
+    );
+}
+
+/** Returns the indexed terms that `token` forms with a neighbour, such as "keyerror". */
+function listCompounds({ words }: SearchIndex, tokens: Token[], token: Token): string[] {
+  const index = tokens.indexOf(token);
+  return [tokens.slice(Math.max(0, index - 1), index + 1), tokens.slice(index, index + 2)]
+    .filter((pair) => pair.length === 2)
+    .map((pair) => stemWord(pair.map(({ word }) => word.toLowerCase()).join('')))
+    .filter((term) => hasKey(words, term));
+}
+
+export function parseQuery(index: SearchIndex, text: string, sourceCount: number): ParsedQuery {
+  const subject = extractSubject(index, text);
+  // A single letter is the start of a title, not one of the course's variable names.
+  const isInitial = /^[a-z]$/i.test(subject);
+  const tokens = isInitial ? [] : listTokens(subject, true).slice(0, MAX_TERM_COUNT);
+  const resolvedTerms = selectTerms(index, resolveTokens(index, tokens));
+
+  /** Returns the term's inverse document frequency, reduced if it is generic. */
+  function computeImportance(resolvedTerm: ResolvedTerm): number {
+    const postingCount = countPostings(index.words, resolvedTerm.term);
+    const rarity = Math.log(1 + sourceCount / (postingCount + POSTING_COUNT_SMOOTHING));
+    return isGeneric(resolvedTerm, subject) ? rarity * GENERIC_TERM_WEIGHT : rarity;
   }
 
-  // Fuzzy matching misses these: swapped letters are two edits, and a broken "-ing" is not stemmed.
-  const spellings = [...listTranspositions(word), word.replace(/(?:i.?g?|in.|n+g)$/i, 'ing')];
-  const spellingQuery = {
-    ...WORD_OPTIONS,
-    queries: spellings.map((spelling) => stemWord(spelling.toLowerCase())),
-  };
-  return [
-    { queries: [prefixQuery, spellingQuery] },
-    { ...exactQuery, fuzzy: 1 },
-    ...(word.length >= MIN_TWO_EDIT_LENGTH ? [{ ...exactQuery, fuzzy: 2 }] : []),
-  ];
-}
+  const totalImportance = resolvedTerms.reduce((sum, term) => sum + computeImportance(term), 0);
+  const words = resolvedTerms.map(({ term, token }) => {
+    const mayBeIncomplete = token === tokens.at(-1) && !AMBIGUOUS_KEYWORDS.has(term);
+    const readings = new Map([...assignWeight(listSynonyms(term), SYNONYM_WEIGHT), [term, 1]]);
+    const alternatives = new Map([
+      ...assignWeight(mayBeIncomplete ? listCompletions(index, token) : [], COMPLETION_WEIGHT),
+      ...assignWeight(listCompounds(index, tokens, token), 1),
+      ...readings,
+    ]);
+    return { readings, alternatives, share: computeImportance({ term, token }) / totalImportance };
+  });
 
-/** Returns the first query for `token` that has a match, and the term that it most likely means. */
-function resolveToken(
-  searchIndex: SearchIndex,
-  token: Token,
-  isLastToken: boolean,
-): { term: string; query: Query } | undefined {
-  for (const query of listCandidateQueries(searchIndex, token, isLastToken)) {
-    const hitCounts = new Map<string, number>();
-    for (const term of searchIndex.miniSearch.search(query).flatMap((hit) => hit.terms)) {
-      hitCounts.set(term, (hitCounts.get(term) ?? 0) + 1);
-    }
-    if (hitCounts.has(token.term)) return { term: token.term, query };
-    const [mostFrequentEntry] = [...hitCounts].sort((first, second) => second[1] - first[1]);
-    if (mostFrequentEntry) return { term: mostFrequentEntry[0], query };
-  }
-  return undefined;
-}
-
-function selectTerms(terms: string[]): string[] {
-  const unambiguousTerms = terms.filter((term) => !AMBIGUOUS_KEYWORDS.has(term));
-  const isSentence = terms.length > MAX_KEYWORD_QUERY_TERM_COUNT && unambiguousTerms.length > 0;
-  return [...new Set(isSentence ? unambiguousTerms : terms)];
-}
-
-/** Translates `text` into a MiniSearch query over words and phrases. */
-export function parseQuery(searchIndex: SearchIndex, text: string): Query {
-  const subject = text.replace(QUESTION_PATTERN, ' ').trim() || text;
-  const tokens = listTokens(subject, true).slice(0, MAX_TERM_COUNT);
-  const terms = tokens.map(({ term }) => term);
-  const selectedTerms = selectTerms(terms);
-  const resolutions = new Map(
-    tokens
-      .filter(({ term }) => selectedTerms.includes(term))
-      .map((token) => [token.term, resolveToken(searchIndex, token, token === tokens.at(-1))]),
-  );
-  const wordQueries = [...resolutions.values()].flatMap((resolution) => resolution?.query ?? []);
-
-  const correctedTerms = terms.map((term) => resolutions.get(term)?.term ?? term);
-  const termPairs = correctedTerms
-    .slice(1)
-    .map((term, index) => `${correctedTerms[index]} ${term}`);
   const phrase = createPhrase(subject);
-  const phrases = new Set([phrase, selectTerms(correctedTerms).join(' '), ...termPairs]);
+  const exactPhrases = [
+    phrase,
+    createPhrase(text),
+    joinTerms(resolvedTerms),
+    joinTerms(resolvedTerms.filter((term) => !isGeneric(term, subject))),
+    // "key error" is KeyError, and "dict.get" is get.
+    createPhrase(subject.replace(/\s/g, '')),
+    createPhrase(subject.replace(/^\w+\./, '')),
+  ];
+  // These also cover the first keystrokes, which are often a stop word: "it" before "iterator".
+  const completedPhrases = phrase === '' ? [] : listKeys(index.phrases, phrase);
   return {
-    queries: [
-      ...wordQueries,
-      { ...PHRASE_OPTIONS, queries: [...phrases] },
-      // Also covers the first keystrokes, which are often a stop word: "it" on the way to "iterator".
-      { fields: ['titlePhrase'], prefix: true, queries: [phrase] },
-    ],
+    words,
+    phrases: new Map([
+      ...assignWeight(completedPhrases, PHRASE_COMPLETION_WEIGHT),
+      ...assignWeight(exactPhrases, 1),
+    ]),
   };
 }

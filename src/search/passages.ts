@@ -8,10 +8,18 @@ export interface TextSegment {
   isCode: boolean;
 }
 
-/** The route parameters that open a lesson or project at a passage. */
+/** The route parameters that open a document at a passage. */
 export interface PassageAnchor {
   blockIndex?: number;
   section?: ProjectSection;
+  trapSectionId?: string;
+}
+
+/** Unparsed text. It is split into passages only when an excerpt may come from it. */
+export interface SourceBlock {
+  format: 'markdown' | 'code';
+  text: string;
+  anchor?: PassageAnchor;
 }
 
 /** A heading, paragraph, list item, table row or line of code. */
@@ -43,7 +51,7 @@ function createPassage(
   return { kind, segments, terms, anchor };
 }
 
-export function splitCode(code: string, anchor: PassageAnchor = {}): Passage[] {
+function splitCode(code: string, anchor: PassageAnchor): Passage[] {
   return code
     .split('\n')
     .filter(Boolean)
@@ -58,6 +66,7 @@ function splitNode(node: MarkdownNode, anchor: PassageAnchor): Passage[] {
   return [createPassage(node.type === 'heading' ? 'heading' : 'prose', listSegments(node), anchor)];
 }
 
-export function splitMarkdown(source: string, anchor: PassageAnchor = {}): Passage[] {
-  return parseMarkdown(source).flatMap((node) => splitNode(node, anchor));
+export function splitBlock({ format, text, anchor = {} }: SourceBlock): Passage[] {
+  if (format === 'code') return splitCode(text, anchor);
+  return parseMarkdown(text).flatMap((node) => splitNode(node, anchor));
 }

@@ -7,16 +7,20 @@ export interface Token {
   endIndex: number;
 }
 
+export type TermWeights = ReadonlyMap<string, number>;
+
 /** A word, an escape sequence or an operator. */
 const TOKEN_PATTERN =
-  /[\wÀ-ÖØ-öø-ÿ]+(?:['’](?:s|t|m|re|ve|ll)\b)?|\\[ntdw]|::-1|\[:?\]|\{\}|"""|[-+*/%=!<>:]=|\*\*|\/\/|->|=>|&&|\|\||\+\+|[+*/%=<>@#&|^]/g;
+  /[\wÀ-ÖØ-öø-ÿ]+(?:['’](?:s|t|m|re|ve|ll)\b)?|\\[ntdw]|::-1|\[:?\]|\{\}|"""|[-+*/%=!<>:]=|\*\*|\/\/|<<|>>>?|->|=>|&&|\|\||\+\+|[+*/%=<>@#&|^]/g;
 
 const STOP_WORDS = new Set(
-  `a about an are at be been but by can can't cant could did do does doesn't doesnt don't dont
-  explain had has have how i i'm im into it it's its make me mean means my need of on please python
-  should so some than that the their them then there these they this those to use used using
-  versus vs want was we were what what's whats when where which who why will won't work works
-  would you your`.split(/\s+/),
+  `a about am an anything are at be been but by can can't cant could did do does doesn't doesnt
+  don't dont explain had has have hi how i i'm im into it it's its just make me mean means my
+  need of on please really should so some somebody someone something stuff than thanks that the
+  their them then there these they this those to understand use used using versus vs want was we
+  were what what's whats when where which who why will won't work works would you your`.split(
+    /\s+/,
+  ),
 );
 
 /** Python keywords that are also English function words. They are terms only in code and names. */

@@ -73,6 +73,7 @@ function LessonPage({ params, answers, onChangeParams }: LessonPageProps): React
       <LessonBody
         lesson={lesson}
         initialPosition={initialPosition}
+        markedBlockIndex={params.blockIndex}
         scroll={scroll}
         cover={<LessonCover lesson={lesson} activityCount={activities.length} />}
       >

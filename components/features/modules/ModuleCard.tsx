@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { LessonRow } from '@/components/course/LessonRow';
 import { TestOffer } from '@/components/course/TestOffer';
 import { Card } from '@/components/ui/Card';
+import { TargetOutline } from '@/components/ui/TargetOutline';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
 import { countCompletedLessons } from '@/src/domain/progress';
@@ -17,7 +18,13 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { ModuleActions } from './ModuleActions';
 import { ModuleHeader } from './ModuleHeader';
 
-export function ModuleCard({ module }: { module: Module }): ReactNode {
+interface ModuleCardProps {
+  module: Module;
+  isInitiallyExpanded: boolean;
+  isMarked: boolean;
+}
+
+export function ModuleCard({ module, isInitiallyExpanded, isMarked }: ModuleCardProps): ReactNode {
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const progress = useCourseProgress();
@@ -25,7 +32,7 @@ export function ModuleCard({ module }: { module: Module }): ReactNode {
   const level = useLearnerLevel();
   const moduleTest = findReadyTest(catalog.tests, module.id, level);
   const currentLesson = level.nextLesson;
-  const [isExpanded, setIsExpanded] = useState(module.id === currentLesson?.moduleId);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const completedCount = countCompletedLessons(lessons, progress);
 
   return (
@@ -60,6 +67,7 @@ export function ModuleCard({ module }: { module: Module }): ReactNode {
           </View>
         </Animated.View>
       )}
+      {isMarked && <TargetOutline shape="card" />}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useRowLimit } from '@/components/layout/useRowLimit';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { RootScreenProps } from '@/src/navigation/routes';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -15,15 +16,17 @@ import { ModuleCard } from './ModuleCard';
 
 const MIN_ROW_HEIGHT = 100;
 
-/** Opens with the learner's current module expanded and scrolled into view. */
-export function ModulesScreen(): ReactNode {
+/** Opens with the module of the route, or else the learner's current one, expanded and scrolled into view. */
+export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode {
   const { t } = useTranslation();
   const { modules } = useCatalog();
   const { nextLesson } = useLearnerLevel();
+  const linkedModuleId = route.params?.moduleId;
+  const initialModuleId = linkedModuleId ?? nextLesson?.moduleId;
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollTargetIdRef = useRef(nextLesson?.moduleId);
+  const scrollTargetIdRef = useRef(initialModuleId);
   const initialOffsetRef = useRef(0);
-  const currentIndex = modules.findIndex(({ id }) => id === nextLesson?.moduleId);
+  const currentIndex = modules.findIndex(({ id }) => id === initialModuleId);
   const { maxRowCount, showAllRows } = useRowLimit(MIN_ROW_HEIGHT, Math.max(0, currentIndex));
 
   function handleModuleLayout(moduleId: string, y: number): void {
@@ -56,7 +59,11 @@ export function ModulesScreen(): ReactNode {
             {module.level !== modules[index - 1]?.level && (
               <SectionLabel label={t(`common.difficulty.${module.level}`)} />
             )}
-            <ModuleCard module={module} />
+            <ModuleCard
+              module={module}
+              isInitiallyExpanded={module.id === initialModuleId}
+              isMarked={module.id === linkedModuleId}
+            />
           </View>
         ))}
       </ScreenScrollView>

@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
@@ -14,16 +14,10 @@ import { Text } from '@/components/ui/Text';
 import type { ProjectExtension } from '@/src/content/types';
 
 /** One idea of "Take it further". */
-export function ExtensionCard({
-  title,
-  text,
-  lessonIds,
-  example,
-  onLayout,
-}: ProjectExtension & Pick<ViewProps, 'onLayout'>): ReactNode {
+export function ExtensionCard({ title, text, lessonIds, example }: ProjectExtension): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card className="gap-2.5 pb-2" onLayout={onLayout}>
+    <Card className="gap-2.5 pb-2">
       <View className="flex-row items-center gap-2">
         <Icon icon={Lightbulb} color="primary" />
         <Text role="heading" variant="label" className="flex-1">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -10,22 +10,16 @@ import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { ProjectStepDetail } from '@/src/content/types';
 
-interface GuidanceStepProps extends ProjectStepDetail, Pick<ViewProps, 'onLayout'> {
+interface GuidanceStepProps extends ProjectStepDetail {
   stepNumber: number;
   /** Markdown. */
   text: string;
 }
 
-export function GuidanceStep({
-  stepNumber,
-  title,
-  text,
-  lessonIds,
-  onLayout,
-}: GuidanceStepProps): ReactNode {
+export function GuidanceStep({ stepNumber, title, text, lessonIds }: GuidanceStepProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card className="gap-2.5 pb-2" onLayout={onLayout}>
+    <Card className="gap-2.5 pb-2">
       <View className="flex-row items-center gap-3">
         <View
           aria-hidden

@@ -65,7 +65,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
           <ProjectSections
             project={project}
             sections={mountedSections}
-            startsAtOverview={(route.params.section ?? 'overview') === 'overview'}
+            target={route.params}
             solution={
               <ProjectSolution
                 project={project}

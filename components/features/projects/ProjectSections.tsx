@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MarkdownText } from '@/components/markdown/MarkdownText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { TargetOutline, type OutlineShape } from '@/components/ui/TargetOutline';
 import { Text } from '@/components/ui/Text';
 import { splitExplanation } from '@/src/content/splitExplanation';
 import type { Project } from '@/src/content/types';
@@ -18,7 +19,8 @@ import { ProjectOverview } from './ProjectOverview';
 interface ProjectSectionsProps {
   project: Project;
   sections: readonly ProjectSection[];
-  startsAtOverview: boolean;
+  /** The section and block that the screen opens at. The block is marked. */
+  target: { section?: ProjectSection; blockIndex?: number };
   /** The content of the solution section. */
   solution: ReactNode;
   onSectionLayout: (section: ProjectSection, height: number) => void;
@@ -28,7 +30,7 @@ interface ProjectSectionsProps {
 export function ProjectSections({
   project,
   sections,
-  startsAtOverview,
+  target,
   solution,
   onSectionLayout,
   onBlockLayout,
@@ -36,18 +38,48 @@ export function ProjectSections({
   const { t } = useTranslation();
   // The overview fills the first screen, so the other sections render after the first paint.
   const renderedSections = useDeferredValue<readonly ProjectSection[]>(sections, ['overview']);
+  const startsAtOverview = (target.section ?? 'overview') === 'overview';
+
+  function isMarked(section: ProjectSection, blockIndex: number): boolean {
+    return section === target.section && blockIndex === target.blockIndex;
+  }
+
+  function renderBlocks(
+    section: ProjectSection,
+    shape: OutlineShape,
+    blocks: ReactNode[],
+  ): ReactNode {
+    return blocks.map((block, index) => (
+      <View
+        key={index}
+        onLayout={(event) => onBlockLayout(section, index, event.nativeEvent.layout.y)}
+      >
+        {block}
+        {isMarked(section, index) && <TargetOutline shape={shape} />}
+      </View>
+    ));
+  }
+
   const contentBySection: Record<ProjectSection, ReactNode> = {
     // A jump to another section needs the overview's final height from its first layout.
-    overview: <ProjectOverview project={project} shouldDeferLinks={startsAtOverview} />,
-    guidance: project.stepDetails.map((detail, index) => (
-      <GuidanceStep
-        key={index}
-        {...detail}
-        stepNumber={index + 1}
-        text={project.steps[index] ?? ''}
-        onLayout={(event) => onBlockLayout('guidance', index, event.nativeEvent.layout.y)}
-      />
-    )),
+    overview: (
+      <View>
+        <ProjectOverview project={project} shouldDeferLinks={startsAtOverview} />
+        {isMarked('overview', 0) && <TargetOutline shape="card" />}
+      </View>
+    ),
+    guidance: renderBlocks(
+      'guidance',
+      'card',
+      project.stepDetails.map((detail, index) => (
+        <GuidanceStep
+          key={index}
+          {...detail}
+          stepNumber={index + 1}
+          text={project.steps[index] ?? ''}
+        />
+      )),
+    ),
     starterCode: (
       <>
         <Text variant="bodySmall" className="px-1">
@@ -57,22 +89,19 @@ export function ProjectSections({
       </>
     ),
     solution,
-    explanation: splitExplanation(project.explanation).map((topic, index) => (
-      <View
-        key={index}
-        onLayout={(event) => onBlockLayout('explanation', index, event.nativeEvent.layout.y)}
-      >
-        <MarkdownText source={topic} />
-      </View>
-    )),
+    explanation: renderBlocks(
+      'explanation',
+      'text',
+      splitExplanation(project.explanation).map((topic, index) => (
+        <MarkdownText key={index} source={topic} />
+      )),
+    ),
     expectedOutput: <ExpectedOutput project={project} />,
-    extensions: project.extensions.map((extension, index) => (
-      <ExtensionCard
-        key={index}
-        {...extension}
-        onLayout={(event) => onBlockLayout('extensions', index, event.nativeEvent.layout.y)}
-      />
-    )),
+    extensions: renderBlocks(
+      'extensions',
+      'card',
+      project.extensions.map((extension, index) => <ExtensionCard key={index} {...extension} />),
+    ),
   };
 
   // There is no gap between sections, so a section's offset is the sum of the preceding heights.

@@ -1,6 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
+import { LINKED_BLOCK_MARGIN } from '@/src/domain/readingPosition';
 import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
 
 /** A section is active once its top is within this fraction of the viewport's height. */
@@ -114,7 +115,7 @@ export function useSectionScroll(
     },
     handleBlockLayout: (section, blockIndex, y) => {
       if (section !== initialSection || blockIndex !== initialBlockIndex) return;
-      blockOffsetRef.current = y;
+      blockOffsetRef.current = y - LINKED_BLOCK_MARGIN;
       applyPendingScroll();
     },
   };

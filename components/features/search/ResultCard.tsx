@@ -1,71 +1,71 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeRow } from '@/components/code/describeRow';
 import { GlossaryCard } from '@/components/glossary/GlossaryCard';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import type { SearchSource } from '@/src/search/documents';
+import { createPreview } from '@/src/search/createPreview';
 import { cropToFirstMatch, joinSpans } from '@/src/search/excerpts';
-import { createPreview, type SearchResult } from '@/src/search/searchContent';
+import type { SearchResult } from '@/src/search/searchContent';
+import type { SearchSource } from '@/src/search/sources';
 import { useCatalog } from '@/src/services/useCatalog';
 import type { ColorToken } from '@/src/theme/colors';
 
 import { MarkedText, MatchedAlias } from './MarkedText';
+import { RowExcerpt } from './RowExcerpt';
+import { useOpenResult } from './useOpenResult';
 
 const KIND_COLORS: Record<SearchSource['kind'], ColorToken> = {
   glossary: 'info',
   lesson: 'primary',
+  module: 'primary',
+  sheet: 'info',
+  row: 'info',
+  guide: 'primary',
+  challenge: 'streak',
   project: 'accent',
   example: 'streak',
 };
 
-export const ResultCard = memo(function ResultCard({
-  result,
-}: {
-  result: SearchResult;
-}): ReactNode {
+export function ResultCard({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const openResult = useOpenResult();
   const catalog = useCatalog();
-  const { kind, item } = result.source;
-  const { title, passage, anchor, alias } = createPreview(result);
-  const excerpt = kind === 'glossary' ? passage : cropToFirstMatch(passage);
-  const kindLabel =
-    kind === 'lesson'
-      ? t('search.kind.lesson', { module: catalog.getModule(item.moduleId).title })
-      : t(`search.kind.${kind}`);
-
-  function openResult(): void {
-    if (kind === 'lesson') {
-      navigation.navigate('Lesson', { lessonId: item.id, ...anchor, isLookup: true });
-    }
-    if (kind === 'project') navigation.navigate('ProjectDetail', { projectId: item.id, ...anchor });
-    if (kind === 'example')
-      navigation.navigate('Playground', { name: item.title, code: item.code, stdin: item.stdin });
-  }
+  const { source } = result;
+  const { label, title, passage, anchor, alias } = createPreview(result, catalog);
+  const isShortText = source.kind === 'glossary' || source.kind === 'row';
+  const excerpt = isShortText ? passage : cropToFirstMatch(passage);
 
   const summary = (
     <>
-      <Text variant="badge" color={KIND_COLORS[kind]}>
-        {kindLabel}
+      <Text variant="badge" color={KIND_COLORS[source.kind]}>
+        {label}
       </Text>
-      <MarkedText variant="label" spans={title} />
+      {source.kind === 'row' ? (
+        <RowExcerpt row={source.item} />
+      ) : (
+        <MarkedText variant="label" spans={title} />
+      )}
       <MarkedText variant="bodySmall" spans={excerpt} />
       {alias !== undefined && <MatchedAlias alias={alias} />}
     </>
   );
 
-  if (kind === 'glossary') return <GlossaryCard entry={item}>{summary}</GlossaryCard>;
+  if (source.kind === 'glossary') return <GlossaryCard entry={source.item}>{summary}</GlossaryCard>;
   return (
     <PressableScale
-      aria-label={`${result.title}, ${kindLabel}. ${joinSpans(excerpt)}`}
+      aria-label={
+        source.kind === 'row'
+          ? `${describeRow(source.item, t)} ${label}`
+          : `${joinSpans(title)}, ${label}. ${joinSpans(excerpt)}`
+      }
       pressedScale={0.98}
-      onPress={openResult}
+      onPress={() => openResult(source, anchor)}
     >
       <Card className="flex-row items-center gap-2">
         <View className="flex-1 gap-1">{summary}</View>
@@ -73,4 +73,4 @@ export const ResultCard = memo(function ResultCard({
       </Card>
     </PressableScale>
   );
-});
+}

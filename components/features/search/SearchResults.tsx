@@ -8,27 +8,27 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { bundledIndex } from '@/src/search/bundledIndex';
 import { explainError } from '@/src/search/explainError';
 import { searchContent } from '@/src/search/searchContent';
-import type { SearchIndex } from '@/src/search/searchIndex';
+import { getSourceKey, listSources } from '@/src/search/sources';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ResultCard } from './ResultCard';
 
 interface SearchResultsProps {
-  index: SearchIndex;
   normalizedQuery: string;
   onClear: () => void;
 }
 
 export const SearchResults = memo(function SearchResults({
-  index,
   normalizedQuery,
   onClear,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const results = searchContent(index, normalizedQuery);
-  const explanation = explainError(useCatalog().errorHints, normalizedQuery);
+  const catalog = useCatalog();
+  const results = searchContent(bundledIndex, listSources(catalog), normalizedQuery);
+  const explanation = explainError(catalog.errorHints, normalizedQuery);
   const countLabel = t('search.resultCount', { count: results.length });
   useAnnouncement(countLabel);
 
@@ -37,7 +37,7 @@ export const SearchResults = memo(function SearchResults({
       // A new query starts at the top, and renders only the first rows.
       key={normalizedQuery}
       data={results}
-      keyExtractor={({ source }) => `${source.kind}:${source.item.id}`}
+      keyExtractor={({ source }) => getSourceKey(source)}
       renderItem={({ item }) => <ResultCard result={item} />}
       ListHeaderComponent={
         <View className="gap-3">

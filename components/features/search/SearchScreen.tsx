@@ -4,19 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { GlossaryBrowser } from '@/components/glossary/GlossaryBrowser';
-import { ListSkeleton } from '@/components/layout/ListSkeleton';
-import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SearchField } from '@/components/ui/SearchField';
-import { useSearchIndex } from '@/src/queries/searchIndex';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const indexQuery = useSearchIndex();
   const [text, setText] = useState('');
   // The lists are memoised and render at low priority, so a keystroke never waits for them.
   const normalizedQuery = useDeferredValue(normalizeQuery(text));
@@ -36,11 +32,7 @@ export function SearchScreen(): ReactNode {
       {normalizedQuery === '' ? (
         <GlossaryBrowser />
       ) : (
-        <QueryBoundary query={indexQuery} skeleton={<ListSkeleton hasLabel rowHeight={88} />}>
-          {(index) => (
-            <SearchResults index={index} normalizedQuery={normalizedQuery} onClear={clearText} />
-          )}
-        </QueryBoundary>
+        <SearchResults normalizedQuery={normalizedQuery} onClear={clearText} />
       )}
     </Screen>
   );

@@ -11,9 +11,15 @@ export const search = {
   kind: {
     glossary: 'Glossary',
     lesson: 'Lesson · {{module}}',
+    module: 'Module {{order}}',
+    sheet: 'Cheat sheet · Module {{order}}',
+    row: 'Cheat sheet · {{module}}',
+    guide: 'Guide',
+    challenge: 'Challenge · {{module}}',
     project: 'Project',
     example: 'Playground example',
   },
+  sheetMethods: '{{title}} methods',
   alias: 'Related to',
   noResults: {
     title: 'Nothing found',

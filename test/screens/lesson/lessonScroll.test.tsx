@@ -5,6 +5,7 @@ import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { seedMistakes } from '@/dev/scenarios/practice';
 import { recordLessonOpened, saveScrollPosition } from '@/src/database/repositories/lessonProgress';
 import { pressButton, pressByRole } from '@/test/support/interactions';
+import { getMarkedView } from '@/test/support/markedView';
 import { emitAppState, openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
 import { restartScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices, renderLesson } from '@/test/support/sampleLesson';
@@ -58,6 +59,14 @@ async function killAndRestartApp(services: TestServices) {
   services.databaseDriver.shouldFail = isWriteStatement;
   await reopenLesson(services);
 }
+
+describe('a link to a block', () => {
+  it('marks the block', async () => {
+    await renderLesson({ params: { lessonId, blockIndex: 0, isLookup: true } });
+
+    expect(getMarkedView()).toHaveTextContent('First paragraph');
+  });
+});
 
 describe('the reading position', () => {
   it('is restored at the same block after the blocks change height', async () => {
@@ -192,6 +201,6 @@ describe('a look-up', () => {
     await pressByRole('link', /^Lesson: /);
     emitLayout();
 
-    expect(getLastScrollOffset()).toBe(800);
+    expect(getLastScrollOffset()).toBe(792);
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { pressButton } from '@/test/support/interactions';
+import { getMarkedView } from '@/test/support/markedView';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
 
 describe('Modules', () => {
@@ -9,6 +10,15 @@ describe('Modules', () => {
     await renderScreen(ModulesScreen, { scenario: 'learner' });
 
     expect(screen.getByRole('button', { expanded: true })).toHaveAccessibleName(/^Lists,/);
+  });
+
+  it('starts with the module of moduleId expanded and marked', async () => {
+    await renderScreen(ModulesScreen, { params: { moduleId: 'advanced-python' } });
+
+    const header = screen.getByRole('button', { expanded: true });
+
+    expect(header).toHaveAccessibleName(/^Advanced Python,/);
+    expect(getMarkedView()).toContainElement(header);
   });
 
   it('states which lessons are completed', async () => {

@@ -8,6 +8,7 @@ import { activitiesDone } from '@/dev/scenarios/learn';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { pressButton, pressByRole } from '@/test/support/interactions';
+import { getMarkedView } from '@/test/support/markedView';
 import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
 
@@ -139,7 +140,15 @@ describe('Project Detail', () => {
     emitSectionLayouts();
     emitLayout(/^Step 2/, { y: 120 });
 
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 620, animated: false });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 612, animated: false });
+  });
+
+  it('marks the step of blockIndex', async () => {
+    await renderScreen(ProjectDetailScreen, {
+      params: { ...params, section: 'guidance', blockIndex: 1 },
+    });
+
+    expect(getMarkedView()).toContainElement(screen.getByRole('heading', { name: /^Step 2/ }));
   });
 
   it('mounts Take it further on demand, and then scrolls to it', async () => {

@@ -7,6 +7,7 @@ import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
 import { recordLessonOpened } from '@/src/database/repositories/lessonProgress';
 import { pressButton, pressButtons, pressByRole } from '@/test/support/interactions';
+import { getMarkedView } from '@/test/support/markedView';
 import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen, restartScreen } from '@/test/support/renderScreen';
 
@@ -125,6 +126,15 @@ describe('CheatSheetScreen', () => {
     await renderScreen(CheatSheetScreen, createOptions({ moduleId: 'lists', rowId: 'len' }));
 
     expect(screen.getByRole('button', { name: /Counts the items/ })).toBeExpanded();
+  });
+
+  it('marks the traps of trapSectionId', async () => {
+    await renderScreen(
+      CheatSheetScreen,
+      createOptions({ moduleId: 'lists', trapSectionId: 'count' }),
+    );
+
+    expect(getMarkedView()).toHaveTextContent(/A number has no length/);
   });
 });
 

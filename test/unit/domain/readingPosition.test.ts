@@ -29,7 +29,7 @@ describe('getInitialPosition', () => {
   it('prefers the block of a link to the saved position', () => {
     expect(getInitialPosition({ blockCount: 8, blockIndex: 2, isLookup: true, progress })).toEqual({
       blockIndex: 2,
-      scrollOffset: 0,
+      scrollOffset: -8,
     });
   });
 

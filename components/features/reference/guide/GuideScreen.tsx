@@ -58,6 +58,7 @@ function GuidePage({
       <LessonBody
         lesson={guide}
         initialPosition={initialPosition}
+        markedBlockIndex={blockIndex}
         scroll={scroll}
         cover={
           <CoverBanner

@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { TargetOutline } from '@/components/ui/TargetOutline';
 import { Text } from '@/components/ui/Text';
 import type { CheatSheetParams, RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -23,14 +24,17 @@ import { SetupCode } from './SetupCode';
 import { SheetRow } from './SheetRow';
 import { useSheetScroll } from './useSheetScroll';
 
-function CheatSheetPage({ moduleId, rowId }: CheatSheetParams): ReactNode {
+/** Stands for the "Watch out" callout where a row's id is expected. Row ids have no colon. */
+const TRAPS_ID = ':traps';
+
+function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const module = catalog.getModule(moduleId);
   const { sections } = catalog.getCheatSheet(moduleId);
   const linkedSection = sections.find(({ rows }) => rows.some(({ id }) => id === rowId));
-  const [sectionId, setSectionId] = useState(linkedSection?.id);
-  const [revealedRowId, setRevealedRowId] = useState(rowId);
+  const [sectionId, setSectionId] = useState(trapSectionId ?? linkedSection?.id);
+  const [revealedRowId, setRevealedRowId] = useState(trapSectionId ? TRAPS_ID : rowId);
   const contentStyle = useScrollContentStyle();
   const {
     scrollViewRef,
@@ -99,11 +103,14 @@ function CheatSheetPage({ moduleId, rowId }: CheatSheetParams): ReactNode {
           ))}
         </Card>
         {section.traps.length > 0 && (
-          <Callout title={t('reference.sheet.traps')} icon={TriangleAlert} tone="warning">
-            {section.traps.map((trap) => (
-              <InlineMarkdown key={trap} source={trap} variant="bodySmall" />
-            ))}
-          </Callout>
+          <View ref={revealedRowId === TRAPS_ID ? revealedRowRef : undefined}>
+            <Callout title={t('reference.sheet.traps')} icon={TriangleAlert} tone="warning">
+              {section.traps.map((trap) => (
+                <InlineMarkdown key={trap} source={trap} variant="bodySmall" />
+              ))}
+            </Callout>
+            {section.id === trapSectionId && <TargetOutline shape="panel" />}
+          </View>
         )}
         {nextSection && (
           <Button
@@ -125,7 +132,10 @@ export function CheatSheetScreen({ route: { params } }: RootScreenProps<'CheatSh
       <StackHeader title={t('reference.title')}>
         <SearchButton />
       </StackHeader>
-      <CheatSheetPage key={`${params.moduleId} ${params.rowId}`} {...params} />
+      <CheatSheetPage
+        key={`${params.moduleId} ${params.rowId} ${params.trapSectionId}`}
+        {...params}
+      />
     </Screen>
   );
 }

@@ -4,15 +4,17 @@ import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
+import { describeRow } from '@/components/code/describeRow';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import { LessonLink } from '@/components/course/LessonLink';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { TargetOutline } from '@/components/ui/TargetOutline';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
 import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
 import { useCatalog } from '@/src/services/useCatalog';
 
-import { describeRow, RowSummary } from './RowSummary';
+import { RowSummary } from './RowSummary';
 
 /** The first function or method that is called, other than `print`. */
 const CALLEE_PATTERN = /\b(?!print\b)\w+(?=\()/;
@@ -57,9 +59,6 @@ export function SheetRow({
   return (
     <View ref={ref}>
       {hasDivider && <View className="mx-3 h-px bg-border" />}
-      {isMarked && (
-        <View className="absolute inset-0 rounded-panel border-2 border-primary-graphic" />
-      )}
       <PressableScale
         aria-label={describeRow(row, t)}
         aria-expanded={isExpanded}
@@ -82,6 +81,7 @@ export function SheetRow({
           </View>
         </View>
       )}
+      {isMarked && <TargetOutline shape="panel" />}
     </View>
   );
 }

@@ -1,0 +1,32 @@
+import { hasKey, type SearchIndex } from './searchIndex';
+import { createPhrase, listTerms, type Token } from './terms';
+
+const QUESTION_PATTERN = /\b(?:(?:what|why|how) is|difference between|check if|in python)\b/gi;
+
+/** A name and its category, such as "get method". */
+const CATEGORY_PATTERN = /^\.?(\w+)(?:\(\))? (?:method|function|statement|keyword|command)$/i;
+
+/** Words that say little of a question's subject. */
+const GENERIC_TERMS = new Set(listTerms('python way example help through over two without'));
+/** These are generic before another word, as in "get the length", but not in "dict.get". */
+const GENERIC_VERBS = new Set(listTerms('get find check create put see tell know'));
+
+/** An indexed term, and the token of the query that it was read from. */
+export interface ResolvedTerm {
+  term: string;
+  token: Token;
+}
+
+export function isGeneric({ term, token }: ResolvedTerm, subject: string): boolean {
+  const isBeforeWord = /^ +\w/.test(subject.slice(token.endIndex));
+  const isAttribute = subject[token.startIndex - 1] === '.';
+  return GENERIC_TERMS.has(term) || (GENERIC_VERBS.has(term) && isBeforeWord && !isAttribute);
+}
+
+/** Removes the wording of a question, and the category after a name. */
+export function extractSubject({ phrases }: SearchIndex, text: string): string {
+  const subject = text.replace(QUESTION_PATTERN, ' ').trim() || text;
+  const name = CATEGORY_PATTERN.exec(subject)?.[1];
+  if (name === undefined || hasKey(phrases, createPhrase(subject))) return subject;
+  return hasKey(phrases, createPhrase(name)) ? name : subject;
+}
