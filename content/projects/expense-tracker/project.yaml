@@ -13,7 +13,7 @@ steps:
     text: |
       Floats aren't exact, so keep all money as a whole number of pence. `parse_pence` should turn `"4.50"` into `450`.
 
-      Check the text with `re.fullmatch` first: one or more digits, then perhaps a dot and up to two more. If it doesn't match, raise a `ValueError` with a helpful message. If it does, multiply by 100 and `round`.
+      Check the text with `re.fullmatch` first: one or more digits, then perhaps a dot and up to two more. If it doesn't match, raise a `ValueError` with a helpful message. If it does, convert it with `float`, multiply by 100 and `round`.
     lessonIds: [regular-expressions, raising-exceptions]
   - title: Add an expense
     text: |
@@ -152,3 +152,4 @@ outputPattern: |
 invalidInputCases:
   - { stdin: "add -3 food\nadd 1.234 food\nquit\n", expectedMessage: Write the amount like 4.50. }
   - { stdin: "\nadd 0 food\nlist\nreport\nquit\n", expectedMessage: You haven't spent anything. }
+  - { stdin: "Add 3 Ice cream \nlist\nquit\n", expectedMessage: ice cream    £3.00 }

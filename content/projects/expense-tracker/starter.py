@@ -52,7 +52,8 @@ def main():
     print(HELP)
     while True:
         match input("\n> ").lower().split():
-            case ["add", amount, category]:
+            case ["add", amount, *words] if words:
+                category = " ".join(words)
                 try:
                     add_expense(expenses, amount, category)
                 except ValueError as error:

@@ -17,7 +17,7 @@ steps:
     lessonIds: [asking-for-input]
   - title: Print the headings
     text: |
-      Print an empty line, then the headings `Year`, `Interest` and `Balance` on one line. The **balance** is all the money that you have in the bank.
+      Print an empty line, then the headings `Year`, `Interest` and `Balance` on one line. Put two spaces before `Interest`, and five before `Balance`. The **balance** is all the money that you have in the bank.
 
       Put a row of 26 dashes under them. You don't have to type them all: `*` repeats a string.
     lessonIds: [creating-strings]
@@ -25,17 +25,17 @@ steps:
     text: |
       Try it on paper first. 5% of £500 is 500 × 5 ÷ 100, which is £25.
 
-      Inside the loop, do the same with `balance` and `rate`. Round the result to two decimal places, because a bank can't pay part of a penny. Then add it to `balance`.
+      Inside the loop, do the same with `balance` and `rate`, and call the result `interest`. Round it to two decimal places, because a bank can't pay part of a penny. Then add it to `balance`.
     lessonIds: [arithmetic, floats-and-rounding]
   - title: Print the year's row
     text: |
-      Still inside the loop, print the year, the interest and the balance. Give them widths of 4, 10 and 12, so that they line up under the headings.
+      Replace the `print` inside the loop, so that it shows the year, the interest and the balance. Give them widths of 4, 10 and 12, so that they line up under the headings.
 
       `{interest:>10,.2f}` means: on the right, 10 characters wide, with commas and two decimal places. With `end=""`, three short calls to `print` can share one row.
     lessonIds: [f-strings]
   - title: Say how much it grew
     text: |
-      After the loop, subtract `start` from `balance`, and print what you earned. If that's more than you started with, add a line to say so.
+      After the loop, subtract `start` from `balance`, and print what you earned. Use the spec `,.2f` again, or the float may show many extra digits. If you earned more than `start`, say that your money more than doubled.
 
       Test it with £500 at 5% for 3 years. You should earn £78.81.
     lessonIds: [if-and-else]

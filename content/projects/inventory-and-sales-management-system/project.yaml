@@ -5,7 +5,7 @@ afterModuleId: advanced-python
 summary: Run a shop's stock, sales and reports.
 lessonIds: [dataclasses-and-enums, closures-and-decorators, context-managers, type-hints-and-tests]
 overview: |
-  You're in charge of the school shop. You need to know your **inventory**, or **stock**: how many of each product you have. You also need to print receipts, and see what sells best.
+  You manage the school shop. You need to know your **inventory**, or **stock**: how many of each product you have. You also need to print receipts, and see what sells best.
 
   One rule makes it interesting. If a customer asks for three things and one is sold out, the whole sale must be cancelled, with nothing missing from the stock. You'll write a context manager for that, and a decorator that turns any function into a command.
 steps:
@@ -29,7 +29,7 @@ steps:
     text: |
       Before the `yield` in `undo_on_error`, save every product's stock in a dictionary.
 
-      Put the `yield` inside `try`. If a `ShopError` arrives, put each saved number back. Then use `raise` on its own, so that `main` still hears about the problem.
+      Put the `yield` inside `try`. If a `ShopError` arrives, put each saved number back. Then use `raise` on its own, so that `main` still receives the exception.
     lessonIds: [context-managers, dict-and-set-comprehensions]
   - title: Sell a basket
     text: |

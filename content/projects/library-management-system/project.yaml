@@ -2,7 +2,7 @@ order: 9
 title: Library management system
 level: advanced
 afterModuleId: object-oriented-design
-summary: Lend books and work out late fines.
+summary: Lend books and calculate late fines.
 lessonIds: [dates-and-times, inheritance, composition-and-interfaces, dataclasses-and-enums]
 overview: |
   Your school library needs to know who has each book, and when it's due back. It lends films too, for a shorter time. Anyone who is late pays a **fine**: a small amount for each extra day.
@@ -23,7 +23,7 @@ steps:
     text: |
       A `Loan` connects an item, a member and a due date. Subtract the due date from `today`, and read `days` from the result.
 
-      An early return gives a negative number, so use `max` to keep it at 0 or more. Multiply by the item's `daily_fine`.
+      An item that comes back early gives a negative number, so use `max` to keep it at 0 or more. Multiply by the item's `daily_fine`.
     lessonIds: [dataclasses-and-enums, dates-and-times]
   - title: Find an item
     text: |
@@ -129,3 +129,4 @@ invalidInputCases:
   - { stdin: "lend x9 ada\nquit\n", expectedMessage: No item has the code x9. }
   - { stdin: "\nwait x\nreturn B1\nquit\n", expectedMessage: isn't on loan. }
   - { stdin: "lend b1 ada\nlend b2 Ada\nlend f1 ADA\nquit\n", expectedMessage: Ada has too many items. }
+  - { stdin: "lend b1 mei lin\nlist\nquit\n", expectedMessage: 'Mei Lin, due' }

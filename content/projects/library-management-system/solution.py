@@ -101,8 +101,9 @@ def run_command(library, words):
     match words:
         case ["list"]:
             show_items(library)
-        case ["lend", code, name]:
-            due = library.lend_item(code, name.title())
+        case ["lend", code, *names] if names:
+            member = " ".join(names).title()
+            due = library.lend_item(code, member)
             print(f"Due back on {due}.")
         case ["return", code]:
             fine = library.return_item(code)

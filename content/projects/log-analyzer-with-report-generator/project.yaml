@@ -27,13 +27,13 @@ steps:
     lessonIds: [generators, with-and-file-modes]
   - title: Count as you go
     text: |
-      `Summary.add_entry` receives each entry once. Add 1 to its page in `pages`. If its status is 500 or more, add 1 to its hour in `errors`.
+      `Summary.add_entry` receives each entry once. Add 1 to its page in `pages`. If its status is 500 or more, add 1 to its hour in `errors`. Write that key like `"09:00"`, because the chart will show it.
 
       Keep the slowest entry too. Replace `self.slowest` if it's still `None`, or if this entry took longer.
     lessonIds: [collections, methods-and-self]
   - title: Draw a chart
     text: |
-      `make_chart` yields lines of text: an empty line, the title, and a bar for each of the three most common keys. It works with any `Counter`, so the report can use it twice.
+      `make_chart` already yields an empty line and the title. For each of the three most common keys, yield a line with the key, a bar of `#` signs and the count. The function works with any `Counter`, so the report can use it twice.
     lessonIds: [generators, f-strings]
   - title: Put the report together
     text: |

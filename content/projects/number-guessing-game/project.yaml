@@ -11,7 +11,7 @@ overview: |
 steps:
   - title: Pick the secret
     text: |
-      The starter's secret is always 50, which isn't much of a secret. Use `random.randint` to pick a number from 1 to 100.
+      The starter's secret is always 50, so every game is the same. Use `random.randint` to pick a number from 1 to 100.
 
       While you build the game, print `secret` on the next line, so that you can test your hints. Delete that line before a friend plays!
     lessonIds: [maths-and-random-numbers]
@@ -29,7 +29,7 @@ steps:
     lessonIds: [string-methods, break-and-continue]
   - title: Give a hint
     text: |
-      A guess can be too low, too high or exactly right. Write one branch for each.
+      A guess can be too low, too high or exactly right. Replace the starter's `print` with one branch for each.
 
       The first two print a hint. In the third, the game is over, so leave the loop with `break`.
     lessonIds: [elif-and-nesting, break-and-continue]
@@ -74,7 +74,7 @@ extensions:
     lessonIds: [floats-and-rounding]
   - title: Let the computer guess
     text: |
-      Think of a number, and answer `low`, `high` or `yes`. Can you make the program count its tries?
+      Think of a number, and let the program guess. Answer `low` if its guess is too low, `high` if it's too high, or `yes`. Can you make the program count its tries?
     lessonIds: [while-loops, division-and-remainders]
     example:
       code: |
@@ -83,6 +83,7 @@ extensions:
         while low <= high:
             guess = (low + high) // 2
             reply = input(f"Is it {guess}? ")
+            reply = reply.strip().lower()
             if reply == "low":
                 low = guess + 1
             elif reply == "high":

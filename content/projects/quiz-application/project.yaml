@@ -50,7 +50,7 @@ explanation: |
 
   **The letters are a list.** With the string `"ABC"`, the test `letter in self.letters` would also accept `"AB"`, and even an empty answer. In a list, only a whole item matches.
 
-  **The score is calculated, not stored.** A separate counter could disagree with the list of mistakes. A property works it out from that list each time.
+  **The score is calculated, not stored.** A separate counter could disagree with the list of mistakes. A property calculates it from that list each time.
 
   **Each quiz has its own mistakes.** The list is made in `__init__`. As a class attribute, it would be shared by every quiz.
 extensions:

@@ -11,7 +11,7 @@ overview: |
 steps:
   - title: Keep asking
     text: |
-      Ask for a temperature at the top of the loop. Clean the answer with `strip` and `upper`, so that `21c` works as well as `21C`.
+      Replace `"21C"` with a question. Clean the answer with `strip` and `upper`, so that `21c` works as well as `21C`. Some people will type `21°C`, so remove the `°` with `replace`.
 
       The starter's loop always ends at its last line. Delete that `break`, and use one only when the answer is `Q` or empty.
     lessonIds: [break-and-continue, string-methods]
@@ -46,7 +46,7 @@ explanation: |
 
   **The order of the checks matters.** An empty string has no last character, so `text[-1]` would fail with an `IndexError`. The program leaves the loop before that can happen.
 
-  **`continue` keeps the code flat.** Each problem sends Python back to the question. The lines below can trust the answer, and don't need to be inside an `else`.
+  **`continue` avoids deep nesting.** Each problem sends Python back to the question. The lines below can trust the answer, and don't need to be inside an `else`.
 extensions:
   - title: Check the number too
     text: |
@@ -112,3 +112,4 @@ expectedOutput: |
 invalidInputCases:
   - { stdin: "21\n\n", expectedMessage: 'End with C, F or K.' }
   - { stdin: " 70 f \nq\n", expectedMessage: 21.11 °C }
+  - { stdin: "350 °F\nq\n", expectedMessage: 176.67 °C }

@@ -4,6 +4,7 @@ while True:
     # Step 1: keep asking.
     text = input("\nTemperature: ")
     text = text.strip().upper()
+    text = text.replace("°", "")
     if text == "Q" or text == "":
         break
 

@@ -27,7 +27,7 @@ def add_task(tasks, words):
 def find_index(tasks, words):
     """Return a task's index, or None."""
     text = " ".join(words)
-    # Step 3: check the number.
+    # Step 3: find a task by its number.
     if text.isdigit():
         number = int(text)
         if 1 <= number <= len(tasks):
@@ -60,7 +60,7 @@ def main():
             continue
         command, *words = line.split()
         match command.lower():
-            # Step 6: add the commands.
+            # Step 6: connect the commands.
             case "add":
                 add_task(tasks, words)
             case "done":

@@ -11,13 +11,13 @@ overview: |
 steps:
   - title: Read the lines
     text: |
-      The starter has one fixed sentence. Begin with an empty string instead, and ask for lines in a `while True` loop. Stop at an empty line.
+      The starter has one fixed sentence. Begin with an empty string instead, and ask for lines in a `while True` loop. `strip` each line, and stop at an empty one.
 
       Add each line to `text` in lower case, so that `Rain` and `rain` are the same word. Put a space after it, or its last word will join the first word of the next line.
     lessonIds: [break-and-continue, loop-patterns]
   - title: Remove the punctuation
     text: |
-      To Python, `"rain"` and `"rain,"` are different strings. Loop over a string of punctuation marks, and replace each mark with a space.
+      To Python, `"rain"` and `"rain,"` are different strings. Before the text is split, loop over a string of punctuation marks, such as `".,!?"`, and replace each mark with a space.
 
       Remember that `replace` returns a new string, so assign the result to `text`. Leave apostrophes alone, because `don't` is one word.
     lessonIds: [searching-and-replacing, sort-split-and-join]
@@ -31,7 +31,7 @@ steps:
     text: |
       Sorting `counts` would put the words in alphabetical order, which isn't what you need. So make a second dictionary, `groups`, in which each key is a count, and its value is a list of the words with that count.
 
-      Now sort those keys from largest to smallest, and extend `ranking` with each group.
+      Now sort those keys from largest to smallest, and extend `ranking` with each group. Sort the group too, so that words with the same count are in alphabetical order.
     lessonIds: [counting-and-grouping, sort-split-and-join]
   - title: Draw the chart
     text: |
@@ -100,3 +100,4 @@ expectedOutput: |
   me         # 1
 invalidInputCases:
   - { stdin: "?!\n\n", expectedMessage: 'Words: 0' }
+  - { stdin: "“Rain” rain\n \n", expectedMessage: 'Different: 1' }

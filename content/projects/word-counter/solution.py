@@ -3,13 +3,13 @@ print("End with an empty line.")
 # Step 1: read the lines.
 text = ""
 while True:
-    line = input("> ")
+    line = input("> ").strip()
     if line == "":
         break
     text += line.lower() + " "
 
 # Step 2: remove the punctuation.
-for mark in '.,!?:;()"':
+for mark in '.,!?:;()"“”':
     text = text.replace(mark, " ")
 words = text.split()
 
