@@ -23,6 +23,7 @@ export interface CheatSheetRow extends Snippet {
   isResultVariable?: boolean;
   /** Inline Markdown. */
   explanation: string;
+  /** The id of a lesson or a guide. */
   lessonId: string;
 }
 

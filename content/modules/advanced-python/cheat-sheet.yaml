@@ -7,7 +7,7 @@ sections:
         code: next(route)
         value: "'Quay'"
         changes: [route]
-        explanation: '`iter` makes an iterator from any iterable. `next` takes one item, and moves it forwards.'
+        explanation: '`iter` makes an iterator from any iterable. `next` takes one item, and moves the iterator forwards.'
         lessonId: iterators
       - id: skip-first
         code: |

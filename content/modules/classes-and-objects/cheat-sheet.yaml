@@ -84,7 +84,7 @@ sections:
       - id: read-attribute
         code: pet.age
         value: '3'
-        explanation: A dot reads an attribute, or instance variable. `getattr(pet, "age")` does the same from a string.
+        explanation: A dot reads an attribute, or instance variable.
         lessonId: classes-and-instances
       - id: set-attribute
         code: pet.age = 4
@@ -95,13 +95,23 @@ sections:
       - id: missing-attribute
         code: pet.name
         error: "AttributeError: 'Pet' object has no attribute 'name'"
-        explanation: The object has no such attribute. `hasattr(pet, "name")` checks first, and gives `True` or `False`.
-        lessonId: classes-and-instances
-      - id: dict
+        explanation: The object has no such attribute. Check its spelling, and that `__init__` sets it.
+        lessonId: init-and-attributes
+      - id: hasattr
+        code: hasattr(pet, "name")
+        value: 'False'
+        explanation: Checks whether an object has an attribute. Give the name as a string.
+        lessonId: more-on-classes
+      - id: getattr
+        code: getattr(pet, "name", "Milo")
+        value: "'Milo'"
+        explanation: Reads the attribute that a string names, or returns your default if it's missing.
+        lessonId: more-on-classes
+      - id: own-attributes
         code: pet.__dict__
         value: "{'age': 3}"
         explanation: All of an object's own attributes, as a dictionary. `vars(pet)` gives the same.
-        lessonId: classes-and-instances
+        lessonId: more-on-classes
       - id: isinstance
         code: isinstance(pet, Pet)
         value: 'True'
@@ -111,7 +121,7 @@ sections:
         code: type(pet).__name__
         value: "'Pet'"
         explanation: The name of an object's class, as a string.
-        lessonId: classes-and-instances
+        lessonId: more-on-classes
       - id: alias
         code: |
           other = pet
@@ -127,7 +137,7 @@ sections:
           other.age = 9
         variables: { pet.age: '3', other.age: '9' }
         explanation: Copies an object. Use `copy.deepcopy` to copy any lists inside it too.
-        lessonId: classes-and-instances
+        lessonId: aliases-and-copies
     traps:
       - text: A misspelt name in an assignment gives no error. `pet.aeg = 4` adds a new attribute, and `pet.age` stays 3.
         proof:
@@ -250,8 +260,19 @@ sections:
 
           Club.get_cost(2)
         value: '60'
-        explanation: A class method receives the class as `cls`, instead of an instance. A `@staticmethod` receives neither.
+        explanation: A class method receives the class as `cls`, instead of an instance.
         lessonId: class-attributes
+      - id: staticmethod
+        code: |
+          class Club:
+              @staticmethod
+              def is_adult(age):
+                  return age >= 18
+
+          Club.is_adult(16)
+        value: 'False'
+        explanation: A static method receives neither `self` nor `cls`, only what you pass.
+        lessonId: more-on-classes
     traps:
       - text: A list made in the class's block is one list for all instances. Make it in `__init__` to give each its own.
         proof:

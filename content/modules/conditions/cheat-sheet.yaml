@@ -114,6 +114,13 @@ sections:
         output: Next, please
         explanation: "`pass` does nothing. It fills a block that you haven't written yet."
         lessonId: if-and-else
+      - id: walrus
+        code: |
+          if (wait := 18 - age) > 0:
+              print(wait, "more years")
+        output: 2 more years
+        explanation: The walrus operator, `:=`, assigns a name inside a condition. Keep the parentheses.
+        lessonId: style-and-pep-8
     traps:
       - text: Separate `if` statements are all tested, so several can run. When only one thing should happen, use `elif`.
         proof:

@@ -180,7 +180,7 @@ sections:
         code: ValueError("too few", -2).args
         value: ('too few', -2)
         explanation: An exception keeps its arguments in the tuple `args`.
-        lessonId: raising-exceptions
+        lessonId: testing-your-code
       - id: hierarchy
         code: |
           base = LookupError
@@ -194,7 +194,7 @@ sections:
           issubclass(SystemExit, base)
         value: 'False'
         explanation: "`SystemExit` and `KeyboardInterrupt` sit directly under `BaseException`, so `except Exception` doesn't catch them."
-        lessonId: raising-exceptions
+        lessonId: testing-your-code
     traps:
       - text: '`ValueError("too few")` alone only creates an object, and the program continues. Put `raise` in front.'
         proof:
@@ -210,7 +210,7 @@ sections:
         code: print(totl)
         error: "NameError: name 'totl' is not defined"
         explanation: The name doesn't exist. Check its spelling, and assign it before you use it.
-        lessonId: how-exceptions-travel
+        lessonId: reading-error-messages
       - id: type-error
         code: '"Room " + 12'
         error: 'TypeError: can only concatenate str (not "int") to str'
@@ -242,7 +242,7 @@ sections:
           a[0]
         error: "TypeError: 'NoneType' object is not subscriptable"
         explanation: '`NoneType` in a message often means that you used the result of a function that returns nothing.'
-        lessonId: how-exceptions-travel
+        lessonId: sort-split-and-join
       - id: zero-division-error
         code: 60 / 0
         error: 'ZeroDivisionError: division by zero'
@@ -252,7 +252,7 @@ sections:
         code: import maths
         error: "ModuleNotFoundError: No module named 'maths'"
         explanation: The module's name is misspelt, or it isn't installed. This one is called `math`.
-        lessonId: imports-and-modules
+        lessonId: packages-and-environments
     traps:
       - text: A traceback's last entry shows where the problem was noticed. The cause may be earlier, so follow the bad value back through the callers.
 
@@ -268,7 +268,7 @@ sections:
       - id: repr
         code: print(repr(route))
         output: "'park '"
-        explanation: "`repr` shows a value as code, which reveals hidden spaces, and tells `'7'` from `7`."
+        explanation: "`repr` shows a value as code, so you can see hidden spaces, and whether it's `'7'` or `7`."
         lessonId: debugging
       - id: assert
         code: assert route == "park", "typo"

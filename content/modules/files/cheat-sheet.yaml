@@ -35,7 +35,7 @@ sections:
               lines = f.readlines()
         variables: { lines: "['tea\\n', 'jam\\n']" }
         explanation: Reads the lines into a list. `f.read().splitlines()` leaves out the newlines.
-        lessonId: writing-and-reading-files
+        lessonId: unicode-and-bytes
       - id: seek
         code: |
           with open("list.txt") as f:
@@ -128,7 +128,7 @@ sections:
         output: jay 3
         explanation: Prints to a file. `print` converts numbers and adds the newline for you.
         lessonId: with-and-file-modes
-      - id: create-only
+      - id: mode-x
         code: |
           try:
               open("log.txt", "x").close()
@@ -136,7 +136,7 @@ sections:
               print("Already there")
         output: Already there
         explanation: Mode `"x"` creates a new file, and refuses to overwrite one that exists.
-        lessonId: with-and-file-modes
+        lessonId: unicode-and-bytes
       - id: encoding
         code: |
           with open(
@@ -159,7 +159,7 @@ sections:
               data = f.read()
         variables: { data: b'jay' }
         explanation: Modes `"wb"` and `"rb"` write and read a binary file, as bytes instead of text.
-        lessonId: with-and-file-modes
+        lessonId: unicode-and-bytes
     traps:
       - text: Mode `"w"` empties the file as soon as it opens, even if you write nothing.
         proof:

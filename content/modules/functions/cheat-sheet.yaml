@@ -67,8 +67,22 @@ sections:
 
           get_tip.__doc__
         value: "'Return 10% of bill.'"
-        explanation: A docstring, first in the body, says what a function does. `help(get_tip)` shows it too.
+        explanation: A docstring, first in the body, says what a function does.
         lessonId: parameters-and-return
+      - id: help
+        code: |
+          def get_tip(bill):
+              """Return 10% of bill."""
+              return bill / 10
+
+          help(get_tip)
+        output: |
+          Help on function get_tip in module __main__:
+
+          get_tip(bill)
+              Return 10% of bill.
+        explanation: '`help` shows the parameters and docstring of any function, including a built-in one.'
+        lessonId: finding-things-out
     traps:
       - text: A function's name alone doesn't call it. `ring_bell` does nothing, and gives no error. Write `ring_bell()`.
         proof:

@@ -178,7 +178,7 @@ sections:
         explanation: Replaces a whole slice. The length can change.
         lessonId: changing-a-list
     traps:
-      - text: A slice is always a list. `a[:1]` is `[10]`, but `a[0]` is `10`.
+      - text: A slice of a list is always a list. `a[:1]` is `[10]`, but `a[0]` is `10`.
         proof:
           code: print(a[:1], a[0])
           output: '[10] 10'
@@ -222,6 +222,13 @@ sections:
         value: '5.0'
         explanation: The average, or mean, of the items.
         lessonId: creating-lists
+      - id: median
+        code: |
+          import statistics
+          statistics.median(a)
+        value: '5.0'
+        explanation: 'The median: the middle value in sorted order, or the mean of the middle two.'
+        lessonId: what-to-learn-next
       - id: is-empty
         code: not a
         value: 'False'
@@ -381,7 +388,7 @@ sections:
       - id: split
         code: '"to be  or".split()'
         value: "['to', 'be', 'or']"
-        explanation: Splits a string into a list of words, at any white space.
+        explanation: Splits a string into a list of words, at any whitespace.
         lessonId: sort-split-and-join
       - id: split-separator
         code: '"4,,7".split(",")'

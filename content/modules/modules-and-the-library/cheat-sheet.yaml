@@ -7,7 +7,7 @@ sections:
           import math
           math.ceil(2.1)
         value: '3'
-        explanation: Imports a module. Reach its names with a dot. `dir(math)` lists them all.
+        explanation: Imports a module. Reach its names with a dot.
         lessonId: imports-and-modules
       - id: from-import
         code: |
@@ -23,6 +23,13 @@ sections:
         output: 2027-03-04
         explanation: '`as` gives a module an alias: another name, often a shorter one.'
         lessonId: imports-and-modules
+      - id: dir
+        code: |
+          import math
+          "sqrt" in dir(math)
+        value: 'True'
+        explanation: '`dir` gives all the names inside a module, or any other object, as strings.'
+        lessonId: finding-things-out
       - id: own-module
         code: |
           with open("cups.py", "w") as f:
@@ -169,6 +176,16 @@ sections:
         value: '[2, 3]'
         explanation: With `maxlen`, a deque keeps only the latest items.
         lessonId: collections
+      - id: namedtuple
+        code: |
+          import collections
+          Seat = collections.namedtuple(
+              "Seat", ["row", "number"]
+          )
+          Seat("F", 12).row
+        value: "'F'"
+        explanation: '`namedtuple` makes a kind of tuple whose items also have names.'
+        lessonId: collections
     traps:
       - text: '`Counter(text)` counts characters. To count words, write `Counter(text.split())`.'
         proof:
@@ -253,44 +270,52 @@ sections:
         value: '3'
         explanation: The major version of the running Python. `minor` is the number after the first dot.
         lessonId: packages-and-environments
+      - id: exit
+        code: |
+          print("Goodbye")
+          sys.exit()
+          print("Never shown")
+        output: Goodbye
+        explanation: Exits, or quits, the program at once, by raising `SystemExit`.
+        lessonId: testing-your-code
       - id: python-version-tuple
         code: platform.python_version_tuple()
         value: ('3', '14', '2')
         resultPattern: \('3', '\d+', '\d+'\)
         explanation: 'The Python version as three strings: major, minor and patch.'
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: python-implementation
         code: platform.python_implementation()
         value: "'CPython'"
         explanation: Which implementation of Python is running. CPython is the standard one.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: system
         code: platform.system()
         value: "'Emscripten'"
         explanation: The operating system, such as `Windows`, `Linux` or `Darwin` (macOS). This app's Python runs on Emscripten.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: platform
         code: platform.platform()
         value: "'Emscripten-5.0.3-wasm32-32bit'"
         resultPattern: "'Emscripten-.+'"
         explanation: Describes the operating system and the hardware in one string.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: version
         code: platform.version()
         value: "'#1'"
         resultPattern: "'.+'"
         explanation: The version of the operating system.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: machine
         code: platform.machine()
         value: "'wasm32'"
         explanation: The kind of machine, such as `x86_64` or `arm64` on a computer.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
       - id: processor
         code: platform.processor()
         value: "''"
         explanation: The processor's name, or an empty string if Python can't find it.
-        lessonId: packages-and-environments
+        lessonId: finding-things-out
     traps:
       - text: "`platform.version()` describes the operating system. For Python's own version, use `platform.python_version()`."
         proof:

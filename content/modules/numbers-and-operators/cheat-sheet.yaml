@@ -38,7 +38,7 @@ sections:
         code: '2.5e3'
         value: '2500.0'
         explanation: "Scientific notation: 2.5 times 10 to the power of 3. It's always a float."
-        lessonId: floats-and-rounding
+        lessonId: money-and-decimal
     traps:
       - text: "`^` isn't a power. `4 ^ 2` gives 6, with no error. Write `4 ** 2`."
         proof:
@@ -146,6 +146,14 @@ sections:
         value: '0.30000000000000004'
         explanation: Most decimals can't be stored exactly, so floats have tiny rounding errors.
         lessonId: floats-and-rounding
+      - id: decimal
+        code: |
+          from decimal import Decimal
+          price = Decimal("0.10")
+          print(price * 3)
+        output: '0.30'
+        explanation: A `Decimal` keeps its digits exactly, so use it for money. Make it from a string.
+        lessonId: money-and-decimal
     traps:
       - text: An exact half rounds to the nearest even number. `round(2.5)` is 2, and `round(3.5)` is 4.
         proof:
@@ -179,7 +187,7 @@ sections:
         code: math.trunc(-3.9)
         value: '-3'
         explanation: 'Truncates: cuts off the decimals, as `int` does. `math.floor` would give -4.'
-        lessonId: maths-and-random-numbers
+        lessonId: finding-things-out
       - id: pi
         code: math.pi
         value: '3.141592653589793'
@@ -189,12 +197,12 @@ sections:
         code: math.factorial(4)
         value: '24'
         explanation: 'The factorial: 4 × 3 × 2 × 1.'
-        lessonId: maths-and-random-numbers
+        lessonId: finding-things-out
       - id: hypot
         code: math.hypot(3, 4)
         value: '5.0'
         explanation: The hypotenuse, or longest side, of a right-angled triangle, by Pythagoras' theorem.
-        lessonId: maths-and-random-numbers
+        lessonId: finding-things-out
       - id: gcd
         code: math.gcd(12, 18)
         value: '6'
@@ -264,7 +272,7 @@ sections:
         value: '[3, 4]'
         resultPattern: \[([1-4]), (?!\1)[1-4]\]
         explanation: Picks 2 random items, without picking the same one twice.
-        lessonId: changing-a-list
+        lessonId: finding-things-out
       - id: shuffle
         code: |
           cards = [1, 2, 3, 4, 5]
@@ -290,3 +298,47 @@ sections:
           output: |
             6
             5
+
+  - id: bases
+    title: Binary and hex
+    rows:
+      - id: bin
+        code: bin(13)
+        value: "'0b1101'"
+        explanation: Converts an integer to a string of binary digits, after `0b`.
+        lessonId: binary-and-bitwise
+      - id: hex
+        code: hex(255)
+        value: "'0xff'"
+        explanation: Converts an integer to hexadecimal, or base 16, after `0x`.
+        lessonId: binary-and-bitwise
+      - id: oct
+        code: oct(64)
+        value: "'0o100'"
+        explanation: Converts an integer to octal, or base 8, after `0o`.
+        lessonId: binary-and-bitwise
+      - id: from-base
+        code: int("1101", 2)
+        value: '13'
+        explanation: Converts a binary string to an integer. For hexadecimal, give the base 16.
+        lessonId: binary-and-bitwise
+      - id: base-literals
+        code: print(0b10, 0o10, 0x10)
+        output: 2 8 16
+        explanation: A prefix lets you write an ordinary integer in binary, octal or hexadecimal.
+        lessonId: binary-and-bitwise
+      - id: bitwise
+        code: print(6 & 3, 6 | 3, 6 ^ 3)
+        output: 2 7 5
+        explanation: Bitwise AND, OR and XOR compare two numbers one bit at a time.
+        lessonId: binary-and-bitwise
+      - id: shift
+        code: print(5 << 1, 5 >> 1)
+        output: 10 2
+        explanation: Shifting the bits one place left doubles a number. Shifting right halves it, rounding down.
+        lessonId: binary-and-bitwise
+    traps:
+      - text: '`bin`, `hex` and `oct` return strings, so `bin(1) + bin(2)` joins them. Calculate first: `bin(1 + 2)`.'
+        proof:
+          code: bin(1) + bin(2)
+          value: "'0b10b10'"

@@ -28,8 +28,8 @@ sections:
         code: Cat.__bases__
         value: (<class '__main__.Pet'>,)
         explanation: The direct base classes, or superclasses, as a tuple.
-        lessonId: inheritance
-      - id: mro
+        lessonId: more-on-classes
+      - id: method-resolution-order
         code: |
           for cls in Cat.__mro__:
               print(cls.__name__)
@@ -38,7 +38,7 @@ sections:
           Pet
           object
         explanation: 'The method resolution order, or MRO: the classes that Python searches for a method, in order.'
-        lessonId: overriding-and-super
+        lessonId: more-on-classes
       - id: multiple-inheritance
         code: |
           class Robot:
@@ -51,7 +51,7 @@ sections:
           RobotCat().get_sound()
         value: "'Beep'"
         explanation: Multiple inheritance lists several base classes. Python searches them from left to right.
-        lessonId: overriding-and-super
+        lessonId: more-on-classes
       - id: custom-exception
         code: |
           class PetError(Exception):

@@ -58,6 +58,16 @@ sections:
         value: "'a'"
         explanation: The character that has this number.
         lessonId: string-indexing
+      - id: encode
+        code: '"café".encode("utf-8")'
+        value: b'caf\xc3\xa9'
+        explanation: Encodes a string as bytes. In UTF-8, `é` takes two.
+        lessonId: unicode-and-bytes
+      - id: decode
+        code: b"caf\xc3\xa9".decode("utf-8")
+        value: "'café'"
+        explanation: Decodes bytes into a string. Name the encoding that made them.
+        lessonId: unicode-and-bytes
     traps:
       - text: '`"Buns: " + 12` is a `TypeError`. Convert the number with `str`, or use an f-string.'
         proof:
@@ -194,7 +204,7 @@ sections:
         code: s.rfind("a")
         value: '5'
         explanation: Searches from the right, to find the last occurrence. It returns -1 if there's none.
-        lessonId: searching-and-replacing
+        lessonId: finding-things-out
       - id: index
         code: s.index("na")
         value: '2'
@@ -346,7 +356,7 @@ sections:
         code: '"size=12".partition("=")'
         value: ('size', '=', '12')
         explanation: Cuts at the first match, giving the text before, the separator and the text after.
-        lessonId: tuples
+        lessonId: sort-split-and-join
       - id: join
         code: '"-".join(["a", "b", "c"])'
         value: "'a-b-c'"
@@ -396,8 +406,8 @@ sections:
       - id: binary
         code: f"{10:b}"
         value: "'1010'"
-        explanation: Shows an integer in binary. `x` gives hexadecimal and `o` octal. The functions `bin`, `hex` and `oct` add a prefix.
-        lessonId: f-strings
+        explanation: Shows an integer in binary. `x` gives hexadecimal and `o` octal. `08b` pads with zeros to eight digits.
+        lessonId: binary-and-bitwise
       - id: name-and-value
         code: f"{price=}"
         value: "'price=7.5'"
@@ -412,7 +422,7 @@ sections:
         code: '"{}: {:.2f}".format(name, price)'
         value: "'Ada: 7.50'"
         explanation: The `format` method fills each pair of braces with an argument, in order.
-        lessonId: f-strings
+        lessonId: money-and-decimal
     traps:
       - text: Without the `f`, the braces are ordinary text. `"Hi, {name}"` gives no error, and no name.
         proof:
@@ -470,7 +480,7 @@ sections:
         explanation: Fills a string with zeros on the left, up to this length.
         lessonId: f-strings
     traps:
-      - text: A width is a minimum. Longer text is shown in full, and pushes the next column along. Slice it first if it must fit.
+      - text: A width is a minimum. Longer text is shown in full, and moves the next column to the right. Slice it first if it must fit.
         proof:
           code: f"{s:<2}|"
           value: "'tea|'"

@@ -166,7 +166,7 @@ sections:
         variables: { a: '{1, 2, 3, 4, 5}' }
         changes: [a]
         explanation: Adds every item of a list, or of another set.
-        lessonId: updating-a-dictionary
+        lessonId: sets
       - id: discard
         code: a.discard(2)
         variables: { a: '{1, 3}' }

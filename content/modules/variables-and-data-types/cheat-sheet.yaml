@@ -125,6 +125,11 @@ sections:
         value: <class 'NoneType'>
         explanation: '`None` means "no value here". Some other languages call it null.'
         lessonId: basic-types
+      - id: isinstance
+        code: isinstance(3, int)
+        value: 'True'
+        explanation: Checks whether a value has a given type.
+        lessonId: recursion-on-nested-data
       - id: concatenate
         code: '"2" + "14"'
         value: "'214'"

@@ -1,3 +1,5 @@
+import { createGuideContext } from '@/scripts/content/checks/checkGuide';
+import { listCommonMethods } from '@/scripts/content/checks/checkMethodCoverage';
 import { checkProgram, compareText } from '@/scripts/content/checks/checkProgram';
 import { checkCodeStyle, checkProseStyle } from '@/scripts/content/checks/checkStyle';
 import { listWords } from '@/scripts/content/checks/prose';
@@ -94,15 +96,23 @@ function getLastLessonId({ moduleId, lessonId }: SourceRow, { source }: CheckCon
   return lessonIds.includes(lessonId) ? (lessonIds.at(-1) ?? lessonId) : lessonId;
 }
 
-export async function checkRow(row: SourceRow, context: CheckContext): Promise<Violation[]> {
+function checkRowTeachingOrder(row: SourceRow, courseContext: CheckContext): Promise<Violation[]> {
+  const guide = courseContext.source.guides.find(({ id }) => id === row.lessonId);
+  const context = guide ? createGuideContext(guide, courseContext) : courseContext;
   const program = createSnippetProgram(row, row.setupCode);
+  // A method's feature name omits its type, so `set.update` would otherwise need `dict.update`'s lesson.
+  const commonMethods = listCommonMethods(row.moduleId).map((name) => `.${name}()`);
+  return checkTeachingOrder(program, 'code', getLastLessonId(row, context), context, commonMethods);
+}
+
+export async function checkRow(row: SourceRow, context: CheckContext): Promise<Violation[]> {
   return [
     ...checkCodeSize(row.code, 'code', 10),
     ...checkRange(listWords(row.explanation).length, [1, 20], 'explanation', 'words'),
     ...checkProseStyle(row.explanation, 'explanation'),
     ...(await checkResult(row, row.setupCode, context.interpreter)),
     ...(await checkChanges(row, context.interpreter)),
-    ...(await checkTeachingOrder(program, 'code', getLastLessonId(row, context), context)),
+    ...(await checkRowTeachingOrder(row, context)),
   ];
 }
 

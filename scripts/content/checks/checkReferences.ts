@@ -47,12 +47,12 @@ function checkTargets(
   return locateViolations(location, reportValues(unknownIds, field, 'Unknown id'));
 }
 
-function checkSheetReferences(sheet: SourceCheatSheet, lessons: { id: string }[]): Problem[] {
+function checkSheetReferences(sheet: SourceCheatSheet, targets: { id: string }[]): Problem[] {
   const rows = listRows(sheet);
   return [
     ...checkIds(sheet.sections.map(({ id }) => ({ id, location: sheet.location }))),
     ...checkIds(rows),
-    ...rows.flatMap((row) => checkTargets(row.location, 'lessonId', [row.lessonId], lessons)),
+    ...rows.flatMap((row) => checkTargets(row.location, 'lessonId', [row.lessonId], targets)),
   ];
 }
 
@@ -70,11 +70,12 @@ export function checkReferences(source: ContentSource): Problem[] {
   const lessons = modules.flatMap((module) =>
     module.lessons.map(({ id }) => ({ id, location: module.location })),
   );
+  const lessonsAndGuides = [...lessons, ...source.guides];
   return [
     // A guide's id is stored in the `lessonId` columns.
-    ...checkIds([...lessons, ...source.guides]),
+    ...checkIds(lessonsAndGuides),
     ...checkOrders(source.guides),
-    ...source.cheatSheets.flatMap((sheet) => checkSheetReferences(sheet, lessons)),
+    ...source.cheatSheets.flatMap((sheet) => checkSheetReferences(sheet, lessonsAndGuides)),
     ...[modules, gradedItems, tests, projects].flatMap(checkIds),
     ...[glossary, playgroundExamples, errorHints].flatMap(checkIds),
     ...[modules, tests, projects].flatMap(checkOrders),

@@ -15,6 +15,7 @@ export const reference = {
     variableResult: 'Differs each run',
     traps: 'Watch out',
     programName: '{{title}} cheat sheet',
+    guideLink: 'Guide: {{title}}',
     nextSection: 'Next: {{title}}',
   },
   guide: {

@@ -26,7 +26,7 @@ const LEN_ROW = {
   value: '0',
   changes: [],
   explanation: 'Counts the items.',
-  lessonId: 'creating-lists',
+  lessonId: 'planning',
 };
 const SHEET = {
   moduleId: 'lists',
@@ -48,7 +48,10 @@ const GUIDE = {
   id: 'planning',
   order: 1,
   title: 'Planning',
-  blocks: [{ type: 'check', checkId: 'planning-check' }],
+  blocks: [
+    { type: 'check', checkId: 'planning-check' },
+    { type: 'text', text: '`len` counts items.' },
+  ],
   checks: [CHECK],
   tasks: [],
 };
@@ -119,6 +122,17 @@ describe('CheatSheetScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith({
       name: 'Lesson',
       params: expect.objectContaining({ lessonId: 'changing-a-list', isLookup: true }),
+    });
+  });
+
+  it("opens a row's guide at the passage that matches the row's id", async () => {
+    await renderScreen(CheatSheetScreen, createOptions({ moduleId: 'lists', rowId: 'len' }));
+
+    await pressByRole('link', 'Guide: Planning');
+
+    expect(onNavigate).toHaveBeenCalledWith({
+      name: 'Guide',
+      params: { guideId: 'planning', blockIndex: 1 },
     });
   });
 

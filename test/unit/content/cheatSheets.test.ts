@@ -1,6 +1,7 @@
 import { checkRow, checkTrap } from '@/scripts/content/checks/checkCheatSheet';
 import { checkMethodCoverage } from '@/scripts/content/checks/checkMethodCoverage';
 import type { SourceRow } from '@/scripts/content/source/cheatSheets';
+import type { SourceGuide } from '@/scripts/content/source/types';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
 import {
   createContext,
@@ -83,6 +84,18 @@ describe('checkRow', () => {
   ])('applies the teaching order up to the lesson "%s"', async (lessonId, expected) => {
     const interpreter = createFakeInterpreter(() => ({ stdout: '2\n' }), ['.strip()']);
     expect(await reportRow({ lessonId }, interpreter)).toBe(expected);
+  });
+
+  it("accepts a feature that the row's guide introduces", async () => {
+    const interpreter = createFakeInterpreter(() => ({ stdout: '2\n' }), ['bin()']);
+    const guide = { id: 'binary', afterModuleId: 'input', introduces: ['bin()'] } as SourceGuide;
+    const context = createContext(interpreter, { guides: [guide] });
+    expect(await checkRow({ ...ROW, lessonId: 'binary' }, context)).toEqual([]);
+  });
+
+  it("accepts a common method of the sheet's type that a later lesson introduces", async () => {
+    const interpreter = createFakeInterpreter(() => ({ stdout: '2\n' }), ['.strip()']);
+    expect(await reportRow({ moduleId: 'strings' }, interpreter)).toBe('');
   });
 });
 

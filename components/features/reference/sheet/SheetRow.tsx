@@ -6,25 +6,13 @@ import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
 import { describeRow } from '@/components/code/describeRow';
 import { ProgramActions } from '@/components/code/ProgramActions';
-import { LessonLink } from '@/components/course/LessonLink';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { TargetOutline } from '@/components/ui/TargetOutline';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
-import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
-import { useCatalog } from '@/src/services/useCatalog';
 
+import { RowLink } from './RowLink';
 import { RowSummary } from './RowSummary';
-
-/** The first function or method that is called, other than `print`. */
-const CALLEE_PATTERN = /\b(?!print\b)\w+(?=\()/;
-
-function RowLessonLink({ row: { code, lessonId } }: { row: CheatSheetRow }): ReactNode {
-  const { blocks } = useCatalog().getLesson(lessonId);
-  const callee = CALLEE_PATTERN.exec(code)?.[0];
-  const blockIndex = callee === undefined ? undefined : findTermBlockIndex(blocks, callee);
-  return <LessonLink lessonId={lessonId} blockIndex={blockIndex} />;
-}
 
 interface SheetRowProps {
   ref?: Ref<View>;
@@ -37,7 +25,7 @@ interface SheetRowProps {
   onToggle: (isExpanded: boolean) => void;
 }
 
-/** Expands to the row's complete program and its lesson link. */
+/** Expands to the row's complete program and its lesson or guide link. */
 export function SheetRow({
   ref,
   row,
@@ -77,7 +65,7 @@ export function SheetRow({
             <ProgramActions name={programName} code={program} stdin={row.stdin} />
           </CodeBlock>
           <View className="px-1.5">
-            <RowLessonLink row={row} />
+            <RowLink row={row} />
           </View>
         </View>
       )}
