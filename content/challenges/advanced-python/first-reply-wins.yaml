@@ -78,3 +78,9 @@ cases:
       print(run(get_first(jobs, 3)))
     expectedOutput: here
     isHidden: true
+  - testCode: |
+      from asyncio import run, sleep
+      jobs = [sleep(0.02, "near"), sleep(0.03, "far")]
+      run(get_first(jobs, 0.01))
+    expectedValue: '"No reply"'
+    isHidden: true

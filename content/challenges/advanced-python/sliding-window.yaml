@@ -62,4 +62,9 @@ cases:
     expectedValue: '[("a",), ("a",), ("b",)]'
     isHidden: true
   - { testCode: 'list(slide_window(iter([0, 5]), 2))', expectedValue: '[(0, 5)]', isHidden: true }
+  - testCode: |
+      list(slide_window([1, 2], 2))
+      list(slide_window([8, 9], 2))
+    expectedValue: '[(8, 9)]'
+    isHidden: true
   - { description: 'Has a generator function', requiresAnyOf: [yield] }

@@ -146,3 +146,16 @@ cases:
       tab.page
     expectedValue: '"map"'
     isHidden: true
+  - testCode: |
+      tab = Browser("home")
+      tab.open_page("news")
+      tab.open_page("map")
+      tab.go_back()
+      tab.go_back()
+      tab.open_page("shop")
+      tab.go_forward()
+      print(tab.page)
+      tab.go_back()
+      print(tab.page)
+    expectedOutput: "shop\nhome"
+    isHidden: true

@@ -95,3 +95,4 @@ cases:
       (isinstance(sky, Paint), sky.blue, ink.blue)
     expectedValue: '(True, 255, 16)'
     isHidden: true
+  - { description: Uses a class method, requiresAnyOf: [classmethod()] }

@@ -206,3 +206,15 @@ cases:
           print(error)
     expectedOutput: sold out
     isHidden: true
+  - testCode: |
+      shop = Machine()
+      shop.add_stock("nuts", 80, 1)
+      shop.add_stock("gum", 30, 5)
+      shop.insert_coin(100)
+      try:
+          shop.buy_item("tea")
+      except ValueError as error:
+          print(error)
+      print(shop.buy_item("nuts"), shop.menu)
+    expectedOutput: "sold out\n20 ['gum']"
+    isHidden: true

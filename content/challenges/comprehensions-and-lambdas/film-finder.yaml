@@ -155,3 +155,6 @@ cases:
       100
     expectedOutput: '1. Best Friends (6)'
     isHidden: true
+  - stdin: "Jet,action,150,9\nSky,kids,130,8\nFog,crime,99,7\nOwl,kids,70,5\nend\nany\n100"
+    expectedOutput: "1. Fog (7)\n2. Owl (5)"
+    isHidden: true

@@ -62,3 +62,8 @@ cases:
     expectedValue: (["tea", "a"], [""])
     isHidden: true
   - { testCode: 'split_items([], bool)', expectedValue: '([], [])', isHidden: true }
+  - testCode: |
+      split_items([1, 0], bool)
+      split_items([0, 2], bool)
+    expectedValue: '([2], [0])'
+    isHidden: true

@@ -84,3 +84,8 @@ cases:
       find_nearest(stops, 6, 2)
     expectedValue: '"C"'
     isHidden: true
+  - testCode: |
+      stops = [("Farm", 900, -900), ("Pier", 600, 700)]
+      find_nearest(stops, 0, 0)
+    expectedValue: '"Pier"'
+    isHidden: true

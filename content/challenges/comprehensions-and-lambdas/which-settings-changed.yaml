@@ -76,4 +76,7 @@ cases:
   - testCode: 'find_changes({"alarm": 7}, {})'
     expectedValue: '{"alarm": (7, None)}'
     isHidden: true
+  - testCode: 'find_changes({"alarm": 7}, {"zoom": 0})'
+    expectedValue: '{"alarm": (7, None), "zoom": (None, 0)}'
+    isHidden: true
   - { description: Uses a dict comprehension, requiresAnyOf: [dict-comprehension] }

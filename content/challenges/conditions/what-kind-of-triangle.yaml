@@ -88,3 +88,4 @@ cases:
   - { stdin: "3\n4\n4", expectedOutput: Isosceles, isHidden: true }
   - { stdin: "5\n2\n3", expectedOutput: No triangle, isHidden: true }
   - { stdin: "1\n8\n4", expectedOutput: No triangle, isHidden: true }
+  - { stdin: "3\n3\n6", expectedOutput: 'No triangle', isHidden: true }

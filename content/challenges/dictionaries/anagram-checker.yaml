@@ -51,6 +51,7 @@ cases:
   - { stdin: "tea\nteam", expectedOutput: 'False', isHidden: true }
   - { stdin: "stops\nspot", expectedOutput: 'False', isHidden: true }
   - { stdin: "a gentle man\nElegant Man", expectedOutput: 'True', isHidden: true }
+  - { stdin: "hat\nfin", expectedOutput: 'False', isHidden: true }
   - { description: Doesn't use `sorted` or `sort`, forbids: [sorted(), .sort()] }
 equivalentMutants:
   - from: count = tally.get(char, 0)

@@ -76,3 +76,4 @@ cases:
   - { stdin: "egg:3\nsalt:1 egg:12", expectedOutput: '4', isHidden: true }
   - { stdin: "egg:2 oil:10 oats:5\noats:99 oil:500 egg:21", expectedOutput: '10', isHidden: true }
   - { stdin: "milk:100 egg:1\nmilk:99 egg:9", expectedOutput: '0', isHidden: true }
+  - { stdin: "sugar:2\nsugar:2500", expectedOutput: '1250', isHidden: true }

@@ -120,3 +120,4 @@ cases:
   - stdin: "Ely 0 York 0\nAyr 1 Rye 1\nend"
     expectedOutput: "Ayr 1 0\nEly 1 0\nRye 1 0\nYork 1 0"
     isHidden: true
+  - { stdin: "Southend 1 Ely 0\nend", expectedOutput: "Southend 3 1\nEly 0 -1", isHidden: true }

@@ -145,3 +145,6 @@ cases:
   - stdin: "n\ntake\ntake\ns\ne\ne"
     expectedOutput: "shed\nGot key\nNothing\nhall\nyard\nYou win"
     isHidden: true
+  - stdin: "e\ns\nw\nn\nn\nw\nquit"
+    expectedOutput: "yard\nNo way\nhall\nshed\nNo way\nNo way"
+    isHidden: true

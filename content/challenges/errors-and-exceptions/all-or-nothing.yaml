@@ -124,3 +124,12 @@ cases:
           print(bank["Al"], bank["Bo"])
     expectedOutput: '10 2'
     isHidden: true
+  - testCode: |
+      bank = {"Al": 10, "Bo": 2}
+      batch = [("Al", "Bo", 4)] * 3
+      try:
+          pay_all(bank, batch)
+      except ValueError:
+          print(bank["Al"], bank["Bo"])
+    expectedOutput: '10 2'
+    isHidden: true

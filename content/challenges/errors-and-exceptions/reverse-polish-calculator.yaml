@@ -205,3 +205,6 @@ cases:
           print(error)
     expectedOutput: 'unknown: +-'
     isHidden: true
+  - testCode: '(evaluate_rpn("7"), evaluate_rpn("2 2 -"))'
+    expectedValue: '(7.0, 0.0)'
+    isHidden: true

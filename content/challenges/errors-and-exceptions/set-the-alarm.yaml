@@ -106,3 +106,11 @@ cases:
               print(error)
     expectedOutput: "bad format\nbad format"
     isHidden: true
+  - testCode: |
+      for text in ["07:30:00", "7:030", "25:pm"]:
+          try:
+              parse_time(text)
+          except ValueError as error:
+              print(error)
+    expectedOutput: "bad format\nbad format\nbad format"
+    isHidden: true

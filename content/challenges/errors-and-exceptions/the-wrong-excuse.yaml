@@ -70,3 +70,4 @@ cases:
   - { testCode: 'get_power("two", "3")', expectedValue: '"Not a number"', isHidden: true }
   - { testCode: 'get_power("0.0", "-4")', expectedValue: '"Divides by zero"', isHidden: true }
   - { testCode: 'get_power("0", "2")', expectedValue: '0.0', isHidden: true }
+  - { testCode: 'get_power("0", "0")', expectedValue: '1.0', isHidden: true }

@@ -97,7 +97,7 @@ cases:
     expectedValue: '[]'
     isHidden: true
   - files:
-      art.txt: "Hi\nLook\n\n  o_o\n"
-    testCode: 'read_last("art.txt", 3)'
-    expectedValue: '["Look", "", "  o_o"]'
+      art.txt: "Hi\nLook\n\n  o_o \n\n"
+    testCode: 'read_last("art.txt", 4)'
+    expectedValue: '["Look", "", "  o_o ", ""]'
     isHidden: true

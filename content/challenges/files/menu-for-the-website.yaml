@@ -95,6 +95,7 @@ cases:
       b.json: "[]"
     testCode: |
       import json
+      convert_menu("a.csv", "copy.json")
       convert_menu("a.csv", "b.json")
       json.load(open("b.json"))
     expectedValue: '[{"dish": "Tea", "price": 2.0, "vegan": True}]'

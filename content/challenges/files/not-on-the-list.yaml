@@ -77,3 +77,8 @@ cases:
     testCode: is_member("Jo Ann")
     expectedValue: 'True'
     isHidden: true
+  - files:
+      club.txt: "Sam\nJo Ann\n"
+    testCode: '(is_member("sam"), is_member("Ann"))'
+    expectedValue: '(False, False)'
+    isHidden: true

@@ -83,12 +83,15 @@ cases:
       work/m.txt: cats
       work/z.txt: A Cat
       work/a.txt: education
-    testCode: find_notes("work", "CAT")
+    testCode: |
+      find_notes("work", "cats")
+      find_notes("work", "CAT")
     expectedValue: '["a.txt", "m.txt", "z.txt"]'
     isHidden: true
   - files:
       work/a.txt: "cat\ncat\n"
       work/b.csv: cat
+      work/b.txt.bak: cat
       work/old/c.txt: cat
     testCode: find_notes("work", "cat")
     expectedValue: '["a.txt"]'

@@ -124,3 +124,8 @@ cases:
       load_settings("new.json", old) is old
     expectedValue: 'False'
     isHidden: true
+  - files:
+      game.json: '7'
+    testCode: 'load_settings("game.json", {"map": 1})'
+    expectedValue: '{"map": 1}'
+    isHidden: true

@@ -95,3 +95,8 @@ cases:
   - testCode: trace_search(list(range(100)), 0)
     expectedValue: '[49, 24, 11, 5, 2, 0]'
     isHidden: true
+  - testCode: |
+      trace_search([1, 3, 5], 5)
+      trace_search([1, 3, 5], 1)
+    expectedValue: '[1, 0]'
+    isHidden: true

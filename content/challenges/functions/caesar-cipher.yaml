@@ -69,3 +69,4 @@ cases:
   - { testCode: 'shift_text("same", 0)', expectedValue: '"same"', isHidden: true }
   - { testCode: shift_text(""), expectedValue: '""', isHidden: true }
   - { testCode: 'shift_text("café", 1)', expectedValue: '"dbgé"', isHidden: true }
+  - { testCode: 'shift_text("cab", -55)', expectedValue: '"zxy"', isHidden: true }

@@ -134,10 +134,11 @@ cases:
   - { testCode: 'play_game("lemon", ["melon", "lemon"])', expectedOutput: "YGYGG\nGGGGG\nWon" }
   - { testCode: 'mark_guess("speed", "erase")', expectedValue: '"Y--YY"', isHidden: true }
   - { testCode: 'mark_guess("apple", "puppy")', expectedValue: '"Y-G--"', isHidden: true }
-  - testCode: play_game("tiger", ["mouse", "timer"])
+  - testCode: play_game("tiger", ["mouse", "timer", "mouse"])
     expectedOutput: |
       ----Y
       GG-GG
+      ----Y
       Lost
     isHidden: true
   - testCode: play_game("tiger", ["tiger", "mouse"])

@@ -83,4 +83,9 @@ cases:
       I two four
     isHidden: true
   - { testCode: 'show_sort([])', expectedOutput: '', isHidden: true }
+  - testCode: |
+      show_sort(["pear"])
+      show_sort(["fig"])
+    expectedOutput: "pear\nfig"
+    isHidden: true
   - { description: Doesn't use `sorted` or `sort`, forbids: [sorted(), .sort()] }

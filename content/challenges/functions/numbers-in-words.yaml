@@ -128,3 +128,6 @@ cases:
     expectedOutput: twenty thirty forty fifty sixty seventy eighty ninety
     isHidden: true
   - { testCode: 'say_number(730)', expectedValue: '"seven hundred and thirty"', isHidden: true }
+  - testCode: 'say_number(200), say_number(110)'
+    expectedValue: '("two hundred", "one hundred and ten")'
+    isHidden: true

@@ -57,3 +57,8 @@ cases:
   - { testCode: get_factors(8), expectedValue: '[2, 2, 2]', isHidden: true }
   - { testCode: get_factors(4753), expectedValue: '[7, 7, 97]', isHidden: true }
   - { testCode: get_factors(3 ** 40).count(3), expectedValue: '40', isHidden: true }
+  - testCode: |
+      get_factors(6)
+      get_factors(35)
+    expectedValue: '[5, 7]'
+    isHidden: true

@@ -55,3 +55,4 @@ cases:
       get_fastest(times, 0), times
     expectedValue: ([], [55, 54])
     isHidden: true
+  - { testCode: 'get_fastest([64, 61, 64], 2)', expectedValue: '[61, 64]', isHidden: true }

@@ -56,3 +56,8 @@ cases:
   - { testCode: 'flip_grid([[7, 8], [9, 0]])', expectedValue: '[[7, 9], [8, 0]]' }
   - { testCode: 'flip_grid([[4], [4], [2]])', expectedValue: '[[4, 4, 2]]', isHidden: true }
   - { testCode: 'flip_grid([[5, 3]])', expectedValue: '[[5], [3]]', isHidden: true }
+  - testCode: |
+      flip_grid([[1, 2]])
+      flip_grid([[9]])
+    expectedValue: '[[9]]'
+    isHidden: true

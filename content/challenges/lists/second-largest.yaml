@@ -51,4 +51,5 @@ cases:
   - { startingValues: { scores: '[8, 8, 8, 0]' }, expectedOutput: '0', isHidden: true }
   - { startingValues: { scores: '[1, 2, 3]' }, expectedOutput: '2', isHidden: true }
   - { startingValues: { scores: '[3]' }, expectedOutput: No silver, isHidden: true }
+  - { startingValues: { scores: '[-2500, 40, -1200]' }, expectedOutput: '-1200', isHidden: true }
   - { description: "Doesn't use `sort` or `sorted`", forbids: [sorted(), .sort()] }

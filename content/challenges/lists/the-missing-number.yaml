@@ -39,6 +39,9 @@ cases:
   - { startingValues: { finished: '[2, 1]' }, expectedOutput: '3' }
   - { startingValues: { finished: '[2]' }, expectedOutput: '1', isHidden: true }
   - { startingValues: { finished: '[9, 4, 1, 8, 2, 6, 3, 5]' }, expectedOutput: '7', isHidden: true }
+  - startingValues: { finished: '[10, 4, 7, 2, 9, 3, 6, 8, 5]' }
+    expectedOutput: '1'
+    isHidden: true
 equivalentMutants:
   - from: everyone = range(1, runner_count + 1)
     to: everyone = range(0, runner_count + 1)

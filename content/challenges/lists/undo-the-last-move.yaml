@@ -119,3 +119,6 @@ cases:
   - stdin: "add\nSea\nplay\nplay\nundo\nundo\nundo\nadd\nGold\nend"
     expectedOutput: "Playing Sea\nEmpty\nNo undo\n['Gold']"
     isHidden: true
+  - stdin: "add\nSky\nadd\nFire\nplay\nplay\nundo\nundo\nend"
+    expectedOutput: "Playing Sky\nPlaying Fire\n['Sky', 'Fire']"
+    isHidden: true

@@ -141,3 +141,7 @@ cases:
       clock.txt: "Di in 05:00\nDi break 05:10\nDi out 05:20 maybe\nDi out soon\nDi out 05:45\n"
     expectedOutput: Di 0:45
     isHidden: true
+  - files:
+      clock.txt: "Ed in 09:30\nEd out 09:10\n"
+    expectedOutput: 'Ed 23:40'
+    isHidden: true

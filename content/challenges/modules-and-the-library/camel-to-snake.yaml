@@ -52,3 +52,4 @@ cases:
   - testCode: 'convert_name("MAX_SPEED")'
     expectedValue: '"max_speed"'
     isHidden: true
+  - { testCode: 'convert_name("SuperStar")', expectedValue: '"super_star"', isHidden: true }

@@ -70,3 +70,4 @@ cases:
   - { testCode: 'count_days("2031-05-14", "2000-05-14")', expectedValue: '0', isHidden: true }
   - { testCode: 'count_days("2031-05-14", "2017-05-13")', expectedValue: '365', isHidden: true }
   - { testCode: 'count_days("2032-02-28", "2015-03-01")', expectedValue: '2', isHidden: true }
+  - { testCode: 'count_days("2031-05-14", "2016-03-20")', expectedValue: '311', isHidden: true }

@@ -57,3 +57,8 @@ cases:
   - { testCode: 'find_fridays(2027)', expectedValue: '[8]' }
   - { testCode: 'find_fridays(2023)', expectedValue: '[1, 10]', isHidden: true }
   - { testCode: 'find_fridays(2024)', expectedValue: '[9, 12]', isHidden: true }
+  - testCode: |
+      find_fridays(2027)
+      find_fridays(2028)
+    expectedValue: '[10]'
+    isHidden: true

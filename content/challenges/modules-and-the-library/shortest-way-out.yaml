@@ -141,3 +141,8 @@ cases:
     expectedValue: '5'
     isHidden: true
   - { testCode: 'count_steps(["."])', expectedValue: '0', isHidden: true }
+  - testCode: |
+      maze = ["..#", "#.."]
+      (count_steps(maze.copy()), count_steps(maze))
+    expectedValue: '(3, 3)'
+    isHidden: true

@@ -95,3 +95,12 @@ cases:
   - testCode: 'check_photo("catjpg", 2)'
     expectedError: FormatError
     isHidden: true
+  - testCode: |
+      try:
+          check_photo("sea.jpg", 50)
+      except FormatError:
+          print("Wrong format")
+      except LimitError:
+          print("Too big")
+    expectedOutput: 'Too big'
+    isHidden: true

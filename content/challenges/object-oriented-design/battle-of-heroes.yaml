@@ -168,6 +168,13 @@ cases:
   - testCode: '(issubclass(Knight, Hero), issubclass(Wizard, Hero))'
     expectedValue: '(True, True)'
     isHidden: true
+  - testCode: |
+      al, kay = Hero("Al", 2), Knight("Kay", 2)
+      al.take_hit(8)
+      kay.take_hit(8)
+      (al.health, kay.health)
+    expectedValue: '(0, 0)'
+    isHidden: true
 equivalentMutants:
   - from: self.attacks += 1
     to: self.attacks -= 1

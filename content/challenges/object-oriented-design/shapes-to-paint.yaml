@@ -169,3 +169,11 @@ cases:
   - testCode: '(issubclass(Circle, Shape), issubclass(Rectangle, Shape))'
     expectedValue: '(True, True)'
     isHidden: true
+  - testCode: |
+      # This subclass has no get_area method.
+      class Cloud(Shape):
+          pass
+
+      Cloud()
+    expectedError: TypeError
+    isHidden: true

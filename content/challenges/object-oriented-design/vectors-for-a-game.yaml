@@ -108,3 +108,6 @@ cases:
   - testCode: 'Vector(1, 2) == "Vector(1, 2)"'
     expectedValue: 'False'
     isHidden: true
+  - testCode: 'print((Vector(1, 2) + Vector(3, 5)) * 2)'
+    expectedOutput: 'Vector(8, 14)'
+    isHidden: true

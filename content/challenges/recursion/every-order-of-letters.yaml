@@ -62,4 +62,9 @@ cases:
     expectedValue: '["nnoo", "nono", "noon", "onno", "onon", "oonn"]'
     isHidden: true
   - { testCode: len(list_orders("lemon")), expectedValue: '120', isHidden: true }
+  - testCode: |
+      list_orders("up")
+      list_orders("on")
+    expectedValue: '["no", "on"]'
+    isHidden: true
   - { description: Has a function that calls itself, requiresAnyOf: [recursion] }

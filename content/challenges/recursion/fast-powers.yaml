@@ -58,5 +58,6 @@ cases:
   - { testCode: 'get_power(7, 0)', expectedValue: '1', isHidden: true }
   - { testCode: 'get_power(-5, 3)', expectedValue: '-125', isHidden: true }
   - { testCode: 'get_power(-1, 999999999999)', expectedValue: '-1', isHidden: true }
+  - { testCode: '(get_power(0, 0), get_power(0, 3))', expectedValue: '(1, 0)', isHidden: true }
   - { description: Has a function that calls itself, requiresAnyOf: [recursion] }
   - { description: Doesn't use `**` or `pow`, forbids: [power, pow(), .pow()] }

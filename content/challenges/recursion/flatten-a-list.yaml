@@ -87,3 +87,8 @@ cases:
       flatten_list(parcel, 0) is parcel
     expectedValue: 'False'
     isHidden: true
+  - testCode: |
+      flatten_list([[1], 2], 1)
+      flatten_list([[3]], 1)
+    expectedValue: '[3]'
+    isHidden: true

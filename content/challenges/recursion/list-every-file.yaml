@@ -84,3 +84,6 @@ cases:
       list_paths({"map": 5})
     expectedValue: '["map"]'
     isHidden: true
+  - testCode: 'list_paths({"a": {"b": {"c": {"d": {"e": 1}}}}})'
+    expectedValue: '["a/b/c/d/e"]'
+    isHidden: true

@@ -69,5 +69,5 @@ hints:
 cases:
   - { stdin: "9 10\n10 13 18\n11 15", expectedOutput: "12\n14" }
   - { stdin: "9 10 11\n12 13\n14 15", expectedOutput: No time }
-  - { stdin: "14 11\n7\n12 20", expectedOutput: "9\n10\n13\n15", isHidden: true }
+  - { stdin: "14 11\n7\n12 19", expectedOutput: "9\n10\n13\n15", isHidden: true }
   - { stdin: "12\n12\n12", expectedOutput: "9\n10\n11\n13\n14\n15", isHidden: true }

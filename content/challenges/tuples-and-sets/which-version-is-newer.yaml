@@ -52,3 +52,5 @@ cases:
   - { stdin: "3.1.4\n3.1.5", expectedOutput: Update, isHidden: true }
   - { stdin: "0.2.10\n0.2.9", expectedOutput: Up to date, isHidden: true }
   - { stdin: "9.12.30\n10.0.0", expectedOutput: Update, isHidden: true }
+  - { stdin: "2.1.0\n1.1.5", expectedOutput: 'Up to date', isHidden: true }
+  - { stdin: "4.3.0\n4.2.7", expectedOutput: 'Up to date', isHidden: true }

@@ -60,3 +60,9 @@ cases:
     expectedValue: '([], ["Al", "Bo"])'
     isHidden: true
   - { testCode: 'fill_lift([], 3)', expectedValue: '[]', isHidden: true }
+  - testCode: |
+      queue = iter(["Al", "Bo", "Cy"])
+      fill_lift(queue, 2)
+      fill_lift(queue, 2)
+    expectedValue: '["Cy"]'
+    isHidden: true

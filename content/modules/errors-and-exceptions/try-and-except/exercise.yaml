@@ -58,3 +58,8 @@ cases:
     expectedValue: '[3.0, 0.0, 3.0]'
     isHidden: true
   - { testCode: 'parse_readings([])', expectedValue: '[]', isHidden: true }
+  - testCode: |
+      parse_readings(["8"])
+      parse_readings(["9.5"])
+    expectedValue: '[9.5]'
+    isHidden: true

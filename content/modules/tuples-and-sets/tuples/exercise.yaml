@@ -79,3 +79,4 @@ cases:
     startingValues: { use_by: '(2034, 1, 1)' }
     expectedOutput: Still good
     isHidden: true
+  - { stdin: "20\n6\n2029", expectedOutput: 'Still good', isHidden: true }
