@@ -9,11 +9,20 @@ import { GradientFill } from './GradientFill';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
+/**
+ * A sticky header is translated natively, so `measure` can report its unpinned position and any
+ * movement then cancels a press (https://github.com/react/react-native/issues/51763).
+ * A scroll still cancels it.
+ */
+const STICKY_RETENTION_OFFSET = { top: Infinity, bottom: Infinity };
+
 interface ChipRowProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   chips: { value: Value; label: string }[];
   value: Value;
+  /** True inside a child that `stickyHeaderIndices` lists. */
+  isSticky?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -25,6 +34,7 @@ export function ChipRow<Value extends string>({
   label,
   chips,
   value,
+  isSticky = false,
   onChange,
 }: ChipRowProps<Value>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -69,6 +79,7 @@ export function ChipRow<Value extends string>({
               role="radio"
               aria-label={chip.label}
               aria-checked={isSelected}
+              pressRetentionOffset={isSticky ? STICKY_RETENTION_OFFSET : undefined}
               onLayout={(event) => handleChipLayout(chip.value, event.nativeEvent.layout)}
               onPress={() => onChange(chip.value)}
             >

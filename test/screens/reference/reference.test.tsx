@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { GuideScreen } from '@/components/features/reference/guide/GuideScreen';
 import { ReferenceScreen } from '@/components/features/reference/ReferenceScreen';
@@ -69,6 +69,15 @@ function createOptions(params?: object) {
   return { services: { ...createTestServices(), catalog }, params };
 }
 
+/** A touch at `pageY` on a control that `measure` reports at `measuredY`. */
+function createTouchEvent(pageY: number, measuredY: number) {
+  return {
+    persist: () => undefined,
+    nativeEvent: { pageX: 50, pageY },
+    currentTarget: { measure: (onSuccess) => onSuccess(0, 0, 100, 44, 0, measuredY) },
+  };
+}
+
 describe('ReferenceScreen', () => {
   it('opens a cheat sheet', async () => {
     await renderScreen(ReferenceScreen, createOptions());
@@ -101,6 +110,17 @@ describe('CheatSheetScreen', () => {
     await pressByRole('radio', 'Count');
 
     expect(screen.getByText('A number has no length.')).toBeVisible();
+  });
+
+  it('accepts a tap on a pinned chip that is measured at its unpinned position', async () => {
+    await renderScreen(CheatSheetScreen, createOptions({ moduleId: 'lists' }));
+    const chip = screen.getByRole('radio', { name: 'Count' });
+
+    fireEvent(chip, 'responderGrant', createTouchEvent(120, -400));
+    fireEvent(chip, 'responderMove', createTouchEvent(121, -400));
+    fireEvent(chip, 'responderRelease', createTouchEvent(121, -400));
+
+    expect(chip).toBeChecked();
   });
 
   it('opens a row in the Playground as a complete program', async () => {

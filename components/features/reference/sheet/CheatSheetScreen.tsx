@@ -79,6 +79,7 @@ function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): R
       </Column>
       <View className="bg-background" onLayout={(event) => handleLayout('chips', event)}>
         <ChipRow
+          isSticky
           label={t('reference.sheet.sections')}
           chips={sections.map(({ id, title }) => ({ value: id, label: title }))}
           value={section.id}
