@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import type { RunRequest } from '@/src/python/types';
 
@@ -22,13 +23,15 @@ export function useRunConsole({ run, sendInput, stopRun }: PythonRunController):
   const request = liveRun?.request;
   const isOpen = request !== undefined && request !== closedRequest;
 
+  // In a tab, Back selects the first tab and removes no route, so `beforeRemove` is not emitted.
   useEffect(() => {
-    if (!isOpen) return undefined;
-    return navigation.addListener('beforeRemove', (event) => {
-      if (event.data.action.type !== 'GO_BACK') return;
-      event.preventDefault();
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!navigation.isFocused()) return false;
       setClosedRequest(request);
+      return true;
     });
+    return () => subscription.remove();
   }, [navigation, isOpen, request]);
 
   return {

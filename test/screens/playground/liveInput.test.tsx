@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
-import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
+import {
+  PlaygroundScreen,
+  PlaygroundTabScreen,
+} from '@/components/features/playground/PlaygroundScreen';
 import type { StubRunResult } from '@/dev/fakes/fakePythonRunner';
 import { typeCode } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
@@ -101,6 +104,17 @@ describe('the console', () => {
     await pressButton('Answer');
 
     expect(getAnswerField()).toHaveDisplayValue('Ad');
+  });
+
+  it("closes on Android's Back in a screen that Back does not remove", async () => {
+    const { pythonRunner } = await renderScreen(PlaygroundTabScreen);
+    pythonRunner.setResult(CODE, TWO_PROMPTS);
+    await typeCode(CODE);
+    await pressButton('Run');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', { name: 'Answer' })).toBeVisible();
   });
 });
 
