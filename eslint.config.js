@@ -83,6 +83,25 @@ const RESTRICTED_IMPORTS = [
   })),
 ];
 
+/** The part of ES2023 that Hermes lacks. `lib` in tsconfig.json excludes later editions. */
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+/** These have types only because webview/, dev/ and scripts/ share tsconfig.json. */
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'window',
+].map((name) => ({ name, message: 'React Native does not implement this browser or Node API.' }));
+
 /** Playwright sends mouse events for these, even in a context with touch input. */
 const MOUSE_ACTIONS = ['click', 'dblclick', 'hover', 'dragTo', 'check', 'uncheck', 'mouse'];
 
@@ -118,6 +137,13 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
+    },
+  },
+  {
+    files: ['{app,components,src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
     },
   },
   {
