@@ -2,6 +2,8 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
+
 /** Keeps the last option in view above the feedback. */
 const FEEDBACK_TOP_MARGIN = 80;
 
@@ -26,10 +28,7 @@ export function useQuestionScroll(): QuestionScroll {
     handleFeedbackLayout: ({ nativeEvent: { layout } }) => {
       if (!isScrollRequestedRef.current) return;
       isScrollRequestedRef.current = false;
-      scrollViewRef.current?.scrollTo({
-        y: layout.y - FEEDBACK_TOP_MARGIN,
-        animated,
-      });
+      scrollOnNextFrame(scrollViewRef, { y: layout.y - FEEDBACK_TOP_MARGIN, animated });
     },
   };
 }

@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
+
 import type { ScrollIntoView } from './useScrollIntoView';
 
 /** The space between the footer and a view that has been scrolled into view. */
@@ -54,7 +56,7 @@ export function useScrollContainer(): ScrollContainer {
         if (y === viewport.offset) return;
         // A second call in the same commit continues from this offset.
         viewport.offset = y;
-        scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+        scrollOnNextFrame(scrollViewRef, { y, animated: isAnimated });
       });
     },
   };

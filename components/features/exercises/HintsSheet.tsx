@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { HintCallout } from '@/components/python/HintCallout';
 import { Button } from '@/components/ui/Button';
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Exercise } from '@/src/content/exerciseTypes';
@@ -33,8 +34,7 @@ export function HintsSheet({
   useAnnouncement(stripInlineMarkdown(hints[revealedCount - 1] ?? t('exercises.hints.solution')));
 
   function scrollToItem({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // The native scroll view clamps the offset, and has its new content size a frame later.
-    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y: layout.y, animated }));
+    scrollOnNextFrame(scrollViewRef, { y: layout.y, animated });
   }
 
   function renderItem(index: number): ReactNode {

@@ -153,6 +153,7 @@ describe('the feedback of a new answer', () => {
       .mockImplementation((_content, onSuccess) => onSuccess(0, 650, 350, feedbackHeight));
 
     await pressByRole('radio', 'B: Two');
+    await advanceTime(16);
 
     expect(getLastScrollOffset()).toBe(expectedOffset);
   });

@@ -9,6 +9,7 @@ import type {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 import { SCREEN_GAP } from '@/src/theme/metrics';
 
 type MeasuredPart = 'viewport' | 'cover' | 'chips';
@@ -45,7 +46,7 @@ export function useSheetScroll(revealedRowId: string | undefined): SheetScroll {
       const maxOffset = coverHeight + top;
       const minOffset = maxOffset + height + bottomMargin - visibleHeight;
       const y = Math.min(maxOffset, Math.max(minOffset, offsetRef.current));
-      scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+      scrollOnNextFrame(scrollViewRef, { y, animated: isAnimated });
     });
   }, [revealedRowId, coverHeight, visibleHeight, bottomMargin, isAnimated]);
 
