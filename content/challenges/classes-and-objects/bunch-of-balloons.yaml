@@ -87,6 +87,34 @@ wrongAnswers:
       for balloon in [red, gold, teal]:
           balloon.draw()
     message: Your balloons never grow. `pump` has to store the new size on `self`, and `draw` has to read it from there.
+  - code: |
+      from turtle import *
+
+
+      class Balloon:
+          def __init__(self, x, y, colour):
+              self.x = x
+              self.y = y
+              self.colour = colour
+              self.size = 50
+
+          def pump(self):
+              self.size += 20
+
+          def draw(self):
+              teleport(self.x, self.y)
+              dot(self.size, self.colour)
+              goto(0, 0)
+
+
+      red = Balloon(-85, 140, "red")
+      gold = Balloon(0, 190, "gold")
+      teal = Balloon(75, 130, "teal")
+      for balloon in [red, gold, gold]:
+          balloon.pump()
+      for balloon in [red, gold, teal]:
+          balloon.draw()
+    message: Your strings show on top of the balloons. Whatever is drawn last covers what was drawn before it.
 hints:
   - A balloon needs four attributes. Three come from the arguments, and the size always starts at 50.
   - '`pump` draws nothing. It only adds 20 to `self.size`.'

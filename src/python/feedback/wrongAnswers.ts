@@ -43,7 +43,8 @@ function getBehaviorKey(exerciseCase: ExerciseCase, result: CaseResult | undefin
     actualValue && normalizeValue(actualValue),
     error && normalizeError(error),
     missingVariable,
-    drawingDifference,
+    // extraStroke depends on the order and direction in which the picture was drawn.
+    drawingDifference && { ...drawingDifference, extraStroke: undefined },
   ]).replace(/ at 0x[0-9a-f]+/g, '');
 }
 

@@ -187,6 +187,14 @@ describe('fills', () => {
     expect(await findDifference(FLAG, code, ['fills'])).toMatchObject({ kind: 'fills' });
   });
 
+  it('rejects a line on top of a fill that covers it in the target', async () => {
+    const code = 'teleport(90); dot(50, "red"); home()';
+
+    expect(await findDifference('forward(90); dot(50, "red")', code, ['fills'])).toMatchObject({
+      kind: 'extraStroke',
+    });
+  });
+
   it('rejects outlines without their fills', async () => {
     expect(await findDifference(FLAG, `begin_fill = pendown; ${FLAG}`, ['fills'])).toEqual({
       kind: 'fills',

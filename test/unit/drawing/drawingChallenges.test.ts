@@ -116,8 +116,11 @@ it('compares only what testCode draws, starting from home', async () => {
   expect([caseResult?.passed, caseResult?.skippedCalls]).toEqual([true, undefined]);
 });
 
-it('recognises a wrong answer by its picture', async () => {
-  const message = await findMessage('five-pointed-star', 'fd(150); lt(288)\n'.repeat(5));
+it.each([
+  ['forwards', 'fd(150); lt(288)\n'],
+  ['backwards', 'lt(72); bk(150)\n'],
+])('recognises a wrong answer by its picture, drawn %s', async (_direction, line) => {
+  const message = await findMessage('five-pointed-star', line.repeat(5));
 
   expect(message).toContain('Five turns of 72 degrees');
 });

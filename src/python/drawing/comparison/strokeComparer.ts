@@ -36,6 +36,14 @@ function findTopStroke(figure: IndexedFigure, point: Point): IndexedShape | unde
   }
 }
 
+/** True near the outline of a fill, and near a stroke that no fill of another colour covers. */
+function isStrokeAllowedAt(expected: IndexedFigure, point: Point): boolean {
+  const fill = expected.findFillAt(point);
+  const isAllowed = (shape: IndexedShape): boolean =>
+    !fill || !isStroke(shape) || shape.zIndex > fill.zIndex || shape.color === fill.color;
+  return expected.findShapeNear(point, TOLERANCE, isAllowed) !== undefined;
+}
+
 /** Leaves out repeated edges, and the outline of a fill in its own colour, which is invisible. */
 function listStrokeEdges({ strokes, fills }: IndexedFigure): StrokeEdge[] {
   const getKey = ({ color }: IndexedShape, edge: Segment): string => `${color} ${edge.join()}`;
@@ -77,7 +85,7 @@ export function createStrokeComparer(
       actualEdges.find(({ stroke, edge }) =>
         sampleEdge(edge).some(
           (point) =>
-            !expected.findShapeNear(mapToExpected(point), TOLERANCE) &&
+            !isStrokeAllowedAt(expected, mapToExpected(point)) &&
             isStrokeVisibleAt(actual, stroke, point),
         ),
       )?.stroke,
