@@ -68,6 +68,13 @@ function trimContinuationLines(lines: string[], solutionLines: string[]): string
   return lines.map((line) => (continuationTexts.includes(line.trim()) ? line.trim() : line));
 }
 
+/** Returns the index of the first line that `expectedLines` lacks or has fewer copies of, or -1. */
+function findSurplusIndex(lines: string[], expectedLines: string[]): number {
+  return lines.findIndex(
+    (line, index) => !listRemainingLines(expectedLines, lines.slice(0, index)).includes(line),
+  );
+}
+
 /** Explains an arrangement that failed. Returns `undefined` when it is the solution. */
 export function findOrderingProblem(
   exercise: Pick<Exercise, 'solutionCode'>,
@@ -79,15 +86,16 @@ export function findOrderingProblem(
   const expectedTexts = trimLines(expectedLines);
   const lines = trimContinuationLines(orderedLines, solutionLines);
 
-  const unknownIndex = lines.findIndex((line) => !expectedLines.includes(line));
   const distractorIndex = isIndentationEditable
-    ? lines.findIndex((line) => !expectedTexts.includes(line.trim()))
-    : unknownIndex;
+    ? findSurplusIndex(trimLines(lines), expectedTexts)
+    : findSurplusIndex(lines, expectedLines);
   if (distractorIndex !== -1) return { kind: 'distractor', lineIndex: distractorIndex };
 
   const lineCount = expectedLines.length - lines.length;
   if (lineCount > 0) return { kind: 'missing', lineCount };
-  if (unknownIndex !== -1) return { kind: 'indentation', lineIndex: unknownIndex };
+
+  const misindentedIndex = lines.findIndex((line) => !expectedLines.includes(line));
+  if (misindentedIndex !== -1) return { kind: 'indentation', lineIndex: misindentedIndex };
 
   const lineIndex = lines.findIndex((line, index) => line !== expectedLines[index]);
   if (lineIndex === -1) return undefined;
@@ -103,7 +111,7 @@ export function findExtraLineIndex(
   const solutionTexts = trimLines(listSolutionLines(exercise));
   const texts = trimLines(orderedLines);
   const isComplete = listRemainingLines(solutionTexts, texts).length === 0;
-  const lineIndex = texts.findIndex((text) => !solutionTexts.includes(text));
+  const lineIndex = findSurplusIndex(texts, solutionTexts);
   return isComplete && lineIndex !== -1 ? lineIndex : undefined;
 }
 

@@ -28,7 +28,7 @@ export interface ExerciseAttempt
   currentResult: GradingResult | undefined;
   errorLineNumber: number | null;
   selectMode: (mode: ExerciseMode) => void;
-  /** Resets the answer of the current mode, and the hints. */
+  /** Resets the answer of the current mode, the hints and the result. */
   startOver: () => void;
   runWork: (work: ExerciseWork, timeLimitMs?: number) => void;
   checkWork: (work: ExerciseWork) => void;
@@ -49,7 +49,7 @@ export function useExerciseAttempt(
   const validateCode = useCodeValidation();
   const controller = usePythonRun();
   const runConsole = useRunConsole(controller);
-  const { latestResult, isGrading, gradeWork } = useGrading(exercise, controller);
+  const { latestResult, isGrading, gradeWork, clearResult } = useGrading(exercise, controller);
   const { run, isRunning, startRun, stopRun, clearRun } = controller;
 
   const currentCode = getSubmittedCode(value);
@@ -57,10 +57,10 @@ export function useExerciseAttempt(
   const failure = findFirstFailure(exercise.cases, currentResult?.caseResults ?? []);
   const error = run?.request.cases ? failure?.caseResult.error : run?.result?.error;
 
-  /** Returns false when `work` cannot run now. A run that waits for input is replaced. */
+  /** Returns false when `work` cannot run now. A Run in progress is replaced. */
   function prepareRun(work: ExerciseWork): boolean {
     const code = getSubmittedCode(work);
-    if (isGrading || (isRunning && !run?.inputRequest) || !validateCode(code)) return false;
+    if (isGrading || !validateCode(code)) return false;
     clearRun();
     if (work.mode === 'editor') keepVersion({ kind: 'run', code });
     void flushSave();
@@ -83,6 +83,7 @@ export function useExerciseAttempt(
 
   function startOver(): void {
     clearRun();
+    clearResult();
     if (value.mode === 'editor') replaceCode(getInitialCode(exercise));
     else editValue({ orderedLines: [] });
     editValue({ revealedHintCount: 0 });

@@ -27,6 +27,8 @@ interface Grading {
   /** True from the start of a Check until its answer is stored. */
   isGrading: boolean;
   gradeWork: (work: ExerciseWork) => Promise<void>;
+  /** Also discards a result whose answer is still being stored. */
+  clearResult: () => void;
 }
 
 export function useGrading(
@@ -34,7 +36,7 @@ export function useGrading(
   { run, startRun, clearRun }: PythonRunController,
 ): Grading {
   const { pythonRunner } = useServices();
-  const { mutate: recordAnswer } = useRecordExerciseAnswer();
+  const { mutate: recordAnswer, reset: resetMutation } = useRecordExerciseAnswer();
   const [latestResult, setLatestResult] = useState<GradingResult>();
 
   async function showResult(
@@ -71,9 +73,14 @@ export function useGrading(
     );
   }
 
+  function clearResult(): void {
+    resetMutation();
+    setLatestResult(undefined);
+  }
+
   const isGrading =
     run?.request.cases !== undefined &&
     run.phase !== 'startFailed' &&
     run.request !== latestResult?.request;
-  return { latestResult, isGrading, gradeWork };
+  return { latestResult, isGrading, gradeWork, clearResult };
 }

@@ -50,6 +50,18 @@ describe('an exercise', () => {
     });
   });
 
+  it('hides the ordering hint of a Run when the lines change', async () => {
+    const { pythonRunner } = await renderScreen(ExerciseScreen, { params });
+    const error = { type: 'NameError', message: '', lineNumber: 1 };
+    pythonRunner.setResult('Print("Steady")', { status: 'error', error });
+    await pressButtons('Add Print("Steady")', 'Run');
+    expect(screen.getByText(/^Look closely at line 1/)).toBeVisible();
+
+    await pressButtons(/^Line 1/, 'Remove line');
+
+    expect(screen.queryByText(/^Look closely at line 1/)).toBeNull();
+  });
+
   it('dismisses the empty-code message when code is submitted', async () => {
     await renderScreen(ExerciseScreen, { params });
     await pressButton('Check my code');
@@ -283,6 +295,24 @@ describe('a challenge', () => {
 
     expect(screen.queryByText(/Not yet|Failed|Passed/)).toBeNull();
     expect(screen.getByText('Check 2')).toBeVisible();
+  });
+
+  it('discards the result on Start over', async () => {
+    await renderChallenge();
+    await checkCode('right()');
+    await pressButtons('Start over', 'Replace my code');
+    await typeCode('right()');
+
+    expect(screen.queryByText('All checks passed')).toBeNull();
+  });
+
+  it('grades while a Run is in progress', async () => {
+    await renderChallenge();
+    await typeCode('while True: pass');
+    await pressButton('Run');
+    await checkCode('right()');
+
+    expect(screen.getByText('All checks passed')).toBeVisible();
   });
 
   it('shows the solution note after a pass', async () => {

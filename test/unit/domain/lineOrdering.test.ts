@@ -74,6 +74,7 @@ describe('editable indentation', () => {
 describe('findOrderingProblem', () => {
   it.each([
     [['for x in y:', 'c()'], { kind: 'distractor', lineIndex: 1 }],
+    [['for x in y:', '    a()', 'b()', 'b()'], { kind: 'distractor', lineIndex: 3 }],
     [['for x in y:'], { kind: 'missing', lineCount: 2 }],
     [['for x in y:', '    a()', '    b()'], { kind: 'indentation', lineIndex: 2 }],
     [['b()', 'for x in y:', '    a()'], { kind: 'order', lineIndex: 0 }],

@@ -52,17 +52,19 @@ export function TrialOutput({
   const hasDrawn = run.result?.status === 'ok' && run.drawing !== undefined;
   if (hasTarget && run.chunks.length === 0 && (isDrawing || hasDrawn)) return null;
 
+  const code = getSubmittedCode(work);
+  const isCurrent = code === run.request.code;
   const trialCode = getTrialCode(exercise, run.request.code);
   return (
     <RunOutput
       run={hasTarget ? { ...run, drawing: undefined } : run}
-      code={getSubmittedCode(work)}
+      code={code}
       commands={{
         runCode: () => runWork(work),
         runWithExtendedLimit: () => runWork(work, EXTENDED_TIME_LIMIT_MS),
       }}
       emptyOutputNote={trialCode && <TrialCodeNote mode={work.mode} trialCode={trialCode} />}
-      errorHelp={orderingProblem && <OrderingHint problem={orderingProblem} />}
+      errorHelp={orderingProblem && isCurrent && <OrderingHint problem={orderingProblem} />}
       onFix={onFix}
     />
   );
