@@ -22,6 +22,8 @@ export interface CaseRun {
   exerciseCase: ExerciseCase;
   /** Comments out the top-level statements that the case's testCode does not need. */
   shouldSkipTrialCalls?: boolean;
+  /** For a construct case: the testCode of each case that runs the program, or '' if it has none. */
+  testCodes?: string[];
 }
 
 export interface RunRequest {
@@ -99,6 +101,12 @@ export interface CaseResult {
   missingName?: MissingName;
   /** A key of startingValues that has no top-level assignment. The program did not run. */
   missingVariable?: string;
+  /** A key of startingValues that the program assigns again before it reads it. */
+  overwrittenVariable?: { name: string; lineNumber: number };
+  /** True if the case failed without an error, and left a line of its stdin. */
+  hasUnreadInput?: boolean;
+  /** Class names. Present if no value of actualType can equal expectedValue. */
+  typeMismatch?: { actualType: string; expectedType: string };
   /** The case failed with these calls. All but programOutput is from a second run without them. */
   skippedCalls?: TrialCall[];
   /** The call that was running at a timeout or crash. */

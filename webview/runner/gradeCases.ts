@@ -1,3 +1,4 @@
+import { isConstructCase } from '@/src/content/exercises';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import { compareDrawing } from '@/src/python/drawing/comparison/compareDrawing';
 import type { DrawingCommand } from '@/src/python/drawing/types';
@@ -42,8 +43,13 @@ export function gradeCases(
   runCase: RunCase,
   onResult: (caseResult: CaseResult) => void,
 ): void {
+  const testCodes = cases
+    .filter((exerciseCase) => !isConstructCase(exerciseCase))
+    .map(({ testCode = '' }) => testCode);
   for (const exerciseCase of cases) {
-    const caseResult = gradeCase(exerciseCase, runCase);
+    const caseResult = isConstructCase(exerciseCase)
+      ? runCase({ exerciseCase, testCodes })
+      : gradeCase(exerciseCase, runCase);
     if (!caseResult) return;
     onResult(caseResult);
     if (hasTimedOut(caseResult)) return;

@@ -70,7 +70,7 @@ async function checkWrongAnswers(
     const match = gradedAnswers.find((other) =>
       hasSameResults(cases, caseResults, other.caseResults),
     );
-    const message = getFailureMessage(exercise, failure, match);
+    const message = getFailureMessage(exercise, wrongAnswer.code, failure, match);
     return checkCondition(
       message === wrongAnswer.message,
       field,

@@ -6,6 +6,18 @@ export const grading = {
     'This check needs a {{kind}} called `{{name}}`, but you wrote `{{similarName}}`. The name has to match exactly.',
   missingVariable:
     'This check runs your program with another value for `{{name}}`. It needs a line that starts with `{{name}} =`, with no indentation.',
+  overwrittenVariable:
+    'This check starts `{{name}}` with another value, but line {{lineNumber}} replaces it before your program has used it.',
+  typeMismatch:
+    'This check expects a value of type `{{expectedType}}`, but yours has type `{{actualType}}`.',
+  unreadInput:
+    "Your program finished without asking for the last answer in this check's input. Each `input` reads one line.",
+  extraOutput:
+    'Everything we expect is there, but your program prints more as well. All that you print counts, even a value that you only wanted to look at.',
+  printedPrompt:
+    "Everything we expect is there, but your program prints more as well. All that you show with `print` counts, so put any question inside `input`'s parentheses instead.",
+  exited:
+    "Your code ends the whole program, so this check couldn't finish. To leave just a function, use `return` in place of `exit`.",
   printedValue:
     'Your function prints something, but gives back `None`. The check needs the answer itself, so hand it back with `return`.',
   returnedOutput:

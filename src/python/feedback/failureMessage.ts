@@ -14,6 +14,9 @@ type ExerciseCode = Pick<Exercise, 'starterCode' | 'solutionCode'>;
 const MIN_NAME_SIMILARITY = 0.6;
 const NONE_PATTERN = /\bNone\b/;
 
+/** Matches `input()` and `input(print(`. */
+const MISSING_PROMPT_PATTERN = /\binput\(\s*(\)|print\()/;
+
 /** Returns the share of the two names' characters that they have in common, from 0 to 1. */
 function measureSimilarity(name: string, otherName: string): number {
   const commonLength = diffChars(name, otherName, { ignoreCase: true })
@@ -68,16 +71,44 @@ function returnsNothing({ exerciseCase, caseResult }: CaseFailure): boolean {
   return testCode.endsWith(')') && expectedValue !== 'None' && caseResult.actualValue === 'None';
 }
 
+/** True if each expected line was printed in order, alone or after a label, among other text. */
+function hasExtraOutput({ exerciseCase, caseResult }: CaseFailure): boolean {
+  const expectedOutput = normalizeOutput(exerciseCase.expectedOutput ?? '');
+  const actualOutput = normalizeOutput(caseResult.actualOutput);
+  if (expectedOutput === '' || actualOutput === expectedOutput) return false;
+  const missingLines = expectedOutput.split('\n');
+  for (const line of actualOutput.split('\n')) {
+    const [expectedLine] = missingLines;
+    const isAfterLabel = ['? ', ': '].some((end) => line.endsWith(`${end}${expectedLine}`));
+    if (line === expectedLine || isAfterLabel) missingLines.shift();
+  }
+  return missingLines.length === 0;
+}
+
+/** Recognises the mistakes that any exercise can have, in a case that ended without an error. */
+function describeCommonMistake(code: string, failure: CaseFailure): string | undefined {
+  const { overwrittenVariable, typeMismatch, hasUnreadInput } = failure.caseResult;
+  if (overwrittenVariable) return t('grading.overwrittenVariable', overwrittenVariable);
+  if (printsInsteadOfReturning(failure)) return t('grading.printedValue');
+  if (returnsInsteadOfPrinting(failure)) return t('grading.returnedOutput');
+  if (returnsNothing(failure)) return t('grading.returnedNone');
+  if (typeMismatch) return t('grading.typeMismatch', typeMismatch);
+  if (hasUnreadInput) return t('grading.unreadInput');
+  if (!hasExtraOutput(failure)) return undefined;
+  return t(MISSING_PROMPT_PATTERN.test(code) ? 'grading.printedPrompt' : 'grading.extraOutput');
+}
+
 /**
- * Returns `undefined` when no cause is known beyond the case's own values or error. `wrongAnswer`
- * is the result of `findWrongAnswer`.
+ * Returns `undefined` when no cause is known beyond the case's own values or error. `code` is the
+ * learner's, and `wrongAnswer` is the result of `findWrongAnswer`.
  */
 export function getFailureMessage(
   exercise: ExerciseCode,
+  code: string,
   failure: CaseFailure,
   wrongAnswer?: WrongAnswer,
 ): string | undefined {
-  const { unfinishedCall, missingVariable, missingName } = failure.caseResult;
+  const { unfinishedCall, missingVariable, missingName, error } = failure.caseResult;
   if (unfinishedCall) {
     const { lineNumber, code } = unfinishedCall;
     return t('grading.unfinishedCall', { lineNumber, call: formatCodeSpan(code) });
@@ -85,9 +116,8 @@ export function getFailureMessage(
   if (missingVariable) return t('grading.missingVariable', { name: missingVariable });
   if (missingName) return describeMissingName(missingName, exercise);
   if (wrongAnswer) return wrongAnswer.message;
-  if (printsInsteadOfReturning(failure)) return t('grading.printedValue');
-  if (returnsInsteadOfPrinting(failure)) return t('grading.returnedOutput');
-  return returnsNothing(failure) ? t('grading.returnedNone') : undefined;
+  if (error?.type === 'SystemExit') return t('grading.exited');
+  return error ? undefined : describeCommonMistake(code, failure);
 }
 
 /** Names the top-level lines that the case left out, if any. */

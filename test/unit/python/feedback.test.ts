@@ -22,7 +22,8 @@ async function getMessage(code: string, overrides = {}) {
   const exercise = { ...EXERCISE, ...overrides };
   const { caseResults } = await runRequest({ code, stdin: '', cases: exercise.cases });
   const wrongAnswer = await findWrongAnswer(exercise, caseResults, runRequest);
-  return getFailureMessage(exercise, findFirstFailure(exercise.cases, caseResults), wrongAnswer);
+  const failure = findFirstFailure(exercise.cases, caseResults);
+  return getFailureMessage(exercise, code, failure, wrongAnswer);
 }
 
 describe('a typical wrong answer', () => {
@@ -51,6 +52,9 @@ describe('getFailureMessage', () => {
   it.each([
     ['prints something, but gives back `None`', 'def get_sum(n): print(6)'],
     ['ends without reaching a `return`', 'def get_sum(n): 6'],
+    ['type `int`, but yours has type `str`', 'def get_sum(n): return "6"'],
+    ['type `int`, but yours has type `bool`', 'def get_sum(n): return True'],
+    ['ends the whole program', 'def get_sum(n): exit()'],
     ['a function called `get_sum`, but you wrote `getSum`', 'def getSum(n): return 6'],
     ["`get_sum`, and your program doesn't create one", 'def get_sums(): pass'],
   ])('says "%s"', async (expected, code) => {
@@ -61,14 +65,28 @@ describe('getFailureMessage', () => {
     ['returns its answer, but prints nothing', 'def f(): return 1', { testCode: 'f()' }],
     ['prints something, but gives back `None`', 'def f(): print(1)', { testCode: 'print(f())' }],
     ['a line that starts with `price =`', 'cost = 1', { startingValues: { price: '1' } }],
+    ['line 2 replaces it', 'n = 0\nn = 5\nprint(n)', { startingValues: { n: '1' } }],
+    ['question inside `input`', 'print("Age?")\nprint(input())', { stdin: '1' }],
+    ['question inside `input`', 'print("Age? ", end="")\nprint(input())', { stdin: '1' }],
+    ['prints more as well', 'n = input("Age? ")\nprint("n is", n)\nprint(n)', { stdin: '1' }],
+    ['without asking for the last answer', 'print(input())', { stdin: '0\n1\n' }],
   ])('says "%s" for a case that checks output', async (expected, code, fields) => {
     const overrides = { cases: [{ ...fields, expectedOutput: '1' }], wrongAnswers: [] };
     expect(await getMessage(code, overrides)).toContain(expected);
   });
 
+  it('does not blame the type of a float in place of an int', async () => {
+    expect(await getMessage('def get_sum(n): return 0.5')).toBeUndefined();
+  });
+
+  it('does not call a wrong line extra output', async () => {
+    const overrides = { cases: [{ expectedOutput: '1' }], wrongAnswers: [] };
+    expect(await getMessage('print(11)\nprint(2)', overrides)).toBeUndefined();
+  });
+
   it('names an unfinished call and its line', () => {
     const caseResult = { passed: false, unfinishedCall: { lineNumber: 4, code: 'wait(1)' } };
-    expect(getFailureMessage(EXERCISE, { caseResult })).toContain(
+    expect(getFailureMessage(EXERCISE, '', { caseResult })).toContain(
       '`wait(1)` on line 4 never finished',
     );
   });

@@ -16,6 +16,8 @@ async function gradeCase(code: string, exerciseCase: ExerciseCase, options = {})
 describe('startingValues', () => {
   it.each([
     ['only the first assignment', 'x = 1\nx = x + 2\nprint(x)'],
+    ['an assignment that is typed twice', 'x = 1\nx = 1\nprint(x + 2)'],
+    ['no assignment after the first read', 'x = 2\ny = x\nx = 2\nprint(x + y)'],
     ['an annotated assignment', 'x: int\nx: int = 1\nprint(x + 2)'],
     ['one name of a tuple', 'x, y = 1, 2\nprint(x + y)'],
     ['one name of a chain', 'x = y = 2\nprint(x + y)'],
@@ -85,6 +87,35 @@ describe('a construct case', () => {
   });
 });
 
+describe('a construct case beside a case that runs the program', () => {
+  const FUNCTION_CASE = { testCode: 'f(0)', expectedValue: '0' };
+  const TOP_LEVEL_CASE = { expectedOutput: '0' };
+  const TRIAL_LOOP = 'def f(n): return n\nfor n in [0]: print(f(n))';
+
+  async function passesConstruct(code: string, runCase: ExerciseCase, construct: ExerciseCase) {
+    const cases = [runCase, { description: '', ...construct }];
+    return (await runRequest({ code, stdin: '', cases })).caseResults[1].passed;
+  }
+
+  it.each([FUNCTION_CASE, TOP_LEVEL_CASE])('ignores an unused function for %j', async (runCase) => {
+    const code = 'def old(n): return old(n)\ndef f(n): return n\nprint(f(0))';
+    expect(await passesConstruct(code, runCase, { requiresAnyOf: ['recursion'] })).toBe(false);
+  });
+
+  it('reads a helper of the checked function', async () => {
+    const code = 'def go(n): return n and go(n - 1)\ndef f(n): return go(n)';
+    expect(await passesConstruct(code, FUNCTION_CASE, { requiresAnyOf: ['recursion'] })).toBe(true);
+  });
+
+  it('ignores a trial call', async () => {
+    expect(await passesConstruct(TRIAL_LOOP, FUNCTION_CASE, { forbids: ['for'] })).toBe(true);
+  });
+
+  it('reads the top level when that is checked', async () => {
+    expect(await passesConstruct(TRIAL_LOOP, TOP_LEVEL_CASE, { forbids: ['for'] })).toBe(false);
+  });
+});
+
 describe('testCode', () => {
   it.each([
     ['variable', 'def f(): return rate', 'rate = 1', 'NameError'],
@@ -114,11 +145,41 @@ describe('testCode', () => {
 describe('a trial call', () => {
   it.each([
     ['reads input', 'n = int(input())\nprint(add(n))'],
+    ['reads input for another function', 'n = int(input())\ndef main(): add(n)\nmain()'],
     ['raises an exception', 'add("a")'],
+    ["is assigned to the function's name", 'add = add(0)'],
     ['changes a checked global', 'result = add(5)\nprint(result, total)'],
     ['is under a main guard', 'if __name__ == "__main__":\n    add(\n        5)'],
   ])('does not fail the case when it %s', async (_name, trialCode) => {
     expect((await gradeCase(COUNTER + trialCode, COUNTER_CASE)).passed).toBe(true);
+  });
+
+  it.each([
+    ['a built-in', 'def f(n): return max(n, 0)\nmax = f(1)'],
+    ['a module', 'import math\ndef f(n): return math.ceil(n)\nmath = f(1)'],
+  ])('does not fail the case when its variable shadows %s', async (_name, code) => {
+    expect((await gradeCase(code, { testCode: 'f(2)', expectedValue: '2' })).passed).toBe(true);
+  });
+
+  it.each([
+    ['a constant with the name of a built-in', 'max = 2\ndef f(): return max'],
+    [
+      'a decorator without @',
+      'def f(): return 1\ndef twice(g): return lambda: 2 * g()\nf = twice(f)',
+    ],
+    ['the default value of an unused function', 'n = 1\ndef old(a=n): pass\ndef f(): return 2'],
+  ])('is skipped without %s', async (_name, code) => {
+    const result = await gradeCase(`${code}\nf(input())`, { testCode: 'f()', expectedValue: '2' });
+    expect(result.passed).toBe(true);
+  });
+
+  it('does not fail the case when its variable shadows a built-in of the check', async () => {
+    const exerciseCase = { testCode: 'list(f("a"))', expectedValue: '["a"]' };
+    const result = await gradeCase(
+      'def f(text): yield text\nlist = input()\nf(list)',
+      exerciseCase,
+    );
+    expect(result.passed).toBe(true);
   });
 
   it('does not fail the case when it writes a checked file', async () => {
@@ -135,6 +196,11 @@ describe('a trial call', () => {
       programOutput: 'None 5\n',
       actualOutput: '',
     });
+  });
+
+  it('is named by its loop, which may be what never ends', async () => {
+    const result = await gradeCase(`${COUNTER}while total < 3:\n    add(1)`, COUNTER_CASE);
+    expect(result.skippedCalls).toEqual([{ lineNumber: 5, code: 'while total < 3:…' }]);
   });
 
   it.each([

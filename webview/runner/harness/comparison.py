@@ -39,6 +39,15 @@ def is_expected_value(actual: object, expected: object) -> bool:
     return bool(actual == expected)
 
 
+def is_expected_type(actual: object, expected: object) -> bool:
+    """Return whether a value of the type of `actual` can equal `expected`."""
+    if isinstance(actual, bool) or isinstance(expected, bool):
+        return type(actual) is type(expected)
+    if isinstance(actual, int | float) and isinstance(expected, int | float):
+        return True
+    return isinstance(actual, type(expected)) or bool(actual == expected)
+
+
 def _has_same_items(actual: list[object], expected: list[object]) -> bool:
     """Compare two collections of distinct items in any order."""
     return len(actual) == len(expected) and all(

@@ -3,7 +3,6 @@
 import ast
 import builtins
 import io
-import re
 import sys
 import tokenize
 from collections.abc import Iterator
@@ -167,18 +166,18 @@ def list_comments(source: str) -> list[str]:
     return [token.string for token in tokens if token.type == tokenize.COMMENT]
 
 
-def find_comment_features(source: str) -> Iterator[str]:
-    """Yield `comment:word`, in lower case, for each word of each comment."""
-    for word in re.findall(r"\w+", " ".join(list_comments(source))):
-        yield f"comment:{word.lower()}"
-
-
 def find_features(source: str) -> Iterator[str]:
     """Yield the features of `source`, or nothing on a syntax error."""
     try:
         module = ast.parse(source)
     except SyntaxError:
         return
+    yield from find_syntax_features(module)
+    if list_comments(source):
+        yield "comment"
+
+
+def find_syntax_features(module: ast.Module) -> Iterator[str]:
     if has_def_call(module):
         yield "def-call"
     if has_recursion(module):
@@ -195,5 +194,3 @@ def find_features(source: str) -> Iterator[str]:
             name for name, is_used in detect_variants(node).items() if is_used
         )
         yield from find_library_features(node, defined_names)
-    if list_comments(source):
-        yield "comment"

@@ -9,13 +9,15 @@ from .check_namespace import create_check_namespace, find_missing_name
 from .comparison import (
     is_expected_error,
     is_expected_output,
+    is_expected_type,
     is_expected_value,
 )
 from .execution import compile_main, execute_main
 from .host import host
 from .iteration_limit import IterationCounter
 from .protocol import CaseResult, ExerciseCase, PythonError, RunRequest
-from .streams import capture_output
+from .starting_values import find_overwriting_line
+from .streams import capture_output, has_unread_input
 from .tracebacks import describe_exception
 from .workspace import MAIN_FILENAME, write_files
 
@@ -35,29 +37,44 @@ def grade_case(request: RunRequest) -> CaseResult:
     program = create_case_program(request)
     write_files({**case.get("files", {}), MAIN_FILENAME: program.code})
     if "description" in case:
-        return _check_constructs(program.code, case)
+        return _check_constructs(request)
     if program.missing_variable:
         result = _create_result(passed=False)
         result["missingVariable"] = program.missing_variable
         return result
     if "maxIterationCount" in request:
-        return _run_limited_case(program, case, request["maxIterationCount"])
-    return _run_case(program, case)
+        result = _run_limited_case(program, case, request["maxIterationCount"])
+    else:
+        result = _run_case(program, case)
+    if not result["passed"] and "error" not in result:
+        _record_unused_inputs(request, result)
+    return result
 
 
-def _check_constructs(code: str, case: ExerciseCase) -> CaseResult:
+def _check_constructs(request: RunRequest) -> CaseResult:
     # Imported here, so that it adds nothing to the startup.
-    from .features import find_comment_features, find_features
+    from .constructs import has_expected_constructs
 
+    code, case = request["code"], request["case"]
     try:
         compile_main(code)
     except Exception as exception:
         return _create_error_result(exception, passed=False)
-    features = {*find_features(code), *find_comment_features(code)}
-    passed = features.isdisjoint(case.get("forbids", []))
-    if "requiresAnyOf" in case:
-        passed &= not features.isdisjoint(case["requiresAnyOf"])
+    passed = has_expected_constructs(code, case, request["testCodes"])
     return _create_result(passed=passed)
+
+
+def _record_unused_inputs(request: RunRequest, result: CaseResult) -> None:
+    """Record the stdin and startingValues that the program did not read."""
+    if has_unread_input():
+        result["hasUnreadInput"] = True
+    for name in request["case"].get("startingValues", {}):
+        if line_number := find_overwriting_line(request["code"], name):
+            result["overwrittenVariable"] = {
+                "name": name,
+                "lineNumber": line_number,
+            }
+            return
 
 
 def _run_limited_case(
@@ -129,6 +146,11 @@ def _run_test_code(case: ExerciseCase) -> CaseResult:
         if "expectedValue" in case:
             expected_value = ast.literal_eval(case["expectedValue"])
             result["passed"] &= is_expected_value(value, expected_value)
+            if not is_expected_type(value, expected_value):
+                result["typeMismatch"] = {
+                    "actualType": type(value).__name__,
+                    "expectedType": type(expected_value).__name__,
+                }
     except BaseException as exception:
         missing_name = find_missing_name(exception)
         passed = "expectedError" in case and is_expected_error(

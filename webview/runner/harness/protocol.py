@@ -20,6 +20,7 @@ class RunRequest(TypedDict):
     code: str
     case: NotRequired[ExerciseCase]
     shouldSkipTrialCalls: NotRequired[bool]
+    testCodes: NotRequired[list[str]]
     checkComment: NotRequired[str]
     maxIterationCount: NotRequired[int]
     maxStepCount: NotRequired[int]
@@ -47,6 +48,16 @@ class MissingName(TypedDict):
     definedNames: list[str]
 
 
+class OverwrittenVariable(TypedDict):
+    name: str
+    lineNumber: int
+
+
+class TypeMismatch(TypedDict):
+    actualType: str
+    expectedType: str
+
+
 class CaseResult(TypedDict):
     passed: bool
     actualOutput: str
@@ -56,5 +67,8 @@ class CaseResult(TypedDict):
     traceback: NotRequired[str]
     missingName: NotRequired[MissingName]
     missingVariable: NotRequired[str]
+    overwrittenVariable: NotRequired[OverwrittenVariable]
+    hasUnreadInput: NotRequired[bool]
+    typeMismatch: NotRequired[TypeMismatch]
     trialCalls: NotRequired[list[TrialCall]]
     iterationCount: NotRequired[int]

@@ -3,29 +3,66 @@
 import ast
 from typing import cast
 
-from .scopes import find_bound_names
+from .scopes import find_bound_names, find_free_names
 
 
 def replace_starting_value(code: str, name: str, value: str) -> str | None:
     """Make the first top-level assignment to `name` assign `value`.
 
-    Line numbers are unchanged. Returns None if there is no such assignment.
+    So does a copy of it before the first read, as when a learner types a line
+    of the starter again. Line numbers are unchanged. Returns None if there is
+    no such assignment.
     """
+    assignments = _list_initial_assignments(code, name)
+    if not assignments:
+        return None
+    for assignment in reversed(assignments):
+        if ast.compare(assignment, assignments[0]):
+            code = _replace_value(code, assignment, name, value)
+    return code
+
+
+def find_overwriting_line(code: str, name: str) -> int | None:
+    """Return the line that replaces the starting value before any read."""
+    assignments = _list_initial_assignments(code, name)
+    for assignment in assignments[1:]:
+        if not ast.compare(assignment, assignments[0]):
+            return assignment.lineno
+    return None
+
+
+def _list_initial_assignments(code: str, name: str) -> list[ast.stmt]:
+    """Return the first assignment, and any others before the first read."""
+    assignments: list[ast.stmt] = []
+    is_read = False
     for statement in ast.parse(code).body:
-        if name not in find_bound_names(statement):
-            continue
         match statement:
             case (
-                ast.Assign(targets=[ast.Name()], value=old_value)
-                | ast.AnnAssign(value=ast.expr() as old_value)
-            ):
-                return _replace_node(code, old_value, value)
-            case ast.Assign():
-                # The other targets keep their values.
-                source = ast.get_source_segment(code, statement)
-                text = f"{source}; {name} = {value}"
-                return _replace_node(code, statement, text)
-    return None
+                ast.Assign(value=value)
+                | ast.AnnAssign(value=ast.expr() as value)
+            ) if name in find_bound_names(statement):
+                is_read |= name in find_free_names(value)
+                if not assignments or not is_read:
+                    assignments.append(statement)
+            case _:
+                is_read |= name in find_free_names(statement)
+        if assignments and is_read:
+            break
+    return assignments
+
+
+def _replace_value(
+    code: str, assignment: ast.stmt, name: str, value: str
+) -> str:
+    match assignment:
+        case (
+            ast.Assign(targets=[ast.Name()], value=old_value)
+            | ast.AnnAssign(value=ast.expr() as old_value)
+        ):
+            return _replace_node(code, old_value, value)
+    # The other targets keep their values.
+    source = ast.get_source_segment(code, assignment)
+    return _replace_node(code, assignment, f"{source}; {name} = {value}")
 
 
 def _replace_node(code: str, node: ast.expr | ast.stmt, text: str) -> str:

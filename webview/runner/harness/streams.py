@@ -6,7 +6,7 @@ import io
 import os
 import sys
 from collections.abc import Buffer, Callable
-from contextlib import redirect_stdout
+from contextlib import redirect_stdout, suppress
 from functools import update_wrapper
 from typing import BinaryIO, Self
 
@@ -73,6 +73,13 @@ def capture_output() -> CaptureBuffer:
     _install_output_streams(stdout, CaptureBuffer())
     _install_prompt_functions(_read_without_prompt)
     return stdout
+
+
+def has_unread_input() -> bool:
+    # `exit()` closes the stream, and the program can also replace it.
+    with suppress(Exception):
+        return bool(sys.stdin.readline())
+    return False
 
 
 def _install_output_streams(stdout: BinaryIO, stderr: BinaryIO) -> None:

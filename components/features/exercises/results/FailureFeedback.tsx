@@ -52,7 +52,7 @@ export function FailureFeedback({
   const score = t('exercises.result.score', { passedCount, count: caseResults.length });
   const message = orderingProblem
     ? describeOrderingProblem(t, orderingProblem)
-    : getFailureMessage(exercise, failure, wrongAnswer);
+    : getFailureMessage(exercise, code, failure, wrongAnswer);
   useAnnouncement(
     isDiagnosing ? title : `${title}. ${score}. ${stripInlineMarkdown(message ?? '')}`,
   );
