@@ -17,6 +17,8 @@ export interface HighScore {
 export interface LevelEvidence {
   /** The `level` of the latest finished placement. */
   placementLevel: number | null;
+  /** When that placement finished. Null if there is none, or if it is dated in the future. */
+  placedAt: Date | null;
   highScores: HighScore[];
 }
 
@@ -30,25 +32,37 @@ export interface LearnerLevel extends Pick<LevelEvidence, 'placementLevel'> {
   levelLessons: Lesson[];
 }
 
-function listTestedModuleIds(catalog: Catalog, highScores: HighScore[]): string[] {
-  return highScores.flatMap(({ testId }) => catalog.findTest(testId)?.moduleIds ?? []);
+/** Returns the modules that are below placementLevel or covered by a high score. */
+function listAssessedModuleIds(
+  catalog: Catalog,
+  { placementLevel, highScores }: LevelEvidence,
+): string[] {
+  return [
+    ...catalog.modules.slice(0, (placementLevel ?? 1) - 1).map(({ id }) => id),
+    ...highScores.flatMap(({ testId }) => catalog.findTest(testId)?.moduleIds ?? []),
+  ];
+}
+
+function getEvidenceAfter(evidence: LevelEvidence, time: Date): LevelEvidence {
+  const highScores = evidence.highScores.filter(({ submittedAt }) => submittedAt > time);
+  return evidence.placedAt && evidence.placedAt > time
+    ? { ...evidence, highScores }
+    : { placementLevel: null, placedAt: null, highScores };
 }
 
 /**
  * Returns the first remaining lesson outside knownModuleIds. The learner chose to study from
- * lastOpenedLesson on, so there only a later high score skips a module.
+ * lastOpenedLesson on, so there only a later placement or high score skips a module.
  */
 function findNextLesson(
   catalog: Catalog,
   { remainingLessons, lastOpenedLesson, lastOpenedAt }: CourseProgress,
   knownModuleIds: ReadonlySet<string>,
-  highScores: HighScore[],
+  evidence: LevelEvidence,
 ): Lesson | undefined {
   const { lessons } = catalog;
-  const laterScores = highScores.filter(
-    ({ submittedAt }) => lastOpenedAt && submittedAt > lastOpenedAt,
-  );
-  const laterModuleIds = new Set(listTestedModuleIds(catalog, laterScores));
+  const laterEvidence = lastOpenedAt ? getEvidenceAfter(evidence, lastOpenedAt) : evidence;
+  const laterModuleIds = new Set(listAssessedModuleIds(catalog, laterEvidence));
   const lastOpenedIndex = lastOpenedLesson ? lessons.indexOf(lastOpenedLesson) : lessons.length;
   return remainingLessons.find((lesson) => {
     const skippedModuleIds =
@@ -60,17 +74,17 @@ function findNextLesson(
 export function getLearnerLevel(
   catalog: Catalog,
   progress: CourseProgress,
-  { placementLevel, highScores }: LevelEvidence,
+  evidence: LevelEvidence,
 ): LearnerLevel {
+  const { placementLevel } = evidence;
   const moduleIds = catalog.modules.map(({ id }) => id);
   const incompleteModuleIds = new Set(progress.remainingLessons.map(({ moduleId }) => moduleId));
   const completedModuleIds = new Set(moduleIds.filter((id) => !incompleteModuleIds.has(id)));
   const knownModuleIds = new Set([
     ...completedModuleIds,
-    ...moduleIds.slice(0, (placementLevel ?? 1) - 1),
-    ...listTestedModuleIds(catalog, highScores),
+    ...listAssessedModuleIds(catalog, evidence),
   ]);
-  const nextLesson = findNextLesson(catalog, progress, knownModuleIds, highScores);
+  const nextLesson = findNextLesson(catalog, progress, knownModuleIds, evidence);
   const knownLessons = catalog.lessons.filter(
     ({ id, moduleId }) => progress.completedLessonIds.has(id) || knownModuleIds.has(moduleId),
   );

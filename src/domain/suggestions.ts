@@ -46,13 +46,9 @@ function suggestUnfinishedWork(context: SuggestionContext): Suggestion | undefin
   return { type: 'unfinishedExercise', exercise: context.catalog.getExercise(exerciseId) };
 }
 
-/** Takes the furthest ready test after the last passed one, so that a skipped test expires. */
-function suggestTest({ testStatuses, level }: SuggestionContext): Suggestion | undefined {
-  if (testStatuses.some(({ attemptInProgress }) => attemptInProgress)) return undefined;
-  const lastPassedIndex = testStatuses.map(({ isPassed }) => isPassed).lastIndexOf(true);
-  const suggestedTest = findSuggestedTest(testStatuses.slice(lastPassedIndex + 1).reverse(), level);
-  const status = testStatuses.find(({ test }) => test === suggestedTest);
-  return status && { type: 'test', status };
+function suggestNewTest({ testStatuses, level }: SuggestionContext): Suggestion | undefined {
+  const status = findSuggestedTest(testStatuses, level);
+  return status && !status.attemptInProgress ? { type: 'test', status } : undefined;
 }
 
 /** Reading a project stores nothing, so the date selects among those that are not started. */
@@ -92,7 +88,7 @@ export function listSuggestions(context: SuggestionContext): Suggestion[] {
   const { dueCount, progress, today } = context;
   const review: Suggestion | undefined = dueCount > 0 ? { type: 'review', dueCount } : undefined;
   const newWork = [
-    suggestTest(context) ?? suggestProject(context),
+    suggestNewTest(context) ?? suggestProject(context),
     suggestWeakTopic(context),
     suggestChallenge(context),
   ];

@@ -44,12 +44,19 @@ export function isTestReady(test: Test, level: LearnerLevel): boolean {
   return findLastUnknownModuleId(test, level) === undefined;
 }
 
-/** Returns the first test in progress, or else the first that is ready and has not been passed. */
-export function findSuggestedTest(statuses: TestStatus[], level: LearnerLevel): Test | undefined {
-  const status =
-    statuses.find(({ attemptInProgress }) => attemptInProgress) ??
-    statuses.find(({ test, isPassed }) => !isPassed && isTestReady(test, level));
-  return status?.test;
+/**
+ * Returns the first test in progress, or else the furthest ready one after the last passed one, so
+ * that a skipped test is not suggested for ever. `statuses` are in course order.
+ */
+export function findSuggestedTest(
+  statuses: TestStatus[],
+  level: LearnerLevel,
+): TestStatus | undefined {
+  const lastPassedIndex = statuses.map(({ isPassed }) => isPassed).lastIndexOf(true);
+  const readyStatuses = statuses
+    .slice(lastPassedIndex + 1)
+    .filter(({ test }) => isTestReady(test, level));
+  return statuses.find(({ attemptInProgress }) => attemptInProgress) ?? readyStatuses.at(-1);
 }
 
 /** Returns the first of `tests` that covers `moduleId` and is ready. */

@@ -6,10 +6,10 @@ import type { Reader } from '../database';
 import { placements } from '../schema/placements';
 import { testAttempts } from '../schema/testAttempts';
 
-/** Ignores an attempt dated after `now`, which would count as later than every lesson opened. */
+/** Ignores a time after `now`, which would count as later than every lesson opened. */
 export async function getLevelEvidence(reader: Reader, now: Date): Promise<LevelEvidence> {
   const [placement] = await reader
-    .select({ level: placements.level })
+    .select({ level: placements.level, updatedAt: placements.updatedAt })
     .from(placements)
     .where(isNotNull(placements.level))
     .orderBy(desc(placements.id))
@@ -20,5 +20,6 @@ export async function getLevelEvidence(reader: Reader, now: Date): Promise<Level
     .from(testAttempts)
     .where(and(gte(score, HIGH_SCORE), lte(submittedAt, now)))
     .groupBy(testId);
-  return { placementLevel: placement?.level ?? null, highScores };
+  const placedAt = placement && placement.updatedAt <= now ? placement.updatedAt : null;
+  return { placementLevel: placement?.level ?? null, placedAt, highScores };
 }

@@ -22,7 +22,7 @@ export function TestsScreen(): ReactNode {
   const statuses = useTestStatuses();
   const level = useLearnerLevel();
   const { maxRowCount, showAllRows } = useRowLimit(MIN_CARD_HEIGHT);
-  const suggestedTest = findSuggestedTest(statuses, level);
+  const suggestedStatus = findSuggestedTest(statuses, level);
   const passedCount = statuses.filter(({ isPassed }) => isPassed).length;
   return (
     <Screen hasHeaderGradient>
@@ -45,7 +45,7 @@ export function TestsScreen(): ReactNode {
               status.test.moduleIds.filter((id) => level.completedModuleIds.has(id)).length
             }
             unknownModuleId={findLastUnknownModuleId(status.test, level)}
-            isSuggested={status.test === suggestedTest}
+            isSuggested={status === suggestedStatus}
           />
         ))}
       </ScreenScrollView>
