@@ -1,7 +1,13 @@
-import type { AnswerEvent } from './answerEvents';
+import type { AnswerEvent, AnswerSource } from './answerEvents';
 
 /** The number of most recent counted answers that decide a mastery. */
 export const MASTERY_WINDOW_SIZE = 20;
+
+/**
+ * Failed checks are a normal part of writing a program, and placement asks about unread lessons
+ * without revealing the answers.
+ */
+export const UNCOUNTED_SOURCES: AnswerSource[] = ['exercise', 'placement'];
 
 /** The weight of an answer relative to the next newer one. */
 const RECENCY_DECAY = 0.9;
@@ -25,15 +31,13 @@ export interface Mastery {
   correctCount: number;
 }
 
-/**
- * Keeps the first answer to each item on each date. "Show me" is stored as an incorrect answer.
- * Exercises are omitted, because failed checks are a normal part of writing a program.
- */
+/** Keeps the first answer to each item on each date. "Show me" is stored as an incorrect answer. */
 function listCountedAnswers(answers: MasteryAnswer[]): MasteryAnswer[] {
   const firstAnswers = new Map<string, MasteryAnswer>();
   for (const answer of answers) {
+    if (UNCOUNTED_SOURCES.includes(answer.source)) continue;
     const key = `${answer.localDate} ${answer.itemId}`;
-    if (answer.source !== 'exercise' && !firstAnswers.has(key)) firstAnswers.set(key, answer);
+    if (!firstAnswers.has(key)) firstAnswers.set(key, answer);
   }
   return [...firstAnswers.values()];
 }

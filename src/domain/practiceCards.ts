@@ -78,6 +78,12 @@ function createCard(
   return { id, stability, difficulty, reviewedDate, dueDate };
 }
 
+/** A repeat on the same date shows no retention, so it postpones a card only until tomorrow. */
+function getRepeatInterval(card: PracticeCard | undefined, today: LocalDate): number | undefined {
+  if (card?.reviewedDate !== today) return undefined;
+  return Math.max(1, countDaysBetween(today, card.dueDate));
+}
+
 /** Returns the cards that `answer` creates or reschedules: that of its item, and of its lesson. */
 export function scheduleCards(
   cardsById: ReadonlyMap<string, PracticeCard>,
@@ -90,9 +96,8 @@ export function scheduleCards(
   const changedCards: PracticeCard[] = [];
   const itemCard = cardsById.get(itemId);
   if (itemCard || !isCorrect) {
-    changedCards.push(
-      createCard(itemId, getMemoryState(itemCard, answer), localDate, missInterval),
-    );
+    const interval = missInterval ?? getRepeatInterval(itemCard, localDate);
+    changedCards.push(createCard(itemId, getMemoryState(itemCard, answer), localDate, interval));
   }
   const lessonCard = cardsById.get(getLessonCardId(lessonId));
   if (lessonCard && lessonCard.reviewedDate !== localDate) {

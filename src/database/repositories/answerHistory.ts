@@ -1,7 +1,7 @@
 import { and, between, count, countDistinct, eq, inArray, sql } from 'drizzle-orm';
 
 import type { AnswerSource } from '@/src/domain/answerEvents';
-import { MASTERY_WINDOW_SIZE, type MasteryAnswer } from '@/src/domain/mastery';
+import { MASTERY_WINDOW_SIZE, UNCOUNTED_SOURCES, type MasteryAnswer } from '@/src/domain/mastery';
 import type { LatestAnswer } from '@/src/domain/practiceRound';
 import type { DateAnswerCount } from '@/src/domain/studyCalendar';
 import type { DateRange, LocalDate } from '@/src/time/localDate';
@@ -26,9 +26,10 @@ export async function listMasteryAnswers(reader: Reader): Promise<MasteryAnswer[
     FROM lessons CROSS JOIN answer_events
     WHERE answer_events.id IN (
       SELECT id FROM answer_events AS answer
-      WHERE lesson_id = lessons.id AND source != 'exercise' AND NOT EXISTS (
+      WHERE lesson_id = lessons.id AND source NOT IN ${UNCOUNTED_SOURCES} AND NOT EXISTS (
         SELECT 1 FROM answer_events
         WHERE local_date = answer.local_date AND item_id = answer.item_id AND id < answer.id
+          AND source NOT IN ${UNCOUNTED_SOURCES}
       )
       ORDER BY id DESC LIMIT ${MASTERY_WINDOW_SIZE}
     )

@@ -44,6 +44,12 @@ describe('listMasteryAnswers', () => {
 
     expect(await database.read(listMasteryAnswers)).toMatchObject([{ isCorrect: false }]);
   });
+
+  it('returns the answer to a quick check that placement asked on the same date', async () => {
+    const database = await openWithEvents([{ source: 'placement' }, { source: 'check' }]);
+
+    expect(await database.read(listMasteryAnswers)).toMatchObject([{ source: 'check' }]);
+  });
 });
 
 describe('listLatestAnswers', () => {

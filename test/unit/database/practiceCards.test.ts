@@ -72,6 +72,18 @@ describe('the card of an item', () => {
     expect(dueDates).toEqual(['2027-01-01', '2027-01-02']);
   });
 
+  it('stays due tomorrow when a miss of a learned item is retried on the same date', async () => {
+    const dueDates = await listDueDates([
+      MISS,
+      ...REVIEWS,
+      ['review', true, '2027-01-27'],
+      ['review', false, '2027-03-15'],
+      ['review', true, '2027-03-15'],
+    ]);
+
+    expect(dueDates.slice(-2)).toEqual(['2027-03-16', '2027-03-16']);
+  });
+
   it('is due at once when a learned item is missed again', async () => {
     const dueDates = await listDueDates([MISS, ...REVIEWS, ['daily', false, '2027-01-12']]);
 

@@ -39,8 +39,8 @@ describe('getMastery', () => {
     expect(getMastery(answers)).toMatchObject({ answerCount: 4, correctCount: 0 });
   });
 
-  it('ignores exercises', () => {
-    expect(getMastery(createAnswers('001', { source: 'exercise' })).level).toBe('new');
+  it.each(['exercise', 'placement'] as const)('ignores answers of source %s', (source) => {
+    expect(getMastery(createAnswers('001', { source })).level).toBe('new');
   });
 
   it('counts only the latest 20 answers', () => {
