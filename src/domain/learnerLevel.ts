@@ -28,7 +28,9 @@ export interface LearnerLevel extends Pick<LevelEvidence, 'placementLevel'> {
   knownModuleIds: ReadonlySet<string>;
   /** What Continue opens. `undefined` when every lesson is complete or skipped as known. */
   nextLesson: Lesson | undefined;
-  /** The furthest lessons that are complete or known, or nextLesson if there are none. */
+  /** The lessons that are complete or known, or nextLesson if there are none. */
+  practiceLessons: Lesson[];
+  /** The last LEVEL_LESSON_COUNT of practiceLessons. */
   levelLessons: Lesson[];
 }
 
@@ -88,9 +90,13 @@ export function getLearnerLevel(
   const knownLessons = catalog.lessons.filter(
     ({ id, moduleId }) => progress.completedLessonIds.has(id) || knownModuleIds.has(moduleId),
   );
-  const levelLessons =
-    knownLessons.length === 0 && nextLesson
-      ? [nextLesson]
-      : knownLessons.slice(-LEVEL_LESSON_COUNT);
-  return { placementLevel, completedModuleIds, knownModuleIds, nextLesson, levelLessons };
+  const practiceLessons = knownLessons.length === 0 && nextLesson ? [nextLesson] : knownLessons;
+  return {
+    placementLevel,
+    completedModuleIds,
+    knownModuleIds,
+    nextLesson,
+    practiceLessons,
+    levelLessons: practiceLessons.slice(-LEVEL_LESSON_COUNT),
+  };
 }

@@ -44,10 +44,13 @@ export interface LessonParams {
   summaryMode?: SummaryMode;
 }
 
-/** `review` is what is due, and `level` is what the learner has reached. itemCount defaults to 10. */
+/**
+ * `review` is what is due, `mixed` is every known lesson, and `level` is the furthest of those.
+ * itemCount defaults to 10.
+ */
 export type PracticeRoundParams =
   | { type: 'review' }
-  | { type: 'level'; itemCount?: number }
+  | { type: 'mixed' | 'level'; itemCount?: number }
   | { type: 'lessons'; lessonIds: string[]; itemCount?: number };
 
 export interface CheatSheetParams {

@@ -70,12 +70,12 @@ export function usePracticeRound(params: PracticeRoundParams): UseQueryResult<Ro
   const today = useToday();
   const items = usePracticeItems();
   const queue = useReviewQueue();
-  const { levelLessons } = useLearnerLevel();
+  const { practiceLessons, levelLessons } = useLearnerLevel();
 
   function listLessonIds(): string[] {
     if (params.type === 'lessons') return params.lessonIds;
     if (params.type === 'review') return queue.lessonIds;
-    return levelLessons.map(({ id }) => id);
+    return (params.type === 'mixed' ? practiceLessons : levelLessons).map(({ id }) => id);
   }
 
   return useOneTimeQuery({

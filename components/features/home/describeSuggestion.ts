@@ -84,7 +84,7 @@ export function describeSuggestion(
         tone: 'accent',
         title: t('practice.review.mixedRound'),
         detail: t('learn.suggestions.mixedRoundDetail'),
-        onPress: () => navigation.navigate('PracticeRound', { type: 'level' }),
+        onPress: () => navigation.navigate('PracticeRound', { type: 'mixed' }),
       };
   }
 }

@@ -30,7 +30,7 @@ export function ReviewCard(): ReactNode {
       title={t('practice.review.nothingDue')}
       detail={formatNextReview(queue, t)}
       actionLabel={t('practice.review.mixedRound')}
-      onPress={() => navigation.navigate('PracticeRound', { type: 'level' })}
+      onPress={() => navigation.navigate('PracticeRound', { type: 'mixed' })}
     />
   );
 }

@@ -25,7 +25,7 @@ export function TopicTiles({ onChooseTopics }: { onChooseTopics: () => void }): 
           'PracticeRound',
           hasWeakLessons
             ? { type: 'lessons', lessonIds: weakLessons.map(({ id }) => id) }
-            : { type: 'level' },
+            : { type: 'mixed' },
         ),
     },
     {

@@ -55,7 +55,7 @@ export function WeakLessons(): ReactNode {
             leading={<IconTile icon={Target} tone="streak" />}
             title={t('progress.weakLessons.emptyTitle')}
             detail={t('progress.weakLessons.emptyDetail')}
-            onPress={() => navigation.navigate('PracticeRound', { type: 'level' })}
+            onPress={() => navigation.navigate('PracticeRound', { type: 'mixed' })}
           />
         )}
       </ListCard>
