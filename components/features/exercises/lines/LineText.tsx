@@ -11,9 +11,9 @@ export function formatLineName(t: TFunction, line: string): string {
   return t('exercises.lines.name', { text: line.trim(), count: getIndentLevel(line) });
 }
 
-/** Adds a zero-width space after each opening bracket, so that a line wraps there, not in a name. */
+/** Adds a zero-width space inside each non-empty bracket, so that a line wraps there, not in a name. */
 function addBreakOpportunities(span: CodeSpan): CodeSpan {
-  return span.token ? span : { text: span.text.replace(/[([{]/g, '$&\u200B') };
+  return span.token ? span : { text: span.text.replace(/[([{](?![)\]}])/g, '$&\u200B') };
 }
 
 /** One line without its indentation. It wraps, because a control cannot also scroll sideways. */
