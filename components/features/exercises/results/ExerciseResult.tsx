@@ -8,9 +8,9 @@ import { findFirstFailure } from '@/src/python/grading';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { CaseOutput } from './CaseOutput';
+import { ExerciseRunOutput } from './ExerciseRunOutput';
 import { FailureFeedback } from './FailureFeedback';
 import { PassFeedback } from './PassFeedback';
-import { TrialOutput } from './TrialOutput';
 import type { ExerciseAttempt } from '../useExerciseAttempt';
 
 interface ExerciseResultProps {
@@ -37,7 +37,7 @@ export function ExerciseResult({ exercise, attempt, onFix }: ExerciseResultProps
   if (!run.request.cases)
     return (
       <>
-        <TrialOutput run={run} attempt={attempt} {...helpProps} />
+        <ExerciseRunOutput run={run} attempt={attempt} {...helpProps} />
         {passFeedback}
       </>
     );

@@ -30,7 +30,7 @@ function TrialCodeNote({ mode, trialCode }: { mode: ExerciseMode; trialCode: str
   );
 }
 
-interface TrialOutputProps {
+interface ExerciseRunOutputProps {
   exercise: Exercise;
   attempt: ExerciseAttempt;
   run: PythonRun;
@@ -39,18 +39,18 @@ interface TrialOutputProps {
 }
 
 /** The output of Run. A drawing challenge shows its picture beside the target instead. */
-export function TrialOutput({
+export function ExerciseRunOutput({
   exercise,
   attempt: { value: work, runWork },
   run,
   orderingProblem,
   onFix,
-}: TrialOutputProps): ReactNode {
+}: ExerciseRunOutputProps): ReactNode {
   const runnerState = useRunnerState();
   const hasTarget = exercise.kind === 'drawing';
-  const isDrawing = run.phase === 'running' && runnerState !== 'preparing';
+  const isExecuting = run.phase === 'running' && runnerState !== 'preparing';
   const hasDrawn = run.result?.status === 'ok' && run.drawing !== undefined;
-  if (hasTarget && run.chunks.length === 0 && (isDrawing || hasDrawn)) return null;
+  if (hasTarget && run.chunks.length === 0 && (isExecuting || hasDrawn)) return null;
 
   const code = getSubmittedCode(work);
   const isCurrent = code === run.request.code;
