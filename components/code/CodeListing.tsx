@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { highlightFirstLines, type CodeSpan } from '@/src/content/highlightPython';
+import { joinSpans } from '@/src/content/joinSpans';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES, type Tone } from '@/src/theme/tones';
 
@@ -49,10 +50,6 @@ function formatGutter({ firstLineNumber, mark, lines }: LineGroup, digitCount: n
   return lines
     .map((_, index) => String(firstLineNumber + index).padStart(digitCount) + (mark?.symbol ?? ' '))
     .join('\n');
-}
-
-function joinSpans(spans: CodeSpan[]): string {
-  return spans.map((span) => span.text).join('');
 }
 
 function formatMarkedLines({ mark, lines }: LineGroup): string | undefined {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/Text';
+import { joinSpans } from '@/src/content/joinSpans';
 import { useSettings } from '@/src/queries/settings';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
@@ -43,7 +44,7 @@ export function MarkedOutputText({
     .map(({ name, symbol }) => t(`code.comparison.legend.${name}`, { symbol }))
     .join(', ');
   const label = t(`code.comparison.${differenceKind}`, {
-    output: spans.map((span) => span.text).join(''),
+    output: joinSpans(spans),
     differences: differences.map((text) => describeCode(text, t)).join(', '),
   });
 

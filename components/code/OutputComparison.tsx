@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
@@ -30,10 +30,7 @@ export function OutputComparison({
   hasDivider,
 }: OutputComparisonProps): ReactNode {
   const { t } = useTranslation();
-  const { expected, actual } = useMemo(
-    () => diffOutput(expectedOutput, actualOutput),
-    [expectedOutput, actualOutput],
-  );
+  const { expected, actual } = diffOutput(expectedOutput, actualOutput);
   const hasOutput = actual.lineCount > 0;
 
   function formatLabel(label: string, { lineCount }: MarkedOutput): string {

@@ -21,7 +21,7 @@ function useExerciseMark(lessonId: string): string | undefined {
   const exercises = useCatalog().getLessonExercises(lessonId);
   const solvedIds = useSolvedExerciseIds();
   const inProgressIds = useInProgressExerciseIds();
-  const solvedCount = exercises.filter(({ id }) => solvedIds.includes(id)).length;
+  const solvedCount = exercises.filter(({ id }) => solvedIds.has(id)).length;
   if (solvedCount > 0) {
     return t('exercises.lessonProgress', { solvedCount, count: exercises.length });
   }

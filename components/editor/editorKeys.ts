@@ -13,7 +13,7 @@ export type EditorKey =
   { name: EditorCommand; icon: LucideIcon } | { name: keyof typeof editor.keys; text: string };
 
 /** The height and the minimum width of a key's touch target. */
-export const KEY_SIZE = 44;
+const KEY_SIZE = 44;
 
 /** These fit beside the More key at 320 pt. */
 const MAIN_ROW: EditorKey[] = [

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchList } from '@/components/layout/SearchList';
@@ -18,7 +18,7 @@ function getSortKey({ term }: GlossaryEntry): string {
   return term.replace(/^\W+/, '').toUpperCase();
 }
 
-export const GlossaryBrowser = memo(function GlossaryBrowser(): ReactNode {
+export function GlossaryBrowser(): ReactNode {
   const { t } = useTranslation();
   const { glossary } = useCatalog();
   const [initial, setInitial] = useState(ALL_INITIALS);
@@ -62,4 +62,4 @@ export const GlossaryBrowser = memo(function GlossaryBrowser(): ReactNode {
       />
     </>
   );
-});
+}

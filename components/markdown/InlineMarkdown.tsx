@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
 import { parseInlineMarkdown, type MarkdownNode } from '@/src/content/parseMarkdown';
@@ -60,6 +60,6 @@ export function InlineNodes({
 
 /** One run of text with bold, italic and inline code. */
 export function InlineMarkdown({ source, ...props }: InlineProps & { source: string }): ReactNode {
-  const nodes = useMemo(() => parseInlineMarkdown(source.trim()), [source]);
+  const nodes = parseInlineMarkdown(source.trim());
   return <InlineNodes nodes={nodes} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -55,6 +55,6 @@ export function MarkdownText({
   source: string;
   variant?: BodyVariant;
 }): ReactNode {
-  const nodes = useMemo(() => parseMarkdown(source), [source]);
+  const nodes = parseMarkdown(source);
   return <View className="gap-3">{renderBlocks(nodes, variant)}</View>;
 }

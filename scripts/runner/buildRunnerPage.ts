@@ -7,7 +7,7 @@ import { bundleScript } from '@/scripts/webview/bundleScript';
 import { renderPage } from '@/scripts/webview/renderPage';
 import type { PayloadName } from '@/webview/runner/payloads';
 
-export const RUNNER_PAGE_FILENAME = 'python-runner.html';
+const RUNNER_PAGE_FILENAME = 'python-runner.html';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../webview/runner');
 

@@ -12,7 +12,7 @@ export interface ChallengeProgress {
 }
 
 /** True when the last lesson that `challenge` needs is complete, or is in a known module. */
-export function isReadyForChallenge(
+function isReadyForChallenge(
   { lessonId, moduleId }: Challenge,
   { completedLessonIds, knownModuleIds }: ChallengeProgress,
 ): boolean {

@@ -26,7 +26,7 @@ interface LessonState {
   blocks: ContentBlock[];
   exercises: Pick<Exercise, 'id'>[];
   answers: LessonAnswers;
-  solvedExerciseIds: string[];
+  solvedExerciseIds: ReadonlySet<string>;
 }
 
 /** Returns the activities in page order. Answers to items that `blocks` lacks are ignored. */
@@ -47,7 +47,7 @@ export function listLessonActivities({
     ...exercises.map(({ id }): ExerciseActivity => ({
       type: 'exercise',
       id,
-      isDone: solvedExerciseIds.includes(id),
+      isDone: solvedExerciseIds.has(id),
     })),
   ];
 }

@@ -8,6 +8,6 @@ export function useChallengeProgress(): ChallengeProgress {
   return {
     completedLessonIds: useCourseProgress().completedLessonIds,
     knownModuleIds: useLearnerLevel().knownModuleIds,
-    solvedExerciseIds: new Set(useSolvedExerciseIds()),
+    solvedExerciseIds: useSolvedExerciseIds(),
   };
 }

@@ -25,8 +25,8 @@ export const unsolvedWorkQuery: DatabaseQuery<ExerciseWork[]> = {
   read: listUnsolvedWork,
 };
 
-export function useSolvedExerciseIds(): string[] {
-  return useStartupQuery(solvedExerciseIdsQuery);
+export function useSolvedExerciseIds(): ReadonlySet<string> {
+  return new Set(useStartupQuery(solvedExerciseIdsQuery));
 }
 
 /** Returns the ids of the exercises and challenges that are started and not solved. */

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   listLessonProgress,
   recordLessonOpened,
@@ -22,7 +20,7 @@ export const lessonProgressQuery: DatabaseQuery<LessonProgress[]> = {
 export function useCourseProgress(): CourseProgress {
   const { lessons } = useCatalog();
   const records = useStartupQuery(lessonProgressQuery);
-  return useMemo(() => getCourseProgress(lessons, records), [lessons, records]);
+  return getCourseProgress(lessons, records);
 }
 
 export function useLessonProgress(lessonId: string): LessonProgress | undefined {

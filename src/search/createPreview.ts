@@ -73,10 +73,10 @@ function findMatchedAlias(aliases: Alias[], { words, phrases }: ParsedQuery): Al
 
 /** Returns the blocks that an excerpt may come from. */
 function listExcerptBlocks(
-  document: SearchDocument,
+  searchDocument: SearchDocument,
   { source, query }: SearchResult,
 ): SourceBlock[] {
-  const { label, title, aliases = [], summary, blocks } = document;
+  const { label, title, aliases = [], summary, blocks } = searchDocument;
   if (summary === undefined) return blocks;
   const nameTerms = listTerms([label, title, ...aliases.map(({ text }) => text)].join(' '));
   const isNamed = query.words.every(({ alternatives }) =>
@@ -91,24 +91,24 @@ function listExcerptBlocks(
 /** Selects and marks the passage of `result`. Called for each rendered row, not for each hit. */
 export function createPreview(result: SearchResult, catalog: Catalog): ResultPreview {
   const { source, query } = result;
-  const document = createDocument(source, catalog);
-  const alias = findMatchedAlias(document.aliases ?? [], query);
+  const searchDocument = createDocument(source, catalog);
+  const alias = findMatchedAlias(searchDocument.aliases ?? [], query);
   // No lesson contains the alias "null", so the passage is selected by its canonicalName, "None".
   const canonicalWords = listTerms(alias?.canonicalName ?? '').map((term) => ({
     alternatives: new Map([[term, 1]]),
     share: CANONICAL_NAME_SHARE,
   }));
   const words = [...query.words, ...canonicalWords];
-  const passage = findBestPassage(listExcerptBlocks(document, result), words);
+  const passage = findBestPassage(listExcerptBlocks(searchDocument, result), words);
 
-  const visibleTerms = [...listTerms(document.title), ...(passage?.terms ?? [])];
+  const visibleTerms = [...listTerms(searchDocument.title), ...(passage?.terms ?? [])];
   const isAliasVisible = listTerms(alias?.text ?? '').every((term) => visibleTerms.includes(term));
   const markedTerms = new Set(
     (isAliasVisible ? query.words : words).flatMap(({ alternatives }) => [...alternatives.keys()]),
   );
   return {
-    label: document.label,
-    title: markMatches([{ text: document.title, isCode: false }], markedTerms),
+    label: searchDocument.label,
+    title: markMatches([{ text: searchDocument.title, isCode: false }], markedTerms),
     passage: markMatches(passage?.segments ?? [], markedTerms),
     anchor: passage?.anchor ?? {},
     alias: isAliasVisible || source.kind === 'sheet' ? undefined : alias?.text,

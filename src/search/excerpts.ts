@@ -1,3 +1,4 @@
+import { joinSpans } from '@/src/content/joinSpans';
 import { sliceSpans } from '@/src/content/sliceSpans';
 
 import type { TextSegment } from './passages';
@@ -50,8 +51,4 @@ export function cropToFirstMatch(spans: ExcerptSpan[]): ExcerptSpan[] {
     ...sliceSpans(spans, startIndex, endIndex),
     ...(endIndex === text.length || text.endsWith('.', endIndex) ? [] : [ELLIPSIS]),
   ];
-}
-
-export function joinSpans(spans: TextSegment[]): string {
-  return spans.map((span) => span.text).join('');
 }

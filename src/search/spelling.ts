@@ -30,7 +30,7 @@ function splitCompound({ pairs }: SearchIndex, word: string): string[] | undefin
   ).find((terms) => terms.length === 2 && countPostings(pairs, terms.join(' ')) > 1);
 }
 
-/** Corrects the most common slips: swapped letters, a missing double letter and a broken "-ing". */
+/** Corrects the most common typos: a transposition, a missing double letter and a misspelt "-ing". */
 function listRespellings({ words }: SearchIndex, word: string): string[] {
   const transpositions = Array.from(
     { length: word.length - 1 },

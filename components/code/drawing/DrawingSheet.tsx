@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -40,7 +40,7 @@ export function DrawingSheet({
 }: DrawingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const picture = useMemo(() => createPicture(timeline, frame), [timeline, frame]);
+  const picture = createPicture(timeline, frame);
   return (
     <Sheet title={timeline.title || t('drawing.title')} onDismiss={onDismiss}>
       <View className="shrink px-5 pb-3" style={{ height }}>

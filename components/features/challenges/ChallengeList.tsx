@@ -48,7 +48,7 @@ export function ChallengeList({ banner, sections, emptyState }: ChallengeListPro
   const sectionItems = sections.flatMap(listSectionItems);
 
   function getStatus({ id }: Challenge): ChallengeStatus {
-    if (solvedIds.includes(id)) return 'solved';
+    if (solvedIds.has(id)) return 'solved';
     return inProgressIds.includes(id) ? 'inProgress' : 'notStarted';
   }
 

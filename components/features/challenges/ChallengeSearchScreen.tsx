@@ -1,14 +1,11 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { StackHeader } from '@/components/layout/StackHeader';
+import { SearchHeader } from '@/components/layout/SearchHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchField } from '@/components/ui/SearchField';
 import { getTaskSummary } from '@/src/content/exercises';
-import type { RootScreenProps } from '@/src/navigation/routes';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 import { searchChallenges } from '@/src/search/searchChallenges';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -51,23 +48,17 @@ function MatchingChallenges({ normalizedQuery, onClear }: MatchingChallengesProp
   );
 }
 
-export function ChallengeSearchScreen({
-  navigation,
-}: RootScreenProps<'ChallengeSearch'>): ReactNode {
+export function ChallengeSearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const normalizedQuery = useDeferredValue(normalizeQuery(text));
-  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
   return (
     <Screen>
-      <StackHeader>
-        <SearchField
-          autoFocus
-          placeholder={t('challenges.search.placeholder')}
-          value={text}
-          onChange={setText}
-        />
-      </StackHeader>
+      <SearchHeader
+        placeholder={t('challenges.search.placeholder')}
+        value={text}
+        onChange={setText}
+      />
       <MatchingChallenges normalizedQuery={normalizedQuery} onClear={() => setText('')} />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { ChallengeList } from './ChallengeList';
 export function ModuleChallenges({ moduleId }: { moduleId: string }): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const solvedIds = new Set(useSolvedExerciseIds());
+  const solvedIds = useSolvedExerciseIds();
   const module = catalog.getModule(moduleId);
   const challenges = catalog.getModuleChallenges(moduleId);
   const { solvedCount, total } = countSolvedChallenges(challenges, solvedIds);

@@ -12,7 +12,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 export function ModuleList({ onSelect }: { onSelect: (moduleId: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { modules, getModuleChallenges } = useCatalog();
-  const solvedIds = new Set(useSolvedExerciseIds());
+  const solvedIds = useSolvedExerciseIds();
   return (
     <ScreenList
       data={modules}

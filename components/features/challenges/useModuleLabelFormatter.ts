@@ -9,7 +9,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 export function useModuleLabelFormatter(): (moduleId: string, challenges: Challenge[]) => string {
   const { t } = useTranslation();
   const { getModule } = useCatalog();
-  const solvedIds = new Set(useSolvedExerciseIds());
+  const solvedIds = useSolvedExerciseIds();
   return (moduleId, challenges) =>
     t('challenges.moduleSection', {
       title: getModule(moduleId).title,

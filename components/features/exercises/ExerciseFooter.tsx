@@ -26,7 +26,7 @@ interface ExerciseFooterProps {
 export function ExerciseFooter({ exercise, attempt }: ExerciseFooterProps): ReactNode {
   const { value: work, runConsole, isRunning, isGrading } = attempt;
   const { t } = useTranslation();
-  const isSolved = useSolvedExerciseIds().includes(exercise.id);
+  const isSolved = useSolvedExerciseIds().has(exercise.id);
   const isLessonCompleted = useCourseProgress().completedLessonIds.has(exercise.lessonId);
   const isPassed = attempt.currentResult?.isPassed ?? false;
   // Otherwise a solved exercise is practice, and checking stays the main action until a pass.

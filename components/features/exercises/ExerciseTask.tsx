@@ -24,7 +24,7 @@ interface ExerciseTaskProps {
 
 export function ExerciseTask({ exercise, isCollapsed, onToggle }: ExerciseTaskProps): ReactNode {
   const { t } = useTranslation();
-  const isSolved = useSolvedExerciseIds().includes(exercise.id);
+  const isSolved = useSolvedExerciseIds().has(exercise.id);
   const summary = getTaskSummary(exercise);
   return (
     <Card className="rounded-panel px-0 py-0">

@@ -14,7 +14,7 @@ export function HomeTiles({ dueCount }: { dueCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { challenges } = useCatalog();
-  const { solvedCount, total } = countSolvedChallenges(challenges, new Set(useSolvedExerciseIds()));
+  const { solvedCount, total } = countSolvedChallenges(challenges, useSolvedExerciseIds());
   return (
     <TileRow
       tiles={[

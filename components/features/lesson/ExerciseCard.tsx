@@ -22,7 +22,7 @@ export function ExerciseCard({ lessonId }: { lessonId: string }): ReactNode {
   if (exercises.length === 0) return null;
 
   function getStatusProps({ id, estMinutes }: Exercise): Pick<ListRowProps, 'leading' | 'detail'> {
-    if (solvedIds.includes(id)) {
+    if (solvedIds.has(id)) {
       return {
         leading: <IconTile icon={Check} tone="primary" />,
         detail: t('exercises.solvedMark'),

@@ -64,7 +64,7 @@ export function ModuleActions({ moduleId }: { moduleId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
-  const solvedIds = new Set(useSolvedExerciseIds());
+  const solvedIds = useSolvedExerciseIds();
   const counts = countSolvedChallenges(catalog.getModuleChallenges(moduleId), solvedIds);
   const lessonIds = catalog.getModuleLessons(moduleId).map(({ id }) => id);
   return (

@@ -12,7 +12,7 @@ export function ProgressTotals(): ReactNode {
   const { t } = useTranslation();
   const { exercises } = useCatalog();
   const { completedLessonIds } = useCourseProgress();
-  const solvedIds = new Set(useSolvedExerciseIds());
+  const solvedIds = useSolvedExerciseIds();
   const testStatuses = useTestStatuses();
   const totals = [
     { name: 'lessons', tone: 'primary', count: completedLessonIds.size },

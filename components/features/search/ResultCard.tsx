@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeRow } from '@/components/code/describeRow';
+import { describeRow } from '@/components/code/cheatSheet/describeRow';
 import { GlossaryCard } from '@/components/glossary/GlossaryCard';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { joinSpans } from '@/src/content/joinSpans';
 import { createPreview } from '@/src/search/createPreview';
-import { cropToFirstMatch, joinSpans } from '@/src/search/excerpts';
+import { cropToFirstMatch } from '@/src/search/excerpts';
 import type { SearchResult } from '@/src/search/searchContent';
 import type { SearchSource } from '@/src/search/sources';
 import { useCatalog } from '@/src/services/useCatalog';

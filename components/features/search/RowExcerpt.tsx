@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RowCode } from '@/components/code/RowCode';
-import { RowResults } from '@/components/code/RowResults';
+import { RowCode } from '@/components/code/cheatSheet/RowCode';
+import { RowResults } from '@/components/code/cheatSheet/RowResults';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 
 /** The card's borders and padding, and its chevron. */

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,10 +21,7 @@ interface SearchResultsProps {
   onClear: () => void;
 }
 
-export const SearchResults = memo(function SearchResults({
-  normalizedQuery,
-  onClear,
-}: SearchResultsProps): ReactNode {
+export function SearchResults({ normalizedQuery, onClear }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const results = searchContent(bundledIndex, listSources(catalog), normalizedQuery);
@@ -64,4 +61,4 @@ export const SearchResults = memo(function SearchResults({
       }
     />
   );
-});
+}

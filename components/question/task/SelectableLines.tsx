@@ -7,6 +7,7 @@ import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { describeCode } from '@/components/code/describeCode';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+import { joinSpans } from '@/src/content/joinSpans';
 import type { FaultyLineTask } from '@/src/content/taskTypes';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -36,7 +37,7 @@ function LineButton({ line, digitCount, isDisabled, onPress }: LineButtonProps):
   const { t } = useTranslation();
   const { lineNumber, spans, state } = line;
   const { className, color, symbol } = LINE_STYLES[state];
-  const text = spans.map((span) => span.text).join('');
+  const text = joinSpans(spans);
   if (text.trim() === '') return <View className="h-3" />;
 
   return (

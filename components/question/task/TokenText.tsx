@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CodeSpans, CodeText } from '@/components/code/CodeText';
 import { revealOuterWhitespace } from '@/components/code/whitespace';
@@ -12,7 +12,7 @@ function highlightToken(token: string): CodeSpan[] {
 }
 
 export function TokenText({ token }: { token: string }): ReactNode {
-  const spans = useMemo(() => highlightToken(token), [token]);
+  const spans = highlightToken(token);
   return (
     <CodeText>
       <CodeSpans spans={spans} />

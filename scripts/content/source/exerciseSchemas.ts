@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { code, frontMatterSchema, literal, slug, text } from '@/scripts/content/source/schemas';
 
-export const CHALLENGE_KINDS = ['write', 'debug', 'build', 'drawing'] as const;
+const CHALLENGE_KINDS = ['write', 'debug', 'build', 'drawing'] as const;
 export const CHALLENGE_DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 
 const EXPECTATION_FIELDS = ['expectedOutput', 'expectedValue', 'expectedError', 'expectedDrawing'];

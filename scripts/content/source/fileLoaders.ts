@@ -23,7 +23,7 @@ interface LoaderContext {
 /** Adds the file's records to `context.source`. An error that it throws becomes a problem. */
 type FileLoader = (context: LoaderContext) => void;
 
-export function readText(absolutePath: string): string {
+function readText(absolutePath: string): string {
   return readFileSync(absolutePath, 'utf8').replaceAll('\r\n', '\n');
 }
 

@@ -59,8 +59,6 @@ export const daily = {
     nextYear: 'Next year',
     showMonth: 'Show {{month}}',
     emptyMonth: 'No answers this month yet.',
-    today: 'Today',
-    yesterday: 'Yesterday',
     yourAnswer: 'You answered',
     openHint: 'Shows the explanation',
     results: { correct: 'Correct', incorrect: 'Incorrect', missed: 'Not answered' },

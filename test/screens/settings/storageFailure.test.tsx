@@ -40,7 +40,7 @@ describe('corrupt storage', () => {
     expect(await screen.findByText('0/91 lessons')).toBeVisible();
   });
 
-  it('recovers from a bad page that is first read after the start', async () => {
+  it('recovers from a corrupt page that is first read after the start', async () => {
     const database = await openTestDatabase();
     const [[rootPage]] = await database.read((reader) =>
       reader.values(sql`SELECT rootpage FROM sqlite_schema WHERE name = 'answer_events_by_item'`),

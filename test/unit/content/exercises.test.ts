@@ -92,7 +92,7 @@ describe('listMutants', () => {
     ['a prompt', 'if input("Name: "): pass'],
     ['a docstring or an annotation', 'def f(a: "A") -> int | None:\n    """Do nothing."""'],
     ['a final continue', 'for a in b:\n    if a: continue'],
-  ])('leaves %s alone', async (_name, code) => {
+  ])('does not mutate %s', async (_name, code) => {
     expect(await listMutantLines(code)).toEqual([]);
   });
 
@@ -103,7 +103,7 @@ describe('listMutants', () => {
     expect(await listMutantLines(code)).toEqual(expected);
   });
 
-  it("leaves the starter's data alone", async () => {
+  it("does not mutate the starter's data", async () => {
     expect(await listMutantLines('prices = [1]', 'prices = [1]')).toEqual([]);
   });
 });

@@ -8,7 +8,7 @@ const LESSON = {
   ],
   exercises: [{ id: 'exercise' }],
   answers: {},
-  solvedExerciseIds: [],
+  solvedExerciseIds: new Set<string>(),
 };
 
 function scoreLesson(overrides) {
@@ -28,7 +28,7 @@ describe('listLessonActivities', () => {
     const activities = listLessonActivities({
       ...LESSON,
       answers: { check: { isDone: true } },
-      solvedExerciseIds: ['exercise'],
+      solvedExerciseIds: new Set(['exercise']),
     });
 
     expect(activities.map(({ isDone }) => isDone)).toEqual([false, true, true]);
@@ -52,6 +52,8 @@ describe('getLessonScore', () => {
   });
 
   it("counts only the lesson's own solved exercises", () => {
-    expect(scoreLesson({ solvedExerciseIds: ['exercise', 'other'] }).solvedExerciseCount).toBe(1);
+    expect(
+      scoreLesson({ solvedExerciseIds: new Set(['exercise', 'other']) }).solvedExerciseCount,
+    ).toBe(1);
   });
 });

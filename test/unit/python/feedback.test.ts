@@ -75,11 +75,11 @@ describe('getFailureMessage', () => {
     expect(await getMessage(code, overrides)).toContain(expected);
   });
 
-  it('does not blame the type of a float in place of an int', async () => {
+  it('reports no type mismatch for a float instead of an int', async () => {
     expect(await getMessage('def get_sum(n): return 0.5')).toBeUndefined();
   });
 
-  it('does not call a wrong line extra output', async () => {
+  it('does not report a wrong line as extra output', async () => {
     const overrides = { cases: [{ expectedOutput: '1' }], wrongAnswers: [] };
     expect(await getMessage('print(11)\nprint(2)', overrides)).toBeUndefined();
   });

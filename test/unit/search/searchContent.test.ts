@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
+import { joinSpans } from '@/src/content/joinSpans';
 import { bundledIndex } from '@/src/search/bundledIndex';
 import { createPreview } from '@/src/search/createPreview';
 import { createDocument } from '@/src/search/documents';
-import { cropToFirstMatch, joinSpans } from '@/src/search/excerpts';
+import { cropToFirstMatch } from '@/src/search/excerpts';
 import { explainError } from '@/src/search/explainError';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 import { searchContent } from '@/src/search/searchContent';

@@ -16,9 +16,9 @@ import { addLocalDays, type LocalDate } from '@/src/time/localDate';
 
 import { RESULT_APPEARANCES } from './resultAppearances';
 
-function formatRelativeDate(date: LocalDate, today: LocalDate, t: TFunction): string {
-  if (date === today) return t('daily.history.today');
-  return date === addLocalDays(today, -1) ? t('daily.history.yesterday') : formatLocalDate(date);
+function formatDayLabel(date: LocalDate, today: LocalDate, t: TFunction): string {
+  if (date === today) return t('common.today');
+  return date === addLocalDays(today, -1) ? t('common.yesterday') : formatLocalDate(date);
 }
 
 function formatChosenOption({ question, chosenIndex }: HistoryDay): string | undefined {
@@ -40,7 +40,7 @@ export function HistoryDayCard({ day, today, onOpenDay }: HistoryDayCardProps): 
   const { t } = useTranslation();
   const { question } = day;
   const lesson = useCatalog().getLesson(question.lessonId);
-  const dateLabel = formatRelativeDate(day.date, today, t);
+  const dateLabel = formatDayLabel(day.date, today, t);
   const resultLabel = t(`daily.history.results.${day.result}`);
   const chosenOption = formatChosenOption(day);
   const answerLabel = chosenOption && `${t('daily.history.yourAnswer')} ${chosenOption}`;

@@ -20,7 +20,7 @@ export function ChallengeOffer({ lessonId, onOpen }: ChallengeOfferProps): React
   const navigation = useRootNavigation();
   const solvedIds = useSolvedExerciseIds();
   const challenge = useCatalog().challenges.find(
-    (candidate) => candidate.lessonId === lessonId && !solvedIds.includes(candidate.id),
+    (candidate) => candidate.lessonId === lessonId && !solvedIds.has(candidate.id),
   );
   if (!challenge) return null;
 

@@ -35,7 +35,7 @@ function GuidePage({
     blocks,
     answers,
     exercises: [],
-    solvedExerciseIds: [],
+    solvedExerciseIds: new Set(),
   });
   // A finished guide opens at its top, as a completed lesson does.
   const isLookup = blockIndex !== undefined || activities.every(({ isDone }) => isDone);

@@ -22,7 +22,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 
 import { SetupCode } from './SetupCode';
 import { SheetRow } from './SheetRow';
-import { useSheetScroll } from './useSheetScroll';
+import { useCheatSheetScroll } from './useCheatSheetScroll';
 
 /** Stands for the "Watch out" callout where a row's id is expected. Row ids have no colon. */
 const TRAPS_ID = ':traps';
@@ -44,7 +44,7 @@ function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): R
     handleLayout,
     handleScroll,
     scrollToSectionStart,
-  } = useSheetScroll(revealedRowId);
+  } = useCheatSheetScroll(revealedRowId);
   const section = sections.find(({ id }) => id === sectionId) ?? sections[0];
   if (!section) throw new Error(`Cheat sheet "${moduleId}" has no sections`);
   const nextSection = sections[sections.indexOf(section) + 1];

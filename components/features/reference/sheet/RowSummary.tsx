@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RowCode } from '@/components/code/RowCode';
-import { RowResults } from '@/components/code/RowResults';
+import { RowCode } from '@/components/code/cheatSheet/RowCode';
+import { RowResults } from '@/components/code/cheatSheet/RowResults';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';

@@ -2,9 +2,9 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeRow } from '@/components/code/cheatSheet/describeRow';
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
-import { describeRow } from '@/components/code/describeRow';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { TargetOutline } from '@/components/ui/TargetOutline';

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCardSegment } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { TintedView } from '@/components/ui/TintedView';
 import { isPassingScore, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
-import { mergeClasses } from '@/src/theme/mergeClasses';
 import { TONES } from '@/src/theme/tones';
 import { formatRelativeDateTime } from '@/src/time/formatRelativeDate';
 import type { LocalDate } from '@/src/time/localDate';
@@ -46,7 +46,6 @@ interface AttemptRowProps {
   onDelete: (attempt: AttemptScore) => void;
 }
 
-/** Draws its own slice of the list's card, because a virtualised list has no view around its rows. */
 export const AttemptRow = memo(function AttemptRow({
   attempt,
   today,
@@ -61,14 +60,9 @@ export const AttemptRow = memo(function AttemptRow({
   const date = formatRelativeDateTime(t, attempt.submittedAt, today);
   const label = t('tests.history.attemptLabel', { title, score, total: QUESTION_COUNT, date });
   return (
-    <View
-      className={mergeClasses(
-        'border-x border-border bg-surface px-[18px]',
-        isFirst && 'rounded-t-card border-t pt-1',
-        isLast && 'rounded-b-card border-b pb-1',
-      )}
-    >
-      <View className={mergeClasses('flex-row items-center border-border', !isFirst && 'border-t')}>
+    <ListCardSegment isFirst={isFirst} isLast={isLast}>
+      {/* The negative margin extends the touch target over the segment's padding. */}
+      <View className="-my-3 flex-row items-center">
         <PressableScale
           aria-label={isPassingScore(score) ? `${label}, ${t('tests.passed')}` : label}
           className="flex-1 py-3"
@@ -85,6 +79,6 @@ export const AttemptRow = memo(function AttemptRow({
           onPress={() => onDelete(attempt)}
         />
       </View>
-    </View>
+    </ListCardSegment>
   );
 });

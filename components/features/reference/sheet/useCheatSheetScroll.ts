@@ -14,7 +14,7 @@ import { SCREEN_GAP } from '@/src/theme/metrics';
 
 type MeasuredPart = 'viewport' | 'cover' | 'chips';
 
-interface SheetScroll {
+interface CheatSheetScroll {
   scrollViewRef: RefObject<ScrollView | null>;
   /** The view under the chips. */
   sectionRef: RefObject<View | null>;
@@ -29,7 +29,7 @@ interface SheetScroll {
 }
 
 /** Scrolls a page of a cover, sticky chips and a section, and brings `revealedRowId` into view. */
-export function useSheetScroll(revealedRowId: string | undefined): SheetScroll {
+export function useCheatSheetScroll(revealedRowId: string | undefined): CheatSheetScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const sectionRef = useRef<View>(null);
   const revealedRowRef = useRef<View>(null);

@@ -5,8 +5,8 @@ import { useSettings } from '@/src/queries/settings';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
-import { CodeText, HighlightedCode } from './CodeText';
-import { wrapCode } from './wrapCode';
+import { CodeText, HighlightedCode } from '../CodeText';
+import { wrapCode } from '../wrapCode';
 
 interface RowCodeProps {
   code: string;

@@ -10,7 +10,7 @@ import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { useSettings } from '@/src/queries/settings';
 import { getCodeLineHeight } from '@/src/theme/metrics';
 
-import { CodeText } from './CodeText';
+import { CodeText } from '../CodeText';
 import { listResults } from './describeRow';
 
 /** The results of a cheat sheet's row, one a line. */

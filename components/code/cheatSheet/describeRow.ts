@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 
-import { describeCode } from './describeCode';
+import { describeCode } from '../describeCode';
 
 export function listResults(row: CheatSheetRow, t: TFunction): string[] {
   const variables = Object.entries(row.variables ?? {}).map(([name, value]) =>

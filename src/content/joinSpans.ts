@@ -1,0 +1,3 @@
+export function joinSpans(spans: { text: string }[]): string {
+  return spans.map((span) => span.text).join('');
+}
