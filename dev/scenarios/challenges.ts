@@ -20,6 +20,14 @@ export const challengeInProgress: Scenario = {
   },
 };
 
+export const firstChallengeSolved: Scenario = {
+  async seedDatabase(transaction, services) {
+    const { catalog, clock } = services;
+    await seedLessonProgress(transaction, services, 1);
+    await seedSolvedExercise(transaction, catalog.getExercise('keyboard-cat'), clock.getNow());
+  },
+};
+
 export const allChallengesSolved: Scenario = {
   async seedDatabase(transaction, { catalog, clock }) {
     for (const challenge of catalog.challenges) {

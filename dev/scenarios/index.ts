@@ -1,5 +1,5 @@
 export { hundredThousandAnswers, practisedLearner, tenThousandAnswers } from './answerHistory';
-export { allChallengesSolved, challengeInProgress } from './challenges';
+export { allChallengesSolved, challengeInProgress, firstChallengeSolved } from './challenges';
 export {
   activeStreak,
   brokenStreak,
@@ -23,6 +23,7 @@ export { beginnerPlacement, expertPlacement, listsPlacement, placedAtLists } fro
 export { keyboardOpen, oversizedProgram, pythonStartFails, pythonStartHangs } from './playground';
 export { missedTask, mistakeDueTomorrow, twoMistakes } from './practice';
 export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
+export { projectStarted } from './projects';
 export {
   corruptStorage,
   fullDisk,

@@ -14,6 +14,7 @@ function createSectionState(section: ProjectSection, name: string, ...steps: Ste
 export const PROJECT_STATES: AppStates = {
   projects: { route: PROJECTS_TAB_ROUTE, scenario: 'activitiesDone', isAudited: true },
   'project-overview': createSectionState('overview', 'Overview'),
+  'project-started': { ...createSectionState('overview', 'Overview'), scenario: 'projectStarted' },
   'project-guidance': createSectionState('guidance', 'Guidance steps'),
   'project-starter': createSectionState('starterCode', 'Starter code'),
   'project-code-20': {

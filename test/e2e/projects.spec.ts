@@ -96,13 +96,13 @@ async function playGuessingGame(page: Page) {
 test('a guessing game finished from its starter reopens and plays after a restart', async ({
   page,
 }) => {
-  async function openStarter() {
+  async function openProgram(buttonName) {
     await page.getByRole('tab', { name: 'Projects' }).tap();
     await tapButton(page, /^Number guessing game/);
-    await page.getByRole('button', { name: 'Try in playground' }).first().tap();
+    await page.getByRole('button', { name: buttonName }).first().tap();
   }
   await openApp(page);
-  await openStarter();
+  await openProgram('Try in playground');
   await replaceLine(page, 'secret = 50', 'secret = random.randint(1, 100)');
   await replaceLine(page, 'text = "25"', 'text = input("Try: ")');
   await replaceLine(page, '# Step 3', 'if not text.isdigit():\ncontinue');
@@ -112,7 +112,7 @@ test('a guessing game finished from its starter reopens and plays after a restar
   await expect(page.getByTestId('program-caption')).toContainText('· saved');
 
   await page.reload();
-  await openStarter();
+  await openProgram('Open my program');
   await tapButton(page, 'Run');
   await playGuessingGame(page);
 

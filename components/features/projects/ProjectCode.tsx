@@ -1,4 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,10 @@ import { CodeListing, type LineMark } from '@/components/code/CodeListing';
 import { CodePanel } from '@/components/code/CodePanel';
 import { CopyButton } from '@/components/code/CopyButton';
 import { Badge } from '@/components/ui/Badge';
-import { TextButton } from '@/components/ui/TextButton';
 import type { Project } from '@/src/content/types';
-import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useEnsureProjectProgram } from '@/src/queries/projectPrograms';
 
 import { listAddedLineNumbers } from './addedLines';
+import { OpenProgramButton } from './OpenProgramButton';
 
 interface ProjectListingProps {
   code: string;
@@ -36,19 +33,9 @@ function ProjectListing({ code, marks, children }: ProjectListingProps): ReactNo
 }
 
 export function StarterCode({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const { mutate: ensureProgram } = useEnsureProjectProgram();
-
-  function openProgram(): void {
-    ensureProgram(project, {
-      onSuccess: (programId) => navigation.navigate('Playground', { programId }),
-    });
-  }
-
   return (
     <ProjectListing code={project.starterCode}>
-      <TextButton icon={Play} label={t('content.code.tryInPlayground')} onPress={openProgram} />
+      <OpenProgramButton project={project} />
     </ProjectListing>
   );
 }

@@ -8,7 +8,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
+import { useStartedProjectIds } from '@/src/queries/projectPrograms';
 
+import { OpenProgramButton } from './OpenProgramButton';
 import { ProjectCover } from './ProjectCover';
 import { useReadinessBadge } from './useReadinessBadge';
 
@@ -21,22 +23,26 @@ interface ProjectOverviewProps {
 export function ProjectOverview({ project, shouldDeferLinks }: ProjectOverviewProps): ReactNode {
   const { t } = useTranslation();
   const readinessBadge = useReadinessBadge(project);
+  const isStarted = useStartedProjectIds().includes(project.id);
   const lessonIds = useDeferredValue(project.lessonIds, shouldDeferLinks ? [] : undefined);
   return (
     <Card className="px-0 py-0">
       {/* The screen's header already shows the title. */}
       <ProjectCover project={project} title={project.summary} />
       <View className="gap-3 px-[18px] pb-2 pt-4">
-        <View className="items-start">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Badge {...readinessBadge} />
+          {isStarted && <OpenProgramButton project={project} />}
         </View>
         <MarkdownText source={project.overview} />
-        <View className="border-t border-border pt-3">
-          <Text variant="overline">{t('projects.prerequisites')}</Text>
-          {lessonIds.map((lessonId) => (
-            <LessonLink key={lessonId} lessonId={lessonId} />
-          ))}
-        </View>
+        {lessonIds.length > 0 && (
+          <View className="border-t border-border pt-3">
+            <Text variant="overline">{t('projects.prerequisites')}</Text>
+            {lessonIds.map((lessonId) => (
+              <LessonLink key={lessonId} lessonId={lessonId} />
+            ))}
+          </View>
+        )}
       </View>
     </Card>
   );

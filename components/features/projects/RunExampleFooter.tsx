@@ -1,4 +1,3 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,41 +6,44 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import type { Project } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 export function RunExampleFooter({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const buttonSize = useIsCompactWidth() ? 'small' : 'regular';
   usePythonWarmUp();
 
   function openSolution(stdin?: string): void {
     navigation.navigate('Playground', { name: project.title, code: project.solutionCode, stdin });
   }
 
-  return (
-    <ScreenFooter className="flex-col items-stretch gap-1.5">
+  const runProps = {
+    label: t('projects.run'),
+    accessibilityHint: t('projects.runNote'),
+    onPress: () => openSolution(project.sampleStdin),
+  };
+
+  return project.sampleStdin ? (
+    <ScreenFooter className="gap-2">
       <Button
-        icon={Play}
-        isIconFilled
-        label={t('projects.run')}
-        accessibilityHint={t('projects.runNote')}
-        onPress={() => openSolution(project.sampleStdin)}
+        variant="outline"
+        size={buttonSize}
+        label={t('run.play')}
+        accessibilityHint={t('run.playHint')}
+        className="shrink grow"
+        onPress={() => openSolution()}
       />
-      {project.sampleStdin ? (
-        <TextButton
-          icon={Keyboard}
-          label={t('run.play')}
-          accessibilityHint={t('run.playHint')}
-          className="-mb-2.5 -mt-1 self-center"
-          onPress={() => openSolution()}
-        />
-      ) : (
-        <Text variant="caption" isScaleLimited className="text-center">
-          {t('projects.runNote')}
-        </Text>
-      )}
+      <Button {...runProps} size={buttonSize} className="grow" />
+    </ScreenFooter>
+  ) : (
+    <ScreenFooter className="flex-col items-stretch gap-1.5">
+      <Button {...runProps} icon={Play} isIconFilled />
+      <Text variant="caption" isScaleLimited className="text-center">
+        {t('projects.runNote')}
+      </Text>
     </ScreenFooter>
   );
 }

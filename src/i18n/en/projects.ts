@@ -4,6 +4,8 @@ export const projects = {
   coverOverline: '{{level}} · {{count}}\u00A0steps',
   card: '{{title}}, {{level}}, {{count}} steps. {{summary}} {{readiness}}',
   ready: 'You are ready',
+  started: 'Started',
+  openProgram: 'Open my program',
   bestAfter: 'Best after Module {{order}}',
   sectionsLabel: 'Sections',
   sections: {
@@ -17,8 +19,7 @@ export const projects = {
   },
   prerequisites: 'Builds on',
   step: 'Step {{number}}: {{title}}',
-  starterNote:
-    'Try it, and it becomes one of your programs. Next time, it opens with your changes.',
+  starterNote: 'Build your own from this code. Your changes are saved in My programs.',
   solution: {
     prompt: 'Think it through first, then compare.',
     show: 'Show solution',

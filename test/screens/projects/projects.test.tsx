@@ -58,9 +58,21 @@ describe('Projects', () => {
       screen.getByRole('button', { name: /^Word counter.*Best after Module 9$/ }),
     ).toBeVisible();
   });
+
+  it('labels a project that has a program as started', async () => {
+    await renderScreen(ProjectsScreen, { scenario: 'projectStarted' });
+
+    expect(screen.getByLabelText(/^Temperature converter.*Started$/)).toBeVisible();
+  });
 });
 
 describe('Project Detail', () => {
+  it('links to the program of a started project from the overview and the starter', async () => {
+    await renderScreen(ProjectDetailScreen, { params, scenario: 'projectStarted' });
+
+    expect(screen.getAllByText('Open my program')).toHaveLength(2);
+  });
+
   it('does not render the solution before it is requested', async () => {
     await renderScreen(ProjectDetailScreen, { params });
 
