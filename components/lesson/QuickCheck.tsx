@@ -42,7 +42,7 @@ export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
             isAnnounced={isNewAnswer}
             action={
               <TextButton
-                label={t('common.tryAgain')}
+                label={t(isCorrect ? 'tasks.repeat' : 'common.tryAgain')}
                 icon={RotateCcw}
                 color={isCorrect ? 'primary' : 'danger'}
                 onPress={startRetry}

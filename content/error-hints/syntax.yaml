@@ -451,7 +451,7 @@
 - id: invalid-syntax
   exceptionType: SyntaxError
   messagePattern: ^invalid syntax$
-  hintTemplate: Python could not read this line, and the cause is usually at the `^` mark or just before it. Look for a missing or stray value, word or symbol, a misspelt keyword, or text without quotation marks.
+  hintTemplate: Python could not read this line. The cause is usually at the `^` mark or just before it. Look for a missing or stray value, word or symbol, a misspelt keyword, or text without quotation marks.
   lessonId: syntax-and-indentation
   sampleCode: |
     total = 4 * / 2

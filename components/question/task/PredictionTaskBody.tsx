@@ -47,7 +47,7 @@ export function PredictionTaskBody(props: TaskProps<PredictionTask>): ReactNode 
         <TaskInput task={task} />
         {isFinished && (
           <>
-            {finalPrediction !== '' && (
+            {finalPrediction !== '' && finalPrediction !== task.expectedOutput && (
               <CodeOutput label={t('tasks.output.prediction')} text={finalPrediction} />
             )}
             <CodeOutput label={t('tasks.output.final')} text={task.expectedOutput} />

@@ -63,7 +63,7 @@ function FeedbackCallout({ task, answerState, note }: FeedbackCalloutProps): Rea
         action={
           <View className="flex-row flex-wrap justify-between gap-x-4">
             <TextButton
-              label={t('common.tryAgain')}
+              label={t(answerState.latestAnswer?.isCorrect ? 'tasks.repeat' : 'common.tryAgain')}
               icon={RotateCcw}
               color={tone}
               onPress={answerState.startRetry}

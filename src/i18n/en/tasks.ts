@@ -6,6 +6,7 @@ export const tasks = {
   },
   done: 'Done',
   check: 'Check',
+  repeat: 'Do it again',
   showSolution: 'Show me',
   feedback: {
     correct: 'Correct',

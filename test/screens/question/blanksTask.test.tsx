@@ -119,10 +119,10 @@ describe('a stored filling', () => {
     expect(pythonRunner.requests).toEqual([]);
   });
 
-  it('is cleared by Try again', async () => {
+  it('is cleared by Do it again', async () => {
     await renderBlanksTask(storedAnswer);
 
-    await pressButton('Try again');
+    await pressButton('Do it again');
 
     expect(screen.getByRole('button', { name: 'Gap 2, empty' })).toBeEnabled();
   });
