@@ -25,6 +25,7 @@ const MAX_BANNER_MOTIF_WIDTH = 128;
 const BANNER_SPACING = 36;
 /** The width in ems of the longest word in a title, "Comprehensions". */
 const MIN_TITLE_WIDTH_EM = 8.4;
+const MAX_TITLE_FONT_SCALE = TEXT_VARIANTS.title.maxFontScale;
 
 type CoverOwnerProps = { module: Module } | { project: Project };
 
@@ -95,7 +96,12 @@ interface CoverBannerProps {
   children?: ReactNode;
 }
 
-/** Spans a screen's column. The motif shrinks, then disappears, before a title's word would break. */
+function getMinTitleWidth(variant: 'title' | 'heading', fontScale: number): number {
+  const fontSize = TEXT_VARIANTS[variant].fontSize * Math.min(fontScale, MAX_TITLE_FONT_SCALE);
+  return MIN_TITLE_WIDTH_EM * fontSize;
+}
+
+/** Spans a screen's column. The motif shrinks before a title's word would break; large text omits it. */
 export function CoverBanner({
   icon,
   overline,
@@ -107,14 +113,19 @@ export function CoverBanner({
 }: CoverOwnerProps & CoverBannerProps): ReactNode {
   const { id, level } = getCoverOwner(ownerProps);
   const { width, fontScale } = useWindowDimensions();
-  const titleVariant = useIsCompactWidth() ? 'heading' : 'title';
-  const { maxFontScale } = TEXT_VARIANTS.title;
-  const titleSize = TEXT_VARIANTS[titleVariant].fontSize * Math.min(fontScale, maxFontScale);
-  const freeWidth = width - 2 * SCREEN_GUTTER - BANNER_SPACING - MIN_TITLE_WIDTH_EM * titleSize;
+  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
+  const contentWidth = width - 2 * SCREEN_GUTTER - BANNER_SPACING;
+  const isTitleSmall = isLargeText
+    ? getMinTitleWidth('title', fontScale) > contentWidth
+    : isCompact;
+  const titleVariant = isTitleSmall ? 'heading' : 'title';
+  const freeWidth = contentWidth - getMinTitleWidth(titleVariant, fontScale);
+  const hasMotif = !isLargeText && freeWidth >= MIN_BANNER_MOTIF_WIDTH;
   return (
     <View
       className={mergeClasses(
-        'min-h-[124px] flex-row items-center gap-1 overflow-hidden py-3 pl-5 pr-3',
+        'min-h-[124px] flex-row items-center gap-1 overflow-hidden py-4 pl-5 pr-3',
         className,
       )}
     >
@@ -128,18 +139,18 @@ export function CoverBanner({
           role={titleRole}
           variant={titleVariant}
           color="onHero"
-          maxFontSizeMultiplier={maxFontScale}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}
         </Text>
         {children}
       </View>
-      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && icon && (
+      {hasMotif && icon && (
         <View className="h-16 w-16 items-center justify-center rounded-panel bg-on-hero/20">
           <Icon icon={icon} color="onHero" size={32} />
         </View>
       )}
-      {freeWidth >= MIN_BANNER_MOTIF_WIDTH && !icon && (
+      {hasMotif && !icon && (
         <CoverMotif id={id} width={Math.min(freeWidth, MAX_BANNER_MOTIF_WIDTH)} />
       )}
     </View>

@@ -34,10 +34,6 @@ export function ContinueButton({
       onPress={() => onOpenLesson(nextLesson.id)}
     />
   ) : (
-    <Button
-      label={t('learn.summary.openProjects')}
-      trailingIcon={ArrowRight}
-      onPress={openProjects}
-    />
+    <Button label={t('learn.openProjects')} trailingIcon={ArrowRight} onPress={openProjects} />
   );
 }

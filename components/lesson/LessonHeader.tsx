@@ -9,6 +9,10 @@ import { ProgressSegment } from '@/components/ui/ProgressSegment';
 import { Text } from '@/components/ui/Text';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+
+/** The number of characters that fit beside the full progress label. */
+const MAX_SHORT_TITLE_LENGTH = 15;
 
 interface LessonHeaderProps {
   title: string;
@@ -25,14 +29,15 @@ export function LessonHeader({
   children,
 }: LessonHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const progressLabel = t('learn.lesson.progress', {
+  const isLabelShort = useIsCompactWidth() || title.length > MAX_SHORT_TITLE_LENGTH;
+  const progressLabel = t(`learn.lesson.${isLabelShort ? 'shortProgress' : 'progress'}`, {
     doneCount: activities.filter(({ isDone }) => isDone).length,
     total: activities.length,
   });
   return (
     <StackHeader>
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row items-center justify-between gap-x-2">
           <Text
             variant="labelSmall"
             numberOfLines={1}

@@ -13,11 +13,12 @@ import { Text } from '@/components/ui/Text';
 import { ZoomView } from '@/components/ui/zoom/ZoomView';
 import type { ImageBlock } from '@/src/content/types';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
+import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 import { InlineMarkdown } from './InlineMarkdown';
 
 /** Share of the window's height at which the description stops growing and scrolls. */
-const DESCRIPTION_HEIGHT_RATIO = 0.2;
+const DESCRIPTION_HEIGHT_RATIOS = { regular: 0.2, short: 0.1 };
 
 function useImageSource({ imageAsset }: ImageBlock): number | undefined {
   const scheme = useThemeScheme();
@@ -33,6 +34,7 @@ function DiagramSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const heightRatio = DESCRIPTION_HEIGHT_RATIOS[useIsShortWindow() ? 'short' : 'regular'];
   const source = useImageSource(block);
   return (
     <Sheet title={t('content.diagram.title')} onDismiss={onDismiss}>
@@ -51,7 +53,7 @@ function DiagramSheet({
         <ScrollView
           persistentScrollbar
           alwaysBounceVertical={false}
-          style={{ flexGrow: 0, maxHeight: height * DESCRIPTION_HEIGHT_RATIO }}
+          style={{ flexGrow: 0, maxHeight: height * heightRatio }}
         >
           <Text variant="bodySmall" className="px-1">
             {block.altText}

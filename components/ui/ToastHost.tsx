@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '@/src/stores/toastStore';
 import { useShadow } from '@/src/theme/shadows';
+import { useColors } from '@/src/theme/ThemeContext';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ const TOAST_KINDS = {
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const colors = useColors();
   const shadow = useShadow('floating');
 
   useEffect(() => {
@@ -39,11 +41,11 @@ export function ToastHost(): ReactNode {
         <View
           accessible
           role="alert"
-          className="min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border border-border bg-surface px-4 py-2.5"
-          style={shadow}
+          className="min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border bg-surface px-4 py-2.5"
+          style={[shadow, { borderColor: colors[color] }]}
         >
           <Icon icon={icon} color={color} />
-          <Text variant="labelSmall" font="semibold" className="shrink">
+          <Text variant="labelSmall" font="semibold" isScaleLimited className="shrink">
             {toast.message}
           </Text>
         </View>

@@ -11,6 +11,7 @@ export const CHALLENGE_STATES: AppStates = {
   challenges: { ...CHALLENGES, expectedText: 'Next for you', isAudited: true },
   'challenges-first-use': { steps: [/^Challenges,/], expectedText: 'Coming up' },
   'challenges-all-solved': { scenario: 'allChallengesSolved', route: ROUTE },
+  'challenges-caught-up': { scenario: 'firstChallengeSolved', route: ROUTE },
   'challenges-modules': { ...CHALLENGES, steps: ['By module'] },
   'challenges-of-module': { ...CHALLENGES, steps: ['By module', /^Loops,/] },
   'challenges-drawing': { ...CHALLENGES, steps: [/^Drawing$/] },

@@ -15,7 +15,12 @@ function createHistoryStates(tabName: string): AppStates {
 export const FAILURE_STATES: AppStates = {
   ...createHistoryStates('Tests'),
   ...createHistoryStates('Daily'),
-  'lesson-save-failed': { scenario, steps: ['Continue:', 'Mark complete'] },
+  'lesson-load-failed': { scenario, steps: ['Continue:'], expectedText: 'could not be loaded' },
+  'lesson-save-failed': {
+    scenario: 'insertsFail',
+    steps: ['Continue:', 'Mark complete'],
+    expectedText: 'That was not saved',
+  },
   'daily-save-failed': {
     scenario,
     steps: ['Daily question', /^A: /, 'Check answer'],

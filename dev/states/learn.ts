@@ -39,11 +39,8 @@ export const LEARN_STATES: AppStates = {
   },
   'home-longest-title': { scenario: 'longestLessonTitle' },
   modules: { scenario: 'learner', route: { name: 'Modules' }, isAudited: true },
-  'modules-actions': {
-    scenario: 'challengeInProgress',
-    route: { name: 'Modules' },
-    steps: [(page) => page.getByText('Cheat sheet', { exact: true }).tap({ trial: true })],
-  },
+  'modules-first-start': { route: { name: 'Modules' } },
+  'modules-expanded': { route: { name: 'Modules' }, steps: [/^Variables and data types,/] },
   'modules-longest-title': { scenario: 'longestLessonTitle', route: { name: 'Modules' } },
   lesson: LESSON,
   'lesson-code-20': { ...LESSON, scenario: 'largestCodeFont' },
@@ -70,7 +67,7 @@ export const LEARN_STATES: AppStates = {
     expectedText: 'In this lesson',
     isAudited: true,
   },
-  'lesson-complete': { ...LESSON, steps: ['Mark complete'] },
+  'lesson-complete': { ...LESSON, steps: ['Mark complete'], expectedText: /^Completed$/ },
   'lesson-activities-done': ACTIVITIES_DONE,
   'lesson-completion-offer': {
     ...ACTIVITIES_DONE,

@@ -50,7 +50,8 @@ export function ChallengeRow({ challenge, status }: ChallengeRowProps): ReactNod
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const expectedDrawing = cases[0]?.expectedDrawing;
-  const detail = `${t(`challenges.kinds.${kind}`)} · ${t(`challenges.difficulties.${difficulty}`)}`;
+  const kindLabel = t(`challenges.kinds.${kind}`);
+  const detail = `${kindLabel} · ${t(`challenges.difficulties.${difficulty}`)}`;
   const statusLabel = status === 'notStarted' ? undefined : t(`exercises.${status}`);
   return (
     <PressableRow
@@ -66,7 +67,9 @@ export function ChallengeRow({ challenge, status }: ChallengeRowProps): ReactNod
           )
         }
         title={title}
-        detail={status === 'inProgress' ? t('challenges.inProgressDetail', { detail }) : detail}
+        detail={
+          status === 'inProgress' ? t('challenges.inProgressDetail', { kind: kindLabel }) : detail
+        }
         trailing={<StatusIcon status={status} />}
       />
     </PressableRow>

@@ -49,7 +49,7 @@ export function NextStepCard({ challenge, solvedCount }: NextStepCardProps): Rea
         overline={t('challenges.allSolved.overline', { total: solvedCount })}
         title={t('challenges.allSolved.title')}
         detail={t('challenges.allSolved.detail')}
-        actionLabel={t('challenges.allSolved.action')}
+        actionLabel={t('learn.openProjects')}
         onPress={() => navigation.popTo('Tabs', { screen: 'ProjectsTab' })}
       />
     );

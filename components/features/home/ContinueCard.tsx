@@ -14,28 +14,16 @@ export function ContinueCard(): ReactNode {
   const { lastOpenedLesson, remainingLessons, completedLessonIds } = useCourseProgress();
   const lesson = useLearnerLevel().nextLesson;
 
-  if (!lesson && remainingLessons.length > 0) {
-    return (
-      <HeroCard
-        pose="success"
-        overline={t('learn.continueCard.knownOverline')}
-        title={t('learn.continueCard.finishedTitle')}
-        detail={t('learn.continueCard.knownDetail')}
-        actionLabel={t('learn.continueCard.openProjects')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'ProjectsTab' })}
-      />
-    );
-  }
-
   if (!lesson) {
+    const state = remainingLessons.length === 0 ? 'finished' : 'known';
     return (
       <HeroCard
         pose="success"
-        overline={t('learn.continueCard.finishedOverline')}
+        overline={t(`learn.continueCard.${state}Overline`)}
         title={t('learn.continueCard.finishedTitle')}
-        detail={t('learn.continueCard.finishedDetail', { count: catalog.lessons.length })}
-        actionLabel={t('learn.continueCard.review')}
-        onPress={() => navigation.navigate('Modules')}
+        detail={t(`learn.continueCard.${state}Detail`, { count: catalog.lessons.length })}
+        actionLabel={t('learn.openProjects')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'ProjectsTab' })}
       />
     );
   }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 export function CourseProgressCard(): ReactNode {
   const { t } = useTranslation();
@@ -16,17 +17,20 @@ export function CourseProgressCard(): ReactNode {
   const { lessons, modules } = useCatalog();
   const completedCount = useCourseProgress().completedLessonIds.size;
   const fraction = completedCount / lessons.length;
+  const isLargeText = useIsLargeText();
   return (
     <ListCard>
       <LinkRow
         leading={
-          <View className="-my-1.5">
-            <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
-              <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
-                {Math.round(fraction * 100)}%
-              </Text>
-            </ProgressRing>
-          </View>
+          !isLargeText && (
+            <View className="-my-1.5">
+              <ProgressRing fraction={fraction} size={58} strokeWidth={6}>
+                <Text variant={fraction === 1 ? 'badge' : 'labelSmall'} allowFontScaling={false}>
+                  {Math.round(fraction * 100)}%
+                </Text>
+              </ProgressRing>
+            </View>
+          )
         }
         title={t('learn.home.lessonCount', { completedCount, total: lessons.length })}
         detail={t('learn.home.browseModules', { count: modules.length })}

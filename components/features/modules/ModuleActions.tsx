@@ -78,7 +78,7 @@ export function ModuleActions({ moduleId }: { moduleId: string }): ReactNode {
       <ActionButton
         icon={Puzzle}
         tone="info"
-        label={t('learn.modules.solvedCount', counts)}
+        label={t('learn.modules.solvedCount', { count: counts.solvedCount, total: counts.total })}
         accessibleName={t('learn.modules.challengesLabel', counts)}
         onPress={() => navigation.navigate('Challenges', { moduleId })}
       />

@@ -9,6 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 interface ModuleHeaderProps {
   module: Module;
@@ -27,6 +28,7 @@ export function ModuleHeader({
   onPress,
 }: ModuleHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const detail = t('learn.modules.detail', { order: module.order, count: lessonCount });
   const progressLabel = t('learn.modules.progress', { completedCount, total: lessonCount });
   const progressRow = (
@@ -55,7 +57,7 @@ export function ModuleHeader({
         // The radius is the card's, less its border.
         <CoverBanner
           module={module}
-          overline={detail}
+          overline={isCompact ? t('learn.modules.shortDetail', { order: module.order }) : detail}
           title={module.title}
           className="rounded-t-[27px]"
         >

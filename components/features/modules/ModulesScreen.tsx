@@ -1,12 +1,14 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useRowLimit } from '@/components/layout/useRowLimit';
+import { useScrollContainer } from '@/components/question/useScrollContainer';
+import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
@@ -15,6 +17,8 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { ModuleCard } from './ModuleCard';
 
 const MIN_ROW_HEIGHT = 100;
+/** Leaves part of the preceding module in the viewport, which shows that the list scrolls up. */
+const INITIAL_TOP_MARGIN = 44;
 
 /** Opens with the module of the route, or else the learner's current one, expanded and scrolled into view. */
 export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode {
@@ -22,22 +26,20 @@ export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode 
   const { modules } = useCatalog();
   const { nextLesson } = useLearnerLevel();
   const linkedModuleId = route.params?.moduleId;
-  const initialModuleId = linkedModuleId ?? nextLesson?.moduleId;
-  const scrollViewRef = useRef<ScrollView>(null);
+  const [initialModuleId] = useState(linkedModuleId ?? nextLesson?.moduleId);
+  const { scrollViewRef, contentRef, handleViewportLayout, handleScroll, scrollIntoView } =
+    useScrollContainer();
   const scrollTargetIdRef = useRef(initialModuleId);
   const initialOffsetRef = useRef(0);
   const currentIndex = modules.findIndex(({ id }) => id === initialModuleId);
   const { maxRowCount, showAllRows } = useRowLimit(MIN_ROW_HEIGHT, Math.max(0, currentIndex));
 
-  function handleModuleLayout(moduleId: string, y: number): void {
+  function handleModuleLayout(moduleId: string, top: number): void {
     if (moduleId !== scrollTargetIdRef.current) return;
     scrollTargetIdRef.current = undefined;
+    const y = Math.max(0, top - INITIAL_TOP_MARGIN);
     initialOffsetRef.current = y;
     scrollViewRef.current?.scrollTo({ y, animated: false });
-  }
-
-  function handleScroll(y: number): void {
-    if (Math.abs(y - initialOffsetRef.current) > 1) showAllRows();
   }
 
   return (
@@ -48,24 +50,33 @@ export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode 
       <ScreenScrollView
         ref={scrollViewRef}
         scrollEventThrottle={16}
-        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+        onLayout={handleViewportLayout}
+        onScroll={(event) => {
+          handleScroll(event);
+          if (Math.abs(event.nativeEvent.contentOffset.y - initialOffsetRef.current) > 1)
+            showAllRows();
+        }}
       >
-        {modules.slice(0, maxRowCount).map((module, index) => (
-          <View
-            key={module.id}
-            className="gap-3"
-            onLayout={(event) => handleModuleLayout(module.id, event.nativeEvent.layout.y)}
-          >
-            {module.level !== modules[index - 1]?.level && (
-              <SectionLabel label={t(`common.difficulty.${module.level}`)} />
-            )}
-            <ModuleCard
-              module={module}
-              isInitiallyExpanded={module.id === initialModuleId}
-              isMarked={module.id === linkedModuleId}
-            />
+        <ScrollIntoViewContext value={scrollIntoView}>
+          <View ref={contentRef} className="gap-3">
+            {modules.slice(0, maxRowCount).map((module, index) => (
+              <View
+                key={module.id}
+                className="gap-3"
+                onLayout={(event) => handleModuleLayout(module.id, event.nativeEvent.layout.y)}
+              >
+                {module.level !== modules[index - 1]?.level && (
+                  <SectionLabel label={t(`common.difficulty.${module.level}`)} />
+                )}
+                <ModuleCard
+                  module={module}
+                  isInitiallyExpanded={module.id === initialModuleId}
+                  isMarked={module.id === linkedModuleId}
+                />
+              </View>
+            ))}
           </View>
-        ))}
+        </ScrollIntoViewContext>
       </ScreenScrollView>
     </Screen>
   );

@@ -4,7 +4,7 @@ export const challenges = {
   filters: { forYou: 'For you', byModule: 'By module', drawing: 'Drawing', classics: 'Classics' },
   kinds: { write: 'Write it', debug: 'Fix the bug', build: 'Build it', drawing: 'Draw it' },
   difficulties: { easy: 'Easy', medium: 'Medium', hard: 'Hard' },
-  inProgressDetail: '{{detail}} · In\u00A0progress',
+  inProgressDetail: '{{kind}} · In\u00A0progress',
   solvedCount: '{{solvedCount}} of {{total}} solved',
   moduleSection: '{{title}} · {{solvedCount}}\u00A0of\u00A0{{total}}\u00A0solved',
   moduleOverline: 'Module {{order}}',
@@ -12,20 +12,19 @@ export const challenges = {
   next: { overline: 'Next for you', detail: '{{title}} · about\u00A0{{minutes}}\u00A0min' },
   noLessons: {
     overline: 'Nothing is locked',
-    title: 'Best after a lesson',
-    detail: 'Or jump in below',
+    title: 'Learn a little first',
+    detail: 'Or pick a challenge below',
   },
   caughtUp: {
     overline: 'All caught up',
     title: 'Learn something new',
-    detail: 'Or try one early',
+    detail: 'Or pick a challenge below',
   },
   openLesson: 'Go to lesson',
   allSolved: {
     overline: 'All {{total}} solved',
     title: 'You did them all',
     detail: 'Now build something',
-    action: 'See projects',
   },
   search: {
     open: 'Search challenges',

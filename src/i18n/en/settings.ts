@@ -31,7 +31,7 @@ export const settings = {
     first: {
       title: 'Reset progress?',
       message:
-        'This deletes your lesson and exercise progress, test history, daily answers, streak and practice. Everything in My programs goes too, with its files and earlier versions. Your settings and reminder stay.',
+        'This deletes all your progress, answers, scores and streak, and everything in My programs. Your settings stay.',
       confirm: 'Continue',
     },
     second: {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { pressButton } from '@/test/support/interactions';
@@ -50,6 +51,19 @@ describe('Modules', () => {
     await pressButton(buttonName);
 
     expect(onNavigate.mock.lastCall).toMatchObject([{ name, params }]);
+  });
+
+  it('scrolls a module into view when the learner expands it', async () => {
+    await renderScreen(ModulesScreen);
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 700, 350, 2000));
+
+    await pressButton(/^Strings,/);
+
+    await waitFor(() =>
+      expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 700 }]),
+    );
   });
 
   it('collapses an expanded module', async () => {

@@ -1,14 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
-
-/** Below this window height, the mascot is smaller, so that the rows fit in the viewport. */
-const SHORT_WINDOW_HEIGHT = 740;
+import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 interface SummaryHeadingProps {
   module: Module;
@@ -35,10 +33,10 @@ function getHeadingTexts(
 
 export function SummaryHeading(props: SummaryHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const [title, message] = getHeadingTexts(props, t);
   return (
-    <View className="items-center gap-0.5 pt-4">
+    <View className="items-center gap-0.5 pt-5">
       <Mascot pose={props.isOffer ? 'default' : 'success'} size={isShortWindow ? 84 : 164} />
       <Text role="heading" variant={isShortWindow ? 'title' : 'display'} className="text-center">
         {title}

@@ -70,7 +70,7 @@ export function SummarySheet({
         />
         {!isOffer && <ChallengeOffer lessonId={lesson.id} onOpen={onDismiss} />}
       </SheetScrollView>
-      <View className="gap-1 px-5 pb-3">
+      <View className="gap-1 px-5 pb-3 pt-2">
         {isOffer ? (
           <>
             <Button label={t('learn.summary.acceptOffer')} icon={Check} onPress={acceptOffer} />
