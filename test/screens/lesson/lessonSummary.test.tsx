@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import ConfettiCannon from 'react-native-confetti-cannon';
 
 import { NextStepButton } from '@/components/features/exercises/NextStepButton';
@@ -33,7 +34,7 @@ describe('the lesson summary', () => {
   it('counts the activities that are not done', async () => {
     await renderLesson('lastLessonOfModule', { lessonId, summaryMode: 'review' });
 
-    expect(screen.getByText('2 things left to try')).toBeVisible();
+    expect(screen.getByText('2 things left to do')).toBeVisible();
   });
 
   it('leaves out the score when no first answer is correct', async () => {
@@ -72,7 +73,7 @@ describe('the lesson summary', () => {
   it('opens Projects when the course is complete', async () => {
     await renderLesson('courseComplete', { lessonId, summaryMode: 'review' });
 
-    await pressButton('Explore the projects');
+    await pressButton('See projects');
 
     expect(onNavigate.mock.lastCall).toMatchObject([{ params: { screen: 'ProjectsTab' } }]);
   });
@@ -125,7 +126,13 @@ describe('Next', () => {
 });
 
 describe('a solved exercise', () => {
-  const button = <NextStepButton exercise={catalog.getLessonExercises(lessonId)[0]} />;
+  const [exercise] = catalog.getLessonExercises(lessonId);
+  const button = <NextStepButton exercise={exercise} />;
+
+  function UnmountingButton() {
+    const [isMounted, setIsMounted] = useState(true);
+    return isMounted && <NextStepButton exercise={exercise} onPress={() => setIsMounted(false)} />;
+  }
 
   it('opens the summary with Complete lesson', async () => {
     await renderApp({
@@ -137,7 +144,15 @@ describe('a solved exercise', () => {
 
     await pressButton('Complete lesson');
 
-    expect(screen.getByText('4 more lessons to finish Getting started.')).toBeVisible();
+    expect(screen.getByText('4 more lessons to finish “Getting started”.')).toBeVisible();
+  });
+
+  it('opens the summary when Complete lesson unmounts during the write', async () => {
+    await renderComponent(<UnmountingButton />);
+
+    await pressButton('Complete lesson');
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ params: { summaryMode: 'completion' } }]);
   });
 
   it('stays open when the completion is not stored', async () => {
