@@ -5,6 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from '@/src/theme/ThemeContext';
 
+/** The frames run natively, but JavaScript creates two views and seven interpolations a piece. */
+const PIECE_COUNT = 30;
+
 /** Plays once over its parent when it mounts, unless Reduce Motion is on. */
 export function Confetti(): ReactNode {
   const { width } = useWindowDimensions();
@@ -22,7 +25,7 @@ export function Confetti(): ReactNode {
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
       <ConfettiCannon
         fadeOut
-        count={90}
+        count={PIECE_COUNT}
         origin={{ x: width / 2, y: -20 }}
         fallSpeed={2400}
         colors={pieceColors}

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { FlatList } from 'react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
 
+import { ScoreCard } from '@/components/features/tests/result/ScoreCard';
 import { TestResultScreen } from '@/components/features/tests/result/TestResultScreen';
 import { createLastQuestionScenario } from '@/dev/scenarios/tests';
 import { pressButton, pressByRole } from '@/test/support/interactions';
 import { flushUpdates, openRoute, renderApp } from '@/test/support/renderApp';
-import { onNavigate, renderScreen } from '@/test/support/renderScreen';
+import { onNavigate, renderComponent, renderScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices } from '@/test/support/sampleLesson';
 
 const params = { attemptId: 'attempt-0' };
@@ -38,6 +41,32 @@ describe('Result', () => {
 
     expect(screen.getByText('14/20')).toBeVisible();
     expect(screen.getByText('Passed')).toBeVisible();
+  });
+
+  it('renders nothing in React while the score counts up', async () => {
+    const onRender = jest.fn();
+    await renderComponent(
+      <Profiler id="score" onRender={onRender}>
+        <ScoreCard isNewResult attempt={{ testId: 'first-steps', score: 20 }} readingVerb="read" />
+      </Profiler>,
+    );
+    onRender.mockClear();
+
+    await act(() => jest.advanceTimersByTimeAsync(250));
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('mounts the confetti only once the score has counted up', async () => {
+    await renderScreen(TestResultScreen, {
+      scenario: 'perfectAttempt',
+      params: { ...params, isNewResult: true },
+    });
+    expect(screen.UNSAFE_queryAllByType(ConfettiCannon).length).toBe(0);
+
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    expect(screen.UNSAFE_queryAllByType(ConfettiCannon).length).toBe(1);
   });
 
   it('shows the number of correct answers that a pass needs', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { useIsCounting } from '@/components/ui/countUp';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -20,7 +21,6 @@ import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { PassedBadge } from '../PassedBadge';
 import type { ReadingVerb } from './LessonsToRead';
 import { ScoreRing } from './ScoreRing';
-import { useCountUp } from './useCountUp';
 
 const NEAR_PASS_SCORE = PASS_SCORE - 2;
 
@@ -45,7 +45,7 @@ export function ScoreCard({
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const test = useCatalog().getTest(testId);
-  const displayedScore = useCountUp(score, isNewResult);
+  const isCounting = useIsCounting(isNewResult);
   const isPassed = isPassingScore(score);
   const headline = t(`tests.result.headline.${getOutcome(score)}`);
   const scoreLabel = t('tests.result.scoreLabel', {
@@ -69,14 +69,14 @@ export function ScoreCard({
     <Card className="mt-1 items-center gap-1 py-5">
       <View className="mb-2 w-full max-w-[360px] flex-row items-center justify-evenly">
         <View accessible role="img" aria-label={scoreLabel}>
-          <ScoreRing score={displayedScore} isPassed={isPassed} />
+          <ScoreRing score={score} isPassed={isPassed} isCounting={isCounting} />
         </View>
         <Mascot pose={isPassed ? 'success' : 'default'} size={isCompact ? 96 : 132} />
       </View>
       {/* Hidden during the count, whose intermediate values would contradict it. */}
       <View
         className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1"
-        style={{ opacity: displayedScore === score ? 1 : 0 }}
+        style={{ opacity: isCounting ? 0 : 1 }}
       >
         <Text role="heading" variant="title">
           {headline}

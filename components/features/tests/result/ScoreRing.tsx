@@ -2,12 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Text } from '@/components/ui/Text';
 import { getScorePercent, QUESTION_COUNT } from '@/src/domain/testAttempts';
 
 import { formatFraction } from '../formatters';
+import { CountUpText } from './CountUpText';
 
-export function ScoreRing({ score, isPassed }: { score: number; isPassed: boolean }): ReactNode {
+interface ScoreRingProps {
+  score: number;
+  isPassed: boolean;
+  isCounting: boolean;
+}
+
+export function ScoreRing({ score, isPassed, isCounting }: ScoreRingProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ProgressRing
@@ -15,13 +21,24 @@ export function ScoreRing({ score, isPassed }: { score: number; isPassed: boolea
       size={140}
       strokeWidth={12}
       color={isPassed ? 'primaryGraphic' : 'streakGraphic'}
+      isCounting={isCounting}
     >
-      <Text variant="display" maxFontSizeMultiplier={1.15}>
-        {formatFraction(t, score)}
-      </Text>
-      <Text variant="labelSmall" font="medium" color="textMuted" isScaleLimited>
-        {t('tests.percent', { percent: getScorePercent(score) })}
-      </Text>
+      <CountUpText
+        target={score}
+        isCounting={isCounting}
+        formatCount={(count) => formatFraction(t, count)}
+        variant="display"
+        maxFontSizeMultiplier={1.15}
+      />
+      <CountUpText
+        target={score}
+        isCounting={isCounting}
+        formatCount={(count) => t('tests.percent', { percent: getScorePercent(count) })}
+        variant="labelSmall"
+        font="medium"
+        color="textMuted"
+        isScaleLimited
+      />
     </ProgressRing>
   );
 }

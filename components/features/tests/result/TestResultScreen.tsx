@@ -7,12 +7,19 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
+import { useIsCounting } from '@/components/ui/countUp';
 import { isPassingScore } from '@/src/domain/testAttempts';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAttemptResult } from '@/src/queries/testAttempts';
 
 import { AttemptReview } from './AttemptReview';
 import { RetakeButton } from './RetakeButton';
+
+/** Mounts when the score's count ends, so that its views do not delay the result. */
+function DelayedConfetti(): ReactNode {
+  const isCounting = useIsCounting(true);
+  return isCounting ? null : <Confetti />;
+}
 
 export function TestResultScreen({ route, navigation }: RootScreenProps<'TestResult'>): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +40,7 @@ export function TestResultScreen({ route, navigation }: RootScreenProps<'TestRes
                 onPress={() => navigation.popTo('Tabs', { screen: 'TestsTab' })}
               />
             </ScreenFooter>
-            {isNewResult && isPassingScore(attempt.score) && <Confetti />}
+            {isNewResult && isPassingScore(attempt.score) && <DelayedConfetti />}
           </>
         )}
       </QueryBoundary>
