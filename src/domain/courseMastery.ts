@@ -77,6 +77,19 @@ export interface TopicChange {
   previousLevel: MasteryLevel;
 }
 
+/** Returns no change when the round did not affect the mastery, as with retries on the same date. */
+function compareMastery(
+  topic: Pick<TopicChange, 'title' | 'module'>,
+  previous: Mastery,
+  current: Mastery,
+): TopicChange[] {
+  const isUnchanged =
+    previous.level === current.level &&
+    previous.score === current.score &&
+    previous.answerCount === current.answerCount;
+  return isUnchanged ? [] : [{ ...topic, mastery: current, previousLevel: previous.level }];
+}
+
 /**
  * Reports a round over lessonIds by lesson, or by module when it has over MAX_TOPIC_CHANGE_COUNT
  * lessons. With more modules than that, it reports only those whose level changed.
@@ -89,20 +102,22 @@ export function listTopicChanges(
 ): TopicChange[] {
   const lessons = catalog.lessons.filter(({ id }) => lessonIds.includes(id));
   if (lessons.length <= MAX_TOPIC_CHANGE_COUNT) {
-    return lessons.map(({ id, title, moduleId }) => ({
-      title,
-      module: catalog.getModule(moduleId),
-      mastery: current.getLessonMastery(id),
-      previousLevel: previous.getLessonMastery(id).level,
-    }));
+    return lessons.flatMap(({ id, title, moduleId }) =>
+      compareMastery(
+        { title, module: catalog.getModule(moduleId) },
+        previous.getLessonMastery(id),
+        current.getLessonMastery(id),
+      ),
+    );
   }
   const modules = new Set(lessons.map(({ moduleId }) => catalog.getModule(moduleId)));
-  const changes = [...modules].map((module) => ({
-    title: module.title,
-    module,
-    mastery: current.getModuleMastery(module.id),
-    previousLevel: previous.getModuleMastery(module.id).level,
-  }));
+  const changes = [...modules].flatMap((module) =>
+    compareMastery(
+      { title: module.title, module },
+      previous.getModuleMastery(module.id),
+      current.getModuleMastery(module.id),
+    ),
+  );
   if (changes.length <= MAX_TOPIC_CHANGE_COUNT) return changes;
   return changes
     .filter(({ mastery, previousLevel }) => mastery.level !== previousLevel)

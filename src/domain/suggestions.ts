@@ -13,6 +13,9 @@ import { findSuggestedTest, type TestStatus } from './testStatus';
 
 const MAX_SUGGESTION_COUNT = 3;
 
+/** The review already covers a single mistake. */
+const MIN_WEAK_TOPIC_MISTAKE_COUNT = 2;
+
 export type Suggestion =
   | { type: 'review'; dueCount: number }
   | { type: 'unfinishedExercise'; exercise: Exercise }
@@ -68,7 +71,9 @@ function suggestWeakTopic(context: SuggestionContext): Suggestion | undefined {
     .filter(({ source, localDate }) => source === 'practice' && localDate === today)
     .map(({ lessonId }) => lessonId);
   const weakLesson = listWeakestLessons(catalog.lessons, answers, progress.completedLessonIds).find(
-    ({ lesson }) => !practisedLessonIds.includes(lesson.id),
+    ({ lesson, mastery: { answerCount, correctCount } }) =>
+      answerCount - correctCount >= MIN_WEAK_TOPIC_MISTAKE_COUNT &&
+      !practisedLessonIds.includes(lesson.id),
   );
   return weakLesson && { type: 'weakTopic', ...weakLesson };
 }

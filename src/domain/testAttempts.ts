@@ -1,5 +1,6 @@
 import type { Question } from '@/src/content/types';
 
+import { groupBy } from './groupBy';
 import { getOptionOrder } from './shuffle';
 
 export const QUESTION_COUNT = 20;
@@ -123,12 +124,9 @@ export interface LessonMistakes {
 
 /** Returns the lessons of the incorrect answers, in descending order of mistakeCount. */
 export function countMistakesByLesson(gradedAnswers: GradedAnswer[]): LessonMistakes[] {
-  const counts = new Map<string, number>();
-  for (const { question, isCorrect } of gradedAnswers) {
-    if (!isCorrect) counts.set(question.lessonId, (counts.get(question.lessonId) ?? 0) + 1);
-  }
-  return [...counts]
-    .map(([lessonId, mistakeCount]) => ({ lessonId, mistakeCount }))
+  const mistakes = gradedAnswers.filter(({ isCorrect }) => !isCorrect);
+  return [...groupBy(mistakes, ({ question }) => question.lessonId)]
+    .map(([lessonId, lessonMistakes]) => ({ lessonId, mistakeCount: lessonMistakes.length }))
     .sort((first, second) => second.mistakeCount - first.mistakeCount);
 }
 

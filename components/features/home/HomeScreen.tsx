@@ -11,6 +11,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useMasteryAnswers } from '@/src/queries/mastery';
 import { useReviewQueue } from '@/src/queries/practice';
 import { useClockValue } from '@/src/services/useClockValue';
 import { formatWeekdayDate, getDayPeriod } from '@/src/time/formatDate';
@@ -28,15 +29,15 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
   const dateLabel = useClockValue(formatWeekdayDate);
   const dayPeriod = useClockValue(getDayPeriod);
   const { lastOpenedLesson } = useCourseProgress();
+  const answers = useMasteryAnswers();
   const { dueCount } = useReviewQueue();
+  const isFirstUse = !lastOpenedLesson && answers.length === 0;
 
   return (
     <Screen hasHeaderGradient>
       <TabHeader
-        caption={lastOpenedLesson ? dateLabel : t('learn.home.welcome')}
-        title={
-          lastOpenedLesson ? t(`learn.home.greeting.${dayPeriod}`) : t('learn.home.firstTitle')
-        }
+        caption={isFirstUse ? t('learn.home.welcome') : dateLabel}
+        title={isFirstUse ? t('learn.home.firstTitle') : t(`learn.home.greeting.${dayPeriod}`)}
       >
         <SearchButton />
       </TabHeader>

@@ -24,7 +24,7 @@ export const learn = {
     finishExercise: 'Finish this exercise',
     finishChallenge: 'Finish this challenge',
     projectDetail: 'A project you are ready for',
-    weakTopicDetail: 'Practise it · {{score}}',
+    weakTopicDetail: 'Practise · {{score}} first time',
     challengeDetail: 'Challenge · about {{minutes}} min',
     mixedRoundDetail: 'Keep what you know fresh',
   },
@@ -41,6 +41,10 @@ export const learn = {
     finishedOverline: 'Course complete',
     finishedTitle: 'You know Python',
     finishedDetail: 'All {{count}} lessons done',
+<<<<<<< Updated upstream
+=======
+    openModules: 'See modules',
+>>>>>>> Stashed changes
     knownOverline: 'Ahead of the course',
     knownDetail: 'Now build something',
   },

@@ -59,7 +59,7 @@ export const practice = {
     poolExhausted:
       'You have answered every question on this topic today. Another round repeats them, and will not change your level until tomorrow.',
     levelSection: 'Your level',
-    previousLevel: 'Was: {{level}}',
+    changedLevel: '{{score}}\nWas: {{level}}',
     incorrectSection: 'Worth another look',
     correctSection: 'You got these right',
     retry: 'Retry those I missed',

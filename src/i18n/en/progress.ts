@@ -10,7 +10,7 @@ export const progress = {
     tests_other: 'tests passed',
   },
   calendar: {
-    title_zero: 'No days of study yet',
+    title_zero: 'No days of study',
     title_one: '{{count}} day of study',
     title_other: '{{count}} days of study',
     range: 'The last {{count}} weeks',

@@ -85,6 +85,12 @@ describe('Home', () => {
     expect(onNavigate.mock.lastCall).toMatchObject([{ params: { screen: 'ProjectsTab' } }]);
   });
 
+  it('omits the welcome for a learner who has answers but has opened no lesson', async () => {
+    await renderScreen(HomeScreen, { scenario: 'mistakeDueTomorrow' });
+
+    expect(screen.queryByText('Welcome to Snakelet')).not.toBeOnTheScreen();
+  });
+
   it('greets a returning learner by the time of day', async () => {
     const services = createTestServices();
     services.clock.setNow(new Date(2027, 0, 8, 20, 0));

@@ -80,6 +80,17 @@ describe('a practice round', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
 
+  it('shows the score behind a first level in its summary', async () => {
+    const params = { type: 'lessons', lessonIds: ['while-loops'], itemCount: 1 };
+    await renderScreen(PracticeRoundScreen, { params });
+    fireEvent.press(screen.getByRole(/^(radio|button)$/, { name: /^(A: |Show me$)/ }));
+    await flushUpdates();
+
+    await pressButton('See summary');
+
+    expect(screen.getByText(/^[01] of 1 right$/)).toBeVisible();
+  });
+
   it('scores a task by its first answer', async () => {
     await renderReview('missedTask');
     await pressButtons('Show me', 'Try again');

@@ -55,4 +55,8 @@ describe('listTopicChanges', () => {
       { title, previousLevel: 'new', mastery: { level: 'gettingThere' } },
     ]);
   });
+
+  it('omits a lesson whose answers in the round were all retries', () => {
+    expect(listTopicChanges(catalog, ['a'], current, current)).toEqual([]);
+  });
 });

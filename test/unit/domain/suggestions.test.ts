@@ -3,13 +3,16 @@ import { catalog } from '@/test/support/testDatabase';
 
 const TODAY = '2027-01-08';
 const DATES = Array.from({ length: 14 }, (_, index) => `2027-01-${index + 10}`);
-const MISTAKE = {
-  itemId: 'item',
-  lessonId: 'slicing',
-  source: 'check',
-  isCorrect: false,
-  localDate: TODAY,
-};
+
+function createMistakes(count: number, source = 'check') {
+  return Array.from({ length: count }, (_, index) => ({
+    itemId: `item-${index}`,
+    lessonId: 'slicing',
+    source,
+    isCorrect: false,
+    localDate: TODAY,
+  }));
+}
 
 function listIds(items) {
   return items.map(({ id }) => id);
@@ -56,7 +59,7 @@ describe('listSuggestions', () => {
     knownModuleCount: 6,
     dueCount: 5,
     inProgressExerciseIds: ['fizzbuzz'],
-    answers: [MISTAKE],
+    answers: createMistakes(2),
   };
   const courseComplete = { knownModuleCount: 18, passedTestOrder: 10 };
 
@@ -95,11 +98,15 @@ describe('listSuggestions', () => {
   });
 
   it('suggests the weakest lesson', () => {
-    expect(getSuggestions({ answers: [MISTAKE] }).weakTopic.lesson.id).toBe('slicing');
+    expect(getSuggestions({ answers: createMistakes(2) }).weakTopic.lesson.id).toBe('slicing');
+  });
+
+  it('does not suggest a lesson for a single mistake', () => {
+    expect(listTypes({ answers: createMistakes(1) })).toEqual([]);
   });
 
   it('skips a weak lesson that was practised today', () => {
-    expect(listTypes({ answers: [{ ...MISTAKE, source: 'practice' }] })).toEqual([]);
+    expect(listTypes({ answers: createMistakes(2, 'practice') })).toEqual([]);
   });
 
   it('does not suggest an unfinished challenge twice', () => {

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverTile } from '@/components/course/Cover';
-import { MasteryRow } from '@/components/course/MasteryRow';
+import { formatMasteryScore, MasteryRow } from '@/components/course/MasteryRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { getCourseMastery, listTopicChanges } from '@/src/domain/courseMastery';
 import type { MasteryAnswer } from '@/src/domain/mastery';
 import type { PracticeItem } from '@/src/domain/practiceItems';
@@ -39,15 +40,19 @@ export function MasteryChanges({ items, initialAnswers }: MasteryChangesProps): 
             mastery={mastery}
             leading={<CoverTile module={module} />}
             detail={
-              previousLevel === mastery.level
+              previousLevel === mastery.level || previousLevel === 'new'
                 ? undefined
-                : t('practice.summary.previousLevel', {
+                : t('practice.summary.changedLevel', {
+                    score: formatMasteryScore(mastery, t),
                     level: t(`practice.mastery.levels.${previousLevel}`),
                   })
             }
           />
         ))}
       </ListCard>
+      <Text variant="caption" className="px-1">
+        {t('practice.mastery.explanation')}
+      </Text>
     </>
   );
 }
