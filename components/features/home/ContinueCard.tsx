@@ -21,15 +21,9 @@ export function ContinueCard(): ReactNode {
         pose="success"
         overline={t(`learn.continueCard.${state}Overline`)}
         title={t('learn.continueCard.finishedTitle')}
-<<<<<<< Updated upstream
         detail={t(`learn.continueCard.${state}Detail`, { count: catalog.lessons.length })}
         actionLabel={t('learn.openProjects')}
         onPress={() => navigation.navigate('Tabs', { screen: 'ProjectsTab' })}
-=======
-        detail={t('learn.continueCard.finishedDetail', { count: catalog.lessons.length })}
-        actionLabel={t('learn.continueCard.openModules')}
-        onPress={() => navigation.navigate('Modules')}
->>>>>>> Stashed changes
       />
     );
   }

@@ -41,10 +41,6 @@ export const learn = {
     finishedOverline: 'Course complete',
     finishedTitle: 'You know Python',
     finishedDetail: 'All {{count}} lessons done',
-<<<<<<< Updated upstream
-=======
-    openModules: 'See modules',
->>>>>>> Stashed changes
     knownOverline: 'Ahead of the course',
     knownDetail: 'Now build something',
   },
