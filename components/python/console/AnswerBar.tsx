@@ -58,6 +58,8 @@ export function AnswerBar({ latestRequest, answerQueue }: AnswerBarProps): React
           )}
         >
           <ProgramInput
+            // On iOS a change of `multiline` drops the focus after focus() has been skipped as redundant.
+            key={isMasked ? 'masked' : 'plain'}
             ref={inputRef}
             // A single-line field joins pasted lines, and a multiline field cannot be masked.
             multiline={!isMasked}

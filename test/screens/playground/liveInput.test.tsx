@@ -80,6 +80,14 @@ describe('the answer bar', () => {
 
     expect(getAnswerField()).toHaveProp('secureTextEntry', true);
   });
+
+  it('mounts a new field for getpass', async () => {
+    await renderRun(LOGIN);
+    const multilineField = getAnswerField();
+    await sendAnswers('Ada');
+
+    expect(getAnswerField() === multilineField).toBe(false);
+  });
 });
 
 describe('the console', () => {
