@@ -1,10 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
-import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
 import '@/global.css';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
+import { ThemeVariables } from '@/components/ui/ThemeVariables';
+import { ThemeContext } from '@/src/theme/ThemeContext';
 
 type HostElement = typeof screen.root;
 
@@ -34,6 +36,19 @@ describe('a clipping view that loses its border', () => {
 
     expect(getClippingView()).toHaveStyle({ borderWidth: 0 });
   });
+});
+
+it('recolours a memoised element when the theme changes', () => {
+  const element = (
+    <ThemeVariables>
+      <View testID="page" className="bg-background" />
+    </ThemeVariables>
+  );
+  render(<ThemeContext value="light">{element}</ThemeContext>);
+
+  screen.rerender(<ThemeContext value="dark">{element}</ThemeContext>);
+
+  expect(screen.getByTestId('page')).toHaveStyle({ backgroundColor: 'rgba(9, 9, 11, 1)' });
 });
 
 describe('Text at a system font scale of 2', () => {
