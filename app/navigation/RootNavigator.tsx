@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { ChallengeSearchScreen } from '@/components/features/challenges/ChallengeSearchScreen';
 import { ChallengesScreen } from '@/components/features/challenges/ChallengesScreen';
@@ -30,6 +31,7 @@ import type { RootStackParamList } from '@/src/navigation/routes';
 import { COLORS, type ColorScheme } from '@/src/theme/colors';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
 
+import { ActiveScreenProvider } from './ActiveScreenProvider';
 import { StackLimiter } from './StackLimiter';
 import { TabNavigator } from './TabNavigator';
 
@@ -50,10 +52,24 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 export function RootNavigator(): ReactNode {
   const scheme = useThemeScheme();
   const theme = createNavigationTheme(scheme);
+  // The route that last received viewDidAppear. Android's dialogs do not depend on transitions.
+  const [appearedKey, setAppearedKey] = useState<string>();
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
         layout={(props) => <StackLimiter {...props} />}
+        screenLayout={({ route, children }) => (
+          <ActiveScreenProvider
+            hasAppeared={appearedKey === undefined || appearedKey === route.key}
+          >
+            {children}
+          </ActiveScreenProvider>
+        )}
+        screenListeners={{
+          transitionEnd: ({ data, target }) => {
+            if (Platform.OS === 'ios' && !data.closing) setAppearedKey(target);
+          },
+        }}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

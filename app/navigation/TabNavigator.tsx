@@ -10,6 +10,8 @@ import { TestsScreen } from '@/components/features/tests/list/TestsScreen';
 import { TabBar } from '@/components/layout/TabBar';
 import type { TabParamList } from '@/src/navigation/routes';
 
+import { ActiveScreenProvider } from './ActiveScreenProvider';
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function LearnTab(): ReactNode {
@@ -23,6 +25,7 @@ function LearnTab(): ReactNode {
 export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ActiveScreenProvider>{children}</ActiveScreenProvider>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(props) => <TabBar {...props} />}
     >

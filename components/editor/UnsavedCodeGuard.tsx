@@ -1,4 +1,4 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,6 @@ export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps):
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
-  const isFocused = useIsFocused();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
 
   function closeCoveringScreens(): void {
@@ -33,13 +32,13 @@ export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps):
   useRemovalGuard(isUnsaved(saveStatus), ({ data: { action } }) => {
     void onSave().then((isSaved) => {
       if (isSaved) return resumeAction(action);
-      // A link to a tab also removes covered screens, and iOS presents no modal from one.
+      // A link to a tab also removes covered screens, which present no dialog.
       closeCoveringScreens();
       blockAction(action);
     });
   });
 
-  if (!blockedAction || !isFocused) return null;
+  if (!blockedAction) return null;
   const texts = t('common.unsavedCode', { returnObjects: true });
   return (
     <Dialog title={texts.title} message={texts.message} onDismiss={cancelAction}>

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -8,12 +14,18 @@ import { SCREEN_GUTTER } from '@/src/theme/metrics';
 import { Confetti } from './Confetti';
 import { Mascot } from './Mascot';
 import { Overlay, OverlaySurface } from './Overlay';
+import { OverlayGate } from './OverlayGate';
 import { PassThroughView } from './PassThroughView';
 import { Text } from './Text';
 
 const MAX_MASCOT_SIZE = 140;
 /** Share of the window's height, so that the buttons fit on a short phone. */
 const MASCOT_HEIGHT_RATIO = 0.17;
+
+const FRAME_STYLE: ViewStyle = { width: '100%', maxWidth: 400, flexShrink: 1 };
+const OPEN_DURATION_MS = 160;
+/** The panel opens this much larger, as a system alert does. */
+const INITIAL_EXTRA_SCALE = 0.06;
 
 interface DialogProps {
   title: string;
@@ -25,7 +37,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-export function Dialog({
+function DialogOverlay({
   title,
   message,
   isCelebration = false,
@@ -35,8 +47,17 @@ export function Dialog({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const textClassName = mergeClasses(isCelebration && 'text-center');
+  const hiddenFraction = useSharedValue(useReducedMotion() ? 0 : 1);
+  useEffect(
+    () => hiddenFraction.set(withTiming(0, { duration: OPEN_DURATION_MS })),
+    [hiddenFraction],
+  );
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - hiddenFraction.get() }));
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 + INITIAL_EXTRA_SCALE * hiddenFraction.get() }],
+  }));
   return (
-    <Overlay onDismiss={onDismiss}>
+    <Overlay scrimStyle={scrimStyle} onRequestClose={onDismiss}>
       <PassThroughView
         className="flex-1 items-center justify-center px-6"
         style={{
@@ -44,28 +65,35 @@ export function Dialog({
           paddingBottom: insets.bottom + SCREEN_GUTTER,
         }}
       >
-        <OverlaySurface
-          className="w-full max-w-[400px] rounded-hero"
-          onAccessibilityEscape={onDismiss}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
-            {isCelebration && (
-              <View className="items-center">
-                <Mascot
-                  pose="success"
-                  size={Math.min(MAX_MASCOT_SIZE, height * MASCOT_HEIGHT_RATIO)}
-                />
-              </View>
-            )}
-            <Text role="heading" variant="title" className={textClassName}>
-              {title}
-            </Text>
-            <Text className={textClassName}>{message}</Text>
-            <View className="mt-2 gap-2.5">{children}</View>
-          </ScrollView>
-        </OverlaySurface>
+        <Animated.View style={[FRAME_STYLE, scaleStyle]}>
+          <OverlaySurface className="rounded-hero" onAccessibilityEscape={onDismiss}>
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
+              {isCelebration && (
+                <View className="items-center">
+                  <Mascot
+                    pose="success"
+                    size={Math.min(MAX_MASCOT_SIZE, height * MASCOT_HEIGHT_RATIO)}
+                  />
+                </View>
+              )}
+              <Text role="heading" variant="title" className={textClassName}>
+                {title}
+              </Text>
+              <Text className={textClassName}>{message}</Text>
+              <View className="mt-2 gap-2.5">{children}</View>
+            </ScrollView>
+          </OverlaySurface>
+        </Animated.View>
       </PassThroughView>
       {isCelebration && <Confetti />}
     </Overlay>
+  );
+}
+
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <OverlayGate onDismiss={props.onDismiss}>
+      <DialogOverlay {...props} />
+    </OverlayGate>
   );
 }

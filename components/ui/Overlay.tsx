@@ -1,9 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useReducedMotion, type AnimatedStyle } from 'react-native-reanimated';
+import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
-import { registerOverlay } from '@/src/stores/openOverlays';
 import { mixColors } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
@@ -13,35 +12,32 @@ import { ThemeVariables } from './ThemeVariables';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
-  /** Replaces the system's fade. Its onRequestClose receives the tap outside and Android's Back. */
-  transition?: { scrimStyle: AnimatedStyle<ViewStyle>; onRequestClose: () => void };
-  /** Called on a tap outside `children`, on Android's Back and by dismissOverlays. */
-  onDismiss: () => void;
+  scrimStyle: AnimatedStyle<ViewStyle>;
+  /** Called on a tap outside `children` and on Android's Back. */
+  onRequestClose: () => void;
   children: ReactNode;
 }
 
-/** A modal layer over a scrim. It is visible for as long as it is mounted. */
-export function Overlay({ transition, onDismiss, children }: OverlayProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
-  const requestClose = transition?.onRequestClose ?? onDismiss;
-  useEffect(() => registerOverlay(onDismiss), [onDismiss]);
+/** A modal layer over a scrim, visible while it is mounted. Render it inside an `OverlayGate`. */
+export function Overlay({ scrimStyle, onRequestClose, children }: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced || transition ? 'none' : 'fade'}
-      onRequestClose={requestClose}
+      // UIKit refuses a presentation or a dismissal while it animates another.
+      animationType="none"
+      onRequestClose={onRequestClose}
     >
       {/* A modal is a separate view root, with its own gesture root, variables and toast. */}
       <GestureHandlerRootView>
         <ThemeVariables>
-          <Animated.View style={[StyleSheet.absoluteFill, transition?.scrimStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
             <Pressable
               aria-hidden
               tabIndex={-1}
               className="flex-1 bg-scrim/60"
-              onPress={requestClose}
+              onPress={onRequestClose}
             />
           </Animated.View>
           {children}

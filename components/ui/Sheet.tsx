@@ -13,6 +13,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { Confetti } from './Confetti';
 import { IconButton } from './IconButton';
 import { Overlay, OverlaySurface } from './Overlay';
+import { OverlayGate } from './OverlayGate';
 import { PassThroughView } from './PassThroughView';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
@@ -75,8 +76,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is as tall as its content, up to the top safe area. */
-export function Sheet({
+function SheetOverlay({
   ref,
   title,
   hasConfetti = false,
@@ -88,7 +88,7 @@ export function Sheet({
     useSheetMotion(onDismiss);
   useImperativeHandle(ref, () => ({ closeSheet }));
   return (
-    <Overlay transition={{ scrimStyle, onRequestClose: closeSheet }} onDismiss={onDismiss}>
+    <Overlay scrimStyle={scrimStyle} onRequestClose={closeSheet}>
       <PassThroughView
         className="flex-1 items-center justify-end"
         style={{ paddingTop: insets.top + SCREEN_GUTTER }}
@@ -108,6 +108,15 @@ export function Sheet({
       </PassThroughView>
       {hasConfetti && <Confetti />}
     </Overlay>
+  );
+}
+
+/** A bottom sheet that is as tall as its content, up to the top safe area. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <OverlayGate onDismiss={props.onDismiss}>
+      <SheetOverlay {...props} />
+    </OverlayGate>
   );
 }
 

@@ -1,12 +1,21 @@
-const dismissHandlers = new Set<() => void>();
+import { create } from 'zustand';
 
-/** Registers an open sheet or dialog, and returns the function that unregisters it. */
-export function registerOverlay(onDismiss: () => void): () => void {
-  dismissHandlers.add(onDismiss);
-  return () => void dismissHandlers.delete(onDismiss);
+interface OpenOverlay {
+  id: string;
+  onDismiss: () => void;
 }
 
-/** For navigation from outside a screen: a modal stays on top while its owner is mounted. */
+/** The open sheets and dialogs, oldest first. Only the first one is presented. */
+export const useOverlayStore = create<{ queue: OpenOverlay[] }>(() => ({ queue: [] }));
+
+/** Appends `overlay` to the queue, and returns the function that removes it. */
+export function enqueueOverlay(overlay: OpenOverlay): () => void {
+  useOverlayStore.setState(({ queue }) => ({ queue: [...queue, overlay] }));
+  return () =>
+    useOverlayStore.setState(({ queue }) => ({ queue: queue.filter((item) => item !== overlay) }));
+}
+
+/** For navigation from outside a screen, whose overlay would otherwise reappear with it. */
 export function dismissOverlays(): void {
-  dismissHandlers.forEach((onDismiss) => onDismiss());
+  useOverlayStore.getState().queue.forEach(({ onDismiss }) => onDismiss());
 }

@@ -33,7 +33,6 @@ interface ProgramMenuSheetProps {
   onDismiss: () => void;
 }
 
-/** The menu and the rename form share one modal, because iOS presents one at a time. */
 export function ProgramMenuSheet({
   program,
   onDuplicated,

@@ -14,7 +14,6 @@ import { showToast } from '@/src/stores/toastStore';
 
 import { ConfirmDeletionButton } from './ConfirmDeletionButton';
 
-/** Both steps share one modal, because iOS cannot present a modal while another is closing. */
 function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();

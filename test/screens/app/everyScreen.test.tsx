@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import type { AppRoute } from '@/dev/navigateToRoute';
@@ -12,7 +12,8 @@ import {
 import type { RootStackParamList, TabParamList } from '@/src/navigation/routes';
 import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
-import { createTestServices, renderApp } from '@/test/support/renderApp';
+import { createTestServices, openRoute, renderApp } from '@/test/support/renderApp';
+import { advanceTime } from '@/test/support/time';
 
 type HostElement = typeof screen.root;
 type ScreenName = Exclude<keyof RootStackParamList, 'Tabs'> | keyof TabParamList;
@@ -121,5 +122,51 @@ describe(`every screen on ${Platform.OS}`, () => {
     await pressButton(buttonName);
 
     expect(listControls().flatMap(listViolations)).toEqual([]);
+  });
+});
+
+describe(`a sheet on ${Platform.OS}`, () => {
+  const SUMMARY_ROUTE: AppRoute = {
+    name: 'Lesson',
+    params: { lessonId: 'first-program', summaryMode: 'offer' },
+  };
+
+  function querySummary() {
+    return screen.queryByText('Mark it complete?', { includeHiddenElements: true });
+  }
+
+  function endTransition() {
+    fireEvent(screen.getByRole('button', { name: 'Back' }), 'appear');
+  }
+
+  it('waits for the transition to its screen, on iOS only', async () => {
+    await renderRoute(ROUTES.Settings);
+    endTransition();
+
+    await openRoute(SUMMARY_ROUTE);
+    expect(querySummary() === null).toBe(Platform.OS === 'ios');
+
+    endTransition();
+    expect(querySummary()).toBeOnTheScreen();
+  });
+
+  it('waits until an earlier sheet has closed', async () => {
+    await renderRoute(ROUTES.Lesson);
+    await pressButton(/contents/i);
+
+    await openRoute(SUMMARY_ROUTE);
+    expect(querySummary()).not.toBeOnTheScreen();
+
+    await pressButton('Close');
+    await advanceTime(100);
+    expect(querySummary()).toBeOnTheScreen();
+  });
+
+  it('is removed while another screen covers its own', async () => {
+    await renderRoute(SUMMARY_ROUTE);
+
+    await openRoute(ROUTES.Settings);
+
+    expect(querySummary()).not.toBeOnTheScreen();
   });
 });

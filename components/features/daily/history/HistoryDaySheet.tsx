@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,10 +19,6 @@ interface HistoryDaySheetProps {
 
 export function HistoryDaySheet({ day, onDismiss }: HistoryDaySheetProps): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  // A modal would cover the lesson or the playground that its links open.
-  if (!isFocused) return null;
-
   const { date, question, chosenIndex, result } = day;
   return (
     <Sheet title={formatLocalDate(date)} onDismiss={onDismiss}>

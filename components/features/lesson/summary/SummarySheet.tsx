@@ -31,7 +31,6 @@ interface SummarySheetProps {
   onDismiss: () => void;
 }
 
-/** The modes share one sheet, because iOS drops a modal that opens while another is closing. */
 export function SummarySheet({
   mode,
   lesson,

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,10 +38,6 @@ interface ExplanationSheetProps {
 
 export function ExplanationSheet({ result, seed, onDismiss }: ExplanationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  // A modal would cover the lesson or the playground that its links open.
-  if (!isFocused) return null;
-
   const { item, response, isCorrect } = result;
   return (
     <Sheet title={t('practice.summary.explanation')} onDismiss={onDismiss}>

@@ -75,11 +75,7 @@ export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): Reac
           onDismiss={() => setIsGridVisible(false)}
         />
       )}
-      {isSubmitted ? (
-        <ResultRedirect attemptId={attemptId} />
-      ) : (
-        <LeaveGuard attempt={attempt} isSheetOpen={isGridVisible} />
-      )}
+      {isSubmitted ? <ResultRedirect attemptId={attemptId} /> : <LeaveGuard attempt={attempt} />}
     </>
   );
 }
