@@ -12,11 +12,9 @@ const CACHE_DIRECTORY = path.join(__dirname, '../../node_modules/.cache/snakelet
 const HARNESS_DIRECTORY = path.join(__dirname, '../../webview/runner/harness');
 const COMPILER_PATH = path.join(__dirname, 'compile_library.py');
 
-/**
- * Returns the path of the zip archive that holds the standard library and the harness as bytecode.
- * The archive is cached by the hash of its inputs.
- */
-export async function buildLibraryArchive(): Promise<string> {
+let archiveBuild: Promise<string> | undefined;
+
+async function compileArchiveIfMissing(): Promise<string> {
   const inputHash = hashInputs([HARNESS_DIRECTORY, __dirname]);
   const archivePath = path.join(CACHE_DIRECTORY, `python-library-${inputHash}.zip`);
   if (existsSync(archivePath)) return archivePath;
@@ -35,4 +33,13 @@ export async function buildLibraryArchive(): Promise<string> {
   await writeFile(temporaryPath, archive);
   await rename(temporaryPath, archivePath);
   return archivePath;
+}
+
+/**
+ * Returns the path of the zip archive that holds the standard library and the harness as bytecode.
+ * The archive is cached by the hash of its inputs, and the callers in a process share one build.
+ */
+export function buildLibraryArchive(): Promise<string> {
+  archiveBuild ??= compileArchiveIfMissing();
+  return archiveBuild;
 }

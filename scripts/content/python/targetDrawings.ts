@@ -41,10 +41,12 @@ export async function fillTargetDrawings(
       if (!expectedDrawing) continue;
       const cacheKey = hashText(JSON.stringify([inputHash, solutionCode, caseInputs]));
       const cachePath = path.join(CACHE_DIRECTORY, cacheKey);
-      expectedDrawing.encodedDrawing = existsSync(cachePath)
-        ? readFileSync(cachePath, 'utf8')
-        : await drawTarget(solutionCode, exerciseCase, runner);
+      if (existsSync(cachePath)) {
+        expectedDrawing.encodedDrawing = readFileSync(cachePath, 'utf8');
+        continue;
+      }
 
+      expectedDrawing.encodedDrawing = await drawTarget(solutionCode, exerciseCase, runner);
       if (expectedDrawing.encodedDrawing) {
         writeFileSync(cachePath, expectedDrawing.encodedDrawing);
       } else {
