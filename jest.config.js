@@ -30,19 +30,13 @@ function listPlatformTests() {
     .filter((file) => readFileSync(path.join(directory, file), 'utf8').includes('Platform.OS'));
 }
 
-/** @param {'ios' | 'android'} platform */
-function createTransform(platform) {
+/** @param {{ platform: 'ios' | 'android', supportsReactCompiler: boolean }} caller */
+function createTransform(caller) {
   const babelTransform = [
     'babel-jest',
     {
       configFile: require.resolve('./test/support/babel.config.js'),
-      caller: {
-        name: 'metro',
-        bundler: 'jest',
-        engine: 'hermes',
-        platform,
-        supportsReactCompiler: true,
-      },
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', ...caller },
     },
   ];
   return { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform };
@@ -58,7 +52,7 @@ function createScreenProject(platform, testPatterns) {
     preset: `jest-expo/${platform}`,
     testMatch: testPatterns.map((pattern) => `<rootDir>/test/screens/${pattern}`),
     sandboxInjectedGlobals,
-    transform: createTransform(platform),
+    transform: createTransform({ platform, supportsReactCompiler: true }),
     transformIgnorePatterns,
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/injectNativeStyles.ts' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
@@ -74,7 +68,7 @@ module.exports = {
       displayName: 'unit',
       sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      transform: createTransform('android'),
+      transform: createTransform({ platform: 'android', supportsReactCompiler: false }),
       transformIgnorePatterns,
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     },
