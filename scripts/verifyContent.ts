@@ -1,4 +1,4 @@
-/** Usage: npm run content:verify -- [--skip-mutants | --only-mutants] [PATH…] */
+/** Usage: npm run content:verify -- [--skip-sweeps | --only-sweeps] [PATH…] */
 import { parseArgs } from 'node:util';
 
 import { checkCourse } from '@/scripts/content/checks/checkCourse';
@@ -17,7 +17,7 @@ import { loadContent } from '@/scripts/content/source/loadContent';
 import { getQuestionPools, listQuestions } from '@/scripts/content/source/questions';
 import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
 import type { ContentSource } from '@/scripts/content/source/types';
-import { verifyMutants, verifyRecords } from '@/scripts/content/verifyRecords';
+import { verifyRecords, verifySweeps } from '@/scripts/content/verifyRecords';
 import { createNodeRunner } from '@/scripts/python/nodeRunner';
 
 const FULL_RUN_RUNNER_COUNT = 2;
@@ -51,7 +51,7 @@ function checkUniqueness(source: ContentSource, course: ContentSource): Problem[
 
 async function verifyContent(): Promise<void> {
   const { values: flags, positionals: paths } = parseArgs({
-    options: { 'skip-mutants': { type: 'boolean' }, 'only-mutants': { type: 'boolean' } },
+    options: { 'skip-sweeps': { type: 'boolean' }, 'only-sweeps': { type: 'boolean' } },
     allowPositionals: true,
   });
   const isFullRun = paths.length === 0;
@@ -67,11 +67,11 @@ async function verifyContent(): Promise<void> {
 
   if (runners[0]) problems.push(...(await fillTargetDrawings(source.exercises, runners[0])));
   const results = problems.map((problem) => [problem]);
-  if (!flags['only-mutants']) {
+  if (!flags['only-sweeps']) {
     results.push(...checkUniqueness(source, course), ...(await verifyRecords(source, contexts)));
     if (isFullRun) results.push(checkCourse(source));
   }
-  if (!flags['skip-mutants']) results.push(...(await verifyMutants(source, contexts)));
+  if (!flags['skip-sweeps']) results.push(...(await verifySweeps(source, contexts)));
   await Promise.all(runners.map((runner) => runner.close()));
 
   for (const problem of results.flat()) console.log(formatProblem(problem));

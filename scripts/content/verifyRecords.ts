@@ -10,7 +10,7 @@ import { checkMutants } from '@/scripts/content/checks/checkMutants';
 import { checkTest } from '@/scripts/content/checks/checkPools';
 import { checkProject } from '@/scripts/content/checks/checkProject';
 import { checkQuestion } from '@/scripts/content/checks/checkQuestion';
-import { checkTask } from '@/scripts/content/checks/checkTask';
+import { checkFillings, checkTask } from '@/scripts/content/checks/checkTask';
 import { listLessonIds, type CheckContext } from '@/scripts/content/checks/teachingOrder';
 import {
   locateViolations,
@@ -19,6 +19,7 @@ import {
   type Violation,
 } from '@/scripts/content/problems';
 import { listRows, listTraps } from '@/scripts/content/source/cheatSheets';
+import { listGuideTasks, listTasks } from '@/scripts/content/source/tasks';
 import type {
   ContentSource,
   SourceDailyQuestion,
@@ -117,10 +118,16 @@ export function verifyRecords(
   return runJobs(jobs, contexts);
 }
 
-/** Returns one list of problems for each exercise. */
-export function verifyMutants(
+/** Runs every filling and every mutant. Returns one list of problems for each record checked. */
+export function verifySweeps(
   source: ContentSource,
   contexts: CheckContext[],
 ): Promise<Problem[][]> {
-  return runJobs(createJobs(source.exercises, checkMutants), contexts);
+  const tasks = [...listTasks(source), ...listGuideTasks(source)];
+  const blanksTasks = tasks.filter((task) => task.kind === 'blanks');
+  const jobs = [
+    ...createJobs(blanksTasks, checkFillings),
+    ...createJobs(source.exercises, checkMutants),
+  ];
+  return runJobs(jobs, contexts);
 }

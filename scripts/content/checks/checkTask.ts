@@ -59,20 +59,29 @@ async function checkSolution(task: SourceTask, context: CheckContext): Promise<V
   ];
 }
 
-async function checkBlanks(task: SourceBlanksTask, runner: CodeRunner): Promise<Violation[]> {
-  const tokens = [...task.answers, ...task.distractors];
-  const tokenViolations = [
+function checkTokens({ answers, distractors }: SourceBlanksTask): Violation[] {
+  const tokens = [...answers, ...distractors];
+  return [
     ...checkRange(tokens.length, [3, MAX_TOKEN_COUNT], 'tokens', 'answers and distractors'),
     ...checkCodeStyle(tokens.join('\n'), 'tokens', MAX_TOKEN_LENGTH),
   ];
-  if (tokenViolations.length > 0) return tokenViolations;
+}
+
+/** Runs every filling other than `task.answers`. */
+export async function checkFillings(
+  task: SourceBlanksTask,
+  { interpreter }: CheckContext,
+): Promise<Violation[]> {
+  const tokens = [...task.answers, ...task.distractors];
+  // checkTask reports this, and the number of fillings would be unbounded.
+  if (tokens.length > MAX_TOKEN_COUNT) return [];
 
   const otherFillings = listFillings(tokens, task.answers.length).filter((filling) =>
     filling.some((token, index) => token !== task.answers[index]),
   );
   const passingFillings: string[][] = [];
   for (const filling of otherFillings) {
-    const result = await runWithStepLimit(fillGaps(task.code, filling), task, runner);
+    const result = await runWithStepLimit(fillGaps(task.code, filling), task, interpreter);
     if (reachesGoal(result, task)) passingFillings.push(filling);
   }
   const message =
@@ -140,7 +149,7 @@ export async function checkTask(task: SourceTask, context: CheckContext): Promis
   const violations = [...checkWording(task), ...(await checkSolution(task, context))];
   switch (task.kind) {
     case 'blanks':
-      return [...violations, ...(await checkBlanks(task, context.interpreter))];
+      return [...violations, ...checkTokens(task)];
     case 'faultyLine':
       return [
         ...violations,
