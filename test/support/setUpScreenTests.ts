@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { Platform } from 'react-native';
 // NativeWind skips this registration of `className` when NODE_ENV is "test".
 import 'react-native-css-interop/dist/runtime/components';
 import 'react-native-gesture-handler/jestSetup';
@@ -59,6 +60,9 @@ for (const name of [
 
 // React captures a stack for every element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 5;
+
+// NativeWind reads this export for every element, and its getter calls Jest's slow `require`.
+Object.defineProperty(jest.requireActual('react-native'), 'Platform', { value: Platform });
 
 let consoleMessages: string[];
 
