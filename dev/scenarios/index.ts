@@ -21,7 +21,13 @@ export { largestCodeFont, learner } from './learner';
 export { oneYearOfUse, tenYearsOfUse } from './longUse';
 export { beginnerPlacement, expertPlacement, listsPlacement, placedAtLists } from './placement';
 export { keyboardOpen, oversizedProgram, pythonStartFails, pythonStartHangs } from './playground';
-export { missedTask, mistakeDueTomorrow, twoMistakes } from './practice';
+export {
+  missedTask,
+  missedTaskWithKeyboard,
+  mistakeDueTomorrow,
+  twoMistakes,
+  twoMistakesInLargestFont,
+} from './practice';
 export { fourPrograms, twoHundredPrograms, twoThousandPrograms } from './programs';
 export { projectStarted } from './projects';
 export {

@@ -1,8 +1,10 @@
 import type { Transaction } from '@/src/database/database';
 import { recordPracticeAnswer } from '@/src/database/repositories/answerEvents';
 import { recordItemAnswer } from '@/src/database/repositories/lessonAnswers';
+import { updateSettings } from '@/src/database/repositories/settings';
 import type { Services } from '@/src/services/services';
 
+import { keyboardOpen } from './playground';
 import type { Scenario } from './scenario';
 
 /** Answers the first `mistakeCount` quick checks of the course incorrectly. */
@@ -32,6 +34,13 @@ export const twoMistakes: Scenario = {
   seedDatabase: (transaction, services) => seedMistakes(transaction, services, 2),
 };
 
+export const twoMistakesInLargestFont: Scenario = {
+  async seedDatabase(transaction, services) {
+    await seedMistakes(transaction, services, 2);
+    await updateSettings(transaction, { codeFontSize: 20 });
+  },
+};
+
 const MISS = { lessonId: 'first-program', response: null, isCorrect: false };
 
 export const missedTask: Scenario = {
@@ -42,6 +51,8 @@ export const missedTask: Scenario = {
       clock.getNow(),
     ),
 };
+
+export const missedTaskWithKeyboard: Scenario = { ...missedTask, ...keyboardOpen };
 
 export const mistakeDueTomorrow: Scenario = {
   seedDatabase: (transaction, { clock }) =>

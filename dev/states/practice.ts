@@ -41,6 +41,11 @@ export const PRACTICE_STATES: AppStates = {
   'practice-question': REVIEW,
   'practice-feedback': { ...REVIEW, steps: [/^A: /], expectedText: 'Your answer', isAudited: true },
   'practice-task': TASK,
+  'practice-task-keyboard': {
+    ...TASK,
+    scenario: 'missedTaskWithKeyboard',
+    steps: [(page) => page.getByRole('textbox').fill('2 + 2 = 4')],
+  },
   'practice-summary': {
     ...SHORT_ROUND,
     steps: SUMMARY_STEPS,
@@ -48,6 +53,11 @@ export const PRACTICE_STATES: AppStates = {
     isAudited: true,
   },
   'practice-review-summary': { ...REVIEW, steps: SUMMARY_STEPS, expectedText: 'of 2 correct' },
+  'practice-summary-code-20': {
+    ...REVIEW,
+    scenario: 'twoMistakesInLargestFont',
+    steps: [...SUMMARY_STEPS, (page) => page.getByText(/^print/).last().scrollIntoViewIfNeeded()],
+  },
   'practice-explanation': {
     ...TASK,
     steps: ['Show me', 'See summary', /print\?$/],
