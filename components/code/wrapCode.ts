@@ -1,7 +1,12 @@
+import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+
 const CONTINUATION_PREFIX = '↳ ';
 
 /** The arrow comes from a fallback font, in which it can be two columns wide. */
 const PREFIX_COLUMN_COUNT = 3;
+
+/** A visible character of wrapped code, with the whitespace and continuation mark before it. */
+const WRAPPED_CHARACTER_PATTERN = /(?:\n↳|\s)*\S/gu;
 
 /** Returns the index of the last space that fits, else of the last end of a bracket or separator. */
 function findBreakIndex(characters: string[], columnCount: number): number {
@@ -32,4 +37,15 @@ export function wrapCode(code: string, columnCount: number): string {
     .split('\n')
     .map((line) => wrapLine(line, columnCount))
     .join('\n');
+}
+
+/** Like wrapCode, with the colours of the unwrapped code. A break in a string would change them. */
+export function wrapHighlightedCode(code: string, columnCount: number): CodeSpan[] {
+  const characters: string[] = wrapCode(code, columnCount).match(WRAPPED_CHARACTER_PATTERN) ?? [];
+  return highlightPython(code)
+    .flat()
+    .map(({ text, token }) => {
+      const characterCount = text.match(/\S/gu)?.length ?? 0;
+      return { text: characters.splice(0, characterCount).join(''), token };
+    });
 }

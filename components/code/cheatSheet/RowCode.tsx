@@ -5,8 +5,8 @@ import { useSettings } from '@/src/queries/settings';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
-import { CodeText, HighlightedCode } from '../CodeText';
-import { wrapCode } from '../wrapCode';
+import { CodeSpans, CodeText } from '../CodeText';
+import { wrapHighlightedCode } from '../wrapCode';
 
 interface RowCodeProps {
   code: string;
@@ -22,7 +22,7 @@ export function RowCode({ code, reservedWidth }: RowCodeProps): ReactNode {
   const columnCount = Math.floor(codeWidth / useCharacterWidth(codeFontSize));
   return (
     <CodeText className="grow">
-      <HighlightedCode code={wrapCode(code, columnCount)} />
+      <CodeSpans spans={wrapHighlightedCode(code, columnCount)} />
     </CodeText>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { useSettings } from '@/src/queries/settings';
 import { getCodeLineHeight } from '@/src/theme/metrics';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 import { CodeText } from '../CodeText';
 import { listResults } from './describeRow';
@@ -16,7 +17,7 @@ import { listResults } from './describeRow';
 /** The results of a cheat sheet's row, one a line. */
 export function RowResults({ row }: { row: CheatSheetRow }): ReactNode {
   const { t } = useTranslation();
-  const { codeFontSize } = useSettings();
+  const lineHeight = getCodeLineHeight(useSettings().codeFontSize) * useFontScale();
   return (
     <>
       {listResults(row, t).map((text, index) => {
@@ -24,7 +25,7 @@ export function RowResults({ row }: { row: CheatSheetRow }): ReactNode {
         const color = isError ? 'danger' : 'primary';
         return (
           <View key={index} className="flex-row gap-1.5">
-            <View className="justify-center" style={{ height: getCodeLineHeight(codeFontSize) }}>
+            <View className="justify-center" style={{ height: lineHeight }}>
               <Icon icon={isError ? CircleX : ArrowRight} color={color} size={16} />
             </View>
             <CodeText color={color} className="flex-1">

@@ -1,4 +1,4 @@
-import { wrapCode } from '@/components/code/wrapCode';
+import { wrapCode, wrapHighlightedCode } from '@/components/code/wrapCode';
 
 describe('wrapCode', () => {
   it('keeps lines that fit', () => {
@@ -19,5 +19,19 @@ describe('wrapCode', () => {
 
   it('terminates when no column fits', () => {
     expect(wrapCode('ab', 0)).toBe('a\n↳ b');
+  });
+});
+
+describe('wrapHighlightedCode', () => {
+  it('keeps the colour of a string across a break', () => {
+    expect(wrapHighlightedCode('"to be or"', 8)).toEqual([
+      { text: '"to be\n↳ or"', token: 'codeString' },
+    ]);
+  });
+
+  it('keeps line breaks and indentation', () => {
+    const spans = wrapHighlightedCode('if a:\n    print(total)', 12);
+
+    expect(spans.map(({ text }) => text).join('')).toBe('if a:\n    print(\n↳ total)');
   });
 });

@@ -7,7 +7,7 @@ import { CONTENT_ICONS } from '@/assets/generated/contentIcons';
 import { DIFFICULTY_TONES } from '@/components/course/difficultyTones';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { PressableRow } from '@/components/ui/ListRow';
+import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Guide } from '@/src/content/types';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -21,14 +21,16 @@ export function GuideRow({ guide, onPress }: { guide: Guide; onPress: () => void
   if (!icon) throw new Error(`CONTENT_ICONS has no icon "${guide.icon}"`);
   return (
     <PressableRow aria-label={`${guide.title}. ${guide.summary} ${detail}`} onPress={onPress}>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone={DIFFICULTY_TONES[level]} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{guide.title}</Text>
-          <Text variant="bodySmall">{guide.summary}</Text>
-          <Text variant="caption">{detail}</Text>
-        </View>
-        <Icon icon={ChevronRight} color="textMuted" />
+      <View className="gap-1 py-1">
+        <ListRow
+          title={guide.title}
+          leading={<IconTile icon={icon} tone={DIFFICULTY_TONES[level]} />}
+          trailing={<Icon icon={ChevronRight} color="textMuted" />}
+        />
+        <Text variant="bodySmall" className="mt-1">
+          {guide.summary}
+        </Text>
+        <Text variant="caption">{detail}</Text>
       </View>
     </PressableRow>
   );
