@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
-        const color = isSelected ? 'text' : 'textMuted';
+        const color = isSelected ? 'primary' : 'textMuted';
         return (
           <PressableScale
             key={segment.value}
@@ -43,7 +43,9 @@ export function SegmentedControl<Value extends string>({
             <View
               className={mergeClasses(
                 'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-1',
-                isSelected ? 'border-border bg-surface' : 'border-surface-muted bg-surface-muted',
+                isSelected
+                  ? 'border-primary-graphic bg-surface'
+                  : 'border-surface-muted bg-surface-muted',
               )}
             >
               {segment.icon && <Icon icon={segment.icon} color={color} size={16} />}

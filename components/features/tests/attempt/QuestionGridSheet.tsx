@@ -1,10 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +37,13 @@ function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): Re
         <Text variant="label" font="bold" color={color} isScaleLimited>
           {number}
         </Text>
-        <Icon icon={isAnswered ? Check : Minus} color={color} size={14} strokeWidth={2.6} />
+        {/* Not a check mark, which means a correct answer on other screens. */}
+        <View
+          className={mergeClasses(
+            'my-0.5 h-2.5 w-2.5 rounded-full border',
+            isAnswered ? 'border-primary bg-primary' : 'border-text-muted bg-surface',
+          )}
+        />
       </View>
     </PressableScale>
   );

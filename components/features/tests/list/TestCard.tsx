@@ -11,6 +11,8 @@ import { QUESTION_COUNT } from '@/src/domain/testAttempts';
 import { getTestAction, type TestStatus } from '@/src/domain/testStatus';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { formatTestSummary } from '../formatters';
 import { PassedBadge } from '../PassedBadge';
@@ -39,6 +41,7 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
   const { test, summary, attemptInProgress, isPassed, isSuggested } = props;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isLargeText = useIsLargeText();
   const action = t(`tests.actions.${getTestAction(props)}`);
 
   const detailLines: string[] = [];
@@ -51,8 +54,14 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
   return (
     <Card className="px-0 py-0">
       <TestCover test={test} completedModuleCount={props.completedModuleCount} />
-      <View className="flex-row items-center gap-2 py-3.5 pl-[18px] pr-3.5">
-        <View className="flex-1 items-start gap-1.5">
+      <View
+        className={
+          isLargeText
+            ? 'gap-3 px-[18px] py-3.5'
+            : 'flex-row items-center gap-2 py-3.5 pl-[18px] pr-3.5'
+        }
+      >
+        <View className={mergeClasses('items-start gap-1.5', !isLargeText && 'flex-1')}>
           <Text variant="caption">
             {detailLines.join('\n') || t('tests.list.noAttempts', { total: QUESTION_COUNT })}
           </Text>

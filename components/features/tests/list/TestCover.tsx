@@ -1,3 +1,4 @@
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ interface TestCoverProps {
   completedModuleCount: number;
 }
 
-/** The motif of the test's first module, on the gradient of the test's difficulty. */
+/** The first module's motif, or a trophy for the whole course, on the difficulty's gradient. */
 export function TestCover({ test, completedModuleCount }: TestCoverProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
@@ -20,19 +21,22 @@ export function TestCover({ test, completedModuleCount }: TestCoverProps): React
   if (!module) throw new Error(`Test "${test.id}" has no moduleIds`);
   const range = getModuleRange(catalog, test);
   const difficulty = t(`common.difficulty.${test.difficulty}`);
+  const progressText =
+    completedModuleCount === range.count
+      ? t('tests.list.modulesDone', range)
+      : t('tests.list.modulesRemaining', { ...range, completedModuleCount });
   return (
     // The radius is the card's, less its border.
     <CoverBanner
       module={{ ...module, level: test.difficulty }}
+      icon={range.count === catalog.modules.length ? Trophy : undefined}
       overline={t('tests.list.overline', { order: test.order, difficulty })}
       title={test.title}
       titleRole="heading"
       className="rounded-t-[27px]"
     >
       <Text variant="caption" color="onHero">
-        {completedModuleCount === range.count
-          ? t('tests.list.modulesDone', range)
-          : t('tests.list.modulesRemaining', { ...range, completedModuleCount })}
+        {completedModuleCount === 0 ? t('tests.offer.coverage', range) : progressText}
       </Text>
     </CoverBanner>
   );
