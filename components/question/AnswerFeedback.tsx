@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,16 @@ import { Callout } from '@/components/ui/Callout';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 
+const APPEARANCES = {
+  correct: { icon: CircleCheck, tone: 'primary', linkColor: 'primary' },
+  incorrect: { icon: CircleX, tone: 'danger', linkColor: 'danger' },
+  unanswered: { icon: CircleMinus, tone: 'neutral', linkColor: 'primary' },
+} as const;
+
 interface AnswerFeedbackProps {
   isCorrect: boolean;
+  /** False for a missed daily question or a task's "Show me". isCorrect is then ignored. */
+  isAnswered?: boolean;
   explanation: string;
   /** Adds a link to this lesson. */
   lessonId?: string;
@@ -25,6 +34,7 @@ interface AnswerFeedbackProps {
 /** The result and explanation under a revealed `QuestionCard`. It is announced when it appears. */
 export function AnswerFeedback({
   isCorrect,
+  isAnswered = true,
   explanation,
   lessonId,
   questionId,
@@ -32,18 +42,20 @@ export function AnswerFeedback({
   action,
 }: AnswerFeedbackProps): ReactNode {
   const { t } = useTranslation();
-  const resultLabel = t(isCorrect ? 'content.question.correct' : 'content.question.incorrect');
-  const tone = isCorrect ? 'primary' : 'danger';
+  const answerResult = isCorrect ? 'correct' : 'incorrect';
+  const result = isAnswered ? answerResult : 'unanswered';
+  const resultLabel = t(`content.question.${result}`);
+  const { icon, tone, linkColor } = APPEARANCES[result];
   useAnnouncement(isAnnounced ? `${resultLabel}. ${stripInlineMarkdown(explanation)}` : undefined);
   return (
     <Callout
       title={resultLabel}
-      icon={isCorrect ? CircleCheck : CircleX}
+      icon={icon}
       tone={tone}
       action={
         action ??
         (lessonId !== undefined && (
-          <LessonLink lessonId={lessonId} questionId={questionId} color={tone} />
+          <LessonLink lessonId={lessonId} questionId={questionId} color={linkColor} />
         ))
       }
     >

@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 
-/** Keeps the last option in view above the feedback. */
-const FEEDBACK_TOP_MARGIN = 80;
+/** Keeps the last two options in view above the feedback. */
+const FEEDBACK_TOP_MARGIN = 148;
 
 interface QuestionScroll {
   scrollViewRef: RefObject<ScrollView | null>;

@@ -41,22 +41,21 @@ export function TileRow({ tiles }: { tiles: Tile[] }): ReactNode {
   return (
     <View className="flex-row gap-2">
       {tiles.map(({ icon, tone, title, detail, onPress }) => (
-        <PressableScale
-          key={title}
-          aria-label={`${title}, ${detail}`}
-          className="flex-1"
-          onPress={onPress}
-        >
-          <Card className={isNarrow ? 'py-3.5 pl-3 pr-0' : 'py-3.5 pl-3.5 pr-2'}>
+        <Card key={title} className="flex-1 px-0 py-0">
+          <PressableScale
+            aria-label={`${title}, ${detail}`}
+            className={isNarrow ? 'grow py-3.5 pl-3' : 'grow py-3.5 pl-3.5 pr-2'}
+            onPress={onPress}
+          >
             <IconTile icon={icon} tone={tone} />
             <Text variant={isNarrow ? 'labelSmall' : 'label'} numberOfLines={1} className="mt-2.5">
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={isNarrow ? 1 : 2}>
               {detail}
             </Text>
-          </Card>
-        </PressableScale>
+          </PressableScale>
+        </Card>
       ))}
     </View>
   );

@@ -49,14 +49,21 @@ export const PRACTICE_STATES: AppStates = {
   'practice-summary': {
     ...SHORT_ROUND,
     steps: SUMMARY_STEPS,
-    expectedText: 'of 2 correct',
+    expectedText: 'You got',
     isAudited: true,
   },
-  'practice-review-summary': { ...REVIEW, steps: SUMMARY_STEPS, expectedText: 'of 2 correct' },
+  'practice-review-summary': { ...REVIEW, steps: SUMMARY_STEPS, expectedText: 'You got' },
   'practice-summary-code-20': {
     ...REVIEW,
     scenario: 'twoMistakesInLargestFont',
-    steps: [...SUMMARY_STEPS, (page) => page.getByText(/^print/).last().scrollIntoViewIfNeeded()],
+    steps: [
+      ...SUMMARY_STEPS,
+      (page) =>
+        page
+          .getByText(/^print/)
+          .last()
+          .scrollIntoViewIfNeeded(),
+    ],
   },
   'practice-explanation': {
     ...TASK,

@@ -24,12 +24,12 @@ import { WeekStrip } from './WeekStrip';
 const MIN_TITLE_WIDTH = 120;
 
 /** Not a `Button`, because the whole card is one and buttons must not nest. */
-function AnswerPill(): ReactNode {
+function AnswerPill({ isFilled }: { isFilled: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-11 justify-center overflow-hidden rounded-full px-[18px]">
-      <GradientFill />
-      <Text variant="labelSmall" color="onPrimary" isScaleLimited>
+    <View className="min-h-11 justify-center overflow-hidden rounded-full bg-primary-soft px-[18px]">
+      {isFilled && <GradientFill />}
+      <Text variant="labelSmall" color={isFilled ? 'onPrimary' : 'primary'} isScaleLimited>
         {t('daily.homeCard.answer')}
       </Text>
     </View>
@@ -62,7 +62,11 @@ export function DailyHomeCard(): ReactNode {
               detail={detail}
             />
           </View>
-          {isAnswered ? <Icon icon={ChevronRight} color="textMuted" /> : <AnswerPill />}
+          {isAnswered ? (
+            <Icon icon={ChevronRight} color="textMuted" />
+          ) : (
+            <AnswerPill isFilled={currentStreak > 0} />
+          )}
         </View>
         <WeekStrip today={status.today} streaks={status.streaks} />
       </Card>

@@ -19,11 +19,11 @@ export function NewDayBanner({ onPress }: { onPress: () => void }): ReactNode {
   const action = t('daily.newDay.showToday');
   useAnnouncement(title);
   return (
-    <View className="absolute inset-x-0 top-0">
+    <View className="absolute inset-x-0 top-0 z-20">
       <Column>
         <PressableScale aria-label={`${title}, ${action}`} pressedScale={0.98} onPress={onPress}>
           <View
-            className="min-h-11 flex-row items-center gap-3 rounded-panel bg-text px-4 py-1"
+            className="min-h-11 flex-row items-center gap-3 rounded-panel bg-text px-4 py-1.5"
             style={shadow}
           >
             <Icon icon={Sunrise} color="background" />

@@ -81,10 +81,12 @@ export function PracticeScreen({ navigation }: RootScreenProps<'Practice'>): Rea
             <ReviewCard />
             <TopicTiles onChooseTopics={() => setIsTopicSheetVisible(true)} />
             <SectionLabel label={t('practice.byModule')} />
-            <Text variant="caption" className="-mt-1.5 px-1">
-              {t('practice.mastery.explanation')}
-            </Text>
           </View>
+        }
+        ListFooterComponent={
+          <Text variant="caption" className="px-1 pt-3">
+            {t('practice.mastery.explanation')}
+          </Text>
         }
         renderItem={({ item: module }) => (
           <ModuleRow

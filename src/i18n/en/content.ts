@@ -24,6 +24,7 @@ export const content = {
     },
     correct: 'Correct',
     incorrect: 'Not quite',
+    unanswered: 'Not answered',
     correctAnswer: 'Correct answer',
     yourAnswer: 'Your answer',
   },

@@ -11,8 +11,7 @@ export const daily = {
   setReminder: 'Set a daily reminder',
   recap: {
     title: 'New to you? Here is the idea',
-    collapsedTitle: 'New to you?',
-    expand: 'Show the idea first',
+    expand: 'New to you? See the idea',
     readLesson: 'Read “{{title}}”',
     streakNote: 'Any answer keeps your streak.',
   },
@@ -45,7 +44,7 @@ export const daily = {
   },
   milestone: {
     title: '{{count}} days in a row!',
-    message: 'A little Python every day adds up. Come back tomorrow for day {{nextCount}}.',
+    message: 'A little Python every day adds up. Come back tomorrow for day\u00A0{{nextCount}}.',
     dismiss: 'See my result',
   },
   history: {
@@ -59,7 +58,7 @@ export const daily = {
     nextYear: 'Next year',
     showMonth: 'Show {{month}}',
     emptyMonth: 'No answers this month yet.',
-    yourAnswer: 'You answered',
+    yourAnswer: 'Your answer:',
     openHint: 'Shows the explanation',
     results: { correct: 'Correct', incorrect: 'Incorrect', missed: 'Not answered' },
   },

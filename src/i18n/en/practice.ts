@@ -25,7 +25,7 @@ export const practice = {
     nothingDue: 'Nothing due today',
     mixedRound: 'Mixed round',
   },
-  weakestTopics: { title: 'Weakest topics', none: 'Take a round to see' },
+  weakestTopics: { title: 'Weakest topics', none: 'Practise to find them' },
   chooseTopics: {
     title: 'Choose topics',
     detail: 'Any module or lesson',
@@ -55,7 +55,7 @@ export const practice = {
       mixed: 'Some to work on',
       poor: 'That was a tough one',
     },
-    score: '{{correctCount}} of {{total}} correct',
+    score: 'You got {{correctCount}} of {{total}} right',
     poolExhausted:
       'You have answered every question on this topic today. Another round repeats them, and will not change your level until tomorrow.',
     levelSection: 'Your level',

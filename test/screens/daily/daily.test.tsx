@@ -39,7 +39,7 @@ describe('Daily', () => {
     await renderDaily();
 
     // Jest's window has a font scale of 2, so the recap starts collapsed.
-    await pressButton('Show the idea first');
+    await pressButton('New to you? See the idea');
     await pressByRole('link', 'Read “Comments”');
 
     expect(screen.getByText('Any answer keeps your streak.')).toBeVisible();

@@ -61,7 +61,7 @@ describe('Daily at midnight', () => {
 
     expect(
       screen.getByRole('button', {
-        name: 'Yesterday, Correct, Friday question, You answered Right',
+        name: 'Yesterday, Correct, Friday question, Your answer: Right',
       }),
     ).toBeVisible();
   });

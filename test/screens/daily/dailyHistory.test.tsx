@@ -45,7 +45,7 @@ describe('Daily History', () => {
   });
 
   it.each([
-    ['Yesterday, Incorrect, Thursday question, You answered Wrong', 'Thursday explanation'],
+    ['Yesterday, Incorrect, Thursday question, Your answer: Wrong', 'Thursday explanation'],
     ['Sunday, 3 January: Not answered', 'Sunday explanation'],
   ])('shows the explanation after a tap on "%s"', async (name, explanation) => {
     await renderHistory('activeStreak');

@@ -100,7 +100,15 @@ describe('a practice round', () => {
 
     await pressButton('See summary');
 
-    expect(screen.getByText('0 of 1 correct')).toBeVisible();
+    expect(screen.getByText('You got 0 of 1 right')).toBeVisible();
+  });
+
+  it('explains a task as not answered after "Show me"', async () => {
+    await renderReview('missedTask');
+
+    await pressButtons('Show me', 'See summary', 'What will this print?');
+
+    expect(screen.getByRole('heading', { name: 'Not answered' })).toBeOnTheScreen();
   });
 });
 

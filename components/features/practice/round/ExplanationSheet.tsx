@@ -55,6 +55,7 @@ export function ExplanationSheet({ result, seed, onDismiss }: ExplanationSheetPr
         )}
         <AnswerFeedback
           isCorrect={isCorrect}
+          isAnswered={response !== null}
           explanation={item.explanation}
           lessonId={item.lessonId}
           questionId={item.id}

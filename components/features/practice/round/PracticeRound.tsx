@@ -72,7 +72,7 @@ export function PracticeRound({ round, source, onStartRound }: PracticeRoundProp
     <>
       <StackHeader>
         <ProgressBar
-          className="flex-1"
+          className="h-3 flex-1"
           label={t('practice.round.progress')}
           value={results.length}
           maxValue={items.length}

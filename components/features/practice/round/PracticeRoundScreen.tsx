@@ -28,7 +28,7 @@ function RoundLoader({ params, onStartRound }: RoundLoaderProps): ReactNode {
   }
   return (
     <>
-      <StackHeader />
+      <StackHeader title={t('practice.title')} />
       <QueryBoundary query={roundQuery}>
         {() => (
           <StatePage

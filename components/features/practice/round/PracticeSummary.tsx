@@ -3,21 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Card } from '@/components/ui/Card';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { gradeRound, type ItemResult } from '@/src/domain/practiceRound';
 import { useReviewQueue } from '@/src/queries/practice';
+import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { formatNextReview } from '../formatNextReview';
 import { ExplanationSheet } from './ExplanationSheet';
+import { ResultMarkers } from './ResultMarkers';
 import { ResultSection } from './ResultSection';
 
 function NextReviewText(): ReactNode {
   const { t } = useTranslation();
   const queue = useReviewQueue();
   return (
-    <Text variant="caption" className="text-center">
+    <Text variant="caption">
       {queue.dueCount > 0
         ? t('practice.dueCount', { count: queue.dueCount })
         : formatNextReview(queue, t)}
@@ -45,6 +49,8 @@ export function PracticeSummary({
   children,
 }: PracticeSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   const [openResult, setOpenResult] = useState<ItemResult>();
   const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
   const grade = gradeRound(correctCount, results.length);
@@ -56,22 +62,25 @@ export function PracticeSummary({
   return (
     <>
       <ScreenScrollView>
-        <View className="items-center gap-1">
-          <Mascot
-            pose={grade === 'perfect' || grade === 'good' ? 'success' : 'default'}
-            size={104}
-          />
-          <Text role="heading" variant="title" className="text-center">
-            {title}
-          </Text>
-          <Text className="text-center">{scoreText}</Text>
+        <Card className="gap-3">
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1 gap-0.5">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <Text>{scoreText}</Text>
+            </View>
+            {!isLargeText && (
+              <Mascot
+                pose={grade === 'perfect' || grade === 'good' ? 'success' : 'default'}
+                size={isCompact ? 76 : 104}
+              />
+            )}
+          </View>
+          <ResultMarkers results={results} />
           {isReview && <NextReviewText />}
-          {isPoolExhausted && (
-            <Text variant="caption" className="text-center">
-              {t('practice.summary.poolExhausted')}
-            </Text>
-          )}
-        </View>
+          {isPoolExhausted && <Text variant="caption">{t('practice.summary.poolExhausted')}</Text>}
+        </Card>
         {children}
         <ResultSection results={results} isCorrect={false} onOpen={setOpenResult} />
         <ResultSection results={results} isCorrect onOpen={setOpenResult} />

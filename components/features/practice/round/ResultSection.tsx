@@ -23,11 +23,7 @@ function ResultRow({ result, onPress }: { result: ItemResult; onPress: () => voi
         <View className="flex-row items-center gap-2.5">
           <Icon icon={isCorrect ? CircleCheck : CircleX} color={isCorrect ? 'primary' : 'danger'} />
           <View className="flex-1">
-            <InlineMarkdown
-              source={isTask(item) ? item.goal : item.stem}
-              variant="label"
-              numberOfLines={3}
-            />
+            <InlineMarkdown source={isTask(item) ? item.goal : item.stem} variant="label" />
           </View>
           <Icon icon={ChevronRight} color="textMuted" />
         </View>
