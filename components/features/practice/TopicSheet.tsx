@@ -28,7 +28,7 @@ export function TopicSheet({ onStart, onDismiss }: TopicSheetProps): ReactNode {
       <FlatList
         data={modules}
         windowSize={5}
-        contentContainerClassName="gap-2 px-5 pb-3"
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 20, paddingBottom: 12 }}
         renderItem={({ item: module }) => (
           <TopicCard
             module={module}
