@@ -2,7 +2,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -12,23 +11,12 @@ import { copyCode } from './copyCode';
 export function CopyButton({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const isCompactWidth = useIsCompactWidth();
-
-  if (isCompactWidth) {
-    return (
-      <IconButton
-        variant="plain"
-        icon={Copy}
-        label={t('content.code.copy')}
-        className="-mr-3 ml-auto"
-        onPress={() => void copyCode(t, code)}
-      />
-    );
-  }
   return (
     <TextButton
       icon={Copy}
       label={t('content.code.copy')}
       color="textMuted"
+      isLabelHidden={isCompactWidth}
       className="ml-auto"
       onPress={() => void copyCode(t, code)}
     />

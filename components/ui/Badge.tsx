@@ -11,9 +11,11 @@ interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
+  /** For a badge in a bar. */
+  isScaleLimited?: boolean;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
+export function Badge({ label, tone, icon, isScaleLimited }: BadgeProps): ReactNode {
   const color = TONES[tone].foreground;
   return (
     <TintedView
@@ -21,7 +23,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
       className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
     >
       {icon && <Icon icon={icon} color={color} size={13} strokeWidth={2.4} />}
-      <Text variant="badge" color={color} className="shrink">
+      <Text variant="badge" color={color} isScaleLimited={isScaleLimited} className="shrink">
         {label}
       </Text>
     </TintedView>

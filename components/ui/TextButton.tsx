@@ -41,7 +41,7 @@ export function TextButton({
       >
         <Icon icon={icon} color={color} size={16} />
         {!isLabelHidden && (
-          <Text variant="caption" font="bold" color={color} className="shrink">
+          <Text variant="caption" font="bold" color={color} isScaleLimited className="shrink">
             {label}
           </Text>
         )}

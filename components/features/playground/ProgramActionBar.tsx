@@ -10,6 +10,7 @@ import { VersionsButton } from '@/components/editor/VersionsButton';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ProgramSource } from '@/src/editor/programs';
 import { showToast } from '@/src/stores/toastStore';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { ExamplesSheet } from './ExamplesSheet';
 import { FilesSheet } from './files/FilesSheet';
@@ -38,6 +39,7 @@ export function ProgramActionBar({
 }: ProgramActionBarProps): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / Math.min(fontScale, BAR_MAX_FONT_SCALE);
   const [sheetName, setSheetName] = useState<SheetName>();
 
   function openSheet(name: SheetName): void {
@@ -66,12 +68,12 @@ export function ProgramActionBar({
         <TextButton
           icon={Files}
           label={t('playground.files.title')}
-          isLabelHidden={width / fontScale < MIN_WIDTH_FOR_FILES_LABEL}
+          isLabelHidden={scaledWidth < MIN_WIDTH_FOR_FILES_LABEL}
           onPress={() => openSheet('files')}
         />
         <VersionsButton
           openDocument={program}
-          isLabelHidden={width / fontScale < MIN_WIDTH_FOR_VERSIONS_LABEL}
+          isLabelHidden={scaledWidth < MIN_WIDTH_FOR_VERSIONS_LABEL}
           onOpen={onOpenSheet}
         />
         <TextButton

@@ -64,7 +64,7 @@ export function StdinField({
             accessibilityHint={t('run.playHint')}
             onPress={onPlay}
           />
-          <Text variant="caption" className="ml-auto self-center">
+          <Text variant="caption" isScaleLimited className="ml-auto self-center">
             {t('playground.stdin.answerCount', { count: value.split('\n').length })}
           </Text>
         </CodeActionBar>

@@ -51,15 +51,15 @@ export function ConsoleOutput({
     <CodePanel className="flex-1">
       <View className="flex-row items-center gap-2.5 px-3.5">
         {width / fontScale >= MIN_WIDTH_FOR_HEADING && (
-          <Text role="heading" variant="overline">
+          <Text role="heading" variant="overline" isScaleLimited>
             {t('content.code.output')}
           </Text>
         )}
         <View className="flex-1 items-start">
           {isWaiting || wasWaiting ? (
-            <Badge tone="info" icon={Keyboard} label={t('run.status.waiting')} />
+            <Badge isScaleLimited tone="info" icon={Keyboard} label={t('run.status.waiting')} />
           ) : (
-            <Badge tone="info" label={t('run.status.running')} />
+            <Badge isScaleLimited tone="info" label={t('run.status.running')} />
           )}
         </View>
         <TextButton
