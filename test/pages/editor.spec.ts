@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { composeText, pasteCode, typeCode } from '@/dev/playwright/editor';
 import { COLORS } from '@/src/theme/colors';
@@ -68,6 +68,29 @@ test('stays blurred when a document is loaded', async ({ page }) => {
   await callPage(page, 'loadDocument', 'pass', 1);
 
   await expect(page.getByRole('textbox')).not.toBeFocused();
+});
+
+test.describe('after typing a long line', () => {
+  function getScrollLeft(page: Page) {
+    return page.locator('.cm-scroller').evaluate(({ scrollLeft }) => scrollLeft);
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await pasteCode(page.getByRole('textbox'), `if ${'x'.repeat(80)}:`);
+    await expect.poll(() => getScrollLeft(page)).toBeGreaterThan(0);
+  });
+
+  test('scrolls to the first column on Enter', async ({ page }) => {
+    await typeCode(page.getByRole('textbox'), '\n');
+
+    await expect.poll(() => getScrollLeft(page)).toBe(0);
+  });
+
+  test('scrolls to the first column on blur', async ({ page }) => {
+    await callPage(page, 'blurEditor');
+
+    await expect.poll(() => getScrollLeft(page)).toBe(0);
+  });
 });
 
 test('keeps a composed word when the key row inserts text', async ({ page }) => {

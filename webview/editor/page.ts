@@ -32,6 +32,10 @@ function affectsCompletions({ state, startState, docChanged, selectionSet }: Vie
   return docChanged || selectionSet || syntaxTree(state) !== syntaxTree(startState);
 }
 
+function scrollToFirstColumn(): void {
+  view.scrollDOM.scrollLeft = 0;
+}
+
 /** CodeMirror turns off autocorrect, capitalisation and spellcheck, and with it smart quotes. */
 function createView(code: string, revision: number): EditorView {
   return new EditorView({
@@ -52,6 +56,10 @@ function createView(code: string, revision: number): EditorView {
       }),
       EditorView.updateListener.of((update) => {
         if (affectsCompletions(update)) postCompletions(update.state);
+      }),
+      EditorView.updateListener.of(({ state, startState }) => {
+        // CodeMirror scrolls back only as far as the cursor, which hides a new line's indentation.
+        if (state.doc.lines > startState.doc.lines) scrollToFirstColumn();
       }),
       limitPasteSize(() => postToApp<EditorMessage>({ type: 'pasteRefused' })),
     ],
@@ -99,7 +107,10 @@ const api: EditorPageApi = {
     endComposition(view);
     COMMANDS[command](view);
   },
-  blurEditor: () => view.contentDOM.blur(),
+  blurEditor: () => {
+    view.contentDOM.blur();
+    scrollToFirstColumn();
+  },
 };
 
 // The app resizes the page when the keyboard opens.
