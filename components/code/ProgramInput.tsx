@@ -9,6 +9,7 @@ import { useFontScale } from '@/src/theme/useFontScale';
 
 import { CODE_INPUT_PROPS } from './codeInputProps';
 
+const MIN_HEIGHT = 44;
 const VERTICAL_PADDING = 11;
 
 interface ProgramInputProps extends Omit<TextInputProps, 'style' | 'className'> {
@@ -23,15 +24,21 @@ export function ProgramInput({ maxVisibleLineCount, ...props }: ProgramInputProp
   const { codeFontSize } = useSettings();
   const fontScale = useFontScale();
   const lineHeight = getCodeLineHeight(codeFontSize);
-  const lineCount = props.value.split('\n', maxVisibleLineCount).length;
+
+  function getFieldHeight(lineCount: number): number {
+    return Math.max(MIN_HEIGHT, lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING);
+  }
+
   return (
     <TextInput
       placeholderTextColor={colors.codeComment}
       {...CODE_INPUT_PROPS}
       textAlignVertical="top"
-      className="min-h-11 px-3.5"
+      className="px-3.5"
       style={{
-        height: lineCount * lineHeight * fontScale + 2 * VERTICAL_PADDING,
+        minHeight: getFieldHeight(props.value.split('\n', maxVisibleLineCount).length),
+        // A multiline field grows by itself when a line wraps.
+        maxHeight: getFieldHeight(maxVisibleLineCount),
         paddingVertical: VERTICAL_PADDING,
         color: colors.codeText,
         fontFamily: FONT_FAMILIES.mono,

@@ -22,6 +22,10 @@
         min-width: 0;
         outline: none;
       }
+      /* A native multiline field is as tall as its text. */
+      textarea {
+        field-sizing: content;
+      }
       header {
         position: absolute;
         clip-path: inset(50%);
