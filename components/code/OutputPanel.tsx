@@ -21,6 +21,8 @@ interface OutputPanelProps {
   error?: PythonError;
   /** Marks the end of the output, while the program waits for input. */
   hasCursor?: boolean;
+  /** Wraps long lines, which otherwise scroll sideways. */
+  isWrapped?: boolean;
   badge?: ReactNode;
   /** A `CodeActionBar`. */
   actions?: ReactNode;
@@ -34,6 +36,7 @@ export function OutputPanel({
   chunks,
   error,
   hasCursor = false,
+  isWrapped,
   badge,
   actions,
   children,
@@ -58,6 +61,7 @@ export function OutputPanel({
         <TerminalView
           screen={screen}
           hasCursor={hasCursor}
+          isWrapped={isWrapped}
           style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
         />
         {errorSummary !== undefined && (

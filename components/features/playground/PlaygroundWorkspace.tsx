@@ -48,7 +48,9 @@ export function PlaygroundWorkspace({
   const deferredCode = useDeferredValue(code);
   const isStdinRead = useMemo(() => readsStdin(deferredCode), [deferredCode]);
   const isStdinActive = session.activeField === 'stdin';
-  const isStdinVisible = isStdinActive || (session.canFitSecondPanel && isStdinRead);
+  // An empty field gives its space to the editor while the keyboard is open.
+  const hasSpaceForStdin = stdin === '' ? !session.isExpanded : session.canFitSecondPanel;
+  const isStdinVisible = isStdinActive || (hasSpaceForStdin && isStdinRead);
 
   function openProgram(nextProgram: Program): Promise<boolean> {
     clearRun();
@@ -138,7 +140,7 @@ export function PlaygroundWorkspace({
               code={code}
               onFix={fixCode}
               commands={commands}
-              onPanelLayout={resultScroll.handleOutputLayout}
+              onRevealedRangeChange={resultScroll.setRevealedRange}
             />
           </View>
         )}

@@ -43,6 +43,13 @@ describe('the code editor', () => {
     expect(screen.getByText('10')).toBeVisible();
   });
 
+  it('hides an empty stdin field while the keyboard is open', async () => {
+    await openKeyboard(await renderScreen(PlaygroundTabScreen));
+    await typeCode('input()');
+
+    expect(screen.queryByLabelText('Input')).toBeNull();
+  });
+
   it('hides the key row when the system closes the keyboard', async () => {
     const services = await openKeyboard(await renderScreen(PlaygroundTabScreen));
     act(() => services.useKeyboardHeight.setState(0));

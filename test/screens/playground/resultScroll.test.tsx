@@ -67,13 +67,16 @@ describe('after an error', () => {
     expect(firstHeading).toHaveTextContent('What went wrong');
   });
 
-  it('scrolls the end of a long hint above the home indicator', async () => {
+  it.each([
+    ["scrolls the run's status under a long hint into view", 364, 218],
+    ['scrolls to the start of a hint that is taller than the viewport', 800, 444],
+  ])('%s', async (_title, height, expectedOffset) => {
     emitLayout(getEditor(), { y: 0, height: 700 });
-    emitLayout(screen.getByRole('button', { name: 'Run' }), { y: 400, height: 900 });
-    emitLayout(screen.getByRole('heading', { name: 'What went wrong' }), { y: 56, height: 364 });
+    emitLayout(screen.getByRole('button', { name: 'Run' }), { y: 400, height: 1200 });
+    emitLayout(screen.getByRole('heading', { name: 'What went wrong' }), { y: 56, height });
 
     await pressButton('Run');
 
-    expect(getScrollOffset()).toBe(166);
+    expect(getScrollOffset()).toBe(expectedOffset);
   });
 });
