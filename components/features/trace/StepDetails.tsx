@@ -39,7 +39,7 @@ export function StepDetails({
   const { steps = [] } = result;
   const step = steps[stepIndex];
   const isLastStep = stepIndex >= steps.length - 1;
-  const error = getRunError(result);
+  const error = !result.wasMostlyAsleep && getRunError(result);
   const output = getStepOutput(result, chunks, stepIndex);
   const narrations = listNarrations({ code, result, stepIndex, printedText: output.printedText });
   useAnnouncement(

@@ -1,3 +1,4 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { StartFailureNotice } from '@/components/python/RunnerNotices';
 import { usePythonRun } from '@/components/python/usePythonRun';
 import { useRunnerState } from '@/components/python/useRunnerState';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/src/navigation/routes';
@@ -37,10 +39,10 @@ function RecordingNotice(): ReactNode {
 function PromptNotice({ runConsole }: { runConsole: RunConsole }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="grow justify-center gap-3">
-      <Text color="textMuted" className="text-center">
-        {t('trace.prompt.message')}
-      </Text>
+    <View className="gap-3">
+      <Callout title={t('trace.prompt.title')} icon={Keyboard} tone="info">
+        <Text variant="bodySmall">{t('trace.prompt.message')}</Text>
+      </Callout>
       <AnswerButton onPress={runConsole.openConsole} />
       <Button
         variant="outline"

@@ -82,6 +82,9 @@ export const trace = {
     syntaxErrorDetail: 'Python found a mistake before running the first line.',
     timeout: '$t(run.status.timeout)',
     timeoutDetail: 'You can go back through every step up to here.',
+    sleepTimeout: '$t(run.status.timeout)',
+    sleepTimeoutDetail:
+      'It spent most of its time in `sleep`. Shorten those calls to see more steps.',
     aborted: '$t(run.status.stopped)',
     abortedDetail: 'You stopped the program here, before its end.',
     stopped: 'Stopped after {{stepCount, number}} steps',

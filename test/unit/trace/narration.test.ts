@@ -80,6 +80,14 @@ describe('listNarrations', () => {
     ]);
   });
 
+  it('names sleep as the cause of a timeout', () => {
+    const result: RunResult = { status: 'timeout', wasMostlyAsleep: true, stdout: '', stderr: '' };
+
+    expect(listNarrations({ code: '', result, stepIndex: 0, printedText: '' })).toMatchObject([
+      { detail: 'It spent most of its time in `sleep`. Shorten those calls to see more steps.' },
+    ]);
+  });
+
   it.each([
     ['exit()', 'The program has finished: '],
     [

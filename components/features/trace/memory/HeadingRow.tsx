@@ -49,7 +49,7 @@ export function HeadingRow({ row }: { row: Exclude<DiagramRow, ValueRow> }): Rea
         <View className="gap-2">
           <FrameHeading frame={row.frame} isRunning={row.isRunning} />
           {row.isEmpty && (
-            <Text variant="bodySmall" color="textMuted" className="text-center">
+            <Text variant="bodySmall" color="textMuted" className="px-1">
               {t('trace.memory.noNames')}
             </Text>
           )}

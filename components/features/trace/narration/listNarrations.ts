@@ -11,6 +11,7 @@ const ENDING_KINDS = {
   aborted: 'limit',
   stopped: 'limit',
   timeout: 'limit',
+  sleepTimeout: 'limit',
   error: 'error',
   syntaxError: 'error',
 } as const;
@@ -22,8 +23,14 @@ function narrateStart(lineNumber: number, { status, steps }: RunResult): Narrati
   return { kind: 'progress', title: t('trace.narration.start'), detail: sentences.join(' ') };
 }
 
-function getEnding({ status, error, steps = [] }: RunResult): keyof typeof ENDING_KINDS {
+function getEnding({
+  status,
+  error,
+  wasMostlyAsleep,
+  steps = [],
+}: RunResult): keyof typeof ENDING_KINDS {
   if (status === 'stopped' && steps.length < MAX_STEP_COUNT) return 'aborted';
+  if (wasMostlyAsleep) return 'sleepTimeout';
   if (status !== 'error') return status;
   if (!error) return 'exit';
   return steps.length === 0 ? 'syntaxError' : 'error';
