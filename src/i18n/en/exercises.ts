@@ -86,7 +86,7 @@ export const exercises = {
     expectedDrawing: 'Must draw',
     actualOutput: 'You printed',
     actualValue: 'You gave',
-    actualError: 'Yours raised',
+    actualError: 'Your error',
     nothing: 'nothing',
   },
   result: {

@@ -16,9 +16,17 @@ function addBreakOpportunities(span: CodeSpan): CodeSpan {
   return span.token ? span : { text: span.text.replace(/[([{](?![)\]}])/g, '$&\u200B') };
 }
 
+/** Keeps the closing quote of a prompt such as `"Age: "` on the row of its last word. */
+function attachClosingQuote(span: CodeSpan): CodeSpan {
+  return { ...span, text: span.text.replace(/ (?=["']$)/, '\u00A0') };
+}
+
 /** One line without its indentation. It wraps, because a control cannot also scroll sideways. */
 export function LineText({ line }: { line: string }): ReactNode {
-  const spans = highlightPython(line.trim()).flat().map(addBreakOpportunities);
+  const spans = highlightPython(line.trim())
+    .flat()
+    .map(addBreakOpportunities)
+    .map(attachClosingQuote);
   return (
     <CodeText className="shrink">
       <CodeSpans spans={spans} />
