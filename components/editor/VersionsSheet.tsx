@@ -8,15 +8,19 @@ import { View } from 'react-native';
 import { CodeListing } from '@/components/code/CodeListing';
 import { CodePanel } from '@/components/code/CodePanel';
 import { QuerySheet } from '@/components/layout/QuerySheet';
+import { SheetList } from '@/components/layout/SheetList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SheetScrollView } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { MAX_VERSION_COUNTS, type Version } from '@/src/editor/versions';
+import {
+  findFirstChangedLineNumber,
+  MAX_VERSION_COUNTS,
+  type Version,
+} from '@/src/editor/versions';
 import { MAX_CODE_LENGTH, truncateText } from '@/src/python/limits';
 import { useVersions } from '@/src/queries/programs';
 import { useToday } from '@/src/services/useToday';
@@ -35,44 +39,53 @@ interface VersionListProps {
 function VersionList({ versions, onSelect }: VersionListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const limits = t('programs.versions.limits', MAX_VERSION_COUNTS);
   if (versions.length === 0) {
-    return <EmptyState pose="empty" title={t('programs.versions.emptyTitle')} message={limits} />;
+    return (
+      <SheetScrollView>
+        <EmptyState
+          pose="empty"
+          title={t('programs.versions.emptyTitle')}
+          message={t('programs.versions.emptyMessage')}
+        />
+      </SheetScrollView>
+    );
   }
   return (
-    <>
-      <Text variant="bodySmall" className="px-1">
-        {limits}
-      </Text>
-      <ListCard>
-        {versions.map((version) => (
-          <LinkRow
-            key={version.id}
-            leading={<IconTile {...KIND_TILES[version.kind]} />}
-            title={t(`programs.versions.kinds.${version.kind}`)}
-            detail={[
-              formatRelativeDateTime(t, version.createdAt, today),
-              t('programs.lineCount', { count: version.code.trimEnd().split('\n').length }),
-            ].join(' · ')}
-            onPress={() => onSelect(version)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <SheetList
+      items={versions}
+      note={t('programs.versions.limits', MAX_VERSION_COUNTS)}
+      renderRow={(version) => (
+        <LinkRow
+          leading={<IconTile {...KIND_TILES[version.kind]} />}
+          title={t(`programs.versions.kinds.${version.kind}`)}
+          detail={[
+            formatRelativeDateTime(t, version.createdAt, today),
+            t('programs.lineCount', { count: version.code.trimEnd().split('\n').length }),
+          ].join(' · ')}
+          onPress={() => onSelect(version)}
+        />
+      )}
+    />
   );
 }
 
 interface VersionPreviewProps {
   version: Version;
-  isCurrent: boolean;
+  currentCode: string;
   onRestore: () => void;
   onBack: () => void;
 }
 
-function VersionPreview({ version, isCurrent, onRestore, onBack }: VersionPreviewProps): ReactNode {
+function VersionPreview({
+  version,
+  currentCode,
+  onRestore,
+  onBack,
+}: VersionPreviewProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const visibleCode = truncateText(version.code, MAX_CODE_LENGTH);
+  const isCurrent = version.code === currentCode;
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-6">
@@ -81,7 +94,9 @@ function VersionPreview({ version, isCurrent, onRestore, onBack }: VersionPrevie
           label={t('programs.versions.allVersions')}
           onPress={onBack}
         />
-        <Text variant="caption">{formatRelativeDateTime(t, version.createdAt, today)}</Text>
+        <Text variant="caption" isScaleLimited>
+          {formatRelativeDateTime(t, version.createdAt, today)}
+        </Text>
       </View>
       <SheetScrollView>
         <CodePanel className="pt-3.5">
@@ -89,6 +104,13 @@ function VersionPreview({ version, isCurrent, onRestore, onBack }: VersionPrevie
         </CodePanel>
         {visibleCode !== version.code && <Text variant="caption">{t('run.truncated')}</Text>}
       </SheetScrollView>
+      {!isCurrent && (
+        <Text variant="caption" isScaleLimited className="px-6 pt-2 text-center">
+          {t('programs.versions.firstDifference', {
+            lineNumber: findFirstChangedLineNumber(version.code, currentCode),
+          })}
+        </Text>
+      )}
       <Button
         label={t(isCurrent ? 'programs.versions.isCurrent' : 'programs.versions.restore')}
         className="mx-5 mb-4 mt-2"
@@ -121,14 +143,12 @@ export function VersionsSheet({
         selectedVersion ? (
           <VersionPreview
             version={selectedVersion}
-            isCurrent={selectedVersion.code === currentCode}
+            currentCode={currentCode}
             onRestore={() => onRestore(selectedVersion.code)}
             onBack={() => setSelectedVersion(undefined)}
           />
         ) : (
-          <SheetScrollView>
-            <VersionList versions={versions} onSelect={setSelectedVersion} />
-          </SheetScrollView>
+          <VersionList versions={versions} onSelect={setSelectedVersion} />
         )
       }
     </QuerySheet>

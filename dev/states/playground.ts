@@ -31,7 +31,7 @@ function createTypingState(...steps: Step[]): AppState {
 }
 
 export const PLAYGROUND_STATES: AppStates = {
-  'playground-first-use': { route, expectedText: 'Python is ready' },
+  'playground-first-use': { route, expectedText: 'Tap Run' },
   'playground-preparing': {
     ...createRunState('print("Hello")', 'Preparing Python'),
     scenario: 'pythonStartHangs',
@@ -58,7 +58,7 @@ export const PLAYGROUND_STATES: AppStates = {
   'playground-examples': {
     route,
     steps: ['Examples'],
-    expectedText: 'Snail race',
+    expectedText: 'A tiny story',
     isAudited: true,
   },
   'editor-completions': createTypingState(),

@@ -89,3 +89,11 @@ export function analyzeEdit(
     ? { versionCode: codeBeforeDeletions, codeBeforeDeletions }
     : { codeBeforeDeletions };
 }
+
+/** Returns the line after the last of `code` when `otherCode` only adds lines at the end. */
+export function findFirstChangedLineNumber(code: string, otherCode: string): number {
+  const lines = code.split('\n');
+  const otherLines = otherCode.split('\n');
+  const index = lines.findIndex((line, lineIndex) => line !== otherLines[lineIndex]);
+  return (index === -1 ? lines.length : index) + 1;
+}

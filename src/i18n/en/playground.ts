@@ -15,7 +15,7 @@ export const playground = {
   stdin: {
     label: 'Input',
     heading: 'Input · one answer on each line',
-    placeholder: 'Or answer as it runs',
+    placeholder: 'Or leave it empty',
     answerCount_one: '1 answer',
     answerCount_other: '{{count, number}} answers',
     tooLong:
@@ -32,7 +32,7 @@ export const playground = {
     exampleNote: 'The last run wrote these. An example starts every run without them.',
     emptyTitle: 'No files yet',
     emptyMessage:
-      'Files that your program writes appear here, and are still there on its next run. It can keep {{maxCount}} files, up to {{maxSize}} in all.',
+      'Files that your program writes appear here, and are still there on its next run.',
     bytes_one: '1 byte',
     bytes_other: '{{count}} bytes',
     kilobytes: '{{value}} kB',

@@ -38,10 +38,11 @@ export const programs = {
     title: 'Earlier versions',
     shortTitle: 'Versions',
     allVersions: 'All versions',
-    limits:
-      'Your code is kept from before the last {{edit}} big changes, and from the last {{run}} runs.',
+    limits: 'Versions are kept for your last {{run}} runs and your last {{edit}} big changes.',
     emptyTitle: 'No earlier versions yet',
+    emptyMessage: 'Your own code is kept here each time you run it, and before each big change.',
     kinds: { edit: 'Before a big change', run: 'When you ran it' },
+    firstDifference: 'The first difference is on line {{lineNumber}}.',
     restore: 'Restore',
     isCurrent: 'Same as your code now',
     restored: 'Restored. The code it replaced is in Earlier versions.',

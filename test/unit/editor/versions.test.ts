@@ -1,4 +1,4 @@
-import { analyzeEdit, type EditAnalysis } from '@/src/editor/versions';
+import { analyzeEdit, findFirstChangedLineNumber, type EditAnalysis } from '@/src/editor/versions';
 
 const CODE = 'scores = [7, 9, 10]\ntotal = sum(scores)\nprint("Total:", total)\nprint("Done")';
 
@@ -54,5 +54,15 @@ describe('analyzeEdit', () => {
 
   it('keeps nothing when a typo is corrected', () => {
     expect(listKeptCodes('prnit', 'prni', 'prn', 'pr', 'pri', 'prin', 'print')).toEqual([]);
+  });
+});
+
+describe('findFirstChangedLineNumber', () => {
+  it.each([
+    ['an edited line', 'a\nx', 2],
+    ['a removed line', 'a', 2],
+    ['an appended line', 'a\nb\nc', 3],
+  ])('finds %s', (_name, otherCode, expectedLineNumber) => {
+    expect(findFirstChangedLineNumber('a\nb', otherCode)).toBe(expectedLineNumber);
   });
 });

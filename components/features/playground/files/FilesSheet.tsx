@@ -4,12 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QuerySheet } from '@/components/layout/QuerySheet';
+import { SheetList } from '@/components/layout/SheetList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SheetScrollView } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { countFileBytes, isDirectory, type ProgramFile } from '@/src/python/files';
 import { useDeleteProgramFile, useProgramFiles } from '@/src/queries/programFiles';
 
@@ -24,41 +23,37 @@ interface FileListProps {
 
 function FileList({ files, isExample, onSelect }: FileListProps): ReactNode {
   const { t } = useTranslation();
-  const limits = formatFileLimits(t);
   if (files.length === 0) {
     return (
-      <EmptyState
-        pose="empty"
-        title={t('playground.files.emptyTitle')}
-        message={t('playground.files.emptyMessage', limits)}
-      />
+      <SheetScrollView>
+        <EmptyState
+          pose="empty"
+          title={t('playground.files.emptyTitle')}
+          message={t('playground.files.emptyMessage')}
+        />
+      </SheetScrollView>
     );
   }
 
   const byteCount = files.reduce((sum, file) => sum + countFileBytes(file), 0);
+  const usage = { ...formatFileLimits(t), size: formatFileSize(t, byteCount) };
   return (
-    <>
-      <Text variant="bodySmall" className="px-1">
-        {isExample
-          ? t('playground.files.exampleNote')
-          : t('playground.files.usage', { ...limits, size: formatFileSize(t, byteCount) })}
-      </Text>
-      <ListCard>
-        {files.map((file) => (
-          <LinkRow
-            key={file.path}
-            leading={<IconTile icon={isDirectory(file) ? Folder : FileText} tone="info" />}
-            title={file.path}
-            detail={
-              isDirectory(file)
-                ? t('playground.files.emptyDirectory')
-                : formatFileSize(t, countFileBytes(file))
-            }
-            onPress={() => onSelect(file.path)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <SheetList
+      items={files}
+      note={isExample ? t('playground.files.exampleNote') : t('playground.files.usage', usage)}
+      renderRow={(file) => (
+        <LinkRow
+          leading={<IconTile icon={isDirectory(file) ? Folder : FileText} tone="info" />}
+          title={file.path}
+          detail={
+            isDirectory(file)
+              ? t('playground.files.emptyDirectory')
+              : formatFileSize(t, countFileBytes(file))
+          }
+          onPress={() => onSelect(file.path)}
+        />
+      )}
+    />
   );
 }
 
@@ -93,9 +88,7 @@ export function FilesSheet({
         onBack={() => setSelectedPath(undefined)}
       />
     ) : (
-      <SheetScrollView>
-        <FileList files={files} isExample={isExample} onSelect={setSelectedPath} />
-      </SheetScrollView>
+      <FileList files={files} isExample={isExample} onSelect={setSelectedPath} />
     );
   }
 
