@@ -1,4 +1,5 @@
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useSetLessonCompletion } from '@/src/queries/lessonProgress';
 import { playResultHaptic } from '@/src/services/haptics';
 
@@ -8,16 +9,10 @@ import { playResultHaptic } from '@/src/services/haptics';
  */
 export function useCompleteLesson(lessonId: string): (onStored: () => void) => void {
   const navigation = useRootNavigation();
-  // The completion can unmount the caller, and the callbacks of `mutate` would then not run.
   const { mutateAsync: setLessonCompletion } = useSetLessonCompletion();
-  return (onStored) => {
-    setLessonCompletion({ lessonId, completed: true }).then(
-      () => {
-        playResultHaptic(true);
-        if (navigation.isFocused()) onStored();
-      },
-      // The mutation has already logged the error and shown a toast.
-      () => undefined,
-    );
-  };
+  return (onStored) =>
+    runAfterWrite(setLessonCompletion({ lessonId, completed: true }), () => {
+      playResultHaptic(true);
+      if (navigation.isFocused()) onStored();
+    });
 }

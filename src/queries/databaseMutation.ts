@@ -52,3 +52,15 @@ export function useDatabaseMutation<Input = void, Result = void>(
     },
   });
 }
+
+/**
+ * Calls `onStored` when `pendingWrite`, a promise from `mutateAsync`, succeeds. Unlike a callback
+ * passed to `mutate`, it also runs after the caller has unmounted.
+ */
+export function runAfterWrite<Result>(
+  pendingWrite: Promise<Result>,
+  onStored: (result: Result) => void,
+): void {
+  // On a failure, the mutation has already logged the error and shown a toast.
+  pendingWrite.then(onStored, () => undefined);
+}

@@ -12,6 +12,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
 import { useRecordDailyAnswer } from '@/src/queries/daily';
+import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -39,7 +40,7 @@ export function DailyPage({
 }: DailyPageProps): ReactNode {
   const { t } = useTranslation();
   const { date, selectedIndex, isSelectionDiscarded, selectOption } = page;
-  const { mutate: recordAnswer, isPending } = useRecordDailyAnswer();
+  const { mutateAsync: recordAnswer, isPending } = useRecordDailyAnswer();
   const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();
   const { containerRef, chosenOptionRef } = useChosenOptionScroll(scrollViewRef, selectedIndex);
   // The recap stays after the answer, because removing it would shift the options.
@@ -52,15 +53,10 @@ export function DailyPage({
   function confirmAnswer(): void {
     if (!question || selectedIndex === null || isPending) return;
     requestFeedbackScroll();
-    recordAnswer(
-      { date, question, chosenIndex: selectedIndex },
-      {
-        onSuccess: (newStreak) => {
-          playResultHaptic(selectedIndex === question.correctIndex);
-          onAnswered(newStreak);
-        },
-      },
-    );
+    runAfterWrite(recordAnswer({ date, question, chosenIndex: selectedIndex }), (newStreak) => {
+      playResultHaptic(selectedIndex === question.correctIndex);
+      onAnswered(newStreak);
+    });
   }
 
   if (!question) {

@@ -14,6 +14,7 @@ import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet'
 import { MAX_NAME_LENGTH } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
 import { truncateText } from '@/src/python/limits';
+import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useDuplicateProgram, useReadProgram } from '@/src/queries/programList';
 import { showToast } from '@/src/stores/toastStore';
 
@@ -53,16 +54,12 @@ export function ProgramMenuSheet({
     if (duplicateMutation.isPending) return;
     const suffix = t('programs.copySuffix');
     const name = truncateText(program.name, MAX_NAME_LENGTH - suffix.length).trimEnd() + suffix;
-    duplicateMutation.mutate(
-      { programId: program.id, copyId: randomUUID(), name },
-      {
-        onSuccess() {
-          closeSheet();
-          onDuplicated();
-          showToast(t('programs.duplicated', { name }), 'success');
-        },
-      },
-    );
+    const input = { programId: program.id, copyId: randomUUID(), name };
+    runAfterWrite(duplicateMutation.mutateAsync(input), () => {
+      closeSheet();
+      onDuplicated();
+      showToast(t('programs.duplicated', { name }), 'success');
+    });
   }
 
   async function copyProgram(): Promise<void> {

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { LinkRow } from '@/components/ui/ListRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useResetProgress } from '@/src/queries/resetProgress';
 import { showToast } from '@/src/stores/toastStore';
 
@@ -24,18 +25,14 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
   useAnnouncement(isFirstStep ? undefined : texts.title);
 
   function deleteProgress(): void {
-    resetProgress.mutate(undefined, {
-      onSuccess() {
-        // A route without a key is remounted, which resets the state of every tab.
-        navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
-        showToast(t('settings.reset.done'), 'success');
-      },
-      onSettled: onClose,
+    runAfterWrite(resetProgress.mutateAsync(undefined, { onSettled: onClose }), () => {
+      // A route without a key is remounted, which resets the state of every tab.
+      navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Settings', key }] });
+      showToast(t('settings.reset.done'), 'success');
     });
   }
 
   function dismissDialog(): void {
-    // The callbacks of `mutate` do not run after an unmount.
     if (!resetProgress.isPending) onClose();
   }
 

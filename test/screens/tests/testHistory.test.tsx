@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TestHistoryScreen } from '@/components/features/tests/history/TestHistoryScreen';
 import { createScoresScenario } from '@/dev/scenarios/tests';
@@ -68,6 +68,15 @@ describe('deleting an attempt', () => {
     await pressButton('Cancel');
 
     expect(getListedScores()).toEqual(['12/20', '15/20']);
+  });
+
+  it('confirms a deletion whose dialog unmounts during the write', async () => {
+    await openDeleteDialog(twoAttempts);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    fireEvent(screen.getByRole('button', { name: 'Cancel' }), 'requestClose');
+
+    expect(await screen.findByText('Attempt deleted')).toBeOnTheScreen();
   });
 
   it('shows the empty state after the last attempt is deleted', async () => {

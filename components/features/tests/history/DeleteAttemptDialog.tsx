@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 import { showToast } from '@/src/stores/toastStore';
@@ -17,7 +18,7 @@ export function DeleteAttemptDialog({ attempt, onDismiss }: DeleteAttemptDialogP
   const { t } = useTranslation();
   const { id, testId, score } = attempt;
   const { title } = useCatalog().getTest(testId);
-  const { mutate: deleteAttempt } = useDeleteAttempt();
+  const { mutateAsync: deleteAttempt } = useDeleteAttempt();
 
   function handleDeleted(): void {
     onDismiss();
@@ -33,7 +34,7 @@ export function DeleteAttemptDialog({ attempt, onDismiss }: DeleteAttemptDialogP
       <Button
         variant="danger"
         label={t('tests.history.delete')}
-        onPress={() => deleteAttempt(id, { onSuccess: handleDeleted })}
+        onPress={() => runAfterWrite(deleteAttempt(id), handleDeleted)}
       />
       <Button variant="ghost" label={t('common.cancel')} onPress={onDismiss} />
     </Dialog>
