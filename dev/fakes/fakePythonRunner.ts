@@ -1,5 +1,6 @@
 import { createPendingRun, type PendingRun } from '@/src/python/pendingRun';
 import { getTimeLimitMs } from '@/src/python/recording';
+import { createRunLock } from '@/src/python/runLock';
 import type { RunEvent, RunOutcome } from '@/src/python/runRecorder';
 import type {
   InputRequest,
@@ -165,11 +166,14 @@ export function createFakePythonRunner(): FakePythonRunner {
 
   function runCode(request: RunRequest, options: RunOptions = {}): Promise<RunResult> {
     requests.push(request);
-    stopRun();
     const run = createPendingRun(request, options, stopRun);
+    if (options.signal?.aborted) {
+      run.resolve({ status: 'stopped' });
+      return run.result;
+    }
+    stopRun();
     activeRun = run;
-    if (options.signal?.aborted) stopRun();
-    else if (state === 'ready') startRun(run);
+    if (state === 'ready') startRun(run);
     else prepareInterpreter();
     return run.result;
   }
@@ -177,7 +181,7 @@ export function createFakePythonRunner(): FakePythonRunner {
   return {
     requests,
     prepareInterpreter,
-    runCode,
+    ...createRunLock(runCode),
     sendInput,
     getState: () => state,
     subscribe: (listener) => {

@@ -157,6 +157,8 @@ export interface RunOptions {
   signal?: AbortSignal;
 }
 
+export type RunCode = (request: RunRequest, options?: RunOptions) => Promise<RunResult>;
+
 export interface PythonRunner {
   getState: () => RunnerState;
   /** Calls `listener` after each state change, and returns the unsubscribe function. */
@@ -164,7 +166,12 @@ export interface PythonRunner {
   /** Starts the interpreter when the state is `idle` or `failed`. */
   prepareInterpreter: () => void;
   /** Stops any run in progress, then runs `request`. Rejects when the interpreter cannot start. */
-  runCode: (request: RunRequest, options?: RunOptions) => Promise<RunResult>;
+  runCode: RunCode;
+  /**
+   * For short runs, which end sooner than the restart that stopping them would cause. Until `task`
+   * settles, every other run waits. `task` must use the `runCode` that it receives.
+   */
+  runExclusively: <Result>(task: (runCode: RunCode) => Promise<Result>) => Promise<Result>;
   /** Answers the pending input request, if any, with one line. `null` ends the run's input. */
   sendInput: (text: string | null) => void;
 }

@@ -5,6 +5,7 @@ import { createPageInstance, type PageInstance } from './pageInstance';
 import type { PageMessage } from './pageProtocol';
 import { createPendingRun, type PendingRun } from './pendingRun';
 import { getReplayTimeLimitMs, getTimeLimitMs } from './recording';
+import { createRunLock } from './runLock';
 import type { RunOutcome } from './runRecorder';
 import type { PythonRunner, RunnerState, RunOptions, RunRequest, RunResult } from './types';
 import { createWatchdog } from './watchdog';
@@ -187,7 +188,7 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     getPageInstance: () => page,
     subscribe,
     prepareInterpreter,
-    runCode,
+    ...createRunLock(runCode),
     sendInput,
     setInBackground,
   };

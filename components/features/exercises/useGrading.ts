@@ -60,12 +60,12 @@ export function useGrading(
     const { caseResults = [] } = runResult;
     const isPassed = hasPassedAllCases(runResult);
     // Started before the write, after which it could stop a run that another screen has begun.
-    const pendingWrongAnswer = findWrongAnswer(exercise, caseResults, pythonRunner.runCode).catch(
-      (error: unknown) => {
+    const pendingWrongAnswer = pythonRunner
+      .runExclusively((runCode) => findWrongAnswer(exercise, caseResults, runCode))
+      .catch((error: unknown) => {
         logError(`Cannot run the wrong answers of exercise "${exercise.id}"`, error);
         return undefined;
-      },
-    );
+      });
     const result = { request, caseResults, isPassed, isDiagnosing: !isPassed };
     recordAnswer(
       { exercise, work, isCorrect: isPassed },

@@ -79,10 +79,7 @@ export function createWrongAnswerRequest(code: string, cases: ExerciseCase[]): R
   return { code, stdin: '', cases, maxIterationCount: MAX_ITERATION_COUNT };
 }
 
-/**
- * Runs the wrong answers of an exercise, and returns the first whose results are `caseResults`.
- * Returns `undefined`, and starts no further run, once another run has stopped one of these.
- */
+/** Runs the wrong answers of an exercise, and returns the first whose results are `caseResults`. */
 export async function findWrongAnswer(
   { cases, wrongAnswers }: Pick<Exercise, 'cases' | 'wrongAnswers'>,
   caseResults: CaseResult[],
@@ -91,7 +88,6 @@ export async function findWrongAnswer(
   if (!findFirstFailure(cases, caseResults)) return undefined;
   for (const wrongAnswer of wrongAnswers) {
     const result = await runCode(createWrongAnswerRequest(wrongAnswer.code, cases));
-    if (result.status === 'stopped') return undefined;
     if (hasSameResults(cases, caseResults, result.caseResults ?? [])) return wrongAnswer;
   }
   return undefined;

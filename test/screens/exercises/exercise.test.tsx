@@ -269,6 +269,16 @@ describe('a challenge', () => {
     expect(within(screen.getByLabelText('Not yet')).queryByRole('button')).toBeNull();
   });
 
+  it('does not stop a running wrong answer for Run', async () => {
+    const { pythonRunner } = await renderChallenge();
+    pythonRunner.setResult('typical()', { neverReturns: true });
+    await checkCode('wrong()');
+
+    await pressButton('Run');
+
+    expect(pythonRunner.requests.map(({ code }) => code)).toEqual(['wrong()', 'typical()']);
+  });
+
   it('steps through the failed case', async () => {
     await renderChallenge();
     await checkCode('wrong()');
