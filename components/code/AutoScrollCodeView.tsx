@@ -15,11 +15,16 @@ export interface HorizontalRange {
 
 interface AutoScrollCodeViewProps {
   targetRange: HorizontalRange | undefined;
+  isStacked?: boolean;
   children: ReactNode;
 }
 
 /** A CodeScrollView that scrolls by the least distance that makes `targetRange` visible. */
-export function AutoScrollCodeView({ targetRange, children }: AutoScrollCodeViewProps): ReactNode {
+export function AutoScrollCodeView({
+  targetRange,
+  isStacked,
+  children,
+}: AutoScrollCodeViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -36,6 +41,7 @@ export function AutoScrollCodeView({ targetRange, children }: AutoScrollCodeView
   return (
     <CodeScrollView
       ref={scrollViewRef}
+      isStacked={isStacked}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}

@@ -1,11 +1,12 @@
-import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AutoScrollCodeView, type HorizontalRange } from '@/components/code/AutoScrollCodeView';
+import { CodeScrollView } from '@/components/code/CodeScrollView';
 import { CodeSpans, CodeText } from '@/components/code/CodeText';
 
 import { GapButton } from './GapButton';
-import { splitAtGaps } from './splitAtGaps';
+import { groupLines, hasGap, splitAtGaps, type LineSegment } from './splitAtGaps';
 
 interface GappedCodeProps {
   code: string;
@@ -18,7 +19,7 @@ interface GappedCodeProps {
   onGapPress: (gapIndex: number) => void;
 }
 
-/** Code with a button for each gap. It scrolls sideways to keep the selected gap visible. */
+/** Code with a button for each gap. Only the selected gap's line scrolls to keep it visible. */
 export function GappedCode({
   code,
   gapTokens,
@@ -28,39 +29,58 @@ export function GappedCode({
   isDisabled,
   onGapPress,
 }: GappedCodeProps): ReactNode {
-  const lines = useMemo(() => splitAtGaps(code), [code]);
+  const lineGroups = groupLines(splitAtGaps(code));
   const [gapRanges, setGapRanges] = useState<Record<number, HorizontalRange>>({});
-  return (
-    <AutoScrollCodeView targetRange={gapRanges[selectedGapIndex]}>
-      <View className="gap-0.5">
-        {lines.map((segments, lineIndex) => (
-          <View key={lineIndex} className="min-h-3 flex-row items-center">
-            {segments.map(({ spans, gapIndex }, segmentIndex) => (
-              <Fragment key={segmentIndex}>
-                {spans.length > 0 && (
-                  <CodeText>
-                    <CodeSpans spans={spans} />
-                  </CodeText>
-                )}
-                {gapIndex !== undefined && (
-                  <GapButton
-                    gapNumber={gapIndex + 1}
-                    token={gapTokens[gapIndex]}
-                    isTokenNew={gapIndex === insertedGapIndex}
-                    isSelected={!isFinished && gapIndex === selectedGapIndex}
-                    isCorrect={isFinished}
-                    disabled={isDisabled}
-                    onLayout={({ nativeEvent: { layout } }) =>
-                      setGapRanges((ranges) => ({ ...ranges, [gapIndex]: layout }))
-                    }
-                    onPress={() => onGapPress(gapIndex)}
-                  />
-                )}
-              </Fragment>
-            ))}
-          </View>
+
+  function renderLine(segments: LineSegment[], lineIndex: number): ReactNode {
+    return (
+      <View key={lineIndex} className="min-h-3 flex-row items-center">
+        {segments.map(({ spans, gapIndex }, segmentIndex) => (
+          <Fragment key={segmentIndex}>
+            {spans.length > 0 && (
+              <CodeText>
+                <CodeSpans spans={spans} />
+              </CodeText>
+            )}
+            {gapIndex !== undefined && (
+              <GapButton
+                gapNumber={gapIndex + 1}
+                token={gapTokens[gapIndex]}
+                isTokenNew={gapIndex === insertedGapIndex}
+                isSelected={!isFinished && gapIndex === selectedGapIndex}
+                isCorrect={isFinished}
+                disabled={isDisabled}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setGapRanges((ranges) => ({ ...ranges, [gapIndex]: layout }))
+                }
+                onPress={() => onGapPress(gapIndex)}
+              />
+            )}
+          </Fragment>
         ))}
       </View>
-    </AutoScrollCodeView>
+    );
+  }
+
+  return (
+    <View className="pb-3">
+      {lineGroups.map((lines, groupIndex) => {
+        const hasSelectedGap = lines.flat().some(({ gapIndex }) => gapIndex === selectedGapIndex);
+        const content = <View className="gap-0.5">{lines.map(renderLine)}</View>;
+        return hasGap(lines) ? (
+          <AutoScrollCodeView
+            key={groupIndex}
+            isStacked
+            targetRange={hasSelectedGap ? gapRanges[selectedGapIndex] : undefined}
+          >
+            {content}
+          </AutoScrollCodeView>
+        ) : (
+          <CodeScrollView key={groupIndex} isStacked>
+            {content}
+          </CodeScrollView>
+        );
+      })}
+    </View>
   );
 }

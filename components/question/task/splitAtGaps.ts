@@ -25,3 +25,18 @@ export function splitAtGaps(code: string): LineSegment[][] {
     });
   });
 }
+
+export function hasGap(lines: LineSegment[][]): boolean {
+  return lines.flat().some(({ gapIndex }) => gapIndex !== undefined);
+}
+
+/** Groups consecutive lines that have no gap. A line with a gap is a group of its own. */
+export function groupLines(lines: LineSegment[][]): LineSegment[][][] {
+  const groups: LineSegment[][][] = [];
+  for (const line of lines) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && !hasGap([...lastGroup, line])) lastGroup.push(line);
+    else groups.push([line]);
+  }
+  return groups;
+}
