@@ -6,6 +6,7 @@ import { mergeClasses } from '@/src/theme/mergeClasses';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 
 import { GradientFill } from './GradientFill';
+import { OverflowIndicator } from './OverflowIndicator';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -41,6 +42,9 @@ export function ChipRow<Value extends string>({
   const isMotionReduced = useReducedMotion();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const metricsRef = useRef({ contentWidth: 0, rowWidth: Infinity, scrollOffset: 0 });
+  const [hasLeftOverflow, setHasLeftOverflow] = useState(false);
+  const [hasRightOverflow, setHasRightOverflow] = useState(false);
   const selectedCenter = chipCenters[value];
 
   useEffect(() => {
@@ -50,6 +54,18 @@ export function ChipRow<Value extends string>({
       animated: !isMotionReduced,
     });
   }, [selectedCenter, viewportWidth, isMotionReduced]);
+
+  function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
+    metricsRef.current = { ...metricsRef.current, ...changes };
+    const { contentWidth, rowWidth, scrollOffset } = metricsRef.current;
+    setHasLeftOverflow(scrollOffset > SCREEN_GUTTER);
+    setHasRightOverflow(contentWidth - rowWidth - scrollOffset > SCREEN_GUTTER);
+  }
+
+  function handleRowLayout({ width }: LayoutRectangle): void {
+    setViewportWidth(width);
+    updateMetrics({ rowWidth: width });
+  }
 
   function handleChipLayout(chipValue: Value, { x, width }: LayoutRectangle): void {
     setChipCenters((centers) => ({ ...centers, [chipValue]: x + width / 2 }));
@@ -61,7 +77,7 @@ export function ChipRow<Value extends string>({
       aria-label={label}
       className="w-full self-center"
       style={{ maxWidth: MAX_CONTENT_WIDTH }}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => handleRowLayout(event.nativeEvent.layout)}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -70,6 +86,9 @@ export function ChipRow<Value extends string>({
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingVertical: 6 }}
+        scrollEventThrottle={16}
+        onContentSizeChange={(contentWidth) => updateMetrics({ contentWidth })}
+        onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.x })}
       >
         {chips.map((chip) => {
           const isSelected = chip.value === value;
@@ -99,6 +118,8 @@ export function ChipRow<Value extends string>({
           );
         })}
       </ScrollView>
+      {hasLeftOverflow && <OverflowIndicator side="left" />}
+      {hasRightOverflow && <OverflowIndicator side="right" />}
     </View>
   );
 }

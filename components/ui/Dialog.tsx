@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -47,6 +47,9 @@ function DialogOverlay({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const textClassName = mergeClasses(isCelebration && 'text-center');
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   const hiddenFraction = useSharedValue(useReducedMotion() ? 0 : 1);
   useEffect(
     () => hiddenFraction.set(withTiming(0, { duration: OPEN_DURATION_MS })),
@@ -67,7 +70,13 @@ function DialogOverlay({
       >
         <Animated.View style={[FRAME_STYLE, scaleStyle]}>
           <OverlaySurface className="rounded-hero" onAccessibilityEscape={onDismiss}>
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
+            <ScrollView
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              contentContainerClassName="gap-2.5 px-6 pb-1.5 pt-6"
+              onContentSizeChange={(_, nextHeight) => setContentHeight(nextHeight)}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            >
               {isCelebration && (
                 <View className="items-center">
                   <Mascot
@@ -80,8 +89,15 @@ function DialogOverlay({
                 {title}
               </Text>
               <Text className={textClassName}>{message}</Text>
-              <View className="mt-2 gap-2.5">{children}</View>
             </ScrollView>
+            <View
+              className={mergeClasses(
+                'gap-2.5 border-t px-6 pb-6 pt-3',
+                isScrollable ? 'border-text-muted/30' : 'border-text-muted/0',
+              )}
+            >
+              {children}
+            </View>
           </OverlaySurface>
         </Animated.View>
       </PassThroughView>
