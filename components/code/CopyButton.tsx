@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
@@ -12,13 +13,16 @@ export function CopyButton({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const isCompactWidth = useIsCompactWidth();
   return (
-    <TextButton
-      icon={Copy}
-      label={t('content.code.copy')}
-      color="textMuted"
-      isLabelHidden={isCompactWidth}
-      className="ml-auto"
-      onPress={() => void copyCode(t, code)}
-    />
+    // The icon's touch target has its own padding, so it offsets the bar's gap and padding.
+    <View className={isCompactWidth ? '-ml-2 -mr-3 grow' : 'grow'}>
+      <TextButton
+        icon={Copy}
+        label={t('content.code.copy')}
+        color="textMuted"
+        isLabelHidden={isCompactWidth}
+        className="mx-0 self-end"
+        onPress={() => void copyCode(t, code)}
+      />
+    </View>
   );
 }

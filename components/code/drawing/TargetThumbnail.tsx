@@ -7,7 +7,7 @@ import { decodeDrawing } from '@/src/python/drawing/encoding';
 import { hasDefaultColors, restylePicture } from '@/src/python/drawing/panelPictures';
 import { createThumbnail } from '@/src/python/drawing/thumbnail';
 import { createTimeline } from '@/src/python/drawing/timeline';
-import { useColors } from '@/src/theme/ThemeContext';
+import { COLORS } from '@/src/theme/colors';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { StaticDrawing } from './StaticDrawing';
@@ -15,13 +15,15 @@ import { StaticDrawing } from './StaticDrawing';
 /** A fraction of the tile's side. */
 const MIN_LINE_WIDTH_RATIO = 1 / 50;
 
+/** Replaces the default pen colour. The default background is white in both themes. */
+const LINE_COLOR = COLORS.light.streakGraphic;
+
 /** Replaces the `IconTile` of a list row, and likewise renders nothing with large system text. */
 export function TargetThumbnail({
   expectedDrawing,
 }: {
   expectedDrawing: ExpectedDrawing;
 }): ReactNode {
-  const colors = useColors();
   const isLargeText = useIsLargeText();
   if (isLargeText) return null;
 
@@ -30,7 +32,7 @@ export function TargetThumbnail({
   const picture = restylePicture(thumbnail, {
     minLineWidth: getLongestSide(thumbnail.bounds) * MIN_LINE_WIDTH_RATIO,
     palette: hasDefaultColors(createTimeline(commands))
-      ? { stroke: colors.streakGraphic, background: colors.surface }
+      ? { stroke: LINE_COLOR, background: thumbnail.background }
       : undefined,
   });
   return (

@@ -14,6 +14,8 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { getTaskSummary } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
+import { mergeClasses } from '@/src/theme/mergeClasses';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 interface ExerciseTaskProps {
   exercise: Exercise;
@@ -25,19 +27,27 @@ interface ExerciseTaskProps {
 export function ExerciseTask({ exercise, isCollapsed, onToggle }: ExerciseTaskProps): ReactNode {
   const { t } = useTranslation();
   const isSolved = useSolvedExerciseIds().has(exercise.id);
+  const isLargeText = useIsLargeText();
   const summary = getTaskSummary(exercise);
   return (
     <Card className="rounded-panel px-0 py-0">
       <PressableScale aria-expanded={!isCollapsed} pressedScale={0.98} onPress={onToggle}>
         <View className="min-h-[52px] flex-row items-center gap-2.5 px-4 py-2">
-          <InlineMarkdown
-            variant="bodySmall"
-            font="semibold"
-            color="text"
-            className="flex-1"
-            source={summary}
-          />
-          {isSolved && <Badge label={t('exercises.solved')} tone="primary" icon={Check} />}
+          <View
+            className={mergeClasses(
+              'flex-1',
+              isLargeText ? 'items-start gap-1.5 pb-1' : 'flex-row items-center gap-2.5',
+            )}
+          >
+            <InlineMarkdown
+              variant="bodySmall"
+              font="semibold"
+              color="text"
+              className={isLargeText ? 'self-stretch' : 'flex-1'}
+              source={summary}
+            />
+            {isSolved && <Badge label={t('exercises.solved')} tone="primary" icon={Check} />}
+          </View>
           <Icon icon={isCollapsed ? ChevronDown : ChevronUp} color="textMuted" />
         </View>
       </PressableScale>
