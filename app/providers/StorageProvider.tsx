@@ -9,6 +9,7 @@ import {
 } from '@/src/database/storageFailure';
 import { i18n } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
+import { StartupObserversContext } from '@/src/queries/databaseQuery';
 import { openStorage, type AppStorage } from '@/src/queries/openStorage';
 import { useServices } from '@/src/services/ServicesContext';
 import { dismissToast, showToast } from '@/src/stores/toastStore';
@@ -70,7 +71,11 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
     case 'open':
       return (
         <DatabaseContext value={state.storage.database}>
-          <QueryClientProvider client={state.storage.queryClient}>{children}</QueryClientProvider>
+          <QueryClientProvider client={state.storage.queryClient}>
+            <StartupObserversContext value={state.storage.startupObservers}>
+              {children}
+            </StartupObserversContext>
+          </QueryClientProvider>
         </DatabaseContext>
       );
   }

@@ -1,15 +1,17 @@
 import {
   keepPreviousData,
+  notifyManager,
   useQuery,
-  useSuspenseQuery,
+  type QueryObserver,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useId } from 'react';
+import { createContext, useId, useSyncExternalStore } from 'react';
 
 import type { Database, Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
 import type { Clock } from '@/src/services/clock';
 import { useServices } from '@/src/services/ServicesContext';
+import { useRequiredContext } from '@/src/services/useRequiredContext';
 
 import type { DatabaseQueryKey } from './queryKeys';
 
@@ -57,7 +59,18 @@ export function useOneTimeQuery<Data>(query: DatabaseQuery<Data>): UseQueryResul
   return useQuery({ ...useQueryOptions(query), queryKey: [useId(), ...query.key], gcTime: 0 });
 }
 
+/** One observer for each startup query, because an observer for each caller is slow to mount. */
+export type StartupObservers = ReadonlyMap<DatabaseQuery<unknown>, QueryObserver>;
+
+export const StartupObserversContext = createContext<StartupObservers | null>(null);
+StartupObserversContext.displayName = 'StartupObserversContext';
+
 /** Returns the data of an entry of STARTUP_QUERIES, which is loaded before the first screen. */
 export function useStartupQuery<Data>(query: DatabaseQuery<Data>): Data {
-  return useSuspenseQuery(useQueryOptions(query)).data;
+  const observer = useRequiredContext(StartupObserversContext).get(query);
+  if (!observer) throw new Error(`STARTUP_QUERIES has no query with key ${query.key.join()}`);
+  return useSyncExternalStore(
+    (onChange) => observer.subscribe(notifyManager.batchCalls(onChange)),
+    () => observer.getCurrentQuery().state.data as Data,
+  );
 }

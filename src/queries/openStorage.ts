@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 
 import type { Catalog } from '@/src/content/catalog';
 import type { Database } from '@/src/database/database';
@@ -7,13 +7,14 @@ import { getSettings, updateSettings } from '@/src/database/repositories/setting
 import type { Clock } from '@/src/services/clock';
 import type { DatabaseDriver } from '@/src/services/databaseDriver';
 
-import { createQueryOptions } from './databaseQuery';
+import { createQueryOptions, type DatabaseQuery, type StartupObservers } from './databaseQuery';
 import { createQueryClient } from './queryClient';
 import { STARTUP_QUERIES } from './startupQueries';
 
 export interface AppStorage {
   database: Database;
   queryClient: QueryClient;
+  startupObservers: StartupObservers;
 }
 
 /** Opens the database, records the content version and loads STARTUP_QUERIES into a new cache. */
@@ -31,12 +32,15 @@ export async function openStorage(
       }
     });
     const queryClient = createQueryClient();
+    const startupObservers = new Map<DatabaseQuery<unknown>, QueryObserver>();
     await Promise.all(
-      STARTUP_QUERIES.map((query) =>
-        queryClient.fetchQuery(createQueryOptions(database, clock, query)),
-      ),
+      STARTUP_QUERIES.map(async (query) => {
+        const options = createQueryOptions(database, clock, query);
+        await queryClient.fetchQuery(options);
+        startupObservers.set(query, new QueryObserver<unknown>(queryClient, options));
+      }),
     );
-    return { database, queryClient };
+    return { database, queryClient, startupObservers };
   } catch (error) {
     await database.close();
     throw error;
