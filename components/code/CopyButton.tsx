@@ -1,16 +1,15 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { copyCode } from './copyCode';
 
 /** Sits at the right end of a `CodeActionBar`. A narrow bar has room for only its icon. */
 export function CopyButton({ code }: { code: string }): ReactNode {
-  const { t } = useTranslation();
   const isCompactWidth = useIsCompactWidth();
   return (
     // The icon's touch target has its own padding, so it offsets the bar's gap and padding.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextSpan } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { TerminalColor } from '@/src/python/terminal/textStyle';
 import type { OutputChunk } from '@/src/python/types';
 import type { ColorToken } from '@/src/theme/colors';
@@ -30,7 +30,6 @@ function getTextColor({ stream, kind, style }: OutputChunk): ColorToken {
 
 /** One block of a rendered screen. */
 export function OutputText({ chunks }: { chunks: OutputChunk[] }): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
 
   function renderChunk(chunk: OutputChunk, index: number): ReactNode {

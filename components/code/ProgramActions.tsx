@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import type { PlaygroundParams } from '@/src/navigation/routes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
@@ -21,7 +21,6 @@ export function ProgramActions({
   stdin,
   isRunDisabled,
 }: ProgramActionsProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <CodeActionBar>

@@ -1,8 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import type { ColorToken } from '@/src/theme/colors';
@@ -23,7 +23,6 @@ export function LessonLink({
   questionId,
   color,
 }: LessonLinkProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { title, blocks } = useCatalog().getLesson(lessonId);
   const checkIndex = blocks.findIndex(

@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import CodeXml from 'lucide-react-native/icons/code-xml';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -17,7 +17,6 @@ import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 /** Returns the status text of a lesson's exercises, or `undefined` before any is started. */
 function useExerciseMark(lessonId: string): string | undefined {
-  const { t } = useTranslation();
   const exercises = useCatalog().getLessonExercises(lessonId);
   const solvedIds = useSolvedExerciseIds();
   const inProgressIds = useInProgressExerciseIds();
@@ -36,7 +35,6 @@ interface LessonRowProps {
 }
 
 export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): ReactNode {
-  const { t } = useTranslation();
   const isCompleted = useCourseProgress().completedLessonIds.has(lesson.id);
   const isLargeText = useIsLargeText();
   const duration = t('learn.minutes', { count: lesson.estMinutes });

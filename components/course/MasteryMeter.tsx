@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { MasteryLevel } from '@/src/domain/mastery';
+import { t } from '@/src/i18n/i18n';
 
 const BAR_CLASSES: Record<MasteryLevel, string[]> = {
   new: ['bg-border', 'bg-border', 'bg-border'],
@@ -14,7 +14,6 @@ const BAR_CLASSES: Record<MasteryLevel, string[]> = {
 
 /** Three bars over the name of `level`, for the trailing end of a row. */
 export function MasteryMeter({ level }: { level: MasteryLevel }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="items-end gap-1">
       <View aria-hidden className="flex-row gap-[3px]">

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { Mastery } from '@/src/domain/mastery';
+import { t } from '@/src/i18n/i18n';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
@@ -21,7 +21,6 @@ export function MasteryRow({
   detail,
   leading,
 }: Pick<ListRowProps, 'title' | 'detail' | 'leading'> & { mastery: Mastery }): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   const meter = (

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -13,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { GlossaryEntry } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -24,7 +24,6 @@ interface GlossaryCardProps {
 
 /** Expands to the entry's example and lesson link. */
 export function GlossaryCard({ entry, children }: GlossaryCardProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
 

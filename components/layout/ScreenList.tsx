@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
@@ -14,16 +14,23 @@ function RowSeparator(): ReactNode {
 /** Spaces rows with separators, because FlatList mounts every row when its window ends in a `gap`. */
 export function ScreenList<Item>({
   contentContainerStyle,
+  onScroll,
   ...props
 }: ScreenListProps<Item>): ReactNode {
   const contentStyle = useScrollContentStyle();
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlatList
       contentContainerStyle={[contentStyle, { gap: 0 }, contentContainerStyle]}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponentStyle={{ paddingBottom: SCREEN_GAP }}
       ListFooterComponentStyle={{ paddingTop: SCREEN_GAP }}
-      windowSize={3}
+      // A list that is never scrolled, such as a keystroke's results, mounts only its visible rows.
+      windowSize={hasScrolled ? 3 : 1}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event);
+      }}
       {...props}
     />
   );

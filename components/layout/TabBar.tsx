@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import Blocks from 'lucide-react-native/icons/blocks';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -45,6 +46,30 @@ function SelectionPill({ layout: { x, width } }: { layout: LayoutRectangle }): R
   );
 }
 
+interface TabContentProps {
+  icon: LucideIcon;
+  label: string;
+  isSelected: boolean;
+}
+
+function TabContent({ icon, label, isSelected }: TabContentProps): ReactNode {
+  const color = isSelected ? 'onPrimary' : 'textBody';
+  return (
+    <View className="h-14 items-center justify-center gap-0.5">
+      <Icon icon={icon} color={color} size={22} />
+      <Text
+        variant="badge"
+        font="semibold"
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        style={{ fontSize: 11 }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
@@ -63,7 +88,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           const routeName = route.name as keyof TabParamList;
           const label = t(`common.tabs.${routeName}`);
           const isSelected = index === state.index;
-          const color = isSelected ? 'onPrimary' : 'textBody';
           return (
             <PressableScale
               key={route.key}
@@ -77,18 +101,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               }
               onPress={() => selectTab(route)}
             >
-              <View className="h-14 items-center justify-center gap-0.5">
-                <Icon icon={TAB_ICONS[routeName]} color={color} size={22} />
-                <Text
-                  variant="badge"
-                  font="semibold"
-                  color={color}
-                  maxFontSizeMultiplier={1.1}
-                  style={{ fontSize: 11 }}
-                >
-                  {label}
-                </Text>
-              </View>
+              <TabContent icon={TAB_ICONS[routeName]} label={label} isSelected={isSelected} />
             </PressableScale>
           );
         })}

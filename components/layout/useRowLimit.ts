@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+const MIN_HEADER_HEIGHT = 56;
+
 interface RowLimit {
   maxRowCount: number;
   /** To be called on the first scroll. */
@@ -12,8 +14,9 @@ export function useRowLimit(minRowHeight: number, firstVisibleIndex = 0): RowLim
   const { height } = useWindowDimensions();
   const [isLimited, setIsLimited] = useState(true);
   const [initialIndex] = useState(firstVisibleIndex);
+  const visibleRowCount = Math.ceil((height - MIN_HEADER_HEIGHT) / minRowHeight);
   return {
-    maxRowCount: isLimited ? initialIndex + Math.ceil(height / minRowHeight) : Infinity,
+    maxRowCount: isLimited ? initialIndex + visibleRowCount : Infinity,
     showAllRows: () => setIsLimited(false),
   };
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
@@ -8,6 +7,7 @@ import { CodeOutput } from '@/components/code/CodeOutput';
 import { CopyButton } from '@/components/code/CopyButton';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import type { CodeBlock as CodeContentBlock } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { ExampleDrawing } from './ExampleDrawing';
@@ -18,7 +18,6 @@ interface CodeExampleProps {
 }
 
 export function CodeExample({ block, lessonTitle }: CodeExampleProps): ReactNode {
-  const { t } = useTranslation();
   const { code, stdin, expectedOutput, expectedTraceback, drawingAltText } = block;
   const isPython = block.language === 'python';
   const hasOutput = Boolean(expectedOutput) || expectedTraceback !== undefined;

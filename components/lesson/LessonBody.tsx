@@ -21,6 +21,8 @@ interface LessonBodyProps {
   initialPosition: ReadingPosition;
   markedBlockIndex: number | undefined;
   scroll: LessonScroll;
+  /** Later sections mount on the first scroll. */
+  maxUnscrolledSectionCount?: number;
   cover: ReactNode;
   /** Follows the last block. */
   children: ReactNode;
@@ -41,6 +43,7 @@ export function LessonBody({
     handleTouchStart,
     scrollIntoView,
   },
+  maxUnscrolledSectionCount = Infinity,
   cover,
   children,
 }: LessonBodyProps): ReactNode {
@@ -48,9 +51,13 @@ export function LessonBody({
   const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
   // A lesson that opens at its top renders the sections below the screen after the first paint.
   const isFullyRendered = useDeferredValue(true, !opensAtTop);
-  const renderedSections = isFullyRendered ? sections : sections.slice(0, INITIAL_SECTION_COUNT);
   const [hasScrolled, setHasScrolled] = useState(!opensAtTop);
   const isFullyHighlighted = useDeferredValue(hasScrolled);
+  const maxSectionCount = isFullyHighlighted ? Infinity : maxUnscrolledSectionCount;
+  const renderedSections = sections.slice(
+    0,
+    isFullyRendered ? maxSectionCount : INITIAL_SECTION_COUNT,
+  );
   usePythonWarmUp();
 
   return (

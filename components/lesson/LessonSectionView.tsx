@@ -2,13 +2,13 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/ui/Callout';
 import { TargetOutline, type OutlineShape } from '@/components/ui/TargetOutline';
 import type { LessonSection } from '@/src/content/lessonSections';
 import type { ContentBlock } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 import { LessonBlock } from './LessonBlock';
 
@@ -39,7 +39,6 @@ export const LessonSectionView = memo(function LessonSectionView({
   markedBlockIndex,
   registerBlock,
 }: LessonSectionViewProps): ReactNode {
-  const { t } = useTranslation();
   const [firstBlock, ...otherBlocks] = blocks.map((block, index) => {
     const content = <LessonBlock key={index} block={block} lessonTitle={lessonTitle} />;
     if (startIndex + index !== markedBlockIndex) return content;

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
@@ -9,10 +8,10 @@ import { useItemAnswer } from '@/components/question/useItemAnswer';
 import { useScrollIntoView } from '@/components/question/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function QuickCheck({ questionId }: { questionId: string }): ReactNode {
-  const { t } = useTranslation();
   const question = useCatalog().getQuestion(questionId);
   const { latestAnswer, pendingResponse, isNewAnswer, submitAnswer, startRetry } = useItemAnswer(
     'check',

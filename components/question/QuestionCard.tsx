@@ -1,5 +1,4 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -7,6 +6,7 @@ import { CodeOutput } from '@/components/code/CodeOutput';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import type { Question } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 import type { TextVariant } from '@/src/theme/typography';
 
@@ -40,7 +40,6 @@ export function QuestionCard({
   stemVariant = 'heading',
   onChoose,
 }: QuestionCardProps): ReactNode {
-  const { t } = useTranslation();
   const lesson = useCatalog().findLesson(question.lessonId);
   const { code, completedCode, stdin } = question;
   const orderedIndexes = optionOrder ?? [...question.options.keys()];

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { WrappedCode } from '@/components/code/WrappedCode';
@@ -12,6 +11,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Question } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 const OPTION_LETTERS = 'ABCD';
@@ -71,7 +71,6 @@ function getOptionState({
 
 export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const { ref, question, index, isChosen, isRevealed, hasCaption = true, onPress } = props;
-  const { t } = useTranslation();
   const [textWidth, setTextWidth] = useState(Infinity);
   const [wasPressed, setWasPressed] = useState(false);
   const state = getOptionState(props);

@@ -31,7 +31,7 @@ export function highlightPython(code: string): CodeSpan[][] {
 export function highlightFirstLines(code: string, lineCount: number): CodeSpan[][] {
   const lines = code.split('\n');
   return [
-    ...highlightPython(lines.slice(0, lineCount).join('\n')),
+    ...(lineCount > 0 ? highlightPython(lines.slice(0, lineCount).join('\n')) : []),
     ...lines.slice(lineCount).map((text) => (text ? [{ text }] : [])),
   ];
 }

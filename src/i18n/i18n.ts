@@ -10,13 +10,16 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-/** For code outside React. Components call `useTranslation`. */
+/** For code outside React, and for repeated components, because `useTranslation` is slow to mount. */
 export const { t } = i18n;
 
 void i18n.init({
   lng: 'en',
   resources: { en: { translation: { ...translation } } },
   initAsync: false,
+  // Without an explicit separator, every call tests whether its key is a sentence.
+  keySeparator: '.',
+  nsSeparator: false,
   // Values are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });

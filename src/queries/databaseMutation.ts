@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
+import { t } from '@/src/i18n/i18n';
 import { useServices } from '@/src/services/ServicesContext';
 import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
@@ -22,7 +22,6 @@ export function useDatabaseMutation<Input = void, Result = void>(
   invalidatedResources: Resource[],
   onCommit?: () => void,
 ): DatabaseMutation<Input, Result> {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();

@@ -29,5 +29,5 @@ export function formatWeekdayInitial(date: LocalDate): string {
 }
 
 export function formatDayOfMonth(date: LocalDate): string {
-  return format(parseISO(date), 'd');
+  return String(Number(date.slice('YYYY-MM-'.length)));
 }

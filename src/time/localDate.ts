@@ -26,8 +26,9 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const start = parseISO(startDate);
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
-    addLocalDays(startDate, index),
+    toLocalDate(addDays(start, index)),
   );
 }
 

@@ -1,12 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
+import { t } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { getCodeLineHeight } from '@/src/theme/metrics';
 import { useFontScale } from '@/src/theme/useFontScale';
@@ -16,7 +16,6 @@ import { listResults } from './describeRow';
 
 /** The results of a cheat sheet's row, one a line. */
 export function RowResults({ row }: { row: CheatSheetRow }): ReactNode {
-  const { t } = useTranslation();
   const lineHeight = getCodeLineHeight(useSettings().codeFontSize) * useFontScale();
   return (
     <>

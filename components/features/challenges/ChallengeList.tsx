@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SearchList } from '@/components/layout/SearchList';
@@ -44,7 +44,6 @@ interface ChallengeListProps {
 export function ChallengeList({ banner, sections, emptyState }: ChallengeListProps): ReactNode {
   const solvedIds = useSolvedExerciseIds();
   const inProgressIds = useInProgressExerciseIds();
-  const [hasScrolled, setHasScrolled] = useState(false);
   const sectionItems = sections.flatMap(listSectionItems);
 
   function getStatus({ id }: Challenge): ChallengeStatus {
@@ -79,9 +78,6 @@ export function ChallengeList({ banner, sections, emptyState }: ChallengeListPro
       ListEmptyComponent={emptyState}
       ItemSeparatorComponent={undefined}
       initialNumToRender={8}
-      // Rows below the viewport wait for the first scroll, which keeps opening and typing fast.
-      windowSize={hasScrolled ? 5 : 1}
-      onScroll={() => setHasScrolled(true)}
     />
   );
 }

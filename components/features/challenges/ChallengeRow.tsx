@@ -7,7 +7,6 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Turtle from 'lucide-react-native/icons/turtle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TargetThumbnail } from '@/components/code/drawing/TargetThumbnail';
@@ -15,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import type { Challenge, ChallengeKind } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import type { Tone } from '@/src/theme/tones';
 
@@ -47,7 +47,6 @@ interface ChallengeRowProps {
 
 export function ChallengeRow({ challenge, status }: ChallengeRowProps): ReactNode {
   const { id, title, kind, difficulty, cases } = challenge;
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const expectedDrawing = cases[0]?.expectedDrawing;
   const kindLabel = t(`challenges.kinds.${kind}`);

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoverBanner, CoverTile } from '@/components/course/Cover';
@@ -9,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 interface ModuleHeaderProps {
@@ -27,7 +27,6 @@ export function ModuleHeader({
   isExpanded,
   onPress,
 }: ModuleHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const detail = t('learn.modules.detail', { order: module.order, count: lessonCount });
   const progressLabel = t('learn.modules.progress', { completedCount, total: lessonCount });

@@ -10,8 +10,10 @@ import { useRowLimit } from '@/components/layout/useRowLimit';
 import { useScrollContainer } from '@/components/question/useScrollContainer';
 import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { countCompletedLessons } from '@/src/domain/progress';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
+import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ModuleCard } from './ModuleCard';
@@ -23,7 +25,8 @@ const INITIAL_TOP_MARGIN = 44;
 /** Opens with the module of the route, or else the learner's current one, expanded and scrolled into view. */
 export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode {
   const { t } = useTranslation();
-  const { modules } = useCatalog();
+  const { modules, getModuleLessons } = useCatalog();
+  const progress = useCourseProgress();
   const { nextLesson } = useLearnerLevel();
   const linkedModuleId = route.params?.moduleId;
   const [initialModuleId] = useState(linkedModuleId ?? nextLesson?.moduleId);
@@ -70,6 +73,7 @@ export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode 
                 )}
                 <ModuleCard
                   module={module}
+                  completedCount={countCompletedLessons(getModuleLessons(module.id), progress)}
                   isInitiallyExpanded={module.id === initialModuleId}
                   isMarked={module.id === linkedModuleId}
                 />

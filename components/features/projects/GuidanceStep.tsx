@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { ProjectStepDetail } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 interface GuidanceStepProps extends ProjectStepDetail {
   stepNumber: number;
@@ -17,7 +17,6 @@ interface GuidanceStepProps extends ProjectStepDetail {
 }
 
 export function GuidanceStep({ stepNumber, title, text, lessonIds }: GuidanceStepProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="gap-2.5 pb-2">
       <View className="flex-row items-center gap-3">

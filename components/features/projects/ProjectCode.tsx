@@ -15,26 +15,33 @@ import { OpenProgramButton } from './OpenProgramButton';
 interface ProjectListingProps {
   code: string;
   marks?: ReadonlyMap<number, LineMark>;
+  highlightedLineCount?: number;
   /** Goes before Copy in the action bar. */
   children: ReactNode;
 }
 
 /** A whole program. Its action bar is at the top, because the listing is several screens long. */
-function ProjectListing({ code, marks, children }: ProjectListingProps): ReactNode {
+function ProjectListing({ code, children, ...props }: ProjectListingProps): ReactNode {
   return (
     <CodePanel>
       <View className="mb-3 flex-row flex-wrap items-center gap-x-2.5 border-b border-border bg-surface px-3.5">
         {children}
         <CopyButton code={code} />
       </View>
-      <CodeListing code={code} marks={marks} />
+      <CodeListing code={code} {...props} />
     </CodePanel>
   );
 }
 
-export function StarterCode({ project }: { project: Project }): ReactNode {
+interface StarterCodeProps {
+  project: Project;
+  /** False while the code is off screen. */
+  isHighlighted?: boolean;
+}
+
+export function StarterCode({ project, isHighlighted = true }: StarterCodeProps): ReactNode {
   return (
-    <ProjectListing code={project.starterCode}>
+    <ProjectListing code={project.starterCode} highlightedLineCount={isHighlighted ? Infinity : 0}>
       <OpenProgramButton project={project} />
     </ProjectListing>
   );

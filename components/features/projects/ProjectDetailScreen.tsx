@@ -11,6 +11,7 @@ import { PROJECT_SECTIONS } from '@/src/navigation/projectSections';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
+import { StarterCode } from './ProjectCode';
 import { ProjectSections } from './ProjectSections';
 import { ProjectSolution } from './ProjectSolution';
 import { RunExampleFooter } from './RunExampleFooter';
@@ -37,6 +38,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
     scrollToOffset,
   );
   const [version, setVersion] = useState<CodeVersion | null>(null);
+  const [hasScrolled, setHasScrolled] = useState(activeSection !== 'overview');
 
   function changePinnedVersion(nextVersion: CodeVersion | null): void {
     if (nextVersion === null) selectSection('solution');
@@ -58,6 +60,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
           ref={scrollViewRef}
           scrollEventThrottle={16}
           onScroll={(event) => {
+            setHasScrolled(true);
             handleScroll(event);
             handleScrollOffset(event.nativeEvent.contentOffset.y);
           }}
@@ -66,6 +69,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
             project={project}
             sections={mountedSections}
             target={route.params}
+            starterCode={<StarterCode project={project} isHighlighted={hasScrolled} />}
             solution={
               <ProjectSolution
                 project={project}

@@ -13,7 +13,6 @@ import type { ProjectSection } from '@/src/navigation/projectSections';
 import { ExpectedOutput } from './ExpectedOutput';
 import { ExtensionCard } from './ExtensionCard';
 import { GuidanceStep } from './GuidanceStep';
-import { StarterCode } from './ProjectCode';
 import { ProjectOverview } from './ProjectOverview';
 
 interface ProjectSectionsProps {
@@ -21,6 +20,7 @@ interface ProjectSectionsProps {
   sections: readonly ProjectSection[];
   /** The section and block that the screen opens at. The block is marked. */
   target: { section?: ProjectSection; blockIndex?: number };
+  starterCode: ReactNode;
   /** The content of the solution section. */
   solution: ReactNode;
   onSectionLayout: (section: ProjectSection, height: number) => void;
@@ -31,6 +31,7 @@ export function ProjectSections({
   project,
   sections,
   target,
+  starterCode,
   solution,
   onSectionLayout,
   onBlockLayout,
@@ -85,7 +86,7 @@ export function ProjectSections({
         <Text variant="bodySmall" className="px-1">
           {t('projects.starterNote')}
         </Text>
-        <StarterCode project={project} />
+        {starterCode}
       </>
     ),
     solution,

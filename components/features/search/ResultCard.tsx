@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeRow } from '@/components/code/cheatSheet/describeRow';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { joinSpans } from '@/src/content/joinSpans';
+import { t } from '@/src/i18n/i18n';
 import { createPreview } from '@/src/search/createPreview';
 import { cropToFirstMatch } from '@/src/search/excerpts';
 import type { SearchResult } from '@/src/search/searchContent';
@@ -34,7 +34,6 @@ const KIND_COLORS: Record<SearchSource['kind'], ColorToken> = {
 };
 
 export function ResultCard({ result }: { result: SearchResult }): ReactNode {
-  const { t } = useTranslation();
   const openResult = useOpenResult();
   const catalog = useCatalog();
   const { source } = result;

@@ -34,6 +34,7 @@ export function SearchResults({ normalizedQuery, onClear }: SearchResultsProps):
       // A new query starts at the top, and renders only the first rows.
       key={normalizedQuery}
       data={results}
+      initialNumToRender={5}
       keyExtractor={({ source }) => getSourceKey(source)}
       renderItem={({ item }) => <ResultCard result={item} />}
       ListHeaderComponent={

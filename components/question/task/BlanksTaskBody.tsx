@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeOutput } from '@/components/code/CodeOutput';
 import { CodePanel } from '@/components/code/CodePanel';
@@ -14,6 +13,7 @@ import {
   listGapTokens,
   type Filling,
 } from '@/src/domain/filling';
+import { t } from '@/src/i18n/i18n';
 
 import { GappedCode } from './GappedCode';
 import { RunFeedback } from './RunFeedback';
@@ -27,7 +27,6 @@ import { useTaskRun } from './useTaskRun';
 /** Its response is the token of each gap. The program runs as soon as every gap is filled. */
 export function BlanksTaskBody(props: TaskProps<BlanksTask>): ReactNode {
   const { task, answerState } = props;
-  const { t } = useTranslation();
   const run = useTaskRun(props);
   const storedFilling = createFilling(task, answerState.latestAnswer?.response);
   const [draftFilling = storedFilling, setDraftFilling] = useState<Filling>();

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeOutput } from '@/components/code/CodeOutput';
 import { CodePanel } from '@/components/code/CodePanel';
@@ -7,6 +6,7 @@ import { OutputComparison } from '@/components/code/OutputComparison';
 import { ProgramActions } from '@/components/code/ProgramActions';
 import { replaceLine } from '@/src/content/replaceLine';
 import type { FaultyLineTask } from '@/src/content/taskTypes';
+import { t } from '@/src/i18n/i18n';
 
 import { RepairOptions } from './RepairOptions';
 import { RunFeedback } from './RunFeedback';
@@ -20,7 +20,6 @@ import { useTaskRun } from './useTaskRun';
 /** Its response is the number of a line that is not the faulty one, or the text of a repair. */
 export function FaultyLineTaskBody(props: TaskProps<FaultyLineTask>): ReactNode {
   const { task, answerState } = props;
-  const { t } = useTranslation();
   const run = useTaskRun(props);
   const response = answerState.latestAnswer?.response;
   const storedRepair = task.repairs.find((repair) => repair === response);

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeCode } from '@/components/code/describeCode';
 import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { PressableScale, type PressableScaleProps } from '@/components/ui/PressableScale';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { TokenText } from './TokenText';
@@ -30,7 +30,6 @@ export function GapButton({
   onPress,
   ...props
 }: GapButtonProps): ReactNode {
-  const { t } = useTranslation();
   // A cleared gap keeps the width of its last token, so that the press causes no layout shift.
   const [placeholder, setPlaceholder] = useState(INITIAL_PLACEHOLDER);
   const isEmpty = token === undefined;

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
@@ -8,6 +7,7 @@ import { ProgramActions } from '@/components/code/ProgramActions';
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
 import type { PredictionTask } from '@/src/content/taskTypes';
 import { gradePrediction } from '@/src/domain/prediction';
+import { t } from '@/src/i18n/i18n';
 
 import { PredictionField } from './PredictionField';
 import { isTaskFinished, type TaskProps } from './taskAnswerState';
@@ -30,7 +30,6 @@ function describeDifference(
 /** Its response is the typed text. It needs no run, because expectedOutput is verified. */
 export function PredictionTaskBody(props: TaskProps<PredictionTask>): ReactNode {
   const { task, answerState } = props;
-  const { t } = useTranslation();
   const response = answerState.latestAnswer?.response;
   const storedPrediction = typeof response === 'string' ? response : undefined;
   const [draft = storedPrediction ?? '', setDraft] = useState<string>();

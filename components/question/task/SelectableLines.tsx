@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeScrollView } from '@/components/code/CodeScrollView';
@@ -9,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 import { joinSpans } from '@/src/content/joinSpans';
 import type { FaultyLineTask } from '@/src/content/taskTypes';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 /** A symbol replaces the line number, so that states do not differ by colour alone. */
@@ -34,7 +34,6 @@ interface LineButtonProps {
 }
 
 function LineButton({ line, digitCount, isDisabled, onPress }: LineButtonProps): ReactNode {
-  const { t } = useTranslation();
   const { lineNumber, spans, state } = line;
   const { className, color, symbol } = LINE_STYLES[state];
   const text = joinSpans(spans);

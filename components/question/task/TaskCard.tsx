@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -12,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Task } from '@/src/content/taskTypes';
+import { t } from '@/src/i18n/i18n';
 import { useFontScale } from '@/src/theme/useFontScale';
 
 import { BlanksTaskBody } from './BlanksTaskBody';
@@ -26,7 +26,6 @@ const KIND_ICONS = { blanks: TextCursorInput, faultyLine: Bug, prediction: Eye }
 const BADGE_HEIGHT = 24;
 
 function TaskHeader({ task, isDone }: { task: Task; isDone: boolean }): ReactNode {
-  const { t } = useTranslation();
   const minHeight = BADGE_HEIGHT * useFontScale();
   return (
     <View className="gap-1 px-2.5">

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeCode } from '@/components/code/describeCode';
 import { PressableScale } from '@/components/ui/PressableScale';
 import type { Filling } from '@/src/domain/filling';
+import { t } from '@/src/i18n/i18n';
 import { playSnapHaptic } from '@/src/services/haptics';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -26,7 +26,6 @@ export function TokenList({
   isDisabled,
   onTokenPress,
 }: TokenListProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       role="group"

@@ -193,6 +193,23 @@ describe('GuideScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Lesson', params: { lessonId: 'slicing' } });
   });
 
+  it.each([
+    [
+      'a scroll',
+      async () =>
+        fireEvent.scroll(await screen.findByText('Solve one example by hand'), {
+          nativeEvent: { contentOffset: { y: 10 } },
+        }),
+    ],
+    ['opening Contents', () => pressButton('Contents')],
+  ])('mounts its later sections after %s', async (_name, interact) => {
+    await renderScreen(GuideScreen, { params: { guideId: 'planning-a-program' } });
+
+    await interact();
+
+    expect(screen.getAllByText('Quick check', { includeHiddenElements: true })).toHaveLength(3);
+  });
+
   it('ends with the next guide', async () => {
     await renderScreen(GuideScreen, createOptions({ guideId: 'planning' }));
 

@@ -9,6 +9,10 @@ describe('highlightFirstLines', () => {
     ]);
   });
 
+  it('highlights nothing when lineCount is 0', () => {
+    expect(highlightFirstLines('# a', 0)).toEqual([[{ text: '# a' }]]);
+  });
+
   it('highlights a string that continues past lineCount', () => {
     expect(highlightFirstLines('"""a\nif b\n"""', 2)[1]).toEqual([
       { text: 'if b', token: 'codeString' },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 import { TONES } from '@/src/theme/tones';
@@ -25,7 +25,6 @@ interface CalendarCellProps {
 }
 
 export function CalendarCell({ date, day, isToday, onOpenDay }: CalendarCellProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
 
   if (!day) {

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -10,6 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text, TextSpan } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { HistoryDay } from '@/src/domain/dailyHistory';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 import { formatLocalDate } from '@/src/time/formatLocalDate';
 import { addLocalDays, type LocalDate } from '@/src/time/localDate';
@@ -37,7 +37,6 @@ interface HistoryDayCardProps {
 }
 
 export function HistoryDayCard({ day, today, onOpenDay }: HistoryDayCardProps): ReactNode {
-  const { t } = useTranslation();
   const { question } = day;
   const lesson = useCatalog().getLesson(question.lessonId);
   const dateLabel = formatDayLabel(day.date, today, t);

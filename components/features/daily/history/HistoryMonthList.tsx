@@ -15,7 +15,7 @@ import { HistoryDaySheet } from './HistoryDaySheet';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthStepper } from './MonthStepper';
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 3;
 
 interface HistoryMonthListProps {
   month: LocalMonth;

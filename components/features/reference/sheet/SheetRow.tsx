@@ -1,5 +1,4 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeRow } from '@/components/code/cheatSheet/describeRow';
@@ -10,6 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { TargetOutline } from '@/components/ui/TargetOutline';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
+import { t } from '@/src/i18n/i18n';
 
 import { RowLink } from './RowLink';
 import { RowSummary } from './RowSummary';
@@ -35,7 +35,6 @@ export function SheetRow({
   isMarked,
   onToggle,
 }: SheetRowProps): ReactNode {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(isMarked);
   const program = createSnippetProgram(row, setupCode);
 

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { QUESTION_COUNT } from '@/src/domain/testAttempts';
 import { getTestAction, type TestStatus } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -19,7 +19,6 @@ import { PassedBadge } from '../PassedBadge';
 import { TestCover } from './TestCover';
 
 function ReadinessBadge({ unknownModuleId }: { unknownModuleId: string | undefined }): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   if (unknownModuleId === undefined) {
     return <Badge icon={Check} tone="primary" label={t('tests.list.ready')} />;
@@ -39,7 +38,6 @@ interface TestCardProps extends TestStatus {
 /** Memoised, because the list stays mounted under TestAttemptScreen, which writes on every tap. */
 export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode {
   const { test, summary, attemptInProgress, isPassed, isSuggested } = props;
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isLargeText = useIsLargeText();
   const action = t(`tests.actions.${getTestAction(props)}`);

@@ -1,11 +1,11 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverBanner } from '@/components/course/Cover';
 import { Text } from '@/components/ui/Text';
 import type { Test } from '@/src/content/types';
 import { getModuleRange } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 interface TestCoverProps {
@@ -15,7 +15,6 @@ interface TestCoverProps {
 
 /** The first module's motif, or a trophy for the whole course, on the difficulty's gradient. */
 export function TestCover({ test, completedModuleCount }: TestCoverProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const [module] = test.moduleIds.map(catalog.getModule);
   if (!module) throw new Error(`Test "${test.id}" has no moduleIds`);
