@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '@/dev/playwright/controls';
+import { dragByTouch } from '@/dev/playwright/gestures';
 import { openApp } from '@/dev/playwright/openApp';
 import { DAILY_TAB_ROUTE as route } from '@/dev/tabRoutes';
 
@@ -32,6 +33,9 @@ test(
 
     await expect(page.getByText('0-day streak')).toBeVisible();
     await tapButton(page, /^0\/91 lessons/);
+    await page.getByRole('heading', { name: 'Modules', exact: true }).waitFor();
+    // Rows below the viewport mount on the first scroll.
+    await dragByTouch(page.getByRole('main'), { y: -300 });
 
     await expect(page.getByText(/^Module \d+ · \d+\slessons/)).toHaveCount(18);
     await expect(page.getByRole('alert')).toHaveCount(0);
