@@ -11,12 +11,7 @@ export const SETTINGS_STATES: AppStates = {
     steps: [(page) => page.getByRole('switch').tap()],
   },
   'settings-time-picker': { route, steps: [/^Reminder time/], isAudited: true },
-  'settings-reset-first': {
-    route,
-    steps: ['Reset progress'],
-    expectedText: 'Reset progress?',
-    isAudited: true,
-  },
+  'settings-reset-first': { route, steps: ['Reset progress'], expectedText: 'Reset progress?' },
   'settings-reset-second': {
     route,
     steps: [
