@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { DrawingComparison } from '@/components/code/drawing/DrawingComparison';
+import { FailedCase } from '@/components/features/exercises/results/FailedCase';
 import { decodeDrawing } from '@/src/python/drawing/encoding';
 import { pressButton } from '@/test/support/interactions';
 import { renderComponent } from '@/test/support/renderScreen';
@@ -31,4 +33,23 @@ it('enlarges a picture on a tap', async () => {
   await pressButton('Target: A flat line.');
 
   expect(screen.getByRole('img', { name: 'A flat line.' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['repeats the pictures of a failed first case in a short window', 568, 1],
+  ['omits the pictures of a failed first case in a tall window', 844, 0],
+])('%s', async (_title, height, expectedCount) => {
+  Dimensions.set({ window: { width: 320, height, scale: 2, fontScale: 1 } });
+
+  await renderComponent(
+    <FailedCase
+      failure={{
+        caseIndex: 0,
+        exerciseCase: { expectedDrawing: EXPECTED_DRAWING },
+        caseResult: { passed: false, actualOutput: '', programOutput: '' },
+      }}
+    />,
+  );
+
+  expect(screen.queryAllByRole('button', { name: /^Target/ })).toHaveLength(expectedCount);
 });

@@ -11,6 +11,7 @@ import { OutputComparison } from '@/components/code/OutputComparison';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Text } from '@/components/ui/Text';
 import { hasTimedOut, type CaseFailure } from '@/src/python/grading';
+import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 import { CaseFieldList, LabelledRow } from './CaseFieldList';
 import { formatAsRepr, listActualFields, listExpectedFields, listInputFields } from './caseFields';
@@ -78,6 +79,7 @@ function ValueComparison({
 /** For a case that ran to its end. */
 function ResultComparison({ caseIndex, exerciseCase, caseResult }: CaseFailure): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { expectedOutput, expectedValue, expectedDrawing } = exerciseCase;
   const { actualOutput, actualValue = '', drawing = [], drawingDifference } = caseResult;
   return (
@@ -92,8 +94,8 @@ function ResultComparison({ caseIndex, exerciseCase, caseResult }: CaseFailure):
           actualLabel={t('exercises.result.actualOutput')}
         />
       )}
-      {/* The pictures of the first case are above the editor. */}
-      {expectedDrawing && caseIndex > 0 && (
+      {/* The pictures of the first case are above the editor, which is off screen in a short window. */}
+      {expectedDrawing && (caseIndex > 0 || isShortWindow) && (
         <DrawingComparison
           expectedDrawing={expectedDrawing}
           drawing={drawing}
