@@ -152,6 +152,7 @@ export function RunOutput({
     onRevealedRangeChange?.({
       y: layout.y,
       height: layout.height + (hint ? STATUS_ROW_HEIGHT : 0),
+      isScrollLimit: Boolean(hint),
     });
   }
 

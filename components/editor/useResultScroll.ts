@@ -3,11 +3,15 @@ import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-nativ
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
+import { useFontScale } from '@/src/theme/useFontScale';
 
-/** Limits how much of a tall result is scrolled into view, so that the code stays visible. */
+/** How much of a tall result is scrolled into view at font scale 1, so that the code stays visible. */
 const MAX_REVEALED_HEIGHT = 400;
 
-export type VerticalRange = Pick<LayoutRectangle, 'y' | 'height'>;
+export interface VerticalRange extends Pick<LayoutRectangle, 'y' | 'height'> {
+  /** Scrolls no further than the end of the range, which leaves more of the code visible. */
+  isScrollLimit?: boolean;
+}
 
 export interface ResultScroll {
   scrollViewRef: RefObject<ScrollView | null>;
@@ -24,10 +28,11 @@ export interface ResultScroll {
 
 export function useResultScroll(): ResultScroll {
   const isMotionReduced = useReducedMotion();
+  const fontScale = useFontScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportHeightRef = useRef(0);
   const resultLayoutRef = useRef({ y: 0, height: 0 });
-  const revealedRangeRef = useRef({ y: 0, height: 0 });
+  const revealedRangeRef = useRef<VerticalRange>({ y: 0, height: 0 });
   const isAutoScrollEnabledRef = useRef(false);
 
   function enableAutoScroll(): void {
@@ -35,10 +40,10 @@ export function useResultScroll(): ResultScroll {
     const { y, height } = resultLayoutRef.current;
     const viewportHeight = viewportHeightRef.current;
     const range = revealedRangeRef.current;
-    const revealedHeight = Math.max(
-      Math.min(height + SCREEN_GAP, viewportHeight - SCREEN_GAP, MAX_REVEALED_HEIGHT),
-      range.y + Math.min(range.height + SCREEN_GAP, viewportHeight - SCREEN_GAP),
-    );
+    const maxHeight = viewportHeight - SCREEN_GAP;
+    const rangeEnd = range.y + Math.min(range.height + SCREEN_GAP, maxHeight);
+    const sectionEnd = Math.min(height + SCREEN_GAP, maxHeight, MAX_REVEALED_HEIGHT * fontScale);
+    const revealedHeight = range.isScrollLimit ? rangeEnd : Math.max(rangeEnd, sectionEnd);
     const offset = y + revealedHeight - viewportHeight;
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: !isMotionReduced });
   }

@@ -179,6 +179,17 @@ test('marks the error line until the next edit', async ({ page }) => {
   await expect(page.locator('.cm-errorLine')).toHaveCount(0);
 });
 
+test('scrolls the error line to the bottom of the editor', async ({ page }) => {
+  await callPage(page, 'loadDocument', Array.from(Array(200).keys()).join('\n'), 1);
+  await callPage(page, 'markErrorLine', 200);
+  await expect(page.locator('.cm-errorLine')).toBeInViewport();
+
+  await callPage(page, 'markErrorLine', 100);
+
+  await expect(page.locator('.cm-errorLine')).toBeInViewport();
+  await expect(page.getByRole('textbox').getByText('103')).not.toBeInViewport();
+});
+
 test('restyles the code on setOptions', async ({ page }) => {
   await callPage(page, 'loadDocument', 'pass', 1);
   await callPage(page, 'setOptions', { ...OPTIONS, colors: COLORS.dark, fontSize: 20 });

@@ -32,7 +32,7 @@ export function markErrorLine(view: EditorView, lineNumber: number | null): void
   const { doc } = view.state;
   // Python can report line 0, or the line after the last one.
   const { from } = doc.line(Math.min(Math.max(lineNumber, 1), doc.lines));
-  view.dispatch({
-    effects: [setErrorOffset.of(from), EditorView.scrollIntoView(from, { yMargin: 32 })],
-  });
+  // The editor's bottom edge stays visible longest when the screen scrolls to the error's hint.
+  const scrollEffect = EditorView.scrollIntoView(from, { y: 'end', yMargin: 32 });
+  view.dispatch({ effects: [setErrorOffset.of(from), scrollEffect] });
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
@@ -27,7 +27,12 @@ function getScrollOffset() {
   return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
 }
 
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
 beforeEach(() => {
+  setFontScale(1);
   jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 0, right: 0, bottom: 34, left: 0 });
 });
 
@@ -55,6 +60,15 @@ it('keeps the code in view when the result section is tall', async () => {
   expect(getScrollOffset()).toBe(134);
 });
 
+it('fills the viewport with a tall result section at 200% text', async () => {
+  setFontScale(2);
+  await renderScreen(PlaygroundScreen, { params: { code: 'pass' } });
+
+  await runWithLayout({ output: 100, result: 900 });
+
+  expect(getScrollOffset()).toBe(388);
+});
+
 describe('after an error', () => {
   beforeEach(async () => {
     await renderScreen(PlaygroundScreen, { params: { code: 'print(1 / 0)' } });
@@ -68,6 +82,7 @@ describe('after an error', () => {
   });
 
   it.each([
+    ["scrolls no further than the run's status under a short hint", 170, 24],
     ["scrolls the run's status under a long hint into view", 364, 218],
     ['scrolls to the start of a hint that is taller than the viewport', 800, 444],
   ])('%s', async (_title, height, expectedOffset) => {
