@@ -5,10 +5,13 @@ import { View } from 'react-native';
 import { CodeScrollView } from '@/components/code/CodeScrollView';
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/src/theme/useFontScale';
 
 import type { CaseField } from './caseFields';
 
 const MAX_FIELD_LINE_COUNT = 20;
+/** Aligns the values of all rows, at font scale 1. */
+const MIN_LABEL_WIDTH = 82;
 
 /** `children` go under the label when they do not fit beside it. */
 export function LabelledRow({
@@ -18,9 +21,10 @@ export function LabelledRow({
   label: string;
   children: ReactNode;
 }): ReactNode {
+  const minWidth = MIN_LABEL_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      <Text variant="caption" className="min-w-[82px] pt-0.5">
+      <Text variant="caption" className="pt-0.5" style={{ minWidth }}>
         {label}
       </Text>
       {children}
@@ -28,7 +32,7 @@ export function LabelledRow({
   );
 }
 
-function FieldValue({ kind, text }: CaseField): ReactNode {
+function FieldValue({ kind, fileName, text }: CaseField): ReactNode {
   const { t } = useTranslation();
   const isActual = kind.startsWith('actual');
   const visibleText = text.trimEnd();
@@ -46,7 +50,7 @@ function FieldValue({ kind, text }: CaseField): ReactNode {
       </Text>
     );
   }
-  if (kind === 'testCode' || kind === 'startingValues') {
+  if (kind === 'testCode' || kind === 'startingValues' || fileName?.endsWith('.py')) {
     return (
       <CodeScrollView className="max-w-full grow-0" contentContainerClassName="p-0">
         <CodeText>
@@ -80,7 +84,7 @@ export function CaseFieldList({ fields, testCodeLabel }: CaseFieldListProps): Re
         key={`${kind}:${fileName}`}
         label={label ?? t(`exercises.cases.${kind}`, { name: fileName })}
       >
-        <FieldValue kind={kind} text={text} />
+        <FieldValue kind={kind} fileName={fileName} text={text} />
       </LabelledRow>
     );
   });
