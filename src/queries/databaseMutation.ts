@@ -11,16 +11,22 @@ import { StaleWriteError, useStaleWriteCheck } from './staleWrites';
 
 export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
 
+interface DatabaseMutationOptions {
+  /** Runs before any later database operation. */
+  onCommit?: () => void;
+  /** False for a caller that renders the error itself. */
+  hasErrorToast?: boolean;
+}
+
 /**
  * Runs `write` in one transaction. It succeeds only after the queries of `invalidatedResources`
  * have refetched. A failure shows a toast, which the next commit to those resources dismisses.
  * A caller that was mounted before Reset progress can write only settings, which a reset keeps.
- * `onCommit` runs before any later database operation.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (transaction: Transaction, input: Input, now: Date) => Promise<Result>,
   invalidatedResources: Resource[],
-  onCommit?: () => void,
+  { onCommit, hasErrorToast = true }: DatabaseMutationOptions = {},
 ): DatabaseMutation<Input, Result> {
   const { clock } = useServices();
   const database = useDatabase();
@@ -46,7 +52,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
       );
     },
     onError(error) {
-      if (error instanceof StaleWriteError) return;
+      if (!hasErrorToast || error instanceof StaleWriteError) return;
       showToast(t('common.saveFailed'), 'error', toastSource);
     },
   });

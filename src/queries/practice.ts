@@ -95,9 +95,11 @@ export function usePracticeRound(params: PracticeRoundParams): UseQueryResult<Ro
 /** Succeeds at the commit, because the feedback needs none of the data that is then refetched. */
 export function useRecordPracticeAnswer(): DatabaseMutation<PracticeAnswer> {
   const queryClient = useQueryClient();
-  return useDatabaseMutation(recordPracticeAnswer, [], () => {
-    for (const resource of ANSWER_RESOURCES) {
-      void queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'all' });
-    }
+  return useDatabaseMutation(recordPracticeAnswer, [], {
+    onCommit() {
+      for (const resource of ANSWER_RESOURCES) {
+        void queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'all' });
+      }
+    },
   });
 }

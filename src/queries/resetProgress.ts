@@ -5,5 +5,5 @@ import { RESOURCES } from './queryKeys';
 import { recordReset } from './staleWrites';
 
 export function useResetProgress(): DatabaseMutation<void> {
-  return useDatabaseMutation(resetProgress, [...RESOURCES], recordReset);
+  return useDatabaseMutation(resetProgress, [...RESOURCES], { onCommit: recordReset });
 }

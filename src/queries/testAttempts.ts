@@ -71,6 +71,7 @@ export function useOpenAttempt(): DatabaseMutation<Test> {
   return useDatabaseMutation(
     (transaction, test, now) => openAttempt(transaction, { test, newAttemptId: randomUUID() }, now),
     ['testAttempts'],
+    { hasErrorToast: false },
   );
 }
 

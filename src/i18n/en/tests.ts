@@ -27,7 +27,7 @@ export const tests = {
   },
   openFailed: {
     title: 'This test could not be opened',
-    message: 'Snakelet could not save your attempt on this phone. Nothing has been deleted.',
+    message: 'Check that your phone has free space to save your attempt. Nothing has been deleted.',
   },
   attempt: {
     overline: 'Test {{order}} · {{category}}',

@@ -97,6 +97,16 @@ describe('a failed write in an attempt', () => {
     expect(screen.getByRole('img', { name: 'Score 15/20, 75%' })).toBeVisible();
   });
 
+  it('reports a failed start without a toast', async () => {
+    const { databaseDriver } = await renderApp();
+    databaseDriver.shouldFail = isWriteStatement;
+
+    await openRoute(route);
+
+    expect(screen.getByText('This test could not be opened')).toBeVisible();
+    expect(screen.queryByText(/^That was not saved/)).toBeNull();
+  });
+
   it('offers to retry the start', async () => {
     const { databaseDriver } = await renderApp();
     databaseDriver.shouldFail = isWriteStatement;
