@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { StatePage } from '@/components/layout/StatePage';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +18,7 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { DailyResult } from './DailyResult';
 import { DiscardedSelectionNotice } from './DiscardedSelectionNotice';
 import { LessonRecap } from './LessonRecap';
+import { RemovedQuestionPage } from './RemovedQuestionPage';
 import type { DailyPageController } from './useDailyPage';
 
 interface DailyPageProps {
@@ -59,9 +59,7 @@ export function DailyPage({
     });
   }
 
-  if (!question) {
-    return <StatePage pose="success" {...t('daily.removedQuestion', { returnObjects: true })} />;
-  }
+  if (!question) return <RemovedQuestionPage />;
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <View ref={containerRef} className="gap-3">

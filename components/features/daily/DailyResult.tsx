@@ -16,7 +16,7 @@ import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSettings } from '@/src/queries/settings';
 import { useClockValue } from '@/src/services/useClockValue';
 
-const PRACTICE_ITEM_COUNT = 3;
+import { EXTRA_ROUND_PARAMS } from './extraRound';
 
 interface DailyResultProps {
   question: Question;
@@ -46,9 +46,7 @@ export function DailyResult({
         leading={<IconTile icon={Repeat} tone="accent" />}
         title={t('daily.practice.title')}
         detail={t('daily.practice.detail')}
-        onPress={() =>
-          navigation.navigate('PracticeRound', { type: 'level', itemCount: PRACTICE_ITEM_COUNT })
-        }
+        onPress={() => navigation.navigate('PracticeRound', EXTRA_ROUND_PARAMS)}
       />
       <Callout
         icon={Flame}

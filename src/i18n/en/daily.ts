@@ -23,7 +23,7 @@ export const daily = {
   },
   removedQuestion: {
     title: 'You have answered today',
-    message: 'That question has since left the course. A new one arrives tomorrow.',
+    message: 'That question has been removed. A new one arrives tomorrow.',
   },
   homeCard: {
     label: 'Daily question: {{count}}-day streak, {{detail}}',

@@ -123,6 +123,20 @@ describe('Daily', () => {
     expect(screen.getByText('You have answered today')).toBeVisible();
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
+
+  it('offers three more questions when the answered question was removed', async () => {
+    const services = await renderDaily();
+    await answerDaily('A: Right');
+    const catalog = createWeekdayCatalog('new-');
+    await restartScreen(DailyScreen, { services: { ...services, catalog } });
+
+    await pressButton('Try three more');
+
+    expect(onNavigate).toHaveBeenLastCalledWith({
+      name: 'PracticeRound',
+      params: { type: 'level', itemCount: 3 },
+    });
+  });
 });
 
 describe('the daily card on Home', () => {
