@@ -52,6 +52,14 @@ export const PRACTICE_STATES: AppStates = {
     expectedText: 'You got',
     isAudited: true,
   },
+  'practice-summary-ten-items': {
+    route: {
+      name: 'PracticeRound',
+      params: { type: 'lessons', lessonIds: ['while-loops', 'slicing'], itemCount: 10 },
+    },
+    steps: [...Array.from({ length: 8 }, () => [ANSWER_STEP, /^Next$/]).flat(), ...SUMMARY_STEPS],
+    expectedText: 'You got',
+  },
   'practice-review-summary': { ...REVIEW, steps: SUMMARY_STEPS, expectedText: 'You got' },
   'practice-summary-code-20': {
     ...REVIEW,
