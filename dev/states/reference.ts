@@ -25,5 +25,9 @@ export const REFERENCE_STATES: AppStates = {
   },
   guide: { route: guideRoute, expectedText: 'Back to the course', isAudited: true },
   'guide-contents': { route: guideRoute, steps: ['Contents'], expectedText: 'In this guide' },
-  'guide-ending': { route: guideRoute, steps: ['Contents', 'Recap'] },
+  'guide-ending': {
+    route: guideRoute,
+    steps: ['Contents', 'Recap'],
+    expectedText: 'Back to the course',
+  },
 };
