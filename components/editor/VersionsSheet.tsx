@@ -88,7 +88,7 @@ function VersionPreview({
   const isCurrent = version.code === currentCode;
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-6">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5">
         <TextButton
           icon={ChevronLeft}
           label={t('programs.versions.allVersions')}

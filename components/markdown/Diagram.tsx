@@ -55,9 +55,7 @@ function DiagramSheet({
           alwaysBounceVertical={false}
           style={{ flexGrow: 0, maxHeight: height * heightRatio }}
         >
-          <Text variant="bodySmall" className="px-1">
-            {block.altText}
-          </Text>
+          <Text variant="bodySmall">{block.altText}</Text>
         </ScrollView>
       </View>
     </Sheet>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/src/theme/colors';
+import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { Icon } from './Icon';
@@ -71,9 +72,15 @@ export function OutlinedLinkRow({
   onPress,
   ...rowProps
 }: ListRowProps & { onPress: () => void }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale aria-label={getRowLabel(rowProps)} pressedScale={0.98} onPress={onPress}>
-      <View className="rounded-panel border border-border bg-surface p-2.5">
+      <View
+        className={mergeClasses(
+          'rounded-panel border border-border bg-surface p-2.5',
+          isLargeText && 'pl-4',
+        )}
+      >
         <ListRow trailing={<Icon icon={ChevronRight} color="textMuted" />} {...rowProps} />
       </View>
     </PressableScale>

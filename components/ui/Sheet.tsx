@@ -41,7 +41,7 @@ function SheetHeader({ title, dragGesture, onClose }: SheetHeaderProps): ReactNo
           <View className="h-1 w-10 rounded-full bg-text-muted/40" />
         </View>
         {title !== undefined && (
-          <Text role="heading" variant="title" className="flex-1 pl-1">
+          <Text role="heading" variant="title" className="flex-1">
             {title}
           </Text>
         )}

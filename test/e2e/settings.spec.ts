@@ -52,9 +52,7 @@ test(
 
     await page.getByRole('radio', { name: 'Dark' }).tap();
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
-    await expect
-      .poll(() => getBackgroundColor(page.getByText('"Hello, world!"')))
-      .toBe('rgb(17, 17, 20)');
+    await expect.poll(() => getBackgroundColor(page.getByText('"Hello!"'))).toBe('rgb(17, 17, 20)');
 
     await page.reload();
     for (const name of ['Playground', 'Projects', 'Daily', 'Tests', 'Learn']) {

@@ -45,15 +45,15 @@ export const practice = {
     finish: 'See summary',
     emptyTitle: 'Nothing to practise here',
     emptyMessage: 'There are no questions waiting. You can still practise any topic.',
-    openPractice: 'Go to Practice',
+    openPractice: 'Choose a topic',
   },
   summary: {
     titles: {
       perfect: 'A perfect round!',
       corrected: 'All put right',
       good: 'A good round',
-      mixed: 'Some to work on',
-      poor: 'That was a tough one',
+      mixed: 'Some to work\u00A0on',
+      poor: 'That was a tough\u00A0one',
     },
     score: 'You got {{correctCount}} of {{total}} right',
     poolExhausted:

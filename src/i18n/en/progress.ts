@@ -21,7 +21,7 @@ export const progress = {
     title: 'Worth another look',
     practise: 'Practise',
     practiseLabel: 'Practise {{title}}',
-    emptyTitle: 'No weak spots so far',
+    emptyTitle: 'No weak spots yet',
     emptyDetail: 'Test yourself with a mixed round',
   },
   placement: { title: 'Find your level', detail: 'Up to {{count}} questions' },

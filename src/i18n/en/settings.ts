@@ -7,7 +7,7 @@ export const settings = {
     codeFontSizeValue: 'Code font size {{size}}',
     decreaseFontSize: 'Decrease code font size',
     increaseFontSize: 'Increase code font size',
-    codeSample: 'print("Hello, world!")',
+    codeSample: 'print("Hello!")',
   },
   reminder: {
     title: 'Reminder',

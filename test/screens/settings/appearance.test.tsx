@@ -10,7 +10,7 @@ import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 
-const CODE_SAMPLE = 'print("Hello, world!")';
+const CODE_SAMPLE = 'print("Hello!")';
 
 describe('theme', () => {
   it('applies at once', async () => {

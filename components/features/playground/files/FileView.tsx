@@ -55,7 +55,7 @@ export function FileView({ file, canDelete, onDelete, onBack }: FileViewProps): 
   useAnnouncement(isConfirming ? t('playground.files.deletePrompt') : undefined);
   return (
     <>
-      <View className="flex-row flex-wrap justify-between gap-x-3 px-6">
+      <View className="flex-row flex-wrap justify-between gap-x-3 px-5">
         <TextButton icon={ChevronLeft} label={t('playground.files.allFiles')} onPress={onBack} />
         {canDelete && !isConfirming && (
           <TextButton

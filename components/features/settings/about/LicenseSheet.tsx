@@ -18,7 +18,7 @@ export function LicenseSheet({ notice, onDismiss }: LicenseSheetProps): ReactNod
         data={notice.paragraphIndexes}
         initialNumToRender={24}
         renderItem={({ item: paragraphIndex }) => (
-          <Text variant="bodySmall" className="px-6 pb-3">
+          <Text variant="bodySmall" className="px-5 pb-3">
             {licenseBundle.paragraphs[paragraphIndex]}
           </Text>
         )}

@@ -66,7 +66,7 @@ export function QuestionGridSheet({
   return (
     <Sheet ref={sheetRef} title={t('tests.grid.title')} onDismiss={onDismiss}>
       <SheetScrollView>
-        <Text variant="caption" className="pl-1">
+        <Text variant="caption">
           {t('tests.attempt.answeredCount', { answeredCount, total: QUESTION_COUNT })}
         </Text>
         <View

@@ -28,7 +28,7 @@ export function ScoreRing({ score, isPassed, isCounting }: ScoreRingProps): Reac
         isCounting={isCounting}
         formatCount={(count) => formatFraction(t, count)}
         variant="display"
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1}
       />
       <CountUpText
         target={score}
