@@ -14,6 +14,8 @@ import type { LessonScroll } from './useLessonScroll';
 
 /** The number of sections in the first render, which must fill the viewport. */
 const INITIAL_SECTION_COUNT = 6;
+/** Several screens, so that the first scroll does not reach their end before the others mount. */
+const UNSCROLLED_SECTION_COUNT = 16;
 
 interface LessonBodyProps {
   /** Must not change while the component is mounted. */
@@ -21,8 +23,6 @@ interface LessonBodyProps {
   initialPosition: ReadingPosition;
   markedBlockIndex: number | undefined;
   scroll: LessonScroll;
-  /** Later sections mount on the first scroll. */
-  maxUnscrolledSectionCount?: number;
   cover: ReactNode;
   /** Follows the last block. */
   children: ReactNode;
@@ -36,6 +36,7 @@ export function LessonBody({
   scroll: {
     scrollViewRef,
     contentRef,
+    hasScrolled,
     registerBlock,
     handleViewportLayout,
     handleContentLayout,
@@ -43,21 +44,15 @@ export function LessonBody({
     handleTouchStart,
     scrollIntoView,
   },
-  maxUnscrolledSectionCount = Infinity,
   cover,
   children,
 }: LessonBodyProps): ReactNode {
   const [sections] = useState(() => groupBlocksIntoSections(lesson.blocks));
-  const opensAtTop = initialPosition.blockIndex === 0 && initialPosition.scrollOffset === 0;
   // A lesson that opens at its top renders the sections below the screen after the first paint.
-  const isFullyRendered = useDeferredValue(true, !opensAtTop);
-  const [hasScrolled, setHasScrolled] = useState(!opensAtTop);
-  const isFullyHighlighted = useDeferredValue(hasScrolled);
-  const maxSectionCount = isFullyHighlighted ? Infinity : maxUnscrolledSectionCount;
-  const renderedSections = sections.slice(
-    0,
-    isFullyRendered ? maxSectionCount : INITIAL_SECTION_COUNT,
-  );
+  const hasPainted = useDeferredValue(true, hasScrolled);
+  const isFullyRendered = useDeferredValue(hasScrolled);
+  const maxSectionCount = isFullyRendered ? Infinity : UNSCROLLED_SECTION_COUNT;
+  const renderedSections = sections.slice(0, hasPainted ? maxSectionCount : INITIAL_SECTION_COUNT);
   usePythonWarmUp();
 
   return (
@@ -66,10 +61,7 @@ export function LessonBody({
         ref={scrollViewRef}
         scrollEventThrottle={16}
         onLayout={handleViewportLayout}
-        onScroll={(event) => {
-          setHasScrolled(true);
-          handleScroll(event);
-        }}
+        onScroll={handleScroll}
         onTouchStart={handleTouchStart}
       >
         <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
@@ -77,7 +69,7 @@ export function LessonBody({
           {renderedSections.map((section, index) => (
             <HighlightingContext
               key={section.startIndex}
-              value={isFullyHighlighted || index < INITIAL_SECTION_COUNT}
+              value={isFullyRendered || index < INITIAL_SECTION_COUNT}
             >
               <LessonSectionView
                 section={section}
@@ -87,7 +79,7 @@ export function LessonBody({
               />
             </HighlightingContext>
           ))}
-          {isFullyRendered && children}
+          {hasPainted && children}
         </View>
       </ScreenScrollView>
     </ScrollIntoViewContext>

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,6 +9,8 @@ import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPo
 const OFFSET_TOLERANCE = 1;
 
 export interface LessonScroll extends ScrollContainer {
+  /** True once the viewport has left the top of the lesson, or is about to. */
+  hasScrolled: boolean;
   registerBlock: (blockIndex: number, view: View | null) => void;
   handleContentLayout: () => void;
   handleTouchStart: () => void;
@@ -27,6 +29,9 @@ export function useLessonScroll(
   const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
+  const [hasScrolled, setHasScrolled] = useState(
+    initialPosition.blockIndex !== 0 || initialPosition.scrollOffset !== 0,
+  );
 
   function getTargetOffset(): number | undefined {
     if (!targetRef.current) return undefined;
@@ -46,6 +51,7 @@ export function useLessonScroll(
 
   return {
     ...container,
+    hasScrolled,
     registerBlock: useCallback((blockIndex, view) => {
       blockViewsRef.current.set(blockIndex, view);
     }, []),
@@ -59,6 +65,7 @@ export function useLessonScroll(
       }
     },
     handleScroll: (event) => {
+      setHasScrolled(true);
       container.handleScroll(event);
       const { contentOffset } = event.nativeEvent;
       const distance = Math.abs(contentOffset.y - (getTargetOffset() ?? contentOffset.y));
@@ -69,6 +76,8 @@ export function useLessonScroll(
       targetRef.current = null;
     },
     scrollToBlock: (blockIndex) => {
+      // A block that is not mounted yet is scrolled to after its layout.
+      setHasScrolled(true);
       targetRef.current = { blockIndex, scrollOffset: 0 };
       scrollToTarget(isAnimated);
     },

@@ -1,5 +1,6 @@
 import type { AppState, AppStates, Step } from './appState';
 import { getEditor, pasteCode } from '../playwright/editor';
+import { mountWholeLesson } from '../playwright/lesson';
 
 function createState(exerciseId: string, ...steps: Step[]): AppState {
   return { route: { name: 'Exercise', params: { exerciseId } }, steps };
@@ -35,7 +36,10 @@ for side in range(5):
 export const EXERCISE_STATES: AppStates = {
   'exercise-card': {
     route: { name: 'Lesson', params: { lessonId: 'first-program' } },
-    steps: [(page) => page.getByText('Exercise · about').scrollIntoViewIfNeeded()],
+    steps: [
+      mountWholeLesson,
+      (page) => page.getByText('Exercise · about').scrollIntoViewIfNeeded(),
+    ],
   },
   'exercise-first-use': createState('start-the-race'),
   'exercise-line-ordering': {

@@ -2,6 +2,7 @@ import { contentBundle } from '@/src/content/bundle';
 import type { Locator } from '@playwright/test';
 
 import type { AppState, AppStates } from './appState';
+import { mountWholeLesson } from '../playwright/lesson';
 
 const LESSON: AppState = { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } };
 const ACTIVITIES_DONE: AppState = { ...LESSON, scenario: 'activitiesDone' };
@@ -48,12 +49,19 @@ export const LEARN_STATES: AppStates = {
   'lesson-table': { route: { name: 'Lesson', params: findFirstTable() }, isAudited: true },
   'lesson-diagram': {
     ...LESSON,
-    steps: [(page) => scrollToTop(page.getByRole('button', { name: 'Enlarge diagram' }))],
+    steps: [
+      mountWholeLesson,
+      (page) => scrollToTop(page.getByRole('button', { name: 'Enlarge diagram' })),
+    ],
   },
-  'lesson-diagram-enlarged': { ...LESSON, steps: ['Enlarge diagram'], isAudited: true },
+  'lesson-diagram-enlarged': {
+    ...LESSON,
+    steps: [mountWholeLesson, 'Enlarge diagram'],
+    isAudited: true,
+  },
   'lesson-common-mistake': {
     ...LESSON,
-    steps: [(page) => scrollToTop(page.getByText('Common mistake'))],
+    steps: [mountWholeLesson, (page) => scrollToTop(page.getByText('Common mistake'))],
   },
   'lesson-quick-check': {
     ...LESSON,

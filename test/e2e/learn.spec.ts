@@ -1,4 +1,5 @@
 import { getButton, tapButton } from '@/dev/playwright/controls';
+import { mountWholeLesson } from '@/dev/playwright/lesson';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -26,6 +27,7 @@ test('restores the same block after the blocks above it change height', async ({
   const heading = page.getByRole('heading', { name: 'Common mistake' });
   const getHeadingTop = async () => (await heading.boundingBox()).y;
   await openApp(page, { route });
+  await mountWholeLesson(page);
   await page.getByRole('radio', { name: /^A: / }).first().tap();
   // The feedback scrolls into view. A trial tap waits until that animation has ended.
   await expect(getButton(page, 'Try again')).toBeInViewport({ ratio: 1 });

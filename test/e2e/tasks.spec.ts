@@ -1,6 +1,6 @@
 import { tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
-import { tapInTask, TASK_IDS } from '@/dev/playwright/tasks';
+import { findTaskCard, tapInTask, TASK_IDS } from '@/dev/playwright/tasks';
 
 import { expect, test } from './fixtures';
 
@@ -29,7 +29,7 @@ test('explains an answer that causes an infinite loop', async ({ page }) => {
 
 test('scrolls the filled gaps back into view after Show me', async ({ page }) => {
   await openApp(page, { route });
-  const card = page.getByTestId(TASK_IDS.twoGaps);
+  const card = await findTaskCard(page, TASK_IDS.twoGaps);
   await card.getByRole('group').evaluate((element) => element.scrollIntoView());
 
   await tapInTask(page, TASK_IDS.twoGaps, ['Show me']);

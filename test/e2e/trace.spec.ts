@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getOutput } from '@/dev/playwright/console';
+import { mountWholeLesson } from '@/dev/playwright/lesson';
 import { openApp } from '@/dev/playwright/openApp';
 import { goToLastStep, stepBack, stepForward } from '@/dev/playwright/trace';
 
@@ -24,7 +25,7 @@ test('steps through the code of an answered question', async ({ page }) => {
   await openApp(page, { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } });
   const stepButtons = page.getByRole('button', { name: 'Step through', disabled: false });
   const firstOption = page.getByLabel(/^A: /).first();
-  await firstOption.waitFor();
+  await mountWholeLesson(page);
   const exampleCount = await stepButtons.count();
   await firstOption.tap();
 

@@ -201,7 +201,13 @@ describe('GuideScreen', () => {
           nativeEvent: { contentOffset: { y: 10 } },
         }),
     ],
-    ['opening Contents', () => pressButton('Contents')],
+    [
+      'a jump from Contents',
+      async () => {
+        await pressButton('Contents');
+        await pressButton('Try to break it');
+      },
+    ],
   ])('mounts its later sections after %s', async (_name, interact) => {
     await renderScreen(GuideScreen, { params: { guideId: 'planning-a-program' } });
 

@@ -21,9 +21,6 @@ import { useCatalog } from '@/src/services/useCatalog';
 
 import { GuideEnding } from './GuideEnding';
 
-/** A whole guide would take longer to open than the longest lesson. */
-const MAX_UNSCROLLED_SECTION_COUNT = 16;
-
 function GuidePage({
   guideId,
   blockIndex,
@@ -48,20 +45,13 @@ function GuidePage({
   );
   const scroll = useLessonScroll(initialPosition, handlePositionChange);
   const [isContentsVisible, setIsContentsVisible] = useState(false);
-  const [maxSectionCount, setMaxSectionCount] = useState(MAX_UNSCROLLED_SECTION_COUNT);
-
-  function openContents(): void {
-    // scrollToBlock needs the layout of the selected block.
-    setMaxSectionCount(Infinity);
-    setIsContentsVisible(true);
-  }
 
   return (
     <>
       <LessonHeader
         title={t('reference.guide.overline')}
         activities={activities}
-        onOpenContents={openContents}
+        onOpenContents={() => setIsContentsVisible(true)}
       >
         <SearchButton />
       </LessonHeader>
@@ -70,7 +60,6 @@ function GuidePage({
         initialPosition={initialPosition}
         markedBlockIndex={blockIndex}
         scroll={scroll}
-        maxUnscrolledSectionCount={maxSectionCount}
         cover={
           <CoverBanner
             module={module}
