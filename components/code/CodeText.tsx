@@ -1,4 +1,4 @@
-import { createContext, Fragment, useContext, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
@@ -38,13 +38,8 @@ export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
   );
 }
 
-/** False for code that is off screen, which HighlightedCode then draws as plain text. */
-export const HighlightingContext = createContext(true);
-
 /** The coloured lines of `code`, for use inside a `CodeText`. */
 export function HighlightedCode({ code }: { code: string }): ReactNode {
-  const isHighlighted = useContext(HighlightingContext);
-  if (!isHighlighted) return code;
   return highlightPython(code).map((spans, index) => (
     <Fragment key={index}>
       {index > 0 && '\n'}

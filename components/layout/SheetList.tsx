@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 
 import { ListCardSegment } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
 
 interface SheetListProps<Item> {
   items: Item[];
@@ -18,7 +19,7 @@ export function SheetList<Item>({ items, note, renderRow }: SheetListProps<Item>
       data={items}
       windowSize={5}
       alwaysBounceVertical={false}
-      contentContainerClassName="px-5 pb-5"
+      contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER }}
       renderItem={({ item, index }) => (
         <ListCardSegment isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}

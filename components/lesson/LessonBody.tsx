@@ -1,7 +1,6 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HighlightingContext } from '@/components/code/CodeText';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
@@ -11,11 +10,7 @@ import type { ReadingPosition } from '@/src/domain/readingPosition';
 
 import { LessonSectionView } from './LessonSectionView';
 import type { LessonScroll } from './useLessonScroll';
-
-/** The number of sections in the first render, which must fill the viewport. */
-const INITIAL_SECTION_COUNT = 6;
-/** Several screens, so that the first scroll does not reach their end before the others mount. */
-const UNSCROLLED_SECTION_COUNT = 16;
+import { useSectionLimit } from './useSectionLimit';
 
 interface LessonBodyProps {
   /** Must not change while the component is mounted. */
@@ -36,7 +31,7 @@ export function LessonBody({
   scroll: {
     scrollViewRef,
     contentRef,
-    hasScrolled,
+    hasJumped,
     registerBlock,
     handleViewportLayout,
     handleContentLayout,
@@ -48,11 +43,10 @@ export function LessonBody({
   children,
 }: LessonBodyProps): ReactNode {
   const [sections] = useState(() => groupBlocksIntoSections(lesson.blocks));
-  // A lesson that opens at its top renders the sections below the screen after the first paint.
-  const hasPainted = useDeferredValue(true, hasScrolled);
-  const isFullyRendered = useDeferredValue(hasScrolled);
-  const maxSectionCount = isFullyRendered ? Infinity : UNSCROLLED_SECTION_COUNT;
-  const renderedSections = sections.slice(0, hasPainted ? maxSectionCount : INITIAL_SECTION_COUNT);
+  const { maxSectionCount, handleContentHeight, handleScrollOffset } = useSectionLimit(
+    sections.length,
+    hasJumped,
+  );
   usePythonWarmUp();
 
   return (
@@ -61,25 +55,31 @@ export function LessonBody({
         ref={scrollViewRef}
         scrollEventThrottle={16}
         onLayout={handleViewportLayout}
-        onScroll={handleScroll}
+        onScroll={(event) => {
+          handleScroll(event);
+          handleScrollOffset(event.nativeEvent.contentOffset.y);
+        }}
         onTouchStart={handleTouchStart}
       >
-        <View ref={contentRef} className="gap-3" onLayout={handleContentLayout}>
+        <View
+          ref={contentRef}
+          className="gap-3"
+          onLayout={(event) => {
+            handleContentLayout();
+            handleContentHeight(event.nativeEvent.layout.height);
+          }}
+        >
           {cover}
-          {renderedSections.map((section, index) => (
-            <HighlightingContext
+          {sections.slice(0, maxSectionCount).map((section) => (
+            <LessonSectionView
               key={section.startIndex}
-              value={isFullyRendered || index < INITIAL_SECTION_COUNT}
-            >
-              <LessonSectionView
-                section={section}
-                lessonTitle={lesson.title}
-                markedBlockIndex={markedBlockIndex}
-                registerBlock={registerBlock}
-              />
-            </HighlightingContext>
+              section={section}
+              lessonTitle={lesson.title}
+              markedBlockIndex={markedBlockIndex}
+              registerBlock={registerBlock}
+            />
           ))}
-          {hasPainted && children}
+          {maxSectionCount >= sections.length && children}
         </View>
       </ScreenScrollView>
     </ScrollIntoViewContext>

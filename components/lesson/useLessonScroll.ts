@@ -9,8 +9,8 @@ import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPo
 const OFFSET_TOLERANCE = 1;
 
 export interface LessonScroll extends ScrollContainer {
-  /** True once the viewport has left the top of the lesson, or is about to. */
-  hasScrolled: boolean;
+  /** True once there has been a target below the top, which needs every block's layout. */
+  hasJumped: boolean;
   registerBlock: (blockIndex: number, view: View | null) => void;
   handleContentLayout: () => void;
   handleTouchStart: () => void;
@@ -29,7 +29,7 @@ export function useLessonScroll(
   const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
-  const [hasScrolled, setHasScrolled] = useState(
+  const [hasJumped, setHasJumped] = useState(
     initialPosition.blockIndex !== 0 || initialPosition.scrollOffset !== 0,
   );
 
@@ -51,7 +51,7 @@ export function useLessonScroll(
 
   return {
     ...container,
-    hasScrolled,
+    hasJumped,
     registerBlock: useCallback((blockIndex, view) => {
       blockViewsRef.current.set(blockIndex, view);
     }, []),
@@ -65,7 +65,6 @@ export function useLessonScroll(
       }
     },
     handleScroll: (event) => {
-      setHasScrolled(true);
       container.handleScroll(event);
       const { contentOffset } = event.nativeEvent;
       const distance = Math.abs(contentOffset.y - (getTargetOffset() ?? contentOffset.y));
@@ -77,7 +76,7 @@ export function useLessonScroll(
     },
     scrollToBlock: (blockIndex) => {
       // A block that is not mounted yet is scrolled to after its layout.
-      setHasScrolled(true);
+      setHasJumped(true);
       targetRef.current = { blockIndex, scrollOffset: 0 };
       scrollToTarget(isAnimated);
     },

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
-/** Scrolls the open lesson by 2 px, which mounts its later sections. */
+import { tapButton } from './controls';
+
+/** Jumps to the recap of the open lesson or guide, which mounts all its sections. */
 export async function mountWholeLesson(page: Page): Promise<void> {
-  await page.getByText('Your turn', { exact: true }).evaluate((element) => {
-    let scrollView: Element = element;
-    while (scrollView.parentElement && getComputedStyle(scrollView).overflowY !== 'auto') {
-      scrollView = scrollView.parentElement;
-    }
-    scrollView.scrollTop += 2;
-  });
-  await page.getByRole('heading', { name: 'Common mistake' }).waitFor();
+  await tapButton(page, 'Contents');
+  await tapButton(page, 'Recap');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('heading', { name: 'Recap' }).waitFor();
 }

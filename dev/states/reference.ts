@@ -23,11 +23,12 @@ export const REFERENCE_STATES: AppStates = {
     expectedText: 'Lesson:',
     isAudited: true,
   },
-  guide: { route: guideRoute, expectedText: 'Back to the course', isAudited: true },
+  guide: { route: guideRoute },
   'guide-contents': { route: guideRoute, steps: ['Contents'], expectedText: 'In this guide' },
   'guide-ending': {
     route: guideRoute,
     steps: ['Contents', 'Recap'],
     expectedText: 'Back to the course',
+    isAudited: true,
   },
 };

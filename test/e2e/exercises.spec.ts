@@ -4,6 +4,7 @@ import { getOutput, sendAnswers } from '@/dev/playwright/console';
 import { getButton, tapButton } from '@/dev/playwright/controls';
 import { getEditor, pasteCode } from '@/dev/playwright/editor';
 import { dragAndDropByTouch } from '@/dev/playwright/gestures';
+import { mountWholeLesson } from '@/dev/playwright/lesson';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -25,6 +26,7 @@ test('solves an exercise by dragging lines, and Modules marks it after a restart
 }) => {
   await openApp(page);
   await page.getByRole('button', { name: 'Start Module 1' }).tap();
+  await mountWholeLesson(page);
   await tapButton(page, /^Start the race/);
   for (const word of ['Go!', 'Ready', 'Steady']) await tapButton(page, `Add print("${word}")`);
   await dragAndDropByTouch(page.getByTestId('drag-handle').first(), 110);

@@ -1,4 +1,5 @@
 import { getButton, tapButton } from '@/dev/playwright/controls';
+import { dragByTouch } from '@/dev/playwright/gestures';
 import { mountWholeLesson } from '@/dev/playwright/lesson';
 import { openApp } from '@/dev/playwright/openApp';
 
@@ -22,6 +23,15 @@ test(
     await expect(page.getByRole('button', { name: 'Getting started' })).toContainText('1/5');
   },
 );
+
+test('scrolls from the top of a lesson to its exercise', async ({ page }) => {
+  await openApp(page, { route });
+
+  await expect(async () => {
+    await dragByTouch(page.getByRole('main'), { y: -350 });
+    await expect(getButton(page, /^Start the race/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
 
 test('restores the same block after the blocks above it change height', async ({ page }) => {
   const heading = page.getByRole('heading', { name: 'Common mistake' });

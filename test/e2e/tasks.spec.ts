@@ -50,7 +50,8 @@ test.describe('on a small phone', () => {
 
   test('keeps the field of a prediction above a keyboard of 290 pt', async ({ page }) => {
     await openApp(page, { route, scenario: 'keyboardOpen' });
-    const field = page.getByRole('textbox', { name: 'Type the output' });
+    const card = await findTaskCard(page, TASK_IDS.prediction);
+    const field = card.getByRole('textbox', { name: 'Type the output' });
     await field.evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
     await field.tap();

@@ -18,6 +18,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
 import { useCatalog } from '@/src/services/useCatalog';
+import { SCREEN_GUTTER } from '@/src/theme/metrics';
 
 type TileProps = ComponentProps<typeof IconTile>;
 
@@ -82,7 +83,7 @@ export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): Reac
         initialNumToRender={2}
         maxToRenderPerBatch={1}
         windowSize={5}
-        contentContainerClassName="px-5 pb-2"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: 8 }}
         renderItem={({ item: topic }) => <TopicSection topic={topic} onSelect={selectExample} />}
       />
     </Sheet>

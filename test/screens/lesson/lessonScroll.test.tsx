@@ -35,7 +35,9 @@ function emitLayout(blockHeight = 100) {
     top += blockHeight;
     onSuccess(0, top);
   });
-  fireEvent(getFirstParagraph(), 'layout');
+  fireEvent(getFirstParagraph(), 'layout', {
+    nativeEvent: { layout: { height: 10 * blockHeight } },
+  });
 }
 
 function getLastScrollOffset() {

@@ -193,25 +193,22 @@ describe('GuideScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Lesson', params: { lessonId: 'slicing' } });
   });
 
-  it.each([
-    [
-      'a scroll',
-      async () =>
-        fireEvent.scroll(await screen.findByText('Solve one example by hand'), {
-          nativeEvent: { contentOffset: { y: 10 } },
-        }),
-    ],
-    [
-      'a jump from Contents',
-      async () => {
-        await pressButton('Contents');
-        await pressButton('Try to break it');
-      },
-    ],
-  ])('mounts its later sections after %s', async (_name, interact) => {
+  it('mounts more sections when a scroll approaches the end of the mounted ones', async () => {
+    await renderScreen(GuideScreen, { params: { guideId: 'planning-a-program' } });
+    const heading = await screen.findByText('Solve one example by hand');
+    fireEvent(heading, 'layout', { nativeEvent: { layout: { height: 10_000 } } });
+    expect(screen.queryByText(/^Now look at what you did/)).toBeNull();
+
+    fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y: 9_000 } } });
+
+    expect(screen.getByText(/^Now look at what you did/)).toBeOnTheScreen();
+  });
+
+  it('mounts every section for a jump from Contents', async () => {
     await renderScreen(GuideScreen, { params: { guideId: 'planning-a-program' } });
 
-    await interact();
+    await pressButton('Contents');
+    await pressButton('Try to break it');
 
     expect(screen.getAllByText('Quick check', { includeHiddenElements: true })).toHaveLength(3);
   });
