@@ -83,10 +83,10 @@ export const LEARN_STATES: AppStates = {
     expectedText: 'Mark it complete?',
     isAudited: true,
   },
-  'lesson-solved-exercise': { ...ACTIVITIES_DONE, steps: ['Exercise solved'] },
+  'lesson-solved-exercise': { ...ACTIVITIES_DONE, steps: [mountWholeLesson, 'Exercise solved'] },
   'lesson-summary': {
     ...ACTIVITIES_DONE,
-    steps: ['Exercise solved', 'Complete lesson'],
+    steps: [mountWholeLesson, 'Exercise solved', 'Complete lesson'],
     expectedText: 'right first time',
     isAudited: true,
   },
