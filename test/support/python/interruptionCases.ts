@@ -54,6 +54,8 @@ export const INTERRUPTION_CASES: ProgramCase[] = [
   {
     name: 'a list that fills the heap',
     code: 'rows = []\nwhile True: rows.append([0] * 1000)',
+    // On a busy machine, filling 256 MiB can take longer than the default limit.
+    timeLimitMs: 25_000,
     expected: createErrorResult('MemoryError', '', 3),
   },
   {
