@@ -24,7 +24,8 @@ interface StepDetailsProps {
   /** The whole output of the run. */
   chunks: OutputChunk[];
   stepIndex: number;
-  onHintLayout: (event: LayoutChangeEvent) => void;
+  /** The `onLayout` of an error's narration and hint together. */
+  onErrorLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function StepDetails({
@@ -32,7 +33,7 @@ export function StepDetails({
   result,
   chunks,
   stepIndex,
-  onHintLayout,
+  onErrorLayout,
 }: StepDetailsProps): ReactNode {
   const { t } = useTranslation();
   const timeline = result.drawing && createTimeline(result.drawing);
@@ -45,19 +46,22 @@ export function StepDetails({
   useAnnouncement(
     narrations.map(({ title, detail }) => `${title}. ${stripInlineMarkdown(detail)}`).join(' '),
   );
+  const narrationCards = narrations.map((narration, index) => (
+    <NarrationCard key={index} {...narration} />
+  ));
 
   return (
     <>
       {timeline && (
         <DrawingPanel size="compact" timeline={timeline} commandCount={step?.drawingLength ?? 0} />
       )}
-      {narrations.map((narration, index) => (
-        <NarrationCard key={index} {...narration} />
-      ))}
-      {isLastStep && error && (
-        <View onLayout={onHintLayout}>
+      {isLastStep && error ? (
+        <View className="gap-3" onLayout={onErrorLayout}>
+          {narrationCards}
           <ErrorHintCard error={error} code={code} />
         </View>
+      ) : (
+        narrationCards
       )}
       {step && (
         <>

@@ -27,7 +27,7 @@ export function TracePlayer({ code, run, notice }: TracePlayerProps): ReactNode 
   const { scrollViewRef, setViewportHeight, handleResultLayout, enableAutoScroll } =
     useResultScroll();
 
-  function revealHint(event: LayoutChangeEvent): void {
+  function revealError(event: LayoutChangeEvent): void {
     handleResultLayout(event);
     enableAutoScroll();
   }
@@ -48,7 +48,7 @@ export function TracePlayer({ code, run, notice }: TracePlayerProps): ReactNode 
             result={result}
             chunks={chunks}
             stepIndex={stepIndex}
-            onHintLayout={revealHint}
+            onErrorLayout={revealError}
           />
         ) : (
           notice

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import type { StubRunResult } from '@/dev/fakes/fakePythonRunner';
@@ -119,6 +120,22 @@ describe('Step through', () => {
     await pressButton('Next step');
 
     expect(screen.getByText('Stopped: time limit')).toBeOnTheScreen();
+  });
+
+  it('scrolls no further than the heading of an error whose hint does not fit', async () => {
+    const error = { type: 'ZeroDivisionError', message: 'division by zero', lineNumber: 2 };
+    const services = createServices({ status: 'error', error, steps: STEPS });
+    await renderScreen(TraceScreen, { services, params });
+    fireEvent(screen.getByText('Ready to start'), 'layout', {
+      nativeEvent: { layout: { height: 200 } },
+    });
+    moveSlider(3);
+
+    fireEvent(screen.getByText('The program stopped with an error'), 'layout', {
+      nativeEvent: { layout: { y: 150, height: 900 } },
+    });
+
+    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 138 }]);
   });
 
   it('stops recording when the screen closes', async () => {
