@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 /** The rounded panel that holds code or output. */
-export function CodePanel({ className, ...props }: ViewProps): ReactNode {
+export function CodePanel({ className, ...props }: ComponentPropsWithRef<typeof View>): ReactNode {
   return (
     <View
       className={mergeClasses(

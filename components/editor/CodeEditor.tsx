@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -21,6 +21,7 @@ const MAX_HEIGHT_RATIO = 0.36;
 const MAX_COUNTED_LINE_COUNT = 50;
 
 interface CodeEditorProps extends EditorDocumentProps {
+  ref: Ref<View>;
   /** A `CodeActionBar`. It is hidden while the editor is expanded. */
   children: ReactNode;
   /** Replaces MAX_HEIGHT_RATIO. */
@@ -29,6 +30,7 @@ interface CodeEditorProps extends EditorDocumentProps {
 
 /** A Python editor in a panel that grows with its code, or fills the space above the keyboard. */
 export function CodeEditor({
+  ref,
   children,
   maxHeightRatio = MAX_HEIGHT_RATIO,
   ...documentProps
@@ -47,7 +49,7 @@ export function CodeEditor({
   const height = Math.max(MIN_HEIGHT, Math.min(contentHeight, windowHeight * maxHeightRatio));
 
   return (
-    <CodePanel style={session.isExpanded && { flex: 1 }}>
+    <CodePanel ref={ref} style={session.isExpanded && { flex: 1 }}>
       <View style={session.isExpanded ? { flex: 1 } : { minHeight: height }}>
         {hasFailed ? (
           <View className="grow items-center justify-center gap-3 p-4">

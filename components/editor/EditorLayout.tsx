@@ -33,7 +33,13 @@ interface EditorLayoutProps {
  */
 export function EditorLayout({
   session,
-  resultScroll: { scrollViewRef, setViewportHeight, disableAutoScroll },
+  resultScroll: {
+    scrollViewRef,
+    contentRef,
+    setScrollOffset,
+    setViewportHeight,
+    disableAutoScroll,
+  },
   header,
   footer,
   title,
@@ -79,13 +85,17 @@ export function EditorLayout({
         scrollEnabled={!isExpanded}
         // Otherwise a tap on the editor closes the keyboard that the stdin field opened.
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={[contentStyle, isExpanded && EXPANDED_CONTENT_STYLE]}
+        contentContainerStyle={isExpanded ? { flex: 1 } : { flexGrow: 1 }}
+        scrollEventThrottle={16}
         onLayout={(event) =>
           setViewportHeight(event.nativeEvent.layout.height - (footer ? 0 : bottomInset))
         }
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
         onScrollBeginDrag={disableAutoScroll}
       >
-        {children}
+        <View ref={contentRef} style={[contentStyle, isExpanded && EXPANDED_CONTENT_STYLE]}>
+          {children}
+        </View>
       </ScreenScrollView>
       {hasKeyRow && (
         <EditorKeyRow

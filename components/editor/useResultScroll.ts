@@ -1,5 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCREEN_GAP } from '@/src/theme/metrics';
@@ -15,6 +15,14 @@ export interface VerticalRange extends Pick<LayoutRectangle, 'y' | 'height'> {
 
 export interface ResultScroll {
   scrollViewRef: RefObject<ScrollView | null>;
+  /** The view that holds all the content of the scroll view. */
+  contentRef: RefObject<View | null>;
+  /** The editor, or the selected line of Arrange lines. */
+  codeRef: RefObject<View | null>;
+  /** Scrolls by the least distance that shows the view of `codeRef`. */
+  revealCode: () => void;
+  getScrollOffset: () => number;
+  setScrollOffset: (offset: number) => void;
   /** Records the height of the scroll view above the tab bar or the home indicator. */
   setViewportHeight: (height: number) => void;
   /** The `onLayout` of the result section, which must be a direct child of the scroll view. */
@@ -30,6 +38,9 @@ export function useResultScroll(): ResultScroll {
   const isMotionReduced = useReducedMotion();
   const fontScale = useFontScale();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const codeRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
   const viewportHeightRef = useRef(0);
   const resultLayoutRef = useRef({ y: 0, height: 0 });
   const revealedRangeRef = useRef<VerticalRange>({ y: 0, height: 0 });
@@ -48,8 +59,28 @@ export function useResultScroll(): ResultScroll {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: !isMotionReduced });
   }
 
+  function scrollToCode(): void {
+    if (!contentRef.current) return;
+    codeRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + SCREEN_GAP - viewportHeightRef.current;
+      const y = Math.min(top - SCREEN_GAP, Math.max(minOffset, scrollOffsetRef.current));
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
+    });
+  }
+
   return {
     scrollViewRef,
+    contentRef,
+    codeRef,
+    revealCode: () => {
+      isAutoScrollEnabledRef.current = false;
+      // Selecting a line also opens a toolbar, and the viewport has its new height a frame later.
+      requestAnimationFrame(scrollToCode);
+    },
+    getScrollOffset: () => scrollOffsetRef.current,
+    setScrollOffset: (offset) => {
+      scrollOffsetRef.current = offset;
+    },
     enableAutoScroll,
     setViewportHeight: (height) => {
       viewportHeightRef.current = height;

@@ -7,13 +7,15 @@ import { Callout } from '@/components/ui/Callout';
 
 interface HintCalloutProps {
   title: string;
+  /** A `LineQuote`, shown before `text`. */
+  quote?: ReactNode;
   /** Inline Markdown. */
   text: string;
   /** Adds a link to this lesson. */
   lessonId?: string;
 }
 
-export function HintCallout({ title, text, lessonId }: HintCalloutProps): ReactNode {
+export function HintCallout({ title, quote, text, lessonId }: HintCalloutProps): ReactNode {
   return (
     <Callout
       title={title}
@@ -21,6 +23,7 @@ export function HintCallout({ title, text, lessonId }: HintCalloutProps): ReactN
       tone="warning"
       action={lessonId !== undefined && <LessonLink lessonId={lessonId} color="warning" />}
     >
+      {quote}
       <InlineMarkdown variant="bodySmall" source={text} />
     </Callout>
   );

@@ -7,6 +7,7 @@ import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { CopyButton } from '@/components/code/CopyButton';
 import { CodeEditor } from '@/components/editor/CodeEditor';
 import type { EditorSession } from '@/components/editor/useEditorSession';
+import type { ResultScroll } from '@/components/editor/useResultScroll';
 import { VersionsButton } from '@/components/editor/VersionsButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { isChallenge } from '@/src/content/exercises';
@@ -26,6 +27,7 @@ interface ExerciseAnswerProps {
   attempt: ExerciseAttempt;
   session: EditorSession;
   ordering: LineOrderingState;
+  resultScroll: ResultScroll;
   onChangeCode: (code: string) => void;
   onChangeMode: (mode: ExerciseMode) => void;
 }
@@ -36,11 +38,13 @@ export function ExerciseAnswer({
   attempt,
   session,
   ordering,
+  resultScroll,
   onChangeCode,
   onChangeMode,
 }: ExerciseAnswerProps): ReactNode {
   const { t } = useTranslation();
   const { value: work, errorLineNumber } = attempt;
+  const { codeRef } = resultScroll;
   const actionBar = (
     <CodeActionBar>
       <StartOverButton exercise={exercise} attempt={attempt} />
@@ -66,6 +70,7 @@ export function ExerciseAnswer({
       )}
       {work.mode === 'editor' || isChallenge(exercise) ? (
         <CodeEditor
+          ref={codeRef}
           session={session}
           code={work.code}
           revision={attempt.revision}
@@ -76,7 +81,12 @@ export function ExerciseAnswer({
           {actionBar}
         </CodeEditor>
       ) : (
-        <LineOrdering exercise={exercise} ordering={ordering} errorLineNumber={errorLineNumber}>
+        <LineOrdering
+          exercise={exercise}
+          ordering={ordering}
+          resultScroll={resultScroll}
+          errorLineNumber={errorLineNumber}
+        >
           {actionBar}
         </LineOrdering>
       )}

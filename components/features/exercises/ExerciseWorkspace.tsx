@@ -75,6 +75,12 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
     else attempt.runWork({ ...work, code });
   }
 
+  function showLine(lineNumber: number): void {
+    if (work.mode === 'editor') session.callPage('markErrorLine', lineNumber);
+    else selectLine(lineNumber - 1);
+    resultScroll.revealCode();
+  }
+
   function changeMode(mode: ExerciseMode): void {
     session.stopTyping();
     resultScroll.disableAutoScroll();
@@ -137,13 +143,19 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
           attempt={attempt}
           session={session}
           ordering={ordering}
+          resultScroll={resultScroll}
           onChangeCode={(code) => editAnswer({ code })}
           onChangeMode={changeMode}
         />
         {!session.isExpanded && !attempt.runConsole.isOpen && (
           <>
             <ResultSection attempt={attempt} resultScroll={resultScroll}>
-              <ExerciseResult exercise={exercise} attempt={attempt} onFix={fixCode} />
+              <ExerciseResult
+                exercise={exercise}
+                attempt={attempt}
+                onFix={fixCode}
+                onShowLine={showLine}
+              />
             </ResultSection>
             <CaseList
               cases={exercise.cases}

@@ -24,6 +24,7 @@ export const run = {
     waiting: 'Nothing printed yet',
   },
   errorOnLine: 'Error on line {{lineNumber}}',
+  goToLine: 'Go to line {{lineNumber}}',
   truncated: '…truncated',
   hintTitle: 'What went wrong',
   console: {

@@ -53,6 +53,29 @@ describe('an exercise', () => {
     expect(screen.queryByText(/^Look closely at line 1/)).toBeNull();
   });
 
+  it('selects the line that the feedback names', async () => {
+    const { pythonRunner } = await renderScreen(ExerciseScreen, { params });
+    const caseResults = [{ passed: false, actualOutput: '', programOutput: '' }];
+    pythonRunner.setResult('Print("Steady")', { caseResults });
+    await pressButtons('Add Print("Steady")', 'Check my code');
+
+    await pressButton('Go to line 1');
+
+    expect(screen.getByRole('button', { name: /^Line 1/ })).toBeExpanded();
+  });
+
+  it('shows the hint for an error before the failed case', async () => {
+    const { pythonRunner } = await renderScreen(ExerciseScreen, { params });
+    const error = { type: 'ZeroDivisionError', message: 'division by zero', lineNumber: 1 };
+    const caseResults = [{ passed: false, actualOutput: '', programOutput: '', error }];
+    pythonRunner.setResult('1 / 0', { caseResults });
+
+    await submitCode('1 / 0');
+
+    const [firstHeading] = screen.getAllByRole('heading', { name: /^(Not yet|What went wrong)$/ });
+    expect(firstHeading).toHaveTextContent('What went wrong');
+  });
+
   it('dismisses the empty-code message when code is submitted', async () => {
     await renderScreen(ExerciseScreen, { params });
     await pressButton('Check my code');

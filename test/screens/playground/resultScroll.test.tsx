@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, ScrollView } from 'react-native';
+import { Dimensions, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
@@ -8,6 +8,7 @@ import { getEditor, typeCode } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
+import { advanceTime } from '@/test/support/time';
 
 /** The event bubbles to the nearest ancestor of `element` that has an `onLayout`. */
 function emitLayout(element: ReturnType<typeof getEditor>, layout: { y: number; height: number }) {
@@ -79,6 +80,33 @@ describe('after an error', () => {
     const [firstHeading] = screen.getAllByRole('heading', { name: /^(Output|What went wrong)$/ });
 
     expect(firstHeading).toHaveTextContent('What went wrong');
+  });
+
+  it('repeats the line of the error in the hint', () => {
+    expect(screen.getByRole('button', { name: 'Go to line 1' })).toHaveTextContent(
+      /print\(1 \/ 0\)$/,
+    );
+  });
+
+  it('scrolls back to the editor from the hint', async () => {
+    emitLayout(getEditor(), { y: 0, height: 700 });
+    fireEvent.scroll(screen.getByText('What went wrong'), {
+      nativeEvent: { contentOffset: { y: 444 } },
+    });
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 100, 350, 200));
+
+    await pressButton('Go to line 1');
+    await advanceTime(16);
+
+    expect(getScrollOffset()).toBe(88);
+  });
+
+  it('removes the line from the hint after an edit', async () => {
+    await typeCode('pass\nprint(1 / 0)');
+
+    expect(screen.queryByText('Go to line 1')).toBeNull();
   });
 
   it.each([

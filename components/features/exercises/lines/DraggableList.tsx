@@ -1,37 +1,25 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
-import { playTapHaptic } from '@/src/services/haptics';
 
-import { clampDragOffset, findDropIndex, getRowShift, type RowDrag } from './rowDrag';
+import { getRowShift } from './rowDrag';
+import { useRowDrag, type RowDragController, type RowDragOptions } from './useRowDrag';
 
-/** Less than the touch slop of a scroll view, so that the handle takes the touch first. */
-const MIN_DRAG_DISTANCE = 1;
 const SHIFT_DURATION_MS = 140;
 const DRAGGED_SCALE = 1.03;
 
-interface DraggableListProps {
-  lines: string[];
+interface DraggableListProps extends RowDragOptions {
   renderRow: (line: string, index: number, handle: ReactNode) => ReactNode;
-  /** Must replace `lines`, even when the indexes are equal: that ends the drag. */
-  onDrop: (fromIndex: number, toIndex: number) => void;
 }
 
-interface DraggableRowProps extends Omit<DraggableListProps, 'lines'> {
+interface DraggableRowProps extends Pick<DraggableListProps, 'renderRow'>, RowDragController {
   line: string;
   index: number;
   rowHeights: number[];
-  activeDrag: SharedValue<RowDrag | null>;
   onHeightChange: (height: number) => void;
 }
 
@@ -40,22 +28,10 @@ function DraggableRow({
   index,
   rowHeights,
   activeDrag,
+  createGesture,
   renderRow,
   onHeightChange,
-  onDrop,
 }: DraggableRowProps): ReactNode {
-  const pan = Gesture.Pan()
-    .minDistance(MIN_DRAG_DISTANCE)
-    .onStart(() => scheduleOnRN(playTapHaptic))
-    .onUpdate(({ translationY }) => {
-      const offset = clampDragOffset(rowHeights, { index, offset: translationY });
-      activeDrag.set({ index, offset });
-    })
-    .onEnd(({ translationY }, isCompleted) => {
-      const dropIndex = findDropIndex(rowHeights, { index, offset: translationY });
-      scheduleOnRN(onDrop, index, isCompleted ? dropIndex : index);
-    });
-
   const style = useAnimatedStyle(() => {
     const drag = activeDrag.get();
     if (drag?.index === index) {
@@ -68,7 +44,7 @@ function DraggableRow({
   });
 
   const handle = (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={createGesture(index)}>
       <View
         aria-hidden
         collapsable={false}
@@ -90,12 +66,11 @@ function DraggableRow({
 }
 
 /** Rows of any height, each dragged by its handle. A drag elsewhere scrolls the screen. */
-export function DraggableList({ lines, ...rowProps }: DraggableListProps): ReactNode {
-  const activeDrag = useSharedValue<RowDrag | null>(null);
+export function DraggableList({ renderRow, ...dragOptions }: DraggableListProps): ReactNode {
+  const { lines } = dragOptions;
   const [heightsByIndex, setHeightsByIndex] = useState<Record<number, number>>({});
   const rowHeights = lines.map((_, index) => heightsByIndex[index] ?? 0);
-  // The offsets stay until the new order is rendered, or the rows would jump back for a frame.
-  useLayoutEffect(() => activeDrag.set(null), [activeDrag, lines]);
+  const dragController = useRowDrag(rowHeights, dragOptions);
 
   return lines.map((line, index) => (
     <DraggableRow
@@ -103,9 +78,9 @@ export function DraggableList({ lines, ...rowProps }: DraggableListProps): React
       line={line}
       index={index}
       rowHeights={rowHeights}
-      activeDrag={activeDrag}
+      renderRow={renderRow}
       onHeightChange={(height) => setHeightsByIndex((heights) => ({ ...heights, [index]: height }))}
-      {...rowProps}
+      {...dragController}
     />
   ));
 }

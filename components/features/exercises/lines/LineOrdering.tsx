@@ -1,9 +1,10 @@
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
+import type { ResultScroll } from '@/components/editor/useResultScroll';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -37,6 +38,7 @@ function LineChip({ line, onPress }: { line: string; onPress: () => void }): Rea
 interface LineOrderingProps {
   exercise: LessonExercise;
   ordering: LineOrderingState;
+  resultScroll: ResultScroll;
   errorLineNumber: number | null;
   /** A `CodeActionBar`. */
   children: ReactNode;
@@ -45,14 +47,21 @@ interface LineOrderingProps {
 export function LineOrdering({
   exercise,
   ordering,
+  resultScroll,
   errorLineNumber,
   children,
 }: LineOrderingProps): ReactNode {
   const { t } = useTranslation();
-  const { lines, isIndentationEditable } = ordering;
+  const { lines, selectedIndex, isIndentationEditable } = ordering;
+  const { codeRef, revealCode } = resultScroll;
   const unusedLines = listUnusedLines(exercise, lines, isIndentationEditable);
   const solutionLineCount = listSolutionLines(exercise).length;
   const distractorCount = lines.length + unusedLines.length - solutionLineCount;
+
+  const revealSelectedLine = useEffectEvent(revealCode);
+  useEffect(() => {
+    if (selectedIndex !== undefined) revealSelectedLine();
+  }, [selectedIndex]);
 
   return (
     <>
@@ -60,8 +69,10 @@ export function LineOrdering({
         <View className="px-2 py-1.5">
           <DraggableList
             lines={lines}
+            resultScroll={resultScroll}
             renderRow={(line, index, handle) => (
               <OrderedLineRow
+                ref={index === selectedIndex ? codeRef : undefined}
                 line={line}
                 index={index}
                 ordering={ordering}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { formatLineName, LineText } from './LineText';
 import type { LineOrderingState } from './useLineOrdering';
 
 interface OrderedLineRowProps {
+  ref?: Ref<View>;
   line: string;
   index: number;
   ordering: LineOrderingState;
@@ -19,6 +20,7 @@ interface OrderedLineRowProps {
 }
 
 export function OrderedLineRow({
+  ref,
   line,
   index,
   ordering,
@@ -31,6 +33,7 @@ export function OrderedLineRow({
   const actions = ordering.listActions(index).filter(({ isEnabled }) => isEnabled);
   return (
     <View
+      ref={ref}
       className={mergeClasses(
         'my-0.5 flex-row rounded-xl border',
         hasError ? 'border-danger bg-danger-soft' : 'border-border bg-surface',

@@ -1,0 +1,38 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeText, HighlightedCode } from '@/components/code/CodeText';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+
+interface LineQuoteProps {
+  code: string;
+  lineNumber: number;
+  onShowLine: (lineNumber: number) => void;
+}
+
+/** Repeats a line in a hint, since the code can be off screen. Renders nothing for a blank line. */
+export function LineQuote({ code, lineNumber, onShowLine }: LineQuoteProps): ReactNode {
+  const { t } = useTranslation();
+  const line = code.split('\n')[lineNumber - 1]?.trim();
+  if (!line) return null;
+
+  return (
+    <PressableScale pressedScale={0.98} onPress={() => onShowLine(lineNumber)}>
+      <View className="min-h-11 justify-center rounded-xl border border-border bg-surface px-3 py-1.5">
+        <View className="flex-row items-center justify-between gap-1.5">
+          <Text variant="caption" font="bold" color="danger" isScaleLimited>
+            {t('run.goToLine', { lineNumber })}
+          </Text>
+          <Icon icon={ArrowUp} color="danger" size={16} />
+        </View>
+        <CodeText numberOfLines={1}>
+          <HighlightedCode code={line} />
+        </CodeText>
+      </View>
+    </PressableScale>
+  );
+}
