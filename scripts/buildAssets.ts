@@ -16,6 +16,7 @@ const CONTENT_INPUT_PATHS = [
   'content',
   'scripts/content',
   'src/content',
+  'src/domain/shuffle.ts',
   'src/theme',
   ...TARGET_INPUT_PATHS,
 ];

@@ -1,22 +1,20 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { listFiles } from './listFiles';
 
 export interface BuildStep {
   name: string;
-  /** Directories whose files determine the step's output, together with the lock file. */
+  /** Files and directories that determine the step's output, together with the lock file. */
   inputPaths: string[];
   buildOutput: (outputDirectory: string) => Promise<void>;
 }
 
 export function hashInputs(inputPaths: string[]): string {
-  const filePaths = inputPaths
-    .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name));
   const hash = createHash('sha256');
-  for (const filePath of ['package-lock.json', ...filePaths.sort()]) {
-    hash.update(filePath).update(readFileSync(filePath));
+  for (const filePath of ['package-lock.json', ...listFiles(inputPaths)]) {
+    hash.update(path.relative('.', filePath)).update(readFileSync(filePath));
   }
   return hash.digest('hex');
 }

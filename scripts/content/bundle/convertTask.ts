@@ -1,15 +1,8 @@
-import { hashText } from '@/scripts/content/bundle/hashText';
 import { omitFields } from '@/scripts/content/bundle/omitFields';
 import { getSolutionCode } from '@/scripts/content/source/tasks';
 import type { SourceBlanksTask, SourceTask } from '@/scripts/content/source/types';
 import type { Task } from '@/src/content/taskTypes';
-
-function shuffleItems(items: string[], seed: string): string[] {
-  return items
-    .map((item, index) => ({ item, rank: parseInt(hashText(`${seed} ${index}`), 16) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ item }) => item);
-}
+import { shuffleItems } from '@/src/domain/shuffle';
 
 /** Several answers never lead in order. A single answer may, or index 0 could be ruled out. */
 function shuffleTokens({ id, answers, distractors }: SourceBlanksTask): string[] {

@@ -36,7 +36,10 @@ export function repeatsPreviousTopic(
   return isSameTopic(previous, current, modules);
 }
 
-/** Shuffles by the hash of each id. A weekday whose difficulty has run out is skipped. */
+/**
+ * Sorts by the hash of each id, which unlike shuffleItems is independent of the source order.
+ * A weekday whose difficulty has run out is skipped.
+ */
 function distributeIntoWeeks(questions: SourceDailyQuestion[]): SourceDailyQuestion[] {
   const getRank = ({ id }: SourceDailyQuestion): number => parseInt(hashText(id), 16);
   const remaining = questions.toSorted((first, second) => getRank(first) - getRank(second));

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { listFiles } from '@/scripts/content/paths';
+import { listFiles } from '@/scripts/assets/listFiles';
 import type { Problem } from '@/scripts/content/problems';
 import { getFileLoader } from '@/scripts/content/source/fileLoaders';
 import type { ContentSource } from '@/scripts/content/source/types';
