@@ -1,4 +1,3 @@
 import path from 'node:path';
 
 export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
-

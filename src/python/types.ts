@@ -99,7 +99,7 @@ export interface CaseResult {
   traceback?: string;
   /** A name that testCode reads and the program does not define. */
   missingName?: MissingName;
-  /** A key of startingValues that has no top-level assignment. The program did not run. */
+  /** A key of startingValues that neither the top level nor `main` assigns. Nothing ran. */
   missingVariable?: string;
   /** A key of startingValues that the program assigns again before it reads it. */
   overwrittenVariable?: { name: string; lineNumber: number };

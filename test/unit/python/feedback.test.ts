@@ -59,7 +59,7 @@ describe('getFailureMessage', () => {
     ['returns its answer, but prints nothing', 'def f(): return 1', { testCode: 'f()' }],
     ['prints something, but gives back `None`', 'def f(): print(1)', { testCode: 'print(f())' }],
     ['a line that starts with `price =`', 'cost = 1', { startingValues: { price: '1' } }],
-    ['line 2 replaces it', 'n = 0\nn = 5\nprint(n)', { startingValues: { n: '1' } }],
+    ['line 2 replaces it', 'n, m = 0, 5\nn = m\nprint(n)', { startingValues: { n: '1' } }],
     ['question inside `input`', 'print("Age?")\nprint(input())', { stdin: '1' }],
     ['question inside `input`', 'print("Age? ", end="")\nprint(input())', { stdin: '1' }],
     ['prints more as well', 'n = input("Age? ")\nprint("n is", n)\nprint(n)', { stdin: '1' }],

@@ -8,12 +8,16 @@ describe('startingValues', () => {
   it.each([
     ['only the first assignment', 'x = 1\nx = x + 2\nprint(x)'],
     ['an assignment that is typed twice', 'x = 1\nx = 1\nprint(x + 2)'],
+    ['a constant that overwrites an unread value', 'x = 0\nx = 1\nprint(x + 2)'],
+    ['no assignment from another variable', 'x = 0\ny = 7\nx = y\nprint(x)'],
+    ['an assignment under a main guard', 'if __name__ == "__main__":\n    x = 1\n    print(x + 2)'],
+    ['a local of main', 'def main():\n    x = 1\n    print(x + 2)\nmain()'],
     ['no assignment after the first read', 'x = 2\ny = x\nx = 2\nprint(x + y)'],
     ['an annotated assignment', 'x: int\nx: int = 1\nprint(x + 2)'],
     ['one name of a tuple', 'x, y = 1, 2\nprint(x + y)'],
     ['one name of a chain', 'x = y = 2\nprint(x + y)'],
     ['a value after non-ASCII text', 'sign = "£"; x = 1\nprint(x + 2)'],
-    ['the global and not a local', 'def f():\n    x = 2\n    return x\nx = 1\nprint(x + f())'],
+    ['the global and not a local', 'def main():\n  x = 2\n  return x\nx = 1\nprint(x + main())'],
   ])('replaces %s', async (_name, code) => {
     const result = await gradeCase(code, { startingValues: { x: '5' }, expectedOutput: '7' });
     expect(result.passed).toBe(true);
@@ -25,6 +29,21 @@ describe('startingValues', () => {
       expectedOutput: '',
     });
     expect(result.error).toMatchObject({ type: 'IndexError', lineNumber: 4 });
+  });
+});
+
+describe('expectedValue', () => {
+  it.each([
+    { testCode: 'Wildcard()', expectedValue: '1' },
+    { testCode: '{"a": [Wildcard()]}', expectedValue: '{"a": ["b"]}' },
+  ])('rejects $testCode, whose __eq__ is always true', async (exerciseCase) => {
+    const code = 'class Wildcard(str):\n    def __eq__(self, other): return True';
+    expect((await gradeCase(code, exerciseCase)).passed).toBe(false);
+  });
+
+  it('accepts an equal value of another class', async () => {
+    const exerciseCase = { testCode: 'Fraction(4, 2)', expectedValue: '2' };
+    expect((await gradeCase('from fractions import Fraction', exerciseCase)).passed).toBe(true);
   });
 });
 

@@ -18,9 +18,10 @@ def is_expected_error(exception: BaseException, class_name: str) -> bool:
 
 
 def is_expected_value(actual: object, expected: object) -> bool:
-    """Compare like `==`, with two differences at every level of nesting.
+    """Compare like `==`, with three differences at every level of nesting.
 
-    A bool equals only a bool, and a float may differ by rounding error.
+    A bool equals only a bool, a float may differ by rounding error, and an
+    object whose `__eq__` is always true equals nothing.
     """
     if isinstance(actual, bool) or isinstance(expected, bool):
         return actual is expected
@@ -36,7 +37,7 @@ def is_expected_value(actual: object, expected: object) -> bool:
         return _has_same_items(list(actual.items()), list(expected.items()))
     if isinstance(actual, set | frozenset) and isinstance(expected, set):
         return _has_same_items(list(actual), list(expected))
-    return bool(actual == expected)
+    return _is_equal(actual, expected)
 
 
 def is_expected_type(actual: object, expected: object) -> bool:
@@ -45,7 +46,13 @@ def is_expected_type(actual: object, expected: object) -> bool:
         return type(actual) is type(expected)
     if isinstance(actual, int | float) and isinstance(expected, int | float):
         return True
-    return isinstance(actual, type(expected)) or bool(actual == expected)
+    return isinstance(actual, type(expected)) or _is_equal(actual, expected)
+
+
+def _is_equal(actual: object, expected: object) -> bool:
+    """Compare with `==`, but reject an `actual` that equals every object."""
+    equals_expected = bool(actual == expected)
+    return equals_expected and not bool(actual == object())
 
 
 def _has_same_items(actual: list[object], expected: list[object]) -> bool:

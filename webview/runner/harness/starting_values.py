@@ -5,19 +5,21 @@ from typing import cast
 
 from .scopes import find_bound_names, find_free_names
 
+type _Assignment = ast.Assign | ast.AnnAssign
+
 
 def replace_starting_value(code: str, name: str, value: str) -> str | None:
-    """Make the first top-level assignment to `name` assign `value`.
+    """Make the first assignment to `name` assign `value`.
 
-    So does a copy of it before the first read, as when a learner types a line
-    of the starter again. Line numbers are unchanged. Returns None if there is
-    no such assignment.
+    So does a copy of it or another constant before the first read, as when a
+    learner types a line of the starter again. Line numbers are unchanged.
+    Returns None if there is no such assignment.
     """
     assignments = _list_initial_assignments(code, name)
     if not assignments:
         return None
     for assignment in reversed(assignments):
-        if ast.compare(assignment, assignments[0]):
+        if _sets_starting_value(assignment, assignments[0]):
             code = _replace_value(code, assignment, name, value)
     return code
 
@@ -26,16 +28,53 @@ def find_overwriting_line(code: str, name: str) -> int | None:
     """Return the line that replaces the starting value before any read."""
     assignments = _list_initial_assignments(code, name)
     for assignment in assignments[1:]:
-        if not ast.compare(assignment, assignments[0]):
+        if not _sets_starting_value(assignment, assignments[0]):
             return assignment.lineno
     return None
 
 
-def _list_initial_assignments(code: str, name: str) -> list[ast.stmt]:
+def _sets_starting_value(assignment: _Assignment, first: _Assignment) -> bool:
+    is_constant = not find_free_names(cast(ast.expr, assignment.value))
+    return is_constant or ast.compare(assignment, first)
+
+
+def _list_initial_assignments(code: str, name: str) -> list[_Assignment]:
+    """Search the top level, or else the body of the function `main`."""
+    statements = _inline_main_guard(ast.parse(code).body)
+    if assignments := _list_assignments_before_read(statements, name):
+        return assignments
+    for statement in statements:
+        match statement:
+            case ast.FunctionDef(name="main", args=ast.arguments(args=[])):
+                return _list_assignments_before_read(statement.body, name)
+    return []
+
+
+def _inline_main_guard(statements: list[ast.stmt]) -> list[ast.stmt]:
+    """Replace `if __name__ == "__main__":` with its body."""
+    inlined_statements: list[ast.stmt] = []
+    for statement in statements:
+        match statement:
+            case ast.If(
+                test=ast.Compare(
+                    left=ast.Name(id="__name__"),
+                    ops=[ast.Eq()],
+                    comparators=[ast.Constant(value="__main__")],
+                )
+            ):
+                inlined_statements += statement.body
+            case _:
+                inlined_statements.append(statement)
+    return inlined_statements
+
+
+def _list_assignments_before_read(
+    statements: list[ast.stmt], name: str
+) -> list[_Assignment]:
     """Return the first assignment, and any others before the first read."""
-    assignments: list[ast.stmt] = []
+    assignments: list[_Assignment] = []
     is_read = False
-    for statement in ast.parse(code).body:
+    for statement in statements:
         match statement:
             case (
                 ast.Assign(value=value)
