@@ -19,6 +19,7 @@ export const answerEvents = sqliteTable(
     attemptId: text(),
   },
   (table) => [
+    // Not redundant with the next index: only this one orders a lesson's rows by id.
     index('answer_events_by_lesson').on(table.lessonId),
     index('answer_events_by_lesson_and_source').on(table.lessonId, table.source),
     index('answer_events_by_item').on(table.itemId),
