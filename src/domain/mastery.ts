@@ -1,4 +1,5 @@
 import type { AnswerEvent, AnswerSource } from './answerEvents';
+import { groupBy } from './groupBy';
 
 /** The number of most recent counted answers that decide a mastery. */
 export const MASTERY_WINDOW_SIZE = 20;
@@ -22,6 +23,8 @@ export type MasteryAnswer = Pick<
   'itemId' | 'lessonId' | 'source' | 'isCorrect' | 'localDate'
 >;
 
+export type RatedAnswer = Pick<AnswerEvent, 'itemId' | 'lessonId' | 'isCorrect'>;
+
 export interface Mastery {
   level: MasteryLevel;
   /** The recency-weighted fraction of correct answers, in the range [0, 1]. */
@@ -42,39 +45,45 @@ function listCountedAnswers(answers: MasteryAnswer[]): MasteryAnswer[] {
   return [...firstAnswers.values()];
 }
 
-function getWeightedScore(answers: MasteryAnswer[]): number {
+function getWeightedScore(answers: RatedAnswer[]): number {
   let correctWeight = 0;
   let totalWeight = 0;
-  for (const { isCorrect } of answers) {
+  for (const { isCorrect } of answers.slice(-MASTERY_WINDOW_SIZE)) {
     correctWeight = correctWeight * RECENCY_DECAY + Number(isCorrect);
     totalWeight = totalWeight * RECENCY_DECAY + 1;
   }
   return correctWeight / totalWeight;
 }
 
-function hasStrongCoverage(answers: MasteryAnswer[], lessonCount: number): boolean {
-  const correctAnswers = answers.filter(({ isCorrect }) => isCorrect);
+function hasStrongCoverage(answers: RatedAnswer[], lessonCount: number): boolean {
+  const correctItemIds = answers.filter(({ isCorrect }) => isCorrect).map(({ itemId }) => itemId);
+  const answersByLesson = groupBy(answers, ({ lessonId }) => lessonId);
+  const lessonScores = [...answersByLesson.values()].map(getWeightedScore);
   return (
-    new Set(correctAnswers.map(({ itemId }) => itemId)).size >= MIN_STRONG_ITEM_COUNT &&
-    new Set(correctAnswers.map(({ lessonId }) => lessonId)).size >= lessonCount
+    new Set(correctItemIds).size >= MIN_STRONG_ITEM_COUNT &&
+    lessonScores.filter((score) => score >= MIN_STRONG_SCORE).length >= lessonCount
   );
 }
 
 /**
- * Returns the mastery of a lesson, or of a module of `lessonCount` lessons, from its `answers`,
- * oldest first. `strong` requires correct answers to several items, and in every lesson.
+ * Rates `answers`, oldest first. `strong` requires correct answers to several items, and
+ * MIN_STRONG_SCORE both overall and in each of `lessonCount` lessons.
  */
-export function getMastery(answers: MasteryAnswer[], lessonCount = 1): Mastery {
-  const countedAnswers = listCountedAnswers(answers);
-  const recentAnswers = countedAnswers.slice(-MASTERY_WINDOW_SIZE);
+export function rateAnswers(answers: RatedAnswer[], lessonCount = 1): Mastery {
+  const recentAnswers = answers.slice(-MASTERY_WINDOW_SIZE);
   const counts = {
     answerCount: recentAnswers.length,
     correctCount: recentAnswers.filter(({ isCorrect }) => isCorrect).length,
   };
   if (recentAnswers.length === 0) return { level: 'new', score: 0, ...counts };
 
-  const score = getWeightedScore(recentAnswers);
+  const score = getWeightedScore(answers);
   if (score < MIN_GETTING_THERE_SCORE) return { level: 'needsWork', score, ...counts };
-  const isStrong = score >= MIN_STRONG_SCORE && hasStrongCoverage(countedAnswers, lessonCount);
+  const isStrong = score >= MIN_STRONG_SCORE && hasStrongCoverage(answers, lessonCount);
   return { level: isStrong ? 'strong' : 'gettingThere', score, ...counts };
+}
+
+/** Rates the counted `answers` of a lesson, or of a module of `lessonCount` lessons. */
+export function getMastery(answers: MasteryAnswer[], lessonCount = 1): Mastery {
+  return rateAnswers(listCountedAnswers(answers), lessonCount);
 }

@@ -5,6 +5,7 @@ import { PLACEMENT_CHECK_IDS } from '@/src/content/placementCheckIds';
 import type { Module, Question } from '@/src/content/types';
 
 import { estimateLevel, type Observation } from './levelEstimate';
+import { rateAnswers, type Mastery, type RatedAnswer } from './mastery';
 import { shuffleItems } from './shuffle';
 
 export const MAX_PLACEMENT_QUESTION_COUNT = 12;
@@ -70,12 +71,16 @@ export function openPlacement(
 }
 
 /** Omits the answers to questions that `catalog` lacks. */
-function listObservations(catalog: Catalog, answers: PlacementAnswer[]): Observation[] {
+function listObservations(
+  catalog: Catalog,
+  answers: PlacementAnswer[],
+): (Observation & RatedAnswer)[] {
   return answers.flatMap(({ questionId, chosenIndex }) => {
     const question = catalog.findQuestion(questionId);
     if (!question) return [];
-    const { order } = catalog.getModule(catalog.getLesson(question.lessonId).moduleId);
-    return { moduleOrder: order, isCorrect: chosenIndex === question.correctIndex };
+    const { lessonId, correctIndex } = question;
+    const moduleOrder = catalog.getModule(catalog.getLesson(lessonId).moduleId).order;
+    return { itemId: questionId, lessonId, moduleOrder, isCorrect: chosenIndex === correctIndex };
   });
 }
 
@@ -118,8 +123,7 @@ export function getStartModule({ modules }: Catalog, level: number): Module {
 export interface ModuleRangeScore {
   firstOrder: number;
   lastOrder: number;
-  correctCount: number;
-  answerCount: number;
+  mastery: Mastery;
 }
 
 /** Scores the modules below `level`, and those from it on. Omits a range that has no answer. */
@@ -137,7 +141,6 @@ export function scoreModuleRanges(
       ({ moduleOrder }) => moduleOrder >= range.firstOrder && moduleOrder <= range.lastOrder,
     );
     if (rangeObservations.length === 0) return [];
-    const correctCount = rangeObservations.filter(({ isCorrect }) => isCorrect).length;
-    return { ...range, correctCount, answerCount: rangeObservations.length };
+    return { ...range, mastery: rateAnswers(rangeObservations) };
   });
 }

@@ -23,7 +23,6 @@ export const placement = {
   moduleDetail_other: '{{count}} lessons · {{minutes}}\u00A0min',
   moduleRange_one: 'Module {{firstOrder}}',
   moduleRange_other: 'Modules {{firstOrder}}\u00A0to\u00A0{{lastOrder}}',
-  rangeScore: '{{correctCount}} of {{answerCount}} right',
   earlierLessonsOpen: 'Every earlier lesson stays open to you.',
   laterLessonsOpen: 'No lesson is locked, so you can always skip ahead.',
   startModule: 'Start Module {{order}}',

@@ -23,6 +23,18 @@ describe('getCourseMastery', () => {
 
     expect(getCourseMastery(lessons, answers).getModuleMastery('loops').answerCount).toBe(4);
   });
+
+  it.each([
+    ['1', 'strong'],
+    ['01', 'gettingThere'],
+  ])('rates a module whose weakest lesson has the results "%s" as %s', (results, expectedLevel) => {
+    const answers = [
+      ...createAnswers('a', results),
+      ...['b', 'c', 'd'].flatMap((lessonId) => createAnswers(lessonId, '1111')),
+    ];
+
+    expect(getCourseMastery(lessons, answers).getModuleMastery('loops').level).toBe(expectedLevel);
+  });
 });
 
 describe('listWeakestLessons', () => {

@@ -132,9 +132,21 @@ describe('scoreModuleRanges', () => {
       { questionId: 'removed', chosenIndex: 0 },
     ];
 
-    expect(scoreModuleRanges(catalog, answers, 7)).toEqual([
-      { firstOrder: 1, lastOrder: 6, correctCount: 1, answerCount: 1 },
-      { firstOrder: 7, lastOrder: 18, correctCount: 0, answerCount: 1 },
+    expect(scoreModuleRanges(catalog, answers, 7)).toMatchObject([
+      { firstOrder: 1, lastOrder: 6, mastery: { correctCount: 1, answerCount: 1 } },
+      { firstOrder: 7, lastOrder: 18, mastery: { correctCount: 0, answerCount: 1 } },
     ]);
+  });
+
+  it.each([
+    [3, 'gettingThere'],
+    [4, 'strong'],
+  ])('rates %i correct answers as %s', (answerCount, expectedLevel) => {
+    const answers = PLACEMENT_CHECK_IDS['getting-started']
+      .slice(0, answerCount)
+      .map(catalog.getQuestion)
+      .map(({ id, correctIndex }) => ({ questionId: id, chosenIndex: correctIndex }));
+
+    expect(scoreModuleRanges(catalog, answers, 2)[0].mastery.level).toBe(expectedLevel);
   });
 });
