@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
+import { BundledImage } from '@/components/ui/BundledImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Difficulty, Module, Project } from '@/src/content/types';
@@ -48,7 +48,7 @@ function CoverMotif({ id, width }: { id: string; width: number }): ReactNode {
   const height = width / MOTIF_ASPECT_RATIO;
   return (
     <View aria-hidden>
-      <Image source={CONTENT_IMAGES[`${id}-cover`]} style={{ width, height }} />
+      <BundledImage source={CONTENT_IMAGES[`${id}-cover`]} style={{ width, height }} />
     </View>
   );
 }

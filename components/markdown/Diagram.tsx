@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
+import { BundledImage } from '@/components/ui/BundledImage';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -42,7 +42,7 @@ function DiagramSheet({
         <ZoomView>
           <View aria-hidden className="flex-1 bg-surface p-2">
             {/* A bitmap that is downscaled to the view would blur when zoomed. */}
-            <Image
+            <BundledImage
               source={source}
               allowDownscaling={false}
               contentFit="contain"
@@ -75,7 +75,7 @@ export function Diagram({ block }: { block: ImageBlock }): ReactNode {
       >
         <Card className="items-center gap-3 px-3.5">
           <View aria-hidden className="w-full max-w-[400px]">
-            <Image
+            <BundledImage
               source={source}
               contentFit="contain"
               style={{ width: '100%', aspectRatio: block.aspectRatio }}
