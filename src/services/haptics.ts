@@ -1,6 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
+const ANDROID_11_API_LEVEL = 30;
+
 function playImpact(
   androidType: Haptics.AndroidHaptics,
   iosStyle: Haptics.ImpactFeedbackStyle,
@@ -22,6 +24,12 @@ export function playSnapHaptic(): void {
 }
 
 export function playResultHaptic(isSuccess: boolean): void {
+  // notificationAsync also runs the vibrator, but Confirm and Reject need Android 11.
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL) {
+    const { Confirm, Reject } = Haptics.AndroidHaptics;
+    void Haptics.performAndroidHapticsAsync(isSuccess ? Confirm : Reject);
+    return;
+  }
   const { Success, Warning } = Haptics.NotificationFeedbackType;
   void Haptics.notificationAsync(isSuccess ? Success : Warning);
 }

@@ -1,10 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import { ProgressSegment } from '@/components/ui/ProgressSegment';
 import { Sheet } from '@/components/ui/Sheet';
+import { playResultHaptic } from '@/src/services/haptics';
 import { flushUpdates } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderScreen';
 import { advanceTime } from '@/test/support/time';
@@ -54,5 +56,18 @@ describe('ProgressSegment', () => {
     await advanceTime(500);
 
     expect(performAndroidHapticsAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('playResultHaptic', () => {
+  it.each([
+    [29, []],
+    [30, [['reject']]],
+  ])('at API level %i requests the system haptics %j', (apiLevel, expectedCalls) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(apiLevel);
+
+    playResultHaptic(false);
+
+    expect(jest.mocked(performAndroidHapticsAsync).mock.calls).toEqual(expectedCalls);
   });
 });
