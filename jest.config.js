@@ -60,6 +60,9 @@ function createScreenProject(platform, testPatterns) {
   };
 }
 
+// Jest passes execArgv on to its workers.
+process.execArgv.push('--require', require.resolve('./test/support/exitIdleWorker.js'));
+
 module.exports = {
   // With a cold cache, the first test of a file also compiles the modules that it loads.
   testTimeout: 240_000,
