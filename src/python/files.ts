@@ -23,9 +23,18 @@ export type FileChanges =
   /** The run began to write, and then was stopped, timed out or crashed the interpreter. */
   | { status: 'discarded' };
 
+/** Runs before every replay, so it avoids the much slower `Uint8Array.from`. */
+export function decodeBase64(base64: string): Uint8Array {
+  const binary = atob(base64);
+  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
+}
+
+export function encodeBase64(bytes: Uint8Array): string {
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
 export function createTextFile(path: string, text: string): ProgramFile {
-  const bytes = new TextEncoder().encode(text);
-  return { path, base64: btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')) };
+  return { path, base64: encodeBase64(new TextEncoder().encode(text)) };
 }
 
 export function isDirectory({ path }: ProgramFile): boolean {
@@ -44,8 +53,7 @@ const PREVIEW_BASE64_LENGTH = 8 * MAX_OUTPUT_LENGTH;
 export function previewFileText({
   base64,
 }: ProgramFile): { text: string; isTruncated: boolean } | null {
-  const binary = atob(base64.slice(0, PREVIEW_BASE64_LENGTH));
-  const bytes = Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  const bytes = decodeBase64(base64.slice(0, PREVIEW_BASE64_LENGTH));
   const decodedText = new TextDecoder().decode(bytes);
   const text = truncateText(decodedText, MAX_OUTPUT_LENGTH);
   if (text.includes('\0') || text.includes('\uFFFD')) return null;

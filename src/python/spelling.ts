@@ -25,12 +25,16 @@ const KEYWORD_GUESS_PATTERN = /\. Did you mean '(\w+)'\?/;
 const NAME_GUESS_PATTERN = /\. Did you mean: '(?:self\.)?([^']+)'\?/;
 const UNKNOWN_NAME_PATTERN = /(?:name|attribute) '([^']+)'/;
 
-/** Counts a letter that is added, dropped, replaced or moved as one edit. */
-function countEdits(word: string, target: string): number {
-  const commonLength = diffChars(word, target)
+/** Returns the length of the longest common subsequence. */
+export function countCommonCharacters(word: string, otherWord: string): number {
+  return diffChars(word, otherWord)
     .filter(({ added, removed }) => !added && !removed)
     .reduce((length, { value }) => length + value.length, 0);
-  return Math.max(word.length, target.length) - commonLength;
+}
+
+/** Counts a letter that is added, dropped, replaced or moved as one edit. */
+function countEdits(word: string, target: string): number {
+  return Math.max(word.length, target.length) - countCommonCharacters(word, target);
 }
 
 function sortLetters(word: string): string {

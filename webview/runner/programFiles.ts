@@ -3,6 +3,8 @@ import type { PyodideAPI } from 'pyodide';
 
 import {
   type FileChanges,
+  decodeBase64,
+  encodeBase64,
   isDirectory,
   MAX_FILE_COUNT,
   MAX_FILE_PATH_LENGTH,
@@ -26,16 +28,6 @@ export function loadFiles({ FS }: PyodideAPI, files: ProgramFile[]): void {
     FS.mkdirTree(path.slice(0, path.lastIndexOf('/')));
     if (!isDirectory(file)) FS.writeFile(path, decodeBase64(file.base64));
   }
-}
-
-/** Runs before every replay, so it avoids the much slower `Uint8Array.from`. */
-function decodeBase64(base64: string): Uint8Array {
-  const binary = atob(base64);
-  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
-}
-
-function encodeBase64(bytes: Uint8Array): string {
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
 /** Yields each file and directory under `prefix`, parents first. Symbolic links are skipped. */

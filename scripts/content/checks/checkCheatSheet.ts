@@ -19,6 +19,7 @@ import {
   type SourceTrap,
 } from '@/scripts/content/source/cheatSheets';
 import { createSnippetProgram } from '@/src/content/createSnippetProgram';
+import { formatErrorSummary } from '@/src/python/errors';
 
 const MAX_LINE_LENGTH = 40;
 /** The screen renders a whole section without virtualisation. */
@@ -57,7 +58,7 @@ async function checkResult(
   const { stdin = '', output, value, variables = {}, error = '', resultPattern } = snippet;
   const code = createSnippetProgram(snippet, setupCode);
   const result = await interpreter.runCode({ code, stdin });
-  const errorLine = [result.error?.type, result.error?.message].filter(Boolean).join(': ');
+  const errorLine = result.error ? formatErrorSummary(result.error) : '';
   if (error || errorLine) {
     return [
       ...compareText(error, errorLine, 'error'),

@@ -16,6 +16,7 @@ import type {
   SourceLessonExercise,
 } from '@/scripts/content/source/types';
 import { getTaskSummary } from '@/src/content/exercises';
+import { listSolutionLines } from '@/src/domain/lineOrdering';
 
 const MAX_SUMMARY_LENGTH = 80;
 
@@ -27,13 +28,9 @@ const STARTER_RULES = {
   drawing: { pattern: /^from turtle import \*/, expected: 'the import of turtle' },
 };
 
-function listNonBlankLines(code: string): string[] {
-  return code.split('\n').filter((line) => line.trim());
-}
-
 function checkLessonExercise(exercise: SourceLessonExercise): Violation[] {
   const { distractorLines } = exercise;
-  const lines = listNonBlankLines(exercise.solutionCode);
+  const lines = listSolutionLines(exercise);
   const invalidLines = distractorLines.filter((line) => lines.includes(line) || /\n/.test(line));
   return [
     ...checkRange(exercise.estMinutes, [2, 5], 'estMinutes', 'minutes'),
@@ -53,7 +50,7 @@ function checkChallenge({
   task,
 }: SourceChallenge): Violation[] {
   const { pattern, expected } = STARTER_RULES[kind];
-  const lineCount = listNonBlankLines(solutionCode).length;
+  const lineCount = listSolutionLines({ solutionCode }).length;
   return [
     ...checkRange(estMinutes, [2, 30], 'estMinutes', 'minutes'),
     ...checkCondition(

@@ -17,6 +17,7 @@ import type {
 } from '@/scripts/content/source/types';
 import { fillGaps } from '@/src/content/gaps';
 import { replaceLine } from '@/src/content/replaceLine';
+import { formatErrorSummary } from '@/src/python/errors';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
 import { createTaskRequest, reachesGoal } from '@/src/python/taskRuns';
 import type { RunResult } from '@/src/python/types';
@@ -99,7 +100,7 @@ async function checkFaultyProgram(
   const terminationViolations = checkTermination(result, 'The faulty program');
   if (terminationViolations.length > 0) return terminationViolations;
 
-  const errorLine = [result.error?.type, result.error?.message].filter(Boolean).join(': ');
+  const errorLine = result.error ? formatErrorSummary(result.error) : '';
   return [
     ...checkCodeStyle(code, 'code'),
     ...checkCondition(!reachesGoal(result, task), 'code', `Passes without a repair:\n${code}`),

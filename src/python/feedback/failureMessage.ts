@@ -1,12 +1,11 @@
 /** Explains a failed case to the learner, in inline Markdown. */
-import { diffChars } from 'diff/lib/diff/character.js';
-
 import type { Exercise, WrongAnswer } from '@/src/content/exerciseTypes';
 import { formatCodeSpan } from '@/src/content/formatCodeSpan';
 import { normalizeOutput } from '@/src/content/normalizeOutput';
 import { t } from '@/src/i18n/i18n';
 
 import type { CaseFailure } from '../grading';
+import { countCommonCharacters } from '../spelling';
 import type { CaseResult, MissingName } from '../types';
 
 type ExerciseCode = Pick<Exercise, 'starterCode' | 'solutionCode'>;
@@ -19,9 +18,7 @@ const MISSING_PROMPT_PATTERN = /\binput\(\s*(\)|print\()/;
 
 /** Returns the share of the two names' characters that they have in common, from 0 to 1. */
 function measureSimilarity(name: string, otherName: string): number {
-  const commonLength = diffChars(name, otherName, { ignoreCase: true })
-    .filter(({ added, removed }) => !added && !removed)
-    .reduce((length, { value }) => length + value.length, 0);
+  const commonLength = countCommonCharacters(name.toLowerCase(), otherName.toLowerCase());
   return (2 * commonLength) / (name.length + otherName.length);
 }
 
