@@ -15,7 +15,7 @@ const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const componentSchema = z.strictObject({
   name: z.string(),
   license: z.string(),
-  source: z.string(),
+  sources: z.string().array(),
   attributions: z.string().array().optional(),
   textNames: z.string().array().optional(),
 });
@@ -23,7 +23,7 @@ const componentSchema = z.strictObject({
 interface NoticeSource {
   name: string;
   license: string;
-  text: string;
+  texts: string[];
 }
 
 function createStandardNotice({
@@ -31,11 +31,11 @@ function createStandardNotice({
   license,
   attributions = [],
   textNames = [license],
-}: Omit<z.infer<typeof componentSchema>, 'source'>): NoticeSource {
+}: Omit<z.infer<typeof componentSchema>, 'sources'>): NoticeSource {
   const texts = textNames.map((textName) =>
     readFileSync(path.join(SOURCE_DIRECTORY, 'texts', `${textName}.txt`), 'utf8'),
   );
-  return { name, license, text: [...attributions, ...texts].join('\n\n') };
+  return { name, license, texts: [attributions.join('\n\n'), ...texts].filter(Boolean) };
 }
 
 function readComponentNotices(): NoticeSource[] {
@@ -51,7 +51,7 @@ function readPackageNotice(
   const texts = readdirSync(directory)
     .filter((filename) => LICENSE_FILE_PATTERN.test(filename))
     .map((filename) => readFileSync(path.join(directory, filename), 'utf8'));
-  if (texts.length > 0) return { name, license, text: texts.join('\n\n') };
+  if (texts.length > 0) return { name, license, texts };
   const authorName = typeof author === 'string' ? author : author?.name;
   const copyrightHolder = authorName || `the authors of ${name}`;
   return createStandardNotice({
@@ -61,12 +61,15 @@ function readPackageNotice(
   });
 }
 
-/** Drops hard line breaks and horizontal rules, which do not fit a phone's width. */
+/**
+ * Splits at blank lines and before list items.
+ * Drops hard line breaks and horizontal rules, which do not fit a phone's width.
+ */
 function splitParagraphs(text: string): string[] {
   return text
     .replace(/^\*(.*)\*$/gm, '$1')
     .replace(/^[ \t]*[-=*]{4,}[ \t]*$/gm, '')
-    .split(/\n\s*\n/)
+    .split(/\n\s*\n|\n(?= *(?:[*-]|\d\.) +[A-Z])/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
 }
@@ -75,9 +78,9 @@ function splitParagraphs(text: string): string[] {
 function mergeNotices(sources: NoticeSource[]): NoticeSource[] {
   const noticesByName = new Map<string, NoticeSource>();
   for (const source of sources) {
-    const notice = noticesByName.get(source.name) ?? { ...source };
-    if (!notice.text.includes(source.text)) notice.text += `\n\n${source.text}`;
-    noticesByName.set(source.name, notice);
+    const notice = noticesByName.get(source.name) ?? source;
+    const texts = [...new Set([...notice.texts, ...source.texts])];
+    noticesByName.set(source.name, { ...notice, texts });
   }
   return [...noticesByName.values()];
 }
@@ -88,14 +91,18 @@ export async function buildLicenses(outputDirectory: string): Promise<void> {
     .map(([directory, manifest]) => readPackageNotice(directory, manifest))
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
   const sources = mergeNotices([...readComponentNotices(), ...packageNotices]);
-  const paragraphs = [...new Set(sources.flatMap(({ text }) => splitParagraphs(text)))];
+  const distinctTexts = [...new Set(sources.flatMap(({ texts }) => texts))];
+  const paragraphs = [...new Set(distinctTexts.flatMap(splitParagraphs))];
   const bundle: LicenseBundle = {
     pythonVersion: pyodideLock.info.python,
     paragraphs,
-    notices: sources.map(({ name, license, text }) => ({
+    texts: distinctTexts.map((text) =>
+      splitParagraphs(text).map((paragraph) => paragraphs.indexOf(paragraph)),
+    ),
+    notices: sources.map(({ name, license, texts }) => ({
       name,
       license,
-      paragraphIndexes: splitParagraphs(text).map((paragraph) => paragraphs.indexOf(paragraph)),
+      textIndexes: texts.map((text) => distinctTexts.indexOf(text)),
     })),
   };
   await writeFile(path.join(outputDirectory, 'licenses.json'), JSON.stringify(bundle));

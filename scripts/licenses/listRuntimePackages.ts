@@ -8,10 +8,7 @@ export interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
-/**
- * Build tools that runtime packages declare as dependencies.
- * checkReleaseExport fails if a package that this list excludes is in the bundle.
- */
+/** Build tools that runtime packages declare as dependencies. */
 const BUILD_TOOL_PATTERNS = [
   /^@types\//,
   /^@babel\/(?!runtime$)|^babel-/,
@@ -20,6 +17,16 @@ const BUILD_TOOL_PATTERNS = [
   /^(expo-modules-autolinking|hermes-compiler|metro-source-map|react-devtools-core)$/,
   /^(argparse|commander|comment-json|lightningcss|tinyglobby|ws|xml2js|yargs)$/,
 ];
+
+/** Dependencies of code that the release omits: react-native-svg/css, web and development code. */
+const UNUSED_PACKAGE_PATTERNS = [
+  /^(css-select|css-tree)$/,
+  /^(@egjs\/hammerjs|fontfaceobserver)$/,
+  /^(debug|pretty-format)$/,
+];
+
+/** checkReleaseExport fails if a package that this list excludes is in the bundle. */
+const EXCLUDED_PACKAGE_PATTERNS = [...BUILD_TOOL_PATTERNS, ...UNUSED_PACKAGE_PATTERNS];
 
 /** Build tools that add their own code to the bundle, and none of their dependencies. */
 const LEAF_PACKAGES = ['@expo/cli'];
@@ -37,12 +44,12 @@ function findPackageDirectory(name: string, fromDirectory: string): string {
   return findPackageDirectory(name, parentDirectory);
 }
 
-/** Returns the app's transitive dependencies without the build tools, keyed by directory. */
+/** Returns the transitive dependencies that ship, keyed by directory. */
 export function listRuntimePackages(): Map<string, PackageManifest> {
   const packages = new Map<string, PackageManifest>();
   function addDependencies(parentDirectory: string): void {
     for (const name of Object.keys(readManifest(parentDirectory).dependencies ?? {})) {
-      if (BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(name))) continue;
+      if (EXCLUDED_PACKAGE_PATTERNS.some((pattern) => pattern.test(name))) continue;
       const directory = findPackageDirectory(name, parentDirectory);
       if (packages.has(directory)) continue;
       packages.set(directory, readManifest(directory));

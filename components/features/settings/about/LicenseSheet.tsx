@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import licenseBundle from '@/assets/generated/licenses.json';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { LicenseNotice } from '@/src/content/licenses';
+import { getNoticeParagraphs, type LicenseNotice } from '@/src/content/licenses';
 
 interface LicenseSheetProps {
   notice: LicenseNotice;
@@ -15,11 +15,11 @@ export function LicenseSheet({ notice, onDismiss }: LicenseSheetProps): ReactNod
   return (
     <Sheet title={notice.name} onDismiss={onDismiss}>
       <FlatList
-        data={notice.paragraphIndexes}
+        data={getNoticeParagraphs(licenseBundle, notice)}
         initialNumToRender={24}
-        renderItem={({ item: paragraphIndex }) => (
+        renderItem={({ item: paragraph }) => (
           <Text variant="bodySmall" className="px-5 pb-3">
-            {licenseBundle.paragraphs[paragraphIndex]}
+            {paragraph}
           </Text>
         )}
       />
