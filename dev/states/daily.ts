@@ -7,6 +7,7 @@ const HISTORY: AppState = { scenario: 'activeStreak', route: { name: 'DailyHisto
 export const DAILY_STATES: AppStates = {
   'daily-first-use': { route },
   daily: { scenario: 'activeStreak', route },
+  'daily-recap': { route, steps: ['New to you?'] },
   'daily-selected': { scenario: 'brokenStreak', route, steps: [/^B: /] },
   'daily-answered': { ...ANSWERED, scenario: 'activeStreak', isAudited: true },
   'daily-midnight': {

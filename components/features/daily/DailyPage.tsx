@@ -68,7 +68,7 @@ export function DailyPage({
           label={t(isToday ? 'daily.todaysQuestion' : 'daily.yesterdaysQuestion')}
           trailing={<DifficultyBadge difficulty={question.difficulty} />}
         />
-        {(wasUnanswered || !entry) && <LessonRecap lessonId={question.lessonId} />}
+        {(wasUnanswered || !entry) && <LessonRecap question={question} />}
         <QuestionCard
           question={question}
           chosenIndex={entry?.chosenIndex ?? selectedIndex}

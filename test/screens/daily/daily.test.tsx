@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 
 import { DailyScreen } from '@/components/features/daily/DailyScreen';
@@ -38,7 +39,7 @@ describe('Daily', () => {
   it('shows the recap of an incomplete lesson, with a look-up link', async () => {
     await renderDaily();
 
-    // Jest's window has a font scale of 2, so the recap starts collapsed.
+    // Jest's window has a font scale of 2, so only the recap's heading shows at first.
     await pressButton('New to you? See the idea');
     await pressByRole('link', 'Read “Comments”');
 
@@ -157,5 +158,18 @@ describe('the daily card on Home', () => {
     expect(
       screen.getByRole('button', { name: 'Daily question: 1-day streak, Answered today' }),
     ).toBeVisible();
+  });
+});
+
+describe('Daily in a tall window', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 844, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('shows a point of the recap while it is collapsed', async () => {
+    await renderDaily();
+
+    expect(screen.getByRole('button', { name: 'New to you? Here is the idea' })).toBeCollapsed();
+    expect(screen.getByText(/\. Any answer keeps your streak\.$/)).toBeVisible();
   });
 });
