@@ -10,6 +10,7 @@ import { ThemeVariables } from '@/components/ui/ThemeVariables';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { ThemePreference } from '@/src/domain/settings';
 import { COLORS } from '@/src/theme/colors';
+import { HEADER_HEIGHTS } from '@/src/theme/metrics';
 import { ThemeContext } from '@/src/theme/ThemeContext';
 
 interface ThemeProviderProps {
@@ -34,7 +35,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
       <NavigationBar style={barContentStyle} />
       <ThemeVariables>
         {children}
-        <ToastHost />
+        <ToastHost headerHeight={HEADER_HEIGHTS.screen} />
       </ThemeVariables>
     </ThemeContext>
   );

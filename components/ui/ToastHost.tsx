@@ -17,8 +17,8 @@ const TOAST_KINDS = {
   error: { icon: CircleAlert, color: 'danger', durationMs: 6000 },
 } as const;
 
-/** Shows the current toast at the top of its parent. Touches pass through it. */
-export function ToastHost(): ReactNode {
+/** Shows the current toast under the header, clear of its controls. Touches pass through it. */
+export function ToastHost({ headerHeight }: { headerHeight: number }): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   const colors = useColors();
@@ -35,7 +35,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       className="pointer-events-none absolute inset-x-5 items-center"
-      style={{ top: insets.top + 8 }}
+      style={{ top: insets.top + headerHeight }}
     >
       <Animated.View entering={FadeInUp.duration(180)} style={{ maxWidth: '100%' }}>
         <View
