@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { tapButton } from '@/dev/playwright/controls';
+import { getButton, tapButton } from '@/dev/playwright/controls';
 import { openApp } from '@/dev/playwright/openApp';
 
 import { expect, test } from './fixtures';
@@ -96,6 +96,23 @@ test(
     await expect(page.getByText("Answer today's question to start")).toBeVisible();
   },
 );
+
+test('a denied permission keeps Back and Open system settings visible at 320 pt', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { scenario: 'notificationsDenied', route });
+
+  await page.getByRole('switch').tap();
+
+  await expect(getButton(page, /^Open system settings/)).toBeInViewport({ ratio: 1 });
+  const backBottom = await getButton(page, 'Back').evaluate(
+    (back) => back.getBoundingClientRect().bottom,
+  );
+  await expect
+    .poll(() => page.getByRole('alert').evaluate((toast) => toast.getBoundingClientRect().top))
+    .toBeGreaterThan(backBottom);
+});
 
 test('Reset local data leaves a working database', async ({ page }) => {
   await openApp(page, { scenario: 'corruptStorage' });

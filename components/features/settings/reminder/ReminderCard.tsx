@@ -3,7 +3,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useScrollIntoView } from '@/components/question/useScrollIntoView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
@@ -27,10 +29,16 @@ export function ReminderCard(): ReactNode {
   const updateSettings = useUpdateSettings();
   const isPermissionDenied = usePermissionStore((state) => state.isDenied);
   const [isEnabling, setIsEnabling] = useState(false);
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
+  const hasExactAlarmRow = reminderEnabled && openExactAlarmSettings !== undefined;
+  const cardRef = useScrollIntoView(
+    hasRequestedPermission && !isEnabling && (isPermissionDenied || hasExactAlarmRow),
+  );
 
   /** useReminderSync schedules the reminder once the setting is stored. */
   async function enableReminder(): Promise<void> {
     setIsEnabling(true);
+    setHasRequestedPermission(true);
     const isGranted = await requestPermission().catch((error: unknown) => {
       logError('Cannot request the notification permission', error);
       return false;
@@ -51,30 +59,32 @@ export function ReminderCard(): ReactNode {
   }
 
   return (
-    <ListCard>
-      <SwitchRow
-        title={t('settings.reminder.dailyReminder')}
-        leading={<IconTile icon={Bell} tone="primary" />}
-        isChecked={reminderEnabled || isEnabling}
-        onChange={handleSwitchChange}
-      />
-      <ReminderTimeRow />
-      {isPermissionDenied && (
-        <LinkRow
-          title={t('settings.reminder.openSystemSettings')}
-          detail={t('settings.reminder.openSystemSettingsDetail')}
-          leading={<IconTile icon={BellOff} tone="warning" />}
-          onPress={() => void openPermissionSettings()}
+    <View ref={cardRef}>
+      <ListCard>
+        <SwitchRow
+          title={t('settings.reminder.dailyReminder')}
+          leading={<IconTile icon={Bell} tone="primary" />}
+          isChecked={reminderEnabled || isEnabling}
+          onChange={handleSwitchChange}
         />
-      )}
-      {reminderEnabled && openExactAlarmSettings && (
-        <LinkRow
-          title={t('settings.reminder.exactAlarms')}
-          detail={t('settings.reminder.exactAlarmsDetail')}
-          leading={<IconTile icon={AlarmClock} tone="info" />}
-          onPress={() => void openExactAlarmSettings()}
-        />
-      )}
-    </ListCard>
+        <ReminderTimeRow />
+        {isPermissionDenied && (
+          <LinkRow
+            title={t('settings.reminder.openSystemSettings')}
+            detail={t('settings.reminder.openSystemSettingsDetail')}
+            leading={<IconTile icon={BellOff} tone="warning" />}
+            onPress={() => void openPermissionSettings()}
+          />
+        )}
+        {hasExactAlarmRow && (
+          <LinkRow
+            title={t('settings.reminder.exactAlarms')}
+            detail={t('settings.reminder.exactAlarmsDetail')}
+            leading={<IconTile icon={AlarmClock} tone="info" />}
+            onPress={() => void openExactAlarmSettings()}
+          />
+        )}
+      </ListCard>
+    </View>
   );
 }
