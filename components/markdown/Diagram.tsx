@@ -2,6 +2,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_IMAGES } from '@/assets/generated/contentImages';
 import { BundledImage } from '@/components/ui/BundledImage';
@@ -10,15 +11,24 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { ZoomView } from '@/components/ui/zoom/ZoomView';
+import { ZOOM_CONTROLS_HEIGHT, ZoomView } from '@/components/ui/zoom/ZoomView';
 import type { ImageBlock } from '@/src/content/types';
+import { HEADER_HEIGHTS, MAX_CONTENT_WIDTH } from '@/src/theme/metrics';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
-import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 import { InlineMarkdown } from './InlineMarkdown';
 
-/** Share of the window's height at which the description stops growing and scrolls. */
-const DESCRIPTION_HEIGHT_RATIOS = { regular: 0.2, short: 0.1 };
+/** Two and a half lines, which show that the description scrolls. With less, it is left out. */
+const MIN_DESCRIPTION_HEIGHT = 55;
+
+/** Returns the height that a full-height sheet has left under a diagram of its full width. */
+function useSpareHeight({ aspectRatio }: ImageBlock): number {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const contentHeight = height - insets.top - HEADER_HEIGHTS.sheet - insets.bottom;
+  return contentHeight - Math.min(width, MAX_CONTENT_WIDTH) / aspectRatio - ZOOM_CONTROLS_HEIGHT;
+}
 
 function useImageSource({ imageAsset }: ImageBlock): number | undefined {
   const scheme = useThemeScheme();
@@ -34,13 +44,13 @@ function DiagramSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const heightRatio = DESCRIPTION_HEIGHT_RATIOS[useIsShortWindow() ? 'short' : 'regular'];
+  const spareHeight = useSpareHeight(block);
   const source = useImageSource(block);
   return (
     <Sheet title={t('content.diagram.title')} onDismiss={onDismiss}>
-      <View className="shrink gap-3 px-5 pb-3" style={{ height }}>
+      <View className="shrink" style={{ height }}>
         <ZoomView>
-          <View aria-hidden className="flex-1 bg-surface p-2">
+          <View aria-hidden className="flex-1 bg-surface p-1">
             {/* A bitmap that is downscaled to the view would blur when zoomed. */}
             <BundledImage
               source={source}
@@ -50,13 +60,16 @@ function DiagramSheet({
             />
           </View>
         </ZoomView>
-        <ScrollView
-          persistentScrollbar
-          alwaysBounceVertical={false}
-          style={{ flexGrow: 0, maxHeight: height * heightRatio }}
-        >
-          <Text variant="bodySmall">{block.altText}</Text>
-        </ScrollView>
+        {spareHeight >= MIN_DESCRIPTION_HEIGHT && (
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            contentContainerClassName="px-5 pb-3"
+            style={{ flexGrow: 0, maxHeight: spareHeight }}
+          >
+            <Text variant="bodySmall">{block.altText}</Text>
+          </ScrollView>
+        )}
       </View>
     </Sheet>
   );
@@ -87,7 +100,7 @@ export function Diagram({ block }: { block: ImageBlock }): ReactNode {
               variant="caption"
               className="flex-1 text-center"
             />
-            <Icon icon={Maximize2} color="textMuted" size={14} />
+            <Icon icon={Maximize2} color="textMuted" size={scaleWithText(14)} />
           </View>
         </Card>
       </PressableScale>

@@ -43,7 +43,7 @@ export function DrawingSheet({
   const picture = createPicture(timeline, frame);
   return (
     <Sheet title={timeline.title || t('drawing.title')} onDismiss={onDismiss}>
-      <View className="shrink px-5 pb-3" style={{ height }}>
+      <View className="shrink" style={{ height }}>
         <ZoomView
           renderDetail={(zoom, viewport) => (
             <StaticDrawing

@@ -13,6 +13,9 @@ import { INITIAL_ZOOM, MAX_ZOOM_SCALE, panZoom, scaleZoom, type Size, type Zoom 
 
 const BUTTON_ZOOM_FACTOR = 2;
 
+/** The height of the row under the viewport. */
+export const ZOOM_CONTROLS_HEIGHT = 64;
+
 interface ZoomViewProps {
   /** Fills the viewport at scale 1. */
   children: ReactNode;
@@ -59,10 +62,7 @@ export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
   return (
     <View className="flex-1">
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
-        <View
-          collapsable={false}
-          className="flex-1 overflow-hidden rounded-panel border border-border"
-        >
+        <View collapsable={false} className="flex-1 overflow-hidden border-y border-border">
           <Animated.View
             style={[StyleSheet.absoluteFill, contentStyle]}
             onLayout={({ nativeEvent: { layout } }) =>
@@ -82,8 +82,11 @@ export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="flex-row items-center gap-3 pt-3">
-        <Text variant="caption" color="textMuted" className="flex-1 pl-1">
+      <View
+        className="flex-row items-center gap-3 px-5"
+        style={{ minHeight: ZOOM_CONTROLS_HEIGHT }}
+      >
+        <Text variant="caption" isScaleLimited className="flex-1">
           {t('zoom.instructions')}
         </Text>
         <IconButton
