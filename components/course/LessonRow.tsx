@@ -13,6 +13,7 @@ import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/ex
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 /** Returns the status text of a lesson's exercises, or `undefined` before any is started. */
@@ -72,7 +73,7 @@ export function LessonRow({ lesson, isCurrent, onPress }: LessonRowProps): React
           </Text>
           {exerciseMark !== undefined && (
             <View className="flex-row items-center gap-1">
-              <Icon icon={CodeXml} color="accent" size={13} strokeWidth={2.4} />
+              <Icon icon={CodeXml} color="accent" size={scaleWithText(13)} strokeWidth={2.4} />
               <Text variant="badge" font="medium" color="accent" className="shrink">
                 {exerciseMark}
               </Text>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { scaleWithText } from '@/src/theme/scaleWithText';
 import { TONES, type Tone } from '@/src/theme/tones';
 
 import { Icon } from './Icon';
@@ -22,7 +23,7 @@ export function Callout({ title, icon, tone, action, children }: CalloutProps): 
   return (
     <TintedView tone={tone} className="gap-2 rounded-panel p-4">
       <View className="flex-row items-center gap-2">
-        <Icon icon={icon} color={color} size={18} />
+        <Icon icon={icon} color={color} size={scaleWithText(18)} />
         <Text role="heading" variant="label" font="bold" color={color} className="flex-1">
           {title}
         </Text>

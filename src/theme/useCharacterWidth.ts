@@ -3,7 +3,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { useFontScale } from './useFontScale';
 
 /** The advance width of Roboto Mono, in em, rounded up. */
-const CHARACTER_WIDTH_RATIO = 0.601;
+export const CHARACTER_WIDTH_RATIO = 0.601;
 
 /** Android 14 enlarges text along a curve, which exceeds linear scaling by up to this many points. */
 const MAX_NONLINEAR_EXCESS = 1;

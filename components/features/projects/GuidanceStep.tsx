@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { ProjectStepDetail } from '@/src/content/types';
 import { t } from '@/src/i18n/i18n';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 
 interface GuidanceStepProps extends ProjectStepDetail {
   stepNumber: number;
@@ -22,7 +23,8 @@ export function GuidanceStep({ stepNumber, title, text, lessonIds }: GuidanceSte
       <View className="flex-row items-center gap-3">
         <View
           aria-hidden
-          className="min-h-8 min-w-8 items-center justify-center rounded-full bg-primary-soft px-2"
+          className="aspect-square items-center justify-center rounded-full bg-primary-soft"
+          style={{ width: scaleWithText(20) + 12 }}
         >
           <Text variant="labelSmall" color="primary">
             {stepNumber}

@@ -1,8 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 
 import { WrappedCode } from '@/components/code/WrappedCode';
 import { MarkdownText } from '@/components/markdown/MarkdownText';
+import { Badge } from '@/components/ui/Badge';
 import { renderComponent } from '@/test/support/renderScreen';
 
 function setDisplay(system: 'android' | 'ios', metrics: { scale: number; fontScale: number }) {
@@ -49,5 +51,34 @@ describe('MarkdownTable', () => {
     render(<MarkdownText source={'| Key |\n| - |\n| a |'} />);
 
     expect(screen.getByText('Key')).toHaveStyle({ flexBasis: 62.504 });
+  });
+});
+
+describe('inline code at 200%', () => {
+  it.each([
+    { result: 'doubles a word that fits the line', wordLength: 10, expectedSize: 14.7 },
+    {
+      result: 'enlarges a longer word until it fills the line',
+      wordLength: 20,
+      expectedSize: 11.3,
+    },
+    { result: 'draws no word below its size at 100%', wordLength: 60, expectedSize: 7.4 },
+  ])('$result', ({ wordLength, expectedSize }) => {
+    setDisplay('ios', { scale: 3, fontScale: 2 });
+
+    render(<MarkdownText source={`Call \`${'x'.repeat(wordLength)}\`.`} />);
+
+    const { fontSize } = StyleSheet.flatten(screen.getByText(/^x+$/).props.style);
+    expect(fontSize).toBeCloseTo(expectedSize, 1);
+  });
+});
+
+describe('Badge', () => {
+  it('scales its icon as far as its text', () => {
+    setDisplay('ios', { scale: 3, fontScale: 3.57 });
+
+    render(<Badge label="Passed" tone="primary" icon={Check} />);
+
+    expect(screen.UNSAFE_getByType(Check).props.size).toBe(26);
   });
 });

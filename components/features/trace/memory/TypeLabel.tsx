@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { MemoryDiagram } from '@/src/python/trace/memoryDiagram';
 import type { TraceReference } from '@/src/python/trace/types';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 
 import { DiagramText } from './DiagramText';
 
@@ -18,7 +19,10 @@ export function TypeLabel({ typeName, id }: { typeName: string; id?: number }): 
   return (
     <View className="max-w-full shrink flex-row items-center gap-1">
       {tag !== undefined && (
-        <View className="min-w-[18px] items-center rounded-full bg-primary px-1 py-px">
+        <View
+          className="items-center rounded-full bg-primary px-1 py-px"
+          style={{ minWidth: scaleWithText(16) + 2 }}
+        >
           <Text variant="badge" color="onPrimary">
             {tag}
           </Text>
