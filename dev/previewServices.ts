@@ -3,6 +3,7 @@ import { createPythonServices } from '@/app/pythonServices';
 import { navigationRef } from '@/src/navigation/navigationRef';
 import type { Services } from '@/src/services/services';
 
+import { dropRetargetedClicks } from './dropRetargetedClicks';
 import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { maintainBrowserAttributes } from './maintainBrowserAttributes';
 import { navigateToRoute } from './navigateToRoute';
@@ -19,6 +20,7 @@ export function createPreviewServices(): Services {
   if (route) navigationRef.addListener('ready', () => navigateToRoute(route));
   // A phone does not do this work, so a benchmark must not count it.
   if (!('areBrowserAttributesDisabled' in window)) maintainBrowserAttributes();
+  dropRetargetedClicks();
 
   const services: Services = {
     ...createDeviceServices(),
