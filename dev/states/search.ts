@@ -1,4 +1,5 @@
 import type { AppState, AppStates } from './appState';
+import { waitUntilInViewport } from '../playwright/viewport';
 
 const route = { name: 'Search' } as const;
 
@@ -34,6 +35,7 @@ export const SEARCH_STATES: AppStates = {
       name: 'ProjectDetail',
       params: { projectId: 'word-counter', section: 'guidance', blockIndex: 1 },
     },
+    steps: [(page) => waitUntilInViewport(page.getByTestId('target-outline'))],
   },
   'search-marked-module': { route: { name: 'Modules', params: { moduleId: 'advanced-python' } } },
 };

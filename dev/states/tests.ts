@@ -1,3 +1,4 @@
+import { waitUntilInViewport } from '../playwright/viewport';
 import { TESTS_TAB_ROUTE } from '../tabRoutes';
 import type { AppState, AppStates } from './appState';
 
@@ -85,9 +86,9 @@ export const TEST_STATES: AppStates = {
   },
   'tests-offer-modules': {
     scenario: 'learner',
-    route: { name: 'Modules' },
+    route: { name: 'Modules', params: { moduleId: 'loops' } },
     steps: [
-      'Loops, Module 6',
+      (page) => waitUntilInViewport(page.getByRole('button', { name: /^while loops/ })),
       (page) => page.getByRole('button', { name: 'Resume Test 3' }).scrollIntoViewIfNeeded(),
     ],
   },
