@@ -193,6 +193,15 @@ describe('GuideScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Lesson', params: { lessonId: 'slicing' } });
   });
 
+  it('offers a placed learner the first lesson of the placed module', async () => {
+    const options = createOptions({ guideId: 'planning' });
+
+    await renderScreen(GuideScreen, { ...options, scenario: 'placedAtLists' });
+    await pressButton(/^Next: /);
+
+    expect(onNavigate.mock.lastCall).toMatchObject([{ params: { lessonId: 'creating-lists' } }]);
+  });
+
   it('mounts more sections when a scroll approaches the end of the mounted ones', async () => {
     await renderScreen(GuideScreen, { params: { guideId: 'planning-a-program' } });
     const heading = await screen.findByText('Solve one example by hand');

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Guide } from '@/src/content/types';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
-import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { GuideRow } from './GuideRow';
@@ -16,7 +16,7 @@ export function GuideEnding({ guide }: { guide: Guide }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { guides } = useCatalog();
-  const { remainingLessons } = useCourseProgress();
+  const { nextLesson } = useLearnerLevel();
   const nextGuide = guides.find(({ order }) => order > guide.order);
   return (
     <>
@@ -33,7 +33,7 @@ export function GuideEnding({ guide }: { guide: Guide }): ReactNode {
       )}
       <SectionLabel label={t('reference.guide.backToCourse')} />
       <ContinueButton
-        nextLesson={remainingLessons[0]}
+        nextLesson={nextLesson}
         onOpenLesson={(lessonId) => navigation.replace('Lesson', { lessonId })}
       />
     </>
