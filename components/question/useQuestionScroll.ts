@@ -3,9 +3,10 @@ import type { LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
+import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
-/** Keeps the last two options in view above the feedback. */
-const FEEDBACK_TOP_MARGIN = 148;
+/** Keeps four one-line options in view above the feedback, or the last two in a short window. */
+const FEEDBACK_TOP_MARGINS = { regular: 296, short: 148 };
 
 interface QuestionScroll {
   scrollViewRef: RefObject<ScrollView | null>;
@@ -20,6 +21,7 @@ export function useQuestionScroll(): QuestionScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrollRequestedRef = useRef(false);
   const animated = !useReducedMotion();
+  const topMargin = FEEDBACK_TOP_MARGINS[useIsShortWindow() ? 'short' : 'regular'];
   return {
     scrollViewRef,
     requestFeedbackScroll: () => {
@@ -28,7 +30,7 @@ export function useQuestionScroll(): QuestionScroll {
     handleFeedbackLayout: ({ nativeEvent: { layout } }) => {
       if (!isScrollRequestedRef.current) return;
       isScrollRequestedRef.current = false;
-      scrollOnNextFrame(scrollViewRef, { y: layout.y - FEEDBACK_TOP_MARGIN, animated });
+      scrollOnNextFrame(scrollViewRef, { y: layout.y - topMargin, animated });
     },
   };
 }
