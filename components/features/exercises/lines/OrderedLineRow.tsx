@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+import { scaleWithText } from '@/src/theme/scaleWithText';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { getIndentLevel } from './indentLevels';
 import { formatLineName, LineText } from './LineText';
@@ -57,11 +59,17 @@ export function OrderedLineRow({
         <View className="min-h-11 flex-row items-center py-1.5 pl-1">
           <View
             className={mergeClasses(
-              'mr-1.5 min-w-5 items-center rounded-full py-0.5',
+              'mr-1.5 aspect-square items-center justify-center rounded-full',
               isSelected && 'bg-primary',
             )}
+            style={{ width: scaleWithText(20, BAR_MAX_FONT_SCALE) }}
           >
-            <Text variant="badge" font="mono" color={isSelected ? 'onPrimary' : 'textMuted'}>
+            <Text
+              isScaleLimited
+              variant="badge"
+              font="mono"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+            >
               {lineNumber}
             </Text>
           </View>

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
 import { isCaseVisible } from '@/src/python/grading';
 import type { CaseResult } from '@/src/python/types';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 
 import { CaseFieldList } from './CaseFieldList';
 import {
@@ -44,7 +45,7 @@ function CaseRow({ index, exerciseCase, caseResult }: CaseRowProps): ReactNode {
   return (
     <View role="group" aria-label={name} className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Icon icon={icon} color={color} size={18} />
+        <Icon icon={icon} color={color} size={scaleWithText(18)} />
         <Text variant="labelSmall" className="grow">
           {name}
         </Text>

@@ -19,6 +19,7 @@ import type { OrderingProblem } from '@/src/domain/lineOrdering';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { getFailureMessage, getSkippedCallsNote } from '@/src/python/feedback/failureMessage';
 import { getCaseRun, type CaseFailure } from '@/src/python/grading';
+import { scaleWithText } from '@/src/theme/scaleWithText';
 
 import { isOutputFullyCompared } from './caseFields';
 import { CaseOutput } from './CaseOutput';
@@ -74,7 +75,7 @@ export function FailureFeedback({
       )}
       <Card role="group" aria-label={title} className="gap-2.5 border-danger">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Icon icon={CircleX} color="danger" />
+          <Icon icon={CircleX} color="danger" size={scaleWithText(20)} />
           <Text role="heading" variant="label" font="bold" color="danger" className="grow">
             {title}
           </Text>

@@ -16,12 +16,13 @@ export const TagContext = createContext<MemoryDiagram['tagsById']>({});
 export function TypeLabel({ typeName, id }: { typeName: string; id?: number }): ReactNode {
   const tagsById = useContext(TagContext);
   const tag = id === undefined ? undefined : tagsById[id];
+  const tagSize = scaleWithText(16) + 2;
   return (
     <View className="max-w-full shrink flex-row items-center gap-1">
       {tag !== undefined && (
         <View
-          className="items-center rounded-full bg-primary px-1 py-px"
-          style={{ minWidth: scaleWithText(16) + 2 }}
+          className="items-center justify-center rounded-full bg-primary px-1"
+          style={{ minWidth: tagSize, minHeight: tagSize }}
         >
           <Text variant="badge" color="onPrimary">
             {tag}
