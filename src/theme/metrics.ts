@@ -5,7 +5,7 @@ export const SCREEN_GUTTER = 20;
 export const SCREEN_GAP = 12;
 
 /** From the top safe area to the content of a screen, and to that of a full-height sheet. */
-export const HEADER_HEIGHTS = { screen: 72, sheet: 92 };
+export const HEADER_HEIGHTS = { screen: 68, sheet: 92 };
 
 /** Width of the centred column on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
