@@ -13,3 +13,7 @@ export function waitUntilInViewport(target: Locator): Promise<void> {
       }),
   );
 }
+
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.first().evaluate((element) => element.scrollIntoView());
+}

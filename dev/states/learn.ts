@@ -1,15 +1,11 @@
 import { contentBundle } from '@/src/content/bundle';
-import type { Locator } from '@playwright/test';
 
 import type { AppState, AppStates } from './appState';
 import { mountWholeLesson } from '../playwright/lesson';
+import { scrollToTop } from '../playwright/viewport';
 
 const LESSON: AppState = { route: { name: 'Lesson', params: { lessonId: 'aliases-and-copies' } } };
 const ACTIVITIES_DONE: AppState = { ...LESSON, scenario: 'activitiesDone' };
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.first().evaluate((element) => element.scrollIntoView());
-}
 
 function findFirstTable(): { lessonId: string; blockIndex: number } {
   for (const { id: lessonId, blocks } of contentBundle.lessons) {
@@ -63,6 +59,7 @@ export const LEARN_STATES: AppStates = {
     ...LESSON,
     steps: [mountWholeLesson, (page) => scrollToTop(page.getByText('Common mistake'))],
   },
+  'lesson-recap': { ...LESSON, steps: [mountWholeLesson] },
   'lesson-quick-check': {
     ...LESSON,
     steps: [/^A: /],

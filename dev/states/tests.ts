@@ -1,4 +1,4 @@
-import { waitUntilInViewport } from '../playwright/viewport';
+import { scrollToTop, waitUntilInViewport } from '../playwright/viewport';
 import { TESTS_TAB_ROUTE } from '../tabRoutes';
 import type { AppState, AppStates } from './appState';
 
@@ -71,7 +71,7 @@ export const TEST_STATES: AppStates = {
   'tests-review-answer': {
     scenario: 'oneAttempt',
     route: REVIEW,
-    steps: [(page) => page.getByRole('button', { name: 'Copy' }).first().scrollIntoViewIfNeeded()],
+    steps: [(page) => scrollToTop(page.getByText('Question 1', { exact: true }))],
   },
   'tests-history-empty': { route: HISTORY.route },
   'tests-history': { ...HISTORY, steps: ['Test 2'], isAudited: true },
