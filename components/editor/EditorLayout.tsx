@@ -24,6 +24,8 @@ interface EditorLayoutProps {
   /** While the editor is expanded, these two replace `header` and `footer`. */
   title?: string;
   actions: ReactNode;
+  /** True while a panel covers the editor. The panel then gets the space of the key row. */
+  isEditorCovered?: boolean;
   children: ReactNode;
 }
 
@@ -33,25 +35,22 @@ interface EditorLayoutProps {
  */
 export function EditorLayout({
   session,
-  resultScroll: {
-    scrollViewRef,
-    contentRef,
-    setScrollOffset,
-    setViewportHeight,
-    disableAutoScroll,
-  },
+  resultScroll,
   header,
   footer,
   title,
   actions,
+  isEditorCovered = false,
   children,
 }: EditorLayoutProps): ReactNode {
   const { activeField, isExpanded, canFitBars, keyboardHeight, stopTyping } = session;
+  const { scrollViewRef, contentRef, setScrollOffset, setViewportHeight, disableAutoScroll } =
+    resultScroll;
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
-  const hasKeyRow = activeField === 'code';
+  const hasKeyRow = activeField === 'code' && !isEditorCovered;
   const hasBottomSpacer = isExpanded || (hasKeyRow && !footer);
 
   const handleTypingChange = useEffectEvent(() => {
@@ -59,6 +58,12 @@ export function EditorLayout({
     if (isExpanded) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   });
   useEffect(() => handleTypingChange(), [activeField, isExpanded]);
+
+  // The content above the editor returns when it collapses, and can push it off screen.
+  const handleCollapse = useEffectEvent(() => {
+    if (!resultScroll.isAutoScrollEnabled()) resultScroll.revealCode();
+  });
+  useEffect(() => (isExpanded ? () => handleCollapse() : undefined), [isExpanded]);
 
   return (
     <>

@@ -19,8 +19,8 @@ export interface ResultScroll {
   contentRef: RefObject<View | null>;
   /** The editor, or the selected line of Arrange lines. */
   codeRef: RefObject<View | null>;
-  /** Scrolls by the least distance that shows the view of `codeRef`. */
-  revealCode: () => void;
+  /** Scrolls by the least distance that shows the view of `codeRef`, and up to `heightBelow` under it. */
+  revealCode: (heightBelow?: number) => void;
   getScrollOffset: () => number;
   setScrollOffset: (offset: number) => void;
   /** Records the height of the scroll view above the tab bar or the home indicator. */
@@ -32,6 +32,7 @@ export interface ResultScroll {
   /** Scrolls to the result section, and again on each of its layouts until `disableAutoScroll`. */
   enableAutoScroll: () => void;
   disableAutoScroll: () => void;
+  isAutoScrollEnabled: () => boolean;
 }
 
 export function useResultScroll(): ResultScroll {
@@ -59,10 +60,10 @@ export function useResultScroll(): ResultScroll {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: !isMotionReduced });
   }
 
-  function scrollToCode(): void {
+  function scrollToCode(heightBelow: number): void {
     if (!contentRef.current) return;
     codeRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + SCREEN_GAP - viewportHeightRef.current;
+      const minOffset = top + height + heightBelow - viewportHeightRef.current;
       const y = Math.min(top - SCREEN_GAP, Math.max(minOffset, scrollOffsetRef.current));
       scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
     });
@@ -72,10 +73,10 @@ export function useResultScroll(): ResultScroll {
     scrollViewRef,
     contentRef,
     codeRef,
-    revealCode: () => {
+    revealCode: (heightBelow = SCREEN_GAP) => {
       isAutoScrollEnabledRef.current = false;
       // Selecting a line also opens a toolbar, and the viewport has its new height a frame later.
-      requestAnimationFrame(scrollToCode);
+      requestAnimationFrame(() => scrollToCode(heightBelow));
     },
     getScrollOffset: () => scrollOffsetRef.current,
     setScrollOffset: (offset) => {
@@ -95,6 +96,7 @@ export function useResultScroll(): ResultScroll {
     setRevealedRange: (range) => {
       revealedRangeRef.current = range;
     },
+    isAutoScrollEnabled: () => isAutoScrollEnabledRef.current,
     disableAutoScroll: () => {
       isAutoScrollEnabledRef.current = false;
     },

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS } from '@/components/editor/useDocument';
 
-import { flushUpdates } from './renderApp';
+import { flushUpdates, type TestServices } from './renderApp';
 import { advanceTime } from './time';
 
 export function getEditor() {
@@ -16,4 +16,11 @@ export async function typeCode(code: string) {
 
 export function waitForAutosave() {
   return advanceTime(AUTOSAVE_DELAY_MS);
+}
+
+export async function openKeyboard(services: TestServices, keyboardHeight = 300) {
+  fireEvent(getEditor(), 'focus');
+  act(() => services.useKeyboardHeight.setState(keyboardHeight));
+  await flushUpdates();
+  return services;
 }

@@ -120,6 +120,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
             onToggleTaskPanel={() => setIsTaskPanelOpen(!isTaskPanelOpen)}
           />
         }
+        isEditorCovered={isTaskPanelOpen}
         footer={
           <>
             {selectedIndex !== undefined && selectedIndex < work.orderedLines.length && (

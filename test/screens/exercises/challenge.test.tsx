@@ -1,12 +1,14 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { contentBundle } from '@/src/content/bundle';
 import { createCatalog } from '@/src/content/catalog';
-import { typeCode } from '@/test/support/editor';
+import { getEditor, openKeyboard, typeCode } from '@/test/support/editor';
 import { pressButton, pressButtons } from '@/test/support/interactions';
 import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen, restartScreen } from '@/test/support/renderScreen';
+import { advanceTime } from '@/test/support/time';
 
 const CASES = [
   { testCode: 'double(2)', expectedValue: '4' },
@@ -135,6 +137,38 @@ describe('a challenge', () => {
     await pressButton('Compare with ours');
 
     expect(screen.getByText('It is short.')).toBeOnTheScreen();
+  });
+
+  it('repeats the pictures under a pass in a short window', async () => {
+    const { pythonRunner } = await renderScreen(ExerciseScreen, {
+      params: { exerciseId: 'five-pointed-star' },
+    });
+    pythonRunner.setResult('star()', { caseResults: [PASSED] });
+
+    await checkCode('star()');
+
+    expect(screen.getAllByText('Yours')).toHaveLength(2);
+  });
+
+  it('hides the key row while the task covers the editor', async () => {
+    await openKeyboard(await renderChallenge());
+
+    await pressButton('Task');
+
+    expect(screen.queryByLabelText('Python keys')).toBeNull();
+  });
+
+  it('scrolls to the editor when the keyboard closes', async () => {
+    await openKeyboard(await renderChallenge());
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 500, 280, 200));
+    fireEvent(getEditor(), 'layout', { nativeEvent: { layout: { height: 400 } } });
+
+    await pressButton('Hide keyboard');
+    await advanceTime(16);
+
+    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 312 }]);
   });
 
   it('opens the next unsolved challenge after a pass', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
@@ -51,6 +52,21 @@ describe('an exercise', () => {
     await pressButtons(/^Line 1/, 'Remove line');
 
     expect(screen.queryByText(/^Look closely at line 1/)).toBeNull();
+  });
+
+  it('scrolls the unused lines into view under an added line', async () => {
+    await renderScreen(ExerciseScreen, { params });
+    fireEvent(screen.getByText('Tap the first line'), 'layout', {
+      nativeEvent: { layout: { height: 350 } },
+    });
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 250, 280, 50));
+
+    await pressButton('Add print("Go!")');
+    await advanceTime(16);
+
+    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 170 }]);
   });
 
   it('selects the line that the feedback names', async () => {

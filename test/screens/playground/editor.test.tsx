@@ -1,19 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
-import { getEditor, typeCode } from '@/test/support/editor';
+import { getEditor, openKeyboard, typeCode } from '@/test/support/editor';
 import { FakeEditorWebView } from '@/test/support/FakeEditorWebView';
 import { pressButton } from '@/test/support/interactions';
-import { flushUpdates, renderApp, type TestServices } from '@/test/support/renderApp';
+import { flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
-
-async function openKeyboard(services: TestServices, keyboardHeight = 300) {
-  fireEvent(getEditor(), 'focus');
-  act(() => services.useKeyboardHeight.setState(keyboardHeight));
-  await flushUpdates();
-  return services;
-}
 
 function getWebViewProps() {
   return screen.UNSAFE_getByType(FakeEditorWebView).props;

@@ -17,6 +17,9 @@ import { formatLineName, LineText } from './LineText';
 import { OrderedLineRow } from './OrderedLineRow';
 import type { LineOrderingState } from './useLineOrdering';
 
+/** From the last line to the end of the second row of unused lines. */
+const NEXT_LINES_HEIGHT = 220;
+
 function LineChip({ line, onPress }: { line: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -57,8 +60,12 @@ export function LineOrdering({
   const unusedLines = listUnusedLines(exercise, lines, isIndentationEditable);
   const solutionLineCount = listSolutionLines(exercise).length;
   const distractorCount = lines.length + unusedLines.length - solutionLineCount;
+  const needsMoreLines = lines.length < solutionLineCount;
 
-  const revealSelectedLine = useEffectEvent(revealCode);
+  const revealSelectedLine = useEffectEvent(() => {
+    const isLastLine = selectedIndex === lines.length - 1;
+    revealCode(isLastLine && needsMoreLines ? NEXT_LINES_HEIGHT : undefined);
+  });
   useEffect(() => {
     if (selectedIndex !== undefined) revealSelectedLine();
   }, [selectedIndex]);
@@ -82,7 +89,7 @@ export function LineOrdering({
             )}
             onDrop={ordering.dropLine}
           />
-          {lines.length < solutionLineCount && (
+          {needsMoreLines && (
             <View className="my-0.5 min-h-[46px] items-center justify-center rounded-xl border-2 border-dashed border-border px-3">
               <Text variant="caption">
                 {t(lines.length === 0 ? 'exercises.lines.first' : 'exercises.lines.next')}

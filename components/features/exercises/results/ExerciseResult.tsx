@@ -6,11 +6,13 @@ import type { Exercise } from '@/src/content/exerciseTypes';
 import { findOrderingProblem, hasEditableIndentation } from '@/src/domain/lineOrdering';
 import { findFirstFailure } from '@/src/python/grading';
 import { useCatalog } from '@/src/services/useCatalog';
+import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 import { CaseOutput } from './CaseOutput';
 import { ExerciseRunOutput } from './ExerciseRunOutput';
 import { FailureFeedback } from './FailureFeedback';
 import { PassFeedback } from './PassFeedback';
+import { TargetComparison } from './TargetComparison';
 import type { ExerciseAttempt } from '../useExerciseAttempt';
 
 interface ExerciseResultProps {
@@ -29,6 +31,7 @@ export function ExerciseResult({
 }: ExerciseResultProps): ReactNode {
   const { value: work, run, currentResult: result } = attempt;
   const runnerState = useRunnerState();
+  const isShortWindow = useIsShortWindow();
   const isIndentationEditable = hasEditableIndentation(exercise, useCatalog());
   const passFeedback = result?.isPassed && (
     <PassFeedback exercise={exercise} result={result} mode={work.mode} />
@@ -60,6 +63,8 @@ export function ExerciseResult({
   return (
     <>
       {passFeedback}
+      {/* The pictures above the editor are off screen in a short window. */}
+      {isShortWindow && <TargetComparison exercise={exercise} attempt={attempt} />}
       <CaseOutput cases={exercise.cases} caseResults={result.caseResults} caseIndex={0} />
     </>
   );
