@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { StopButton } from '@/components/python/StopButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 export function RunButton(props: Pick<ButtonProps, 'isBusy' | 'onPress'>): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ interface RunActionsProps {
 export function RunActions({ isRunning, runButton, onStop, onTrace }: RunActionsProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-center gap-2">
       <View className={isCompact ? 'flex-[1.4]' : 'flex-1'}>
@@ -32,7 +34,7 @@ export function RunActions({ isRunning, runButton, onStop, onTrace }: RunActions
           <Button
             variant="outline"
             size="small"
-            icon={StepForward}
+            icon={isLargeText ? undefined : StepForward}
             label={t('playground.stepThrough')}
             onPress={onTrace}
           />

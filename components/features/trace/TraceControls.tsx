@@ -9,6 +9,7 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/src/theme/ThemeContext';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 interface TraceControlsProps {
   stepIndex: number;
@@ -23,6 +24,7 @@ export function TraceControls({
 }: TraceControlsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const position = t('trace.controls.position', { stepNumber: stepIndex + 1, stepCount });
   return (
     <ScreenFooter className="flex-col items-stretch gap-0 pt-0.5">
@@ -66,7 +68,7 @@ export function TraceControls({
         <Button
           isRepeatable
           variant="outline"
-          icon={StepBack}
+          icon={isLargeText ? undefined : StepBack}
           label={t('trace.controls.back')}
           aria-label={t('trace.controls.previousStep')}
           disabled={stepIndex === 0}
@@ -75,7 +77,7 @@ export function TraceControls({
         <View className="flex-1">
           <Button
             isRepeatable
-            trailingIcon={StepForward}
+            trailingIcon={isLargeText ? undefined : StepForward}
             label={t('trace.controls.nextStep')}
             disabled={stepIndex === stepCount - 1}
             onPress={() => onStepIndexChange(stepIndex + 1)}

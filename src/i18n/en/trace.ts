@@ -76,7 +76,7 @@ export const trace = {
     ok: 'The program has finished',
     exit: 'The program ended itself',
     exitDetail: 'A message, or a number other than 0, reports a failure.',
-    error: 'The program stopped with an error',
+    error: 'Stopped by an error',
     errorDetail: 'Go back to see what led to it.',
     syntaxError: 'This program cannot start',
     syntaxErrorDetail: 'Python found a mistake before running the first line.',

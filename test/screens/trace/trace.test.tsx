@@ -131,7 +131,7 @@ describe('Step through', () => {
     });
     moveSlider(3);
 
-    fireEvent(screen.getByText('The program stopped with an error'), 'layout', {
+    fireEvent(screen.getByText('Stopped by an error'), 'layout', {
       nativeEvent: { layout: { y: 150, height: 900 } },
     });
 

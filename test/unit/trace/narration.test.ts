@@ -76,7 +76,7 @@ describe('listNarrations', () => {
 
     expect(narrations.slice(-2)).toEqual([
       'Line 1 raised ZeroDivisionError: `division by zero`',
-      'The program stopped with an error: Go back to see what led to it.',
+      'Stopped by an error: Go back to see what led to it.',
     ]);
   });
 
