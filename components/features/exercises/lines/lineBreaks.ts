@@ -1,8 +1,20 @@
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
 
-/** Adds a zero-width space inside a non-empty call or subscript, so that a line wraps there, not in a name. */
-function addBreakOpportunities(span: CodeSpan): CodeSpan {
-  return span.token ? span : { text: span.text.replace(/(?<! )[([{](?![)\]}])/g, '$&\u200B') };
+/** The text after an opening bracket that holds at most three characters, as in `row[-1]`. */
+const SHORT_CONTENT_PATTERN = /^[^([{]{0,3}[)\]}]/;
+
+/** Adds a zero-width space inside a long call or subscript, so that a line wraps there, not in a name. */
+function addBreakOpportunities(span: CodeSpan, index: number, spans: CodeSpan[]): CodeSpan {
+  if (span.token) return span;
+  const remainingText = spans
+    .slice(index)
+    .map(({ text }) => text)
+    .join('');
+  return {
+    text: span.text.replace(/(?<! )[([{]/g, (bracket: string, offset: number) =>
+      SHORT_CONTENT_PATTERN.test(remainingText.slice(offset + 1)) ? bracket : `${bracket}\u200B`,
+    ),
+  };
 }
 
 /** Adds a word joiner where Unicode allows a break inside `-x`, `-=`, `->`, `!=`, `/=` or `|=`. */
