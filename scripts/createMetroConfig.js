@@ -9,7 +9,11 @@ const ROOT_DIRECTORY = path.dirname(require.resolve('../package.json'));
  * @param {string} projectDirectory
  */
 function createMetroConfig(projectDirectory) {
-  return withNativeWind(getDefaultConfig(projectDirectory), {
+  const config = getDefaultConfig(projectDirectory);
+  // As in React Native's own configuration, a module loads when one of its exports is first used.
+  config.transformer.getTransformOptions = () =>
+    Promise.resolve({ transform: { experimentalImportSupport: true, inlineRequires: true } });
+  return withNativeWind(config, {
     input: path.join(ROOT_DIRECTORY, 'global.css'),
     configPath: path.join(ROOT_DIRECTORY, 'tailwind.config.js'),
     // The default of 14 makes every rem-based class smaller on a phone than in a browser.

@@ -73,29 +73,37 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Modules" component={ModulesScreen} />
-        <Stack.Screen name="Lesson" component={LessonScreen} />
-        <Stack.Screen name="Playground" component={PlaygroundScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="Programs" component={ProgramsScreen} />
-        <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="Challenges" component={ChallengesScreen} />
-        <Stack.Screen name="ChallengeSearch" component={ChallengeSearchScreen} />
-        <Stack.Screen name="DailyHistory" component={DailyHistoryScreen} />
-        <Stack.Screen name="Practice" component={PracticeScreen} />
-        <Stack.Screen name="PracticeRound" component={PracticeRoundScreen} />
-        <Stack.Screen name="Progress" component={ProgressScreen} />
-        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen name="Reference" component={ReferenceScreen} />
-        <Stack.Screen name="CheatSheet" component={CheatSheetScreen} />
-        <Stack.Screen name="Guide" component={GuideScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="TestAttempt" component={TestAttemptScreen} />
-        <Stack.Screen name="TestResult" component={TestResultScreen} />
-        <Stack.Screen name="TestHistory" component={TestHistoryScreen} />
-        <Stack.Screen name="Placement" component={PlacementScreen} />
-        <Stack.Screen name="Trace" component={TraceScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Modules" getComponent={() => ModulesScreen} />
+        <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+        <Stack.Screen
+          name="Playground"
+          getComponent={() => PlaygroundScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
+        <Stack.Screen name="Programs" getComponent={() => ProgramsScreen} />
+        <Stack.Screen
+          name="Exercise"
+          getComponent={() => ExerciseScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
+        <Stack.Screen name="Challenges" getComponent={() => ChallengesScreen} />
+        <Stack.Screen name="ChallengeSearch" getComponent={() => ChallengeSearchScreen} />
+        <Stack.Screen name="DailyHistory" getComponent={() => DailyHistoryScreen} />
+        <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
+        <Stack.Screen name="PracticeRound" getComponent={() => PracticeRoundScreen} />
+        <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+        <Stack.Screen name="ProjectDetail" getComponent={() => ProjectDetailScreen} />
+        <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />
+        <Stack.Screen name="CheatSheet" getComponent={() => CheatSheetScreen} />
+        <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="TestAttempt" getComponent={() => TestAttemptScreen} />
+        <Stack.Screen name="TestResult" getComponent={() => TestResultScreen} />
+        <Stack.Screen name="TestHistory" getComponent={() => TestHistoryScreen} />
+        <Stack.Screen name="Placement" getComponent={() => PlacementScreen} />
+        <Stack.Screen name="Trace" getComponent={() => TraceScreen} options={EDGE_SWIPE_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -30,11 +30,15 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="LearnTab" component={LearnTab} />
-      <Tab.Screen name="TestsTab" component={TestsScreen} />
+      <Tab.Screen name="TestsTab" getComponent={() => TestsScreen} />
       {/* useDailyPage must render at midnight while its tab is hidden, to drop the old date. */}
-      <Tab.Screen name="DailyTab" component={DailyScreen} options={{ freezeOnBlur: false }} />
-      <Tab.Screen name="ProjectsTab" component={ProjectsScreen} />
-      <Tab.Screen name="PlaygroundTab" component={PlaygroundTabScreen} />
+      <Tab.Screen
+        name="DailyTab"
+        getComponent={() => DailyScreen}
+        options={{ freezeOnBlur: false }}
+      />
+      <Tab.Screen name="ProjectsTab" getComponent={() => ProjectsScreen} />
+      <Tab.Screen name="PlaygroundTab" getComponent={() => PlaygroundTabScreen} />
     </Tab.Navigator>
   );
 }

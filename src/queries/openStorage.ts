@@ -25,12 +25,12 @@ export async function openStorage(
 ): Promise<AppStorage> {
   const database = await openDatabase(driver, catalog);
   try {
-    await database.runTransaction(async (transaction) => {
-      const settings = await getSettings(transaction);
-      if (settings.contentVersion !== catalog.version) {
-        await updateSettings(transaction, { contentVersion: catalog.version });
-      }
-    });
+    const { contentVersion } = await database.runQuery(getSettings);
+    if (contentVersion !== catalog.version) {
+      await database.runTransaction((transaction) =>
+        updateSettings(transaction, { contentVersion: catalog.version }),
+      );
+    }
     const queryClient = createQueryClient();
     const startupObservers = new Map<DatabaseQuery<unknown>, QueryObserver>();
     await Promise.all(
