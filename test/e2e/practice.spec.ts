@@ -31,6 +31,9 @@ test('asks three rounds of Loops without a repeat, and updates its mastery', asy
     itemIds.push(...(await answerRound(page)));
     await tapButton(page, buttonName);
   }
+  await page
+    .getByRole('heading', { name: 'By module' })
+    .evaluate((element) => element.scrollIntoView());
 
   expect(new Set(itemIds).size).toBe(30);
   await expect(getButton(page, /^Practise Loops, \d+ of 20 right, (?!New)/)).toBeVisible();

@@ -9,8 +9,9 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Turtle from 'lucide-react-native/icons/turtle';
 import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ScreenList } from '@/components/layout/ScreenList';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
@@ -18,7 +19,6 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
 import { useCatalog } from '@/src/services/useCatalog';
-import { SCREEN_GUTTER } from '@/src/theme/metrics';
 
 type TileProps = ComponentProps<typeof IconTile>;
 
@@ -78,12 +78,12 @@ export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): Reac
 
   return (
     <Sheet ref={sheetRef} title={t('playground.examples')} onDismiss={onDismiss}>
-      <FlatList
+      <ScreenList
         data={topics}
         initialNumToRender={2}
         maxToRenderPerBatch={1}
-        windowSize={5}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: 8 }}
+        ItemSeparatorComponent={undefined}
+        contentContainerStyle={{ paddingTop: 0, paddingBottom: 8 }}
         renderItem={({ item: topic }) => <TopicSection topic={topic} onSelect={selectExample} />}
       />
     </Sheet>

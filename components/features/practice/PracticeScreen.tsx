@@ -1,20 +1,20 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CoverTile } from '@/components/course/Cover';
 import { formatMasteryScore, MasteryRow } from '@/components/course/MasteryRow';
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ListCardSegment } from '@/components/ui/ListCard';
 import { PressableRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
-import type { Mastery } from '@/src/domain/mastery';
+import type { CourseMastery } from '@/src/domain/courseMastery';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCourseMastery } from '@/src/queries/mastery';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -25,13 +25,13 @@ import { TopicTiles } from './TopicTiles';
 
 interface ModuleRowProps {
   module: Module;
-  mastery: Mastery;
-  onPress: () => void;
+  courseMastery: CourseMastery;
+  onStart: (lessonIds: string[]) => void;
 }
 
-function ModuleRow({ module, mastery, onPress }: ModuleRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { modules } = useCatalog();
+function ModuleRow({ module, courseMastery, onStart }: ModuleRowProps): ReactNode {
+  const { modules, getModuleLessons } = useCatalog();
+  const mastery = courseMastery.getModuleMastery(module.id);
   const label = t('practice.moduleLabel', {
     title: module.title,
     score: formatMasteryScore(mastery, t),
@@ -39,7 +39,10 @@ function ModuleRow({ module, mastery, onPress }: ModuleRowProps): ReactNode {
   });
   return (
     <ListCardSegment isFirst={module === modules[0]} isLast={module === modules.at(-1)}>
-      <PressableRow aria-label={label} onPress={onPress}>
+      <PressableRow
+        aria-label={label}
+        onPress={() => onStart(getModuleLessons(module.id).map(({ id }) => id))}
+      >
         <MasteryRow
           title={module.title}
           mastery={mastery}
@@ -51,10 +54,8 @@ function ModuleRow({ module, mastery, onPress }: ModuleRowProps): ReactNode {
 }
 
 export function PracticeScreen({ navigation }: RootScreenProps<'Practice'>): ReactNode {
-  const { t } = useTranslation();
-  const catalog = useCatalog();
-  const contentStyle = useScrollContentStyle();
-  const { getModuleMastery } = useCourseMastery();
+  const { modules } = useCatalog();
+  const courseMastery = useCourseMastery();
   const [isTopicSheetVisible, setIsTopicSheetVisible] = useState(false);
 
   function startRound(lessonIds: string[]): void {
@@ -71,29 +72,24 @@ export function PracticeScreen({ navigation }: RootScreenProps<'Practice'>): Rea
           onPress={() => navigation.navigate('Progress')}
         />
       </StackHeader>
-      <FlatList
-        data={catalog.modules}
+      <ScreenList
+        data={modules}
         initialNumToRender={5}
-        windowSize={5}
-        contentContainerStyle={{ ...contentStyle, gap: 0 }}
+        ItemSeparatorComponent={undefined}
         ListHeaderComponent={
-          <View className="gap-3 pb-3">
+          <View className="gap-3">
             <ReviewCard />
             <TopicTiles onChooseTopics={() => setIsTopicSheetVisible(true)} />
             <SectionLabel label={t('practice.byModule')} />
           </View>
         }
         ListFooterComponent={
-          <Text variant="caption" className="px-1 pt-3">
+          <Text variant="caption" className="px-1">
             {t('practice.mastery.explanation')}
           </Text>
         }
         renderItem={({ item: module }) => (
-          <ModuleRow
-            module={module}
-            mastery={getModuleMastery(module.id)}
-            onPress={() => startRound(catalog.getModuleLessons(module.id).map(({ id }) => id))}
-          />
+          <ModuleRow module={module} courseMastery={courseMastery} onStart={startRound} />
         )}
       />
       {isTopicSheetVisible && (

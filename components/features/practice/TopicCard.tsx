@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoverTile } from '@/components/course/Cover';
@@ -13,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCourseMastery } from '@/src/queries/mastery';
 import { useCatalog } from '@/src/services/useCatalog';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -88,7 +88,6 @@ function LessonRows({ module, chosenLessonIds, onChange }: TopicCardProps): Reac
 /** A module's checkbox, which expands to those of its lessons. */
 export function TopicCard(props: TopicCardProps): ReactNode {
   const { module, chosenLessonIds, onChange } = props;
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const isCompact = useIsCompactWidth();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ScreenList } from '@/components/layout/ScreenList';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -11,6 +12,10 @@ import { TopicCard } from './TopicCard';
 interface TopicSheetProps {
   onStart: (lessonIds: string[]) => void;
   onDismiss: () => void;
+}
+
+function CardSeparator(): ReactNode {
+  return <View className="h-2" />;
 }
 
 export function TopicSheet({ onStart, onDismiss }: TopicSheetProps): ReactNode {
@@ -25,10 +30,10 @@ export function TopicSheet({ onStart, onDismiss }: TopicSheetProps): ReactNode {
 
   return (
     <Sheet title={t('practice.chooseTopics.title')} onDismiss={onDismiss}>
-      <FlatList
+      <ScreenList
         data={modules}
-        windowSize={5}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 20, paddingBottom: 12 }}
+        ItemSeparatorComponent={CardSeparator}
+        contentContainerStyle={{ paddingTop: 0, paddingBottom: 12 }}
         renderItem={({ item: module }) => (
           <TopicCard
             module={module}

@@ -4,21 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { useRowLimit } from '@/components/layout/useRowLimit';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ProjectCard } from './ProjectCard';
 
+const MIN_CARD_HEIGHT = 200;
+
 export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
   const { projects } = useCatalog();
+  const { maxRowCount, showAllRows } = useRowLimit(MIN_CARD_HEIGHT);
   return (
     <Screen hasHeaderGradient>
       <TabHeader
         title={t('projects.title')}
         caption={t('projects.caption', { count: projects.length })}
       />
-      <ScreenScrollView>
-        {projects.map((project) => (
+      <ScreenScrollView scrollEventThrottle={16} onScroll={showAllRows}>
+        {projects.slice(0, maxRowCount).map((project) => (
           <ProjectCard key={project.id} project={project} />
         ))}
       </ScreenScrollView>

@@ -45,6 +45,8 @@ describe('Projects', () => {
   it('lists the 11 projects with their levels', async () => {
     await renderScreen(ProjectsScreen);
 
+    fireEvent.scroll(screen.getByText('Interest calculator'));
+
     expect(
       screen.getAllByRole('button', { name: /, (Beginner|Intermediate|Advanced|Expert), / }),
     ).toHaveLength(11);

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { AttemptScore } from '@/src/domain/testAttempts';
 import type { AttemptHistory } from '@/src/queries/testAttempts';
@@ -19,18 +19,16 @@ interface AttemptListProps {
 
 export function AttemptList({ history, onEndReached }: AttemptListProps): ReactNode {
   const { t } = useTranslation();
-  const contentStyle = useScrollContentStyle();
   const today = useToday();
   const [attemptToDelete, setAttemptToDelete] = useState<AttemptScore | null>(null);
   return (
     <>
-      <FlatList
+      <ScreenList
         data={history.attempts}
-        contentContainerStyle={{ ...contentStyle, gap: 0 }}
         initialNumToRender={6}
-        windowSize={3}
+        ItemSeparatorComponent={undefined}
         ListHeaderComponent={
-          <View className="gap-3 pb-3">
+          <View className="gap-3">
             <ScoreChartCard history={history} />
             <SectionLabel label={t('tests.history.attempts')} />
           </View>

@@ -1,7 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +11,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { isPassingScore, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { TONES } from '@/src/theme/tones';
@@ -21,7 +21,6 @@ import type { LocalDate } from '@/src/time/localDate';
 import { formatFraction } from '../formatters';
 
 function ScoreTile({ score }: { score: number }): ReactNode {
-  const { t } = useTranslation();
   const isPassed = isPassingScore(score);
   const tone = isPassed ? 'primary' : 'neutral';
   const color = TONES[tone].foreground;
@@ -53,7 +52,6 @@ export const AttemptRow = memo(function AttemptRow({
   isLast,
   onDelete,
 }: AttemptRowProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { score } = attempt;
   const { title } = useCatalog().getTest(attempt.testId);

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
 
 import { PASS_SCORE, QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { useColors } from '@/src/theme/ThemeContext';
 
@@ -22,7 +22,6 @@ interface ScoreChartProps {
 }
 
 function GridLine({ score, width }: { score: number; width: number }): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const isPassLine = score === PASS_SCORE;
   const y = getScoreY(score);
@@ -72,7 +71,7 @@ function ScoreSeries({ attempts, width }: ScoreChartProps & { width: number }): 
       />
       <Polyline {...strokeProps} points={lineCoordinates} fill="none" strokeLinejoin="round" />
       {points.map(({ id, submittedAt, x, y }, index) => (
-        <G key={id}>
+        <Fragment key={id}>
           <Circle {...strokeProps} cx={x} cy={y} r={isDense ? 2 : 5} fill={colors.surface} />
           {hasDateLabel(index, pointCount, width) && (
             <SvgText
@@ -85,14 +84,13 @@ function ScoreSeries({ attempts, width }: ScoreChartProps & { width: number }): 
               {format(submittedAt, 'd MMM')}
             </SvgText>
           )}
-        </G>
+        </Fragment>
       ))}
     </G>
   );
 }
 
 export function ScoreChart({ attempts }: ScoreChartProps): ReactNode {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   return (
     <View
