@@ -38,5 +38,6 @@ export async function openEditorPage(page: Page, userAgent: string | undefined) 
   await page.addInitScript(BRIDGE_SCRIPT);
   await page.goto(pathToFileURL(path.resolve('assets/generated', EDITOR_PAGE_FILENAME)).href);
   await callPage(page, 'setOptions', OPTIONS);
+  await callPage(page, 'loadDocument', '', 0);
   await page.getByRole('textbox').tap();
 }

@@ -27,8 +27,13 @@ export const errorLineField = StateField.define<number | null>({
   ],
 });
 
+function clearErrorLine(view: EditorView): void {
+  if (view.state.field(errorLineField) === null) return;
+  view.dispatch({ effects: setErrorOffset.of(null) });
+}
+
 export function markErrorLine(view: EditorView, lineNumber: number | null): void {
-  if (lineNumber === null) return view.dispatch({ effects: setErrorOffset.of(null) });
+  if (lineNumber === null) return clearErrorLine(view);
   const { doc } = view.state;
   // Python can report line 0, or the line after the last one.
   const { from } = doc.line(Math.min(Math.max(lineNumber, 1), doc.lines));

@@ -21,7 +21,8 @@ import { createTheme } from './theme';
 
 const optionsCompartment = new Compartment();
 let optionsExtension: Extension = [];
-let view = createView('', 0);
+/** Detached and without extensions until the first loadDocument, which replaces it. */
+let view = new EditorView();
 
 function postCompletions(state: EditorState): void {
   postToApp<EditorMessage>({ type: 'completions', list: findCompletions(state) });
@@ -73,6 +74,7 @@ const api: EditorPageApi = {
       placeholder(options.placeholder),
       EditorView.contentAttributes.of({ 'aria-label': options.label, tabindex: '0' }),
     ];
+    if (!view.dom.isConnected) return;
     view.dispatch({ effects: optionsCompartment.reconfigure(optionsExtension) });
   },
   loadDocument: (code, revision) => {
