@@ -5,9 +5,8 @@ import { SearchList } from '@/components/layout/SearchList';
 import { ListCardSegment } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Challenge } from '@/src/content/exerciseTypes';
-import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 
-import { ChallengeRow, type ChallengeStatus } from './ChallengeRow';
+import { ChallengeRow } from './ChallengeRow';
 
 export interface ChallengeSection {
   label: string;
@@ -42,14 +41,7 @@ interface ChallengeListProps {
 }
 
 export function ChallengeList({ banner, sections, emptyState }: ChallengeListProps): ReactNode {
-  const solvedIds = useSolvedExerciseIds();
-  const inProgressIds = useInProgressExerciseIds();
   const sectionItems = sections.flatMap(listSectionItems);
-
-  function getStatus({ id }: Challenge): ChallengeStatus {
-    if (solvedIds.has(id)) return 'solved';
-    return inProgressIds.includes(id) ? 'inProgress' : 'notStarted';
-  }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.type) {
@@ -64,7 +56,7 @@ export function ChallengeList({ banner, sections, emptyState }: ChallengeListPro
       case 'challenge':
         return (
           <ListCardSegment isFirst={item.isFirst} isLast={item.isLast}>
-            <ChallengeRow challenge={item.challenge} status={getStatus(item.challenge)} />
+            <ChallengeRow challenge={item.challenge} />
           </ListCardSegment>
         );
     }

@@ -16,9 +16,10 @@ import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import type { Challenge, ChallengeKind } from '@/src/content/exerciseTypes';
 import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
+import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import type { Tone } from '@/src/theme/tones';
 
-export type ChallengeStatus = 'solved' | 'inProgress' | 'notStarted';
+type ChallengeStatus = 'solved' | 'inProgress' | 'notStarted';
 
 const KIND_TILES: Record<ChallengeKind, { icon: LucideIcon; tone: Tone }> = {
   write: { icon: CodeXml, tone: 'info' },
@@ -40,13 +41,16 @@ function StatusIcon({ status }: { status: ChallengeStatus }): ReactNode {
   );
 }
 
-interface ChallengeRowProps {
-  challenge: Challenge;
-  status: ChallengeStatus;
+function useChallengeStatus(challengeId: string): ChallengeStatus {
+  const solvedIds = useSolvedExerciseIds();
+  const inProgressIds = useInProgressExerciseIds();
+  if (solvedIds.has(challengeId)) return 'solved';
+  return inProgressIds.includes(challengeId) ? 'inProgress' : 'notStarted';
 }
 
-export function ChallengeRow({ challenge, status }: ChallengeRowProps): ReactNode {
+export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactNode {
   const { id, title, kind, difficulty, cases } = challenge;
+  const status = useChallengeStatus(id);
   const navigation = useRootNavigation();
   const expectedDrawing = cases[0]?.expectedDrawing;
   const kindLabel = t(`challenges.kinds.${kind}`);

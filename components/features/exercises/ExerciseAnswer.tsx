@@ -1,7 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { CopyButton } from '@/components/code/CopyButton';
@@ -13,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { isChallenge } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { getSubmittedCode, type ExerciseMode } from '@/src/domain/exercises';
+import { t } from '@/src/i18n/i18n';
 
 import { LineOrdering } from './lines/LineOrdering';
 import type { LineOrderingState } from './lines/useLineOrdering';
@@ -42,14 +42,16 @@ export function ExerciseAnswer({
   onChangeCode,
   onChangeMode,
 }: ExerciseAnswerProps): ReactNode {
-  const { t } = useTranslation();
-  const { value: work, errorLineNumber } = attempt;
+  const { key, value: work, errorLineNumber, replaceCode, flushSave, startOver } = attempt;
   const { codeRef } = resultScroll;
   const actionBar = (
     <CodeActionBar>
-      <StartOverButton exercise={exercise} attempt={attempt} />
+      <StartOverButton exercise={exercise} work={work} onStartOver={startOver} />
       {work.mode === 'editor' && (
-        <VersionsButton openDocument={attempt} onOpen={session.stopTyping} />
+        <VersionsButton
+          openDocument={{ key, value: work, replaceCode, flushSave }}
+          onOpen={session.stopTyping}
+        />
       )}
       <CopyButton code={getSubmittedCode(work)} />
     </CodeActionBar>

@@ -2,7 +2,6 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { isChallenge } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { getSubmittedCode } from '@/src/domain/exercises';
+import { t } from '@/src/i18n/i18n';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
@@ -25,7 +25,6 @@ interface ExerciseFooterProps {
 
 export function ExerciseFooter({ exercise, attempt }: ExerciseFooterProps): ReactNode {
   const { value: work, runConsole, isRunning, isGrading } = attempt;
-  const { t } = useTranslation();
   const isSolved = useSolvedExerciseIds().has(exercise.id);
   const isLessonCompleted = useCourseProgress().completedLessonIds.has(exercise.lessonId);
   const isPassed = attempt.currentResult?.isPassed ?? false;

@@ -1,6 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { UnsavedCodeGuard } from '@/components/editor/UnsavedCodeGuard';
@@ -13,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { getTaskSummary } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import type { ExerciseMode, ExerciseWork, SavedExerciseState } from '@/src/domain/exercises';
+import { t } from '@/src/i18n/i18n';
 
 import { ExerciseAnswer } from './ExerciseAnswer';
 import { ExerciseFooter } from './ExerciseFooter';
@@ -34,7 +34,6 @@ interface ExerciseWorkspaceProps {
 }
 
 export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspaceProps): ReactNode {
-  const { t } = useTranslation();
   const session = useEditorSession();
   const resultScroll = useResultScroll();
   const [isTaskCollapsed, setIsTaskCollapsed] = useState(false);
@@ -51,11 +50,11 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   }
 
   const attempt = useExerciseAttempt(exercise, savedState, revealResult);
-  const work = attempt.value;
+  const { value: work, editValue } = attempt;
 
   function editAnswer(changes: Partial<ExerciseWork>): void {
     setIsTaskPanelOpen(false);
-    attempt.editValue(changes);
+    editValue(changes);
   }
 
   const ordering = useLineOrdering(exercise, {
@@ -94,7 +93,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   }
 
   function revealHint(): void {
-    attempt.editValue({ revealedHintCount: work.revealedHintCount + 1 });
+    editValue({ revealedHintCount: work.revealedHintCount + 1 });
   }
 
   function openHints(): void {

@@ -1,24 +1,22 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Exercise } from '@/src/content/exerciseTypes';
-import { getInitialCode } from '@/src/domain/exercises';
-
-import type { ExerciseAttempt } from './useExerciseAttempt';
+import { getInitialCode, type ExerciseWork } from '@/src/domain/exercises';
+import { t } from '@/src/i18n/i18n';
 
 interface StartOverButtonProps {
   exercise: Exercise;
-  attempt: ExerciseAttempt;
+  work: ExerciseWork;
+  onStartOver: () => void;
 }
 
-export function StartOverButton({ exercise, attempt }: StartOverButtonProps): ReactNode {
-  const { t } = useTranslation();
+export function StartOverButton({ exercise, work, onStartOver }: StartOverButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mode, code, orderedLines, revealedHintCount } = attempt.value;
+  const { mode, code, orderedLines, revealedHintCount } = work;
   const isEdited = mode === 'editor' ? code !== getInitialCode(exercise) : orderedLines.length > 0;
 
   function closeDialog(): void {
@@ -26,7 +24,7 @@ export function StartOverButton({ exercise, attempt }: StartOverButtonProps): Re
   }
 
   function confirmStartOver(): void {
-    attempt.startOver();
+    onStartOver();
     closeDialog();
   }
 

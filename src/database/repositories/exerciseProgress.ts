@@ -27,13 +27,14 @@ export function listUnsolvedWork(reader: Reader): Promise<ExerciseWork[]> {
     .orderBy(desc(exerciseProgress.startedAt), exerciseId);
 }
 
-/** A challenge has only one mode, so lastMode ignores the rows of `challengeIds`. */
+/** A challenge has only one mode, so `challengeIds` neither set nor receive lastMode. */
 export async function getSavedExerciseState(
   reader: Reader,
   id: string,
   challengeIds: string[] = [],
 ): Promise<SavedExerciseState> {
   const [work] = await reader.select(WORK_COLUMNS).from(exerciseProgress).where(eq(exerciseId, id));
+  if (challengeIds.includes(id)) return { work, lastMode: undefined };
   const [lastStarted] = await reader
     .select({ mode })
     .from(exerciseProgress)

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeScrollView } from '@/components/code/CodeScrollView';
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useFontScale } from '@/src/theme/useFontScale';
 
 import type { CaseField } from './caseFields';
@@ -33,7 +33,6 @@ export function LabelledRow({
 }
 
 function FieldValue({ kind, fileName, text }: CaseField): ReactNode {
-  const { t } = useTranslation();
   const isActual = kind.startsWith('actual');
   const visibleText = text.trimEnd();
   if (visibleText === '') {
@@ -76,7 +75,6 @@ interface CaseFieldListProps {
 }
 
 export function CaseFieldList({ fields, testCodeLabel }: CaseFieldListProps): ReactNode {
-  const { t } = useTranslation();
   return fields.map(({ kind, fileName = '', text }) => {
     const label = kind === 'testCode' ? testCodeLabel : undefined;
     return (

@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MarkdownText } from '@/components/markdown/MarkdownText';
@@ -11,6 +10,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import { isCaseVisible } from '@/src/python/grading';
 import type { CaseResult } from '@/src/python/types';
 import { scaleWithText } from '@/src/theme/scaleWithText';
@@ -38,7 +38,6 @@ interface CaseRowProps {
 }
 
 function CaseRow({ index, exerciseCase, caseResult }: CaseRowProps): ReactNode {
-  const { t } = useTranslation();
   const status = getCaseStatus(caseResult);
   const { icon, color } = STATUS_STYLES[status];
   const name = t('exercises.cases.name', { number: index + 1 });
@@ -77,7 +76,6 @@ interface CaseListProps {
 }
 
 export function CaseList({ cases, latestResults = [], isStale }: CaseListProps): ReactNode {
-  const { t } = useTranslation();
   const results = isStale ? [] : listStartedResults(latestResults);
   const visibleEntries = [...cases.entries()].filter(([index]) =>
     isCaseVisible(cases, latestResults, index),

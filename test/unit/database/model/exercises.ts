@@ -72,7 +72,7 @@ export const exerciseModel: FeatureModel = {
     for (const exerciseId of EXERCISE_IDS) {
       expect(await database.read(getSavedExerciseState, exerciseId, ['challenge'])).toEqual({
         work: expected.exerciseWork.get(exerciseId)?.work,
-        lastMode: lastStarted?.work.mode,
+        lastMode: exerciseId === 'challenge' ? undefined : lastStarted?.work.mode,
       });
       const versions = await database.read(listVersions, `exercise/${exerciseId}`);
       expect(versions.map(({ code }) => code)).toEqual(
