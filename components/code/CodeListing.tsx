@@ -19,46 +19,65 @@ export interface LineMark {
 
 /** Consecutive lines with the same mark. One native text view draws them all. */
 interface LineGroup {
+  firstLineNumber: number;
+  lastLineNumber: number;
+  mark: LineMark | undefined;
+}
+
+interface KeyedLineGroup extends LineGroup {
   /** Counts backwards, so that the lines after a new or moved mark stay mounted. */
   key: number;
-  firstLineNumber: number;
-  mark: LineMark | undefined;
-  lines: CodeSpan[][];
 }
 
 /** Bounds the bitmap of one text view, and what a screen reader reads in one go. */
 const MAX_GROUP_LINE_COUNT = 20;
 
-function groupLines(lines: CodeSpan[][], marks?: ReadonlyMap<number, LineMark>): LineGroup[] {
-  const groups: LineGroup[] = [];
-  for (const [index, spans] of [...lines.entries()].reverse()) {
-    const lineNumber = index + 1;
+function groupLines(lineCount: number, marks?: ReadonlyMap<number, LineMark>): KeyedLineGroup[] {
+  const groups: KeyedLineGroup[] = [];
+  for (let lineNumber = lineCount; lineNumber > 0; lineNumber--) {
     const mark = marks?.get(lineNumber);
     const nextGroup = lineNumber % MAX_GROUP_LINE_COUNT === 0 ? undefined : groups[0];
     if (nextGroup && nextGroup.mark === mark) {
-      nextGroup.lines.unshift(spans);
       nextGroup.firstLineNumber = lineNumber;
     } else {
       const key = nextGroup ? nextGroup.key - 1 : lineNumber;
-      groups.unshift({ key, firstLineNumber: lineNumber, mark, lines: [spans] });
+      groups.unshift({ key, firstLineNumber: lineNumber, lastLineNumber: lineNumber, mark });
     }
   }
   return groups;
 }
 
-function formatGutter({ firstLineNumber, mark, lines }: LineGroup, digitCount: number): string {
-  return lines
-    .map((_, index) => String(firstLineNumber + index).padStart(digitCount) + (mark?.symbol ?? ' '))
-    .join('\n');
+function useTintStyle(mark: LineMark | undefined): ViewStyle | undefined {
+  const colors = useColors();
+  return mark && { backgroundColor: colors[TONES[mark.tone].background] };
 }
 
-function formatMarkedLines({ mark, lines }: LineGroup): string | undefined {
-  if (!mark) return undefined;
-  const code = lines.map(joinSpans).join('\n');
-  return `${mark.label}: ${code}`;
+function GutterGroup({
+  firstLineNumber,
+  lastLineNumber,
+  mark,
+  digitCount,
+}: LineGroup & { digitCount: number }): ReactNode {
+  const tintStyle = useTintStyle(mark);
+  const labels = Array.from(
+    { length: lastLineNumber - firstLineNumber + 1 },
+    (_, index) => String(firstLineNumber + index).padStart(digitCount) + (mark?.symbol ?? ' '),
+  );
+  return (
+    <View className="pl-2.5 pr-1" style={tintStyle}>
+      <CodeText color={mark ? TONES[mark.tone].foreground : 'codeComment'}>
+        {labels.join('\n')}
+      </CodeText>
+    </View>
+  );
 }
 
-function CodeLines({ group: { lines, firstLineNumber } }: { group: LineGroup }): ReactNode {
+interface CodeLinesProps {
+  lines: CodeSpan[][];
+  firstLineNumber: number;
+}
+
+function CodeLines({ lines, firstLineNumber }: CodeLinesProps): ReactNode {
   // Empty lines become spaces, because an empty last line of a text view has no height.
   if (lines.flat().every(({ token }) => !token)) {
     return lines.map((spans) => joinSpans(spans) || ' ').join('\n');
@@ -71,6 +90,23 @@ function CodeLines({ group: { lines, firstLineNumber } }: { group: LineGroup }):
   ));
 }
 
+function CodeGroup({
+  firstLineNumber,
+  lastLineNumber,
+  mark,
+  allLines,
+}: LineGroup & { allLines: CodeSpan[][] }): ReactNode {
+  const tintStyle = useTintStyle(mark);
+  const lines = allLines.slice(firstLineNumber - 1, lastLineNumber);
+  return (
+    <View className="pr-3.5" style={tintStyle}>
+      <CodeText aria-label={mark && `${mark.label}: ${lines.map(joinSpans).join('\n')}`}>
+        <CodeLines lines={lines} firstLineNumber={firstLineNumber} />
+      </CodeText>
+    </View>
+  );
+}
+
 interface NumberedLinesProps {
   lines: CodeSpan[][];
   /** Marks by 1-based line number. */
@@ -78,33 +114,19 @@ interface NumberedLinesProps {
 }
 
 function NumberedLines({ lines, marks }: NumberedLinesProps): ReactNode {
-  const colors = useColors();
-  const groups = groupLines(lines, marks);
+  const groups = groupLines(lines.length, marks);
   const digitCount = String(lines.length).length;
-
-  function getTintStyle({ mark }: LineGroup): ViewStyle | undefined {
-    return mark && { backgroundColor: colors[TONES[mark.tone].background] };
-  }
-
   return (
     <View className="flex-row">
       <View aria-hidden>
-        {groups.map((group) => (
-          <View key={group.key} className="pl-2.5 pr-1" style={getTintStyle(group)}>
-            <CodeText color={group.mark ? TONES[group.mark.tone].foreground : 'codeComment'}>
-              {formatGutter(group, digitCount)}
-            </CodeText>
-          </View>
+        {groups.map(({ key, ...group }) => (
+          <GutterGroup key={key} {...group} digitCount={digitCount} />
         ))}
       </View>
       <CodeScrollView className="flex-1" contentContainerClassName="grow pb-3.5">
         <View className="grow">
-          {groups.map((group) => (
-            <View key={group.key} className="pr-3.5" style={getTintStyle(group)}>
-              <CodeText aria-label={formatMarkedLines(group)}>
-                <CodeLines group={group} />
-              </CodeText>
-            </View>
+          {groups.map(({ key, ...group }) => (
+            <CodeGroup key={key} {...group} allLines={lines} />
           ))}
         </View>
       </CodeScrollView>
