@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
@@ -31,7 +31,8 @@ export function LessonBody({
   scroll: {
     scrollViewRef,
     contentRef,
-    hasJumped,
+    maxTargetBlockIndex,
+    hasTarget,
     registerBlock,
     handleViewportLayout,
     handleContentLayout,
@@ -44,9 +45,11 @@ export function LessonBody({
 }: LessonBodyProps): ReactNode {
   const [sections] = useState(() => groupBlocksIntoSections(lesson.blocks));
   const { maxSectionCount, handleContentHeight, handleScrollOffset } = useSectionLimit(
-    sections.length,
-    hasJumped,
+    sections,
+    maxTargetBlockIndex,
   );
+  const { height: windowHeight } = useWindowDimensions();
+  const isFullyMounted = maxSectionCount >= sections.length;
   usePythonWarmUp();
 
   return (
@@ -57,7 +60,7 @@ export function LessonBody({
         onLayout={handleViewportLayout}
         onScroll={(event) => {
           handleScroll(event);
-          handleScrollOffset(event.nativeEvent.contentOffset.y);
+          handleScrollOffset(event.nativeEvent.contentOffset.y, hasTarget());
         }}
         onTouchStart={handleTouchStart}
       >
@@ -79,8 +82,10 @@ export function LessonBody({
               registerBlock={registerBlock}
             />
           ))}
-          {maxSectionCount >= sections.length && children}
+          {isFullyMounted && children}
         </View>
+        {/* Otherwise the scroll view clamps a jump to one of the last mounted sections. */}
+        {!isFullyMounted && <View style={{ height: windowHeight }} />}
       </ScreenScrollView>
     </ScrollIntoViewContext>
   );

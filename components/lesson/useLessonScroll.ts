@@ -9,8 +9,10 @@ import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPo
 const OFFSET_TOLERANCE = 1;
 
 export interface LessonScroll extends ScrollContainer {
-  /** True once there has been a target below the top, which needs every block's layout. */
-  hasJumped: boolean;
+  /** The furthest block that has been a target. Its offset needs the layout of all before it. */
+  maxTargetBlockIndex: number;
+  /** False once the learner has touched the content or scrolled away from the target. */
+  hasTarget: () => boolean;
   registerBlock: (blockIndex: number, view: View | null) => void;
   handleContentLayout: () => void;
   handleTouchStart: () => void;
@@ -29,9 +31,7 @@ export function useLessonScroll(
   const isAnimated = !useReducedMotion();
   // Code options wrap in a second layout pass, so the target applies until a touch or a scroll.
   const targetRef = useRef<ReadingPosition | null>(initialPosition);
-  const [hasJumped, setHasJumped] = useState(
-    initialPosition.blockIndex !== 0 || initialPosition.scrollOffset !== 0,
-  );
+  const [maxTargetBlockIndex, setMaxTargetBlockIndex] = useState(initialPosition.blockIndex);
 
   function getTargetOffset(): number | undefined {
     if (!targetRef.current) return undefined;
@@ -51,7 +51,8 @@ export function useLessonScroll(
 
   return {
     ...container,
-    hasJumped,
+    maxTargetBlockIndex,
+    hasTarget: () => targetRef.current !== null,
     registerBlock: useCallback((blockIndex, view) => {
       blockViewsRef.current.set(blockIndex, view);
     }, []),
@@ -76,7 +77,7 @@ export function useLessonScroll(
     },
     scrollToBlock: (blockIndex) => {
       // A block that is not mounted yet is scrolled to after its layout.
-      setHasJumped(true);
+      setMaxTargetBlockIndex((maxIndex) => Math.max(maxIndex, blockIndex));
       targetRef.current = { blockIndex, scrollOffset: 0 };
       scrollToTarget(isAnimated);
     },

@@ -1,29 +1,35 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import type { LessonSection } from '@/src/content/lessonSections';
+
 /** Enough to fill the viewport in the first paint. */
 const INITIAL_SECTION_COUNT = 10;
 const BATCH_SECTION_COUNT = 3;
 /** The mounted content reaches this many window heights below the top of the viewport. */
-const MOUNTED_WINDOW_COUNT = 3;
+const MOUNTED_WINDOW_COUNT = 2.75;
 
 interface SectionLimit {
   maxSectionCount: number;
   handleContentHeight: (height: number) => void;
-  handleScrollOffset: (offset: number) => void;
+  /** `isJump` is true for a programmatic scroll, which mounts only one window. */
+  handleScrollOffset: (offset: number, isJump: boolean) => void;
 }
 
 /** Mounts sections in batches, ahead of the viewport. Unlike FlatList, it never unmounts a task. */
-export function useSectionLimit(sectionCount: number, isUnlimited: boolean): SectionLimit {
+export function useSectionLimit(sections: LessonSection[], targetBlockIndex: number): SectionLimit {
   const { height: windowHeight } = useWindowDimensions();
   const [requestedCount, setRequestedCount] = useState(INITIAL_SECTION_COUNT);
-  const maxSectionCount = useDeferredValue(isUnlimited ? sectionCount : requestedCount);
-  const contentRef = useRef({ height: Infinity, offset: 0 });
+  const precedingCount = sections.filter(({ startIndex }) => startIndex < targetBlockIndex).length;
+  const maxSectionCount = useDeferredValue(
+    Math.max(requestedCount, precedingCount + BATCH_SECTION_COUNT),
+  );
+  const contentRef = useRef({ height: Infinity, minHeight: MOUNTED_WINDOW_COUNT * windowHeight });
 
   function requestBatchNearEnd(): void {
-    const { height, offset } = contentRef.current;
-    if (height - offset >= MOUNTED_WINDOW_COUNT * windowHeight) return;
-    setRequestedCount(Math.min(sectionCount, maxSectionCount + BATCH_SECTION_COUNT));
+    const { height, minHeight } = contentRef.current;
+    if (height >= minHeight) return;
+    setRequestedCount(Math.min(sections.length, maxSectionCount + BATCH_SECTION_COUNT));
   }
 
   return {
@@ -32,8 +38,8 @@ export function useSectionLimit(sectionCount: number, isUnlimited: boolean): Sec
       contentRef.current.height = height;
       requestBatchNearEnd();
     },
-    handleScrollOffset: (offset) => {
-      contentRef.current.offset = offset;
+    handleScrollOffset: (offset, isJump) => {
+      contentRef.current.minHeight = offset + (isJump ? 1 : MOUNTED_WINDOW_COUNT) * windowHeight;
       requestBatchNearEnd();
     },
   };

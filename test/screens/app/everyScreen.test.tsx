@@ -28,7 +28,8 @@ const ROUTES: Record<ScreenName, AppRoute> = {
   ProjectsTab: PROJECTS_TAB_ROUTE,
   PlaygroundTab: PLAYGROUND_TAB_ROUTE,
   Modules: { name: 'Modules' },
-  Lesson: { name: 'Lesson', params: { lessonId: 'first-program', blockIndex: 1 } },
+  // A link to the last block mounts the whole lesson.
+  Lesson: { name: 'Lesson', params: { lessonId: 'first-program', blockIndex: 26 } },
   Playground: { name: 'Playground', params: { code: 'print(input())' } },
   Programs: { name: 'Programs' },
   Trace: { name: 'Trace', params: { code: CODE } },

@@ -29,7 +29,9 @@ describe('a lesson for each feature that the blocks of the course use', () => {
   it.each([...new Set(lessonIdsByFeature.values())])(
     'renders %s through to its recap',
     async (lessonId) => {
-      await renderScreen(LessonScreen, { params: { lessonId, blockIndex: 1 } });
+      const blockIndex = catalog.getLesson(lessonId).blocks.length - 1;
+
+      await renderScreen(LessonScreen, { params: { lessonId, blockIndex } });
 
       expect(screen.getAllByText(/^(Why it works|Common mistake|Recap)$/)).toHaveLength(3);
     },

@@ -138,7 +138,7 @@ describe('a solved exercise', () => {
     await renderApp({
       services: createSampleLessonServices(),
       scenario: activitiesDone,
-      route: { name: 'Lesson', params: { lessonId, blockIndex: 1 } },
+      route: { name: 'Lesson', params: { lessonId, blockIndex: 10 } },
     });
     await pressButton(/Exercise solved$/);
 
