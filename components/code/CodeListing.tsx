@@ -29,7 +29,7 @@ interface KeyedLineGroup extends LineGroup {
   key: number;
 }
 
-/** Bounds the bitmap of one text view, and what a screen reader reads in one go. */
+/** Bounds the bitmap of one text view, and the length of one screen reader announcement. */
 const MAX_GROUP_LINE_COUNT = 20;
 
 function groupLines(lineCount: number, marks?: ReadonlyMap<number, LineMark>): KeyedLineGroup[] {

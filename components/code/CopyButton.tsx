@@ -8,7 +8,7 @@ import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import { copyCode } from './copyCode';
 
-/** Sits at the right end of a `CodeActionBar`. A narrow bar has room for only its icon. */
+/** The last action of a `CodeActionBar`. At a compact width it shows only its icon. */
 export function CopyButton({ code }: { code: string }): ReactNode {
   const isCompactWidth = useIsCompactWidth();
   return (

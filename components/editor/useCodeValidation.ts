@@ -5,14 +5,15 @@ import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
 const TOAST_SOURCE = 'codeValidation';
 
-/** Returns a function that tells whether `code` may run, and shows the reason until it may. */
+/** Returns a predicate for runnable `code`. It shows an error toast, or dismisses the last one. */
 export function useCodeValidation(): (code: string) => boolean {
   const { t } = useTranslation();
 
   function findErrorMessage(code: string): string | undefined {
     if (code.trim() === '') return t('editor.empty');
-    const count = countCodePoints(code) - MAX_CODE_LENGTH;
-    return count > 0 ? t('editor.tooLong', { count, maxLength: MAX_CODE_LENGTH }) : undefined;
+    const excessLength = countCodePoints(code) - MAX_CODE_LENGTH;
+    if (excessLength <= 0) return undefined;
+    return t('editor.tooLong', { count: excessLength, maxLength: MAX_CODE_LENGTH });
   }
 
   return (code) => {

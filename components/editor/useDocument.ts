@@ -32,11 +32,11 @@ export interface OpenDocument<Value> {
   /** Changes whenever the code is replaced from outside this screen's editor. */
   revision: number;
   saveStatus: SaveStatus;
-  /** Keeps the code as a version first, if `changes` delete or replace much of it. */
+  /** Saves the code as a version first, if `changes` delete or replace much of it. */
   editValue: (changes: Partial<Value>) => void;
-  /** Always keeps the code as a version first. */
+  /** Always saves the code as a version first. */
   replaceCode: (code: string) => void;
-  keepVersion: (version: NewVersion) => void;
+  saveVersion: (version: NewVersion) => void;
   /** Opens `value` at once. Reopens the previous document and resolves to false if its save fails. */
   openValue: (value: Value) => Promise<boolean>;
   /** Saves every edit now. Resolves to false when that fails. */
@@ -88,7 +88,7 @@ export function useDocument<Value extends { code: string }>({
   useFocusEffect(useCallback(() => () => void flushSave(), [flushSave]));
   useAppStateChange(() => void flushSave());
 
-  function keepVersion(version: NewVersion): void {
+  function saveVersion(version: NewVersion): void {
     queueVersion(storeRef.current, version);
     void scheduleSave(storeRef.current, saveValue);
   }
@@ -101,7 +101,7 @@ export function useDocument<Value extends { code: string }>({
       nextValue.code,
       state.codeBeforeDeletions,
     );
-    if (versionCode !== undefined) keepVersion({ kind: 'edit', code: versionCode });
+    if (versionCode !== undefined) saveVersion({ kind: 'edit', code: versionCode });
     storeRef.current.setState({
       value: nextValue,
       saveStatus: 'pending',
@@ -113,7 +113,7 @@ export function useDocument<Value extends { code: string }>({
 
   function replaceCode(code: string): void {
     const currentValue = storeRef.current.getState().value;
-    keepVersion({ kind: 'edit', code: currentValue.code });
+    saveVersion({ kind: 'edit', code: currentValue.code });
     editValue({ ...currentValue, code });
     reloadEditor();
   }
@@ -139,7 +139,7 @@ export function useDocument<Value extends { code: string }>({
     saveStatus,
     editValue,
     replaceCode,
-    keepVersion,
+    saveVersion,
     openValue,
     flushSave,
   };

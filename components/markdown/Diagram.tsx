@@ -19,11 +19,11 @@ import { useThemeScheme } from '@/src/theme/ThemeContext';
 
 import { InlineMarkdown } from './InlineMarkdown';
 
-/** Two and a half lines, which show that the description scrolls. With less, it is left out. */
+/** Two and a half lines, which show that the description scrolls. With less, it is omitted. */
 const MIN_DESCRIPTION_HEIGHT = 55;
 
 /** Returns the height that a full-height sheet has left under a diagram of its full width. */
-function useSpareHeight({ aspectRatio }: ImageBlock): number {
+function useRemainingHeight({ aspectRatio }: ImageBlock): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const contentHeight = height - insets.top - HEADER_HEIGHTS.sheet - insets.bottom;
@@ -44,7 +44,7 @@ function DiagramSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const spareHeight = useSpareHeight(block);
+  const remainingHeight = useRemainingHeight(block);
   const source = useImageSource(block);
   return (
     <Sheet title={t('content.diagram.title')} onDismiss={onDismiss}>
@@ -60,12 +60,12 @@ function DiagramSheet({
             />
           </View>
         </ZoomView>
-        {spareHeight >= MIN_DESCRIPTION_HEIGHT && (
+        {remainingHeight >= MIN_DESCRIPTION_HEIGHT && (
           <ScrollView
             persistentScrollbar
             alwaysBounceVertical={false}
             contentContainerClassName="px-5 pb-3"
-            style={{ flexGrow: 0, maxHeight: spareHeight }}
+            style={{ flexGrow: 0, maxHeight: remainingHeight }}
           >
             <Text variant="bodySmall">{block.altText}</Text>
           </ScrollView>

@@ -13,7 +13,7 @@ function AnimatedFill(): ReactNode {
   const percentage = useSharedValue(0);
   useEffect(() => {
     percentage.set(withTiming(100, TIMING_CONFIG));
-    // A timer keeps this haptic apart from the answer's, also when Reduce Motion skips the fill.
+    // A timer separates this haptic from the answer's, also when Reduce Motion skips the fill.
     const timeoutId = setTimeout(playSnapHaptic, TIMING_CONFIG.duration);
     return () => clearTimeout(timeoutId);
   }, [percentage]);

@@ -21,7 +21,7 @@ interface UndoToastProps {
   onTimeout: () => void;
 }
 
-/** Sits at the bottom of its screen, so that no other toast can replace it. */
+/** Renders at the bottom of its screen, outside `ToastHost`, so no other toast replaces it. */
 export function UndoToast({ message, onUndo, onTimeout }: UndoToastProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

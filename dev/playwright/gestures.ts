@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_COUNT = 8;
-const REST_DURATION_MS = 150;
+const DROP_DELAY_MS = 150;
 const INITIAL_PINCH_RADIUS = 30;
 
 type Point = Record<'x' | 'y', number>;
@@ -41,9 +41,9 @@ export function dragByTouch(target: Locator, { x = 0, y = 0 }: Partial<Point>): 
   return moveTouches(target, (progress) => [{ x: x * progress, y: y * progress }]);
 }
 
-/** Rests before the release. Otherwise Chromium starts a fling, and the next tap only stops it. */
+/** Delays the release. Otherwise Chromium starts a fling, and the next tap only stops it. */
 export function dragAndDropByTouch(target: Locator, offsetY: number): Promise<void> {
-  return moveTouches(target, (progress) => [{ x: 0, y: offsetY * progress }], REST_DURATION_MS);
+  return moveTouches(target, (progress) => [{ x: 0, y: offsetY * progress }], DROP_DELAY_MS);
 }
 
 /** Moves two touches apart, to `scale` times their initial distance. */

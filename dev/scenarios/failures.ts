@@ -4,7 +4,7 @@ import type { DatabaseConnection } from '@/src/services/databaseDriver';
 import { learner } from './learner';
 import type { Scenario } from './scenario';
 
-/** Returns `learner`, with `executeStatement` running the matches of `sqlPattern` away from Home. */
+/** Returns `learner`, in which `executeStatement` handles `sqlPattern` on every screen but Home. */
 function createStatementScenario(
   executeStatement: DatabaseConnection['executeStatement'],
   sqlPattern = /^/,

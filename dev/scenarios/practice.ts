@@ -41,13 +41,13 @@ export const twoMistakesInLargestFont: Scenario = {
   },
 };
 
-const MISS = { lessonId: 'first-program', response: null, isCorrect: false };
+const INCORRECT_ANSWER = { lessonId: 'first-program', response: null, isCorrect: false };
 
 export const missedTask: Scenario = {
   seedDatabase: (transaction, { clock }) =>
     recordItemAnswer(
       transaction,
-      { ...MISS, source: 'task', itemId: 'first-program-untrue-string' },
+      { ...INCORRECT_ANSWER, source: 'task', itemId: 'first-program-untrue-string' },
       clock.getNow(),
     ),
 };
@@ -58,7 +58,7 @@ export const mistakeDueTomorrow: Scenario = {
   seedDatabase: (transaction, { clock }) =>
     recordPracticeAnswer(
       transaction,
-      { ...MISS, source: 'practice', itemId: 'first-program-quotes-not-printed' },
+      { ...INCORRECT_ANSWER, source: 'practice', itemId: 'first-program-quotes-not-printed' },
       clock.getNow(),
     ),
 };

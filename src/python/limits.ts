@@ -1,5 +1,5 @@
 /**
- * Wall-clock time of one stretch: a run from its start or a live answer to its end or its next input
+ * Wall-clock time of one segment: a run from its start or a live answer to its end or its next input
  * request. All cases of a graded run share it. Interpreter startup and replay are excluded.
  */
 export const TIME_LIMIT_MS = 5_000;
@@ -7,7 +7,7 @@ export const TIME_LIMIT_MS = 5_000;
 /** The `timeLimitMs` to offer after a timeout with `wasMostlyAsleep`. */
 export const EXTENDED_TIME_LIMIT_MS = 60_000;
 
-/** Code points that one stretch can add to the screen, over stdout and stderr together. */
+/** Code points that one segment can add to the screen, over stdout and stderr together. */
 export const MAX_OUTPUT_LENGTH = 10_000;
 
 /** Code points of the stdin field. */

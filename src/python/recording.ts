@@ -42,7 +42,7 @@ export function getTimeLimitMs({ timeLimitMs = TIME_LIMIT_MS }: RunRequest): num
   return timeLimitMs;
 }
 
-/** Allows each recorded stretch twice its time limit, so that only a replay that hangs exceeds it. */
+/** Allows each recorded segment twice its time limit, so that only a replay that hangs exceeds it. */
 export function getReplayTimeLimitMs(request: RunRequest): number {
   return getTimeLimitMs(request) * (1 + 2 * getRecording(request).answers.length);
 }

@@ -19,7 +19,7 @@ interface ActiveRun extends PendingRun {
   runId: number;
   /** `unsent`: the mounted page does not have the run. `started`: its time limit is running. */
   phase: 'unsent' | 'sent' | 'started';
-  /** True when the page's process has already ended once during the current stretch. */
+  /** True when the page's process has already ended once during the current segment. */
   hasLostProcess: boolean;
 }
 
@@ -136,7 +136,7 @@ export function createWebViewPythonRunner(): WebViewPythonRunner {
     // Remounting a page that crashes as it loads would never end.
     if (state === 'preparing' && !isInBackground) return failStart('the WebView process ended');
     if (activeRun?.phase !== 'started') return mountPage();
-    // A stretch resumes only once, because the program itself may be what ends the process.
+    // A segment resumes only once, because the program itself may be what ends the process.
     if (activeRun.getRequest().isInteractive && !activeRun.hasLostProcess) {
       activeRun.hasLostProcess = true;
       return mountPage();

@@ -60,7 +60,7 @@ export function createSupervisor(
     startTimeLimit(activeRun, getReplayTimeLimitMs(activeRun.request));
   }
 
-  function startStretch(runId: number, request: ResumableRequest): void {
+  function startSegment(runId: number, request: ResumableRequest): void {
     activeRun = { runId, request, isAwaitingInput: false, timeoutOutcome: { status: 'timeout' } };
     if (workerState === 'failed') replaceWorker();
     dispatchActiveRun();
@@ -126,11 +126,11 @@ export function createSupervisor(
     stopPython,
     runPython: ({ runId, ...request }) => {
       stopPython();
-      startStretch(runId, request);
+      startSegment(runId, request);
     },
     sendInput: ({ runId, text }) => {
       if (activeRun?.runId !== runId || !activeRun.isAwaitingInput) return;
-      startStretch(runId, appendAnswer(activeRun.request, text));
+      startSegment(runId, appendAnswer(activeRun.request, text));
     },
   };
 }

@@ -10,7 +10,7 @@ export type WorkerMessage =
   /** Every recorded answer has been replayed, so the time limit starts. */
   | { type: 'started' }
   | { type: 'events'; events: RunEvent[] }
-  /** Sleeps take over half of the time limit of the current stretch. */
+  /** Sleeps take over half of the time limit of the current segment. */
   | { type: 'mostlyAsleep' }
   /** The worker accepts another request. Wasm memory never shrinks from `memoryByteCount`. */
   | { type: 'ended'; end: ExecutionEnd; memoryByteCount: number };

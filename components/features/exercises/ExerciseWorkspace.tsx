@@ -68,7 +68,7 @@ export function ExerciseWorkspace({ exercise, savedState }: ExerciseWorkspacePro
   });
 
   function fixCode(code: string): void {
-    attempt.keepVersion({ kind: 'edit', code: work.code });
+    attempt.saveVersion({ kind: 'edit', code: work.code });
     session.callPage('replaceText', code);
     if (attempt.run?.request.cases) attempt.checkWork({ ...work, code });
     else attempt.runWork({ ...work, code });

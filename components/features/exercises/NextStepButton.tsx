@@ -17,7 +17,7 @@ interface NextStepButtonProps {
   onPress?: () => void;
 }
 
-/** Leads from a solved exercise to its lesson's summary, and from a challenge to the next one. */
+/** Opens the lesson's summary after a solved exercise, or the next challenge after a challenge. */
 export function NextStepButton({ exercise, onPress }: NextStepButtonProps): ReactNode {
   const { lessonId } = exercise;
   const { t } = useTranslation();

@@ -45,7 +45,7 @@ export function useExerciseAttempt(
     getKey: ({ exerciseId }) => getExerciseKey(exerciseId),
     saveValue: useSaveExerciseWork(),
   });
-  const { value, editValue, replaceCode, keepVersion, flushSave } = workDocument;
+  const { value, editValue, replaceCode, saveVersion, flushSave } = workDocument;
   const validateCode = useCodeValidation();
   const controller = usePythonRun();
   const runConsole = useRunConsole(controller);
@@ -62,7 +62,7 @@ export function useExerciseAttempt(
     const code = getSubmittedCode(work);
     if (isGrading || !validateCode(code)) return false;
     clearRun();
-    if (work.mode === 'editor') keepVersion({ kind: 'run', code });
+    if (work.mode === 'editor') saveVersion({ kind: 'run', code });
     void flushSave();
     onStart();
     return true;

@@ -16,7 +16,7 @@ import { MAX_PLACEMENT_QUESTION_COUNT } from '@/src/domain/placement';
 
 interface PlacementQuestionProps {
   question: Question;
-  number: number;
+  questionNumber: number;
   /** `chosenIndex` is null for "I don't know". */
   onSubmit: (chosenIndex: number | null) => void;
 }
@@ -24,17 +24,17 @@ interface PlacementQuestionProps {
 /** Never reveals the answer, because the question is also a quick check of a lesson. */
 export function PlacementQuestion({
   question,
-  number,
+  questionNumber,
   onSubmit,
 }: PlacementQuestionProps): ReactNode {
   const { t } = useTranslation();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const position = t('placement.position', { number, total: MAX_PLACEMENT_QUESTION_COUNT });
+  const position = t('placement.position', { number: questionNumber, total: MAX_PLACEMENT_QUESTION_COUNT });
   useAnnouncement(`${position}. ${stripInlineMarkdown(question.stem)}`);
   return (
     <>
       <OverflowScrollView>
-        {number === 1 && (
+        {questionNumber === 1 && (
           <Callout icon={Compass} tone="accent" title={t('placement.title')}>
             <Text variant="bodySmall">{t('placement.introduction')}</Text>
           </Callout>

@@ -39,7 +39,7 @@ function PlacementPage({ session }: { session: PlacementSession }): ReactNode {
       <PlacementQuestion
         key={question.id}
         question={question}
-        number={answers.length + 1}
+        questionNumber={answers.length + 1}
         onSubmit={submitAnswer}
       />
     </>

@@ -6,9 +6,9 @@ import { countCodePoints, MAX_STDIN_LENGTH } from '@/src/python/limits';
 import type { RunRequest } from '@/src/python/types';
 
 export function findStdinError(t: TFunction, fieldText: string): string | undefined {
-  const count = countCodePoints(fieldText) - MAX_STDIN_LENGTH;
-  if (count <= 0) return undefined;
-  return t('playground.stdin.tooLong', { count, maxLength: MAX_STDIN_LENGTH });
+  const excessLength = countCodePoints(fieldText) - MAX_STDIN_LENGTH;
+  if (excessLength <= 0) return undefined;
+  return t('playground.stdin.tooLong', { count: excessLength, maxLength: MAX_STDIN_LENGTH });
 }
 
 /** Returns the request that repeats a finished `run`, up to its first masked answer. */

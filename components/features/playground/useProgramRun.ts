@@ -48,7 +48,7 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
       setHasClearedFileChanges(clearedResult.fileChanges?.status === 'discarded'),
     );
     if (program.isEdited && request.code !== controller.run?.request.code) {
-      program.keepVersion({ kind: 'run', code: request.code });
+      program.saveVersion({ kind: 'run', code: request.code });
     }
     // The program's row must be queued before its files.
     void program.flushSave();

@@ -16,7 +16,7 @@ interface ProjectListingProps {
   code: string;
   marks?: ReadonlyMap<number, LineMark>;
   highlightedLineCount?: number;
-  /** Goes before Copy in the action bar. */
+  /** Precedes Copy in the action bar. */
   children: ReactNode;
 }
 

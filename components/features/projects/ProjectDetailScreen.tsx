@@ -33,7 +33,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
     handleSectionLayout,
     handleBlockLayout,
   } = useSectionScroll(route.params.section, route.params.blockIndex);
-  const { isPinned, handleScrollOffset, handleLayout, keepScrollFraction } = usePinnedSwitch(
+  const { isPinned, handleScrollOffset, handleLayout, preserveScrollFraction } = usePinnedSwitch(
     getSectionTop,
     scrollToOffset,
   );
@@ -42,7 +42,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
 
   function changePinnedVersion(nextVersion: CodeVersion | null): void {
     if (nextVersion === null) selectSection('solution');
-    else if (nextVersion !== version) keepScrollFraction();
+    else if (nextVersion !== version) preserveScrollFraction();
     setVersion(nextVersion);
   }
 

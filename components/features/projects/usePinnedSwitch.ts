@@ -12,7 +12,7 @@ interface PinnedSwitch {
   /** For the view that holds the switch and the listing, directly inside the solution section. */
   handleLayout: (event: LayoutChangeEvent) => void;
   /** Makes the next layout scroll to the same fraction of the listing, whatever its new height. */
-  keepScrollFraction: () => void;
+  preserveScrollFraction: () => void;
 }
 
 /**
@@ -27,7 +27,7 @@ export function usePinnedSwitch(
   const offsetRef = useRef(0);
   /** The scroll offsets at which the switch is pinned, relative to the section. */
   const rangeRef = useRef<{ start: number; length: number }>(null);
-  const keptFractionRef = useRef<number>(null);
+  const preservedFractionRef = useRef<number>(null);
 
   /** Returns `null` when the scroll offset is outside the range. */
   function getScrollFraction(): number | null {
@@ -45,15 +45,15 @@ export function usePinnedSwitch(
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const length = layout.height - MIN_VISIBLE_HEIGHT;
     rangeRef.current = { start: layout.y, length };
-    const fraction = keptFractionRef.current;
-    keptFractionRef.current = null;
+    const fraction = preservedFractionRef.current;
+    preservedFractionRef.current = null;
     if (fraction === null) handleScrollOffset(offsetRef.current);
     else scrollToOffset(getSectionTop('solution') + layout.y + fraction * length);
   }
 
-  function keepScrollFraction(): void {
-    keptFractionRef.current = getScrollFraction();
+  function preserveScrollFraction(): void {
+    preservedFractionRef.current = getScrollFraction();
   }
 
-  return { isPinned, handleScrollOffset, handleLayout, keepScrollFraction };
+  return { isPinned, handleScrollOffset, handleLayout, preserveScrollFraction };
 }

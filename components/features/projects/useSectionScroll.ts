@@ -16,7 +16,7 @@ function getSectionOffset(heights: SectionHeights, section: ProjectSection): num
   );
 }
 
-/** The extensions are costly to render, so they are left out until `section` is close to them. */
+/** The extensions are costly to render, so they are omitted until `section` is close to them. */
 function listRequiredSections(section: ProjectSection): readonly ProjectSection[] {
   const isNearEnd = PROJECT_SECTIONS.indexOf(section) >= PROJECT_SECTIONS.indexOf('explanation');
   return isNearEnd ? PROJECT_SECTIONS : PROJECT_SECTIONS.filter((other) => other !== 'extensions');

@@ -16,7 +16,7 @@ import { createScreenRenderer, renderLatestText } from '@/src/python/terminal/re
 
 import type { PythonRun } from '../usePythonRun';
 
-/** A stretch shorter than this does not change the badge, which would flicker. */
+/** A shorter interval between two prompts does not change the badge, which would flicker. */
 const RUNNING_BADGE_DELAY_MS = 300;
 /** Window width, at the default text size, from which the heading fits beside the controls. */
 const MIN_WIDTH_FOR_HEADING = 385;

@@ -33,13 +33,13 @@ export function useAnswerQueue(
   }, [inputRequest, requestedAnswer, sendInput]);
 
   function findErrorMessage(): string | undefined {
-    const pasteExcess = countCodePoints(draft) - MAX_STDIN_LENGTH;
-    if (draftLines.length > 1 && pasteExcess > 0) {
-      return t('run.console.linesTooLong', { count: pasteExcess, maxLength: MAX_STDIN_LENGTH });
+    const excessPasteLength = countCodePoints(draft) - MAX_STDIN_LENGTH;
+    if (draftLines.length > 1 && excessPasteLength > 0) {
+      return t('run.console.linesTooLong', { count: excessPasteLength, maxLength: MAX_STDIN_LENGTH });
     }
-    const count = Math.max(...draftLines.map(countCodePoints)) - MAX_ANSWER_LENGTH;
-    if (count <= 0) return undefined;
-    return t('run.console.answerTooLong', { count, maxLength: MAX_ANSWER_LENGTH });
+    const excessLength = Math.max(...draftLines.map(countCodePoints)) - MAX_ANSWER_LENGTH;
+    if (excessLength <= 0) return undefined;
+    return t('run.console.answerTooLong', { count: excessLength, maxLength: MAX_ANSWER_LENGTH });
   }
   const errorMessage = findErrorMessage();
 

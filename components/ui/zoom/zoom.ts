@@ -10,7 +10,7 @@ interface Offset {
   y: number;
 }
 
-/** `x` and `y` lead from the centre of the content to the centre of the viewport, before scaling. */
+/** `x` and `y` are the offset of the viewport's centre from the content's, before scaling. */
 export interface Zoom extends Offset {
   scale: number;
 }

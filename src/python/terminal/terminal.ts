@@ -82,7 +82,7 @@ export function createTerminal(): Terminal {
   function writeChunk(chunk: OutputChunk): void {
     currentChunk = chunk;
     style = chunk.style ?? style;
-    // An answer starts a stretch, so this removes only text of earlier stretches.
+    // An answer starts a segment, so this removes only text of earlier segments.
     if (chunk.kind === 'answer') screen.removeOldestLines(MAX_OUTPUT_LENGTH);
     chunk.text.split('\n').forEach((line, index) => {
       if (index > 0) {

@@ -101,7 +101,7 @@ export const INTERACTIVE_CASES: InteractiveCase[] = [
     expectedScreen: '>>> total = 6\n>>> total * 7\n42\n>>>',
   },
   {
-    name: 'gives each stretch its own output limit',
+    name: 'gives each segment its own output limit',
     code: 'print("a" * 9000)\ninput()\nprint("b" * 9999)',
     answers: ['go'],
     expectedScreen: `${'a'.repeat(9000)}\ngo\n${'b'.repeat(9999)}`,

@@ -86,7 +86,7 @@ describe("after the end of the page's process", () => {
     expect(pageApi.runPython.mock.calls.slice(1)).toEqual([[createResumedRequest(['a'])]]);
   });
 
-  it('resumes a running stretch from its checkpoint', () => {
+  it('resumes a running segment from its checkpoint', () => {
     const { pageApi, postFromPage, endProcess } = startRun();
 
     endProcess();
@@ -95,7 +95,7 @@ describe("after the end of the page's process", () => {
     expect(pageApi.runPython).toHaveBeenLastCalledWith(createResumedRequest([]));
   });
 
-  it('fails a stretch that loses its process twice', async () => {
+  it('fails a segment that loses its process twice', async () => {
     const { result, postFromPage, endProcess } = startRun();
     endProcess();
     postFromPage({ type: 'ready' });

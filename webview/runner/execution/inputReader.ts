@@ -40,15 +40,15 @@ export function createInputReader(
 
   function readAnswer(): string | null {
     if (hasEnded || (answers.length === 0 && !request.isInteractive)) return null;
-    reporter.endStretch();
+    reporter.endSegment();
     const answer = answers.shift();
     if (answer === undefined) {
       throw new InputRequiredError(mode === 'masked' ? { isMasked: true } : {});
     }
     if (answer === null) hasEnded = true;
     else echoLine(answer);
-    // The echo does not count towards the output limit of the next stretch.
-    reporter.endStretch();
+    // The echo does not count towards the output limit of the next segment.
+    reporter.endSegment();
     if (answers.length === 0) onLastAnswer();
     reporter.flushEvents();
     return answer;

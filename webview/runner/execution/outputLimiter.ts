@@ -10,7 +10,7 @@ const MAX_OVERWRITTEN_LENGTH = 4_000;
 const MAX_PROMPT_LENGTH = 500;
 
 interface OutputLimiter {
-  /** Drops what would add more than MAX_OUTPUT_LENGTH to the screen in the current stretch. */
+  /** Drops what would add more than MAX_OUTPUT_LENGTH to the screen in the current segment. */
   writeChunk: (chunk: OutputChunk) => void;
   /** Shows the unfinished last line of dropped output, which is the prompt of an input request. */
   restorePrompt: () => void;
@@ -28,11 +28,11 @@ function extractPrompt(text: string): string {
   return codePoints.slice(-MAX_PROMPT_LENGTH).join('');
 }
 
-/** Limiting inside the worker keeps an endless `print` loop from filling the message queue. */
+/** Limiting inside the worker keeps an infinite `print` loop from filling the message queue. */
 export function createOutputLimiter(): OutputLimiter {
   const terminal = createTerminal();
   const events: RunEvent[] = [];
-  /** The length of what remains on the screen from earlier stretches. */
+  /** The length of what remains on the screen from earlier segments. */
   let baseLength = 0;
   /** Present while output is being dropped. */
   let droppedChunk: OutputChunk | undefined;

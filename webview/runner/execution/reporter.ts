@@ -20,7 +20,7 @@ export interface Reporter {
   /** Writes the traceback or exit message, which has an output limit of its own. */
   writeFinalError: (text: string) => void;
   /** Shows the prompt of a live answer, even after truncation, and resets the output limit. */
-  endStretch: () => void;
+  endSegment: () => void;
   /** Posts `event` after all output so far. */
   reportEvent: (event: RunEvent) => void;
   flushEvents: () => void;
@@ -108,7 +108,7 @@ export function createReporter(options: ReporterOptions): Reporter {
         limiter.resetLimit();
         limiter.writeChunk({ stream: 'stderr', text });
       }),
-    endStretch: () =>
+    endSegment: () =>
       writeAfterOutput(() => {
         limiter.restorePrompt();
         limiter.resetLimit();

@@ -70,8 +70,8 @@ def compile_main(code: str) -> CodeType:
     try:
         return compile(code, MAIN_FILENAME, "exec")
     except SyntaxError as error:
-        # For a block that the end of the source cuts short, CPython draws a
-        # caret after the last line of a string, but none for a file.
+        # For a block that is missing at the end of the source, CPython draws
+        # a caret after the last line of a string, but none for a file.
         is_at_line_end = error.offset == len(error.text or "")
         if is_at_line_end and error.msg.startswith(_MISSING_BLOCK_MESSAGES):
             error.offset = 0

@@ -8,7 +8,7 @@ from .workspace import MAIN_FILENAME
 # The compiler generates these functions for annotations and type parameters.
 _GENERATED_NAME_PREFIXES = ("__annotate__", "<generic parameters")
 
-# The low bits of the argument of RESUME say what suspended the frame.
+# The low bits of the argument of RESUME encode what suspended the frame.
 _RESUME_CONTEXT_MASK = 0b11
 _RESUME_AFTER_AWAIT = 3
 

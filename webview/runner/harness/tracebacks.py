@@ -41,7 +41,7 @@ def describe_exception(exception: BaseException) -> tuple[PythonError, str]:
     if _is_main_syntax_error(exception):
         _discard_source(exception)
     report = TracebackException.from_exception(exception, compact=True)
-    _keep_learner_frames(report)
+    _filter_learner_frames(report)
     traceback_text = "".join(map(_limit_lines, report.format()))
     error: PythonError = {
         "type": type(exception).__name__,
@@ -72,7 +72,7 @@ def _discard_source(error: SyntaxError) -> None:
         _SYNTAX_ERROR_METADATA.__set__(error, (line_number, offset, None))
 
 
-def _keep_learner_frames(root_report: TracebackException) -> None:
+def _filter_learner_frames(root_report: TracebackException) -> None:
     # Iterative, because a chain can be longer than the recursion limit.
     pending_reports = [root_report]
     while pending_reports:
@@ -98,7 +98,7 @@ def _get_message(report: TracebackException) -> str:
 
 
 def _limit_lines(entry: str) -> str:
-    """Shorten a message that would scroll the traceback out of reach."""
+    """Truncate `entry`, so that a long message does not hide the frames."""
     lines = entry.splitlines(keepends=True)
     if len(lines) <= _MAX_MESSAGE_LINE_COUNT:
         return entry

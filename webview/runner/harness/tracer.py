@@ -1,6 +1,6 @@
 """Records the steps of a program. Only a traced run imports this module.
 
-Uses `sys.monitoring`, because an exception switches `sys.settrace` off: a loop
+Uses `sys.monitoring`, because an exception disables `sys.settrace`: a loop
 with a bare `except` could then not be stopped at the step limit.
 """
 

@@ -1,4 +1,4 @@
-"""Names the top-level code with which a learner tries out a definition."""
+"""Finds the top-level calls with which a learner tests a definition."""
 
 import ast
 

@@ -69,7 +69,7 @@ def get_line_numbers(statement: ast.stmt) -> range:
 
 
 def _find_variable_names(module: ast.Module) -> set[str]:
-    """Leave out a name that shadows a declaration or a called built-in."""
+    """Exclude a name that shadows a declaration or a called built-in."""
     assigned_names: set[str] = set()
     reserved_names = _find_called_names(module) & vars(builtins).keys()
     for node in module.body:

@@ -30,7 +30,7 @@ interface LineToolbarProps {
   index: number;
 }
 
-/** The actions of the line at `index`. It sits above the footer, so it stays still as the line moves. */
+/** The actions of the line at `index`. It is fixed above the footer, so it does not move with the line. */
 export function LineToolbar({ ordering, index }: LineToolbarProps): ReactNode {
   const { t } = useTranslation();
   const label = t('exercises.lines.ordered', {

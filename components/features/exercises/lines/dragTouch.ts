@@ -45,8 +45,8 @@ export function getRowDrag(rowHeights: number[], touch: DragTouch): RowDrag {
 /** Returns the distance to scroll in `durationMs`. It is 0 once the row is at that end of the list. */
 export function getScrollStep(rowHeights: number[], touch: DragTouch, durationMs: number): number {
   'worklet';
-  const depth = Math.min(Math.max((touch.y - clampTouchY(touch)) / EDGE_SIZE, -1), 1);
-  const scrollDistance = touch.scrollDistance + depth * MAX_SCROLL_SPEED * durationMs;
+  const speedRatio = Math.min(Math.max((touch.y - clampTouchY(touch)) / EDGE_SIZE, -1), 1);
+  const scrollDistance = touch.scrollDistance + speedRatio * MAX_SCROLL_SPEED * durationMs;
   const nextOffset = getRowDrag(rowHeights, { ...touch, scrollDistance }).offset;
   return nextOffset - getRowDrag(rowHeights, touch).offset;
 }

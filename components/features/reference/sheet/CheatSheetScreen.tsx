@@ -24,7 +24,7 @@ import { SetupCode } from './SetupCode';
 import { SheetRow } from './SheetRow';
 import { useCheatSheetScroll } from './useCheatSheetScroll';
 
-/** Stands for the "Watch out" callout where a row's id is expected. Row ids have no colon. */
+/** Identifies the "Watch out" callout where a row's id is expected. Row ids have no colon. */
 const TRAPS_ID = ':traps';
 
 function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): ReactNode {

@@ -9,19 +9,19 @@ import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domai
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 interface GridCellProps {
-  number: number;
+  questionNumber: number;
   isAnswered: boolean;
   isCurrent: boolean;
   onPress: () => void;
 }
 
-function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): ReactNode {
+function GridCell({ questionNumber, isAnswered, isCurrent, onPress }: GridCellProps): ReactNode {
   const { t } = useTranslation();
   const color = isAnswered ? 'primary' : 'textMuted';
   return (
     <PressableScale
       role="radio"
-      aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', { number })}
+      aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', { number: questionNumber })}
       aria-checked={isCurrent}
       // Yoga can round five widths of exactly 20% to more than the row, which wraps the fifth.
       className="w-[19%] grow p-1"
@@ -35,7 +35,7 @@ function GridCell({ number, isAnswered, isCurrent, onPress }: GridCellProps): Re
         )}
       >
         <Text variant="label" font="bold" color={color} isScaleLimited>
-          {number}
+          {questionNumber}
         </Text>
         {/* Not a check mark, which means a correct answer on other screens. */}
         <View
@@ -77,7 +77,7 @@ export function QuestionGridSheet({
           {attempt.answers.map((answer, index) => (
             <GridCell
               key={index}
-              number={index + 1}
+              questionNumber={index + 1}
               isAnswered={answer !== null}
               isCurrent={index === attempt.currentIndex}
               onPress={() => {

@@ -71,7 +71,7 @@ class Cursor:
         return angle % self.full_circle
 
     def move_to(self, pose: Pose) -> None:
-        """Travel to `pose`, with a line if the pen is down."""
+        """Move to `pose`, with a line if the pen is down."""
         start_x, start_y = self.pose.position
         x, y = pose.position
         x_scale, y_scale = settings.scale

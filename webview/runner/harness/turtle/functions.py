@@ -53,7 +53,7 @@ def _create_function(
 
 
 def create_functions() -> dict[str, Function]:
-    """Return a function for each method. The turtle's hide the screen's."""
+    """Return a function for each method. Turtle shadows TurtleScreen."""
     functions = {
         name: _create_function(name, getattr(cls, name), get_instance)
         for cls, get_instance in (
