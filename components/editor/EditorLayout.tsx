@@ -1,9 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { ScreenScrollView, useScrollContentStyle } from '@/components/layout/ScreenScrollView';
@@ -13,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { EditorKeyRow } from './EditorKeyRow';
 import type { EditorSession } from './useEditorSession';
 import type { ResultScroll } from './useResultScroll';
+import { useBottomInset } from '@/components/layout/useBottomInset';
 
 const EXPANDED_CONTENT_STYLE = { flex: 1, gap: 8, paddingTop: 0, paddingBottom: 8 };
 
@@ -48,8 +47,7 @@ export function EditorLayout({
     resultScroll;
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const bottomInset = useBottomInset();
   const hasKeyRow = activeField === 'code' && !isEditorCovered;
   const hasBottomSpacer = isExpanded || (hasKeyRow && !footer);
 

@@ -2,23 +2,27 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GAP, SCREEN_GUTTER } from '@/src/theme/metrics';
 
 import { COLUMN_STYLE } from './Column';
 import { HEADER_FADE_HEIGHT, HeaderFade } from './HeaderGradient';
+import { useBottomInset } from './useBottomInset';
+
+function useIsInTab(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
 
 /** Returns the contentContainerStyle of a screen's list, clear of the tab bar and the home bar. */
 export function useScrollContentStyle(): ViewStyle {
-  const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = useBottomInset();
+  const isInTab = useIsInTab();
   return {
     ...COLUMN_STYLE,
     flexGrow: 1,
     gap: SCREEN_GAP,
-    paddingTop: tabBarHeight === undefined ? 4 : HEADER_FADE_HEIGHT,
-    paddingBottom: (tabBarHeight ?? insets.bottom) + SCREEN_GUTTER,
+    paddingTop: isInTab ? HEADER_FADE_HEIGHT : 4,
+    paddingBottom: bottomInset + SCREEN_GUTTER,
   };
 }
 
@@ -36,7 +40,7 @@ export function ScreenScrollView({
   ...props
 }: ScrollViewProps & { ref?: ScrollViewRef }): ReactNode {
   const contentStyle = useScrollContentStyle();
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = useIsInTab();
   const defaultRef = useRef<ScrollView>(null);
   const scrollViewRef = ref ?? defaultRef;
   return (

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
-import { ScrollIntoViewContext } from '@/components/question/useScrollIntoView';
+import { ScrollIntoViewContext } from '@/components/layout/useScrollIntoView';
 import { groupBlocksIntoSections } from '@/src/content/lessonSections';
 import type { Guide, Lesson } from '@/src/content/types';
 import type { ReadingPosition } from '@/src/domain/readingPosition';

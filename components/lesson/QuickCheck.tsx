@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useItemAnswer } from '@/components/question/useItemAnswer';
-import { useScrollIntoView } from '@/components/question/useScrollIntoView';
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import { t } from '@/src/i18n/i18n';

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useScrollContainer, type ScrollContainer } from '@/components/question/useScrollContainer';
+import { useScrollContainer, type ScrollContainer } from '@/components/layout/useScrollContainer';
 import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
 
 /** A scroll view rounds its offset to a whole pixel. */

@@ -13,7 +13,6 @@ export interface ItemAnswerState {
   /** False when latestAnswer was stored before the caller mounted. */
   isNewAnswer: boolean;
   isDone: boolean;
-  isFirstAnswerCorrect: boolean;
   /** While true, submitAnswer and showSolution do nothing. */
   isSaving: boolean;
   /** The submitted response, until its write has succeeded or failed. */
@@ -42,7 +41,6 @@ export function useItemAnswer(
     isSolutionShown: latestAnswer !== undefined && isSolutionRequest(latestAnswer),
     isNewAnswer: latestAnswer !== undefined && isSuccess,
     isDone: progress?.isDone ?? false,
-    isFirstAnswerCorrect: progress?.isFirstAnswerCorrect ?? false,
     isSaving: isPending,
     pendingResponse,
     submitAnswer: (response, isCorrect) => {

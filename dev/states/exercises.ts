@@ -1,6 +1,7 @@
-import type { AppState, AppStates, Step } from './appState';
 import { getEditor, pasteCode } from '../playwright/editor';
 import { mountWholeLesson } from '../playwright/lesson';
+import { scrollToTop } from '../playwright/viewport';
+import type { AppState, AppStates, Step } from './appState';
 
 function createState(exerciseId: string, ...steps: Step[]): AppState {
   return { route: { name: 'Exercise', params: { exerciseId } }, steps };
@@ -49,7 +50,7 @@ export const EXERCISE_STATES: AppStates = {
       /^Add if balance >=/,
       /^Add balance -=/,
       'Indent',
-      (page) => page.getByRole('radiogroup').evaluate((element) => element.scrollIntoView()),
+      (page) => scrollToTop(page.getByRole('radiogroup')),
     ],
     expectedText: 'Outdent',
     isAudited: true,

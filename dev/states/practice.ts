@@ -1,3 +1,4 @@
+import { scrollToTop } from '../playwright/viewport';
 import type { AppState, AppStates, Step } from './appState';
 
 const HUB: AppState = { scenario: 'practisedLearner', route: { name: 'Practice' } };
@@ -16,10 +17,7 @@ const SUMMARY_STEPS = [ANSWER_STEP, /^Next$/, ANSWER_STEP, 'See summary'];
 
 function scrollToText(text: string): Step {
   return (page) =>
-    page
-      .getByText(text, { exact: true })
-      .filter({ visible: true })
-      .evaluate((element) => element.scrollIntoView());
+    scrollToTop(page.getByText(text, { exact: true }).filter({ visible: true }));
 }
 
 export const PRACTICE_STATES: AppStates = {

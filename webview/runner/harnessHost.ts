@@ -2,6 +2,7 @@ import type { PyodideAPI } from 'pyodide';
 
 import type { InputMode } from './execution/inputReader';
 import { runStatement } from './pyodide/internals';
+import { MAX_OUTPUT_LENGTH, truncateText } from '@/src/python/limits';
 
 /**
  * `Host` of `harness/host.py`. Only primitive values may cross it: the table of JavaScript
@@ -35,4 +36,11 @@ export function loadHarness(pyodide: PyodideAPI, host: HarnessHost): () => void 
   const mainModule = pyodide.pyimport('__main__') as { handle_request: unknown };
   mainModule.handle_request = entry.create_request_handler(host);
   return () => runStatement(pyodide, 'handle_request()');
+}
+
+/** Parses a record of the harness, truncating each of its strings to MAX_OUTPUT_LENGTH. */
+export function parseLimitedJson<Parsed>(json: string): Parsed {
+  return JSON.parse(json, (_key, value: unknown) =>
+    typeof value === 'string' ? truncateText(value, MAX_OUTPUT_LENGTH) : value,
+  ) as Parsed;
 }

@@ -10,9 +10,8 @@ import type { CaseRun, TrialCall } from '@/src/python/types';
 import { createCrashReport } from './crashReport';
 import { createExecution, type Execution } from './execution/execution';
 import { InputRequiredError } from './execution/inputReader';
-import { parseLimitedJson } from './execution/outputLimiter';
 import { gradeCases, gradeDrawing, type HarnessCaseResult } from './gradeCases';
-import { loadHarness } from './harnessHost';
+import { loadHarness, parseLimitedJson } from './harnessHost';
 import { collectFileChanges, loadFiles, watchFileWrites, WORKING_DIRECTORY } from './programFiles';
 import { snapshotFileSystem } from './pyodide/fileSystemSnapshot';
 import {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { QuestionCard } from '@/components/question/QuestionCard';
-import { useChosenOptionScroll, useQuestionScroll } from '@/components/question/useQuestionScroll';
+import { useQuestionScroll } from '@/components/question/useQuestionScroll';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,7 @@ import { DiscardedSelectionNotice } from './DiscardedSelectionNotice';
 import { LessonRecap } from './LessonRecap';
 import { RemovedQuestionPage } from './RemovedQuestionPage';
 import type { DailyPageController } from './useDailyPage';
+import { useChosenOptionScroll } from './useChosenOptionScroll';
 
 interface DailyPageProps {
   page: DailyPageController;

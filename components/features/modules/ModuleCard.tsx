@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useScrollIntoView } from '@/components/question/useScrollIntoView';
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { Card } from '@/components/ui/Card';
 import { TargetOutline } from '@/components/ui/TargetOutline';
 import type { Module } from '@/src/content/types';

@@ -1,9 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useContext, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/layout/Column';
 import { HeaderBar } from '@/components/layout/HeaderBar';
@@ -17,6 +15,7 @@ import { AnswerBar } from './AnswerBar';
 import { ConsoleOutput } from './ConsoleOutput';
 import { useAnswerQueue } from './useAnswerQueue';
 import type { RunConsole } from './useRunConsole';
+import { useBottomInset } from '@/components/layout/useBottomInset';
 
 interface ConsoleProps {
   title: string;
@@ -29,8 +28,7 @@ function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }):
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardHeight();
   const { height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const bottomInset = useBottomInset();
   const answerQueue = useAnswerQueue(run, sendInput);
   if (!isOpen) return null;
 

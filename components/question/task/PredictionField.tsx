@@ -12,7 +12,7 @@ import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
-import { useScrollIntoView } from '../useScrollIntoView';
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 
 /** Five times the longest expected output. */
 const MAX_PREDICTION_LENGTH = 100;

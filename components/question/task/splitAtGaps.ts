@@ -1,5 +1,6 @@
 import { BLANK } from '@/src/content/gaps';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+import { joinSpans } from '@/src/content/joinSpans';
 import { sliceSpans } from '@/src/content/sliceSpans';
 
 /** The code up to a gap, or up to the end of its line. */
@@ -13,10 +14,7 @@ export interface LineSegment {
 export function splitAtGaps(code: string): LineSegment[][] {
   let gapCount = 0;
   return highlightPython(code.trimEnd()).map((lineSpans) => {
-    const texts = lineSpans
-      .map((span) => span.text)
-      .join('')
-      .split(BLANK);
+    const texts = joinSpans(lineSpans).split(BLANK);
     let offset = 0;
     return texts.map((text, index) => {
       const spans = sliceSpans(lineSpans, offset, offset + text.length);

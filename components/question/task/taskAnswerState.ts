@@ -6,7 +6,7 @@ import type { ItemAnswerState } from '../useItemAnswer';
 /** What a task card needs from the screen that stores its answers. */
 export interface TaskAnswerState extends Omit<
   ItemAnswerState,
-  'latestAnswer' | 'isFirstAnswerCorrect' | 'pendingResponse'
+  'latestAnswer' | 'pendingResponse'
 > {
   latestAnswer: Pick<StoredAnswer, 'id' | 'response' | 'isCorrect'> | undefined;
 }

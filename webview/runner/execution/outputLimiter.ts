@@ -1,5 +1,5 @@
 import { joinChunkText } from '@/src/python/chunks';
-import { MAX_OUTPUT_LENGTH, truncateText } from '@/src/python/limits';
+import { MAX_OUTPUT_LENGTH } from '@/src/python/limits';
 import { listEventChunks, type RunEvent, TRUNCATION_CHUNK } from '@/src/python/runRecorder';
 import { CLEAR_SEQUENCES, createTerminal } from '@/src/python/terminal/terminal';
 import type { OutputChunk } from '@/src/python/types';
@@ -94,11 +94,4 @@ export function createOutputLimiter(): OutputLimiter {
   }
 
   return { writeChunk, restorePrompt, resetLimit, takeEvents };
-}
-
-/** Parses a record of the harness, cutting each of its strings to MAX_OUTPUT_LENGTH. */
-export function parseLimitedJson<Parsed>(json: string): Parsed {
-  return JSON.parse(json, (_key, value: unknown) =>
-    typeof value === 'string' ? truncateText(value, MAX_OUTPUT_LENGTH) : value,
-  ) as Parsed;
 }

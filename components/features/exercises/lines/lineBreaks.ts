@@ -1,4 +1,5 @@
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
+import { joinSpans } from '@/src/content/joinSpans';
 
 /** The text after an opening bracket that holds at most three characters, as in `row[-1]`. */
 const SHORT_CONTENT_PATTERN = /^[^([{]{0,3}[)\]}]/;
@@ -6,10 +7,7 @@ const SHORT_CONTENT_PATTERN = /^[^([{]{0,3}[)\]}]/;
 /** Adds a zero-width space inside a long call or subscript, so that a line wraps there, not in a name. */
 function addBreakOpportunities(span: CodeSpan, index: number, spans: CodeSpan[]): CodeSpan {
   if (span.token) return span;
-  const remainingText = spans
-    .slice(index)
-    .map(({ text }) => text)
-    .join('');
+  const remainingText = joinSpans(spans.slice(index));
   return {
     text: span.text.replace(/(?<! )[([{]/g, (bracket: string, offset: number) =>
       SHORT_CONTENT_PATTERN.test(remainingText.slice(offset + 1)) ? bracket : `${bracket}\u200B`,

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useScrollIntoView } from '@/components/question/useScrollIntoView';
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';

@@ -7,10 +7,11 @@ import type { EntryNode, ObjectNode, ValueNode } from '@/src/python/trace/valueN
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { DiagramText } from './DiagramText';
-import { estimateTextWidth, formatEntryLabel, TYPE_LABEL_GAP } from './metrics';
+import { estimateTextWidth, TYPE_LABEL_GAP } from './metrics';
 import { useTextScale } from './textScale';
 import { LinkLabel, TypeLabel } from './TypeLabel';
 import { WrappingRow } from './WrappingRow';
+import { formatEntryLabel, hasItems, isEmptyContainer } from './objectNodes';
 
 /** A longer label does not widen the column of the others. */
 const MAX_ALIGNED_LABEL_WIDTH = 104;
@@ -94,10 +95,10 @@ function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }):
   );
 }
 
-function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): ReactNode {
+function Entries({ node }: { node: ObjectNode }): ReactNode {
+  const { entries, omission } = node;
   const { t } = useTranslation();
   const textScale = useTextScale();
-  const hasItems = kind === 'sequence' || kind === 'set';
   const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), textScale));
   const labelWidth = Math.max(
     0,
@@ -105,7 +106,7 @@ function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): R
   );
   const children = entries.map((entry, index) => (
     <Fragment key={index}>
-      {hasItems ? <Item entry={entry} /> : <Field entry={entry} labelWidth={labelWidth} />}
+      {hasItems(node) ? <Item entry={entry} /> : <Field entry={entry} labelWidth={labelWidth} />}
       {index + 1 === omission?.index && (
         <Text variant="caption" className="px-1 py-1.5">
           {`… ${t('trace.memory.omittedEntries', { count: omission.count })}`}
@@ -113,7 +114,7 @@ function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): R
       )}
     </Fragment>
   ));
-  return hasItems ? (
+  return hasItems(node) ? (
     <WrappingRow columnGap={4} className="items-start gap-y-1">
       {children}
     </WrappingRow>
@@ -124,14 +125,13 @@ function Entries({ node: { kind, entries, omission } }: { node: ObjectNode }): R
 
 function ObjectContents({ node }: { node: ObjectNode }): ReactNode {
   const { t } = useTranslation();
-  const { kind, text, state, lineNumber = 0, entries, methodNames } = node;
-  const isEmptyContainer = entries.length === 0 && kind !== 'record' && kind !== 'definition';
+  const { text, state, lineNumber = 0, entries, methodNames } = node;
   return (
     <>
       <WrappingRow columnGap={TYPE_LABEL_GAP} className="px-0.5">
         <TypeLabel typeName={node.typeName} id={node.id} />
         {text ? <DiagramText>{text}</DiagramText> : null}
-        {isEmptyContainer && <Text variant="caption">{t('trace.memory.empty')}</Text>}
+        {isEmptyContainer(node) && <Text variant="caption">{t('trace.memory.empty')}</Text>}
       </WrappingRow>
       {state && (
         <Text variant="caption" className="px-0.5">

@@ -3,8 +3,11 @@ import type { MemoryDiagram, ValueRow } from '@/src/python/trace/memoryDiagram';
 import type { ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 
 import { formatList } from '../formatList';
+import { isEmptyContainer } from './objectNodes';
 
 function listContents(node: ObjectNode, diagram: MemoryDiagram): string[] {
+  if (isEmptyContainer(node)) return [t('trace.memory.empty')];
+
   const { kind, omission, state, lineNumber = 0, methodNames = [] } = node;
   const contents = node.entries.map(({ label, key, value }) => {
     const name = key ? describeNode(key, diagram) : kind !== 'sequence' && label;
@@ -14,8 +17,6 @@ function listContents(node: ObjectNode, diagram: MemoryDiagram): string[] {
     contents.splice(omission.index, 0, t('trace.memory.omittedEntries', { count: omission.count }));
   }
   if (state) contents.unshift(t(`trace.memory.state.${state}`, { lineNumber }));
-  if (contents.length === 0 && kind !== 'record' && kind !== 'definition')
-    return [t('trace.memory.empty')];
   return [...contents, ...methodNames];
 }
 

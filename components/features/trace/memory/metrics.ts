@@ -1,5 +1,6 @@
 import type { NameNode } from '@/src/python/trace/memoryDiagram';
 import type { EntryNode, ValueNode } from '@/src/python/trace/valueNodes';
+import { formatEntryLabel, hasItems } from './objectNodes';
 
 export const FONT_SIZE = 13;
 export const LINE_HEIGHT = 18;
@@ -47,11 +48,6 @@ function estimateEntryWidth({ value }: EntryNode, textScale: number): number {
     : estimateValueWidth(value, textScale);
 }
 
-/** Returns the text that precedes the value of a record's or mapping's entry. */
-export function formatEntryLabel({ label = '', key }: EntryNode): string {
-  return key ? `${key.type === 'scalar' ? key.text : ''}:` : label;
-}
-
 /** Returns the minimum legible width of `node`. Its box wraps to fit any width. */
 export function estimateValueWidth(node: ValueNode, textScale: number): number {
   // None is drawn without its type.
@@ -65,7 +61,7 @@ export function estimateValueWidth(node: ValueNode, textScale: number): number {
   const texts = [node.typeName, node.text ?? '', ...(node.methodNames ?? [])];
   const widths = texts.map((text) => estimateTextWidth(text, textScale));
   const entryWidths = node.entries.map((entry) => estimateEntryWidth(entry, textScale));
-  if (node.kind === 'sequence' || node.kind === 'set') {
+  if (hasItems(node)) {
     const cellWidths = entryWidths.filter(
       (_, index) => node.entries[index]?.value.type !== 'object',
     );
