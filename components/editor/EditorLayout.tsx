@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { ScreenScrollView, useScrollContentStyle } from '@/components/layout/ScreenScrollView';
+import { useBottomInset } from '@/components/layout/useBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
 import { EditorKeyRow } from './EditorKeyRow';
 import type { EditorSession } from './useEditorSession';
 import type { ResultScroll } from './useResultScroll';
-import { useBottomInset } from '@/components/layout/useBottomInset';
 
 const EXPANDED_CONTENT_STYLE = { flex: 1, gap: 8, paddingTop: 0, paddingBottom: 8 };
 

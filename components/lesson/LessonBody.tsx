@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { ScrollIntoViewContext } from '@/components/layout/useScrollIntoView';
+import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { groupBlocksIntoSections } from '@/src/content/lessonSections';
 import type { Guide, Lesson } from '@/src/content/types';
 import type { ReadingPosition } from '@/src/domain/readingPosition';

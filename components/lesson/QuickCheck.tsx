@@ -2,10 +2,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { QuestionCard } from '@/components/question/QuestionCard';
 import { useItemAnswer } from '@/components/question/useItemAnswer';
-import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextButton } from '@/components/ui/TextButton';
 import { t } from '@/src/i18n/i18n';

@@ -26,7 +26,7 @@ export const practisedLearner: Scenario = {
         .map(({ id: itemId, lessonId }, itemIndex) => {
           const isCorrect = !WEAK_LESSON_IDS.includes(lessonId) || itemIndex % 3 === 0;
           const isOnSecondDate = lessonIndex % 2 === 1 && itemIndex % 2 === 1;
-const dayCount = 3 * (STUDIED_LESSON_COUNT - lessonIndex) - (isOnSecondDate ? 1 : 0);
+          const dayCount = 3 * (STUDIED_LESSON_COUNT - lessonIndex) - (isOnSecondDate ? 1 : 0);
           return createAnswerEvent(
             { source: 'practice', itemId, lessonId, response: 0, isCorrect },
             subDays(clock.getNow(), dayCount),

@@ -1,7 +1,7 @@
+import type { AppState, AppStates, Step } from './appState';
 import { getEditor, pasteCode } from '../playwright/editor';
 import { mountWholeLesson } from '../playwright/lesson';
 import { scrollToTop } from '../playwright/viewport';
-import type { AppState, AppStates, Step } from './appState';
 
 function createState(exerciseId: string, ...steps: Step[]): AppState {
   return { route: { name: 'Exercise', params: { exerciseId } }, steps };

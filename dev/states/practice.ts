@@ -1,5 +1,5 @@
-import { scrollToTop } from '../playwright/viewport';
 import type { AppState, AppStates, Step } from './appState';
+import { scrollToTop } from '../playwright/viewport';
 
 const HUB: AppState = { scenario: 'practisedLearner', route: { name: 'Practice' } };
 const REVIEW_ROUTE = { name: 'PracticeRound', params: { type: 'review' } } as const;
@@ -16,8 +16,7 @@ const ANSWER_STEP = /^(A: |Show me$)/;
 const SUMMARY_STEPS = [ANSWER_STEP, /^Next$/, ANSWER_STEP, 'See summary'];
 
 function scrollToText(text: string): Step {
-  return (page) =>
-    scrollToTop(page.getByText(text, { exact: true }).filter({ visible: true }));
+  return (page) => scrollToTop(page.getByText(text, { exact: true }).filter({ visible: true }));
 }
 
 export const PRACTICE_STATES: AppStates = {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { getOutput, sendAnswers } from '@/dev/playwright/console';
+import { getOutput } from '@/dev/playwright/console';
 import { tapButton } from '@/dev/playwright/controls';
 import { getEditor, typeCode } from '@/dev/playwright/editor';
 import { openApp } from '@/dev/playwright/openApp';
+import { playGuessingGame } from '@/test/support/playGuessingGame';
 
 import { expect, test } from './fixtures';
 
@@ -77,20 +78,6 @@ async function replaceLine(page: Page, text: string, code: string) {
   await editor.press('End');
   await editor.press('Shift+Home');
   await typeCode(editor, code);
-}
-
-/** Plays by binary search, which needs at most 7 tries. */
-async function playGuessingGame(page: Page) {
-  for (let low = 1, high = 100; low <= high;) {
-    const guess = Math.floor((low + high) / 2);
-    const replyPattern = new RegExp(`: ${guess}\\s+(Low|High|Won)`);
-    await sendAnswers(page, String(guess));
-    await expect(getOutput(page)).toHaveText(replyPattern);
-    const reply = replyPattern.exec(await getOutput(page).innerText())?.[1];
-    if (reply === 'Won') return;
-    if (reply === 'Low') low = guess + 1;
-    else high = guess - 1;
-  }
 }
 
 test('a guessing game finished from its starter reopens and plays after a restart', async ({

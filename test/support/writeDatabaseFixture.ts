@@ -5,6 +5,7 @@ import migrations from '@/assets/generated/migrations.json';
 import { learner } from '@/dev/scenarios/learner';
 import type { Reader } from '@/src/database/database';
 
+import { FIXTURE_DIRECTORY } from './fixtureDriver';
 import { catalog, openTestDatabase, readAllTables } from './testDatabase';
 
 function formatSqlLiteral(value: unknown) {
@@ -42,7 +43,7 @@ async function writeDatabaseFixture() {
     catalog,
     clock: { getNow: () => new Date(2027, 0, 8, 12) },
   });
-  const outputPath = `test/unit/database/fixtures/version-${migrations.length}.sql`;
+  const outputPath = `${FIXTURE_DIRECTORY}/version-${migrations.length}.sql`;
   await writeFile(outputPath, await database.read(dumpDatabase), { flag: 'wx' });
 }
 

@@ -1,8 +1,9 @@
 import type { PyodideAPI } from 'pyodide';
 
+import { MAX_OUTPUT_LENGTH, truncateText } from '@/src/python/limits';
+
 import type { InputMode } from './execution/inputReader';
 import { runStatement } from './pyodide/internals';
-import { MAX_OUTPUT_LENGTH, truncateText } from '@/src/python/limits';
 
 /**
  * `Host` of `harness/host.py`. Only primitive values may cross it: the table of JavaScript

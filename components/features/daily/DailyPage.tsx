@@ -19,8 +19,8 @@ import { DailyResult } from './DailyResult';
 import { DiscardedSelectionNotice } from './DiscardedSelectionNotice';
 import { LessonRecap } from './LessonRecap';
 import { RemovedQuestionPage } from './RemovedQuestionPage';
-import type { DailyPageController } from './useDailyPage';
 import { useChosenOptionScroll } from './useChosenOptionScroll';
+import type { DailyPageController } from './useDailyPage';
 
 interface DailyPageProps {
   page: DailyPageController;

@@ -2,7 +2,6 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-
 interface ChosenOptionScroll {
   /** The first child of the scroll view, which contains the options. */
   containerRef: RefObject<View | null>;

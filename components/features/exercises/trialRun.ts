@@ -9,7 +9,8 @@ const STATEMENT_START_PATTERN = /^[^\s)\]}]/;
 
 /** Returns the files of the first visible case that has any. */
 export function listRunFiles({ cases }: Pick<Exercise, 'cases'>): ProgramFile[] {
-  const files = cases.find((exerciseCase) => !exerciseCase.isHidden && exerciseCase.files)?.files ?? {};
+  const files =
+    cases.find((exerciseCase) => !exerciseCase.isHidden && exerciseCase.files)?.files ?? {};
   return Object.entries(files).map(([path, text]) => createTextFile(path, text));
 }
 

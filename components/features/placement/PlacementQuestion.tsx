@@ -29,7 +29,10 @@ export function PlacementQuestion({
 }: PlacementQuestionProps): ReactNode {
   const { t } = useTranslation();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const position = t('placement.position', { number: questionNumber, total: MAX_PLACEMENT_QUESTION_COUNT });
+  const position = t('placement.position', {
+    number: questionNumber,
+    total: MAX_PLACEMENT_QUESTION_COUNT,
+  });
   useAnnouncement(`${position}. ${stripInlineMarkdown(question.stem)}`);
   return (
     <>

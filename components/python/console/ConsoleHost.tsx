@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { HeaderBar } from '@/components/layout/HeaderBar';
+import { useBottomInset } from '@/components/layout/useBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
@@ -15,7 +16,6 @@ import { AnswerBar } from './AnswerBar';
 import { ConsoleOutput } from './ConsoleOutput';
 import { useAnswerQueue } from './useAnswerQueue';
 import type { RunConsole } from './useRunConsole';
-import { useBottomInset } from '@/components/layout/useBottomInset';
 
 interface ConsoleProps {
   title: string;

@@ -35,7 +35,10 @@ export function useAnswerQueue(
   function findErrorMessage(): string | undefined {
     const excessPasteLength = countCodePoints(draft) - MAX_STDIN_LENGTH;
     if (draftLines.length > 1 && excessPasteLength > 0) {
-      return t('run.console.linesTooLong', { count: excessPasteLength, maxLength: MAX_STDIN_LENGTH });
+      return t('run.console.linesTooLong', {
+        count: excessPasteLength,
+        maxLength: MAX_STDIN_LENGTH,
+      });
     }
     const excessLength = Math.max(...draftLines.map(countCodePoints)) - MAX_ANSWER_LENGTH;
     if (excessLength <= 0) return undefined;

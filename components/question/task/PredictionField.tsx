@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { CODE_INPUT_PROPS } from '@/components/code/codeInputProps';
+import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { Button } from '@/components/ui/Button';
 import { useSettings } from '@/src/queries/settings';
 import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
@@ -11,8 +12,6 @@ import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
-
-import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 
 /** Five times the longest expected output. */
 const MAX_PREDICTION_LENGTH = 100;

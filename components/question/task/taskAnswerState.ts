@@ -4,10 +4,7 @@ import type { StoredAnswer } from '@/src/domain/lessonAnswers';
 import type { ItemAnswerState } from '../useItemAnswer';
 
 /** What a task card needs from the screen that stores its answers. */
-export interface TaskAnswerState extends Omit<
-  ItemAnswerState,
-  'latestAnswer' | 'pendingResponse'
-> {
+export interface TaskAnswerState extends Omit<ItemAnswerState, 'latestAnswer' | 'pendingResponse'> {
   latestAnswer: Pick<StoredAnswer, 'id' | 'response' | 'isCorrect'> | undefined;
 }
 

@@ -32,11 +32,12 @@ describe('Challenges', () => {
     expect(screen.getByRole('heading', { name: 'Loops' })).toBeVisible();
   });
 
-  it('lists no other kind under Drawing', async () => {
+  it('lists only drawing challenges under Drawing', async () => {
     await renderScreen(ChallengesScreen);
 
     await pressByRole('radio', 'Drawing');
 
+    expect(screen.queryAllByText(/^Draw it/)).not.toHaveLength(0);
     expect(screen.queryAllByText(/^(Write it|Fix the bug|Build it)/)).toEqual([]);
   });
 

@@ -50,7 +50,7 @@ it('describes the finished drawing while it animates', async () => {
   expect(screen.getByRole('img', { name: 'Turtle drawing: 1 line, 1 dot.' })).toBeVisible();
 });
 
-it('states the limit that cut the drawing', async () => {
+it('states the limit that truncated the drawing', async () => {
   await renderComponent(<DrawingPlayer commands={[['truncated', 'lines', 30_000]]} />);
 
   expect(screen.getByText('Drawing cut short: the limit is 30,000 lines and dots.')).toBeVisible();

@@ -37,7 +37,7 @@ describe('OutputComparison', () => {
     expect(screen.getByText('Actual · 1 line')).toBeVisible();
   });
 
-  it('says that nothing was printed', async () => {
+  it('shows a placeholder for empty output', async () => {
     await renderComparison('a', '');
 
     expect(screen.getByText('Nothing')).toBeVisible();

@@ -36,14 +36,21 @@ describe('Daily', () => {
     expect(screen.getByRole('link', { name: 'Lesson: Comments' })).toBeVisible();
   });
 
-  it('shows the recap of an incomplete lesson, with a look-up link', async () => {
+  it('shows the recap of an incomplete lesson', async () => {
     await renderDaily();
 
     // Jest's window has a font scale of 2, so only the recap's heading shows at first.
     await pressButton('New to you? See the idea');
-    await pressByRole('link', 'Read “Comments”');
 
     expect(screen.getByText('Any answer keeps your streak.')).toBeVisible();
+  });
+
+  it("opens the recap's lesson as a look-up", async () => {
+    await renderDaily();
+    await pressButton('New to you? See the idea');
+
+    await pressByRole('link', 'Read “Comments”');
+
     expect(onNavigate).toHaveBeenLastCalledWith({
       name: 'Lesson',
       params: { lessonId: 'comments', isLookup: true },

@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
 
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { contentBundle } from '@/src/content/bundle';
@@ -8,6 +7,7 @@ import { getEditor, openKeyboard, typeCode } from '@/test/support/editor';
 import { pressButton, pressButtons } from '@/test/support/interactions';
 import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen, restartScreen } from '@/test/support/renderScreen';
+import { getLastScrollOffset, mockNextMeasurement } from '@/test/support/scrolling';
 import { advanceTime } from '@/test/support/time';
 
 const CASES = [
@@ -160,15 +160,13 @@ describe('a challenge', () => {
 
   it('scrolls to the editor when the keyboard closes', async () => {
     await openKeyboard(await renderChallenge());
-    jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 500, 280, 200));
+    mockNextMeasurement({ top: 500, height: 200 });
     fireEvent(getEditor(), 'layout', { nativeEvent: { layout: { height: 400 } } });
 
     await pressButton('Hide keyboard');
     await advanceTime(16);
 
-    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 312 }]);
+    expect(getLastScrollOffset()).toBe(312);
   });
 
   it('opens the next unsolved challenge after a pass', async () => {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
 
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
 import { pressButton, pressButtons, pressByRole } from '@/test/support/interactions';
 import { renderApp, type TestServices } from '@/test/support/renderApp';
 import { renderScreen, restartScreen } from '@/test/support/renderScreen';
+import { getLastScrollOffset, mockNextMeasurement } from '@/test/support/scrolling';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
@@ -59,14 +59,12 @@ describe('an exercise', () => {
     fireEvent(screen.getByText('Tap the first line'), 'layout', {
       nativeEvent: { layout: { height: 350 } },
     });
-    jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 250, 280, 50));
+    mockNextMeasurement({ top: 250, height: 50 });
 
     await pressButton('Add print("Go!")');
     await advanceTime(16);
 
-    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 170 }]);
+    expect(getLastScrollOffset()).toBe(170);
   });
 
   it('selects the line that the feedback names', async () => {

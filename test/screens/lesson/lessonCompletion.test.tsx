@@ -7,7 +7,7 @@ import { renderLesson } from '@/test/support/sampleLesson';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 
 describe('lesson completion', () => {
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const services = await renderLesson();
 
     await pressButton('Mark complete');

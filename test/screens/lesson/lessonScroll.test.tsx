@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LessonScreen } from '@/components/features/lesson/LessonScreen';
 import { seedMistakes } from '@/dev/scenarios/practice';
@@ -9,6 +9,7 @@ import { getMarkedView } from '@/test/support/markedView';
 import { emitAppState, openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
 import { restartScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices, renderLesson } from '@/test/support/sampleLesson';
+import { getLastScrollOffset } from '@/test/support/scrolling';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
@@ -38,10 +39,6 @@ function emitLayout(blockHeight = 100) {
   fireEvent(getFirstParagraph(), 'layout', {
     nativeEvent: { layout: { height: 10 * blockHeight } },
   });
-}
-
-function getLastScrollOffset() {
-  return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
 }
 
 function renderAtSavedPosition(blockIndex: number, scrollOffset: number) {

@@ -37,7 +37,7 @@ describe('the lesson summary', () => {
     expect(screen.getByText('2 things left to do')).toBeVisible();
   });
 
-  it('leaves out the score when no first answer is correct', async () => {
+  it('omits the score when no first answer is correct', async () => {
     const check = { source: 'check', itemId: 'sample-check', lessonId };
     const seedDatabase = (transaction) =>
       recordItemAnswer(transaction, { ...check, response: 0, isCorrect: false }, new Date(0));

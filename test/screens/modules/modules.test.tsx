@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
 
 import { ModulesScreen } from '@/components/features/modules/ModulesScreen';
 import { pressButton } from '@/test/support/interactions';
 import { getMarkedView } from '@/test/support/markedView';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
+import { getLastScrollOffset, mockNextMeasurement } from '@/test/support/scrolling';
 
 describe('Modules', () => {
   it('starts with only the current module expanded', async () => {
@@ -55,15 +55,11 @@ describe('Modules', () => {
 
   it('scrolls a module into view when the learner expands it', async () => {
     await renderScreen(ModulesScreen);
-    jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 700, 350, 2000));
+    mockNextMeasurement({ top: 700, height: 2000 });
 
     await pressButton(/^Strings,/);
 
-    await waitFor(() =>
-      expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 700 }]),
-    );
+    await waitFor(() => expect(getLastScrollOffset()).toBe(700));
   });
 
   it('collapses an expanded module', async () => {

@@ -6,7 +6,7 @@ import {
 } from '@/components/features/playground/PlaygroundScreen';
 import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import { typeCode } from '@/test/support/editor';
-import { pressButton } from '@/test/support/interactions';
+import { pressButton, pressButtons } from '@/test/support/interactions';
 import type { TestServices } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 
@@ -44,23 +44,24 @@ describe("a saved program's files", () => {
   it.each([
     ['overLimit', 'Too much to keep'],
     ['discarded', 'File changes not kept'],
-  ] as const)('stay after a run with the status %s, which shows "%s"', async (status, title) => {
+  ] as const)(
+    'are unchanged by a run with the status %s, which shows "%s"',
+    async (status, title) => {
+      const services = await renderScreen(PlaygroundTabScreen, { scenario });
+      services.pythonRunner.setResult('write()', { fileChanges: { status } });
+      await typeCode('write()');
+      await pressButton('Run');
+      await pressButton('Run');
+
+      expect(screen.getByRole('heading', { name: title })).toBeVisible();
+      expect(listLastRequestPaths(services)).toEqual(['backup/scores.db', 'scores.txt']);
+    },
+  );
+
+  it('exclude a file that is deleted in the sheet', async () => {
     const services = await renderScreen(PlaygroundTabScreen, { scenario });
-    services.pythonRunner.setResult('write()', { fileChanges: { status } });
-    await typeCode('write()');
-    await pressButton('Run');
-    await pressButton('Run');
 
-    expect(screen.getByRole('heading', { name: title })).toBeVisible();
-    expect(listLastRequestPaths(services)).toEqual(['backup/scores.db', 'scores.txt']);
-  });
-
-  it('lose a file that is deleted in the sheet', async () => {
-    const services = await renderScreen(PlaygroundTabScreen, { scenario });
-
-    for (const name of ['Files', /^scores.txt/, 'Delete', 'Yes, delete', 'Close', 'Run']) {
-      await pressButton(name);
-    }
+    await pressButtons('Files', /^scores.txt/, 'Delete', 'Yes, delete', 'Close', 'Run');
 
     expect(listLastRequestPaths(services)).toEqual(['backup/scores.db']);
   });

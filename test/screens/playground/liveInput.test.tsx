@@ -66,7 +66,7 @@ describe('the answer bar', () => {
     expect(getOutput()).toHaveTextContent('Name? Ada Town? Leeds');
   });
 
-  it('refuses an answer over 1,000 code points without cutting it', async () => {
+  it('refuses an answer over 1,000 code points without truncating it', async () => {
     await renderRun(TWO_PROMPTS);
     await sendAnswers('🐍'.repeat(1002));
 

@@ -6,7 +6,7 @@ import {
 } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
 import { getEditor, typeCode, waitForAutosave } from '@/test/support/editor';
-import { pressButton } from '@/test/support/interactions';
+import { pressButton, pressButtons } from '@/test/support/interactions';
 import { emitAppState, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
@@ -64,8 +64,8 @@ describe("the Playground's program", () => {
 });
 
 describe('Earlier versions', () => {
-  async function restoreVersion(name: RegExp) {
-    for (const buttonName of ['Earlier versions', name, 'Restore']) await pressButton(buttonName);
+  function restoreVersion(name: RegExp) {
+    return pressButtons('Earlier versions', name, 'Restore');
   }
 
   it('restores text that was replaced before its autosave', async () => {
@@ -107,7 +107,7 @@ describe('the Playground tab under My programs', () => {
       'edited = 1',
     ],
   ])('shows %s', async (_name, buttonNames, expectedCode) => {
-    for (const name of buttonNames) await pressButton(name);
+    await pressButtons(...buttonNames);
 
     expect(getEditor()).toHaveDisplayValue(expectedCode);
   });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, ScrollView, View } from 'react-native';
+import { Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlaygroundScreen } from '@/components/features/playground/PlaygroundScreen';
@@ -8,6 +8,7 @@ import { getEditor, typeCode } from '@/test/support/editor';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
+import { getLastScrollOffset, mockNextMeasurement } from '@/test/support/scrolling';
 import { advanceTime } from '@/test/support/time';
 
 /** The event bubbles to the nearest ancestor of `element` that has an `onLayout`. */
@@ -24,10 +25,6 @@ async function runWithLayout(heights: { output: number; result: number }) {
   await pressButton('Run');
 }
 
-function getScrollOffset() {
-  return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
-}
-
 function setFontScale(fontScale: number) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 }
@@ -42,7 +39,7 @@ it('scrolls the end of long output above the tab bar', async () => {
 
   await runWithLayout({ output: 364, result: 420 });
 
-  expect(getScrollOffset()).toBe(181);
+  expect(getLastScrollOffset()).toBe(181);
 });
 
 it('scrolls the end of long output above the home indicator', async () => {
@@ -50,7 +47,7 @@ it('scrolls the end of long output above the home indicator', async () => {
 
   await runWithLayout({ output: 364, result: 420 });
 
-  expect(getScrollOffset()).toBe(166);
+  expect(getLastScrollOffset()).toBe(166);
 });
 
 it('keeps the code in view when the result section is tall', async () => {
@@ -58,7 +55,7 @@ it('keeps the code in view when the result section is tall', async () => {
 
   await runWithLayout({ output: 100, result: 900 });
 
-  expect(getScrollOffset()).toBe(134);
+  expect(getLastScrollOffset()).toBe(134);
 });
 
 it('fills the viewport with a tall result section at 200% text', async () => {
@@ -67,7 +64,7 @@ it('fills the viewport with a tall result section at 200% text', async () => {
 
   await runWithLayout({ output: 100, result: 900 });
 
-  expect(getScrollOffset()).toBe(388);
+  expect(getLastScrollOffset()).toBe(388);
 });
 
 describe('after an error', () => {
@@ -93,14 +90,12 @@ describe('after an error', () => {
     fireEvent.scroll(screen.getByText('What went wrong'), {
       nativeEvent: { contentOffset: { y: 444 } },
     });
-    jest
-      .mocked(View.prototype.measureLayout)
-      .mockImplementationOnce((_content, onSuccess) => onSuccess(0, 100, 350, 200));
+    mockNextMeasurement({ top: 100, height: 200 });
 
     await pressButton('Go to line 1');
     await advanceTime(16);
 
-    expect(getScrollOffset()).toBe(88);
+    expect(getLastScrollOffset()).toBe(88);
   });
 
   it('removes the line from the hint after an edit', async () => {
@@ -120,6 +115,6 @@ describe('after an error', () => {
 
     await pressButton('Run');
 
-    expect(getScrollOffset()).toBe(expectedOffset);
+    expect(getLastScrollOffset()).toBe(expectedOffset);
   });
 });

@@ -8,7 +8,7 @@ import { renderApp } from '@/test/support/renderApp';
 
 it.each([
   ['keeps its drawing after a run that fails', 'print(1 / 0)', '#ff0000'],
-  ['loses its drawing after a run that finishes without one', 'pass', undefined],
+  ['is cleared by a run that finishes without one', 'pass', undefined],
 ])('a thumbnail in My programs %s', async (_name, lastCode, expectedBackground) => {
   const { pythonRunner } = await renderApp({ route: PLAYGROUND_TAB_ROUTE });
   pythonRunner.setResult('draw()', { drawing: [['background', '#ff0000']] });

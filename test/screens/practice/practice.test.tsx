@@ -80,7 +80,7 @@ describe('a practice round', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
 
-  it('shows the score behind a first level in its summary', async () => {
+  it('shows the score of a first mastery level in its summary', async () => {
     const params = { type: 'lessons', lessonIds: ['while-loops'], itemCount: 1 };
     await renderScreen(PracticeRoundScreen, { params });
     fireEvent.press(screen.getByRole(/^(radio|button)$/, { name: /^(A: |Show me$)/ }));

@@ -28,7 +28,7 @@ describe('permission', () => {
     expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('follows `status` where `granted` disagrees', async () => {
+  it('uses `status` when `granted` differs from it', async () => {
     library.requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: true });
 
     expect(await createExpoReminderScheduler().requestPermission()).toBe(false);

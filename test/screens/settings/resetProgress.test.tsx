@@ -107,7 +107,7 @@ describe('Reset progress', () => {
     expect(reminderScheduler.scheduledReminder?.time).toBe('19:00');
   });
 
-  it('drops the code of a Playground tab that is mounted', async () => {
+  it('clears the code of a mounted Playground tab', async () => {
     await renderApp();
     await pressByRole('tab', 'Playground');
     fireEvent.changeText(screen.getByLabelText('Python code'), 'old_code = 1');

@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { TraceScreen } from '@/components/features/trace/TraceScreen';
 import type { StubRunResult } from '@/dev/fakes/fakePythonRunner';
@@ -8,6 +7,7 @@ import type { TraceStep } from '@/src/python/trace/types';
 import { pressButton } from '@/test/support/interactions';
 import { createTestServices, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
+import { getLastScrollOffset } from '@/test/support/scrolling';
 import { advanceTime } from '@/test/support/time';
 
 const CODE = 'x = 1\nprint(x)';
@@ -135,7 +135,7 @@ describe('Step through', () => {
       nativeEvent: { layout: { y: 150, height: 900 } },
     });
 
-    expect(jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall).toMatchObject([{ y: 138 }]);
+    expect(getLastScrollOffset()).toBe(138);
   });
 
   it('stops recording when the screen closes', async () => {

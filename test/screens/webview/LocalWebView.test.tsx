@@ -34,7 +34,7 @@ it('does not manage the status bar style', async () => {
   expect(await screen.findByTestId('page')).toHaveProp('autoManageStatusBarEnabled', false);
 });
 
-it.each([true, false])('passes on nestedScrollEnabled=%s', async (nestedScrollEnabled) => {
+it.each([true, false])('forwards nestedScrollEnabled=%s', async (nestedScrollEnabled) => {
   renderWebView({ nestedScrollEnabled });
 
   expect(await screen.findByTestId('page')).toHaveProp('nestedScrollEnabled', nestedScrollEnabled);
@@ -45,7 +45,7 @@ it.each([
   ['file:///private/var/cache/page.html', true],
   ['file:///var/cache/other.html', false],
   ['https://example.invalid/', false],
-])('answers a navigation to %s with %s', async (url, isAllowed) => {
+])('for a navigation to %s returns %s', async (url, isAllowed) => {
   renderWebView();
 
   const { props } = await screen.findByTestId('page');
@@ -53,7 +53,7 @@ it.each([
   expect(props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
 });
 
-it("passes on the page's messages", async () => {
+it("forwards the page's messages", async () => {
   const { onMessage } = renderWebView();
 
   fireEvent(await screen.findByTestId('page'), 'message', { nativeEvent: { data: 'hello' } });

@@ -46,7 +46,7 @@ describe('starting', () => {
     expect(runner.getState()).toBe('failed');
   });
 
-  it('fails when the page never answers', () => {
+  it('fails when the page does not respond', () => {
     const { runner } = renderRunnerHost();
     act(runner.prepareInterpreter);
 

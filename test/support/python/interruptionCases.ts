@@ -14,7 +14,7 @@ export const INTERRUPTION_OUTPUT = 'x'.repeat(100);
 /** Programs that exhaust a resource. Line numbers count INTERRUPTION_PREFIX, which runs first. */
 export const INTERRUPTION_CASES: ProgramCase[] = [
   {
-    name: 'an endless loop',
+    name: 'an infinite loop',
     code: 'print(*"y" * 100, sep="", end=""); any(False for _ in iter(int, 1))',
     timeLimitMs: SHORT_TIME_LIMIT_MS,
     expected: {

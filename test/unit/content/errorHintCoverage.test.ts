@@ -73,7 +73,7 @@ describe('hints that read the code', () => {
     expect(await explainProgram(code)).not.toContain(guess);
   });
 
-  it('does not take the comma after an argument for a stray one', async () => {
+  it('does not report the comma after an argument as a trailing comma', async () => {
     expect(await explainProgram('x = dict(\n  a=(1, 2),\n)\nx["a"] + 1')).not.toContain(
       'ends with a comma',
     );

@@ -83,7 +83,7 @@ describe('checkPoolBalance', () => {
     expect(formatViolations(checkPoolBalance(questions))).toContain(expected);
   });
 
-  it('reports correct options that are the most like the others', () => {
+  it('reports correct options that are the most similar to the others', () => {
     const questions = [createQuestion({ options: ['abc', 'xbc', 'axc', 'abx'] })];
     expect(formatViolations(checkPoolBalance(questions))).toContain(
       'Expected 0 to 32 percent with the most similar option correct, found 100',
@@ -96,7 +96,7 @@ describe('checkPoolBalance', () => {
 });
 
 describe('scoreMostSimilarOption', () => {
-  it('shares the score between options that vary two by two', () => {
+  it('splits the score between equally similar options', () => {
     const question = createQuestion({ options: ['2 2', '2 3', '3 2', '3 3'] });
     expect(scoreMostSimilarOption(question)).toBe(0.25);
   });

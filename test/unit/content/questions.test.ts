@@ -39,13 +39,13 @@ describe('checkQuestion', () => {
 });
 
 describe('checkProof', () => {
-  it('takes "(no output)" as the answer of a silent program', async () => {
+  it('accepts "(no output)" for a program that prints nothing', async () => {
     expect(await checkProof(createQuestion({ correctIndex: 2 }), createFakeInterpreter())).toEqual(
       [],
     );
   });
 
-  it("takes the exception's name as the answer of a failing program", async () => {
+  it("accepts the exception's name for a program that raises it", async () => {
     const interpreter = createFakeInterpreter(() => createErrorResult('NameError'));
     expect(await checkProof(createQuestion({ correctIndex: 3 }), interpreter)).toEqual([]);
   });

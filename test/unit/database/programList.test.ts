@@ -45,7 +45,7 @@ describe('listPrograms', () => {
     expect(await searchPrograms(' ', 2)).toMatchObject([{ name: 'Long' }, { name: "Ada's quiz" }]);
   });
 
-  it('leaves trailing blank lines out of lineCount', async () => {
+  it('excludes trailing blank lines from lineCount', async () => {
     expect(await searchPrograms('Remainder')).toMatchObject([{ lineCount: 3 }]);
   });
 

@@ -47,7 +47,7 @@ describe('the drafts of version 2', () => {
     ]);
   });
 
-  it("leave the tab on its history row's program", async () => {
+  it("open the program of the tab's history row", async () => {
     const { tabProgram } = await migrateVersion2(
       `UPDATE playground_draft SET history_id = 'draft-3', code = 'print("Hello!")'`,
     );
@@ -60,7 +60,7 @@ describe('the drafts of version 2', () => {
     ['other stdin than its history row', `stdin = 'Bo'`, { code: NEWEST_CODE, stdin: 'Bo' }],
     ['no code', `code = '', stdin = 'Bo'`, { code: '', stdin: 'Bo' }],
     ['no history row', `history_id = 'new', code = 'x = 1'`, { code: 'x = 1', stdin: 'Ada' }],
-  ])('gain a program for a tab draft with %s', async (_name, assignments, expected) => {
+  ])('include a new program for a tab draft with %s', async (_name, assignments, expected) => {
     const { database, tabProgram } = await migrateVersion2(
       `UPDATE playground_draft SET ${assignments}`,
     );
@@ -72,7 +72,7 @@ describe('the drafts of version 2', () => {
     });
   });
 
-  it('gain no program for a cleared tab', async () => {
+  it('include no new program for a cleared tab', async () => {
     const { programs, tabProgram } = await migrateVersion2(
       `UPDATE playground_draft SET history_id = 'new', code = '', stdin = ''`,
     );

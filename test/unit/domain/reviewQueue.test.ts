@@ -22,7 +22,7 @@ function getQueue(cardIds: string[], contextOverrides = {}, cardOverrides = {}) 
 }
 
 describe('getReviewQueue', () => {
-  it('splits ten reviews between mistakes and lessons after a long absence', () => {
+  it('splits ten reviews evenly between a backlog of mistakes and one of lessons', () => {
     const { mistakes, lessonIds } = getQueue(backlogIds);
 
     expect([mistakes.length, lessonIds.length]).toEqual([5, 5]);

@@ -20,11 +20,11 @@ function findQuestion(questionId: string) {
 }
 
 describe('scoring', () => {
-  it('fails 13', () => {
+  it('fails a score of 13', () => {
     expect(isPassingScore(13)).toBe(false);
   });
 
-  it('passes 14', () => {
+  it('passes a score of 14', () => {
     expect(isPassingScore(14)).toBe(true);
   });
 

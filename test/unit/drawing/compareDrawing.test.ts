@@ -28,7 +28,7 @@ async function findDifference(solutionCode: string, code: string, aspects?: Draw
 
 describe('lines', () => {
   it.each([
-    ['in pieces', 'for _ in range(5): draw_path(150, 1, 0); right(144)'],
+    ['in segments', 'for _ in range(5): draw_path(150, 1, 0); right(144)'],
     ['twice', 'draw_path(10, 150, 144)'],
     ['2,000 times', 'draw_path(10_000, 150, 144)'],
     ['backwards', 'for _ in range(5): left(144); back(150)'],
@@ -75,7 +75,7 @@ describe('lines', () => {
     });
   });
 
-  it('counts a line in pieces once', async () => {
+  it('counts collinear segments as one line', async () => {
     const difference = await findDifference(STAR, 'draw_path(3, 50, 0); left(90); forward(50)');
 
     expect(difference).toMatchObject({ extraStroke: { index: 1 } });

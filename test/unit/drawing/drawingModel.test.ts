@@ -31,7 +31,7 @@ it('gives a polygon without points an empty path', () => {
 });
 
 describe('bounds', () => {
-  it('fits a drawing with a margin, and pads a narrow side', () => {
+  it('fits a drawing with a margin, and pads its shorter dimension', () => {
     const { bounds } = createTimeline([...RED_TURTLE, ['line', 0, 998, 0, 0, 1]]);
 
     expect(bounds).toEqual({ left: -61, top: -110, right: 1059, bottom: 110 });
@@ -59,7 +59,7 @@ describe('bounds', () => {
 });
 
 describe('frames', () => {
-  it('puts the turtle at the tip of an unfinished line', () => {
+  it('positions the turtle at the end of an unfinished line', () => {
     const timeline = createTimeline([...RED_TURTLE, ['line', 0, 100, 0, 0, 400]]);
 
     expect(getFrameAtTime(timeline, 100)).toMatchObject({
@@ -68,7 +68,7 @@ describe('frames', () => {
     });
   });
 
-  it('has white paper until the program sets a background', () => {
+  it('has a white background until the program sets another', () => {
     const timeline = createTimeline([['background', '#000000']]);
 
     expect([0, 1].map((count) => getFrameAfter(timeline, count).background)).toEqual([

@@ -157,7 +157,7 @@ describe('running', () => {
   });
 
   it.each(['onkey(home, "h")', 'onscreenclick(goto)', 'ondrag(goto)', 'ontimer(home, 9)'])(
-    'says that %s is not available',
+    'reports %s as unavailable',
     async (code) => {
       expect((await runCode(PRELUDE + code)).error?.message).toContain('is not available here');
     },

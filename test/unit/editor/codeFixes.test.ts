@@ -48,7 +48,7 @@ describe('findCodeFix', () => {
     expect(findCodeFix(code, error)).toEqual({ cause, fixedCode });
   });
 
-  it('does not take a block with a misspelt keyword for prose', () => {
+  it('does not classify a block with a misspelt keyword as prose', () => {
     const error = { type: 'SyntaxError', message: 'invalid syntax' };
 
     expect(findCodeFix('Whille x > 1:\n  y()', error)).toBeUndefined();

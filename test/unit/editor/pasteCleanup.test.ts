@@ -78,7 +78,7 @@ describe('a paste into an indented line', () => {
     ['a deeper block', '        if a:\n            b()\n        c()'],
     ['a block that was selected from its first letter', 'if a:\n            b()\n        c()'],
     ['a fenced block', '```\nif a:\n    b()\nc()\n```'],
-  ])('keeps the shape of %s', (_, text) => {
+  ])('keeps the relative indentation of %s', (_, text) => {
     expect(pasteText(text, 'def f():\n    ')).toBe('def f():\n    if a:\n        b()\n    c()');
   });
 

@@ -95,7 +95,7 @@ describe("after the end of the page's process", () => {
     expect(pageApi.runPython).toHaveBeenLastCalledWith(createResumedRequest([]));
   });
 
-  it('fails a segment that loses its process twice', async () => {
+  it('fails a segment whose process ends twice', async () => {
     const { result, postFromPage, endProcess } = startRun();
     endProcess();
     postFromPage({ type: 'ready' });

@@ -71,7 +71,7 @@ describe('the files of a run', () => {
       'import sqlite3\nprint(sqlite3.connect("a.db").execute("SELECT * FROM t").fetchall())',
       '[(1,)]\n',
     ],
-  ])('carry %s to the next run', async (_name, writeCode, readCode, expectedStdout) => {
+  ])('preserve %s for the next run', async (_name, writeCode, readCode, expectedStdout) => {
     const { files } = await getFileChanges(writeCode, []);
 
     expect((await runRequest({ code: readCode, stdin: '', files })).stdout).toBe(expectedStdout);

@@ -62,7 +62,7 @@ describe('a trial call', () => {
     });
   });
 
-  it('is named by its loop, which may be what never ends', async () => {
+  it('is reported as its enclosing while loop', async () => {
     const result = await gradeCase(`${COUNTER}while total < 3:\n    add(1)`, COUNTER_CASE);
     expect(result.skippedCalls).toEqual([{ lineNumber: 5, code: 'while total < 3:…' }]);
   });
@@ -82,7 +82,7 @@ describe('a trial call', () => {
     expect((await gradeCase(`${COUNTER}print(add(5))`, exerciseCase)).passed).toBe(false);
   });
 
-  it('is named, with the output so far, when it never ends', async () => {
+  it('is named, with the output so far, when it times out', async () => {
     const result = await gradeCase(
       'def wait(n):\n    while n: pass\nprint(wait(0))\nwait(1)',
       { testCode: 'wait(0)', expectedValue: 'None' },

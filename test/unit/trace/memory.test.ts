@@ -103,7 +103,7 @@ describe('comprehensions', () => {
     ['a local', 'def f(n):\n  [1 / n for n in [0]]\nf(10)'],
     ['a class attribute', 'class A:\n  n = 10\n  [1 / n for n in [0]]'],
     ['a twice-shadowed local', 'def f(n):\n  [[1 / n for n in n] for n in [[0]]]\nf(10)'],
-  ])('shows the variable apart from %s of the same name', async (_name, code) => {
+  ])('shows the variable separately from %s of the same name', async (_name, code) => {
     const rows = await describeRows(code, 'exception');
 
     expect(rows.slice(0, 2)).toEqual(['n refers to int 0, changed', 'n refers to int 10']);
@@ -121,7 +121,7 @@ describe('changes', () => {
   it.each([
     ['an appended item', 'x = [1, 2]\nx.append(3)', false, [false, false, true]],
     ['a replaced value', 'x = {"a": 1, "b": 2}\nx["a"] = 5', false, [true, false]],
-    ['the list that lost an item', 'x = [1, 2, 3]\nx.pop(0)', true, [false, false]],
+    ['a list with a removed item', 'x = [1, 2, 3]\nx.pop(0)', true, [false, false]],
     ['a new object', 'x = [1]\nx = [1]', true, [false]],
     ['nothing for an equal scalar', 'x = [1.5]\nx[0] = x[0] + 0', false, [false]],
   ])('marks %s', async (_name, code, isChanged, entryMarks) => {

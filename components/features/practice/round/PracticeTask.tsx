@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { TaskCard } from '@/components/question/task/TaskCard';
 import { useScrollContainer } from '@/components/layout/useScrollContainer';
 import { ScrollIntoViewContext } from '@/components/layout/useScrollIntoView';
+import { TaskCard } from '@/components/question/task/TaskCard';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Task } from '@/src/content/taskTypes';

@@ -21,7 +21,9 @@ function GridCell({ questionNumber, isAnswered, isCurrent, onPress }: GridCellPr
   return (
     <PressableScale
       role="radio"
-      aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', { number: questionNumber })}
+      aria-label={t(isAnswered ? 'tests.grid.answered' : 'tests.grid.unanswered', {
+        number: questionNumber,
+      })}
       aria-checked={isCurrent}
       // Yoga can round five widths of exactly 20% to more than the row, which wraps the fifth.
       className="w-[19%] grow p-1"

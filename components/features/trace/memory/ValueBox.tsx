@@ -8,10 +8,10 @@ import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { DiagramText } from './DiagramText';
 import { estimateTextWidth, TYPE_LABEL_GAP } from './metrics';
+import { formatEntryLabel, hasItems, isEmptyContainer } from './objectNodes';
 import { useTextScale } from './textScale';
 import { LinkLabel, TypeLabel } from './TypeLabel';
 import { WrappingRow } from './WrappingRow';
-import { formatEntryLabel, hasItems, isEmptyContainer } from './objectNodes';
 
 /** A longer label does not widen the column of the others. */
 const MAX_ALIGNED_LABEL_WIDTH = 104;

@@ -1,5 +1,6 @@
 import type { NameNode } from '@/src/python/trace/memoryDiagram';
 import type { EntryNode, ValueNode } from '@/src/python/trace/valueNodes';
+
 import { formatEntryLabel, hasItems } from './objectNodes';
 
 export const FONT_SIZE = 13;

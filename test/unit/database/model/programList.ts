@@ -12,7 +12,7 @@ import { setThumbnail } from '@/src/database/repositories/programThumbnails';
 
 import { defineCommand, getNow, itemIndexes, selectItem, type Model } from './command';
 
-export const names = fc.constantFrom('Dice game', 'Quiz');
+export const programNames = fc.constantFrom('Dice game', 'Quiz');
 const thumbnails = fc.constantFrom(null, { background: 'white' }, { background: 'navy' });
 
 export function getTabProgramId({ tabProgramId, programs }: Model['expected']) {
@@ -31,7 +31,7 @@ export const LIST_COMMANDS = [
   defineCommand(
     'rename program',
     2,
-    fc.tuple(itemIndexes, names),
+    fc.tuple(itemIndexes, programNames),
     async (model, database, [index, name]) => {
       const program = selectProgram(model, index);
       await database.write(renameProgram, { programId: program.id, name });

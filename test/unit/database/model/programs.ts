@@ -8,7 +8,7 @@ import { listVersions } from '@/src/database/repositories/programVersions';
 import { ensureProjectProgram } from '@/src/database/repositories/projectPrograms';
 
 import { defineCommand, getNow, versionCodeLists, type FeatureModel, type Model } from './command';
-import { getTabProgramId, LIST_COMMANDS, names } from './programList';
+import { getTabProgramId, LIST_COMMANDS, programNames } from './programList';
 
 const FILE_PATHS = ['a.txt', 'data/b.db'];
 
@@ -16,7 +16,7 @@ const programIds = fc.constantFrom('first', 'second', 'project-quiz');
 const saveInputs = fc.record({
   program: fc.record({
     id: programIds,
-    name: names,
+    name: programNames,
     code: fc.oneof(fc.constantFrom('', ' \n', 'print("🐍")\r\n'), fc.string()),
     stdin: fc.string(),
   }),
