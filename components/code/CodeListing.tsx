@@ -111,10 +111,12 @@ interface NumberedLinesProps {
   lines: CodeSpan[][];
   /** Marks by 1-based line number. */
   marks?: ReadonlyMap<number, LineMark>;
+  /** Later lines are not mounted. */
+  maxLineCount?: number;
 }
 
-function NumberedLines({ lines, marks }: NumberedLinesProps): ReactNode {
-  const groups = groupLines(lines.length, marks);
+function NumberedLines({ lines, marks, maxLineCount = Infinity }: NumberedLinesProps): ReactNode {
+  const groups = groupLines(Math.min(lines.length, maxLineCount), marks);
   const digitCount = String(lines.length).length;
   return (
     <View className="flex-row">
@@ -146,9 +148,9 @@ interface CodeListingProps extends Omit<NumberedLinesProps, 'lines'> {
  */
 export function CodeListing({
   code,
-  marks,
   highlightedLineCount = Infinity,
+  ...props
 }: CodeListingProps): ReactNode {
   const lines = highlightFirstLines(code.trimEnd(), highlightedLineCount);
-  return <NumberedLines lines={lines} marks={marks} />;
+  return <NumberedLines lines={lines} {...props} />;
 }

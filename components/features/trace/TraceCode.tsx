@@ -29,19 +29,21 @@ export function TraceCode({
 }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const lineCount = code.trimEnd().split('\n').length;
-  const lineHeight = contentHeight / lineCount;
+  const [{ contentHeight, lineHeight }, setHeights] = useState({ contentHeight: 0, lineHeight: 0 });
   const maxHeight = Math.max(
     MIN_HEIGHT_LIMIT,
     (useWindowDimensions().height - RESERVED_HEIGHT) * MAX_HEIGHT_RATIO,
   );
   const lineNumber = markedLine?.lineNumber;
   const [highlightedLineCount, setHighlightedLineCount] = useState(HIGHLIGHT_BATCH_SIZE);
+  // The other lines mount when the viewport or the mark leaves the first batch.
+  const isInFirstBatch = Math.max(highlightedLineCount, lineNumber ?? 0) <= HIGHLIGHT_BATCH_SIZE;
+  const maxLineCount = isInFirstBatch ? HIGHLIGHT_BATCH_SIZE : Infinity;
+  const mountedLineCount = Math.min(code.trimEnd().split('\n').length, maxLineCount);
 
-  function highlightVisibleLines(height: number): void {
-    if (height === 0) return;
-    const lastLineNumber = ((scrollOffsetRef.current + maxHeight) / height) * lineCount;
+  function highlightVisibleLines(measuredLineHeight: number): void {
+    if (measuredLineHeight === 0) return;
+    const lastLineNumber = (scrollOffsetRef.current + maxHeight) / measuredLineHeight;
     const batchCount = Math.ceil((lastLineNumber + 1) / HIGHLIGHT_BATCH_SIZE);
     setHighlightedLineCount((count) => Math.max(count, batchCount * HIGHLIGHT_BATCH_SIZE));
   }
@@ -71,16 +73,17 @@ export function TraceCode({
           scrollEventThrottle={16}
           style={{ maxHeight }}
           onContentSizeChange={(_width, height) => {
-            setContentHeight(height);
-            highlightVisibleLines(height);
+            setHeights({ contentHeight: height, lineHeight: height / mountedLineCount });
+            highlightVisibleLines(height / mountedLineCount);
           }}
           onScroll={({ nativeEvent }) => {
             scrollOffsetRef.current = nativeEvent.contentOffset.y;
-            highlightVisibleLines(contentHeight);
+            highlightVisibleLines(lineHeight);
           }}
         >
           <CodeListing
             code={code}
+            maxLineCount={maxLineCount}
             highlightedLineCount={highlightedLineCount}
             marks={markedLine && new Map([[markedLine.lineNumber, markedLine.mark]])}
           />
