@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { createContext, Fragment, useContext, type ReactNode } from 'react';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
 import { highlightPython, type CodeSpan } from '@/src/content/highlightPython';
@@ -38,8 +38,13 @@ export function CodeSpans({ spans }: { spans: CodeSpan[] }): ReactNode {
   );
 }
 
+/** False around off-screen code. Plain text has the same layout, and is much cheaper to mount. */
+export const IsCodeHighlightedContext = createContext(true);
+
 /** The coloured lines of `code`, for use inside a `CodeText`. */
 export function HighlightedCode({ code }: { code: string }): ReactNode {
+  const isHighlighted = useContext(IsCodeHighlightedContext);
+  if (!isHighlighted) return code;
   return highlightPython(code).map((spans, index) => (
     <Fragment key={index}>
       {index > 0 && '\n'}

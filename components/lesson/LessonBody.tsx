@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { IsCodeHighlightedContext } from '@/components/code/CodeText';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ScrollIntoViewContext } from '@/components/layout/useScrollIntoView';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
@@ -9,6 +10,7 @@ import type { Guide, Lesson } from '@/src/content/types';
 import type { ReadingPosition } from '@/src/domain/readingPosition';
 
 import { LessonSectionView } from './LessonSectionView';
+import { useHighlightRange } from './useHighlightRange';
 import type { LessonScroll } from './useLessonScroll';
 import { useSectionLimit } from './useSectionLimit';
 
@@ -48,6 +50,9 @@ export function LessonBody({
     sections,
     maxTargetBlockIndex,
   );
+  const { firstHighlightedBlockIndex, updateHighlightRange } = useHighlightRange(
+    initialPosition.blockIndex,
+  );
   const { height: windowHeight } = useWindowDimensions();
   const isFullyMounted = maxSectionCount >= sections.length;
   usePythonWarmUp();
@@ -61,6 +66,7 @@ export function LessonBody({
         onScroll={(event) => {
           handleScroll(event);
           handleScrollOffset(event.nativeEvent.contentOffset.y, hasTarget());
+          updateHighlightRange(event.nativeEvent.contentOffset.y);
         }}
         onTouchStart={handleTouchStart}
       >
@@ -74,13 +80,17 @@ export function LessonBody({
         >
           {cover}
           {sections.slice(0, maxSectionCount).map((section) => (
-            <LessonSectionView
+            <IsCodeHighlightedContext
               key={section.startIndex}
-              section={section}
-              lessonTitle={lesson.title}
-              markedBlockIndex={markedBlockIndex}
-              registerBlock={registerBlock}
-            />
+              value={section.startIndex + section.blocks.length > firstHighlightedBlockIndex}
+            >
+              <LessonSectionView
+                section={section}
+                lessonTitle={lesson.title}
+                markedBlockIndex={markedBlockIndex}
+                registerBlock={registerBlock}
+              />
+            </IsCodeHighlightedContext>
           ))}
           {isFullyMounted && children}
         </View>

@@ -39,7 +39,12 @@ export function useLessonVisit(
     !isLookup || progress?.lastOpenedAt.getTime() !== initialProgress?.lastOpenedAt.getTime();
 
   function savePosition(): void {
-    if (isStudying && positionRef.current) saveScrollPosition({ lessonId, ...positionRef.current });
+    const position = positionRef.current;
+    if (!isStudying || !position) return;
+    const isSaved =
+      position.blockIndex === progress?.blockIndex &&
+      position.scrollOffset === progress.scrollOffset;
+    if (!isSaved) saveScrollPosition({ lessonId, ...position });
   }
 
   const scheduleSave = useDebouncedCallback(savePosition, SAVE_DELAY_MS, { flushOnExit: true });

@@ -136,6 +136,18 @@ describe('the reading position', () => {
   });
 });
 
+describe('code above the saved position', () => {
+  it('is highlighted only after a scroll up', async () => {
+    await renderAtSavedPosition(6, 20);
+    scrollLesson(620);
+    expect(screen.queryByText('"Hello, world!"')).toBeNull();
+
+    scrollLesson(600);
+
+    expect(screen.getByText('"Hello, world!"')).toBeOnTheScreen();
+  });
+});
+
 describe('the feedback of a new answer', () => {
   it.each([
     ['is scrolled above the footer', 100, 178],
