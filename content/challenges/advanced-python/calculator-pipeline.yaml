@@ -149,11 +149,11 @@ cases:
       (next(terms), list(terms))
     expectedValue: '(20, [-12])'
   - { testCode: 'evaluate_text("20 - 3*4")', expectedValue: '8' }
-  - { testCode: 'evaluate_text(" 2*3*4-5-0*9+100 ")', expectedValue: '119', isHidden: true }
+  - { testCode: 'evaluate_text(" 2*3*4-0*9-5+100 ")', expectedValue: '119', isHidden: true }
   - { testCode: 'next(generate_tokens("507"))', expectedValue: '507', isHidden: true }
   - { testCode: 'list(generate_tokens("8 / 2"))', expectedError: ValueError, isHidden: true }
-  - testCode: 'list(generate_terms([2, "*", 3, "+", 1]))'
-    expectedValue: '[6, 1]'
+  - testCode: 'list(generate_terms([2, "*", 0, "+", 1]))'
+    expectedValue: '[0, 1]'
     isHidden: true
   - description: Uses `yield`, and doesn't use `eval`
     requiresAnyOf: [yield]

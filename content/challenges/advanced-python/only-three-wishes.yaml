@@ -114,3 +114,11 @@ cases:
       (get_size([4, 5]), get_total([4, 5]))
     expectedValue: '(2, 9)'
     isHidden: true
+  - testCode: |
+      parse_number = limit_calls(1)(int)
+      try:
+          parse_number("x")
+      except ValueError:
+          parse_number("7")
+    expectedError: RuntimeError
+    isHidden: true

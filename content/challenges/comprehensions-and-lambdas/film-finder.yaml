@@ -133,7 +133,7 @@ cases:
     expectedOutput: |
       1. Rain (10)
       2. Ice (7)
-  - stdin: "Ice,drama,91,7\nZap,action,80,9\nend\ndrama\n90"
+  - stdin: "Ice,drama,91,7\nZap,docudrama,80,9\nend\ndrama\n90"
     expectedOutput: No films
     isHidden: true
   - stdin: "Owl,kids,70,5\nFog,crime,99,6\nSky,kids,85,8\nJet,action,101,9\nend\nany\n200"

@@ -122,6 +122,9 @@ cases:
   - testCode: is_magic([[1, 9, 5], [6, 2, 7], [8, 4, 3]])
     expectedValue: 'False'
     isHidden: true
+  - testCode: is_magic([[5, 1, 9], [9, 5, 1], [1, 9, 5]])
+    expectedValue: 'False'
+    isHidden: true
   - { testCode: 'is_magic([[1]])', expectedValue: 'True', isHidden: true }
   - testCode: |
       is_magic([

@@ -41,7 +41,7 @@ hints:
   - '`range` can take a third argument, its step. For each start that it gives, take one slice.'
 cases:
   - { testCode: 'make_pages([1, 2, 3, 4, 5], 2)', expectedValue: '[[1, 2], [3, 4], [5]]' }
-  - { testCode: 'make_pages([9, 8, 7, 6, 5, 4], 3)', expectedValue: '[[9, 8, 7], [6, 5, 4]]' }
+  - { testCode: 'make_pages([9, 8, 7, 9, 5, 4], 3)', expectedValue: '[[9, 8, 7], [9, 5, 4]]' }
   - { testCode: 'make_pages(["sea", "cat"], 5)', expectedValue: '[["sea", "cat"]]', isHidden: true }
   - { testCode: 'make_pages([7, 7], 1)', expectedValue: '[[7], [7]]', isHidden: true }
   - { testCode: 'make_pages([], 4)', expectedValue: '[]', isHidden: true }

@@ -44,7 +44,7 @@ wrongAnswers:
               else:
                   failed.append(item)
           return passed, failed
-    message: An item is in the wrong list when the test returns something such as `3`. That counts as true, although it isn't equal to `True`.
+    message: An item is in the wrong list when the test returns something such as `"tea"`. That counts as true, although it isn't equal to `True`.
 hints:
   - '`test` is another name for the caller''s function. How do you ask it about one item?'
   - Start with two empty lists. Use the result of `test(item)` as the condition that chooses between them.
@@ -58,7 +58,7 @@ cases:
           return age >= 18
       split_items([40, 9, 18, 9], is_adult)
     expectedValue: ([40, 18], [9, 9])
-  - testCode: split_items(["", "tea", "a"], len)
+  - testCode: split_items(["", "tea", "a"], str.strip)
     expectedValue: (["tea", "a"], [""])
     isHidden: true
   - { testCode: 'split_items([], bool)', expectedValue: '([], [])', isHidden: true }

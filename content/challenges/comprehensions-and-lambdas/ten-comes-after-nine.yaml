@@ -59,8 +59,8 @@ cases:
   - { testCode: 'sort_names(["song10", "song9"])', expectedValue: '["song9", "song10"]' }
   - testCode: sort_names(["a20.png", "3rd", "z1.py"])
     expectedValue: '["z1.py", "3rd", "a20.png"]'
-  - testCode: sort_names(["map2", "art2", "cv1"])
-    expectedValue: '["cv1", "art2", "map2"]'
+  - testCode: sort_names(["map2", "chart2", "z2", "cv1"])
+    expectedValue: '["cv1", "chart2", "map2", "z2"]'
     isHidden: true
   - testCode: sort_names(["p100", "p007", "p12", "p0"])
     expectedValue: '["p0", "p007", "p12", "p100"]'

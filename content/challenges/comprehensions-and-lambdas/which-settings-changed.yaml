@@ -63,7 +63,7 @@ cases:
   - testCode: 'find_changes({"volume": 0}, {})'
     expectedValue: '{"volume": (0, None)}'
     isHidden: true
-  - testCode: 'find_changes({"wifi": "on"}, {"wifi": "on"})'
+  - testCode: 'find_changes({"wifi": "on"}, {"wifi": "ON".lower()})'
     expectedValue: '{}'
     isHidden: true
   - testCode: |

@@ -126,10 +126,10 @@ cases:
     expectedValue: 'False'
     isHidden: true
   - files:
-      letter.txt: "<pet>! <pet>!\nGo to <home> <now>\n"
+      letter.txt: "  <pet>! <pet>!\nGo to <home> <now>\n"
       guests.csv: "home,pet\n\"4, Elm Road\",Rex\n"
     testCode: print(open("out/1.txt").read())
-    expectedOutput: "Rex! Rex!\nGo to 4, Elm Road <now>"
+    expectedOutput: "  Rex! Rex!\nGo to 4, Elm Road <now>"
     isHidden: true
   - files:
       letter.txt: Bye <name>
@@ -140,6 +140,6 @@ cases:
     isHidden: true
   - files:
       letter.txt: Hi <name>
-      guests.csv: "name,time,seat\n,6,\nDi,7,\n"
+      guests.csv: "name,seat,time\n,,6\nDi,,7\n"
     expectedOutput: "Skipped 1\nSkipped 2\nLetters: 0"
     isHidden: true

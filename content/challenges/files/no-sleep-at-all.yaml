@@ -68,6 +68,6 @@ cases:
       sleep.txt: "9\n"
     expectedOutput: "Nights: 1\nAverage: 9.0"
   - files:
-      sleep.txt: "7\n10\n5\n7\n"
+      sleep.txt: "7\n10\n5\n7"
     expectedOutput: "Nights: 4\nAverage: 7.25"
     isHidden: true

@@ -98,11 +98,11 @@ cases:
       load_settings("game.json", usual)
     expectedValue: '{"volume": 5, "lives": 3}'
   - files:
-      game.json: '{"volume": 0, "gold": 999}'
+      game.json: '{"volume": 0, "lives": null, "gold": 999}'
     testCode: |
       usual = {"volume": 5, "lives": 3}
       load_settings("game.json", usual)
-    expectedValue: '{"volume": 0, "lives": 3}'
+    expectedValue: '{"volume": 0, "lives": None}'
     isHidden: true
   - files:
       game.json: '["volume", 9]'
@@ -126,6 +126,9 @@ cases:
     isHidden: true
   - files:
       game.json: '7'
-    testCode: 'load_settings("game.json", {"map": 1})'
-    expectedValue: '{"map": 1}'
+    testCode: |
+      old = {"map": 1}
+      new = load_settings("game.json", old)
+      (new, new is old)
+    expectedValue: '({"map": 1}, False)'
     isHidden: true

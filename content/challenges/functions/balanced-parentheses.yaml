@@ -77,6 +77,7 @@ cases:
   - { testCode: is_balanced("(()"), expectedValue: 'False', isHidden: true }
   - { testCode: 'is_balanced("}{")', expectedValue: 'False', isHidden: true }
   - { testCode: 'is_balanced("[1}")', expectedValue: 'False', isHidden: true }
+  - { testCode: 'is_balanced("(])")', expectedValue: 'False', isHidden: true }
   - { testCode: is_balanced(""), expectedValue: 'True', isHidden: true }
   - { testCode: 'is_balanced("())")', expectedValue: 'False', isHidden: true }
   - testCode: '(is_balanced("["), is_balanced("[]"))'

@@ -72,7 +72,7 @@ cases:
   - { testCode: is_valid("18 95"), expectedValue: 'False' }
   - { testCode: is_valid("79927398713"), expectedValue: 'True', isHidden: true }
   - { testCode: is_valid("79927398718"), expectedValue: 'False', isHidden: true }
-  - { testCode: is_valid("4 2 4 2"), expectedValue: 'True', isHidden: true }
+  - { testCode: is_valid("4 2 4 2 4 2"), expectedValue: 'True', isHidden: true }
   - { testCode: is_valid("7"), expectedValue: 'False', isHidden: true }
 equivalentMutants:
   - from: total += digit

@@ -69,12 +69,12 @@ cases:
       fig pear
       fig pear plum
   - { testCode: 'show_sort(["ox", "camel", "yak"])', expectedOutput: "ox\nox camel\nox yak camel" }
-  - testCode: show_sort(["to", "be", "or", "to"])
+  - testCode: show_sort(["to", "be", "to", "or"])
     expectedOutput: |
       to
       to be
-      to be or
-      to be or to
+      to be to
+      to be to or
     isHidden: true
   - testCode: show_sort(["four", "two", "I"])
     expectedOutput: |

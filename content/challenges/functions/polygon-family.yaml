@@ -51,9 +51,12 @@ cases:
     expectedDrawing:
       altText: One shape with five equal sides.
   - isHidden: true
-    testCode: polygon(11, 50)
+    testCode: |
+      from turtle import forward
+      forward(70)
+      polygon(11, 50)
     expectedDrawing:
-      altText: One shape with eleven equal sides.
+      altText: A line that leads to one shape with eleven equal sides.
 equivalentMutants:
   - from: 'for sides in range(3, 9):'
     to: 'for sides in range(2, 9):'

@@ -54,11 +54,12 @@ cases:
   - { testCode: get_factors(60), expectedValue: '[2, 2, 3, 5]' }
   - { testCode: get_factors(13), expectedValue: '[13]' }
   - { testCode: get_factors(1), expectedValue: '[]', isHidden: true }
+  - { testCode: get_factors(2), expectedValue: '[2]', isHidden: true }
   - { testCode: get_factors(8), expectedValue: '[2, 2, 2]', isHidden: true }
   - { testCode: get_factors(4753), expectedValue: '[7, 7, 97]', isHidden: true }
   - { testCode: get_factors(3 ** 40).count(3), expectedValue: '40', isHidden: true }
   - testCode: |
       get_factors(6)
-      get_factors(35)
-    expectedValue: '[5, 7]'
+      get_factors(25)
+    expectedValue: '[5, 5]'
     isHidden: true

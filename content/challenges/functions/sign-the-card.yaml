@@ -43,6 +43,6 @@ cases:
   - { testCode: 'join_names("Mum", "Dad")', expectedValue: '"Mum and Dad"' }
   - { testCode: join_names("Zara"), expectedValue: '"Zara"', isHidden: true }
   - { testCode: join_names(), expectedValue: '""', isHidden: true }
-  - testCode: join_names("Jo", "Li", "Ed", "Vi", "Jo")
-    expectedValue: '"Jo, Li, Ed, Vi and Jo"'
+  - testCode: join_names("Jo", "Li", "Jo", "Vi", "Jo")
+    expectedValue: '"Jo, Li, Jo, Vi and Jo"'
     isHidden: true

@@ -55,7 +55,7 @@ cases:
   - { testCode: 'flip_grid([[1, 2, 3], [4, 5, 6]])', expectedValue: '[[1, 4], [2, 5], [3, 6]]' }
   - { testCode: 'flip_grid([[7, 8], [9, 0]])', expectedValue: '[[7, 9], [8, 0]]' }
   - { testCode: 'flip_grid([[4], [4], [2]])', expectedValue: '[[4, 4, 2]]', isHidden: true }
-  - { testCode: 'flip_grid([[5, 3]])', expectedValue: '[[5], [3]]', isHidden: true }
+  - { testCode: 'flip_grid([[5, 3, 5]])', expectedValue: '[[5], [3], [5]]', isHidden: true }
   - testCode: |
       flip_grid([[1, 2]])
       flip_grid([[9]])

@@ -134,11 +134,11 @@ cases:
     expectedOutput: Kim 25:10
     isHidden: true
   - files:
-      clock.txt: "Bo out 07:00\nAl in 08:00\nAl in 08:20\nAl out 10:00\nAl out 10:30\nCy in 11:00\n"
+      clock.txt: "Bo out 07:00\nAl in 08:00\nAl in 08:20\nAl out 10:00\nAl out 10:30\nAl in 10:40\nAl out 10:40\nCy in 11:00\n"
     expectedOutput: Al 2:00
     isHidden: true
   - files:
-      clock.txt: "Di in 05:00\nDi break 05:10\nDi out 05:20 maybe\nDi out soon\nDi out 05:45\n"
+      clock.txt: "Di in 00:00\nDi break 00:10\nDi out 00:20 maybe\nLet Di out 00:30\nDi out soon\nDi out 00:45\n"
     expectedOutput: Di 0:45
     isHidden: true
   - files:

@@ -135,10 +135,12 @@ cases:
   - testCode: |
       count_steps([
           "....",
-          "....",
+          ".##.",
+          ".#..",
+          ".#.#",
           "....",
       ])
-    expectedValue: '5'
+    expectedValue: '7'
     isHidden: true
   - { testCode: 'count_steps(["."])', expectedValue: '0', isHidden: true }
   - testCode: |

@@ -105,8 +105,13 @@ cases:
       print(a + b * 2, a, b)
     expectedOutput: Vector(8, 11) Vector(0, 1) Vector(4, 5)
     isHidden: true
-  - testCode: 'Vector(1, 2) == "Vector(1, 2)"'
-    expectedValue: 'False'
+  - testCode: |
+      class Point:
+          x, y = 1, 2
+
+      a = Vector(1, 2)
+      (a == "Vector(1, 2)", a == Point())
+    expectedValue: '(False, False)'
     isHidden: true
   - testCode: 'print((Vector(1, 2) + Vector(3, 5)) * 2)'
     expectedOutput: 'Vector(8, 14)'

@@ -65,7 +65,7 @@ cases:
   - { testCode: 'count_ways(4, (1, 2))', expectedValue: '3' }
   - { testCode: 'count_ways(7, (2, 4))', expectedValue: '0' }
   - { testCode: 'count_ways(0, (5, 10))', expectedValue: '1', isHidden: true }
-  - { testCode: 'count_ways(10, (5, 1, 2))', expectedValue: '10', isHidden: true }
+  - { testCode: 'count_ways(11, (5, 1, 2))', expectedValue: '11', isHidden: true }
   - testCode: count_ways(6, (1, 2)), count_ways(6, (3, 4))
     expectedValue: (4, 1)
     isHidden: true

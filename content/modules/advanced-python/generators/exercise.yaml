@@ -50,5 +50,9 @@ cases:
       till = generate_totals(belt)
       (next(till), next(till), list(belt))
     expectedValue: (4, 10, [9])
-  - { testCode: 'list(generate_totals([3, 0, 3]))', expectedValue: '[3, 3, 6]', isHidden: true }
+  - testCode: |
+      list(generate_totals([5]))
+      list(generate_totals([3, 0, 3]))
+    expectedValue: '[3, 3, 6]'
+    isHidden: true
   - { description: 'Has a generator function', requiresAnyOf: [yield] }

@@ -89,6 +89,7 @@ cases:
       review.stars
     expectedValue: '3'
   - { testCode: '(Review(1).stars, Review(5).stars)', expectedValue: '(1, 5)', isHidden: true }
+  - { testCode: 'Review(-1)', expectedError: ValueError, isHidden: true }
   - { testCode: 'Review(6)', expectedError: ValueError, isHidden: true }
   - testCode: |
       review = Review(2)

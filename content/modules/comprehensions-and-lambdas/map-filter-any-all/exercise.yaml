@@ -54,7 +54,7 @@ cases:
   - { testCode: 'wins_prize("49 95 80")', expectedValue: 'False' }
   - { testCode: 'wins_prize("60 89")', expectedValue: 'False' }
   - { testCode: 'wins_prize("90 50")', expectedValue: 'True' }
-  - { testCode: 'wins_prize("100 75")', expectedValue: 'True' }
+  - { testCode: 'wins_prize("100 75 100")', expectedValue: 'True' }
   - { testCode: wins_prize("95 80 49"), expectedValue: 'False', isHidden: true }
   - { testCode: wins_prize("90"), expectedValue: 'True', isHidden: true }
   - testCode: 'wins_prize("60 40 95")'

@@ -97,6 +97,9 @@ cases:
     testCode: |
       import json
       save_score("new.json", "Kai", 0)
+      save_score("new.json", "Mina", 40)
+      save_score("new.json", "Joe", 5)
+      save_score("new.json", "Joe", 12)
       json.load(open("new.json"))
-    expectedValue: '{"Kai": 0}'
+    expectedValue: '{"Kai": 0, "Mina": 40, "Joe": 12}'
     isHidden: true

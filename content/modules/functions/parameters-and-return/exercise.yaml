@@ -38,6 +38,7 @@ cases:
   - { testCode: 'get_charge(5, 1.5)', expectedValue: '7.5' }
   - { testCode: 'get_charge(0, 4)', expectedValue: '0' }
   - { testCode: 'get_charge(5, 2.5)', expectedValue: '12', isHidden: true }
+  - { testCode: 'get_charge(4, 3)', expectedValue: '12', isHidden: true }
   - { testCode: 'get_charge(23, 0.5)', expectedValue: '11.5', isHidden: true }
 equivalentMutants:
   - from: 'if charge > 12:'

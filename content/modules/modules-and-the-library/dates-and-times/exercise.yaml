@@ -60,7 +60,7 @@ cases:
   - { testCode: 'get_use_by("2027-01-28", 7)', expectedValue: '"04/02/2027"' }
   - { testCode: 'get_use_by("2027-12-20", 30)', expectedValue: '"19/01/2028"' }
   - { testCode: 'get_use_by("2028-02-27", 2)', expectedValue: '"29/02/2028"' }
-  - { testCode: 'get_use_by("2027-02-27", 2)', expectedValue: '"01/03/2027"', isHidden: true }
+  - { testCode: 'get_use_by("2027-02-27", 216)', expectedValue: '"01/10/2027"', isHidden: true }
   - testCode: 'get_use_by("2026-12-31", 1)'
     expectedValue: '"01/01/2027"'
     isHidden: true

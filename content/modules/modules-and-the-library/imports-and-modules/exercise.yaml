@@ -69,6 +69,6 @@ cases:
   - files:
       bike.py: "def get_price(kilos):\n    return 4\n"
       van.py: "def get_price(kilos):\n    return kilos * 2\n"
-    testCode: 'find_best_price(5)'
-    expectedValue: '4'
+    testCode: (find_best_price(5), find_best_price(2))
+    expectedValue: (4, 4)
     isHidden: true

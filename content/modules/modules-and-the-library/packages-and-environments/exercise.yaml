@@ -104,7 +104,7 @@ cases:
   - files:
       tools.txt: "pip==25.2\nrich==14.0.0"
       album/__init__.py: ''
-      album/installed.py: 'VERSIONS = {"rich": "14.1.0", "pip": "25.2"}'
+      album/installed.py: 'VERSIONS = {"rich": "14.1.0", "pip": "25.2", "idna": "14.0.0"}'
     testCode: list_needed("tools.txt")
     expectedValue: '["rich"]'
     isHidden: true

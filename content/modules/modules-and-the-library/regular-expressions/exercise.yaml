@@ -59,3 +59,4 @@ cases:
   - testCode: find_orders("UK204, Uk-5, ES-, IT-09")
     expectedValue: '["IT-09"]'
     isHidden: true
+  - { testCode: '"USA-1" in find_orders("USA-1")', expectedValue: 'False', isHidden: true }

@@ -55,7 +55,12 @@ cases:
     expectedOutput: "-\n--\n-"
   - testCode: draw_ruler(3)
     expectedOutput: "-\n--\n-\n---\n-\n--\n-"
-  - { testCode: draw_ruler(0), expectedOutput: '', isHidden: true }
+  - testCode: |
+      print("Start")
+      draw_ruler(0)
+      print("End")
+    expectedOutput: "Start\nEnd"
+    isHidden: true
   - testCode: draw_ruler(4)
     expectedOutput: |
       -

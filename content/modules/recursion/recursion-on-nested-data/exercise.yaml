@@ -65,5 +65,7 @@ cases:
     expectedValue: 'True'
   - testCode: has_item([], "kettle")
     expectedValue: 'False'
-  - { testCode: 'has_item([[[[[["cup"], "key"]]]]], "key")', expectedValue: 'True', isHidden: true }
+  - testCode: has_item([[[[[["cup"], "key"]]]], ["pan"]], "key")
+    expectedValue: 'True'
+    isHidden: true
   - { testCode: 'has_item([["red mug"], "mugs"], "mug")', expectedValue: 'False', isHidden: true }
