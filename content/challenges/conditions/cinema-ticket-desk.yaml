@@ -120,12 +120,12 @@ hints:
   - Then change the price with a separate `if` for each rule, and print once, with `.2f`.
 cases:
   - { stdin: "14\nSat\nyes", expectedOutput: 'Child: 9.50' }
-  - { stdin: "30\nTue\nno", expectedOutput: 'Adult: 7.00' }
+  - { stdin: "16\nTue\nno", expectedOutput: 'Adult: 7.00' }
   - { stdin: "70\nThu\nno", expectedOutput: 'Senior: 7.00' }
   - { stdin: "15\nTue\nno", expectedOutput: 'Child: 6.00', isHidden: true }
   - { stdin: "16\nMon\nno", expectedOutput: 'Adult: 10.00', isHidden: true }
   - { stdin: "64\nSun\nno", expectedOutput: 'Adult: 12.00', isHidden: true }
   - { stdin: "65\nTue\nyes", expectedOutput: 'Senior: 8.50', isHidden: true }
-  - { stdin: "40\nTue\nyes", expectedOutput: 'Adult: 8.50', isHidden: true }
+  - { stdin: "64\nTue\nyes", expectedOutput: 'Adult: 8.50', isHidden: true }
   - { stdin: "80\nSun\nno", expectedOutput: 'Senior: 9.00', isHidden: true }
   - { stdin: "25\nFri\nyes", expectedOutput: 'Adult: 11.50', isHidden: true }

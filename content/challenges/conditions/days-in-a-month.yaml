@@ -71,6 +71,7 @@ cases:
   - { stdin: '11', expectedOutput: '30 days', isHidden: true }
   - { stdin: '12', expectedOutput: '31 days', isHidden: true }
   - { stdin: '0', expectedOutput: No such month, isHidden: true }
+  - { stdin: '-1', expectedOutput: No such month, isHidden: true }
   - { stdin: '3', expectedOutput: '31 days', isHidden: true }
   - { stdin: '5', expectedOutput: '31 days', isHidden: true }
   - { stdin: '7', expectedOutput: '31 days', isHidden: true }

@@ -23,7 +23,7 @@ task: |
 starterCode: |
   from turtle import *
 
-  mood = 9
+  mood = 10
 
   # The face and its eyes
   dot(200, "gold")
@@ -36,7 +36,7 @@ starterCode: |
 solutionCode: |
   from turtle import *
 
-  mood = 9
+  mood = 10
 
   # The face and its eyes
   dot(200, "gold")
@@ -62,7 +62,7 @@ wrongAnswers:
   - code: |
       from turtle import *
 
-      mood = 9
+      mood = 10
 
       dot(200, "gold")
       teleport(-35, 30)
@@ -94,7 +94,7 @@ cases:
       altText: A round yellow face with two black eyes and a straight mouth.
       aspects: [fills, fillColors]
   - startingValues: { mood: '3' }
-    expectedDrawing:
+    expectedDrawing: &sad
       altText: A round yellow face with two black eyes and a sad mouth.
       aspects: [fills, fillColors]
   - isHidden: true
@@ -103,3 +103,6 @@ cases:
   - isHidden: true
     startingValues: { mood: '4' }
     expectedDrawing: *straight
+  - isHidden: true
+    startingValues: { mood: '0' }
+    expectedDrawing: *sad

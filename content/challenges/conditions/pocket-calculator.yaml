@@ -114,6 +114,6 @@ cases:
   - { stdin: "-2.5\n*\n4", expectedOutput: '-10.00', isHidden: true }
   - { stdin: "6\n*\n0", expectedOutput: '0.00', isHidden: true }
   - { stdin: "0\n/\n5", expectedOutput: '0.00', isHidden: true }
-  - { stdin: "2\n/\n-3", expectedOutput: '-0.67', isHidden: true }
+  - { stdin: "2\n/\n-0.3", expectedOutput: '-6.67', isHidden: true }
   - { stdin: "1\n/\n0.0", expectedOutput: Cannot divide by 0, isHidden: true }
   - { stdin: "4\n?\n0", expectedOutput: Unknown sign, isHidden: true }

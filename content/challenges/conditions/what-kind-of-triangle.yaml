@@ -87,5 +87,5 @@ cases:
   - { stdin: "7\n3\n7", expectedOutput: Isosceles, isHidden: true }
   - { stdin: "3\n4\n4", expectedOutput: Isosceles, isHidden: true }
   - { stdin: "5\n2\n3", expectedOutput: No triangle, isHidden: true }
-  - { stdin: "1\n8\n4", expectedOutput: No triangle, isHidden: true }
+  - { stdin: "1\n10\n9", expectedOutput: No triangle, isHidden: true }
   - { stdin: "3\n3\n6", expectedOutput: 'No triangle', isHidden: true }

@@ -49,7 +49,7 @@ cases:
   - { stdin: "cat\ncut", expectedOutput: 'False' }
   - { stdin: "seen\nsens", expectedOutput: 'False', isHidden: true }
   - { stdin: "tea\nteam", expectedOutput: 'False', isHidden: true }
-  - { stdin: "stops\nspot", expectedOutput: 'False', isHidden: true }
+  - { stdin: "sport\nspot", expectedOutput: 'False', isHidden: true }
   - { stdin: "a gentle man\nElegant Man", expectedOutput: 'True', isHidden: true }
   - { stdin: "hat\nfin", expectedOutput: 'False', isHidden: true }
   - { description: Doesn't use `sorted` or `sort`, forbids: [sorted(), .sort()] }

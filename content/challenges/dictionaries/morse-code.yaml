@@ -92,6 +92,6 @@ cases:
   - { stdin: TEA, expectedOutput: '- . .-' }
   - { stdin: '... . -. -', expectedOutput: SENT }
   - { stdin: '-. . .- -', expectedOutput: NEAT, isHidden: true }
-  - { stdin: SAND, expectedOutput: '... .- -. ?', isHidden: true }
-  - { stdin: '. --- -.', expectedOutput: 'E?N', isHidden: true }
+  - { stdin: HANDS, expectedOutput: '? .- -. ? ...', isHidden: true }
+  - { stdin: '--- -. -.-. .', expectedOutput: '?N?E', isHidden: true }
   - { stdin: '.', expectedOutput: E, isHidden: true }

@@ -93,6 +93,7 @@ cases:
   - { stdin: "OOO\nXX.\nX..", expectedOutput: O wins, isHidden: true }
   - { stdin: "XOX\nOXO\nXOX", expectedOutput: X wins, isHidden: true }
   - { stdin: "XXX\nOO.\n...", expectedOutput: 'X wins', isHidden: true }
+  - { stdin: "XOX\n.OX\nOXO", expectedOutput: Not over, isHidden: true }
 equivalentMutants:
   - from: 'for column in range(3):'
     to: 'for column in range(4):'

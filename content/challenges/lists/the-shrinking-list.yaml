@@ -48,6 +48,6 @@ cases:
   - { expectedOutput: "['cat.jpg', 'song.mp3']" }
   - { startingValues: { files: '["x.tmp", "map.png"]' }, expectedOutput: "['map.png']" }
   - { startingValues: { files: '["a.tmp", "b.tmp", "c.tmp"]' }, expectedOutput: '[]', isHidden: true }
-  - startingValues: { files: '["z.txt", "a.tmp.zip"]' }
-    expectedOutput: "['z.txt', 'a.tmp.zip']"
+  - startingValues: { files: '["z_tmp", "a.tmp.zip"]' }
+    expectedOutput: "['z_tmp', 'a.tmp.zip']"
     isHidden: true

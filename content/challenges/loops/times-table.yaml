@@ -44,6 +44,19 @@ cases:
   - { stdin: "7\n3", expectedOutput: "1 x 7 = 7\n2 x 7 = 14\n3 x 7 = 21" }
   - { stdin: "12\n2", expectedOutput: "1 x 12 = 12\n2 x 12 = 24" }
   - { stdin: "9\n1", expectedOutput: 1 x 9 = 9, isHidden: true }
-  - stdin: "1\n5"
-    expectedOutput: "1 x 1 = 1\n2 x 1 = 2\n3 x 1 = 3\n4 x 1 = 4\n5 x 1 = 5"
+  - stdin: "1\n13"
+    expectedOutput: |
+      1 x 1 = 1
+      2 x 1 = 2
+      3 x 1 = 3
+      4 x 1 = 4
+      5 x 1 = 5
+      6 x 1 = 6
+      7 x 1 = 7
+      8 x 1 = 8
+      9 x 1 = 9
+      10 x 1 = 10
+      11 x 1 = 11
+      12 x 1 = 12
+      13 x 1 = 13
     isHidden: true

@@ -48,4 +48,4 @@ cases:
   - { stdin: '60', expectedOutput: '0 h 1 min 0 s', isHidden: true }
   - { stdin: '3599', expectedOutput: '0 h 59 min 59 s', isHidden: true }
   - { stdin: '3600', expectedOutput: '1 h 0 min 0 s', isHidden: true }
-  - { stdin: '90610', expectedOutput: '25 h 10 min 10 s', isHidden: true }
+  - { stdin: '220210', expectedOutput: '61 h 10 min 10 s', isHidden: true }

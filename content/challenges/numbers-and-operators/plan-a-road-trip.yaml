@@ -137,13 +137,13 @@ cases:
       Cost: 10.71
       Each: 10.71
     isHidden: true
-  - stdin: "180\n90\n1.42\n3"
+  - stdin: "180\n90\n1.41\n2"
     expectedOutput: |
       Breaks: 1
       Time: 2 h 15 min
       Litres: 10.8
-      Cost: 15.34
-      Each: 5.11
+      Cost: 15.23
+      Each: 7.61
     isHidden: true
   - stdin: "749\n125\n1.61\n3"
     expectedOutput: |

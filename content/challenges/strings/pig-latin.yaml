@@ -33,5 +33,5 @@ cases:
   - { stdin: monkey, expectedOutput: onkeymay }
   - { stdin: pig, expectedOutput: igpay }
   - { stdin: a, expectedOutput: aay, isHidden: true }
-  - { stdin: tomato, expectedOutput: omatotay, isHidden: true }
+  - { stdin: llama, expectedOutput: lamalay, isHidden: true }
   - { stdin: strawberry, expectedOutput: trawberrysay, isHidden: true }

@@ -102,8 +102,8 @@ cases:
   - { stdin: "p\nz\na\nl\ne", expectedOutput: "-pp--\nLives: 2\napp--\nappl-\napple\nYou win" }
   - { stdin: "x\ne\ny\nz", expectedOutput: "Lives: 2\n----e\nLives: 1\nLives: 0\nYou lose" }
   - startingValues: { secret: '"noon"' }
-    stdin: "a\na\no\no\nb\nn"
-    expectedOutput: "Lives: 2\nAlready tried\n-oo-\nAlready tried\nLives: 1\nnoon\nYou win"
+    stdin: "a\no\no\na\nb\nn"
+    expectedOutput: "Lives: 2\n-oo-\nAlready tried\nAlready tried\nLives: 1\nnoon\nYou win"
     isHidden: true
   - startingValues: { secret: '"ox"' }
     stdin: "x\no"

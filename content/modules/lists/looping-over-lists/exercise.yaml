@@ -67,3 +67,9 @@ cases:
       Right
       No, it is New Delhi
     isHidden: true
+  - stdin: "Limassol\nLimassol\nCairo"
+    expectedOutput: |
+      No, it is Oslo
+      No, it is Lima
+      Right
+    isHidden: true

@@ -54,6 +54,6 @@ cases:
   - { stdin: "2\n", expectedOutput: 'Boxes: 2' }
   - { stdin: "0.5\n", expectedOutput: 'Boxes: 1' }
   - { stdin: "6\n", expectedOutput: 'Boxes: 12' }
-  - { stdin: "10\n", expectedOutput: 'Boxes: 32', isHidden: true }
+  - { stdin: "4\n", expectedOutput: 'Boxes: 6', isHidden: true }
   - { stdin: "100\n", expectedOutput: 'Boxes: 3142', isHidden: true }
   - { description: Uses the `math` module, requiresAnyOf: ['module:math'] }
