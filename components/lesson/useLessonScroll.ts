@@ -73,7 +73,8 @@ export function useLessonScroll(
       onPositionChange(getReadingPosition(blockTopsRef.current, contentOffset.y));
     },
     handleTouchStart: () => {
-      targetRef.current = null;
+      // The second tap of a double tap that opens the lesson can precede the target's layout.
+      if (getTargetOffset() !== undefined) targetRef.current = null;
     },
     scrollToBlock: (blockIndex) => {
       // A block that is not mounted yet is scrolled to after its layout.

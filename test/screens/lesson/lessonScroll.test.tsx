@@ -112,6 +112,15 @@ describe('the reading position', () => {
     expect(getLastScrollOffset()).toBe(680);
   });
 
+  it('is restored after a touch that precedes the layout', async () => {
+    await renderAtSavedPosition(6, 20);
+
+    fireEvent(getFirstParagraph(), 'touchStart');
+    emitLayout();
+
+    expect(getLastScrollOffset()).toBe(620);
+  });
+
   it.each([
     ['a touch', () => fireEvent(getFirstParagraph(), 'touchStart')],
     ['a scroll', () => scrollLesson(900)],
