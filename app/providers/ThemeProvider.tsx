@@ -10,7 +10,6 @@ import { ThemeVariables } from '@/components/ui/ThemeVariables';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { ThemePreference } from '@/src/domain/settings';
 import { COLORS } from '@/src/theme/colors';
-import { HEADER_HEIGHTS } from '@/src/theme/metrics';
 import { ThemeContext } from '@/src/theme/ThemeContext';
 
 interface ThemeProviderProps {
@@ -35,7 +34,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
       <NavigationBar style={barContentStyle} />
       <ThemeVariables>
         {children}
-        <ToastHost headerHeight={HEADER_HEIGHTS.screen} />
+        <ToastHost />
       </ThemeVariables>
     </ThemeContext>
   );

@@ -5,7 +5,6 @@ import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
 import { mixColors } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
-import { HEADER_HEIGHTS } from '@/src/theme/metrics';
 import { useColors } from '@/src/theme/ThemeContext';
 
 import { Pressable } from './Pressable';
@@ -42,7 +41,7 @@ export function Overlay({ scrimStyle, onRequestClose, children }: OverlayProps):
             />
           </Animated.View>
           {children}
-          <ToastHost headerHeight={HEADER_HEIGHTS.sheet} />
+          <ToastHost isInOverlay />
         </ThemeVariables>
       </GestureHandlerRootView>
     </Modal>

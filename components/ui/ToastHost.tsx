@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlayStore } from '@/src/stores/openOverlays';
 import { dismissToast, useToastStore } from '@/src/stores/toastStore';
+import { HEADER_HEIGHTS } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 import { useColors } from '@/src/theme/ThemeContext';
 
@@ -17,9 +19,15 @@ const TOAST_KINDS = {
   error: { icon: CircleAlert, color: 'danger', durationMs: 6000 },
 } as const;
 
+interface ToastHostProps {
+  /** True for the host of an `Overlay`, which replaces the screen's while the overlay is open. */
+  isInOverlay?: boolean;
+}
+
 /** Shows the current toast under the header, clear of its controls. Touches pass through it. */
-export function ToastHost({ headerHeight }: { headerHeight: number }): ReactNode {
+export function ToastHost({ isInOverlay = false }: ToastHostProps): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const isCovered = useOverlayStore(({ queue }) => !isInOverlay && queue.length > 0);
   const insets = useSafeAreaInsets();
   const colors = useColors();
   const shadow = useShadow('floating');
@@ -30,12 +38,12 @@ export function ToastHost({ headerHeight }: { headerHeight: number }): ReactNode
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || isCovered) return null;
   const { icon, color } = TOAST_KINDS[toast.kind];
   return (
     <View
       className="pointer-events-none absolute inset-x-5 items-center"
-      style={{ top: insets.top + headerHeight }}
+      style={{ top: insets.top + HEADER_HEIGHTS[isInOverlay ? 'sheet' : 'screen'] }}
     >
       <Animated.View entering={FadeInUp.duration(180)} style={{ maxWidth: '100%' }}>
         <View

@@ -63,7 +63,7 @@ describe('a failed write', () => {
 
     await triggerWrite();
 
-    expect(screen.queryAllByRole('alert', { name: /^That was not saved/ })).not.toHaveLength(0);
+    expect(screen.getByRole('alert', { name: /^That was not saved/ })).toBeOnTheScreen();
   });
 });
 

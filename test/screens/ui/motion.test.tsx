@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -7,6 +7,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import { ProgressSegment } from '@/components/ui/ProgressSegment';
 import { Sheet } from '@/components/ui/Sheet';
 import { playResultHaptic } from '@/src/services/haptics';
+import { showToast } from '@/src/stores/toastStore';
 import { flushUpdates } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderScreen';
 import { advanceTime } from '@/test/support/time';
@@ -38,6 +39,14 @@ describe('Sheet', () => {
     await renderSheet();
 
     expect(screen.getByTestId('sheet-bottom-spacer')).toHaveStyle({ height: 300 });
+  });
+
+  it('shows a toast only once', async () => {
+    await renderSheet();
+
+    act(() => showToast('Copied', 'success'));
+
+    expect(screen.getAllByText('Copied', { includeHiddenElements: true })).toHaveLength(1);
   });
 });
 
