@@ -1,14 +1,15 @@
 import type { PredictionTask } from '@/src/content/taskTypes';
+import { ZERO_WIDTH_PATTERN } from '@/src/content/zeroWidth';
 
 type Program = Pick<PredictionTask, 'code' | 'expectedOutput'>;
 
-/** The last three are incorrect too, and name the only way in which the prediction differs. */
-export type PredictionGrade = 'correct' | 'incorrect' | 'wrongCase' | 'wrongSpaces' | 'wrongQuotes';
+/** The last four are incorrect too, and name the only way in which the prediction differs. */
+export type PredictionGrade =
+  'correct' | 'incorrect' | 'wrongCase' | 'wrongSpaces' | 'wrongQuotes' | 'wrongPunctuation';
 
 const STRING_LITERAL_PATTERN = /"[^"\n]*"|'[^'\n]*'/g;
 const QUOTE_PATTERN = /["‘’‚“”„«»´′″`]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
-const ZERO_WIDTH_PATTERN = /[\u200b-\u200f\u2060\ufeff]/g;
 const EM_DASH = '\u2014';
 
 /** NFKC converts full-width characters, no-break spaces and the ellipsis to ASCII. */
@@ -32,6 +33,10 @@ function normalizeSpacing(text: string, program: Program): string {
   if (isCommaSpacingTested(program)) return text;
   const isDictionary = program.expectedOutput.includes('{');
   return text.replace(isDictionary ? / *([,:]) */g : / *(,) */g, '$1');
+}
+
+function replacePunctuationWithSpaces(text: string): string {
+  return text.replace(/[ ,.]+/g, ' ').trimEnd();
 }
 
 /** True when a misreading of `code` would also give the capital that starts `prediction`. */
@@ -62,5 +67,8 @@ export function gradePrediction(prediction: string, program: Program): Predictio
   if (isCapitalized && !isCapitalTested(actual, program.code)) return 'correct';
   if (actual.toLowerCase() === expected.toLowerCase()) return 'wrongCase';
   if (isEqualWithout(' ')) return 'wrongSpaces';
-  return isEqualWithout("'") ? 'wrongQuotes' : 'incorrect';
+  if (isEqualWithout("'")) return 'wrongQuotes';
+  return replacePunctuationWithSpaces(actual) === replacePunctuationWithSpaces(expected)
+    ? 'wrongPunctuation'
+    : 'incorrect';
 }

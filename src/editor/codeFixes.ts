@@ -1,9 +1,10 @@
+import { ZERO_WIDTH_PATTERN } from '@/src/content/zeroWidth';
 import type { HintQuery } from '@/src/python/errorHints';
 import { LITERAL_PATTERN } from '@/src/python/pythonLiterals';
 
 import { extractCode, type Extraction } from './extraction/extractCode';
 import { commentOutProse } from './extraction/transcripts';
-import { repairIndentation, UNICODE_SPACE_PATTERN, ZERO_WIDTH_PATTERN } from './indentation';
+import { repairIndentation, UNICODE_SPACE_PATTERN } from './indentation';
 
 export interface CodeFix {
   cause:

@@ -1,9 +1,9 @@
+import { ZERO_WIDTH_PATTERN } from '@/src/content/zeroWidth';
 import { listLogicalLines, maskLiterals } from '@/src/python/pythonLiterals';
 
 export const INDENT_WIDTH = 4;
 
 export const UNICODE_SPACE_PATTERN = /[\u00A0\u1680\u2000-\u200A\u202F\u205F\u3000]/g;
-export const ZERO_WIDTH_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 
 /** The tab widths that the source of pasted code may have used, most likely first. */
 const TAB_WIDTHS = [INDENT_WIDTH, 8, 2];

@@ -1,4 +1,5 @@
-import { ZERO_WIDTH_PATTERN } from '../indentation';
+import { ZERO_WIDTH_PATTERN } from '@/src/content/zeroWidth';
+
 import { extractFencedCode, extractHeadedCode, extractInlineCode } from './codeBlocks';
 import { removeLineNumbers } from './lineNumbers';
 import { removePrompts, removeQuoteMarkers } from './transcripts';

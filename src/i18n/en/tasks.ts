@@ -52,5 +52,6 @@ export const tasks = {
     wrongCase: 'Check which letters are capitals.',
     wrongSpaces: 'Check the spaces.',
     wrongQuotes: 'Check the quotation marks.',
+    wrongPunctuation: 'Check the commas and full stops.',
   },
 } as const;

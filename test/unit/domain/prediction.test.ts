@@ -16,13 +16,18 @@ describe('gradePrediction', () => {
     ['an em dash for two hyphens', '1—2', '1--2', 'print(1, 2, sep="--")'],
     ['an ellipsis', 'wait…', 'wait...', 'print(text)'],
     ['full-width digits', '１２', '12', 'print(12)'],
+    ['direction marks', '\u202a12\u202c', '12', 'print(12)'],
+    ['a soft hyphen', 'ex\u00adit', 'exit', 'print(sign)'],
   ])('ignores %s', (_name, prediction, expectedOutput, code) => {
     expect(gradePrediction(prediction, { code, expectedOutput })).toBe('correct');
   });
 
   it.each([
     ['2', '2.0', 'print(4 / 2)', 'incorrect'],
-    ['1, 2', '1 2', 'print(1, 2)', 'incorrect'],
+    ['20', '2.0', 'print(4 / 2)', 'incorrect'],
+    ['2,0', '2.0', 'print(4 / 2)', 'wrongPunctuation'],
+    ['1, 2', '1 2', 'print(1, 2)', 'wrongPunctuation'],
+    ['Hi Sam.', 'Hi Sam', 'print("Hi", name)', 'wrongPunctuation'],
     ['(1, 2)', '[1, 2]', 'print(items)', 'incorrect'],
     ['"hi"', 'hi', 'print("hi")', 'wrongQuotes'],
     ['[1]', "['1']", 'print(items)', 'wrongQuotes'],
