@@ -13,7 +13,10 @@ export function explainError(
   hints: ErrorHint[],
   normalizedQuery: string,
 ): ErrorExplanation | undefined {
-  const [, type, message] = /^(\w+): (.+)/.exec(normalizedQuery) ?? [];
+  const [, name, message] = /^([\w ]+): *(.+)/.exec(normalizedQuery) ?? [];
+  // A retyped name can lack its capitals or contain spaces, as in "index error".
+  const foldedName = name?.replaceAll(' ', '').toLowerCase();
+  const type = hints.find((hint) => hint.exceptionType.toLowerCase() === foldedName)?.exceptionType;
   if (!type || !message) return undefined;
   const hint = selectErrorHint(hints, { type, message });
   return (

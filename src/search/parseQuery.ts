@@ -1,4 +1,9 @@
-import { extractSubject, isGeneric, type ResolvedTerm } from './querySubject';
+import {
+  extractSubject,
+  isGeneric,
+  normalizeWordBoundaries,
+  type ResolvedTerm,
+} from './querySubject';
 import { countPostings, hasKey, listKeys, type SearchIndex } from './searchIndex';
 import { listCompletions, resolveToken } from './spelling';
 import { listSynonyms } from './synonyms';
@@ -82,7 +87,8 @@ function listCompounds({ words }: SearchIndex, tokens: Token[], token: Token): s
     .filter((term) => hasKey(words, term));
 }
 
-export function parseQuery(index: SearchIndex, text: string, sourceCount: number): ParsedQuery {
+export function parseQuery(index: SearchIndex, query: string, sourceCount: number): ParsedQuery {
+  const text = normalizeWordBoundaries(query);
   const subject = extractSubject(index, text);
   // A single letter is the start of a title, not one of the course's variable names.
   const isInitial = /^[a-z]$/i.test(subject);

@@ -3,6 +3,12 @@ import { createPhrase, listTerms, type Token } from './terms';
 
 const QUESTION_PATTERN = /\b(?:(?:what|why|how) is|difference between|check if|in python)\b/gi;
 
+/** Between two words, as in "if/else", these signs are not operators. */
+const CONJUNCTION_PATTERN = /([a-z]{2})(?: ?\/ ?| & )(?=[a-z]{2})/gi;
+
+/** Both parts of "to-do" are stop words. */
+const TODO_PATTERN = /\bto-do\b|^to do\b/i;
+
 /** A name and its category, such as "get method". */
 const CATEGORY_PATTERN = /^\.?(\w+)(?:\(\))? (?:method|function|statement|keyword|command)$/i;
 
@@ -21,6 +27,10 @@ export function isGeneric({ term, token }: ResolvedTerm, subject: string): boole
   const isBeforeWord = /^ +\w/.test(subject.slice(token.endIndex));
   const isAttribute = subject[token.startIndex - 1] === '.';
   return GENERIC_TERMS.has(term) || (GENERIC_VERBS.has(term) && isBeforeWord && !isAttribute);
+}
+
+export function normalizeWordBoundaries(text: string): string {
+  return text.replace(CONJUNCTION_PATTERN, '$1 ').replace(TODO_PATTERN, 'todo');
 }
 
 /** Removes the wording of a question, and the category after a name. */

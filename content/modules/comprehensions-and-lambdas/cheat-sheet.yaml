@@ -18,10 +18,10 @@ sections:
         value: '[2, 4]'
         explanation: An `if` at the end filters the list. This keeps the even numbers.
         lessonId: list-comprehensions
-      - id: if-else
+      - id: choose-value
         code: '[n if n > 2 else 0 for n in a]'
         value: '[0, 0, 3, 4]'
-        explanation: '`if` with `else` chooses a value for every item, and goes before the `for`.'
+        explanation: A conditional expression chooses a value for every item, and goes before the `for`.
         lessonId: list-comprehensions
       - id: flatten
         code: |

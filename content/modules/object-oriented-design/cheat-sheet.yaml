@@ -203,7 +203,7 @@ sections:
         value: '7'
         explanation: 'Operator overloading: `__add__` defines `+`. `__sub__` and `__mul__` define `-` and `*`.'
         lessonId: special-methods
-      - id: len
+      - id: custom-size
         code: |
           class Week:
               def __len__(self):

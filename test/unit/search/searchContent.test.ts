@@ -54,8 +54,22 @@ describe('searchContent', () => {
     ['square root', 'row:numbers-and-operators/sqrt'],
     ['Advanced Python', 'module:advanced-python'],
     ['what is python', 'glossary:python'],
+    ['len()', 'row:strings/len'],
+    ['if else', 'lesson:if-and-else'],
+    ['to-do', 'project:to-do-list-manager'],
   ])('ranks first for %j the source %s', (query, expectedKey) => {
     expect(listTopKeys(query)[0]).toBe(expectedKey);
+  });
+
+  it.each([
+    ['if/else', 'if else'],
+    ['read / write file', 'read write file'],
+    ['list & tuple', 'list tuple'],
+    ['to do list', 'todo list'],
+    ['dic\u00adtionary', 'dictionary'],
+    ['re\u200bcursion', 'recursion'],
+  ])('ranks %j as it ranks %j', (query, cleanQuery) => {
+    expect(listTopKeys(query)).toEqual(listTopKeys(cleanQuery));
   });
 
   it('has every source in the top 3 for its own title', () => {
@@ -144,6 +158,13 @@ describe('explainError', () => {
       text: expect.stringContaining('`total`'),
     });
   });
+
+  it.each(['indexerror: list index out of range', 'Index error:list index out of range'])(
+    'explains the retyped message %j',
+    (query) => {
+      expect(explainError(contentBundle.errorHints, query)?.exceptionType).toBe('IndexError');
+    },
+  );
 
   it('ignores other text with a colon', () => {
     expect(explainError(contentBundle.errorHints, 'key: value')).toBeUndefined();
