@@ -77,7 +77,12 @@ export const TEST_STATES: AppStates = {
   'tests-history': { ...HISTORY, steps: ['Test 2'], isAudited: true },
   'tests-history-one-attempt': { ...HISTORY, scenario: 'oneAttempt' },
   'tests-history-two-attempts': { ...HISTORY, steps: ['Test 1'] },
-  'tests-history-200-attempts': { ...HISTORY, scenario: 'longTestHistory', steps: ['Test 6'] },
+  'tests-history-200-attempts': {
+    ...HISTORY,
+    scenario: 'longTestHistory',
+    steps: ['Test 2'],
+    expectedText: /^Best .* 200\sattempts$/,
+  },
   'tests-history-delete': {
     ...HISTORY,
     steps: ['Delete attempt'],
