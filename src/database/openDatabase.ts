@@ -6,9 +6,10 @@ import { backfillAnswerEvents } from './backfillAnswerEvents';
 import { backfillFoldedText } from './backfillFoldedText';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrateDatabase';
+import { restoreTabExample } from './restoreTabExample';
 
-/** The only released schema that has no answer_events table. */
-const VERSION_WITHOUT_ANSWER_EVENTS = 2;
+/** The schema of release 1.0.0, which has no answer_events or programs table. */
+const FIRST_RELEASED_VERSION = 2;
 
 /**
  * SQLite opens a corrupt file without an error, so the pages have to be read. Tables that grow with
@@ -30,9 +31,9 @@ export async function openDatabase(driver: DatabaseDriver, catalog: Catalog): Pr
     await checkIntegrity(connection);
     const database = createDatabase(connection);
     await migrateDatabase(database, migrations, async (transaction, previousVersion) => {
-      if (previousVersion === VERSION_WITHOUT_ANSWER_EVENTS) {
-        await backfillAnswerEvents(transaction, catalog);
-      }
+      if (previousVersion !== FIRST_RELEASED_VERSION) return;
+      await backfillAnswerEvents(transaction, catalog);
+      await restoreTabExample(transaction, catalog.playgroundExamples);
       await backfillFoldedText(transaction);
     });
     return database;

@@ -26,8 +26,16 @@ FROM (
 	SELECT history_id AS id, code, stdin, updated_at FROM draft_history
 	UNION ALL
 	SELECT program_id, code, stdin, updated_at FROM playground_draft, tab_program
-	WHERE program_id NOT IN (SELECT history_id FROM draft_history) AND (code <> '' OR stdin <> '')
+	WHERE program_id NOT IN (SELECT history_id FROM draft_history) AND trim(code, char(9, 10, 32)) <> ''
 );
+--> statement-breakpoint
+-- A draft inherited the previous draft's stdin, initially '42', which would now answer input() instead of the learner.
+-- A final line break ended the last line, and would now add an empty answer.
+UPDATE programs SET stdin = CASE
+	WHEN stdin = '42' OR NOT (instr(code, 'input') OR instr(code, 'stdin') OR instr(code, 'getpass')) THEN ''
+	WHEN substr(stdin, -1) = char(10) THEN substr(stdin, 1, length(stdin) - 1)
+	ELSE stdin
+END;
 --> statement-breakpoint
 DROP TABLE `draft_history`;
 --> statement-breakpoint

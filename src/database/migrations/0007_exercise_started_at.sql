@@ -18,3 +18,6 @@ SELECT exercise_id, mode, code, ordered_lines, revealed_hint_count, rowid, solve
 DROP TABLE `exercise_progress`;
 --> statement-breakpoint
 ALTER TABLE `__new_exercise_progress` RENAME TO `exercise_progress`;
+--> statement-breakpoint
+-- The bundle's line no longer has this comment, and an exercise hides the ordered lines that the bundle lacks.
+UPDATE exercise_progress SET ordered_lines = replace(ordered_lines, '  # best seller', '') WHERE exercise_id = 'change-the-menu';

@@ -23,7 +23,7 @@ CREATE INDEX `answer_events_by_lesson_and_source` ON `answer_events` (`lesson_id
 CREATE INDEX `answer_events_by_item` ON `answer_events` (`item_id`);--> statement-breakpoint
 CREATE INDEX `answer_events_by_date_and_item` ON `answer_events` (`local_date`,`item_id`);--> statement-breakpoint
 ALTER TABLE `practice_cards` RENAME COLUMN `question_id` TO `id`;--> statement-breakpoint
--- The stability and difficulty are those of createLessonCard. The dates are in UTC, so they can be a day off.
+-- The stability and difficulty are those of createLessonCard.
 INSERT INTO `practice_cards` (`id`, `stability`, `difficulty`, `reviewed_date`, `due_date`)
-SELECT 'lesson/' || `lesson_id`, 2.3065, 2.11810397, date(`completed_at` / 1000, 'unixepoch'), date(`completed_at` / 1000, 'unixepoch', '+1 day')
+SELECT 'lesson/' || `lesson_id`, 2.3065, 2.11810397, date(`completed_at` / 1000, 'unixepoch', 'localtime'), date(`completed_at` / 1000, 'unixepoch', 'localtime', '+1 day')
 FROM `lesson_progress` WHERE `completed`;

@@ -1,7 +1,13 @@
 import { placedAtLists } from '@/dev/scenarios/placement';
 import { seedSubmittedAttempts } from '@/dev/scenarios/tests';
 import { getLevelEvidence } from '@/src/database/repositories/levelEvidence';
-import { catalog, openTestDatabase, readAllTables } from '@/test/support/testDatabase';
+import { placements } from '@/src/database/schema/placements';
+import {
+  catalog,
+  matchSqliteError,
+  openTestDatabase,
+  readAllTables,
+} from '@/test/support/testDatabase';
 
 const now = new Date(2027, 0, 8, 12);
 const services = { catalog, clock: { getNow: () => now } };
@@ -17,6 +23,23 @@ describe('recordPlacementAnswer', () => {
       new Set(['placement']),
     );
     expect(tables).toMatchObject({ lesson_progress: [], practice_cards: [] });
+  });
+});
+
+describe('the placements table', () => {
+  it.each([
+    [{ answers: [], level: 0 }, 'placements_level'],
+    [{ answers: {}, level: 1 }, 'placements_answers'],
+  ])('rejects %j', async (row, constraintName) => {
+    const database = await openTestDatabase();
+
+    const insertion = database.write((transaction) =>
+      transaction.insert(placements).values({ ...row, updatedAt: now }),
+    );
+
+    await expect(insertion).rejects.toMatchObject(
+      matchSqliteError(`CHECK constraint failed: ${constraintName}`),
+    );
   });
 });
 

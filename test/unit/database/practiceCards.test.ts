@@ -1,3 +1,4 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import * as fc from 'fast-check';
 
 import { recordAnswers } from '@/src/database/repositories/answerEvents';
@@ -7,6 +8,8 @@ import { createAnswerEvent, type AnswerSource } from '@/src/domain/answerEvents'
 import { addLocalDays } from '@/src/time/localDate';
 import { createFixtureDriver } from '@/test/support/fixtureDriver';
 import { openTestDatabase, type TestDatabase } from '@/test/support/testDatabase';
+
+declare function setTimeZone(timeZone: string): void;
 
 type Answer = [source: AnswerSource, isCorrect: boolean, date: string];
 
@@ -138,6 +141,19 @@ describe('the migration from schema version 2', () => {
     const cards = await database.read(listPracticeCards);
 
     expect(cards.filter(({ id }) => id.startsWith('lesson/'))).toHaveLength(33);
-    expect(await getDueDate('lesson/first-program')).toBe('2027-01-09');
   });
+
+  it.each([
+    ['2027-01-09', 'Europe/Berlin'],
+    ['2027-01-10', 'Pacific/Auckland'],
+  ])(
+    'schedules a lesson completed at 2027-01-08T12:00Z for %s in %s',
+    async (dueDate, timeZone) => {
+      setTimeZone(timeZone);
+
+      database = await openTestDatabase(await createFixtureDriver('version-2.sql'));
+
+      expect(await getDueDate('lesson/first-program')).toBe(dueDate);
+    },
+  );
 });

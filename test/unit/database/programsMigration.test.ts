@@ -2,7 +2,7 @@ import { getSavedExerciseState } from '@/src/database/repositories/exerciseProgr
 import { listPrograms } from '@/src/database/repositories/programList';
 import { findTabProgram, getProgram } from '@/src/database/repositories/programs';
 import { createFixtureDriver } from '@/test/support/fixtureDriver';
-import { openTestDatabase } from '@/test/support/testDatabase';
+import { catalog, openTestDatabase } from '@/test/support/testDatabase';
 
 /** Runs `statements` on the version 2 fixture, and then migrates it. */
 async function migrateVersion2(...statements: string[]) {
@@ -11,11 +11,11 @@ async function migrateVersion2(...statements: string[]) {
   return {
     database,
     programs: await database.read(listPrograms, { searchText: '', limit: 10 }),
-    tabProgram: await database.read(findTabProgram, []),
+    tabProgram: await database.read(findTabProgram, catalog.playgroundExamples),
   };
 }
 
-const NEWEST_CODE = 'scores = [7, 9, 10]\ntotal = sum(scores)\nprint("Total: " + total)\n';
+const INPUT_CODE = 'name = input("Your name: ")\nfor letter in name:\n    print(letter.upper())\n';
 
 describe('the drafts of version 2', () => {
   it('become programs that are numbered from the oldest', async () => {
@@ -32,11 +32,26 @@ describe('the drafts of version 2', () => {
   it('keep their code, stdin and updatedAt', async () => {
     const { database } = await migrateVersion2();
 
-    expect(await database.read(getProgram, 'draft-3')).toMatchObject({
-      code: 'print("Hello!")',
+    expect(await database.read(getProgram, 'draft-1')).toMatchObject({
+      code: INPUT_CODE,
       stdin: 'Ada',
-      updatedAt: new Date(1799244000000),
+      updatedAt: new Date(1799352000000),
     });
+  });
+
+  it.each([
+    ['drop the default stdin', 'input()', '42', ''],
+    ['keep a stdin that only starts with the default', 'input()', '42\n7', '42\n7'],
+    ['drop a stdin that their code does not read', 'print(1)', 'Ada', ''],
+    ['keep a stdin that sys.stdin reads', 'sys.stdin.read()', 'Ada', 'Ada'],
+    ['drop the line terminator of the last stdin line', 'input()', 'Zoë 🐍\n', 'Zoë 🐍'],
+    ['keep a last stdin line that is empty', 'input()', 'Ada\n\n', 'Ada\n'],
+  ])('%s', async (_name, code, stdin, expectedStdin) => {
+    const { database } = await migrateVersion2(
+      `INSERT INTO draft_history VALUES ('new', '${code}', '${stdin}', 0)`,
+    );
+
+    expect((await database.read(getProgram, 'new')).stdin).toBe(expectedStdin);
   });
 
   it.each(['program 1', 'hello!'])('are found by a search for %s', async (searchText) => {
@@ -56,29 +71,50 @@ describe('the drafts of version 2', () => {
   });
 
   it.each([
-    ['other code than its history row', `code = 'x = 1'`, { code: 'x = 1', stdin: 'Ada' }],
-    ['other stdin than its history row', `stdin = 'Bo'`, { code: NEWEST_CODE, stdin: 'Bo' }],
-    ['no code', `code = '', stdin = 'Bo'`, { code: '', stdin: 'Bo' }],
-    ['no history row', `history_id = 'new', code = 'x = 1'`, { code: 'x = 1', stdin: 'Ada' }],
+    ['other code than its history row', `code = 'input()'`, { code: 'input()', stdin: 'Ada' }],
+    ['other stdin than its history row', `stdin = 'Bo'`, { code: INPUT_CODE, stdin: 'Bo' }],
+    ['no history row', `history_id = 'new', code = 'input()'`, { code: 'input()', stdin: 'Ada' }],
   ])('include a new program for a tab draft with %s', async (_name, assignments, expected) => {
     const { database, tabProgram } = await migrateVersion2(
+      `UPDATE playground_draft SET history_id = 'draft-1', code = '${INPUT_CODE}'`,
       `UPDATE playground_draft SET ${assignments}`,
     );
 
     expect(tabProgram).toMatchObject({ name: 'Program 5', ...expected });
-    expect(await database.read(getProgram, 'draft-0')).toMatchObject({
-      code: NEWEST_CODE,
+    expect(await database.read(getProgram, 'draft-1')).toMatchObject({
+      code: INPUT_CODE,
       stdin: 'Ada',
     });
   });
 
-  it('include no new program for a cleared tab', async () => {
+  it.each(['', ' \t\n'])('include no program for a tab draft whose code is %j', async (code) => {
     const { programs, tabProgram } = await migrateVersion2(
-      `UPDATE playground_draft SET history_id = 'new', code = '', stdin = ''`,
+      `UPDATE playground_draft SET history_id = 'new', code = '${code}', stdin = '42'`,
     );
 
     expect(programs).toHaveLength(4);
     expect(tabProgram).toEqual({ id: 'new', code: '', stdin: '' });
+  });
+
+  it('include no program for an unedited example, which the tab still shows', async () => {
+    const { code } = catalog.playgroundExamples.find(({ id }) => id === 'say-hello');
+
+    const { programs, tabProgram } = await migrateVersion2(
+      `UPDATE playground_draft SET history_id = 'new', code = '${code}', stdin = '42'`,
+    );
+
+    expect(programs).toHaveLength(4);
+    expect(tabProgram).toEqual({ id: 'new', name: 'Say hello', code, stdin: '' });
+  });
+
+  it('keep the edited stdin of an example in the tab', async () => {
+    const { code } = catalog.playgroundExamples.find(({ id }) => id === 'tiny-story');
+
+    const { tabProgram } = await migrateVersion2(
+      `UPDATE playground_draft SET code = '${code.replaceAll("'", "''")}', stdin = 'Bo'`,
+    );
+
+    expect(tabProgram).toMatchObject({ code, stdin: 'Bo' });
   });
 
   it('open the newest program in a tab that had no draft', async () => {
@@ -95,5 +131,16 @@ describe('the exercises of version 2', () => {
     );
 
     expect((await database.read(getSavedExerciseState, 'next')).lastMode).toBe('lineOrdering');
+  });
+
+  it('keep an ordered line whose text changed in the bundle', async () => {
+    const orderedLines = JSON.stringify(['print("Menu")', 'print("Apple tart")  # best seller']);
+    const { database } = await migrateVersion2(
+      `UPDATE exercise_progress SET ordered_lines = '${orderedLines}'`,
+    );
+
+    const { work } = await database.read(getSavedExerciseState, 'change-the-menu');
+
+    expect(work.orderedLines).toEqual(['print("Menu")', 'print("Apple tart")']);
   });
 });

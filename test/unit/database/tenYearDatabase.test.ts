@@ -144,7 +144,7 @@ describe('a version 2 database with ten years of data', () => {
   it('opens the draft in the Playground tab', async () => {
     expect(await database.read(findTabProgram, [])).toMatchObject({
       code: 'print("Zoë 🐍", input())',
-      stdin: '42',
+      stdin: 'Bo',
     });
   });
 

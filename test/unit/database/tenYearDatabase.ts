@@ -74,6 +74,6 @@ export function createTenYearDriver() {
     PRACTICE_CARDS_STATEMENT,
     DRAFTS_STATEMENT,
     `UPDATE settings SET theme = 'dark', reminder_time = '07:30', code_font_size = 18`,
-    `UPDATE playground_draft SET code = 'print("Zoë 🐍", input())', stdin = '42'`,
+    `UPDATE playground_draft SET code = 'print("Zoë 🐍", input())', stdin = 'Bo'`,
   );
 }
