@@ -48,6 +48,7 @@ export function LessonBody({
   const [sections] = useState(() => groupBlocksIntoSections(lesson.blocks));
   const { maxSectionCount, handleContentHeight, handleScrollOffset } = useSectionLimit(
     sections,
+    initialPosition,
     maxTargetBlockIndex,
   );
   const { firstHighlightedBlockIndex, updateHighlightRange } = useHighlightRange(

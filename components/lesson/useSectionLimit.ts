@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { LessonSection } from '@/src/content/lessonSections';
+import type { ReadingPosition } from '@/src/domain/readingPosition';
 
 /** Enough to fill the viewport in the first paint. */
 const INITIAL_SECTION_COUNT = 10;
@@ -17,9 +18,18 @@ interface SectionLimit {
 }
 
 /** Mounts sections in batches, ahead of the viewport. Unlike FlatList, it never unmounts a task. */
-export function useSectionLimit(sections: LessonSection[], targetBlockIndex: number): SectionLimit {
+export function useSectionLimit(
+  sections: LessonSection[],
+  initialPosition: ReadingPosition,
+  targetBlockIndex: number,
+): SectionLimit {
   const { height: windowHeight } = useWindowDimensions();
-  const [requestedCount, setRequestedCount] = useState(INITIAL_SECTION_COUNT);
+  // Schema version 2 stored only an offset from the top of the page, which can be in any section.
+  const isPageOffset =
+    initialPosition.blockIndex === 0 && initialPosition.scrollOffset > windowHeight / 2;
+  const [requestedCount, setRequestedCount] = useState(
+    isPageOffset ? sections.length : INITIAL_SECTION_COUNT,
+  );
   const precedingCount = sections.filter(({ startIndex }) => startIndex < targetBlockIndex).length;
   const maxSectionCount = useDeferredValue(
     Math.max(requestedCount, precedingCount + BATCH_SECTION_COUNT),

@@ -112,6 +112,12 @@ describe('the reading position', () => {
     expect(getLastScrollOffset()).toBe(680);
   });
 
+  it('mounts every section when it is a page offset of schema version 2', async () => {
+    await renderAtSavedPosition(0, 2000);
+
+    expect(screen.getByText('Last paragraph')).toBeOnTheScreen();
+  });
+
   it('is restored after a touch that precedes the layout', async () => {
     await renderAtSavedPosition(6, 20);
 
