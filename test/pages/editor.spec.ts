@@ -190,6 +190,29 @@ test('scrolls the error line to the bottom of the editor', async ({ page }) => {
   await expect(page.getByRole('textbox').getByText('103')).not.toBeInViewport();
 });
 
+test.describe('when the page shrinks after a blur', () => {
+  test.beforeEach(async ({ page }) => {
+    await pasteCode(page.getByRole('textbox'), `${'pass\n'.repeat(80)}last_line`);
+    await expect(page.getByText('last_line')).toBeInViewport();
+    await callPage(page, 'blurEditor');
+  });
+
+  test('keeps the line of the cursor in view', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 200 });
+
+    await expect(page.getByText('last_line')).toBeInViewport();
+  });
+
+  test('keeps the error line in view', async ({ page }) => {
+    await callPage(page, 'markErrorLine', 50);
+    await expect(page.getByText('last_line')).not.toBeInViewport();
+
+    await page.setViewportSize({ width: 390, height: 200 });
+
+    await expect(page.locator('.cm-errorLine')).toBeInViewport();
+  });
+});
+
 test('restyles the code on setOptions', async ({ page }) => {
   await callPage(page, 'loadDocument', 'pass', 1);
   await callPage(page, 'setOptions', { ...OPTIONS, colors: COLORS.dark, fontSize: 20 });

@@ -37,6 +37,14 @@ function scrollToFirstColumn(): void {
   view.scrollDOM.scrollLeft = 0;
 }
 
+/** Scrolls to the cursor. Without the focus, scrolls to the error line or else the cursor's line. */
+function revealCurrentLine(): void {
+  const { state, hasFocus } = view;
+  if (hasFocus) return view.dispatch({ scrollIntoView: true });
+  const offset = state.field(errorLineField) ?? state.doc.lineAt(state.selection.main.head).from;
+  view.dispatch({ effects: EditorView.scrollIntoView(offset) });
+}
+
 /** CodeMirror turns off autocorrect, capitalisation and spellcheck, and with it smart quotes. */
 function createView(code: string, revision: number): EditorView {
   return new EditorView({
@@ -115,10 +123,8 @@ const api: EditorPageApi = {
   },
 };
 
-// The app resizes the page when the keyboard opens.
-window.addEventListener('resize', () => {
-  if (view.hasFocus) view.dispatch({ scrollIntoView: true });
-});
+// The app resizes the page when the keyboard opens or closes.
+window.addEventListener('resize', revealCurrentLine);
 
 Object.assign(window, api);
 postToApp<EditorMessage>({ type: 'ready' });
