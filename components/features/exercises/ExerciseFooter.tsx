@@ -12,6 +12,7 @@ import { getSubmittedCode } from '@/src/domain/exercises';
 import { t } from '@/src/i18n/i18n';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
+import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { NextStepButton } from './NextStepButton';
 import type { ExerciseAttempt } from './useExerciseAttempt';
@@ -25,6 +26,7 @@ interface ExerciseFooterProps {
 
 export function ExerciseFooter({ exercise, attempt }: ExerciseFooterProps): ReactNode {
   const { value: work, runConsole, isRunning, isGrading } = attempt;
+  const isLargeText = useIsLargeText();
   const isSolved = useSolvedExerciseIds().has(exercise.id);
   const isLessonCompleted = useCourseProgress().completedLessonIds.has(exercise.lessonId);
   const isPassed = attempt.currentResult?.isPassed ?? false;
@@ -51,7 +53,7 @@ export function ExerciseFooter({ exercise, attempt }: ExerciseFooterProps): Reac
       {!isPassed && (
         <Button
           variant={hasThreeButtons ? 'outline' : 'filled'}
-          label={t(hasThreeButtons ? 'exercises.checkShort' : 'exercises.check')}
+          label={t(hasThreeButtons || isLargeText ? 'exercises.checkShort' : 'exercises.check')}
           aria-label={t('exercises.check')}
           isBusy={isGrading}
           className={hasThreeButtons ? 'shrink-0' : 'flex-1'}

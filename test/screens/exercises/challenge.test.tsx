@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { ExerciseScreen } from '@/components/features/exercises/ExerciseScreen';
 import { contentBundle } from '@/src/content/bundle';
@@ -185,4 +186,15 @@ describe('a challenge', () => {
 
     expect(screen.getByRole('radio', { name: 'Arrange lines' })).toBeChecked();
   });
+});
+
+it.each([
+  [1, 'Check my code'],
+  [2, 'Check'],
+])('at 320 pt and font scale %i, labels the main button "%s"', async (fontScale, expectedLabel) => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+
+  await renderChallenge();
+
+  expect(screen.getByRole('button', { name: 'Check my code' })).toHaveTextContent(expectedLabel);
 });
