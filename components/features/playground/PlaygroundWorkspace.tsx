@@ -41,7 +41,7 @@ export function PlaygroundWorkspace({
   const runController = useProgramRun(program);
   const runConsole = useRunConsole(runController);
   const commands = useRunCommands(program, runController, revealResult);
-  const { run, isRunning, stopRun, clearRun } = runController;
+  const { run, isRunning, isReadingFiles, stopRun, clearRun } = runController;
   const { code, stdin } = program.value;
   const { codeRef } = resultScroll;
 
@@ -92,11 +92,12 @@ export function PlaygroundWorkspace({
     resultScroll.revealCode();
   }
 
+  const isBusy = isReadingFiles || (isRunning && !run?.inputRequest);
   const runButton =
     runConsole.liveRun?.request.code === code ? (
       <AnswerButton onPress={openConsole} />
     ) : (
-      <RunButton isBusy={isRunning && !run?.inputRequest} onPress={() => commands.runCode(code)} />
+      <RunButton isBusy={isBusy} onPress={() => commands.runCode(code)} />
     );
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { usePythonRun, type PythonRunController } from '@/components/python/usePythonRun';
 import { createThumbnail } from '@/src/python/drawing/thumbnail';
@@ -14,6 +14,8 @@ export interface ProgramRunController extends PythonRunController {
   exampleFiles: ProgramFile[] | undefined;
   /** True when a new run or another program ended a run that had written files. */
   hasClearedFileChanges: boolean;
+  /** True while a run waits for its files, which are read after every queued write. */
+  isReadingFiles: boolean;
   /** Adds the untouched example to My programs, with `exampleFiles`. */
   saveExample: () => Promise<void>;
 }
@@ -25,12 +27,16 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
   const { mutate: replaceFiles } = useReplaceProgramFiles();
   const { mutate: setThumbnail } = useSetThumbnail();
   const [hasClearedFileChanges, setHasClearedFileChanges] = useState(false);
+  const [isReadingFiles, setIsReadingFiles] = useState(false);
+  const latestRequestRef = useRef<RunRequest>(null);
   const programId = program.value.id;
   const fileChanges = controller.run?.result?.fileChanges;
   const exampleFiles =
     !program.isEdited && fileChanges?.status === 'changed' ? fileChanges.files : undefined;
 
   function clearRun(): void {
+    latestRequestRef.current = null;
+    setIsReadingFiles(false);
     setHasClearedFileChanges(false);
     controller.clearRun();
   }
@@ -41,7 +47,11 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
     if (controller.isRunning && !isAtPrompt) return undefined;
     setHasClearedFileChanges(false);
     if (isAtPrompt) controller.clearRun();
+    latestRequestRef.current = request;
+    setIsReadingFiles(true);
     const files = await readFiles(programId);
+    if (latestRequestRef.current !== request) return undefined;
+    setIsReadingFiles(false);
     if (!files) return undefined;
 
     const pendingResult = controller.startRun({ ...request, files }, (clearedResult) =>
@@ -72,5 +82,13 @@ export function useProgramRun(program: OpenProgram): ProgramRunController {
     if (await program.flushSave()) replaceFiles({ programId, files: exampleFiles ?? [] });
   }
 
-  return { ...controller, startRun, clearRun, exampleFiles, hasClearedFileChanges, saveExample };
+  return {
+    ...controller,
+    startRun,
+    clearRun,
+    exampleFiles,
+    hasClearedFileChanges,
+    isReadingFiles,
+    saveExample,
+  };
 }

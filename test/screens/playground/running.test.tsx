@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
@@ -124,6 +124,41 @@ describe('running in the Playground', () => {
       screen.getByRole('alert', { name: /up to 5,000 characters. Remove 2/ }),
     ).toBeOnTheScreen();
     expect(getEditor()).toHaveDisplayValue('#'.repeat(5002));
+    expect(pythonRunner.requests).toEqual([]);
+  });
+});
+
+describe("while Run waits for the program's files", () => {
+  async function startPendingRun() {
+    const services = await renderScreen(PlaygroundTabScreen);
+    await typeCode('first()');
+    fireEvent.press(screen.getByRole('button', { name: 'Run' }));
+    return services;
+  }
+
+  it('shows the button as busy', async () => {
+    await startPendingRun();
+
+    expect(screen.getByRole('button', { name: 'Run' })).toBeBusy();
+    await flushUpdates();
+  });
+
+  it('runs only the newer code after another Run', async () => {
+    const { pythonRunner } = await startPendingRun();
+
+    fireEvent.changeText(getEditor(), 'second()');
+    fireEvent.press(screen.getByRole('button', { name: 'Run' }));
+    await flushUpdates();
+
+    expect(pythonRunner.requests).toMatchObject([{ code: 'second()' }]);
+  });
+
+  it('runs nothing after Clear', async () => {
+    const { pythonRunner } = await startPendingRun();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+    await flushUpdates();
+
     expect(pythonRunner.requests).toEqual([]);
   });
 });
