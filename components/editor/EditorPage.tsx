@@ -8,9 +8,10 @@ import type { EditorMessage } from '@/src/editor/pageProtocol';
 import { logError } from '@/src/logging/logError';
 import { MAX_CODE_LENGTH } from '@/src/python/limits';
 import { useServices } from '@/src/services/ServicesContext';
-import { showToast } from '@/src/stores/toastStore';
+import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 import { useColors } from '@/src/theme/ThemeContext';
 
+import { CODE_TOAST_SOURCE } from './useCodeValidation';
 import type { EditorSession } from './useEditorSession';
 
 export interface EditorDocumentProps {
@@ -77,8 +78,13 @@ export function EditorPage({
       case 'completions':
         return completionStore.setState(message.list);
       case 'pasteRefused':
-        return showToast(t('editor.pasteRefused', { maxLength: MAX_CODE_LENGTH }), 'error');
+        return showToast(
+          t('editor.pasteRefused', { maxLength: MAX_CODE_LENGTH }),
+          'error',
+          CODE_TOAST_SOURCE,
+        );
       case 'change':
+        dismissToastFrom(CODE_TOAST_SOURCE);
         if (message.revision === revision) onChangeCode(message.code);
     }
   }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
-const TOAST_SOURCE = 'codeValidation';
+/** An edit dismisses a toast with this source, which can cover the editor above a keyboard. */
+export const CODE_TOAST_SOURCE = 'codeValidation';
 
 /** Returns a predicate for runnable `code`. It shows an error toast, or dismisses the last one. */
 export function useCodeValidation(): (code: string) => boolean {
@@ -18,8 +19,8 @@ export function useCodeValidation(): (code: string) => boolean {
 
   return (code) => {
     const errorMessage = findErrorMessage(code);
-    if (errorMessage) showToast(errorMessage, 'error', TOAST_SOURCE);
-    else dismissToastFrom(TOAST_SOURCE);
+    if (errorMessage) showToast(errorMessage, 'error', CODE_TOAST_SOURCE);
+    else dismissToastFrom(CODE_TOAST_SOURCE);
     return errorMessage === undefined;
   };
 }

@@ -22,7 +22,7 @@ interface DocumentOptions<Value> {
   getInitialValue: () => Value;
   /** Identifies the document among those of every kind. */
   getKey: (value: Value) => string;
-  /** Must keep its identity between renders. */
+  /** Must keep its identity between renders, and show no toast on a failure. */
   saveValue: (value: WithVersions<Value>) => Promise<void>;
 }
 
@@ -74,9 +74,12 @@ export function useDocument<Value extends { code: string }>({
     };
   }, [screenId, store]);
 
-  const scheduleSave = useDebouncedCallback(saveDocument<Value>, AUTOSAVE_DELAY_MS, {
-    maxWait: AUTOSAVE_DELAY_MS,
-  });
+  const scheduleSave = useDebouncedCallback(
+    (editedStore: DocumentStore<Value>) =>
+      saveDocument(editedStore, saveValue, { isAutosave: true }),
+    AUTOSAVE_DELAY_MS,
+    { maxWait: AUTOSAVE_DELAY_MS },
+  );
 
   const flushSave = useCallback(async () => {
     while (isUnsaved(storeRef.current.getState().saveStatus)) {
@@ -90,7 +93,7 @@ export function useDocument<Value extends { code: string }>({
 
   function saveVersion(version: NewVersion): void {
     queueVersion(storeRef.current, version);
-    void scheduleSave(storeRef.current, saveValue);
+    void scheduleSave(storeRef.current);
   }
 
   function editValue(changes: Partial<Value>): void {
@@ -108,7 +111,7 @@ export function useDocument<Value extends { code: string }>({
       codeBeforeDeletions,
       screenId,
     });
-    void scheduleSave(storeRef.current, saveValue);
+    void scheduleSave(storeRef.current);
   }
 
   function replaceCode(code: string): void {

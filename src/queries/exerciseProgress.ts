@@ -42,7 +42,9 @@ export function useInProgressExerciseIds(): string[] {
 export function useSaveExerciseWork(): (work: WithVersions<ExerciseWork>) => Promise<void> {
   const { getExercise } = useCatalog();
   const queryClient = useQueryClient();
-  const { mutateAsync: saveWork } = useDatabaseMutation(saveExerciseWork, ['programVersions']);
+  const { mutateAsync: saveWork } = useDatabaseMutation(saveExerciseWork, ['programVersions'], {
+    hasErrorToast: false,
+  });
   return useCallback(
     async (work) => {
       await saveWork(work);

@@ -46,7 +46,11 @@ export function useProgramName(programId: string): UseQueryResult<string | null>
 }
 
 export function useSaveProgram(isTab: boolean): DatabaseMutation<WithVersions<Program>> {
-  return useDatabaseMutation(isTab ? saveTabProgram : saveProgram, ['programs', 'programVersions']);
+  return useDatabaseMutation(
+    isTab ? saveTabProgram : saveProgram,
+    ['programs', 'programVersions'],
+    { hasErrorToast: false },
+  );
 }
 
 export function useVersions(documentKey: string): UseQueryResult<Version[]> {

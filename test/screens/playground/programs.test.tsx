@@ -10,6 +10,7 @@ import { pressButton, pressButtons } from '@/test/support/interactions';
 import { emitAppState, flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
+import { advanceTime } from '@/test/support/time';
 
 function getCaption() {
   return screen.getByTestId('program-caption');
@@ -60,6 +61,29 @@ describe("the Playground's program", () => {
     await pressButton('Clear');
 
     expect(screen.queryByLabelText('Input')).toBeNull();
+  });
+});
+
+describe('after the toast of a failed autosave has timed out', () => {
+  beforeEach(async () => {
+    const { databaseDriver } = await renderScreen(PlaygroundScreen, { params: { code: '' } });
+    databaseDriver.shouldFail = isWriteStatement;
+    await typeCode('x = 1');
+    await waitForAutosave();
+    await advanceTime(6000);
+  });
+
+  it('shows no toast when the next autosave fails', async () => {
+    await typeCode('x = 12');
+    await waitForAutosave();
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('shows the toast again when Clear cannot save', async () => {
+    await pressButton('Clear');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^That was not saved/);
   });
 });
 
