@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
 import { Button } from '@/components/ui/Button';
+import { useFieldPointerEvents } from '@/components/ui/fieldTouches';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_VERTICAL_PADDING } from '@/src/editor/pageProtocol';
 import { useSettings } from '@/src/queries/settings';
@@ -39,6 +40,7 @@ export function CodeEditor({
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const fontScale = useFontScale();
+  const pointerEvents = useFieldPointerEvents();
   const [pageKey, setPageKey] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -50,7 +52,11 @@ export function CodeEditor({
 
   return (
     <CodePanel ref={ref} style={session.isExpanded && { flex: 1 }}>
-      <View style={session.isExpanded ? { flex: 1 } : { minHeight: height }}>
+      <View
+        // `pointerEvents` affects view flattening, and a change of that would detach the WebView.
+        collapsable={false}
+        style={[session.isExpanded ? { flex: 1 } : { minHeight: height }, { pointerEvents }]}
+      >
         {hasFailed ? (
           <View className="grow items-center justify-center gap-3 p-4">
             <Text variant="bodySmall" className="text-center">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
+import { blockFieldTouches } from '@/components/ui/fieldTouches';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -20,8 +21,13 @@ export function LineQuote({ code, lineNumber, onShowLine }: LineQuoteProps): Rea
   const line = code.split('\n')[lineNumber - 1]?.trim();
   if (!line) return null;
 
+  function showLine(): void {
+    blockFieldTouches();
+    onShowLine(lineNumber);
+  }
+
   return (
-    <PressableScale pressedScale={0.98} onPress={() => onShowLine(lineNumber)}>
+    <PressableScale pressedScale={0.98} onPress={showLine}>
       <View className="min-h-11 justify-center rounded-xl border border-border bg-surface px-3 py-1.5">
         <View className="flex-row items-center justify-between gap-1.5">
           <Text variant="caption" font="bold" color="danger" isScaleLimited>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { mixColors } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors } from '@/src/theme/ThemeContext';
 
+import { blockFieldTouches } from './fieldTouches';
 import { Pressable } from './Pressable';
 import { ThemeVariables } from './ThemeVariables';
 import { ToastHost } from './ToastHost';
@@ -20,6 +21,9 @@ interface OverlayProps {
 
 /** A modal layer over a scrim, visible while it is mounted. Render it inside an `OverlayGate`. */
 export function Overlay({ scrimStyle, onRequestClose, children }: OverlayProps): ReactNode {
+  // Closing can uncover a field between the taps of a double tap.
+  useEffect(() => blockFieldTouches, []);
+
   return (
     <Modal
       transparent

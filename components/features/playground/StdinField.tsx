@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { ProgramInput } from '@/components/code/ProgramInput';
+import { useFieldPointerEvents } from '@/components/ui/fieldTouches';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -30,6 +31,7 @@ export function StdinField({
   onPlay,
 }: StdinFieldProps): ReactNode {
   const { t } = useTranslation();
+  const pointerEvents = useFieldPointerEvents();
   const errorMessage = findStdinError(t, value);
   return (
     <View
@@ -47,15 +49,17 @@ export function StdinField({
       >
         {errorMessage ?? t('playground.stdin.heading')}
       </Text>
-      <ProgramInput
-        multiline
-        aria-label={t('playground.stdin.label')}
-        placeholder={t('playground.stdin.placeholder')}
-        maxVisibleLineCount={isKeyboardOpen && !isActive ? 1 : 4}
-        value={value}
-        onFocus={onFocus}
-        onChangeText={onChange}
-      />
+      <View collapsable={false} style={{ pointerEvents }}>
+        <ProgramInput
+          multiline
+          aria-label={t('playground.stdin.label')}
+          placeholder={t('playground.stdin.placeholder')}
+          maxVisibleLineCount={isKeyboardOpen && !isActive ? 1 : 4}
+          value={value}
+          onFocus={onFocus}
+          onChangeText={onChange}
+        />
+      </View>
       {value !== '' && !isKeyboardOpen && (
         <CodeActionBar>
           <TextButton

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { PlaygroundTabScreen } from '@/components/features/playground/PlaygroundScreen';
 import { PLAYGROUND_TAB_ROUTE } from '@/dev/tabRoutes';
@@ -7,6 +7,7 @@ import { FakeEditorWebView } from '@/test/support/FakeEditorWebView';
 import { pressButton } from '@/test/support/interactions';
 import { flushUpdates, renderApp } from '@/test/support/renderApp';
 import { renderScreen } from '@/test/support/renderScreen';
+import { advanceTime } from '@/test/support/time';
 
 function getWebViewProps() {
   return screen.UNSAFE_getByType(FakeEditorWebView).props;
@@ -86,11 +87,65 @@ describe('the code editor', () => {
     expect(getEditor()).toHaveDisplayValue('x = 1');
   });
 
+  it('dismisses the toast of a refused paste at the next edit', async () => {
+    await renderScreen(PlaygroundTabScreen);
+    await emitWebViewEvent('onMessage', '{"type":"pasteRefused"}');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^That is too long to paste/);
+
+    await typeCode('x');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('ignores a late change of the previous document', async () => {
     await renderScreen(PlaygroundTabScreen);
     await pressButton('Clear');
     await emitWebViewEvent('onMessage', '{"type":"change","code":"late","revision":0}');
 
     expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled();
+  });
+});
+
+describe('a tap on a field', () => {
+  function tapField(label: string) {
+    const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+    return user.type(screen.getByLabelText(label), '');
+  }
+
+  beforeEach(async () => {
+    const { pythonRunner, useKeyboardHeight } = await renderScreen(PlaygroundTabScreen);
+    const error = { type: 'ZeroDivisionError', message: 'division by zero', lineNumber: 1 };
+    pythonRunner.setResult('input(1 / 0)', { status: 'error', error });
+    act(() => useKeyboardHeight.setState(300));
+    await typeCode('input(1 / 0)');
+    await pressButton('Run');
+  });
+
+  it.each(['Python code', 'Input'])('does not focus %s 300 ms after Go to line', async (label) => {
+    await pressButton('Go to line 1');
+    await advanceTime(300);
+
+    await tapField(label);
+
+    expect(screen.queryByRole('button', { name: 'Hide keyboard' })).toBeNull();
+  });
+
+  it('focuses it 400 ms after Go to line', async () => {
+    await pressButton('Go to line 1');
+    await advanceTime(400);
+
+    await tapField('Input');
+
+    expect(screen.getByRole('button', { name: 'Hide keyboard' })).toBeVisible();
+  });
+
+  it('does not focus it just after a sheet has closed', async () => {
+    await pressButton('Files');
+    await pressButton('Close');
+    await advanceTime(300);
+
+    await tapField('Python code');
+
+    expect(screen.queryByRole('button', { name: 'Hide keyboard' })).toBeNull();
   });
 });
