@@ -5,10 +5,11 @@ import {
   type QueryObserver,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, useId, useSyncExternalStore } from 'react';
+import { createContext, useId } from 'react';
 
 import type { Database, Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
+import { useFocusedStore } from '@/src/navigation/useFocusedStore';
 import type { Clock } from '@/src/services/clock';
 import { useServices } from '@/src/services/ServicesContext';
 import { useRequiredContext } from '@/src/services/useRequiredContext';
@@ -69,7 +70,7 @@ StartupObserversContext.displayName = 'StartupObserversContext';
 export function useStartupQuery<Data>(query: DatabaseQuery<Data>): Data {
   const observer = useRequiredContext(StartupObserversContext).get(query);
   if (!observer) throw new Error(`STARTUP_QUERIES has no query with key ${query.key.join()}`);
-  return useSyncExternalStore(
+  return useFocusedStore(
     (onChange) => observer.subscribe(notifyManager.batchCalls(onChange)),
     () => observer.getCurrentQuery().state.data as Data,
   );
