@@ -36,7 +36,8 @@ function groupLines(lineCount: number, marks?: ReadonlyMap<number, LineMark>): K
   const groups: KeyedLineGroup[] = [];
   for (let lineNumber = lineCount; lineNumber > 0; lineNumber--) {
     const mark = marks?.get(lineNumber);
-    const nextGroup = lineNumber % MAX_GROUP_LINE_COUNT === 0 ? undefined : groups[0];
+    // Line 1 is a group of its own, so the first step's mark redraws no other line.
+    const nextGroup = lineNumber % MAX_GROUP_LINE_COUNT === 1 ? undefined : groups[0];
     if (nextGroup && nextGroup.mark === mark) {
       nextGroup.firstLineNumber = lineNumber;
     } else {

@@ -30,11 +30,17 @@ export interface TextProps extends TextSpanProps {
   isScaleLimited?: boolean;
 }
 
+/** NativeWind otherwise wraps every element in a stateful component, even one with no class. */
+function getInteropOption({ className }: NativeTextProps): false | undefined {
+  return className ? undefined : false;
+}
+
 /** A run of text inside a `Text`. It inherits whatever it does not set. */
 export function TextSpan({ color, font, style, ...props }: TextSpanProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
+      cssInterop={getInteropOption(props)}
       style={[
         color && { color: colors[color] },
         font && { fontFamily: FONT_FAMILIES[font] },
@@ -77,6 +83,11 @@ export function Text({
     ...getLineStyle(lineHeight, fontScaleLimit),
   };
   return (
-    <NativeText maxFontSizeMultiplier={fontScaleLimit} style={[baseStyle, style]} {...props} />
+    <NativeText
+      cssInterop={getInteropOption(props)}
+      maxFontSizeMultiplier={fontScaleLimit}
+      style={[baseStyle, style]}
+      {...props}
+    />
   );
 }

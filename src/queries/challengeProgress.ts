@@ -5,9 +5,8 @@ import { useLearnerLevel } from './learnerLevel';
 import { useCourseProgress } from './lessonProgress';
 
 export function useChallengeProgress(): ChallengeProgress {
-  return {
-    completedLessonIds: useCourseProgress().completedLessonIds,
-    knownModuleIds: useLearnerLevel().knownModuleIds,
-    solvedExerciseIds: useSolvedExerciseIds(),
-  };
+  const { completedLessonIds } = useCourseProgress();
+  const { knownModuleIds } = useLearnerLevel();
+  const solvedExerciseIds = useSolvedExerciseIds();
+  return { completedLessonIds, knownModuleIds, solvedExerciseIds };
 }

@@ -11,5 +11,8 @@ export const levelEvidenceQuery: DatabaseQuery<LevelEvidence> = {
 };
 
 export function useLearnerLevel(): LearnerLevel {
-  return getLearnerLevel(useCatalog(), useCourseProgress(), useStartupQuery(levelEvidenceQuery));
+  const catalog = useCatalog();
+  const progress = useCourseProgress();
+  const evidence = useStartupQuery(levelEvidenceQuery);
+  return getLearnerLevel(catalog, progress, evidence);
 }

@@ -32,7 +32,8 @@ export const testsOverviewQuery: DatabaseQuery<TestsOverview> = {
 };
 
 export function useTestStatus(test: Test): TestStatus {
-  return getTestStatus(test, useStartupQuery(testsOverviewQuery));
+  const overview = useStartupQuery(testsOverviewQuery);
+  return getTestStatus(test, overview);
 }
 
 /** Returns the status of each test of the bundle, in order. */

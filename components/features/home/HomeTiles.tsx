@@ -14,7 +14,8 @@ export function HomeTiles({ dueCount }: { dueCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { challenges } = useCatalog();
-  const { solvedCount, total } = countSolvedChallenges(challenges, useSolvedExerciseIds());
+  const solvedExerciseIds = useSolvedExerciseIds();
+  const { solvedCount, total } = countSolvedChallenges(challenges, solvedExerciseIds);
   return (
     <TileRow
       tiles={[

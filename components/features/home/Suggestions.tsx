@@ -27,16 +27,24 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactNode {
 
 export function Suggestions({ dueCount }: { dueCount: number }): ReactNode {
   const { t } = useTranslation();
+  const catalog = useCatalog();
+  const today = useToday();
+  const level = useLearnerLevel();
+  const progress = useChallengeProgress();
+  const testStatuses = useTestStatuses();
+  const inProgressExerciseIds = useInProgressExerciseIds();
+  const startedProjectIds = useStartedProjectIds();
+  const answers = useMasteryAnswers();
   const suggestions = listSuggestions({
-    catalog: useCatalog(),
-    today: useToday(),
-    level: useLearnerLevel(),
-    progress: useChallengeProgress(),
+    catalog,
+    today,
+    level,
+    progress,
     dueCount,
-    testStatuses: useTestStatuses(),
-    inProgressExerciseIds: useInProgressExerciseIds(),
-    startedProjectIds: useStartedProjectIds(),
-    answers: useMasteryAnswers(),
+    testStatuses,
+    inProgressExerciseIds,
+    startedProjectIds,
+    answers,
   });
   if (suggestions.length === 0) return null;
 

@@ -33,12 +33,13 @@ function LessonPage({ params, answers, onChangeParams }: LessonPageProps): React
   const { t } = useTranslation();
   const { lessonId, summaryMode } = params;
   const catalog = useCatalog();
+  const solvedExerciseIds = useSolvedExerciseIds();
   const lesson = catalog.getLesson(lessonId);
   const activities = listLessonActivities({
     blocks: lesson.blocks,
     exercises: catalog.getLessonExercises(lessonId),
     answers,
-    solvedExerciseIds: useSolvedExerciseIds(),
+    solvedExerciseIds,
   });
   const { isStudying, initialPosition, handlePositionChange } = useLessonVisit(
     params,
@@ -120,6 +121,10 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
     setLoadedParams(route.params);
   }
 
+  function replaceParams(params: LessonParams): void {
+    navigation.replaceParams(params);
+  }
+
   return (
     <Screen>
       {!answersQuery.data && <StackHeader />}
@@ -129,7 +134,7 @@ export function LessonScreen({ route, navigation }: RootScreenProps<'Lesson'>): 
             key={loadedParams.lessonId}
             params={loadedParams}
             answers={answers}
-            onChangeParams={(params) => navigation.replaceParams(params)}
+            onChangeParams={replaceParams}
           />
         )}
       </QueryBoundary>

@@ -23,7 +23,8 @@ export function AttemptReview(props: Omit<ScoreCardProps, 'readingVerb'>): React
   const { openedLessonIds } = useCourseProgress();
   const [filter, setFilter] = useState<'all' | 'incorrect'>('all');
   const [hasScrolled, setHasScrolled] = useState(false);
-  const gradedAnswers = gradeAnswers(attempt, useCatalog().findQuestion);
+  const { findQuestion } = useCatalog();
+  const gradedAnswers = gradeAnswers(attempt, findQuestion);
   const mistakes = gradedAnswers.filter(({ isCorrect }) => !isCorrect);
   const removedCount = QUESTION_COUNT - gradedAnswers.length;
   const hasMistakes = mistakes.length > 0;
