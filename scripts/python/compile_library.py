@@ -19,6 +19,11 @@ import _snakelet.turtle
 _snakelet.turtle.export_names(globals())
 """
 
+_SITE_CUSTOMIZE_SOURCE = b"""
+import _snakelet.startup
+_snakelet.startup.enable_fast_imports()
+"""
+
 
 def compile_library(harness_directory: str, output_path: str) -> None:
     with ZipFile(output_path, "w") as archive:
@@ -39,3 +44,4 @@ def _read_sources(harness_directory: Path) -> Iterator[tuple[str, bytes]]:
         relative_path = path.relative_to(harness_directory)
         yield f"_snakelet/{relative_path}", path.read_bytes()
     yield "turtle.py", _TURTLE_SOURCE
+    yield "sitecustomize.py", _SITE_CUSTOMIZE_SOURCE

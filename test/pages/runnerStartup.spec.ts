@@ -39,6 +39,20 @@ test('imports the standard library from bytecode', async ({ runnerPage }) => {
   });
 });
 
+test('gives modules imported at startup their paths in the archive', async ({ runnerPage }) => {
+  const code = 'import json\nprint(json.__file__, json.decoder.__file__)';
+
+  expect(await runnerPage.runCode({ code })).toMatchObject({
+    stdout: '/lib/python314.zip/json/__init__.pyc /lib/python314.zip/json/decoder.pyc\n',
+  });
+});
+
+test('enables the garbage collector after startup', async ({ runnerPage }) => {
+  expect(await runnerPage.runCode({ code: 'import gc\nprint(gc.isenabled())' })).toMatchObject({
+    stdout: 'True\n',
+  });
+});
+
 test('enables the signal polling that lets WebKit terminate a loop', async ({ runnerPage }) => {
   const code =
     'from ctypes import *\nprint(c_int.in_dll(pythonapi, "Py_EMSCRIPTEN_SIGNAL_HANDLING").value)';

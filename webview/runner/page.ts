@@ -4,25 +4,25 @@ import { postToApp } from '@/webview/postToApp';
 import { batchOutputMessages } from './batchOutputMessages';
 import { extractPayload } from './payloads';
 import { createSupervisor, type InterpreterWorker } from './supervisor';
-import type { WorkerMessage, WorkerOptions } from './workerProtocol';
+import type { WorkerMessage, WorkerOptions, WorkerPayloads } from './workerProtocol';
 
 const workerUrl = URL.createObjectURL(
   new Blob([extractPayload('workerScript')], { type: 'text/javascript' }),
 );
+const workerOptions: WorkerOptions = { maxTouchPoints: navigator.maxTouchPoints };
 // The large payloads follow this script, so that the worker starts while they are parsed.
-const workerOptions = new Promise((resolve) =>
+const workerPayloads = new Promise((resolve) =>
   document.addEventListener('DOMContentLoaded', resolve),
-).then((): WorkerOptions => ({
+).then((): WorkerPayloads => ({
   gzippedWasm: extractPayload('gzippedWasm'),
   libraryArchive: extractPayload('libraryArchive'),
-  maxTouchPoints: navigator.maxTouchPoints,
 }));
 
 function startWorker(onMessage: (message: WorkerMessage) => void): InterpreterWorker {
-  const worker = new Worker(workerUrl);
+  const worker = new Worker(workerUrl, { name: JSON.stringify(workerOptions) });
   worker.onmessage = (event: MessageEvent<WorkerMessage>) => onMessage(event.data);
   worker.onerror = ({ message }) => onMessage({ type: 'failed', message });
-  void workerOptions.then((options) => worker.postMessage(options));
+  void workerPayloads.then((payloads) => worker.postMessage(payloads));
   return {
     postRequest: (request) => worker.postMessage(request),
     terminate: () => {

@@ -3,7 +3,7 @@ import { info as lockFileInfo } from 'pyodide/pyodide-lock.json';
 
 import type { ResumableRequest } from '@/src/python/recording';
 
-import type { WorkerMessage, WorkerOptions } from './workerProtocol';
+import type { WorkerMessage, WorkerOptions, WorkerPayloads } from './workerProtocol';
 import {
   exposeTouchPoints,
   hideImportScripts,
@@ -17,23 +17,35 @@ function postToPage(message: WorkerMessage): void {
   self.postMessage(message);
 }
 
+function receivePayloads(): Promise<WorkerPayloads> {
+  return new Promise((resolve) => {
+    self.onmessage = (event: MessageEvent<WorkerPayloads>) => resolve(event.data);
+  });
+}
+
 function reportStartFailure(error: unknown): void {
   postToPage({ type: 'failed', message: String(error) });
 }
 
-function createWasmResponse(gzippedWasm: Uint8Array<ArrayBuffer>): Response {
+function createWasmResponse({ gzippedWasm }: WorkerPayloads): Response {
   const wasmStream = new Response(gzippedWasm).body?.pipeThrough(new DecompressionStream('gzip'));
   return new Response(wasmStream, { headers: { 'Content-Type': 'application/wasm' } });
 }
 
+function createLibraryResponse({ libraryArchive }: WorkerPayloads): Response {
+  return new Response(libraryArchive);
+}
+
 async function startWorker(options: WorkerOptions): Promise<void> {
+  // Not awaited, so that Pyodide's scripts load while the page parses the payloads.
+  const payloads = receivePayloads();
   hideImportScripts();
   exposeTouchPoints(options.maxTouchPoints);
   reportInstantiationErrors(reportStartFailure);
   serveFromMemory(
     new Map([
-      [`${INDEX_URL}pyodide.asm.wasm`, createWasmResponse(options.gzippedWasm)],
-      [`${INDEX_URL}python_stdlib.zip`, new Response(options.libraryArchive)],
+      [`${INDEX_URL}pyodide.asm.wasm`, payloads.then(createWasmResponse)],
+      [`${INDEX_URL}python_stdlib.zip`, payloads.then(createLibraryResponse)],
     ]),
   );
 
@@ -45,6 +57,4 @@ async function startWorker(options: WorkerOptions): Promise<void> {
   postToPage({ type: 'ready' });
 }
 
-self.onmessage = (event: MessageEvent<WorkerOptions>) => {
-  startWorker(event.data).catch(reportStartFailure);
-};
+startWorker(JSON.parse(self.name) as WorkerOptions).catch(reportStartFailure);

@@ -15,9 +15,13 @@ export type WorkerMessage =
   /** The worker accepts another request. Wasm memory never shrinks from `memoryByteCount`. */
   | { type: 'ended'; end: ExecutionEnd; memoryByteCount: number };
 
-/** The first message that a browser worker receives. Each later one is a ResumableRequest. */
+/** Passed as JSON in a browser worker's name, because no message arrives while the page parses. */
 export interface WorkerOptions {
+  maxTouchPoints: number;
+}
+
+/** The first message that a browser worker receives. Each later one is a ResumableRequest. */
+export interface WorkerPayloads {
   gzippedWasm: Uint8Array<ArrayBuffer>;
   libraryArchive: Uint8Array<ArrayBuffer>;
-  maxTouchPoints: number;
 }

@@ -17,13 +17,13 @@ export function exposeTouchPoints(maxTouchPoints: number): void {
 }
 
 /** Pyodide accepts its wasm and library only as URLs, so `fetch` answers from `responsesByUrl`. */
-export function serveFromMemory(responsesByUrl: Map<string, Response>): void {
+export function serveFromMemory(responsesByUrl: Map<string, Promise<Response>>): void {
   globalThis.fetch = (input) => {
     const url = input instanceof Request ? input.url : input.toString();
-    const response = responsesByUrl.get(url);
-    return response
-      ? Promise.resolve(response)
-      : Promise.reject(new TypeError(`No embedded file has the URL ${url}`));
+    return (
+      responsesByUrl.get(url) ??
+      Promise.reject(new TypeError(`No embedded file has the URL ${url}`))
+    );
   };
 }
 

@@ -24,8 +24,8 @@ export const WORKER_PROBE_SCRIPT = `
     }
   };
   window.Worker = class extends Worker {
-    constructor(workerUrl) {
-      super(workerUrl);
+    constructor(workerUrl, options) {
+      super(workerUrl, options);
       window.probeWorker = (url) => new Promise((resolve) => {
         const { port1, port2 } = new MessageChannel();
         port1.onmessage = ({ data }) => resolve(data);

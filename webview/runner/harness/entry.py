@@ -12,6 +12,7 @@ from .process_exit import record_startup_modules, simulate_process_exit
 from .protocol import RunOutcome, RunRequest
 from .recursion import reset_recursion_limit
 from .runtime import configure_runtime
+from .startup import disable_fast_imports
 from .workspace import MAIN_FILENAME, write_files
 
 
@@ -23,6 +24,7 @@ def create_request_handler(callbacks: object) -> Callable[[], None]:
     connect_host(callbacks)
     configure_runtime()
     record_startup_modules()
+    disable_fast_imports()
     return _handle_request
 
 
