@@ -4,7 +4,6 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,7 +11,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageFailureScreen } from '@/components/features/settings/StorageFailureScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ErrorPage } from '@/components/layout/StatePage';
-import { i18n } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import type { Services } from '@/src/services/services';
 import { ServicesContext } from '@/src/services/ServicesContext';
@@ -35,32 +33,30 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <ServicesContext value={services}>
-              <ErrorBoundary
-                onError={(error) => logError('Cannot render the app', error)}
-                fallbackRender={({ resetErrorBoundary }) => (
-                  <ThemeProvider preference="system">
-                    <Screen>
-                      <ErrorPage textKey="common.unexpectedError" onRetry={resetErrorBoundary} />
-                    </Screen>
-                  </ThemeProvider>
-                )}
+          <ServicesContext value={services}>
+            <ErrorBoundary
+              onError={(error) => logError('Cannot render the app', error)}
+              fallbackRender={({ resetErrorBoundary }) => (
+                <ThemeProvider preference="system">
+                  <Screen>
+                    <ErrorPage textKey="common.unexpectedError" onRetry={resetErrorBoundary} />
+                  </Screen>
+                </ThemeProvider>
+              )}
+            >
+              <StorageProvider
+                renderFallback={(failure) =>
+                  areFontsSettled && (
+                    <ThemeProvider preference="system">
+                      <StorageFailureScreen {...failure} />
+                    </ThemeProvider>
+                  )
+                }
               >
-                <StorageProvider
-                  renderFallback={(failure) =>
-                    areFontsSettled && (
-                      <ThemeProvider preference="system">
-                        <StorageFailureScreen {...failure} />
-                      </ThemeProvider>
-                    )
-                  }
-                >
-                  {areFontsSettled && <AppShell />}
-                </StorageProvider>
-              </ErrorBoundary>
-            </ServicesContext>
-          </I18nextProvider>
+                {areFontsSettled && <AppShell />}
+              </StorageProvider>
+            </ErrorBoundary>
+          </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

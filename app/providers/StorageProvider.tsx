@@ -7,7 +7,7 @@ import {
   type StorageFailure,
   type StorageFailureReason,
 } from '@/src/database/storageFailure';
-import { i18n } from '@/src/i18n/i18n';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { StartupObserversContext } from '@/src/queries/databaseQuery';
 import { openStorage, type AppStorage } from '@/src/queries/openStorage';
@@ -35,7 +35,7 @@ export function StorageProvider({ renderFallback, children }: StorageProviderPro
       (storage): StorageState => ({ status: 'open', storage }),
       (error: unknown): StorageState => {
         logError(`Cannot open the storage at retryCount ${retryCount}`, error);
-        if (retryCount > 0) showToast(i18n.t('settings.storageFailure.retryFailed'), 'error');
+        if (retryCount > 0) showToast(t('settings.storageFailure.retryFailed'), 'error');
         return { status: 'failed', reason: getStorageFailureReason(error) };
       },
     );

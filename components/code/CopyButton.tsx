@@ -20,7 +20,7 @@ export function CopyButton({ code }: { code: string }): ReactNode {
         color="textMuted"
         isLabelHidden={isCompactWidth}
         className="mx-0 self-end"
-        onPress={() => void copyCode(t, code)}
+        onPress={() => void copyCode(code)}
       />
     </View>
   );

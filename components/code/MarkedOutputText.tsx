@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/Text';
 import { joinSpans } from '@/src/content/joinSpans';
+import { t } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { useCharacterWidth } from '@/src/theme/useCharacterWidth';
 
@@ -35,7 +35,6 @@ export function MarkedOutputText({
   output: { spans, isTruncated },
   differenceKind,
 }: MarkedOutputTextProps): ReactNode {
-  const { t } = useTranslation();
   const characterWidth = useCharacterWidth(useSettings().codeFontSize);
   const column = findDifferenceColumn(spans) ?? 0;
   const differences = spans.filter((span) => span.isDifferent).map((span) => span.text);
@@ -45,7 +44,7 @@ export function MarkedOutputText({
     .join(', ');
   const label = t(`code.comparison.${differenceKind}`, {
     output: joinSpans(spans),
-    differences: differences.map((text) => describeCode(text, t)).join(', '),
+    differences: differences.map((text) => describeCode(text)).join(', '),
   });
 
   return (

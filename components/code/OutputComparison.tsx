@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { CodeSection } from './CodeSection';
@@ -29,7 +29,6 @@ export function OutputComparison({
   errorSummary,
   hasDivider,
 }: OutputComparisonProps): ReactNode {
-  const { t } = useTranslation();
   const { expected, actual } = diffOutput(expectedOutput, actualOutput);
   const hasOutput = actual.lineCount > 0;
 

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { splitErrorSummary } from '@/src/python/outputBlocks';
 import { createScreenRenderer } from '@/src/python/terminal/renderScreen';
 import type { OutputChunk, PythonError } from '@/src/python/types';
@@ -41,7 +41,6 @@ export function OutputPanel({
   actions,
   children,
 }: OutputPanelProps): ReactNode {
-  const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [renderScreen] = useState(createScreenRenderer);
   const { chunks: screen, errorSummary } = useMemo(

@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
-import type { TFunction } from 'i18next';
 
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { showToast } from '@/src/stores/toastStore';
 
 /** Writes `code` to the clipboard, and shows the outcome in a toast. */
-export async function copyCode(t: TFunction, code: string): Promise<void> {
+export async function copyCode(code: string): Promise<void> {
   const isCopied = await setStringAsync(code).catch((error: unknown) => {
     logError('Cannot write to the clipboard', error);
     return false;

@@ -1,6 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import type { code as codeStrings } from '@/src/i18n/en/code';
+import { t } from '@/src/i18n/i18n';
 
 /** The characters that a screen reader can omit at its default verbosity. */
 const SYMBOL_NAMES: Partial<Record<string, keyof typeof codeStrings.symbols>> = {
@@ -36,7 +35,7 @@ const SYMBOL_NAMES: Partial<Record<string, keyof typeof codeStrings.symbols>> = 
 const SIGNIFICANT_SPACES_PATTERN = /^ +| +$| {2,}/g;
 const STRING_LITERAL_PATTERN = /(["'])(.*?)\1/g;
 
-function describeSpaces(text: string, t: TFunction): string {
+function describeSpaces(text: string): string {
   return text.replace(
     SIGNIFICANT_SPACES_PATTERN,
     ({ length }) => ` ${t('code.spaces', { count: length })} `,
@@ -44,12 +43,12 @@ function describeSpaces(text: string, t: TFunction): string {
 }
 
 /** Spells out punctuation and significant spaces, so that `"a"` and `a` have different labels. */
-export function describeCode(code: string, t: TFunction): string {
+export function describeCode(code: string): string {
   const text = code.replace(
     STRING_LITERAL_PATTERN,
-    (_literal, quote: string, content: string) => quote + describeSpaces(content, t) + quote,
+    (_literal, quote: string, content: string) => quote + describeSpaces(content) + quote,
   );
-  return describeSpaces(text, t)
+  return describeSpaces(text)
     .replace(/[^a-z\d ]/gi, (symbol) => {
       const name = SYMBOL_NAMES[symbol];
       return name ? ` ${t(`code.symbols.${name}`)} ` : symbol;

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 import { MasteryMeter } from './MasteryMeter';
 
-export function formatMasteryScore({ answerCount, correctCount }: Mastery, t: TFunction): string {
+export function formatMasteryScore({ answerCount, correctCount }: Mastery): string {
   return t('practice.mastery.score', { count: answerCount, correctCount });
 }
 
@@ -33,7 +32,7 @@ export function MasteryRow({
     <View className="gap-1">
       <ListRow
         title={title}
-        detail={detail ?? formatMasteryScore(mastery, t)}
+        detail={detail ?? formatMasteryScore(mastery)}
         leading={!isCompact && leading}
         trailing={!isLargeText && meter}
       />

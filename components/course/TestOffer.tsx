@@ -1,12 +1,12 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import type { Test } from '@/src/content/types';
 import { getModuleRange, getTestAction } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -19,7 +19,6 @@ interface TestOfferProps {
 
 /** Opens `test`, for which `isTestReady` must hold. */
 export function TestOffer({ test, onOpen }: TestOfferProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const status = useTestStatus(test);

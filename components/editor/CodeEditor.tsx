@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useFieldPointerEvents } from '@/components/ui/fieldTouches';
 import { Text } from '@/components/ui/Text';
 import { EDITOR_VERTICAL_PADDING } from '@/src/editor/pageProtocol';
+import { t } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { getCodeLineHeight } from '@/src/theme/metrics';
 import { useFontScale } from '@/src/theme/useFontScale';
@@ -37,7 +37,6 @@ export function CodeEditor({
   ...documentProps
 }: CodeEditorProps): ReactNode {
   const { code, session } = documentProps;
-  const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const fontScale = useFontScale();
   const pointerEvents = useFieldPointerEvents();

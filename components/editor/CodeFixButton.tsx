@@ -1,9 +1,9 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { findCodeFix } from '@/src/editor/codeFixes';
+import { t } from '@/src/i18n/i18n';
 import type { HintQuery } from '@/src/python/errorHints';
 
 interface CodeFixButtonProps {
@@ -14,7 +14,6 @@ interface CodeFixButtonProps {
 
 /** Renders nothing unless `error` has a fix in `code`. */
 export function CodeFixButton({ code, error, onFix }: CodeFixButtonProps): ReactNode {
-  const { t } = useTranslation();
   const fix = findCodeFix(code, error);
   if (!fix) return null;
 

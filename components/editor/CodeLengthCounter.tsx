@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
+import { t } from '@/src/i18n/i18n';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 
 const MIN_COUNTED_LENGTH = MAX_CODE_LENGTH * 0.9;
 
 /** Appears when `code` is near MAX_CODE_LENGTH or past it. */
 export function CodeLengthCounter({ code }: { code: string }): ReactNode {
-  const { t } = useTranslation();
   const length = countCodePoints(code);
   if (length < MIN_COUNTED_LENGTH) return null;
 

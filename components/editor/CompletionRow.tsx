@@ -1,12 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text, TextSpan } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 
 import type { EditorSession } from './useEditorSession';
 
@@ -14,7 +14,6 @@ type CompletionRowProps = Pick<EditorSession, 'callPage' | 'completionStore'>;
 
 /** A chip is not repeatable: the second tap of a double tap would hit the chip that replaced it. */
 function CompletionChips({ callPage, completionStore }: CompletionRowProps): ReactNode {
-  const { t } = useTranslation();
   const { from, prefixLength, completions } = useStore(completionStore);
   return (
     <ScrollView
@@ -47,7 +46,6 @@ function CompletionChips({ callPage, completionStore }: CompletionRowProps): Rea
 
 /** The completion chips and Undo. Its height is the same with no chips. */
 export function CompletionRow({ callPage, completionStore }: CompletionRowProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row">
       <CompletionChips callPage={callPage} completionStore={completionStore} />

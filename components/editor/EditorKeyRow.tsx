@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale, type PressableScaleProps } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { MAX_CONTENT_WIDTH } from '@/src/theme/metrics';
 
@@ -46,7 +46,6 @@ export const EditorKeyRow = memo(function EditorKeyRow({
   hasExtraKeys,
   toggleExtraKeys,
 }: EditorKeyRowProps): ReactNode {
-  const { t } = useTranslation();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const { mainRow, extraRows } = getKeyLayout(width - 2 * PADDING);
 

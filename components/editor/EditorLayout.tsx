@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
@@ -8,6 +7,7 @@ import { ScreenScrollView, useScrollContentStyle } from '@/components/layout/Scr
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 
 import { EditorKeyRow } from './EditorKeyRow';
 import type { EditorSession } from './useEditorSession';
@@ -45,7 +45,6 @@ export function EditorLayout({
   const { activeField, isExpanded, canFitBars, keyboardHeight, stopTyping } = session;
   const { scrollViewRef, contentRef, setScrollOffset, setViewportHeight, disableAutoScroll } =
     resultScroll;
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const bottomInset = useBottomInset();
   const hasKeyRow = activeField === 'code' && !isEditorCovered;

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import editorPageAsset from '@/assets/generated/code-editor.html';
 import { Spinner } from '@/components/ui/Spinner';
 import type { EditorMessage } from '@/src/editor/pageProtocol';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { MAX_CODE_LENGTH } from '@/src/python/limits';
 import { useServices } from '@/src/services/ServicesContext';
@@ -48,7 +48,6 @@ export function EditorPage({
   onProcessGone,
   onLoadError,
 }: EditorPageProps): ReactNode {
-  const { t } = useTranslation();
   const { WebView } = useServices();
   const colors = useColors();
   const [isReady, setIsReady] = useState(false);

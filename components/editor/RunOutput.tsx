@@ -1,7 +1,5 @@
-import type { TFunction } from 'i18next';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
@@ -16,6 +14,7 @@ import { useRunnerState } from '@/components/python/useRunnerState';
 import { Badge } from '@/components/ui/Badge';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { selectErrorHint } from '@/src/python/errorHints';
 import { getRunError } from '@/src/python/errors';
 import { truncateText } from '@/src/python/limits';
@@ -40,7 +39,7 @@ const STATUS_TONES: Record<RunStatus | 'running', Tone> = {
   stopped: 'warning',
 };
 
-function formatStatus(t: TFunction, { result, inputRequest }: PythonRun): string {
+function formatStatus({ result, inputRequest }: PythonRun): string {
   if (inputRequest) return t('run.status.waiting');
   const lineNumber = result?.error?.lineNumber;
   return lineNumber
@@ -48,17 +47,16 @@ function formatStatus(t: TFunction, { result, inputRequest }: PythonRun): string
     : t(`run.status.${result?.status ?? 'running'}`);
 }
 
-function formatAnnouncement(t: TFunction, run: PythonRun | undefined): string | undefined {
+function formatAnnouncement(run: PythonRun | undefined): string | undefined {
   if (!run?.result) return undefined;
   const { error, wasMostlyAsleep } = run.result;
-  const status = formatStatus(t, run);
+  const status = formatStatus(run);
   if (wasMostlyAsleep) return `${status}. ${t('run.asleep.title')}`;
   if (error) return truncateText(`${status}. ${error.message}`, MAX_ANNOUNCED_LENGTH);
   return `${status}. ${renderLatestText(run.chunks)}`;
 }
 
 function EmptyOutputNote({ run }: { run: PythonRun | undefined }): ReactNode {
-  const { t } = useTranslation();
   const runnerState = useRunnerState();
   if (runnerState === 'preparing' && !run?.result) return <PreparingNotice />;
 
@@ -103,12 +101,11 @@ export function RunOutput({
   onShowLine,
   onRevealedRangeChange,
 }: RunOutputProps): ReactNode {
-  const { t } = useTranslation();
   const { pythonRunner } = useServices();
   const { errorHints } = useCatalog();
   const runnerState = useRunnerState();
   const result = run?.result;
-  useAnnouncement(useMemo(() => formatAnnouncement(t, run), [t, run]));
+  useAnnouncement(useMemo(() => formatAnnouncement(run), [run]));
 
   if (run?.phase === 'startFailed') {
     return <StartFailureNotice onRetry={() => commands.runCode(code)} />;
@@ -139,9 +136,7 @@ export function RunOutput({
       // The console has already shown a live run wrapped. A traceback needs its columns.
       isWrapped={run && run.inputRequests.length > 0 && !result?.error}
       badge={
-        run && (
-          <Badge label={formatStatus(t, run)} tone={STATUS_TONES[result?.status ?? 'running']} />
-        )
+        run && <Badge label={formatStatus(run)} tone={STATUS_TONES[result?.status ?? 'running']} />
       }
       actions={
         commands.keepAnswers && (

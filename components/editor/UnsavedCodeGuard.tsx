@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { t } from '@/src/i18n/i18n';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
 import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
@@ -18,7 +18,6 @@ interface UnsavedCodeGuardProps {
 
 /** Saves any unsaved edit before the screen closes, and asks to confirm if that fails. */
 export function UnsavedCodeGuard({ saveStatus, onSave }: UnsavedCodeGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const route = useRoute();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();

@@ -1,8 +1,8 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { showToast } from '@/src/stores/toastStore';
 
 import type { OpenDocument } from './useDocument';
@@ -20,7 +20,6 @@ export function VersionsButton({
   isLabelHidden,
   onOpen,
 }: VersionsButtonProps): ReactNode {
-  const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function openSheet(): Promise<void> {

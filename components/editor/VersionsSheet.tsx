@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Play from 'lucide-react-native/icons/play';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeListing } from '@/components/code/CodeListing';
@@ -21,6 +20,7 @@ import {
   MAX_VERSION_COUNTS,
   type Version,
 } from '@/src/editor/versions';
+import { t } from '@/src/i18n/i18n';
 import { MAX_CODE_LENGTH, truncateText } from '@/src/python/limits';
 import { useVersions } from '@/src/queries/programs';
 import { useToday } from '@/src/services/useToday';
@@ -37,7 +37,6 @@ interface VersionListProps {
 }
 
 function VersionList({ versions, onSelect }: VersionListProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   if (versions.length === 0) {
     return (
@@ -59,7 +58,7 @@ function VersionList({ versions, onSelect }: VersionListProps): ReactNode {
           leading={<IconTile {...KIND_TILES[version.kind]} />}
           title={t(`programs.versions.kinds.${version.kind}`)}
           detail={[
-            formatRelativeDateTime(t, version.createdAt, today),
+            formatRelativeDateTime(version.createdAt, today),
             t('programs.lineCount', { count: version.code.trimEnd().split('\n').length }),
           ].join(' · ')}
           onPress={() => onSelect(version)}
@@ -82,7 +81,6 @@ function VersionPreview({
   onRestore,
   onBack,
 }: VersionPreviewProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const visibleCode = truncateText(version.code, MAX_CODE_LENGTH);
   const isCurrent = version.code === currentCode;
@@ -95,7 +93,7 @@ function VersionPreview({
           onPress={onBack}
         />
         <Text variant="caption" isScaleLimited>
-          {formatRelativeDateTime(t, version.createdAt, today)}
+          {formatRelativeDateTime(version.createdAt, today)}
         </Text>
       </View>
       <SheetScrollView>
@@ -134,7 +132,6 @@ export function VersionsSheet({
   onRestore,
   onDismiss,
 }: VersionsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const query = useVersions(documentKey);
   const [selectedVersion, setSelectedVersion] = useState<Version>();
   return (

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { t } from '@/src/i18n/i18n';
 import { countCodePoints, MAX_CODE_LENGTH } from '@/src/python/limits';
 import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
@@ -8,8 +7,6 @@ export const CODE_TOAST_SOURCE = 'codeValidation';
 
 /** Returns a predicate for runnable `code`. It shows an error toast, or dismisses the last one. */
 export function useCodeValidation(): (code: string) => boolean {
-  const { t } = useTranslation();
-
   function findErrorMessage(code: string): string | undefined {
     if (code.trim() === '') return t('editor.empty');
     const excessLength = countCodePoints(code) - MAX_CODE_LENGTH;

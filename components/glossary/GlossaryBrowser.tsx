@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SearchList } from '@/components/layout/SearchList';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -7,6 +6,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { GlossaryEntry } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { GlossaryCard } from './GlossaryCard';
@@ -19,7 +19,6 @@ function getSortKey({ term }: GlossaryEntry): string {
 }
 
 export function GlossaryBrowser(): ReactNode {
-  const { t } = useTranslation();
   const { glossary } = useCatalog();
   const [initial, setInitial] = useState(ALL_INITIALS);
   const rows = glossary

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
+import { t } from '@/src/i18n/i18n';
 
 import { useScrollContentStyle } from './ScreenScrollView';
 
@@ -31,7 +31,6 @@ export function ListSkeleton({
   tileWidth,
   isGrouped = false,
 }: ListSkeletonProps): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const rows = TITLE_WIDTHS.map((width) => (
     <View key={width} className="flex-row gap-3" style={{ height: rowHeight }}>

@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { addAlpha } from '@/src/theme/colors';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
@@ -24,7 +24,6 @@ const MAX_BLANK_OVERFLOW = SCREEN_GUTTER + 12;
 const PAGE_RATIO = 0.85;
 
 function MoreBelowButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   const { background } = useColors();
   const shadow = useShadow('floating');
   return (

@@ -1,12 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 export function SearchButton(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <IconButton

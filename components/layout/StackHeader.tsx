@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -16,7 +16,6 @@ interface StackHeaderProps {
 }
 
 export function StackHeader({ title, children }: StackHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isCompact = useIsCompactWidth();
   return (

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
+import { t } from '@/src/i18n/i18n';
 
 import { ScreenScrollView } from './ScreenScrollView';
 
@@ -23,7 +23,6 @@ interface ErrorPageProps {
 }
 
 export function ErrorPage({ textKey, onRetry }: ErrorPageProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <StatePage pose="error" title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
       <Button label={t('common.tryAgain')} onPress={onRetry} />

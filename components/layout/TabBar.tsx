@@ -7,7 +7,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Flame from 'lucide-react-native/icons/flame';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -15,6 +14,7 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { TabParamList } from '@/src/navigation/routes';
 import { SPRING_CONFIG } from '@/src/theme/metrics';
 
@@ -71,7 +71,6 @@ function TabContent({ icon, label, isSelected }: TabContentProps): ReactNode {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedLayout = tabLayouts[state.index];
 

@@ -1,10 +1,10 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -19,7 +19,6 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, caption, children }: TabHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isCompact = useIsCompactWidth();
   return (

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -9,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { listHeadings } from '@/src/content/lessonSections';
 import type { ContentBlock } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 interface ContentsSheetProps {
   /** The label above the headings of `blocks`. */
@@ -26,7 +26,6 @@ export function ContentsSheet({
   onDismiss,
   children,
 }: ContentsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const sheetRef = useRef<SheetHandle>(null);
   const headings = [
     { blockIndex: 0, text: t('learn.lesson.introduction') },

@@ -1,9 +1,9 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { Lesson } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 interface ContinueButtonProps {
@@ -19,7 +19,6 @@ export function ContinueButton({
   onOpenLesson,
   onLeave,
 }: ContinueButtonProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
 
   function openProjects(): void {

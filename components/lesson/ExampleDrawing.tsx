@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeSection } from '@/components/code/CodeSection';
@@ -10,6 +9,7 @@ import { useQueuedRun } from '@/components/python/useQueuedRun';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { getFrameAfter } from '@/src/python/drawing/frame';
 import { createPicture } from '@/src/python/drawing/layers';
 import { createTimeline } from '@/src/python/drawing/timeline';
@@ -23,7 +23,6 @@ interface ExampleDrawingProps {
 
 /** Runs `code` and shows its drawing. The height is fixed, so the result causes no layout shift. */
 export function ExampleDrawing({ code, stdin = '', altText }: ExampleDrawingProps): ReactNode {
-  const { t } = useTranslation();
   const { startRun, hasStartFailed } = useQueuedRun();
   const [picture, setPicture] = useState<Picture>();
 

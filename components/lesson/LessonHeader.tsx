@@ -1,6 +1,5 @@
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressSegment } from '@/components/ui/ProgressSegment';
 import { Text } from '@/components/ui/Text';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
+import { t } from '@/src/i18n/i18n';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
@@ -28,7 +28,6 @@ export function LessonHeader({
   onOpenContents,
   children,
 }: LessonHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const isLabelShort = useIsCompactWidth() || title.length > MAX_SHORT_TITLE_LENGTH;
   const progressLabel = t(`learn.lesson.${isLabelShort ? 'shortProgress' : 'progress'}`, {
     doneCount: activities.filter(({ isDone }) => isDone).length,

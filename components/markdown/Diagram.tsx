@@ -1,6 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ZOOM_CONTROLS_HEIGHT, ZoomView } from '@/components/ui/zoom/ZoomView';
 import type { ImageBlock } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { HEADER_HEIGHTS, MAX_CONTENT_WIDTH } from '@/src/theme/metrics';
 import { scaleWithText } from '@/src/theme/scaleWithText';
 import { useThemeScheme } from '@/src/theme/ThemeContext';
@@ -42,7 +42,6 @@ function DiagramSheet({
   block: ImageBlock;
   onDismiss: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const remainingHeight = useRemainingHeight(block);
   const source = useImageSource(block);
@@ -76,7 +75,6 @@ function DiagramSheet({
 }
 
 export function Diagram({ block }: { block: ImageBlock }): ReactNode {
-  const { t } = useTranslation();
   const source = useImageSource(block);
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '@/src/i18n/i18n';
 import { fillHintTemplate, selectErrorHint } from '@/src/python/errorHints';
 import type { PythonError } from '@/src/python/types';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -18,7 +18,6 @@ interface ErrorHintCardProps {
 
 /** Explains `error`, which is TIME_LIMIT_ERROR for a timeout. Renders nothing without a hint. */
 export function ErrorHintCard({ error, code, onShowLine }: ErrorHintCardProps): ReactNode {
-  const { t } = useTranslation();
   const query = { ...error, code };
   const hint = selectErrorHint(useCatalog().errorHints, query);
   if (!hint) return null;

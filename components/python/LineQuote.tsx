@@ -1,6 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
@@ -8,6 +7,7 @@ import { blockFieldTouches } from '@/components/ui/fieldTouches';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 
 interface LineQuoteProps {
   code: string;
@@ -17,7 +17,6 @@ interface LineQuoteProps {
 
 /** Repeats a line in a hint, since the code can be off screen. Renders nothing for a blank line. */
 export function LineQuote({ code, lineNumber, onShowLine }: LineQuoteProps): ReactNode {
-  const { t } = useTranslation();
   const line = code.split('\n')[lineNumber - 1]?.trim();
   if (!line) return null;
 

@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,9 +8,9 @@ import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 
 export function PreparingNotice(): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2.5">
       <Spinner isDecorative size="small" />
@@ -23,7 +22,6 @@ export function PreparingNotice(): ReactNode {
 }
 
 export function StartFailureNotice({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
   useAnnouncement(t('run.startFailed.title'));
   return (
     <Callout title={t('run.startFailed.title')} icon={TriangleAlert} tone="danger">

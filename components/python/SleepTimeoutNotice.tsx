@@ -1,11 +1,11 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Callout } from '@/components/ui/Callout';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 
 interface SleepTimeoutNoticeProps {
   /** True when the run that timed out already had EXTENDED_TIME_LIMIT_MS. */
@@ -15,7 +15,6 @@ interface SleepTimeoutNoticeProps {
 
 /** Explains a timeout with `wasMostlyAsleep`. */
 export function SleepTimeoutNotice({ isExtended, onExtend }: SleepTimeoutNoticeProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Callout
       title={t('run.asleep.title')}

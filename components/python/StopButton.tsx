@@ -1,11 +1,10 @@
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { t } from '@/src/i18n/i18n';
 
 export function StopButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Button
       variant="danger"

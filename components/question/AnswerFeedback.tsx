@@ -2,13 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LessonLink } from '@/components/course/LessonLink';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Callout } from '@/components/ui/Callout';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { t } from '@/src/i18n/i18n';
 
 const APPEARANCES = {
   correct: { icon: CircleCheck, tone: 'primary', linkColor: 'primary' },
@@ -41,7 +41,6 @@ export function AnswerFeedback({
   isAnnounced = true,
   action,
 }: AnswerFeedbackProps): ReactNode {
-  const { t } = useTranslation();
   const answerResult = isCorrect ? 'correct' : 'incorrect';
   const result = isAnswered ? answerResult : 'unanswered';
   const resultLabel = t(`content.question.${result}`);

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { t } from '@/src/i18n/i18n';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
@@ -25,7 +25,6 @@ export function SearchField({
   autoFocus,
   onChange,
 }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const scheme = useThemeScheme();
   const inputRef = useRef<TextInput>(null);

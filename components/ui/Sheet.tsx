@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from '@/src/theme/metrics';
 
@@ -27,7 +27,6 @@ interface SheetHeaderProps {
 }
 
 function SheetHeader({ title, dragGesture, onClose }: SheetHeaderProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <GestureDetector gesture={dragGesture}>
       <View

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
 
+import { t } from '@/src/i18n/i18n';
 import { useColors } from '@/src/theme/ThemeContext';
 
 interface SpinnerProps extends Pick<ActivityIndicatorProps, 'size' | 'style'> {
@@ -10,7 +10,6 @@ interface SpinnerProps extends Pick<ActivityIndicatorProps, 'size' | 'style'> {
 }
 
 export function Spinner({ isDecorative = false, ...props }: SpinnerProps): ReactNode {
-  const { t } = useTranslation();
   const color = useColors().primaryGraphic;
   const accessibilityProps = isDecorative
     ? { 'aria-hidden': true }

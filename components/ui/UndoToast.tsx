@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@/src/i18n/i18n';
 import { SCREEN_GAP } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
 
@@ -23,7 +23,6 @@ interface UndoToastProps {
 
 /** Renders at the bottom of its screen, outside `ToastHost`, so no other toast replaces it. */
 export function UndoToast({ message, onUndo, onTimeout }: UndoToastProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const shadow = useShadow('floating');
   useAnnouncement(message);

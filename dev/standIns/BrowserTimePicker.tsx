@@ -1,13 +1,12 @@
 import { TimePickerSheet } from '@/components/features/settings/reminder/TimePickerSheet';
+import { t } from '@/src/i18n/i18n';
 import type { TimePickerProps } from '@/src/services/timePicker';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
 import { useColors, useThemeScheme } from '@/src/theme/ThemeContext';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Stands in for the native time picker, which has no browser build. */
 export function BrowserTimePicker(props: TimePickerProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const colorScheme = useThemeScheme();
   return (

@@ -8,9 +8,9 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-/** For code outside React, and for repeated components, because `useTranslation` is slow to mount. */
+/** The language does not change while the app runs, so components need no hook. */
 export const { t } = i18n;
 
 void i18n.init({

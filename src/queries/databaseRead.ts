@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Reader } from '@/src/database/database';
 import { useDatabase } from '@/src/database/DatabaseContext';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { showToast } from '@/src/stores/toastStore';
 
@@ -12,7 +11,6 @@ export type DatabaseRead<Input, Data> = (input: Input) => Promise<Data | undefin
 export function useDatabaseRead<Input, Data>(
   read: (reader: Reader, input: Input) => Promise<Data>,
 ): DatabaseRead<Input, Data> {
-  const { t } = useTranslation();
   const database = useDatabase();
   return (input) =>
     database

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient, type QueryState } from '@tanstack/react-query';
 
-import { i18n } from '@/src/i18n/i18n';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { dismissToastFrom, showToast, useToastStore } from '@/src/stores/toastStore';
 
@@ -18,7 +18,7 @@ export function createQueryClient(): QueryClient {
         logError(`Query ${queryHash} failed`, error);
         // Retries must not replace another toast, or announce this one at every interval.
         if (hasFailedRefetch(state) && !useToastStore.getState().toast) {
-          showToast(i18n.t('common.refetchFailed'), 'error', queryHash);
+          showToast(t('common.refetchFailed'), 'error', queryHash);
         }
       },
       onSuccess: (_data, { queryHash }) => dismissToastFrom(queryHash),

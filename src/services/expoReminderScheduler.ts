@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { i18n } from '@/src/i18n/i18n';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { parseTimeOfDay } from '@/src/time/timeOfDay';
 
@@ -20,7 +20,7 @@ async function createChannel(): Promise<Notifications.NotificationChannel | null
   if (Platform.OS !== 'android') return null;
   try {
     return await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('settings.reminder.dailyReminder'),
+      name: t('settings.reminder.dailyReminder'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   } catch (error) {
@@ -46,7 +46,7 @@ async function scheduleDaily(time: string, body: string): Promise<void> {
   const date = parseTimeOfDay(time);
   await Notifications.scheduleNotificationAsync({
     identifier: NOTIFICATION_ID,
-    content: { title: i18n.t('settings.reminder.notificationTitle'), body, sound: true },
+    content: { title: t('settings.reminder.notificationTitle'), body, sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
       channelId: CHANNEL_ID,

@@ -4,12 +4,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { StorageProvider } from '@/app/providers/StorageProvider';
 import { ThemeProvider } from '@/app/providers/ThemeProvider';
 import { applyScenario } from '@/dev/scenarios/applyScenario';
-import { i18n } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { ServicesContext } from '@/src/services/ServicesContext';
 
@@ -36,23 +34,21 @@ export async function renderScreen<Props extends { route: { params?: object } }>
   }: ProviderOptions & { params?: Props['route']['params'] } = {},
 ) {
   render(
-    <I18nextProvider i18n={i18n}>
-      <ServicesContext value={scenario ? applyScenario(scenario, services) : services}>
-        <StorageProvider renderFallback={() => null}>
-          <StoredThemeProvider>
-            <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen
-                  name="Screen"
-                  component={Screen as ComponentType}
-                  initialParams={params}
-                />
-              </Stack.Navigator>
-            </NavigationContainer>
-          </StoredThemeProvider>
-        </StorageProvider>
-      </ServicesContext>
-    </I18nextProvider>,
+    <ServicesContext value={scenario ? applyScenario(scenario, services) : services}>
+      <StorageProvider renderFallback={() => null}>
+        <StoredThemeProvider>
+          <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen
+                name="Screen"
+                component={Screen as ComponentType}
+                initialParams={params}
+              />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </StoredThemeProvider>
+      </StorageProvider>
+    </ServicesContext>,
   );
   await flushUpdates();
   return services;

@@ -19,7 +19,7 @@ export function RowResults({ row }: { row: CheatSheetRow }): ReactNode {
   const lineHeight = getCodeLineHeight(useSettings().codeFontSize) * useFontScale();
   return (
     <>
-      {listResults(row, t).map((text, index) => {
+      {listResults(row).map((text, index) => {
         const isError = text === row.error;
         const color = isError ? 'danger' : 'primary';
         return (

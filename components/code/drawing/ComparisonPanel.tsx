@@ -1,11 +1,11 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { getFrameAfter } from '@/src/python/drawing/frame';
 import {
   createPolylineElement,
@@ -80,7 +80,6 @@ export function ComparisonPanel({
   strokeColor,
   highlightedPoints,
 }: ComparisonPanelProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const picture = restylePicture(createSquarePicture(timeline, size), {

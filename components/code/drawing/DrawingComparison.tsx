@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ExpectedDrawing } from '@/src/content/drawingTypes';
+import { t } from '@/src/i18n/i18n';
 import { getLongestSide } from '@/src/python/drawing/bounds';
 import type { DrawingDifference } from '@/src/python/drawing/comparison/types';
 import { decodeDrawing } from '@/src/python/drawing/encoding';
@@ -27,7 +27,6 @@ export function DrawingComparison({
   drawing,
   difference,
 }: DrawingComparisonProps): ReactNode {
-  const { t } = useTranslation();
   const expected = createFinalTimeline(decodeDrawing(expectedDrawing.encodedDrawing));
   const actual = createFinalTimeline(drawing ?? []);
   const size = Math.max(getLongestSide(expected.bounds), getLongestSide(actual.bounds));
@@ -48,7 +47,7 @@ export function DrawingComparison({
       {drawing ? (
         <ComparisonPanel
           title={t('drawing.comparison.yours')}
-          description={describeDrawing(actual, getFrameAfter(actual), t)}
+          description={describeDrawing(actual, getFrameAfter(actual))}
           timeline={actual}
           size={size}
           strokeColor={isThemed && hasDefaultColors(actual) ? 'streakGraphic' : undefined}

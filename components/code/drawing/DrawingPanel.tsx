@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { getFrameAfter } from '@/src/python/drawing/frame';
 import type { Timeline } from '@/src/python/drawing/timeline';
 import { SCREEN_GUTTER } from '@/src/theme/metrics';
@@ -39,11 +39,10 @@ export function DrawingPanel({
   actions,
   children,
 }: DrawingPanelProps): ReactNode {
-  const { t } = useTranslation();
   const window = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const frame = useMemo(() => getFrameAfter(timeline, commandCount), [timeline, commandCount]);
-  const description = useMemo(() => describeDrawing(timeline, frame, t), [timeline, frame, t]);
+  const description = useMemo(() => describeDrawing(timeline, frame), [timeline, frame]);
   const height = Math.min(
     window.width - 2 * SCREEN_GUTTER,
     window.height * MAX_HEIGHT_RATIOS[size],

@@ -1,11 +1,11 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDebounce } from 'use-debounce';
 
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { createTimeline } from '@/src/python/drawing/timeline';
 import type { DrawingCommand } from '@/src/python/drawing/types';
 
@@ -24,7 +24,6 @@ export const DrawingPlayer = memo(function DrawingPlayer({
   commands: DrawingCommand[];
   isEmbedded?: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [shownCommands] = useDebounce(commands, UPDATE_DELAY_MS, { maxWait: MAX_UPDATE_DELAY_MS });
   const timeline = useMemo(() => createTimeline(shownCommands), [shownCommands]);

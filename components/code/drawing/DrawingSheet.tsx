@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 import type { Size, Zoom } from '@/components/ui/zoom/zoom';
 import { ZoomView } from '@/components/ui/zoom/ZoomView';
+import { t } from '@/src/i18n/i18n';
 import type { Frame } from '@/src/python/drawing/frame';
 import { createPicture } from '@/src/python/drawing/layers';
 import type { Timeline } from '@/src/python/drawing/timeline';
@@ -38,7 +38,6 @@ export function DrawingSheet({
   description,
   onDismiss,
 }: DrawingSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const picture = createPicture(timeline, frame);
   return (

@@ -1,5 +1,4 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import { isSamePoint } from '@/src/python/drawing/elements';
 import { type Frame, listVisibleMarks } from '@/src/python/drawing/frame';
 import type { Timeline } from '@/src/python/drawing/timeline';
@@ -8,7 +7,7 @@ import { truncateText } from '@/src/python/limits';
 const MAX_QUOTED_LENGTH = 200;
 
 /** Returns the text alternative of `frame`. */
-export function describeDrawing(timeline: Timeline, frame: Frame, t: TFunction): string {
+export function describeDrawing(timeline: Timeline, frame: Frame): string {
   const marks = listVisibleMarks(timeline.marks, frame.commandCount);
   const lines = marks.filter((mark) => mark.kind === 'line');
   const dotCount = lines.filter(({ start, end }) => isSamePoint(start, end)).length;

@@ -1,5 +1,4 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import type {
   DrawingDifference,
   ExtraStroke,
@@ -23,7 +22,6 @@ function describeMatchCount(
   sentenceKey: 'matches' | 'colorMatches',
   nounKey: 'lines' | 'curves' | 'strokes' | 'fills',
   { matchedCount: count, expectedCount: total }: MatchCount,
-  t: TFunction,
 ): string {
   const noun = t(`drawing.difference.nouns.${nounKey}`, { count: total });
   if (total === 1) return t(`drawing.difference.${sentenceKey}.only`, { noun });
@@ -31,7 +29,7 @@ function describeMatchCount(
   return t(`drawing.difference.${sentenceKey}.some`, { noun, total, count });
 }
 
-function describeExtraStroke({ kind, index }: ExtraStroke, t: TFunction): string {
+function describeExtraStroke({ kind, index }: ExtraStroke): string {
   if (index === 0) return t(`drawing.difference.initialDifference.${kind}`);
   const ordinalKey = ORDINAL_KEYS[index - 1];
   if (!ordinalKey) return t(`drawing.difference.lateDifference.${kind}`, { count: index });
@@ -40,23 +38,23 @@ function describeExtraStroke({ kind, index }: ExtraStroke, t: TFunction): string
 }
 
 /** Returns the feedback for a failed drawing case, as plain text. */
-export function describeDrawingDifference(difference: DrawingDifference, t: TFunction): string {
+export function describeDrawingDifference(difference: DrawingDifference): string {
   switch (difference.kind) {
     case 'lines':
     case 'curves':
     case 'strokes': {
       const { kind, extraStroke } = difference;
       const detail = extraStroke
-        ? describeExtraStroke(extraStroke, t)
+        ? describeExtraStroke(extraStroke)
         : t('drawing.difference.incomplete');
-      return `${describeMatchCount('matches', kind, difference, t)} ${detail}`;
+      return `${describeMatchCount('matches', kind, difference)} ${detail}`;
     }
     case 'extraStroke':
-      return `${t('drawing.difference.complete')} ${describeExtraStroke(difference.extraStroke, t)}`;
+      return `${t('drawing.difference.complete')} ${describeExtraStroke(difference.extraStroke)}`;
     case 'fills':
-      return `${describeMatchCount('matches', 'fills', difference, t)} ${t('drawing.difference.unfilled')}`;
+      return `${describeMatchCount('matches', 'fills', difference)} ${t('drawing.difference.unfilled')}`;
     case 'fillColors':
-      return describeMatchCount('colorMatches', 'fills', difference, t);
+      return describeMatchCount('colorMatches', 'fills', difference);
     case 'lineColors':
     case 'empty':
     case 'mirrored':

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { SearchHeader } from '@/components/layout/SearchHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getTaskSummary } from '@/src/content/exercises';
+import { t } from '@/src/i18n/i18n';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 import { searchChallenges } from '@/src/search/searchChallenges';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -18,7 +18,6 @@ interface MatchingChallengesProps {
 }
 
 function MatchingChallenges({ normalizedQuery, onClear }: MatchingChallengesProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const kindLabels = t('challenges.kinds', { returnObjects: true });
   const difficultyLabels = t('challenges.difficulties', { returnObjects: true });
@@ -49,7 +48,6 @@ function MatchingChallenges({ normalizedQuery, onClear }: MatchingChallengesProp
 }
 
 export function ChallengeSearchScreen(): ReactNode {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const normalizedQuery = useDeferredValue(normalizeQuery(text));
   return (

@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -23,7 +23,6 @@ interface Selection {
 }
 
 export function ChallengesScreen({ route, navigation }: RootScreenProps<'Challenges'>): ReactNode {
-  const { t } = useTranslation();
   const { challenges } = useCatalog();
   const [{ filter, moduleId }, setSelection] = useState<Selection>({
     filter: route.params?.moduleId ? 'byModule' : 'forYou',

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverBanner } from '@/components/course/Cover';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { countSolvedChallenges } from '@/src/domain/challenges';
+import { t } from '@/src/i18n/i18n';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ChallengeList } from './ChallengeList';
 
 export function ModuleChallenges({ moduleId }: { moduleId: string }): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const solvedIds = useSolvedExerciseIds();
   const module = catalog.getModule(moduleId);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverBanner } from '@/components/course/Cover';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Challenge } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -17,7 +17,6 @@ interface NextStepCardProps {
 
 /** Opens `challenge`. Without one it opens the next lesson, or Projects once all are solved. */
 export function NextStepCard({ challenge, solvedCount }: NextStepCardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { challenges, getModule } = useCatalog();
   const { nextLesson } = useLearnerLevel();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { recommendChallenges } from '@/src/domain/challenges';
+import { t } from '@/src/i18n/i18n';
 import { useChallengeProgress } from '@/src/queries/challengeProgress';
 import { useInProgressExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -11,7 +11,6 @@ import { NextStepCard } from './NextStepCard';
 import { useModuleLabelFormatter } from './useModuleLabelFormatter';
 
 export function RecommendedChallenges(): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const formatModuleLabel = useModuleLabelFormatter();
   const { next, inProgress, ready, upcoming, solved } = recommendChallenges(

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { getCurrentStreak } from '@/src/domain/streak';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 import { useFontScale } from '@/src/theme/useFontScale';
@@ -25,7 +25,6 @@ const MIN_TITLE_WIDTH = 120;
 
 /** Not a `Button`, because the whole card is one and buttons must not nest. */
 function AnswerPill({ isFilled }: { isFilled: boolean }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="min-h-11 justify-center overflow-hidden rounded-full bg-primary-soft px-[18px]">
       {isFilled && <GradientFill />}
@@ -37,7 +36,6 @@ function AnswerPill({ isFilled }: { isFilled: boolean }): ReactNode {
 }
 
 export function DailyHomeCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const fontScale = useFontScale();
   const isCompact = useIsCompactWidth();

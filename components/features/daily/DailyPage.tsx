@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DifficultyBadge } from '@/components/course/DifficultyBadge';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { getDailyQuestion, type DailyEntry } from '@/src/domain/daily';
+import { t } from '@/src/i18n/i18n';
 import { useRecordDailyAnswer } from '@/src/queries/daily';
 import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { playResultHaptic } from '@/src/services/haptics';
@@ -39,7 +39,6 @@ export function DailyPage({
   currentStreak,
   onAnswered,
 }: DailyPageProps): ReactNode {
-  const { t } = useTranslation();
   const { date, selectedIndex, isSelectionDiscarded, selectOption } = page;
   const { mutateAsync: recordAnswer, isPending } = useRecordDailyAnswer();
   const { scrollViewRef, requestFeedbackScroll, handleFeedbackLayout } = useQuestionScroll();

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import Flame from 'lucide-react-native/icons/flame';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AnswerFeedback } from '@/components/question/AnswerFeedback';
 import { Callout } from '@/components/ui/Callout';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
 import { countHoursUntilNextQuestion } from '@/src/domain/daily';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSettings } from '@/src/queries/settings';
 import { useClockValue } from '@/src/services/useClockValue';
@@ -31,7 +31,6 @@ export function DailyResult({
   isToday,
   currentStreak,
 }: DailyResultProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { reminderEnabled } = useSettings();
   const hourCount = useClockValue(countHoursUntilNextQuestion);

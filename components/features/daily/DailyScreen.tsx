@@ -1,6 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeaderButton } from '@/components/layout/HeaderButton';
@@ -9,6 +8,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { getBestStreak, getCurrentStreak, isStreakMilestone } from '@/src/domain/streak';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus } from '@/src/queries/daily';
 
@@ -17,7 +17,6 @@ import { NewDayBanner } from './NewDayBanner';
 import { useDailyPage } from './useDailyPage';
 
 export function DailyScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const status = useDailyStatus();
   const [milestone, setMilestone] = useState<number | null>(null);

@@ -1,13 +1,12 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 
 export function DiscardedSelectionNotice(): ReactNode {
-  const { t } = useTranslation();
   const title = t('daily.newDay.title');
   useAnnouncement(title);
   return (

@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Telescope from 'lucide-react-native/icons/telescope';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -13,6 +12,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Question } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -27,7 +27,6 @@ interface RecapBodyProps {
 }
 
 function RecapBody({ question, isExpanded }: RecapBodyProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { id: lessonId, title, blocks } = useCatalog().getLesson(question.lessonId);
   const points = listRecapPoints(blocks);
@@ -56,7 +55,6 @@ function RecapBody({ question, isExpanded }: RecapBodyProps): ReactNode {
 
 /** The recap of the lesson of `question`, unless that lesson is complete. */
 export function LessonRecap({ question }: { question: Question }): ReactNode {
-  const { t } = useTranslation();
   const { completedLessonIds } = useCourseProgress();
   const isShortWindow = useIsShortWindow();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -1,7 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
@@ -9,11 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { useShadow } from '@/src/theme/shadows';
 
 /** Appears without a tap, so it floats over the top of its parent and causes no layout shift. */
 export function NewDayBanner({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   const shadow = useShadow('floating');
   const title = t('daily.newDay.title');
   const action = t('daily.newDay.showToday');

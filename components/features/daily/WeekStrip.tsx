@@ -1,11 +1,11 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Streak } from '@/src/domain/streak';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { getWeekRange } from '@/src/time/calendar';
 import { formatWeekday, formatWeekdayInitial } from '@/src/time/formatLocalDate';
@@ -17,7 +17,6 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ today, streaks }: WeekStripProps): ReactNode {
-  const { t } = useTranslation();
   const dates = listDates(getWeekRange(today));
   const weekdays = dates
     .filter((date) => includesDate(streaks, date))

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -13,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { getTaskSummary } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
@@ -25,7 +25,6 @@ interface ExerciseTaskProps {
 }
 
 export function ExerciseTask({ exercise, isCollapsed, onToggle }: ExerciseTaskProps): ReactNode {
-  const { t } = useTranslation();
   const isSolved = useSolvedExerciseIds().has(exercise.id);
   const isLargeText = useIsLargeText();
   const summary = getTaskSummary(exercise);

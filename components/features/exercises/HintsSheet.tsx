@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,6 +9,7 @@ import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { t } from '@/src/i18n/i18n';
 
 import { SolutionCode } from './SolutionCode';
 
@@ -27,7 +27,6 @@ export function HintsSheet({
   onDismiss,
 }: HintsSheetProps): ReactNode {
   const { hints } = exercise;
-  const { t } = useTranslation();
   const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const itemCount = Math.min(revealedCount, hints.length + 1);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompleteLesson } from '@/components/course/useCompleteLesson';
 import { Button } from '@/components/ui/Button';
 import { isChallenge } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { findNextChallenge } from '@/src/domain/challenges';
+import { t } from '@/src/i18n/i18n';
 import type { SummaryMode } from '@/src/navigation/routes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useChallengeProgress } from '@/src/queries/challengeProgress';
@@ -20,7 +20,6 @@ interface NextStepButtonProps {
 /** Opens the lesson's summary after a solved exercise, or the next challenge after a challenge. */
 export function NextStepButton({ exercise, onPress }: NextStepButtonProps): ReactNode {
   const { lessonId } = exercise;
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { challenges } = useCatalog();
   const progress = useChallengeProgress();

@@ -2,11 +2,11 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CodeXml from 'lucide-react-native/icons/code-xml';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { t } from '@/src/i18n/i18n';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 import type { ExerciseAttempt } from './useExerciseAttempt';
@@ -23,7 +23,6 @@ export function TypingActions({
   isTaskPanelOpen,
   onToggleTaskPanel,
 }: TypingActionsProps): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const toggleIcon = isTaskPanelOpen ? CodeXml : ClipboardList;
   return (

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '@/components/ui/HeroCard';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function ContinueCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const { lastOpenedLesson, remainingLessons, completedLessonIds } = useCourseProgress();

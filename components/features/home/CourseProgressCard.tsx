@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 export function CourseProgressCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { lessons, modules } = useCatalog();
   const completedCount = useCourseProgress().completedLessonIds.size;

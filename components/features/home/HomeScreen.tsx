@@ -1,6 +1,5 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -9,6 +8,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useMasteryAnswers } from '@/src/queries/mastery';
@@ -24,7 +24,6 @@ import { Suggestions } from './Suggestions';
 
 /** `children` are the cards that other features contribute. */
 export function HomeScreen({ children }: { children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const dateLabel = useClockValue(formatWeekdayDate);
   const dayPeriod = useClockValue(getDayPeriod);

@@ -2,16 +2,15 @@ import BookBookmark from 'lucide-react-native/icons/book-bookmark';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TileRow } from '@/components/ui/TileRow';
 import { countSolvedChallenges } from '@/src/domain/challenges';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function HomeTiles({ dueCount }: { dueCount: number }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { challenges } = useCatalog();
   const solvedExerciseIds = useSolvedExerciseIds();

@@ -1,17 +1,16 @@
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 
 /** Renders nothing once a lesson, a placement or a test has shown the learner's level. */
 export function PlacementCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { completedLessonIds } = useCourseProgress();
   const { placementLevel, knownModuleIds } = useLearnerLevel();

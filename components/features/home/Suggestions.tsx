@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { listSuggestions, type Suggestion } from '@/src/domain/suggestions';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useChallengeProgress } from '@/src/queries/challengeProgress';
 import { useInProgressExerciseIds } from '@/src/queries/exerciseProgress';
@@ -19,14 +19,12 @@ import { useToday } from '@/src/services/useToday';
 import { describeSuggestion } from './describeSuggestion';
 
 function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { icon, tone, ...rowProps } = describeSuggestion(suggestion, navigation, t);
+  const { icon, tone, ...rowProps } = describeSuggestion(suggestion, navigation);
   return <LinkRow leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />;
 }
 
 export function Suggestions({ dueCount }: { dueCount: number }): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const today = useToday();
   const level = useLearnerLevel();

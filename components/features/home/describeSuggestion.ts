@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import Blocks from 'lucide-react-native/icons/blocks';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,12 +10,12 @@ import type { Tile } from '@/components/ui/TileRow';
 import { isChallenge } from '@/src/content/exercises';
 import type { Suggestion } from '@/src/domain/suggestions';
 import { getTestAction } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import type { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 export function describeSuggestion(
   suggestion: Suggestion,
   navigation: ReturnType<typeof useRootNavigation>,
-  t: TFunction,
 ): Tile {
   switch (suggestion.type) {
     case 'review':
@@ -63,7 +62,7 @@ export function describeSuggestion(
         icon: Target,
         tone: 'streak',
         title: lesson.title,
-        detail: t('learn.suggestions.weakTopicDetail', { score: formatMasteryScore(mastery, t) }),
+        detail: t('learn.suggestions.weakTopicDetail', { score: formatMasteryScore(mastery) }),
         onPress: () =>
           navigation.navigate('PracticeRound', { type: 'lessons', lessonIds: [lesson.id] }),
       };

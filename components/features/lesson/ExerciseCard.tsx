@@ -2,19 +2,18 @@ import Check from 'lucide-react-native/icons/check';
 import CodeXml from 'lucide-react-native/icons/code-xml';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Exercise } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useInProgressExerciseIds, useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function ExerciseCard({ lessonId }: { lessonId: string }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const exercises = useCatalog().getLessonExercises(lessonId);
   const solvedIds = useSolvedExerciseIds();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverBanner } from '@/components/course/Cover';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 interface LessonCoverProps {
@@ -12,7 +12,6 @@ interface LessonCoverProps {
 }
 
 export function LessonCover({ lesson, activityCount }: LessonCoverProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const lessonCount = catalog.getModuleLessons(lesson.moduleId).length;
   return (

@@ -4,7 +4,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
@@ -13,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Lesson } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 import type { ColorToken } from '@/src/theme/colors';
 import { mergeClasses } from '@/src/theme/mergeClasses';
@@ -64,7 +64,6 @@ interface LessonFooterProps {
 }
 
 export function LessonFooter({ lesson, completion, onOpenLesson }: LessonFooterProps): ReactNode {
-  const { t } = useTranslation();
   const { lessons } = useCatalog();
   const isCompact = useIsCompactWidth();
   const lessonIndex = lessons.indexOf(lesson);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +10,7 @@ import { useLessonScroll } from '@/components/lesson/useLessonScroll';
 import { useLessonVisit } from '@/components/lesson/useLessonVisit';
 import { listLessonActivities } from '@/src/domain/lessonActivities';
 import type { LessonAnswers } from '@/src/domain/lessonAnswers';
+import { t } from '@/src/i18n/i18n';
 import type { LessonParams, RootScreenProps, SummaryMode } from '@/src/navigation/routes';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useLessonAnswers } from '@/src/queries/lessonAnswers';
@@ -30,7 +30,6 @@ interface LessonPageProps {
 }
 
 function LessonPage({ params, answers, onChangeParams }: LessonPageProps): ReactNode {
-  const { t } = useTranslation();
   const { lessonId, summaryMode } = params;
   const catalog = useCatalog();
   const solvedExerciseIds = useSolvedExerciseIds();

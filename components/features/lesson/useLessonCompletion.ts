@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCompleteLesson } from '@/components/course/useCompleteLesson';
 import type { Lesson } from '@/src/content/types';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
 import { isLastRemainingInModule } from '@/src/domain/progress';
+import { t } from '@/src/i18n/i18n';
 import type { SummaryMode } from '@/src/navigation/routes';
 import { useCourseProgress, useSetLessonCompletion } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -32,7 +31,6 @@ export function useLessonCompletion({
   onOpenSummary,
   onOpenLesson,
 }: CompletionOptions): CompletionController {
-  const { t } = useTranslation();
   const { lessons } = useCatalog();
   const progress = useCourseProgress();
   const completeLesson = useCompleteLesson(lesson.id);

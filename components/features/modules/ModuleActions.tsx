@@ -3,7 +3,6 @@ import BookBookmark from 'lucide-react-native/icons/book-bookmark';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
 import { countSolvedChallenges } from '@/src/domain/challenges';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -61,7 +61,6 @@ function ActionButton({
 }
 
 export function ModuleActions({ moduleId }: { moduleId: string }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const solvedIds = useSolvedExerciseIds();

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +10,7 @@ import { useScrollContainer } from '@/components/layout/useScrollContainer';
 import { ScrollIntoViewContext } from '@/components/layout/useScrollIntoView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { countCompletedLessons } from '@/src/domain/progress';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
@@ -24,7 +24,6 @@ const INITIAL_TOP_MARGIN = 44;
 
 /** Opens with the module of the route, or else the learner's current one, expanded and scrolled into view. */
 export function ModulesScreen({ route }: RootScreenProps<'Modules'>): ReactNode {
-  const { t } = useTranslation();
   const { modules, getModuleLessons } = useCatalog();
   const progress = useCourseProgress();
   const { nextLesson } = useLearnerLevel();

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MasteryRow } from '@/components/course/MasteryRow';
 import type { ModuleRangeScore } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 
 export function ModuleRangeRow({ firstOrder, lastOrder, mastery }: ModuleRangeScore): ReactNode {
-  const { t } = useTranslation();
   return (
     <MasteryRow
       title={t('placement.moduleRange', {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import type { Module } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -14,7 +14,6 @@ interface PlacementActionsProps {
 }
 
 export function PlacementActions({ module, isBeyondCourse }: PlacementActionsProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const finalTest = catalog.tests.at(-1);

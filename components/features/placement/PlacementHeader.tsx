@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { MAX_PLACEMENT_QUESTION_COUNT } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 export function PlacementHeader({ answeredCount }: { answeredCount: number }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <HeaderBar>

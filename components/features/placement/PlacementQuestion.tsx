@@ -1,7 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
@@ -13,6 +12,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Question } from '@/src/content/types';
 import { MAX_PLACEMENT_QUESTION_COUNT } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 
 interface PlacementQuestionProps {
   question: Question;
@@ -27,7 +27,6 @@ export function PlacementQuestion({
   questionNumber,
   onSubmit,
 }: PlacementQuestionProps): ReactNode {
-  const { t } = useTranslation();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const position = t('placement.position', {
     number: questionNumber,

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoverBanner } from '@/components/course/Cover';
@@ -11,6 +10,7 @@ import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getStartModule, scoreModuleRanges, type PlacementAnswer } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
@@ -24,7 +24,6 @@ interface PlacementResultProps {
 }
 
 export function PlacementResult({ answers, level }: PlacementResultProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const isCompact = useIsCompactWidth();

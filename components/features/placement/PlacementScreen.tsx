@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { addPlacementAnswer, selectQuestion, type PlacementSession } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 import { usePlacementSession, useRecordPlacementAnswer } from '@/src/queries/placements';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -47,7 +47,6 @@ function PlacementPage({ session }: { session: PlacementSession }): ReactNode {
 }
 
 export function PlacementScreen(): ReactNode {
-  const { t } = useTranslation();
   const query = usePlacementSession();
   return (
     <Screen>

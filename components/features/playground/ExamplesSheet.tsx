@@ -8,7 +8,6 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Turtle from 'lucide-react-native/icons/turtle';
 import { useRef, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -18,6 +17,7 @@ import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, type SheetHandle } from '@/components/ui/Sheet';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 type TileProps = ComponentProps<typeof IconTile>;
@@ -66,7 +66,6 @@ interface ExamplesSheetProps {
 }
 
 export function ExamplesSheet({ onSelect, onDismiss }: ExamplesSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { playgroundExamples } = useCatalog();
   const sheetRef = useRef<SheetHandle>(null);
   const topics = Array.from(new Set(playgroundExamples.map((example) => example.topic)));

@@ -1,6 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -8,6 +7,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { useRunnerState } from '@/components/python/useRunnerState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
@@ -21,7 +21,6 @@ const CAPTION_PROPS = {
 
 /** One line, in which only the name is shortened, so a change of status causes no layout shift. */
 function ProgramCaption({ program }: { program: OpenProgram }): ReactNode {
-  const { t } = useTranslation();
   const runnerState = useRunnerState();
   const status = program.isEdited
     ? t(`playground.saveStatus.${program.saveStatus}`)
@@ -48,7 +47,6 @@ interface PlaygroundHeaderProps {
 }
 
 export function PlaygroundHeader({ isTab, program }: PlaygroundHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
 
   /** My programs copies and deletes stored text, so it opens only when every edit is stored. */

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { toProgramSource, type ProgramSource } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useSavedProgram, useSelectTabProgram, useTabProgram } from '@/src/queries/programs';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -15,7 +15,6 @@ import { PlaygroundWorkspace } from './PlaygroundWorkspace';
 
 /** Its selection is stored, so My programs can change it and a restart keeps it. */
 export function PlaygroundTabScreen(): ReactNode {
-  const { t } = useTranslation();
   const query = useTabProgram();
   const { mutate: selectTabProgram } = useSelectTabProgram();
   const [firstExample] = useCatalog().playgroundExamples;
@@ -51,7 +50,6 @@ function PushedPlayground({ initialSource }: { initialSource: ProgramSource }): 
 }
 
 function SavedProgramPlayground({ programId }: { programId: string }): ReactNode {
-  const { t } = useTranslation();
   const query = useSavedProgram(programId);
   return (
     <>

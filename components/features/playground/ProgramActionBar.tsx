@@ -2,13 +2,13 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Files from 'lucide-react-native/icons/files';
 import Library from 'lucide-react-native/icons/library';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
 import { VersionsButton } from '@/components/editor/VersionsButton';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ProgramSource } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { showToast } from '@/src/stores/toastStore';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
 
@@ -37,7 +37,6 @@ export function ProgramActionBar({
   onOpenSheet,
   onStartProgram,
 }: ProgramActionBarProps): ReactNode {
-  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / Math.min(fontScale, BAR_MAX_FONT_SCALE);
   const [sheetName, setSheetName] = useState<SheetName>();

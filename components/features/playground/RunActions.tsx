@@ -1,16 +1,15 @@
 import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StopButton } from '@/components/python/StopButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { t } from '@/src/i18n/i18n';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 export function RunButton(props: Pick<ButtonProps, 'isBusy' | 'onPress'>): ReactNode {
-  const { t } = useTranslation();
   return <Button size="small" icon={Play} isIconFilled label={t('run.start')} {...props} />;
 }
 
@@ -22,7 +21,6 @@ interface RunActionsProps {
 }
 
 export function RunActions({ isRunning, runButton, onStop, onTrace }: RunActionsProps): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   return (

@@ -1,6 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeActionBar } from '@/components/code/CodeActionBar';
@@ -8,6 +7,7 @@ import { ProgramInput } from '@/components/code/ProgramInput';
 import { useFieldPointerEvents } from '@/components/ui/fieldTouches';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { findStdinError } from './runInput';
@@ -30,9 +30,8 @@ export function StdinField({
   onChange,
   onPlay,
 }: StdinFieldProps): ReactNode {
-  const { t } = useTranslation();
   const pointerEvents = useFieldPointerEvents();
-  const errorMessage = findStdinError(t, value);
+  const errorMessage = findStdinError(value);
   return (
     <View
       className={mergeClasses(

@@ -1,11 +1,10 @@
-import type { TFunction } from 'i18next';
-
 import type { PythonRun } from '@/components/python/usePythonRun';
+import { t } from '@/src/i18n/i18n';
 import { dropMaskedAnswers, splitInputLines } from '@/src/python/inputLines';
 import { countCodePoints, MAX_STDIN_LENGTH } from '@/src/python/limits';
 import type { RunRequest } from '@/src/python/types';
 
-export function findStdinError(t: TFunction, fieldText: string): string | undefined {
+export function findStdinError(fieldText: string): string | undefined {
   const excessLength = countCodePoints(fieldText) - MAX_STDIN_LENGTH;
   if (excessLength <= 0) return undefined;
   return t('playground.stdin.tooLong', { count: excessLength, maxLength: MAX_STDIN_LENGTH });

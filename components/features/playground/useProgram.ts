@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDocument, type OpenDocument } from '@/components/editor/useDocument';
 import type { Program } from '@/src/editor/programs';
 import { getProgramKey } from '@/src/editor/versions';
+import { t } from '@/src/i18n/i18n';
 import { useProgramName, useSaveProgram } from '@/src/queries/programs';
 
 export interface OpenProgram extends OpenDocument<Program> {
@@ -13,7 +12,6 @@ export interface OpenProgram extends OpenDocument<Program> {
 
 /** The program of one Playground screen. */
 export function useProgram(initialProgram: Program, isTab: boolean): OpenProgram {
-  const { t } = useTranslation();
   const program = useDocument({
     getInitialValue: () => initialProgram,
     getKey: ({ id }) => getProgramKey(id),

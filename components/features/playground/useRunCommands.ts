@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RunOutputCommands } from '@/components/editor/RunOutput';
 import { useCodeValidation } from '@/components/editor/useCodeValidation';
 import { readsStdin } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { toRequestStdin } from '@/src/python/inputLines';
 import { EXTENDED_TIME_LIMIT_MS } from '@/src/python/limits';
@@ -29,7 +29,6 @@ export function useRunCommands(
   { run, startRun }: ProgramRunController,
   onStart: () => void,
 ): RunCommands {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const validateCode = useCodeValidation();
   const { id: programId, code, stdin: fieldText } = program.value;
@@ -41,7 +40,7 @@ export function useRunCommands(
   function createRequest(codeToRun: string, inputText: string): RunRequest | undefined {
     if (!validateCode(codeToRun)) return undefined;
     const visibleText = readsStdin(codeToRun) ? inputText : '';
-    const errorMessage = findStdinError(t, visibleText);
+    const errorMessage = findStdinError(visibleText);
     if (errorMessage) {
       showToast(errorMessage, 'error', TOAST_SOURCE);
       return undefined;

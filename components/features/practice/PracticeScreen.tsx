@@ -34,7 +34,7 @@ function ModuleRow({ module, courseMastery, onStart }: ModuleRowProps): ReactNod
   const mastery = courseMastery.getModuleMastery(module.id);
   const label = t('practice.moduleLabel', {
     title: module.title,
-    score: formatMasteryScore(mastery, t),
+    score: formatMasteryScore(mastery),
     level: t(`practice.mastery.levels.${mastery.level}`),
   });
   return (

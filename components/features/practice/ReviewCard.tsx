@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '@/components/ui/HeroCard';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useReviewQueue } from '@/src/queries/practice';
 
@@ -10,7 +10,6 @@ import { formatNextReview } from './formatNextReview';
 const MINUTES_PER_ITEM = 0.6;
 
 export function ReviewCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const queue = useReviewQueue();
   const { dueCount } = queue;
@@ -28,7 +27,7 @@ export function ReviewCard(): ReactNode {
       variant="review"
       overline={t('practice.review.idleOverline')}
       title={t('practice.review.nothingDue')}
-      detail={formatNextReview(queue, t)}
+      detail={formatNextReview(queue)}
       actionLabel={t('practice.review.mixedRound')}
       onPress={() => navigation.navigate('PracticeRound', { type: 'mixed' })}
     />

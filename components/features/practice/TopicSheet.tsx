@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { TopicCard } from './TopicCard';
@@ -19,7 +19,6 @@ function CardSeparator(): ReactNode {
 }
 
 export function TopicSheet({ onStart, onDismiss }: TopicSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { modules } = useCatalog();
   const [chosenLessonIds, setChosenLessonIds] = useState<string[]>([]);
 

@@ -1,14 +1,13 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TileRow, type Tile } from '@/components/ui/TileRow';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useWeakestLessons } from '@/src/queries/mastery';
 
 export function TopicTiles({ onChooseTopics }: { onChooseTopics: () => void }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const weakLessons = useWeakestLessons().map(({ lesson }) => lesson);
   const hasWeakLessons = weakLessons.length > 0;

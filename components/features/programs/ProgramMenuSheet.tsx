@@ -4,7 +4,6 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { copyCode } from '@/components/code/copyCode';
 import { IconTile } from '@/components/ui/IconTile';
@@ -13,6 +12,7 @@ import { LinkRow } from '@/components/ui/ListRow';
 import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { MAX_NAME_LENGTH } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { truncateText } from '@/src/python/limits';
 import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useDuplicateProgram, useReadProgram } from '@/src/queries/programList';
@@ -40,7 +40,6 @@ export function ProgramMenuSheet({
   onDelete,
   onDismiss,
 }: ProgramMenuSheetProps): ReactNode {
-  const { t } = useTranslation();
   const sheetRef = useRef<SheetHandle>(null);
   const [isRenaming, setIsRenaming] = useState(false);
   const duplicateMutation = useDuplicateProgram();
@@ -64,7 +63,7 @@ export function ProgramMenuSheet({
 
   async function copyProgram(): Promise<void> {
     const storedProgram = await readProgram(program.id);
-    if (storedProgram) await copyCode(t, storedProgram.code);
+    if (storedProgram) await copyCode(storedProgram.code);
     closeSheet();
   }
 

@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { ProgramSummary } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 import { formatRelativeDate } from '@/src/time/formatRelativeDate';
 import type { LocalDate } from '@/src/time/localDate';
@@ -30,11 +30,10 @@ export const ProgramRow = memo(function ProgramRow({
   onOpen,
   onOpenMenu,
 }: ProgramRowProps): ReactNode {
-  const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { id, name, updatedAt, lineCount, fileCount } = program;
   const details = [
-    isOpen ? t('programs.openNow') : formatRelativeDate(t, updatedAt, today),
+    isOpen ? t('programs.openNow') : formatRelativeDate(updatedAt, today),
     t('programs.lineCount', { count: lineCount }),
     ...(fileCount > 0 ? [t('programs.fileCount', { count: fileCount })] : []),
   ];

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type FlatList } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
@@ -15,6 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { UndoToast } from '@/components/ui/UndoToast';
 import type { ProgramSummary } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { usePrograms } from '@/src/queries/programList';
 import { useSelectTabProgram } from '@/src/queries/programs';
@@ -28,7 +28,6 @@ import { useUndoableDeletion } from './useUndoableDeletion';
 const INITIAL_LIMIT = 30;
 
 export function ProgramsScreen({ route, navigation }: RootScreenProps<'Programs'>): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const listRef = useRef<FlatList<ProgramSummary>>(null);
   const [filter, setFilter] = useState({ searchText: '', limit: INITIAL_LIMIT });

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MAX_NAME_LENGTH, normalizeName } from '@/src/editor/programNames';
 import type { ProgramSummary } from '@/src/editor/programs';
+import { t } from '@/src/i18n/i18n';
 import { countCodePoints } from '@/src/python/limits';
 import { useRenameProgram } from '@/src/queries/programList';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
@@ -20,7 +20,6 @@ interface RenameFormProps {
 }
 
 export function RenameForm({ program, onRenamed }: RenameFormProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const scheme = useThemeScheme();
   const { mutate: renameProgram } = useRenameProgram();

@@ -1,6 +1,5 @@
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
@@ -10,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { MAX_PLACEMENT_QUESTION_COUNT } from '@/src/domain/placement';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useStudyDays } from '@/src/queries/studyCalendar';
 
@@ -18,7 +18,6 @@ import { StudyCalendar } from './StudyCalendar';
 import { WeakLessons } from './WeakLessons';
 
 export function ProgressScreen({ navigation }: RootScreenProps<'Progress'>): ReactNode {
-  const { t } = useTranslation();
   const studyDaysQuery = useStudyDays();
   return (
     <Screen>

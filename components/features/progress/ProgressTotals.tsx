@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatisticTile } from '@/components/ui/StatisticTile';
+import { t } from '@/src/i18n/i18n';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useTestStatuses } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
 export function ProgressTotals(): ReactNode {
-  const { t } = useTranslation();
   const { exercises } = useCatalog();
   const { completedLessonIds } = useCourseProgress();
   const solvedIds = useSolvedExerciseIds();

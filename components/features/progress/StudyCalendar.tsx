@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
@@ -7,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { groupBy } from '@/src/domain/groupBy';
 import { STUDY_WEEK_COUNT, type StudyDay } from '@/src/domain/studyCalendar';
+import { t } from '@/src/i18n/i18n';
 import { addAlpha } from '@/src/theme/colors';
 import { useColors } from '@/src/theme/ThemeContext';
 import { DAYS_PER_WEEK, toLocalMonth } from '@/src/time/calendar';
@@ -37,7 +37,6 @@ function countStudyDays(days: StudyDay[]): number {
 
 /** One column a week. `days` must start on a Monday. */
 export function StudyCalendar({ days }: { days: StudyDay[] }): ReactNode {
-  const { t } = useTranslation();
   const { surfaceMuted, primaryGraphic } = useColors();
   const fills = [
     surfaceMuted,

@@ -1,6 +1,5 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatMasteryScore } from '@/components/course/MasteryRow';
@@ -10,12 +9,12 @@ import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow, ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { WeakLesson } from '@/src/domain/courseMastery';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useWeakestLessons } from '@/src/queries/mastery';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
 function WeakLessonRow({ lesson: { id, title }, mastery }: WeakLesson): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isLargeText = useIsLargeText();
   const button = (
@@ -31,7 +30,7 @@ function WeakLessonRow({ lesson: { id, title }, mastery }: WeakLesson): ReactNod
     <View className="gap-2">
       <ListRow
         title={title}
-        detail={formatMasteryScore(mastery, t)}
+        detail={formatMasteryScore(mastery)}
         trailing={!isLargeText && button}
       />
       {isLargeText && button}
@@ -40,7 +39,6 @@ function WeakLessonRow({ lesson: { id, title }, mastery }: WeakLesson): ReactNod
 }
 
 export function WeakLessons(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const weakLessons = useWeakestLessons();
   return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeOutput } from '@/components/code/CodeOutput';
 import { CodePanel } from '@/components/code/CodePanel';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 /** Several projects end on an empty input line, which would otherwise be invisible. */
 function labelBlankLines(stdin: string, label: string): string {
@@ -11,7 +11,6 @@ function labelBlankLines(stdin: string, label: string): string {
 }
 
 export function ExpectedOutput({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
   return (
     <CodePanel>
       {project.sampleStdin !== undefined && (

@@ -1,6 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -12,10 +11,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ProjectExtension } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 /** One idea of "Take it further". */
 export function ExtensionCard({ title, text, lessonIds, example }: ProjectExtension): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="gap-2.5 pb-2">
       <View className="flex-row items-center gap-2">

@@ -1,16 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '@/components/ui/TextButton';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useEnsureProjectProgram, useStartedProjectIds } from '@/src/queries/projectPrograms';
 
 /** Opens the learner's program for `project`, which the first press creates from starterCode. */
 export function OpenProgramButton({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { mutate: ensureProgram } = useEnsureProjectProgram();
   const isStarted = useStartedProjectIds().includes(project.id);

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -9,13 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 import { ProjectCover } from './ProjectCover';
 import { useReadinessBadge } from './useReadinessBadge';
 
 export function ProjectCard({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const readinessBadge = useReadinessBadge(project);
   const { title, summary } = project;

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeListing, type LineMark } from '@/components/code/CodeListing';
@@ -8,6 +7,7 @@ import { CodePanel } from '@/components/code/CodePanel';
 import { CopyButton } from '@/components/code/CopyButton';
 import { Badge } from '@/components/ui/Badge';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 import { listAddedLineNumbers } from './addedLines';
 import { OpenProgramButton } from './OpenProgramButton';
@@ -48,7 +48,6 @@ export function StarterCode({ project, isHighlighted = true }: StarterCodeProps)
 }
 
 export function SolutionCode({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
   const mark: LineMark = { tone: 'primary', symbol: '+', label: t('projects.solution.added') };
   const lineNumbers = listAddedLineNumbers(project.starterCode, project.solutionCode);
   return (

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverBanner } from '@/components/course/Cover';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 /** The top of a `Card` that has no padding. */
 export function ProjectCover({ project, title }: { project: Project; title: string }): ReactNode {
-  const { t } = useTranslation();
   const level = t(`common.difficulty.${project.level}`);
   return (
     <CoverBanner

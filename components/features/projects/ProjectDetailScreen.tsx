@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
@@ -7,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { t } from '@/src/i18n/i18n';
 import { PROJECT_SECTIONS } from '@/src/navigation/projectSections';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -20,7 +20,6 @@ import { useSectionScroll } from './useSectionScroll';
 import { VersionSwitch, type CodeVersion } from './VersionSwitch';
 
 export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>): ReactNode {
-  const { t } = useTranslation();
   const project = useCatalog().getProject(route.params.projectId);
   const {
     scrollViewRef,

@@ -1,5 +1,4 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
@@ -8,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useStartedProjectIds } from '@/src/queries/projectPrograms';
 
 import { OpenProgramButton } from './OpenProgramButton';
@@ -21,7 +21,6 @@ interface ProjectOverviewProps {
 }
 
 export function ProjectOverview({ project, shouldDeferLinks }: ProjectOverviewProps): ReactNode {
-  const { t } = useTranslation();
   const readinessBadge = useReadinessBadge(project);
   const isStarted = useStartedProjectIds().includes(project.id);
   const lessonIds = useDeferredValue(project.lessonIds, shouldDeferLinks ? [] : undefined);

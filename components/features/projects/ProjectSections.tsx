@@ -1,5 +1,4 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MarkdownText } from '@/components/markdown/MarkdownText';
@@ -8,6 +7,7 @@ import { TargetOutline, type OutlineShape } from '@/components/ui/TargetOutline'
 import { Text } from '@/components/ui/Text';
 import { splitExplanation } from '@/src/content/splitExplanation';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import type { ProjectSection } from '@/src/navigation/projectSections';
 
 import { ExpectedOutput } from './ExpectedOutput';
@@ -36,7 +36,6 @@ export function ProjectSections({
   onSectionLayout,
   onBlockLayout,
 }: ProjectSectionsProps): ReactNode {
-  const { t } = useTranslation();
   // The overview fills the first screen, so the other sections render after the first paint.
   const renderedSections = useDeferredValue<readonly ProjectSection[]>(sections, ['overview']);
   const startsAtOverview = (target.section ?? 'overview') === 'overview';

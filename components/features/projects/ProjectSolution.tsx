@@ -1,7 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,12 +8,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 
 import { SolutionCode, StarterCode } from './ProjectCode';
 import { VersionSwitch, type CodeVersion } from './VersionSwitch';
 
 function SolutionPrompt({ onShow }: { onShow: () => void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="items-center gap-3 rounded-card border-2 border-dashed border-border bg-surface p-5">
       <IconTile icon={EyeOff} tone="neutral" />
@@ -47,7 +46,6 @@ export function ProjectSolution({
   onChangeVersion,
   onCodeLayout,
 }: ProjectSolutionProps): ReactNode {
-  const { t } = useTranslation();
   useAnnouncement(version ? t('projects.solution.shown') : undefined);
 
   if (!version) return <SolutionPrompt onShow={() => onChangeVersion('solution')} />;

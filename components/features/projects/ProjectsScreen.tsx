@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useRowLimit } from '@/components/layout/useRowLimit';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { ProjectCard } from './ProjectCard';
@@ -12,7 +12,6 @@ import { ProjectCard } from './ProjectCard';
 const MIN_CARD_HEIGHT = 200;
 
 export function ProjectsScreen(): ReactNode {
-  const { t } = useTranslation();
   const { projects } = useCatalog();
   const { maxRowCount, showAllRows } = useRowLimit(MIN_CARD_HEIGHT);
   return (

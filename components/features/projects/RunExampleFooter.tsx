@@ -1,17 +1,16 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Project } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 export function RunExampleFooter({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const buttonSize = useIsCompactWidth() ? 'small' : 'regular';
   usePythonWarmUp();

@@ -1,10 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { t } from '@/src/i18n/i18n';
 
 export type CodeVersion = 'starter' | 'solution';
 
@@ -15,7 +15,6 @@ interface VersionSwitchProps {
 }
 
 export function VersionSwitch({ version, onChange }: VersionSwitchProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlossaryBrowser } from '@/components/glossary/GlossaryBrowser';
 import { Column } from '@/components/layout/Column';
@@ -9,6 +8,7 @@ import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ListCard } from '@/components/ui/ListCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
@@ -37,7 +37,6 @@ function GuideList(): ReactNode {
 }
 
 export function ReferenceScreen(): ReactNode {
-  const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('sheets');
   const labelsKey = useIsCompactWidth() ? 'reference.compactTabs' : 'reference.tabs';
   return (

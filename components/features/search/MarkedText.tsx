@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text, TextSpan, type TextProps } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { ExcerptSpan } from '@/src/search/excerpts';
 
 function renderSpan({ text, isCode, isMatch }: ExcerptSpan, index: number): ReactNode {
@@ -32,7 +32,6 @@ export function MarkedText({ spans, ...props }: TextProps & { spans: ExcerptSpan
 
 /** Explains a result whose text lacks the word that was typed. */
 export function MatchedAlias({ alias }: { alias: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <MarkedText
       variant="caption"

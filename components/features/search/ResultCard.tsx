@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { joinSpans } from '@/src/content/joinSpans';
-import { t } from '@/src/i18n/i18n';
 import { createPreview } from '@/src/search/createPreview';
 import { cropToFirstMatch } from '@/src/search/excerpts';
 import type { SearchResult } from '@/src/search/searchContent';
@@ -61,7 +60,7 @@ export function ResultCard({ result }: { result: SearchResult }): ReactNode {
     <PressableScale
       aria-label={
         source.kind === 'row'
-          ? `${describeRow(source.item, t)} ${label}`
+          ? `${describeRow(source.item)} ${label}`
           : `${joinSpans(title)}, ${label}. ${joinSpans(excerpt)}`
       }
       pressedScale={0.98}

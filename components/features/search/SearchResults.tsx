@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchList } from '@/components/layout/SearchList';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { bundledIndex } from '@/src/search/bundledIndex';
 import { explainError } from '@/src/search/explainError';
 import { searchContent } from '@/src/search/searchContent';
@@ -22,7 +22,6 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ normalizedQuery, onClear }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const results = searchContent(bundledIndex, listSources(catalog), normalizedQuery);
   const explanation = explainError(catalog.errorHints, normalizedQuery);

@@ -1,15 +1,14 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlossaryBrowser } from '@/components/glossary/GlossaryBrowser';
 import { Screen } from '@/components/layout/Screen';
 import { SearchHeader } from '@/components/layout/SearchHeader';
+import { t } from '@/src/i18n/i18n';
 import { normalizeQuery } from '@/src/search/normalizeQuery';
 
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   // The lists render at low priority, so a keystroke never waits for them.
   const normalizedQuery = useDeferredValue(normalizeQuery(text));

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -13,13 +12,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE, THEME_PREFERENCES } from '@/src/domain/settings';
+import { t } from '@/src/i18n/i18n';
 import { useAdjustCodeFontSize, useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 
 export function AppearanceCard(): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const { theme, codeFontSize } = useSettings();
   const updateSettings = useUpdateSettings();

@@ -1,13 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkRow } from '@/components/ui/ListRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useResetProgress } from '@/src/queries/resetProgress';
@@ -16,7 +16,6 @@ import { showToast } from '@/src/stores/toastStore';
 import { ConfirmDeletionButton } from './ConfirmDeletionButton';
 
 function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { key } = useRoute();
   const resetProgress = useResetProgress();
@@ -58,7 +57,6 @@ function ResetProgressDialog({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 export function ResetProgressRow(): ReactNode {
-  const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>

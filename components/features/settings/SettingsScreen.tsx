@@ -1,6 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -13,6 +12,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 
 import { AppearanceCard } from './AppearanceCard';
@@ -21,7 +21,6 @@ import { ReminderCard } from './reminder/ReminderCard';
 import { ResetProgressRow } from './ResetProgressRow';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation();
   const { scrollViewRef, contentRef, handleViewportLayout, handleScroll, scrollIntoView } =
     useScrollContainer();
   return (

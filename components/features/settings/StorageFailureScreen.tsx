@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { StorageFailure } from '@/src/database/storageFailure';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { useServices } from '@/src/services/ServicesContext';
 import { showToast } from '@/src/stores/toastStore';
@@ -13,7 +13,6 @@ import { showToast } from '@/src/stores/toastStore';
 import { ConfirmDeletionButton } from './ConfirmDeletionButton';
 
 export function StorageFailureScreen({ reason, isRetrying, onRetry }: StorageFailure): ReactNode {
-  const { t } = useTranslation();
   const { databaseDriver } = useServices();
   const [resetStatus, setResetStatus] = useState<'idle' | 'confirming' | 'deleting'>('idle');
   const isBusy = isRetrying || resetStatus === 'deleting';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { DrawingPanel } from '@/components/code/drawing/DrawingPanel';
@@ -9,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { t } from '@/src/i18n/i18n';
 import { createTimeline } from '@/src/python/drawing/timeline';
 import { getRunError } from '@/src/python/errors';
 import type { OutputChunk, RunResult } from '@/src/python/types';
@@ -35,7 +35,6 @@ export function StepDetails({
   stepIndex,
   onErrorLayout,
 }: StepDetailsProps): ReactNode {
-  const { t } = useTranslation();
   const timeline = result.drawing && createTimeline(result.drawing);
   const { steps = [] } = result;
   const step = steps[stepIndex];

@@ -2,12 +2,12 @@ import Slider from '@react-native-community/slider';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useColors } from '@/src/theme/ThemeContext';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
@@ -22,7 +22,6 @@ export function TraceControls({
   stepCount,
   onStepIndexChange,
 }: TraceControlsProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const position = t('trace.controls.position', { stepNumber: stepIndex + 1, stepCount });

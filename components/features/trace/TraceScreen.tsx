@@ -1,6 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -16,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { MAX_STEP_COUNT } from '@/src/python/limits';
 import type { CaseRun, RunRequest } from '@/src/python/types';
@@ -24,7 +24,6 @@ import { useProgramFiles } from '@/src/queries/programFiles';
 import { TracePlayer } from './TracePlayer';
 
 function RecordingNotice(): ReactNode {
-  const { t } = useTranslation();
   const runnerState = useRunnerState();
   return (
     <View className="grow items-center justify-center gap-3">
@@ -37,7 +36,6 @@ function RecordingNotice(): ReactNode {
 }
 
 function PromptNotice({ runConsole }: { runConsole: RunConsole }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-3">
       <Callout title={t('trace.prompt.title')} icon={Keyboard} tone="info">
@@ -63,7 +61,6 @@ function TraceRecording({
   caseRun,
   areFilesLoading = false,
 }: RunRequest & { caseRun?: CaseRun; areFilesLoading?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const controller = usePythonRun();
   const runConsole = useRunConsole(controller);
   const { run, startRun } = controller;
@@ -104,7 +101,6 @@ function ProgramTraceRecording({
   programId,
   ...request
 }: RunRequest & { programId: string }): ReactNode {
-  const { t } = useTranslation();
   const query = useProgramFiles(programId);
   if (query.isLoadingError) {
     return (

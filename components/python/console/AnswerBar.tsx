@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { ProgramInput } from '@/components/code/ProgramInput';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import type { InputRequest } from '@/src/python/types';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -23,7 +23,6 @@ interface AnswerBarProps {
 
 export function AnswerBar({ latestRequest, answerQueue }: AnswerBarProps): ReactNode {
   const { draft, errorMessage, queuedCount, setDraft, submitDraft } = answerQueue;
-  const { t } = useTranslation();
   const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
   const isMasked = latestRequest?.isMasked ?? false;

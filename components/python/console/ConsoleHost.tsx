@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
@@ -8,6 +7,7 @@ import { HeaderBar } from '@/components/layout/HeaderBar';
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 
 import { StopButton } from '../StopButton';
@@ -25,7 +25,6 @@ interface ConsoleProps {
 /** Stays mounted while it is closed, to keep the typed and queued answers of `run`. */
 function Console({ title, runConsole, run }: ConsoleProps & { run: PythonRun }): ReactNode {
   const { isOpen, closeConsole, sendInput, stopRun } = runConsole;
-  const { t } = useTranslation();
   const keyboardHeight = useKeyboardHeight();
   const { height: windowHeight } = useWindowDimensions();
   const bottomInset = useBottomInset();

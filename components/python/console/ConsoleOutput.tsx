@@ -1,7 +1,6 @@
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
@@ -12,6 +11,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { createScreenRenderer, renderLatestText } from '@/src/python/terminal/renderScreen';
 
 import type { PythonRun } from '../usePythonRun';
@@ -34,7 +34,6 @@ export function ConsoleOutput({
   heightAboveKeyboard,
   onEndInput,
 }: ConsoleOutputProps): ReactNode {
-  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const [renderScreen] = useState(createScreenRenderer);
   const screen = useMemo(() => renderScreen(chunks), [renderScreen, chunks]);
@@ -42,7 +41,7 @@ export function ConsoleOutput({
   const [wasWaiting] = useDebounce(isWaiting, RUNNING_BADGE_DELAY_MS);
   const announcement = useMemo(
     () => (isWaiting ? renderLatestText(chunks) || t('run.status.waiting') : undefined),
-    [isWaiting, chunks, t],
+    [isWaiting, chunks],
   );
   useAnnouncement(announcement);
   const isStacked = heightAboveKeyboard >= MIN_HEIGHT_FOR_STACKING;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '@/src/i18n/i18n';
 import { splitInputLines } from '@/src/python/inputLines';
 import { countCodePoints, MAX_ANSWER_LENGTH, MAX_STDIN_LENGTH } from '@/src/python/limits';
 
@@ -22,7 +22,6 @@ export function useAnswerQueue(
   { inputRequest, inputRequests }: PythonRun,
   sendInput: PythonRunController['sendInput'],
 ): AnswerQueue {
-  const { t } = useTranslation();
   const [draft, setDraft] = useState('');
   const [answers, setAnswers] = useState<string[]>([]);
   const draftLines = draft === '' ? [''] : splitInputLines(draft);

@@ -35,7 +35,7 @@ export function GapButton({
   const isEmpty = token === undefined;
   const label = isEmpty
     ? t('tasks.blanks.emptyGap', { gapNumber })
-    : t('tasks.blanks.filledGap', { gapNumber, token: describeCode(token, t) });
+    : t('tasks.blanks.filledGap', { gapNumber, token: describeCode(token) });
 
   return (
     <PressableScale

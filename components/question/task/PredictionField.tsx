@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { CODE_INPUT_PROPS } from '@/components/code/codeInputProps';
 import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
 import { Button } from '@/components/ui/Button';
+import { t } from '@/src/i18n/i18n';
 import { useSettings } from '@/src/queries/settings';
 import { useKeyboardHeight } from '@/src/services/useKeyboardHeight';
 import { FONT_FAMILIES } from '@/src/theme/fonts';
@@ -27,7 +27,6 @@ interface PredictionFieldProps {
 }
 
 export function PredictionField({ value, onChange, onSubmit }: PredictionFieldProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const { codeFontSize } = useSettings();
   const characterWidth = useCharacterWidth(codeFontSize);

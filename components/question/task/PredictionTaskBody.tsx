@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -15,11 +14,7 @@ import { TaskFeedback } from './TaskFeedback';
 import { TaskInput } from './TaskInput';
 
 /** Returns inline Markdown for a prediction that is close to the output without being equal. */
-function describeDifference(
-  prediction: string,
-  task: PredictionTask,
-  t: TFunction,
-): string | undefined {
+function describeDifference(prediction: string, task: PredictionTask): string | undefined {
   const grade = gradePrediction(prediction, task);
   if (grade === 'incorrect' || prediction === task.expectedOutput) return undefined;
   return grade === 'correct'
@@ -57,7 +52,7 @@ export function PredictionTaskBody(props: TaskProps<PredictionTask>): ReactNode 
       {!isFinished && <PredictionField value={draft} onChange={setDraft} onSubmit={submitDraft} />}
       <TaskFeedback
         {...props}
-        note={storedPrediction && describeDifference(storedPrediction, task, t)}
+        note={storedPrediction && describeDifference(storedPrediction, task)}
       />
     </>
   );

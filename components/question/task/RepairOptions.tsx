@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeCode } from '@/components/code/describeCode';
@@ -7,6 +6,7 @@ import { revealOuterWhitespace } from '@/components/code/whitespace';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { FaultyLineTask } from '@/src/content/taskTypes';
+import { t } from '@/src/i18n/i18n';
 
 import { QuestionOption } from '../QuestionOption';
 import { ScrollTarget } from './ScrollTarget';
@@ -35,7 +35,6 @@ export function RepairOptions({
   isNew,
   onChoose,
 }: RepairOptionsProps): ReactNode {
-  const { t } = useTranslation();
   const prompt = t('tasks.faultyLine.chooseRepair', { lineNumber: task.lineNumber });
   const texts = trimRepairs(task);
   const options = texts.map(revealOuterWhitespace);
@@ -52,7 +51,7 @@ export function RepairOptions({
             key={index}
             question={{ options, optionFormat: 'code', correctIndex: task.correctIndex }}
             index={index}
-            accessibleText={describeCode(texts[index] ?? '', t)}
+            accessibleText={describeCode(texts[index] ?? '')}
             isChosen={repair === chosenRepair}
             isRevealed={repair === chosenRepair && isRejected}
             hasCaption={false}

@@ -1,7 +1,5 @@
-import type { TFunction } from 'i18next';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeOutput } from '@/components/code/CodeOutput';
@@ -15,6 +13,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Task } from '@/src/content/taskTypes';
 import type { ErrorHint } from '@/src/content/types';
 import type { AnswerResponse } from '@/src/domain/answerEvents';
+import { t } from '@/src/i18n/i18n';
 import { fillHintTemplate, selectErrorHint, shortenHint } from '@/src/python/errorHints';
 import { formatErrorSummary } from '@/src/python/errors';
 import { removeImplausibleGuess } from '@/src/python/spelling';
@@ -27,7 +26,6 @@ import { TaskFeedback } from './TaskFeedback';
 import type { TaskRun, TaskRunResult } from './useTaskRun';
 
 function PreparingStatus(): ReactNode {
-  const { t } = useTranslation();
   const isPreparing = useRunnerState() === 'preparing';
   useAnnouncement(isPreparing ? t('run.preparing') : undefined);
   if (!isPreparing) return null;
@@ -43,7 +41,6 @@ function summarizeError(error: PythonError): string {
 }
 
 function GoalPanel({ task, run: { result, isRunning } }: { task: Task; run: TaskRun }): ReactNode {
-  const { t } = useTranslation();
   const isExecuting = useRunnerState() === 'running' && isRunning;
   const expectedLabel = t('tasks.output.expected');
   return (
@@ -73,7 +70,6 @@ function GoalPanel({ task, run: { result, isRunning } }: { task: Task; run: Task
 function explainFailure(
   { code, status, error }: TaskRunResult,
   errorHints: readonly ErrorHint[],
-  t: TFunction,
 ): string | undefined {
   if (status === 'stopped' || status === 'timeout') return t('tasks.infiniteLoop');
   if (!error) return undefined;
@@ -99,7 +95,6 @@ export function RunFeedback<Response extends AnswerResponse>({
   isAnswerStale,
   onCheck,
 }: RunFeedbackProps<Response>): ReactNode {
-  const { t } = useTranslation();
   const { errorHints } = useCatalog();
   const isStored = JSON.stringify(response) === JSON.stringify(answerState.latestAnswer?.response);
   const isIdle = response !== undefined && !run.isRunning && !answerState.isSaving;
@@ -113,7 +108,7 @@ export function RunFeedback<Response extends AnswerResponse>({
     <TaskFeedback
       task={task}
       answerState={{ ...answerState, showSolution }}
-      note={run.result && explainFailure(run.result, errorHints, t)}
+      note={run.result && explainFailure(run.result, errorHints)}
       isAnswerStale={isAnswerStale}
     >
       {run.isRunning && <PreparingStatus />}

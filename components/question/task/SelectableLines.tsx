@@ -41,7 +41,7 @@ function LineButton({ line, digitCount, isDisabled, onPress }: LineButtonProps):
 
   return (
     <PressableScale
-      aria-label={t(`tasks.faultyLine.line.${state}`, { lineNumber, code: describeCode(text, t) })}
+      aria-label={t(`tasks.faultyLine.line.${state}`, { lineNumber, code: describeCode(text) })}
       disabled={isDisabled}
       pressedScale={0.98}
       onPress={onPress}

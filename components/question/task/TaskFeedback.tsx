@@ -3,7 +3,6 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
@@ -13,6 +12,7 @@ import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
+import { t } from '@/src/i18n/i18n';
 
 import { ScrollTarget } from './ScrollTarget';
 import type { TaskProps } from './taskAnswerState';
@@ -43,7 +43,6 @@ function getOutcome({ task, answerState }: TaskProps): keyof typeof CALLOUT_STYL
 }
 
 function FeedbackCallout({ task, answerState, note }: FeedbackCalloutProps): ReactNode {
-  const { t } = useTranslation();
   const outcome = getOutcome({ task, answerState });
   const { icon, tone, motionName } = CALLOUT_STYLES[outcome];
   // A new answer is rendered before its mutation succeeds.
@@ -93,7 +92,6 @@ export function TaskFeedback({
   children,
   ...props
 }: TaskFeedbackProps): ReactNode {
-  const { t } = useTranslation();
   const { latestAnswer, isNewAnswer, showSolution } = props.answerState;
   return (
     <View className="gap-2">

@@ -35,7 +35,7 @@ export function TokenList({
       {tokens.map((token, tokenIndex) => {
         const gapNumber = filling.tokenIndexes.indexOf(tokenIndex) + 1;
         const isUsed = gapNumber > 0;
-        const label = describeCode(token, t);
+        const label = describeCode(token);
         return (
           <PressableScale
             key={tokenIndex}

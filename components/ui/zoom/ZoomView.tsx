@@ -1,11 +1,12 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { t } from '@/src/i18n/i18n';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -28,7 +29,6 @@ interface ZoomViewProps {
 
 /** A viewport with pinch zoom and panning, above buttons that zoom without a multi-touch gesture. */
 export function ZoomView({ children, renderDetail }: ZoomViewProps): ReactNode {
-  const { t } = useTranslation();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [settledZoom, setSettledZoom] = useState(INITIAL_ZOOM);
   const zoom = useSharedValue(INITIAL_ZOOM);

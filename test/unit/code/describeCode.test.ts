@@ -1,5 +1,4 @@
 import { describeCode } from '@/components/code/describeCode';
-import { i18n } from '@/src/i18n/i18n';
 
 it.each([
   ['Paris', 'Paris'],
@@ -10,5 +9,5 @@ it.each([
   ['end=" ")', 'end equals quote 1 space quote close parenthesis'],
   ['" a b"', 'quote 1 space a b quote'],
 ])('describes %j as %j', (code, expectedDescription) => {
-  expect(describeCode(code, i18n.t)).toBe(expectedDescription);
+  expect(describeCode(code)).toBe(expectedDescription);
 });

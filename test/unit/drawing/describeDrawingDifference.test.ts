@@ -1,5 +1,4 @@
 import { describeDrawingDifference } from '@/components/code/drawing/describeDrawingDifference';
-import { t } from '@/src/i18n/i18n';
 import type { DrawingDifference, ExtraStroke } from '@/src/python/drawing/comparison/types';
 
 function createStroke(kind: ExtraStroke['kind'], index: number): ExtraStroke {
@@ -36,5 +35,5 @@ it.each<[string, DrawingDifference]>([
     { kind: 'fillColors', matchedCount: 0, expectedCount: 1 },
   ],
 ])('returns %j', (expected, difference) => {
-  expect(describeDrawingDifference(difference, t)).toBe(expected);
+  expect(describeDrawingDifference(difference)).toBe(expected);
 });

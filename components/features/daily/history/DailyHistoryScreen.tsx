@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
@@ -9,6 +8,7 @@ import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
 import type { DailyStatus } from '@/src/domain/daily';
 import { listHistoryDays, listHistoryMonths, listHistoryPeriods } from '@/src/domain/dailyHistory';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDailyStatus, useMonthEntries } from '@/src/queries/daily';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -17,7 +17,6 @@ import { toLocalMonth } from '@/src/time/calendar';
 import { HistoryMonthList } from './HistoryMonthList';
 
 function EmptyHistory(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <StatePage
@@ -56,7 +55,6 @@ function MonthlyHistory({ status: { streaks, today } }: { status: DailyStatus })
 }
 
 export function DailyHistoryScreen(): ReactNode {
-  const { t } = useTranslation();
   const status = useDailyStatus();
   return (
     <Screen>

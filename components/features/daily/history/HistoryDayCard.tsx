@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +15,7 @@ import { addLocalDays, type LocalDate } from '@/src/time/localDate';
 
 import { RESULT_APPEARANCES } from './resultAppearances';
 
-function formatDayLabel(date: LocalDate, today: LocalDate, t: TFunction): string {
+function formatDayLabel(date: LocalDate, today: LocalDate): string {
   if (date === today) return t('common.today');
   return date === addLocalDays(today, -1) ? t('common.yesterday') : formatLocalDate(date);
 }
@@ -39,7 +38,7 @@ interface HistoryDayCardProps {
 export function HistoryDayCard({ day, today, onOpenDay }: HistoryDayCardProps): ReactNode {
   const { question } = day;
   const lesson = useCatalog().getLesson(question.lessonId);
-  const dateLabel = formatDayLabel(day.date, today, t);
+  const dateLabel = formatDayLabel(day.date, today);
   const resultLabel = t(`daily.history.results.${day.result}`);
   const chosenOption = formatChosenOption(day);
   const answerLabel = chosenOption && `${t('daily.history.yourAnswer')} ${chosenOption}`;

@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { stepMonth, type HistoryDay } from '@/src/domain/dailyHistory';
+import { t } from '@/src/i18n/i18n';
 import type { LocalMonth } from '@/src/time/calendar';
 import { formatLocalMonth } from '@/src/time/formatLocalDate';
 import type { LocalDate } from '@/src/time/localDate';
@@ -33,7 +33,6 @@ export function HistoryMonthList({
   today,
   onChangeMonth,
 }: HistoryMonthListProps): ReactNode {
-  const { t } = useTranslation();
   const listRef = useRef<FlatList<HistoryDay>>(null);
   const [openedDay, setOpenedDay] = useState<HistoryDay | null>(null);
   const previousMonth = stepMonth(months, month, -1);

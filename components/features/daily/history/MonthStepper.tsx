@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { stepMonth } from '@/src/domain/dailyHistory';
+import { t } from '@/src/i18n/i18n';
 import type { LocalMonth } from '@/src/time/calendar';
 import { formatLocalMonth } from '@/src/time/formatLocalDate';
 
@@ -29,7 +29,6 @@ interface MonthStepperProps {
 }
 
 export function MonthStepper({ month, months, onChange }: MonthStepperProps): ReactNode {
-  const { t } = useTranslation();
   const title = formatLocalMonth(month);
   const hasYearSteps = months.length > MONTHS_PER_YEAR;
   useAnnouncement(title);

@@ -1,6 +1,5 @@
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
@@ -10,6 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import type { LessonExercise } from '@/src/content/exerciseTypes';
 import { listSolutionLines, listUnusedLines } from '@/src/domain/lineOrdering';
+import { t } from '@/src/i18n/i18n';
 
 import { DraggableList } from './DraggableList';
 import { getIndentLevel } from './indentLevels';
@@ -21,10 +21,9 @@ import type { LineOrderingState } from './useLineOrdering';
 const NEXT_LINES_HEIGHT = 220;
 
 function LineChip({ line, onPress }: { line: string; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <PressableScale
-      aria-label={t('exercises.lines.add', { name: formatLineName(t, line) })}
+      aria-label={t('exercises.lines.add', { name: formatLineName(line) })}
       className="max-w-full"
       onPress={onPress}
     >
@@ -54,7 +53,6 @@ export function LineOrdering({
   errorLineNumber,
   children,
 }: LineOrderingProps): ReactNode {
-  const { t } = useTranslation();
   const { lines, selectedIndex, isIndentationEditable } = ordering;
   const { codeRef, revealCode } = resultScroll;
   const unusedLines = listUnusedLines(exercise, lines, isIndentationEditable);

@@ -1,13 +1,13 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { CodeSpans, CodeText } from '@/components/code/CodeText';
+import { t } from '@/src/i18n/i18n';
 
 import { getIndentLevel } from './indentLevels';
 import { highlightWrappingLine } from './lineBreaks';
 
 /** Returns the accessible name of `line`, which states its indentation. */
-export function formatLineName(t: TFunction, line: string): string {
+export function formatLineName(line: string): string {
   return t('exercises.lines.name', { text: line.trim(), count: getIndentLevel(line) });
 }
 

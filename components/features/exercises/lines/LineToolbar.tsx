@@ -4,7 +4,6 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
@@ -12,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 import { formatLineName } from './LineText';
@@ -32,10 +32,9 @@ interface LineToolbarProps {
 
 /** The actions of the line at `index`. It is fixed above the footer, so it does not move with the line. */
 export function LineToolbar({ ordering, index }: LineToolbarProps): ReactNode {
-  const { t } = useTranslation();
   const label = t('exercises.lines.ordered', {
     lineNumber: index + 1,
-    name: formatLineName(t, ordering.lines[index] ?? ''),
+    name: formatLineName(ordering.lines[index] ?? ''),
   });
   useAnnouncement(label);
   return (

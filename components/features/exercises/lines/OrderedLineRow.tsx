@@ -1,9 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 import { scaleWithText } from '@/src/theme/scaleWithText';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/typography';
@@ -29,7 +29,6 @@ export function OrderedLineRow({
   hasError,
   handle,
 }: OrderedLineRowProps): ReactNode {
-  const { t } = useTranslation();
   const lineNumber = index + 1;
   const isSelected = index === ordering.selectedIndex;
   const actions = ordering.listActions(index).filter(({ isEnabled }) => isEnabled);
@@ -43,7 +42,7 @@ export function OrderedLineRow({
       )}
     >
       <PressableScale
-        aria-label={t('exercises.lines.ordered', { lineNumber, name: formatLineName(t, line) })}
+        aria-label={t('exercises.lines.ordered', { lineNumber, name: formatLineName(line) })}
         aria-expanded={isSelected}
         accessibilityActions={actions.map(({ name }) => ({
           name,

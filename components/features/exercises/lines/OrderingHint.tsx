@@ -1,12 +1,11 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HintCallout } from '@/components/python/HintCallout';
 import { LineQuote } from '@/components/python/LineQuote';
 import type { OrderingProblem } from '@/src/domain/lineOrdering';
+import { t } from '@/src/i18n/i18n';
 
-export function describeOrderingProblem(t: TFunction, problem: OrderingProblem): string {
+export function describeOrderingProblem(problem: OrderingProblem): string {
   return problem.kind === 'missing'
     ? t('exercises.lines.problems.missing', { count: problem.lineCount })
     : t(`exercises.lines.problems.${problem.kind}`, { lineNumber: problem.lineIndex + 1 });
@@ -27,12 +26,11 @@ export function OrderingLineQuote({ problem, ...quoteProps }: OrderingHintProps)
 
 /** Replaces the hint for an error, which would advise on typing. */
 export function OrderingHint(props: OrderingHintProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <HintCallout
       title={t('run.hintTitle')}
       quote={<OrderingLineQuote {...props} />}
-      text={describeOrderingProblem(t, props.problem)}
+      text={describeOrderingProblem(props.problem)}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OutputPanel } from '@/components/code/OutputPanel';
 import { Badge } from '@/components/ui/Badge';
 import type { ExerciseCase } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 import type { CaseResult, OutputChunk } from '@/src/python/types';
 
 import { getPrintedText } from './caseFields';
@@ -16,7 +16,6 @@ interface CaseOutputProps {
 
 /** All that the program printed in one case, and the traceback if that failed it. */
 export function CaseOutput({ cases, caseResults, caseIndex }: CaseOutputProps): ReactNode {
-  const { t } = useTranslation();
   const exerciseCase = cases[caseIndex];
   const caseResult = caseResults[caseIndex];
   if (!exerciseCase || !caseResult) return null;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { Exercise } from '@/src/content/exerciseTypes';
+import { t } from '@/src/i18n/i18n';
 
 import { NextStepButton } from '../NextStepButton';
 import { SolutionCode } from '../SolutionCode';
@@ -18,7 +18,6 @@ interface ComparisonSheetProps {
 }
 
 export function ComparisonSheet({ exercise, code, onDismiss }: ComparisonSheetProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet title={t('exercises.comparison.title')} onDismiss={onDismiss}>
       <SheetScrollView>

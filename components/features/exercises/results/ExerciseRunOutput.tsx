@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { getSubmittedCode, type ExerciseMode } from '@/src/domain/exercises';
 import type { OrderingProblem } from '@/src/domain/lineOrdering';
+import { t } from '@/src/i18n/i18n';
 import { EXTENDED_TIME_LIMIT_MS } from '@/src/python/limits';
 
 import { OrderingHint } from '../lines/OrderingHint';
@@ -17,7 +17,6 @@ import { getTrialCode } from '../trialRun';
 import type { ExerciseAttempt } from '../useExerciseAttempt';
 
 function TrialCodeNote({ mode, trialCode }: { mode: ExerciseMode; trialCode: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-2">
       <Text variant="bodySmall">{t(`exercises.uncalled.${mode}`)}</Text>

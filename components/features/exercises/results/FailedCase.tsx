@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
@@ -10,6 +9,7 @@ import { MarkedOutputText } from '@/components/code/MarkedOutputText';
 import { OutputComparison } from '@/components/code/OutputComparison';
 import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { hasTimedOut, type CaseFailure } from '@/src/python/grading';
 import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
@@ -25,7 +25,6 @@ function TextComparison(
     'expectedOutput' | 'actualOutput' | 'actualLabel'
   >,
 ): ReactNode {
-  const { t } = useTranslation();
   return (
     // The negative margin offsets the card padding.
     <CodePanel className="-mx-2">
@@ -56,7 +55,6 @@ function ValueComparison({
   expectedValue,
   actualValue,
 }: Record<'expectedValue' | 'actualValue', string>): ReactNode {
-  const { t } = useTranslation();
   const actualLabel = t('exercises.result.actualValue');
   if (Math.max(expectedValue.length, actualValue.length) > MAX_INLINE_VALUE_LENGTH) {
     return (
@@ -78,7 +76,6 @@ function ValueComparison({
 
 /** For a case that ran to its end. */
 function ResultComparison({ caseIndex, exerciseCase, caseResult }: CaseFailure): ReactNode {
-  const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
   const { expectedOutput, expectedValue, expectedDrawing } = exerciseCase;
   const { actualOutput, actualValue = '', drawing = [], drawingDifference } = caseResult;
@@ -103,7 +100,7 @@ function ResultComparison({ caseIndex, exerciseCase, caseResult }: CaseFailure):
         />
       )}
       {drawingDifference && (
-        <Text variant="bodySmall">{describeDrawingDifference(drawingDifference, t)}</Text>
+        <Text variant="bodySmall">{describeDrawingDifference(drawingDifference)}</Text>
       )}
     </>
   );
@@ -111,7 +108,6 @@ function ResultComparison({ caseIndex, exerciseCase, caseResult }: CaseFailure):
 
 /** What a failed case tried and expected, and what the program gave. */
 export function FailedCase({ failure }: { failure: CaseFailure }): ReactNode {
-  const { t } = useTranslation();
   const { exerciseCase, caseResult } = failure;
   const { description, expectedError } = exerciseCase;
   if (description !== undefined) {

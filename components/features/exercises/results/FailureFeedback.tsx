@@ -1,7 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeFixButton } from '@/components/editor/CodeFixButton';
@@ -16,6 +15,7 @@ import { isConstructCase } from '@/src/content/exercises';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { OrderingProblem } from '@/src/domain/lineOrdering';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { getFailureMessage, getSkippedCallsNote } from '@/src/python/feedback/failureMessage';
 import { getCaseRun, type CaseFailure } from '@/src/python/grading';
@@ -48,13 +48,12 @@ export function FailureFeedback({
 }: FailureFeedbackProps): ReactNode {
   const { caseResults, isDiagnosing, wrongAnswer } = result;
   const { code } = result.request;
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const title = t('exercises.result.failed');
   const passedCount = caseResults.filter(({ passed }) => passed).length;
   const score = t('exercises.result.score', { passedCount, count: caseResults.length });
   const message = orderingProblem
-    ? describeOrderingProblem(t, orderingProblem)
+    ? describeOrderingProblem(orderingProblem)
     : getFailureMessage(exercise, code, failure, wrongAnswer);
   useAnnouncement(
     isDiagnosing ? title : `${title}. ${score}. ${stripInlineMarkdown(message ?? '')}`,

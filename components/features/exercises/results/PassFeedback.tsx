@@ -1,7 +1,6 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -10,6 +9,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Exercise } from '@/src/content/exerciseTypes';
 import type { ExerciseMode } from '@/src/domain/exercises';
 import { findExtraLineIndex } from '@/src/domain/lineOrdering';
+import { t } from '@/src/i18n/i18n';
 
 import { ComparisonSheet } from './ComparisonSheet';
 import type { GradingResult } from '../useGrading';
@@ -21,7 +21,6 @@ interface PassFeedbackProps {
 }
 
 export function PassFeedback({ exercise, result, mode }: PassFeedbackProps): ReactNode {
-  const { t } = useTranslation();
   const [isComparing, setIsComparing] = useState(false);
   const title = t('exercises.result.passed');
   const extraLineIndex =

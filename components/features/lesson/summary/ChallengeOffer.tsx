@@ -1,9 +1,9 @@
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useSolvedExerciseIds } from '@/src/queries/exerciseProgress';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -16,7 +16,6 @@ interface ChallengeOfferProps {
 
 /** Opens the lesson's easiest unsolved challenge, and renders nothing when there is none. */
 export function ChallengeOffer({ lessonId, onOpen }: ChallengeOfferProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const solvedIds = useSolvedExerciseIds();
   const challenge = useCatalog().challenges.find(

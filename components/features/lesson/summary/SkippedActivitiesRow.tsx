@@ -1,10 +1,10 @@
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 interface SkippedActivitiesRowProps {
@@ -20,7 +20,6 @@ export function SkippedActivitiesRow({
   onOpen,
   onSelectBlock,
 }: SkippedActivitiesRowProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const skippedActivities = activities.filter(({ isDone }) => !isDone);
   const [firstActivity] = skippedActivities;

@@ -1,11 +1,10 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import type { Module } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useIsShortWindow } from '@/src/theme/useIsShortWindow';
 
 interface SummaryHeadingProps {
@@ -16,10 +15,12 @@ interface SummaryHeadingProps {
   isCourseComplete: boolean;
 }
 
-function getHeadingTexts(
-  { module: { order, title }, remainingCount, isOffer, isCourseComplete }: SummaryHeadingProps,
-  t: TFunction,
-): [title: string, message: string] {
+function getHeadingTexts({
+  module: { order, title },
+  remainingCount,
+  isOffer,
+  isCourseComplete,
+}: SummaryHeadingProps): [title: string, message: string] {
   if (isOffer) return [t('learn.summary.offerTitle'), t('learn.summary.offerMessage')];
   if (isCourseComplete) return [t('learn.summary.courseTitle'), t('learn.summary.courseMessage')];
   if (remainingCount === 0) {
@@ -32,9 +33,8 @@ function getHeadingTexts(
 }
 
 export function SummaryHeading(props: SummaryHeadingProps): ReactNode {
-  const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
-  const [title, message] = getHeadingTexts(props, t);
+  const [title, message] = getHeadingTexts(props);
   return (
     <View className="items-center gap-0.5 pt-5">
       <Mascot pose={props.isOffer ? 'default' : 'success'} size={isShortWindow ? 84 : 164} />

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TestOffer } from '@/components/course/TestOffer';
@@ -10,6 +9,7 @@ import { Sheet, SheetScrollView } from '@/components/ui/Sheet';
 import type { Lesson } from '@/src/content/types';
 import type { LessonActivity } from '@/src/domain/lessonActivities';
 import { findReadyTest } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import type { SummaryMode } from '@/src/navigation/routes';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
@@ -40,7 +40,6 @@ export function SummarySheet({
   onOpenLesson,
   onDismiss,
 }: SummarySheetProps): ReactNode {
-  const { t } = useTranslation();
   const { tests, getModule } = useCatalog();
   const { remainingLessons } = useCourseProgress();
   const level = useLearnerLevel();

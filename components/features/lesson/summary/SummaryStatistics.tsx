@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatisticTile } from '@/components/ui/StatisticTile';
 import { getLessonScore, type LessonActivity } from '@/src/domain/lessonActivities';
+import { t } from '@/src/i18n/i18n';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -17,7 +17,6 @@ export function SummaryStatistics({
   activities,
   hasLessonCount,
 }: SummaryStatisticsProps): ReactNode {
-  const { t } = useTranslation();
   const { lessons } = useCatalog();
   const { completedLessonIds } = useCourseProgress();
   const { answeredItemCount, correctItemCount, solvedExerciseCount } = getLessonScore(activities);

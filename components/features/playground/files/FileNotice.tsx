@@ -2,12 +2,12 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 
 import type { ProgramRunController } from '../useProgramRun';
 import { formatFileLimits } from './formatters';
@@ -27,9 +27,8 @@ function getNoticeKind({
 
 /** Renders nothing unless the latest run, or one that was cleared, wrote files that were not stored. */
 export function FileNotice({ runController }: { runController: ProgramRunController }): ReactNode {
-  const { t } = useTranslation();
   const kind = getNoticeKind(runController);
-  const message = kind && t(`playground.files.notices.${kind}.message`, formatFileLimits(t));
+  const message = kind && t(`playground.files.notices.${kind}.message`, formatFileLimits());
   useAnnouncement(message);
   if (!kind) return null;
 

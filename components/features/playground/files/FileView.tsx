@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodePanel } from '@/components/code/CodePanel';
@@ -12,12 +11,12 @@ import { SheetScrollView } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { t } from '@/src/i18n/i18n';
 import { previewFileText, type ProgramFile } from '@/src/python/files';
 import { groupOutputIntoBlocks } from '@/src/python/outputBlocks';
 import { TRUNCATION_CHUNK } from '@/src/python/runRecorder';
 
 const FileContent = memo(function FileContent({ file }: { file: ProgramFile }): ReactNode {
-  const { t } = useTranslation();
   const preview = previewFileText(file);
   if (!preview?.text) {
     return (
@@ -50,7 +49,6 @@ interface FileViewProps {
 
 /** Confirms a deletion in place, because the sheet around it is already a modal. */
 export function FileView({ file, canDelete, onDelete, onBack }: FileViewProps): ReactNode {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   useAnnouncement(isConfirming ? t('playground.files.deletePrompt') : undefined);
   return (

@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QuerySheet } from '@/components/layout/QuerySheet';
 import { SheetList } from '@/components/layout/SheetList';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SheetScrollView } from '@/components/ui/Sheet';
+import { t } from '@/src/i18n/i18n';
 import { countFileBytes, isDirectory, type ProgramFile } from '@/src/python/files';
 import { useDeleteProgramFile, useProgramFiles } from '@/src/queries/programFiles';
 
@@ -22,7 +22,6 @@ interface FileListProps {
 }
 
 function FileList({ files, isExample, onSelect }: FileListProps): ReactNode {
-  const { t } = useTranslation();
   if (files.length === 0) {
     return (
       <SheetScrollView>
@@ -36,7 +35,7 @@ function FileList({ files, isExample, onSelect }: FileListProps): ReactNode {
   }
 
   const byteCount = files.reduce((sum, file) => sum + countFileBytes(file), 0);
-  const usage = { ...formatFileLimits(t), size: formatFileSize(t, byteCount) };
+  const usage = { ...formatFileLimits(), size: formatFileSize(byteCount) };
   return (
     <SheetList
       items={files}
@@ -48,7 +47,7 @@ function FileList({ files, isExample, onSelect }: FileListProps): ReactNode {
           detail={
             isDirectory(file)
               ? t('playground.files.emptyDirectory')
-              : formatFileSize(t, countFileBytes(file))
+              : formatFileSize(countFileBytes(file))
           }
           onPress={() => onSelect(file.path)}
         />
@@ -72,7 +71,6 @@ export function FilesSheet({
   isRunning,
   onDismiss,
 }: FilesSheetProps): ReactNode {
-  const { t } = useTranslation();
   const query = useProgramFiles(programId);
   const { mutate: deleteFile } = useDeleteProgramFile();
   const [selectedPath, setSelectedPath] = useState<string>();

@@ -1,9 +1,8 @@
-import type { TFunction } from 'i18next';
-
+import { t } from '@/src/i18n/i18n';
 import { MAX_FILE_COUNT, MAX_TOTAL_FILE_BYTES } from '@/src/python/files';
 
 /** Returns, for example, "12 bytes", "8.2 kB" or "1 MB". */
-export function formatFileSize(t: TFunction, byteCount: number): string {
+export function formatFileSize(byteCount: number): string {
   if (byteCount < 1_000) return t('playground.files.bytes', { count: byteCount });
   const kilobyteCount = Math.round(byteCount / 100) / 10;
   return kilobyteCount < 1_000
@@ -11,6 +10,6 @@ export function formatFileSize(t: TFunction, byteCount: number): string {
     : t('playground.files.megabytes', { value: Math.round(kilobyteCount / 100) / 10 });
 }
 
-export function formatFileLimits(t: TFunction): { maxCount: number; maxSize: string } {
-  return { maxCount: MAX_FILE_COUNT, maxSize: formatFileSize(t, MAX_TOTAL_FILE_BYTES) };
+export function formatFileLimits(): { maxCount: number; maxSize: string } {
+  return { maxCount: MAX_FILE_COUNT, maxSize: formatFileSize(MAX_TOTAL_FILE_BYTES) };
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeOutput } from '@/components/code/CodeOutput';
@@ -14,9 +13,9 @@ import type { Task } from '@/src/content/taskTypes';
 import { isTask } from '@/src/domain/practiceItems';
 import type { ItemResult } from '@/src/domain/practiceRound';
 import { getOptionOrder } from '@/src/domain/shuffle';
+import { t } from '@/src/i18n/i18n';
 
 function TaskSolution({ task }: { task: Task }): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <InlineMarkdown source={task.goal} role="heading" variant="heading" />
@@ -37,7 +36,6 @@ interface ExplanationSheetProps {
 }
 
 export function ExplanationSheet({ result, seed, onDismiss }: ExplanationSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { item, response, isCorrect } = result;
   return (
     <Sheet title={t('practice.summary.explanation')} onDismiss={onDismiss}>

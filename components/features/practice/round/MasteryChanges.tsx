@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverTile } from '@/components/course/Cover';
 import { formatMasteryScore, MasteryRow } from '@/components/course/MasteryRow';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { getCourseMastery, listTopicChanges } from '@/src/domain/courseMastery';
 import type { MasteryAnswer } from '@/src/domain/mastery';
 import type { PracticeItem } from '@/src/domain/practiceItems';
+import { t } from '@/src/i18n/i18n';
 import { useCourseMastery } from '@/src/queries/mastery';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -19,7 +19,6 @@ interface MasteryChangesProps {
 }
 
 export function MasteryChanges({ items, initialAnswers }: MasteryChangesProps): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const courseMastery = useCourseMastery();
   const changes = listTopicChanges(
@@ -43,7 +42,7 @@ export function MasteryChanges({ items, initialAnswers }: MasteryChangesProps): 
               previousLevel === mastery.level || previousLevel === 'new'
                 ? undefined
                 : t('practice.summary.changedLevel', {
-                    score: formatMasteryScore(mastery, t),
+                    score: formatMasteryScore(mastery),
                     level: t(`practice.mastery.levels.${previousLevel}`),
                   })
             }

@@ -1,6 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { isTask } from '@/src/domain/practiceItems';
 import type { ItemResult, PracticeAnswer, Round } from '@/src/domain/practiceRound';
+import { t } from '@/src/i18n/i18n';
 import { useMasteryAnswers } from '@/src/queries/mastery';
 
 import { MasteryChanges } from './MasteryChanges';
@@ -25,7 +25,6 @@ interface PracticeRoundProps {
 
 /** Asks the round's items, shows the summary, and repeats both for the missed items on request. */
 export function PracticeRound({ round, source, onStartRound }: PracticeRoundProps): ReactNode {
-  const { t } = useTranslation();
   const [initialMasteryAnswers] = useState(useMasteryAnswers());
   const [items, setItems] = useState(round.items);
   const [retryCount, setRetryCount] = useState(0);

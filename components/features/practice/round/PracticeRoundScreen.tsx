@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
@@ -7,6 +6,7 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { StatePage } from '@/components/layout/StatePage';
 import { usePythonWarmUp } from '@/components/python/usePythonWarmUp';
 import { Button } from '@/components/ui/Button';
+import { t } from '@/src/i18n/i18n';
 import type { PracticeRoundParams, RootScreenProps } from '@/src/navigation/routes';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { usePracticeRound } from '@/src/queries/practice';
@@ -19,7 +19,6 @@ interface RoundLoaderProps {
 }
 
 function RoundLoader({ params, onStartRound }: RoundLoaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const roundQuery = usePracticeRound(params);
   if (roundQuery.data?.items.length) {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -8,6 +7,7 @@ import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { gradeRound, type ItemResult } from '@/src/domain/practiceRound';
+import { t } from '@/src/i18n/i18n';
 import { useReviewQueue } from '@/src/queries/practice';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
@@ -18,13 +18,12 @@ import { ResultMarkers } from './ResultMarkers';
 import { ResultSection } from './ResultSection';
 
 function NextReviewText(): ReactNode {
-  const { t } = useTranslation();
   const queue = useReviewQueue();
   return (
     <Text variant="caption">
       {queue.dueCount > 0
         ? t('practice.dueCount', { count: queue.dueCount })
-        : formatNextReview(queue, t)}
+        : formatNextReview(queue)}
     </Text>
   );
 }
@@ -48,7 +47,6 @@ export function PracticeSummary({
   isPoolExhausted,
   children,
 }: PracticeSummaryProps): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const isLargeText = useIsLargeText();
   const [openResult, setOpenResult] = useState<ItemResult>();

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
@@ -13,9 +12,9 @@ import { PressableRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { isTask } from '@/src/domain/practiceItems';
 import type { ItemResult } from '@/src/domain/practiceRound';
+import { t } from '@/src/i18n/i18n';
 
 function ResultRow({ result, onPress }: { result: ItemResult; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   const { item, isCorrect } = result;
   return (
     <View className="gap-3 py-1">
@@ -41,7 +40,6 @@ interface ResultSectionProps {
 }
 
 export function ResultSection({ results, isCorrect, onOpen }: ResultSectionProps): ReactNode {
-  const { t } = useTranslation();
   const listedResults = results.filter((result) => result.isCorrect === isCorrect);
   if (listedResults.length === 0) return null;
   return (

@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 /** An undefined callback omits its button. The first button that remains is the filled one. */
@@ -14,7 +14,6 @@ interface SummaryFooterProps {
 }
 
 export function SummaryFooter({ onRetry, onStartRound }: SummaryFooterProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const size = onRetry ? 'small' : 'regular';
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ContinueButton } from '@/components/lesson/ContinueButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Guide } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -13,7 +13,6 @@ import { GuideRow } from './GuideRow';
 
 /** The next guide or lesson replaces this screen, so Back returns to where the guide was opened. */
 export function GuideEnding({ guide }: { guide: Guide }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { guides } = useCatalog();
   const { nextLesson } = useLearnerLevel();

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CONTENT_ICONS } from '@/assets/generated/contentIcons';
@@ -10,11 +9,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Guide } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 /** A row of a `ListCard`. */
 export function GuideRow({ guide, onPress }: { guide: Guide; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
   const { order, level } = useCatalog().getModule(guide.afterModuleId);
   const detail = t('reference.guide.detail', { minutes: guide.estMinutes, order });
   const icon = CONTENT_ICONS[guide.icon];

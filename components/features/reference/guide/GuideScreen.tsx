@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CONTENT_ICONS } from '@/assets/generated/contentIcons';
 import { CoverBanner } from '@/components/course/Cover';
@@ -15,6 +14,7 @@ import { useLessonVisit } from '@/components/lesson/useLessonVisit';
 import { Text } from '@/components/ui/Text';
 import { listLessonActivities } from '@/src/domain/lessonActivities';
 import type { LessonAnswers } from '@/src/domain/lessonAnswers';
+import { t } from '@/src/i18n/i18n';
 import type { GuideParams, RootScreenProps } from '@/src/navigation/routes';
 import { useLessonAnswers } from '@/src/queries/lessonAnswers';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -26,7 +26,6 @@ function GuidePage({
   blockIndex,
   answers,
 }: GuideParams & { answers: LessonAnswers }): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const guide = catalog.getGuide(guideId);
   const { blocks, estMinutes } = guide;

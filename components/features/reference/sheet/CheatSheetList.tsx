@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CoverImage, CoverTile } from '@/components/course/Cover';
@@ -8,13 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { OutlinedLinkRow } from '@/components/ui/ListRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 import { SCREEN_GAP } from '@/src/theme/metrics';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
 
 function CheatSheetCard({ moduleId, isRow }: { moduleId: string; isRow: boolean }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const module = useCatalog().getModule(moduleId);
   const detail = t('reference.sheet.module', { order: module.order });

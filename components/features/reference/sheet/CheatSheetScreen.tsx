@@ -1,7 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { CoverBanner } from '@/components/course/Cover';
@@ -17,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { TargetOutline } from '@/components/ui/TargetOutline';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { CheatSheetParams, RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -28,7 +28,6 @@ import { useCheatSheetScroll } from './useCheatSheetScroll';
 const TRAPS_ID = ':traps';
 
 function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   const module = catalog.getModule(moduleId);
   const { sections } = catalog.getCheatSheet(moduleId);
@@ -127,7 +126,6 @@ function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): R
 }
 
 export function CheatSheetScreen({ route: { params } }: RootScreenProps<'CheatSheet'>): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen>
       <StackHeader title={t('reference.title')}>

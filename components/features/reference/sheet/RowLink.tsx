@@ -1,10 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LessonLink } from '@/components/course/LessonLink';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { findTermBlockIndex } from '@/src/search/findTermBlockIndex';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -14,7 +14,6 @@ const CALLEE_PATTERN = /\b(?!print\b)\w+(?=\()/;
 
 /** Opens the lesson or guide that teaches the row, as a look-up. */
 export function RowLink({ row: { id, code, lessonId } }: { row: CheatSheetRow }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const lesson = catalog.findLesson(lessonId);

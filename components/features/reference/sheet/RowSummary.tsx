@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowCode } from '@/components/code/cheatSheet/RowCode';
@@ -10,6 +9,7 @@ import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import type { CheatSheetRow } from '@/src/content/cheatSheetTypes';
+import { t } from '@/src/i18n/i18n';
 
 /** The card's border and padding plus the row's padding, on one side. */
 const ROW_INSET = 19;
@@ -21,7 +21,6 @@ export function RowSummary({
   row: CheatSheetRow;
   isExpanded: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-0.5">
       <View className="flex-row flex-wrap items-start justify-between gap-x-2">

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/code/CodeBlock';
 import { CodeText, HighlightedCode } from '@/components/code/CodeText';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 
 export function SetupCode({ code }: { code: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5 p-3">
       <Text variant="caption">{t('reference.sheet.setup')}</Text>

@@ -47,7 +47,7 @@ export function SheetRow({
     <View ref={ref}>
       {hasDivider && <View className="mx-3 h-px bg-border" />}
       <PressableScale
-        aria-label={describeRow(row, t)}
+        aria-label={describeRow(row)}
         aria-expanded={isExpanded}
         className="p-3"
         pressedScale={0.98}

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import licenseBundle from '@/assets/generated/licenses.json';
@@ -7,13 +6,13 @@ import { Screen } from '@/components/layout/Screen';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
 import type { LicenseNotice } from '@/src/content/licenses';
+import { t } from '@/src/i18n/i18n';
 
 import { AboutSummary } from './AboutSummary';
 import { LicenseRow } from './LicenseRow';
 import { LicenseSheet } from './LicenseSheet';
 
 export function AboutScreen(): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const [selectedNotice, setSelectedNotice] = useState<LicenseNotice | null>(null);
   return (

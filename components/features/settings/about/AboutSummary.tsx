@@ -1,6 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import licenseBundle from '@/assets/generated/licenses.json';
@@ -9,6 +8,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Mascot } from '@/components/ui/Mascot';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useCatalog } from '@/src/services/useCatalog';
 
 import { APP_VERSION } from '../appVersion';
@@ -26,7 +26,6 @@ function VersionRow({ label, version }: { label: string; version: string }): Rea
 
 /** The header of the list of licences. */
 export function AboutSummary(): ReactNode {
-  const { t } = useTranslation();
   const catalog = useCatalog();
   return (
     <View className="gap-3 pb-3">

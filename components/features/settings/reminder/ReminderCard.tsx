@@ -2,7 +2,6 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useScrollIntoView } from '@/components/layout/useScrollIntoView';
@@ -10,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { t } from '@/src/i18n/i18n';
 import { logError } from '@/src/logging/logError';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
@@ -22,7 +22,6 @@ import {
 import { ReminderTimeRow } from './ReminderTimeRow';
 
 export function ReminderCard(): ReactNode {
-  const { t } = useTranslation();
   const { requestPermission, openPermissionSettings, openExactAlarmSettings } =
     useServices().reminderScheduler;
   const { reminderEnabled } = useSettings();

@@ -1,16 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, PressableRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
 
 export function ReminderTimeRow(): ReactNode {
-  const { t } = useTranslation();
   const { TimePicker } = useServices();
   const { reminderTime } = useSettings();
   const updateSettings = useUpdateSettings();

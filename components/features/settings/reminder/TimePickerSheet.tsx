@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { t } from '@/src/i18n/i18n';
 import type { TimePickerProps } from '@/src/services/timePicker';
 
 interface TimePickerSheetProps extends TimePickerProps {
@@ -17,7 +17,6 @@ export function TimePickerSheet({
   onDismiss,
   renderInput,
 }: TimePickerSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [time, setTime] = useState(initialTime);
   return (
     <Sheet title={t('settings.reminder.pickerTitle')} onDismiss={onDismiss}>

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { i18n } from '@/src/i18n/i18n';
+import { t } from '@/src/i18n/i18n';
 import { dismissToastFrom, showToast } from '@/src/stores/toastStore';
 
 const TOAST_SOURCE = 'notificationPermission';
@@ -9,7 +9,7 @@ export const usePermissionStore = create(() => ({ isDenied: false }));
 
 export function reportPermissionDenied(): void {
   usePermissionStore.setState({ isDenied: true });
-  showToast(i18n.t('settings.reminder.permissionDenied'), 'error', TOAST_SOURCE);
+  showToast(t('settings.reminder.permissionDenied'), 'error', TOAST_SOURCE);
 }
 
 export function reportPermissionGranted(): void {

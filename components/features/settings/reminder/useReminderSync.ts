@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '@/src/i18n/i18n';
 import { useSettings, useUpdateSettings } from '@/src/queries/settings';
 import { useServices } from '@/src/services/ServicesContext';
 import { useAppStateChange } from '@/src/services/useAppStateChange';
@@ -10,7 +10,6 @@ import { reportPermissionDenied } from './permissionStore';
 
 /** Keeps the system's schedule equal to the stored settings, and turns off a reminder that fails. */
 export function useReminderSync(): void {
-  const { t } = useTranslation();
   const { reminderScheduler } = useServices();
   const { reminderEnabled, reminderTime } = useSettings();
   const updateSettings = useUpdateSettings();

@@ -1,6 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
@@ -12,6 +11,7 @@ import {
   QUESTION_COUNT,
   type AttemptProgress,
 } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 
 const LAST_INDEX = QUESTION_COUNT - 1;
 
@@ -26,7 +26,6 @@ interface AttemptFooterProps {
  * question is answered.
  */
 function ShortcutRow({ attempt, onOpenQuestion, onSubmit }: AttemptFooterProps): ReactNode {
-  const { t } = useTranslation();
   const unansweredIndex = attempt.answers.indexOf(null);
   const isComplete = unansweredIndex === -1;
   const hasSkippedQuestion = !isComplete && unansweredIndex < LAST_INDEX;
@@ -52,7 +51,6 @@ function ShortcutRow({ attempt, onOpenQuestion, onSubmit }: AttemptFooterProps):
 
 export function AttemptFooter(props: AttemptFooterProps): ReactNode {
   const { attempt, onOpenQuestion, onSubmit } = props;
-  const { t } = useTranslation();
   const { currentIndex } = attempt;
   const unansweredCount = countUnanswered(attempt);
   return (

@@ -1,13 +1,13 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 
 import { formatFraction } from '../formatters';
@@ -18,7 +18,6 @@ interface AttemptHeaderProps {
 }
 
 export function AttemptHeader({ attempt, onOpenGrid }: AttemptHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const answeredCount = countAnswered(attempt);
   const number = attempt.currentIndex + 1;
@@ -35,7 +34,7 @@ export function AttemptHeader({ attempt, onOpenGrid }: AttemptHeaderProps): Reac
         variant="outline"
         size="small"
         icon={LayoutGrid}
-        label={formatFraction(t, number)}
+        label={formatFraction(number)}
         aria-label={t('tests.attempt.openGrid', { number, total: QUESTION_COUNT })}
         onPress={onOpenGrid}
       />

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OverflowScrollView } from '@/components/layout/OverflowScrollView';
 import { QuestionCard } from '@/components/question/QuestionCard';
@@ -13,6 +12,7 @@ import {
   QUESTION_COUNT,
   type AttemptInProgress,
 } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useSaveAnswer, useSaveCurrentIndex, useSubmitAttempt } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -28,7 +28,6 @@ interface AttemptQuestionsProps {
 }
 
 export function AttemptQuestions({ test, attempt }: AttemptQuestionsProps): ReactNode {
-  const { t } = useTranslation();
   const { id: attemptId, currentIndex } = attempt;
   const question = useCatalog().getQuestion(getCurrentQuestionId(attempt));
   const [isGridVisible, setIsGridVisible] = useState(false);

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { countAnswered, type AttemptInProgress } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useBlockedNavigation } from '@/src/navigation/useBlockedNavigation';
 import { useRemovalGuard } from '@/src/navigation/useRemovalGuard';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 
 /** While mounted, intercepts the close button and Android's Back with a dialog. */
 export function LeaveGuard({ attempt }: { attempt: AttemptInProgress }): ReactNode {
-  const { t } = useTranslation();
   const { blockedAction, blockAction, cancelAction, resumeAction } = useBlockedNavigation();
   const { mutate: deleteAttempt } = useDeleteAttempt();
 

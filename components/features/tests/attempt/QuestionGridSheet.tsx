@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet, SheetScrollView, type SheetHandle } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { countAnswered, QUESTION_COUNT, type AttemptProgress } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
 interface GridCellProps {
@@ -16,7 +16,6 @@ interface GridCellProps {
 }
 
 function GridCell({ questionNumber, isAnswered, isCurrent, onPress }: GridCellProps): ReactNode {
-  const { t } = useTranslation();
   const color = isAnswered ? 'primary' : 'textMuted';
   return (
     <PressableScale
@@ -62,7 +61,6 @@ export function QuestionGridSheet({
   onOpenQuestion,
   onDismiss,
 }: QuestionGridSheetProps): ReactNode {
-  const { t } = useTranslation();
   const sheetRef = useRef<SheetHandle>(null);
   const answeredCount = countAnswered(attempt);
   return (

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ErrorPage, LoadingPage } from '@/components/layout/StatePage';
 import type { Test } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useOpenAttempt, useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -12,7 +12,6 @@ import { useCatalog } from '@/src/services/useCatalog';
 import { AttemptQuestions } from './AttemptQuestions';
 
 function AttemptPage({ test }: { test: Test }): ReactNode {
-  const { t } = useTranslation();
   const { attemptInProgress } = useTestStatus(test);
   const { mutate: openAttempt, isSuccess, isError } = useOpenAttempt();
 

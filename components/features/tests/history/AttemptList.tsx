@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/layout/ScreenList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { AttemptScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import type { AttemptHistory } from '@/src/queries/testAttempts';
 import { useToday } from '@/src/services/useToday';
 
@@ -18,7 +18,6 @@ interface AttemptListProps {
 }
 
 export function AttemptList({ history, onEndReached }: AttemptListProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const [attemptToDelete, setAttemptToDelete] = useState<AttemptScore | null>(null);
   return (

@@ -31,7 +31,7 @@ function ScoreTile({ score }: { score: number }): ReactNode {
     >
       {isPassed && <Icon icon={Trophy} color={color} size={12} strokeWidth={2.4} />}
       <Text variant="labelSmall" color={color} isScaleLimited>
-        {formatFraction(t, score)}
+        {formatFraction(score)}
       </Text>
     </TintedView>
   );
@@ -55,7 +55,7 @@ export const AttemptRow = memo(function AttemptRow({
   const navigation = useRootNavigation();
   const { score } = attempt;
   const { title } = useCatalog().getTest(attempt.testId);
-  const date = formatRelativeDateTime(t, attempt.submittedAt, today);
+  const date = formatRelativeDateTime(attempt.submittedAt, today);
   const label = t('tests.history.attemptLabel', { title, score, total: QUESTION_COUNT, date });
   return (
     <ListCardSegment isFirst={isFirst} isLast={isLast}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { QUESTION_COUNT, type AttemptScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { runAfterWrite } from '@/src/queries/databaseMutation';
 import { useDeleteAttempt } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
@@ -15,7 +15,6 @@ interface DeleteAttemptDialogProps {
 }
 
 export function DeleteAttemptDialog({ attempt, onDismiss }: DeleteAttemptDialogProps): ReactNode {
-  const { t } = useTranslation();
   const { id, testId, score } = attempt;
   const { title } = useCatalog().getTest(testId);
   const { mutateAsync: deleteAttempt } = useDeleteAttempt();

@@ -1,7 +1,6 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { AttemptScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useTestStatuses, type AttemptHistory } from '@/src/queries/testAttempts';
 import { useIsLargeText } from '@/src/theme/useIsLargeText';
 
@@ -20,7 +20,6 @@ export const MAX_CHART_ATTEMPT_COUNT = 30;
 
 /** The score difference between the last and the first of `attempts`, unless it is 0. */
 function TrendBadge({ attempts }: { attempts: AttemptScore[] }): ReactNode {
-  const { t } = useTranslation();
   const difference = (attempts.at(-1)?.score ?? 0) - (attempts[0]?.score ?? 0);
   if (difference === 0) return null;
   const count = Math.abs(difference);
@@ -37,7 +36,6 @@ function TrendBadge({ attempts }: { attempts: AttemptScore[] }): ReactNode {
 }
 
 export function ScoreChartCard({ history }: { history: AttemptHistory }): ReactNode {
-  const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const statuses = useTestStatuses();
   const selectedStatus = statuses.find(({ test }) => test.id === history.testId);
@@ -52,7 +50,7 @@ export function ScoreChartCard({ history }: { history: AttemptHistory }): ReactN
       {selectedStatus?.summary ? (
         <ListRow
           title={selectedStatus.test.title}
-          detail={formatTestSummary(t, selectedStatus.summary)}
+          detail={formatTestSummary(selectedStatus.summary)}
           leading={isLargeText && trendBadge}
           trailing={!isLargeText && trendBadge}
         />

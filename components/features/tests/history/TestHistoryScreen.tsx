@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListSkeleton } from '@/components/layout/ListSkeleton';
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
@@ -9,6 +8,7 @@ import { StatePage } from '@/components/layout/StatePage';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Test } from '@/src/content/types';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAttemptHistory, useTestStatuses } from '@/src/queries/testAttempts';
 
@@ -19,7 +19,6 @@ import { MAX_CHART_ATTEMPT_COUNT } from './ScoreChartCard';
 const ALL_TESTS_VALUE = '*';
 
 function FilteredHistory({ attemptedTests }: { attemptedTests: Test[] }): ReactNode {
-  const { t } = useTranslation();
   const [chipValue, setChipValue] = useState(ALL_TESTS_VALUE);
   const [limit, setLimit] = useState(MAX_CHART_ATTEMPT_COUNT);
   // Deleting the last attempt of the selected test removes its chip, which selects all tests.
@@ -63,7 +62,6 @@ function FilteredHistory({ attemptedTests }: { attemptedTests: Test[] }): ReactN
 }
 
 export function TestHistoryScreen({ navigation }: RootScreenProps<'TestHistory'>): ReactNode {
-  const { t } = useTranslation();
   const attemptedTests = useTestStatuses()
     .filter(({ summary }) => summary)
     .map(({ test }) => test);

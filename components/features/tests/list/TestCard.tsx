@@ -47,7 +47,7 @@ export const TestCard = memo(function TestCard(props: TestCardProps): ReactNode 
     const number = attemptInProgress.currentIndex + 1;
     detailLines.push(t('tests.list.inProgress', { number, total: QUESTION_COUNT }));
   }
-  if (summary) detailLines.push(formatTestSummary(t, summary));
+  if (summary) detailLines.push(formatTestSummary(summary));
 
   return (
     <Card className="px-0 py-0">

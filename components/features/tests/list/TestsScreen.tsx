@@ -1,6 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
@@ -8,6 +7,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useRowLimit } from '@/components/layout/useRowLimit';
 import { findLastUnknownModuleId, findSuggestedTest } from '@/src/domain/testStatus';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 import { useTestStatuses } from '@/src/queries/testAttempts';
@@ -17,7 +17,6 @@ import { TestCard } from './TestCard';
 const MIN_CARD_HEIGHT = 200;
 
 export function TestsScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const statuses = useTestStatuses();
   const level = useLearnerLevel();

@@ -1,6 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
@@ -8,6 +7,7 @@ import { Callout } from '@/components/ui/Callout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { gradeAnswers, isPassingScore, QUESTION_COUNT } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useCourseProgress } from '@/src/queries/lessonProgress';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -18,7 +18,6 @@ import { ScoreCard, type ScoreCardProps } from './ScoreCard';
 
 export function AttemptReview(props: Omit<ScoreCardProps, 'readingVerb'>): ReactNode {
   const { attempt } = props;
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const { openedLessonIds } = useCourseProgress();
   const [filter, setFilter] = useState<'all' | 'incorrect'>('all');

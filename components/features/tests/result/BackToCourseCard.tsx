@@ -1,11 +1,11 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useLearnerLevel } from '@/src/queries/learnerLevel';
 
@@ -18,7 +18,6 @@ function usePreviousRouteName(): string | undefined {
 
 /** Links to the next lesson, if the test was opened from a lesson or from Modules. */
 export function BackToCourseCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const previousRouteName = usePreviousRouteName();
   const { nextLesson } = useLearnerLevel();

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoverTile } from '@/components/course/Cover';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { LinkRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { countMistakesByLesson, type GradedAnswer } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useCatalog } from '@/src/services/useCatalog';
 
@@ -22,7 +22,6 @@ interface LessonsToReadProps {
 }
 
 export function LessonsToRead({ mistakes, readingVerb }: LessonsToReadProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);

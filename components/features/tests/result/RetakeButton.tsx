@@ -1,17 +1,16 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { countAnswered, QUESTION_COUNT, type AttemptInProgress } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { useRootNavigation } from '@/src/navigation/useRootNavigation';
 import { useDeleteAttempt, useTestStatus } from '@/src/queries/testAttempts';
 import { useCatalog } from '@/src/services/useCatalog';
 
 /** Starts an attempt at `testId`. If one is in progress, asks whether to resume or replace it. */
 export function RetakeButton({ testId }: { testId: string }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { attemptInProgress } = useTestStatus(useCatalog().getTest(testId));
   const { mutate: deleteAttempt } = useDeleteAttempt();

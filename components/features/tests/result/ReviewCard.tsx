@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LessonLink } from '@/components/course/LessonLink';
@@ -15,6 +14,7 @@ import {
   type AttemptResult,
   type GradedAnswer,
 } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 
 type ReviewCardProps = GradedAnswer & Pick<AttemptResult, 'attempt'>;
 
@@ -25,7 +25,6 @@ export const ReviewCard = memo(function ReviewCard({
   chosenIndex,
   isCorrect,
 }: ReviewCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="gap-3 pb-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -14,6 +13,7 @@ import {
   QUESTION_COUNT,
   type AttemptResult,
 } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import { playResultHaptic } from '@/src/services/haptics';
 import { useCatalog } from '@/src/services/useCatalog';
 import { useIsCompactWidth } from '@/src/theme/useIsCompactWidth';
@@ -42,7 +42,6 @@ export function ScoreCard({
   isNewResult,
   readingVerb,
 }: ScoreCardProps): ReactNode {
-  const { t } = useTranslation();
   const isCompact = useIsCompactWidth();
   const test = useCatalog().getTest(testId);
   const isCounting = useIsCounting(isNewResult);

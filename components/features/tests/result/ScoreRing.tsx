@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { getScorePercent, QUESTION_COUNT } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 
 import { formatFraction } from '../formatters';
 import { CountUpText } from './CountUpText';
@@ -14,7 +14,6 @@ interface ScoreRingProps {
 }
 
 export function ScoreRing({ score, isPassed, isCounting }: ScoreRingProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <ProgressRing
       fraction={score / QUESTION_COUNT}
@@ -26,7 +25,7 @@ export function ScoreRing({ score, isPassed, isCounting }: ScoreRingProps): Reac
       <CountUpText
         target={score}
         isCounting={isCounting}
-        formatCount={(count) => formatFraction(t, count)}
+        formatCount={(count) => formatFraction(count)}
         variant="display"
         maxFontSizeMultiplier={1}
       />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/layout/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
 import { useIsCounting } from '@/components/ui/countUp';
 import { isPassingScore } from '@/src/domain/testAttempts';
+import { t } from '@/src/i18n/i18n';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAttemptResult } from '@/src/queries/testAttempts';
 
@@ -22,7 +22,6 @@ function DelayedConfetti(): ReactNode {
 }
 
 export function TestResultScreen({ route, navigation }: RootScreenProps<'TestResult'>): ReactNode {
-  const { t } = useTranslation();
   const { attemptId, isNewResult = false } = route.params;
   const query = useAttemptResult(attemptId);
   return (

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TintedView } from '@/components/ui/TintedView';
+import { t } from '@/src/i18n/i18n';
 import type { DiagramRow, ValueRow } from '@/src/python/trace/memoryDiagram';
 import type { TraceFrame } from '@/src/python/trace/types';
 
 import { DiagramText } from './DiagramText';
 
 function FrameHeading({ frame, isRunning }: { frame: TraceFrame; isRunning: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { kind, name, lineNumber } = frame;
   if (kind === 'module' && (isRunning || frame.hasEnded)) {
     return (
@@ -42,7 +41,6 @@ function FrameHeading({ frame, isRunning }: { frame: TraceFrame; isRunning: bool
 }
 
 export function HeadingRow({ row }: { row: Exclude<DiagramRow, ValueRow> }): ReactNode {
-  const { t } = useTranslation();
   switch (row.type) {
     case 'frame':
       return (

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { EntryNode, ObjectNode, ValueNode } from '@/src/python/trace/valueNodes';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -97,7 +97,6 @@ function Field({ entry, labelWidth }: { entry: EntryNode; labelWidth: number }):
 
 function Entries({ node }: { node: ObjectNode }): ReactNode {
   const { entries, omission } = node;
-  const { t } = useTranslation();
   const textScale = useTextScale();
   const labelWidths = entries.map((entry) => estimateTextWidth(formatEntryLabel(entry), textScale));
   const labelWidth = Math.max(
@@ -124,7 +123,6 @@ function Entries({ node }: { node: ObjectNode }): ReactNode {
 }
 
 function ObjectContents({ node }: { node: ObjectNode }): ReactNode {
-  const { t } = useTranslation();
   const { text, state, lineNumber = 0, entries, methodNames } = node;
   return (
     <>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n/i18n';
 import type { Connector, NameNode, ValueRow } from '@/src/python/trace/memoryDiagram';
 import { mergeClasses } from '@/src/theme/mergeClasses';
 
@@ -54,7 +54,6 @@ export function ValueRowView({
   rowWidth,
   nameColumnWidth,
 }: ValueRowViewProps): ReactNode {
-  const { t } = useTranslation();
   const textScale = useTextScale();
   const nameHeight = getNameHeight(textScale);
   const isSource = connectors.some(({ sourceRowIndexes }) => sourceRowIndexes.includes(rowIndex));
