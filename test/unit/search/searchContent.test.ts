@@ -66,6 +66,10 @@ describe('searchContent', () => {
     ['read / write file', 'read write file'],
     ['list & tuple', 'list tuple'],
     ['to do list', 'todo list'],
+    ['I/O', 'read write file'],
+    ['len(x)', 'len'],
+    ['x.append(5)', 'append'],
+    ['max(a, b)', 'max'],
     ['dic\u00adtionary', 'dictionary'],
     ['re\u200bcursion', 'recursion'],
   ])('ranks %j as it ranks %j', (query, cleanQuery) => {
