@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
-
+import { useFocusedStore } from '@/src/navigation/useFocusedStore';
 import type { RunnerState } from '@/src/python/types';
 import { useServices } from '@/src/services/ServicesContext';
 
 export function useRunnerState(): RunnerState {
   const { pythonRunner } = useServices();
-  return useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getState);
+  return useFocusedStore(pythonRunner.subscribe, pythonRunner.getState);
 }

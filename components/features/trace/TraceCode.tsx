@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { CodeListing, type LineMark } from '@/components/code/CodeListing';
@@ -29,7 +29,7 @@ export function TraceCode({
 }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
-  const [{ contentHeight, lineHeight }, setHeights] = useState({ contentHeight: 0, lineHeight: 0 });
+  const heightsRef = useRef({ contentHeight: 0, lineHeight: 0 });
   const maxHeight = Math.max(
     MIN_HEIGHT_LIMIT,
     (useWindowDimensions().height - RESERVED_HEIGHT) * MAX_HEIGHT_RATIO,
@@ -41,15 +41,17 @@ export function TraceCode({
   const maxLineCount = isInFirstBatch ? HIGHLIGHT_BATCH_SIZE : Infinity;
   const mountedLineCount = Math.min(code.trimEnd().split('\n').length, maxLineCount);
 
-  function highlightVisibleLines(measuredLineHeight: number): void {
-    if (measuredLineHeight === 0) return;
-    const lastLineNumber = (scrollOffsetRef.current + maxHeight) / measuredLineHeight;
+  function highlightVisibleLines(): void {
+    const { lineHeight } = heightsRef.current;
+    if (lineHeight === 0) return;
+    const lastLineNumber = (scrollOffsetRef.current + maxHeight) / lineHeight;
     const batchCount = Math.ceil((lastLineNumber + 1) / HIGHLIGHT_BATCH_SIZE);
     setHighlightedLineCount((count) => Math.max(count, batchCount * HIGHLIGHT_BATCH_SIZE));
   }
 
-  useEffect(() => {
+  function revealMarkedLine(): void {
     if (lineNumber === undefined) return;
+    const { contentHeight, lineHeight } = heightsRef.current;
     const lineTop = (lineNumber - 1) * lineHeight;
     const visibleTop = lineTop - scrollOffsetRef.current;
     // Scrolling only near an edge keeps the scroll offset constant during a short loop.
@@ -61,7 +63,10 @@ export function TraceCode({
     if (y === scrollOffsetRef.current) return;
     scrollOffsetRef.current = y;
     scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, [lineNumber, lineHeight, contentHeight, maxHeight]);
+  }
+
+  const handleMarkChange = useEffectEvent(revealMarkedLine);
+  useEffect(() => handleMarkChange(), [lineNumber, maxHeight]);
 
   return (
     <Column className="pb-2 pt-1">
@@ -73,12 +78,13 @@ export function TraceCode({
           scrollEventThrottle={16}
           style={{ maxHeight }}
           onContentSizeChange={(_width, height) => {
-            setHeights({ contentHeight: height, lineHeight: height / mountedLineCount });
-            highlightVisibleLines(height / mountedLineCount);
+            heightsRef.current = { contentHeight: height, lineHeight: height / mountedLineCount };
+            revealMarkedLine();
+            highlightVisibleLines();
           }}
           onScroll={({ nativeEvent }) => {
             scrollOffsetRef.current = nativeEvent.contentOffset.y;
-            highlightVisibleLines(lineHeight);
+            highlightVisibleLines();
           }}
         >
           <CodeListing

@@ -13,8 +13,9 @@ import { TraceControls } from './TraceControls';
 
 interface TracePlayerProps {
   code: string;
+  /** `undefined` until the run has a result. */
   run: PythonRun | undefined;
-  /** Shown under the code until `run` has a result. */
+  /** Shown under the code until then. */
   notice: ReactNode;
 }
 

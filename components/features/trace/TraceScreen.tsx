@@ -1,5 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
@@ -23,8 +23,18 @@ import { useProgramFiles } from '@/src/queries/programFiles';
 
 import { TracePlayer } from './TracePlayer';
 
+/** Most recordings end sooner, and the notice would only flash. */
+const NOTICE_DELAY_MS = 300;
+
 function RecordingNotice(): ReactNode {
   const runnerState = useRunnerState();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), NOTICE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  if (!isVisible) return null;
+
   return (
     <View className="grow items-center justify-center gap-3">
       <Spinner isDecorative size="large" />
@@ -92,7 +102,7 @@ function TraceRecording({
   return (
     <ConsoleHost title={t('trace.prompt.title')} runConsole={runConsole}>
       <StackHeader title={t('trace.title')} />
-      <TracePlayer code={run?.result?.listing ?? code} run={run} notice={notice} />
+      <TracePlayer code={run?.result?.listing ?? code} run={run?.result && run} notice={notice} />
     </ConsoleHost>
   );
 }

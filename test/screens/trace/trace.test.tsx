@@ -143,7 +143,7 @@ describe('Step through', () => {
       services: createServices({ neverReturns: true }),
       route,
     });
-    expect(screen.getByText('Recording your program…')).toBeOnTheScreen();
+    expect(await screen.findByText('Recording your program…')).toBeOnTheScreen();
 
     await pressButton('Back');
 
