@@ -1,4 +1,6 @@
 import '@/global.css';
+// Loads the grammar behind the splash screen, because nearly every screen after Home shows code.
+import '@lezer/python';
 
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
