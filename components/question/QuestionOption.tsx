@@ -1,10 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 
-import { WrappedCode } from '@/components/code/WrappedCode';
-import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { FeedbackMotion } from '@/components/ui/FeedbackMotion';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -13,6 +11,8 @@ import { stripInlineMarkdown } from '@/src/content/parseMarkdown';
 import type { Question } from '@/src/content/types';
 import { t } from '@/src/i18n/i18n';
 import { mergeClasses } from '@/src/theme/mergeClasses';
+
+import { OptionText } from './OptionText';
 
 const OPTION_LETTERS = 'ABCD';
 
@@ -71,7 +71,6 @@ function getOptionState({
 
 export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const { ref, question, index, isChosen, isRevealed, hasCaption = true, onPress } = props;
-  const [textWidth, setTextWidth] = useState(Infinity);
   const [wasPressed, setWasPressed] = useState(false);
   const state = getOptionState(props);
   const { card, marker, color, icon } = APPEARANCES[state];
@@ -80,11 +79,6 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
   const letter = OPTION_LETTERS.charAt(props.displayIndex ?? index);
   const option = (question.options[index] ?? '').replace(/\n$/, '');
   const isCode = question.optionFormat === 'code';
-
-  function handleTextLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A covered screen can report a width of 0, and wrapping to it would move the scroll position.
-    if (layout.width > 0) setTextWidth(layout.width);
-  }
 
   return (
     <PressableScale
@@ -120,21 +114,15 @@ export function QuestionOption(props: QuestionOptionProps): ReactNode {
               </Text>
             )}
           </View>
-          <View
-            className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3"
-            onLayout={isCode ? handleTextLayout : undefined}
-          >
-            {isCode ? (
-              <WrappedCode code={option} width={textWidth} />
-            ) : (
-              <InlineMarkdown source={option} variant="label" font="regular" className="shrink" />
-            )}
-            {icon && hasCaption && (
-              <Text variant="caption">
-                {t(isChosen ? 'content.question.yourAnswer' : 'content.question.correctAnswer')}
-              </Text>
-            )}
-          </View>
+          <OptionText
+            text={option}
+            isCode={isCode}
+            caption={
+              icon && hasCaption
+                ? t(`content.question.${isChosen ? 'yourAnswer' : 'correctAnswer'}`)
+                : undefined
+            }
+          />
         </View>
       </FeedbackMotion>
     </PressableScale>

@@ -1,5 +1,4 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -9,23 +8,15 @@ import { Screen } from '@/components/layout/Screen';
 import { useScrollContentStyle } from '@/components/layout/ScreenScrollView';
 import { SearchButton } from '@/components/layout/SearchButton';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { InlineMarkdown } from '@/components/markdown/InlineMarkdown';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { TargetOutline } from '@/components/ui/TargetOutline';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/src/i18n/i18n';
 import type { CheatSheetParams, RootScreenProps } from '@/src/navigation/routes';
 import { useCatalog } from '@/src/services/useCatalog';
 
-import { SetupCode } from './SetupCode';
-import { SheetRow } from './SheetRow';
+import { SheetSection, TRAPS_ID } from './SheetSection';
 import { useCheatSheetScroll } from './useCheatSheetScroll';
-
-/** Identifies the "Watch out" callout where a row's id is expected. Row ids have no colon. */
-const TRAPS_ID = ':traps';
 
 function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): ReactNode {
   const catalog = useCatalog();
@@ -87,31 +78,15 @@ function CheatSheetPage({ moduleId, rowId, trapSectionId }: CheatSheetParams): R
       </View>
       {/* Without minHeight, a short section would clamp the offset and move the chips. */}
       <View ref={sectionRef} style={[contentStyle, { minHeight: visibleHeight }]}>
-        <Card className="px-1.5 py-1.5">
-          {section.setupCode !== undefined && <SetupCode code={section.setupCode} />}
-          {section.rows.map((row, index) => (
-            <SheetRow
-              key={row.id}
-              ref={row.id === revealedRowId ? revealedRowRef : undefined}
-              row={row}
-              setupCode={section.setupCode}
-              programName={t('reference.sheet.programName', { title: module.title })}
-              hasDivider={index > 0 || section.setupCode !== undefined}
-              isMarked={row.id === rowId}
-              onToggle={(isExpanded) => setRevealedRowId(isExpanded ? row.id : undefined)}
-            />
-          ))}
-        </Card>
-        {section.traps.length > 0 && (
-          <View ref={revealedRowId === TRAPS_ID ? revealedRowRef : undefined}>
-            <Callout title={t('reference.sheet.traps')} icon={TriangleAlert} tone="warning">
-              {section.traps.map((trap) => (
-                <InlineMarkdown key={trap} source={trap} variant="bodySmall" />
-              ))}
-            </Callout>
-            {section.id === trapSectionId && <TargetOutline shape="panel" />}
-          </View>
-        )}
+        <SheetSection
+          section={section}
+          programName={t('reference.sheet.programName', { title: module.title })}
+          markedRowId={rowId}
+          areTrapsMarked={section.id === trapSectionId}
+          revealedRowId={revealedRowId}
+          revealedRowRef={revealedRowRef}
+          onReveal={setRevealedRowId}
+        />
         {nextSection && (
           <Button
             label={t('reference.sheet.nextSection', { title: nextSection.title })}
