@@ -13,6 +13,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { skipHiddenLayout } from '@/components/ui/skipHiddenLayout';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/src/i18n/i18n';
 import type { TabParamList } from '@/src/navigation/routes';
@@ -95,9 +96,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-selected={isSelected}
               // No minimum width: Yoga would add it to the flex basis, and pad short labels more.
               className="grow"
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabLayouts((layouts) => ({ ...layouts, [index]: layout }))
-              }
+              onLayout={skipHiddenLayout((layout) =>
+                setTabLayouts((layouts) => ({ ...layouts, [index]: layout })),
+              )}
               onPress={() => selectTab(route)}
             >
               <TabContent icon={TAB_ICONS[routeName]} label={label} isSelected={isSelected} />

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 
 import { PassThroughView } from '@/components/ui/PassThroughView';
+import { skipHiddenLayout } from '@/components/ui/skipHiddenLayout';
 import { addAlpha, BLUR_FILL_ALPHA } from '@/src/theme/colors';
 import { SCREEN_GAP } from '@/src/theme/metrics';
 import { useShadow } from '@/src/theme/shadows';
@@ -68,13 +69,13 @@ export function TabBarCapsule({ bottomInset, children }: TabBarCapsuleProps): Re
     <PassThroughView
       className="absolute inset-x-0 bottom-0 items-center"
       style={{ paddingHorizontal: isCompact ? 8 : 14, paddingTop: SCREEN_GAP, paddingBottom }}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={skipHiddenLayout(({ height }) => reportHeight?.(height))}
     >
       {capsuleLayout && <ContentFade capsuleLayout={capsuleLayout} paddingBottom={paddingBottom} />}
       <View
         className="w-full max-w-[480px] rounded-full"
         style={shadow}
-        onLayout={({ nativeEvent }) => setCapsuleLayout(nativeEvent.layout)}
+        onLayout={skipHiddenLayout(setCapsuleLayout)}
       >
         <View className="overflow-hidden rounded-full border border-border p-1.5">
           <CapsuleFill />
