@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useScrollContainer, type ScrollContainer } from '@/components/layout/useScrollContainer';
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 import { getReadingPosition, type ReadingPosition } from '@/src/domain/readingPosition';
 
 /** A scroll view rounds its offset to a whole pixel. */
@@ -41,7 +42,7 @@ export function useLessonScroll(
 
   function scrollToTarget(animated: boolean): void {
     const y = getTargetOffset();
-    if (y !== undefined) scrollViewRef.current?.scrollTo({ y, animated });
+    if (y !== undefined) scrollOnNextFrame(scrollViewRef, { y, animated });
   }
 
   function setBlockTop(blockIndex: number, top: number): void {

@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
 /** Returns the `y` of the latest `scrollTo` call of any scroll view. */
@@ -10,4 +11,9 @@ export function mockNextMeasurement({ top, height }: { top: number; height: numb
   jest
     .mocked(View.prototype.measureLayout)
     .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, top, 0, height));
+}
+
+/** Runs the pending calls of `scrollOnNextFrame`. */
+export function advanceFrame() {
+  act(() => jest.advanceTimersByTime(16));
 }

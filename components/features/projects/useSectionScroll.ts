@@ -1,6 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 import { LINKED_BLOCK_MARGIN } from '@/src/domain/readingPosition';
 import { PROJECT_SECTIONS, type ProjectSection } from '@/src/navigation/projectSections';
 
@@ -86,7 +87,8 @@ export function useSectionScroll(
     pendingSectionRef.current = null;
     // The jump may be clamped at the end of the content, which would activate the last section.
     shouldSkipScrollEventRef.current = true;
-    scrollToOffset(getSectionTop(section) + blockOffsetRef.current);
+    const y = getSectionTop(section) + blockOffsetRef.current;
+    scrollOnNextFrame(scrollViewRef, { y, animated: false });
   }
 
   return {

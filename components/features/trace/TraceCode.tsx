@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { CodeListing, type LineMark } from '@/components/code/CodeListing';
 import { CodePanel } from '@/components/code/CodePanel';
 import { Column } from '@/components/layout/Column';
+import { scrollOnNextFrame } from '@/components/ui/scrollOnNextFrame';
 
 const MAX_HEIGHT_RATIO = 0.36;
 const MIN_HEIGHT_LIMIT = 96;
@@ -62,7 +63,7 @@ export function TraceCode({
     );
     if (y === scrollOffsetRef.current) return;
     scrollOffsetRef.current = y;
-    scrollViewRef.current?.scrollTo({ y, animated: false });
+    scrollOnNextFrame(scrollViewRef, { y, animated: false });
   }
 
   const handleMarkChange = useEffectEvent(revealMarkedLine);

@@ -9,7 +9,7 @@ import { getMarkedView } from '@/test/support/markedView';
 import { emitAppState, openRoute, renderApp, type TestServices } from '@/test/support/renderApp';
 import { restartScreen } from '@/test/support/renderScreen';
 import { createSampleLessonServices, renderLesson } from '@/test/support/sampleLesson';
-import { getLastScrollOffset } from '@/test/support/scrolling';
+import { advanceFrame, getLastScrollOffset } from '@/test/support/scrolling';
 import { isWriteStatement } from '@/test/support/sqlJsDriver';
 import { advanceTime } from '@/test/support/time';
 
@@ -39,6 +39,7 @@ function emitLayout(blockHeight = 100) {
   fireEvent(getFirstParagraph(), 'layout', {
     nativeEvent: { layout: { height: 10 * blockHeight } },
   });
+  advanceFrame();
 }
 
 function renderAtSavedPosition(blockIndex: number, scrollOffset: number) {

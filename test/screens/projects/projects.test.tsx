@@ -11,6 +11,7 @@ import { pressButton, pressByRole } from '@/test/support/interactions';
 import { getMarkedView } from '@/test/support/markedView';
 import { createTestServices } from '@/test/support/renderApp';
 import { onNavigate, renderScreen } from '@/test/support/renderScreen';
+import { advanceFrame } from '@/test/support/scrolling';
 
 const params = { projectId: 'temperature-converter' };
 const SOLUTION_LINE = /\(value - 32\)/;
@@ -153,6 +154,7 @@ describe('Project Detail', () => {
 
     emitSectionLayouts();
     emitLayout(/^Step 2/, { y: 120 });
+    advanceFrame();
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 612, animated: false });
   });
@@ -172,6 +174,7 @@ describe('Project Detail', () => {
 
     await pressByRole('radio', 'Take it further');
     emitLayout('Take it further', { height: 500 });
+    advanceFrame();
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 3000, animated: false });
   });
